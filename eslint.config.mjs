@@ -1,0 +1,100 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+// Lowest layer first. A layer imports only itself and the layers before it.
+const LAYERS = [['ports'], ['lib'], ['services'], ['components', 'hooks'], ['screens']];
+const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+const layerZones = LAYERS.map((layer, layerIndex) => ({
+  target: toSourcePaths(layer),
+  from: toSourcePaths([...LAYERS.slice(layerIndex + 1).flat(), 'platform']),
+}));
+
+const expoImageRestriction = {
+  name: 'expo-image',
+  message: 'expo-image caches to disk by default. Use components/PrivateImage.',
+};
+
+export default defineConfig(
+  globalIgnores([
+    '**/.expo/',
+    '**/dist/',
+    '.cache/',
+    'android/',
+    'dev/public/vendor/',
+    'playwright-report/',
+    'test-results/',
+  ]),
+  js.configs.recommended,
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [tseslint.configs.recommended],
+    plugins: { 'import-x': importX, 'react-hooks': reactHooks },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: {
+      parserOptions: { project: './tsconfig.json', tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: ['./src', './index.ts'], from: ['./dev', './cli', './test', './bench'] },
+            { target: ['./src/App.tsx', './dev', './cli'], from: './src/platform' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**', 'index.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      // Logs outlive the lock and could contain names.
+      'no-console': 'error',
+      // Hermes has none of these.
+      'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'crypto', 'document', 'localStorage', 'navigator', 'process', 'window'],
+      ],
+      'no-restricted-imports': ['error', { paths: [expoImageRestriction], patterns: ['node:*'] }],
+    },
+  },
+  { files: ['src/components/PrivateImage.tsx'], rules: { 'no-restricted-imports': 'off' } },
+  {
+    files: ['src/lib/**', 'src/services/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react$|react-native|expo|node:)' }] },
+      ],
+    },
+  },
+);

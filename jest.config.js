@@ -1,0 +1,31 @@
+const ESM_ONLY_PACKAGES = [
+  '@borewit',
+  '@exodus',
+  '@tokenizer',
+  'file-type',
+  'filename-reserved-regex',
+  'filenamify',
+  'modern-tar',
+  'p-map',
+  'p-queue',
+  'p-timeout',
+  'pretty-bytes',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,cli,dev,plugins,test}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/native/'],
+      transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
+    },
+    '<rootDir>/test/android/jest.config.js',
+  ],
+};

@@ -1,0 +1,12 @@
+class AbortError extends Error {
+  override readonly name = 'AbortError';
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AbortError('signal was aborted');
+}
+
+export function isAbortError(error: unknown): boolean {
+  return error instanceof AbortError;
+}

@@ -1,0 +1,22 @@
+export type SearchFilter = 'photos' | 'videos' | 'documents' | 'audio' | 'favorites';
+
+/** Inclusive calendar dates, `YYYY-MM-DD`. */
+export interface DateRange {
+  readonly startDate: string;
+  readonly endDate: string;
+}
+
+/** Names an ordered list of items, so that routes need not carry the list itself. */
+export type ItemQuery =
+  /** A null `folderId` selects the whole vault. */
+  | { readonly type: 'timeline'; readonly folderId: string | null }
+  | {
+      readonly type: 'search';
+      readonly text: string;
+      readonly filters: readonly SearchFilter[];
+      readonly dateRange: DateRange | null;
+    }
+  | { readonly type: 'onThisDay' }
+  | { readonly type: 'person'; readonly personId: string }
+  | { readonly type: 'recentlyDeleted' }
+  | { readonly type: 'ids'; readonly ids: readonly string[] };

@@ -1,0 +1,15 @@
+export type BiometricAvailability = 'available' | 'notEnrolled' | 'unsupported';
+
+export type BiometricReadResult =
+  | { readonly status: 'success'; readonly key: Uint8Array }
+  /** `invalidated`: no key is stored, or a new enrolment destroyed it. */
+  | { readonly status: 'cancelled' | 'invalidated' };
+
+/** One master key per vault, behind the system's fingerprint prompt. */
+export interface BiometricKeyStore {
+  getAvailability(): Promise<BiometricAvailability>;
+  /** Returns false if the user cancels the prompt. The caller zeroes `key`. */
+  storeKey(vaultId: string, key: Uint8Array): Promise<boolean>;
+  readKey(vaultId: string): Promise<BiometricReadResult>;
+  deleteKey(vaultId: string): Promise<void>;
+}

@@ -1,0 +1,39 @@
+import type { ComponentType } from 'react';
+import type { AppLifecycle } from './app-lifecycle';
+import type { BiometricKeyStore } from './biometric-key-store';
+import type { CameraPreviewProps } from './camera-preview';
+import type { Device } from './device';
+import type { FaceDetector } from './face-detector';
+import type { ImageReferenceReader, MediaDecoder } from './media-decoder';
+import type { MediaUriProvider } from './media-uri-provider';
+import type { PdfViewProps } from './pdf-view';
+import type { SettingsStore } from './settings-store';
+import type { SodiumApi } from './sodium-api';
+import type { FilePicker, ShareReceiver, SourceDeleter, SourceReader } from './source-files';
+import type { FileExporter, TempFileStore } from './temp-file-store';
+import type { VaultStorage } from './vault-storage';
+import type { VolumeMonitor } from './volume-monitor';
+
+/** Every adapter that an entry point passes to the app. */
+export interface Platform {
+  readonly sodium: SodiumApi;
+  readonly volumeMonitor: VolumeMonitor;
+  /** App-private directory for encrypted captures that could not be written to the drive. */
+  readonly stagingStorage: VaultStorage;
+  readonly filePicker: FilePicker;
+  readonly sourceReader: SourceReader;
+  readonly sourceDeleter: SourceDeleter;
+  readonly shareReceiver: ShareReceiver;
+  readonly fileExporter: FileExporter;
+  readonly tempFileStore: TempFileStore;
+  readonly mediaDecoder: MediaDecoder;
+  readonly imageReferenceReader: ImageReferenceReader;
+  readonly mediaUriProvider: MediaUriProvider;
+  readonly faceDetector: FaceDetector;
+  readonly biometricKeyStore: BiometricKeyStore;
+  readonly appLifecycle: AppLifecycle;
+  readonly settingsStore: SettingsStore;
+  readonly device: Device;
+  readonly CameraPreview: ComponentType<CameraPreviewProps>;
+  readonly PdfView: ComponentType<PdfViewProps>;
+}

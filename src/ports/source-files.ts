@@ -1,0 +1,45 @@
+import type { ByteStream, RandomAccessReader } from './byte-io';
+import type { Unsubscribe } from './unsubscribe';
+
+/** A file outside the vault. `name` is untrusted text, never a path. */
+export interface SourceFile {
+  readonly uri: string;
+  readonly name: string;
+  /** As reported by the provider: null if unknown, and possibly wrong. */
+  readonly sizeBytes: number | null;
+}
+
+/** A directory outside the vault. Its `uri` stays readable after a restart. */
+export interface SourceDirectory {
+  readonly uri: string;
+  readonly name: string;
+}
+
+export interface SourceListing {
+  readonly files: SourceFile[];
+  readonly directories: SourceDirectory[];
+}
+
+/** Reads picked, shared and temporary files in place. Rejects with `StorageError`. */
+export interface SourceReader {
+  openStream(uri: string): Promise<ByteStream>;
+  /** Null if the source is not seekable, such as a pipe from another app. */
+  openRandomAccess(uri: string): Promise<RandomAccessReader | null>;
+  listDirectory(uri: string): Promise<SourceListing>;
+}
+
+export interface SourceDeleter {
+  canDeleteSource(uri: string): Promise<boolean>;
+  deleteSource(uri: string): Promise<void>;
+}
+
+export interface FilePicker {
+  /** Empty if cancelled. */
+  pickFiles(): Promise<SourceFile[]>;
+  pickDirectory(): Promise<SourceDirectory | null>;
+}
+
+export interface ShareReceiver {
+  /** Delivers each share once, including the one that started the app. */
+  subscribe(listener: (files: SourceFile[]) => void): Unsubscribe;
+}

@@ -1,0 +1,37 @@
+import type { Unsubscribe } from './unsubscribe';
+import type { VaultStorage } from './vault-storage';
+
+/** A mounted removable volume. */
+export interface Volume {
+  readonly id: string;
+  readonly label: string;
+  readonly isReadOnly: boolean;
+}
+
+/** A granted directory. Serializable; it stays valid across restarts and remounts. */
+export interface StorageLocation {
+  readonly uri: string;
+  readonly label: string;
+  /** `phone` is the app's private storage; `drive` is any directory that the user granted. */
+  readonly kind: 'drive' | 'phone';
+  /** Null if the directory is not on a removable volume. */
+  readonly volumeId: string | null;
+}
+
+export type AccessState = 'writable' | 'readOnly' | 'driveRemoved' | 'accessRevoked';
+
+export interface VolumeEvent {
+  readonly type: 'mounted' | 'removed';
+  /** Null when the system does not identify the volume; re-check with `getAccessState`. */
+  readonly volumeId: string | null;
+}
+
+export interface VolumeMonitor {
+  listVolumes(): Promise<Volume[]>;
+  subscribe(listener: (event: VolumeEvent) => void): Unsubscribe;
+  /** Opens the system's directory prompt, at `volumeId` if given. Null if cancelled. */
+  requestDirectory(volumeId: string | null): Promise<StorageLocation | null>;
+  getPhoneLocation(): StorageLocation;
+  getAccessState(location: StorageLocation): Promise<AccessState>;
+  openStorage(location: StorageLocation): VaultStorage;
+}

@@ -1,0 +1,56 @@
+import type { Vault } from '../../lib/vault/vault';
+import type { Unsubscribe } from '../../ports/unsubscribe';
+
+export interface OperationProgress {
+  /** Replaces the operation's title, for a phase such as "Verifying". */
+  readonly title?: string;
+  readonly currentName: string | null;
+  readonly completedCount: number;
+  readonly totalCount: number;
+  readonly completedBytes: number;
+  /** 0 if unknown; the bar then follows the counts. */
+  readonly totalBytes: number;
+}
+
+/** What a long-running service receives, from the app and from the CLI. */
+export interface OperationContext {
+  /** Aborted by Cancel and by a lock. */
+  readonly signal: AbortSignal;
+  /** May be called at any rate; the receiver throttles. */
+  readonly reportProgress: (progress: OperationProgress) => void;
+}
+
+export interface OperationOptions {
+  /** Shown on the progress card. Null for background work: no card, and not user activity. */
+  readonly title: string | null;
+  /** Called when the progress card is tapped. */
+  readonly onOpenDetails?: () => void;
+}
+
+/** One unlocked period of one vault. */
+export interface VaultSession {
+  readonly vault: Vault;
+  /** Aborted when locking starts. */
+  readonly signal: AbortSignal;
+  /** A lock aborts `task` and awaits it before the keys are zeroed. */
+  runOperation<Result>(
+    options: OperationOptions,
+    task: (context: OperationContext) => Promise<Result>,
+  ): Promise<Result>;
+  /**
+   * `handler` is called synchronously when locking starts. Until it settles, the screens stay
+   * mounted behind an opaque cover, and `vault`, media URIs and temporary files remain usable.
+   */
+  addLockHandler(handler: () => Promise<void> | void): Unsubscribe;
+  /** Suspends the inactivity timeout and keeps the screen on, for playback and recording. */
+  beginActivity(): Unsubscribe;
+  /**
+   * Runs a task that opens system UI, which defers the background lock for up to 60 seconds. It
+   * resolves with the task's result even if the session has locked meanwhile.
+   */
+  runSystemUi<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** This session while it is unlocked; otherwise the next session of the same vault. */
+  waitForUnlockedSession(): Promise<VaultSession>;
+  /** Excludes a temporary file from the purge on lock, while a share sheet holds it. */
+  exemptTempFile(uri: string): Unsubscribe;
+}
