@@ -1,7 +1,7 @@
 import type { RgbaImage } from '../../ports/media-decoder';
 
 // These constants are part of the vault format: stored hashes are compared with new ones.
-const SAMPLES_PER_EDGE = 128;
+const SAMPLES_PER_EDGE = 192;
 const CELLS_PER_EDGE = 32;
 const SAMPLES_PER_CELL_EDGE = SAMPLES_PER_EDGE / CELLS_PER_EDGE;
 const FREQUENCY_COUNT = 8;
