@@ -1,5 +1,7 @@
 import type { Vault } from '../../lib/vault/vault';
 import type { Unsubscribe } from '../../ports/unsubscribe';
+import type { ReadonlyStore } from '../store';
+import type { VaultSource } from './vault-source';
 
 export interface OperationProgress {
   /** Replaces the operation's title, for a phase such as "Verifying". */
@@ -30,8 +32,13 @@ export interface OperationOptions {
 /** One unlocked period of one vault. */
 export interface VaultSession {
   readonly vault: Vault;
+  readonly source: VaultSource;
+  /** Also becomes true when the drive starts refusing writes during the session. */
+  readonly isDriveReadOnly: ReadonlyStore<boolean>;
   /** Aborted when locking starts. */
   readonly signal: AbortSignal;
+  /** The manual lock. */
+  lockVault(): void;
   /** A lock aborts `task` and awaits it before the keys are zeroed. */
   runOperation<Result>(
     options: OperationOptions,

@@ -1,0 +1,29 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+
+interface PrivateImageProps extends Omit<
+  ImageProps,
+  'source' | 'placeholder' | 'cachePolicy' | 'alt' | 'className'
+> {
+  readonly uri: string | null;
+  /** Omit it where the surrounding control has the label. */
+  readonly label?: string;
+}
+
+/** The app's only use of expo-image, whose default cache would write decrypted images to disk. */
+export function PrivateImage({ uri, label = '', ...imageProps }: PrivateImageProps): ReactElement {
+  return (
+    <Image
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      draggable={false}
+      {...imageProps}
+      source={uri === null ? null : { uri }}
+      cachePolicy="memory"
+    />
+  );
+}
+
+export async function clearImageCache(): Promise<void> {
+  await Image.clearMemoryCache();
+}

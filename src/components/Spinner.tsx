@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useThemeColors } from '../hooks/use-theme-colors';
+import { TONE_TOKENS, type Tone } from './tone';
+
+interface SpinnerProps {
+  readonly label?: string;
+  readonly size?: 'small' | 'large';
+  readonly tone?: Tone;
+}
+
+export function Spinner({ label, size = 'small', tone = 'accent' }: SpinnerProps): ReactElement {
+  const color = useThemeColors()[TONE_TOKENS[tone]];
+  return <ActivityIndicator aria-label={label} aria-hidden={!label} size={size} color={color} />;
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useThemeColors } from '../hooks/use-theme-colors';
+import { TONE_TOKENS, type Tone } from './tone';
+
+const VARIANT_CLASSES = {
+  title: 'text-title font-bold',
+  heading: 'text-heading font-bold',
+  body: 'text-body',
+  secondary: 'text-secondary',
+  footnote: 'text-footnote',
+  caption: 'text-caption',
+  label: 'text-caption font-semibold uppercase tracking-[0.8px]',
+};
+
+interface TextProps extends NativeTextProps {
+  readonly variant?: keyof typeof VARIANT_CLASSES;
+  readonly tone?: Tone;
+  readonly isBold?: boolean;
+  /** JetBrains Mono, for sizes, durations, counters and hashes. It has one weight. */
+  readonly isMono?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'primary',
+  isBold = false,
+  isMono = false,
+  className = '',
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const color = useThemeColors()[TONE_TOKENS[tone]];
+  const fontClass = isMono ? 'font-mono !font-normal' : isBold ? 'font-semibold' : '';
+  return (
+    <NativeText
+      {...textProps}
+      className={`${VARIANT_CLASSES[variant]} ${fontClass} ${className}`}
+      style={[{ color }, style]}
+    />
+  );
+}

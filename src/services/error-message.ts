@@ -1,0 +1,48 @@
+import { isAbortError } from '../lib/abort';
+import { isVaultError, type VaultErrorCode } from '../lib/vault/vault-error';
+import { isStorageError, type StorageErrorCode } from '../ports/storage-error';
+
+/** An error whose `message` is written for the user and shown unchanged. */
+export class UserFacingError extends Error {
+  override readonly name = 'UserFacingError';
+}
+
+export const STORAGE_ERROR_MESSAGES: Readonly<Record<StorageErrorCode, string>> = {
+  driveRemoved: 'Drive removed. Plug it back in to continue.',
+  driveFull: 'Drive full',
+  readOnly: 'This drive is read-only.',
+  accessRevoked: 'Keepstick no longer has access to this location. Choose it again.',
+  fileTooLarge: 'This file is too large for the drive.',
+  notFound: 'The file could not be found.',
+  alreadyExists: 'A file with this name already exists.',
+  ioError: 'The file could not be read or written.',
+};
+
+export const VAULT_ERROR_MESSAGES: Readonly<Record<VaultErrorCode, string>> = {
+  noVault: 'No vault was found here.',
+  vaultExists: 'This location already holds a vault.',
+  keyRecordsLost: 'The keys of this vault are damaged. Restore it from a backup.',
+  unsupportedVersion: 'This vault was made by a newer version. Update Keepstick to open it.',
+  wrongPassword: 'File damaged or wrong password',
+  erased: 'The vault was erased after too many failed attempts.',
+  outOfMemory: 'There is not enough free memory. Close other apps and try again.',
+  indexDamaged: 'The list of items is damaged. Use Check vault to repair it.',
+  blobDamaged: 'File damaged or wrong password',
+  invalidChange: 'This change is no longer possible.',
+  viewOnly: 'This vault is view-only.',
+  locked: 'The vault is locked.',
+};
+
+/** Technical messages can contain paths and names, so they are never shown. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
+  if (isStorageError(error)) return STORAGE_ERROR_MESSAGES[error.code];
+  if (isVaultError(error)) return VAULT_ERROR_MESSAGES[error.code];
+  if (isAbortError(error)) return 'Cancelled';
+  return 'Something went wrong. Try again.';
+}
+
+/** Whether `error` only reports that the user cancelled or that the vault locked. */
+export function isInterruption(error: unknown): boolean {
+  return isAbortError(error) || isVaultError(error, 'locked');
+}
