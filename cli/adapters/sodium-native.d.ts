@@ -5,6 +5,7 @@ declare module 'sodium-native' {
   const sodium: {
     readonly crypto_pwhash_ALG_ARGON2ID13: number;
     randombytes_buf(target: Bytes): void;
+    sodium_malloc(sizeBytes: number): Buffer;
     sodium_memzero(target: Bytes): void;
     crypto_pwhash_async(
       key: Bytes,
