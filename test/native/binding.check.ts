@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+
+import { BINDING_DIRECTORY, bundleHostScript, compileHost, prepareLibraries } from './build-host';
+import type { HostReport } from './host/run-cases';
+import { runCommand, type NativeCheck } from './native-check';
+
+const HOST_VARIANTS = {
+  optimized: { flags: ['-O2'], env: {} },
+  sanitized: {
+    // The vptr check misreports JavaScriptCore's objects, which have no RTTI.
+    flags: [
+      '-g1',
+      '-fsanitize=address,undefined',
+      '-fno-sanitize=vptr',
+      '-fno-sanitize-recover=all',
+    ],
+    // Malloc=1 makes JavaScriptCore allocate ArrayBuffers where AddressSanitizer tracks them. It
+    // never frees its process-wide tables, so leak detection is off.
+    env: { Malloc: '1', ASAN_OPTIONS: 'detect_leaks=0' },
+  },
+};
+const ANDROID_TARGETS = ['armv8-a+crypto', 'armv7-a', 'westmere', 'i686'];
+
+async function listSodiumSymbols(binaryPath: string, filterFlag: string): Promise<string[]> {
+  const symbols = await runCommand('nm', ['--dynamic', filterFlag, binaryPath]);
+  return symbols.match(/\b(?:crypto|sodium|randombytes)_\w+/g) ?? [];
+}
+
+export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
+  const libraryFlags = await prepareLibraries(cacheDirectory);
+  const scriptPath = path.join(cacheDirectory, 'cases.js');
+  await bundleHostScript(scriptPath);
+
+  await Promise.all(
+    Object.entries(HOST_VARIANTS).map(async ([variantName, { flags, env }]) => {
+      const hostPath = path.join(cacheDirectory, variantName);
+      await compileHost(hostPath, [...flags, ...libraryFlags]);
+      const output = await runCommand(hostPath, [scriptPath], { env });
+      assert.notEqual(output, '', `the ${variantName} host exited before its cases settled`);
+      const report: HostReport = JSON.parse(output);
+      for (const { title, failure } of report.results) {
+        await runTest(`${title} (${variantName})`, () => assert.ok(failure === null, failure!));
+      }
+    }),
+  );
+
+  await runTest(
+    "each Android ABI's libsodium exports every function that the binding calls",
+    async () => {
+      const hostPath = path.join(cacheDirectory, 'optimized');
+      const calledSymbols = await listSodiumSymbols(hostPath, '--undefined-only');
+      assert.ok(calledSymbols.includes('sodium_init'), 'the binding does not call sodium_init');
+      for (const target of ANDROID_TARGETS) {
+        const libraryPath = `${BINDING_DIRECTORY}/libsodium/build/libsodium-android-${target}/lib/libsodium.so`;
+        const exportedSymbols = await listSodiumSymbols(libraryPath, '--defined-only');
+        assert.deepEqual(
+          calledSymbols.filter((symbol) => !exportedSymbols.includes(symbol)),
+          [],
+        );
+      }
+    },
+  );
+};
