@@ -1,13 +1,80 @@
-import type { ReactElement } from 'react';
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { KeyboardAvoidingView, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { clearImageCache } from './components/PrivateImage';
 import { ThemeScope } from './components/ThemeScope';
 import './global.css';
 import { PlatformContext } from './hooks/use-platform';
+import { SessionControllerContext } from './hooks/use-session-controller';
+import { useStore } from './hooks/use-store';
+import { WaitingFilesContext } from './hooks/use-waiting-files';
 import type { Platform } from './ports/platform';
+import type { SourceFile } from './ports/source-files';
+import { FEATURES } from './screens/features';
+import { ErrorBoundary } from './screens/root/ErrorBoundary';
+import { RootView } from './screens/root/RootView';
+import { SessionController } from './services/session/session-controller';
+import { createStore } from './services/store';
+import { MONO_FONT_FAMILY } from './theme';
+
+const FONTS = { ...Feather.font, [MONO_FONT_FAMILY]: JetBrainsMono_400Regular };
+const FILL_STYLE = { flex: 1 };
+
+void SplashScreen.preventAutoHideAsync();
+
+function AppFrame({ controller }: { readonly controller: SessionController }): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isStarting = useStore(controller.phase).name === 'starting';
+  const isReady = !isStarting && (areFontsLoaded || fontError !== null);
+  const { appearance } = useStore(controller.settings);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return (
+    <ThemeScope
+      colorScheme={appearance === 'system' ? systemScheme : appearance}
+      className="flex-1 bg-background"
+    >
+      {/* An edge-to-edge window is not resized for the keyboard, so the whole app is. */}
+      <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+        <SafeAreaProvider>
+          <ErrorBoundary
+            onError={() => controller.lockVault()}
+            onRestart={() => controller.refreshStatus()}
+          >
+            {isReady && <RootView />}
+          </ErrorBoundary>
+        </SafeAreaProvider>
+      </KeyboardAvoidingView>
+    </ThemeScope>
+  );
+}
 
 export function App({ platform }: { readonly platform: Platform }): ReactElement {
+  const [controller] = useState(() => new SessionController(platform, clearImageCache));
+  const [waitingFiles] = useState(() => createStore<readonly SourceFile[]>([]));
+  useEffect(() => controller.startApp(), [controller]);
+
   return (
     <PlatformContext value={platform}>
-      <ThemeScope colorScheme="light" />
+      <SessionControllerContext value={controller}>
+        <WaitingFilesContext value={waitingFiles}>
+          <GestureHandlerRootView style={FILL_STYLE}>
+            <AppFrame controller={controller} />
+          </GestureHandlerRootView>
+          {FEATURES.map(
+            ({ AppTasks }, featureIndex) => AppTasks && <AppTasks key={featureIndex} />,
+          )}
+        </WaitingFilesContext>
+      </SessionControllerContext>
     </PlatformContext>
   );
 }

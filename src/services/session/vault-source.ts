@@ -1,5 +1,5 @@
 import type { VaultStorage } from '../../ports/vault-storage';
-import type { StorageLocation } from '../../ports/volume-monitor';
+import type { StorageLocation, VolumeMonitor } from '../../ports/volume-monitor';
 
 /** Where a vault is opened from: a granted directory, or any other storage such as a backup file. */
 export interface VaultSource {
@@ -12,4 +12,12 @@ export interface VaultSource {
   readonly location?: StorageLocation;
   /** Called when the user leaves this source for another. */
   readonly close?: () => Promise<void>;
+}
+
+export function createLocationSource(
+  volumeMonitor: VolumeMonitor,
+  location: StorageLocation,
+): VaultSource {
+  const storage = volumeMonitor.openStorage(location);
+  return { label: location.label, storage, isReadOnly: false, location };
 }

@@ -1,0 +1,86 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, View, type TextInput } from 'react-native';
+import { Button } from '../../components/Button';
+import { Checkbox } from '../../components/Checkbox';
+import { FieldError } from '../../components/FieldError';
+import {
+  EMPTY_NEW_PASSWORD,
+  isNewPasswordValid,
+  NewPasswordFields,
+} from '../../components/NewPasswordFields';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { useBackButton } from '../../hooks/use-back-button';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { MAX_VAULT_NAME_LENGTH } from '../../lib/vault/entities';
+import { getNameLength, normalizeName } from '../../lib/vault/names';
+import type { VaultSource } from '../../services/session/vault-source';
+import { PHONE_STORAGE_WARNING } from './use-choose-location';
+
+function getNameError(text: string): string | null {
+  const nameLength = getNameLength(text.trim());
+  if (nameLength === 0) return 'Enter a name for the vault.';
+  if (nameLength > MAX_VAULT_NAME_LENGTH) return `Use at most ${MAX_VAULT_NAME_LENGTH} characters.`;
+  return null;
+}
+
+export function CreateVaultScreen({ source }: { readonly source: VaultSource }): ReactElement {
+  const controller = useSessionController();
+  const passwordRef = useRef<TextInput>(null);
+  const [nameText, setNameText] = useState('');
+  const [newPassword, setNewPassword] = useState(EMPTY_NEW_PASSWORD);
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const { isRunning, errorMessage, runAction } = useAsyncAction();
+  const nameError = getNameError(nameText);
+
+  function goBack(): void {
+    if (!isRunning) controller.showLocationPicker();
+  }
+  useBackButton(goBack);
+
+  function submitForm(): void {
+    setAreErrorsShown(true);
+    if (nameError || !isNewPasswordValid(newPassword) || !isAcknowledged) return;
+    Keyboard.dismiss();
+    const name = normalizeName(nameText, MAX_VAULT_NAME_LENGTH);
+    const { password } = newPassword;
+    runAction(() => controller.openVault(source, { method: 'create', name, password }));
+  }
+
+  return (
+    <Screen title="Create vault" subtitle={source.label} layout="form" onBack={goBack}>
+      {source.location?.kind === 'phone' && (
+        <Notice icon="smartphone" message={PHONE_STORAGE_WARNING} />
+      )}
+      <TextField
+        label="Vault name"
+        value={nameText}
+        errorMessage={areErrorsShown ? nameError : null}
+        onChangeText={setNameText}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <NewPasswordFields
+        ref={passwordRef}
+        label="Password"
+        value={newPassword}
+        onChange={setNewPassword}
+        areErrorsShown={areErrorsShown}
+      />
+      <View className="gap-1">
+        <Checkbox
+          label="I understand a lost password cannot be recovered."
+          isChecked={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
+        {areErrorsShown && !isAcknowledged && <FieldError message="Tick the box to continue." />}
+      </View>
+      {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
+      <Button label="Create vault" isBusy={isRunning} onPress={submitForm} />
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
+import { Mark } from '../../components/Mark';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { usePlatform } from '../../hooks/use-platform';
+import type { LocationOption } from '../../services/session/list-locations';
+import { EntryLayout } from './EntryLayout';
+import { useChooseLocation } from './use-choose-location';
+import { useLocationOptions } from './use-location-options';
+import { WaitingFilesNotice } from './WaitingFilesNotice';
+
+const FACTS: readonly (readonly [IconName, string])[] = [
+  ['lock', 'Everything stays encrypted on your drive.'],
+  ['wifi-off', 'No internet access and no account.'],
+  ['key', 'A lost password cannot be recovered.'],
+];
+
+const STATE_LABELS: Readonly<Record<LocationOption['state'], string>> = {
+  ready: 'Has a vault',
+  absent: 'No vault',
+  accessRevoked: 'Tap to allow access',
+  driveRemoved: 'Cannot be read',
+  failed: 'Vault cannot be opened',
+};
+
+export function LocationPickerScreen({ notice }: { readonly notice: string | null }): ReactElement {
+  const { volumeMonitor } = usePlatform();
+  const options = useLocationOptions();
+  const { isChoosing, chooseLocation } = useChooseLocation();
+
+  return (
+    <EntryLayout backgroundClass="bg-background-grouped">
+      <View className="grow justify-center gap-6 px-6 py-6">
+        <View className="gap-1">
+          <Mark size={56} />
+          <Text role="heading" variant="title" className="mt-3">
+            Keepstick
+          </Text>
+          <Text tone="secondary">Private photos and papers on your own USB drive.</Text>
+        </View>
+        <View className="gap-3">
+          {FACTS.map(([icon, sentence]) => (
+            <View key={icon} className="flex-row items-center gap-3">
+              <Icon name={icon} size={18} tone="accent" />
+              <Text variant="secondary" className="flex-1">
+                {sentence}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+      <View className="gap-4 px-4 pb-2">
+        {notice ? <Notice variant="danger" message={notice} /> : null}
+        <WaitingFilesNotice />
+        <Section title="Choose a drive">
+          {options === null && <Row leading={<Spinner />} label="Looking for drives" />}
+          {options?.length === 0 && (
+            <View className="flex-row items-center gap-3 px-4.5 py-3.5">
+              <Icon name="hard-drive" tone="secondary" />
+              <Text aria-live="polite" variant="secondary" tone="secondary" className="flex-1">
+                No USB drive detected. Plug one in or use phone storage.
+              </Text>
+            </View>
+          )}
+          {options?.map(({ key, label, volumeId, vaultLocation, state, isReadOnly }) => (
+            <Row
+              key={key}
+              label={label}
+              description={`${STATE_LABELS[state]}${isReadOnly ? ' · Read-only' : ''}`}
+              isDisabled={isChoosing}
+              onPress={() =>
+                chooseLocation(() => vaultLocation ?? volumeMonitor.requestDirectory(volumeId))
+              }
+              leading={
+                <View className="my-0.5 h-10 w-10 items-center justify-center rounded-tile bg-accent">
+                  <Icon name={volumeId === null ? 'folder' : 'hard-drive'} tone="onAccent" />
+                </View>
+              }
+            />
+          ))}
+        </Section>
+        <Section>
+          <Row
+            icon="smartphone"
+            label="Use phone storage"
+            isDisabled={isChoosing}
+            onPress={() => chooseLocation(() => volumeMonitor.getPhoneLocation())}
+          />
+          <Row
+            icon="folder"
+            label="Choose a folder"
+            isDisabled={isChoosing}
+            onPress={() => chooseLocation(() => volumeMonitor.requestDirectory(null))}
+          />
+        </Section>
+      </View>
+    </EntryLayout>
+  );
+}

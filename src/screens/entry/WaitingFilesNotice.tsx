@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/Notice';
+import { useStore } from '../../hooks/use-store';
+import { useWaitingFiles } from '../../hooks/use-waiting-files';
+import { formatCount } from '../../lib/text/format';
+
+export function WaitingFilesNotice(): ReactElement | null {
+  const fileCount = useStore(useWaitingFiles()).length;
+  if (fileCount === 0) return null;
+  const message = `${formatCount(fileCount, 'file is', 'files are')} waiting to be imported.`;
+  return <Notice icon="inbox" message={message} />;
+}

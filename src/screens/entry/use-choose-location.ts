@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { useSheets } from '../../hooks/use-sheets';
+import { useToast } from '../../hooks/use-toast';
+import { StorageError } from '../../ports/storage-error';
+import type { StorageLocation } from '../../ports/volume-monitor';
+import { UserFacingError } from '../../services/error-message';
+import { createLocationSource } from '../../services/session/vault-source';
+
+export const PHONE_STORAGE_WARNING =
+  'Uninstalling Keepstick or clearing its data deletes a vault in phone storage.';
+
+interface LocationChooser {
+  readonly isChoosing: boolean;
+  /** `getLocation` resolves to null if the user cancels the system's prompt. */
+  readonly chooseLocation: (
+    getLocation: () => Promise<StorageLocation | null> | StorageLocation,
+  ) => void;
+}
+
+/** Reports whether a location holds a vault, and leads to Unlock or Create Vault. */
+export function useChooseLocation(): LocationChooser {
+  const { volumeMonitor } = usePlatform();
+  const controller = useSessionController();
+  const { confirmAction } = useSheets();
+  const { showError } = useToast();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  async function reportLocation(location: StorageLocation): Promise<void> {
+    const source = createLocationSource(volumeMonitor, location);
+    const status = await controller.inspectSource(source);
+    const warning = location.kind === 'phone' ? ` ${PHONE_STORAGE_WARNING}` : '';
+    if (status.state === 'failed') throw status.error;
+    if (status.state === 'ready') {
+      const isConfirmed = await confirmAction({
+        title: 'Vault found',
+        message: `${source.label} holds a vault.${warning}`,
+        confirmLabel: 'Open vault',
+        icon: 'unlock',
+      });
+      if (isConfirmed) await controller.openSource(source);
+    } else if (status.state === 'absent') {
+      if (status.isReadOnly) {
+        throw new UserFacingError(
+          'No vault found. A vault cannot be created on a read-only drive.',
+        );
+      }
+      const isConfirmed = await confirmAction({
+        title: 'No vault found',
+        message: `${source.label} has no vault yet.${warning || ' Creating one leaves its other files as they are.'}`,
+        confirmLabel: 'Create a vault',
+        icon: 'plus',
+      });
+      if (isConfirmed) controller.showCreateVault(source);
+    } else {
+      throw new StorageError(status.state, `source state is ${status.state}`);
+    }
+  }
+
+  return {
+    isChoosing,
+    chooseLocation(getLocation) {
+      setIsChoosing(true);
+      Promise.resolve(getLocation())
+        .then((location) => (location ? reportLocation(location) : undefined))
+        .catch(showError)
+        .finally(() => setIsChoosing(false));
+    },
+  };
+}

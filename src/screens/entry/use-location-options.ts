@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { useToast } from '../../hooks/use-toast';
+import { listLocations, type LocationOption } from '../../services/session/list-locations';
+
+/** Follows drives as they are plugged in and removed. Null until the first listing. */
+export function useLocationOptions(): readonly LocationOption[] | null {
+  const { volumeMonitor, appLifecycle } = usePlatform();
+  const controller = useSessionController();
+  const { showError } = useToast();
+  const [options, setOptions] = useState<readonly LocationOption[] | null>(null);
+
+  useEffect(() => {
+    let latestRequestId = 0;
+    async function loadOptions(): Promise<void> {
+      const requestId = ++latestRequestId;
+      const nextOptions = await listLocations(volumeMonitor, controller).catch((error: unknown) => {
+        showError(error);
+        return [];
+      });
+      if (requestId === latestRequestId) setOptions(nextOptions);
+    }
+
+    void loadOptions();
+    const subscriptions = [
+      volumeMonitor.subscribe(() => void loadOptions()),
+      appLifecycle.subscribe((event) => event === 'foreground' && void loadOptions()),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [appLifecycle, controller, showError, volumeMonitor]);
+
+  return options;
+}

@@ -1,0 +1,41 @@
+import { Component, type ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+
+interface ErrorBoundaryProps {
+  readonly onError: () => void;
+  /** Resolves when the children can be mounted again. */
+  readonly onRestart: () => Promise<void>;
+  readonly children: ReactNode;
+}
+
+interface ErrorBoundaryState {
+  readonly hasFailed: boolean;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasFailed: true };
+  }
+
+  override componentDidCatch(): void {
+    this.props.onError();
+  }
+
+  private readonly restartApp = (): void => {
+    void this.props.onRestart().then(() => this.setState({ hasFailed: false }));
+  };
+
+  override render(): ReactNode {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <EmptyState
+        icon="alert-triangle"
+        title="Something went wrong"
+        message="The vault has been locked. Everything that was saved is still in it."
+        actions={[{ label: 'Restart', onPress: this.restartApp }]}
+      />
+    );
+  }
+}

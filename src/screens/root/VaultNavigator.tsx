@@ -1,0 +1,128 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  type NavigationState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import {
+  memo,
+  useContext,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { OverlayHost } from '../../components/OverlayHost';
+import { ThemeScope } from '../../components/ThemeScope';
+import { ScreenActiveContext } from '../../hooks/use-is-screen-active';
+import { SessionContext } from '../../hooks/use-session';
+import { ColorSchemeContext, useThemeColors } from '../../hooks/use-theme-colors';
+import type { VaultRouteParams } from '../../hooks/use-vault-navigation';
+import type { UnlockedSession } from '../../services/session/unlocked-session';
+import { FEATURES } from '../features';
+import { OperationCards } from './OperationCards';
+
+type RouteName = keyof VaultRouteParams;
+
+const Stack = createNativeStackNavigator<VaultRouteParams>();
+
+const ROUTES = FEATURES.flatMap(({ routes }) => Object.entries(routes)) as [
+  RouteName,
+  ComponentType,
+][];
+
+const DARK_ROUTES: ReadonlySet<string | undefined> = new Set<RouteName>([
+  'Viewer',
+  'Camera',
+  'Trace',
+  'Enhance',
+  'Compare',
+  'Faces',
+]);
+
+interface ScreenFrameProps {
+  readonly routeName: string;
+  readonly children: ReactNode;
+}
+
+function ScreenFrame({ routeName, children }: ScreenFrameProps): ReactElement {
+  const isFocused = useIsFocused();
+  const appScheme = useContext(ColorSchemeContext);
+  return (
+    <ScreenActiveContext value={isFocused}>
+      <ThemeScope
+        colorScheme={DARK_ROUTES.has(routeName) ? 'dark' : appScheme}
+        collapsable={false}
+        aria-hidden={!isFocused}
+        className={`flex-1 bg-background ${isFocused ? '' : 'web:invisible'}`}
+      >
+        {children}
+      </ThemeScope>
+    </ScreenActiveContext>
+  );
+}
+
+const VaultStack = memo(function VaultStack(): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName="Gallery"
+      screenLayout={({ route, children }) => (
+        <ScreenFrame routeName={route.name}>{children}</ScreenFrame>
+      )}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        // A covered screen keeps its layout; at zero size, FlashList would render every item.
+        presentation: 'transparentModal',
+        animation: DARK_ROUTES.has(route.name) ? 'fade' : 'slide_from_right',
+      })}
+    >
+      {ROUTES.map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+});
+
+/** Everything that exists only while a vault is unlocked. */
+export function VaultNavigator({ session }: { readonly session: UnlockedSession }): ReactElement {
+  const { background } = useThemeColors();
+  const [isReady, setIsReady] = useState(false);
+  const [isDarkRoute, setIsDarkRoute] = useState(false);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  function handleStateChange(state: NavigationState | undefined): void {
+    setIsDarkRoute(DARK_ROUTES.has(state?.routes[state.index]?.name));
+    // The back button and screen readers navigate without a touch.
+    session.monitor.dispatchEvent('interaction');
+  }
+
+  return (
+    <SessionContext value={session}>
+      <NavigationContainer
+        theme={theme}
+        documentTitle={{ enabled: false }}
+        onReady={() => setIsReady(true)}
+        onStateChange={handleStateChange}
+      >
+        <OverlayHost
+          cards={<OperationCards session={session} />}
+          colorScheme={isDarkRoute ? 'dark' : undefined}
+        >
+          <VaultStack />
+          {isReady &&
+            FEATURES.map(
+              ({ SessionTasks }, featureIndex) =>
+                SessionTasks && <SessionTasks key={featureIndex} />,
+            )}
+        </OverlayHost>
+        {isDarkRoute && <StatusBar style="light" />}
+      </NavigationContainer>
+    </SessionContext>
+  );
+}

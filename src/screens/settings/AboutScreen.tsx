@@ -1,0 +1,97 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '../../components/Icon';
+import { Mark } from '../../components/Mark';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+
+type Fact = readonly [icon: IconName, label: string, description: string];
+
+const FACTS_BY_SECTION: Readonly<Record<string, readonly Fact[]>> = {
+  Permissions: [
+    [
+      'wifi-off',
+      'No internet permission',
+      'Keepstick cannot reach any network. It has no accounts, ads, analytics or purchases.',
+    ],
+    [
+      'folder',
+      'Only the files you choose',
+      'It reads only the folders and files that you pick or share. Access to photo locations keeps them in your imported copies.',
+    ],
+    [
+      'camera',
+      'Camera and microphone',
+      'Requested when you first use them. Captures go into the vault, never to the phone’s gallery.',
+    ],
+  ],
+  Encryption: [
+    [
+      'lock',
+      'Content, names, folders and dates',
+      'Encrypted with XChaCha20-Poly1305. The key is protected by your password with Argon2id. Both come from libsodium.',
+    ],
+    [
+      'eye',
+      'What a finder of the drive sees',
+      'The number of files, their approximate sizes and when they were written.',
+    ],
+  ],
+  Limits: [
+    [
+      'key',
+      'A lost password cannot be recovered',
+      'Nobody can reset it or open the vault without it.',
+    ],
+    [
+      'archive',
+      'A vault is not a backup',
+      'Drives fail and get lost. Keep a verified backup somewhere else.',
+    ],
+    [
+      'copy',
+      'Originals stay where they are',
+      'Adding an item does not delete it from its source unless you ask.',
+    ],
+    [
+      'smartphone',
+      'A compromised phone',
+      'Keepstick cannot protect an unlocked vault from malware on the phone.',
+    ],
+    [
+      'alert-octagon',
+      'Erase only deters guessing',
+      'Someone who copies the drive can keep trying. A strong password is what protects it.',
+    ],
+  ],
+};
+
+export function AboutScreen(): ReactElement {
+  const version = Constants.expoConfig?.version;
+  return (
+    <Screen title="About" layout="grouped">
+      <View className="flex-row items-center gap-4 px-2">
+        <Mark size={56} />
+        <View className="flex-1">
+          <Text variant="heading">Keepstick</Text>
+          <Text variant="footnote" tone="secondary">
+            Private photos and papers on your own USB drive.
+          </Text>
+          {version ? (
+            <Text variant="caption" tone="secondary" isMono>{`Version ${version}`}</Text>
+          ) : null}
+        </View>
+      </View>
+      {Object.entries(FACTS_BY_SECTION).map(([title, facts]) => (
+        <Section key={title} title={title}>
+          {facts.map(([icon, label, description]) => (
+            <Row key={label} icon={icon} label={label} description={description} />
+          ))}
+        </Section>
+      ))}
+    </Screen>
+  );
+}

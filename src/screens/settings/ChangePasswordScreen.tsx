@@ -1,0 +1,80 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import { Button } from '../../components/Button';
+import {
+  EMPTY_NEW_PASSWORD,
+  isNewPasswordValid,
+  NewPasswordFields,
+} from '../../components/NewPasswordFields';
+import { Notice } from '../../components/Notice';
+import { PasswordField } from '../../components/PasswordField';
+import { Screen } from '../../components/Screen';
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { useToast } from '../../hooks/use-toast';
+import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { getKdfLimits } from '../../lib/vault/password';
+import { changePassword } from '../../services/session/change-password';
+import { WRONG_PASSWORD_MESSAGE } from './use-confirm-password';
+
+export function ChangePasswordScreen({
+  navigation,
+}: VaultScreenProps<'ChangePassword'>): ReactElement {
+  const { device } = usePlatform();
+  const session = useSession();
+  const { fingerprint } = useSessionController();
+  const { showToast } = useToast();
+  const newPasswordRef = useRef<TextInput>(null);
+  const [currentPassword, setCurrentPassword] = useState('');
+  const [currentPasswordError, setCurrentPasswordError] = useState<string | null>(null);
+  const [newPassword, setNewPassword] = useState(EMPTY_NEW_PASSWORD);
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const { isRunning, errorMessage, runAction } = useAsyncAction();
+
+  function submitForm(): void {
+    setAreErrorsShown(true);
+    setCurrentPasswordError(currentPassword === '' ? 'Enter your current password.' : null);
+    if (currentPassword === '' || !isNewPasswordValid(newPassword)) return;
+    Keyboard.dismiss();
+    runAction(async () => {
+      const isChanged = await changePassword(session, fingerprint, {
+        currentPassword,
+        newPassword: newPassword.password,
+        kdfLimits: getKdfLimits(device.isLowRam()),
+      });
+      if (!isChanged) return setCurrentPasswordError(WRONG_PASSWORD_MESSAGE);
+      showToast('Password changed');
+      if (navigation.isFocused()) navigation.goBack();
+    });
+  }
+
+  return (
+    <Screen title="Change password" layout="form">
+      <PasswordField
+        label="Current password"
+        value={currentPassword}
+        errorMessage={currentPasswordError}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => newPasswordRef.current?.focus()}
+        onChangeText={(text) => {
+          setCurrentPassword(text);
+          setCurrentPasswordError(null);
+        }}
+      />
+      <NewPasswordFields
+        ref={newPasswordRef}
+        label="New password"
+        value={newPassword}
+        onChange={setNewPassword}
+        areErrorsShown={areErrorsShown}
+        onSubmit={submitForm}
+      />
+      <Notice message="Existing backups keep the old password. Fingerprint unlock is turned off. A lost password cannot be recovered." />
+      {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
+      <Button label="Change password" isBusy={isRunning} onPress={submitForm} />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Row, SwitchRow } from '../../components/Row';
+import { Separator } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useSession } from '../../hooks/use-session';
+import { useSheets } from '../../hooks/use-sheets';
+import { useToast } from '../../hooks/use-toast';
+import { MAX_ERASE_THRESHOLD, MIN_ERASE_THRESHOLD } from '../../lib/vault/header/key-record';
+import { useConfirmPassword } from './use-confirm-password';
+
+const DEFAULT_ERASE_THRESHOLD = 10;
+
+interface ThresholdPickerProps {
+  readonly initialThreshold: number;
+  readonly onSubmit: (threshold: number) => void;
+}
+
+function ThresholdPicker({ initialThreshold, onSubmit }: ThresholdPickerProps): ReactElement {
+  const [threshold, setThreshold] = useState(initialThreshold);
+  return (
+    <View className="gap-6 px-6 pb-2">
+      <Text variant="secondary" tone="secondary">
+        After this many wrong passwords in a row, everything in the vault is deleted for good.
+        Anyone who holds the drive can cause this, so keep a backup.
+      </Text>
+      <View className="flex-row items-center justify-center gap-6">
+        <IconButton
+          icon="minus"
+          label="Fewer attempts"
+          isDisabled={threshold <= MIN_ERASE_THRESHOLD}
+          onPress={() => setThreshold(threshold - 1)}
+        />
+        <View accessible aria-live="polite" className="min-w-20 items-center">
+          <Text variant="title" isMono>
+            {threshold}
+          </Text>
+          <Text variant="footnote" tone="secondary">
+            attempts
+          </Text>
+        </View>
+        <IconButton
+          icon="plus"
+          label="More attempts"
+          isDisabled={threshold >= MAX_ERASE_THRESHOLD}
+          onPress={() => setThreshold(threshold + 1)}
+        />
+      </View>
+      <Button label="Continue" onPress={() => onSubmit(threshold)} />
+    </View>
+  );
+}
+
+export function EraseRows({ isDisabled }: { readonly isDisabled: boolean }): ReactElement {
+  const session = useSession();
+  const { vault } = session;
+  const { showSheet } = useSheets();
+  const { showError } = useToast();
+  const confirmPassword = useConfirmPassword();
+  const [threshold, setThreshold] = useState(() => vault.getEraseThreshold());
+
+  async function saveThreshold(nextThreshold: number | null): Promise<void> {
+    await session
+      .runOperation({ title: null }, () => vault.setEraseThreshold(nextThreshold))
+      .finally(() => setThreshold(vault.getEraseThreshold()));
+  }
+
+  async function chooseThreshold(): Promise<void> {
+    const initialThreshold = threshold ?? DEFAULT_ERASE_THRESHOLD;
+    const nextThreshold = await showSheet<number>({ title: 'Attempts before erase' }, (close) => (
+      <ThresholdPicker initialThreshold={initialThreshold} onSubmit={close} />
+    ));
+    if (nextThreshold === null || nextThreshold === threshold) return;
+    const title = `Erase after ${nextThreshold} failed attempts`;
+    if (await confirmPassword(title, 'Enter the vault’s password to turn this on.')) {
+      await saveThreshold(nextThreshold);
+    }
+  }
+
+  return (
+    <View>
+      <SwitchRow
+        icon="alert-octagon"
+        label="Erase after failed attempts"
+        isOn={threshold !== null}
+        isDisabled={isDisabled}
+        onChange={(isOn) => void (isOn ? chooseThreshold() : saveThreshold(null)).catch(showError)}
+      />
+      {threshold !== null && (
+        <>
+          <Separator />
+          <Row
+            icon="hash"
+            label="Attempts before erase"
+            value={String(threshold)}
+            isValueMono
+            isDisabled={isDisabled}
+            onPress={() => void chooseThreshold().catch(showError)}
+          />
+        </>
+      )}
+    </View>
+  );
+}

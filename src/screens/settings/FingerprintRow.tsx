@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { SwitchRow } from '../../components/Row';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { useStore } from '../../hooks/use-store';
+import { useToast } from '../../hooks/use-toast';
+import type { BiometricAvailability } from '../../ports/biometric-key-store';
+import { useConfirmPassword } from './use-confirm-password';
+
+const UNAVAILABLE_MESSAGES: Partial<Record<BiometricAvailability, string>> = {
+  notEnrolled: 'Add a fingerprint in the phone’s settings first.',
+  unsupported: 'This phone has no suitable sensor.',
+};
+
+export function FingerprintRow(): ReactElement {
+  const { biometricKeyStore } = usePlatform();
+  const session = useSession();
+  const { fingerprint, settings } = useSessionController();
+  const confirmPassword = useConfirmPassword();
+  const { showError } = useToast();
+  const [availability, setAvailability] = useState<BiometricAvailability>('available');
+  const { vault } = session;
+  const isOn = useStore(settings).biometricPasswordIds[vault.vaultId] === vault.getPasswordId();
+
+  useEffect(() => {
+    biometricKeyStore.getAvailability().then(setAvailability, () => setAvailability('unsupported'));
+  }, [biometricKeyStore]);
+
+  async function toggleUnlock(): Promise<void> {
+    if (isOn) return fingerprint.disableUnlock(vault.vaultId);
+    const isConfirmed = await confirmPassword(
+      'Turn on fingerprint unlock',
+      'Every fingerprint saved on this phone will open the vault. You still need the password on other devices and for backups.',
+    );
+    if (isConfirmed) await fingerprint.enableUnlock(session);
+  }
+
+  return (
+    <SwitchRow
+      icon="unlock"
+      label="Fingerprint unlock"
+      description={UNAVAILABLE_MESSAGES[availability]}
+      isOn={isOn}
+      isDisabled={!isOn && availability !== 'available'}
+      onChange={() => void toggleUnlock().catch(showError)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { useStore } from '../../hooks/use-store';
+import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { APPEARANCES } from '../../services/session/device-settings';
+import { LOCK_TIMEOUTS_SEC } from '../../services/session/lock-policy';
+import { ChoiceRow } from './ChoiceRow';
+import { EraseRows } from './EraseRows';
+import { FingerprintRow } from './FingerprintRow';
+import { StorageSection } from './StorageSection';
+
+const TIMEOUT_LABELS = { 0: 'Immediately', 60: '1 minute', 300: '5 minutes', 900: '15 minutes' };
+const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
+
+export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): ReactElement {
+  const { settings } = useSessionController();
+  const { lockTimeoutSec, appearance } = useStore(settings);
+  const viewOnlyMessage = useViewOnlyMessage();
+  const isViewOnly = viewOnlyMessage !== null;
+
+  return (
+    <Screen title="Settings" layout="grouped">
+      {isViewOnly && <Notice icon="eye" message={viewOnlyMessage} />}
+      <Section
+        title="Security"
+        footer="The vault always locks when you leave the app, turn the screen off or unplug the drive."
+      >
+        <ChoiceRow
+          icon="clock"
+          label="Auto-lock"
+          message="How long the vault stays open without a touch. Immediately allows 30 seconds."
+          value={lockTimeoutSec}
+          options={LOCK_TIMEOUTS_SEC}
+          optionLabels={TIMEOUT_LABELS}
+          onChange={(value) => settings.updateSettings(() => ({ lockTimeoutSec: value }))}
+        />
+        <FingerprintRow />
+        <EraseRows isDisabled={isViewOnly} />
+        <Row
+          icon="key"
+          label="Change password"
+          isDisabled={isViewOnly}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </Section>
+      <Section title="Vault">
+        <Row icon="archive" label="Backup" onPress={() => navigation.navigate('Backup')} />
+        <Row icon="shield" label="Check vault" onPress={() => navigation.navigate('CheckVault')} />
+      </Section>
+      <StorageSection />
+      <Section title="App">
+        <ChoiceRow
+          icon="moon"
+          label="Appearance"
+          value={appearance}
+          options={APPEARANCES}
+          optionLabels={APPEARANCE_LABELS}
+          onChange={(value) => settings.updateSettings(() => ({ appearance: value }))}
+        />
+        <Row icon="info" label="About" onPress={() => navigation.navigate('About')} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useIsScreenActive } from '../../hooks/use-is-screen-active';
+import { useLoadState } from '../../hooks/use-load-state';
+import { useSession } from '../../hooks/use-session';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { useVaultIndex } from '../../hooks/use-vault-index';
+import { formatBytes } from '../../lib/text/format';
+import type { Item } from '../../lib/vault/entities';
+
+function getUsedBytes(items: readonly Item[]): number {
+  let usedBytes = 0;
+  for (const item of items) usedBytes += item.sizeBytes + item.thumbLength;
+  return usedBytes;
+}
+
+export function StorageSection(): ReactElement {
+  const { vault, source } = useSession();
+  const controller = useSessionController();
+  const items = useVaultIndex((index) => index.items);
+  const loadState = useLoadState();
+  const isScreenActive = useIsScreenActive();
+  const [usage, setUsage] = useState({ usedText: '…', freeText: '…' });
+
+  useEffect(() => {
+    if (!isScreenActive || loadState === 'loading') return;
+    let isCurrent = true;
+    void vault.storage
+      .getFreeSpace()
+      .catch(() => null)
+      .then((freeBytes) => {
+        if (!isCurrent) return;
+        setUsage({
+          usedText: loadState === 'loaded' ? formatBytes(getUsedBytes(items)) : 'Unknown',
+          freeText: freeBytes === null ? 'Unknown' : formatBytes(freeBytes),
+        });
+      });
+    return () => {
+      isCurrent = false;
+    };
+  }, [isScreenActive, items, loadState, vault]);
+
+  return (
+    <Section title="Storage" footer="Used space includes items in Recently deleted.">
+      <Row icon="hard-drive" label="Location" value={source.label} />
+      <Row icon="pie-chart" label="Used" value={usage.usedText} isValueMono />
+      <Row icon="circle" label="Free" value={usage.freeText} isValueMono />
+      <Row icon="repeat" label="Switch vault" onPress={() => controller.showLocationPicker()} />
+    </Section>
+  );
+}

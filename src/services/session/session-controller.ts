@@ -1,0 +1,205 @@
+import PQueue from 'p-queue';
+import { isVaultError } from '../../lib/vault/vault-error';
+import type { Platform } from '../../ports/platform';
+import type { Unsubscribe } from '../../ports/unsubscribe';
+import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from '../error-message';
+import { createStore, type ReadonlyStore } from '../store';
+import {
+  createDeviceSettings,
+  rememberLocation,
+  type DeviceSettingsStore,
+} from './device-settings';
+import { FingerprintUnlock, type FingerprintState } from './fingerprint-unlock';
+import { LockMonitor } from './lock-monitor';
+import type { LockReason } from './lock-policy';
+import type { DriveFault } from './observed-storage';
+import { SessionRegistry } from './session-registry';
+import type { ReadyStatus, SourceStatus } from './source-status';
+import type { UnlockedSession } from './unlocked-session';
+import { VaultOpener, type OpenRequest } from './vault-opener';
+import { createLocationSource, type VaultSource } from './vault-source';
+import { watchLocation } from './watch-location';
+
+export type LockedStatus =
+  | { readonly state: 'checking' }
+  | (ReadyStatus & { readonly fingerprint: FingerprintState })
+  | Extract<SourceStatus, { state: 'driveRemoved' | 'failed' }>;
+
+export type SessionPhase =
+  | { readonly name: 'starting' }
+  | { readonly name: 'choosingLocation'; readonly notice: string | null }
+  | { readonly name: 'creating' | 'unlocked'; readonly source: VaultSource }
+  | { readonly name: 'locked'; readonly source: VaultSource; readonly status: LockedStatus };
+
+/** Decides which of the Location picker, Create Vault, Unlock and the vault the app shows. */
+export class SessionController {
+  readonly settings: DeviceSettingsStore;
+  readonly fingerprint: FingerprintUnlock;
+  readonly mountedSession: ReadonlyStore<UnlockedSession | null>;
+  private readonly phaseStore = createStore<SessionPhase>({ name: 'starting' });
+  readonly phase: ReadonlyStore<SessionPhase> = this.phaseStore;
+  private readonly opener: VaultOpener;
+  private readonly registry: SessionRegistry;
+  /** Inspections and unlocks wait here for each other, and for a lock in progress. */
+  private readonly queue = new PQueue({ concurrency: 1 });
+
+  constructor(
+    private readonly platform: Platform,
+    clearImageCache: () => Promise<void>,
+  ) {
+    this.settings = createDeviceSettings(platform.settingsStore);
+    this.fingerprint = new FingerprintUnlock(platform, this.settings);
+    this.opener = new VaultOpener(platform, this.fingerprint);
+    this.registry = new SessionRegistry(platform, clearImageCache);
+    this.mountedSession = this.registry.mountedSession;
+  }
+
+  /** Purges what a killed process left and opens the last location. The result stops and locks. */
+  startApp(): Unsubscribe {
+    const { volumeMonitor, appLifecycle } = this.platform;
+    void this.queue.add(() => this.restoreLastLocation());
+    const subscriptions = [
+      volumeMonitor.subscribe(() => void this.refreshStatus()),
+      appLifecycle.subscribe((event) => event === 'foreground' && void this.refreshStatus()),
+    ];
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      this.lockVault();
+    };
+  }
+
+  inspectSource(source: VaultSource): Promise<SourceStatus> {
+    return this.queue.add(() => this.opener.inspectSource(source));
+  }
+
+  /** Locks any open vault and shows Unlock for `source`. */
+  openSource(source: VaultSource): Promise<void> {
+    this.lockVault();
+    this.setPhase({ name: 'locked', source, status: { state: 'checking' } });
+    return this.refreshStatus();
+  }
+
+  showCreateVault(source: VaultSource): void {
+    this.lockVault();
+    this.setPhase({ name: 'creating', source });
+  }
+
+  showLocationPicker(notice: string | null = null): void {
+    this.lockVault();
+    this.setPhase({ name: 'choosingLocation', notice });
+  }
+
+  lockVault(): void {
+    this.mountedSession.getState()?.lockVault();
+  }
+
+  /** Reads the locked vault's state again. In any other phase it only waits for pending work. */
+  refreshStatus(): Promise<void> {
+    return this.queue.add(async () => {
+      const phase = this.phase.getState();
+      if (phase.name === 'locked') await this.showStatus(phase.source);
+    });
+  }
+
+  /**
+   * Creates or unlocks the vault at `source`. It resolves with the vault still locked if the
+   * fingerprint prompt was cancelled, or if anything that locks happened meanwhile.
+   */
+  async openVault(source: VaultSource, request: OpenRequest): Promise<void> {
+    const isDriveReadOnly = createStore(false);
+    const monitor = new LockMonitor(this.platform.appLifecycle, this.settings, (reason) => {
+      stopWatching?.();
+      const session = this.mountedSession.getState();
+      if (session?.monitor === monitor) this.handleLock(session, reason);
+    });
+    const onFault = (fault: DriveFault): void =>
+      fault === 'readOnly' ? isDriveReadOnly.setState(true) : monitor.dispatchEvent(fault);
+    const stopWatching = source.location && watchLocation(this.platform, source.location, onFault);
+    const endActivity = monitor.beginActivity();
+
+    await this.queue.add(async () => {
+      const isCurrent = (): boolean => monitor.getLockReason() === null && this.isShowing(source);
+      try {
+        if (!isCurrent()) return;
+        const vault = await this.opener.openVault(source, request, { monitor, onFault });
+        if (!vault) return;
+        await this.rememberSource(source);
+        if (isCurrent()) {
+          this.registry.startSession({ vault, source, isDriveReadOnly, monitor });
+          this.setPhase({ name: 'unlocked', source });
+          return;
+        }
+        await vault.close();
+      } catch (error) {
+        if (!isVaultError(error, 'erased')) throw error;
+        if (this.isShowing(source)) this.showLocationPicker(VAULT_ERROR_MESSAGES.erased);
+      } finally {
+        endActivity();
+        if (this.mountedSession.getState()?.monitor !== monitor) {
+          monitor.dispatchEvent('manualLock');
+          if (this.isShowing(source)) await this.showStatus(source);
+        }
+      }
+    });
+  }
+
+  private handleLock(session: UnlockedSession, reason: LockReason): void {
+    const { source } = session;
+    const state = reason === 'driveRemoved' ? reason : 'checking';
+    // The phase changes first, because it is what hides the content.
+    this.setPhase({ name: 'locked', source, status: { state } });
+    const sessionEnd = this.registry.endSession(session);
+    void this.queue.add(() => sessionEnd, { priority: 1 });
+    if (reason === 'accessRevoked') this.showLocationPicker(STORAGE_ERROR_MESSAGES.accessRevoked);
+    // After an I/O error the drive may read again at once; the message stays until a retry.
+    else if (reason !== 'driveRemoved') void this.refreshStatus();
+  }
+
+  private async restoreLastLocation(): Promise<void> {
+    if (this.phase.getState().name !== 'starting') return;
+    await Promise.allSettled([this.registry.purgeTempFiles(), this.settings.loadSettings()]);
+    const { lastVaultUri, knownLocations } = this.settings.getState();
+    const location = knownLocations.find(({ uri }) => uri === lastVaultUri);
+    if (location) void this.openSource(createLocationSource(this.platform.volumeMonitor, location));
+    else this.showLocationPicker();
+  }
+
+  private async showStatus(source: VaultSource): Promise<void> {
+    const status = await this.opener.inspectSource(source);
+    if (status.state === 'ready') {
+      const fingerprint = await this.fingerprint.checkState(status.vaultId, status.passwordId);
+      if (!this.isShowing(source)) return;
+      this.setPhase({ name: 'locked', source, status: { ...status, fingerprint } });
+      await this.rememberSource(source);
+      return;
+    }
+    if (!this.isShowing(source)) return;
+    if (status.state === 'accessRevoked') {
+      this.showLocationPicker(STORAGE_ERROR_MESSAGES.accessRevoked);
+    } else if (this.phase.getState().name === 'locked') {
+      if (status.state === 'absent') this.showLocationPicker();
+      else this.setPhase({ name: 'locked', source, status });
+    }
+  }
+
+  /** Whether Create Vault or Unlock is showing for `source`. */
+  private isShowing(source: VaultSource): boolean {
+    const phase = this.phase.getState();
+    return (phase.name === 'creating' || phase.name === 'locked') && phase.source === source;
+  }
+
+  private async rememberSource({ location }: VaultSource): Promise<void> {
+    if (!location || location.uri === this.settings.getState().lastVaultUri) return;
+    // A full phone must not keep the user from the vault on the drive.
+    await rememberLocation(this.settings, location).catch(() => undefined);
+  }
+
+  private setPhase(phase: SessionPhase): void {
+    const previousPhase = this.phase.getState();
+    this.phaseStore.setState(phase);
+    if (!('source' in previousPhase)) return;
+    const { source } = previousPhase;
+    if ('source' in phase && phase.source === source) return;
+    void this.queue.add(() => Promise.allSettled([Promise.resolve(source.close?.())]));
+  }
+}

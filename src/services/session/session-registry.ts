@@ -1,0 +1,71 @@
+import type { Platform } from '../../ports/platform';
+import { createStore } from '../store';
+import { discardSessionState } from './session-state';
+import { createUnlockedSession, type UnlockedSession } from './unlocked-session';
+import type { VaultSession } from './vault-session';
+
+type SessionParts = Pick<UnlockedSession, 'vault' | 'source' | 'isDriveReadOnly' | 'monitor'>;
+
+/** A backup has the `vaultId` of its original, so the location is part of a vault's identity. */
+function getVaultKey({ vault, source }: SessionParts): string {
+  return `${vault.vaultId} ${source.location?.uri ?? source.label}`;
+}
+
+/** Starts and ends sessions, and holds what has to outlive one. */
+export class SessionRegistry {
+  /** The session whose screens are mounted. It stays set while its lock handlers run. */
+  readonly mountedSession = createStore<UnlockedSession | null>(null);
+  private readonly exemptFiles = new Set<{ readonly uri: string }>();
+  private readonly waitersByVault = new Map<string, ((session: VaultSession) => void)[]>();
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly clearImageCache: () => Promise<void>,
+  ) {}
+
+  startSession(parts: SessionParts): void {
+    const vaultKey = getVaultKey(parts);
+    const session = createUnlockedSession(
+      {
+        ...parts,
+        waitForUnlockedSession: () => this.waitForSession(vaultKey),
+        exemptTempFile: (uri) => {
+          const exemption = { uri };
+          this.exemptFiles.add(exemption);
+          return () => void this.exemptFiles.delete(exemption);
+        },
+      },
+      this.platform.appLifecycle,
+    );
+    this.mountedSession.setState(session);
+    this.waitersByVault.get(vaultKey)?.forEach((resolve) => resolve(session));
+    this.waitersByVault.delete(vaultKey);
+  }
+
+  /** Never rejects: a step that fails does not prevent the others. */
+  async endSession(session: UnlockedSession): Promise<void> {
+    await session.stopTasks();
+    this.mountedSession.setState(null);
+    await session.vault.close();
+    discardSessionState(session);
+    await Promise.allSettled([
+      new Promise((resolve) => resolve(this.platform.mediaUriProvider.revokeAllUris())),
+      this.purgeTempFiles(),
+      this.clearImageCache(),
+    ]);
+  }
+
+  async purgeTempFiles(): Promise<void> {
+    await this.platform.tempFileStore.purgeFiles([...this.exemptFiles].map(({ uri }) => uri));
+  }
+
+  private waitForSession(vaultKey: string): Promise<VaultSession> {
+    const session = this.mountedSession.getState();
+    if (session && !session.signal.aborted && getVaultKey(session) === vaultKey) {
+      return Promise.resolve(session);
+    }
+    return new Promise((resolve) => {
+      this.waitersByVault.set(vaultKey, [...(this.waitersByVault.get(vaultKey) ?? []), resolve]);
+    });
+  }
+}

@@ -1,0 +1,47 @@
+import { resumeErase, type EraseListener } from '../../lib/vault/erase-vault';
+import { inspectVault, type VaultStatus } from '../../lib/vault/inspect-vault';
+import { locateVault } from '../../lib/vault/locate-vault';
+import type { Platform } from '../../ports/platform';
+import { isStorageError } from '../../ports/storage-error';
+import type { VaultStorage } from '../../ports/vault-storage';
+import type { VaultSource } from './vault-source';
+
+interface ReadableSource {
+  /** Rooted at the directory that holds, or would hold, `header`. */
+  readonly storage: VaultStorage;
+  readonly isReadOnly: boolean;
+}
+
+export type ReadyStatus = ReadableSource & Extract<VaultStatus, { state: 'ready' }>;
+export type AbsentStatus = ReadableSource & { readonly state: 'absent' };
+
+export type SourceStatus =
+  | ReadyStatus
+  | AbsentStatus
+  | { readonly state: 'driveRemoved' }
+  | { readonly state: 'accessRevoked' }
+  | { readonly state: 'failed'; readonly error: unknown };
+
+/** Completes an interrupted erase. Never rejects, and never reports a failure as `absent`. */
+export async function inspectSource(
+  { sodium, volumeMonitor }: Pick<Platform, 'sodium' | 'volumeMonitor'>,
+  source: VaultSource,
+  onErase: EraseListener,
+): Promise<SourceStatus> {
+  try {
+    const accessState = source.location && (await volumeMonitor.getAccessState(source.location));
+    if (accessState === 'driveRemoved' || accessState === 'accessRevoked') {
+      return { state: accessState };
+    }
+    const isReadOnly = source.isReadOnly || accessState === 'readOnly';
+    const storage = await locateVault(source.storage);
+    const status = await inspectVault({ storage, sodium });
+    if (status.state === 'ready') return { ...status, storage, isReadOnly };
+    if (status.state === 'erasing' && !isReadOnly) await resumeErase({ storage, sodium }, onErase);
+    return { state: 'absent', storage, isReadOnly };
+  } catch (error) {
+    if (isStorageError(error, 'driveRemoved', 'ioError')) return { state: 'driveRemoved' };
+    if (isStorageError(error, 'accessRevoked')) return { state: 'accessRevoked' };
+    return { state: 'failed', error };
+  }
+}

@@ -1,0 +1,108 @@
+import { createVault } from '../../lib/vault/create-vault';
+import { getKdfLimits } from '../../lib/vault/password';
+import { unlockVault } from '../../lib/vault/unlock-vault';
+import type { Vault } from '../../lib/vault/vault';
+import { isVaultError, VaultError } from '../../lib/vault/vault-error';
+import type { Platform } from '../../ports/platform';
+import { isStorageError, StorageError } from '../../ports/storage-error';
+import { parseCapture } from '../capture/capture';
+import { UserFacingError } from '../error-message';
+import { FINGERPRINT_INVALIDATED_MESSAGE, type FingerprintUnlock } from './fingerprint-unlock';
+import type { LockMonitor } from './lock-monitor';
+import { createObservedStorage, type DriveFault } from './observed-storage';
+import { inspectSource, type ReadyStatus, type SourceStatus } from './source-status';
+import type { VaultSource } from './vault-source';
+
+export type OpenRequest =
+  | { readonly method: 'create'; readonly name: string; readonly password: string }
+  | { readonly method: 'password'; readonly password: string }
+  | { readonly method: 'fingerprint' };
+
+interface OpenObservers {
+  readonly monitor: LockMonitor;
+  readonly onFault: (fault: DriveFault) => void;
+}
+
+/** Inspects, creates and unlocks vaults, and keeps this phone's data about them consistent. */
+export class VaultOpener {
+  /** Failed attempts, by `vaultId`, that a read-only drive could not record. */
+  private readonly unrecordedAttempts = new Map<string, number>();
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly fingerprint: FingerprintUnlock,
+  ) {}
+
+  async inspectSource(source: VaultSource): Promise<SourceStatus> {
+    const status = await inspectSource(this.platform, source, this.deleteDeviceData);
+    if (status.state !== 'ready') return status;
+    const unrecordedCount = this.unrecordedAttempts.get(status.vaultId) ?? 0;
+    return status.isReadOnly
+      ? { ...status, failedAttempts: status.failedAttempts + unrecordedCount }
+      : status;
+  }
+
+  /** Null if the user cancels the fingerprint prompt. */
+  async openVault(
+    source: VaultSource,
+    request: OpenRequest,
+    { monitor, onFault }: OpenObservers,
+  ): Promise<Vault | null> {
+    const { sodium, device } = this.platform;
+    const status = await this.inspectSource(source);
+    if (status.state === 'failed') throw status.error;
+    if (status.state === 'driveRemoved' || status.state === 'accessRevoked') {
+      throw new StorageError(status.state, `source state is ${status.state}`);
+    }
+    const storage = createObservedStorage(status.storage, onFault);
+    if (request.method === 'create') {
+      const { name, password } = request;
+      const kdfLimits = getKdfLimits(device.isLowRam());
+      return createVault({ storage, sodium }, { name, password, kdfLimits });
+    }
+    if (status.state === 'absent') throw new VaultError('noVault', 'source state is absent');
+
+    const observedStatus = { ...status, storage };
+    if (request.method === 'password') {
+      return this.unlockVault(observedStatus, { password: request.password });
+    }
+    if ((await this.fingerprint.checkState(status.vaultId, status.passwordId)) !== 'enabled') {
+      throw new UserFacingError(FINGERPRINT_INVALIDATED_MESSAGE);
+    }
+    return this.fingerprint.unlockVault(status.vaultId, monitor, (masterKey) =>
+      this.unlockVault(observedStatus, { masterKey }),
+    );
+  }
+
+  private async unlockVault(
+    status: ReadyStatus,
+    credential: Parameters<typeof unlockVault>[1],
+  ): Promise<Vault> {
+    const { storage, isReadOnly, vaultId } = status;
+    try {
+      const environment = { storage, sodium: this.platform.sodium };
+      const options = { isReadOnly, onErase: this.deleteDeviceData };
+      const vault = await unlockVault(environment, credential, options);
+      this.unrecordedAttempts.delete(vaultId);
+      return vault;
+    } catch (error) {
+      // A write-protected drive can be reported as writable until the first write.
+      if (!isReadOnly && isStorageError(error, 'readOnly')) {
+        return this.unlockVault({ ...status, isReadOnly: true }, credential);
+      }
+      if (isReadOnly && 'password' in credential && isVaultError(error, 'wrongPassword')) {
+        this.unrecordedAttempts.set(vaultId, (this.unrecordedAttempts.get(vaultId) ?? 0) + 1);
+      }
+      throw error;
+    }
+  }
+
+  /** An erase also covers the master key and the unencrypted recordings on this phone. */
+  private readonly deleteDeviceData = async (vaultId: string): Promise<void> => {
+    const { tempFileStore } = this.platform;
+    await this.fingerprint.disableUnlock(vaultId);
+    for (const { uri, metadata } of await tempFileStore.listRecordings()) {
+      if (parseCapture(metadata)?.vaultId === vaultId) await tempFileStore.deleteRecording(uri);
+    }
+  };
+}
