@@ -1,0 +1,9 @@
+import type { RandomAccessReader } from '../../../ports/byte-io';
+import type { ItemMetadata } from '../../vault/entities';
+
+export type MediaMetadata = Pick<
+  ItemMetadata,
+  'kind' | 'mime' | 'capturedAt' | 'width' | 'height' | 'durationMs'
+>;
+
+export type ContentReader = Pick<RandomAccessReader, 'sizeBytes' | 'readRange'>;
