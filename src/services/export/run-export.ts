@@ -1,0 +1,171 @@
+import { throwIfAborted } from '../../lib/abort';
+import { runAndClose } from '../../lib/byte-io';
+import { formatCount, formatNumber } from '../../lib/text/format';
+import type { Item } from '../../lib/vault/entities';
+import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import { BLOBS_DIRECTORY, HEADER_FILE } from '../../lib/vault/vault-files';
+import { isStorageError } from '../../ports/storage-error';
+import type { VaultStorage } from '../../ports/vault-storage';
+import { getErrorMessage, UserFacingError } from '../error-message';
+import { checkFreeSpace } from '../free-space';
+import { isItemReadError } from '../item-read-error';
+import { createFileTracker } from '../progress-tracker';
+import { runConcurrently } from '../run-concurrently';
+import type { OperationContext } from '../session/vault-session';
+import { listTreeItems, type ExportTree } from './export-tree';
+import { NameAllocator } from './file-names';
+import { OutputError, throwOutputError } from './output-error';
+
+const FILE_CONCURRENCY = 3;
+/** Failures of the destination that the next file may not have. */
+const SINGLE_FILE_CODES = ['fileTooLarge', 'ioError'];
+
+/** `runExport` records its results here. Running the job again continues with the other items. */
+export interface ExportJob {
+  readonly tree: ExportTree;
+  readonly output: VaultStorage;
+  readonly exportedItems: Set<Item>;
+  /** Messages for the user. */
+  readonly failures: Map<Item, string>;
+}
+
+interface OutputFile {
+  readonly item: Item;
+  readonly directoryPath: string;
+  readonly fileName: string;
+  readonly names: NameAllocator;
+}
+
+export function createExportJob(tree: ExportTree, output: VaultStorage): ExportJob {
+  return { tree, output, exportedItems: new Set(), failures: new Map() };
+}
+
+/** "12 files exported, 1 failed" */
+export function formatExportSummary({ exportedItems, failures }: ExportJob): string {
+  const summary = `${formatCount(exportedItems.size, 'file')} exported`;
+  return failures.size > 0 ? `${summary}, ${formatNumber(failures.size)} failed` : summary;
+}
+
+function joinPath(directoryPath: string, name: string): string {
+  return directoryPath ? `${directoryPath}/${name}` : name;
+}
+
+/** Null for a vault's directory, which must never receive plaintext. */
+async function openDirectory(output: VaultStorage, path: string): Promise<NameAllocator | null> {
+  await output.createDirectory(path).catch(throwOutputError);
+  const entries = await output.listFiles(path).catch(throwOutputError);
+  const isVault = [HEADER_FILE, BLOBS_DIRECTORY].every((name) =>
+    entries.some((entry) => entry.name === name),
+  );
+  return isVault ? null : new NameAllocator(entries);
+}
+
+/** Creates the directories of `job`, and names the files of the items that satisfy `isPending`. */
+async function planFiles(
+  { tree, output }: ExportJob,
+  isPending: (item: Item) => boolean,
+  signal: AbortSignal,
+): Promise<{ files: OutputFile[]; directoryPaths: string[] }> {
+  const files: OutputFile[] = [];
+  const directoryPaths: string[] = [];
+
+  async function planDirectory(
+    { items, subfolders }: ExportTree,
+    directoryPath: string,
+    names: NameAllocator,
+  ): Promise<void> {
+    throwIfAborted(signal);
+    directoryPaths.push(directoryPath);
+    for (const subfolder of subfolders) {
+      for (let childNames = null; !childNames;) {
+        const childPath = joinPath(directoryPath, names.reserveDirectoryName(subfolder.name));
+        childNames = await openDirectory(output, childPath);
+        if (childNames) await planDirectory(subfolder, childPath, childNames);
+      }
+    }
+    // Numbered names come last, so that none takes the original name of another item.
+    const pendingItems = items.filter(isPending);
+    const originalNames = pendingItems.map(({ name }) => names.reserveName(name));
+    pendingItems.forEach((item, itemIndex) => {
+      const fileName = originalNames[itemIndex] ?? names.reserveNumberedName(item.name);
+      files.push({ item, directoryPath, fileName, names });
+    });
+  }
+
+  const rootNames = await openDirectory(output, '');
+  if (!rootNames) throw new UserFacingError('This folder holds a vault. Choose another one.');
+  await planDirectory(tree, '', rootNames);
+  return { files, directoryPaths };
+}
+
+/** The file gets its name only after the whole blob has authenticated and the copy is synced. */
+async function writeFile(
+  vault: Vault,
+  output: VaultStorage,
+  { item, directoryPath, fileName, names }: OutputFile,
+  options: TransferOptions,
+): Promise<void> {
+  const tempPath = joinPath(directoryPath, `keepstick-${vault.createId()}.partial`);
+  const renameFile = (newName: string): Promise<void> =>
+    output
+      .renameFile(tempPath, newName)
+      .catch((error: unknown) =>
+        isStorageError(error, 'alreadyExists')
+          ? renameFile(names.reserveNumberedName(item.name))
+          : throwOutputError(error),
+      );
+  try {
+    await runAndClose(
+      await output.writeTempFile(tempPath).catch(throwOutputError),
+      async (file) => {
+        let offset = 0;
+        const writeChunk = async (chunk: Uint8Array): Promise<void> => {
+          await file.writeRange(offset, chunk).catch(throwOutputError);
+          offset += chunk.length;
+        };
+        await vault.streamItem(item, writeChunk, options);
+        await file.syncFile().catch(throwOutputError);
+      },
+    );
+    await renameFile(fileName);
+  } catch (error) {
+    await output.deleteFile(tempPath).catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Never overwrites a file. An item that is damaged or too large fails alone. */
+export async function runExport(
+  vault: Vault,
+  job: ExportJob,
+  context: OperationContext,
+): Promise<void> {
+  const { output, exportedItems, failures } = job;
+  const { signal } = context;
+  const isPending = (item: Item): boolean => !exportedItems.has(item) && !failures.has(item);
+  const pendingItems = listTreeItems(job.tree).filter(isPending);
+  const requiredBytes = pendingItems.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  await output.createDirectory('').catch(throwOutputError);
+  await checkFreeSpace(output, requiredBytes).catch(throwOutputError);
+
+  const { files, directoryPaths } = await planFiles(job, isPending, signal);
+  const trackFile = createFileTracker(pendingItems, context);
+  await runConcurrently(files, FILE_CONCURRENCY, async (file) => {
+    throwIfAborted(signal);
+    try {
+      await trackFile(file.item, (onProgress) =>
+        writeFile(vault, output, file, { signal, onProgress }),
+      );
+      exportedItems.add(file.item);
+    } catch (error) {
+      throwIfAborted(signal);
+      const isSingleFileError =
+        error instanceof OutputError
+          ? SINGLE_FILE_CODES.includes(error.code)
+          : isItemReadError(error);
+      if (!isSingleFileError) throw error;
+      failures.set(file.item, getErrorMessage(error));
+    }
+  });
+  for (const path of directoryPaths) await output.syncDirectory(path).catch(throwOutputError);
+}

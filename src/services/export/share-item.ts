@@ -1,0 +1,40 @@
+import { throwIfAborted } from '../../lib/abort';
+import type { Item } from '../../lib/vault/entities';
+import type { Platform } from '../../ports/platform';
+import { UserFacingError } from '../error-message';
+import { createFileTracker } from '../progress-tracker';
+import type { VaultSession } from '../session/vault-session';
+import { toSafeFileName } from './file-names';
+
+function throwTempFileError(cause: unknown): never {
+  throw new UserFacingError('The file could not be prepared. Check the free space on this phone.', {
+    cause,
+  });
+}
+
+/** Offers a decrypted copy to other apps, and deletes it when the share sheet returns. */
+export async function shareItem(
+  { tempFileStore, fileExporter }: Pick<Platform, 'tempFileStore' | 'fileExporter'>,
+  session: VaultSession,
+  item: Item,
+): Promise<void> {
+  const file = await tempFileStore.createFile(toSafeFileName(item.name)).catch(throwTempFileError);
+  try {
+    await session.runOperation({ title: 'Preparing' }, async (context) => {
+      const appendChunk = (chunk: Uint8Array): Promise<void> =>
+        file.appendBytes(chunk).catch(throwTempFileError);
+      const trackFile = createFileTracker([item], context);
+      await trackFile(item, (onProgress) =>
+        session.vault.streamItem(item, appendChunk, { signal: context.signal, onProgress }),
+      );
+      await file.close().catch(throwTempFileError);
+      throwIfAborted(context.signal);
+    });
+    const endExemption = session.exemptTempFile(file.uri);
+    await session
+      .runSystemUi(() => fileExporter.shareFile(file.uri, item.mime))
+      .finally(endExemption);
+  } finally {
+    await file.deleteFile();
+  }
+}

@@ -1,0 +1,21 @@
+import { formatBytes } from '../lib/text/format';
+import { StorageError } from '../ports/storage-error';
+import type { VaultStorage } from '../ports/vault-storage';
+
+/** A `driveFull` that was predicted before anything was written. `message` is for the user. */
+export class InsufficientSpaceError extends StorageError {
+  constructor(requiredBytes: number, freeBytes: number) {
+    super(
+      'driveFull',
+      `${formatBytes(requiredBytes)} is needed and ${formatBytes(freeBytes)} is free.`,
+    );
+  }
+}
+
+/** Passes when the free space is unknown; a write then reports a full drive itself. */
+export async function checkFreeSpace(storage: VaultStorage, requiredBytes: number): Promise<void> {
+  const freeBytes = await storage.getFreeSpace();
+  if (freeBytes !== null && freeBytes < requiredBytes) {
+    throw new InsufficientSpaceError(requiredBytes, freeBytes);
+  }
+}

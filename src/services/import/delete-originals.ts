@@ -1,0 +1,140 @@
+import { throwIfAborted } from '../../lib/abort';
+import type { Item } from '../../lib/vault/entities';
+import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import type { Platform } from '../../ports/platform';
+import { isStorageError } from '../../ports/storage-error';
+import { isItemReadError } from '../item-read-error';
+import { createFileTracker } from '../progress-tracker';
+import type { OperationContext } from '../session/vault-session';
+import {
+  hasSizeMismatch,
+  type ImportEntry,
+  type ImportJob,
+  type OriginalOutcome,
+} from './import-job';
+import { hashSource } from './open-source';
+import { SourceError } from './source-error';
+
+interface Dependencies extends Pick<Platform, 'sodium' | 'sourceReader' | 'sourceDeleter'> {
+  readonly vault: Vault;
+}
+
+export interface ReadBackResult {
+  /** Empty if any copy is damaged: a drive that lost one write cannot be trusted with the rest. */
+  readonly verifiedEntryIndices: readonly number[];
+  /** False if a copy may have been read from the phone's cache instead of the drive. */
+  readonly isCacheBypassed: boolean;
+}
+
+function isStored({ status, originalOutcome }: ImportEntry): boolean {
+  return (status === 'imported' || status === 'skipped') && !originalOutcome;
+}
+
+function getStoredItem(vault: Vault, { itemId }: ImportEntry): Item | null {
+  const item = itemId ? vault.getItem(itemId) : undefined;
+  return item && !item.deletedAt ? item : null;
+}
+
+/** The entry's item, or the reason why its original must stay. */
+async function checkEligibility(
+  { vault, sourceDeleter }: Dependencies,
+  entry: ImportEntry,
+): Promise<Item | OriginalOutcome> {
+  if (hasSizeMismatch(entry)) return 'differs';
+  const isAllowed = await sourceDeleter.canDeleteSource(entry.source.uri).catch(() => false);
+  return isAllowed ? (getStoredItem(vault, entry) ?? 'notInVault') : 'notAllowed';
+}
+
+/** Whether "Delete originals from phone?" applies to any entry. */
+export async function canDeleteOriginals(
+  dependencies: Dependencies,
+  job: ImportJob,
+  signal: AbortSignal,
+): Promise<boolean> {
+  if (job.damagedItemIds.size > 0) return false;
+  for (const entry of job.getEntries().filter(isStored)) {
+    if (signal.aborted) break;
+    if (typeof (await checkEligibility(dependencies, entry)) === 'object') return true;
+  }
+  return false;
+}
+
+/** Reads back the copy of every original that may be deleted. Deletes nothing. */
+export async function readBackCopies(
+  dependencies: Dependencies,
+  job: ImportJob,
+  context: OperationContext,
+): Promise<ReadBackResult> {
+  const { signal } = context;
+  const sources = job
+    .getEntries()
+    .filter(isStored)
+    .map(({ source }) => source);
+  const trackFile = createFileTracker(sources, context);
+  const verifiedEntryIndices: number[] = [];
+  let isCacheBypassed = true;
+
+  for (const entryIndex of job.findEntryIndices(isStored)) {
+    throwIfAborted(signal);
+    const entry = job.getEntry(entryIndex);
+    await trackFile(entry.source, async (onProgress) => {
+      const item = await checkEligibility(dependencies, entry);
+      if (typeof item === 'string') return job.updateEntry(entryIndex, { originalOutcome: item });
+      try {
+        const result = await dependencies.vault.verifyItem(item, { signal, onProgress });
+        isCacheBypassed &&= result.isCacheBypassed;
+        verifiedEntryIndices.push(entryIndex);
+      } catch (error) {
+        if (!isItemReadError(error)) throw error;
+        job.markDamaged(entryIndex, item.id);
+      }
+    });
+  }
+  return {
+    verifiedEntryIndices: job.damagedItemIds.size > 0 ? [] : verifiedEntryIndices,
+    isCacheBypassed,
+  };
+}
+
+async function deleteOriginal(
+  dependencies: Dependencies,
+  entry: ImportEntry,
+  options: TransferOptions,
+): Promise<OriginalOutcome> {
+  try {
+    // The question can be answered long after the import, when the original has been edited.
+    const contentHash = await hashSource(dependencies, entry.source.uri, options);
+    const item = getStoredItem(dependencies.vault, entry);
+    if (!item) return 'notInVault';
+    if (item.contentHash !== contentHash) return 'differs';
+    throwIfAborted(options.signal);
+    await dependencies.sourceDeleter.deleteSource(entry.source.uri);
+    return 'deleted';
+  } catch (error) {
+    if (error instanceof SourceError || isStorageError(error)) return 'failed';
+    throw error;
+  }
+}
+
+/** Deletes the originals whose copies were read back, and records each `originalOutcome`. */
+export async function deleteOriginals(
+  dependencies: Dependencies,
+  job: ImportJob,
+  { verifiedEntryIndices }: ReadBackResult,
+  context: OperationContext,
+): Promise<void> {
+  const sources = verifiedEntryIndices.map((entryIndex) => job.getEntry(entryIndex).source);
+  const trackFile = createFileTracker(sources, context);
+  // A file that was picked twice has two entries.
+  const deletedUris = new Set<string>();
+  for (const entryIndex of verifiedEntryIndices) {
+    const entry = job.getEntry(entryIndex);
+    const originalOutcome = await trackFile(entry.source, async (onProgress) =>
+      deletedUris.has(entry.source.uri)
+        ? 'deleted'
+        : deleteOriginal(dependencies, entry, { signal: context.signal, onProgress }),
+    );
+    if (originalOutcome === 'deleted') deletedUris.add(entry.source.uri);
+    job.updateEntry(entryIndex, { originalOutcome });
+  }
+}

@@ -1,0 +1,62 @@
+import { createMemoryReader, createReaderStream } from '../../lib/byte-io';
+import type { MediaMetadata } from '../../lib/media/metadata/media-metadata';
+import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
+import type { ByteStream } from '../../ports/byte-io';
+import type { MediaSource } from '../../ports/media-decoder';
+import type { SourceFile } from '../../ports/source-files';
+import type { OpenSource } from './open-source';
+
+const INITIAL_PREFIX_BYTES = 512 * 1024;
+/** Holds most photos whole. */
+export const MAX_PREFIX_BYTES = 8 * 1024 * 1024;
+
+interface SourceDescription {
+  readonly metadata: MediaMetadata;
+  readonly hasPartialMetadata: boolean;
+  /** The whole content, including any bytes that were consumed to describe it. */
+  readonly content: ByteStream;
+  /** Null if the preview can only be made later, from the stored item. */
+  readonly previewSource: MediaSource | null;
+}
+
+async function readPrefix(stream: ByteStream): Promise<Uint8Array> {
+  let buffer = new Uint8Array(INITIAL_PREFIX_BYTES);
+  let length = 0;
+  while (length < MAX_PREFIX_BYTES) {
+    if (length === buffer.length) {
+      const largerBuffer = new Uint8Array(length * 4);
+      largerBuffer.set(buffer);
+      buffer = largerBuffer;
+    }
+    const byteCount = await stream.readBytes(buffer.subarray(length));
+    if (byteCount === 0) break;
+    length += byteCount;
+  }
+  return buffer.subarray(0, length);
+}
+
+export async function describeSource(
+  source: OpenSource,
+  { uri, name }: SourceFile,
+): Promise<SourceDescription> {
+  if (source.reader) {
+    const metadata = await readMediaMetadata(source.reader, name);
+    return { metadata, hasPartialMetadata: false, content: source, previewSource: { uri } };
+  }
+
+  // A pipe may be readable only once.
+  const prefix = await readPrefix(source);
+  const isComplete = prefix.length < MAX_PREFIX_BYTES;
+  const metadata = await readMediaMetadata(createMemoryReader(prefix), name);
+  const prefixStream = createReaderStream(createMemoryReader(prefix));
+  return {
+    metadata,
+    hasPartialMetadata: !isComplete,
+    content: {
+      readBytes: async (target) =>
+        (await prefixStream.readBytes(target)) || (isComplete ? 0 : source.readBytes(target)),
+      close: () => source.close(),
+    },
+    previewSource: isComplete && metadata.kind === 'photo' ? { bytes: prefix } : null,
+  };
+}

@@ -1,0 +1,89 @@
+import { throwIfAborted } from '../../lib/abort';
+import { createReaderStream, runAndClose } from '../../lib/byte-io';
+import { createContentHasher } from '../../lib/vault/crypto/content-hasher';
+import type { TransferOptions } from '../../lib/vault/vault';
+import type { ByteStream, RandomAccessReader } from '../../ports/byte-io';
+import type { Platform } from '../../ports/platform';
+import type { SourceReader } from '../../ports/source-files';
+import { throwSourceError } from './source-error';
+
+const READ_BYTES = 1024 * 1024;
+
+/** Reads reject with `SourceError`, and `close` never rejects. */
+export interface OpenSource extends ByteStream {
+  /** Null if the source is not seekable. */
+  readonly reader: RandomAccessReader | null;
+}
+
+/** Another app can stall a call indefinitely, and a lock must not wait for it. */
+async function runUntilAborted<Result>(
+  signal: AbortSignal | undefined,
+  task: () => Promise<Result>,
+  discardResult?: (result: Result) => unknown,
+): Promise<Result> {
+  throwIfAborted(signal);
+  const promise = task();
+  await new Promise<void>((resolve) => {
+    const stopWaiting = (): void => {
+      signal?.removeEventListener('abort', stopWaiting);
+      resolve();
+    };
+    signal?.addEventListener('abort', stopWaiting);
+    promise.then(stopWaiting, stopWaiting);
+  });
+  if (signal?.aborted) promise.then(discardResult).catch(() => undefined);
+  throwIfAborted(signal);
+  return promise.catch(throwSourceError);
+}
+
+export async function openSource(
+  sourceReader: SourceReader,
+  uri: string,
+  signal: AbortSignal | undefined,
+): Promise<OpenSource> {
+  const closeFile = (file: Pick<ByteStream, 'close'> | null): unknown => file?.close();
+  const file = await runUntilAborted(signal, () => sourceReader.openRandomAccess(uri), closeFile);
+  if (file) {
+    const reader: RandomAccessReader = {
+      sizeBytes: file.sizeBytes,
+      readRange: (offset, target) => file.readRange(offset, target).catch(throwSourceError),
+      close: () => file.close(),
+    };
+    return { ...createReaderStream(reader), reader };
+  }
+
+  const stream = await runUntilAborted(signal, () => sourceReader.openStream(uri), closeFile);
+  // An abandoned read may still complete, so it never receives the caller's buffer.
+  const buffer = new Uint8Array(READ_BYTES);
+  return {
+    reader: null,
+    async readBytes(target) {
+      const range = buffer.subarray(0, target.length);
+      const byteCount = await runUntilAborted(signal, () => stream.readBytes(range));
+      target.set(buffer.subarray(0, byteCount));
+      return byteCount;
+    },
+    close() {
+      stream.close().catch(() => undefined);
+      return Promise.resolve();
+    },
+  };
+}
+
+/** The `contentHash` that the source would have as an item. */
+export async function hashSource(
+  { sodium, sourceReader }: Pick<Platform, 'sodium' | 'sourceReader'>,
+  uri: string,
+  { signal, onProgress }: TransferOptions,
+): Promise<string> {
+  return runAndClose(await openSource(sourceReader, uri, signal), async (source) => {
+    const hasher = createContentHasher(sodium);
+    const buffer = new Uint8Array(Math.min(READ_BYTES, source.reader?.sizeBytes || READ_BYTES));
+    for (let byteCount; (byteCount = await source.readBytes(buffer)) > 0;) {
+      throwIfAborted(signal);
+      hasher.updateHash(buffer.subarray(0, byteCount));
+      onProgress?.(byteCount);
+    }
+    return hasher.finalizeHash();
+  });
+}

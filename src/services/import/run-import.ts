@@ -1,0 +1,71 @@
+import { throwIfAborted } from '../../lib/abort';
+import { runAndClose } from '../../lib/byte-io';
+import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
+import type { Vault } from '../../lib/vault/vault';
+import { isVaultError } from '../../lib/vault/vault-error';
+import type { OperationContext } from '../session/vault-session';
+import { importEntries, markImported, type ImportDependencies } from './import-entries';
+import type { ImportJob } from './import-job';
+import { scanDirectory } from './scan-directory';
+
+/** A blob that was complete when the drive was pulled is re-indexed at the next unlock. */
+function adoptRecoveredItems(vault: Vault, job: ImportJob): void {
+  job.getEntries().forEach(({ status, itemId }, entryIndex) => {
+    const item = status === 'waiting' && itemId && vault.getItem(itemId);
+    if (item) markImported(job, entryIndex, item);
+  });
+}
+
+/** An unseekable source is seekable once stored, which reaches the metadata at its end. */
+async function completeMetadata(vault: Vault, job: ImportJob, signal: AbortSignal): Promise<void> {
+  for (const entryIndex of job.findEntryIndices((entry) => entry.hasPartialMetadata)) {
+    throwIfAborted(signal);
+    const { itemId, source } = job.getEntry(entryIndex);
+    const item = itemId && vault.getItem(itemId);
+    if (!item) continue;
+    try {
+      const reader = await vault.openItem(item);
+      const patch = await runAndClose(reader, () => readMediaMetadata(reader, source.name));
+      await vault.commitEdits(() => [{ type: 'updateItems', ids: [item.id], patch }]);
+    } catch (error) {
+      if (!isVaultError(error, 'blobDamaged')) throw error;
+      job.markDamaged(entryIndex, item.id);
+    }
+    job.updateEntry(entryIndex, { hasPartialMetadata: false });
+  }
+}
+
+/**
+ * Runs `job` until nothing waits, including sources added meanwhile. An unreadable source fails
+ * only its entry. After a rejection the job can run again, in this session or a later one, and
+ * stores no source twice.
+ */
+export async function runImport(
+  dependencies: ImportDependencies,
+  job: ImportJob,
+  context: OperationContext,
+): Promise<void> {
+  const { vault } = dependencies;
+  await vault.waitUntilLoaded();
+  await vault.waitUntilIdle();
+  adoptRecoveredItems(vault, job);
+  try {
+    do {
+      for (let request; (request = job.getPendingDirectory());) {
+        job.completeDirectory(await scanDirectory(dependencies, request, context));
+      }
+      await importEntries(dependencies, job, context);
+      await completeMetadata(vault, job, context.signal);
+      for (const folder of job.pendingFolders) {
+        throwIfAborted(context.signal);
+        await vault.ensureFolderPath(folder.folderId, folder.folderPath);
+        job.pendingFolders.delete(folder);
+      }
+    } while (job.hasPendingWork());
+  } finally {
+    job.getEntries().forEach(({ status }, entryIndex) => {
+      const isUnfinished = status === 'importing' || status === 'written';
+      if (isUnfinished) job.updateEntry(entryIndex, { status: 'waiting' });
+    });
+  }
+}

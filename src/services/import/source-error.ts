@@ -1,0 +1,21 @@
+import { isAbortError } from '../../lib/abort';
+import { isStorageError, type StorageErrorCode } from '../../ports/storage-error';
+import { UserFacingError } from '../error-message';
+
+const SOURCE_ERROR_MESSAGES: Partial<Record<StorageErrorCode, string>> = {
+  accessRevoked: 'Keepstick is not allowed to read it.',
+  driveRemoved: 'Its drive was removed.',
+  notFound: 'It was not found.',
+};
+
+/** A failure of one source. Unlike a `StorageError`, it neither stops the import nor locks. */
+export class SourceError extends UserFacingError {
+  constructor(cause: unknown) {
+    const message = isStorageError(cause) ? SOURCE_ERROR_MESSAGES[cause.code] : undefined;
+    super(message ?? 'It could not be read.', { cause });
+  }
+}
+
+export function throwSourceError(cause: unknown): never {
+  throw isAbortError(cause) ? cause : new SourceError(cause);
+}

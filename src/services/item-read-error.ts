@@ -1,0 +1,7 @@
+import { isVaultError } from '../lib/vault/vault-error';
+import { isStorageError } from '../ports/storage-error';
+
+/** Whether a failed read of an item concerns only that item, so that others are worth trying. */
+export function isItemReadError(error: unknown): boolean {
+  return isVaultError(error, 'blobDamaged') || isStorageError(error, 'ioError');
+}

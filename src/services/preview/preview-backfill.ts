@@ -1,0 +1,105 @@
+import type { Platform } from '../../ports/platform';
+import type { Unsubscribe } from '../../ports/unsubscribe';
+import { defineSessionState } from '../session/session-state';
+import type { OperationContext, VaultSession } from '../session/vault-session';
+import { isPreviewMissing, PREVIEW_BATCH_SIZE, regeneratePreviews } from './regenerate-previews';
+import { loadUndecodableItems } from './undecodable-items';
+
+type BackfillPorts = Pick<
+  Platform,
+  'mediaDecoder' | 'mediaUriProvider' | 'tempFileStore' | 'settingsStore'
+>;
+
+/** Gives each item at most one attempt per session. */
+class PreviewBackfill {
+  private readonly seenItemIds = new Set<string>();
+  private readonly queuedItemIds: string[] = [];
+  private ports: BackfillPorts | null = null;
+  private isRunning = false;
+  private pauseCount = 0;
+
+  constructor(private readonly session: VaultSession) {}
+
+  start(ports: BackfillPorts): void {
+    if (this.ports) return;
+    this.ports = ports;
+    const { vault, signal } = this.session;
+    const scanIndex = (): void => {
+      if (vault.getLoadState() !== 'loaded') return;
+      this.enqueueItems(
+        vault
+          .getIndex()
+          .items.filter(isPreviewMissing)
+          .map(({ id }) => id),
+      );
+    };
+    const unsubscribe = vault.subscribe((itemChanges) => {
+      if (!itemChanges) return scanIndex();
+      this.enqueueItems(
+        itemChanges.flatMap(({ after }) => (after && isPreviewMissing(after) ? after.id : [])),
+      );
+    });
+    signal.addEventListener('abort', unsubscribe);
+    scanIndex();
+  }
+
+  pause(): Unsubscribe {
+    this.pauseCount++;
+    return () => {
+      this.pauseCount--;
+      this.enqueueItems([]);
+    };
+  }
+
+  enqueueItems(itemIds: readonly string[]): void {
+    for (const itemId of itemIds) {
+      if (!this.seenItemIds.has(itemId)) this.queuedItemIds.push(itemId);
+      this.seenItemIds.add(itemId);
+    }
+    const { ports, session } = this;
+    if (!ports || this.isRunning || !this.hasWork()) return;
+    this.isRunning = true;
+    // A failure, such as a full drive, leaves `isRunning` set, which ends this session's attempts.
+    session
+      .runOperation({ title: null }, (context) => this.drainQueue(ports, context))
+      .catch(() => undefined);
+  }
+
+  private hasWork(): boolean {
+    const { vault, signal } = this.session;
+    const isWritable = !signal.aborted && vault.getViewOnlyReason() === null;
+    return isWritable && this.pauseCount === 0 && this.queuedItemIds.length > 0;
+  }
+
+  private async drainQueue(ports: BackfillPorts, context: OperationContext): Promise<void> {
+    const { vault } = this.session;
+    await vault.waitUntilIdle();
+    const undecodableItems = await loadUndecodableItems(ports.settingsStore, vault.vaultId);
+    const dependencies = { vault, mediaDecoder: ports.mediaDecoder, mediaPorts: ports };
+    while (this.hasWork()) {
+      const items = this.queuedItemIds
+        .splice(0, PREVIEW_BATCH_SIZE)
+        .flatMap((itemId) => vault.getItem(itemId) ?? [])
+        .filter((item) => !undecodableItems.hasItem(item));
+      await undecodableItems.addItems(await regeneratePreviews(dependencies, items, context));
+    }
+    this.isRunning = false;
+  }
+}
+
+const getBackfill = defineSessionState((session) => new PreviewBackfill(session));
+
+/** Until the session locks, adds missing thumbnails and hashes in the background. */
+export function startPreviewBackfill(ports: BackfillPorts, session: VaultSession): void {
+  getBackfill(session).start(ports);
+}
+
+/** Leaves the drive and the decoder to an import, until the returned function is called. */
+export function pausePreviewBackfill(session: VaultSession): Unsubscribe {
+  return getBackfill(session).pause();
+}
+
+/** Replaces a thumbnail that turned out to be damaged. */
+export function requestPreview(session: VaultSession, itemId: string): void {
+  getBackfill(session).enqueueItems([itemId]);
+}

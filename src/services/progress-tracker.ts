@@ -1,0 +1,41 @@
+import type { OperationContext } from './session/vault-session';
+
+type ByteCountListener = (byteCount: number) => void;
+
+/** Runs the transfer of one file. However it ends, the file then counts with `sizeBytes`. */
+export type FileTracker = <Result>(
+  file: { readonly name: string; readonly sizeBytes: number | null },
+  transferFile: (onProgress: ByteCountListener) => Promise<Result>,
+) => Promise<Result>;
+
+/** Combines the progress of the possibly overlapping transfers of `files`. */
+export function createFileTracker(
+  files: readonly { readonly sizeBytes: number | null }[],
+  { reportProgress }: OperationContext,
+): FileTracker {
+  const totalBytes = files.reduce((sum, { sizeBytes }) => sum + (sizeBytes ?? 0), 0);
+  const activeFiles: { readonly name: string }[] = [];
+  let completedCount = 0;
+  let completedBytes = 0;
+
+  return async (file, transferFile) => {
+    let remainingBytes = file.sizeBytes ?? 0;
+    const addBytes: ByteCountListener = (byteCount) => {
+      const countedBytes = Math.min(byteCount, remainingBytes);
+      remainingBytes -= countedBytes;
+      completedBytes += countedBytes;
+      const currentName = (activeFiles[0] ?? file).name;
+      const totalCount = files.length;
+      reportProgress({ currentName, completedCount, totalCount, completedBytes, totalBytes });
+    };
+    activeFiles.push(file);
+    addBytes(0);
+    try {
+      return await transferFile(addBytes);
+    } finally {
+      activeFiles.splice(activeFiles.indexOf(file), 1);
+      completedCount++;
+      addBytes(remainingBytes);
+    }
+  };
+}
