@@ -1,0 +1,128 @@
+import { existsSync, lstatSync, statSync, type Stats } from 'node:fs';
+import * as fs from 'node:fs/promises';
+import { dirname, join, resolve, sep } from 'node:path';
+import { StorageError } from '../../src/ports/storage-error';
+import type { VaultStorage, WritableFile } from '../../src/ports/vault-storage';
+import { openDirectFile } from './node-direct-file';
+import { toStorageError, wrapFileHandle, type FileOperationRunner } from './node-file';
+
+/** Windows, and some FUSE and network file systems, cannot sync a directory. */
+const UNSUPPORTED_SYNC_CODES = ['EINVAL', 'EISDIR', 'ENOSYS', 'ENOTSUP', 'EPERM'];
+
+function checkSegment(segment: string): string {
+  if (segment === '..' || segment.includes('/') || segment.includes(sep)) {
+    throw new StorageError('ioError', `path segment ${JSON.stringify(segment)} is not a file name`);
+  }
+  return segment;
+}
+
+async function getLinkStats(path: string): Promise<Stats | null> {
+  try {
+    return await fs.lstat(path);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+    throw error;
+  }
+}
+
+async function syncDirectory(path: string): Promise<void> {
+  try {
+    const handle = await fs.open(path, 'r');
+    await handle.sync().finally(() => handle.close());
+  } catch (error) {
+    if (!UNSUPPORTED_SYNC_CODES.includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
+  }
+}
+
+/** `directory` need not exist before `createDirectory('')`. */
+export function createNodeVaultStorage(directory: string): VaultStorage {
+  const root = resolve(directory);
+  let deviceId = existsSync(root) ? statSync(root).dev : null;
+
+  const resolvePath = (path: string): string => join(root, ...path.split('/').map(checkSegment));
+
+  /** An unmounted drive leaves either no root, or a mount point on another device. */
+  async function throwIfRemoved(): Promise<void> {
+    if (deviceId === null) return;
+    const stats = await fs.stat(root).catch(() => null);
+    if (stats?.dev !== deviceId) throw new StorageError('driveRemoved', `${root} is not mounted`);
+  }
+
+  const runOperation: FileOperationRunner = async (operation) => {
+    try {
+      return await operation();
+    } catch (error) {
+      await throwIfRemoved();
+      throw toStorageError(error);
+    }
+  };
+
+  async function openFile(path: string, flags: string): Promise<WritableFile> {
+    const handle = await fs.open(resolvePath(path), flags);
+    try {
+      const stats = await handle.stat();
+      if (stats.isDirectory()) throw new StorageError('ioError', `${path} is a directory`);
+      return wrapFileHandle(handle, stats.size, runOperation);
+    } catch (error) {
+      await handle.close();
+      throw error;
+    }
+  }
+
+  return {
+    listFiles: (directoryPath) =>
+      runOperation(async () => {
+        const path = resolvePath(directoryPath);
+        const names = await fs.readdir(path);
+        const entries = names.flatMap((name) => {
+          // For thousands of entries, the thread pool would cost several times the system calls.
+          const stats = lstatSync(join(path, name), { throwIfNoEntry: false });
+          if (!stats) return [];
+          const isDirectory = stats.isDirectory();
+          return [{ name, isDirectory, sizeBytes: isDirectory ? 0 : stats.size }];
+        });
+        await throwIfRemoved();
+        return entries;
+      }),
+    readFile: (path, options) =>
+      runOperation(async () => {
+        const directFile = options?.bypassCache
+          ? await openDirectFile(resolvePath(path), runOperation)
+          : null;
+        return directFile ?? { ...(await openFile(path, 'r')), isCacheBypassed: false };
+      }),
+    writeTempFile: (path) =>
+      runOperation(async () =>
+        wrapFileHandle(await fs.open(resolvePath(path), 'wx+'), 0, runOperation),
+      ),
+    openFile: (path) => runOperation(() => openFile(path, 'r+')),
+    renameFile: (path, newName) =>
+      runOperation(async () => {
+        const oldPath = resolvePath(path);
+        const newPath = join(dirname(oldPath), checkSegment(newName));
+        // Node has no RENAME_NOREPLACE, and FAT has no hard links.
+        if (await getLinkStats(newPath))
+          throw new StorageError('alreadyExists', `${newPath} exists`);
+        await fs.rename(oldPath, newPath);
+      }),
+    deleteFile: (path) =>
+      runOperation(async () => {
+        const absolutePath = resolvePath(path);
+        const stats = await fs.lstat(absolutePath);
+        await (stats.isDirectory() ? fs.rmdir(absolutePath) : fs.unlink(absolutePath));
+      }),
+    async getFreeSpace() {
+      await throwIfRemoved();
+      const stats = await fs.statfs(root).catch(() => null);
+      // A file system that does not implement statfs reports zero blocks.
+      return stats?.blocks ? stats.bavail * stats.bsize : null;
+    },
+    createDirectory: (directoryPath) =>
+      runOperation(async () => {
+        await throwIfRemoved();
+        await fs.mkdir(resolvePath(directoryPath), { recursive: true });
+        deviceId ??= (await fs.stat(root)).dev;
+      }),
+    syncDirectory: (directoryPath) => runOperation(() => syncDirectory(resolvePath(directoryPath))),
+  };
+}

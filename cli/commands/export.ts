@@ -1,0 +1,65 @@
+import { existsSync, realpathSync } from 'node:fs';
+import { dirname, join, resolve } from 'node:path';
+import { Command } from 'commander';
+import { getFolderPath } from '../../src/lib/vault/folder-path';
+import type { Vault } from '../../src/lib/vault/vault';
+import { BLOBS_DIRECTORY, HEADER_FILE } from '../../src/lib/vault/vault-files';
+import { createFolderExportTree } from '../../src/services/export/export-tree';
+import {
+  createExportJob,
+  formatExportSummary,
+  runExport,
+} from '../../src/services/export/run-export';
+import { createNodeVaultStorage } from '../adapters/node-vault-storage';
+import { runWithDirectoryLock } from '../directory-lock';
+import { EXIT_FAILURE, UsageError } from '../failure';
+import { runWithVault } from '../open-vault';
+import type { PasswordOptions } from '../password';
+import { runWithProgress } from '../progress';
+import { printError, printLines } from '../terminal';
+
+function isInsideVault(path: string): boolean {
+  const realPath = existsSync(path) ? realpathSync(path) : resolve(path);
+  if ([HEADER_FILE, BLOBS_DIRECTORY].every((name) => existsSync(join(realPath, name)))) return true;
+  return dirname(realPath) !== realPath && isInsideVault(dirname(realPath));
+}
+
+async function exportVault(vault: Vault, outputDirectory: string): Promise<void> {
+  await vault.waitUntilLoaded();
+  const index = vault.getIndex();
+  const output = createNodeVaultStorage(outputDirectory);
+  const job = createExportJob(createFolderExportTree(index, null), output);
+  await output.createDirectory('');
+  try {
+    await runWithDirectoryLock(outputDirectory, () =>
+      runWithProgress('Exporting', (context) => runExport(vault, job, context)),
+    );
+  } finally {
+    for (const [{ folderId, name }, message] of job.failures) {
+      printError(`${[...getFolderPath(index.folders, folderId), name].join('/')}: ${message}`);
+      process.exitCode = EXIT_FAILURE;
+    }
+    printLines([formatExportSummary(job)]);
+  }
+}
+
+async function runCommand(
+  path: string,
+  outputDirectory: string,
+  options: PasswordOptions,
+): Promise<void> {
+  if (isInsideVault(outputDirectory))
+    throw new UsageError(`OUTPUT_DIR ${outputDirectory} is inside a vault.`);
+  await runWithVault(path, { ...options, access: 'read' }, (vault) =>
+    exportVault(vault, outputDirectory),
+  );
+}
+
+export const command = new Command('export')
+  .summary('decrypt every item into a directory')
+  .description(
+    'Decrypt every item into a directory, recreating its folders. No file is overwritten: a name that is taken gets a number. Recently deleted is omitted.',
+  )
+  .argument('<VAULT>', 'vault directory or backup file')
+  .argument('<OUTPUT_DIR>', 'created if it does not exist')
+  .action(runCommand);

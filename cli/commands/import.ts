@@ -1,0 +1,46 @@
+import { Command } from 'commander';
+import { ImportJob } from '../../src/services/import/import-job';
+import { formatImportSummary } from '../../src/services/import/import-summary';
+import { runImport } from '../../src/services/import/run-import';
+import { createNodeSourceReader, resolveSourcePaths } from '../adapters/node-source-reader';
+import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
+import { EXIT_FAILURE } from '../failure';
+import { runWithVault } from '../open-vault';
+import type { PasswordOptions } from '../password';
+import { runWithProgress } from '../progress';
+import { printError, printLines } from '../terminal';
+
+function printResult(job: ImportJob): void {
+  for (const { source, folderPath, failureMessage } of job.getEntries()) {
+    if (failureMessage) printError(`${[...folderPath, source.name].join('/')}: ${failureMessage}`);
+  }
+  printLines([formatImportSummary(job)]);
+  if (job.countEntries('failed') > 0) process.exitCode = EXIT_FAILURE;
+}
+
+async function runCommand(
+  directory: string,
+  paths: string[],
+  options: PasswordOptions,
+): Promise<void> {
+  const job = new ImportJob();
+  job.addRequest({ folderId: null, ...resolveSourcePaths(paths) });
+  const adapters = {
+    sourceReader: createNodeSourceReader(),
+    mediaDecoder: createSharpMediaDecoder(),
+  };
+  await runWithVault(directory, { ...options, access: 'write' }, (vault, { sodium }) =>
+    runWithProgress('Importing', (context) =>
+      runImport({ ...adapters, vault, sodium }, job, context),
+    ).finally(() => printResult(job)),
+  );
+}
+
+export const command = new Command('import')
+  .summary('add files and directories')
+  .description(
+    'Add files and directories. Directories become folders; importing one again skips the files that are already in its folder. Originals are never deleted.',
+  )
+  .argument('<VAULT_DIR>', 'vault directory')
+  .argument('<PATH...>', 'files and directories to add')
+  .action(runCommand);

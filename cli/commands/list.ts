@@ -1,0 +1,62 @@
+import { Command } from 'commander';
+import type { Item, VaultIndex } from '../../src/lib/vault/entities';
+import { getFolderPath } from '../../src/lib/vault/folder-path';
+import { runWithVault } from '../open-vault';
+import type { PasswordOptions } from '../password';
+import { printJson, printLines } from '../terminal';
+
+/** The fields of the data model's `Item`, without the storage details. */
+function toPublicItem(item: Item): Partial<Item> {
+  return {
+    id: item.id,
+    blobId: item.blobId,
+    kind: item.kind,
+    name: item.name,
+    folderId: item.folderId,
+    capturedAt: item.capturedAt,
+    addedAt: item.addedAt,
+    sizeBytes: item.sizeBytes,
+    mime: item.mime,
+    width: item.width,
+    height: item.height,
+    durationMs: item.durationMs,
+    contentHash: item.contentHash,
+    perceptualHash: item.perceptualHash,
+    // A pack may hold only the item's seek table.
+    thumbBlobId: item.thumbLength > 0 ? item.thumbBlobId : null,
+    derivedFromId: item.derivedFromId,
+    derivation: item.derivation,
+  };
+}
+
+function formatRows({ folders }: VaultIndex, items: readonly Item[]): string[] {
+  const pathPrefixes = new Map<string | null, string>(
+    folders.map(({ id }) => [id, `${getFolderPath(folders, id).join('/')}/`]),
+  );
+  return items.map(({ capturedAt, addedAt, kind, sizeBytes, folderId, name }) => {
+    const columns = `${(capturedAt ?? addedAt).padEnd(25)}  ${kind.padEnd(5)} ${String(sizeBytes).padStart(12)}`;
+    return `${columns}  ${pathPrefixes.get(folderId) ?? ''}${name}`;
+  });
+}
+
+async function runCommand(
+  path: string,
+  options: PasswordOptions & { json?: boolean },
+): Promise<void> {
+  await runWithVault(path, { ...options, access: 'read' }, async (vault) => {
+    await vault.waitUntilLoaded();
+    const index = vault.getIndex();
+    const items = index.items.filter((item) => item.deletedAt === null);
+    if (options.json) printJson(items.map(toPublicItem));
+    else printLines(formatRows(index, items));
+  });
+}
+
+export const command = new Command('list')
+  .summary('list the items')
+  .description(
+    'List the date, kind, size in bytes and path of each item, newest first. Recently deleted is omitted.',
+  )
+  .argument('<VAULT>', 'vault directory or backup file')
+  .option('--json', 'print a JSON array of items')
+  .action(runCommand);

@@ -1,0 +1,40 @@
+import { CommanderError } from 'commander';
+import { isVaultError } from '../src/lib/vault/vault-error';
+import { isStorageError } from '../src/ports/storage-error';
+import { getErrorMessage, isInterruption } from '../src/services/error-message';
+import { printError } from './terminal';
+
+export const EXIT_FAILURE = 1;
+const EXIT_USAGE = 2;
+const EXIT_WRONG_PASSWORD = 3;
+const EXIT_INTERRUPTED = 130;
+
+/** The arguments are well-formed but not acceptable. */
+export class UsageError extends Error {}
+
+function describeError(error: unknown): string {
+  if (isVaultError(error, 'indexDamaged')) return 'The index is damaged. Run "check --repair".';
+  if (isVaultError(error)) return getErrorMessage(error);
+  if (isStorageError(error, 'driveFull', 'driveRemoved', 'readOnly')) {
+    return `${getErrorMessage(error)} (${error.message})`;
+  }
+  if (!(error instanceof Error)) return String(error);
+  const hasDetail =
+    !isStorageError(error) &&
+    isStorageError(error.cause) &&
+    !error.message.includes(error.cause.message);
+  return hasDetail ? `${error.message} (${describeError(error.cause)})` : error.message;
+}
+
+/** Prints `error` and returns its exit code. */
+export function reportFailure(error: unknown): number {
+  // Commander has printed its own message.
+  if (error instanceof CommanderError) return error.exitCode === 0 ? 0 : EXIT_USAGE;
+  if (isInterruption(error) || (error instanceof Error && error.name === 'ExitPromptError')) {
+    printError('Interrupted');
+    return EXIT_INTERRUPTED;
+  }
+  printError(describeError(error));
+  if (error instanceof UsageError) return EXIT_USAGE;
+  return isVaultError(error, 'wrongPassword', 'erased') ? EXIT_WRONG_PASSWORD : EXIT_FAILURE;
+}
