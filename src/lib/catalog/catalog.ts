@@ -1,0 +1,138 @@
+import { LRUCache } from 'lru-cache';
+import type { Unsubscribe } from '../../ports/unsubscribe';
+import type { Item } from '../vault/entities';
+import type { ItemChange } from '../vault/index/index-change';
+import { updateSortedItems } from '../vault/item-order';
+import type { CatalogSource } from './catalog-source';
+import type { FolderCounts } from './folder-tree';
+import { createFolderView, updateFolderView, type FolderView } from './folder-view';
+import { SearchIndex } from './search/search-index';
+
+const MAX_FOLDER_VIEW_COUNT = 4;
+
+const isActive = (item: Item): boolean => item.deletedAt === null;
+const isDeleted = (item: Item): boolean => item.deletedAt !== null;
+
+function addToCounts(
+  counts: Map<string | null, number>,
+  items: readonly Item[],
+  step: number,
+): void {
+  items.forEach(({ folderId }) => counts.set(folderId, (counts.get(folderId) ?? 0) + step));
+}
+
+function findLatestAddedAt(items: readonly Item[], initialValue: string): string {
+  return items.reduce((latest, { addedAt }) => (addedAt > latest ? addedAt : latest), initialValue);
+}
+
+/**
+ * Sorted lists and counts derived from a vault. A commit updates them from its item changes, with
+ * no JavaScript pass over the other items.
+ */
+export class Catalog {
+  readonly source: CatalogSource;
+  private activeItems: readonly Item[] = [];
+  private deletedItems: readonly Item[] = [];
+  private folderCounts: FolderCounts | null = null;
+  private searchIndex: SearchIndex | null = null;
+  private latestAddedAt: string | null = null;
+  private version = 0;
+  private readonly folderViews = new LRUCache<string, FolderView>({ max: MAX_FOLDER_VIEW_COUNT });
+  private readonly listeners = new Set<() => void>();
+
+  constructor(source: CatalogSource) {
+    this.source = source;
+    this.resetLists();
+    source.subscribe((itemChanges) => {
+      if (itemChanges) this.applyChanges(itemChanges);
+      else this.resetLists();
+      this.version++;
+      this.listeners.forEach((listener) => listener());
+    });
+  }
+
+  readonly subscribe = (listener: () => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Increases with every change of the vault. */
+  getVersion(): number {
+    return this.version;
+  }
+
+  /** The items in a folder and its descendants, or in the whole vault, except deleted ones. */
+  getTimeline(folderId: string | null): readonly Item[] {
+    if (folderId === null) return this.activeItems;
+    const view =
+      this.folderViews.get(folderId) ??
+      createFolderView(folderId, this.source.getIndex().folders, this.activeItems);
+    this.folderViews.set(folderId, view);
+    return view.items;
+  }
+
+  getDeletedItems(): readonly Item[] {
+    return this.deletedItems;
+  }
+
+  getFolderCounts(): FolderCounts {
+    if (this.folderCounts) return this.folderCounts;
+    const counts = new Map<string | null, number>();
+    addToCounts(counts, this.activeItems, 1);
+    this.folderCounts = counts;
+    return counts;
+  }
+
+  /** The time of the latest import, or 0: a lower bound for the present. */
+  getLatestAddedMs(): number {
+    this.latestAddedAt ??= findLatestAddedAt(this.source.getIndex().items, '');
+    return Date.parse(this.latestAddedAt) || 0;
+  }
+
+  getSearchIndex(): SearchIndex {
+    this.searchIndex ??= new SearchIndex(this.source, this.activeItems);
+    return this.searchIndex;
+  }
+
+  private resetLists(): void {
+    const { items } = this.source.getIndex();
+    this.deletedItems = items.filter(isDeleted);
+    this.activeItems = updateSortedItems(items, this.deletedItems, []);
+    this.folderCounts = null;
+    this.searchIndex = null;
+    this.latestAddedAt = null;
+    this.folderViews.clear();
+  }
+
+  private applyChanges(itemChanges: readonly ItemChange[]): void {
+    const beforeItems = itemChanges.flatMap(({ before }) => before ?? []);
+    const afterItems = itemChanges.flatMap(({ after }) => after ?? []);
+    if (this.latestAddedAt !== null) {
+      this.latestAddedAt = findLatestAddedAt(afterItems, this.latestAddedAt);
+    }
+    this.deletedItems = updateSortedItems(
+      this.deletedItems,
+      beforeItems.filter(isDeleted),
+      afterItems.filter(isDeleted),
+    );
+
+    const removedItems = beforeItems.filter(isActive);
+    const addedItems = afterItems.filter(isActive);
+    const { folders } = this.source.getIndex();
+    for (const view of [...this.folderViews.values()].reverse()) {
+      const updatedView = updateFolderView(view, folders, removedItems, addedItems);
+      if (updatedView) this.folderViews.set(view.folderId, updatedView);
+      else this.folderViews.delete(view.folderId);
+    }
+    if (removedItems.length + addedItems.length === 0) return;
+
+    this.activeItems = updateSortedItems(this.activeItems, removedItems, addedItems);
+    this.searchIndex?.updateItems(this.activeItems, removedItems.concat(addedItems));
+    if (this.folderCounts) {
+      const counts = new Map(this.folderCounts);
+      addToCounts(counts, removedItems, -1);
+      addToCounts(counts, addedItems, 1);
+      this.folderCounts = counts;
+    }
+  }
+}

@@ -1,0 +1,102 @@
+import type { Folder } from '../vault/entities';
+import { groupBy } from './group-by';
+import { foldText } from './search/fold-text';
+
+/** Number of items directly in each folder. */
+export type FolderCounts = ReadonlyMap<string | null, number>;
+
+export interface FolderNode {
+  readonly folder: Folder;
+  readonly depth: number;
+  readonly hasChildren: boolean;
+}
+
+const NUMBER_SORT_WIDTH = 12;
+
+function groupByParent(folders: readonly Folder[]): Map<string | null, Folder[]> {
+  return groupBy(folders, (folder) => folder.parentId);
+}
+
+/** "Day 2" precedes "Day 10". `Intl.Collator` would call into Java for each comparison. */
+function sortByName(folders: readonly Folder[]): Folder[] {
+  return folders
+    .map((folder) => ({
+      folder,
+      key: foldText(folder.name).replace(/\d+/g, (digits) =>
+        digits.padStart(NUMBER_SORT_WIDTH, '0'),
+      ),
+    }))
+    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
+    .map(({ folder }) => folder);
+}
+
+/** The tree in depth-first order, with siblings sorted by name. */
+export function createFolderTree(folders: readonly Folder[]): FolderNode[] {
+  const childrenByParent = groupByParent(sortByName(folders).reverse());
+  const nodes: FolderNode[] = [];
+  const stack: FolderNode[] = [];
+  const pushChildren = (parentId: string | null, depth: number): void =>
+    childrenByParent
+      .get(parentId)
+      ?.forEach((folder) =>
+        stack.push({ folder, depth, hasChildren: childrenByParent.has(folder.id) }),
+      );
+  pushChildren(null, 0);
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    nodes.push(node);
+    pushChildren(node.folder.id, node.depth + 1);
+  }
+  return nodes;
+}
+
+/** Omits the descendants of collapsed folders, and `excludedId` with its descendants. */
+export function selectVisibleNodes(
+  tree: readonly FolderNode[],
+  collapsedIds: ReadonlySet<string>,
+  excludedId?: string,
+): FolderNode[] {
+  let maxDepth = Infinity;
+  return tree.filter(({ folder, depth }) => {
+    if (depth > maxDepth) return false;
+    maxDepth = folder.id === excludedId || collapsedIds.has(folder.id) ? depth : Infinity;
+    return folder.id !== excludedId;
+  });
+}
+
+/** Number of items in each folder and its descendants. The null key has the vault's total. */
+export function sumFolderCounts(tree: readonly FolderNode[], counts: FolderCounts): FolderCounts {
+  const totals = new Map(counts);
+  for (let index = tree.length - 1; index >= 0; index--) {
+    const { id, parentId } = tree[index]!.folder;
+    totals.set(parentId, (totals.get(parentId) ?? 0) + (totals.get(id) ?? 0));
+  }
+  return totals;
+}
+
+/** `folderId` and the ids of its descendants. */
+export function getSubtreeIds(folders: readonly Folder[], folderId: string): Set<string | null> {
+  const childrenByParent = groupByParent(folders);
+  const subtreeIds = new Set<string | null>([folderId]);
+  // A Set's iteration also visits the entries that are added during it.
+  subtreeIds.forEach((id) =>
+    childrenByParent.get(id)?.forEach((child) => subtreeIds.add(child.id)),
+  );
+  return subtreeIds;
+}
+
+/** The children of `folderId`, or its siblings if it has none, and the path that leads to them. */
+export function getFolderLevel(
+  tree: readonly FolderNode[],
+  folderId: string | null,
+): { path: Folder[]; choices: Folder[] } {
+  const findNode = (id: string | null): FolderNode | undefined =>
+    tree.find(({ folder }) => folder.id === id);
+  const selectedNode = findNode(folderId);
+  const parentId = selectedNode?.hasChildren ? folderId : (selectedNode?.folder.parentId ?? null);
+  const path: Folder[] = [];
+  for (let node = findNode(parentId); node; node = findNode(node.folder.parentId)) {
+    path.unshift(node.folder);
+  }
+  const choices = tree.map(({ folder }) => folder).filter((folder) => folder.parentId === parentId);
+  return { path, choices };
+}

@@ -1,0 +1,81 @@
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+import type { Item, ItemKind } from '../../vault/entities';
+import type { ItemQuery, SearchFilter } from '../item-query';
+import type { TimeInterval } from '../time-interval';
+import { foldText } from './fold-text';
+import { getTypedDateInterval, parseTypedDates } from './typed-date';
+
+export type SearchQuery = Extract<ItemQuery, { type: 'search' }>;
+
+/** An item satisfies a term if it is dated within one interval, or its text has all the words. */
+export interface SearchTerm {
+  readonly intervals: readonly TimeInterval[];
+  /** Null if only the date can satisfy the term. */
+  readonly words: readonly string[] | null;
+}
+
+export interface SearchCriteria {
+  readonly terms: readonly SearchTerm[];
+  /** Null if no filter is set. */
+  readonly matchesFilters: ((item: Item) => boolean) | null;
+}
+
+const MAX_DATE_WORD_COUNT = 3;
+
+const FILTER_BY_KIND: Readonly<Record<ItemKind, SearchFilter>> = {
+  photo: 'photos',
+  video: 'videos',
+  audio: 'audio',
+  pdf: 'documents',
+  other: 'documents',
+};
+
+/** The longest date at the start of `words`, or else the first word. */
+function parseTerm(words: readonly string[], getYears: () => readonly number[]): SearchTerm {
+  for (let wordCount = MAX_DATE_WORD_COUNT; wordCount > 0; wordCount--) {
+    const dateWords = words.slice(0, wordCount);
+    const dates = parseTypedDates(dateWords.join(' '));
+    if (dates.length === 0) continue;
+    const intervals = dates.flatMap((date) =>
+      (date.year === undefined ? getYears() : [date.year]).flatMap(
+        (year) => getTypedDateInterval(date, year) ?? [],
+      ),
+    );
+    return { words: dateWords, intervals };
+  }
+  return { words: words.slice(0, 1), intervals: [] };
+}
+
+/** Filters by type are alternatives; `favorites` narrows them. */
+function createFilterPredicate(filters: readonly SearchFilter[]): SearchCriteria['matchesFilters'] {
+  if (filters.length === 0) return null;
+  const requiresFavorite = filters.includes('favorites');
+  const allowsEveryKind = filters.every((filter) => filter === 'favorites');
+  return (item) =>
+    (!requiresFavorite || item.isFavorite) &&
+    (allowsEveryKind ||
+      filters.includes(item.isDocument ? 'documents' : FILTER_BY_KIND[item.kind]));
+}
+
+/** `getYears` gives the years to which a date without a year applies. */
+export function createSearchCriteria(
+  { text, filters, dateRange }: SearchQuery,
+  getYears: () => readonly number[],
+): SearchCriteria {
+  const words = foldText(text)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  const terms: SearchTerm[] = [];
+  if (dateRange) {
+    const startMs = parseISO(dateRange.startDate).getTime();
+    const endMs = addDays(parseISO(dateRange.endDate), 1).getTime();
+    terms.push({ words: null, intervals: [{ startMs, endMs }] });
+  }
+  while (words.length > 0) {
+    const term = parseTerm(words, getYears);
+    terms.push(term);
+    words.splice(0, term.words!.length);
+  }
+  return { terms, matchesFilters: createFilterPredicate(filters) };
+}

@@ -1,0 +1,125 @@
+import type { Item, VaultIndex } from '../../vault/entities';
+import { getFolderPath } from '../../vault/folder-path';
+import { compareItems, findSortedIndex } from '../../vault/item-order';
+import type { CatalogSource } from '../catalog-source';
+import { findPartitionPoint } from '../partition-point';
+import { getYears } from '../sections';
+import { MAX_BLOCK_SIZE, SearchBlock } from './search-block';
+import { createSearchCriteria, type SearchQuery } from './search-criteria';
+
+function getFolderTexts({ folders }: VaultIndex): Map<string | null, string> {
+  return new Map(folders.map(({ id }) => [id, ` ${getFolderPath(folders, id).join(' ')}`]));
+}
+
+/** Person names, keyed by item id. */
+function getPersonTexts({ persons, faces }: VaultIndex): Map<string, string> {
+  const personNames = new Map(persons.map(({ id, name }) => [id, name]));
+  const personTexts = new Map<string, string>();
+  for (const { itemId, personId } of faces) {
+    if (personId === null) continue;
+    personTexts.set(itemId, `${personTexts.get(itemId) ?? ''} ${personNames.get(personId) ?? ''}`);
+  }
+  return personTexts;
+}
+
+/** Finds items by their own, their folders' and their persons' names, and by date. */
+export class SearchIndex {
+  private readonly source: CatalogSource;
+  private items: readonly Item[];
+  private blocks: SearchBlock[];
+  private vaultIndex: VaultIndex;
+  private folderTexts: Map<string | null, string>;
+  private personTexts: Map<string, string>;
+  /** After an edit, the latest query runs on the replaced blocks only. */
+  private latestResults = { queryKey: '', byBlock: new WeakMap<SearchBlock, readonly Item[]>() };
+
+  constructor(source: CatalogSource, sortedItems: readonly Item[]) {
+    this.source = source;
+    this.items = sortedItems;
+    this.blocks = this.createBlocks(sortedItems);
+    this.vaultIndex = source.getIndex();
+    this.folderTexts = getFolderTexts(this.vaultIndex);
+    this.personTexts = getPersonTexts(this.vaultIndex);
+  }
+
+  /** Indexes one block per step. `findItems` indexes whatever remains. */
+  *buildBlocks(): Generator<void> {
+    for (let blockIndex = 0; blockIndex < this.blocks.length; blockIndex++) {
+      this.updateNames();
+      this.blocks[blockIndex]?.loadText();
+      yield;
+    }
+  }
+
+  /** `changedItems` are those that left or entered the list to give `sortedItems`. */
+  updateItems(sortedItems: readonly Item[], changedItems: readonly Item[]): void {
+    const { blocks } = this;
+    this.items = sortedItems;
+    const findBlockIndex = (item: Item): number =>
+      findPartitionPoint(
+        1,
+        blocks.length,
+        (blockIndex) => compareItems(blocks[blockIndex]!.items[0]!, item) <= 0,
+      ) - 1;
+    const findStartIndex = (blockIndex: number): number => {
+      if (blockIndex === 0) return 0;
+      const firstItem = blocks[blockIndex]?.items[0];
+      return firstItem ? findSortedIndex(sortedItems, firstItem) : sortedItems.length;
+    };
+    const blockIndexes = [...new Set(changedItems.map(findBlockIndex))];
+    this.blocks = blocks.slice();
+    for (const blockIndex of blockIndexes.sort((left, right) => right - left)) {
+      const items = sortedItems.slice(findStartIndex(blockIndex), findStartIndex(blockIndex + 1));
+      this.blocks.splice(blockIndex, 1, ...this.createBlocks(items));
+    }
+  }
+
+  findItems(query: SearchQuery): readonly Item[] {
+    this.updateNames();
+    const queryKey = JSON.stringify(query);
+    if (queryKey !== this.latestResults.queryKey) {
+      this.latestResults = { queryKey, byBlock: new WeakMap() };
+    }
+    const { byBlock } = this.latestResults;
+    const criteria = createSearchCriteria(query, () => getYears(this.items));
+    const results = this.blocks.map((block) => {
+      const items = byBlock.get(block) ?? block.findItems(criteria);
+      byBlock.set(block, items);
+      return items;
+    });
+    return ([] as Item[]).concat(...results);
+  }
+
+  /** Replaces the blocks whose folder or person names have changed. */
+  private updateNames(): void {
+    const { vaultIndex: previousIndex, folderTexts, personTexts } = this;
+    const index = this.source.getIndex();
+    this.vaultIndex = index;
+    if (index.folders !== previousIndex.folders) {
+      this.folderTexts = getFolderTexts(index);
+      const hasNewPath = [...this.folderTexts].some(
+        ([folderId, text]) => (folderTexts.get(folderId) ?? text) !== text,
+      );
+      if (hasNewPath) this.blocks = this.createBlocks(this.items);
+    }
+    if (index.faces !== previousIndex.faces || index.persons !== previousIndex.persons) {
+      this.personTexts = getPersonTexts(index);
+      const changedItems = [...personTexts.keys(), ...this.personTexts.keys()]
+        .filter((itemId) => personTexts.get(itemId) !== this.personTexts.get(itemId))
+        .flatMap((itemId) => this.source.getItem(itemId) ?? []);
+      this.updateItems(this.items, changedItems);
+    }
+  }
+
+  /** Splits evenly, so that repeated insertions do not leave many tiny blocks. */
+  private createBlocks(items: readonly Item[]): SearchBlock[] {
+    const getItemText = ({ id, name, folderId }: Item): string =>
+      name + (this.folderTexts.get(folderId) ?? '') + (this.personTexts.get(id) ?? '');
+    const blockSize = Math.ceil(items.length / Math.ceil(items.length / MAX_BLOCK_SIZE));
+    const blocks: SearchBlock[] = [];
+    for (let startIndex = 0; startIndex < items.length; startIndex += blockSize) {
+      blocks.push(new SearchBlock(items.slice(startIndex, startIndex + blockSize), getItemText));
+    }
+    return blocks;
+  }
+}
