@@ -1,0 +1,130 @@
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCalendarDate } from '../../lib/catalog/calendar-date';
+import type { DateRange } from '../../lib/catalog/item-query';
+import { formatDate, formatMonth } from '../../lib/text/format';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { CalendarGrid, type CalendarCell } from './CalendarGrid';
+
+const WEEKDAY_LABELS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const YEARS_PER_PAGE = 20;
+
+interface CalendarPage {
+  readonly title: string;
+  /** What the arrows move by, as a label and in months. */
+  readonly stepLabel: string;
+  readonly stepMonthCount: number;
+  readonly columnCount: number;
+  readonly cells: readonly (CalendarCell | null)[];
+}
+
+interface CalendarProps {
+  readonly selectedRange: DateRange | null;
+  /** Receives `YYYY-MM-DD`. */
+  readonly onSelectDate: (date: string) => void;
+}
+
+/** A month of days. Its title leads to a choice of year and then month, for distant dates. */
+export function Calendar({ selectedRange, onSelectDate }: CalendarProps): ReactElement {
+  const [mode, setMode] = useState<'days' | 'months' | 'years'>('days');
+  const [month, setMonth] = useState(() =>
+    startOfMonth(selectedRange ? parseISO(selectedRange.startDate) : new Date()),
+  );
+
+  function createDayCell(dayIndex: number): CalendarCell {
+    const day = set(month, { date: dayIndex + 1 });
+    const date = formatCalendarDate(day);
+    const { startDate = '', endDate = '' } = selectedRange ?? {};
+    return {
+      text: String(dayIndex + 1),
+      label: formatDate(day),
+      isSelected: date === startDate || date === endDate,
+      isInRange: startDate < date && date < endDate,
+      onPress: () => onSelectDate(date),
+    };
+  }
+
+  function createPeriodCell(date: Date, pattern: string, nextMode: typeof mode): CalendarCell {
+    const text = format(date, pattern);
+    const onPress = (): void => {
+      setMonth(date);
+      setMode(nextMode);
+    };
+    return { text, label: text, isSelected: date.getTime() === month.getTime(), onPress };
+  }
+
+  function createPage(): CalendarPage {
+    const year = month.getFullYear();
+    if (mode === 'years') {
+      const firstYear = year - ((year + YEARS_PER_PAGE / 2) % YEARS_PER_PAGE);
+      return {
+        title: `${firstYear}–${firstYear + YEARS_PER_PAGE - 1}`,
+        stepLabel: 'years',
+        stepMonthCount: YEARS_PER_PAGE * 12,
+        columnCount: 4,
+        cells: Array.from({ length: YEARS_PER_PAGE }, (_, index) =>
+          createPeriodCell(set(month, { year: firstYear + index }), 'yyyy', 'months'),
+        ),
+      };
+    }
+    if (mode === 'months') {
+      const cells = Array.from({ length: 12 }, (_, index) =>
+        createPeriodCell(set(month, { month: index }), 'MMMM', 'days'),
+      );
+      return { title: String(year), stepLabel: 'year', stepMonthCount: 12, columnCount: 3, cells };
+    }
+    const cells = [
+      ...Array.from({ length: getISODay(month) - 1 }, () => null),
+      ...Array.from({ length: getDaysInMonth(month) }, (_, index) => createDayCell(index)),
+    ];
+    return {
+      title: formatMonth(month),
+      stepLabel: 'month',
+      stepMonthCount: 1,
+      columnCount: 7,
+      cells,
+    };
+  }
+
+  const { title, stepLabel, stepMonthCount, columnCount, cells } = createPage();
+  return (
+    <View className="px-3">
+      <View className="flex-row items-center">
+        <Touchable
+          aria-label={`${title}, ${mode === 'days' ? 'choose year' : 'show days'}`}
+          onPress={() => setMode(mode === 'days' ? 'years' : 'days')}
+          className="min-h-11 flex-1 flex-row items-center gap-1 px-3"
+        >
+          <Text isBold className="shrink">
+            {title}
+          </Text>
+          <Icon name={mode === 'days' ? 'chevron-down' : 'chevron-up'} size={18} tone="secondary" />
+        </Touchable>
+        {[-1, 1].map((direction) => (
+          <IconButton
+            key={direction}
+            variant="plain"
+            icon={direction < 0 ? 'chevron-left' : 'chevron-right'}
+            label={`${direction < 0 ? 'Previous' : 'Next'} ${stepLabel}`}
+            onPress={() => setMonth(addMonths(month, direction * stepMonthCount))}
+          />
+        ))}
+      </View>
+      <CalendarGrid
+        cells={cells}
+        columnCount={columnCount}
+        columnLabels={mode === 'days' ? WEEKDAY_LABELS : []}
+      />
+    </View>
+  );
+}

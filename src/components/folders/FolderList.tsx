@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { useFolderTotals, useFolderTree } from '../../hooks/use-folder-tree';
+import { useLoadState } from '../../hooks/use-load-state';
+import { selectVisibleNodes, type FolderNode } from '../../lib/catalog/folder-tree';
+import { formatCount } from '../../lib/text/format';
+import type { Folder } from '../../lib/vault/entities';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Row } from '../Row';
+import { Separator } from '../Section';
+
+const INDENT_WIDTH = 20;
+const MAX_INDENT_DEPTH = 4;
+/** A larger tree starts collapsed. */
+const MAX_EXPANDED_FOLDER_COUNT = 40;
+
+interface FolderListProps {
+  readonly onSelect: (folder: Folder) => void;
+  readonly onOpenMenu?: (folder: Folder) => void;
+  /** Hidden together with its descendants. */
+  readonly excludedFolderId?: string;
+  /** Draws the rows as one grouped card. */
+  readonly isCard?: boolean;
+  readonly header?: ReactElement;
+  readonly contentStyle?: ViewStyle;
+}
+
+/** The collapsible folder tree with item counts. It fills its parent. */
+export function FolderList(props: FolderListProps): ReactElement {
+  const { onSelect, onOpenMenu, excludedFolderId, isCard, header, contentStyle } = props;
+  const tree = useFolderTree();
+  const totals = useFolderTotals(tree);
+  const hasCounts = useLoadState() === 'loaded';
+  const [collapsedIds, setCollapsedIds] = useState<ReadonlySet<string>>(
+    () =>
+      new Set(tree.length > MAX_EXPANDED_FOLDER_COUNT ? tree.map(({ folder }) => folder.id) : []),
+  );
+  const nodes = useMemo(
+    () => selectVisibleNodes(tree, collapsedIds, excludedFolderId),
+    [collapsedIds, excludedFolderId, tree],
+  );
+
+  function toggleFolder(folderId: string): void {
+    const folderIds = new Set(collapsedIds);
+    if (!folderIds.delete(folderId)) folderIds.add(folderId);
+    setCollapsedIds(folderIds);
+  }
+
+  function renderRow({ folder, depth, hasChildren }: FolderNode, index: number): ReactElement {
+    const isCollapsed = collapsedIds.has(folder.id);
+    const topClass = isCard && index === 0 ? 'rounded-t-card' : '';
+    const bottomClass = isCard && index === nodes.length - 1 ? 'rounded-b-card' : '';
+    const controls = (
+      <View className="flex-row">
+        {hasChildren && (
+          <IconButton
+            variant="plain"
+            tone="secondary"
+            icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
+            label={`${isCollapsed ? 'Expand' : 'Collapse'} ${folder.name}`}
+            onPress={() => toggleFolder(folder.id)}
+          />
+        )}
+        {onOpenMenu && (
+          <IconButton
+            variant="plain"
+            tone="secondary"
+            icon="more-horizontal"
+            label={`Options for ${folder.name}`}
+            onPress={() => onOpenMenu(folder)}
+          />
+        )}
+      </View>
+    );
+    return (
+      <View className={`overflow-hidden ${isCard ? 'bg-surface' : ''} ${topClass} ${bottomClass}`}>
+        {(index > 0 || header) && <Separator />}
+        <Row
+          label={folder.name}
+          description={hasCounts ? formatCount(totals.get(folder.id) ?? 0, 'item') : undefined}
+          leading={
+            <View style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
+              <Icon name="folder" tone="secondary" />
+            </View>
+          }
+          hasChevron={false}
+          trailing={hasChildren || onOpenMenu ? controls : null}
+          onPress={() => onSelect(folder)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={nodes}
+      keyExtractor={({ folder }) => folder.id}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ListHeaderComponent={header}
+      contentContainerStyle={contentStyle}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useColumnCount } from '../../hooks/use-column-count';
+
+export function PlaceholderGrid(): ReactElement {
+  const [columnCount] = useColumnCount();
+  const indexes = Array.from({ length: columnCount }, (_, index) => index);
+  return (
+    <View accessible role="progressbar" aria-label="Loading items" className="gap-0.5">
+      <View className="mx-4 mb-2.5 mt-5 h-5 w-36 rounded-control bg-fill" />
+      {indexes.map((rowIndex) => (
+        <View key={rowIndex} className="flex-row gap-0.5">
+          {indexes.map((columnIndex) => (
+            <View key={columnIndex} className="aspect-square flex-1 bg-fill" />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

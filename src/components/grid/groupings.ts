@@ -1,0 +1,42 @@
+import type { ItemQuery } from '../../lib/catalog/item-query';
+import { getDaysLeft } from '../../lib/catalog/retention';
+import {
+  createMonthSections,
+  createSections,
+  createYearSections,
+  type Section,
+} from '../../lib/catalog/sections';
+import { formatCount, formatMonth } from '../../lib/text/format';
+import type { Item } from '../../lib/vault/entities';
+
+/** How a list is divided under headers. */
+export interface Grouping {
+  readonly isTimelineOrder: boolean;
+  readonly createSections: (items: readonly Item[]) => Section[];
+  readonly getTitle: (section: Section) => string;
+}
+
+const BY_MONTH: Grouping = {
+  isTimelineOrder: true,
+  createSections: createMonthSections,
+  getTitle: ({ key }) => formatMonth(key),
+};
+
+/** The queries whose order has headers. */
+export type GridQuery = Exclude<ItemQuery, { type: 'ids' }>;
+
+export const GROUPINGS: Readonly<Record<GridQuery['type'], Grouping>> = {
+  timeline: BY_MONTH,
+  search: BY_MONTH,
+  person: BY_MONTH,
+  onThisDay: {
+    isTimelineOrder: true,
+    createSections: createYearSections,
+    getTitle: ({ key }) => String(new Date(key).getFullYear()),
+  },
+  recentlyDeleted: {
+    isTimelineOrder: false,
+    createSections: (items) => createSections(items, (item) => getDaysLeft(item, new Date())),
+    getTitle: ({ key }) => (key === 0 ? 'Last day' : `${formatCount(key, 'day')} left`),
+  },
+};

@@ -1,0 +1,124 @@
+import { useLayoutEffect, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import type { GridLayout } from '../../lib/catalog/grid-layout';
+import type { Item } from '../../lib/vault/entities';
+import { findSortedIndex } from '../../lib/vault/item-order';
+import { createStore } from '../../services/store';
+
+interface GridContent {
+  readonly layout: GridLayout;
+  readonly items: readonly Item[];
+  readonly viewportHeight: number;
+  readonly isTimelineOrder: boolean;
+  /** The grid returns to the top when this changes. */
+  readonly resetKey: string;
+}
+
+/** A point of a tile that stays at `viewportY` when the layout changes. */
+interface ScrollAnchor {
+  readonly item: Item;
+  readonly itemIndex: number;
+  readonly rowFraction: number;
+  readonly viewportY: number;
+}
+
+/** A grid's scroll offset and current content, for gesture handlers that outlive a render. */
+export class GridScroll {
+  readonly offset = createStore(0);
+  content: GridContent;
+  private scrollView: ScrollView | null = null;
+  /** Kept until the user scrolls, so that successive changes do not drift. */
+  private anchor: ScrollAnchor | null = null;
+  private pendingOffset: number | null = null;
+
+  constructor(content: GridContent) {
+    this.content = content;
+  }
+
+  readonly setScrollView = (scrollView: ScrollView | null): void => {
+    this.scrollView = scrollView;
+  };
+
+  /** Android can run a scroll command before it resizes the content, and then clamps it. */
+  readonly handleContentResize = (): void => {
+    if (this.pendingOffset !== null) this.applyOffset(this.pendingOffset);
+    this.pendingOffset = null;
+  };
+
+  handleScroll(offset: number): void {
+    if (Math.abs(offset - this.offset.getState()) < 1) return;
+    if (this.pendingOffset === null) this.anchor = null;
+    this.offset.setState(offset);
+  }
+
+  isMounted(): boolean {
+    return this.scrollView !== null;
+  }
+
+  /** The present index of `item`, or of its neighbour if it has left the list. */
+  findItemIndex(item: Item, previousIndex: number): number {
+    const { items, isTimelineOrder } = this.content;
+    return Math.min(
+      items.length - 1,
+      isTimelineOrder ? findSortedIndex(items, item) : previousIndex,
+    );
+  }
+
+  getMaxOffset(): number {
+    return Math.max(0, this.content.layout.height - this.content.viewportHeight);
+  }
+
+  scrollToOffset(offset: number): void {
+    this.anchor = null;
+    this.applyOffset(offset);
+  }
+
+  /** Keeps the tile at this point of the viewport there through the next layout change. */
+  setAnchor(x: number, y: number): void {
+    const { layout, items } = this.content;
+    const offset = this.offset.getState();
+    const itemIndex = layout.getItemIndexAt(x, offset + y);
+    const item = items[itemIndex];
+    if (!item) return;
+    const tileY = layout.getItemPosition(itemIndex).top - offset;
+    const rowFraction = Math.max(0, Math.min(1, (y - tileY) / layout.rowHeight));
+    this.anchor = {
+      item,
+      itemIndex,
+      rowFraction,
+      viewportY: tileY + rowFraction * layout.rowHeight,
+    };
+  }
+
+  updateContent(content: GridContent): void {
+    const { layout: previousLayout, resetKey } = this.content;
+    const offset = this.offset.getState();
+    const hasNewLayout = content.layout !== previousLayout;
+    if (hasNewLayout && !this.anchor && offset > previousLayout.metrics.topInset) {
+      this.setAnchor(0, 0);
+    }
+    this.content = content;
+    if (content.resetKey !== resetKey) return this.scrollToOffset(0);
+    const { anchor } = this;
+    const { layout, items } = content;
+    if (!hasNewLayout || !anchor || items.length === 0) return;
+
+    const { top } = layout.getItemPosition(this.findItemIndex(anchor.item, anchor.itemIndex));
+    const anchoredOffset = top + anchor.rowFraction * layout.rowHeight - anchor.viewportY;
+    if (Math.abs(anchoredOffset - offset) < 1) return;
+    this.applyOffset(anchoredOffset);
+    if (layout.height !== previousLayout.height) this.pendingOffset = anchoredOffset;
+  }
+
+  private applyOffset(offset: number): void {
+    const y = Math.round(Math.max(0, Math.min(this.getMaxOffset(), offset)));
+    this.offset.setState(y);
+    this.scrollView?.scrollTo({ y, animated: false });
+  }
+}
+
+export function useGridScroll(content: GridContent): GridScroll {
+  const [scroll] = useState(() => new GridScroll(content));
+  useLayoutEffect(() => scroll.updateContent(content));
+  return scroll;
+}

@@ -1,0 +1,38 @@
+import { useLayoutEffect, useState } from 'react';
+import { useStore } from '../../hooks/use-store';
+import type { Item } from '../../lib/vault/entities';
+import { createStore, type ReadonlyStore } from '../../services/store';
+
+const NO_IDS: ReadonlySet<string> = new Set();
+
+/** The state is the set of selected item ids. */
+export interface ItemSelection extends ReadonlyStore<ReadonlySet<string>> {
+  /** The selection becomes `baseIds`, which defaults to the present one, and `items`. */
+  readonly addItems: (items: readonly Item[], baseIds?: ReadonlySet<string>) => void;
+  /** Deselects `items` if they are all selected, and selects them otherwise. */
+  readonly toggleItems: (items: readonly Item[]) => void;
+  readonly clearItems: () => void;
+}
+
+function createItemSelection(): ItemSelection {
+  const { getState, setState, subscribe } = createStore(NO_IDS);
+  function addItems(items: readonly Item[], baseIds = getState()): void {
+    const itemIds = new Set(baseIds);
+    items.forEach(({ id }) => itemIds.add(id));
+    setState(itemIds);
+  }
+  function toggleItems(items: readonly Item[]): void {
+    if (!items.every(({ id }) => getState().has(id))) return addItems(items);
+    const itemIds = new Set(getState());
+    items.forEach(({ id }) => itemIds.delete(id));
+    setState(itemIds);
+  }
+  return { getState, subscribe, addItems, toggleItems, clearItems: () => setState(NO_IDS) };
+}
+
+/** The selection is cleared when `resetKey` changes. */
+export function useItemSelection(resetKey: string): [ReadonlySet<string>, ItemSelection] {
+  const [selection] = useState(createItemSelection);
+  useLayoutEffect(() => selection.clearItems(), [resetKey, selection]);
+  return [useStore(selection), selection];
+}

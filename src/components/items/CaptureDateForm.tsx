@@ -1,0 +1,64 @@
+import { format } from 'date-fns/format';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCalendarDate, formatDateRange } from '../../lib/catalog/calendar-date';
+import { formatCount } from '../../lib/text/format';
+import type { Item } from '../../lib/vault/entities';
+import type { CaptureDate } from '../../services/catalog/item-operations';
+import { Button } from '../Button';
+import { Calendar } from '../calendar/Calendar';
+import { Text } from '../Text';
+import { TextField } from '../TextField';
+
+/** The separator is optional, because Android's numeric keypad has no colon. */
+const TIME_PATTERN = /^([01]?\d|2[0-3])[:.,\- ]?([0-5]\d)$/;
+
+interface CaptureDateFormProps {
+  readonly items: readonly Item[];
+  readonly onClose: (captureDate: CaptureDate | null) => void;
+}
+
+export function CaptureDateForm({ items, onClose }: CaptureDateFormProps): ReactElement {
+  const { timelineMs } = items[0]!;
+  const initialTimeText = format(timelineMs, 'HH:mm');
+  const [date, setDate] = useState(formatCalendarDate(timelineMs));
+  const [timeText, setTimeText] = useState(initialTimeText);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const selectedRange = { startDate: date, endDate: date };
+
+  function submitDate(): void {
+    if (timeText === initialTimeText) return onClose({ date, time: null });
+    const [, hours, minutes] = TIME_PATTERN.exec(timeText.trim()) ?? [];
+    if (hours) onClose({ date, time: `${hours.padStart(2, '0')}:${minutes}:00` });
+    else setErrorMessage('Enter a time from 00:00 to 23:59.');
+  }
+
+  return (
+    <View className="gap-2 pb-2">
+      <Text aria-live="polite" variant="secondary" tone="secondary" className="px-6">
+        {formatDateRange(selectedRange)}
+        {items.length > 1 && ` for ${formatCount(items.length, 'item')}. Each keeps its time.`}
+      </Text>
+      <Calendar selectedRange={selectedRange} onSelectDate={setDate} />
+      {items.length === 1 && (
+        <TextField
+          selectTextOnFocus
+          label="Time"
+          inputMode="decimal"
+          className="px-6 pb-2"
+          value={timeText}
+          errorMessage={errorMessage}
+          onSubmitEditing={submitDate}
+          onChangeText={(text) => {
+            setTimeText(text);
+            setErrorMessage(null);
+          }}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-3 px-6">
+        <Button variant="secondary" label="Cancel" className="grow" onPress={() => onClose(null)} />
+        <Button label="Save" className="grow" onPress={submitDate} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useItems } from '../../hooks/use-items';
+import { useLoadProblem } from '../../hooks/use-load-problem';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import type { Item } from '../../lib/vault/entities';
+import { GROUPINGS, type GridQuery } from '../grid/groupings';
+import { ItemGrid } from '../grid/ItemGrid';
+import { PlaceholderGrid } from '../grid/PlaceholderGrid';
+import { useItemSelection } from '../grid/use-item-selection';
+import { Notice } from '../Notice';
+import { LoadStateGate } from './LoadStateGate';
+import { SelectionBar } from './SelectionBar';
+
+interface ItemCollectionProps {
+  readonly query: GridQuery;
+  /** Shown only when the whole index has loaded and has no such items. */
+  readonly emptyState: ReactNode;
+  /** Scrolls with the grid. */
+  readonly header?: ReactNode;
+  /** A floating control, which the selection's actions replace. */
+  readonly floatingAction?: ReactNode;
+}
+
+/** The grid of a query's items, with selection and its actions. A tap opens the Viewer. */
+export function ItemCollection({
+  query,
+  emptyState,
+  header,
+  floatingAction,
+}: ItemCollectionProps): ReactElement {
+  const navigation = useVaultNavigation();
+  const items = useItems(query);
+  const loadProblem = useLoadProblem();
+  const queryKey = JSON.stringify(query);
+  const [selectedIds, selection] = useItemSelection(queryKey);
+
+  const openItem = useCallback(
+    (item: Item) => {
+      Keyboard.dismiss();
+      navigation.navigate('Viewer', { query: JSON.parse(queryKey) as GridQuery, itemId: item.id });
+    },
+    [navigation, queryKey],
+  );
+
+  return (
+    <>
+      {loadProblem && items.length > 0 && (
+        <Notice
+          variant="danger"
+          message={loadProblem.message}
+          action={loadProblem.action}
+          className="mx-4 mb-2"
+        />
+      )}
+      <ItemGrid
+        items={items}
+        grouping={GROUPINGS[query.type]}
+        selection={selection}
+        resetKey={queryKey}
+        header={header}
+        emptyState={<LoadStateGate placeholder={<PlaceholderGrid />}>{emptyState}</LoadStateGate>}
+        onOpenItem={openItem}
+      />
+      {selectedIds.size > 0 ? (
+        <SelectionBar
+          items={items}
+          selection={selection}
+          isDeleted={query.type === 'recentlyDeleted'}
+        />
+      ) : (
+        floatingAction
+      )}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useThemeColors } from '../../hooks/use-theme-colors';
+import { useThumbnail } from '../../hooks/use-thumbnail-uri';
+import { formatDuration } from '../../lib/text/format';
+import type { Item } from '../../lib/vault/entities';
+import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-loader';
+import { typeTileColors } from '../../theme';
+import { Icon } from '../Icon';
+import { PrivateImage } from '../PrivateImage';
+import { Text } from '../Text';
+import { KIND_ICONS } from './item-kinds';
+
+const MIN_SIZE_FOR_TEXT = 76;
+const MIN_SIZE_FOR_BADGES = 44;
+const MAX_FONT_SCALE = 1.15;
+
+interface TilePartProps {
+  readonly item: Item;
+  readonly size: number;
+}
+
+function TypeTile({ item, size }: TilePartProps): ReactElement {
+  const icon = KIND_ICONS[item.kind];
+  if (size < MIN_SIZE_FOR_TEXT) {
+    return (
+      <View className="flex-1 items-center justify-center">
+        <Icon name={icon} size={Math.round(size * 0.4)} tone="onMedia" />
+      </View>
+    );
+  }
+  return (
+    <View className="flex-1 justify-between p-2">
+      <Icon name={icon} size={Math.min(32, Math.round(size * 0.2))} tone="onMedia" />
+      <Text
+        isBold
+        variant={size > 2 * MIN_SIZE_FOR_TEXT ? 'secondary' : 'caption'}
+        tone="onMedia"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {item.name}
+      </Text>
+    </View>
+  );
+}
+
+/** Pages look alike at this size, so a document's picture carries its name. */
+function DocumentLabel({ item }: Pick<TilePartProps, 'item'>): ReactElement {
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0 px-2 py-1"
+      style={{ backgroundColor: typeTileColors[item.kind] }}
+    >
+      <Text
+        isBold
+        variant="caption"
+        tone="onMedia"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {item.name}
+      </Text>
+    </View>
+  );
+}
+
+function Badge({ item, size }: TilePartProps): ReactElement | null {
+  const { durationMs, isFavorite, kind } = item;
+  const hasDuration = durationMs !== null && kind !== 'photo' && size >= MIN_SIZE_FOR_TEXT;
+  if (!isFavorite && !hasDuration && kind !== 'video') return null;
+  return (
+    <View className="absolute right-1 top-1 min-h-4.5 flex-row items-center gap-1 rounded-full bg-over-media px-1">
+      {isFavorite && <Icon name="heart" size={10} tone="onMedia" />}
+      {hasDuration ? (
+        <Text isMono variant="caption" tone="onMedia" maxFontSizeMultiplier={1} className="px-0.5">
+          {formatDuration(durationMs)}
+        </Text>
+      ) : (
+        kind === 'video' && <Icon name="play" size={10} tone="onMedia" />
+      )}
+    </View>
+  );
+}
+
+interface ItemThumbnailProps extends TilePartProps {
+  /** Defaults to `size`. */
+  readonly height?: number;
+  readonly priority?: ThumbnailPriority;
+  readonly hasBadges?: boolean;
+}
+
+/** Decorative: the control around it carries the label. */
+export const ItemThumbnail = memo(function ItemThumbnail({
+  item,
+  size,
+  height = size,
+  priority = 'visible',
+  hasBadges = size >= MIN_SIZE_FOR_BADGES,
+}: ItemThumbnailProps): ReactElement {
+  const uri = useThumbnail(item, priority);
+  const colors = useThemeColors();
+  const backgroundColor = uri === null ? typeTileColors[item.kind] : colors.fill;
+  const isDocument = item.isDocument || item.kind === 'pdf';
+  return (
+    <View aria-hidden style={{ width: size, height, backgroundColor, pointerEvents: 'none' }}>
+      {uri ? (
+        <PrivateImage uri={uri} recyclingKey={item.id} style={StyleSheet.absoluteFill} />
+      ) : null}
+      {uri === null && <TypeTile item={item} size={size} />}
+      {uri !== null && isDocument && size >= MIN_SIZE_FOR_TEXT && <DocumentLabel item={item} />}
+      {hasBadges && <Badge item={item} size={size} />}
+    </View>
+  );
+});

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { Notice } from '../Notice';
+
+export function ViewOnlyNotice({
+  className,
+}: {
+  readonly className?: string;
+}): ReactElement | null {
+  const message = useViewOnlyMessage();
+  return message === null ? null : <Notice icon="eye" message={message} className={className} />;
+}

@@ -1,0 +1,108 @@
+import { useExport } from '../../hooks/use-export';
+import { useIsWritable } from '../../hooks/use-is-writable';
+import { useItemActions } from '../../hooks/use-item-actions';
+import { useSession } from '../../hooks/use-session';
+import { useSheets } from '../../hooks/use-sheets';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { formatCount } from '../../lib/text/format';
+import type { Item } from '../../lib/vault/entities';
+import type { CapsuleAction } from '../ActionCapsule';
+import type { ItemSelection } from '../grid/use-item-selection';
+
+export function useSelectionActions(selection: ItemSelection, isDeleted: boolean): CapsuleAction[] {
+  const { vault } = useSession();
+  const navigation = useVaultNavigation();
+  const actions = useItemActions();
+  const { exportItems } = useExport();
+  const { showActions } = useSheets();
+  const isDisabled = !useIsWritable();
+
+  const getItems = (): Item[] => [...selection.getState()].flatMap((id) => vault.getItem(id) ?? []);
+
+  /** The selection survives a cancelled or failed action. */
+  const createHandler = (action: (items: readonly Item[]) => Promise<boolean>) => (): void =>
+    void action(getItems()).then((isDone) => isDone && selection.clearItems());
+
+  function areAllFavorites(): boolean {
+    for (const id of selection.getState()) if (!vault.getItem(id)?.isFavorite) return false;
+    return true;
+  }
+
+  function showMoreActions(): void {
+    const items = getItems();
+    const photos = items.filter(({ kind }) => kind === 'photo');
+    const canCompare = items.length === 2 && photos.length === 2;
+    const areDocuments = photos.length > 0 && photos.every(({ isDocument }) => isDocument);
+    showActions({
+      title: items.length === 1 ? items[0]!.name : formatCount(items.length, 'item'),
+      actions: [
+        {
+          icon: 'columns',
+          label: 'Compare',
+          description: canCompare ? undefined : 'Select two photos',
+          isDisabled: !canCompare,
+          onPress: () => {
+            selection.clearItems();
+            navigation.navigate('Compare', { leftItemId: items[0]!.id, rightItemId: items[1]!.id });
+          },
+        },
+        {
+          icon: 'edit-2',
+          label: 'Rename',
+          description: items.length === 1 ? undefined : 'Select one item',
+          isDisabled: isDisabled || items.length !== 1,
+          onPress: createHandler(() => actions.renameItem(items[0]!)),
+        },
+        {
+          icon: 'calendar',
+          label: 'Change date',
+          isDisabled,
+          onPress: createHandler(actions.changeDate),
+        },
+        {
+          icon: 'file-text',
+          label: areDocuments ? 'Unmark as document' : 'Mark as document',
+          description: photos.length > 0 ? undefined : 'Select photos of papers',
+          isDisabled: isDisabled || photos.length === 0,
+          onPress: createHandler(actions.toggleDocument),
+        },
+      ],
+    });
+  }
+
+  if (isDeleted) {
+    return [
+      {
+        icon: 'rotate-ccw',
+        label: 'Restore',
+        isDisabled,
+        onPress: createHandler(actions.restoreItems),
+      },
+      {
+        icon: 'trash-2',
+        label: 'Delete permanently',
+        isDisabled,
+        isDestructive: true,
+        onPress: createHandler(actions.deleteItemsPermanently),
+      },
+    ];
+  }
+  return [
+    { icon: 'folder', label: 'Move', isDisabled, onPress: createHandler(actions.moveItems) },
+    { icon: 'share-2', label: 'Export', onPress: () => void exportItems(getItems()) },
+    {
+      icon: 'heart',
+      label: areAllFavorites() ? 'Unfavourite' : 'Favourite',
+      isDisabled,
+      onPress: createHandler(actions.toggleFavorite),
+    },
+    {
+      icon: 'trash-2',
+      label: 'Delete',
+      isDisabled,
+      isDestructive: true,
+      onPress: createHandler(actions.deleteItems),
+    },
+    { icon: 'more-horizontal', label: 'More', onPress: showMoreActions },
+  ];
+}

@@ -1,0 +1,25 @@
+import type { Folder } from '../lib/vault/entities';
+import { getFolderPath } from '../lib/vault/folder-path';
+import { createFolder } from '../services/catalog/folder-operations';
+import { useSession } from './use-session';
+import { useSheets } from './use-sheets';
+
+/** The function asks for a name and creates the folder. It resolves to null if cancelled. */
+export function useFolderPrompt(): (parentId: string | null) => Promise<Folder | null> {
+  const { vault } = useSession();
+  const { promptText } = useSheets();
+  return async (parentId) => {
+    const parentName = getFolderPath(vault.getIndex().folders, parentId).pop();
+    let folder: Folder | null = null;
+    await promptText({
+      title: 'New folder',
+      message: parentName && `Inside “${parentName}”`,
+      label: 'Folder name',
+      submitLabel: 'Create',
+      onSubmit: async (text) => {
+        folder = await createFolder(vault, parentId, text);
+      },
+    });
+    return folder;
+  };
+}

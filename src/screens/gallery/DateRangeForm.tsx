@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Calendar } from '../../components/calendar/Calendar';
+import { Text } from '../../components/Text';
+import { formatDateRange } from '../../lib/catalog/calendar-date';
+import type { DateRange } from '../../lib/catalog/item-query';
+
+interface DateRangeFormProps {
+  readonly initialRange: DateRange | null;
+  readonly onSubmit: (range: DateRange | null) => void;
+}
+
+export function DateRangeForm({ initialRange, onSubmit }: DateRangeFormProps): ReactElement {
+  const [range, setRange] = useState(initialRange);
+  const [firstDate, setFirstDate] = useState<string | null>(null);
+
+  function selectDate(date: string): void {
+    const [startDate, endDate] = [firstDate ?? date, date].sort() as [string, string];
+    setRange({ startDate, endDate });
+    setFirstDate(firstDate === null ? date : null);
+  }
+
+  return (
+    <View className="gap-2 pb-2">
+      <Text aria-live="polite" variant="secondary" tone="secondary" className="px-6">
+        {range ? formatDateRange(range) : 'Choose the first day.'}
+        {firstDate !== null && '. Choose the last day.'}
+      </Text>
+      <Calendar selectedRange={range} onSelectDate={selectDate} />
+      <View className="flex-row flex-wrap gap-3 px-6">
+        <Button
+          variant="secondary"
+          label="Any date"
+          className="grow"
+          onPress={() => onSubmit(null)}
+        />
+        <Button
+          label="Apply"
+          isDisabled={!range}
+          className="grow"
+          onPress={() => onSubmit(range)}
+        />
+      </View>
+    </View>
+  );
+}

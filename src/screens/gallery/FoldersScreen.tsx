@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../components/EmptyState';
+import { FolderList } from '../../components/folders/FolderList';
+import { IconButton } from '../../components/IconButton';
+import { LoadStateGate } from '../../components/items/LoadStateGate';
+import { ViewOnlyNotice } from '../../components/items/ViewOnlyNotice';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { useFolderPrompt } from '../../hooks/use-folder-prompt';
+import { useIsWritable } from '../../hooks/use-is-writable';
+import { useVaultIndex } from '../../hooks/use-vault-index';
+import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { useFolderMenu } from './use-folder-menu';
+
+export function FoldersScreen({ navigation }: VaultScreenProps<'Folders'>): ReactElement {
+  const hasFolders = useVaultIndex(({ folders }) => folders.length > 0);
+  const promptNewFolder = useFolderPrompt();
+  const showFolderMenu = useFolderMenu();
+  const paddingBottom = useSafeAreaInsets().bottom + 96;
+  const newFolderAction = {
+    icon: 'folder-plus',
+    isDisabled: !useIsWritable(),
+    onPress: () => void promptNewFolder(null),
+  } as const;
+
+  return (
+    <Screen title="Folders" actions={<IconButton {...newFolderAction} label="New folder" />}>
+      <ViewOnlyNotice className="mx-4 mb-2" />
+      {hasFolders ? (
+        <FolderList
+          isCard
+          contentStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom }}
+          onSelect={({ id }) => navigation.popTo('Gallery', { folderId: id })}
+          onOpenMenu={showFolderMenu}
+        />
+      ) : (
+        <LoadStateGate placeholder={<LoadingState label="Loading folders" />}>
+          <EmptyState
+            icon="folder"
+            title="No folders"
+            message="Folders keep related photos and papers together."
+            actions={[{ ...newFolderAction, label: 'Create a folder' }]}
+          />
+        </LoadStateGate>
+      )}
+    </Screen>
+  );
+}

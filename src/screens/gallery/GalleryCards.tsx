@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ViewOnlyNotice } from '../../components/items/ViewOnlyNotice';
+import { OnThisDayCard } from './OnThisDayCard';
+
+interface GalleryCardsProps {
+  /** True while the grid shows the whole vault, and the vault has items. */
+  readonly isOverview: boolean;
+}
+
+/** The notices and cards between the folder chips and the grid. */
+export function GalleryCards({ isOverview }: GalleryCardsProps): ReactElement {
+  return (
+    <View className="gap-2 px-4 pt-1.5">
+      <ViewOnlyNotice />
+      {isOverview && <OnThisDayCard />}
+    </View>
+  );
+}

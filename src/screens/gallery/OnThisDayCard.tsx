@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ItemThumbnail } from '../../components/items/ItemThumbnail';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useItems } from '../../hooks/use-items';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { getYears } from '../../lib/catalog/sections';
+import { formatCount } from '../../lib/text/format';
+
+const PREVIEW_COUNT = 3;
+const PREVIEW_SIZE = 44;
+
+/** Has the same height with and without items, so that the grid stays still as the index loads. */
+export function OnThisDayCard(): ReactElement {
+  const navigation = useVaultNavigation();
+  const items = useItems({ type: 'onThisDay' });
+  const years = getYears(items);
+  const period = years.length === 1 ? years[0] : formatCount(years.length, 'year');
+  const summary =
+    items.length === 0 ? 'Nothing today' : `${formatCount(items.length, 'item')} from ${period}`;
+  return (
+    <Touchable
+      aria-label={`On this day, ${summary}`}
+      onPress={() => navigation.navigate('OnThisDay')}
+      className="min-h-16 flex-row items-center gap-2 rounded-sheet border border-border bg-surface py-2 pl-4 pr-2"
+    >
+      <View className="flex-1">
+        <Text isBold>On this day</Text>
+        <Text variant="footnote" tone="secondary">
+          {summary}
+        </Text>
+      </View>
+      <View className="flex-row gap-0.5 overflow-hidden rounded-control">
+        {items.slice(0, PREVIEW_COUNT).map((item) => (
+          <ItemThumbnail key={item.id} item={item} size={PREVIEW_SIZE} hasBadges={false} />
+        ))}
+      </View>
+      <Icon name="chevron-right" size={18} tone="secondary" />
+    </Touchable>
+  );
+}

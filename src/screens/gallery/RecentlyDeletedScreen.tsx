@@ -1,0 +1,48 @@
+import { useMemo, type ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { ItemCollection } from '../../components/items/ItemCollection';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useItemActions } from '../../hooks/use-item-actions';
+import { useItems } from '../../hooks/use-items';
+import { useLoadState } from '../../hooks/use-load-state';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { RETENTION_DAYS } from '../../lib/catalog/retention';
+import { formatBytes } from '../../lib/text/format';
+
+const QUERY = { type: 'recentlyDeleted' } as const;
+const RETENTION_MESSAGE = `Deleted items are kept here for ${RETENTION_DAYS} days.`;
+
+export function RecentlyDeletedScreen(): ReactElement {
+  const items = useItems(QUERY);
+  const { deleteItemsPermanently } = useItemActions();
+  const viewOnlyMessage = useViewOnlyMessage();
+  const canEmpty = useLoadState() === 'loaded' && viewOnlyMessage === null;
+  const sizeBytes = useMemo(() => items.reduce((sum, item) => sum + item.sizeBytes, 0), [items]);
+
+  return (
+    <Screen title="Recently deleted">
+      <ItemCollection
+        query={QUERY}
+        header={
+          items.length > 0 && (
+            <Notice
+              className="mx-4"
+              message={
+                viewOnlyMessage ?? `${RETENTION_MESSAGE} They use ${formatBytes(sizeBytes)}.`
+              }
+              action={
+                canEmpty
+                  ? { label: 'Empty', onPress: () => void deleteItemsPermanently(items) }
+                  : undefined
+              }
+            />
+          )
+        }
+        emptyState={
+          <EmptyState icon="trash" title="No deleted items" message={RETENTION_MESSAGE} />
+        }
+      />
+    </Screen>
+  );
+}

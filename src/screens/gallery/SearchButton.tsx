@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+
+export const SEARCH_FIELD_CLASS =
+  'mx-4 min-h-11 flex-row items-center gap-2 rounded-full bg-fill pl-4';
+export const SEARCH_PLACEHOLDER = 'Search names, people, dates';
+
+/** Looks like the field of the Search screen, which it opens. */
+export function SearchButton(): ReactElement {
+  const navigation = useVaultNavigation();
+  return (
+    <Touchable
+      aria-label="Search"
+      onPress={() => navigation.navigate('Search')}
+      className={SEARCH_FIELD_CLASS}
+    >
+      <Icon name="search" size={18} tone="secondary" />
+      <Text tone="secondary" numberOfLines={1} className="flex-1 pr-4">
+        {SEARCH_PLACEHOLDER}
+      </Text>
+    </Touchable>
+  );
+}

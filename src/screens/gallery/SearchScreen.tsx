@@ -1,0 +1,150 @@
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { ItemCollection } from '../../components/items/ItemCollection';
+import { PrivateTextInput } from '../../components/PrivateTextInput';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useItems } from '../../hooks/use-items';
+import { useLoadState } from '../../hooks/use-load-state';
+import { useSession } from '../../hooks/use-session';
+import { useSheets } from '../../hooks/use-sheets';
+import { formatDateRange } from '../../lib/catalog/calendar-date';
+import type { SearchFilter } from '../../lib/catalog/item-query';
+import type { SearchQuery } from '../../lib/catalog/search/search-criteria';
+import { formatCount } from '../../lib/text/format';
+import { MAX_ITEM_NAME_LENGTH } from '../../lib/vault/entities';
+import { startSearchIndexing } from '../../services/catalog/search-indexing';
+import { DateRangeForm } from './DateRangeForm';
+import { SEARCH_FIELD_CLASS, SEARCH_PLACEHOLDER } from './SearchButton';
+
+const EMPTY_QUERY: SearchQuery = { type: 'search', text: '', filters: [], dateRange: null };
+
+const FILTER_LABELS: readonly (readonly [SearchFilter, string])[] = [
+  ['photos', 'Photos'],
+  ['videos', 'Videos'],
+  ['documents', 'Documents'],
+  ['audio', 'Audio'],
+  ['favorites', 'Favourites'],
+];
+
+function ResultCount({ query }: { readonly query: SearchQuery }): ReactElement | null {
+  const itemCount = useItems(query).length;
+  if (itemCount === 0) return null;
+  return (
+    <Text aria-live="polite" variant="label" tone="secondary" className="px-4 pt-2">
+      {formatCount(itemCount, 'result')}
+    </Text>
+  );
+}
+
+function SearchResults({ query }: { readonly query: SearchQuery }): ReactElement {
+  if (query.text.trim() === '' && query.filters.length === 0 && !query.dateRange) {
+    return (
+      <EmptyState
+        icon="search"
+        title="Search your vault"
+        message="Type a name, a folder, a person or a date such as March 2023."
+      />
+    );
+  }
+  return (
+    <ItemCollection
+      query={query}
+      header={<ResultCount query={query} />}
+      emptyState={
+        <EmptyState icon="search" title="No results" message="Try fewer words or filters." />
+      }
+    />
+  );
+}
+
+export function SearchScreen(): ReactElement {
+  const session = useSession();
+  const loadState = useLoadState();
+  const { showSheet } = useSheets();
+  const [query, setQuery] = useState(EMPTY_QUERY);
+  const deferredQuery = useDeferredValue(query);
+  const { text, filters, dateRange } = query;
+  const updateQuery = (patch: Partial<SearchQuery>): void =>
+    setQuery((currentQuery) => ({ ...currentQuery, ...patch }));
+
+  useEffect(
+    () => (loadState === 'loaded' ? startSearchIndexing(session) : undefined),
+    [loadState, session],
+  );
+
+  function toggleFilter(filter: SearchFilter): void {
+    const otherFilters = filters.filter((otherFilter) => otherFilter !== filter);
+    updateQuery({ filters: filters.includes(filter) ? otherFilters : [...filters, filter] });
+  }
+
+  function pickDateRange(): void {
+    Keyboard.dismiss();
+    void showSheet({ title: 'Dates' }, (closeSheet) => (
+      <DateRangeForm
+        initialRange={dateRange}
+        onSubmit={(range) => {
+          updateQuery({ dateRange: range });
+          closeSheet(null);
+        }}
+      />
+    ));
+  }
+
+  return (
+    <Screen title="Search">
+      <View className={SEARCH_FIELD_CLASS}>
+        <Icon name="search" size={18} tone="secondary" />
+        <PrivateTextInput
+          autoFocus
+          role="searchbox"
+          aria-label="Search"
+          autoCapitalize="none"
+          enterKeyHint="search"
+          maxLength={MAX_ITEM_NAME_LENGTH}
+          placeholder={SEARCH_PLACEHOLDER}
+          value={text}
+          onChangeText={(nextText) => updateQuery({ text: nextText })}
+          className="flex-1 p-0"
+        />
+        {text !== '' && (
+          <IconButton
+            icon="x"
+            label="Clear search"
+            variant="plain"
+            tone="secondary"
+            onPress={() => updateQuery({ text: '' })}
+          />
+        )}
+      </View>
+      <View>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2 px-4 pt-1"
+        >
+          <Chip
+            icon="calendar"
+            label={dateRange ? formatDateRange(dateRange) : 'Dates'}
+            isSelected={dateRange !== null}
+            onPress={pickDateRange}
+          />
+          {FILTER_LABELS.map(([filter, label]) => (
+            <Chip
+              key={filter}
+              label={label}
+              isSelected={filters.includes(filter)}
+              onPress={() => toggleFilter(filter)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <SearchResults query={deferredQuery} />
+    </Screen>
+  );
+}

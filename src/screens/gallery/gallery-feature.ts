@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { useColumnCountLoader } from '../../hooks/use-column-count';
+import { useLoadState } from '../../hooks/use-load-state';
+import { useSession } from '../../hooks/use-session';
+import { useToast } from '../../hooks/use-toast';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { deleteExpiredItems } from '../../services/catalog/recently-deleted';
+import type { Feature } from '../feature';
+import { FoldersScreen } from './FoldersScreen';
+import { GalleryScreen } from './GalleryScreen';
+import { OnThisDayScreen } from './OnThisDayScreen';
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
+import { SearchScreen } from './SearchScreen';
+
+function ExpiryTask(): null {
+  const session = useSession();
+  const { showError } = useToast();
+  const isLoaded = useLoadState() === 'loaded';
+  const isViewOnly = useViewOnlyMessage() !== null;
+  useEffect(() => {
+    if (!isLoaded || isViewOnly) return;
+    session
+      .runOperation({ title: null }, ({ signal }) => deleteExpiredItems(session, signal))
+      .catch(showError);
+  }, [isLoaded, isViewOnly, session, showError]);
+  return null;
+}
+
+function ColumnCountTask(): null {
+  useColumnCountLoader();
+  return null;
+}
+
+export const galleryFeature: Feature = {
+  routes: {
+    Gallery: GalleryScreen,
+    Folders: FoldersScreen,
+    Search: SearchScreen,
+    OnThisDay: OnThisDayScreen,
+    RecentlyDeleted: RecentlyDeletedScreen,
+  },
+  SessionTasks: ExpiryTask,
+  AppTasks: ColumnCountTask,
+};

@@ -1,0 +1,95 @@
+import { useExport } from '../../hooks/use-export';
+import { useFolderPicker } from '../../hooks/use-folder-picker';
+import { useFolderPrompt } from '../../hooks/use-folder-prompt';
+import { useIsWritable } from '../../hooks/use-is-writable';
+import { useSession } from '../../hooks/use-session';
+import { useSheets } from '../../hooks/use-sheets';
+import { useToast } from '../../hooks/use-toast';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import type { Folder } from '../../lib/vault/entities';
+import { getFolderPath } from '../../lib/vault/folder-path';
+import { deleteFolder, moveFolder, renameFolder } from '../../services/catalog/folder-operations';
+import { getCatalog } from '../../services/catalog/session-catalog';
+
+/** The function shows a folder's actions. */
+export function useFolderMenu(): (folder: Folder) => void {
+  const session = useSession();
+  const { vault } = session;
+  const { confirmAction, promptText, showActions } = useSheets();
+  const { showError, showToast } = useToast();
+  const { exportFolder } = useExport();
+  const pickFolder = useFolderPicker();
+  const promptNewFolder = useFolderPrompt();
+  const viewOnlyMessage = useViewOnlyMessage();
+  const isDisabled = !useIsWritable();
+
+  function promptRename({ id, name }: Folder): void {
+    void promptText({
+      title: 'Rename folder',
+      label: 'Folder name',
+      submitLabel: 'Save',
+      initialValue: name,
+      onSubmit: (text) => renameFolder(vault, id, text),
+    });
+  }
+
+  async function promptMove({ id, name }: Folder): Promise<void> {
+    const choice = await pickFolder(`Move “${name}”`, {
+      rootLabel: 'Top level',
+      excludedFolderId: id,
+    });
+    if (!choice) return;
+    await moveFolder(vault, id, choice.folder?.id ?? null);
+    showToast('Folder moved');
+  }
+
+  async function promptDelete({ id, name, parentId }: Folder): Promise<void> {
+    await vault.waitUntilLoaded();
+    const { folders } = vault.getIndex();
+    const isEmpty =
+      !getCatalog(session).getFolderCounts().get(id) &&
+      !folders.some((folder) => folder.parentId === id);
+    const parentName = getFolderPath(folders, parentId).pop();
+    const destination = parentName === undefined ? 'the top level' : `“${parentName}”`;
+    const isConfirmed = await confirmAction({
+      title: `Delete “${name}”?`,
+      message: isEmpty
+        ? 'This folder is empty.'
+        : `This folder is not empty. Its contents will move to ${destination}.`,
+      confirmLabel: isEmpty ? 'Delete folder' : 'Delete and move contents to parent',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteFolder(vault, id);
+    showToast('Folder deleted');
+  }
+
+  return (folder) =>
+    showActions({
+      title: folder.name,
+      message: viewOnlyMessage ?? undefined,
+      actions: [
+        {
+          icon: 'folder-plus',
+          label: 'New subfolder',
+          isDisabled,
+          onPress: () => void promptNewFolder(folder.id),
+        },
+        { icon: 'edit-2', label: 'Rename', isDisabled, onPress: () => promptRename(folder) },
+        {
+          icon: 'corner-up-right',
+          label: 'Move',
+          isDisabled,
+          onPress: () => void promptMove(folder).catch(showError),
+        },
+        { icon: 'share-2', label: 'Export', onPress: () => void exportFolder(folder.id) },
+        {
+          icon: 'trash-2',
+          label: 'Delete',
+          isDisabled,
+          isDestructive: true,
+          onPress: () => void promptDelete(folder).catch(showError),
+        },
+      ],
+    });
+}

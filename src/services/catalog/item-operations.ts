@@ -1,0 +1,67 @@
+import { format } from 'date-fns/format';
+import { groupBy } from '../../lib/catalog/group-by';
+import { MAX_ITEM_NAME_LENGTH, type Item } from '../../lib/vault/entities';
+import type { ItemPatch } from '../../lib/vault/index/index-change';
+import type { Vault } from '../../lib/vault/vault';
+import { parseName } from './parse-name';
+
+export interface CaptureDate {
+  /** `YYYY-MM-DD` */
+  readonly date: string;
+  /** `HH:mm:ss`, or null to keep each item's own. */
+  readonly time: string | null;
+}
+
+/** An extension has a letter, which tells it from the end of "Minutes 14.03.2023". */
+const EXTENSION = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i;
+
+export function updateItems(vault: Vault, items: readonly Item[], patch: ItemPatch): Promise<void> {
+  return vault.commitEdits(() => [{ type: 'updateItems', ids: items.map(({ id }) => id), patch }]);
+}
+
+/** Sets `field` per item, with one edit for each distinct value. */
+function updateField(
+  vault: Vault,
+  items: readonly Item[],
+  field: 'folderId' | 'capturedAt',
+  getValue: (item: Item) => string | null,
+): Promise<void> {
+  const itemsByValue = groupBy(items, getValue);
+  return vault.commitEdits(() =>
+    [...itemsByValue].map(([value, group]) => ({
+      type: 'updateItems',
+      ids: group.map(({ id }) => id),
+      patch: { [field]: value },
+    })),
+  );
+}
+
+/** Undoes an edit: `items` are the objects from before it. */
+export function revertField(
+  vault: Vault,
+  items: readonly Item[],
+  field: 'folderId' | 'capturedAt',
+): Promise<void> {
+  return updateField(vault, items, field, (item) => item[field]);
+}
+
+export function setCaptureDate(
+  vault: Vault,
+  items: readonly Item[],
+  { date, time }: CaptureDate,
+): Promise<void> {
+  return updateField(
+    vault,
+    items,
+    'capturedAt',
+    (item) => `${date}T${time ?? format(item.timelineMs, 'HH:mm:ss')}`,
+  );
+}
+
+/** A name typed without an extension keeps the present one, which other apps need after export. */
+export async function renameItem(vault: Vault, item: Item, text: string): Promise<void> {
+  const typedName = parseName(text, MAX_ITEM_NAME_LENGTH);
+  const extension = EXTENSION.test(typedName) ? '' : (EXTENSION.exec(item.name)?.[0] ?? '');
+  const name = parseName(typedName, MAX_ITEM_NAME_LENGTH - extension.length) + extension;
+  await updateItems(vault, [item], { name });
+}
