@@ -1,0 +1,86 @@
+import { createInheritanceEdits, type KeepChoice } from '../../lib/catalog/duplicates/inheritance';
+import { createDeletedAt } from '../../lib/catalog/retention';
+import type { Item } from '../../lib/vault/entities';
+import type { IndexEdit } from '../../lib/vault/index/index-change';
+import type { Vault } from '../../lib/vault/vault';
+import { isVaultError } from '../../lib/vault/vault-error';
+import { getCatalog } from '../catalog/session-catalog';
+import type { OperationContext, VaultSession } from '../session/vault-session';
+
+export interface KeepResult {
+  readonly removedCount: number;
+  /** Items that were chosen but do not read back. Their duplicates are left in the gallery. */
+  readonly damagedItems: readonly Item[];
+  readonly undoChanges: () => Promise<void>;
+}
+
+/** A copy is often imported again because the first was damaged, so the kept one is read back. */
+async function findDamagedItems(
+  vault: Vault,
+  items: readonly Item[],
+  { signal, reportProgress }: OperationContext,
+): Promise<Set<Item>> {
+  const damagedItems = new Set<Item>();
+  const totalCount = items.length;
+  const totalBytes = items.reduce((sum, item) => sum + item.sizeBytes, 0);
+  let completedBytes = 0;
+  for (const [completedCount, item] of items.entries()) {
+    const onProgress = (byteCount: number): void => {
+      completedBytes += byteCount;
+      const currentName = item.name;
+      reportProgress({ currentName, completedCount, totalCount, completedBytes, totalBytes });
+    };
+    try {
+      await vault.verifyItem(item, { signal, onProgress });
+    } catch (error) {
+      if (!isVaultError(error, 'blobDamaged')) throw error;
+      damagedItems.add(item);
+    }
+  }
+  return damagedItems;
+}
+
+/** Drops a choice whose kept item has been deleted since, which would leave no copy at all. */
+function refreshChoices(vault: Vault, choices: readonly KeepChoice[]): KeepChoice[] {
+  const getActiveItems = (items: readonly Item[]): Item[] =>
+    items.flatMap(({ id }) => vault.getItem(id) ?? []).filter((item) => item.deletedAt === null);
+  return choices.flatMap((choice) =>
+    getActiveItems([choice.keptItem]).map((keptItem) => ({
+      keptItem,
+      removedItems: getActiveItems(choice.removedItems).filter((item) => item !== keptItem),
+    })),
+  );
+}
+
+/** Moves the removed items to Recently deleted, in one commit with what the kept ones inherit. */
+export async function keepCopies(
+  session: VaultSession,
+  choices: readonly KeepChoice[],
+  context: OperationContext,
+): Promise<KeepResult> {
+  const { vault } = session;
+  const keptItems = choices.map((choice) => choice.keptItem);
+  const damagedItems = await findDamagedItems(vault, keptItems, context);
+  const intactChoices = choices.filter((choice) => !damagedItems.has(choice.keptItem));
+
+  let undoEdits: readonly IndexEdit[] = [];
+  let removedCount = 0;
+  await vault.commitEdits(({ faces }) => {
+    const currentChoices = refreshChoices(vault, intactChoices);
+    const ids = currentChoices.flatMap((choice) => choice.removedItems.map(({ id }) => id));
+    if (ids.length === 0) return [];
+    const inheritance = createInheritanceEdits(currentChoices, faces, () => vault.createId());
+    const deletedAt = createDeletedAt(new Date(), getCatalog(session).getLatestAddedMs());
+    removedCount = ids.length;
+    undoEdits = [
+      ...inheritance.undoEdits,
+      { type: 'updateItems', ids, patch: { deletedAt: null } },
+    ];
+    return [...inheritance.edits, { type: 'updateItems', ids, patch: { deletedAt } }];
+  });
+  return {
+    removedCount,
+    damagedItems: [...damagedItems],
+    undoChanges: () => vault.commitEdits(() => undoEdits),
+  };
+}

@@ -1,0 +1,37 @@
+import { throwIfAborted } from '../../lib/abort';
+import type { Item } from '../../lib/vault/entities';
+import type { Vault } from '../../lib/vault/vault';
+import { isVaultError } from '../../lib/vault/vault-error';
+import type { DecodedImage, MediaDecoder } from '../../ports/media-decoder';
+import { UserFacingError } from '../error-message';
+import { MAX_PHOTO_BYTES } from './media-uri';
+
+export interface PhotoSource {
+  readonly vault: Vault;
+  readonly mediaDecoder: MediaDecoder;
+  readonly signal: AbortSignal;
+}
+
+class UndecodablePhotoError extends UserFacingError {}
+
+/** Whether `error` from `decodePhoto` concerns that one photo, so that a scan can continue. */
+export function isUnreadablePhotoError(error: unknown): boolean {
+  return error instanceof UndecodablePhotoError || isVaultError(error, 'blobDamaged');
+}
+
+/** Upright pixels of a stored photo, scaled down to at most `maxPixelCount`. */
+export async function decodePhoto(
+  { vault, mediaDecoder, signal }: PhotoSource,
+  item: Item,
+  maxPixelCount: number,
+): Promise<DecodedImage> {
+  throwIfAborted(signal);
+  if (item.sizeBytes > MAX_PHOTO_BYTES) {
+    throw new UndecodablePhotoError('This photo is too large to open.');
+  }
+  const bytes = await vault.readItem(item, { signal });
+  const image = await mediaDecoder.decodeImage({ bytes }, { kind: 'photo', maxPixelCount });
+  throwIfAborted(signal);
+  if (!image) throw new UndecodablePhotoError('This photo format cannot be opened on this device.');
+  return image;
+}
