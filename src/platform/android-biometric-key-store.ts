@@ -1,0 +1,58 @@
+import { fromHex, toHex } from '@exodus/bytes/hex.js';
+import { SecurityLevel, getEnrolledLevelAsync, hasHardwareAsync } from 'expo-local-authentication';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import type { BiometricKeyStore } from '../ports/biometric-key-store';
+import { UserFacingError } from '../services/error-message';
+
+// expo-secure-store has one code for every prompt error, and names the cause in the message.
+// Code 5 is BiometricPrompt.ERROR_CANCELED: the system closed the prompt.
+const CANCELLED_PATTERN = /User canceled the authentication\.|Timeout\.|\(code: 5\)/;
+const LOCKOUT_PATTERN = /Lockout( permanent)?\./;
+
+function getEntryName(vaultId: string): string {
+  return `master-key.${vaultId}`;
+}
+
+function throwUnlessCancelled(error: unknown): void {
+  if (LOCKOUT_PATTERN.test(String(error))) {
+    throw new UserFacingError('Too many fingerprint attempts. Use your password for now.');
+  }
+  if (!CANCELLED_PATTERN.test(String(error))) throw error;
+}
+
+/** `requireAuthentication` shows the prompt itself and binds the Keystore key to the enrolment. */
+export const androidBiometricKeyStore: BiometricKeyStore = {
+  async getAvailability() {
+    if (!(await hasHardwareAsync())) return 'unsupported';
+    // The Keystore accepts only class 3 biometrics, which excludes most face unlock.
+    const isEnrolled = (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG;
+    return isEnrolled ? 'available' : 'notEnrolled';
+  },
+  async storeKey(vaultId, key) {
+    try {
+      await setItemAsync(getEntryName(vaultId), toHex(key), {
+        requireAuthentication: true,
+        authenticationPrompt: 'Turn on fingerprint unlock',
+      });
+      return true;
+    } catch (error) {
+      throwUnlessCancelled(error);
+      return false;
+    }
+  },
+  async readKey(vaultId) {
+    try {
+      const keyHex = await getItemAsync(getEntryName(vaultId), {
+        requireAuthentication: true,
+        authenticationPrompt: 'Unlock your vault',
+      });
+      return keyHex === null
+        ? { status: 'invalidated' }
+        : { status: 'success', key: fromHex(keyHex) };
+    } catch (error) {
+      throwUnlessCancelled(error);
+      return { status: 'cancelled' };
+    }
+  },
+  deleteKey: (vaultId) => deleteItemAsync(getEntryName(vaultId)),
+};

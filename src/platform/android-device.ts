@@ -1,0 +1,27 @@
+import { Linking, PermissionsAndroid, type Permission } from 'react-native';
+import type { VaultNative } from '../../modules/vault-native/src/vault-native-types';
+import type { Device, PermissionName } from '../ports/device';
+
+/** Covers phones sold with 2 GB or less; only Go editions set `isLowRamDevice`. */
+const LOW_RAM_MAX_BYTES = 2 * 1024 ** 3;
+
+const PERMISSIONS: Record<PermissionName, Permission> = {
+  camera: 'android.permission.CAMERA',
+  microphone: 'android.permission.RECORD_AUDIO',
+  mediaLocation: 'android.permission.ACCESS_MEDIA_LOCATION',
+};
+
+export function createAndroidDevice(native: VaultNative): Device {
+  const hasPermission = (name: PermissionName): Promise<boolean> =>
+    PermissionsAndroid.check(PERMISSIONS[name]);
+  return {
+    isLowRam() {
+      const { isLowRamDevice, totalBytes } = native.getMemoryInfo();
+      return isLowRamDevice || totalBytes <= LOW_RAM_MAX_BYTES;
+    },
+    hasPermission,
+    requestPermission: async (name) =>
+      (await PermissionsAndroid.request(PERMISSIONS[name])) === 'granted',
+    openAppSettings: () => Linking.openSettings(),
+  };
+}

@@ -1,0 +1,145 @@
+import PQueue from 'p-queue';
+import type { DocumentEntry, VaultNative } from '../../modules/vault-native/src/vault-native-types';
+import { readByteRange, runAndClose } from '../lib/byte-io';
+import type { SodiumApi } from '../ports/sodium-api';
+import type { RetainedRecording, TempFile, TempFileStore } from '../ports/temp-file-store';
+import { getPrivatePath } from './storage/document-uri';
+import { ignoreNotFound, runStorageTask } from './storage/native-errors';
+import { openNativeFile } from './storage/native-file';
+
+const DIRECTORY_NAME_BYTES = 16;
+const TEMP_DIRECTORY_NAME = 'temporary';
+const METADATA_FILE_NAME = 'metadata';
+/** expo-asset's copies of the bundled fonts, which are loaded while the start-up purge runs. */
+const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
+
+export function createAndroidTempFileStore(
+  native: VaultNative,
+  sodium: SodiumApi,
+  { cacheUri, recordingsUri }: { readonly cacheUri: string; readonly recordingsUri: string },
+): TempFileStore {
+  // Serial, so that a purge or a listing never meets a directory that is half created.
+  const queue = new PQueue({ concurrency: 1 });
+  const enqueueTask = <Result>(task: () => Promise<Result>): Promise<Result> =>
+    queue.add(() => runStorageTask(task));
+
+  function createRandomDirectory(parentUri: string): Promise<DocumentEntry> {
+    const nameBytes = new Uint8Array(DIRECTORY_NAME_BYTES);
+    sodium.fillRandom(nameBytes);
+    return native.createDocument(parentUri, sodium.encodeHex(nameBytes), true);
+  }
+
+  /** Android can clear the cache at any time. */
+  async function listIfPresent(uri: string): Promise<DocumentEntry[]> {
+    return (await native.listDirectory(uri).catch(ignoreNotFound)) ?? [];
+  }
+
+  /** One file that cannot be deleted does not spare the others. */
+  async function deleteEntries(
+    entries: Pick<DocumentEntry, 'uri' | 'isDirectory'>[],
+    exemptPaths: string[],
+  ): Promise<void> {
+    const deletions = entries.map(async ({ uri, isDirectory }) => {
+      if (isDirectory) await deleteEntries(await listIfPresent(uri), exemptPaths);
+      const path = getPrivatePath(uri);
+      const isExempt = exemptPaths.some((exemptPath) => `${exemptPath}/`.startsWith(`${path}/`));
+      // A library creates its directory in the cache some time before it opens a file there.
+      const isLibraryDirectory = isDirectory && getParentUri(uri) === cacheUri;
+      if (!isExempt && !isLibraryDirectory) await native.deleteDocument(uri).catch(ignoreNotFound);
+    });
+    await Promise.allSettled(deletions);
+    await Promise.all(deletions);
+  }
+
+  function deleteDirectory(uri: string): Promise<void> {
+    return deleteEntries([{ uri, isDirectory: true }], []);
+  }
+
+  async function createFile(fileName: string): Promise<TempFile> {
+    const parent = await native.createDocument(cacheUri, TEMP_DIRECTORY_NAME, true);
+    const directory = await createRandomDirectory(parent.uri);
+    const { uri } = await native.createDocument(directory.uri, fileName, false);
+    const file = await openNativeFile(native, uri, { isWritable: true });
+    let sizeBytes = 0;
+    return {
+      uri,
+      appendBytes(bytes) {
+        const offset = sizeBytes;
+        sizeBytes += bytes.length;
+        return file.writeRange(offset, bytes);
+      },
+      close: () => file.close(),
+      async deleteFile() {
+        await file.close();
+        await enqueueTask(() => deleteDirectory(directory.uri));
+      },
+    };
+  }
+
+  /** Purges the whole cache, so that a library's unexpected file does not outlive a lock. */
+  async function purgeFiles(exemptUris: readonly string[]): Promise<void> {
+    const entries = await listIfPresent(cacheUri);
+    await deleteEntries(
+      entries.filter(({ name }) => !name.startsWith(BUNDLED_ASSET_PREFIX)),
+      exemptUris.map(getPrivatePath),
+    );
+  }
+
+  async function deleteRecording(uri: string): Promise<void> {
+    const directoryUri = getParentUri(uri);
+    if (getParentUri(directoryUri) === recordingsUri) await deleteDirectory(directoryUri);
+    else await native.deleteDocument(uri).catch(ignoreNotFound);
+  }
+
+  /** The move is atomic and comes last, so a recording always lies beside complete metadata. */
+  async function retainRecording(uri: string, metadata: string): Promise<RetainedRecording> {
+    const directory = await createRandomDirectory(recordingsUri);
+    const metadataEntry = await native.createDocument(directory.uri, METADATA_FILE_NAME, false);
+    const metadataFile = await openNativeFile(native, metadataEntry.uri, { isWritable: true });
+    await runAndClose(metadataFile, async (file) => {
+      await file.writeRange(0, new TextEncoder().encode(metadata));
+      await file.syncFile();
+    });
+    await native.syncPrivatePath(recordingsUri);
+    await native.syncPrivatePath(uri);
+    const extension = /\.\w+$/.exec(uri)?.[0] ?? '';
+    const recording = await native.movePrivateFile(uri, directory.uri, `recording${extension}`);
+    // `uri` is gone, so the caller needs the new URI even if one of these fails.
+    await Promise.allSettled([
+      native.syncPrivatePath(directory.uri).then(() => deleteRecording(uri)),
+    ]);
+    return { uri: recording.uri, sizeBytes: recording.sizeBytes ?? 0, metadata };
+  }
+
+  async function listRecordings(): Promise<RetainedRecording[]> {
+    const recordings: RetainedRecording[] = [];
+    for (const directory of await native.listDirectory(recordingsUri)) {
+      const entries = await native.listDirectory(directory.uri);
+      const recording = entries.find(({ name }) => name !== METADATA_FILE_NAME);
+      const metadataEntry = entries.find(({ name }) => name === METADATA_FILE_NAME);
+      if (recording && metadataEntry) {
+        const metadata = await runAndClose(
+          await openNativeFile(native, metadataEntry.uri),
+          async (file) => sodium.decodeUtf8(await readByteRange(file, 0, file.sizeBytes)),
+        );
+        recordings.push({ uri: recording.uri, sizeBytes: recording.sizeBytes ?? 0, metadata });
+      } else {
+        // The process ended before the move, or during `deleteRecording`.
+        await deleteDirectory(directory.uri);
+      }
+    }
+    return recordings;
+  }
+
+  return {
+    createFile: (fileName) => enqueueTask(() => createFile(fileName)),
+    purgeFiles: (exemptUris) => enqueueTask(() => purgeFiles(exemptUris)),
+    retainRecording: (uri, metadata) => enqueueTask(() => retainRecording(uri, metadata)),
+    listRecordings: () => enqueueTask(listRecordings),
+    deleteRecording: (uri) => enqueueTask(() => deleteRecording(uri)),
+  };
+}
+
+function getParentUri(uri: string): string {
+  return uri.slice(0, uri.lastIndexOf('/'));
+}

@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { shareAsync } from 'expo-sharing';
+import { getVaultNative } from '../../modules/vault-native/src/vault-native-module';
+import type { Platform } from '../ports/platform';
+import { createAndroidAppLifecycle } from './android-app-lifecycle';
+import { androidBiometricKeyStore } from './android-biometric-key-store';
+import { createAndroidDevice } from './android-device';
+import { createAndroidFaceDetector } from './android-face-detector';
+import { createAndroidFilePicker } from './android-file-picker';
+import {
+  createAndroidImageReferenceReader,
+  createAndroidMediaDecoder,
+} from './android-media-decoder';
+import { createAndroidMediaUriProvider } from './android-media-uri-provider';
+import { createAndroidShareReceiver } from './android-share-receiver';
+import { createAndroidSodium } from './android-sodium';
+import { createAndroidSourceDeleter, createAndroidSourceReader } from './android-source-files';
+import { createAndroidTempFileStore } from './android-temp-file-store';
+import { createAndroidVolumeMonitor } from './android-volume-monitor';
+import { AndroidCameraPreview } from './AndroidCameraPreview';
+import { AndroidPdfView } from './AndroidPdfView';
+import { createAndroidVaultStorage } from './storage/android-vault-storage';
+import { createPrivateDirectories } from './storage/directories';
+
+/** Call once: the adapters subscribe to native events for the life of the process. */
+export function createAndroidPlatform(): Platform {
+  const native = getVaultNative();
+  const lifecycle = createAndroidAppLifecycle(native);
+  const host = { native, lifecycle };
+  const sodium = createAndroidSodium(lifecycle);
+  const directories = createPrivateDirectories();
+  return {
+    sodium,
+    volumeMonitor: createAndroidVolumeMonitor(host, directories.phoneStorageUri),
+    stagingStorage: createAndroidVaultStorage(host, directories.stagingUri),
+    filePicker: createAndroidFilePicker(native),
+    sourceReader: createAndroidSourceReader(host),
+    sourceDeleter: createAndroidSourceDeleter(native),
+    shareReceiver: createAndroidShareReceiver(),
+    fileExporter: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
+    tempFileStore: createAndroidTempFileStore(native, sodium, directories),
+    mediaDecoder: createAndroidMediaDecoder(native),
+    imageReferenceReader: createAndroidImageReferenceReader(native),
+    mediaUriProvider: createAndroidMediaUriProvider(native),
+    faceDetector: createAndroidFaceDetector(),
+    biometricKeyStore: androidBiometricKeyStore,
+    appLifecycle: lifecycle,
+    settingsStore: AsyncStorage,
+    device: createAndroidDevice(native),
+    CameraPreview: AndroidCameraPreview,
+    PdfView: AndroidPdfView,
+  };
+}

@@ -1,0 +1,146 @@
+import { runAndClose } from '../../lib/byte-io';
+import { StorageError, isStorageError } from '../../ports/storage-error';
+import type { ReadFileOptions, VaultStorage } from '../../ports/vault-storage';
+import { assertAccessible, type StorageHost } from './document-access';
+import { DocumentDirectory } from './document-directory';
+import { isPrivateUri, isVolumeUri, predictDocumentUri } from './document-uri';
+import { runStorageTask, toStorageError } from './native-errors';
+import { openNativeFile, type NativeFile, type NativeFileOptions } from './native-file';
+
+function splitPath(path: string): { parentPath: string; name: string } {
+  const nameIndex = path.lastIndexOf('/') + 1;
+  return { parentPath: path.slice(0, nameIndex), name: path.slice(nameIndex) };
+}
+
+function getPathSegments(path: string): string[] {
+  return path.split('/').filter((segment) => segment !== '');
+}
+
+/**
+ * Storage on a granted or private directory. It caches listings and subscribes to events for the
+ * life of the process, so create one per `rootUri`.
+ */
+export function createAndroidVaultStorage(host: StorageHost, rootUri: string): VaultStorage {
+  const { native, lifecycle } = host;
+  const root = new DocumentDirectory(host, rootUri);
+  // The files may have been changed by a computer or by another app meanwhile.
+  native.addListener('onVolumeChange', () => root.discardListings());
+  lifecycle.subscribe((event) => {
+    if (event === 'foreground') root.discardListings();
+  });
+
+  /** A provider reports a removed drive as a missing file, so the access state decides the code. */
+  async function runTask<Result>(task: () => Promise<Result>, isWrite = false): Promise<Result> {
+    try {
+      return await task();
+    } catch (cause) {
+      const error = toStorageError(cause);
+      const state = await runStorageTask(() => assertAccessible(host, rootUri));
+      if (isWrite && state === 'readOnly') {
+        throw new StorageError('readOnly', error.message, { cause });
+      }
+      throw error.code === 'accessRevoked'
+        ? new StorageError('ioError', error.message, { cause })
+        : error;
+    }
+  }
+
+  function runWrite<Result>(task: () => Promise<Result>): Promise<Result> {
+    return runTask(task, true);
+  }
+
+  async function getDirectory(path: string): Promise<DocumentDirectory> {
+    let directory = root;
+    for (const name of getPathSegments(path)) directory = await directory.getSubdirectory(name);
+    return directory;
+  }
+
+  /** A provider's errors do not tell a missing file from an unreadable one; a new listing does. */
+  async function runOnEntry<Result>(
+    path: string,
+    task: (directory: DocumentDirectory, name: string, uri: string) => Promise<Result>,
+  ): Promise<Result> {
+    const { parentPath, name } = splitPath(path);
+    const directory = await getDirectory(parentPath);
+    const { uri } = await directory.getEntry(name);
+    try {
+      return await task(directory, name, uri);
+    } catch (cause) {
+      if (!isStorageError(toStorageError(cause), 'notFound', 'ioError')) throw cause;
+      const isListed = (await directory.listEntries()).some((entry) => entry.name === name);
+      throw new StorageError(isListed ? 'ioError' : 'notFound', `${path}: ${String(cause)}`, {
+        cause,
+      });
+    }
+  }
+
+  async function openSeekableFile(uri: string, options: NativeFileOptions): Promise<NativeFile> {
+    const file = await openNativeFile(native, uri, { ...options, runTask });
+    if (file.isSeekable) return file;
+    await file.close();
+    throw new StorageError('ioError', 'document is not a seekable file');
+  }
+
+  function openListedFile(path: string, options: NativeFileOptions): Promise<NativeFile> {
+    return runOnEntry(path, (_directory, _name, uri) => openSeekableFile(uri, options));
+  }
+
+  /** Tries the predicted URI first, so that a thumbnail does not wait for 4,096 files to list. */
+  function openReadableFile(path: string, options: ReadFileOptions): Promise<NativeFile> {
+    const uri = predictDocumentUri(rootUri, path);
+    if (uri === null) return openListedFile(path, options);
+    return openSeekableFile(uri, options).catch(() => openListedFile(path, options));
+  }
+
+  async function getFreeSpace(): Promise<number | null> {
+    // Another provider's descriptors can belong to its cache, on a different file system.
+    const isLocal = isPrivateUri(rootUri) || isVolumeUri(rootUri);
+    try {
+      if (isLocal) {
+        const file = await openNativeFile(native, root.findKnownFile()?.uri ?? rootUri);
+        return await runAndClose(file, () => file.getFreeSpace());
+      }
+    } catch {
+      // Free space is unknown if the provider refuses to open a directory.
+    }
+    await assertAccessible(host, rootUri);
+    return null;
+  }
+
+  return {
+    listFiles: (path) =>
+      runTask(async () => {
+        const entries = await (await getDirectory(path)).listEntries();
+        return entries.map(({ name, isDirectory, sizeBytes }) => ({
+          name,
+          isDirectory,
+          sizeBytes: isDirectory ? 0 : (sizeBytes ?? 0),
+        }));
+      }),
+    readFile: (path, options = {}) => runTask(() => openReadableFile(path, options)),
+    writeTempFile: (path) =>
+      runWrite(async () => {
+        const { parentPath, name } = splitPath(path);
+        await (await getDirectory(parentPath)).createFile(name);
+        return openListedFile(path, { isWritable: true });
+      }),
+    openFile: (path) => runWrite(() => openListedFile(path, { isWritable: true })),
+    renameFile: (path, newName) =>
+      runWrite(() => runOnEntry(path, (directory, name) => directory.renameEntry(name, newName))),
+    deleteFile: (path) =>
+      runWrite(() => runOnEntry(path, (directory, name) => directory.deleteEntry(name))),
+    getFreeSpace: () => runStorageTask(getFreeSpace),
+    createDirectory: (path) =>
+      runWrite(async () => {
+        let directory = root;
+        for (const name of getPathSegments(path)) {
+          directory = await directory.ensureSubdirectory(name);
+        }
+      }),
+    syncDirectory: (path) =>
+      runTask(async () => {
+        const { uri } = await getDirectory(path);
+        if (isPrivateUri(uri)) await native.syncPrivatePath(uri);
+      }),
+  };
+}
