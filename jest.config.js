@@ -3,8 +3,6 @@ const ESM_ONLY_PACKAGES = [
   '@exodus',
   '@tokenizer',
   'file-type',
-  'filename-reserved-regex',
-  'filenamify',
   'modern-tar',
   'p-map',
   'p-queue',

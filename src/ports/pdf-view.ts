@@ -7,6 +7,8 @@ export interface PdfViewProps {
   readonly scale: number;
   /** Also called after loading. `pageNumber` starts at 1. */
   readonly onPageChange: (pageNumber: number, pageCount: number) => void;
+  /** Called after a pinch or double tap. */
+  readonly onScaleChange: (scale: number) => void;
   readonly onPress: () => void;
   /** `passwordRequired` covers a missing and a wrong password. */
   readonly onError: (reason: 'passwordRequired' | 'unreadable') => void;

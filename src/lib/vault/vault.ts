@@ -3,13 +3,11 @@ import type { KdfLimits } from '../../ports/sodium-api';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import type { VaultStorage } from '../../ports/vault-storage';
 import type { Item, ItemMetadata, VaultIndex } from './entities';
-import type { IndexEdit, ItemChange } from './index/index-change';
+import type { IndexEdit } from './index/index-change';
+import type { IndexListener, LoadState } from './index/index-store';
+import type { VaultCore } from './vault-core';
 
-/**
- * `loading`: the index holds only the newest items and no face tags. `damaged`: neither slot is
- * valid, and only Repair may write. `failed`: a storage error interrupted loading.
- */
-export type LoadState = 'loading' | 'loaded' | 'damaged' | 'failed';
+export type { LoadState };
 
 export interface TransferOptions {
   readonly signal?: AbortSignal;
@@ -59,6 +57,8 @@ export interface Vault {
   readonly vaultId: string;
   /** Rooted at the directory that holds `header`. */
   readonly storage: VaultStorage;
+  /** Internals, for Check vault, Repair and backups. */
+  readonly core: VaultCore;
   /** A backup accepts no write except `convertBackupToVault`. */
   getViewOnlyReason(): 'readOnly' | 'backup' | null;
   convertBackupToVault(): Promise<void>;
@@ -66,12 +66,15 @@ export interface Vault {
   getLoadState(): LoadState;
   /** Rejects with `indexDamaged`, or with the storage error that interrupted loading. */
   waitUntilLoaded(): Promise<void>;
-  /** Resolves when loading, orphan cleanup and every queued write have ended. */
+  /**
+   * Resolves when loading, orphan cleanup and every queued write have ended. Blobs whose commit
+   * failed are in the index by then, unless the drive still refuses writes.
+   */
   waitUntilIdle(): Promise<void>;
   getIndex(): VaultIndex;
   getItem(itemId: string): Item | undefined;
   /** `itemChanges` is null when the load state changed or the whole index was replaced. */
-  subscribe(listener: (itemChanges: readonly ItemChange[] | null) => void): Unsubscribe;
+  subscribe(listener: IndexListener): Unsubscribe;
 
   /** A random UUIDv4. */
   createId(): string;

@@ -13,6 +13,8 @@ import type {
 export type ItemPatch = Partial<
   Pick<
     StoredItem,
+    | 'kind'
+    | 'mime'
     | 'name'
     | 'folderId'
     | 'capturedAt'

@@ -1,0 +1,56 @@
+import { KEY_BYTES, type KdfLimits } from '../../ports/sodium-api';
+import { KeyRing } from './crypto/key-ring';
+import { createRandomBytes, createUuid } from './crypto/uuid';
+import { MAX_VAULT_NAME_LENGTH } from './entities';
+import { wrapMasterKey } from './header/key-wrapping';
+import { readHeader } from './header/read-header';
+import { writeKeyRecord, writeStatus } from './header/write-header';
+import { createEmptyIndex } from './index/snapshot';
+import { normalizeName } from './names';
+import { recoverVault } from './recovery/recover-vault';
+import type { Vault } from './vault';
+import { createVaultContext } from './vault-context';
+import { VaultCore } from './vault-core';
+import type { VaultEnvironment } from './vault-environment';
+import { VaultError } from './vault-error';
+import { createVaultFacade } from './vault-facade';
+import { BLOBS_DIRECTORY, KEY_RECORD_FILES } from './vault-files';
+
+export interface CreateVaultOptions {
+  readonly name: string;
+  readonly password: string;
+  readonly kdfLimits: KdfLimits;
+}
+
+/** Creates the directory if needed. Replaces an unfinished creation, and refuses any other vault. */
+export async function createVault(
+  environment: VaultEnvironment,
+  { name, password, kdfLimits }: CreateVaultOptions,
+): Promise<Vault> {
+  const { storage, sodium } = environment;
+  const vaultName = normalizeName(name, MAX_VAULT_NAME_LENGTH);
+  if (!vaultName) throw new VaultError('invalidChange', 'vault name is blank');
+  const { state } = await readHeader(environment);
+  if (state !== 'absent') throw new VaultError('vaultExists', `directory holds a ${state} vault`);
+
+  const vaultId = createUuid(sodium);
+  const keys = new KeyRing(sodium, createRandomBytes(sodium, KEY_BYTES));
+  const context = createVaultContext(environment, vaultId, keys);
+  try {
+    const wrappedKey = await wrapMasterKey(context, password, kdfLimits);
+    const keyRecord = { ...wrappedKey, sequence: 1, eraseThreshold: null };
+    const core = new VaultCore(context, { keyRecord, isReadOnly: false, recoverVault });
+    await storage.createDirectory('');
+    await writeStatus(context, { state: 'creating', failedAttempts: 0, vaultId });
+    await writeKeyRecord(context, keyRecord, KEY_RECORD_FILES);
+    await core.store.replaceIndex(createEmptyIndex(vaultName));
+    await storage.createDirectory(BLOBS_DIRECTORY);
+    await storage.syncDirectory('');
+    await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId });
+    core.isRecoveryDue = false;
+    return createVaultFacade(core);
+  } catch (error) {
+    keys.zeroKeys();
+    throw error;
+  }
+}

@@ -1,0 +1,111 @@
+import { isStorageError } from '../../../ports/storage-error';
+import type { VaultStorage } from '../../../ports/vault-storage';
+import { createReaderStream, runAndClose } from '../../byte-io';
+import { deleteBlobFiles } from '../blob/blob-files';
+import { getBlobLayout } from '../blob/blob-layout';
+import { ChunkReader } from '../blob/chunk-reader';
+import { createDescriptor } from '../blob/descriptor';
+import { createSeekableBlob } from '../blob/seekable-blob';
+import { summarizeBlob } from '../blob/summarize-blob';
+import { writeBlob, type BlobSummary } from '../blob/write-blob';
+import { getFolderPath } from '../folder-path';
+import { createBlobListing, groupUnknownFiles, type ListedBlob } from '../recovery/blob-listing';
+import type { NewItem, TransferOptions, Vault } from '../vault';
+import type { VaultContext } from '../vault-context';
+import type { VaultCore } from '../vault-core';
+import { isVaultError } from '../vault-error';
+import { deleteOptionalFile, getBlobPath, listOptionalDirectory } from '../vault-files';
+import { createProgressHandler } from './read-items';
+
+// A staged item is an ordinary item blob in `<vaultId>/` of the staging storage.
+
+export async function stageItem(
+  core: VaultCore,
+  storage: VaultStorage,
+  item: NewItem,
+): Promise<void> {
+  const location = { directoryPath: core.context.vaultId, blobId: item.id };
+  const descriptor = createDescriptor(
+    item.metadata,
+    getFolderPath(core.store.index.folders, item.folderId),
+  );
+  core.stagingBlobIds.add(item.id);
+  try {
+    await storage.createDirectory(location.directoryPath);
+    const context = { ...core.context, storage };
+    await writeBlob(context, location, descriptor, item.content, createProgressHandler(core, item));
+    for (const path of [location.directoryPath, '']) await storage.syncDirectory(path);
+  } finally {
+    core.stagingBlobIds.delete(item.id);
+  }
+}
+
+async function copyToDrive(
+  vault: Vault,
+  stagingContext: VaultContext,
+  blob: ListedBlob & BlobSummary,
+  id: string,
+  options: TransferOptions,
+): Promise<void> {
+  const folderId = await vault.ensureFolderPath(null, blob.descriptor.folderPath);
+  const layout = getBlobLayout(stagingContext.limits, blob);
+  const reader = createSeekableBlob(new ChunkReader(stagingContext, { ...blob, layout }), blob);
+  const writer = vault.createItemWriter();
+  await runAndClose(createReaderStream(reader), (content) =>
+    writer.addItem({ ...options, id, metadata: blob.descriptor, folderId, content }),
+  );
+  await writer.finishWriting();
+  // The staged file is the only copy until the drive has shown that it holds the new one.
+  await vault.verifyItem(vault.getItem(id)!, { signal: options.signal });
+}
+
+async function importStagedBlob(
+  vault: Vault,
+  stagingContext: VaultContext,
+  blob: ListedBlob & BlobSummary,
+  options: TransferOptions,
+): Promise<void> {
+  // An interrupted attempt may have stored this blob, and the user may since have deleted it.
+  await vault.core.runWrite(() => Promise.resolve());
+  if (vault.getIndex().tombstones.some(({ blobId }) => blobId === blob.blobId)) return;
+  const existingItem = vault.getItem(blob.blobId);
+  try {
+    if (existingItem) await vault.verifyItem(existingItem, options);
+    else await copyToDrive(vault, stagingContext, blob, blob.blobId, options);
+  } catch (error) {
+    const isIdUnusable = existingItem
+      ? isVaultError(error, 'blobDamaged')
+      : isStorageError(error, 'alreadyExists');
+    if (!isIdUnusable) throw error;
+    await copyToDrive(vault, stagingContext, blob, vault.createId(), options);
+  }
+}
+
+export async function importStagedItems(
+  vault: Vault,
+  storage: VaultStorage,
+  options: TransferOptions = {},
+): Promise<number> {
+  const { core, vaultId } = vault;
+  const context = { ...core.context, storage };
+  const activeBlobIds = new Set(core.stagingBlobIds);
+  const listing = createBlobListing(await listOptionalDirectory(storage, vaultId));
+  const blobs = groupUnknownFiles(context, vaultId, listing).filter(
+    ({ blobId }) => !activeBlobIds.has(blobId) && !core.stagingBlobIds.has(blobId),
+  );
+  const checkCancellation = createProgressHandler(core, { signal: options.signal });
+  let importedCount = 0;
+  for (const blob of blobs) {
+    const summary = await summarizeBlob(context, blob, blob.sizeBytes, checkCancellation);
+    if (summary) {
+      await importStagedBlob(vault, context, { ...blob, ...summary }, options);
+      await deleteBlobFiles(context, vaultId, blob.fileIds);
+      importedCount++;
+    } else if (blob.isTemporary) {
+      for (const id of blob.temporaryFileIds)
+        await deleteOptionalFile(storage, getBlobPath(vaultId, id, 'tmp'));
+    }
+  }
+  if (blobs.length > 0) await storage.syncDirectory(vaultId);
+  return importedCount;
+}

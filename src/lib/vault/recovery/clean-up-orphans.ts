@@ -1,0 +1,118 @@
+import { deleteBlobFiles, publishBlobFiles } from '../blob/blob-files';
+import { isPack } from '../blob/pack';
+import { summarizeBlob } from '../blob/summarize-blob';
+import { createFolderPathResolver } from '../folder-path';
+import type { IndexChange } from '../index/index-change';
+import { commitBlobs, type UncommittedBlob } from '../operations/commit-blobs';
+import { createProgressHandler } from '../operations/read-items';
+import { MAX_BATCH_COUNT } from '../operations/store-packs';
+import type { TransferOptions } from '../vault';
+import type { VaultCore } from '../vault-core';
+import { BLOBS_DIRECTORY, ignoreStorageError } from '../vault-files';
+import { processTombstones } from './process-tombstones';
+import { createDirectoryScanner, type DirectoryScan } from './scan-directories';
+
+async function resolveTemporaryFiles(core: VaultCore, scan: DirectoryScan): Promise<void> {
+  const { context } = core;
+  for (const { fileIds } of scan.orphans.filter((orphan) => orphan.isTemporary)) {
+    // A continuation part without its first part could never be recognized again.
+    if (await deleteBlobFiles(context, scan.directoryPath, fileIds.slice(1))) {
+      await context.storage.syncDirectory(scan.directoryPath);
+    }
+    await deleteBlobFiles(context, scan.directoryPath, fileIds.slice(0, 1));
+  }
+  await publishBlobFiles(context, scan.directoryPath, scan.unpublishedFileIds);
+}
+
+/**
+ * Deletes orphan packs and re-indexes orphan items. Returns the count of blobs that do not
+ * authenticate, which are kept.
+ */
+async function resolvePublishedOrphans(
+  core: VaultCore,
+  { directoryIndex, directoryPath, orphans }: DirectoryScan,
+  options: TransferOptions,
+): Promise<number> {
+  const { context } = core;
+  const handleProgress = createProgressHandler(core, options);
+  let unauthenticCount = 0;
+  const publishedOrphans = orphans.filter((orphan) => !orphan.isTemporary);
+  for (let start = 0; start < publishedOrphans.length; start += MAX_BATCH_COUNT) {
+    const resolver = createFolderPathResolver(core.store.index.folders, () => core.createId());
+    const blobs: UncommittedBlob[] = [];
+    for (const orphan of publishedOrphans.slice(start, start + MAX_BATCH_COUNT)) {
+      handleProgress(0);
+      if (await ignoreStorageError(isPack(context, orphan), 'ioError')) {
+        await deleteBlobFiles(context, directoryPath, [orphan.blobId]);
+        continue;
+      }
+      const read = summarizeBlob(context, orphan, orphan.sizeBytes, handleProgress).then(
+        (result) => {
+          if (!result) unauthenticCount++;
+          return result;
+        },
+      );
+      const summary = await ignoreStorageError(read, 'ioError');
+      if (!summary) continue;
+      await publishBlobFiles(context, directoryPath, orphan.temporaryFileIds);
+      const folderId = resolver.resolvePath(null, summary.descriptor.folderPath);
+      blobs.push({ ...summary, blobId: orphan.blobId, directoryIndex, folderId, preview: null });
+    }
+    if (blobs.length > 0) await commitBlobs(core, blobs, resolver.newFolders);
+  }
+  return unauthenticCount;
+}
+
+/**
+ * Reconciles the blob directories from `firstDirectoryIndex` on with the index. Both slots must
+ * be valid. Call within the writer queue.
+ */
+export async function cleanUpOrphans(
+  core: VaultCore,
+  firstDirectoryIndex: number,
+  options: TransferOptions = {},
+): Promise<void> {
+  const { store, context } = core;
+  const { overflowDirectoryIds, cleanDirectoryCount } = store.index.properties;
+  const scanDirectory = createDirectoryScanner(core, firstDirectoryIndex);
+  const scans: DirectoryScan[] = [];
+  for (let index = firstDirectoryIndex; index <= overflowDirectoryIds.length; index++) {
+    core.throwIfCancelled(options.signal);
+    scans.push(await scanDirectory(index));
+  }
+
+  // Torn files go before any allocation: on FAT, deleting one later can free a reused cluster.
+  const expiredBlobIds = await processTombstones(core, scans);
+  for (const scan of scans) await resolveTemporaryFiles(core, scan);
+
+  const currentScan = scans[scans.length - 1]!;
+  core.directoryFileCount = currentScan.entryCount;
+  if (currentScan.entryCount === 0) {
+    await context.storage.createDirectory(currentScan.directoryPath);
+    for (const path of [BLOBS_DIRECTORY, '']) await context.storage.syncDirectory(path);
+  }
+
+  const { unknownDirectoryIds } = scans[0]!;
+  if (unknownDirectoryIds.length > 0) {
+    const patch = { overflowDirectoryIds: [...overflowDirectoryIds, ...unknownDirectoryIds] };
+    await store.commitChanges([{ type: 'updateProperties', patch }]);
+    return cleanUpOrphans(core, firstDirectoryIndex, options);
+  }
+
+  // A directory is listed again until an unlock finds nothing to do in it.
+  let firstUncleanIndex = currentScan.directoryIndex;
+  for (const scan of scans) {
+    const unauthenticCount = await resolvePublishedOrphans(core, scan, options);
+    if (scan.orphans.length + scan.unpublishedFileIds.length > unauthenticCount) {
+      firstUncleanIndex = Math.min(firstUncleanIndex, scan.directoryIndex);
+    }
+  }
+  const changes: IndexChange[] = [];
+  if (firstUncleanIndex > cleanDirectoryCount && !core.hasAllocatedBlobs) {
+    const patch = { cleanDirectoryCount: firstUncleanIndex };
+    changes.push({ type: 'updateProperties', patch });
+  }
+  if (expiredBlobIds.length > 0)
+    changes.push({ type: 'removeTombstones', blobIds: expiredBlobIds });
+  await store.commitChanges(changes);
+}

@@ -1,0 +1,30 @@
+import { isStorageError } from '../../../ports/storage-error';
+import { writeKeyRecord } from '../header/write-header';
+import { rewriteStalePacks } from '../operations/store-packs';
+import type { TransferOptions } from '../vault';
+import type { VaultCore } from '../vault-core';
+import { cleanUpOrphans } from './clean-up-orphans';
+
+export async function restoreKeyRecords(core: VaultCore): Promise<void> {
+  await writeKeyRecord(core.context, core.keyRecord, core.outdatedKeyRecordFiles);
+  core.outdatedKeyRecordFiles = [];
+}
+
+/** Completes whatever a crash or a failed write interrupted. Call within the writer queue. */
+export async function recoverVault(
+  core: VaultCore,
+  firstDirectoryIndex = core.store.index.properties.cleanDirectoryCount,
+  options?: TransferOptions,
+): Promise<void> {
+  core.isRecoveryDue = false;
+  try {
+    await restoreKeyRecords(core);
+    await core.store.repairSlots();
+    await cleanUpOrphans(core, firstDirectoryIndex, options);
+    await rewriteStalePacks(core);
+  } catch (error) {
+    core.isRecoveryDue = true;
+    // A full drive must still accept the deletion that frees it.
+    if (!isStorageError(error, 'driveFull')) throw error;
+  }
+}

@@ -1,0 +1,73 @@
+import { groupBy } from '../../group-by';
+import { getPartIds } from '../blob/blob-files';
+import { getBlobLayout } from '../blob/blob-layout';
+import type { VaultCore } from '../vault-core';
+import { ignoreStorageError, isOverflowDirectory } from '../vault-files';
+import {
+  createBlobListing,
+  groupUnknownFiles,
+  type BlobListing,
+  type ListedBlob,
+} from './blob-listing';
+
+/** One blob directory, compared with the index. */
+export interface DirectoryScan {
+  readonly directoryIndex: number;
+  readonly directoryPath: string;
+  readonly entryCount: number;
+  readonly listing: BlobListing;
+  /** Referenced files whose rename was undone by a crash. */
+  readonly unpublishedFileIds: readonly string[];
+  /** Blobs that are neither referenced, tombstoned nor being written. */
+  readonly orphans: readonly ListedBlob[];
+  /** Overflow directories that the index does not know. */
+  readonly unknownDirectoryIds: readonly string[];
+}
+
+/** Returns a scanner for the current index. Use it within one task of the writer queue. */
+export function createDirectoryScanner(
+  core: VaultCore,
+  firstDirectoryIndex = 0,
+): (directoryIndex: number) => Promise<DirectoryScan> {
+  const { context } = core;
+  const { items, stalePacks, tombstones, properties } = core.store.index;
+  const relevantItems = items.filter(
+    (item) =>
+      item.blobDirectoryIndex >= firstDirectoryIndex ||
+      item.packDirectoryIndex >= firstDirectoryIndex,
+  );
+  const itemsByDirectory = groupBy(relevantItems, (item) => item.blobDirectoryIndex);
+  const packIds = new Set(relevantItems.map((item) => item.thumbBlobId ?? ''));
+  stalePacks.forEach((pack) => packIds.add(pack.blobId));
+  const tombstonedIds = tombstones.flatMap(({ blobId, partCount }) =>
+    getPartIds(context, blobId, partCount),
+  );
+
+  return async (directoryIndex) => {
+    const directoryPath = core.getDirectoryPath(directoryIndex);
+    // A blob that is pending now may fail during the listing, and then deletes its own files.
+    const pendingBlobIds = new Set(core.pendingBlobIds);
+    const entries = await ignoreStorageError(context.storage.listFiles(directoryPath), 'notFound');
+    const listing = createBlobListing(entries ?? []);
+    const referencedIds = (itemsByDirectory.get(directoryIndex) ?? [])
+      .flatMap((item) =>
+        getPartIds(context, item.blobId, getBlobLayout(context.limits, item).partCount),
+      )
+      .concat([...packIds]);
+    const knownIds = new Set(referencedIds.concat(tombstonedIds));
+    return {
+      directoryIndex,
+      directoryPath,
+      entryCount: entries?.length ?? 0,
+      listing,
+      unpublishedFileIds: referencedIds.filter((id) => listing.get(id)?.isTemporary),
+      orphans: groupUnknownFiles(context, directoryPath, listing, knownIds).filter(
+        ({ blobId }) => !pendingBlobIds.has(blobId) && !core.store.getItem(blobId),
+      ),
+      unknownDirectoryIds: (directoryIndex === 0 && entries ? entries : [])
+        .filter(isOverflowDirectory)
+        .map((entry) => entry.name)
+        .filter((id) => !properties.overflowDirectoryIds.includes(id)),
+    };
+  };
+}
