@@ -1,5 +1,6 @@
 import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
 import { settingsFeature } from './settings/settings-feature';
+import { transferFeature } from './transfer/transfer-feature';
 
-export const FEATURES: readonly Feature[] = [galleryFeature, settingsFeature];
+export const FEATURES: readonly Feature[] = [galleryFeature, settingsFeature, transferFeature];

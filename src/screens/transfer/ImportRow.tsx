@@ -1,0 +1,82 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
+import { Separator } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import type { Tone } from '../../components/tone';
+import { formatBytes } from '../../lib/text/format';
+import {
+  hasSizeMismatch,
+  type ImportEntry,
+  type ImportJob,
+  type ImportStatus,
+  type OriginalOutcome,
+} from '../../services/import/import-job';
+
+const STATUS_STYLES: Readonly<
+  Record<ImportStatus, { label: string; icon?: IconName; tone: Tone }>
+> = {
+  waiting: { label: 'Waiting', icon: 'circle', tone: 'secondary' },
+  importing: { label: 'Importing', tone: 'accent' },
+  written: { label: 'Saving', icon: 'clock', tone: 'accent' },
+  imported: { label: 'Imported', icon: 'check-circle', tone: 'success' },
+  skipped: { label: 'Already in the vault', icon: 'check-circle', tone: 'secondary' },
+  failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
+};
+
+const OUTCOME_LABELS: Readonly<Record<OriginalOutcome, string>> = {
+  deleted: 'Imported. Original deleted.',
+  notAllowed: 'Original kept: Keepstick is not allowed to delete it.',
+  differs: 'Original kept: it differs from the copy in the vault.',
+  notInVault: 'Original kept: its copy is no longer in the vault.',
+  failed: 'Original kept: it could not be deleted.',
+};
+
+function describeEntry(entry: ImportEntry, isRunning: boolean): string {
+  const { status, failureMessage, originalOutcome, source } = entry;
+  if (failureMessage) return `Not imported. ${failureMessage}`;
+  if (originalOutcome) return OUTCOME_LABELS[originalOutcome];
+  if (status === 'waiting' && !isRunning) return 'Not imported';
+  const { label } = STATUS_STYLES[status];
+  return hasSizeMismatch(entry) && source.sizeBytes
+    ? `${label}, but its source reported another size (${formatBytes(source.sizeBytes)}).`
+    : label;
+}
+
+interface ImportRowProps {
+  readonly job: ImportJob;
+  readonly entryIndex: number;
+  readonly isRunning: boolean;
+}
+
+/** Subscribes to its own entry, so that the list does not render again for each file. */
+export function ImportRow({ job, entryIndex, isRunning }: ImportRowProps): ReactElement | null {
+  const entry = useSyncExternalStore(job.subscribe, () => job.getEntries()[entryIndex]);
+  if (!entry) return null;
+  const { icon, tone } = STATUS_STYLES[entry.status];
+  const { source, folderPath, storedBytes = source.sizeBytes } = entry;
+  return (
+    <View accessible testID="import-row">
+      <View className="min-h-14 flex-row items-center gap-3 px-4.5 py-2">
+        <View className="w-6 items-center">
+          {icon ? <Icon name={icon} tone={tone} /> : <Spinner />}
+        </View>
+        <View className="flex-1">
+          <Text variant="secondary" numberOfLines={2}>
+            {source.name}
+          </Text>
+          <Text variant="footnote" tone={entry.status === 'failed' ? 'danger' : 'secondary'}>
+            {[folderPath.at(-1), describeEntry(entry, isRunning)].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {storedBytes !== null && (
+          <Text variant="caption" tone="secondary" isMono maxFontSizeMultiplier={1.3}>
+            {formatBytes(storedBytes)}
+          </Text>
+        )}
+      </View>
+      <Separator />
+    </View>
+  );
+}

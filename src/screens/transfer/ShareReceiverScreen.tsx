@@ -1,0 +1,91 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../components/EmptyState';
+import { FolderPicker } from '../../components/folders/FolderPicker';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useIsWritable } from '../../hooks/use-is-writable';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useStore } from '../../hooks/use-store';
+import { useToast } from '../../hooks/use-toast';
+import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { useWaitingFiles } from '../../hooks/use-waiting-files';
+import { formatCount, formatNumber } from '../../lib/text/format';
+import type { Folder } from '../../lib/vault/entities';
+import type { SourceFile } from '../../ports/source-files';
+import { startImport } from '../../services/import/start-import';
+
+const MAX_NAMED_FILE_COUNT = 2;
+
+function formatFileNames(files: readonly SourceFile[]): string {
+  const names = files
+    .slice(0, MAX_NAMED_FILE_COUNT)
+    .map(({ name }) => name)
+    .join(', ');
+  const otherCount = files.length - MAX_NAMED_FILE_COUNT;
+  return otherCount > 0 ? `${names} and ${formatNumber(otherCount)} more` : names;
+}
+
+export function ShareReceiverScreen({
+  navigation,
+}: VaultScreenProps<'ShareReceiver'>): ReactElement {
+  const platform = usePlatform();
+  const session = useSession();
+  const waitingFiles = useWaitingFiles();
+  const files = useStore(waitingFiles);
+  const { showError } = useToast();
+  const isWritable = useIsWritable();
+  const unwritableReason = useViewOnlyMessage() ?? 'The list of items could not be read.';
+  const paddingBottom = useSafeAreaInsets().bottom;
+
+  // Leaving declines the files. A lock emits no such event, so they wait for the next unlock.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => isWritable && waitingFiles.setState([])),
+    [isWritable, navigation, waitingFiles],
+  );
+
+  function importFiles(folder: Folder | null): void {
+    const request = { folderId: folder?.id ?? null, files: waitingFiles.getState() };
+    if (request.files.length === 0) return;
+    navigation.goBack();
+    startImport(platform, session, request).catch(showError);
+  }
+
+  return (
+    <Screen title={`Import ${formatCount(files.length, 'file')}`} subtitle={formatFileNames(files)}>
+      {isWritable ? (
+        <View className="flex-1" style={{ paddingBottom }}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="label"
+            tone="secondary"
+            className="px-4.5 pb-1 pt-3"
+          >
+            Choose a folder
+          </Text>
+          <FolderPicker onSelect={importFiles} />
+        </View>
+      ) : (
+        <EmptyState
+          icon="inbox"
+          title="Cannot import into this vault"
+          message={`${unwritableReason} The files wait until you unlock a vault that can be changed.`}
+          actions={[
+            { label: 'Keep waiting', onPress: () => navigation.goBack() },
+            {
+              label: 'Cancel import',
+              onPress() {
+                navigation.goBack();
+                waitingFiles.setState([]);
+              },
+            },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { startPreviewBackfill } from '../../services/preview/preview-backfill';
+import type { Feature } from '../feature';
+import { ImportScreen } from './ImportScreen';
+import { ShareReceiverScreen } from './ShareReceiverScreen';
+import { useExportResults } from './use-export-results';
+import { useImportTasks } from './use-import-tasks';
+import { useShareListener, useShareNavigation } from './use-share-tasks';
+
+function SessionTasks(): null {
+  const platform = usePlatform();
+  const session = useSession();
+  useImportTasks();
+  useShareNavigation();
+  useExportResults();
+  useEffect(() => startPreviewBackfill(platform, session), [platform, session]);
+  return null;
+}
+
+function AppTasks(): null {
+  useShareListener();
+  return null;
+}
+
+export const transferFeature: Feature = {
+  routes: { Import: ImportScreen, ShareReceiver: ShareReceiverScreen },
+  SessionTasks,
+  AppTasks,
+};

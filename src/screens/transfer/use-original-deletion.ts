@@ -1,0 +1,85 @@
+import { useEffect, useState } from 'react';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useSheets } from '../../hooks/use-sheets';
+import { useToast } from '../../hooks/use-toast';
+import { UserFacingError } from '../../services/error-message';
+import {
+  canDeleteOriginals,
+  deleteOriginals,
+  readBackCopies,
+} from '../../services/import/delete-originals';
+import type { ImportJob } from '../../services/import/import-job';
+
+export interface DeletionOffer {
+  readonly canDelete: boolean;
+  /** Without it, Android removed the GPS tags from the bytes that were imported. */
+  readonly hasLocationAccess: boolean;
+}
+
+interface OriginalDeletion {
+  /** Null while the import or the deletion runs, and until the originals have been checked. */
+  readonly offer: DeletionOffer | null;
+  readonly isDeleting: boolean;
+  readonly startDeletion: () => void;
+}
+
+export function useOriginalDeletion(job: ImportJob, isImporting: boolean): OriginalDeletion {
+  const platform = usePlatform();
+  const session = useSession();
+  const { vault } = session;
+  const { confirmAction } = useSheets();
+  const { showError } = useToast();
+  const [offer, setOffer] = useState<DeletionOffer | null>(null);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  useEffect(() => {
+    if (isImporting || isDeleting) return;
+    const controller = new AbortController();
+    void Promise.all([
+      canDeleteOriginals({ ...platform, vault }, job, controller.signal),
+      platform.device.hasPermission('mediaLocation').catch(() => false),
+    ]).then(([canDelete, hasLocationAccess]) => {
+      if (!controller.signal.aborted) setOffer({ canDelete, hasLocationAccess });
+    });
+    return () => {
+      controller.abort();
+      setOffer(null);
+    };
+  }, [isDeleting, isImporting, job, platform, vault]);
+
+  async function runDeletion(): Promise<void> {
+    const dependencies = { ...platform, vault };
+    const readBack = await session.runOperation({ title: 'Checking copies' }, (context) =>
+      readBackCopies(dependencies, job, context),
+    );
+    if (readBack.verifiedEntryIndices.length === 0)
+      throw new UserFacingError('No original was deleted.');
+    const isConfirmed =
+      readBack.isCacheBypassed ||
+      (await confirmAction({
+        title: 'Delete originals anyway?',
+        message:
+          'The copies match, but the drive itself could not be re-read: this phone may have answered from its memory. A faulty drive would go unnoticed, so make a backup first.',
+        cancelLabel: 'No, keep them',
+        confirmLabel: 'Delete originals',
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    await session.runOperation({ title: 'Deleting originals' }, (context) =>
+      deleteOriginals(dependencies, job, readBack, context),
+    );
+  }
+
+  return {
+    offer,
+    isDeleting,
+    startDeletion() {
+      if (isDeleting) return;
+      setIsDeleting(true);
+      void runDeletion()
+        .catch(showError)
+        .finally(() => setIsDeleting(false));
+    },
+  };
+}
