@@ -1,0 +1,69 @@
+import type { PDFDocumentLoadingTask, PDFPageProxy } from 'pdfjs-dist';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { PdfViewProps } from '../../src/ports/pdf-view';
+import { BrowserPdfPage } from './BrowserPdfPage';
+import { loadPdf } from './pdf-document';
+import { readBlob } from './read-blob';
+
+async function loadPages(loadingTask: PDFDocumentLoadingTask): Promise<PDFPageProxy[]> {
+  const pdf = await loadingTask.promise;
+  return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
+}
+
+/** The reference line moves down the view as it scrolls, so that it reaches short last pages. */
+function getCurrentPageNumber(view: HTMLElement): number {
+  const scrollFraction = view.scrollTop / Math.max(1, view.scrollHeight - view.clientHeight);
+  const lineOffset = scrollFraction * view.scrollHeight;
+  const sheets = [...view.children] as HTMLElement[];
+  return Math.max(1, sheets.findLastIndex((sheet) => sheet.offsetTop <= lineOffset) + 1);
+}
+
+/** Zooms through `scale` only, since a computer has no pinch gesture. */
+export function BrowserPdfView(props: PdfViewProps): ReactNode {
+  const { uri, password, scale, onPageChange, onPress, onError } = props;
+  const [pages, setPages] = useState<readonly PDFPageProxy[]>([]);
+
+  const showPages = useEffectEvent((loadedPages: readonly PDFPageProxy[]) => {
+    setPages(loadedPages);
+    onPageChange(1, loadedPages.length);
+  });
+  const reportError = useEffectEvent((error: Error) =>
+    onError(error.name === 'PasswordException' ? 'passwordRequired' : 'unreadable'),
+  );
+
+  useEffect(() => {
+    let isActive = true;
+    const taskPromise = readBlob(uri).then((blob) => loadPdf(blob, password));
+    taskPromise.then(loadPages).then(
+      (loadedPages) => isActive && showPages(loadedPages),
+      (error: Error) => isActive && reportError(error),
+    );
+    return () => {
+      isActive = false;
+      setPages([]);
+      void Promise.allSettled([taskPromise.then((loadingTask) => loadingTask.destroy())]);
+    };
+  }, [uri, password]);
+
+  return (
+    <div
+      role="document"
+      aria-label="PDF pages"
+      tabIndex={0}
+      className="pdf-view"
+      onClick={onPress}
+      onScroll={({ currentTarget }) => {
+        if (pages.length > 0) onPageChange(getCurrentPageNumber(currentTarget), pages.length);
+      }}
+    >
+      {pages.map((page) => (
+        <BrowserPdfPage
+          key={page.pageNumber}
+          page={page}
+          scale={scale}
+          onError={() => onError('unreadable')}
+        />
+      ))}
+    </div>
+  );
+}

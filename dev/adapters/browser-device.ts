@@ -1,0 +1,45 @@
+import type { Device, PermissionName } from '../../src/ports/device';
+import { getDeviceState } from '../device/device-state';
+import { runSystemActivity } from '../device/system-ui';
+import { showAppSettings } from './app-settings-dialog';
+
+function isDenied(name: PermissionName): boolean {
+  return getDeviceState().deniedPermissions.includes(name);
+}
+
+async function hasPermission(name: PermissionName): Promise<boolean> {
+  if (isDenied(name)) return false;
+  if (name === 'mediaLocation') return true;
+  return (await navigator.permissions.query({ name })).state === 'granted';
+}
+
+/** The browser shows its permission dialog only when a stream is requested. */
+async function requestMediaAccess(constraints: MediaStreamConstraints): Promise<boolean> {
+  try {
+    const stream = await navigator.mediaDevices.getUserMedia(constraints);
+    for (const track of stream.getTracks()) track.stop();
+    return true;
+  } catch (error) {
+    // Missing hardware is not a refusal; the capture screen reports it.
+    return !(error instanceof DOMException && error.name === 'NotAllowedError');
+  }
+}
+
+export function createBrowserDevice(): Device {
+  return {
+    isLowRam: () => getDeviceState().isLowRam,
+    hasPermission,
+    async requestPermission(name) {
+      if (isDenied(name)) return false;
+      if (await hasPermission(name)) return true;
+      return runSystemActivity(() =>
+        requestMediaAccess(name === 'camera' ? { video: true } : { audio: true }),
+      );
+    },
+    openAppSettings() {
+      // As on Android, this resolves when the settings open, not when they close.
+      void runSystemActivity(showAppSettings);
+      return Promise.resolve();
+    },
+  };
+}

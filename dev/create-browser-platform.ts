@@ -1,0 +1,55 @@
+import type { Platform } from '../src/ports/platform';
+import { createBrowserAppLifecycle } from './adapters/browser-app-lifecycle';
+import { createBrowserBiometricKeyStore } from './adapters/browser-biometric-key-store';
+import { createBrowserDevice } from './adapters/browser-device';
+import { createBrowserFaceDetector } from './adapters/browser-face-detector';
+import { createBrowserFileExporter } from './adapters/browser-file-exporter';
+import {
+  createBrowserImageReferenceReader,
+  createBrowserMediaDecoder,
+} from './adapters/browser-media-decoder';
+import { createBrowserMediaUriProvider } from './adapters/browser-media-uri-provider';
+import { createBrowserSettingsStore } from './adapters/browser-settings-store';
+import { createBrowserShareReceiver } from './adapters/browser-share-receiver';
+import { createBrowserSodium } from './adapters/browser-sodium';
+import {
+  createBrowserFilePicker,
+  createBrowserSourceDeleter,
+  createBrowserSourceReader,
+} from './adapters/browser-source-files';
+import { createBrowserTempFileStore } from './adapters/browser-temp-file-store';
+import { createBrowserVolumeMonitor } from './adapters/browser-volume-monitor';
+import { BrowserCameraPreview } from './adapters/BrowserCameraPreview';
+import { BrowserPdfView } from './adapters/BrowserPdfView';
+import { createOpfsStorage } from './adapters/storage/opfs-storage';
+import { loadPhoneGallery } from './device/phone-gallery';
+
+export async function createBrowserPlatform(): Promise<Platform> {
+  const [sodium, mediaUriProvider] = await Promise.all([
+    createBrowserSodium(),
+    createBrowserMediaUriProvider(),
+    loadPhoneGallery(),
+  ]);
+  const mediaDecoder = createBrowserMediaDecoder();
+  return {
+    sodium,
+    volumeMonitor: createBrowserVolumeMonitor(),
+    stagingStorage: createOpfsStorage('staging'),
+    filePicker: createBrowserFilePicker(),
+    sourceReader: createBrowserSourceReader(),
+    sourceDeleter: createBrowserSourceDeleter(),
+    shareReceiver: createBrowserShareReceiver(),
+    fileExporter: createBrowserFileExporter(),
+    tempFileStore: createBrowserTempFileStore(),
+    mediaDecoder,
+    imageReferenceReader: createBrowserImageReferenceReader(),
+    mediaUriProvider,
+    faceDetector: createBrowserFaceDetector(mediaDecoder),
+    biometricKeyStore: createBrowserBiometricKeyStore(),
+    appLifecycle: createBrowserAppLifecycle(),
+    settingsStore: createBrowserSettingsStore(),
+    device: createBrowserDevice(),
+    CameraPreview: BrowserCameraPreview,
+    PdfView: BrowserPdfView,
+  };
+}

@@ -1,0 +1,67 @@
+import type { PermissionName } from '../../src/ports/device';
+import type { Platform } from '../../src/ports/platform';
+import type { RetainedRecording } from '../../src/ports/temp-file-store';
+import { listMediaUris } from '../adapters/browser-media-uri-provider';
+import { shareFiles } from '../adapters/browser-share-receiver';
+import { getTempFiles } from '../adapters/browser-temp-file-store';
+import { eraseArea } from '../adapters/storage/opfs-storage';
+import { deleteAreaFile, listAreaFiles, readAreaFile, writeAreaFile } from './area-files';
+import {
+  getDeviceState,
+  subscribeToDevice,
+  updateDevice,
+  updateDrive,
+  type VolumeId,
+} from './device-state';
+import { findMarker } from './find-marker';
+import { listOriginalNames, protectOriginal, saveLaunchShare } from './phone-gallery';
+import { resetDevice } from './reset-device';
+import { selectDrive } from './select-drive';
+
+const staticControls = {
+  getDeviceState,
+  subscribeToDevice,
+  updateDevice,
+  updateDrive,
+  enrolFingerprint: (): void =>
+    updateDevice({ fingerprintCount: getDeviceState().fingerprintCount + 1 }),
+  setPermissionDenied: (name: PermissionName, isDenied: boolean): void => {
+    const otherNames = getDeviceState().deniedPermissions.filter((other) => other !== name);
+    updateDevice({ deniedPermissions: isDenied ? [...otherNames, name] : otherNames });
+  },
+  shareFiles,
+  saveLaunchShare,
+  listOriginalNames,
+  protectOriginal,
+  listFiles: listAreaFiles,
+  readFile: readAreaFile,
+  writeFile: writeAreaFile,
+  deleteFile: deleteAreaFile,
+  eraseArea,
+  listTempUris: (): string[] => [...getTempFiles().keys()],
+  listMediaUris,
+  findMarker,
+  resetDevice,
+};
+
+/** Operates and inspects the simulated phone, for the control panel and for browser tests. */
+export type DeviceControls = typeof staticControls & {
+  readonly listRecordings: () => Promise<RetainedRecording[]>;
+  readonly selectDrive: (volumeId: VolumeId) => Promise<void>;
+};
+
+declare global {
+  interface Window {
+    deviceControls?: DeviceControls;
+    /** Defined by a test to use `deviceControls` before the app starts. */
+    prepareDevice?: () => Promise<void>;
+  }
+}
+
+export function createDeviceControls(platform: Platform): DeviceControls {
+  return {
+    ...staticControls,
+    listRecordings: () => platform.tempFileStore.listRecordings(),
+    selectDrive: (volumeId) => selectDrive(platform.settingsStore, volumeId),
+  };
+}

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+import { App } from '../src/App';
+import { createBrowserPlatform } from './create-browser-platform';
+import { createDeviceControls } from './device/device-controls';
+
+export async function loadApp(): Promise<ComponentType> {
+  const platform = await createBrowserPlatform();
+  window.deviceControls = createDeviceControls(platform);
+  await window.prepareDevice?.();
+  if (window.frameElement) {
+    document.documentElement.classList.add('framed');
+    window.frameElement.dispatchEvent(new Event('appstart'));
+  }
+  return () => <App platform={platform} />;
+}

@@ -1,0 +1,49 @@
+import { createMemoryReader, createReaderStream } from '../../src/lib/byte-io';
+import { readMediaMetadata } from '../../src/lib/media/metadata/read-media-metadata';
+import type { ItemMetadata } from '../../src/lib/vault/entities';
+import type { IndexEdit, ItemPatch } from '../../src/lib/vault/index/index-change';
+import type { Vault } from '../../src/lib/vault/vault';
+import type { MediaDecoder } from '../../src/ports/media-decoder';
+import { createItemPreview } from '../../src/services/preview/create-item-preview';
+
+export interface VaultFile {
+  readonly name: string;
+  readonly buffer: Uint8Array;
+  readonly folderPath?: readonly string[];
+  /** Overrides what is read from `buffer`. */
+  readonly metadata?: Partial<ItemMetadata>;
+  /** Applied once the item is stored. */
+  readonly patch?: ItemPatch;
+}
+
+/** Stores in-memory files with their metadata and previews. */
+export async function addFiles(
+  vault: Vault,
+  mediaDecoder: MediaDecoder,
+  files: Iterable<VaultFile> | AsyncIterable<VaultFile>,
+): Promise<void> {
+  const writer = vault.createItemWriter();
+  const edits: IndexEdit[] = [];
+  try {
+    for await (const { name, buffer, folderPath, metadata: overrides, patch } of files) {
+      const id = vault.createId();
+      const reader = createMemoryReader(buffer);
+      const metadata: ItemMetadata = {
+        ...(await readMediaMetadata(reader, name)),
+        name,
+        derivedFromId: null,
+        derivation: null,
+        ...overrides,
+      };
+      const folderId = folderPath ? await vault.ensureFolderPath(null, folderPath) : null;
+      await writer.addItem(
+        { id, metadata, folderId, content: createReaderStream(reader) },
+        createItemPreview(mediaDecoder, { bytes: buffer }, metadata.kind),
+      );
+      if (patch) edits.push({ type: 'updateItems', ids: [id], patch });
+    }
+  } finally {
+    await writer.finishWriting();
+  }
+  if (edits.length > 0) await vault.commitEdits(() => edits);
+}
