@@ -1,0 +1,58 @@
+import path from 'node:path';
+import { expect, type Page } from '@playwright/test';
+import type axeCore from 'axe-core';
+
+declare const axe: typeof axeCore;
+
+const SCREEN_SIZES = [
+  { width: 360, height: 640 },
+  { width: 412, height: 915 },
+];
+/** Layout and animation after a resize or theme change give no signal when they end. */
+const RELAYOUT_DELAY_MS = 500;
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  if (await page.evaluate(() => typeof axe === 'undefined')) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  return page.evaluate(async () => {
+    const { violations } = await axe.run({ resultTypes: ['violations'], preload: false });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`),
+      );
+  });
+}
+
+async function assertAccessible(page: Page, name: string): Promise<void> {
+  // Polled, because text that is fading in has too little contrast.
+  await expect
+    .poll(() => listSeriousViolations(page), { message: `axe-core findings on ${name}` })
+    .toEqual([]);
+}
+
+/**
+ * Asserts that axe-core has no serious or critical finding. With `SCREENSHOT_DIR` set, it does so
+ * in both themes, and saves `<name>-<theme>-<width>.png` at both phone sizes.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const outputDirectory = process.env.SCREENSHOT_DIR;
+  if (!outputDirectory) return assertAccessible(page, name);
+
+  const originalSize = page.viewportSize()!;
+  const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    for (const size of SCREEN_SIZES) {
+      await page.setViewportSize(size);
+      await page.waitForTimeout(RELAYOUT_DELAY_MS);
+      const fileName = `${name}-${colorScheme}-${size.width}.png`;
+      await page.screenshot({ path: path.join(outputDirectory, fileName) });
+    }
+    await assertAccessible(page, `${name} (${colorScheme})`);
+  }
+  await page.emulateMedia({ colorScheme: wasDark ? 'dark' : 'light' });
+  await page.setViewportSize(originalSize);
+  await page.waitForTimeout(RELAYOUT_DELAY_MS);
+}

@@ -1,0 +1,58 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+function findChromium(): string {
+  const searchPath = String(process.env.PATH);
+  const executablePath = searchPath
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+    .find((candidate) => existsSync(candidate));
+  if (!executablePath) throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its path');
+  return executablePath;
+}
+
+// Workers load this file again, with the main process's environment.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `test-results/${process.env.E2E_RUN_ID}`,
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: process.env.SCREENSHOT_DIR ? 240_000 : 90_000,
+  expect: { timeout: 15_000 },
+  // Playwright stores the named group in E2E_BASE_URL.
+  webServer: process.env.E2E_BASE_URL
+    ? undefined
+    : {
+        command: 'node --import tsx dev/scripts/serve-export.ts',
+        wait: { stdout: /Serving (?<e2e_base_url>\S+)\n/ },
+        timeout: 600_000,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 5_000 },
+      },
+  use: {
+    baseURL: process.env.E2E_BASE_URL,
+    viewport: { width: 412, height: 915 },
+    locale: 'en-GB',
+    permissions: ['camera', 'microphone'],
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-quic',
+        '--disable-sync',
+        '--no-first-run',
+      ],
+    },
+  },
+});
