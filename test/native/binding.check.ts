@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { BINDING_DIRECTORY, bundleHostScript, compileHost, prepareLibraries } from './build-host';
 import type { HostReport } from './host/run-cases';
+import type { HostVault } from './host/vault-case';
 import { runCommand, type NativeCheck } from './native-check';
 
 const HOST_VARIANTS = {
@@ -27,6 +29,31 @@ async function listSodiumSymbols(binaryPath: string, filterFlag: string): Promis
   return symbols.match(/\b(?:crypto|sodium|randombytes)_\w+/g) ?? [];
 }
 
+async function assertVaultOpensInCli(vault: HostVault | undefined, workDirectory: string) {
+  assert.ok(vault, 'the host wrote no vault');
+  const vaultDirectory = path.join(workDirectory, 'vault');
+  const outputDirectory = path.join(workDirectory, 'output');
+  const passwordPath = path.join(workDirectory, 'password');
+  rmSync(workDirectory, { recursive: true, force: true });
+  for (const [filePath, hex] of Object.entries(vault.fileHexByPath)) {
+    mkdirSync(path.join(vaultDirectory, path.dirname(filePath)), { recursive: true });
+    writeFileSync(path.join(vaultDirectory, filePath), hex, 'hex');
+  }
+  writeFileSync(passwordPath, vault.password);
+  const runCli = (...cliArguments: string[]) =>
+    runCommand('npm', ['run', '-s', 'cli', '--', ...cliArguments, '--password-file', passwordPath]);
+
+  const expectedNames = Object.keys(vault.contentHexByName).sort();
+  const items: { name: string }[] = JSON.parse(await runCli('list', vaultDirectory, '--json'));
+  assert.deepEqual(items.map(({ name }) => name).sort(), expectedNames);
+  await runCli('export', vaultDirectory, outputDirectory);
+  assert.deepEqual(readdirSync(outputDirectory).sort(), expectedNames);
+  for (const name of expectedNames) {
+    const actualHex = readFileSync(path.join(outputDirectory, name), 'hex');
+    assert.ok(actualHex === vault.contentHexByName[name], `exported ${name} differs`);
+  }
+}
+
 export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
   const libraryFlags = await prepareLibraries(cacheDirectory);
   const scriptPath = path.join(cacheDirectory, 'cases.js');
@@ -42,6 +69,9 @@ export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
       for (const { title, failure } of report.results) {
         await runTest(`${title} (${variantName})`, () => assert.ok(failure === null, failure!));
       }
+      await runTest(`the CLI lists and exports that vault (${variantName})`, () =>
+        assertVaultOpensInCli(report.vault, `${hostPath}-cli`),
+      );
     }),
   );
 

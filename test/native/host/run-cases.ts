@@ -2,12 +2,15 @@ import './globals';
 
 import { createJsiSodium } from '../../../src/platform/jsi-sodium';
 import { sodiumContract } from '../../contracts/sodium-contract';
+import type { SodiumContract } from '../../contracts/sodium-contract-support';
 import { bindingCases } from './binding-cases';
+import { runVaultCase, type HostVault } from './vault-case';
 
 declare function printLine(text: string): void;
 
 export interface HostReport {
   readonly results: { readonly title: string; readonly failure: string | null }[];
+  vault?: HostVault;
 }
 
 async function runCases() {
@@ -18,7 +21,14 @@ async function runCases() {
     },
   });
   const report: HostReport = { results: [] };
-  for (const [title, runCase] of Object.entries({ ...sodiumContract, ...bindingCases })) {
+  const cases: SodiumContract = {
+    ...sodiumContract,
+    ...bindingCases,
+    async 'the vault core creates, imports, reopens and seeks'() {
+      report.vault = await runVaultCase(sodium);
+    },
+  };
+  for (const [title, runCase] of Object.entries(cases)) {
     const failure = await runCase(sodium).then(
       () => null,
       (error: Error) => `${error}\n${error.stack}`,
