@@ -1,6 +1,14 @@
+import { captureFeature } from './capture/capture-feature';
 import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
 import { settingsFeature } from './settings/settings-feature';
 import { transferFeature } from './transfer/transfer-feature';
+import { viewerFeature } from './viewer/viewer-feature';
 
-export const FEATURES: readonly Feature[] = [galleryFeature, settingsFeature, transferFeature];
+export const FEATURES: readonly Feature[] = [
+  galleryFeature,
+  settingsFeature,
+  transferFeature,
+  viewerFeature,
+  captureFeature,
+];

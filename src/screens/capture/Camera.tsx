@@ -1,0 +1,180 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { MediaScreen } from '../../components/MediaScreen';
+import { PassThroughView } from '../../components/PassThroughView';
+import { Text } from '../../components/Text';
+import { useIsLandscape } from '../../hooks/use-is-landscape';
+import { useIsScreenActive } from '../../hooks/use-is-screen-active';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import type { CameraPreviewProps } from '../../ports/camera-preview';
+import { ModeSwitch } from './ModeSwitch';
+import { PermissionState } from './PermissionState';
+import { RecordingTimer } from './RecordingTimer';
+import { ShutterBar } from './ShutterBar';
+import { usePermission } from './use-permission';
+import type { Shutter } from './use-shutter';
+import { Viewfinder } from './Viewfinder';
+
+const BUTTON_ZOOM = 0.25;
+const HEADER_HEIGHT = 52;
+/** A video has a torch, and so no automatic flash. */
+const NEXT_FLASH = {
+  photo: { off: 'auto', auto: 'on', on: 'off' },
+  video: { off: 'on', auto: 'on', on: 'off' },
+} as const;
+
+interface CameraState extends Pick<CameraPreviewProps, 'mode' | 'facing' | 'flash' | 'zoom'> {
+  readonly status: 'starting' | 'ready' | 'failed';
+}
+
+const RESTART_STATE = { status: 'starting', flash: 'off', zoom: 0 } as const;
+
+interface CameraProps {
+  readonly title: string;
+  readonly subtitle: string;
+  readonly shutter: Shutter;
+  /** Laid over the captured area, and mirrored whenever the preview is. */
+  readonly overlay?: ReactNode;
+  /** Replaces the photo and video switch. */
+  readonly controls?: ReactNode;
+}
+
+export function Camera({ title, subtitle, shutter, overlay, controls }: CameraProps): ReactElement {
+  const navigation = useVaultNavigation();
+  const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const [state, setState] = useState<CameraState>({
+    ...RESTART_STATE,
+    mode: 'photo',
+    facing: 'back',
+  });
+  const { status, ...settings } = state;
+  const { mode, facing, flash, zoom } = settings;
+  const { activeMode } = shutter;
+  const updateState = (changes: Partial<CameraState>): void =>
+    setState((current) => ({ ...current, ...changes }));
+
+  const cameraPermission = usePermission('camera');
+  const microphonePermission = usePermission('microphone', mode === 'video');
+  const permission =
+    cameraPermission.isGranted && mode === 'video' ? microphonePermission : cameraPermission;
+
+  // The camera is released while another screen covers this one.
+  const isScreenActive = useIsScreenActive();
+  if (!isScreenActive && status === 'ready') updateState({ status: 'starting' });
+
+  function renderContent(): ReactNode {
+    if (!permission.isGranted) return <PermissionState permission={permission} />;
+    if (status === 'failed') {
+      return (
+        <EmptyState
+          icon="camera-off"
+          title="The camera did not start"
+          message="Close any other app that is using it, or switch camera."
+          actions={[{ label: 'Try again', onPress: () => updateState(RESTART_STATE) }]}
+        />
+      );
+    }
+    if (!isScreenActive) return null;
+    return (
+      <Viewfinder
+        {...settings}
+        ref={shutter.cameraRef}
+        onReady={() => updateState({ status: 'ready' })}
+        onError={() => updateState({ status: 'failed' })}
+        onZoomChange={(nextZoom) => updateState({ zoom: nextZoom })}
+      >
+        <View
+          className="absolute inset-0"
+          style={{ pointerEvents: 'none', transform: [{ scaleX: facing === 'front' ? -1 : 1 }] }}
+        >
+          {overlay}
+        </View>
+        {activeMode === 'photo' && <View className="absolute inset-0 bg-scrim" />}
+      </Viewfinder>
+    );
+  }
+
+  const shutterBar = permission.isGranted && (
+    <ShutterBar
+      shutter={shutter}
+      mode={mode}
+      isReady={status === 'ready'}
+      isVertical={isLandscape}
+      onSwitchCamera={() =>
+        updateState({ ...RESTART_STATE, facing: facing === 'back' ? 'front' : 'back' })
+      }
+    />
+  );
+
+  const hasPreview = permission.isGranted && status !== 'failed';
+  const flashButton = hasPreview && (
+    <View>
+      <IconButton
+        variant="floating"
+        icon={flash === 'off' ? 'zap-off' : 'zap'}
+        tone={flash === 'on' ? 'accent' : 'primary'}
+        label={`Flash ${flash}`}
+        onPress={() => updateState({ flash: NEXT_FLASH[mode][flash] })}
+      />
+      {flash === 'auto' && (
+        <View aria-hidden className="absolute bottom-1.5 right-2" style={{ pointerEvents: 'none' }}>
+          <Text isBold variant="caption" maxFontSizeMultiplier={1}>
+            A
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+
+  const modeControl =
+    activeMode === 'video' ? (
+      <RecordingTimer />
+    ) : (
+      <ModeSwitch
+        selectedMode={mode}
+        onChange={(nextMode) => activeMode ?? updateState({ ...RESTART_STATE, mode: nextMode })}
+      />
+    );
+
+  const footer = cameraPermission.isGranted && (
+    <>
+      <PassThroughView className="w-full max-w-96 flex-row items-end justify-center gap-2 self-center">
+        {hasPreview && !controls && <View className="w-11" />}
+        {controls ?? modeControl}
+        {hasPreview && (
+          <IconButton
+            variant="floating"
+            icon={zoom > 0 ? 'zoom-out' : 'zoom-in'}
+            label={zoom > 0 ? 'Zoom out' : 'Zoom in'}
+            onPress={() => updateState({ zoom: zoom > 0 ? 0 : BUTTON_ZOOM })}
+          />
+        )}
+      </PassThroughView>
+      {!isLandscape && shutterBar}
+    </>
+  );
+
+  return (
+    <MediaScreen
+      title={title}
+      subtitle={subtitle}
+      onClose={() => navigation.goBack()}
+      actions={flashButton}
+      footer={footer}
+    >
+      {renderContent()}
+      {isLandscape && (
+        <PassThroughView
+          className="absolute bottom-0"
+          style={{ top: insets.top + HEADER_HEIGHT, right: insets.right + 12 }}
+        >
+          {shutterBar}
+        </PassThroughView>
+      )}
+    </MediaScreen>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { Camera } from './Camera';
+import { useDestinationText } from './use-destination-text';
+import { useShutter } from './use-shutter';
+
+export function CameraScreen({ route }: VaultScreenProps<'Camera'>): ReactElement {
+  const { folderId } = route.params;
+  const shutter = useShutter({ folderId, tracedItemId: null });
+  return <Camera title="Camera" subtitle={useDestinationText(folderId)} shutter={shutter} />;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FloatingSurface } from '../../components/FloatingSurface';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { CAPTURE_LABELS } from '../../services/capture/capture';
+import type { CameraMode } from './use-shutter';
+
+const MODES = ['photo', 'video'] as const;
+
+interface ModeSwitchProps {
+  readonly selectedMode: CameraMode;
+  readonly onChange: (mode: CameraMode) => void;
+}
+
+export function ModeSwitch({ selectedMode, onChange }: ModeSwitchProps): ReactElement {
+  return (
+    <FloatingSurface shape="capsule" role="radiogroup" aria-label="Mode" className="flex-row px-1">
+      {MODES.map((mode) => {
+        const isSelected = mode === selectedMode;
+        return (
+          <Touchable
+            key={mode}
+            role="radio"
+            aria-label={CAPTURE_LABELS[mode]}
+            aria-checked={isSelected}
+            onPress={() => isSelected || onChange(mode)}
+            className="min-h-11 justify-center py-1"
+          >
+            <View className={`rounded-full px-4.5 py-2 ${isSelected ? 'bg-white' : ''}`}>
+              <Text
+                isBold
+                variant="secondary"
+                tone={isSelected ? 'inverse' : 'primary'}
+                maxFontSizeMultiplier={1.4}
+              >
+                {CAPTURE_LABELS[mode]}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </FloatingSurface>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useThemeColors } from '../../hooks/use-theme-colors';
+import { formatDuration } from '../../lib/text/format';
+import type { Microphone } from './use-microphone';
+
+const METER_HEIGHT = 96;
+const MIN_BAR_HEIGHT = 4;
+
+const STATUS_TEXTS: Readonly<Record<Microphone['status'], string>> = {
+  idle: 'Ready to record',
+  starting: 'Starting',
+  recording: 'Recording',
+  paused: 'Paused',
+  stopping: 'Saving',
+};
+
+function LevelMeter({ levels, status }: Microphone): ReactElement {
+  const colors = useThemeColors();
+  const backgroundColor = status === 'recording' ? colors.accent : colors.border;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Sound level"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(Math.max(...levels) * 100)}
+      className="w-full max-w-80 flex-row items-center justify-between"
+      style={{ height: METER_HEIGHT }}
+    >
+      {levels.map((level, levelIndex) => (
+        <View
+          key={levelIndex}
+          className="w-1 rounded-full"
+          style={{ backgroundColor, height: Math.max(MIN_BAR_HEIGHT, level ** 2 * METER_HEIGHT) }}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface RecorderPanelProps {
+  readonly microphone: Microphone;
+  /** True from the start of a recording until it is saved. */
+  readonly isCapturing: boolean;
+  readonly onRecord: () => void;
+}
+
+export function RecorderPanel(props: RecorderPanelProps): ReactElement {
+  const { microphone, isCapturing, onRecord } = props;
+  const status = isCapturing && microphone.status === 'idle' ? 'stopping' : microphone.status;
+  const isRunning = status === 'recording' || status === 'paused';
+  return (
+    <>
+      <View className="grow items-center justify-center gap-2">
+        <Text
+          isMono
+          role="timer"
+          maxFontSizeMultiplier={1.2}
+          style={{ fontSize: 56, lineHeight: 68 }}
+        >
+          {formatDuration(isCapturing ? microphone.elapsedMs : 0)}
+        </Text>
+        <View className="mb-4 flex-row items-center gap-2">
+          {status === 'recording' && <View className="h-2.5 w-2.5 rounded-full bg-danger" />}
+          <Text aria-live="polite" variant="secondary" tone="secondary">
+            {STATUS_TEXTS[status]}
+          </Text>
+        </View>
+        <LevelMeter {...microphone} />
+      </View>
+      <View className="flex-row items-center justify-center gap-9 pb-4">
+        <View className="w-14">
+          {isRunning && (
+            <IconButton
+              size={56}
+              icon={status === 'paused' ? 'mic' : 'pause'}
+              label={status === 'paused' ? 'Resume' : 'Pause'}
+              onPress={microphone.togglePause}
+            />
+          )}
+        </View>
+        <IconButton
+          variant="accent"
+          size={76}
+          icon={isCapturing ? 'square' : 'mic'}
+          label={isCapturing ? 'Stop' : 'Record'}
+          isDisabled={isCapturing && !isRunning}
+          onPress={isCapturing ? microphone.stopRecording : onRecord}
+        />
+        <View className="w-14" />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { useItem } from '../../hooks/use-item';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useToast } from '../../hooks/use-toast';
+import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { captureRecording } from '../../services/capture/save-capture';
+import { PermissionState } from './PermissionState';
+import { RecorderPanel } from './RecorderPanel';
+import { RecordingNameForm } from './RecordingNameForm';
+import { useCaptureReport } from './use-capture-report';
+import { useDestinationText } from './use-destination-text';
+import { useLeaveGuard } from './use-leave-guard';
+import { useMicrophone } from './use-microphone';
+import { usePermission } from './use-permission';
+
+export function RecorderScreen({ route }: VaultScreenProps<'Recorder'>): ReactElement {
+  const { folderId } = route.params;
+  const platform = usePlatform();
+  const session = useSession();
+  const { showToast } = useToast();
+  const reportCapture = useCaptureReport();
+  const permission = usePermission('microphone');
+  const microphone = useMicrophone();
+  const captureRef = useRef<Promise<string | null> | null>(null);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const [itemId, setItemId] = useState<string | null>(null);
+  const item = useItem(itemId);
+
+  useLeaveGuard(isCapturing, async () => {
+    microphone.stopRecording();
+    if (await captureRef.current) showToast('Recording saved');
+  });
+
+  async function recordAudio(): Promise<void> {
+    if (captureRef.current) return;
+    const target = { kind: 'audio', folderId, tracedItemId: null } as const;
+    const save = captureRecording(platform, session, target, microphone);
+    captureRef.current = reportCapture('audio', save);
+    setIsCapturing(true);
+    setItemId(await captureRef.current);
+    setIsCapturing(false);
+    captureRef.current = null;
+  }
+
+  function renderContent(): ReactElement {
+    if (!permission.isGranted) return <PermissionState permission={permission} />;
+    if (item) return <RecordingNameForm item={item} />;
+    return (
+      <RecorderPanel
+        microphone={microphone}
+        isCapturing={isCapturing}
+        onRecord={() => void recordAudio()}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Recorder"
+      subtitle={useDestinationText(folderId)}
+      layout={permission.isGranted ? 'form' : 'fixed'}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}

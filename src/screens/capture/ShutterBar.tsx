@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { ItemThumbnail } from '../../components/items/ItemThumbnail';
+import { PassThroughView } from '../../components/PassThroughView';
+import { Spinner } from '../../components/Spinner';
+import { Touchable } from '../../components/Touchable';
+import { useItems } from '../../hooks/use-items';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import type { CameraMode, Shutter } from './use-shutter';
+
+const SIDE_BUTTON_SIZE = 52;
+/** Unsaved photos are held in memory, so a slow drive must not let them accumulate. */
+const MAX_PENDING_COUNT = 8;
+
+const SHUTTER_STATES = {
+  photo: { label: 'Take photo', className: 'h-[58px] w-[58px] rounded-full bg-on-media' },
+  video: { label: 'Start recording', className: 'h-[58px] w-[58px] rounded-full bg-danger' },
+  recording: { label: 'Stop recording', className: 'h-7 w-7 rounded-control bg-danger' },
+};
+
+function LastCapture({ shutter }: { readonly shutter: Shutter }): ReactElement {
+  const { itemIds, activeMode, pendingCount } = shutter;
+  const navigation = useVaultNavigation();
+  const query = { type: 'ids', ids: itemIds } as const;
+  const [item] = useItems(query);
+  return (
+    <View style={{ width: SIDE_BUTTON_SIZE, height: SIDE_BUTTON_SIZE }}>
+      {item && (
+        <Touchable
+          aria-label="Open last capture"
+          isDisabled={activeMode !== null}
+          onPress={() => navigation.push('Viewer', { query, itemId: item.id })}
+          className="overflow-hidden rounded-tile border-2 border-white"
+        >
+          <ItemThumbnail item={item} size={SIDE_BUTTON_SIZE - 4} hasBadges={false} />
+        </Touchable>
+      )}
+      {pendingCount > (activeMode === null ? 0 : 1) && (
+        <View className="absolute inset-0 items-center justify-center rounded-tile bg-scrim">
+          <Spinner label="Saving" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface ShutterBarProps {
+  readonly shutter: Shutter;
+  readonly mode: CameraMode;
+  readonly isReady: boolean;
+  readonly isVertical: boolean;
+  readonly onSwitchCamera: () => void;
+}
+
+export function ShutterBar(props: ShutterBarProps): ReactElement {
+  const { shutter, mode, isReady, isVertical, onSwitchCamera } = props;
+  const { activeMode, pendingCount } = shutter;
+  const isRecording = activeMode === 'video';
+  const { label, className } = SHUTTER_STATES[isRecording ? 'recording' : mode];
+  const canCapture = isReady && activeMode === null && pendingCount < MAX_PENDING_COUNT;
+  return (
+    <PassThroughView
+      className={`items-center justify-evenly ${isVertical ? 'flex-1 flex-col-reverse' : 'flex-row'}`}
+    >
+      <LastCapture shutter={shutter} />
+      <Touchable
+        aria-label={label}
+        isDisabled={!isRecording && !canCapture}
+        onPress={() => shutter.pressShutter(mode)}
+        className="h-[76px] w-[76px] items-center justify-center rounded-full border-4 border-white bg-scrim"
+      >
+        <View className={className} />
+      </Touchable>
+      <IconButton
+        variant="floating"
+        size={SIDE_BUTTON_SIZE}
+        icon="refresh-cw"
+        label="Switch camera"
+        isDisabled={activeMode !== null}
+        onPress={onSwitchCamera}
+      />
+    </PassThroughView>
+  );
+}

@@ -1,0 +1,93 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { FloatingSurface } from '../../components/FloatingSurface';
+import { Icon } from '../../components/Icon';
+import { PassThroughView } from '../../components/PassThroughView';
+import { PrivateImage } from '../../components/PrivateImage';
+import { Slider } from '../../components/Slider';
+import { Text } from '../../components/Text';
+import { useIsLandscape } from '../../hooks/use-is-landscape';
+import { useItem } from '../../hooks/use-item';
+import { useItems } from '../../hooks/use-items';
+import { useMediaUri } from '../../hooks/use-media-uri';
+import { useThumbnailUri } from '../../hooks/use-thumbnail-uri';
+import { useToast } from '../../hooks/use-toast';
+import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import type { Item } from '../../lib/vault/entities';
+import { Camera } from './Camera';
+import { useShutter } from './use-shutter';
+
+const DEFAULT_OPACITY_PERCENT = 40;
+
+function getSubtitle(source: Item | undefined, isLandscape: boolean): string {
+  if (!source) return 'The earlier photo was deleted';
+  const { width, height, name } = source;
+  if (!width || !height || width === height || width > height === isLandscape) return name;
+  return isLandscape ? 'Hold the phone upright' : 'Turn the phone sideways';
+}
+
+export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): ReactElement {
+  const { itemId } = route.params;
+  const source = useItem(itemId);
+  const { showError } = useToast();
+  const shutter = useShutter({ folderId: source?.folderId ?? null, tracedItemId: itemId });
+  const [lastCapture] = useItems({ type: 'ids', ids: shutter.itemIds });
+  const [opacityPercent, setOpacityPercent] = useState(DEFAULT_OPACITY_PERCENT);
+  const [isDecodable, setIsDecodable] = useState(true);
+  const thumbnailUri = useThumbnailUri(source);
+  const { uri, error } = useMediaUri(isDecodable ? source : null);
+  useEffect(() => {
+    if (error !== null) showError(error);
+  }, [error, showError]);
+
+  const controls = (
+    <PassThroughView className="flex-1 gap-3">
+      {lastCapture && source?.deletedAt === null && (
+        <FloatingSurface shape="capsule" className="ml-[52px] self-center">
+          <Button
+            variant="plain"
+            icon="columns"
+            label="Compare"
+            isDisabled={shutter.pendingCount > 0}
+            onPress={() =>
+              navigation.push('Compare', { leftItemId: itemId, rightItemId: lastCapture.id })
+            }
+          />
+        </FloatingSurface>
+      )}
+      <FloatingSurface shape="capsule" className="flex-row items-center gap-2 px-4">
+        <Icon name="layers" size={18} tone="secondary" />
+        <Slider
+          label="Opacity"
+          className="flex-1"
+          minimumValue={0}
+          maximumValue={100}
+          value={opacityPercent}
+          onChange={setOpacityPercent}
+        />
+        <Text isMono variant="footnote" className="min-w-8 text-right">
+          {opacityPercent}%
+        </Text>
+      </FloatingSurface>
+    </PassThroughView>
+  );
+
+  return (
+    <Camera
+      title="Trace"
+      subtitle={getSubtitle(source, useIsLandscape())}
+      shutter={shutter}
+      controls={controls}
+      overlay={
+        <PrivateImage
+          uri={uri ?? thumbnailUri}
+          label="Earlier photo"
+          contentFit="contain"
+          onError={() => setIsDecodable(false)}
+          style={[StyleSheet.absoluteFill, { opacity: opacityPercent / 100 }]}
+        />
+      }
+    />
+  );
+}

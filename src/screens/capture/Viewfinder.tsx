@@ -1,0 +1,53 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useIsLandscape } from '../../hooks/use-is-landscape';
+import { useLayoutSize } from '../../hooks/use-layout-size';
+import { usePlatform } from '../../hooks/use-platform';
+import { clampNumber, getFittedSize } from '../../lib/viewer/zoom-geometry';
+import type { CameraPreviewProps } from '../../ports/camera-preview';
+
+const SENSOR_ASPECT_RATIOS = { photo: 4 / 3, video: 16 / 9 };
+/** `zoom` is a fraction of the lens's largest ratio; this is 1× on a typical 8× lens. */
+const UNMAGNIFIED_ZOOM = 1 / 8;
+
+interface ViewfinderProps extends CameraPreviewProps {
+  readonly onZoomChange: (zoom: number) => void;
+  /** Laid over exactly the area that is captured. */
+  readonly children: ReactNode;
+}
+
+export function Viewfinder({ onZoomChange, children, ...preview }: ViewfinderProps): ReactElement {
+  const { CameraPreview } = usePlatform();
+  const [size, handleLayout] = useLayoutSize();
+  const sensorRatio = SENSOR_ASPECT_RATIOS[preview.mode];
+  const aspectRatio = useIsLandscape() ? sensorRatio : 1 / sensorRatio;
+  const startZoomRef = useRef(0);
+
+  const pinchGesture = Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(() => {
+      startZoomRef.current = preview.zoom;
+    })
+    .onUpdate(({ scale }) => {
+      const zoom = (startZoomRef.current + UNMAGNIFIED_ZOOM) * scale - UNMAGNIFIED_ZOOM;
+      onZoomChange(clampNumber(zoom, 0, 1));
+    });
+
+  return (
+    <GestureDetector gesture={pinchGesture}>
+      <View
+        collapsable={false}
+        className="flex-1 items-center justify-center"
+        onLayout={handleLayout}
+      >
+        {size && (
+          <View className="absolute overflow-hidden" style={getFittedSize(size, aspectRatio)}>
+            <CameraPreview {...preview} />
+            {children}
+          </View>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,16 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+
+/** Delays leaving the screen until `finishTask` settles: unmounting would discard the capture. */
+export function useLeaveGuard(isEnabled: boolean, finishTask: () => Promise<unknown>): void {
+  const navigation = useVaultNavigation();
+  const isLeavingRef = useRef(false);
+  usePreventRemove(isEnabled, ({ data }) => {
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
+    void Promise.allSettled([finishTask()]).then(() => {
+      if (navigation.isFocused()) navigation.dispatch(data.action);
+    });
+  });
+}

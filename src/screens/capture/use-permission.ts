@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useToast } from '../../hooks/use-toast';
+import type { Unsubscribe } from '../../ports/unsubscribe';
+
+export type CapturePermissionName = 'camera' | 'microphone';
+
+export interface Permission {
+  readonly name: CapturePermissionName;
+  /** Null until the system has answered. */
+  readonly isGranted: boolean | null;
+  readonly openSettings: () => void;
+}
+
+/** Asks for the permission whenever `isNeeded` becomes true. */
+export function usePermission(name: CapturePermissionName, isNeeded = true): Permission {
+  const { appLifecycle, device } = usePlatform();
+  const session = useSession();
+  const { showError } = useToast();
+  const [isGranted, setIsGranted] = useState<boolean | null>(null);
+
+  useEffect(() => {
+    if (!isNeeded) return;
+    device
+      .hasPermission(name)
+      .then((hasGrant) => hasGrant || session.runSystemUi(() => device.requestPermission(name)))
+      .then(setIsGranted, () => setIsGranted(false));
+  }, [device, session, name, isNeeded]);
+
+  // `openAppSettings` resolves when Settings opens, but the lock is deferred until it closes.
+  async function visitSettings(): Promise<boolean> {
+    let unsubscribe: Unsubscribe | undefined;
+    await new Promise<void>((resolve, reject) => {
+      unsubscribe = appLifecycle.subscribe((event) => event === 'foreground' && resolve());
+      device.openAppSettings().catch(reject);
+    }).finally(() => unsubscribe?.());
+    return device.hasPermission(name);
+  }
+
+  return {
+    name,
+    isGranted,
+    openSettings: () => void session.runSystemUi(visitSettings).then(setIsGranted, showError),
+  };
+}

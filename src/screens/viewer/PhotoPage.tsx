@@ -1,0 +1,41 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ZoomablePhoto } from '../../components/ZoomablePhoto';
+import { useZoomState } from '../../hooks/use-zoom-state';
+import type { PageProps } from './page-props';
+import { ZoomControls } from './ZoomControls';
+
+/** Lets the current photo use the drive first, and skips the photos that a fast swipe passes. */
+const PRELOAD_DELAY_MS = 150;
+const MAX_PRELOAD_BYTES = 32_000_000;
+
+export function PhotoPage(props: PageProps): ReactElement {
+  const { item, isCurrent, onTap, onZoomChange, onExport } = props;
+  const zoomState = useZoomState();
+  const { isZoomed, toggleZoom, resetZoom } = zoomState;
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(isCurrent);
+  const isPreloaded = hasDelayElapsed && item.sizeBytes <= MAX_PRELOAD_BYTES;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
+    if (!isCurrent) resetZoom();
+  }, [isCurrent, resetZoom]);
+
+  return (
+    <ZoomablePhoto
+      item={item}
+      zoomState={zoomState}
+      isThumbnailOnly={!isCurrent && !isPreloaded}
+      onTap={onTap}
+      onExport={onExport}
+      controls={
+        isCurrent && (
+          <ZoomControls isZoomed={isZoomed} onToggleZoom={toggleZoom} onZoomChange={onZoomChange} />
+        )
+      }
+    />
+  );
+}

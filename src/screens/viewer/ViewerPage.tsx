@@ -1,0 +1,92 @@
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { KIND_ICONS } from '../../components/items/item-kinds';
+import { PrivateImage } from '../../components/PrivateImage';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { UnavailableItem } from '../../components/UnavailableItem';
+import { useIsScreenActive } from '../../hooks/use-is-screen-active';
+import { useMediaUri } from '../../hooks/use-media-uri';
+import { useThumbnailUri } from '../../hooks/use-thumbnail-uri';
+import { formatBytes } from '../../lib/text/format';
+import type { Item } from '../../lib/vault/entities';
+import { typeTileColors } from '../../theme';
+import { AudioContent } from './AudioContent';
+import type { OpenPageProps, PageProps } from './page-props';
+import { PdfContent } from './PdfContent';
+import { PhotoPage } from './PhotoPage';
+import { VideoContent } from './VideoContent';
+
+function Poster({ item }: { readonly item: Item }): ReactElement {
+  const thumbnailUri = useThumbnailUri(item.kind === 'video' ? item : undefined);
+  if (item.kind === 'video') {
+    return (
+      <View className="absolute inset-0">
+        {thumbnailUri !== null && (
+          <PrivateImage uri={thumbnailUri} contentFit="contain" style={StyleSheet.absoluteFill} />
+        )}
+      </View>
+    );
+  }
+  return (
+    <View className="absolute inset-0 items-center justify-center gap-1 px-9 pb-9">
+      <View
+        className="mb-3 h-24 w-24 items-center justify-center rounded-card"
+        style={{ backgroundColor: typeTileColors[item.kind] }}
+      >
+        <Icon name={KIND_ICONS[item.kind]} size={40} tone="onMedia" />
+      </View>
+      <Text isBold numberOfLines={3} className="text-center">
+        {item.name}
+      </Text>
+      <Text isMono variant="footnote" tone="secondary">
+        {formatBytes(item.sizeBytes)}
+      </Text>
+    </View>
+  );
+}
+
+/** Opens its item only while it is on screen, so paging stops a player and deletes a PDF's file. */
+function OpenedPage({
+  Content,
+  ...props
+}: PageProps & { readonly Content: ComponentType<OpenPageProps> }): ReactElement {
+  const { item, isCurrent, onExport } = props;
+  const [isUnsupported, setIsUnsupported] = useState(false);
+  const isOpen = useIsScreenActive() && isCurrent;
+  const { uri, error } = useMediaUri(isOpen ? item : null);
+  if (isUnsupported && !isOpen) setIsUnsupported(false);
+
+  if (error !== null || isUnsupported) {
+    return <UnavailableItem item={item} error={error} onExport={onExport} />;
+  }
+  return (
+    <>
+      {(uri === null || item.kind !== 'pdf') && <Poster item={item} />}
+      {isOpen && uri === null && item.kind === 'pdf' && (
+        <View className="absolute inset-x-0 bottom-1/4">
+          <Spinner label="Loading" />
+        </View>
+      )}
+      {uri !== null && (
+        <Content {...props} uri={uri} onUnsupported={() => setIsUnsupported(true)} />
+      )}
+    </>
+  );
+}
+
+export function ViewerPage(props: PageProps): ReactElement {
+  switch (props.item.kind) {
+    case 'photo':
+      return <PhotoPage {...props} />;
+    case 'video':
+      return <OpenedPage {...props} Content={VideoContent} />;
+    case 'audio':
+      return <OpenedPage {...props} Content={AudioContent} />;
+    case 'pdf':
+      return <OpenedPage {...props} Content={PdfContent} />;
+    case 'other':
+      return <UnavailableItem item={props.item} error={null} onExport={props.onExport} />;
+  }
+}

@@ -1,0 +1,147 @@
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActionCapsule } from '../../components/ActionCapsule';
+import { IconButton } from '../../components/IconButton';
+import { MediaScreen } from '../../components/MediaScreen';
+import { PassThroughView } from '../../components/PassThroughView';
+import { Sheet } from '../../components/Sheet';
+import { useIsLandscape } from '../../hooks/use-is-landscape';
+import { useIsScreenActive } from '../../hooks/use-is-screen-active';
+import { useExport } from '../../hooks/use-export';
+import { useSheets } from '../../hooks/use-sheets';
+import { useVaultNavigation, type VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { getDaysLeft } from '../../lib/catalog/retention';
+import { formatCount, formatDateTime } from '../../lib/text/format';
+import type { Item } from '../../lib/vault/entities';
+import type { ViewerPosition } from '../../lib/viewer/viewer-position';
+import { createStore } from '../../services/store';
+import { ItemInfo } from './ItemInfo';
+import { PageControlsContext, PageControlsOutlet } from './PageControls';
+import { useViewerActions } from './use-viewer-actions';
+import { useViewerPosition, type ViewerPaging } from './use-viewer-position';
+import { ViewerPage } from './ViewerPage';
+import { ViewerPager } from './ViewerPager';
+
+function getSubtitle(item: Item): string {
+  return item.deletedAt === null
+    ? formatDateTime(item.timelineMs)
+    : `Deleted · ${formatCount(getDaysLeft(item, new Date()), 'day')} left`;
+}
+
+function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): ReactElement {
+  const { position, pageOffset, hasPaged, selectPage } = props;
+  const { item } = position;
+  const navigation = useVaultNavigation();
+  const { showActions } = useSheets();
+  const { exportItems } = useExport();
+  const viewOnlyMessage = useViewOnlyMessage();
+  const isLandscape = useIsLandscape();
+  const [pageControlsStore] = useState(() => createStore<ReactNode>(null));
+  const [isZoomed, setIsZoomed] = useState(false);
+  const [isInfoOpen, setIsInfoOpen] = useState(false);
+  // Hidden controls stay hidden from photo to photo; any other page needs its own.
+  const [immersiveKey, setImmersiveKey] = useState<string | null>(null);
+  const pageKey = item.kind === 'photo' ? item.kind : item.id;
+  if (immersiveKey !== null && immersiveKey !== pageKey) setImmersiveKey(null);
+  const toggleControls = useCallback(
+    () => setImmersiveKey((key) => (key === null ? pageKey : null)),
+    [pageKey],
+  );
+
+  const { toolbarActions, menuActions } = useViewerActions(item, () => setIsInfoOpen(true));
+  // A landscape window has no height to spare for the toolbar.
+  const sheetActions = isLandscape
+    ? [
+        ...toolbarActions.filter(({ isDestructive }) => !isDestructive),
+        ...menuActions,
+        ...toolbarActions.filter(({ isDestructive }) => isDestructive),
+      ]
+    : menuActions;
+
+  function openMenu(): void {
+    showActions({ title: item.name, message: viewOnlyMessage ?? undefined, actions: sheetActions });
+  }
+
+  function openSource({ id, deletedAt }: Item): void {
+    setIsInfoOpen(false);
+    navigation.push('Viewer', {
+      itemId: id,
+      query: deletedAt === null ? { type: 'ids', ids: [id] } : { type: 'recentlyDeleted' },
+    });
+  }
+
+  const footer = (
+    <>
+      <PassThroughView className="flex-row items-end gap-2">
+        <IconButton
+          variant="floating"
+          icon="chevron-left"
+          label="Previous item"
+          isDisabled={!position.previousItem}
+          onPress={() => selectPage(pageOffset - 1)}
+        />
+        <PassThroughView className="flex-1">
+          <PageControlsOutlet key={item.id} />
+        </PassThroughView>
+        <IconButton
+          variant="floating"
+          icon="chevron-right"
+          label="Next item"
+          isDisabled={!position.nextItem}
+          onPress={() => selectPage(pageOffset + 1)}
+        />
+      </PassThroughView>
+      {!isLandscape && <ActionCapsule actions={toolbarActions} />}
+    </>
+  );
+
+  return (
+    <PageControlsContext value={pageControlsStore}>
+      <MediaScreen
+        title={item.name}
+        subtitle={getSubtitle(item)}
+        onClose={() => navigation.goBack()}
+        onOpenMenu={sheetActions.length > 0 ? openMenu : undefined}
+        areControlsHidden={immersiveKey !== null}
+        footer={footer}
+      >
+        <ViewerPager
+          position={position}
+          pageOffset={pageOffset}
+          isPagingEnabled={!isZoomed}
+          isDismissEnabled={!isZoomed && item.kind !== 'pdf'}
+          onSelectPage={selectPage}
+          onDismiss={() => navigation.goBack()}
+          renderPage={(pageItem, isCurrent) => (
+            <ViewerPage
+              item={pageItem}
+              isCurrent={isCurrent}
+              shouldAutoplay={!hasPaged}
+              onTap={toggleControls}
+              onZoomChange={setIsZoomed}
+              onExport={pageItem.deletedAt === null ? () => exportItems([pageItem]) : undefined}
+            />
+          )}
+        />
+      </MediaScreen>
+      <Sheet isOpen={isInfoOpen} title={item.name} onClose={() => setIsInfoOpen(false)}>
+        <ItemInfo item={item} onOpenSource={openSource} />
+      </Sheet>
+    </PageControlsContext>
+  );
+}
+
+export function ViewerScreen({ route, navigation }: VaultScreenProps<'Viewer'>): ReactElement {
+  const { position, ...paging } = useViewerPosition(route.params.query, route.params.itemId);
+  const shouldClose = useIsScreenActive() && position === null;
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [shouldClose, navigation]);
+
+  return position ? (
+    <Viewer {...paging} position={position} />
+  ) : (
+    <View className="flex-1 bg-black" />
+  );
+}

@@ -1,0 +1,59 @@
+import { format } from 'date-fns/format';
+import { z } from 'zod';
+import type { Vault } from '../../lib/vault/vault';
+import type { Platform } from '../../ports/platform';
+
+export type CapturePorts = Pick<
+  Platform,
+  'appLifecycle' | 'mediaDecoder' | 'sourceReader' | 'stagingStorage' | 'tempFileStore'
+>;
+
+const captureSchema = z.object({
+  vaultId: z.string(),
+  itemId: z.string(),
+  kind: z.enum(['photo', 'video', 'audio']),
+  folderId: z.string().nullable(),
+  tracedItemId: z.string().nullable(),
+  capturedAt: z.string(),
+});
+
+/** Holds ids and a time only, because it is stored unencrypted beside a retained recording. */
+export type Capture = Readonly<z.infer<typeof captureSchema>>;
+
+export type CaptureTarget = Pick<Capture, 'folderId' | 'tracedItemId'>;
+
+export type CaptureResult =
+  | { readonly status: 'stored'; readonly itemId: string }
+  /** Kept on the phone because of `cause`; `recoverCaptures` moves it to the drive. */
+  | { readonly status: 'deferred'; readonly cause: unknown };
+
+export const CAPTURE_LABELS: Record<Capture['kind'], string> = {
+  photo: 'Photo',
+  video: 'Video',
+  audio: 'Recording',
+};
+
+export function createCapture(vault: Vault, kind: Capture['kind'], target: CaptureTarget): Capture {
+  return {
+    ...target,
+    vaultId: vault.vaultId,
+    itemId: vault.createId(),
+    kind,
+    capturedAt: format(new Date(), "yyyy-MM-dd'T'HH:mm:ssxxx"),
+  };
+}
+
+/** For example `Photo 2026-03-14 09.26.53`, without an extension. */
+export function getCaptureName({ kind, capturedAt }: Capture): string {
+  const time = capturedAt.slice(11, 19).replaceAll(':', '.');
+  return `${CAPTURE_LABELS[kind]} ${capturedAt.slice(0, 10)} ${time}`;
+}
+
+/** Null if `metadata` is not a serialized `Capture`. */
+export function parseCapture(metadata: string): Capture | null {
+  try {
+    return captureSchema.parse(JSON.parse(metadata));
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,159 @@
+import { throwIfAborted } from '../../lib/abort';
+import type { AppLifecycle } from '../../ports/app-lifecycle';
+import type { VaultSession } from '../session/vault-session';
+import {
+  createCapture,
+  type Capture,
+  type CapturePorts,
+  type CaptureResult,
+  type CaptureTarget,
+} from './capture';
+import { stageCapture, storeCapture, type CaptureContent } from './store-capture';
+
+/** A camera or microphone that never answers must not keep the keys in memory. */
+const DELIVERY_TIMEOUT_MS = 60_000;
+
+type CaptureSession = Pick<
+  VaultSession,
+  'vault' | 'signal' | 'addLockHandler' | 'beginActivity' | 'exemptTempFile'
+>;
+
+interface RecordingDevice {
+  /** Resolves to a temporary file's URI when the recording stops, for any reason. */
+  readonly startRecording: () => Promise<string>;
+  readonly stopRecording: () => void;
+}
+
+/** Neither the drive nor the phone took the capture. It is held, and retried once more on lock. */
+export class UnsavedCaptureError extends Error {
+  override readonly name = 'UnsavedCaptureError';
+  readonly retrySave: () => Promise<CaptureResult>;
+
+  constructor(cause: unknown, retrySave: () => Promise<CaptureResult>) {
+    super('capture could be neither stored nor staged', { cause });
+    this.retrySave = retrySave;
+  }
+}
+
+/** Resolves to false if `delivery` is still pending after `DELIVERY_TIMEOUT_MS`. */
+function waitForDelivery(lifecycle: AppLifecycle, delivery: Promise<unknown>): Promise<boolean> {
+  return new Promise((resolve) => {
+    const cancelTimer = lifecycle.startTimer(DELIVERY_TIMEOUT_MS, () => resolve(false));
+    void Promise.allSettled([delivery]).then(() => {
+      cancelTimer();
+      resolve(true);
+    });
+  });
+}
+
+/** Saves what `delivery` resolves to. A lock waits for the save instead of aborting it. */
+function saveBeforeLock<Content>(
+  { appLifecycle }: CapturePorts,
+  session: CaptureSession,
+  delivery: Promise<Content>,
+  saveContent: (content: Content) => Promise<CaptureResult>,
+): Promise<CaptureResult> {
+  const endActivity = session.beginActivity();
+  const result = delivery.then(saveContent);
+  const removeLockHandler = session.addLockHandler(async () => {
+    if (await waitForDelivery(appLifecycle, delivery)) await result;
+  });
+  return result.finally(() => {
+    removeLockHandler();
+    endActivity();
+  });
+}
+
+/** Runs `saveContent`, and keeps it available for a retry if it fails. */
+async function saveOrHold(
+  session: CaptureSession,
+  capture: Capture,
+  saveContent: (capture: Capture) => Promise<CaptureResult>,
+): Promise<CaptureResult> {
+  try {
+    return await saveContent(capture);
+  } catch (cause) {
+    if (session.signal.aborted) throw cause;
+    let retry: Promise<CaptureResult> | undefined;
+    const retrySave = (): Promise<CaptureResult> => {
+      const nextAttempt = { ...capture, itemId: session.vault.createId() };
+      retry ??= saveOrHold(session, nextAttempt, saveContent).finally(removeLockHandler);
+      return retry;
+    };
+    const removeLockHandler = session.addLockHandler(async () => void (await retrySave()));
+    throw new UnsavedCaptureError(cause, retrySave);
+  }
+}
+
+async function storeOrStage(
+  ports: CapturePorts,
+  { vault }: CaptureSession,
+  content: CaptureContent,
+): Promise<CaptureResult> {
+  try {
+    await storeCapture(ports, vault, content);
+    return { status: 'stored', itemId: content.capture.itemId };
+  } catch (cause) {
+    await stageCapture(ports, vault, content);
+    return { status: 'deferred', cause };
+  }
+}
+
+async function saveRecording(
+  ports: CapturePorts,
+  session: CaptureSession,
+  capture: Capture,
+  temporaryUri: string,
+): Promise<CaptureResult> {
+  const { tempFileStore } = ports;
+  // Retaining needs free space on the phone, which a long video may just have used up.
+  const recording = await tempFileStore
+    .retainRecording(temporaryUri, JSON.stringify(capture))
+    .catch(() => null);
+  const uri = recording?.uri ?? temporaryUri;
+  try {
+    const result = await storeOrStage(ports, session, { capture, source: { uri } });
+    // If this fails, the purge on lock or `recoverCaptures` deletes the file.
+    await tempFileStore.deleteRecording(uri).catch(() => undefined);
+    return result;
+  } catch (cause) {
+    if (!recording) throw cause;
+    return { status: 'deferred', cause };
+  }
+}
+
+/** Takes a photo and saves it. A lock that starts meanwhile waits for both. */
+export async function capturePhoto(
+  ports: CapturePorts,
+  session: CaptureSession,
+  target: CaptureTarget,
+  takePhoto: () => Promise<Uint8Array>,
+): Promise<CaptureResult> {
+  throwIfAborted(session.signal);
+  const firstAttempt = createCapture(session.vault, 'photo', target);
+  return saveBeforeLock(ports, session, takePhoto(), (bytes) =>
+    saveOrHold(session, firstAttempt, (capture) =>
+      storeOrStage(ports, session, { capture, source: { bytes } }),
+    ),
+  );
+}
+
+/** Records until `device` stops, then saves. A lock stops the recording and waits for the save. */
+export async function captureRecording(
+  ports: CapturePorts,
+  session: CaptureSession,
+  target: CaptureTarget & { readonly kind: 'video' | 'audio' },
+  device: RecordingDevice,
+): Promise<CaptureResult> {
+  throwIfAborted(session.signal);
+  const firstAttempt = createCapture(session.vault, target.kind, target);
+  const recording = device.startRecording().finally(session.addLockHandler(device.stopRecording));
+  return saveBeforeLock(ports, session, recording, (uri) => {
+    const endExemption = session.exemptTempFile(uri);
+    return saveOrHold(session, firstAttempt, async (capture) => {
+      const result = await saveRecording(ports, session, capture, uri);
+      endExemption();
+      return result;
+    });
+  });
+}

@@ -1,0 +1,78 @@
+import { createMemoryReader, createReaderStream, runAndClose } from '../../lib/byte-io';
+import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
+import type { NewItem, Vault } from '../../lib/vault/vault';
+import type { RandomAccessReader } from '../../ports/byte-io';
+import type { MediaSource } from '../../ports/media-decoder';
+import { createItemPreview } from '../preview/create-item-preview';
+import { getCaptureName, type Capture, type CapturePorts } from './capture';
+
+const EXTENSIONS: Readonly<Record<string, string>> = {
+  'image/jpeg': '.jpg',
+  'video/mp4': '.mp4',
+  'video/webm': '.webm',
+  'audio/mp4': '.m4a',
+  'audio/webm': '.webm',
+};
+
+export interface CaptureContent {
+  readonly capture: Capture;
+  readonly source: MediaSource;
+}
+
+async function openContent(ports: CapturePorts, source: MediaSource): Promise<RandomAccessReader> {
+  if ('bytes' in source) return createMemoryReader(source.bytes);
+  const reader = await ports.sourceReader.openRandomAccess(source.uri);
+  if (!reader) throw new Error('source.uri of a recording is not seekable');
+  return reader;
+}
+
+async function runWithNewItem(
+  ports: CapturePorts,
+  { capture, source }: CaptureContent,
+  task: (item: NewItem) => Promise<void>,
+): Promise<void> {
+  const { itemId, kind, folderId, capturedAt, tracedItemId } = capture;
+  await runAndClose(await openContent(ports, source), async (reader) => {
+    const name = getCaptureName(capture);
+    const detected = await readMediaMetadata(reader, name);
+    await task({
+      id: itemId,
+      folderId,
+      content: createReaderStream(reader),
+      metadata: {
+        ...detected,
+        kind,
+        name: name + (EXTENSIONS[detected.mime] ?? ''),
+        capturedAt,
+        derivedFromId: tracedItemId,
+        derivation: tracedItemId === null ? null : 'trace',
+      },
+    });
+  });
+}
+
+/** Encrypts a capture onto the drive and commits it, with its thumbnail. */
+export function storeCapture(
+  ports: CapturePorts,
+  vault: Vault,
+  content: CaptureContent,
+  signal?: AbortSignal,
+): Promise<void> {
+  return runWithNewItem(ports, content, async (item) => {
+    const preview = createItemPreview(ports.mediaDecoder, content.source, item.metadata.kind);
+    const writer = vault.createItemWriter();
+    await writer.addItem({ ...item, signal }, preview).finally(() => writer.finishWriting());
+  });
+}
+
+/**
+ * Encrypts a capture into the phone's staging directory. A failed `storeCapture` may have left a
+ * blob that the next unlock re-indexes; both have the same id, so only one of them becomes an item.
+ */
+export function stageCapture(
+  ports: CapturePorts,
+  vault: Vault,
+  content: CaptureContent,
+): Promise<void> {
+  return runWithNewItem(ports, content, (item) => vault.stageItem(ports.stagingStorage, item));
+}
