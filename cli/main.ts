@@ -6,7 +6,9 @@ const COMMAND_LOADERS = new Map<string, () => Promise<{ command: Command }>>([
   ['create', () => import('./commands/create')],
   ['import', () => import('./commands/import')],
   ['list', () => import('./commands/list')],
+  ['duplicates', () => import('./commands/duplicates')],
   ['export', () => import('./commands/export')],
+  ['check', () => import('./commands/check')],
 ]);
 
 const HELP_FOOTER = `
