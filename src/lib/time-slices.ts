@@ -7,7 +7,7 @@ const STEPS_PER_CLOCK_CHECK = 8;
 let sliceStartMs = 0;
 
 /** Android stops timers in the background, so an abort also ends the wait: a lock awaits it. */
-async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
+export async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
   throwIfAborted(signal);
   await new Promise<void>((resolve) => {
     const timer = setTimeout(endWait, 0);

@@ -2,6 +2,7 @@ import { captureFeature } from './capture/capture-feature';
 import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
 import { settingsFeature } from './settings/settings-feature';
+import { toolsFeature } from './tools/tools-feature';
 import { transferFeature } from './transfer/transfer-feature';
 import { viewerFeature } from './viewer/viewer-feature';
 
@@ -11,4 +12,5 @@ export const FEATURES: readonly Feature[] = [
   transferFeature,
   viewerFeature,
   captureFeature,
+  toolsFeature,
 ];

@@ -3,8 +3,9 @@ import { createDeletedAt } from '../../lib/catalog/retention';
 import type { Item } from '../../lib/vault/entities';
 import type { IndexEdit } from '../../lib/vault/index/index-change';
 import type { Vault } from '../../lib/vault/vault';
-import { isVaultError } from '../../lib/vault/vault-error';
 import { getCatalog } from '../catalog/session-catalog';
+import { isItemReadError } from '../item-read-error';
+import { createFileTracker } from '../progress-tracker';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 
 export interface KeepResult {
@@ -18,22 +19,17 @@ export interface KeepResult {
 async function findDamagedItems(
   vault: Vault,
   items: readonly Item[],
-  { signal, reportProgress }: OperationContext,
+  context: OperationContext,
 ): Promise<Set<Item>> {
   const damagedItems = new Set<Item>();
-  const totalCount = items.length;
-  const totalBytes = items.reduce((sum, item) => sum + item.sizeBytes, 0);
-  let completedBytes = 0;
-  for (const [completedCount, item] of items.entries()) {
-    const onProgress = (byteCount: number): void => {
-      completedBytes += byteCount;
-      const currentName = item.name;
-      reportProgress({ currentName, completedCount, totalCount, completedBytes, totalBytes });
-    };
+  const trackFile = createFileTracker(items, context);
+  for (const item of items) {
     try {
-      await vault.verifyItem(item, { signal, onProgress });
+      await trackFile(item, (onProgress) =>
+        vault.verifyItem(item, { signal: context.signal, onProgress }),
+      );
     } catch (error) {
-      if (!isVaultError(error, 'blobDamaged')) throw error;
+      if (!isItemReadError(error)) throw error;
       damagedItems.add(item);
     }
   }

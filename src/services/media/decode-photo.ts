@@ -1,9 +1,9 @@
 import { throwIfAborted } from '../../lib/abort';
 import type { Item } from '../../lib/vault/entities';
 import type { Vault } from '../../lib/vault/vault';
-import { isVaultError } from '../../lib/vault/vault-error';
 import type { DecodedImage, MediaDecoder } from '../../ports/media-decoder';
 import { UserFacingError } from '../error-message';
+import { isItemReadError } from '../item-read-error';
 import { MAX_PHOTO_BYTES } from './media-uri';
 
 export interface PhotoSource {
@@ -16,7 +16,7 @@ class UndecodablePhotoError extends UserFacingError {}
 
 /** Whether `error` from `decodePhoto` concerns that one photo, so that a scan can continue. */
 export function isUnreadablePhotoError(error: unknown): boolean {
-  return error instanceof UndecodablePhotoError || isVaultError(error, 'blobDamaged');
+  return error instanceof UndecodablePhotoError || isItemReadError(error);
 }
 
 /** Upright pixels of a stored photo, scaled down to at most `maxPixelCount`. */

@@ -1,5 +1,5 @@
 import type { Item } from '../../vault/entities';
-import { groupBy } from '../group-by';
+import { groupBy } from '../../group-by';
 
 /** Per `contentHash`, the content hashes that were confirmed as similar to it. Symmetric. */
 export type SimilarityGraph = ReadonlyMap<string, ReadonlySet<string>>;

@@ -1,6 +1,6 @@
 import type { FaceBox } from '../../../ports/face-detector';
 import type { FaceTag } from '../../vault/entities';
-import { groupBy } from '../group-by';
+import { groupBy } from '../../group-by';
 
 export function groupFacesByItem(
   faces: readonly FaceTag[],

@@ -1,0 +1,91 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useItems } from '../hooks/use-items';
+import type { Item } from '../lib/vault/entities';
+import { findSortedIndex } from '../lib/vault/item-order';
+import { EmptyState } from './EmptyState';
+import { GROUPINGS } from './grid/groupings';
+import { ItemGrid } from './grid/ItemGrid';
+import { PlaceholderGrid } from './grid/PlaceholderGrid';
+import { useItemSelection } from './grid/use-item-selection';
+import { ItemThumbnail } from './items/ItemThumbnail';
+import { LoadStateGate } from './items/LoadStateGate';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const NEIGHBOR_COUNT = 3;
+const SUGGESTION_SIZE = 84;
+/** Fewer photos than this fit on the screen without suggestions. */
+const MIN_PHOTO_COUNT_FOR_SUGGESTIONS = 12;
+
+/** The photos derived from `item` or its source, then those taken just before and after it. */
+function selectSuggestions(photos: readonly Item[], item: Item): Item[] {
+  if (photos.length < MIN_PHOTO_COUNT_FOR_SUGGESTIONS) return [];
+  const itemIndex = findSortedIndex(photos, item);
+  const getTimeDistance = (photo: Item): number => Math.abs(photo.timelineMs - item.timelineMs);
+  const neighbors = photos
+    .slice(Math.max(0, itemIndex - NEIGHBOR_COUNT), itemIndex + NEIGHBOR_COUNT)
+    .sort((left, right) => getTimeDistance(left) - getTimeDistance(right));
+  const relatives = photos.filter(
+    ({ id, derivedFromId }) => id === item.derivedFromId || derivedFromId === item.id,
+  );
+  return [...new Set([...relatives.slice(0, 2 * NEIGHBOR_COUNT), ...neighbors])];
+}
+
+interface ComparisonPickerProps {
+  readonly item: Item;
+  readonly onSelect: (item: Item) => void;
+}
+
+/** Chooses one photo other than `item`. It fills its parent. */
+export function ComparisonPicker({ item, onSelect }: ComparisonPickerProps): ReactElement {
+  const items = useItems({ type: 'timeline', folderId: null });
+  const photos = useMemo(
+    () => items.filter(({ id, kind }) => kind === 'photo' && id !== item.id),
+    [item.id, items],
+  );
+  const suggestions = useMemo(() => selectSuggestions(photos, item), [item, photos]);
+  const [selectedIds, selection] = useItemSelection(item.id);
+  // Only one photo can be chosen, so the grid never stays in its selection mode.
+  useEffect(() => selection.clearItems(), [selectedIds, selection]);
+
+  const header = suggestions.length > 0 && (
+    <View className="gap-2 pt-2">
+      <Text variant="label" tone="secondary" className="px-4">
+        Suggested
+      </Text>
+      <ScrollView horizontal contentContainerClassName="gap-2 px-4">
+        {suggestions.map((photo) => (
+          <Touchable
+            key={photo.id}
+            aria-label={`Suggested: ${photo.name}`}
+            onPress={() => onSelect(photo)}
+            className="overflow-hidden rounded-tile"
+          >
+            <ItemThumbnail item={photo} size={SUGGESTION_SIZE} />
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+
+  return (
+    <ItemGrid
+      items={photos}
+      grouping={GROUPINGS.timeline}
+      selection={selection}
+      resetKey={item.id}
+      header={header}
+      emptyState={
+        <LoadStateGate placeholder={<PlaceholderGrid />}>
+          <EmptyState
+            icon="columns"
+            title="No other photos"
+            message="Add a second photo to compare this one with."
+          />
+        </LoadStateGate>
+      }
+      onOpenItem={onSelect}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { MediaScreen } from '../../components/MediaScreen';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+
+export function MissingPhotoScreen({ title }: { readonly title: string }): ReactElement {
+  const navigation = useVaultNavigation();
+  return (
+    <MediaScreen title={title} onClose={() => navigation.goBack()}>
+      <EmptyState icon="image" title="Photo not found" message="It is no longer in the vault." />
+    </MediaScreen>
+  );
+}

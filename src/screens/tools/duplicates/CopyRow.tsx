@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SelectionBadge } from '../../../components/grid/SelectionBadge';
+import { ItemThumbnail } from '../../../components/items/ItemThumbnail';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useVaultIndex } from '../../../hooks/use-vault-index';
+import { formatBytes, formatDate } from '../../../lib/text/format';
+import type { Item } from '../../../lib/vault/entities';
+import { getFolderPath } from '../../../lib/vault/folder-path';
+import { DERIVATION_LABELS, formatResolution } from '../item-facts';
+import { Tag } from '../Tag';
+
+const THUMBNAIL_SIZE = 72;
+
+interface CopyRowProps {
+  readonly item: Item;
+  readonly isKept: boolean;
+  readonly isBest: boolean;
+  readonly onOpen: () => void;
+  readonly onSelect: () => void;
+}
+
+export function CopyRow({ item, isKept, isBest, onOpen, onSelect }: CopyRowProps): ReactElement {
+  const folders = useVaultIndex((index) => index.folders);
+  const origin = [formatDate(item.timelineMs), getFolderPath(folders, item.folderId).at(-1)];
+  const sizes = [formatResolution(item), formatBytes(item.sizeBytes)];
+  const derivationLabel = item.derivation && DERIVATION_LABELS[item.derivation];
+  const bestLabel = isBest ? 'Best quality' : null;
+
+  return (
+    <View className="flex-row items-center">
+      <Touchable
+        aria-label={`Open ${item.name}`}
+        onPress={onOpen}
+        className="my-2.5 ml-3.5 overflow-hidden rounded-tile"
+      >
+        <ItemThumbnail item={item} size={THUMBNAIL_SIZE} />
+      </Touchable>
+      <Touchable
+        role="radio"
+        aria-label={[item.name, ...origin, ...sizes, bestLabel, derivationLabel]
+          .filter(Boolean)
+          .join(', ')}
+        aria-checked={isKept}
+        onPress={onSelect}
+        className="flex-1 flex-row items-center gap-3 self-stretch py-2.5 pl-3 pr-4.5"
+      >
+        <View className="flex-1 gap-0.5">
+          <Text variant="secondary" isBold numberOfLines={2}>
+            {item.name}
+          </Text>
+          <Text variant="footnote" tone="secondary" numberOfLines={2}>
+            {origin.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="caption" tone="secondary" isMono>
+            {sizes.filter(Boolean).join('  ')}
+          </Text>
+          {(bestLabel ?? derivationLabel) !== null && (
+            <View className="mt-1 flex-row flex-wrap gap-1">
+              {bestLabel !== null && <Tag isAccented label={bestLabel} />}
+              {derivationLabel !== null && <Tag label={derivationLabel} />}
+            </View>
+          )}
+        </View>
+        {isKept ? (
+          <SelectionBadge isSelected />
+        ) : (
+          <View className="h-[22px] w-[22px] rounded-full border-[1.5px] border-border-strong" />
+        )}
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { SwitchRow } from '../../../components/Row';
+import { Separator } from '../../../components/Section';
+import { Slider } from '../../../components/Slider';
+import { createCenteredBox, FULL_BOX, type Box } from '../../../lib/media/box-geometry';
+import { getFramedSize, rotateFraming, type Framing } from '../../../lib/media/enhance/framing';
+import { BoxButtons } from '../BoxButtons';
+import type { PreviewSource } from './use-preview-source';
+
+export interface EnhanceSettings {
+  readonly light: number;
+  readonly sharpness: number;
+  readonly isColorCorrected: boolean;
+  readonly framing: Framing;
+}
+
+interface ControlsProps {
+  readonly settings: EnhanceSettings;
+  readonly source: PreviewSource;
+  readonly onChange: (changes: Partial<EnhanceSettings>) => void;
+}
+
+export function AdjustControls({ settings, source, onChange }: ControlsProps): ReactElement {
+  const { light, sharpness, isColorCorrected } = settings;
+  const hasCast = source.colorGains.some((gain) => Math.abs(gain - 1) > 0.005);
+  return (
+    <>
+      <Slider
+        label="Light"
+        value={light}
+        minimumValue={-100}
+        maximumValue={100}
+        valueText={light > 0 ? `+${light}` : String(light).replace('-', '−')}
+        onChange={(value) => onChange({ light: value })}
+        className="px-4.5"
+      />
+      <Slider
+        label="Sharpness"
+        value={sharpness}
+        minimumValue={0}
+        maximumValue={100}
+        valueText={String(sharpness)}
+        onChange={(value) => onChange({ sharpness: value })}
+        className="px-4.5"
+      />
+      <Separator />
+      <SwitchRow
+        label="Auto colour correction"
+        description={isColorCorrected && !hasCast ? 'No colour cast found' : undefined}
+        isOn={isColorCorrected}
+        onChange={(isOn) => onChange({ isColorCorrected: isOn })}
+      />
+    </>
+  );
+}
+
+const SHAPES = [
+  [1, 1],
+  [4, 3],
+  [16, 9],
+] as const;
+
+export function CropControls({
+  settings: { framing },
+  source,
+  onChange,
+}: ControlsProps): ReactElement {
+  const setCrop = (crop: Box): void => onChange({ framing: { ...framing, crop } });
+  const size = getFramedSize(source.photoSize, { ...framing, crop: FULL_BOX });
+  const shapes = SHAPES.map(([long, short]) =>
+    size.width >= size.height ? { width: long, height: short } : { width: short, height: long },
+  );
+  return (
+    <View className="gap-2 px-4.5 pb-4">
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <Chip label="Full" onPress={() => setCrop(FULL_BOX)} />
+        {shapes.map(({ width, height }) => (
+          <Chip
+            key={width}
+            label={`${width}:${height}`}
+            onPress={() => setCrop(createCenteredBox(size, width / height))}
+          />
+        ))}
+        <View className="grow items-end">
+          <IconButton
+            icon="rotate-cw"
+            label="Rotate"
+            onPress={() => onChange({ framing: rotateFraming(framing) })}
+          />
+        </View>
+      </View>
+      <BoxButtons box={framing.crop} onChange={setCrop} />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { ErrorState } from '../../../components/ErrorState';
+import { LoadingState } from '../../../components/LoadingState';
+import { MediaScreen } from '../../../components/MediaScreen';
+import { useItem } from '../../../hooks/use-item';
+import type { VaultScreenProps } from '../../../hooks/use-vault-navigation';
+import { MissingPhotoScreen } from '../MissingPhotoScreen';
+import { PhotoEditor } from './PhotoEditor';
+import { usePreviewSource } from './use-preview-source';
+
+export function EnhanceScreen({ navigation, route }: VaultScreenProps<'Enhance'>): ReactElement {
+  const item = useItem(route.params.itemId);
+  const { source, error } = usePreviewSource(route.params.itemId);
+  if (!item) return <MissingPhotoScreen title="Enhance" />;
+  if (source) return <PhotoEditor item={item} source={source} />;
+  return (
+    <MediaScreen title="Enhance" onClose={() => navigation.goBack()}>
+      {error === undefined ? (
+        <LoadingState label="Opening photo" />
+      ) : (
+        <ErrorState title="This photo cannot be enhanced" error={error} />
+      )}
+    </MediaScreen>
+  );
+}

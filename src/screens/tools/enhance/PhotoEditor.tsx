@@ -1,0 +1,186 @@
+import { Skia } from '@shopify/react-native-skia';
+import { useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { FloatingSurface } from '../../../components/FloatingSurface';
+import { IconButton } from '../../../components/IconButton';
+import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
+import { MediaScreen } from '../../../components/MediaScreen';
+import { useAsyncAction } from '../../../hooks/use-async-action';
+import { useBackButton } from '../../../hooks/use-back-button';
+import { useIsWritable } from '../../../hooks/use-is-writable';
+import { usePlatform } from '../../../hooks/use-platform';
+import { useSession } from '../../../hooks/use-session';
+import { useSheets } from '../../../hooks/use-sheets';
+import { useToast } from '../../../hooks/use-toast';
+import { useVaultNavigation } from '../../../hooks/use-vault-navigation';
+import { NEUTRAL_GAINS } from '../../../lib/media/enhance/color-cast';
+import type { Adjustments } from '../../../lib/media/enhance/enhance-shader';
+import {
+  getFramedSize,
+  isOriginalFraming,
+  ORIGINAL_FRAMING,
+} from '../../../lib/media/enhance/framing';
+import type { Item } from '../../../lib/vault/entities';
+import { saveEnhancedCopy } from '../../../services/enhance/save-enhanced-copy';
+import { formatResolution } from '../item-facts';
+import { AdjustControls, CropControls, type EnhanceSettings } from './EnhanceControls';
+import { EnhancePreview } from './EnhancePreview';
+import { renderFramedPhoto } from './render-framing';
+import type { PreviewSource } from './use-preview-source';
+
+const NEUTRAL_SETTINGS: EnhanceSettings = {
+  light: 0,
+  sharpness: 0,
+  isColorCorrected: false,
+  framing: ORIGINAL_FRAMING,
+};
+
+function hasChanges({ light, sharpness, isColorCorrected, framing }: EnhanceSettings): boolean {
+  return light !== 0 || sharpness !== 0 || isColorCorrected || !isOriginalFraming(framing);
+}
+
+function getAdjustments(settings: EnhanceSettings, { colorGains }: PreviewSource): Adjustments {
+  return { ...settings, colorGains: settings.isColorCorrected ? colorGains : NEUTRAL_GAINS };
+}
+
+interface PhotoEditorProps {
+  readonly item: Item;
+  readonly source: PreviewSource;
+}
+
+export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
+  const session = useSession();
+  const platform = usePlatform();
+  const navigation = useVaultNavigation();
+  const { showToast, showError } = useToast();
+  const { confirmAction } = useSheets();
+  const isWritable = useIsWritable();
+  const { isRunning: isSaving, runAction } = useAsyncAction();
+  const [settings, setSettings] = useState(NEUTRAL_SETTINGS);
+  const [isCropping, setIsCropping] = useState(false);
+  const [isOriginalShown, setIsOriginalShown] = useState(false);
+  const isChanged = hasChanges(settings);
+  const { framing } = settings;
+
+  function changeSettings(changes: Partial<EnhanceSettings>): void {
+    setIsOriginalShown(false);
+    setSettings((current) => ({ ...current, ...changes }));
+  }
+
+  async function closeEditor(): Promise<void> {
+    const canClose =
+      !isChanged ||
+      isSaving ||
+      (await confirmAction({
+        title: 'Discard your changes?',
+        confirmLabel: 'Discard changes',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canClose) navigation.goBack();
+  }
+  useBackButton(() => void closeEditor());
+
+  async function saveCopy(): Promise<void> {
+    const { vault } = session;
+    const itemId = await session.runOperation({ title: 'Saving copy' }, ({ signal }) =>
+      saveEnhancedCopy({ vault, mediaDecoder: platform.mediaDecoder, signal }, Skia, {
+        item,
+        adjustments: getAdjustments(settings, source),
+        photoSize: source.photoSize,
+        renderFraming: isOriginalFraming(framing)
+          ? null
+          : () => renderFramedPhoto(platform, { vault, item, signal }, framing),
+      }),
+    );
+    showToast('Copy saved', {
+      label: 'View',
+      onPress: () => navigation.push('Viewer', { query: { type: 'ids', ids: [itemId] }, itemId }),
+    });
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const Controls = isCropping ? CropControls : AdjustControls;
+  const footer = (
+    <>
+      <ViewOnlyNotice />
+      <FloatingSurface>
+        <ScrollView className="max-h-64" contentContainerClassName="pt-4">
+          <Controls settings={settings} source={source} onChange={changeSettings} />
+        </ScrollView>
+      </FloatingSurface>
+      <View className="flex-row flex-wrap items-center gap-x-2 px-1">
+        <Chip
+          icon="sliders"
+          label="Adjust"
+          isSelected={!isCropping}
+          onPress={() => setIsCropping(false)}
+        />
+        <Chip
+          icon="crop"
+          label="Crop"
+          isSelected={isCropping}
+          onPress={() => setIsCropping(true)}
+        />
+        <Button
+          label="Save as copy"
+          isDisabled={!isChanged || !isWritable}
+          isBusy={isSaving}
+          className="ml-auto"
+          onPress={() => runAction(() => saveCopy().catch(showError))}
+        />
+      </View>
+    </>
+  );
+
+  const shownSettings = isOriginalShown ? NEUTRAL_SETTINGS : settings;
+  const isCropEditable = isCropping && !isOriginalShown;
+  return (
+    <MediaScreen
+      title="Enhance"
+      subtitle={formatResolution(getFramedSize(source.photoSize, framing)) ?? undefined}
+      layout="stacked"
+      onClose={() => void closeEditor()}
+      actions={
+        <IconButton
+          variant="floating"
+          icon="rotate-ccw"
+          label="Reset"
+          isDisabled={!isChanged}
+          onPress={() => changeSettings(NEUTRAL_SETTINGS)}
+        />
+      }
+      footer={footer}
+    >
+      <EnhancePreview
+        source={source}
+        adjustments={getAdjustments(shownSettings, source)}
+        framing={shownSettings.framing}
+        onChangeCrop={
+          isCropEditable ? (crop) => changeSettings({ framing: { ...framing, crop } }) : undefined
+        }
+      />
+      {!isCropEditable && isChanged && (
+        <>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPressIn={() => setIsOriginalShown(true)}
+            onPressOut={() => setIsOriginalShown(false)}
+            className="absolute inset-0"
+          />
+          <View className="absolute bottom-0 right-4">
+            <Chip
+              icon="eye"
+              label="Original"
+              isSelected={isOriginalShown}
+              onPress={() => setIsOriginalShown(!isOriginalShown)}
+            />
+          </View>
+        </>
+      )}
+    </MediaScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text } from '../../../components/Text';
+import type { Tone } from '../../../components/tone';
+import { Touchable } from '../../../components/Touchable';
+import type { FaceTag } from '../../../lib/vault/entities';
+import { FaceImage } from './FaceImage';
+
+interface FaceButtonProps {
+  readonly face: FaceTag | null;
+  readonly caption: string;
+  /** Defaults to `caption`. */
+  readonly label?: string;
+  readonly tone?: Tone;
+  readonly onPress: () => void;
+}
+
+/** A round face above a caption, for a horizontal list. */
+export function FaceButton({
+  face,
+  caption,
+  label = caption,
+  tone,
+  onPress,
+}: FaceButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} className="w-20 items-center gap-1.5 px-1">
+      <FaceImage face={face} size={56} />
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        className="max-w-full text-center"
+      >
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,188 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ActionCapsule } from '../../../components/ActionCapsule';
+import { Button } from '../../../components/Button';
+import { FloatingSurface } from '../../../components/FloatingSurface';
+import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
+import { MediaScreen } from '../../../components/MediaScreen';
+import { Notice } from '../../../components/Notice';
+import { Spinner } from '../../../components/Spinner';
+import { Text } from '../../../components/Text';
+import { ZoomablePhoto } from '../../../components/ZoomablePhoto';
+import { useAsyncAction } from '../../../hooks/use-async-action';
+import { useBackButton } from '../../../hooks/use-back-button';
+import { useIsWritable } from '../../../hooks/use-is-writable';
+import { useItem } from '../../../hooks/use-item';
+import { useLayoutSize } from '../../../hooks/use-layout-size';
+import { useLoadState } from '../../../hooks/use-load-state';
+import { useSession } from '../../../hooks/use-session';
+import { useVaultNavigation, type VaultScreenProps } from '../../../hooks/use-vault-navigation';
+import { useZoomState } from '../../../hooks/use-zoom-state';
+import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
+import type { Box } from '../../../lib/media/box-geometry';
+import { formatCount } from '../../../lib/text/format';
+import type { Item } from '../../../lib/vault/entities';
+import { addFace } from '../../../services/faces/face-operations';
+import { BoxButtons } from '../BoxButtons';
+import { BoxEditor } from '../BoxEditor';
+import { MissingPhotoScreen } from '../MissingPhotoScreen';
+import { ZoomButton } from '../ZoomButton';
+import { createFaceDraft, getPhotoFrame, type FaceDraft } from './face-draft';
+import { FaceButton } from './FaceButton';
+import { FaceOutline } from './FaceOutline';
+import { useFaceActions } from './use-face-actions';
+import { useFaceDetection, usePhotoFaces } from './use-photo-faces';
+
+function getStatusText(item: Item, faceCount: number, isBusy: boolean): string {
+  if (isBusy) return 'Looking for faces';
+  if (faceCount > 0) return formatCount(faceCount, 'face');
+  return item.isFaceScanned ? 'No faces found' : 'Not scanned';
+}
+
+function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
+  const { vault } = useSession();
+  const navigation = useVaultNavigation();
+  const zoomState = useZoomState();
+  const isWritable = useIsWritable();
+  const isLoading = useLoadState() === 'loading';
+  const faces = usePhotoFaces(item.id);
+  const detection = useFaceDetection(item);
+  const saving = useAsyncAction();
+  const { editFace } = useFaceActions();
+  const [viewport, handleLayout] = useLayoutSize();
+  const [draft, setDraft] = useState<FaceDraft | null>(null);
+  const setDraftBox = (box: Box): void => setDraft(draft && { ...draft, box });
+  const isBusy = detection.isDetecting || isLoading;
+
+  async function saveDraft({ box }: FaceDraft): Promise<void> {
+    const face = await addFace(vault, item.id, box);
+    setDraft(null);
+    editFace(face);
+  }
+
+  function discardDraft(): void {
+    setDraft(null);
+    saving.clearError();
+  }
+  useBackButton(draft && discardDraft);
+
+  const draftControls = draft && (
+    <>
+      {saving.errorMessage !== null && <Notice variant="danger" message={saving.errorMessage} />}
+      <FloatingSurface className="gap-3 p-4.5">
+        <Text variant="footnote" tone="secondary" className="text-center">
+          Drag the box onto the face, and its corners to resize it.
+        </Text>
+        <BoxButtons box={draft.box} onChange={setDraftBox} />
+        <View className="flex-row gap-2">
+          <Button variant="secondary" label="Cancel" className="flex-1" onPress={discardDraft} />
+          <Button
+            label="Add box"
+            isBusy={saving.isRunning}
+            className="flex-1"
+            onPress={() => saving.runAction(() => saveDraft(draft))}
+          />
+        </View>
+      </FloatingSurface>
+    </>
+  );
+
+  const controls = (
+    <>
+      <ViewOnlyNotice />
+      {detection.errorMessage !== null && (
+        <Notice
+          variant="danger"
+          message={detection.errorMessage}
+          action={{ label: 'Try again', onPress: detection.startDetection }}
+        />
+      )}
+      <View className="min-h-24 justify-center">
+        {faces.length > 0 && (
+          <ScrollView
+            horizontal
+            className="-mx-3"
+            contentContainerClassName="grow justify-center px-3"
+          >
+            {faces.map(({ face, name, ordinalLabel }) => (
+              <FaceButton
+                key={face.id}
+                face={face}
+                caption={name ?? 'Add name'}
+                label={name ?? `Add name to ${ordinalLabel.toLowerCase()}`}
+                tone={name === undefined ? 'secondary' : 'primary'}
+                onPress={() => editFace(face)}
+              />
+            ))}
+          </ScrollView>
+        )}
+        {faces.length === 0 && isBusy && <Spinner size="large" />}
+        {faces.length === 0 && !isBusy && isWritable && (
+          <Text variant="secondary" tone="secondary" className="px-6 text-center">
+            To mark someone yourself, tap Add face.
+          </Text>
+        )}
+      </View>
+      <ActionCapsule
+        actions={[
+          {
+            icon: 'plus-square',
+            label: 'Add face',
+            isDisabled: !isWritable || getPixelCount(item) === 0,
+            onPress: () => setDraft(viewport && createFaceDraft(item, viewport, zoomState)),
+          },
+          {
+            icon: 'refresh-cw',
+            label: 'Detect again',
+            isDisabled: !isWritable || isBusy,
+            onPress: detection.startDetection,
+          },
+          { icon: 'users', label: 'People', onPress: () => navigation.push('People') },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <MediaScreen
+      title={draft ? 'Add face' : 'Faces'}
+      subtitle={
+        draft || detection.errorMessage ? undefined : getStatusText(item, faces.length, isBusy)
+      }
+      layout="stacked"
+      onClose={draft ? discardDraft : () => navigation.goBack()}
+      actions={!draft && <ZoomButton zoomState={zoomState} />}
+      footer={draftControls ?? controls}
+    >
+      <View className="flex-1" onLayout={handleLayout}>
+        <ZoomablePhoto item={item} zoomState={zoomState} isGestureEnabled={!draft}>
+          {(contentSize) =>
+            faces.map(({ face, name, ordinalLabel }) => (
+              <FaceOutline
+                key={face.id}
+                face={face}
+                name={name}
+                label={`${ordinalLabel}: ${name ?? 'unnamed'}`}
+                contentSize={contentSize}
+                zoomState={zoomState}
+                onPress={() => editFace(face)}
+              />
+            ))
+          }
+        </ZoomablePhoto>
+        {draft && viewport && (
+          <BoxEditor
+            box={draft.box}
+            frame={getPhotoFrame(item, viewport, draft.transform)}
+            onChange={setDraftBox}
+          />
+        )}
+      </View>
+    </MediaScreen>
+  );
+}
+
+export function FacesScreen({ route }: VaultScreenProps<'Faces'>): ReactElement {
+  const item = useItem(route.params.itemId);
+  return item ? <PhotoFaces item={item} /> : <MissingPhotoScreen title="Faces" />;
+}

@@ -1,0 +1,117 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionCapsule } from '../../../components/ActionCapsule';
+import { BottomBar } from '../../../components/BottomBar';
+import { playHaptic } from '../../../components/haptics';
+import { LoadStateGate } from '../../../components/items/LoadStateGate';
+import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
+import { LoadingState } from '../../../components/LoadingState';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useBackButton } from '../../../hooks/use-back-button';
+import { useIsWritable } from '../../../hooks/use-is-writable';
+import { useSession } from '../../../hooks/use-session';
+import { useVaultIndex } from '../../../hooks/use-vault-index';
+import type { VaultScreenProps } from '../../../hooks/use-vault-navigation';
+import { getSubtreeIds } from '../../../lib/catalog/folder-tree';
+import { formatCount, formatNumber } from '../../../lib/text/format';
+import type { FaceTag, Folder } from '../../../lib/vault/entities';
+import { FaceGrid } from './FaceGrid';
+import { ScanCard } from './ScanCard';
+import { useFaceActions } from './use-face-actions';
+import { useUnnamedFaces } from './use-people';
+
+const NO_IDS: ReadonlySet<string> = new Set();
+
+function useFolderFaces(folder: Folder | null): readonly FaceTag[] {
+  const { vault } = useSession();
+  const faces = useUnnamedFaces();
+  const folders = useVaultIndex((index) => index.folders);
+  return useMemo(() => {
+    if (!folder) return faces;
+    const folderIds = getSubtreeIds(folders, folder.id);
+    return faces.filter((face) => folderIds.has(vault.getItem(face.itemId)?.folderId ?? null));
+  }, [faces, folder, folders, vault]);
+}
+
+export function FindFacesScreen({ navigation }: VaultScreenProps<'FindFaces'>): ReactElement {
+  const [folder, setFolder] = useState<Folder | null>(null);
+  const [selectedIds, setSelectedIds] = useState(NO_IDS);
+  const faces = useFolderFaces(folder);
+  const { promptName, removeBoxes } = useFaceActions();
+  const isDisabled = !useIsWritable();
+  // A face leaves the selection by leaving the grid, and Undo brings it back selected.
+  const selectedFaces = useMemo(
+    () => (selectedIds.size > 0 ? faces.filter(({ id }) => selectedIds.has(id)) : []),
+    [faces, selectedIds],
+  );
+  const clearSelection = (): void => setSelectedIds(NO_IDS);
+  useBackButton(selectedFaces.length > 0 ? clearSelection : null);
+
+  const toggleFace = useCallback(({ id }: FaceTag) => {
+    playHaptic('selection');
+    setSelectedIds((currentIds) => {
+      const ids = new Set(currentIds);
+      if (!ids.delete(id)) ids.add(id);
+      return ids;
+    });
+  }, []);
+
+  const header = (
+    <>
+      <ScanCard folder={folder} onChangeFolder={setFolder} />
+      <View className="gap-0.5 px-4 pb-3 pt-6">
+        <Text role="heading" aria-level={2} variant="heading">
+          {faces.length > 0 ? formatCount(faces.length, 'unnamed face') : 'No unnamed faces'}
+        </Text>
+        <Text variant="footnote" tone="secondary">
+          {faces.length > 0
+            ? 'Select the faces of one person, then name them together.'
+            : 'Faces appear here after a scan. Nobody is identified automatically.'}
+        </Text>
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title="Find faces"
+      subtitle={
+        selectedFaces.length > 0 ? `${formatNumber(selectedFaces.length)} selected` : undefined
+      }
+    >
+      <ViewOnlyNotice className="mx-4 mb-2" />
+      <LoadStateGate placeholder={<LoadingState label="Loading faces" />}>
+        <FaceGrid faces={faces} selectedIds={selectedIds} header={header} onToggle={toggleFace} />
+      </LoadStateGate>
+      {selectedFaces.length > 0 && (
+        <BottomBar>
+          <ActionCapsule
+            actions={[
+              {
+                icon: 'user-check',
+                label: 'Name',
+                isActive: true,
+                isDisabled,
+                onPress: () => promptName(selectedFaces),
+              },
+              {
+                icon: 'image',
+                label: 'Show photo',
+                isDisabled: selectedFaces.length > 1,
+                onPress: () => navigation.push('Faces', { itemId: selectedFaces[0]!.itemId }),
+              },
+              {
+                icon: 'slash',
+                label: 'Not a face',
+                isDisabled,
+                onPress: () => removeBoxes(selectedFaces),
+              },
+              { icon: 'x', label: 'Deselect', onPress: clearSelection },
+            ]}
+          />
+        </BottomBar>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ActionList, type SheetAction } from '../../../components/sheets/ActionList';
+import { TextField } from '../../../components/TextField';
+import { useAsyncAction } from '../../../hooks/use-async-action';
+import { useSession } from '../../../hooks/use-session';
+import { foldText } from '../../../lib/catalog/search/fold-text';
+import type { FaceTag } from '../../../lib/vault/entities';
+import { nameFaces } from '../../../services/faces/face-operations';
+import { FaceButton } from './FaceButton';
+import { usePeople } from './use-people';
+
+const MAX_SUGGESTION_COUNT = 20;
+
+interface NameFormProps {
+  readonly faces: readonly FaceTag[];
+  readonly actions: readonly SheetAction[];
+  readonly onNamed: (name: string) => void;
+}
+
+/** Gives `faces` a typed name or that of an existing person; typing narrows the people shown. */
+export function NameForm({ faces, actions, onNamed }: NameFormProps): ReactElement {
+  const { vault } = useSession();
+  const people = usePeople();
+  const { isRunning, errorMessage, runAction, clearError } = useAsyncAction();
+  const [text, setText] = useState('');
+  const searchText = foldText(text.trim());
+  const suggestions = people
+    .filter(({ searchName }) => searchName.includes(searchText))
+    .slice(0, MAX_SUGGESTION_COUNT);
+
+  function submitName(name: string): void {
+    runAction(async () => {
+      await nameFaces(
+        vault,
+        faces.map(({ id }) => id),
+        name,
+      );
+      onNamed(name.trim());
+    });
+  }
+
+  return (
+    <View className="gap-3 pt-2">
+      {suggestions.length > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="px-4">
+          {suggestions.map(({ person, coverFace }) => (
+            <FaceButton
+              key={person.id}
+              face={coverFace}
+              caption={person.name}
+              onPress={() => submitName(person.name)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <View className="gap-3 px-6">
+        <TextField
+          label="Name"
+          placeholder={people.length > 0 ? 'Search, or add a new name' : undefined}
+          autoFocus={people.length === 0}
+          autoCapitalize="words"
+          submitBehavior="submit"
+          value={text}
+          errorMessage={errorMessage}
+          onSubmitEditing={() => submitName(text)}
+          onChangeText={(nextText) => {
+            setText(nextText);
+            clearError();
+          }}
+        />
+        <Button label="Save" isBusy={isRunning} onPress={() => submitName(text)} />
+      </View>
+      <ActionList actions={actions} />
+    </View>
+  );
+}

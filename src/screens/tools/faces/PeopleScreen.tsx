@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { LoadStateGate } from '../../../components/items/LoadStateGate';
+import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
+import { LoadingState } from '../../../components/LoadingState';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Section, Separator } from '../../../components/Section';
+import type { VaultScreenProps } from '../../../hooks/use-vault-navigation';
+import type { PersonSummary } from '../../../lib/catalog/people/people';
+import { formatNumber } from '../../../lib/text/format';
+import { PersonRow } from './PersonRow';
+import { usePeople, useUnnamedFaces } from './use-people';
+import { usePersonMenu } from './use-person-menu';
+
+export function PeopleScreen({ navigation }: VaultScreenProps<'People'>): ReactElement {
+  const people = usePeople();
+  const unnamedCount = useUnnamedFaces().length;
+  const showPersonMenu = usePersonMenu();
+  const paddingBottom = useSafeAreaInsets().bottom + 96;
+  const openFindFaces = (): void => navigation.navigate('FindFaces');
+
+  function renderRow(summary: PersonSummary, index: number): ReactElement {
+    const { person } = summary;
+    const topClass = index === 0 ? 'rounded-t-card' : '';
+    const bottomClass = index === people.length - 1 ? 'rounded-b-card' : '';
+    return (
+      <View className={`overflow-hidden bg-surface ${topClass} ${bottomClass}`}>
+        {index > 0 && <Separator />}
+        <PersonRow
+          summary={summary}
+          imageSize={56}
+          onPress={() => navigation.navigate('PersonPhotos', { personId: person.id })}
+          trailing={
+            <IconButton
+              variant="plain"
+              tone="secondary"
+              icon="more-horizontal"
+              label={`Options for ${person.name}`}
+              onPress={() => showPersonMenu(person)}
+            />
+          }
+        />
+      </View>
+    );
+  }
+
+  const header = (
+    <View className="pb-4.5 pt-2">
+      <Section>
+        <Row
+          icon="user-plus"
+          iconTone="accent"
+          label="Find faces"
+          value={unnamedCount > 0 ? `${formatNumber(unnamedCount)} unnamed` : undefined}
+          onPress={openFindFaces}
+        />
+      </Section>
+    </View>
+  );
+
+  return (
+    <Screen title="People">
+      <ViewOnlyNotice className="mx-4 mb-2" />
+      <LoadStateGate placeholder={<LoadingState label="Loading people" />}>
+        {people.length > 0 ? (
+          <FlashList
+            data={people}
+            keyExtractor={({ person }) => person.id}
+            renderItem={({ item, index }) => renderRow(item, index)}
+            ListHeaderComponent={header}
+            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        ) : (
+          <EmptyState
+            icon="users"
+            title="No people yet"
+            message="Keepstick finds the faces in your photos, and you give them names."
+            actions={[{ label: 'Find faces', onPress: openFindFaces }]}
+          />
+        )}
+      </LoadStateGate>
+    </Screen>
+  );
+}

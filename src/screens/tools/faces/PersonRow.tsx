@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Row } from '../../../components/Row';
+import type { PersonSummary } from '../../../lib/catalog/people/people';
+import { formatCount } from '../../../lib/text/format';
+import { FaceImage } from './FaceImage';
+
+interface PersonRowProps {
+  readonly summary: PersonSummary;
+  readonly imageSize?: number;
+  readonly trailing?: ReactNode;
+  readonly onPress: () => void;
+}
+
+export function PersonRow({ summary, imageSize = 44, ...rowProps }: PersonRowProps): ReactElement {
+  return (
+    <Row
+      {...rowProps}
+      label={summary.person.name}
+      description={formatCount(summary.photoCount, 'photo')}
+      leading={<FaceImage face={summary.coverFace} size={imageSize} />}
+      hasChevron={false}
+    />
+  );
+}

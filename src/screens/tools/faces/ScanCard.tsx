@@ -1,0 +1,108 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { FolderList } from '../../../components/folders/FolderList';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { useIsWritable } from '../../../hooks/use-is-writable';
+import { useItems } from '../../../hooks/use-items';
+import { usePlatform } from '../../../hooks/use-platform';
+import { useSession } from '../../../hooks/use-session';
+import { useSheets } from '../../../hooks/use-sheets';
+import { useStore } from '../../../hooks/use-store';
+import { useToast } from '../../../hooks/use-toast';
+import { formatCount } from '../../../lib/text/format';
+import type { Folder } from '../../../lib/vault/entities';
+import {
+  isAwaitingFaceScan,
+  scanFaces,
+  type FaceScanResult,
+} from '../../../services/faces/detect-faces';
+import { defineSessionState } from '../../../services/session/session-state';
+import { createStore } from '../../../services/store';
+
+/** A scan continues when the user leaves the screen. */
+const getIsScanningStore = defineSessionState(() => createStore(false));
+
+function describeResult({ faceCount, unreadableCount }: FaceScanResult): string {
+  const message = faceCount > 0 ? `${formatCount(faceCount, 'face')} found` : 'No faces found';
+  if (unreadableCount === 0) return message;
+  const problem = `${formatCount(unreadableCount, 'photo')} could not be opened`;
+  return faceCount > 0 ? `${message}. ${problem}` : problem;
+}
+
+interface ScanCardProps {
+  /** Null for the whole vault. */
+  readonly folder: Folder | null;
+  readonly onChangeFolder: (folder: Folder | null) => void;
+}
+
+export function ScanCard({ folder, onChangeFolder }: ScanCardProps): ReactElement {
+  const session = useSession();
+  const platform = usePlatform();
+  const { showSheet } = useSheets();
+  const { showToast, showError } = useToast();
+  const isWritable = useIsWritable();
+  const isScanningStore = getIsScanningStore(session);
+  const isScanning = useStore(isScanningStore);
+  const items = useItems({ type: 'timeline', folderId: folder?.id ?? null });
+  const photos = useMemo(() => items.filter(isAwaitingFaceScan), [items]);
+
+  function startScan(): void {
+    if (isScanningStore.getState()) return;
+    isScanningStore.setState(true);
+    void session
+      .runOperation({ title: 'Finding faces' }, (context) =>
+        scanFaces(platform, session.vault, photos, context),
+      )
+      .then((result) => showToast(describeResult(result)), showError)
+      .finally(() => isScanningStore.setState(false));
+  }
+
+  async function chooseFolder(): Promise<void> {
+    const choice = await showSheet<{ folder: Folder | null }>(
+      { title: 'Look in', heightFraction: 0.6 },
+      (closeSheet) => (
+        <FolderList
+          contentStyle={{ paddingHorizontal: 6 }}
+          header={
+            <Row
+              icon="home"
+              label="Whole vault"
+              hasChevron={false}
+              onPress={() => closeSheet({ folder: null })}
+            />
+          }
+          onSelect={(selectedFolder) => closeSheet({ folder: selectedFolder })}
+        />
+      ),
+    );
+    if (choice) onChangeFolder(choice.folder);
+  }
+
+  return (
+    <View className="gap-3 px-4 pt-2">
+      <Section>
+        <Row
+          icon="folder"
+          label="Look in"
+          value={folder?.name ?? 'Whole vault'}
+          onPress={() => void chooseFolder()}
+        />
+        <Row
+          icon="image"
+          label="Not scanned"
+          value={photos.length > 0 ? formatCount(photos.length, 'photo') : 'None'}
+        />
+      </Section>
+      {photos.length > 0 && (
+        <Button
+          label={isScanning ? 'Scanning' : `Scan ${formatCount(photos.length, 'photo')}`}
+          isBusy={isScanning}
+          isDisabled={!isWritable}
+          onPress={startScan}
+        />
+      )}
+    </View>
+  );
+}

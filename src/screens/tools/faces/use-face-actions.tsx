@@ -1,0 +1,105 @@
+import type { SheetAction } from '../../../components/sheets/ActionList';
+import { useIsWritable } from '../../../hooks/use-is-writable';
+import { useSession } from '../../../hooks/use-session';
+import { useSheets } from '../../../hooks/use-sheets';
+import { useToast } from '../../../hooks/use-toast';
+import { useVaultNavigation } from '../../../hooks/use-vault-navigation';
+import { useViewOnlyMessage } from '../../../hooks/use-view-only-message';
+import { formatCount } from '../../../lib/text/format';
+import type { FaceTag } from '../../../lib/vault/entities';
+import { clearFaceNames, removeFaces, restoreFaces } from '../../../services/faces/face-operations';
+import { NameForm } from './NameForm';
+
+interface FaceActions {
+  /** Opens the sheet of one face, to name it or to remove its name or its box. */
+  readonly editFace: (face: FaceTag) => void;
+  readonly promptName: (faces: readonly FaceTag[]) => void;
+  readonly removeBoxes: (faces: readonly FaceTag[]) => void;
+}
+
+export function useFaceActions(): FaceActions {
+  const { vault } = useSession();
+  const navigation = useVaultNavigation();
+  const { showSheet, showActions } = useSheets();
+  const viewOnlyMessage = useViewOnlyMessage();
+  const isDisabled = !useIsWritable();
+  const { showToast, showError } = useToast();
+
+  function offerUndo(message: string, faces: readonly FaceTag[]): void {
+    showToast(message, {
+      label: 'Undo',
+      onPress: () => void restoreFaces(vault, faces).catch(showError),
+    });
+  }
+
+  function removeBoxes(faces: readonly FaceTag[]): void {
+    const message = `${formatCount(faces.length, 'box', 'boxes')} removed`;
+    removeFaces(
+      vault,
+      faces.map(({ id }) => id),
+    ).then(() => offerUndo(message, faces), showError);
+  }
+
+  function showNameForm(
+    title: string,
+    faces: readonly FaceTag[],
+    actions: readonly SheetAction[],
+  ): Promise<string | null> {
+    return showSheet<string>({ title }, (closeSheet) => {
+      const closingActions = actions.map((action) => ({
+        ...action,
+        onPress(): void {
+          closeSheet(null);
+          action.onPress();
+        },
+      }));
+      return <NameForm faces={faces} actions={closingActions} onNamed={closeSheet} />;
+    });
+  }
+
+  function editFace(face: FaceTag): void {
+    const person = vault.getIndex().persons.find(({ id }) => id === face.personId);
+    const personActions: SheetAction[] = person
+      ? [
+          {
+            icon: 'image',
+            label: 'Show all photos',
+            onPress: () => navigation.push('PersonPhotos', { personId: person.id }),
+          },
+          {
+            icon: 'user-x',
+            label: 'Remove name',
+            isDisabled,
+            onPress: () => void clearFaceNames(vault, [face.id]).catch(showError),
+          },
+        ]
+      : [];
+    const actions: SheetAction[] = [
+      ...personActions,
+      {
+        icon: 'trash-2',
+        label: 'Remove box',
+        isDisabled,
+        isDestructive: true,
+        onPress: () => removeBoxes([face]),
+      },
+    ];
+    if (isDisabled) {
+      showActions({
+        title: person?.name ?? 'Unnamed face',
+        message: viewOnlyMessage ?? undefined,
+        actions,
+      });
+    } else {
+      void showNameForm(person?.name ?? 'Who is this?', [face], actions);
+    }
+  }
+
+  function promptName(faces: readonly FaceTag[]): void {
+    void showNameForm('Who is this?', faces, []).then((name) => {
+      if (name !== null) offerUndo(`${formatCount(faces.length, 'face')} named ${name}`, faces);
+    });
+  }
+
+  return { editFace, promptName, removeBoxes };
+}

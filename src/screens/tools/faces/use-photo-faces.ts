@@ -1,0 +1,67 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useIsWritable } from '../../../hooks/use-is-writable';
+import { usePlatform } from '../../../hooks/use-platform';
+import { useSession } from '../../../hooks/use-session';
+import { useVaultIndex } from '../../../hooks/use-vault-index';
+import type { FaceTag, Item } from '../../../lib/vault/entities';
+import { getErrorMessage } from '../../../services/error-message';
+import { detectPhotoFaces } from '../../../services/faces/detect-faces';
+
+interface LabeledFace {
+  readonly face: FaceTag;
+  readonly name: string | undefined;
+  /** For example "Face 2", counting from the left. */
+  readonly ordinalLabel: string;
+}
+
+export function usePhotoFaces(itemId: string): readonly LabeledFace[] {
+  const faces = useVaultIndex((index) => index.faces);
+  const persons = useVaultIndex((index) => index.persons);
+  return useMemo(
+    () =>
+      faces
+        .filter((face) => face.itemId === itemId)
+        .sort((left, right) => left.box.x - right.box.x)
+        .map((face, faceIndex) => ({
+          face,
+          name: persons.find(({ id }) => id === face.personId)?.name,
+          ordinalLabel: `Face ${faceIndex + 1}`,
+        })),
+    [faces, itemId, persons],
+  );
+}
+
+interface FaceDetection {
+  readonly isDetecting: boolean;
+  readonly errorMessage: string | null;
+  readonly startDetection: () => void;
+}
+
+/** Starts by itself for a photo that has not been scanned. */
+export function useFaceDetection({ id, isFaceScanned }: Item): FaceDetection {
+  const session = useSession();
+  const platform = usePlatform();
+  const needsDetection = useIsWritable() && !isFaceScanned;
+  const [isDetecting, setIsDetecting] = useState(needsDetection);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  const startDetection = useCallback(() => {
+    const { vault } = session;
+    const item = vault.getItem(id);
+    if (!item) return;
+    setIsDetecting(true);
+    setErrorMessage(null);
+    session
+      .runOperation({ title: null }, ({ signal }) =>
+        detectPhotoFaces(platform, vault, item, signal),
+      )
+      .catch((error: unknown) => setErrorMessage(getErrorMessage(error)))
+      .finally(() => setIsDetecting(false));
+  }, [id, platform, session]);
+
+  useEffect(() => {
+    if (needsDetection) startDetection();
+  }, [needsDetection, startDetection]);
+
+  return { isDetecting, errorMessage, startDetection };
+}

@@ -1,0 +1,10 @@
+import type { Derivation, Item } from '../../lib/vault/entities';
+
+export const DERIVATION_LABELS: Readonly<Record<Derivation, string>> = {
+  enhance: 'Enhanced copy',
+  trace: 'Trace photo',
+};
+
+export function formatResolution({ width, height }: Pick<Item, 'width' | 'height'>): string | null {
+  return width && height ? `${width}×${height}` : null;
+}

@@ -1,0 +1,20 @@
+import type { Feature } from '../feature';
+import { CompareScreen } from './compare/CompareScreen';
+import { DuplicatesScreen } from './duplicates/DuplicatesScreen';
+import { EnhanceScreen } from './enhance/EnhanceScreen';
+import { FacesScreen } from './faces/FacesScreen';
+import { FindFacesScreen } from './faces/FindFacesScreen';
+import { PeopleScreen } from './faces/PeopleScreen';
+import { PersonPhotosScreen } from './faces/PersonPhotosScreen';
+
+export const toolsFeature: Feature = {
+  routes: {
+    Compare: CompareScreen,
+    Duplicates: DuplicatesScreen,
+    Enhance: EnhanceScreen,
+    Faces: FacesScreen,
+    FindFaces: FindFacesScreen,
+    People: PeopleScreen,
+    PersonPhotos: PersonPhotosScreen,
+  },
+};

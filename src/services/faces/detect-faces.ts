@@ -1,0 +1,125 @@
+import { groupFacesByItem, mergeFaces } from '../../lib/catalog/people/face-tags';
+import { clipBox } from '../../lib/media/box-geometry';
+import { throwIfAborted } from '../../lib/abort';
+import type { Item } from '../../lib/vault/entities';
+import type { Vault } from '../../lib/vault/vault';
+import type { FaceBox } from '../../ports/face-detector';
+import type { Platform } from '../../ports/platform';
+import { UserFacingError } from '../error-message';
+import { decodePhoto, isUnreadablePhotoError } from '../media/decode-photo';
+import { runWithMediaUri } from '../media/media-uri';
+import type { OperationContext } from '../session/vault-session';
+
+const DETECTION_PIXEL_COUNT = 2_000_000;
+const DETECTION_QUALITY = 88;
+const MAX_BATCH_SIZE = 32;
+const MAX_BATCH_AGE_MS = 4000;
+
+type DetectionPorts = Pick<
+  Platform,
+  'faceDetector' | 'mediaDecoder' | 'mediaUriProvider' | 'tempFileStore'
+>;
+
+/** The detector gets an upright JPEG, so orientation and format are handled once, by the decoder. */
+async function detectBoxes(
+  ports: DetectionPorts,
+  vault: Vault,
+  item: Item,
+  signal: AbortSignal,
+): Promise<FaceBox[]> {
+  const { faceDetector, mediaDecoder } = ports;
+  const image = await decodePhoto({ vault, mediaDecoder, signal }, item, DETECTION_PIXEL_COUNT);
+  const bytes = await mediaDecoder.encodeJpeg(image, DETECTION_QUALITY);
+  try {
+    const boxes = await runWithMediaUri(ports, { bytes, mime: 'image/jpeg' }, (uri) =>
+      faceDetector.detectFaces({ uri, width: image.width, height: image.height }),
+    );
+    return boxes.flatMap((box) => clipBox(box) ?? []).sort((left, right) => left.x - right.x);
+  } catch (error) {
+    throwIfAborted(signal);
+    throw new UserFacingError('Face detection failed.', { cause: error });
+  }
+}
+
+function commitBoxes(vault: Vault, boxesByItem: ReadonlyMap<string, FaceBox[]>): Promise<void> {
+  return vault.commitEdits((index) => {
+    const ids = [...boxesByItem.keys()].filter((id) => vault.getItem(id));
+    const facesByItem = groupFacesByItem(index.faces, ids);
+    const faces = ids.flatMap((id) => {
+      const detectedFaces = boxesByItem.get(id)!.map((box) => ({ box, personId: null }));
+      const existingFaces = facesByItem.get(id) ?? [];
+      return mergeFaces(id, existingFaces, detectedFaces, () => vault.createId()).addedFaces;
+    });
+    return [
+      { type: 'putFaces', faces },
+      { type: 'updateItems', ids, patch: { isFaceScanned: true } },
+    ];
+  });
+}
+
+/** Adds a tag for each face that has none. Existing boxes and names stay as they are. */
+export async function detectPhotoFaces(
+  ports: DetectionPorts,
+  vault: Vault,
+  item: Item,
+  signal: AbortSignal,
+): Promise<void> {
+  await commitBoxes(vault, new Map([[item.id, await detectBoxes(ports, vault, item, signal)]]));
+}
+
+export function isAwaitingFaceScan(item: Item): boolean {
+  return item.kind === 'photo' && !item.isFaceScanned && item.deletedAt === null;
+}
+
+export interface FaceScanResult {
+  readonly faceCount: number;
+  /** Damaged or undecodable photos, which stay unscanned. */
+  readonly unreadableCount: number;
+}
+
+/** Commits in batches, and also when it is cancelled or fails, so that the next scan resumes. */
+export async function scanFaces(
+  ports: DetectionPorts,
+  vault: Vault,
+  photos: readonly Item[],
+  { signal, reportProgress }: OperationContext,
+): Promise<FaceScanResult> {
+  const result = { faceCount: 0, unreadableCount: 0 };
+  let batch = new Map<string, FaceBox[]>();
+  let batchStartMs = performance.now();
+
+  async function commitBatch(): Promise<void> {
+    const boxesByItem = batch;
+    batch = new Map();
+    batchStartMs = performance.now();
+    if (boxesByItem.size > 0) await commitBoxes(vault, boxesByItem);
+  }
+
+  try {
+    for (const [completedCount, { id }] of photos.entries()) {
+      const photo = vault.getItem(id);
+      if (!photo || !isAwaitingFaceScan(photo)) continue;
+      reportProgress({
+        currentName: photo.name,
+        completedCount,
+        totalCount: photos.length,
+        completedBytes: 0,
+        totalBytes: 0,
+      });
+      try {
+        const boxes = await detectBoxes(ports, vault, photo, signal);
+        batch.set(id, boxes);
+        result.faceCount += boxes.length;
+      } catch (error) {
+        if (!isUnreadablePhotoError(error)) throw error;
+        result.unreadableCount++;
+      }
+      if (batch.size >= MAX_BATCH_SIZE || performance.now() - batchStartMs >= MAX_BATCH_AGE_MS) {
+        await commitBatch();
+      }
+    }
+  } finally {
+    await commitBatch();
+  }
+  return result;
+}
