@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createMemoryReader } from '../../src/lib/byte-io';
+import type { MediaMetadata } from '../../src/lib/media/metadata/media-metadata';
+import type * as metadataModule from '../../src/lib/media/metadata/read-media-metadata';
+import type { Item } from '../../src/lib/vault/entities';
+import { createImportFixture } from '../support/create-import-fixture';
+import { TEST_PASSWORD } from '../support/create-test-vault';
+import { loadWithPhoneGlobals } from '../support/phone-globals';
+import { readDirectoryTree, runCli } from '../support/run-cli';
+import type { Corpus, CorpusCheck, CorpusFile } from './corpus';
+
+const DURATION_TOLERANCE_MS = 100;
+
+function assertMetadata(actual: MediaMetadata, file: CorpusFile): void {
+  assert.equal(actual.kind, file.kind);
+  assert.equal(actual.mime, file.mime.replace('x-wav', 'wav'));
+  // A PDF's creation date is not a capture date.
+  if (file.kind !== 'pdf') {
+    const localDate =
+      file.captureLocalTime && file.captureLocalTime + (file.captureUtcOffset ?? '');
+    assert.equal(actual.capturedAt, localDate ?? file.captureUtcTime);
+  }
+  // sharp and exifreader report the size of a DNG's preview.
+  if (file.mime !== 'image/x-adobe-dng') {
+    assert.deepEqual([actual.width, actual.height], [file.displayWidth, file.displayHeight]);
+  }
+  const isDurationClose =
+    Math.abs((actual.durationMs ?? NaN) - (file.durationMs ?? NaN)) <= DURATION_TOLERANCE_MS;
+  if (!isDurationClose) assert.equal(actual.durationMs, file.durationMs);
+}
+
+async function runCliRoundTrip({ directory, files }: Corpus) {
+  const workDirectory = mkdtempSync(path.join(tmpdir(), 'keepstick-corpus-'));
+  async function runCommand(...cliArguments: string[]): Promise<string> {
+    const result = await runCli([...cliArguments, '--password-file', 'password'], workDirectory);
+    assert.deepEqual([result.exitCode, result.stderr], [0, '']);
+    return result.stdout;
+  }
+  try {
+    writeFileSync(path.join(workDirectory, 'password'), TEST_PASSWORD);
+    const sourcePaths = new Set(
+      files.map((file) => path.join(directory, file.path.split('/')[0]!)),
+    );
+    await runCommand('create', 'vault', '--name', 'Corpus');
+    await runCommand('import', 'vault', ...sourcePaths);
+    await runCommand('export', 'vault', 'output');
+    const items: Item[] = JSON.parse(await runCommand('list', 'vault', '--json'));
+    return { items, exportedFiles: readDirectoryTree(path.join(workDirectory, 'output')) };
+  } finally {
+    rmSync(workDirectory, { recursive: true });
+  }
+}
+
+export async function createChecks(corpus: Corpus): Promise<CorpusCheck[]> {
+  const { items, exportedFiles } = await runCliRoundTrip(corpus);
+  assert.equal(items.length, corpus.files.length);
+  const phoneModule = await loadWithPhoneGlobals<typeof metadataModule>(
+    'src/lib/media/metadata/read-media-metadata',
+  );
+
+  return corpus.files.flatMap((file) => [
+    {
+      title: `CLI import and export: ${file.path}`,
+      run() {
+        const name = path.basename(file.path);
+        const item = items.find((item) => item.name === name && item.sizeBytes === file.sizeBytes);
+        assert.ok(item, 'the item is listed');
+        assertMetadata(item, file);
+        assert.equal(
+          createHash('sha256').update(exportedFiles[file.path]!).digest('hex'),
+          file.sha256,
+        );
+        const isDecodable = file.kind === 'photo' && file.mime !== 'image/heic';
+        assert.deepEqual(
+          [item.thumbBlobId !== null, item.perceptualHash !== null],
+          [isDecodable, isDecodable],
+        );
+      },
+    },
+    {
+      title: `metadata with the phone's globals and no file name: ${file.path}`,
+      async run() {
+        const reader = createMemoryReader(readFileSync(file.absolutePath));
+        assertMetadata(await phoneModule.readMediaMetadata(reader, ''), file);
+      },
+    },
+    {
+      title: `import from a pipe, with a wrong extension: ${file.path}`,
+      async run() {
+        const { vault, sources, importSources } = await createImportFixture();
+        const name = file.kind === 'photo' ? 'ファイル.PDF' : 'ファイル.JPG';
+        const source = sources.addFile(name, readFileSync(file.absolutePath), { isPipe: true });
+        await importSources({ files: [source] });
+        assertMetadata(vault.getIndex().items[0]!, file);
+        await vault.close();
+      },
+    },
+  ]);
+}

@@ -1,0 +1,82 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import type { JSONReport } from '@playwright/test/reporter';
+import { loadCorpus, type Corpus, type CorpusCheck } from './corpus';
+
+const USAGE = 'Usage: npm run test:corpus -- DIR [FILE_NAME_PREFIX...]   (DIR holds expected.json)';
+
+const counts = { passed: 0, failed: 0 };
+
+function reportFailure(title: string, error: unknown): void {
+  counts.failed++;
+  console.log(`FAIL ${title}\n${String(error).replace(/^/gm, '     ')}`);
+}
+
+async function runCheckFile(fileName: string, corpus: Corpus): Promise<void> {
+  const { createChecks } = await import(pathToFileURL(path.join(__dirname, fileName)).href);
+  for (const check of (await createChecks(corpus)) as CorpusCheck[]) {
+    try {
+      await check.run();
+      counts.passed++;
+      console.log(`ok   ${check.title}`);
+    } catch (error) {
+      reportFailure(check.title, error);
+    }
+  }
+}
+
+async function runBrowserSpecs(fileNames: string[], corpus: Corpus): Promise<void> {
+  const reportDirectory = mkdtempSync(path.join(tmpdir(), 'keepstick-corpus-'));
+  const reportPath = path.join(reportDirectory, 'report.json');
+  const options = [
+    '--config',
+    path.join(__dirname, 'playwright.config.ts'),
+    '--reporter=list,json',
+  ];
+  try {
+    spawnSync(
+      process.execPath,
+      [require.resolve('@playwright/test/cli'), 'test', ...options, ...fileNames],
+      {
+        stdio: 'inherit',
+        env: {
+          ...process.env,
+          CORPUS_DIR: corpus.directory,
+          PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath,
+        },
+      },
+    );
+    const { stats, errors }: JSONReport = JSON.parse(readFileSync(reportPath, 'utf8'));
+    counts.passed += stats.expected;
+    counts.failed += stats.unexpected + stats.flaky + stats.skipped + errors.length;
+  } finally {
+    rmSync(reportDirectory, { recursive: true });
+  }
+}
+
+async function runCorpus([directoryArgument, ...prefixes]: string[]): Promise<number> {
+  const directory =
+    directoryArgument && path.resolve(process.env.INIT_CWD ?? '', directoryArgument);
+  if (!directory || !existsSync(path.join(directory, 'expected.json'))) {
+    console.error(USAGE);
+    return 2;
+  }
+  const corpus = loadCorpus(directory);
+  const fileNames = readdirSync(__dirname).filter(
+    (name) => prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix)),
+  );
+  for (const fileName of fileNames.filter((name) => name.endsWith('.check.ts'))) {
+    await runCheckFile(fileName, corpus).catch((error) => reportFailure(fileName, error));
+  }
+  const specNames = fileNames.filter((name) => name.endsWith('.spec.ts'));
+  if (specNames.length > 0) {
+    await runBrowserSpecs(specNames, corpus).catch((error) => reportFailure('Playwright', error));
+  }
+  console.log(`${counts.passed} passed, ${counts.failed} failed`);
+  return counts.failed === 0 && counts.passed > 0 ? 0 : 1;
+}
+
+void runCorpus(process.argv.slice(2)).then((exitCode) => (process.exitCode = exitCode));

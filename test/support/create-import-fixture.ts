@@ -1,0 +1,58 @@
+import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
+import { getFolderPath } from '../../src/lib/vault/folder-path';
+import type { Vault } from '../../src/lib/vault/vault';
+import type { MediaDecoder } from '../../src/ports/media-decoder';
+import { ImportJob, type ImportRequest } from '../../src/services/import/import-job';
+import { runImport } from '../../src/services/import/run-import';
+import type { OperationContext } from '../../src/services/session/vault-session';
+import { FakeSources } from '../fakes/fake-sources';
+import { createTestVault, testSodium } from './create-test-vault';
+
+export function createTestContext(overrides: Partial<OperationContext> = {}): OperationContext {
+  return { signal: new AbortController().signal, reportProgress: () => {}, ...overrides };
+}
+
+export function createImportJob(request: Partial<ImportRequest>): ImportJob {
+  const job = new ImportJob();
+  job.addRequest({ folderId: null, ...request });
+  return job;
+}
+
+export function listItemPaths(vault: Vault): string[] {
+  const { items, folders } = vault.getIndex();
+  return items
+    .map(({ folderId, name }) => [...getFolderPath(folders, folderId), name].join('/'))
+    .sort();
+}
+
+export async function createImportFixture(options?: Parameters<typeof createTestVault>[0]) {
+  const testVault = await createTestVault(options);
+  const sources = new FakeSources();
+  const sharpDecoder = createSharpMediaDecoder();
+  const mediaDecoder: MediaDecoder = {
+    ...sharpDecoder,
+    decodeImage: (source, decodeOptions) =>
+      sharpDecoder.decodeImage(
+        'uri' in source ? { bytes: sources.files.get(source.uri)!.bytes } : source,
+        decodeOptions,
+      ),
+  };
+  const dependencies = {
+    vault: testVault.vault,
+    sodium: testSodium,
+    sourceReader: sources,
+    sourceDeleter: sources,
+    mediaDecoder,
+  };
+
+  async function importSources(
+    request: Partial<ImportRequest>,
+    context?: Partial<OperationContext>,
+  ) {
+    const job = createImportJob(request);
+    await runImport(dependencies, job, createTestContext(context));
+    return job;
+  }
+
+  return { ...testVault, sources, dependencies, importSources };
+}
