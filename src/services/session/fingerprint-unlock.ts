@@ -10,7 +10,7 @@ export const FINGERPRINT_INVALIDATED_MESSAGE =
 
 export type FingerprintState = 'enabled' | 'disabled' | 'invalidated';
 
-/** Keeps a vault's master key behind the fingerprint prompt for as long as its password is unchanged. */
+/** Keeps a vault's master key behind the fingerprint prompt until its password changes. */
 export class FingerprintUnlock {
   constructor(
     private readonly platform: Pick<Platform, 'biometricKeyStore' | 'sodium'>,
@@ -58,6 +58,7 @@ export class FingerprintUnlock {
     const result = await monitor
       .runSystemUi(() => this.platform.biometricKeyStore.readKey(vaultId))
       .catch((cause: unknown) => {
+        if (cause instanceof UserFacingError) throw cause;
         const message = 'The fingerprint could not be checked. Enter your password.';
         throw new UserFacingError(message, { cause });
       });

@@ -7,7 +7,7 @@ import type { VaultSession } from './vault-session';
 type SessionParts = Pick<UnlockedSession, 'vault' | 'source' | 'isDriveReadOnly' | 'monitor'>;
 
 /** A backup has the `vaultId` of its original, so the location is part of a vault's identity. */
-function getVaultKey({ vault, source }: SessionParts): string {
+export function getVaultKey({ vault, source }: Pick<VaultSession, 'vault' | 'source'>): string {
   return `${vault.vaultId} ${source.location?.uri ?? source.label}`;
 }
 

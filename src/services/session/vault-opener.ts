@@ -37,9 +37,7 @@ export class VaultOpener {
     const status = await inspectSource(this.platform, source, this.deleteDeviceData);
     if (status.state !== 'ready') return status;
     const unrecordedCount = this.unrecordedAttempts.get(status.vaultId) ?? 0;
-    return status.isReadOnly
-      ? { ...status, failedAttempts: status.failedAttempts + unrecordedCount }
-      : status;
+    return { ...status, failedAttempts: status.failedAttempts + unrecordedCount };
   }
 
   /** Null if the user cancels the fingerprint prompt. */
@@ -97,12 +95,18 @@ export class VaultOpener {
     }
   }
 
-  /** An erase also covers the master key and the unencrypted recordings on this phone. */
+  /** Extends an erase to this phone. A failure here must not stop the erase of the drive. */
   private readonly deleteDeviceData = async (vaultId: string): Promise<void> => {
+    await Promise.allSettled([
+      this.fingerprint.disableUnlock(vaultId),
+      this.deleteRecordings(vaultId),
+    ]);
+  };
+
+  private async deleteRecordings(vaultId: string): Promise<void> {
     const { tempFileStore } = this.platform;
-    await this.fingerprint.disableUnlock(vaultId);
     for (const { uri, metadata } of await tempFileStore.listRecordings()) {
       if (parseCapture(metadata)?.vaultId === vaultId) await tempFileStore.deleteRecording(uri);
     }
-  };
+  }
 }

@@ -1,0 +1,75 @@
+import { openApp } from './support/app';
+import { captureScreen } from './support/capture-screen';
+import { createJpeg } from './support/files';
+import { openSettings } from './support/settings';
+import { expect, test } from './support/test';
+import {
+  openSeededVault,
+  readVaultStatus,
+  seedVault,
+  submitPassword,
+  unlockVault,
+} from './support/vault';
+
+test('Settings shows the defaults, storage and About, and switches the vault', async ({
+  page,
+  device,
+}) => {
+  await openSeededVault(page, { files: [await createJpeg('photo.jpg')] });
+  await device.updateDrive('driveA', { freeBytes: 58_400_000_000 });
+  await openSettings(page);
+  await expect(page.getByText('58.4 GB')).toBeVisible();
+  await expect(page.getByText(/^\d+(\.\d)? kB$/)).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Erase after failed attempts' })).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Fingerprint unlock' })).toBeDisabled();
+  await captureScreen(page, 'settings');
+
+  await page.getByRole('button', { name: 'Auto-lock, 5 minutes' }).click();
+  await expect(page.getByRole('radio', { name: '5 minutes', exact: true })).toBeChecked();
+  await captureScreen(page, 'settings-auto-lock');
+  await page.getByRole('radio', { name: '15 minutes' }).click();
+
+  await page.getByRole('button', { name: 'About' }).click();
+  await expect(page.getByText('No internet permission')).toBeVisible();
+  await captureScreen(page, 'about');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Switch vault' }).click();
+  await page.getByRole('button', { name: 'USB drive A, Has a vault' }).click();
+  await page.getByRole('button', { name: 'Open vault' }).click();
+  await expect(page.getByRole('heading', { name: 'Vault locked' })).toBeVisible();
+});
+
+test('the appearance setting overrides the system and survives a restart', async ({ page }) => {
+  const [lightText, darkText] = ['rgb(42, 37, 32)', 'rgb(232, 230, 227)'];
+  await openSeededVault(page);
+  await openSettings(page);
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', lightText);
+  await page.getByRole('button', { name: 'Appearance, System' }).click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', darkText);
+  await openApp(page);
+  await expect(page.getByLabel('Password', { exact: true })).toHaveCSS('color', darkText);
+});
+
+test('a read-only drive opens view-only, counts attempts in memory and is never erased', async ({
+  page,
+  device,
+}) => {
+  await seedVault(page, { editVault: (vault) => vault.setEraseThreshold(5) });
+  await device.updateDrive('driveA', { isReadOnly: true });
+  for (let attemptCount = 1; attemptCount <= 6; attemptCount++) {
+    await submitPassword(page, 'not the password');
+    await expect(page.getByText(`Failed attempts: ${attemptCount}`, { exact: true })).toBeVisible();
+    await expect(page.getByRole('alert')).toHaveText('File damaged or wrong password');
+  }
+  await captureScreen(page, 'unlock-read-only');
+  expect(await readVaultStatus(page)).toMatchObject({ state: 'ready', failedAttempts: 0 });
+
+  await unlockVault(page);
+  await openSettings(page);
+  await expect(page.getByText(/the vault is view-only/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Change password' })).toBeDisabled();
+  await expect(page.getByRole('switch', { name: 'Erase after failed attempts' })).toBeDisabled();
+  await captureScreen(page, 'settings-view-only');
+});
