@@ -2,7 +2,7 @@ import { throwIfAborted } from '../../lib/abort';
 import type { Vault } from '../../lib/vault/vault';
 import type { RetainedRecording } from '../../ports/temp-file-store';
 import { parseCapture, type CapturePorts } from './capture';
-import { storeCapture } from './store-capture';
+import { isCaptureStored, storeCapture } from './store-capture';
 
 interface RecoveryResult {
   readonly recoveredCount: number;
@@ -20,7 +20,7 @@ async function recoverRecording(
   const { tempFileStore } = ports;
   const lastAttempt = parseCapture(recording.metadata);
   if (lastAttempt?.vaultId !== vault.vaultId) return 0;
-  if (vault.getItem(lastAttempt.itemId)) {
+  if (await isCaptureStored(vault, lastAttempt, signal)) {
     await tempFileStore.deleteRecording(recording.uri);
     return 0;
   }

@@ -8,15 +8,10 @@ import {
   type CaptureResult,
   type CaptureTarget,
 } from './capture';
-import { stageCapture, storeCapture, type CaptureContent } from './store-capture';
+import { isCaptureStored, stageCapture, storeCapture, type CaptureContent } from './store-capture';
 
 /** A camera or microphone that never answers must not keep the keys in memory. */
 const DELIVERY_TIMEOUT_MS = 60_000;
-
-type CaptureSession = Pick<
-  VaultSession,
-  'vault' | 'signal' | 'addLockHandler' | 'beginActivity' | 'exemptTempFile'
->;
 
 interface RecordingDevice {
   /** Resolves to a temporary file's URI when the recording stops, for any reason. */
@@ -49,7 +44,7 @@ function waitForDelivery(lifecycle: AppLifecycle, delivery: Promise<unknown>): P
 /** Saves what `delivery` resolves to. A lock waits for the save instead of aborting it. */
 function saveBeforeLock<Content>(
   { appLifecycle }: CapturePorts,
-  session: CaptureSession,
+  session: VaultSession,
   delivery: Promise<Content>,
   saveContent: (content: Content) => Promise<CaptureResult>,
 ): Promise<CaptureResult> {
@@ -66,20 +61,22 @@ function saveBeforeLock<Content>(
 
 /** Runs `saveContent`, and keeps it available for a retry if it fails. */
 async function saveOrHold(
-  session: CaptureSession,
+  session: VaultSession,
   capture: Capture,
   saveContent: (capture: Capture) => Promise<CaptureResult>,
 ): Promise<CaptureResult> {
+  const { vault, signal } = session;
+  const saveAgain = async (): Promise<CaptureResult> =>
+    (await isCaptureStored(vault, capture).catch(() => false))
+      ? { status: 'stored', itemId: capture.itemId }
+      : saveOrHold(session, { ...capture, itemId: vault.createId() }, saveContent);
   try {
     return await saveContent(capture);
   } catch (cause) {
-    if (session.signal.aborted) throw cause;
+    if (signal.aborted) throw cause;
     let retry: Promise<CaptureResult> | undefined;
-    const retrySave = (): Promise<CaptureResult> => {
-      const nextAttempt = { ...capture, itemId: session.vault.createId() };
-      retry ??= saveOrHold(session, nextAttempt, saveContent).finally(removeLockHandler);
-      return retry;
-    };
+    const retrySave = (): Promise<CaptureResult> =>
+      (retry ??= saveAgain().finally(removeLockHandler));
     const removeLockHandler = session.addLockHandler(async () => void (await retrySave()));
     throw new UnsavedCaptureError(cause, retrySave);
   }
@@ -87,7 +84,7 @@ async function saveOrHold(
 
 async function storeOrStage(
   ports: CapturePorts,
-  { vault }: CaptureSession,
+  { vault }: VaultSession,
   content: CaptureContent,
 ): Promise<CaptureResult> {
   try {
@@ -101,7 +98,7 @@ async function storeOrStage(
 
 async function saveRecording(
   ports: CapturePorts,
-  session: CaptureSession,
+  session: VaultSession,
   capture: Capture,
   temporaryUri: string,
 ): Promise<CaptureResult> {
@@ -125,7 +122,7 @@ async function saveRecording(
 /** Takes a photo and saves it. A lock that starts meanwhile waits for both. */
 export async function capturePhoto(
   ports: CapturePorts,
-  session: CaptureSession,
+  session: VaultSession,
   target: CaptureTarget,
   takePhoto: () => Promise<Uint8Array>,
 ): Promise<CaptureResult> {
@@ -141,19 +138,14 @@ export async function capturePhoto(
 /** Records until `device` stops, then saves. A lock stops the recording and waits for the save. */
 export async function captureRecording(
   ports: CapturePorts,
-  session: CaptureSession,
+  session: VaultSession,
   target: CaptureTarget & { readonly kind: 'video' | 'audio' },
   device: RecordingDevice,
 ): Promise<CaptureResult> {
   throwIfAborted(session.signal);
   const firstAttempt = createCapture(session.vault, target.kind, target);
   const recording = device.startRecording().finally(session.addLockHandler(device.stopRecording));
-  return saveBeforeLock(ports, session, recording, (uri) => {
-    const endExemption = session.exemptTempFile(uri);
-    return saveOrHold(session, firstAttempt, async (capture) => {
-      const result = await saveRecording(ports, session, capture, uri);
-      endExemption();
-      return result;
-    });
-  });
+  return saveBeforeLock(ports, session, recording, (uri) =>
+    saveOrHold(session, firstAttempt, (capture) => saveRecording(ports, session, capture, uri)),
+  );
 }

@@ -1,6 +1,7 @@
 import { createMemoryReader, createReaderStream, runAndClose } from '../../lib/byte-io';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
 import type { NewItem, Vault } from '../../lib/vault/vault';
+import { isVaultError } from '../../lib/vault/vault-error';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { MediaSource } from '../../ports/media-decoder';
 import { createItemPreview } from '../preview/create-item-preview';
@@ -51,7 +52,25 @@ async function runWithNewItem(
   });
 }
 
-/** Encrypts a capture onto the drive and commits it, with its thumbnail. */
+/** Whether an earlier, interrupted attempt left an intact item on the drive. */
+export async function isCaptureStored(
+  vault: Vault,
+  { itemId }: Capture,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  await vault.waitUntilIdle();
+  const item = vault.getItem(itemId);
+  if (!item) return false;
+  try {
+    await vault.verifyItem(item, { signal });
+    return true;
+  } catch (error) {
+    if (isVaultError(error, 'blobDamaged')) return false;
+    throw error;
+  }
+}
+
+/** Commits a capture and reads it back, because the caller then discards the only other copy. */
 export function storeCapture(
   ports: CapturePorts,
   vault: Vault,
@@ -62,6 +81,9 @@ export function storeCapture(
     const preview = createItemPreview(ports.mediaDecoder, content.source, item.metadata.kind);
     const writer = vault.createItemWriter();
     await writer.addItem({ ...item, signal }, preview).finally(() => writer.finishWriting());
+    // The user can see, and so delete, the item as soon as it is committed.
+    const storedItem = vault.getItem(item.id);
+    if (storedItem) await vault.verifyItem(storedItem, { signal });
   });
 }
 

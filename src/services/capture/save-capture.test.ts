@@ -1,0 +1,266 @@
+import { createFakePlatform } from '../../../test/fakes/fake-platform';
+import {
+  createTestBytes,
+  createTestVault,
+  reopenTestVault,
+} from '../../../test/support/create-test-vault';
+import { createDeferred, flushPromises, startTestApp } from '../../../test/support/start-test-app';
+import { createMemoryReader } from '../../lib/byte-io';
+import { createScopedStorage } from '../../lib/scoped-storage';
+import { recoverCaptures } from './recover-captures';
+import { capturePhoto, captureRecording, UnsavedCaptureError } from './save-capture';
+
+const CONTENT = createTestBytes(3000);
+const RECORDING_URI = 'cache://recording';
+const NEVER_ABORTED = new AbortController().signal;
+const keepNothingUnsynced = () => 0;
+const keepEverythingUnsynced = (choiceCount) => choiceCount - 1;
+
+function createPlatform() {
+  const platform = createFakePlatform({
+    sourceReader: {
+      openRandomAccess: async (uri) => createMemoryReader(platform.tempFileStore.files.get(uri)),
+    },
+    mediaDecoder: {
+      decodeImage: async () => {
+        const size = { width: 8, height: 8, sourceWidth: 80, sourceHeight: 80 };
+        return { ...size, pixels: createTestBytes(8 * 8 * 4) };
+      },
+      encodeJpeg: async () => createTestBytes(100),
+    },
+  });
+  return platform;
+}
+
+/** A capture in progress: the camera or microphone has not delivered its content yet. */
+async function startCapture(kind, { isDeviceStuck = false } = {}) {
+  const app = await startTestApp(createPlatform());
+  const { platform } = app;
+  const session = await app.unlockVault();
+  const folderId = await session.vault.ensureFolderPath(null, ['Secret folder']);
+  const target = { kind, folderId, tracedItemId: null };
+  const delivery = createDeferred();
+  const deliverContent = () => {
+    if (kind !== 'photo') platform.tempFileStore.files.set(RECORDING_URI, CONTENT);
+    delivery.resolve(kind === 'photo' ? CONTENT : RECORDING_URI);
+  };
+  const result =
+    kind === 'photo'
+      ? capturePhoto(platform, session, target, () => delivery.promise)
+      : captureRecording(platform, session, target, {
+          startRecording: () => delivery.promise,
+          stopRecording: isDeviceStuck ? () => {} : deliverContent,
+        });
+  const finishCapture = () => {
+    deliverContent();
+    return result;
+  };
+  return { ...app, session, folderId, result, finishCapture };
+}
+
+async function expectOneIntactItem(platform, vault, kind, folderId) {
+  const { items } = vault.getIndex();
+  expect(items).toMatchObject([{ kind, folderId }]);
+  expect(await vault.readItem(items[0])).toEqual(CONTENT);
+  expect(platform.stagingStorage.getFiles().size).toBe(0);
+  expect(platform.tempFileStore.files.size).toBe(0);
+}
+
+async function unlockAndRecover(capture) {
+  capture.controller.mountedSession.getState()?.lockVault();
+  await flushPromises();
+  capture.drive.onCall = null;
+  capture.drive.reinsertDrive();
+  await capture.controller.openSource(capture.source);
+  const { vault, signal } = await capture.unlockVault();
+  return { vault, ...(await recoverCaptures(capture.platform, vault, signal)) };
+}
+
+/** Runs `onReached` before the call of index `callIndex` to any of `storages`. */
+function watchCalls(storages, callIndex, onReached) {
+  const watch = { callCount: 0, isReached: false };
+  const onCall = () => {
+    if (watch.callCount++ !== callIndex) return undefined;
+    watch.isReached = true;
+    return onReached();
+  };
+  for (const storage of storages) storage.onCall = onCall;
+  return watch;
+}
+
+/** What a new process finds: files on the drive and the phone, and retained recordings. */
+function copyPersistentState(platform, drive) {
+  const copy = { ...createPlatform(), stagingStorage: platform.stagingStorage.createCopy() };
+  const driveCopy = drive.createCopy();
+  return platform.tempFileStore.listRecordings().then(async (recordings) => {
+    for (const { uri, metadata } of recordings) {
+      copy.tempFileStore.files.set(uri, CONTENT);
+      await copy.tempFileStore.retainRecording(uri, metadata);
+    }
+    const storage = createScopedStorage(driveCopy, 'vault');
+    const vault = await reopenTestVault({ storage, sodium: copy.sodium });
+    return { platform: copy, drive: driveCopy, vault };
+  });
+}
+
+describe.each(['photo', 'video', 'audio'])('%s capture', (kind) => {
+  test('is stored with its local capture time, and leaves nothing on the phone', async () => {
+    const { platform, session, folderId, finishCapture } = await startCapture(kind);
+    expect(platform.appLifecycle.isScreenKeptOn).toBe(true);
+
+    const { itemId } = await finishCapture();
+
+    await expectOneIntactItem(platform, session.vault, kind, folderId);
+    const item = session.vault.getItem(itemId);
+    expect(item.capturedAt).toMatch(/T[\d:]{8}[+-]\d\d:\d\d$/);
+    expect(item.name).toContain(item.capturedAt.slice(0, 10));
+    expect(item.thumbLength > 0).toBe(kind !== 'audio');
+    expect(platform.appLifecycle.isScreenKeptOn).toBe(false);
+  });
+
+  test('is saved before a lock zeroes the keys', async () => {
+    const capture = await startCapture(kind);
+
+    capture.platform.appLifecycle.emitEvent('background');
+    await flushPromises();
+    if (kind === 'photo') await capture.finishCapture();
+
+    expect((await capture.result).status).toBe('stored');
+    const { vault, recoveredCount } = await unlockAndRecover(capture);
+    expect(recoveredCount).toBe(0);
+    await expectOneIntactItem(capture.platform, vault, kind, capture.folderId);
+  });
+
+  test.each([
+    ['is removed, losing unsynced data', (drive) => drive.removeDrive(keepNothingUnsynced)],
+    ['is removed, keeping unsynced data', (drive) => drive.removeDrive(keepEverythingUnsynced)],
+    ['is full', () => ({ code: 'driveFull' })],
+    ['fails after applying the call', () => ({ code: 'ioError', isApplied: true })],
+  ])('becomes exactly one item if, at any call, the drive %s', async (_title, injectFault) => {
+    let callIndex = 0;
+    for (; ; callIndex++) {
+      const capture = await startCapture(kind);
+      const watch = watchCalls([capture.drive], callIndex, () => injectFault(capture.drive));
+      await capture.finishCapture();
+      expect(capture.platform.tempFileStore.files.size).toBe(0);
+      if (!watch.isReached) break;
+
+      const { vault, errors } = await unlockAndRecover(capture);
+      expect(errors).toEqual([]);
+      await expectOneIntactItem(capture.platform, vault, kind, capture.folderId);
+    }
+    expect(callIndex).toBeGreaterThan(8);
+  });
+
+  test('stays encrypted on the phone for as long as the drive is full', async () => {
+    const capture = await startCapture(kind);
+    const { platform, drive } = capture;
+    drive.isFull = true;
+
+    expect(await capture.finishCapture()).toMatchObject({
+      status: 'deferred',
+      cause: { code: 'driveFull' },
+    });
+    const [stagedBytes] = platform.stagingStorage.getFiles().values();
+    expect(Buffer.from(stagedBytes).includes(CONTENT.subarray(0, 16))).toBe(false);
+    expect(await unlockAndRecover(capture)).toMatchObject({ errors: [{ code: 'driveFull' }] });
+
+    drive.isFull = false;
+    const { vault, recoveredCount } = await unlockAndRecover(capture);
+    expect(recoveredCount).toBe(1);
+    await expectOneIntactItem(platform, vault, kind, capture.folderId);
+  });
+
+  test('is staged if the drive acknowledges writes and discards them', async () => {
+    const { platform, drive, finishCapture } = await startCapture(kind);
+    drive.discardAfterBytes = drive.writtenBytes;
+
+    expect((await finishCapture()).status).toBe('deferred');
+    expect(platform.stagingStorage.getFiles().size).toBe(1);
+  });
+
+  test('is held while the drive and the phone are both full', async () => {
+    const capture = await startCapture(kind);
+    const { platform, drive } = capture;
+    drive.isFull = platform.stagingStorage.isFull = true;
+    platform.tempFileStore.retainRecording = () => Promise.reject(new Error('ENOSPC'));
+
+    const error = await capture.finishCapture().catch((reason) => reason);
+    await expect(error.retrySave()).rejects.toBeInstanceOf(UnsavedCaptureError);
+
+    drive.isFull = false;
+    const { vault } = await unlockAndRecover(capture);
+    await expectOneIntactItem(platform, vault, kind, capture.folderId);
+  });
+
+  test.each([
+    ['has space', false],
+    ['is full', true],
+  ])('survives a process kill at any call while the drive %s', async (_title, isFull) => {
+    const itemCounts = [];
+    for (let callIndex = 0; ; callIndex++) {
+      const { platform, drive, folderId, finishCapture } = await startCapture(kind);
+      drive.isFull = isFull;
+      let restart;
+      const watch = watchCalls([drive, platform.stagingStorage], callIndex, () => {
+        restart = copyPersistentState(platform, drive);
+      });
+      await finishCapture();
+      if (!watch.isReached) break;
+
+      const next = await restart;
+      await recoverCaptures(next.platform, next.vault, NEVER_ABORTED);
+      itemCounts.push(next.vault.getIndex().items.length);
+      if (itemCounts.at(-1)) await expectOneIntactItem(next.platform, next.vault, kind, folderId);
+    }
+    // A photo is never in a file, so it exists only in memory until its blob is complete.
+    expect(itemCounts.join('')).toMatch(kind === 'photo' ? /^0+1+$/ : /^1+$/);
+  });
+});
+
+test('a second kill at any call of the recovery leaves exactly one item', async () => {
+  const { platform, drive, folderId, finishCapture } = await startCapture('video');
+  drive.isFull = platform.stagingStorage.isFull = true;
+  expect((await finishCapture()).status).toBe('deferred');
+
+  let callIndex = 0;
+  for (; ; callIndex++) {
+    const second = await copyPersistentState(platform, drive);
+    let restart;
+    const watch = watchCalls([second.drive], callIndex, () => {
+      restart = copyPersistentState(second.platform, second.drive);
+    });
+    await recoverCaptures(second.platform, second.vault, NEVER_ABORTED);
+    if (!watch.isReached) break;
+
+    const third = await restart;
+    await recoverCaptures(third.platform, third.vault, NEVER_ABORTED);
+    await expectOneIntactItem(third.platform, third.vault, 'video', folderId);
+  }
+  expect(callIndex).toBeGreaterThan(8);
+});
+
+test('a retained recording carries no name, and is not given to another vault', async () => {
+  const { platform, drive, finishCapture } = await startCapture('audio');
+  drive.isFull = platform.stagingStorage.isFull = true;
+  await finishCapture();
+  const { vault: otherVault } = await createTestVault();
+
+  await recoverCaptures(platform, otherVault, NEVER_ABORTED);
+
+  expect(otherVault.getIndex().items).toEqual([]);
+  const [recording] = await platform.tempFileStore.listRecordings();
+  expect(recording.metadata).not.toMatch(/Secret folder|Test vault/);
+});
+
+test('a camera that never stops does not prevent the lock', async () => {
+  const { platform, controller, session } = await startCapture('video', { isDeviceStuck: true });
+  session.lockVault();
+  await flushPromises();
+  expect(controller.mountedSession.getState()).toBe(session);
+
+  platform.appLifecycle.advanceTime(60_000);
+  await flushPromises();
+
+  expect(controller.mountedSession.getState()).toBeNull();
+});
