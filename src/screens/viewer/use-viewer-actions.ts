@@ -1,4 +1,5 @@
 import type { CapsuleAction } from '../../components/ActionCapsule';
+import { useComparePicker } from '../../hooks/use-compare-picker';
 import { useExport } from '../../hooks/use-export';
 import { useIsWritable } from '../../hooks/use-is-writable';
 import { useItemActions } from '../../hooks/use-item-actions';
@@ -13,6 +14,7 @@ interface ViewerActions {
 export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActions {
   const navigation = useVaultNavigation();
   const itemActions = useItemActions();
+  const pickComparison = useComparePicker();
   const { exportItems } = useExport();
   const isDisabled = !useIsWritable();
   const items = [item];
@@ -64,6 +66,7 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
       ...selectForPhoto(
         { icon: 'smile', label: 'Faces', onPress: () => navigation.push('Faces', routeParams) },
         createWriteAction('layers', 'Trace', () => navigation.push('Trace', routeParams)),
+        { icon: 'columns', label: 'Compare', onPress: () => pickComparison(item) },
       ),
       createWriteAction('edit-2', 'Rename', () => itemActions.renameItem(item)),
       createWriteAction('folder', 'Move', () => itemActions.moveItems(items)),
