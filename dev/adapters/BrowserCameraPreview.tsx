@@ -108,7 +108,9 @@ export function BrowserCameraPreview(props: CameraPreviewProps): ReactNode {
       ref={canvasRef}
       width={isLandscape ? longEdge : shortEdge}
       height={isLandscape ? shortEdge : longEdge}
-      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' }}
+      className="camera-preview"
+      // As on Android, the front camera's preview is mirrored and its captures are not.
+      style={facing === 'front' ? { transform: 'scaleX(-1)' } : undefined}
     />
   );
 }

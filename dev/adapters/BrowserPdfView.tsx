@@ -5,6 +5,8 @@ import { BrowserPdfPage } from './BrowserPdfPage';
 import { loadPdf } from './pdf-document';
 import { readBlob } from './read-blob';
 
+const DOUBLE_CLICK_SCALE = 2;
+
 async function loadPages(loadingTask: PDFDocumentLoadingTask): Promise<PDFPageProxy[]> {
   const pdf = await loadingTask.promise;
   return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
@@ -18,10 +20,18 @@ function getCurrentPageNumber(view: HTMLElement): number {
   return Math.max(1, sheets.findLastIndex((sheet) => sheet.offsetTop <= lineOffset) + 1);
 }
 
-/** Zooms through `scale` only, since a computer has no pinch gesture. */
+/** A double click stands in for the pinch gesture. */
 export function BrowserPdfView(props: PdfViewProps): ReactNode {
-  const { uri, password, scale, onPageChange, onPress, onError } = props;
+  const { uri, password, onPageChange, onScaleChange, onPress, onError } = props;
   const [pages, setPages] = useState<readonly PDFPageProxy[]>([]);
+  const [scale, setScale] = useState(props.scale);
+  useEffect(() => setScale(props.scale), [props.scale]);
+
+  function toggleZoom(): void {
+    const nextScale = scale > 1 ? 1 : DOUBLE_CLICK_SCALE;
+    setScale(nextScale);
+    onScaleChange(nextScale);
+  }
 
   const showPages = useEffectEvent((loadedPages: readonly PDFPageProxy[]) => {
     setPages(loadedPages);
@@ -52,6 +62,7 @@ export function BrowserPdfView(props: PdfViewProps): ReactNode {
       tabIndex={0}
       className="pdf-view"
       onClick={onPress}
+      onDoubleClick={toggleZoom}
       onScroll={({ currentTarget }) => {
         if (pages.length > 0) onPageChange(getCurrentPageNumber(currentTarget), pages.length);
       }}

@@ -50,6 +50,14 @@
   padding: 28px 0 18px !important;
 }
 
+.camera-preview {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
 .pdf-view {
   position: absolute;
   inset: 0;
