@@ -14,6 +14,7 @@ import {
   type VolumeId,
 } from './device-state';
 import { findMarker } from './find-marker';
+import { loadSampleVault } from './load-sample-vault';
 import { listOriginalNames, protectOriginal, saveLaunchShare } from './phone-gallery';
 import { resetDevice } from './reset-device';
 import { selectDrive } from './select-drive';
@@ -41,12 +42,14 @@ const staticControls = {
   listTempUris: (): string[] => [...getTempFiles().keys()],
   listMediaUris,
   findMarker,
+  restartApp: (): void => location.reload(),
   resetDevice,
 };
 
 /** Operates and inspects the simulated phone, for the control panel and for browser tests. */
 export type DeviceControls = typeof staticControls & {
   readonly listRecordings: () => Promise<RetainedRecording[]>;
+  readonly loadSampleVault: (onProgress?: (fraction: number) => void) => Promise<void>;
   readonly selectDrive: (volumeId: VolumeId) => Promise<void>;
 };
 
@@ -62,6 +65,7 @@ export function createDeviceControls(platform: Platform): DeviceControls {
   return {
     ...staticControls,
     listRecordings: () => platform.tempFileStore.listRecordings(),
+    loadSampleVault: (onProgress) => loadSampleVault(platform, onProgress),
     selectDrive: (volumeId) => selectDrive(platform.settingsStore, volumeId),
   };
 }

@@ -4,6 +4,7 @@ import type { DeviceControls } from '../device/device-controls';
 import { type DeviceState, DRIVE_IDS, VOLUME_LABELS } from '../device/device-state';
 import { ControlGroup } from './ControlGroup';
 import { DriveControls } from './DriveControls';
+import { SampleVaultControls } from './SampleVaultControls';
 import { Toggle } from './Toggle';
 
 const PERMISSIONS = [
@@ -28,6 +29,7 @@ export function ControlPanel({ controls, state }: ControlPanelProps): ReactNode 
         <h1>Simulated phone</h1>
         <p>Its drives and settings are stored in this browser.</p>
       </header>
+      <SampleVaultControls controls={controls} />
       {DRIVE_IDS.map((driveId) => (
         <DriveControls
           key={driveId}
@@ -63,6 +65,7 @@ export function ControlPanel({ controls, state }: ControlPanelProps): ReactNode 
         <button onClick={controls.enrolFingerprint}>
           Enrol a fingerprint ({state.fingerprintCount} enrolled)
         </button>
+        <button onClick={controls.restartApp}>Restart the app</button>
         <button className="destructive" onClick={confirmReset}>
           Reset everything
         </button>

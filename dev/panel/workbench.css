@@ -127,6 +127,7 @@
   opacity: 0.5;
   pointer-events: none;
 }
+.panel progress,
 .panel .toggle input {
   margin: 0;
   accent-color: #f5b800;

@@ -1,0 +1,49 @@
+import { wrap } from 'comlink';
+import { pMapIterable } from 'p-map';
+import { createVault } from '../../src/lib/vault/create-vault';
+import { locateVault } from '../../src/lib/vault/locate-vault';
+import type { Platform } from '../../src/ports/platform';
+import type { VaultStorage } from '../../src/ports/vault-storage';
+import type { SampleWorkerApi } from '../workers/sample-worker';
+import { addFiles, type VaultFile } from './add-files';
+import { listSampleFiles, type SampleFile } from './sample-files';
+import { SAMPLE_KDF_LIMITS, SAMPLE_PASSWORD } from './sample-password';
+
+const MAX_WORKER_COUNT = 4;
+
+/** Generates the sample vault on an empty drive. `onProgress` receives a fraction, 0 to 1. */
+export async function writeSampleVault(
+  { sodium, mediaDecoder }: Platform,
+  drive: VaultStorage,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const vault = await createVault(
+    { storage: await locateVault(drive), sodium },
+    { name: 'Our photos', password: SAMPLE_PASSWORD, kdfLimits: SAMPLE_KDF_LIMITS },
+  );
+  const workers = Array.from(
+    { length: Math.min(navigator.hardwareConcurrency, MAX_WORKER_COUNT) },
+    () => new Worker('/vendor/workers/sample-worker.js'),
+  );
+  const workerApis = workers.map((worker) => wrap<SampleWorkerApi>(worker));
+  const files = listSampleFiles();
+  let generatedCount = 0;
+
+  async function generateFile(
+    { createContent, ...file }: SampleFile,
+    index: number,
+  ): Promise<VaultFile> {
+    const buffer = await createContent(workerApis[index % workers.length]!);
+    onProgress?.(++generatedCount / files.length);
+    return { ...file, buffer };
+  }
+
+  try {
+    const concurrency = files.length;
+    await addFiles(vault, mediaDecoder, pMapIterable(files, generateFile, { concurrency }));
+    await vault.waitUntilIdle();
+  } finally {
+    for (const worker of workers) worker.terminate();
+    await vault.close();
+  }
+}
