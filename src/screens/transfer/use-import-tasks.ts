@@ -21,7 +21,7 @@ export function useImportTasks(): void {
   );
 
   useEffect(() => {
-    // A backup has the id of the vault that the import belongs to.
+    // A drive can come back read-only after an unplug; its import then stays suspended.
     if (!screenRequestCount || session.vault.getViewOnlyReason()) return;
     navigation.navigate('Import', undefined, { pop: true });
   }, [navigation, screenRequestCount, session]);

@@ -2,6 +2,7 @@ import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import { isInterruption, UserFacingError } from '../error-message';
 import { pausePreviewBackfill } from '../preview/preview-backfill';
+import { getVaultKey } from '../session/session-registry';
 import type { VaultSession } from '../session/vault-session';
 import { createStore, type ReadonlyStore } from '../store';
 import { ImportJob, type ImportRequest } from './import-job';
@@ -105,29 +106,29 @@ export class ImportController {
     return job;
   }
 
-  private async saveDirectories({ vault }: VaultSession): Promise<void> {
+  private async saveDirectories(session: VaultSession): Promise<void> {
     if (this.savedImport.directories.length === 0) return;
     // A full phone must not prevent moving files off it.
-    await writeSavedImport(this.ports.settingsStore, vault, this.savedImport).catch(
+    await writeSavedImport(this.ports.settingsStore, session, this.savedImport).catch(
       () => undefined,
     );
   }
 
-  private async restoreSavedImport({ vault }: VaultSession): Promise<void> {
-    const savedImport = await readSavedImport(this.ports.settingsStore, vault);
+  private async restoreSavedImport(session: VaultSession): Promise<void> {
+    const savedImport = await readSavedImport(this.ports.settingsStore, session);
     if (!savedImport) return;
-    await vault.waitUntilLoaded();
+    await session.vault.waitUntilLoaded();
     for (const { folderId, ...directory } of savedImport.directories) {
       this.queueRequest({ folderId, directories: [directory] });
     }
-    const itemCount = vault.getIndex().items.length;
+    const itemCount = session.vault.getIndex().items.length;
     this.savedImport.resumedItemCount = itemCount;
     // No progress since the last restart: a file may be crashing the process.
     if (itemCount === savedImport.resumedItemCount && this.store.getState()?.phase !== 'running') {
       const error = new UserFacingError('The app closed twice during this import.');
       this.updateState({ phase: 'failed', error });
       this.requestScreen();
-      await deleteSavedImport(this.ports.settingsStore, vault);
+      await deleteSavedImport(this.ports.settingsStore, session);
     }
   }
 
@@ -153,7 +154,7 @@ export class ImportController {
       } finally {
         resumeBackfill();
       }
-      await deleteSavedImport(this.ports.settingsStore, vault).catch(() => undefined);
+      await deleteSavedImport(this.ports.settingsStore, session).catch(() => undefined);
     });
   }
 }
@@ -162,11 +163,11 @@ const controllersByPlatform = new WeakMap<ImportPorts, Map<string, ImportControl
 
 export function getImportController(
   platform: ImportPorts,
-  { vault }: VaultSession,
+  session: VaultSession,
 ): ImportController {
   const controllers = controllersByPlatform.get(platform) ?? new Map<string, ImportController>();
   controllersByPlatform.set(platform, controllers);
-  const controller = controllers.get(vault.vaultId) ?? new ImportController(platform);
-  controllers.set(vault.vaultId, controller);
+  const controller = controllers.get(getVaultKey(session)) ?? new ImportController(platform);
+  controllers.set(getVaultKey(session), controller);
   return controller;
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import type { Vault } from '../../lib/vault/vault';
 import type { SettingsStore } from '../../ports/settings-store';
+import { getVaultKey } from '../session/session-registry';
+import type { VaultSession } from '../session/vault-session';
 
 const savedImportSchema = z.object({
   directories: z.array(
@@ -12,28 +13,34 @@ const savedImportSchema = z.object({
 
 export type SavedImport = z.infer<typeof savedImportSchema>;
 
-function getKey(vault: Vault): string {
-  return `pendingImport.${vault.vaultId}`;
+function getKey(session: VaultSession): string {
+  return `pendingImport.${getVaultKey(session)}`;
 }
 
 /** Records a directory import, encrypted, so that a new process can resume it. */
 export async function writeSavedImport(
   settingsStore: SettingsStore,
-  vault: Vault,
+  session: VaultSession,
   savedImport: SavedImport,
 ): Promise<void> {
-  await settingsStore.setItem(getKey(vault), vault.encryptText(JSON.stringify(savedImport)));
+  await settingsStore.setItem(
+    getKey(session),
+    session.vault.encryptText(JSON.stringify(savedImport)),
+  );
 }
 
 export async function readSavedImport(
   settingsStore: SettingsStore,
-  vault: Vault,
+  session: VaultSession,
 ): Promise<SavedImport | null> {
-  const ciphertext = await settingsStore.getItem(getKey(vault));
-  const text = ciphertext && vault.decryptText(ciphertext);
+  const ciphertext = await settingsStore.getItem(getKey(session));
+  const text = ciphertext && session.vault.decryptText(ciphertext);
   return text ? (savedImportSchema.safeParse(JSON.parse(text)).data ?? null) : null;
 }
 
-export function deleteSavedImport(settingsStore: SettingsStore, vault: Vault): Promise<void> {
-  return settingsStore.removeItem(getKey(vault));
+export function deleteSavedImport(
+  settingsStore: SettingsStore,
+  session: VaultSession,
+): Promise<void> {
+  return settingsStore.removeItem(getKey(session));
 }

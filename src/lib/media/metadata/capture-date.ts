@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
 const DATE_TIME_PATTERN =
-  /^(\d{4})[:./-]? ?(\d\d?)[:./-]? ?(\d\d?)(?:[T\s:_-]+(\d\d?)[:.-]? ?(\d\d?)(?:[:.-]? ?(\d\d?))?(?:[.,]\d+)?)?\s*([AP]M)?\s*(Z|[+-]\d\d(?::?\d\d)?)?/i;
+  /^(\d{4})[:./-]? ?(\d\d?)[:./-]? ?(\d\d?)(?:[T\s:_-]*(\d\d?)[:.-]? ?(\d\d?)(?:(?:[:.]|-(?!\d\d:?\d))? ?(\d\d?))?(?:[.,]\d+)?)?\s*([AP]M)?\s*(Z|[+-]\d\d(?::?\d\d)?)?/i;
 /** Without this check, `2019` and `2019-03` would be split into a year, month and day. */
 const COMPLETE_DATE_PATTERN = /^(?:\d{8}|\d{4}\D+\d\d?\D+\d)/;
 const OFFSET_PATTERN = /^([+-](?:0\d|1[0-4])):?([0-5]\d)?$/;

@@ -5,9 +5,13 @@ import type { ContentReader, MediaMetadata } from './media-metadata';
 
 /** Telling ZIP-based formats apart could otherwise scan a whole archive. */
 const MAX_READ_BYTES = 4 * 1024 * 1024;
-/** PDF readers accept the signature anywhere in this range. */
 const SIGNATURE_RANGE_BYTES = 1024;
-const PDF_SIGNATURE_PATTERN = /(?:^(?:\xef\xbb\xbf)?|\s)%PDF-\d\.\d\s*(?:%|\d+ \d+ obj)/;
+/** Variants that file-type misses: a PDF after a preamble, and some cameras' RAW headers. */
+const EXTRA_SIGNATURES = Object.entries({
+  'application/pdf': /(?:^(?:\xef\xbb\xbf)?|\s)%PDF-\d\.\d\s*(?:%|\d+ \d+ obj)/,
+  'image/x-olympus-orf': /^(?:IIR[OS].|MMOR\0)\0\0/,
+  'image/x-panasonic-rw2': /^IIU\0/,
+});
 
 /** Icons, textures and editors' project files, which do not belong among photos. */
 const NON_PHOTO_MIMES = [
@@ -77,7 +81,9 @@ async function detectMime(reader: ContentReader, head: Uint8Array): Promise<stri
   if (mime && !/^(?:image|video|audio)\//.test(mime)) return mime;
 
   const prefix = head.subarray(0, SIGNATURE_RANGE_BYTES);
-  if (!mime && PDF_SIGNATURE_PATTERN.test(String.fromCharCode(...prefix))) return 'application/pdf';
+  const prefixText = mime ? '' : String.fromCharCode(...prefix);
+  const extraMime = EXTRA_SIGNATURES.find(([, pattern]) => pattern.test(prefixText))?.[0];
+  if (extraMime) return extraMime;
   // Some media signatures are two or three letters, which a note can start with: "BMW", "GIFT".
   const isText =
     prefix.length > 0 && prefix.every((byte) => byte >= 32 || (byte >= 9 && byte <= 13));

@@ -1,0 +1,139 @@
+import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
+import { createTestContext } from '../../../test/support/create-import-fixture';
+import {
+  addTestItems,
+  createTestBytes,
+  createTestVault,
+  SMALL_LIMITS,
+} from '../../../test/support/create-test-vault';
+import { isStorageError } from '../../ports/storage-error';
+import { createFolderExportTree } from './export-tree';
+import { createExportJob, runExport } from './run-export';
+
+const encodeText = (text: string) => new TextEncoder().encode(text);
+const readTexts = (storage: FakeVaultStorage) =>
+  Object.fromEntries(
+    [...storage.getFiles()].map(([path, bytes]) => [path, Buffer.from(bytes).toString('latin1')]),
+  );
+
+async function createExportFixture(sizes: number[]) {
+  const { vault, storage } = await createTestVault({ limits: SMALL_LIMITS });
+  const items = await addTestItems(
+    vault,
+    sizes.map((size, index) => ({ name: `${index}.bin`, content: createTestBytes(size) })),
+  );
+  await vault.waitUntilIdle();
+  const output = new FakeVaultStorage();
+  return { vault, storage, items, output, job: createExportJob({ items, subfolders: [] }, output) };
+}
+
+test('recreates folders, adjusts colliding names and overwrites nothing', async () => {
+  const { vault } = await createTestVault();
+  const paths = [
+    'Trip/a.jpg',
+    'Trip/A.JPG',
+    'Trip/a (1).jpg',
+    'Trip/x:y/b',
+    'Trip/x?y/b',
+    'Trip/../c',
+    'Trip/deleted',
+    'Other/d',
+  ];
+  for (const [index, path] of paths.entries()) {
+    const segments = path.split('/');
+    const folderId = await vault.ensureFolderPath(null, segments.slice(0, -1));
+    const capturedAt = `${2020 - index}-01-01T00:00:00`;
+    const [item] = await addTestItems(vault, [
+      { name: segments.at(-1), folderId, capturedAt, content: encodeText(path) },
+    ]);
+    const patch = { deletedAt: item!.name === 'deleted' ? item!.addedAt : null };
+    await vault.commitEdits(() => [{ type: 'updateItems', ids: [item!.id], patch }]);
+  }
+  const output = new FakeVaultStorage();
+  await output.createDirectory('TRIP');
+  output.setFile('TRIP/A.jpg', encodeText('existing'));
+
+  const tree = createFolderExportTree(
+    vault.getIndex(),
+    await vault.ensureFolderPath(null, ['Trip']),
+  );
+  await runExport(vault, createExportJob(tree, output), createTestContext());
+  expect(readTexts(output.createCrashCopy())).toEqual({
+    'TRIP/A.jpg': 'existing',
+    'TRIP/a (1).jpg': 'Trip/a (1).jpg',
+    'TRIP/a (2).jpg': 'Trip/a.jpg',
+    'TRIP/A (3).JPG': 'Trip/A.JPG',
+    'TRIP/x_y/b': 'Trip/x:y/b',
+    'TRIP/x_y (1)/b': 'Trip/x?y/b',
+    'TRIP/__/c': 'Trip/../c',
+  });
+});
+
+test('a file that appears during the export is not overwritten', async () => {
+  const { vault, output, job } = await createExportFixture([0]);
+  output.onCall = ({ name }) =>
+    void (name === 'syncFile' && output.setFile('0.bin', encodeText('existing')));
+  await runExport(vault, job, createTestContext());
+  expect(readTexts(output)).toEqual({ '0.bin': 'existing', '0 (1).bin': '' });
+});
+
+test('an item with a damaged last chunk is named and leaves nothing, and the rest continue', async () => {
+  const { vault, storage, items, output, job } = await createExportFixture([1200, 1200]);
+  const [, blob] = [...storage.getFiles()].find(([path]) => path.includes(items[0]!.blobId))!;
+  blob[blob.length - 1]! ^= 1;
+  await runExport(vault, job, createTestContext());
+  expect([...job.failures]).toEqual([[items[0], 'File damaged or wrong password']]);
+  expect([...output.getFiles()]).toEqual([['1.bin', createTestBytes(1200)]]);
+});
+
+test('a multi-part export cancelled halfway leaves no partial file, and can continue', async () => {
+  const { vault, storage, output, job } = await createExportFixture([10, 6000]);
+  const vaultFiles = readTexts(storage);
+  const controller = new AbortController();
+  const context = createTestContext({
+    signal: controller.signal,
+    reportProgress: ({ completedBytes }) => completedBytes > 3000 && controller.abort(),
+  });
+  await expect(runExport(vault, job, context)).rejects.toMatchObject({ name: 'AbortError' });
+  expect([...output.getFiles().keys()]).toEqual(['0.bin']);
+  expect(readTexts(storage)).toEqual(vaultFiles);
+
+  await runExport(vault, job, createTestContext());
+  expect([...output.getFiles()]).toEqual([
+    ['0.bin', createTestBytes(10)],
+    ['1.bin', createTestBytes(6000)],
+  ]);
+});
+
+test('a file too large for the destination fails alone', async () => {
+  const { vault, output, job } = await createExportFixture([6000, 10]);
+  output.maxFileBytes = 4000;
+  await runExport(vault, job, createTestContext());
+  expect([...job.failures.values()]).toEqual(['It is too large for the destination drive.']);
+  expect([...output.getFiles().keys()]).toEqual(['1.bin']);
+});
+
+test.each([true, false])(
+  'a full destination stops the export (isFreeSpaceKnown: %s)',
+  async (isFreeSpaceKnown) => {
+    const { vault, output, job } = await createExportFixture([6000]);
+    Object.assign(output, { capacityBytes: 3000, isFreeSpaceKnown });
+    const error = await runExport(vault, job, createTestContext()).catch((cause) => cause);
+    expect(error.message).toMatch(/^The destination is full/);
+    expect(isStorageError(error)).toBe(false);
+    expect([output.getFiles().size, output.writtenBytes]).toEqual([0, isFreeSpaceKnown ? 0 : 3000]);
+  },
+);
+
+test("a vault's directory never receives plaintext", async () => {
+  const { vault, storage, items, output, job } = await createExportFixture([10]);
+  await expect(runExport(vault, { ...job, output: storage }, createTestContext())).rejects.toThrow(
+    'holds a vault',
+  );
+
+  await output.createDirectory('vault/blobs');
+  output.setFile('vault/header', encodeText('header'));
+  const tree = { items: [], subfolders: [{ name: 'Vault', items, subfolders: [] }] };
+  await runExport(vault, { ...job, tree }, createTestContext());
+  expect([...output.getFiles().keys()].sort()).toEqual(['Vault (1)/0.bin', 'vault/header']);
+});

@@ -1,0 +1,101 @@
+import { createFakePlatform } from '../../../test/fakes/fake-platform';
+import { FakeSources } from '../../../test/fakes/fake-sources';
+import { listItemPaths } from '../../../test/support/create-import-fixture';
+import { flushPromises, startTestApp } from '../../../test/support/start-test-app';
+import { getImportController, ImportController } from './import-controller';
+import { startImport } from './start-import';
+
+const PATHS = ['Lisbon/a', 'Lisbon/b', 'Lisbon/c'];
+
+/** Imports a directory whose last file cannot be read until `releaseSource` is called. */
+async function startStalledImport() {
+  const sources = new FakeSources();
+  const platform = createFakePlatform({ sourceReader: sources });
+  const requestPermission = jest.spyOn(platform.device, 'requestPermission');
+  const app = await startTestApp(platform);
+  const session = await app.unlockVault();
+  const controller = getImportController(platform, session);
+  await controller.resumeImport(session);
+  for (const path of PATHS) sources.addFile(path);
+  sources.addFile('Lisbon/c', 'c', { isPipe: true, onRead: () => new Promise(() => {}) });
+  await startImport(platform, session, {
+    folderId: null,
+    directories: [sources.addDirectory('Lisbon')],
+  });
+  await flushPromises();
+
+  /** With a new controller, this stands for a killed process. */
+  async function lockAndResume(controller: ImportController) {
+    app.controller.lockVault();
+    await flushPromises();
+    const nextSession = await app.unlockVault();
+    void controller.resumeImport(nextSession);
+    await flushPromises();
+    return nextSession;
+  }
+
+  const releaseSource = () => sources.addFile('Lisbon/c');
+  return { ...app, session, sources, controller, requestPermission, lockAndResume, releaseSource };
+}
+
+test('a lock suspends the import, and files picked meanwhile join it after the unlock', async () => {
+  const {
+    platform,
+    session,
+    sources,
+    controller,
+    requestPermission,
+    lockAndResume,
+    releaseSource,
+  } = await startStalledImport();
+  session.lockVault();
+  void startImport(platform, session, { folderId: null, files: [sources.addFile('picked')] });
+  releaseSource();
+  const { vault } = await lockAndResume(controller);
+  expect(listItemPaths(vault)).toEqual([...PATHS, 'picked']);
+  expect(controller.state.getState()?.phase).toBe('finished');
+  expect(requestPermission.mock.calls).toEqual([['mediaLocation']]);
+});
+
+test('a new process resumes a directory import from an encrypted record', async () => {
+  const { platform, lockAndResume, releaseSource } = await startStalledImport();
+  const getStoredText = () => [...platform.settingsStore.values].join();
+  expect(getStoredText()).toContain('pendingImport');
+  expect(getStoredText()).not.toContain('Lisbon');
+  releaseSource();
+  expect(listItemPaths((await lockAndResume(new ImportController(platform))).vault)).toEqual(PATHS);
+  expect(getStoredText()).not.toContain('pendingImport');
+});
+
+test('an import that makes no progress between two restarts waits for the user', async () => {
+  const { platform, lockAndResume, releaseSource } = await startStalledImport();
+  await lockAndResume(new ImportController(platform));
+  const controller = new ImportController(platform);
+  const session = await lockAndResume(controller);
+  expect(controller.state.getState()).toMatchObject({ phase: 'failed', screenRequestCount: 1 });
+
+  releaseSource();
+  controller.retryImport(session);
+  await flushPromises();
+  expect(listItemPaths(session.vault)).toEqual(PATHS);
+});
+
+test('a cancelled import is not resumed, and a lock discards its names', async () => {
+  const { session, controller, lockAndResume, releaseSource } = await startStalledImport();
+  controller.closeScreen();
+  session.operations.getState()[0]!.cancelOperation();
+  await flushPromises();
+  expect(controller.state.getState()?.phase).toBe('cancelled');
+  releaseSource();
+  expect(listItemPaths((await lockAndResume(controller)).vault)).toEqual(PATHS.slice(0, 2));
+  expect(controller.state.getState()).toBeNull();
+});
+
+test('a drive that disconnects at every blob write does not lock the vault in a loop', async () => {
+  const { drive, controller, lockAndResume, releaseSource } = await startStalledImport();
+  releaseSource();
+  drive.onCall = ({ name }) => (name === 'writeTempFile' ? { code: 'driveRemoved' } : undefined);
+  expect((await lockAndResume(controller)).signal.aborted).toBe(true);
+  expect((await lockAndResume(controller)).signal.aborted).toBe(false);
+  expect(controller.state.getState()?.phase).toBe('failed');
+});

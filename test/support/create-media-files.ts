@@ -1,0 +1,46 @@
+import {
+  BufferTarget,
+  EncodedAudioPacketSource,
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny';
+import sharp from 'sharp';
+import { createTestBytes } from './create-test-vault';
+
+export const PHOTO_CAPTURED_AT = '2023-12-30T23:04:21+02:00';
+
+/** Incompressible pixels with a capture date, displayed as `height` × `width`. */
+export function createRotatedPhoto(width = 60, height = 40) {
+  return sharp(createTestBytes(width * height * 3), { raw: { width, height, channels: 3 } })
+    .withMetadata({ orientation: 6 })
+    .withExif({ IFD2: { DateTimeOriginal: '2023:12:30 23:04:21', OffsetTimeOriginal: '+02:00' } });
+}
+
+/** A two-second MP4 with its index at the end. Its packets are not decodable. */
+export async function createMp4({ hasVideo = true, packetBytes = 100, localDate = '' } = {}) {
+  const target = new BufferTarget();
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: false, metadataFormat: 'mdta' }),
+    target,
+  });
+  const videoSource = new EncodedVideoPacketSource('vp8');
+  const audioSource = new EncodedAudioPacketSource('mp3');
+  if (hasVideo) output.addVideoTrack(videoSource, { rotation: 90 });
+  else output.addAudioTrack(audioSource);
+  if (localDate) output.setMetadataTags({ raw: { 'com.apple.quicktime.creationdate': localDate } });
+  await output.start();
+  for (const timestamp of [0, 1]) {
+    const packet = new EncodedPacket(new Uint8Array(packetBytes), 'key', timestamp, 1);
+    await (hasVideo
+      ? videoSource.add(packet, {
+          decoderConfig: { codec: 'vp8', codedWidth: 640, codedHeight: 360 },
+        })
+      : audioSource.add(packet, {
+          decoderConfig: { codec: 'mp3', numberOfChannels: 1, sampleRate: 44_100 },
+        }));
+  }
+  await output.finalize();
+  return Buffer.from(target.buffer!);
+}
