@@ -1,17 +1,4 @@
-const ESM_ONLY_PACKAGES = [
-  '@borewit',
-  '@exodus',
-  '@tokenizer',
-  'file-type',
-  'modern-tar',
-  'p-map',
-  'p-queue',
-  'p-timeout',
-  'pretty-bytes',
-  'strtok3',
-  'token-types',
-  'uint8array-extras',
-];
+const { ESM_ONLY_PACKAGES } = require('./test/support/esm-only-packages');
 
 module.exports = {
   testTimeout: 60_000,

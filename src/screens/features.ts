@@ -1,3 +1,4 @@
+import { checkFeature } from './check/check-feature';
 import { captureFeature } from './capture/capture-feature';
 import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
@@ -7,6 +8,7 @@ import { transferFeature } from './transfer/transfer-feature';
 import { viewerFeature } from './viewer/viewer-feature';
 
 export const FEATURES: readonly Feature[] = [
+  checkFeature,
   galleryFeature,
   settingsFeature,
   transferFeature,

@@ -19,7 +19,7 @@ export const SMALL_LIMITS: VaultLimits = {
   segmentRowCount: 4,
   deltaBytes: 8192,
   reserveBytes: 4096,
-  tombstoneRetentionMs: 600_000,
+  writeBackDelayMs: 600_000,
 };
 
 export const testSodium = createNodeSodium();

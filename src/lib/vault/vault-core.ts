@@ -9,7 +9,7 @@ import type { KeyRecord } from './header/key-record';
 import { IndexStore } from './index/index-store';
 import type { VaultContext } from './vault-context';
 import { VaultError } from './vault-error';
-import { BLOBS_DIRECTORY, getDirectoryPath } from './vault-files';
+import { BLOBS_DIRECTORY, getDirectoryPath, ignoreStorageError } from './vault-files';
 
 export interface AllocatedBlob extends BlobAddress, BlobLocation {}
 
@@ -88,6 +88,11 @@ export class VaultCore {
     return this.isReadOnly ? 'readOnly' : null;
   }
 
+  throwIfViewOnly(): void {
+    const reason = this.getViewOnlyReason();
+    if (reason) throw new VaultError('viewOnly', `vault is view-only: ${reason}`);
+  }
+
   createId(): string {
     return createUuid(this.context.sodium);
   }
@@ -130,10 +135,11 @@ export class VaultCore {
   runWrite<Result>(task: () => Promise<Result>, options: WriteOptions = {}): Promise<Result> {
     return this.runExclusive(async () => {
       await this.waitUntilLoaded();
-      if (this.isReadOnly || (this.getViewOnlyReason() && !options.isBackupWrite)) {
-        throw new VaultError('viewOnly', `vault is view-only: ${this.getViewOnlyReason()}`);
+      if (this.isReadOnly || !options.isBackupWrite) this.throwIfViewOnly();
+      if (this.isRecoveryDue && !options.isBackupWrite) {
+        // A full drive must still accept the deletion that frees it.
+        await ignoreStorageError(this.recoverVault(this), 'driveFull');
       }
-      if (this.isRecoveryDue && !options.isBackupWrite) await this.recoverVault(this);
       const result = await task();
       this.scheduleCompaction(options.isOperationRunning ?? this.pendingBlobIds.size > 0);
       return result;

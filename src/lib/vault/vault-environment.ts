@@ -14,8 +14,8 @@ export const DEFAULT_LIMITS = {
   deltaBytes: 256 * 1024,
   /** Space in each slot that only a deletion may use when the drive is full. */
   reserveBytes: 64 * 1024,
-  /** Far longer than a kernel delays the write-back of a deletion. */
-  tombstoneRetentionMs: 10 * 60 * 1000,
+  /** Far longer than a kernel delays the write-back of a rename or deletion. */
+  writeBackDelayMs: 10 * 60 * 1000,
 };
 
 export type VaultLimits = Readonly<typeof DEFAULT_LIMITS>;
@@ -26,4 +26,9 @@ export interface VaultEnvironment {
   readonly sodium: SodiumApi;
   /** Tests scale the limits down to reach every boundary with small files. */
   readonly limits?: Partial<VaultLimits>;
+}
+
+/** Whether a rename or deletion made at `dateTime` is on the drive even without a directory sync. */
+export function isPastWriteBack(limits: VaultLimits, dateTime: string): boolean {
+  return Math.abs(Date.now() - Date.parse(dateTime)) >= limits.writeBackDelayMs;
 }

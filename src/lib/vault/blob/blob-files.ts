@@ -43,8 +43,7 @@ export async function deleteBlobFiles(
   fileIds: readonly string[],
 ): Promise<boolean> {
   let hasDeleted = false;
-  // The first part identifies the others, so it goes last.
-  for (const fileId of [...fileIds].reverse()) {
+  for (const fileId of fileIds) {
     for (const extension of ['bin', 'tmp'] as const) {
       const path = getBlobPath(directoryPath, fileId, extension);
       if (await deleteOptionalFile(storage, path)) hasDeleted = true;
@@ -53,13 +52,13 @@ export async function deleteBlobFiles(
   return hasDeleted;
 }
 
-/** Renames synced `.tmp` files to `.bin`, the first part last. */
+/** Renames synced `.tmp` files to `.bin`. */
 export async function publishBlobFiles(
   { storage }: VaultContext,
   directoryPath: string,
   fileIds: readonly string[],
 ): Promise<void> {
-  for (const fileId of [...fileIds].reverse()) {
+  for (const fileId of fileIds) {
     await storage.renameFile(getBlobPath(directoryPath, fileId, 'tmp'), `${fileId}.bin`);
   }
 }

@@ -22,7 +22,7 @@ export class ChunkWriter {
   private readonly nonces: Uint8Array[] = [];
   private readonly tempFileIds: string[] = [];
   private file: WritableFile | undefined;
-  private pendingWrite: Promise<void>;
+  private pendingWrite = Promise.resolve();
 
   constructor(context: VaultContext, location: BlobLocation, buffers: readonly Uint8Array[]) {
     this.context = context;
@@ -32,7 +32,6 @@ export class ChunkWriter {
       { purpose: 'item', id: location.blobId },
       this.header,
     );
-    this.pendingWrite = Promise.resolve();
   }
 
   async writeChunk(plaintext: Uint8Array, isFinal: boolean): Promise<void> {
@@ -53,12 +52,16 @@ export class ChunkWriter {
     this.pendingWrite.catch(() => {});
   }
 
-  /** Syncs and renames the files. Returns the seek table, or null for a single chunk. */
+  /**
+   * Syncs the files and renames the first. Continuation parts stay `.tmp` until their commit,
+   * because a stray `.bin` part could not be recognized. Returns the seek table, if any.
+   */
   async publishFiles(): Promise<Uint8Array | null> {
     await this.pendingWrite;
     await this.finishPart();
     // A failed rename may still have happened, so from here on orphan cleanup owns the files.
-    await publishBlobFiles(this.context, this.location.directoryPath, this.tempFileIds.splice(0));
+    this.tempFileIds.length = 0;
+    await publishBlobFiles(this.context, this.location.directoryPath, [this.location.blobId]);
     return this.nonces.length > 1 ? concatBytes(this.nonces) : null;
   }
 

@@ -1,3 +1,4 @@
+import { getPartIds, publishBlobFiles } from '../blob/blob-files';
 import { NO_PACK_REFERENCE, type PackEntry } from '../blob/pack';
 import type { BlobSummary } from '../blob/write-blob';
 import type { BlobAddress, Folder, PackReference, StoredItem } from '../entities';
@@ -62,4 +63,11 @@ export async function commitBlobs(
     { type: 'putFolders', folders: newFolders },
     { type: 'addItems', items },
   ]);
+  for (const item of items) {
+    const { directoryPath, layout } = core.getStoredBlob(item);
+    for (const partId of getPartIds(core.context, item.blobId, layout.partCount).slice(1)) {
+      // The parts of a re-indexed blob may have been renamed already.
+      await ignoreStorageError(publishBlobFiles(core.context, directoryPath, [partId]), 'notFound');
+    }
+  }
 }

@@ -1,3 +1,4 @@
+import type { Item } from '../entities';
 import type { IndexChange } from '../index/index-change';
 import type { ItemPreview } from '../vault';
 import type { VaultCore } from '../vault-core';
@@ -39,4 +40,17 @@ export async function savePreviews(
     await core.store.commitChanges([...createReferenceChanges(items, references), ...patches]);
   });
   await rewriteStalePacks(core);
+}
+
+/** Removes the items' pack entries. */
+export async function discardThumbnails(
+  core: VaultCore,
+  damagedItems: readonly Item[],
+): Promise<void> {
+  if (damagedItems.length === 0) return;
+  await core.runWrite(async () => {
+    const items = damagedItems.flatMap(({ id }) => core.store.getItem(id) ?? []);
+    await core.store.commitChanges(createReferenceChanges(items, null));
+    await rewriteStalePacks(core);
+  });
 }

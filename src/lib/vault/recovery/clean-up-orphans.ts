@@ -8,6 +8,7 @@ import { createProgressHandler } from '../operations/read-items';
 import { MAX_BATCH_COUNT } from '../operations/store-packs';
 import type { TransferOptions } from '../vault';
 import type { VaultCore } from '../vault-core';
+import { isPastWriteBack } from '../vault-environment';
 import { BLOBS_DIRECTORY, ignoreStorageError } from '../vault-files';
 import { processTombstones } from './process-tombstones';
 import { createDirectoryScanner, type DirectoryScan } from './scan-directories';
@@ -15,11 +16,7 @@ import { createDirectoryScanner, type DirectoryScan } from './scan-directories';
 async function resolveTemporaryFiles(core: VaultCore, scan: DirectoryScan): Promise<void> {
   const { context } = core;
   for (const { fileIds } of scan.orphans.filter((orphan) => orphan.isTemporary)) {
-    // A continuation part without its first part could never be recognized again.
-    if (await deleteBlobFiles(context, scan.directoryPath, fileIds.slice(1))) {
-      await context.storage.syncDirectory(scan.directoryPath);
-    }
-    await deleteBlobFiles(context, scan.directoryPath, fileIds.slice(0, 1));
+    await deleteBlobFiles(context, scan.directoryPath, fileIds);
   }
   await publishBlobFiles(context, scan.directoryPath, scan.unpublishedFileIds);
 }
@@ -54,7 +51,6 @@ async function resolvePublishedOrphans(
       );
       const summary = await ignoreStorageError(read, 'ioError');
       if (!summary) continue;
-      await publishBlobFiles(context, directoryPath, orphan.temporaryFileIds);
       const folderId = resolver.resolvePath(null, summary.descriptor.folderPath);
       blobs.push({ ...summary, blobId: orphan.blobId, directoryIndex, folderId, preview: null });
     }
@@ -99,11 +95,13 @@ export async function cleanUpOrphans(
     return cleanUpOrphans(core, firstDirectoryIndex, options);
   }
 
-  // A directory is listed again until an unlock finds nothing to do in it.
+  // A directory is listed again until an unlock finds nothing to do in it, and its renames are
+  // too old to be undone.
   let firstUncleanIndex = currentScan.directoryIndex;
   for (const scan of scans) {
     const unauthenticCount = await resolvePublishedOrphans(core, scan, options);
-    if (scan.orphans.length + scan.unpublishedFileIds.length > unauthenticCount) {
+    const resolvedCount = scan.orphans.length + scan.unpublishedFileIds.length - unauthenticCount;
+    if (resolvedCount > 0 || !isPastWriteBack(context.limits, scan.lastAddedAt)) {
       firstUncleanIndex = Math.min(firstUncleanIndex, scan.directoryIndex);
     }
   }

@@ -2,6 +2,7 @@ import { groupBy } from '../../group-by';
 import { getPartIds } from '../blob/blob-files';
 import { deleteTombstonedBlob } from '../operations/delete-items';
 import type { VaultCore } from '../vault-core';
+import { isPastWriteBack } from '../vault-environment';
 import { ignoreStorageError, listOptionalDirectory } from '../vault-files';
 import { createBlobListing } from './blob-listing';
 import type { DirectoryScan } from './scan-directories';
@@ -30,8 +31,7 @@ export async function processTombstones(
       // A file that cannot be deleted keeps its tombstone, and must not block other writes.
       const didExist =
         mayExist && (await ignoreStorageError(deleteTombstonedBlob(core, tombstone), 'ioError'));
-      const ageMs = Math.abs(Date.now() - Date.parse(tombstone.deletedAt));
-      if (didExist === false && ageMs >= context.limits.tombstoneRetentionMs) {
+      if (didExist === false && isPastWriteBack(context.limits, tombstone.deletedAt)) {
         expiredBlobIds.push(tombstone.blobId);
       }
     }

@@ -1,4 +1,3 @@
-import { isStorageError } from '../../../ports/storage-error';
 import { writeKeyRecord } from '../header/write-header';
 import { rewriteStalePacks } from '../operations/store-packs';
 import type { TransferOptions } from '../vault';
@@ -17,14 +16,10 @@ export async function recoverVault(
   options?: TransferOptions,
 ): Promise<void> {
   core.isRecoveryDue = false;
-  try {
+  await core.requestRecoveryOnFailure(async () => {
     await restoreKeyRecords(core);
     await core.store.repairSlots();
     await cleanUpOrphans(core, firstDirectoryIndex, options);
     await rewriteStalePacks(core);
-  } catch (error) {
-    core.isRecoveryDue = true;
-    // A full drive must still accept the deletion that frees it.
-    if (!isStorageError(error, 'driveFull')) throw error;
-  }
+  });
 }

@@ -16,6 +16,8 @@ export interface DirectoryScan {
   readonly directoryPath: string;
   readonly entryCount: number;
   readonly listing: BlobListing;
+  /** The latest `addedAt` of the directory's items. */
+  readonly lastAddedAt: string;
   /** Referenced files whose rename was undone by a crash. */
   readonly unpublishedFileIds: readonly string[];
   /** Blobs that are neither referenced, tombstoned nor being written. */
@@ -49,7 +51,8 @@ export function createDirectoryScanner(
     const pendingBlobIds = new Set(core.pendingBlobIds);
     const entries = await ignoreStorageError(context.storage.listFiles(directoryPath), 'notFound');
     const listing = createBlobListing(entries ?? []);
-    const referencedIds = (itemsByDirectory.get(directoryIndex) ?? [])
+    const directoryItems = itemsByDirectory.get(directoryIndex) ?? [];
+    const referencedIds = directoryItems
       .flatMap((item) =>
         getPartIds(context, item.blobId, getBlobLayout(context.limits, item).partCount),
       )
@@ -60,6 +63,10 @@ export function createDirectoryScanner(
       directoryPath,
       entryCount: entries?.length ?? 0,
       listing,
+      lastAddedAt: directoryItems.reduce(
+        (latest, { addedAt }) => (addedAt > latest ? addedAt : latest),
+        '1970-01-01T00:00:00Z',
+      ),
       unpublishedFileIds: referencedIds.filter((id) => listing.get(id)?.isTemporary),
       orphans: groupUnknownFiles(context, directoryPath, listing, knownIds).filter(
         ({ blobId }) => !pendingBlobIds.has(blobId) && !core.store.getItem(blobId),

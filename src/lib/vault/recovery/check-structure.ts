@@ -1,0 +1,116 @@
+import { getPartIds } from '../blob/blob-files';
+import { getBlobLayout, getPartBytes } from '../blob/blob-layout';
+import { isPack } from '../blob/pack';
+import { summarizeBlob } from '../blob/summarize-blob';
+import type { BlobAddress, Item } from '../entities';
+import { readHeader } from '../header/read-header';
+import { verifySlot } from '../index/slot-reader';
+import { createProgressHandler } from '../operations/read-items';
+import type { VaultCore } from '../vault-core';
+import { isVaultError } from '../vault-error';
+import { HEADER_FILE, ignoreStorageError, KEY_RECORD_FILES, SLOT_FILES } from '../vault-files';
+import type { BlobListing, ListedBlob } from './blob-listing';
+import { createDirectoryScanner } from './scan-directories';
+
+export type UnrecognizedBlob = ListedBlob & BlobAddress;
+
+export interface StructureReport {
+  readonly isIndexLost: boolean;
+  /** Those of `header`, `index-0` and `index-1` that are missing or damaged. */
+  readonly damagedFiles: readonly string[];
+  /** Items with a file that is missing or has the wrong size. */
+  readonly damagedItems: readonly Item[];
+  readonly damagedThumbnailItems: readonly Item[];
+  /** Intact item blobs that are not in the index yet. */
+  readonly unindexedCount: number;
+  /** Unreferenced `.bin` files that do not authenticate. */
+  readonly unrecognizedBlobs: readonly UnrecognizedBlob[];
+}
+
+/** Files whose key record or status block must be written again. */
+export async function findDamagedHeaderFiles(core: VaultCore): Promise<readonly string[]> {
+  try {
+    const header = await readHeader(core.context, true);
+    if (header.state !== 'ready') return KEY_RECORD_FILES;
+    return [...new Set([...(header.isStatusValid ? [] : [HEADER_FILE]), ...header.outdatedFiles])];
+  } catch (error) {
+    if (isVaultError(error, 'keyRecordsLost')) return KEY_RECORD_FILES;
+    throw error;
+  }
+}
+
+async function findDamagedFiles(core: VaultCore): Promise<string[]> {
+  const damagedFiles = new Set(await findDamagedHeaderFiles(core));
+  const { generation } = core.store.index;
+  for (const path of SLOT_FILES) {
+    const hasGeneration = (expectedGeneration: number): Promise<boolean | null> =>
+      ignoreStorageError(verifySlot(core.context, path, expectedGeneration), 'ioError');
+    // An interrupted commit leaves one slot a generation behind, which is not damage.
+    if (!(await hasGeneration(generation)) && !(await hasGeneration(generation - 1))) {
+      damagedFiles.add(path);
+    }
+  }
+  return [...damagedFiles].sort();
+}
+
+export function hasExpectedFiles(
+  core: VaultCore,
+  item: Item,
+  listing: BlobListing | undefined,
+): boolean {
+  const { context } = core;
+  const layout = getBlobLayout(context.limits, item);
+  return getPartIds(context, item.blobId, layout.partCount).every(
+    (id, partIndex) =>
+      listing?.get(id)?.sizeBytes === getPartBytes(context.limits, layout, partIndex),
+  );
+}
+
+/** Checks the header, both slots, and the presence and size of every blob. Writes nothing. */
+export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<StructureReport> {
+  return core.runExclusive(async () => {
+    const { context, store } = core;
+    const isIndexLost = store.loadState === 'damaged';
+    if (!isIndexLost) await core.waitUntilLoaded();
+    const damagedFiles = await findDamagedFiles(core);
+
+    const checkCancellation = createProgressHandler(core, { signal });
+    const scanDirectory = createDirectoryScanner(core);
+    const directoryCount = isIndexLost ? 0 : store.index.properties.overflowDirectoryIds.length + 1;
+    const listings: BlobListing[] = [];
+    const unrecognizedBlobs: UnrecognizedBlob[] = [];
+    let unindexedCount = 0;
+    for (let directoryIndex = 0; directoryIndex < directoryCount; directoryIndex++) {
+      core.throwIfCancelled(signal);
+      const { listing, orphans } = await scanDirectory(directoryIndex);
+      listings.push(listing);
+      for (const orphan of orphans.filter(({ isTemporary }) => !isTemporary)) {
+        const classifyOrphan = async (): Promise<void> => {
+          if (await isPack(context, orphan)) return;
+          if (await summarizeBlob(context, orphan, orphan.sizeBytes, checkCancellation))
+            unindexedCount++;
+          else unrecognizedBlobs.push({ ...orphan, directoryIndex });
+        };
+        // A file that could not be read may be intact, so it is never offered for deletion.
+        await ignoreStorageError(classifyOrphan(), 'ioError');
+      }
+    }
+
+    const { items } = store.index;
+    return {
+      isIndexLost,
+      damagedFiles,
+      damagedItems: items.filter(
+        (item) => !hasExpectedFiles(core, item, listings[item.blobDirectoryIndex]),
+      ),
+      damagedThumbnailItems: items.filter(
+        ({ thumbBlobId, packDirectoryIndex, thumbOffset, thumbLength }) => {
+          const packBytes = listings[packDirectoryIndex]?.get(thumbBlobId ?? '')?.sizeBytes ?? 0;
+          return thumbOffset + thumbLength > packBytes;
+        },
+      ),
+      unindexedCount,
+      unrecognizedBlobs,
+    };
+  });
+}

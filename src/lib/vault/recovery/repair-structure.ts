@@ -1,0 +1,107 @@
+import { publishBlobFiles } from '../blob/blob-files';
+import { summarizeBlob } from '../blob/summarize-blob';
+import { formatUtcDateTime } from '../date-time';
+import type { VaultIndex } from '../entities';
+import { writeStatus } from '../header/write-header';
+import { deleteTombstonedBlob } from '../operations/delete-items';
+import { createProgressHandler } from '../operations/read-items';
+import type { TransferOptions } from '../vault';
+import type { VaultCore } from '../vault-core';
+import {
+  BLOBS_DIRECTORY,
+  HEADER_FILE,
+  isOverflowDirectory,
+  listOptionalDirectory,
+} from '../vault-files';
+import { createBlobListing, groupUnknownFiles } from './blob-listing';
+import { findDamagedHeaderFiles, type UnrecognizedBlob } from './check-structure';
+import { recoverVault, restoreKeyRecords } from './recover-vault';
+
+export interface RepairOptions extends TransferOptions {
+  /** Receives the size of the blobs that rebuilding a lost index will read. */
+  readonly onRebuildStart?: (totalBytes: number) => void;
+  /** What a lost index is rebuilt on, such as a backup's index. Empty by default. */
+  readonly baseIndex?: VaultIndex;
+}
+
+/**
+ * Renames the complete `.tmp` blobs, which the lost index may have referenced and orphan cleanup
+ * would delete. Returns the size of all blobs.
+ */
+async function publishCompleteBlobs(
+  core: VaultCore,
+  directoryPath: string,
+  signal: AbortSignal | undefined,
+): Promise<number> {
+  const { context } = core;
+  const checkCancellation = createProgressHandler(core, { signal });
+  const entries = await listOptionalDirectory(context.storage, directoryPath);
+  let totalBytes = 0;
+  for (const blob of groupUnknownFiles(context, directoryPath, createBlobListing(entries))) {
+    totalBytes += blob.sizeBytes;
+    if (
+      blob.isTemporary &&
+      (await summarizeBlob(context, blob, blob.sizeBytes, checkCancellation))
+    ) {
+      await publishBlobFiles(context, directoryPath, blob.temporaryFileIds);
+    }
+  }
+  if (entries.length > 0) await context.storage.syncDirectory(directoryPath);
+  for (const { name } of directoryPath === BLOBS_DIRECTORY
+    ? entries.filter(isOverflowDirectory)
+    : []) {
+    totalBytes += await publishCompleteBlobs(core, `${directoryPath}/${name}`, signal);
+  }
+  return totalBytes;
+}
+
+/** Restores the header and the slots, and indexes every intact blob. Deletes no content. */
+export function repairStructure(core: VaultCore, options: RepairOptions = {}): Promise<void> {
+  return core.runExclusive(async () => {
+    const { context, store } = core;
+    const isIndexLost = store.loadState === 'damaged';
+    if (!isIndexLost) await core.waitUntilLoaded();
+    core.throwIfViewOnly();
+
+    const damagedFiles = await findDamagedHeaderFiles(core);
+    core.outdatedKeyRecordFiles = damagedFiles;
+    await restoreKeyRecords(core);
+    if (damagedFiles.includes(HEADER_FILE)) {
+      await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId: context.vaultId });
+    }
+
+    if (isIndexLost) {
+      const totalBytes = await publishCompleteBlobs(core, BLOBS_DIRECTORY, options.signal);
+      options.onRebuildStart?.(totalBytes);
+      // With every directory unclean, an interrupted rebuild continues at the next unlock.
+      const baseIndex = options.baseIndex ?? store.index;
+      await store.replaceIndex({
+        ...baseIndex,
+        properties: { ...baseIndex.properties, cleanDirectoryCount: 0 },
+      });
+    }
+    store.requestSlotVerification();
+    await recoverVault(core, 0, options);
+    if (store.isCompactionDue(false)) await store.compactSlots();
+  });
+}
+
+export function deleteUnrecognizedBlobs(
+  core: VaultCore,
+  blobs: readonly UnrecognizedBlob[],
+): Promise<void> {
+  return core.runWrite(async () => {
+    const deletedAt = formatUtcDateTime(new Date());
+    const tombstones = blobs
+      // A repair from a backup may have indexed one of them since the check.
+      .filter(({ blobId }) => !core.store.getItem(blobId))
+      .map(({ blobId, directoryIndex, fileIds }) => ({
+        blobId,
+        directoryIndex,
+        partCount: fileIds.length,
+        deletedAt,
+      }));
+    await core.store.commitChanges([{ type: 'addTombstones', tombstones }]);
+    for (const tombstone of tombstones) await deleteTombstonedBlob(core, tombstone);
+  });
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useLoadState } from '../../hooks/use-load-state';
+import { useSheets } from '../../hooks/use-sheets';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { formatCount } from '../../lib/text/format';
+import { LOST_INDEX_REPORT, type CheckReport } from '../../services/check/check-vault';
+import { isRepairable } from '../../services/check/describe-reports';
+import { CHECK_MODE_LABELS, CheckResult } from './CheckResult';
+import { useVaultCheck } from './use-vault-check';
+
+export function CheckVaultScreen(): ReactElement {
+  const check = useVaultCheck();
+  const sheets = useSheets();
+  const viewOnlyMessage = useViewOnlyMessage();
+  const report = useLoadState() === 'damaged' ? LOST_INDEX_REPORT : check.report;
+  const isWriteDisabled = check.isRunning || viewOnlyMessage !== null;
+
+  async function confirmDeletion(checkedReport: CheckReport): Promise<void> {
+    const isConfirmed = await sheets.confirmAction({
+      title: 'Delete unreadable files?',
+      message: 'They cannot be decrypted, and no item uses them. This cannot be undone.',
+      confirmLabel: `Delete ${formatCount(checkedReport.unrecognizedBlobs.length, 'file')}`,
+      isDestructive: true,
+    });
+    if (isConfirmed) check.deleteUnreadableFiles(checkedReport);
+  }
+
+  return (
+    <Screen
+      title="Check vault"
+      layout="grouped"
+      footer={
+        report &&
+        isRepairable(report) && (
+          <Button
+            label="Repair"
+            icon="tool"
+            isDisabled={isWriteDisabled}
+            onPress={() => check.startRepair(report)}
+          />
+        )
+      }
+    >
+      {viewOnlyMessage !== null && <Notice message={viewOnlyMessage} />}
+      {check.errorMessage !== null && <Notice variant="danger" message={check.errorMessage} />}
+      {report && <CheckResult report={report} repairSentences={check.repairSentences} />}
+      {report && report.unrecognizedBlobs.length > 0 && (
+        <Section>
+          <Row
+            icon="trash-2"
+            label="Delete unreadable files"
+            isDestructive
+            isDisabled={isWriteDisabled}
+            onPress={() => void confirmDeletion(report)}
+          />
+        </Section>
+      )}
+      <Section title="Run a check" footer="A check changes nothing on the drive.">
+        <Row
+          icon="zap"
+          label={CHECK_MODE_LABELS.quick}
+          description="Confirms that every file is present and complete."
+          isDisabled={check.isRunning}
+          onPress={() => check.startCheck('quick')}
+        />
+        <Row
+          icon="shield"
+          label={CHECK_MODE_LABELS.full}
+          description="Decrypts every item. Takes about as long as copying the vault."
+          isDisabled={check.isRunning}
+          onPress={() => check.startCheck('full')}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { KIND_ICONS } from '../../components/items/item-kinds';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { formatDate, formatNumber } from '../../lib/text/format';
+import type { Folder, Item } from '../../lib/vault/entities';
+import { getFolderPath } from '../../lib/vault/folder-path';
+
+/** A failing drive can damage thousands of items, and these rows are not virtualized. */
+const PAGE_ROW_COUNT = 50;
+
+interface DamagedItemsSectionProps {
+  readonly items: readonly Item[];
+  readonly folders: readonly Folder[];
+  readonly footer: string;
+}
+
+export function DamagedItemsSection({
+  items,
+  folders,
+  footer,
+}: DamagedItemsSectionProps): ReactElement {
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  return (
+    <Section title="Damaged items" footer={footer}>
+      {items.slice(0, rowCount).map((item) => (
+        <Row
+          key={item.id}
+          icon={KIND_ICONS[item.kind]}
+          iconTone="danger"
+          label={item.name}
+          description={[
+            getFolderPath(folders, item.folderId).join(' / '),
+            formatDate(item.timelineMs),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      ))}
+      {items.length > rowCount && (
+        <Row
+          label="Show more"
+          value={formatNumber(items.length - rowCount)}
+          isValueMono
+          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Feature } from '../feature';
+import { CheckVaultScreen } from './CheckVaultScreen';
+
+export const checkFeature: Feature = { routes: { CheckVault: CheckVaultScreen } };

@@ -1,0 +1,78 @@
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useStore } from '../../hooks/use-store';
+import { deleteUnrecognizedBlobs } from '../../lib/vault/recovery/repair-structure';
+import { checkVault, type CheckMode, type CheckReport } from '../../services/check/check-vault';
+import { describeRepair } from '../../services/check/describe-reports';
+import { repairVault } from '../../services/check/repair-vault';
+import { getErrorMessage, isInterruption } from '../../services/error-message';
+import { defineSessionState } from '../../services/session/session-state';
+import type { OperationContext } from '../../services/session/vault-session';
+import { createStore } from '../../services/store';
+
+interface CheckState {
+  readonly isRunning: boolean;
+  readonly report: CheckReport | null;
+  readonly repairSentences: readonly string[];
+  readonly errorMessage: string | null;
+}
+
+interface VaultCheck extends CheckState {
+  readonly startCheck: (mode: CheckMode) => void;
+  readonly startRepair: (report: CheckReport) => void;
+  readonly deleteUnreadableFiles: (report: CheckReport) => void;
+}
+
+// Kept by the session, so that a long check goes on while the user browses.
+const getCheckStore = defineSessionState(() =>
+  createStore<CheckState>({
+    isRunning: false,
+    report: null,
+    repairSentences: [],
+    errorMessage: null,
+  }),
+);
+
+export function useVaultCheck(): VaultCheck {
+  const platform = usePlatform();
+  const session = useSession();
+  const { vault } = session;
+  const store = getCheckStore(session);
+  const updateState = (patch: Partial<CheckState>): void =>
+    store.setState({ ...store.getState(), ...patch });
+
+  function startOperation(
+    title: string,
+    task: (context: OperationContext) => Promise<Partial<CheckState>>,
+  ): void {
+    if (store.getState().isRunning) return;
+    updateState({ isRunning: true, errorMessage: null });
+    session.runOperation({ title }, task).then(
+      (patch) => updateState({ isRunning: false, repairSentences: [], ...patch }),
+      (error: unknown) =>
+        updateState({
+          isRunning: false,
+          errorMessage: isInterruption(error) ? null : getErrorMessage(error),
+        }),
+    );
+  }
+
+  return {
+    ...useStore(store),
+    startCheck: (mode) =>
+      startOperation('Checking vault', async (context) => ({
+        report: await checkVault(vault, mode, context),
+      })),
+    startRepair: (report) =>
+      startOperation('Repairing vault', async (context) => {
+        const dependencies = { vault, mediaDecoder: platform.mediaDecoder, mediaPorts: platform };
+        const repair = await repairVault(dependencies, report, context);
+        return { report: repair.remaining, repairSentences: describeRepair(repair) };
+      }),
+    deleteUnreadableFiles: (report) =>
+      startOperation('Deleting files', async () => {
+        await deleteUnrecognizedBlobs(vault.core, report.unrecognizedBlobs);
+        return { report: { ...report, unrecognizedBlobs: [] } };
+      }),
+  };
+}

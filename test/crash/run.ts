@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { exploreScenario } from './explore-scenario';
+import { VAULT_SCENARIOS } from './vault-scenarios';
+
+const MIN_STATE_COUNT = 10_000;
+
+// An optional argument selects the scenarios whose name starts with it.
+const [namePrefix = ''] = process.argv.slice(2);
+const jobs = [...VAULT_SCENARIOS]
+  .filter((scenario) => scenario.name.startsWith(namePrefix))
+  .flatMap((scenario) =>
+    [true, false].map((canSyncDirectories) => ({ scenario, canSyncDirectories })),
+  );
+
+async function runMatrix() {
+  const startMs = performance.now();
+  const stateHashes = new Set<string>();
+  const jobIndices = [...jobs.keys()];
+  const workers = Array.from({ length: Math.min(4, availableParallelism()) }, () =>
+    fork(process.argv[1], [namePrefix]),
+  );
+  try {
+    await Promise.all(
+      workers.map(async (worker) => {
+        worker.once(
+          'exit',
+          (code) => code && worker.emit('error', new Error('crash matrix failed')),
+        );
+        while (jobIndices.length > 0) {
+          worker.send(jobIndices.pop()!);
+          const [hashes] = await once(worker, 'message');
+          for (const hash of hashes) stateHashes.add(hash);
+        }
+      }),
+    );
+  } finally {
+    workers.forEach((worker) => worker.kill());
+  }
+
+  const importScenario = VAULT_SCENARIOS.find(({ name }) => name === 'import')!;
+  await assert.rejects(
+    exploreScenario(importScenario, { canSyncFiles: false }),
+    /power loss after the acknowledgement/,
+    'the matrix reported no loss although syncFile does nothing',
+  );
+
+  const seconds = ((performance.now() - startMs) / 1000).toFixed(0);
+  console.log(`Crash matrix: ${stateHashes.size} distinct crash states recovered in ${seconds} s`);
+  assert(namePrefix || stateHashes.size >= MIN_STATE_COUNT, `expected ${MIN_STATE_COUNT} states`);
+  console.log(`${jobs.length + 1} passed, 0 failed`);
+}
+
+if (process.env.CRASH_MATRIX_WORKER) {
+  process.on('message', async (jobIndex: number) => {
+    const { scenario, canSyncDirectories } = jobs[jobIndex];
+    process.send!(await exploreScenario(scenario, { canSyncDirectories }));
+  });
+} else {
+  process.env.CRASH_MATRIX_WORKER = '1';
+  void runMatrix();
+}

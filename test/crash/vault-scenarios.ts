@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { createVault } from '../../src/lib/vault/create-vault';
+import type { IndexEdit } from '../../src/lib/vault/index/index-change';
+import { repairStructure } from '../../src/lib/vault/recovery/repair-structure';
+import { unlockVault } from '../../src/lib/vault/unlock-vault';
+import { isVaultError } from '../../src/lib/vault/vault-error';
+import { addTestItems, createTestBytes, TEST_KDF_LIMITS } from '../support/create-test-vault';
+import {
+  commitEdit,
+  createNumberedItem,
+  createTestId,
+  FACE_ID,
+  FOLDER_ID,
+  PERSON_ID,
+  populateVault,
+  SUBFOLDER_ID,
+  TEST_DATE_TIME,
+} from '../support/populate-vault';
+import type { Scenario, ScenarioRun } from './scenario';
+
+export const NEW_PASSWORD = 'changed test password';
+
+export async function createRunVault(run: ScenarioRun) {
+  run.vault = await createVault(run, {
+    name: 'Crash',
+    password: run.password,
+    kdfLimits: TEST_KDF_LIMITS,
+  });
+}
+
+async function reopenRunVault(run: ScenarioRun) {
+  await run.vault!.close();
+  run.vault = await unlockVault(run, run);
+  await run.vault.waitUntilIdle();
+}
+
+export async function preparePopulatedVault(run: ScenarioRun) {
+  await createRunVault(run);
+  await populateVault(run.vault!);
+  await run.vault!.waitUntilIdle();
+}
+
+const ids = [createTestId(1), createTestId(2)];
+const createdAt = TEST_DATE_TIME;
+const EDITS: IndexEdit[] = [
+  {
+    type: 'updateItems',
+    ids,
+    patch: { name: 'n'.repeat(255), folderId: FOLDER_ID, isFavorite: true },
+  },
+  { type: 'updateItems', ids, patch: { deletedAt: createdAt, capturedAt: null } },
+  { type: 'putFolders', folders: [{ id: SUBFOLDER_ID, name: 'Moved', parentId: null, createdAt }] },
+  { type: 'deleteFolder', id: SUBFOLDER_ID },
+  {
+    type: 'putPersons',
+    persons: [2, 3, 4, 5, 6, 7].map((n) => ({ id: createTestId(200 + n), name: '名'.repeat(60) })),
+  },
+  { type: 'deletePerson', id: PERSON_ID, replacementId: null },
+  {
+    type: 'putFaces',
+    faces: [{ id: FACE_ID, itemId: ids[0], box: { x: 0, y: 0, w: 1, h: 1 }, personId: null }],
+  },
+  { type: 'deleteFaces', ids: [FACE_ID] },
+  {
+    type: 'putBackups',
+    backups: [
+      {
+        id: createTestId(402),
+        target: 'drive',
+        createdAt,
+        itemCount: 3,
+        verified: false,
+        verifyError: 'error',
+      },
+    ],
+  },
+];
+
+const compactIndex = ({ vault }: ScenarioRun) =>
+  vault!.core.runWrite(() => vault!.core.store.compactSlots());
+
+export const VAULT_SCENARIOS: Scenario[] = [
+  { name: 'create', prepareRun: async () => {}, runOperation: createRunVault },
+  { name: 'unlock', prepareRun: preparePopulatedVault, runOperation: reopenRunVault },
+  ...['header', 'index-0'].map((path) => ({
+    name: `unlock without ${path}`,
+    async prepareRun(run: ScenarioRun) {
+      await preparePopulatedVault(run);
+      run.storage.setFile(path, null);
+    },
+    runOperation: reopenRunVault,
+  })),
+  {
+    name: 'import',
+    isPartialAllowed: true,
+    prepareRun: createRunVault,
+    runOperation: ({ vault }) =>
+      addTestItems(vault!, [createNumberedItem(4), createNumberedItem(5, 3000)]),
+  },
+  {
+    name: 'import with directory overflow',
+    isPartialAllowed: true,
+    prepareRun: preparePopulatedVault,
+    runOperation: ({ vault }) =>
+      addTestItems(vault!, [
+        createNumberedItem(4),
+        createNumberedItem(5, 100, { folderId: SUBFOLDER_ID }),
+      ]),
+  },
+  ...EDITS.map((edit) => ({
+    name: `${edit.type} ${'patch' in edit ? Object.keys(edit.patch) : ''}`.trim(),
+    prepareRun: preparePopulatedVault,
+    runOperation: ({ vault }: ScenarioRun) => commitEdit(vault!, edit),
+  })),
+  {
+    name: 'thumbnail replacement',
+    prepareRun: preparePopulatedVault,
+    runOperation({ vault }) {
+      const preview = {
+        thumbnail: createTestBytes(50),
+        perceptualHash: null,
+        width: null,
+        height: null,
+      };
+      return vault!.savePreviews(new Map([[ids[1], preview]]));
+    },
+  },
+  {
+    name: 'permanent deletion',
+    prepareRun: preparePopulatedVault,
+    runOperation: ({ vault }) => vault!.deleteItemsPermanently([ids[1]]),
+  },
+  {
+    name: 'compaction',
+    async prepareRun(run) {
+      await preparePopulatedVault(run);
+      await commitEdit(run.vault!, EDITS[0]);
+    },
+    runOperation: compactIndex,
+  },
+  {
+    name: 'password change',
+    prepareRun: preparePopulatedVault,
+    async runOperation(run) {
+      await run.vault!.changePassword(NEW_PASSWORD, TEST_KDF_LIMITS);
+      run.password = NEW_PASSWORD;
+    },
+  },
+  {
+    name: 'erase',
+    async prepareRun(run) {
+      await preparePopulatedVault(run);
+      await addTestItems(run.vault!, [createNumberedItem(4)]);
+      await run.vault!.setEraseThreshold(5);
+      await run.vault!.close();
+      for (let attempt = 1; attempt < 5; attempt++) {
+        await assert.rejects(unlockVault(run, { password: 'wrong' }), { code: 'wrongPassword' });
+      }
+    },
+    async runOperation(run) {
+      const error = await unlockVault(run, { password: 'wrong' }).catch((error) => error);
+      if (!isVaultError(error, 'erased')) throw error;
+      run.vault = null;
+    },
+  },
+  {
+    name: 'repair',
+    async prepareRun(run) {
+      await createRunVault(run);
+      const folderId = await run.vault!.ensureFolderPath(null, ['Papers']);
+      await addTestItems(
+        run.vault!,
+        [1, 2, 3, 4, 5, 6, 7].map((n) => createNumberedItem(n, n === 2 ? 1500 : 9, { folderId })),
+      );
+      await run.vault!.close();
+      for (const path of ['index-0', 'index-1']) run.storage.setFile(path, null);
+    },
+    async runOperation(run) {
+      await reopenRunVault(run);
+      await repairStructure(run.vault!.core);
+    },
+    async resumeOperation({ vault }) {
+      if (vault?.getLoadState() === 'damaged') await repairStructure(vault.core);
+    },
+  },
+];

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import { getPartIds } from '../../src/lib/vault/blob/blob-files';
+import { resumeErase } from '../../src/lib/vault/erase-vault';
+import { verifySlot } from '../../src/lib/vault/index/slot-reader';
+import { findDamagedHeaderFiles } from '../../src/lib/vault/recovery/check-structure';
+import { unlockVault } from '../../src/lib/vault/unlock-vault';
+import type { Vault } from '../../src/lib/vault/vault';
+import { isVaultError } from '../../src/lib/vault/vault-error';
+import { SLOT_FILES } from '../../src/lib/vault/vault-files';
+import { addTestItems, TEST_PASSWORD } from '../support/create-test-vault';
+import { getLogicalState, type LogicalState, type Scenario, type ScenarioRun } from './scenario';
+import { createRunVault, NEW_PASSWORD } from './vault-scenarios';
+
+/** Does what the app does after a crash: resumes an erase, unlocks, and recovers. */
+export async function recoverRun(scenario: Scenario, run: ScenarioRun) {
+  await resumeErase(run);
+  for (run.password of [TEST_PASSWORD, NEW_PASSWORD]) {
+    try {
+      run.vault = await unlockVault(run, run);
+      await run.vault.waitUntilIdle();
+      break;
+    } catch (error) {
+      if (isVaultError(error, 'noVault')) break;
+      if (!isVaultError(error, 'wrongPassword') || run.password === NEW_PASSWORD) throw error;
+    }
+  }
+  await scenario.resumeOperation?.(run);
+}
+
+/** Every item and thumbnail decrypts, all redundancy is restored, and no other file remains. */
+export async function assertVaultIsWhole(vault: Vault, storage: ScenarioRun['storage']) {
+  const { core } = vault;
+  const { items, generation } = vault.getIndex();
+  const expectedPaths = new Set(['header', ...SLOT_FILES]);
+  const thumbnails = await vault.readThumbnails(items);
+  for (const [index, item] of items.entries()) {
+    await vault.verifyItem(item);
+    assert.equal(thumbnails[index] !== null, item.thumbLength > 0, `thumbnail of ${item.id}`);
+    const { directoryPath, layout } = core.getStoredBlob(item);
+    for (const id of getPartIds(core.context, item.blobId, layout.partCount)) {
+      expectedPaths.add(`${directoryPath}/${id}.bin`);
+    }
+    if (item.thumbBlobId) {
+      expectedPaths.add(
+        `${core.getDirectoryPath(item.packDirectoryIndex)}/${item.thumbBlobId}.bin`,
+      );
+    }
+  }
+  assert.deepEqual([...storage.getFiles().keys()].sort(), [...expectedPaths].sort());
+  assert.deepEqual(await findDamagedHeaderFiles(core), []);
+  for (const path of SLOT_FILES) {
+    assert(await verifySlot(core.context, path, generation), `${path} was not repaired`);
+  }
+}
+
+/** `allowedStates` has the state before and after the operation, or only after if acknowledged. */
+export async function assertRecovered(
+  scenario: Scenario,
+  run: ScenarioRun,
+  allowedStates: LogicalState[],
+) {
+  await run.vault?.waitUntilLoaded();
+  const actualState = getLogicalState(run);
+  const keys = new Set(
+    [actualState, ...allowedStates].flatMap((state) => Object.keys(state ?? {})),
+  );
+  const isAllowed = scenario.isPartialAllowed
+    ? [...keys].every((key) => allowedStates.some((state) => state?.[key] === actualState?.[key]))
+    : allowedStates.some((state) => isDeepStrictEqual(state, actualState));
+  if (!isAllowed) assert.deepEqual(actualState, allowedStates.at(-1));
+
+  if (run.vault) await assertVaultIsWhole(run.vault, run.storage);
+  else if (allowedStates.at(-1) === null) assert.deepEqual([...run.storage.getFiles().keys()], []);
+  if (!run.vault) await createRunVault(run);
+  await addTestItems(run.vault!, [{}]);
+  await run.vault!.close();
+  assert.equal(run.storage.openHandleCount, 0, 'a file handle was left open');
+}
