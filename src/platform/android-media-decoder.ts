@@ -5,6 +5,7 @@ import type {
   MediaDecoder,
   RgbaImage,
 } from '../ports/media-decoder';
+import { runStorageTask } from './storage/native-errors';
 
 const BYTES_PER_PIXEL = 4;
 
@@ -29,7 +30,7 @@ export function createAndroidMediaDecoder(native: VaultNative): MediaDecoder {
       // The native parameter is a Long, to which Infinity does not convert.
       const pixelLimit = Math.min(maxPixelCount, Number.MAX_SAFE_INTEGER);
       const bitmap = await ('uri' in source
-        ? native.decodeUri(source.uri, kind, pixelLimit)
+        ? runStorageTask(() => native.decodeUri(source.uri, kind, pixelLimit))
         : native.decodeBytes(source.bytes, pixelLimit));
       if (bitmap === null) return null;
       const { handle, sourceWidth, sourceHeight } = bitmap;
