@@ -1,6 +1,39 @@
+const preset = require('jest-expo/android/jest-preset');
+const { ESM_ONLY_PACKAGES } = require('../support/esm-only-packages');
+
+const UNCOMPILED_PACKAGES = [
+  ...ESM_ONLY_PACKAGES,
+  '@gorhom',
+  '@infinitered',
+  '@shopify',
+  'mediabunny',
+  'nativewind',
+];
+const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+
 module.exports = {
   displayName: 'android',
   preset: 'jest-expo/android',
   rootDir: '../..',
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+  resolver: '<rootDir>/test/android/resolver.js',
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/android/style-sheet.js',
+    // As in Metro. The worklets of the CommonJS build capture all of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
+  // Expo's Babel preset leaves `import()` to Metro, and the sharp adapter uses it.
+  transform: { '/cli/adapters/.+\\.ts$': '@swc/jest' },
+  transformIgnorePatterns: [
+    packagePattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES.join('|')}|`),
+    ...otherPatterns,
+  ],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test/android/load-text-decoder.js',
+  ],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/android/mock-platform-libraries.ts',
+    '<rootDir>/test/android/mock-view-libraries.ts',
+  ],
 };

@@ -1,0 +1,227 @@
+import type { FakeFileSystem } from '../../../test/android/fake-file-system';
+import { FakeVaultNative } from '../../../test/android/fake-vault-native';
+import { vaultStorageContract } from '../../../test/contracts/vault-storage-contract';
+import {
+  SMALL_LIMITS,
+  TEST_KDF_LIMITS,
+  TEST_PASSWORD,
+  addTestItems,
+  createTestBytes,
+  reopenTestVault,
+  testSodium,
+} from '../../../test/support/create-test-vault';
+import { createVault } from '../../lib/vault/create-vault';
+import { locateVault } from '../../lib/vault/locate-vault';
+import type { AppLifecycle, LifecycleEvent } from '../../ports/app-lifecycle';
+import type { VaultStorage } from '../../ports/vault-storage';
+import { createAndroidVaultStorage } from './android-vault-storage';
+
+type FileSystemName = 'privateStorage' | 'drive' | 'otherProvider';
+
+function createFixture(fileSystemName: FileSystemName) {
+  const native = new FakeVaultNative();
+  const fileSystem: FakeFileSystem = native[fileSystemName];
+  const listeners: ((event: LifecycleEvent) => void)[] = [];
+  const onDelay = jest.fn();
+  const lifecycle = {
+    subscribe: (listener) => (listeners.push(listener), () => {}),
+    startTimer: (_delayMs, onElapsed) => (onDelay(), onElapsed(), () => {}),
+  } as AppLifecycle;
+  const storage = createAndroidVaultStorage(
+    { native, lifecycle },
+    fileSystem.getUri(fileSystem.root),
+  );
+  const resumeApp = () => listeners.forEach((listener) => listener('foreground'));
+  return { native, fileSystem, storage, onDelay, resumeApp };
+}
+
+const getOutcome = (operation: Promise<unknown>) =>
+  operation.then(
+    () => 'resolved',
+    (error) => `${error.name} ${error.code}`,
+  );
+
+const READS: ((storage: VaultStorage) => Promise<unknown>)[] = [
+  (storage) => storage.listFiles(''),
+  (storage) => storage.listFiles('blobs'),
+  (storage) => storage.readFile('blobs/a.bin'),
+  (storage) => storage.getFreeSpace(),
+];
+const WRITES: typeof READS = [
+  (storage) => storage.writeTempFile('blobs/b.tmp'),
+  (storage) => storage.openFile('blobs/a.bin'),
+  (storage) => storage.renameFile('blobs/a.bin', 'b.bin'),
+  (storage) => storage.deleteFile('blobs/a.bin'),
+  (storage) => storage.createDirectory('blobs/more'),
+];
+
+describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (name) => {
+  test.each(Object.entries(vaultStorageContract))('%s', async (_title, runCase) => {
+    await runCase(createFixture(name).storage);
+  });
+
+  test('the vault core imports, deletes and reopens, and leaves no handle open', async () => {
+    const { storage, native, resumeApp } = createFixture(name);
+    const environment = {
+      storage: await locateVault(storage),
+      sodium: testSodium,
+      limits: SMALL_LIMITS,
+    };
+    let vault = await createVault(environment, {
+      name: 'Family',
+      password: TEST_PASSWORD,
+      kdfLimits: TEST_KDF_LIMITS,
+    });
+    const contents = Array.from({ length: 9 }, (_, index) => createTestBytes(index * 700, index));
+    const items = await addTestItems(
+      vault,
+      contents.map((content) => ({ content })),
+    );
+    await vault.deleteItemsPermanently([items.pop()!.id]);
+    await vault.close();
+    resumeApp();
+
+    vault = await reopenTestVault(environment);
+    expect(await Promise.all(items.map((item) => vault.readItem(item)))).toEqual(
+      contents.slice(0, -1),
+    );
+    expect(await vault.verifyItem(items[5])).toEqual({ isCacheBypassed: name === 'drive' });
+    await vault.close();
+    expect(native.handles.size).toBe(0);
+  });
+
+  test('a directory of 4,096 files is listed once for 50 imports', async () => {
+    const { storage, native, fileSystem } = createFixture(name);
+    for (let index = 0; index < 4096; index++) fileSystem.writeFile(`blobs/${index}.bin`, '');
+    const listDirectory = jest.spyOn(native, 'listDirectory');
+    const imports = Array.from({ length: 50 }, async (_, index) => {
+      await (await storage.writeTempFile(`blobs/new-${index}.tmp`)).close();
+      await storage.renameFile(`blobs/new-${index}.tmp`, `new-${index}.bin`);
+      await (await storage.readFile(`blobs/new-${index}.bin`)).close();
+      await storage.deleteFile(`blobs/${index}.bin`);
+      return getOutcome(storage.readFile(`blobs/${index}.bin`));
+    });
+    expect(new Set(await Promise.all(imports))).toEqual(new Set(['StorageError notFound']));
+    expect(listDirectory).toHaveBeenCalledTimes(['root', 'blobs'].length);
+  });
+
+  test('a file created during a listing is still found', async () => {
+    const { storage, fileSystem } = createFixture(name);
+    fileSystem.writeFile('header', '');
+    await storage.listFiles('');
+    await Promise.all([storage.listFiles(''), storage.writeTempFile('a.tmp')]);
+    await storage.renameFile('a.tmp', 'a.bin');
+    expect(fileSystem.listFilePaths()).toEqual(['a.bin', 'header']);
+  });
+
+  test('a file that another app created is neither replaced nor duplicated', async () => {
+    const { storage, fileSystem } = createFixture(name);
+    await storage.writeTempFile('a.tmp');
+    fileSystem.writeFile('a.bin', 'other');
+    expect(await getOutcome(storage.renameFile('a.tmp', 'a.bin'))).toBe(
+      'StorageError alreadyExists',
+    );
+    await storage.listFiles('');
+    fileSystem.writeFile('b.tmp', 'other');
+    expect(await getOutcome(storage.writeTempFile('b.tmp'))).toBe('StorageError alreadyExists');
+    expect(fileSystem.listFilePaths()).toEqual(['a.bin', 'a.tmp', 'b.tmp']);
+    expect(fileSystem.findPath('a.bin')!.bytes).toHaveLength(5);
+  });
+
+  test('changes made elsewhere are seen after a remount or a return to the app', async () => {
+    const { storage, fileSystem, native, resumeApp } = createFixture(name);
+    await storage.createDirectory('blobs');
+    fileSystem.writeFile('blobs/a.bin', '');
+    native.setDriveMounted(true);
+    await storage.deleteFile('blobs/a.bin');
+    fileSystem.writeFile('blobs/b.bin', '');
+    resumeApp();
+    await storage.deleteFile('blobs/b.bin');
+    expect(fileSystem.listFilePaths()).toEqual([]);
+  });
+
+  test('notFound needs a listing without the file', async () => {
+    const { storage, fileSystem, native } = createFixture(name);
+    for (const path of ['deleted', 'damaged']) fileSystem.writeFile(path, '');
+    await storage.listFiles('');
+    fileSystem.root.children!.delete('deleted');
+    expect(await getOutcome(storage.readFile('deleted'))).toBe('StorageError notFound');
+    jest
+      .spyOn(native, 'openFile')
+      .mockRejectedValue(Object.assign(new Error(), { code: 'notFound' }));
+    expect(await getOutcome(storage.readFile('damaged'))).toBe('StorageError ioError');
+  });
+});
+
+describe.each(['drive', 'otherProvider'] as const)('faults on %s', (name) => {
+  const readMissingFile = (storage: VaultStorage) => storage.readFile('blobs/missing.bin');
+
+  test.each([
+    [
+      { isMounted: false, isListed: false },
+      [...READS, ...WRITES, readMissingFile],
+      'StorageError driveRemoved',
+    ],
+    [{ isMounted: false }, [...READS, ...WRITES, readMissingFile], 'StorageError driveRemoved'],
+    [{ isGranted: false }, [...READS, ...WRITES, readMissingFile], 'StorageError accessRevoked'],
+    [{ isReadOnly: true }, WRITES, 'StorageError readOnly'],
+    [{ isReadOnly: true }, READS, 'resolved'],
+  ])('%j, with and without cached listings (%#)', async (fault, operations, expectedOutcome) => {
+    for (const operation of operations) {
+      for (const isCached of [false, true]) {
+        const { storage, fileSystem, onDelay } = createFixture(name);
+        fileSystem.writeFile('blobs/a.bin', 'a');
+        if (isCached) await storage.listFiles('blobs');
+        Object.assign(fileSystem, fault);
+        onDelay.mockImplementation(() => (fileSystem.isListed &&= fileSystem.isMounted));
+        expect(await getOutcome(operation(storage))).toBe(expectedOutcome);
+      }
+    }
+  });
+
+  test('an open file reports driveRemoved for the I/O error of a pulled drive', async () => {
+    const { storage, fileSystem } = createFixture(name);
+    const file = await storage.writeTempFile('a.tmp');
+    Object.assign(fileSystem, { isMounted: false, isListed: false });
+    expect(await getOutcome(file.syncFile())).toBe('StorageError driveRemoved');
+  });
+
+  test('a directory that became unreadable is not empty, and is not deleted', async () => {
+    const { storage, fileSystem } = createFixture(name);
+    fileSystem.writeFile('blobs/a.bin', 'a');
+    await storage.listFiles('blobs');
+    fileSystem.isUnreadable = true;
+    expect(await getOutcome(storage.listFiles('blobs'))).toBe('StorageError ioError');
+    expect(await getOutcome(storage.deleteFile('blobs'))).toBe('StorageError ioError');
+    expect(fileSystem.listFilePaths()).toEqual(['blobs/a.bin']);
+  });
+});
+
+test('a drive uses an existing directory whose name differs in case', async () => {
+  const { storage, fileSystem } = createFixture('drive');
+  fileSystem.writeFile('Vault/notes.txt', '');
+  await storage.createDirectory('vault');
+  await storage.writeTempFile('vault/header');
+  expect(fileSystem.listFilePaths()).toEqual(['Vault/header', 'Vault/notes.txt']);
+});
+
+test('a drive opens a file for reading without a listing', async () => {
+  const { storage, fileSystem, native } = createFixture('drive');
+  fileSystem.writeFile('vault/blobs/a.bin', 'abc');
+  const listDirectory = jest.spyOn(native, 'listDirectory');
+  expect((await storage.readFile('vault/blobs/a.bin')).sizeBytes).toBe(3);
+  expect(listDirectory).not.toHaveBeenCalled();
+});
+
+test('free space is unknown for a provider that may serve files from a cache', async () => {
+  expect(await createFixture('drive').storage.getFreeSpace()).toBe(8e9);
+  expect(await createFixture('otherProvider').storage.getFreeSpace()).toBeNull();
+});
+
+test('private storage syncs directories', async () => {
+  const { storage, fileSystem, native } = createFixture('privateStorage');
+  const syncPrivatePath = jest.spyOn(native, 'syncPrivatePath');
+  await storage.createDirectory('blobs');
+  await storage.syncDirectory('blobs');
+  expect(syncPrivatePath).toHaveBeenCalledWith(`${fileSystem.treeUri}/blobs`);
+});

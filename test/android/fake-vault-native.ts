@@ -1,0 +1,136 @@
+import { EventEmitter } from 'node:events';
+import { clearTimeout, setTimeout } from 'node:timers';
+import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
+import type {
+  VaultNative,
+  VaultNativeEvents,
+} from '../../modules/vault-native/src/vault-native-types';
+import type { RgbaImage } from '../../src/ports/media-decoder';
+import { FakeNativeStorage } from './fake-native-storage';
+
+/** vault-native in memory. sharp decodes photos; an image reference is an `RgbaImage`. */
+export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
+  readonly bitmaps = new Map<number, RgbaImage>();
+  readonly mediaSizesByUri = new Map<string, number>();
+  readonly memoryInfo = { isLowRamDevice: true, totalBytes: 2e9 };
+  isScreenKeptOn = false;
+  private readonly decoder = createSharpMediaDecoder();
+  private readonly events = new EventEmitter().setMaxListeners(0);
+  private readonly timers = new Map<number, ReturnType<typeof setTimeout>>();
+  private readonly pendingReads = new Map<
+    number,
+    { uri: string; answer(bytes?: Uint8Array): void }
+  >();
+
+  addListener<Name extends keyof VaultNativeEvents>(name: Name, listener: VaultNativeEvents[Name]) {
+    this.events.on(name, listener);
+    return { remove: () => void this.events.off(name, listener) };
+  }
+
+  emitEvent<Name extends keyof VaultNativeEvents>(
+    name: Name,
+    ...body: Parameters<VaultNativeEvents[Name]>
+  ) {
+    this.events.emit(name, ...body);
+  }
+
+  setDriveMounted(isMounted: boolean) {
+    const { volumeId } = Object.assign(this.drive, { isMounted, isListed: isMounted });
+    for (const file of this.handles.values()) file.isEjected ||= file.volumeId === volumeId;
+    this.emitEvent('onVolumeChange', { type: isMounted ? 'mounted' : 'removed', volumeId });
+  }
+
+  /** Reads a media URI as a player does. */
+  async readMedia(uri: string, offset = 0, maxLength = Infinity) {
+    const sizeBytes = this.mediaSizesByUri.get(uri);
+    if (sizeBytes === undefined) throw new Error('uri is revoked');
+    const length = Math.min(maxLength, sizeBytes - offset);
+    const requestId = this.nextHandle++;
+    const bytes = await new Promise<Uint8Array | undefined>((answer) => {
+      this.pendingReads.set(requestId, { uri, answer });
+      this.emitEvent('onMediaRead', { requestId, uri, offset, length });
+    });
+    this.pendingReads.delete(requestId);
+    if (bytes?.length !== length) throw new Error('read failed');
+    return bytes;
+  }
+
+  async decodeUri(uri: string, kind: string, maxPixelCount: number) {
+    const bytes = this.mediaSizesByUri.has(uri)
+      ? await this.readMedia(uri)
+      : (await this.getFileSystem(uri)).getNode(uri).bytes;
+    return kind === 'photo' ? this.decodeBytes(bytes, maxPixelCount) : null;
+  }
+
+  async decodeBytes(bytes: Uint8Array, maxPixelCount: number) {
+    const image = await this.decoder.decodeImage({ bytes }, { kind: 'photo', maxPixelCount });
+    if (!image) return null;
+    const { pixels, ...size } = image;
+    return { handle: this.createBitmap(pixels, size.width, size.height), ...size };
+  }
+
+  async copyImageReference({ pixels, width, height }: RgbaImage) {
+    return this.createBitmap(pixels, width, height);
+  }
+
+  encodeImageReference(reference: RgbaImage, quality: number) {
+    return this.decoder.encodeJpeg(reference, quality);
+  }
+
+  encodeBitmap(handle: number, quality: number) {
+    return this.decoder.encodeJpeg(this.bitmaps.get(handle)!, quality);
+  }
+
+  createBitmap(pixels: Uint8Array, width: number, height: number) {
+    this.bitmaps.set(this.nextHandle, { pixels: new Uint8Array(pixels), width, height });
+    return this.nextHandle++;
+  }
+
+  readBitmap(handle: number, target: Uint8Array) {
+    target.set(this.bitmaps.get(handle)!.pixels);
+  }
+
+  closeBitmap(handle: number) {
+    this.bitmaps.delete(handle);
+  }
+
+  createMediaUri(_mime: string, sizeBytes: number) {
+    const uri = `content://app.vaultmedia/${this.nextHandle++}`;
+    this.mediaSizesByUri.set(uri, sizeBytes);
+    return uri;
+  }
+
+  revokeMediaUri(uri: string) {
+    this.mediaSizesByUri.delete(uri);
+    for (const read of this.pendingReads.values()) if (read.uri === uri) read.answer();
+  }
+
+  completeMediaRead(requestId: number, bytes: Uint8Array) {
+    this.pendingReads.get(requestId)?.answer(new Uint8Array(bytes));
+  }
+
+  failMediaRead(requestId: number) {
+    this.pendingReads.get(requestId)?.answer();
+  }
+
+  startTimer(timerId: number, delayMs: number) {
+    const timer = setTimeout(() => this.emitEvent('onTimerElapsed', { timerId }), delayMs);
+    this.timers.set(timerId, timer.unref());
+  }
+
+  cancelTimer(timerId: number) {
+    clearTimeout(this.timers.get(timerId));
+  }
+
+  getElapsedMs() {
+    return process.uptime() * 1000;
+  }
+
+  setKeepScreenOn(isEnabled: boolean) {
+    this.isScreenKeptOn = isEnabled;
+  }
+
+  getMemoryInfo() {
+    return this.memoryInfo;
+  }
+}

@@ -1,0 +1,2 @@
+// Stands for global.css, which only Metro compiles. Class names have no styles under Jest.
+module.exports = {};
