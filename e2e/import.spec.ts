@@ -58,11 +58,11 @@ test('originals are deleted only where allowed, and the result says which remain
   await device.protectOriginal('IMG_1001.jpg');
   await getButton(page, 'Delete originals').click();
 
-  const sheet = page.getByRole('dialog', { name: 'Delete originals anyway?' });
+  const sheet = page.getByRole('dialog', { name: 'Delete 2 originals?' });
   await expect(sheet).toContainText('the drive itself could not be re-read');
   await captureScreen(page, 'import-delete-confirmation');
   expect(await device.listOriginalNames()).toHaveLength(3);
-  await sheet.getByRole('button', { name: 'Delete originals' }).click();
+  await sheet.getByRole('button', { name: 'Delete 2 originals' }).click();
   await expect(page.getByText('2 originals deleted, 1 still on the phone')).toBeVisible();
   await captureScreen(page, 'import-originals-deleted');
   await getButton(page, 'Still on phone 1').click();

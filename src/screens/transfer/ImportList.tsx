@@ -1,5 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
@@ -53,6 +61,12 @@ export function ImportList({
   const isBusy = isImporting || isDeleting;
   const result = useMemo(() => (isBusy ? null : getJobResult(job)), [isBusy, job]);
   const [selectedLabel, setSelectedLabel] = useState('All');
+  const listRef = useRef<FlashListRef<number>>(null);
+
+  useEffect(() => {
+    // The result is in the list's header.
+    if (!isBusy) listRef.current?.scrollToTop({ animated: false });
+  }, [isBusy]);
 
   const allFilter = { label: 'All', entryIndices: allIndices };
   const partialFilters = [
@@ -97,6 +111,7 @@ export function ImportList({
 
   return (
     <FlashList
+      ref={listRef}
       tabIndex={0}
       data={selectedFilter.entryIndices}
       keyExtractor={String}

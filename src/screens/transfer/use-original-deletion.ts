@@ -3,6 +3,7 @@ import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
 import { useSheets } from '../../hooks/use-sheets';
 import { useToast } from '../../hooks/use-toast';
+import { formatCount } from '../../lib/text/format';
 import { UserFacingError } from '../../services/error-message';
 import {
   canDeleteOriginals,
@@ -53,18 +54,19 @@ export function useOriginalDeletion(job: ImportJob, isImporting: boolean): Origi
     const readBack = await session.runOperation({ title: 'Checking copies' }, (context) =>
       readBackCopies(dependencies, job, context),
     );
-    if (readBack.verifiedEntryIndices.length === 0)
-      throw new UserFacingError('No original was deleted.');
-    const isConfirmed =
-      readBack.isCacheBypassed ||
-      (await confirmAction({
-        title: 'Delete originals anyway?',
-        message:
-          'The copies match, but the drive itself could not be re-read: this phone may have answered from its memory. A faulty drive would go unnoticed, so make a backup first.',
-        cancelLabel: 'No, keep them',
-        confirmLabel: 'Delete originals',
-        isDestructive: true,
-      }));
+    const originalCount = readBack.verifiedEntryIndices.length;
+    if (originalCount === 0) throw new UserFacingError('No original was deleted.');
+    // Always confirmed: the question's buttons appear where the progress card's Cancel was.
+    const confirmLabel = `Delete ${formatCount(originalCount, 'original')}`;
+    const isConfirmed = await confirmAction({
+      title: `${confirmLabel}?`,
+      message: readBack.isCacheBypassed
+        ? 'The copies were read back from the drive and match. They will be your only copies unless you make a backup.'
+        : 'The copies match, but the drive itself could not be re-read: this phone may have answered from its memory. A faulty drive would go unnoticed, so make a backup first.',
+      cancelLabel: 'No, keep them',
+      confirmLabel,
+      isDestructive: true,
+    });
     if (!isConfirmed) return;
     await session.runOperation({ title: 'Deleting originals' }, (context) =>
       deleteOriginals(dependencies, job, readBack, context),
