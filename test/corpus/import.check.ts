@@ -4,34 +4,14 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createMemoryReader } from '../../src/lib/byte-io';
-import type { MediaMetadata } from '../../src/lib/media/metadata/media-metadata';
 import type * as metadataModule from '../../src/lib/media/metadata/read-media-metadata';
 import type { Item } from '../../src/lib/vault/entities';
 import { createImportFixture } from '../support/create-import-fixture';
 import { TEST_PASSWORD } from '../support/create-test-vault';
 import { loadWithPhoneGlobals } from '../support/phone-globals';
 import { readDirectoryTree, runCli } from '../support/run-cli';
-import type { Corpus, CorpusCheck, CorpusFile } from './corpus';
-
-const DURATION_TOLERANCE_MS = 100;
-
-function assertMetadata(actual: MediaMetadata, file: CorpusFile): void {
-  assert.equal(actual.kind, file.kind);
-  assert.equal(actual.mime, file.mime.replace('x-wav', 'wav'));
-  // A PDF's creation date is not a capture date.
-  if (file.kind !== 'pdf') {
-    const localDate =
-      file.captureLocalTime && file.captureLocalTime + (file.captureUtcOffset ?? '');
-    assert.equal(actual.capturedAt, localDate ?? file.captureUtcTime);
-  }
-  // sharp and exifreader report the size of a DNG's preview.
-  if (file.mime !== 'image/x-adobe-dng') {
-    assert.deepEqual([actual.width, actual.height], [file.displayWidth, file.displayHeight]);
-  }
-  const isDurationClose =
-    Math.abs((actual.durationMs ?? NaN) - (file.durationMs ?? NaN)) <= DURATION_TOLERANCE_MS;
-  if (!isDurationClose) assert.equal(actual.durationMs, file.durationMs);
-}
+import { assertMetadata } from './assert-metadata';
+import type { Corpus, CorpusCheck } from './corpus';
 
 async function runCliRoundTrip({ directory, files }: Corpus) {
   const workDirectory = mkdtempSync(path.join(tmpdir(), 'keepstick-corpus-'));
