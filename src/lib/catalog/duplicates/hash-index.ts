@@ -20,6 +20,7 @@ interface KeyTable {
   /** Per key, the position that was added last, or -1. */
   readonly heads: Int32Array;
   readonly previous: Int32Array;
+  readonly bucketSizes: Int32Array;
 }
 
 function createKeyTable(capacity: number): KeyTable {
@@ -27,6 +28,7 @@ function createKeyTable(capacity: number): KeyTable {
     keys: new Uint16Array(capacity),
     heads: new Int32Array(KEY_COUNT).fill(-1),
     previous: new Int32Array(capacity),
+    bucketSizes: new Int32Array(KEY_COUNT),
   };
 }
 
@@ -52,20 +54,20 @@ export interface HashMatch {
   readonly distance: number;
 }
 
-const EXACT_PROBE = [0];
-const ONE_BIT_PROBES = [0, ...Array.from({ length: KEY_BITS }, (_, bit) => 1 << bit)];
-
 /**
- * Multi-index hashing. If two hashes differ by 2 bits or more in each of the first three keys and
- * by 1 or more in the fourth, their distance is at least 7. Probing those tables at radius 1, 1,
- * 1 and 0 therefore finds every hash within `MAX_HASH_DISTANCE`.
+ * Multi-index hashing. If two hashes differ by 2 bits or more in each of three keys and by 1 or
+ * more in the other, their distance is at least 7. Probing three tables at radius 1 and any one,
+ * here the most crowded, at radius 0 therefore finds every hash within `MAX_HASH_DISTANCE`.
  */
 export class HashIndex {
   private readonly tables: readonly KeyTable[];
+  /** Per position, `hashCount` at its last match, so that only one table reports a pair. */
+  private readonly matchStamps: Int32Array;
   private hashCount = 0;
 
   constructor(capacity: number) {
     this.tables = Array.from({ length: 4 }, () => createKeyTable(capacity));
+    this.matchStamps = new Int32Array(capacity);
   }
 
   /**
@@ -77,52 +79,55 @@ export class HashIndex {
     const hashKeys = splitHash(hash);
     const matches: HashMatch[] = [];
     const position = this.hashCount++;
-    this.tables.forEach(({ keys, heads, previous }, tableIndex) => {
+    const sizes = this.tables.map((table, tableIndex) => table.bucketSizes[hashKeys[tableIndex]!]!);
+    const crowdedTableIndex = sizes.indexOf(Math.max(...sizes));
+    this.tables.forEach(({ keys, heads, previous, bucketSizes }, tableIndex) => {
       if (matches.length < maxMatchCount) {
-        this.searchTable(tableIndex, hashKeys, matches, maxMatchCount);
+        const radius = tableIndex === crowdedTableIndex ? 0 : 1;
+        this.searchTable(tableIndex, radius, hashKeys, matches, maxMatchCount);
       }
       const key = hashKeys[tableIndex]!;
       keys[position] = key;
       previous[position] = heads[key]!;
       heads[key] = position;
+      bucketSizes[key]!++;
     });
     return matches;
   }
 
   private searchTable(
     tableIndex: number,
+    radius: 0 | 1,
     hashKeys: readonly number[],
     matches: HashMatch[],
     maxMatchCount: number,
   ): void {
     // Locals, since an interpreter does not hoist property loads out of the loop.
-    const { tables } = this;
+    const { tables, matchStamps, hashCount } = this;
     const { heads, previous } = tables[tableIndex]!;
     const counts = getBitCounts();
-    const keys0 = tables[0]!.keys;
-    const keys1 = tables[1]!.keys;
-    const keys2 = tables[2]!.keys;
-    const keys3 = tables[3]!.keys;
-    const key0 = hashKeys[0]!;
-    const key1 = hashKeys[1]!;
-    const key2 = hashKeys[2]!;
-    const key3 = hashKeys[3]!;
     const tableKey = hashKeys[tableIndex]!;
-    const maxDistance = MAX_HASH_DISTANCE;
-    const probes = tableIndex === 3 ? EXACT_PROBE : ONE_BIT_PROBES;
+    const secondKey = hashKeys[tableIndex ^ 1]!;
+    const thirdKey = hashKeys[tableIndex ^ 2]!;
+    const fourthKey = hashKeys[tableIndex ^ 3]!;
+    const secondKeys = tables[tableIndex ^ 1]!.keys;
+    const thirdKeys = tables[tableIndex ^ 2]!.keys;
+    const fourthKeys = tables[tableIndex ^ 3]!.keys;
+    const probeLimit = radius === 0 ? 1 : KEY_COUNT;
 
-    for (let probeIndex = 0; probeIndex < probes.length; probeIndex++) {
-      let position = heads[tableKey ^ probes[probeIndex]!]!;
-      for (; position >= 0; position = previous[position]!) {
-        const distance0 = counts[key0 ^ keys0[position]!]!;
-        const distance1 = counts[key1 ^ keys1[position]!]!;
-        if (distance0 + distance1 > maxDistance) continue;
-        const distance2 = counts[key2 ^ keys2[position]!]!;
-        const distance = distance0 + distance1 + distance2 + counts[key3 ^ keys3[position]!]!;
+    // The probes are 0, and then each single bit.
+    for (let probe = 0; probe < probeLimit; probe = probe * 2 || 1) {
+      const tableDistance = probe === 0 ? 0 : 1;
+      const maxDistance = MAX_HASH_DISTANCE - tableDistance;
+      for (let position = heads[tableKey ^ probe]!; position >= 0; position = previous[position]!) {
+        let distance = counts[secondKey ^ secondKeys[position]!]!;
         if (distance > maxDistance) continue;
-        const firstTableIndex = distance0 <= 1 ? 0 : distance1 <= 1 ? 1 : distance2 <= 1 ? 2 : 3;
-        if (firstTableIndex !== tableIndex) continue;
-        if (matches.push({ position, distance }) >= maxMatchCount) return;
+        distance += counts[thirdKey ^ thirdKeys[position]!]!;
+        if (distance > maxDistance) continue;
+        distance += counts[fourthKey ^ fourthKeys[position]!]!;
+        if (distance > maxDistance || matchStamps[position] === hashCount) continue;
+        matchStamps[position] = hashCount;
+        if (matches.push({ position, distance: distance + tableDistance }) >= maxMatchCount) return;
       }
     }
   }

@@ -6,10 +6,10 @@ export type ChannelGains = readonly [red: number, green: number, blue: number];
 export const NEUTRAL_GAINS: ChannelGains = [1, 1, 1];
 
 const MAX_SAMPLE_COUNT = 16_000;
-const HIGHLIGHT_SHARE = 0.01;
+const HIGHLIGHT_SHARE = 0.002;
 /** Ordinary photos measure below the first value; from the second, a cast is removed in full. */
-const CAST_STRENGTH_RANGE = [0.05, 0.12] as const;
-const AGREEMENT_RANGE = [0.25, 0.5] as const;
+const CAST_STRENGTH_RANGE = [0.07, 0.14] as const;
+const AGREEMENT_RANGE = [0, 0.2] as const;
 const MAX_LOG_GAIN = Math.log(1.8);
 
 /** Natural logarithms of the light's red and blue, relative to its green. */
@@ -18,8 +18,14 @@ interface Cast {
   readonly blue: number;
 }
 
-/** The light's intensity in one channel by three methods: shades of grey, grey edge, white patch. */
-function measureChannel({ width, height, pixels }: RgbaImage, channel: number): number[] {
+interface ChannelStatistics {
+  readonly histogram: Uint32Array;
+  readonly sampleCount: number;
+  /** The 6-norm of the gradient magnitudes. */
+  readonly edgeNorm: number;
+}
+
+function measureChannel({ width, height, pixels }: RgbaImage, channel: number): ChannelStatistics {
   const step = Math.ceil(Math.sqrt((width * height) / MAX_SAMPLE_COUNT));
   const histogram = new Uint32Array(256);
   let sampleCount = 0;
@@ -30,19 +36,39 @@ function measureChannel({ width, height, pixels }: RgbaImage, channel: number): 
       const level = pixels[offset]!;
       const horizontalEdge = level - pixels[offset - step * 4]!;
       const verticalEdge = level - pixels[offset - step * width * 4]!;
-      edgeSum += horizontalEdge * horizontalEdge + verticalEdge * verticalEdge;
+      edgeSum += (horizontalEdge * horizontalEdge + verticalEdge * verticalEdge) ** 3;
       histogram[level]!++;
       sampleCount++;
     }
   }
-  const powerSum = histogram.reduce((sum, count, level) => sum + count * level ** 6, 0);
-  let highlightLevel = 256;
-  for (let count = 0; count < HIGHLIGHT_SHARE * sampleCount;) count += histogram[--highlightLevel]!;
-  return [powerSum ** (1 / 6), Math.sqrt(edgeSum), highlightLevel].map(Math.log1p);
+  return { histogram, sampleCount, edgeNorm: edgeSum ** (1 / 6) };
 }
 
-function getMedian(values: number[]): number {
-  return values.sort((left, right) => left - right)[values.length >> 1]!;
+/** The level of the sample that has `brighterCount` samples above it. */
+function getLevelAtRank(histogram: Uint32Array, brighterCount: number): number {
+  let level = 255;
+  for (let count = histogram[level]!; count <= brighterCount && level > 0;)
+    count += histogram[--level]!;
+  return level;
+}
+
+/** Three estimates: from the strongest edges, the highlights, and the unclipped highlights. */
+function estimateCasts(image: RgbaImage): Cast[] {
+  const channels = [0, 1, 2].map((channel) => measureChannel(image, channel));
+  const clippedCount = Math.max(
+    ...channels.map(({ histogram }) => histogram[254]! + histogram[255]!),
+  );
+  const [reds, greens, blues] = channels.map(({ histogram, sampleCount, edgeNorm }) =>
+    [
+      edgeNorm,
+      getLevelAtRank(histogram, HIGHLIGHT_SHARE * sampleCount),
+      getLevelAtRank(histogram, HIGHLIGHT_SHARE * sampleCount + clippedCount),
+    ].map(Math.log1p),
+  );
+  return greens!.map((green, index) => ({
+    red: reds![index]! - green,
+    blue: blues![index]! - green,
+  }));
 }
 
 function getRangeFraction(value: number, [start, end]: readonly [number, number]): number {
@@ -54,14 +80,9 @@ function getRangeFraction(value: number, [start, end]: readonly [number, number]
  * whereas a blue sea or a red wall makes them disagree, and is left alone.
  */
 export function estimateColorGains(image: RgbaImage): ChannelGains {
-  const reds = measureChannel(image, 0);
-  const blues = measureChannel(image, 2);
-  const casts: Cast[] = measureChannel(image, 1).map((green, index) => ({
-    red: reds[index]! - green,
-    blue: blues[index]! - green,
-  }));
-  const red = getMedian(casts.map((cast) => cast.red));
-  const blue = getMedian(casts.map((cast) => cast.blue));
+  const casts = estimateCasts(image);
+  const red = casts.reduce((sum, cast) => sum + cast.red, 0) / casts.length;
+  const blue = casts.reduce((sum, cast) => sum + cast.blue, 0) / casts.length;
   const strength = Math.hypot(red, blue);
   if (strength <= CAST_STRENGTH_RANGE[0]) return NEUTRAL_GAINS;
 

@@ -48,8 +48,11 @@ half4 main(float2 position) {
     color = saturate(color + sharpenAmount * (detail - clamp(detail, -NOISE_LEVEL, NOISE_LEVEL)));
   }
 
-  // A clipped channel is not reduced, which would tint white highlights.
-  color = saturate(color * mix(colorGains, max(colorGains, 1.0), smoothstep(0.9, 1.0, color)));
+  // A clipped channel does not fall below the pixel's luminance, which would tint white highlights.
+  float3 corrected = color * colorGains;
+  float3 raised = color * max(colorGains, 1.0);
+  float3 floorLevels = min(color, dot(raised, LUMINANCE_WEIGHTS));
+  color = saturate(mix(corrected, max(corrected, floorLevels), smoothstep(0.9, 1.0, color)));
 
   // Black and white are fixed points of this curve, so no highlight clips.
   color = lightFactor * color / (1.0 + (lightFactor - 1.0) * color);
