@@ -1,15 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { SwitchRow } from '../../components/Row';
+import { Row, SwitchRow } from '../../components/Row';
 import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
 import { useSessionController } from '../../hooks/use-session-controller';
 import { useStore } from '../../hooks/use-store';
 import { useToast } from '../../hooks/use-toast';
+import { useVaultState } from '../../hooks/use-vault-state';
 import type { BiometricAvailability } from '../../ports/biometric-key-store';
 import { useConfirmPassword } from './use-confirm-password';
 
 const UNAVAILABLE_MESSAGES: Partial<Record<BiometricAvailability, string>> = {
-  notEnrolled: 'Add a fingerprint in the phone’s settings first.',
+  notEnrolled: 'Add a fingerprint to this phone first.',
   unsupported: 'This phone has no suitable sensor.',
 };
 
@@ -20,8 +21,10 @@ export function FingerprintRow(): ReactElement {
   const confirmPassword = useConfirmPassword();
   const { showError } = useToast();
   const [availability, setAvailability] = useState<BiometricAvailability>('available');
+  const isBackup = useVaultState((vault) => vault.getViewOnlyReason() === 'backup');
   const { vault } = session;
-  const isOn = useStore(settings).biometricPasswordIds[vault.vaultId] === vault.getPasswordId();
+  const isOn =
+    useStore(settings).biometricVaults[vault.vaultId]?.passwordId === vault.getPasswordId();
 
   useEffect(() => {
     biometricKeyStore.getAvailability().then(setAvailability, () => setAvailability('unsupported'));
@@ -31,18 +34,20 @@ export function FingerprintRow(): ReactElement {
     if (isOn) return fingerprint.disableUnlock(vault.vaultId);
     const isConfirmed = await confirmPassword(
       'Turn on fingerprint unlock',
-      'Every fingerprint saved on this phone will open the vault. You still need the password on other devices and for backups.',
+      'Every fingerprint saved on this phone will open the vault. You still need the password on other devices.',
     );
     if (isConfirmed) await fingerprint.enableUnlock(session);
   }
 
+  const description = UNAVAILABLE_MESSAGES[availability];
+  const content = { icon: 'unlock', label: 'Fingerprint unlock', description } as const;
+  if (isBackup) return <Row {...content} description="Cannot be changed in a backup." />;
+  if (!isOn && description) return <Row {...content} value="Off" />;
   return (
     <SwitchRow
-      icon="unlock"
-      label="Fingerprint unlock"
-      description={UNAVAILABLE_MESSAGES[availability]}
+      {...content}
       isOn={isOn}
-      isDisabled={!isOn && availability !== 'available'}
+
       onChange={() => void toggleUnlock().catch(showError)}
     />
   );

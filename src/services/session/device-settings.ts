@@ -24,8 +24,10 @@ const settingsSchema = z.object({
   lastVaultUri: z.string().nullable().catch(null),
   /** Most recently opened first. */
   knownLocations: z.array(locationSchema).catch([]),
-  /** For each `vaultId` with fingerprint unlock, its `passwordId` when that was enabled. */
-  biometricPasswordIds: z.record(z.string(), z.string()).catch({}),
+  /** By `vaultId`: the password and location with which fingerprint unlock was enabled. */
+  biometricVaults: z
+    .record(z.string(), z.object({ passwordId: z.string(), locationUri: z.string().optional() }))
+    .catch({}),
 });
 
 export type DeviceSettings = Readonly<z.infer<typeof settingsSchema>>;

@@ -3,7 +3,9 @@ import { isVaultError } from '../../lib/vault/vault-error';
 import type { Platform } from '../../ports/platform';
 import { UserFacingError } from '../error-message';
 import type { DeviceSettingsStore } from './device-settings';
+import type { ReadyStatus } from './source-status';
 import type { VaultSession } from './vault-session';
+import type { VaultSource } from './vault-source';
 
 export const FINGERPRINT_INVALIDATED_MESSAGE =
   'Fingerprint unlock was turned off because the password or the fingerprints on this phone changed. Enter your password.';
@@ -18,10 +20,14 @@ export class FingerprintUnlock {
   ) {}
 
   /** Deletes the stored key if the password has changed since, on this or another device. */
-  async checkState(vaultId: string, passwordId: string): Promise<FingerprintState> {
-    const storedPasswordId = this.settings.getState().biometricPasswordIds[vaultId];
-    if (storedPasswordId === undefined) return 'disabled';
-    if (storedPasswordId === passwordId) return 'enabled';
+  async checkState(
+    source: VaultSource,
+    { vaultId, passwordId }: ReadyStatus,
+  ): Promise<FingerprintState> {
+    const record = this.settings.getState().biometricVaults[vaultId];
+    if (record?.passwordId === passwordId) return 'enabled';
+    // A backup has the same `vaultId`, and its older password says nothing about the original.
+    if (!record || record.locationUri !== source.location?.uri) return 'disabled';
     // A failed deletion is repeated at the next check, and must not block the password.
     await this.disableUnlock(vaultId).catch(() => undefined);
     return 'invalidated';
@@ -30,13 +36,13 @@ export class FingerprintUnlock {
   /** Resolves to false if the user cancels the prompt. */
   async enableUnlock(session: VaultSession): Promise<boolean> {
     const { vault } = session;
-    const passwordId = vault.getPasswordId();
+    const record = { passwordId: vault.getPasswordId(), locationUri: session.source.location?.uri };
     const isStored = await vault.runWithMasterKey((masterKey) =>
       session.runSystemUi(() => this.platform.biometricKeyStore.storeKey(vault.vaultId, masterKey)),
     );
     if (!isStored) return false;
-    await this.settings.updateSettings(({ biometricPasswordIds }) => ({
-      biometricPasswordIds: { ...biometricPasswordIds, [vault.vaultId]: passwordId },
+    await this.settings.updateSettings(({ biometricVaults }) => ({
+      biometricVaults: { ...biometricVaults, [vault.vaultId]: record },
     }));
     return true;
   }
@@ -44,8 +50,8 @@ export class FingerprintUnlock {
   async disableUnlock(vaultId: string): Promise<void> {
     await this.platform.biometricKeyStore.deleteKey(vaultId);
     await this.settings.updateSettings((settings) => {
-      const { [vaultId]: removedId, ...biometricPasswordIds } = settings.biometricPasswordIds;
-      return { biometricPasswordIds };
+      const { [vaultId]: removedRecord, ...biometricVaults } = settings.biometricVaults;
+      return { biometricVaults };
     });
   }
 

@@ -171,6 +171,20 @@ test.each(['readOnly', 'writable'])(
 );
 
 describe('fingerprint unlock', () => {
+  test('is not offered for a copy with an older password, and stays on for the original', async () => {
+    const { controller, drive, source, getPhase, unlockVault } = await startTestApp();
+    const location = { ...DRIVE_LOCATION, uri: 'fake://copy' };
+    const copySource = { ...source, location, storage: drive.createCopy() };
+    const session = await unlockVault();
+    await session.vault.changePassword('a new password', TEST_KDF_LIMITS);
+    await controller.fingerprint.enableUnlock(session);
+
+    await controller.openSource(copySource);
+    expect(getPhase().status.fingerprint).toBe('disabled');
+    await controller.openSource(source);
+    expect(getPhase().status.fingerprint).toBe('enabled');
+  });
+
   test.each([
     [['background', 'foreground'], true, 'unlocked'],
     [['screenOff', 'background', 'foreground'], true, 'locked'],

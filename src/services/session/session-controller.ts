@@ -16,7 +16,7 @@ import type { DriveFault } from './observed-storage';
 import { SessionRegistry } from './session-registry';
 import type { ReadyStatus, SourceStatus } from './source-status';
 import type { UnlockedSession } from './unlocked-session';
-import { VaultOpener, type OpenRequest } from './vault-opener';
+import { VaultOpener, type OpenObservers, type OpenRequest } from './vault-opener';
 import { createLocationSource, type VaultSource } from './vault-source';
 import { watchLocation } from './watch-location';
 
@@ -30,6 +30,8 @@ export type SessionPhase =
   | { readonly name: 'choosingLocation'; readonly notice: string | null }
   | { readonly name: 'creating' | 'unlocked'; readonly source: VaultSource }
   | { readonly name: 'locked'; readonly source: VaultSource; readonly status: LockedStatus };
+
+type Monitoring = OpenObservers & Pick<UnlockedSession, 'isDriveReadOnly'>;
 
 /** Decides which of the Location picker, Create Vault, Unlock and the vault the app shows. */
 export class SessionController {
@@ -106,15 +108,7 @@ export class SessionController {
    * fingerprint prompt was cancelled, or if anything that locks happened meanwhile.
    */
   async openVault(source: VaultSource, request: OpenRequest): Promise<void> {
-    const isDriveReadOnly = createStore(false);
-    const monitor = new LockMonitor(this.platform.appLifecycle, this.settings, (reason) => {
-      stopWatching?.();
-      const session = this.mountedSession.getState();
-      if (session?.monitor === monitor) this.handleLock(session, reason);
-    });
-    const onFault = (fault: DriveFault): void =>
-      fault === 'readOnly' ? isDriveReadOnly.setState(true) : monitor.dispatchEvent(fault);
-    const stopWatching = source.location && watchLocation(this.platform, source.location, onFault);
+    const { monitor, isDriveReadOnly, onFault } = this.startMonitoring(source);
     const endActivity = monitor.beginActivity();
 
     await this.queue.add(async () => {
@@ -143,6 +137,20 @@ export class SessionController {
     });
   }
 
+  /** Separate from `openVault`, whose scope holds the password: these closures last a session. */
+  private startMonitoring(source: VaultSource): Monitoring {
+    const isDriveReadOnly = createStore(false);
+    const monitor = new LockMonitor(this.platform.appLifecycle, this.settings, (reason) => {
+      stopWatching?.();
+      const session = this.mountedSession.getState();
+      if (session?.monitor === monitor) this.handleLock(session, reason);
+    });
+    const onFault = (fault: DriveFault): void =>
+      fault === 'readOnly' ? isDriveReadOnly.setState(true) : monitor.dispatchEvent(fault);
+    const stopWatching = source.location && watchLocation(this.platform, source.location, onFault);
+    return { monitor, isDriveReadOnly, onFault };
+  }
+
   private handleLock(session: UnlockedSession, reason: LockReason): void {
     const { source } = session;
     const state = reason === 'driveRemoved' ? reason : 'checking';
@@ -167,7 +175,7 @@ export class SessionController {
   private async showStatus(source: VaultSource): Promise<void> {
     const status = await this.opener.inspectSource(source);
     if (status.state === 'ready') {
-      const fingerprint = await this.fingerprint.checkState(status.vaultId, status.passwordId);
+      const fingerprint = await this.fingerprint.checkState(source, status);
       if (!this.isShowing(source)) return;
       this.setPhase({ name: 'locked', source, status: { ...status, fingerprint } });
       await this.rememberSource(source);

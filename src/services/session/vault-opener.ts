@@ -18,7 +18,7 @@ export type OpenRequest =
   | { readonly method: 'password'; readonly password: string }
   | { readonly method: 'fingerprint' };
 
-interface OpenObservers {
+export interface OpenObservers {
   readonly monitor: LockMonitor;
   readonly onFault: (fault: DriveFault) => void;
 }
@@ -64,7 +64,7 @@ export class VaultOpener {
     if (request.method === 'password') {
       return this.unlockVault(observedStatus, { password: request.password });
     }
-    if ((await this.fingerprint.checkState(status.vaultId, status.passwordId)) !== 'enabled') {
+    if ((await this.fingerprint.checkState(source, status)) !== 'enabled') {
       throw new UserFacingError(FINGERPRINT_INVALIDATED_MESSAGE);
     }
     return this.fingerprint.unlockVault(status.vaultId, monitor, (masterKey) =>
