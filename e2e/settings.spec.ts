@@ -21,7 +21,7 @@ test('Settings shows the defaults, storage and About, and switches the vault', a
   await expect(page.getByText('58.4 GB')).toBeVisible();
   await expect(page.getByText(/^\d+(\.\d)? kB$/)).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Erase after failed attempts' })).not.toBeChecked();
-  await expect(page.getByRole('switch', { name: 'Fingerprint unlock' })).toBeDisabled();
+  await expect(page.getByText('Add a fingerprint to this phone first.')).toBeVisible();
   await captureScreen(page, 'settings');
 
   await page.getByRole('button', { name: 'Auto-lock, 5 minutes' }).click();

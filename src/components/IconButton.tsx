@@ -4,7 +4,7 @@ import type { Tone } from './tone';
 import { Touchable } from './Touchable';
 
 const VARIANT_CLASSES = {
-  filled: 'bg-fill',
+  filled: 'border border-border bg-surface',
   plain: '',
   floating: 'border border-floating-border bg-floating',
   accent: 'bg-accent',

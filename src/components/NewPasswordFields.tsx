@@ -52,13 +52,13 @@ export function NewPasswordFields({
           ref={ref}
           label={label}
           value={value.password}
-          errorMessage={errors?.password}
+          isInvalid={Boolean(errors?.password)}
           onChangeText={(password) => onChange({ ...value, password })}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => confirmationRef.current?.focus()}
         />
-        <StrengthMeter password={value.password} />
+        <StrengthMeter password={value.password} errorMessage={errors?.password} />
       </View>
       <PasswordField
         ref={confirmationRef}

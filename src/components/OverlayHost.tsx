@@ -6,14 +6,14 @@ import { useStore } from '../hooks/use-store';
 import { ColorSchemeContext } from '../hooks/use-theme-colors';
 import type { ColorScheme } from '../theme';
 import { PassThroughView } from './PassThroughView';
-import { SheetFrame } from './sheets/SheetFrame';
+import { SheetStack } from './sheets/SheetStack';
 import { ThemeScope } from './ThemeScope';
 import { Toast } from './Toast';
 
 interface OverlayHostProps {
   /** Progress cards, stacked below the toast. */
   readonly cards?: ReactNode;
-  /** Overrides the scheme of the toast and cards, over an always-dark screen. */
+  /** Overrides the scheme of the overlays, over an always-dark screen. */
   readonly colorScheme?: ColorScheme;
   readonly children: ReactNode;
 }
@@ -22,34 +22,43 @@ interface OverlayHostProps {
 export function OverlayHost({ cards, colorScheme, children }: OverlayHostProps): ReactElement {
   const [overlays] = useState(createOverlays);
   const inheritedScheme = useContext(ColorSchemeContext);
-  const sheets = [...useStore(overlays.sheets)];
+  const sheets = useStore(overlays.sheets);
   const clearances = useStore(overlays.bottomClearances).values();
   const bottom = Math.max(useSafeAreaInsets().bottom, ...clearances) + 12;
 
-  useEffect(
-    () => () => overlays.sheets.getState().forEach((sheet) => sheet.onDismiss()),
-    [overlays],
-  );
+  useEffect(() => {
+    overlays.isDiscarded.setState(false);
+    return () => {
+      overlays.isDiscarded.setState(true);
+      overlays.sheets.getState().forEach((sheet) => sheet.onDismiss());
+    };
+  }, [overlays]);
 
   return (
     <OverlaysContext value={overlays}>
-      <View className="flex-1 overflow-hidden">
-        <View collapsable={false} aria-hidden={sheets.length > 0} className="flex-1">
+      <View className="flex-1 overflow-hidden web:overflow-clip">
+        <View collapsable={false} aria-hidden={sheets.size > 0} className="flex-1">
           {children}
-          <PassThroughView className="absolute inset-x-3" style={{ bottom }}>
-            <ThemeScope
-              colorScheme={colorScheme ?? inheritedScheme}
-              className="gap-2"
-              isPassThrough
-            >
-              <Toast />
-              {cards}
-            </ThemeScope>
-          </PassThroughView>
         </View>
-        {sheets.map(([key, entry], sheetIndex) => (
-          <SheetFrame key={key} entry={entry} isCovered={sheetIndex < sheets.length - 1} />
-        ))}
+        <ThemeScope
+          colorScheme={colorScheme ?? inheritedScheme}
+          className="absolute inset-0"
+          isPassThrough
+        >
+          <PassThroughView
+            aria-hidden={sheets.size > 0}
+            className="absolute inset-x-3"
+            style={{ bottom }}
+          >
+            <Toast />
+            <View
+              onLayout={(event) => overlays.cardsHeight.setState(event.nativeEvent.layout.height)}
+            >
+              {cards}
+            </View>
+          </PassThroughView>
+          <SheetStack entries={sheets} />
+        </ThemeScope>
       </View>
     </OverlaysContext>
   );

@@ -27,7 +27,7 @@ export function ProgressCard({
   onOpenDetails,
 }: ProgressCardProps): ReactElement {
   return (
-    <FloatingSurface role="group" aria-label={title} className="gap-2 px-4.5 pb-3.5 pt-2.5">
+    <FloatingSurface role="group" aria-label={title} className="mt-2 gap-2 px-4.5 pb-3.5 pt-2.5">
       <View className="min-h-11 justify-center pr-12">
         <Text variant="secondary" isBold numberOfLines={1}>
           {isCancelling ? 'Cancelling' : title}

@@ -3,6 +3,8 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/use-bottom-clearance';
+import { useOverlays } from '../hooks/use-overlays';
+import { useStore } from '../hooks/use-store';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,6 +35,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const cardsHeight = useStore(useOverlays().cardsHeight);
   const navigation = useContext(NavigationContext);
   const handleBack = onBack === undefined && navigation ? () => navigation.goBack() : onBack;
 
@@ -65,7 +68,7 @@ export function Screen({
         >
           <View
             className={`grow pt-2 ${layout === 'form' ? 'gap-4.5 px-6' : 'gap-6 px-4'}`}
-            style={{ paddingBottom: 24 + (footer ? 0 : insets.bottom) }}
+            style={{ paddingBottom: 24 + cardsHeight + (footer ? 0 : insets.bottom) }}
           >
             {children}
           </View>

@@ -1,7 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
-import { setOverlayEntry, useOverlays, type SheetEntry } from '../hooks/use-overlays';
-import { ColorSchemeContext } from '../hooks/use-theme-colors';
+import { useContext, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import {
+  createSheetKey,
+  setOverlayEntry,
+  useOverlays,
+  type SheetEntry,
+} from '../hooks/use-overlays';
 
 interface SheetProps extends Pick<SheetEntry, 'title' | 'heightFraction'> {
   readonly isOpen: boolean;
@@ -15,16 +19,17 @@ interface SheetProps extends Pick<SheetEntry, 'title' | 'heightFraction'> {
  */
 export function Sheet({ isOpen, onClose, children, ...options }: SheetProps): null {
   const { sheets } = useOverlays();
-  const colorScheme = useContext(ColorSchemeContext);
   const navigation = useContext(NavigationContext);
-  const key = useId();
+  const key = useMemo(() => (isOpen ? createSheetKey() : null), [isOpen]);
 
   useLayoutEffect(() => {
+    if (key === null) return;
     const content = <NavigationContext value={navigation}>{children}</NavigationContext>;
-    const entry = { ...options, colorScheme, content, onDismiss: onClose };
-    setOverlayEntry<SheetEntry>(sheets, key, isOpen ? entry : null);
+    setOverlayEntry<SheetEntry>(sheets, key, { ...options, content, onDismiss: onClose });
   });
-  useLayoutEffect(() => () => setOverlayEntry(sheets, key, null), [key, sheets]);
+  useLayoutEffect(() => {
+    if (key !== null) return () => setOverlayEntry(sheets, key, null);
+  }, [key, sheets]);
 
   return null;
 }

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MIN_PASSWORD_LENGTH } from '../lib/vault/password';
 import { estimatePasswordScore } from '../services/password-strength';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 const DEBOUNCE_MS = 150;
@@ -14,7 +15,13 @@ const LEVELS = [
   { label: 'Strong', tone: 'success', fillClass: 'bg-success' },
 ] as const;
 
-export function StrengthMeter({ password }: { readonly password: string }): ReactElement {
+interface StrengthMeterProps {
+  readonly password: string;
+  /** Replaces the hint about the minimum length. */
+  readonly errorMessage?: string;
+}
+
+export function StrengthMeter({ password, errorMessage }: StrengthMeterProps): ReactElement {
   const [lastScore, setLastScore] = useState(-1);
 
   useEffect(() => {
@@ -44,11 +51,16 @@ export function StrengthMeter({ password }: { readonly password: string }): Reac
         ))}
       </View>
       <View aria-live="polite" className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="caption" tone="secondary">
-          {`At least ${MIN_PASSWORD_LENGTH} characters`}
-        </Text>
+        {errorMessage ? (
+          <FieldError message={errorMessage} />
+        ) : (
+          <Text
+            variant="footnote"
+            tone="secondary"
+          >{`At least ${MIN_PASSWORD_LENGTH} characters`}</Text>
+        )}
         {level && (
-          <Text variant="caption" tone={level.tone} isBold>
+          <Text variant="footnote" tone={level.tone} isBold>
             {`Strength: ${level.label}`}
           </Text>
         )}

@@ -34,6 +34,8 @@ export function Text({
   const fontClass = isMono ? 'font-mono !font-normal' : isBold ? 'font-semibold' : '';
   return (
     <NativeText
+      // Unlike View, Text does not translate `aria-live` for Android.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       className={`${VARIANT_CLASSES[variant]} ${fontClass} ${className}`}
       style={[{ color }, style]}

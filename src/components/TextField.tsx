@@ -7,6 +7,8 @@ import { Text } from './Text';
 export interface TextFieldProps extends Omit<PrivateTextInputProps, 'onFocus' | 'onBlur'> {
   readonly label: string;
   readonly errorMessage?: string | null;
+  /** For a field whose error is shown by another component. */
+  readonly isInvalid?: boolean;
   /** A control inside the field, after the text. */
   readonly accessory?: ReactNode;
 }
@@ -14,6 +16,7 @@ export interface TextFieldProps extends Omit<PrivateTextInputProps, 'onFocus' | 
 export function TextField({
   label,
   errorMessage,
+  isInvalid = Boolean(errorMessage),
   accessory,
   className = '',
   ...inputProps
@@ -26,7 +29,7 @@ export function TextField({
         {label}
       </Text>
       <View
-        className={`flex-row items-center rounded-control border bg-surface ${errorMessage ? 'border-danger' : focusClass}`}
+        className={`flex-row items-center rounded-control border bg-surface ${isInvalid ? 'border-danger' : focusClass}`}
       >
         <PrivateTextInput
           {...inputProps}

@@ -1,12 +1,10 @@
 import { createContext, type ReactNode } from 'react';
 import { createStore, type Store } from '../services/store';
-import type { ColorScheme } from '../theme';
 import { useRequiredContext } from './use-required-context';
 
 export interface SheetEntry {
   readonly title: string;
   readonly content: ReactNode;
-  readonly colorScheme: ColorScheme;
   /** A fixed height for content that scrolls by itself; otherwise the sheet fits its content. */
   readonly heightFraction?: number;
   /** Called when the user closes the sheet. */
@@ -30,6 +28,9 @@ export interface Overlays {
   readonly toast: Store<ToastEntry | null>;
   /** Heights, from the bottom edge, of the controls that toasts and cards stay above. */
   readonly bottomClearances: Store<ReadonlyMap<string, number>>;
+  /** Scrolling content adds this much padding, so that its end can pass the progress cards. */
+  readonly cardsHeight: Store<number>;
+  readonly isDiscarded: Store<boolean>;
 }
 
 export function createOverlays(): Overlays {
@@ -37,7 +38,16 @@ export function createOverlays(): Overlays {
     sheets: createStore<ReadonlyMap<string, SheetEntry>>(new Map()),
     toast: createStore<ToastEntry | null>(null),
     bottomClearances: createStore<ReadonlyMap<string, number>>(new Map()),
+    cardsHeight: createStore(0),
+    isDiscarded: createStore(false),
   };
+}
+
+let sheetCount = 0;
+
+/** Each opening has its own key, because the previous frame may still be sliding out. */
+export function createSheetKey(): string {
+  return `sheet-${++sheetCount}`;
 }
 
 /** A `value` of null removes the entry. */

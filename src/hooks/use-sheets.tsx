@@ -1,9 +1,8 @@
-import { useContext, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ActionList, type SheetAction } from '../components/sheets/ActionList';
 import { Confirmation, type ConfirmationOptions } from '../components/sheets/Confirmation';
 import { TextPrompt, type TextPromptOptions } from '../components/sheets/TextPrompt';
-import { setOverlayEntry, useOverlays, type SheetEntry } from './use-overlays';
-import { ColorSchemeContext } from './use-theme-colors';
+import { createSheetKey, setOverlayEntry, useOverlays, type SheetEntry } from './use-overlays';
 
 type SheetOptions = Pick<SheetEntry, 'title' | 'heightFraction'>;
 
@@ -22,18 +21,16 @@ export interface Sheets {
   readonly promptText: (options: SheetOptions & TextPromptOptions) => Promise<string | null>;
 }
 
-let sheetCount = 0;
-
 export function useSheets(): Sheets {
-  const { sheets } = useOverlays();
-  const colorScheme = useContext(ColorSchemeContext);
+  const { sheets, isDiscarded } = useOverlays();
 
   return useMemo(() => {
     function showSheet<Result>(
       { title, heightFraction }: SheetOptions,
       renderContent: (closeSheet: (result: Result | null) => void) => ReactNode,
     ): Promise<Result | null> {
-      const key = `sheet-${++sheetCount}`;
+      if (isDiscarded.getState()) return Promise.resolve(null);
+      const key = createSheetKey();
       return new Promise((resolve) => {
         function closeSheet(result: Result | null): void {
           setOverlayEntry(sheets, key, null);
@@ -42,7 +39,6 @@ export function useSheets(): Sheets {
         setOverlayEntry(sheets, key, {
           title,
           heightFraction,
-          colorScheme,
           content: renderContent(closeSheet),
           onDismiss: () => closeSheet(null),
         });
@@ -64,5 +60,5 @@ export function useSheets(): Sheets {
           <TextPrompt {...options} onClose={closeSheet} />
         )),
     };
-  }, [colorScheme, sheets]);
+  }, [isDiscarded, sheets]);
 }

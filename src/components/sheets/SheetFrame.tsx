@@ -2,16 +2,17 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/use-back-button';
 import type { SheetEntry } from '../../hooks/use-overlays';
 import { Text } from '../Text';
-import { ThemeScope } from '../ThemeScope';
 
-const ANIMATION = { duration: 200 };
+export const SHEET_ANIMATION = { duration: 200 };
+
+const styles = StyleSheet.create({ closing: { pointerEvents: 'none' } });
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={style} className="rounded-t-sheet bg-surface" />;
@@ -26,63 +27,84 @@ function SheetHandle(): ReactElement {
 }
 
 interface SheetFrameProps {
-  readonly entry: SheetEntry;
-  readonly isCovered: boolean;
+  /** Null while the sheet slides out. */
+  readonly entry: SheetEntry | null;
+  readonly isTopmost: boolean;
 }
 
 /** Drawn in the app's own window: a `Modal` would be outside FLAG_SECURE and the lock cover. */
-export function SheetFrame({ entry, isCovered }: SheetFrameProps): ReactElement {
-  const { title, content, colorScheme, heightFraction, onDismiss } = entry;
+export function SheetFrame({ entry, isTopmost }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [snapPoints] = useState(() =>
+    entry?.heightFraction ? [`${entry.heightFraction * 100}%`] : undefined,
+  );
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.value + 1 }));
-  const snapPoints = useMemo(
-    () => (heightFraction === undefined ? undefined : [`${heightFraction * 100}%`]),
-    [heightFraction],
-  );
-  useBackButton(onDismiss);
+  const isClosing = entry === null;
+  const dismissSheet = (): void => entry?.onDismiss();
+  useBackButton(isTopmost ? dismissSheet : null);
 
-  const body = (
-    <View className={snapPoints ? 'flex-1' : ''} style={{ paddingBottom: insets.bottom + 12 }}>
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.close();
+  }, [isClosing]);
+
+  const body = entry ? (
+    <View
+      onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+      className={snapPoints ? 'flex-1' : ''}
+      style={{
+        paddingBottom: insets.bottom + 12,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
       <Text role="heading" variant="heading" numberOfLines={3} className="px-6 py-2">
-        {title}
+        {entry.title}
       </Text>
-      {content}
+      {entry.content}
     </View>
+  ) : (
+    <View key="closing" style={{ height: bodyHeight }} />
   );
 
   return (
-    <ThemeScope
-      colorScheme={colorScheme}
+    <View
+      collapsable={false}
       role="dialog"
       aria-modal
-      aria-label={title}
-      aria-hidden={isCovered}
-      className="absolute inset-0"
+      aria-label={entry?.title}
+      aria-hidden={!isTopmost}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
           role="button"
           aria-label="Dismiss"
-          onPress={onDismiss}
+          onPress={dismissSheet}
           className="flex-1 bg-scrim"
         />
       </Animated.View>
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         animatedIndex={animatedIndex}
-        animationConfigs={ANIMATION}
+        animationConfigs={SHEET_ANIMATION}
         android_keyboardInputMode="adjustResize"
         backgroundComponent={SheetBackground}
+        // Does not clip: a browser scrolls a clipping container to a field that is sliding in.
+        detached
+        enableOverDrag={false}
         handleComponent={SheetHandle}
         enableContentPanningGesture={!snapPoints}
         enableDynamicSizing={!snapPoints}
         enablePanDownToClose
         snapPoints={snapPoints}
         topInset={insets.top + 24}
-        onClose={onDismiss}
+        onClose={dismissSheet}
       >
         {snapPoints ? (
           body
@@ -90,6 +112,6 @@ export function SheetFrame({ entry, isCovered }: SheetFrameProps): ReactElement 
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">{body}</BottomSheetScrollView>
         )}
       </BottomSheet>
-    </ThemeScope>
+    </View>
   );
 }

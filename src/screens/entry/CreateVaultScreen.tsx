@@ -28,6 +28,7 @@ function getNameError(text: string): string | null {
 
 export function CreateVaultScreen({ source }: { readonly source: VaultSource }): ReactElement {
   const controller = useSessionController();
+  const nameRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
   const [nameText, setNameText] = useState('');
   const [newPassword, setNewPassword] = useState(EMPTY_NEW_PASSWORD);
@@ -43,6 +44,8 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
 
   function submitForm(): void {
     setAreErrorsShown(true);
+    // On a small screen, this field's error is out of view.
+    if (nameError) nameRef.current?.focus();
     if (nameError || !isNewPasswordValid(newPassword) || !isAcknowledged) return;
     Keyboard.dismiss();
     const name = normalizeName(nameText, MAX_VAULT_NAME_LENGTH);
@@ -56,6 +59,7 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
         <Notice icon="smartphone" message={PHONE_STORAGE_WARNING} />
       )}
       <TextField
+        ref={nameRef}
         label="Vault name"
         value={nameText}
         errorMessage={areErrorsShown ? nameError : null}

@@ -41,7 +41,9 @@ export function LocationPickerScreen({ notice }: { readonly notice: string | nul
           <Text role="heading" variant="title" className="mt-3">
             Keepstick
           </Text>
-          <Text tone="secondary">Private photos and papers on your own USB drive.</Text>
+          <Text tone="secondary" className="max-w-64">
+            Private photos and papers on your own USB drive.
+          </Text>
         </View>
         <View className="gap-3">
           {FACTS.map(([icon, sentence]) => (

@@ -26,7 +26,7 @@ function UnavailableVault({ status }: UnavailableVaultProps): ReactElement {
   return (
     <View className="items-center gap-3 rounded-card border border-border bg-surface px-6 pb-2 pt-6">
       <Icon name={isRemoved ? 'hard-drive' : 'alert-triangle'} size={32} tone="accent" />
-      <Text role="alert" aria-live="polite" className="text-center">
+      <Text role="alert" aria-live="polite" className="max-w-56 text-center">
         {isRemoved ? STORAGE_ERROR_MESSAGES.driveRemoved : getErrorMessage(status.error)}
       </Text>
       <Button

@@ -31,8 +31,10 @@ export function useChooseLocation(): LocationChooser {
     const source = createLocationSource(volumeMonitor, location);
     const status = await controller.inspectSource(source);
     const warning = location.kind === 'phone' ? ` ${PHONE_STORAGE_WARNING}` : '';
-    if (status.state === 'failed') throw status.error;
-    if (status.state === 'ready') {
+    if (status.state === 'failed') {
+      // Unlock explains the failure, and offers a repair where one exists.
+      await controller.openSource(source);
+    } else if (status.state === 'ready') {
       const isConfirmed = await confirmAction({
         title: 'Vault found',
         message: `${source.label} holds a vault.${warning}`,

@@ -58,7 +58,7 @@ export function RootView(): ReactElement {
         </View>
       )}
       {isCovered && (
-        <View className="absolute inset-0 bg-background">
+        <View testID="lock-cover" className="absolute inset-0 bg-background">
           <OverlayHost key={phase.name}>
             <EntryScreen phase={phase} />
           </OverlayHost>

@@ -20,7 +20,7 @@ const FACTS_BY_SECTION: Readonly<Record<string, readonly Fact[]>> = {
     [
       'folder',
       'Only the files you choose',
-      'It reads only the folders and files that you pick or share. Access to photo locations keeps them in your imported copies.',
+      'It reads only the folders and files that you pick or share. It asks for photo location access only so that imported photos keep their location.',
     ],
     [
       'camera',

@@ -72,7 +72,7 @@ export function ChangePasswordScreen({
         areErrorsShown={areErrorsShown}
         onSubmit={submitForm}
       />
-      <Notice message="Existing backups keep the old password. Fingerprint unlock is turned off. A lost password cannot be recovered." />
+      <Notice message="Existing backups keep the old password. Fingerprint unlock will be turned off. A lost password cannot be recovered." />
       {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
       <Button label="Change password" isBusy={isRunning} onPress={submitForm} />
     </Screen>

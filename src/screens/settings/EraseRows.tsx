@@ -74,7 +74,7 @@ export function EraseRows({ isDisabled }: { readonly isDisabled: boolean }): Rea
     ));
     if (nextThreshold === null || nextThreshold === threshold) return;
     const title = `Erase after ${nextThreshold} failed attempts`;
-    if (await confirmPassword(title, 'Enter the vault’s password to turn this on.')) {
+    if (await confirmPassword(title, 'Enter the vault’s password to confirm.')) {
       await saveThreshold(nextThreshold);
     }
   }

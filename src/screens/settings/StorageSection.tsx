@@ -5,7 +5,6 @@ import { useIsScreenActive } from '../../hooks/use-is-screen-active';
 import { useLoadState } from '../../hooks/use-load-state';
 import { useSession } from '../../hooks/use-session';
 import { useSessionController } from '../../hooks/use-session-controller';
-import { useVaultIndex } from '../../hooks/use-vault-index';
 import { formatBytes } from '../../lib/text/format';
 import type { Item } from '../../lib/vault/entities';
 
@@ -18,11 +17,11 @@ function getUsedBytes(items: readonly Item[]): number {
 export function StorageSection(): ReactElement {
   const { vault, source } = useSession();
   const controller = useSessionController();
-  const items = useVaultIndex((index) => index.items);
   const loadState = useLoadState();
   const isScreenActive = useIsScreenActive();
   const [usage, setUsage] = useState({ usedText: '…', freeText: '…' });
 
+  // Measured when the screen is shown, since a pass over every item is too slow for each commit.
   useEffect(() => {
     if (!isScreenActive || loadState === 'loading') return;
     let isCurrent = true;
@@ -32,14 +31,15 @@ export function StorageSection(): ReactElement {
       .then((freeBytes) => {
         if (!isCurrent) return;
         setUsage({
-          usedText: loadState === 'loaded' ? formatBytes(getUsedBytes(items)) : 'Unknown',
+          usedText:
+            loadState === 'loaded' ? formatBytes(getUsedBytes(vault.getIndex().items)) : 'Unknown',
           freeText: freeBytes === null ? 'Unknown' : formatBytes(freeBytes),
         });
       });
     return () => {
       isCurrent = false;
     };
-  }, [isScreenActive, items, loadState, vault]);
+  }, [isScreenActive, loadState, vault]);
 
   return (
     <Section title="Storage" footer="Used space includes items in Recently deleted.">
