@@ -9,6 +9,7 @@ import { isMediaUri } from './browser-media-uri-provider';
 import { createCanvasContext, encodeCanvasJpeg } from './canvas';
 import { loadPdf, renderPdfPage } from './pdf-document';
 import { readBlob } from './read-blob';
+import { createUprightBitmap } from './upright-bitmap';
 
 const VIDEO_FRAME_TIME_SEC = 0.1;
 const VIDEO_TIMEOUT_MS = 20_000;
@@ -34,7 +35,7 @@ async function readSource(source: MediaSource): Promise<Blob> {
 }
 
 async function decodePhoto(source: MediaSource, maxPixelCount: number): Promise<DecodedImage> {
-  const bitmap = await createImageBitmap(await readSource(source));
+  const bitmap = await createUprightBitmap(await readSource(source));
   try {
     return readPixels(bitmap, bitmap, maxPixelCount);
   } finally {
