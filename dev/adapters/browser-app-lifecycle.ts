@@ -6,8 +6,11 @@ function isInForeground(state: DeviceState): boolean {
 }
 
 export function createBrowserAppLifecycle(): AppLifecycle {
-  document.addEventListener('visibilitychange', () => {
-    updateDevice({ isInBackground: document.hidden });
+  const reportVisibility = (): void => updateDevice({ isInBackground: document.hidden });
+  document.addEventListener('visibilitychange', reportVisibility);
+  // A reload stands in for a killed process, which gets no chance to clean up.
+  window.addEventListener('beforeunload', () => {
+    document.removeEventListener('visibilitychange', reportVisibility);
   });
   return {
     subscribe: (listener) =>
