@@ -2,11 +2,12 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
+const environment: Partial<Record<string, string>> = process.env;
+
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 function findChromium(): string {
-  const searchPath = String(process.env.PATH);
-  const executablePath = searchPath
+  const executablePath = (environment.PATH ?? '')
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
@@ -15,19 +16,19 @@ function findChromium(): string {
 }
 
 // Workers load this file again, with the main process's environment.
-process.env.E2E_RUN_ID ??= String(process.pid);
+environment.E2E_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   testDir: 'e2e',
-  outputDir: `test-results/${process.env.E2E_RUN_ID}`,
+  outputDir: `test-results/${environment.E2E_RUN_ID}`,
   fullyParallel: true,
   workers: 2,
-  forbidOnly: Boolean(process.env.CI),
+  forbidOnly: Boolean(environment.CI),
   reporter: 'list',
-  timeout: process.env.SCREENSHOT_DIR ? 240_000 : 90_000,
+  timeout: environment.SCREENSHOT_DIR ? 240_000 : 90_000,
   expect: { timeout: 15_000 },
   // Playwright stores the named group in E2E_BASE_URL.
-  webServer: process.env.E2E_BASE_URL
+  webServer: environment.E2E_BASE_URL
     ? undefined
     : {
         command: 'node --import tsx dev/scripts/serve-export.ts',
@@ -36,14 +37,14 @@ export default defineConfig({
         gracefulShutdown: { signal: 'SIGTERM', timeout: 5_000 },
       },
   use: {
-    baseURL: process.env.E2E_BASE_URL,
+    baseURL: environment.E2E_BASE_URL,
     viewport: { width: 412, height: 915 },
     locale: 'en-GB',
     permissions: ['camera', 'microphone'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      executablePath: environment.CHROMIUM_PATH ?? findChromium(),
       args: [
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',

@@ -32,6 +32,8 @@ export async function prepareAssets(): Promise<void> {
     entryPoints: ['dev/workers/*-worker.ts'],
     outdir: path.join(VENDOR_DIRECTORY, 'workers'),
     bundle: true,
+    // For face-api's Node environment.
+    define: { global: 'globalThis' },
     logLevel: 'error',
   });
 }

@@ -112,4 +112,8 @@ const api = {
 
 export type StorageWorkerApi = typeof api;
 
+// Deletes what a previous page load left open. The directory is usually absent.
+void queue.add(async () =>
+  Promise.allSettled([(await rootPromise).removeEntry(UNLINKED_DIRECTORY, { recursive: true })]),
+);
 expose(api);

@@ -16,7 +16,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   page: async ({ page, context }, provide) => {
     // An unconnected route keeps Metro from reloading the page when a source file changes.
-    await page.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
+    await context.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     await provide(page);

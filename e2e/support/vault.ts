@@ -43,10 +43,15 @@ export async function waitForGallery(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: 'Lock vault', exact: true })).toBeVisible();
 }
 
-/** From the Location picker to the Gallery of a new vault on USB drive A. */
-export async function createVault(
+interface NewVaultOptions {
+  name?: string;
+  password?: string;
+}
+
+/** From the Location picker, submits Create Vault for USB drive A. */
+export async function submitNewVault(
   page: Page,
-  { name = VAULT_NAME, password = PASSWORD } = {},
+  { name = VAULT_NAME, password = PASSWORD }: NewVaultOptions = {},
 ): Promise<void> {
   // A quarter of the key derivation time.
   await connectDevice(page).updateDevice({ isLowRam: true });
@@ -58,6 +63,10 @@ export async function createVault(
   await page.getByLabel('Confirm password', { exact: true }).fill(password);
   await page.getByRole('checkbox', { name: /^I understand/ }).click();
   await page.getByRole('button', { name: 'Create vault' }).click();
+}
+
+export async function createVault(page: Page, options?: NewVaultOptions): Promise<void> {
+  await submitNewVault(page, options);
   await waitForGallery(page);
 }
 

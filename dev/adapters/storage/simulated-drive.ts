@@ -65,8 +65,13 @@ export function createSimulatedDrive(volumeId: VolumeId): VaultStorage {
     }
   }
 
-  function guardFile(file: WritableFile): WritableFile {
+  async function openGuardedFile(
+    mode: AccessMode,
+    openFile: () => Promise<WritableFile>,
+  ): Promise<WritableFile> {
     const { unplugCount } = getDrive();
+    assertAccess(mode, unplugCount);
+    const file = await openFile();
     let currentSizeBytes = file.sizeBytes;
     const resizeFile = (sizeBytes: number): void => {
       allocateSpace(sizeBytes - currentSizeBytes);
@@ -98,17 +103,17 @@ export function createSimulatedDrive(volumeId: VolumeId): VaultStorage {
     };
   }
 
-  const openFile = (mode: AccessMode, path: string): Promise<WritableFile> =>
-    runWithAccess(mode, async () => guardFile(await storage.openFile(path)));
   const getFileSize = async (path: string): Promise<number> =>
     runAndClose(await storage.readFile(path), (file) => Promise.resolve(file.sizeBytes));
 
   return {
     listFiles: (path) => runWithAccess('read', () => storage.listFiles(path)),
-    readFile: async (path) => ({ ...(await openFile('read', path)), isCacheBypassed: false }),
-    openFile: (path) => openFile('write', path),
-    writeTempFile: (path) =>
-      runWithAccess('write', async () => guardFile(await storage.writeTempFile(path))),
+    readFile: async (path) => ({
+      ...(await openGuardedFile('read', () => storage.openFile(path))),
+      isCacheBypassed: false,
+    }),
+    openFile: (path) => openGuardedFile('write', () => storage.openFile(path)),
+    writeTempFile: (path) => openGuardedFile('write', () => storage.writeTempFile(path)),
     renameFile: (path, newName) => runWithAccess('write', () => storage.renameFile(path, newName)),
     deleteFile: (path) =>
       runWithAccess('write', async () => {
