@@ -147,6 +147,12 @@ export class IndexStore {
     });
   }
 
+  /** Releases the names of a locked vault that something may still reference. */
+  discardIndex(): void {
+    this.listeners.clear();
+    this.setIndex({ index: createEmptyIndex(''), itemsById: new Map() }, 'failed');
+  }
+
   private takeSnapshot(): Snapshot {
     return createSnapshot(this.index, this.context.limits);
   }

@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+import { captureScreen } from './support/capture-screen';
+import { createJpeg } from './support/files';
+import { openSettings } from './support/settings';
+import { expect, test } from './support/test';
+import { readVaultIndex, seedVault, unlockVault } from './support/vault';
+
+const NAMES = ['Beach.jpg', 'Garden.jpg', 'Passport.jpg'];
+
+async function seedPhotos(page: Page) {
+  const photos = await Promise.all(NAMES.map((name) => createJpeg(name)));
+  await seedVault(page, { files: photos.map((photo) => ({ ...photo, folderPath: ['Summer'] })) });
+}
+
+test('the full check names a damaged item, and offers to delete an unreadable file', async ({
+  page,
+  device,
+}) => {
+  await seedPhotos(page);
+  const { blobId } = (await readVaultIndex(page)).items.find(({ name }) => name === 'Garden.jpg');
+  const blobPath = `vault/blobs/${blobId}.bin`;
+  const strayPath = 'vault/blobs/00000000-0000-4000-8000-000000000000.bin';
+  await unlockVault(page);
+  await openSettings(page);
+  await page.getByRole('button', { name: /^Check vault/ }).click();
+  await captureScreen(page, 'check-vault');
+  await page.getByRole('button', { name: /^Quick check/ }).click();
+  await expect(page.getByText('No problems found')).toBeVisible();
+  await captureScreen(page, 'check-vault-passed');
+
+  const damagedBytes = (await device.readFile('driveA', blobPath)).map((byte, index) =>
+    index === 99 ? byte ^ 1 : byte,
+  );
+  for (const path of [blobPath, strayPath]) await device.writeFile('driveA', path, damagedBytes);
+  await page.getByRole('button', { name: /^Full check/ }).click();
+  await expect(page.getByText('1 damaged item')).toBeVisible();
+  await expect(page.getByText('Garden.jpg')).toBeVisible();
+  await captureScreen(page, 'check-vault-damaged');
+
+  await page.getByRole('button', { name: 'Delete unreadable files' }).click();
+  await page.getByRole('button', { name: 'Delete 1 file' }).click();
+  await expect(page.getByText(/belong to no item/)).toBeHidden();
+  await expect(device.readFile('driveA', strayPath)).rejects.toThrow();
+  expect(await device.readFile('driveA', blobPath)).toEqual(damagedBytes);
+});
+
+test('Repair restores every item after both index slots are deleted', async ({ page, device }) => {
+  await seedPhotos(page);
+  for (const path of ['vault/index-0', 'vault/index-1']) await device.deleteFile('driveA', path);
+  await unlockVault(page);
+  await expect(page.getByText('Your vault is empty')).toBeHidden();
+  await page.getByRole('button', { name: /^Check vault|^Repair/ }).click();
+  await expect(page.getByText(/Your files are still on the drive. Repair/)).toBeVisible();
+  await captureScreen(page, 'check-vault-index-lost');
+  await page.getByRole('button', { name: 'Repair', exact: true }).click();
+  await expect(page.getByText(/^Rebuilt the list with 3 items/)).toBeVisible();
+  await captureScreen(page, 'check-vault-repaired');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(3);
+});
