@@ -5,7 +5,7 @@ import type {
 import type { AppLifecycle } from '../../ports/app-lifecycle';
 import { StorageError } from '../../ports/storage-error';
 import type { AccessState } from '../../ports/volume-monitor';
-import { getVolumeId, isPrivateUri, isVolumeUri } from './document-uri';
+import { getVolumeId, isPrivateUri, isRemovableUri } from './document-uri';
 
 /** Calls fail as soon as a drive is pulled, a moment before Android reports the removal. */
 const VOLUME_STATE_DELAY_MS = 300;
@@ -28,8 +28,7 @@ async function queryAccessState(native: VaultNative, uri: string): Promise<Acces
   if (volume && !volume.isMounted) return 'driveRemoved';
   if (!access.isGranted) return 'accessRevoked';
   if (access.isPresent) return access.canCreate && !volume?.isReadOnly ? 'writable' : 'readOnly';
-  const isBuiltInVolume = isVolumeUri(uri) && volumeId === null;
-  return volume || isBuiltInVolume ? null : 'driveRemoved';
+  return volume || !isRemovableUri(uri) ? null : 'driveRemoved';
 }
 
 /** A granted directory that was deleted or renamed counts as `accessRevoked`. */
@@ -56,7 +55,7 @@ export async function assertAccessible(
  */
 export async function listDocuments(host: StorageHost, uri: string): Promise<DocumentEntry[]> {
   let entries = await host.native.listDirectory(uri);
-  if (entries.length === 0 && !isPrivateUri(uri)) {
+  if (entries.length === 0 && isRemovableUri(uri)) {
     await waitForVolumeState(host);
     entries = await host.native.listDirectory(uri);
   }

@@ -16,6 +16,11 @@ export function getVolumeId(uri: string): string | null {
   return volumeId === undefined || BUILT_IN_VOLUME_IDS.includes(volumeId) ? null : volumeId;
 }
 
+/** True also for an unknown provider, which may be serving a drive. */
+export function isRemovableUri(uri: string): boolean {
+  return isVolumeUri(uri) ? getVolumeId(uri) !== null : !isPrivateUri(uri);
+}
+
 export function getVolumeRootUri(volumeId: string): string {
   return `${VOLUME_PROVIDER}root/${encodeURIComponent(volumeId)}`;
 }
