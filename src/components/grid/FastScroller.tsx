@@ -90,7 +90,13 @@ export function FastScroller(props: FastScrollerProps): ReactElement {
       {isDragging && (
         <View className="absolute inset-y-0 right-20 w-64 items-end justify-center">
           <FloatingSurface shape="capsule" className="px-4 py-2">
-            <Text isBold variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text
+              testID="fast-scroller-label"
+              isBold
+              variant="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
           </FloatingSurface>

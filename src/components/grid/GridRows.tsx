@@ -1,11 +1,11 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { I18nManager, View } from 'react-native';
 import { useStore } from '../../hooks/use-store';
-import { GRID_GAP, type GridLayout } from '../../lib/catalog/grid-layout';
+import { GRID_GAP, type GridLayout, type GridRow } from '../../lib/catalog/grid-layout';
 import type { Item } from '../../lib/vault/entities';
 import type { Grouping } from './groupings';
 import { SectionHeader } from './SectionHeader';
-import { TileRow } from './TileRow';
+import { Tile } from './Tile';
 import type { GridScroll } from './use-grid-scroll';
 import type { ItemSelection } from './use-item-selection';
 
@@ -37,6 +37,41 @@ export function GridRows(props: GridRowsProps): ReactElement {
   const endOffset = startOffset + viewportHeight + rowHeight;
   const overscan = hasOverscan ? Math.min(viewportHeight, MAX_OVERSCAN_ROW_COUNT * rowHeight) : 0;
 
+  // Tiles are siblings, so that one keeps its image when an edit or a pinch moves it to another row.
+  function renderRow(row: GridRow): ReactElement | ReactElement[] {
+    const top = row.top - metrics.topInset;
+    if (row.type === 'header') {
+      return (
+        <SectionHeader
+          key={row.section.key}
+          items={items}
+          section={row.section}
+          grouping={grouping}
+          top={top}
+          selectedIds={selectedIds}
+          onToggleItems={selection.toggleItems}
+        />
+      );
+    }
+    const isVisible = row.top + row.height > startOffset && row.top < endOffset;
+    return items
+      .slice(row.startIndex, row.endIndex)
+      .map((item, columnIndex) => (
+        <Tile
+          key={item.id}
+          item={item}
+          left={columnIndex * (layout.tileWidth + GRID_GAP)}
+          top={top}
+          width={layout.tileWidth}
+          height={rowHeight - GRID_GAP}
+          priority={isVisible ? 'visible' : 'prefetch'}
+          isSelected={selectedIds.size > 0 ? selectedIds.has(item.id) : undefined}
+          onPress={props.onPressItem}
+          onLongPress={props.onLongPressItem}
+        />
+      ));
+  }
+
   return (
     // The gestures' geometry runs from left to right, also in a right-to-left locale.
     <View
@@ -45,32 +80,7 @@ export function GridRows(props: GridRowsProps): ReactElement {
         I18nManager.isRTL && { direction: 'ltr' },
       ]}
     >
-      {layout.getRows(startOffset - overscan, endOffset + overscan).map((row) => {
-        const { section, startIndex, endIndex } = row;
-        const rowProps = { items, selectedIds, top: row.top - metrics.topInset };
-        const isVisible = row.top + row.height > startOffset && row.top < endOffset;
-        return row.type === 'header' ? (
-          <SectionHeader
-            {...rowProps}
-            key={section.key}
-            section={section}
-            grouping={grouping}
-            onToggleItems={selection.toggleItems}
-          />
-        ) : (
-          <TileRow
-            {...rowProps}
-            key={`${section.key}:${startIndex - section.startIndex}`}
-            startIndex={startIndex}
-            endIndex={endIndex}
-            width={layout.tileWidth}
-            height={rowHeight - GRID_GAP}
-            priority={isVisible ? 'visible' : 'prefetch'}
-            onPressItem={props.onPressItem}
-            onLongPressItem={props.onLongPressItem}
-          />
-        );
-      })}
+      {layout.getRows(startOffset - overscan, endOffset + overscan).flatMap(renderRow)}
     </View>
   );
 }

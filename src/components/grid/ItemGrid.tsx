@@ -4,6 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumnCount } from '../../hooks/use-column-count';
 import { useLayoutSize } from '../../hooks/use-layout-size';
+import { useOverlays } from '../../hooks/use-overlays';
+import { useStore } from '../../hooks/use-store';
 import { GridLayout } from '../../lib/catalog/grid-layout';
 import type { Item } from '../../lib/vault/entities';
 import { playHaptic } from '../haptics';
@@ -46,7 +48,8 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
 
   const { width, height: viewportHeight } = viewportSize ?? { width: 0, height: 0 };
   const topInset = Math.round(headerSize?.height ?? 0);
-  const bottomInset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
+  const cardsHeight = useStore(useOverlays().cardsHeight);
+  const bottomInset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE + cardsHeight;
   const layout = useMemo(
     () =>
       new GridLayout(grouping.createSections(items), {

@@ -130,21 +130,29 @@ export function createGridGestures({
     .onUpdate((event) => dragSelection.moveDrag(event))
     .onFinalize(() => dragSelection.endDrag());
 
-  const pinch = { startColumnCount: 0 };
+  const pinch = { startColumnCount: 0, columnCount: 0, center: { x: 0, y: 0 } };
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)
     .simultaneousWithExternalGesture(scrollGesture)
+    // Touches are relative to the view on every platform; the focal point is not, in a browser.
+    .onTouchesDown(({ allTouches: [first, second] }) => {
+      if (first && second)
+        pinch.center = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+    })
     .onStart(() => {
       pinch.startColumnCount = scroll.content.layout.metrics.columnCount;
+      pinch.columnCount = pinch.startColumnCount;
       onChangeIsPinching(true);
     })
-    .onUpdate(({ scale, focalX, focalY }) => {
+    .onUpdate(({ scale }) => {
       const columnCount = getPinchedColumnCount(pinch.startColumnCount, scale);
-      const currentCount = scroll.content.layout.metrics.columnCount;
-      if (columnCount === currentCount) return;
-      if (currentCount === pinch.startColumnCount) scroll.setAnchor(focalX, focalY);
+      if (columnCount === pinch.columnCount) return;
+      if (pinch.columnCount === pinch.startColumnCount)
+        scroll.setAnchor(pinch.center.x, pinch.center.y);
+      pinch.columnCount = columnCount;
       playHaptic('selection');
-      onChangeColumnCount(columnCount);
+      // The touched tile may unmount, which must not happen while its event is being dispatched.
+      requestAnimationFrame(() => onChangeColumnCount(columnCount));
     })
     .onFinalize(() => onChangeIsPinching(false));
 

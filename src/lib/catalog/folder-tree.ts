@@ -1,5 +1,5 @@
 import type { Folder } from '../vault/entities';
-import { groupBy } from './group-by';
+import { groupBy } from '../group-by';
 import { foldText } from './search/fold-text';
 
 /** Number of items directly in each folder. */

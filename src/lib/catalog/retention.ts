@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatUtcDateTime } from '../vault/date-time';
 import type { Item } from '../vault/entities';
-import { groupBy } from './group-by';
+import { groupBy } from '../group-by';
 
 export const RETENTION_DAYS = 30;
 

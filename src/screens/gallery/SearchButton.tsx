@@ -6,7 +6,6 @@ import { useVaultNavigation } from '../../hooks/use-vault-navigation';
 
 export const SEARCH_FIELD_CLASS =
   'mx-4 min-h-11 flex-row items-center gap-2 rounded-full bg-fill pl-4';
-export const SEARCH_PLACEHOLDER = 'Search names, people, dates';
 
 /** Looks like the field of the Search screen, which it opens. */
 export function SearchButton(): ReactElement {
@@ -19,7 +18,7 @@ export function SearchButton(): ReactElement {
     >
       <Icon name="search" size={18} tone="secondary" />
       <Text tone="secondary" numberOfLines={1} className="flex-1 pr-4">
-        {SEARCH_PLACEHOLDER}
+        Search
       </Text>
     </Touchable>
   );

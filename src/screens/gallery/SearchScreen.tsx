@@ -12,14 +12,15 @@ import { useItems } from '../../hooks/use-items';
 import { useLoadState } from '../../hooks/use-load-state';
 import { useSession } from '../../hooks/use-session';
 import { useSheets } from '../../hooks/use-sheets';
+import { useToast } from '../../hooks/use-toast';
 import { formatDateRange } from '../../lib/catalog/calendar-date';
 import type { SearchFilter } from '../../lib/catalog/item-query';
 import type { SearchQuery } from '../../lib/catalog/search/search-criteria';
 import { formatCount } from '../../lib/text/format';
 import { MAX_ITEM_NAME_LENGTH } from '../../lib/vault/entities';
-import { startSearchIndexing } from '../../services/catalog/search-indexing';
+import { getCatalog } from '../../services/catalog/session-catalog';
 import { DateRangeForm } from './DateRangeForm';
-import { SEARCH_FIELD_CLASS, SEARCH_PLACEHOLDER } from './SearchButton';
+import { SEARCH_FIELD_CLASS } from './SearchButton';
 
 const EMPTY_QUERY: SearchQuery = { type: 'search', text: '', filters: [], dateRange: null };
 
@@ -66,16 +67,17 @@ export function SearchScreen(): ReactElement {
   const session = useSession();
   const loadState = useLoadState();
   const { showSheet } = useSheets();
+  const { showError } = useToast();
   const [query, setQuery] = useState(EMPTY_QUERY);
   const deferredQuery = useDeferredValue(query);
   const { text, filters, dateRange } = query;
   const updateQuery = (patch: Partial<SearchQuery>): void =>
     setQuery((currentQuery) => ({ ...currentQuery, ...patch }));
 
-  useEffect(
-    () => (loadState === 'loaded' ? startSearchIndexing(session) : undefined),
-    [loadState, session],
-  );
+  useEffect(() => {
+    if (loadState !== 'loaded') return;
+    getCatalog(session).getSearchIndex().buildBlocks(session.signal).catch(showError);
+  }, [loadState, session, showError]);
 
   function toggleFilter(filter: SearchFilter): void {
     const otherFilters = filters.filter((otherFilter) => otherFilter !== filter);
@@ -106,7 +108,7 @@ export function SearchScreen(): ReactElement {
           autoCapitalize="none"
           enterKeyHint="search"
           maxLength={MAX_ITEM_NAME_LENGTH}
-          placeholder={SEARCH_PLACEHOLDER}
+          placeholder="Name, folder, person or date"
           value={text}
           onChangeText={(nextText) => updateQuery({ text: nextText })}
           className="flex-1 p-0"

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { groupBy } from '../../lib/catalog/group-by';
+import { groupBy } from '../../lib/group-by';
 import { MAX_ITEM_NAME_LENGTH, type Item } from '../../lib/vault/entities';
 import type { ItemPatch } from '../../lib/vault/index/index-change';
 import type { Vault } from '../../lib/vault/vault';

@@ -1,3 +1,4 @@
+import { repeatInSlices } from '../../time-slices';
 import type { Item, VaultIndex } from '../../vault/entities';
 import { getFolderPath } from '../../vault/folder-path';
 import { compareItems, findSortedIndex } from '../../vault/item-order';
@@ -42,13 +43,12 @@ export class SearchIndex {
     this.personTexts = getPersonTexts(this.vaultIndex);
   }
 
-  /** Indexes one block per step. `findItems` indexes whatever remains. */
-  *buildBlocks(): Generator<void> {
-    for (let blockIndex = 0; blockIndex < this.blocks.length; blockIndex++) {
+  /** Indexes between frames, ahead of the first keystroke. `findItems` indexes what remains. */
+  buildBlocks(signal: AbortSignal): Promise<void> {
+    return repeatInSlices(this.blocks.length, signal, (blockIndex) => {
       this.updateNames();
       this.blocks[blockIndex]?.loadText();
-      yield;
-    }
+    });
   }
 
   /** `changedItems` are those that left or entered the list to give `sortedItems`. */

@@ -1,0 +1,134 @@
+import fc from 'fast-check';
+import { FakeCatalogSource } from '../../../../test/fakes/fake-catalog-source';
+import { createItemRecord } from '../../../../test/support/catalog-records';
+import { Catalog } from '../catalog';
+import { foldText } from './fold-text';
+
+function searchIds(items, query) {
+  return new Catalog(new FakeCatalogSource([{ type: 'addItems', items }]))
+    .getSearchIndex()
+    .findItems({ type: 'search', text: '', filters: [], dateRange: null, ...query })
+    .map(({ id }) => id)
+    .sort();
+}
+
+const isMatch = (name, text) => searchIds([createItemRecord(name)], { text }).length === 1;
+
+test.each([
+  ['Caf\u00e9.JPG', 'cafe\u0301.jpg'],
+  ['Cafe\u0301', 'CAFE'],
+  ['cafe', 'café'],
+  ['Straße', 'STRASSE'],
+  ['Łódź', 'lodz'],
+  ['İSTANBUL Işık', 'istanbul isik'],
+  ['Đà Nẵng', 'da nang'],
+  ['ΚΌΣΜΟΣ', 'κος'],
+  ['Ёлка', 'елка'],
+  ['ＩＭＧ１２', 'img12'],
+  ['ｶﾞｲﾄﾞ', 'ガイド'],
+  ['한국'.normalize('NFD'), '한국'],
+  ['京都旅行', '旅'],
+  ['مُحَمَّد', 'محمد'],
+  ['שָׁלוֹם', 'שלום'],
+  ['Anna’s party', "anna's"],
+  ['two\nlines', 'lines two'],
+  ['a (1) [x]+.*\\', '(1) [x]+.*\\'],
+  ['constructor', 'constructor'],
+])('%j is found by %j', (name, text) => {
+  expect(isMatch(name, text)).toBe(true);
+});
+
+test.each([
+  ['कुल', 'कल'],
+  ['ข้าว', 'ขาว'],
+  ['かぎ', 'かき'],
+  ['мой', 'мои'],
+  ['photo', '.*'],
+  ['photo', 'p.oto'],
+  ['beach day', 'beach night'],
+])('%j is not found by %j', (name, text) => {
+  expect(isMatch(name, text)).toBe(false);
+});
+
+test('folding a block at once equals folding each name', () => {
+  const textArbitrary = fc.string({
+    unit: fc.constantFrom(...'aAéΣςßй\u0301\u0306かが😀 .\n'),
+    maxLength: 4,
+  });
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(textArbitrary, { maxLength: 400, size: 'max' }),
+      textArbitrary,
+      (names, text) => {
+        const words = foldText(text).split(/\s+/);
+        const expectedNames = names.filter((name) =>
+          words.every((word) => foldText(name).includes(word)),
+        );
+        expect(
+          searchIds(
+            names.map((name) => createItemRecord(name)),
+            { text },
+          ),
+        ).toEqual(expectedNames.sort());
+      },
+    ),
+    { seed: 1, numRuns: 60 },
+  );
+});
+
+describe('dates', () => {
+  const items = [
+    createItemRecord('a', { name: 'Picnic', capturedAt: '2023-03-14T23:59:59' }),
+    createItemRecord('b', { name: 'Zoo', capturedAt: '2023-03-04T00:00:00' }),
+    createItemRecord('c', { name: 'Zoo', capturedAt: '2023-04-03T00:00:00' }),
+    createItemRecord('d', { name: 'Tax 2023', capturedAt: '2024-02-29T10:00:00' }),
+    createItemRecord('e', { name: 'Zoo', capturedAt: '2021-03-14T10:00:00' }),
+  ];
+
+  test.each([
+    ['2023', 'abcd'],
+    ['March 2023', 'ab'],
+    ['2023 mar', 'ab'],
+    ['2023-03', 'ab'],
+    ['2023-03-14', 'a'],
+    ['2023/3/14', 'a'],
+    ['14.03.2023', 'a'],
+    ['3/14/2023', 'a'],
+    ['03/04/2023', 'bc'],
+    ['March 14th, 2023', 'a'],
+    ['14 March', 'ae'],
+    ['29 Feb', 'd'],
+    ['march', 'abe'],
+    ['zoo March 2023', 'b'],
+    ['March 2023 zoo', 'b'],
+    ['mar', ''],
+    ['2023-02-32', ''],
+  ])('%j', (text, expectedIds) => {
+    expect(searchIds(items, { text }).join('')).toBe(expectedIds);
+  });
+
+  test('a range includes both of its days, and ignores names', () => {
+    const dateRange = { startDate: '2023-03-04', endDate: '2023-03-14' };
+    expect(searchIds(items, { dateRange })).toEqual(['a', 'b']);
+    expect(searchIds(items, { dateRange, text: 'zoo' })).toEqual(['b']);
+  });
+});
+
+test.each([
+  [['photos'], ['photo']],
+  [['documents'], ['other', 'pdf', 'scan']],
+  [
+    ['videos', 'audio'],
+    ['audio', 'video'],
+  ],
+  [['favorites'], ['scan', 'video']],
+  [['favorites', 'videos'], ['video']],
+])('filters %j', (filters, expectedIds) => {
+  const items = [
+    ...['photo', 'video', 'audio', 'pdf', 'other'].map((kind) =>
+      createItemRecord(kind, { kind, isFavorite: kind === 'video' }),
+    ),
+    createItemRecord('scan', { isDocument: true, isFavorite: true }),
+  ];
+  expect(searchIds(items, { filters })).toEqual(expectedIds);
+});
