@@ -3,6 +3,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// Views have no native tag under Jest, which the bottom sheet warns about.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
