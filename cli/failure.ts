@@ -15,7 +15,7 @@ export class UsageError extends Error {}
 function describeError(error: unknown): string {
   if (isVaultError(error, 'indexDamaged')) return 'The index is damaged. Run "check --repair".';
   if (isVaultError(error)) return getErrorMessage(error);
-  if (isStorageError(error, 'driveFull', 'driveRemoved', 'readOnly')) {
+  if (isStorageError(error, 'alreadyExists', 'driveFull', 'driveRemoved', 'readOnly')) {
     return `${getErrorMessage(error)} (${error.message})`;
   }
   if (!(error instanceof Error)) return String(error);

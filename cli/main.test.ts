@@ -79,6 +79,7 @@ test.each([
   [['list', '--help'], 0, /^$/],
   [['frobnicate'], 2, /unknown command/],
   [['import', 'vault'], 2, /missing required argument/],
+  [['import', 'vault', ''], 2, /argument is empty/],
   [['create', 'new', '--name', ' '], 2, /--name must have/],
   [['export', 'vault', 'vault/blobs/output'], 2, /inside a vault/],
   [['create', 'vault', '--name', 'Again'], 1, /already holds a vault/],
@@ -94,7 +95,7 @@ test.each([
 });
 
 test.each([
-  ['LF', `${PASSWORD}\n`, 0],
+  ['LF and a blank line', `${PASSWORD}\n \n`, 0],
   ['a BOM and CRLF', `\ufeff${PASSWORD}\r\n`, 0],
   ['UTF-16', Buffer.from(`\ufeff${PASSWORD}\r\n`, 'utf16le'), 0],
   ['a decomposed accent', PASSWORD.normalize('NFD'), 0],

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { reportFailure } from './failure';
+import { reportFailure, UsageError } from './failure';
 
 /** Only the command that runs is loaded. */
 const COMMAND_LOADERS = new Map<string, () => Promise<{ command: Command }>>([
@@ -20,6 +20,10 @@ async function runProgram(): Promise<void> {
     .description('Open a Keepstick vault on a computer.')
     .addHelpText('afterAll', HELP_FOOTER)
     .showHelpAfterError('Run with --help for usage.')
+    .hook('preAction', (_, { args }) => {
+      // An unset shell variable would otherwise name the current directory.
+      if (args.includes('')) throw new UsageError('A path argument is empty.');
+    })
     .exitOverride();
   const namedLoader = COMMAND_LOADERS.get(process.argv[2] ?? '');
   for (const loadCommand of namedLoader ? [namedLoader] : COMMAND_LOADERS.values()) {

@@ -12,7 +12,7 @@ async function readPasswordFile(path: string): Promise<string> {
     throw new UsageError(`Cannot read --password-file: ${error.message}`);
   });
   // The WHATWG "decode" algorithm: UTF-8, or the encoding that a byte order mark names.
-  const password = legacyHookDecode(bytes).replace(/[\r\n]+$/, '');
+  const password = legacyHookDecode(bytes).replace(/[\r\n]\s*$/, '');
   // A vault created with such a password could not be opened on the phone.
   if (!password || /[\0\r\n\ufffd]/.test(password)) {
     throw new UsageError(`--password-file ${path} must hold one line of UTF-8 text.`);

@@ -39,8 +39,8 @@ export function wrapFileHandle(
         while (byteCount < target.length) {
           const length = target.length - byteCount;
           const { bytesRead } = await handle.read(target, byteCount, length, offset + byteCount);
-          if (bytesRead === 0) break;
           byteCount += bytesRead;
+          if (bytesRead === 0 || offset + byteCount === sizeBytes) break;
         }
         return byteCount;
       }),

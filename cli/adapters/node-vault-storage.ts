@@ -1,4 +1,4 @@
-import { existsSync, lstatSync, statSync, type Stats } from 'node:fs';
+import { existsSync, lstatSync, statSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
 import { StorageError } from '../../src/ports/storage-error';
@@ -14,15 +14,6 @@ function checkSegment(segment: string): string {
     throw new StorageError('ioError', `path segment ${JSON.stringify(segment)} is not a file name`);
   }
   return segment;
-}
-
-async function getLinkStats(path: string): Promise<Stats | null> {
-  try {
-    return await fs.lstat(path);
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-    throw error;
-  }
 }
 
 async function syncDirectory(path: string): Promise<void> {
@@ -101,7 +92,7 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
         const oldPath = resolvePath(path);
         const newPath = join(dirname(oldPath), checkSegment(newName));
         // Node has no RENAME_NOREPLACE, and FAT has no hard links.
-        if (await getLinkStats(newPath))
+        if (lstatSync(newPath, { throwIfNoEntry: false }))
           throw new StorageError('alreadyExists', `${newPath} exists`);
         await fs.rename(oldPath, newPath);
       }),

@@ -9,14 +9,14 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
+import { useOverlays } from '../../hooks/use-overlays';
+import { useStore } from '../../hooks/use-store';
 import { formatCount, formatNumber } from '../../lib/text/format';
 import type { ImportJob } from '../../services/import/import-job';
 import { ImportRow } from './ImportRow';
-
-/** Lets the last row scroll clear of the progress card. */
-const PROGRESS_CARD_CLEARANCE = 180;
 
 interface JobResult {
   readonly deletedCount: number;
@@ -61,6 +61,8 @@ export function ImportList({
   const isBusy = isImporting || isDeleting;
   const result = useMemo(() => (isBusy ? null : getJobResult(job)), [isBusy, job]);
   const [selectedLabel, setSelectedLabel] = useState('All');
+  const cardsHeight = useStore(useOverlays().cardsHeight);
+  const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<number>>(null);
 
   useEffect(() => {
@@ -117,7 +119,7 @@ export function ImportList({
       keyExtractor={String}
       renderItem={({ item }) => <ImportRow job={job} entryIndex={item} isRunning={isImporting} />}
       ListHeaderComponent={listHeader}
-      contentContainerStyle={{ paddingBottom: isBusy ? PROGRESS_CARD_CLEARANCE : 0 }}
+      contentContainerStyle={{ paddingBottom: cardsHeight + (isBusy ? insets.bottom : 0) }}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

@@ -46,7 +46,11 @@ export async function openSource(
   if (file) {
     const reader: RandomAccessReader = {
       sizeBytes: file.sizeBytes,
-      readRange: (offset, target) => file.readRange(offset, target).catch(throwSourceError),
+      async readRange(offset, target) {
+        // Finding the duration of an unindexed recording reads all of it.
+        throwIfAborted(signal);
+        return file.readRange(offset, target).catch(throwSourceError);
+      },
       close: () => file.close(),
     };
     return { ...createReaderStream(reader), reader };
