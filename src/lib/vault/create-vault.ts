@@ -2,24 +2,42 @@ import { KEY_BYTES, type KdfLimits } from '../../ports/sodium-api';
 import { KeyRing } from './crypto/key-ring';
 import { createRandomBytes, createUuid } from './crypto/uuid';
 import { MAX_VAULT_NAME_LENGTH } from './entities';
+import { deleteBlobDirectory } from './erase-vault';
 import { wrapMasterKey } from './header/key-wrapping';
 import { readHeader } from './header/read-header';
-import { writeKeyRecord, writeStatus } from './header/write-header';
+import { writeBlock, writeKeyRecord, writeStatus } from './header/write-header';
 import { createEmptyIndex } from './index/snapshot';
 import { normalizeName } from './names';
 import { recoverVault } from './recovery/recover-vault';
 import type { Vault } from './vault';
-import { createVaultContext } from './vault-context';
+import { createVaultContext, type VaultContext } from './vault-context';
 import { VaultCore } from './vault-core';
 import type { VaultEnvironment } from './vault-environment';
 import { VaultError } from './vault-error';
 import { createVaultFacade } from './vault-facade';
-import { BLOBS_DIRECTORY, KEY_RECORD_FILES } from './vault-files';
+import { BLOBS_DIRECTORY, BLOCK_BYTES, KEY_RECORD_FILES } from './vault-files';
 
 export interface CreateVaultOptions {
   readonly name: string;
   readonly password: string;
   readonly kdfLimits: KdfLimits;
+}
+
+/** The header state must be `absent`. It stays so until `finishCreation`, whatever is written. */
+export async function beginCreation(context: VaultContext): Promise<void> {
+  await context.storage.createDirectory('');
+  await writeStatus(context, { state: 'creating', failedAttempts: 0, vaultId: context.vaultId });
+  for (const path of KEY_RECORD_FILES) {
+    await writeBlock(context, path, 0, new Uint8Array(BLOCK_BYTES));
+  }
+}
+
+/** The blobs and the index must be complete: the first key record makes the directory a vault. */
+export async function finishCreation({ context, keyRecord }: VaultCore): Promise<void> {
+  await context.storage.createDirectory(BLOBS_DIRECTORY);
+  await context.storage.syncDirectory('');
+  await writeKeyRecord(context, keyRecord, KEY_RECORD_FILES);
+  await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId: context.vaultId });
 }
 
 /** Creates the directory if needed. Replaces an unfinished creation, and refuses any other vault. */
@@ -40,13 +58,11 @@ export async function createVault(
     const wrappedKey = await wrapMasterKey(context, password, kdfLimits);
     const keyRecord = { ...wrappedKey, sequence: 1, eraseThreshold: null };
     const core = new VaultCore(context, { keyRecord, isReadOnly: false, recoverVault });
-    await storage.createDirectory('');
-    await writeStatus(context, { state: 'creating', failedAttempts: 0, vaultId });
-    await writeKeyRecord(context, keyRecord, KEY_RECORD_FILES);
+    await beginCreation(context);
+    // An unfinished backup or restore leaves blobs behind.
+    await deleteBlobDirectory(storage, BLOBS_DIRECTORY);
     await core.store.replaceIndex(createEmptyIndex(vaultName));
-    await storage.createDirectory(BLOBS_DIRECTORY);
-    await storage.syncDirectory('');
-    await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId });
+    await finishCreation(core);
     core.isRecoveryDue = false;
     return createVaultFacade(core);
   } catch (error) {

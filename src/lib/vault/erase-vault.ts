@@ -20,7 +20,10 @@ import {
 export type EraseListener = (vaultId: string) => Promise<void> | void;
 
 /** Leaves foreign files, and the directories that hold them. Returns whether nothing remains. */
-async function deleteBlobDirectory(storage: VaultStorage, directoryPath: string): Promise<boolean> {
+export async function deleteBlobDirectory(
+  storage: VaultStorage,
+  directoryPath: string,
+): Promise<boolean> {
   const entries = await ignoreStorageError(storage.listFiles(directoryPath), 'notFound');
   if (!entries) return true;
   let isEmpty = true;

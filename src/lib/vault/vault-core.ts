@@ -42,6 +42,8 @@ export class VaultCore {
   outdatedKeyRecordFiles: readonly string[] = [];
   isRecoveryDue = true;
   hasAllocatedBlobs = false;
+  /** Running copies of an earlier index. Tombstoned files are kept until there is none. */
+  snapshotCount = 0;
   /** Files in the directory that receives writes, as last listed plus those allocated since. */
   directoryFileCount = 0;
 
@@ -74,7 +76,9 @@ export class VaultCore {
   }
 
   async waitUntilLoaded(): Promise<void> {
-    if (this.store.loadState !== 'loaded') await this.loading;
+    if (this.store.loadState === 'loaded') return;
+    await this.loading;
+    this.throwIfCancelled();
   }
 
   async waitUntilIdle(): Promise<void> {
@@ -183,6 +187,7 @@ export class VaultCore {
     await Promise.allSettled([...this.openReaders].map((reader) => reader.close()));
     this.context.keys.zeroKeys();
     this.context.bufferPool.zeroBuffers();
+    this.store.discardIndex();
   }
 
   /** Queued behind the commit, so that the caller and the screen do not wait for it. */

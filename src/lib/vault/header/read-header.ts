@@ -80,8 +80,10 @@ export async function readHeader(
   const keyRecord = selectKeyRecord(records.filter((record) => record !== null));
   const status = header && decodeStatusBlock(sodium, header.subarray(BLOCK_BYTES, HEADER_BYTES));
 
-  // A vault with content is never treated as unfinished, whatever its status block says.
-  if (status?.state === 'creating' && !(await hasBlobs(storage))) return { state: 'absent' };
+  // A vault with a key and content is never treated as unfinished, whatever its status block says.
+  if (status?.state === 'creating' && ((!keyRecord && !ioError) || !(await hasBlobs(storage)))) {
+    return { state: 'absent' };
+  }
 
   if (keyRecord) {
     const ownStatus = status?.vaultId === keyRecord.vaultId ? status : null;

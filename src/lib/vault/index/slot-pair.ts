@@ -109,7 +109,9 @@ export class SlotPair {
     const otherFile = await this.context.storage.openFile(getOtherSlot(path));
     await runAndClose(otherFile, () => otherFile.syncFile());
     this.invalidateSlot(path);
-    const cursor = await writeSnapshot(this.context, path, snapshot, shouldResize);
+    const cursor = await runAndClose(await this.context.storage.openFile(path), (file) =>
+      writeSnapshot(this.context, file, snapshot, shouldResize),
+    );
     await verifyWrite?.();
     this.setCursor(path, cursor);
   }

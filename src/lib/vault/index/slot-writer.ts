@@ -1,9 +1,8 @@
 import type { WritableFile } from '../../../ports/vault-storage';
-import { runAndClose } from '../../byte-io';
 import { concatBytes, encodeUint32s } from '../bytes';
 import { createRandomBytes } from '../crypto/uuid';
 import type { VaultContext } from '../vault-context';
-import { ignoreStorageError, writeZeros, type SlotFile } from '../vault-files';
+import { ignoreStorageError, writeZeros } from '../vault-files';
 import type { SlotCursor } from './slot-reader';
 import {
   alignToBlock,
@@ -23,7 +22,7 @@ import type { Snapshot } from './snapshot';
  */
 export async function writeSnapshot(
   context: VaultContext,
-  path: SlotFile,
+  file: WritableFile,
   snapshot: Snapshot,
   shouldResize: boolean,
 ): Promise<SlotCursor> {
@@ -39,35 +38,33 @@ export async function writeSnapshot(
       ]),
     );
 
-  return runAndClose(await context.storage.openFile(path), async (file) => {
-    // The first segment records where the others end, so it is written last.
-    let offset =
-      FIRST_SEGMENT_OFFSET +
-      RECORD_OVERHEAD_BYTES +
-      SEGMENT_PREFIX_BYTES +
-      snapshot.getSegment(0).length;
-    await writeZeros(file, SNAPSHOT_ID_OFFSET, offset);
-    for (let segmentIndex = 1; segmentIndex < segmentCount; segmentIndex++) {
-      const record = encryptSegment(segmentIndex, offset, 0);
-      await file.writeRange(offset, record);
-      offset += record.length;
-    }
-    const deltaOffset = alignToBlock(offset);
-    const preferredBytes = deltaOffset + context.limits.deltaBytes + context.limits.reserveBytes;
-    await writeZeros(file, offset, file.sizeBytes);
-    if (shouldResize) {
-      const extension = writeZeros(file, Math.max(offset, file.sizeBytes), preferredBytes);
-      await ignoreStorageError(extension, 'driveFull');
-    }
-    // Once the new snapshot is valid nothing would zero the old records again, so they go first.
-    await file.syncFile();
+  // The first segment records where the others end, so it is written last.
+  let offset =
+    FIRST_SEGMENT_OFFSET +
+    RECORD_OVERHEAD_BYTES +
+    SEGMENT_PREFIX_BYTES +
+    snapshot.getSegment(0).length;
+  await writeZeros(file, SNAPSHOT_ID_OFFSET, offset);
+  for (let segmentIndex = 1; segmentIndex < segmentCount; segmentIndex++) {
+    const record = encryptSegment(segmentIndex, offset, 0);
+    await file.writeRange(offset, record);
+    offset += record.length;
+  }
+  const deltaOffset = alignToBlock(offset);
+  const preferredBytes = deltaOffset + context.limits.deltaBytes + context.limits.reserveBytes;
+  await writeZeros(file, offset, file.sizeBytes);
+  if (shouldResize) {
+    const extension = writeZeros(file, Math.max(offset, file.sizeBytes), preferredBytes);
+    await ignoreStorageError(extension, 'driveFull');
+  }
+  // Once the new snapshot is valid nothing would zero the old records again, so they go first.
+  await file.syncFile();
 
-    if (shouldResize && file.sizeBytes > preferredBytes) await file.truncateFile(preferredBytes);
-    const firstRecord = encryptSegment(0, FIRST_SEGMENT_OFFSET, deltaOffset);
-    await file.writeRange(SNAPSHOT_ID_OFFSET, concatBytes([snapshotId, firstRecord]));
-    await file.syncFile();
-    return { deltaOffset, nextDelta: { snapshotId, offset: deltaOffset } };
-  });
+  if (shouldResize && file.sizeBytes > preferredBytes) await file.truncateFile(preferredBytes);
+  const firstRecord = encryptSegment(0, FIRST_SEGMENT_OFFSET, deltaOffset);
+  await file.writeRange(SNAPSHOT_ID_OFFSET, concatBytes([snapshotId, firstRecord]));
+  await file.syncFile();
+  return { deltaOffset, nextDelta: { snapshotId, offset: deltaOffset } };
 }
 
 /** Extends the slot so that `delta` fits with `reserveBytes` to spare. */

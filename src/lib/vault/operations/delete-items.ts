@@ -14,8 +14,9 @@ export function createTombstone(core: VaultCore, item: StoredItem): Tombstone {
   };
 }
 
-/** Both slots must hold `tombstone`. Returns whether any file existed. */
+/** Both slots must hold `tombstone`. Returns false only if no file existed. */
 export function deleteTombstonedBlob(core: VaultCore, tombstone: Tombstone): Promise<boolean> {
+  if (core.snapshotCount > 0) return Promise.resolve(true);
   return deleteBlobFiles(
     core.context,
     core.getDirectoryPath(tombstone.directoryIndex),

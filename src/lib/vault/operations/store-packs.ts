@@ -106,6 +106,7 @@ async function replacePacks(
       tombstones: packs.map((pack) => ({ ...pack, partCount: 1, deletedAt })),
     },
   ]);
+  if (core.snapshotCount > 0) return;
   for (const { blobId, directoryIndex } of packs) {
     await deleteBlobFiles(core.context, core.getDirectoryPath(directoryIndex), [blobId]);
   }

@@ -1,0 +1,104 @@
+import { runAndClose } from '../../byte-io';
+import { getPartIds, openBlobFile, publishBlobFiles, type BlobLocation } from '../blob/blob-files';
+import type { Item } from '../entities';
+import type { VaultContext } from '../vault-context';
+import type { VaultCore } from '../vault-core';
+import { isVaultError } from '../vault-error';
+import { deleteOptionalFile, getBlobPath, ignoreStorageError } from '../vault-files';
+
+/** Receives a byte count, and throws to cancel. */
+type ProgressHandler = (byteCount: number) => void;
+
+/** Passes on a file's ciphertext. Returns false if the file is missing or gives `ioError`. */
+export async function streamStoredFile(
+  context: VaultContext,
+  { directoryPath, blobId }: BlobLocation,
+  startOffset: number,
+  onBytes: (bytes: Uint8Array, offset: number) => Promise<void>,
+): Promise<boolean> {
+  const opening = openBlobFile(context, directoryPath, blobId).catch((error: unknown) => {
+    if (isVaultError(error, 'blobDamaged')) return null;
+    throw error;
+  });
+  const file = await ignoreStorageError(opening, 'ioError');
+  if (!file) return false;
+  return runAndClose(file, () =>
+    context.bufferPool.runWithBuffers(async (buffer) => {
+      const target = buffer.subarray(0, context.limits.chunkBytes);
+      for (let offset = startOffset; offset < file.sizeBytes;) {
+        const byteCount = await ignoreStorageError(file.readRange(offset, target), 'ioError');
+        if (!byteCount) return false;
+        await onBytes(target.subarray(0, byteCount), offset);
+        offset += byteCount;
+      }
+      return true;
+    }),
+  );
+}
+
+/** Writes a synced `.tmp` copy. Returns false, and leaves no file, if the source is unreadable. */
+export async function writeTemporaryCopy(
+  source: VaultContext,
+  location: BlobLocation,
+  { storage }: VaultContext,
+  directoryPath: string,
+  onProgress: ProgressHandler,
+): Promise<boolean> {
+  const tempPath = getBlobPath(directoryPath, location.blobId, 'tmp');
+  let isComplete = false;
+  try {
+    await runAndClose(await storage.writeTempFile(tempPath), async (file) => {
+      const isRead = await streamStoredFile(source, location, 0, async (bytes, offset) => {
+        await file.writeRange(offset, bytes);
+        onProgress(bytes.length);
+      });
+      if (isRead) await file.syncFile();
+      isComplete = isRead;
+    });
+  } finally {
+    if (!isComplete) await ignoreStorageError(storage.deleteFile(tempPath));
+  }
+  return isComplete;
+}
+
+/** The damaged file is deleted only once its replacement is synced. */
+export async function replaceStoredFile(
+  source: VaultContext,
+  location: BlobLocation,
+  target: VaultContext,
+  directoryPath: string,
+  onProgress: ProgressHandler,
+): Promise<void> {
+  const { storage } = target;
+  await storage.createDirectory(directoryPath);
+  await deleteOptionalFile(storage, getBlobPath(directoryPath, location.blobId, 'tmp'));
+  if (!(await writeTemporaryCopy(source, location, target, directoryPath, onProgress))) return;
+  await deleteOptionalFile(storage, getBlobPath(directoryPath, location.blobId, 'bin'));
+  await publishBlobFiles(target, directoryPath, [location.blobId]);
+  await storage.syncDirectory(directoryPath);
+}
+
+/** Replaces the blob of the same item in `target`. The caller has verified `sourceItem`. */
+export function replaceItemFiles(
+  source: VaultCore,
+  sourceItem: Item,
+  target: VaultCore,
+  onProgress: ProgressHandler,
+): Promise<void> {
+  // In the writer queue, neither orphan cleanup nor a deletion can meet the `.tmp` file.
+  return target.runExclusive(async () => {
+    const targetItem = target.store.getItem(sourceItem.id);
+    if (!targetItem) return;
+    const { directoryPath, layout } = source.getStoredBlob(sourceItem);
+    const targetPath = target.getDirectoryPath(targetItem.blobDirectoryIndex);
+    for (const blobId of getPartIds(source.context, sourceItem.blobId, layout.partCount)) {
+      await replaceStoredFile(
+        source.context,
+        { directoryPath, blobId },
+        target.context,
+        targetPath,
+        onProgress,
+      );
+    }
+  });
+}

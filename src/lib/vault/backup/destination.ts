@@ -1,0 +1,75 @@
+import type { VaultStorage } from '../../../ports/vault-storage';
+import type { KeyRecord } from '../header/key-record';
+import { readHeader, type ReadyHeader } from '../header/read-header';
+import { readSlotHead } from '../index/slot-reader';
+import { recoverVault } from '../recovery/recover-vault';
+import { VaultCore } from '../vault-core';
+import { isVaultError } from '../vault-error';
+import { SLOT_FILES } from '../vault-files';
+
+/** Why a directory may not receive a backup. */
+export type Refusal = 'source' | 'otherVault' | 'notBackup' | 'unreadable' | 'unknownHistory';
+
+export interface Destination {
+  /** Shares the keys of the source, and so must never be closed. It keeps no file open. */
+  readonly core: VaultCore;
+  /** Null if the directory holds no vault yet, or an unfinished one. */
+  readonly header: ReadyHeader | null;
+}
+
+export function createDestinationCore(
+  source: VaultCore,
+  storage: VaultStorage,
+  keyRecord: KeyRecord,
+): VaultCore {
+  return new VaultCore(
+    { ...source.context, storage },
+    { keyRecord, isReadOnly: false, recoverVault },
+  );
+}
+
+/** Snapshot ids are random, so a restored vault has a different one. */
+async function getSlotIdentity({ context }: VaultCore): Promise<string> {
+  const head = await readSlotHead(context, SLOT_FILES[0]);
+  return head ? `${head.generation} ${context.sodium.encodeHex(head.nextDelta.snapshotId)}` : '';
+}
+
+async function loadDestination(
+  source: VaultCore,
+  storage: VaultStorage,
+): Promise<Destination | Refusal> {
+  const header = await readHeader({ ...source.context, storage });
+  if (header.state === 'absent') {
+    return { core: createDestinationCore(source, storage, source.keyRecord), header: null };
+  }
+  if (header.state === 'erasing') return 'unreadable';
+  if (header.keyRecord.vaultId !== source.context.vaultId) return 'otherVault';
+
+  const core = createDestinationCore(source, storage, header.keyRecord);
+  await core.startLoading();
+  await core.waitUntilLoaded();
+  const { properties, backups } = core.store.index;
+  if (!properties.isBackup) {
+    return (await getSlotIdentity(core)) === (await getSlotIdentity(source))
+      ? 'source'
+      : 'notBackup';
+  }
+  // Every attempt is recorded on both sides before it copies. A source that lacks one of them does
+  // not descend from what was copied, so a blob that it lacks may never have been deleted.
+  const knownIds = new Set<string | null>(source.store.index.backups.map(({ id }) => id));
+  const isAncestor =
+    knownIds.has(properties.lastBackupId) && backups.every(({ id }) => knownIds.has(id));
+  return isAncestor ? { core, header } : 'unknownHistory';
+}
+
+/** Writes nothing. The index of `source` must be loaded. */
+export function openDestination(
+  source: VaultCore,
+  storage: VaultStorage,
+): Promise<Destination | Refusal> {
+  return loadDestination(source, storage).catch((error: unknown) => {
+    if (isVaultError(error, 'keyRecordsLost', 'indexDamaged', 'unsupportedVersion'))
+      return 'unreadable';
+    throw error;
+  });
+}

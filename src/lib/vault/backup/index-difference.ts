@@ -1,0 +1,83 @@
+import { visitInSlices } from '../../time-slices';
+import type { FaceTag, Item, VaultIndex } from '../entities';
+import type { IndexChange } from '../index/index-change';
+import type { IndexStore } from '../index/index-store';
+import { MAX_BATCH_COUNT } from '../operations/store-packs';
+
+function hasEqualFields<Entity extends object>(left: Entity, right: Entity): boolean {
+  for (const key in right) if (left[key] !== right[key]) return false;
+  return true;
+}
+
+function isEqualFace(left: FaceTag, right: FaceTag): boolean {
+  return hasEqualFields(left.box, right.box) && hasEqualFields({ ...left, box: right.box }, right);
+}
+
+/** The new and the edited records. Null if one was removed. */
+function findPutRecords<Entity extends { id: string }>(
+  records: readonly Entity[],
+  newRecords: readonly Entity[],
+  isEqual: (left: Entity, right: Entity) => boolean = hasEqualFields,
+): Entity[] | null {
+  const remaining = new Map(records.map((record) => [record.id, record]));
+  const putRecords = newRecords.filter((newRecord) => {
+    const record = remaining.get(newRecord.id);
+    remaining.delete(newRecord.id);
+    return !record || !isEqual(record, newRecord);
+  });
+  return remaining.size === 0 && putRecords.length <= MAX_BATCH_COUNT ? putRecords : null;
+}
+
+/** Members that no change can set, unknown ones included. */
+function encodeOtherMembers(index: VaultIndex): string {
+  const { generation, properties, items, folders, persons, faces, backups, tombstones, ...others } =
+    index;
+  return JSON.stringify(Object.entries(others).sort());
+}
+
+/**
+ * The changes that turn the store's index into `newIndex`. Null if the slots must be rewritten
+ * instead: the changes are many, or remove a name, which a delta would leave in the snapshot.
+ */
+export async function findIndexChanges(
+  store: IndexStore,
+  newIndex: VaultIndex,
+  signal: AbortSignal,
+): Promise<IndexChange[] | null> {
+  const { index } = store;
+  const addedItems: Item[] = [];
+  const editedItems: Item[] = [];
+  await visitInSlices(newIndex.items, signal, (newItem) => {
+    const item = store.getItem(newItem.id);
+    if (!item) addedItems.push(newItem);
+    else if (!hasEqualFields(item, newItem)) editedItems.push(newItem);
+  });
+  if (
+    index.items.length + addedItems.length !== newIndex.items.length ||
+    addedItems.length + editedItems.length > MAX_BATCH_COUNT ||
+    encodeOtherMembers(index) !== encodeOtherMembers(newIndex)
+  ) {
+    return null;
+  }
+  const folders = findPutRecords(index.folders, newIndex.folders);
+  const persons = findPutRecords(index.persons, newIndex.persons);
+  const faces = findPutRecords(index.faces, newIndex.faces, isEqualFace);
+  const backups = findPutRecords(index.backups, newIndex.backups);
+  if (!folders || !persons || !faces || !backups) return null;
+
+  return [
+    { type: 'updateProperties', patch: newIndex.properties },
+    { type: 'putFolders', folders },
+    { type: 'putPersons', persons },
+    { type: 'addItems', items: addedItems.map(({ timelineMs, ...item }) => item) },
+    ...editedItems.map(({ id, timelineMs, ...patch }): IndexChange => ({
+      type: 'updateItems',
+      ids: [id],
+      patch,
+    })),
+    { type: 'putFaces', faces },
+    { type: 'putBackups', backups },
+    { type: 'removeTombstones', blobIds: index.tombstones.map(({ blobId }) => blobId) },
+    { type: 'addTombstones', tombstones: newIndex.tombstones },
+  ];
+}

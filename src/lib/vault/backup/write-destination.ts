@@ -1,0 +1,82 @@
+import { deleteBlobFiles, publishBlobFiles } from '../blob/blob-files';
+import { beginCreation } from '../create-vault';
+import type { KeyRecord } from '../header/key-record';
+import { getPasswordId } from '../header/key-wrapping';
+import { writeStatus } from '../header/write-header';
+import { updateKeyRecord } from '../operations/update-key-record';
+import { restoreKeyRecords } from '../recovery/recover-vault';
+import type { VaultCore } from '../vault-core';
+import { BLOBS_DIRECTORY } from '../vault-files';
+import type { CopyPlan } from './copy-plan';
+import type { Destination } from './destination';
+import { findIndexChanges } from './index-difference';
+import type { StoredFile } from './stored-files';
+
+function getDirectoryPaths(files: readonly StoredFile[]): Set<string> {
+  return new Set(files.map((file) => file.directoryPath));
+}
+
+export async function deleteStoredFiles(
+  core: VaultCore,
+  files: readonly StoredFile[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const { directoryPath, blobId } of files) {
+    core.throwIfCancelled(signal);
+    await deleteBlobFiles(core.context, directoryPath, [blobId]);
+  }
+  for (const path of getDirectoryPaths(files)) await core.context.storage.syncDirectory(path);
+}
+
+/** Recovers from an earlier interruption, and gives the destination the password of `keyRecord`. */
+export async function prepareDestination(
+  { core, header }: Destination,
+  keyRecord: KeyRecord,
+  plan: CopyPlan,
+  signal: AbortSignal,
+): Promise<void> {
+  const { context, store } = core;
+  // Torn files go before any allocation: on FAT, deleting one later can free a reused cluster.
+  await deleteStoredFiles(core, plan.partialFiles, signal);
+  for (const { directoryPath, blobId } of plan.unpublishedFiles) {
+    await publishBlobFiles(context, directoryPath, [blobId]);
+  }
+
+  if (header) {
+    core.outdatedKeyRecordFiles = header.outdatedFiles;
+    await restoreKeyRecords(core);
+    if (!header.isStatusValid) {
+      await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId: context.vaultId });
+    }
+    store.requestSlotVerification();
+    await store.repairSlots();
+    if (
+      getPasswordId(context.sodium, core.keyRecord) !== getPasswordId(context.sodium, keyRecord)
+    ) {
+      await updateKeyRecord(core, keyRecord);
+    }
+  } else {
+    core.keyRecord = keyRecord;
+    await deleteStoredFiles(core, plan.obsoleteFiles, signal);
+    await beginCreation(context);
+  }
+  for (const path of getDirectoryPaths(plan.missingFiles))
+    await context.storage.createDirectory(path);
+}
+
+/** The point at which the destination changes from the previous state to the planned one. */
+export async function commitPlannedIndex(
+  { core, header }: Destination,
+  plan: CopyPlan,
+  signal: AbortSignal,
+): Promise<void> {
+  const { context, store } = core;
+  if (plan.missingFiles.length > 0) {
+    for (const path of getDirectoryPaths(plan.missingFiles).add(BLOBS_DIRECTORY))
+      await context.storage.syncDirectory(path);
+  }
+  const canAppend = header !== null && !store.isCompactionDue(false);
+  const changes = canAppend ? await findIndexChanges(store, plan.index, signal) : null;
+  core.throwIfCancelled(signal);
+  await (changes ? store.commitChanges(changes) : store.replaceIndex(plan.index));
+}

@@ -1,0 +1,54 @@
+import { formatCount } from '../../lib/text/format';
+import { formatUtcDateTime } from '../../lib/vault/date-time';
+import type { BackupRecord, Item } from '../../lib/vault/entities';
+import type { ItemChange } from '../../lib/vault/index/index-change';
+import type { Vault } from '../../lib/vault/vault';
+import { defineSessionState } from '../session/session-state';
+import { createStore, type ReadonlyStore } from '../store';
+import { findLatestVerifiedRecord } from './backup-history';
+
+export function formatUnprotectedCount(itemCount: number): string {
+  return `${formatCount(itemCount, 'item has', 'items have')} no verified backup`;
+}
+
+/** The number of items that have no verified backup. Null until the index is loaded. */
+export function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null> {
+  const store = createStore<number | null>(null);
+  let record: BackupRecord | null | undefined;
+  let backupTime = '';
+  let olderCount = 0;
+  let newerCount = 0;
+
+  function countItem(item: Item | undefined, increment: number): void {
+    if (!item) return;
+    if (item.addedAt <= backupTime) olderCount += increment;
+    else if (item.deletedAt === null) newerCount += increment;
+  }
+
+  function updateCount(itemChanges: readonly ItemChange[] | null): void {
+    if (vault.getLoadState() !== 'loaded') return store.setState(null);
+    const { items, backups } = vault.getIndex();
+    const latestRecord = findLatestVerifiedRecord(backups);
+    if (itemChanges && latestRecord === record) {
+      for (const { before, after } of itemChanges) {
+        countItem(before, -1);
+        countItem(after, 1);
+      }
+    } else {
+      record = latestRecord;
+      backupTime = record ? formatUtcDateTime(new Date(record.createdAt)) : '';
+      olderCount = newerCount = 0;
+      for (const item of items) countItem(item, 1);
+    }
+    // An item can be committed after a backup that started later than its `addedAt`.
+    store.setState(newerCount + Math.max(0, olderCount - (record?.itemCount ?? 0)));
+  }
+
+  vault.subscribe(updateCount);
+  updateCount(null);
+  return store;
+}
+
+export const getUnprotectedCountStore = defineSessionState(({ vault }) =>
+  trackUnprotectedCount(vault),
+);

@@ -1,0 +1,44 @@
+import { formatCount, formatNumber } from '../../lib/text/format';
+import type { Folder, Item } from '../../lib/vault/entities';
+
+/** The outcome of a backup, a verification or a restore that ran to its end. */
+export interface BackupResult {
+  readonly operation: 'backup' | 'restore';
+  readonly itemCount: number;
+  readonly folders: readonly Folder[];
+  /** A failure of the header or the index, as a sentence. */
+  readonly problem: string | null;
+  readonly damagedItems: readonly Item[];
+  /** Further sentences for the user. */
+  readonly notes: readonly string[];
+}
+
+/** Null if verification passed. It is stored in the history, so it names no item. */
+export function getVerifyError({ problem, damagedItems }: BackupResult): string | null {
+  if (damagedItems.length === 0) return problem;
+  return `${formatCount(damagedItems.length, 'item')} could not be read.`;
+}
+
+export function describeResult(result: BackupResult): { title: string; summary: string } {
+  const { operation, itemCount, damagedItems } = result;
+  const verifyError = getVerifyError(result);
+  const itemsText = formatCount(itemCount, 'item');
+  if (verifyError === null) {
+    const title = operation === 'backup' ? 'Verification passed' : 'Vault restored';
+    return { title, summary: `${itemsText} decrypted and checked.` };
+  }
+  const restoredText = `Restored ${formatNumber(itemCount - damagedItems.length)} of ${itemsText}`;
+  return {
+    title: operation === 'backup' ? 'Verification failed' : restoredText,
+    summary: verifyError,
+  };
+}
+
+const MAX_LISTED_NAME_COUNT = 10;
+
+/** "a.jpg, b.jpg and 3 more" */
+export function formatItemNames(items: readonly Item[]): string {
+  const names = items.slice(0, MAX_LISTED_NAME_COUNT).map((item) => item.name);
+  const omittedCount = items.length - names.length;
+  return names.join(', ') + (omittedCount > 0 ? ` and ${formatNumber(omittedCount)} more` : '');
+}

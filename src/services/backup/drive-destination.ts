@@ -1,0 +1,79 @@
+import { createScopedStorage } from '../../lib/scoped-storage';
+import { openDestination, type Refusal } from '../../lib/vault/backup/destination';
+import { locateVault, VAULT_DIRECTORY } from '../../lib/vault/locate-vault';
+import type { Vault } from '../../lib/vault/vault';
+import type { VaultStorage } from '../../ports/vault-storage';
+import { UserFacingError } from '../error-message';
+
+const BACKUP_DIRECTORY = `${VAULT_DIRECTORY}-backup`;
+const BACKUP_DIRECTORY_PATTERN = /^vault-backup(?:-\d+)?$/;
+
+export const REFUSAL_MESSAGES: Readonly<Record<Refusal, string>> = {
+  source: 'The destination is the vault that you are backing up.',
+  otherVault: 'The destination holds a different vault.',
+  notBackup: 'The destination holds a copy of this vault that is not a backup.',
+  unreadable: 'The destination holds a vault that cannot be read.',
+  unknownHistory:
+    'The destination holds a backup that is not in this vault’s history. It may have newer items, which updating it would delete.',
+};
+
+export function createRefusalError(refusal: Refusal): Error {
+  return new UserFacingError(`${REFUSAL_MESSAGES[refusal]} Choose a new folder beside it.`);
+}
+
+export interface VaultDirectory {
+  /** Null for the picked directory itself. */
+  readonly name: string | null;
+  readonly storage: VaultStorage;
+}
+
+/** Where `pickedStorage` can hold a vault or a backup. The default location is first. */
+export async function listVaultDirectories(pickedStorage: VaultStorage): Promise<VaultDirectory[]> {
+  const storage = await locateVault(pickedStorage);
+  if (storage === pickedStorage) return [{ name: null, storage }];
+  const names = (await pickedStorage.listFiles(''))
+    .filter(({ name, isDirectory }) => isDirectory && BACKUP_DIRECTORY_PATTERN.test(name))
+    .map(({ name }) => name)
+    .sort();
+  return [
+    { name: VAULT_DIRECTORY, storage },
+    ...names.map((name) => ({ name, storage: createScopedStorage(pickedStorage, name) })),
+  ];
+}
+
+export interface DriveDestination {
+  /** If not null, `directory` is a free one beside the refused one. */
+  readonly refusal: Refusal | null;
+  readonly directory: VaultDirectory;
+}
+
+/** Prefers a backup that this vault can continue, wherever in `pickedStorage`. Writes nothing. */
+export async function findDriveDestination(
+  vault: Vault,
+  pickedStorage: VaultStorage,
+): Promise<DriveDestination> {
+  await vault.waitUntilLoaded();
+  const directories = await listVaultDirectories(pickedStorage);
+  let refusal: Refusal | null = null;
+  let freeDirectory: VaultDirectory | null = null;
+  for (const directory of directories) {
+    const destination = await openDestination(vault.core, directory.storage);
+    if (typeof destination !== 'string') {
+      if (destination.header) return { refusal: null, directory };
+      freeDirectory ??= directory;
+    } else if (directory === directories[0]) {
+      refusal = destination;
+    }
+  }
+  if (refusal === null) return { refusal, directory: directories[0]! };
+  // Nothing beside the picked directory is accessible.
+  if (directories[0]!.name === null) throw createRefusalError(refusal);
+  if (freeDirectory) return { refusal, directory: freeDirectory };
+
+  const usedNames = new Set(
+    (await pickedStorage.listFiles('')).map(({ name }) => name.toLowerCase()),
+  );
+  let name = BACKUP_DIRECTORY;
+  for (let number = 2; usedNames.has(name); number++) name = `${BACKUP_DIRECTORY}-${number}`;
+  return { refusal, directory: { name, storage: createScopedStorage(pickedStorage, name) } };
+}

@@ -1,0 +1,74 @@
+import { groupBy } from '../../lib/group-by';
+import { replaceItemFiles, replaceStoredFile } from '../../lib/vault/backup/copy-files';
+import type { Item } from '../../lib/vault/entities';
+import { createProgressHandler } from '../../lib/vault/operations/read-items';
+import type { Vault } from '../../lib/vault/vault';
+import { findDamagedItems } from '../check/check-vault';
+import { createFileTracker } from '../progress-tracker';
+import type { OperationContext } from '../session/vault-session';
+import { createPhaseContext } from './operation-phase';
+
+export interface Replacement {
+  readonly replacedItems: readonly Item[];
+  readonly damagedItems: readonly Item[];
+  /** How many of `damagedItems` have no intact copy in the source either. */
+  readonly unavailableCount: number;
+}
+
+/** Replaces the blobs of `items` in `target` with those of `source` that verify, and verifies them. */
+export async function replaceDamagedItems(
+  source: Vault,
+  target: Vault,
+  items: readonly Item[],
+  operationContext: OperationContext,
+): Promise<Replacement> {
+  const context = createPhaseContext(operationContext, 'Replacing damaged items');
+  const candidates = items.flatMap(({ id, contentHash, contentOffset }) => {
+    const item = source.getItem(id);
+    return item?.contentHash === contentHash && item.contentOffset === contentOffset ? item : [];
+  });
+  const damagedCandidates = new Set(await findDamagedItems(source, candidates, context));
+  const intactItems = candidates.filter((item) => !damagedCandidates.has(item));
+
+  const trackFile = createFileTracker(intactItems, context);
+  for (const item of intactItems) {
+    await trackFile(item, (onProgress) =>
+      replaceItemFiles(
+        source.core,
+        item,
+        target.core,
+        createProgressHandler(source.core, { signal: context.signal, onProgress }),
+      ),
+    );
+  }
+  const copies = intactItems.flatMap(({ id }) => target.getItem(id) ?? []);
+  const damagedCopies = new Set(await findDamagedItems(target, copies, context));
+  const replacedItems = copies.filter((item) => !damagedCopies.has(item));
+  const replacedIds = new Set(replacedItems.map((item) => item.id));
+  return {
+    replacedItems,
+    damagedItems: items.filter((item) => !replacedIds.has(item.id)),
+    unavailableCount: items.length - intactItems.length,
+  };
+}
+
+/** Replaces the packs of a backup's `items` where the source reads their thumbnails. */
+export async function replaceDamagedPacks(
+  source: Vault,
+  backup: Vault,
+  items: readonly Item[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const [blobId, packItems] of groupBy(items, (item) => item.thumbBlobId)) {
+    if (blobId === null || (await source.readThumbnails(packItems)).includes(null)) continue;
+    const directoryPath = backup.core.getDirectoryPath(packItems[0]!.packDirectoryIndex);
+    const checkCancellation = createProgressHandler(source.core, { signal });
+    await replaceStoredFile(
+      source.core.context,
+      { directoryPath, blobId },
+      backup.core.context,
+      directoryPath,
+      checkCancellation,
+    );
+  }
+}

@@ -1,0 +1,84 @@
+import { getStoredParts, openBackupFile } from '../../src/lib/backup-file/open-backup-file';
+import { runAndClose } from '../../src/lib/byte-io';
+import type { Item } from '../../src/lib/vault/entities';
+import { unlockVault } from '../../src/lib/vault/unlock-vault';
+import type { Vault } from '../../src/lib/vault/vault';
+import type { VaultStorage } from '../../src/ports/vault-storage';
+import { backUpToDrive } from '../../src/services/backup/back-up-to-drive';
+import { FileBackup } from '../../src/services/backup/back-up-to-file';
+import type { OperationProgress } from '../../src/services/session/vault-session';
+import type { FakeVaultStorage } from '../fakes/fake-vault-storage';
+import { createTestVault, SMALL_LIMITS, TEST_PASSWORD, testSodium } from './create-test-vault';
+import { populateVault } from './populate-vault';
+
+/** Aborts as soon as `shouldAbort` returns true for a progress report. */
+export function createContext(shouldAbort: (progress: OperationProgress) => unknown = () => false) {
+  const controller = new AbortController();
+  const reportProgress = (progress: OperationProgress) =>
+    void (shouldAbort(progress) === true && controller.abort());
+  return { signal: controller.signal, reportProgress };
+}
+
+export async function createPopulatedVault() {
+  const testVault = await createTestVault({ limits: SMALL_LIMITS });
+  await populateVault(testVault.vault);
+  return testVault;
+}
+
+export async function openSmallVault(
+  storage: VaultStorage,
+  { password = TEST_PASSWORD, isReadOnly = true } = {},
+) {
+  const vault = await unlockVault(
+    { storage, sodium: testSodium, limits: SMALL_LIMITS },
+    { password },
+    { isReadOnly },
+  );
+  await vault.waitUntilIdle();
+  return vault;
+}
+
+export function runDriveBackup(vault: Vault, storage: VaultStorage, context = createContext()) {
+  return backUpToDrive(vault, storage, TEST_PASSWORD, context);
+}
+
+export function runFileBackup(vault: Vault, directory: VaultStorage, context = createContext()) {
+  return runAndClose(new FileBackup(directory), (backup) =>
+    backup.runBackup(vault, TEST_PASSWORD, context),
+  );
+}
+
+/** Opens the backup file that all files of `directory` form. */
+export function openOnlyFile(directory: FakeVaultStorage) {
+  return openBackupFile(testSodium, getStoredParts(directory, [...directory.getFiles().keys()]));
+}
+
+export function getItemPath(vault: Vault, item: Item) {
+  return `${vault.core.getStoredBlob(item).directoryPath}/${item.blobId}.bin`;
+}
+
+export function corruptFile(storage: FakeVaultStorage, path: string, offset = 60) {
+  const bytes = storage.getFiles().get(path)!.slice();
+  bytes[offset] ^= 1;
+  storage.setFile(path, bytes);
+}
+
+export function copyFiles(storage: FakeVaultStorage) {
+  return storage.createCopy().getFiles();
+}
+
+/** Everything that the user owns, decrypted. */
+export async function readContents(vault: Vault) {
+  const { items, folders, persons, faces, properties } = vault.getIndex();
+  const sortById = <Entity extends { id: string }>(records: readonly Entity[]) =>
+    [...records].sort((left, right) => left.id.localeCompare(right.id));
+  return {
+    name: properties.name,
+    items: items.map(({ blobDirectoryIndex, ...item }) => item),
+    contents: await Promise.all(items.map((item) => vault.readItem(item))),
+    thumbnails: await vault.readThumbnails(items),
+    folders: sortById(folders),
+    persons: sortById(persons),
+    faces: sortById(faces),
+  };
+}
