@@ -9,6 +9,8 @@ const COMMAND_LOADERS = new Map<string, () => Promise<{ command: Command }>>([
   ['duplicates', () => import('./commands/duplicates')],
   ['export', () => import('./commands/export')],
   ['check', () => import('./commands/check')],
+  ['backup', () => import('./commands/backup')],
+  ['restore', () => import('./commands/restore')],
 ]);
 
 const HELP_FOOTER = `

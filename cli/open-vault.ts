@@ -1,23 +1,36 @@
-import { statSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync } from 'node:fs';
+import { basename, dirname } from 'node:path';
+import {
+  getStoredParts,
+  openBackupFile,
+  type BackupFile,
+} from '../src/lib/backup-file/open-backup-file';
+import { groupParts, parsePartName } from '../src/lib/backup-file/part-names';
 import { runAndClose } from '../src/lib/byte-io';
 import { inspectVault } from '../src/lib/vault/inspect-vault';
-import { locateVault, VAULT_DIRECTORY } from '../src/lib/vault/locate-vault';
 import { unlockVault } from '../src/lib/vault/unlock-vault';
 import type { Vault } from '../src/lib/vault/vault';
 import type { VaultEnvironment } from '../src/lib/vault/vault-environment';
+import { isVaultError } from '../src/lib/vault/vault-error';
+import { isStorageError } from '../src/ports/storage-error';
 import { UserFacingError } from '../src/services/error-message';
 import { createNodeSodium } from './adapters/node-sodium';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 import { runWithDirectoryLock } from './directory-lock';
 import { readPassword, type PasswordOptions } from './password';
 import { printError } from './terminal';
+import { getStats, locateVaultDirectory } from './vault-paths';
 
 const ERASE_WARNING_ATTEMPT_COUNT = 3;
 
 interface OpenOptions extends PasswordOptions {
-  /** `read` writes nothing, not even the attempt counter. `write` excludes other CLI writers. */
-  readonly access: 'read' | 'write';
+  /**
+   * `read` writes nothing, not even the attempt counter. `write` excludes other CLI writers, and so
+   * does `writeIfPossible`, which opens a read-only drive view-only.
+   */
+  readonly access: 'read' | 'write' | 'writeIfPossible';
+  /** A password that the command has already read. */
+  readonly password?: string;
 }
 
 type VaultTask<Result> = (
@@ -25,6 +38,10 @@ type VaultTask<Result> = (
   environment: VaultEnvironment,
   password: string,
 ) => Promise<Result>;
+
+function createNoVaultError(path: string): Error {
+  return new UserFacingError(`No vault was found at ${path}.`);
+}
 
 async function unlockAndRun<Result>(
   path: string,
@@ -34,13 +51,22 @@ async function unlockAndRun<Result>(
 ): Promise<Result> {
   const isReadOnly = options.access === 'read';
   const status = await inspectVault(environment);
-  if (status.state !== 'ready') throw new UserFacingError(`No vault was found at ${path}.`);
+  if (status.state !== 'ready') throw createNoVaultError(path);
   const attemptCount = (status.eraseThreshold ?? Infinity) - status.failedAttempts;
   if (!isReadOnly && attemptCount <= ERASE_WARNING_ATTEMPT_COUNT) {
     printError(`Attempts left before the vault is erased: ${Math.max(1, attemptCount)}`);
   }
-  const password = await readPassword(options);
-  const vault = await unlockVault(environment, { password }, { isReadOnly });
+  const password = options.password ?? (await readPassword(options));
+  const vault = await unlockVault(environment, { password }, { isReadOnly }).catch(
+    (error: unknown) => {
+      if (
+        options.access !== 'writeIfPossible' ||
+        !isStorageError(error, 'readOnly', 'accessRevoked')
+      )
+        throw error;
+      return unlockVault(environment, { password }, { isReadOnly: true });
+    },
+  );
   return runAndClose(vault, async () => {
     const result = await task(vault, environment, password);
     // Closing would abort the compaction that ends a large write.
@@ -49,25 +75,53 @@ async function unlockAndRun<Result>(
   });
 }
 
-/**
- * Unlocks the vault in `path` or in its `vault/`, runs `task` and closes the vault. The index may
- * still be loading when `task` starts.
- */
-export async function runWithVault<Result>(
+/** `path` may also be any one of the file's numbered parts, or their name without a number. */
+async function openBackupFileAt(path: string): Promise<BackupFile> {
+  const directory = dirname(path);
+  const entries = getStats(directory)?.isDirectory()
+    ? readdirSync(directory, { withFileTypes: true })
+    : [];
+  const { fileName } = parsePartName(basename(path));
+  const partNames = (groupParts(entries).get(fileName) ?? []).map(({ name }) => name);
+  const isWholeFile = fileName === basename(path) && getStats(path)?.isFile();
+  const names = isWholeFile ? [fileName] : partNames.filter((name) => name !== fileName);
+  const parts = getStoredParts(createNodeVaultStorage(directory), names);
+  const file = await openBackupFile(createNodeSodium(), parts).catch((error: unknown) => {
+    throw isVaultError(error, 'noVault') ? createNoVaultError(path) : error;
+  });
+  if (file.isIncomplete)
+    printError(`${path} is incomplete: it ends early, or a numbered part is missing.`);
+  return file;
+}
+
+/** Passes `task` the vault in `path`, in its `vault/`, or in the backup file at `path`. */
+export async function runWithEnvironment<Result>(
+  path: string,
+  access: OpenOptions['access'],
+  task: (environment: VaultEnvironment) => Promise<Result>,
+): Promise<Result> {
+  const sodium = createNodeSodium();
+  if (!getStats(path)?.isDirectory()) {
+    return runAndClose(await openBackupFileAt(path), ({ storage }) => {
+      if (access === 'read') return task({ storage, sodium });
+      throw new UserFacingError(
+        `${path} is a backup file, which cannot be changed. Restore it first.`,
+      );
+    });
+  }
+  const directory = await locateVaultDirectory(path);
+  const runTask = (): Promise<Result> =>
+    task({ storage: createNodeVaultStorage(directory), sodium });
+  return access === 'read' ? runTask() : runWithDirectoryLock(directory, runTask);
+}
+
+/** Unlocks the vault, runs `task` and closes the vault. The index may still be loading at first. */
+export function runWithVault<Result>(
   path: string,
   options: OpenOptions,
   task: VaultTask<Result>,
 ): Promise<Result> {
-  if (!statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new UserFacingError(`No vault was found at ${path}.`);
-  }
-  const pickedStorage = createNodeVaultStorage(path);
-  const storage = await locateVault(pickedStorage);
-  const runTask = (): Promise<Result> =>
-    unlockAndRun(path, { storage, sodium: createNodeSodium() }, options, task);
-  if (options.access === 'read') return runTask();
-  const directory = storage === pickedStorage ? path : join(path, VAULT_DIRECTORY);
-  if (!statSync(directory, { throwIfNoEntry: false }))
-    throw new UserFacingError(`No vault was found at ${path}.`);
-  return runWithDirectoryLock(directory, runTask);
+  return runWithEnvironment(path, options.access, (environment) =>
+    unlockAndRun(path, environment, options, task),
+  );
 }

@@ -1,7 +1,16 @@
 import { Command } from 'commander';
+import { runAndClose } from '../../src/lib/byte-io';
 import { formatCount } from '../../src/lib/text/format';
-import { getFolderPath } from '../../src/lib/vault/folder-path';
+import { restoreLostKeys } from '../../src/lib/vault/backup/restore-lost-keys';
+import { inspectVault } from '../../src/lib/vault/inspect-vault';
 import type { Vault } from '../../src/lib/vault/vault';
+import { isVaultError } from '../../src/lib/vault/vault-error';
+import {
+  findPossiblyDeletedItems,
+  openBackupForRepair,
+  OTHER_VAULT_MESSAGE,
+  repairFromBackup,
+} from '../../src/services/backup/repair-from-backup';
 import { checkVault, type CheckReport } from '../../src/services/check/check-vault';
 import {
   describeFindings,
@@ -11,26 +20,26 @@ import {
   isRepairable,
 } from '../../src/services/check/describe-reports';
 import { repairVault } from '../../src/services/check/repair-vault';
-import { VAULT_ERROR_MESSAGES } from '../../src/services/error-message';
+import { UserFacingError } from '../../src/services/error-message';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
-import { EXIT_FAILURE } from '../failure';
-import { runWithVault } from '../open-vault';
+import { EXIT_FAILURE, UsageError } from '../failure';
+import { runWithEnvironment, runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
+import { formatDamagedItems } from '../reports';
 import { printLines } from '../terminal';
 
 interface CheckOptions extends PasswordOptions {
   readonly quick?: boolean;
   readonly repair?: boolean;
+  readonly from?: string;
+  readonly includeDeleted?: boolean;
 }
 
 function printReport(vault: Vault, report: CheckReport): void {
   const { folders } = vault.getIndex();
   printLines([
-    ...report.damagedItems.map(
-      ({ folderId, name }) =>
-        `${[...getFolderPath(folders, folderId), name].join('/')}: ${VAULT_ERROR_MESSAGES.blobDamaged}`,
-    ),
+    ...formatDamagedItems(report.damagedItems, folders),
     `${describeOutcome(report)}.${report.isIndexLost ? '' : ` ${formatCount(report.itemCount, 'item')} checked.`}`,
     ...describeFindings(report),
     ...(isRepairable(report) ? ['Run check again with --repair.'] : []),
@@ -38,9 +47,25 @@ function printReport(vault: Vault, report: CheckReport): void {
   if (hasDamage(report)) process.exitCode = EXIT_FAILURE;
 }
 
+function runCheck(vault: Vault, { quick }: CheckOptions): Promise<CheckReport> {
+  return runWithProgress('Checking', (context) =>
+    checkVault(vault, quick ? 'quick' : 'full', context),
+  );
+}
+
+async function repairWithBackup(vault: Vault, backup: Vault, options: CheckOptions): Promise<void> {
+  const report = await runCheck(vault, options);
+  const omittedItems = options.includeDeleted ? [] : await findPossiblyDeletedItems(vault, backup);
+  const dependencies = { vault, mediaDecoder: createSharpMediaDecoder() };
+  const repair = await runWithProgress('Repairing', (context) =>
+    repairFromBackup(dependencies, backup, report, omittedItems, context),
+  );
+  printLines(repair.sentences);
+  printReport(vault, repair.remaining);
+}
+
 async function checkAndRepair(vault: Vault, options: CheckOptions): Promise<void> {
-  const mode = options.quick ? 'quick' : 'full';
-  const report = await runWithProgress('Checking', (context) => checkVault(vault, mode, context));
+  const report = await runCheck(vault, options);
   if (!options.repair || !isRepairable(report)) return printReport(vault, report);
   const dependencies = { vault, mediaDecoder: createSharpMediaDecoder() };
   const repair = await runWithProgress('Repairing', (context) =>
@@ -48,6 +73,43 @@ async function checkAndRepair(vault: Vault, options: CheckOptions): Promise<void
   );
   printLines(describeRepair(repair));
   printReport(vault, repair.remaining);
+}
+
+/** If the vault has no key record left, gives it the backup's and returns the password. */
+async function restoreKeys(
+  path: string,
+  backupPath: string,
+  options: CheckOptions,
+): Promise<string | undefined> {
+  return runWithEnvironment(path, 'write', async (environment) => {
+    const status = await inspectVault(environment).catch((error: unknown) => error);
+    if (!isVaultError(status, 'keyRecordsLost')) return undefined;
+    return runWithVault(backupPath, { ...options, access: 'read' }, async (backup, _, password) => {
+      if (!(await restoreLostKeys(backup.core, environment.storage)))
+        throw new UserFacingError(OTHER_VAULT_MESSAGE);
+      printLines(['Restored the keys. The vault now has the password of the backup.']);
+      return password;
+    });
+  });
+}
+
+async function runCommand(path: string, options: CheckOptions): Promise<void> {
+  const { from: backupPath, repair } = options;
+  if (backupPath === undefined) {
+    if (options.includeDeleted) throw new UsageError('--include-deleted requires --from.');
+    return runWithVault(path, { ...options, access: repair ? 'write' : 'read' }, (vault) =>
+      checkAndRepair(vault, options),
+    );
+  }
+  if (!repair) throw new UsageError('--from requires --repair.');
+  const password = await restoreKeys(path, backupPath, options);
+  await runWithEnvironment(backupPath, 'read', ({ storage }) =>
+    runWithVault(path, { ...options, password, access: 'write' }, async (vault) =>
+      runAndClose(await openBackupForRepair(vault, storage), (backup) =>
+        repairWithBackup(vault, backup, options),
+      ),
+    ),
+  );
 }
 
 export const command = new Command('check')
@@ -58,8 +120,12 @@ export const command = new Command('check')
   .argument('<VAULT>', 'vault directory or backup file')
   .option('--quick', 'check only the header, the index, and the presence and size of each file')
   .option('--repair', 'restore the header, rebuild a lost index and regenerate thumbnails')
-  .action((path: string, options: CheckOptions) =>
-    runWithVault(path, { ...options, access: options.repair ? 'write' : 'read' }, (vault) =>
-      checkAndRepair(vault, options),
-    ),
-  );
+  .option(
+    '--from <BACKUP>',
+    'with --repair, replace damaged items, a lost index or lost keys from a backup',
+  )
+  .option(
+    '--include-deleted',
+    'when rebuilding a lost index, also bring back items that may have been deleted since the backup',
+  )
+  .action(runCommand);

@@ -1,5 +1,3 @@
-import { existsSync, realpathSync } from 'node:fs';
-import { dirname, join, resolve } from 'node:path';
 import { Command } from 'commander';
 import { getFolderPath } from '../../src/lib/vault/folder-path';
 import type { Vault } from '../../src/lib/vault/vault';
@@ -17,12 +15,7 @@ import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
 import { printError, printLines } from '../terminal';
-
-function isInsideVault(path: string): boolean {
-  const realPath = existsSync(path) ? realpathSync(path) : resolve(path);
-  if ([HEADER_FILE, BLOBS_DIRECTORY].every((name) => existsSync(join(realPath, name)))) return true;
-  return dirname(realPath) !== realPath && isInsideVault(dirname(realPath));
-}
+import { isInsideVault } from '../vault-paths';
 
 async function exportVault(vault: Vault, outputDirectory: string): Promise<void> {
   await vault.waitUntilLoaded();

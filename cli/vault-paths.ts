@@ -1,0 +1,23 @@
+import { existsSync, realpathSync, statSync, type Stats } from 'node:fs';
+import { dirname, join, resolve } from 'node:path';
+import { locateVault, VAULT_DIRECTORY } from '../src/lib/vault/locate-vault';
+import { BLOBS_DIRECTORY, HEADER_FILE } from '../src/lib/vault/vault-files';
+import { createNodeVaultStorage } from './adapters/node-vault-storage';
+
+export function getStats(path: string): Stats | undefined {
+  return statSync(path, { throwIfNoEntry: false });
+}
+
+export function isInsideVault(path: string): boolean {
+  const realPath = existsSync(path) ? realpathSync(path) : resolve(path);
+  if ([HEADER_FILE, BLOBS_DIRECTORY].every((name) => existsSync(join(realPath, name)))) return true;
+  return dirname(realPath) !== realPath && isInsideVault(dirname(realPath));
+}
+
+/** `path` itself, unless it is no vault and has a `vault/`, as a drive that the app wrote does. */
+export async function locateVaultDirectory(path: string): Promise<string> {
+  const childPath = join(path, VAULT_DIRECTORY);
+  if (!existsSync(childPath)) return path;
+  const storage = createNodeVaultStorage(path);
+  return (await locateVault(storage)) === storage ? path : childPath;
+}
