@@ -1,3 +1,4 @@
+import { backupFeature } from './backup/backup-feature';
 import { checkFeature } from './check/check-feature';
 import { captureFeature } from './capture/capture-feature';
 import type { Feature } from './feature';
@@ -15,4 +16,5 @@ export const FEATURES: readonly Feature[] = [
   viewerFeature,
   captureFeature,
   toolsFeature,
+  backupFeature,
 ];

@@ -10,6 +10,8 @@ import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
 import { formatCount } from '../../lib/text/format';
 import { LOST_INDEX_REPORT, type CheckReport } from '../../services/check/check-vault';
 import { isRepairable } from '../../services/check/describe-reports';
+import { useSessionFlow } from '../backup/use-session-flow';
+import { startBackupRepair } from './backup-repair-flow';
 import { CHECK_MODE_LABELS, CheckResult } from './CheckResult';
 import { useVaultCheck } from './use-vault-check';
 
@@ -18,6 +20,8 @@ export function CheckVaultScreen(): ReactElement {
   const sheets = useSheets();
   const viewOnlyMessage = useViewOnlyMessage();
   const report = useLoadState() === 'damaged' ? LOST_INDEX_REPORT : check.report;
+  const backupFlow = useSessionFlow();
+  const isBackupUseful = report !== null && (report.isIndexLost || report.damagedItems.length > 0);
   const isWriteDisabled = check.isRunning || viewOnlyMessage !== null;
 
   async function confirmDeletion(checkedReport: CheckReport): Promise<void> {
@@ -36,13 +40,27 @@ export function CheckVaultScreen(): ReactElement {
       layout="grouped"
       footer={
         report &&
-        isRepairable(report) && (
-          <Button
-            label="Repair"
-            icon="tool"
-            isDisabled={isWriteDisabled}
-            onPress={() => check.startRepair(report)}
-          />
+        (isRepairable(report) || report.damagedItems.length > 0) && (
+          <>
+            {isBackupUseful && (
+              <Button
+                label="Repair from a backup"
+                icon="archive"
+                isBusy={backupFlow.isRunning && !check.isRunning}
+                isDisabled={isWriteDisabled}
+                onPress={() => backupFlow.startFlow(startBackupRepair)}
+              />
+            )}
+            {isRepairable(report) && (
+              <Button
+                label="Repair"
+                icon="tool"
+                variant={isBackupUseful ? 'secondary' : 'primary'}
+                isDisabled={isWriteDisabled}
+                onPress={() => check.startRepair(report)}
+              />
+            )}
+          </>
         )
       }
     >

@@ -7,7 +7,7 @@ import { describeRepair } from '../../services/check/describe-reports';
 import { repairVault } from '../../services/check/repair-vault';
 import { getErrorMessage, isInterruption } from '../../services/error-message';
 import { defineSessionState } from '../../services/session/session-state';
-import type { OperationContext } from '../../services/session/vault-session';
+import type { OperationContext, VaultSession } from '../../services/session/vault-session';
 import { createStore } from '../../services/store';
 
 interface CheckState {
@@ -17,6 +17,8 @@ interface CheckState {
   readonly errorMessage: string | null;
 }
 
+type CheckTask = (context: OperationContext) => Promise<Partial<CheckState>>;
+
 interface VaultCheck extends CheckState {
   readonly startCheck: (mode: CheckMode) => void;
   readonly startRepair: (report: CheckReport) => void;
@@ -24,7 +26,7 @@ interface VaultCheck extends CheckState {
 }
 
 // Kept by the session, so that a long check goes on while the user browses.
-const getCheckStore = defineSessionState(() =>
+export const getCheckStore = defineSessionState(() =>
   createStore<CheckState>({
     isRunning: false,
     report: null,
@@ -33,32 +35,36 @@ const getCheckStore = defineSessionState(() =>
   }),
 );
 
+/** Ignored while another check or repair runs. Never rejects. */
+export async function runCheckOperation(
+  session: VaultSession,
+  title: string,
+  task: CheckTask,
+): Promise<void> {
+  const store = getCheckStore(session);
+  const updateState = (patch: Partial<CheckState>): void =>
+    store.setState({ ...store.getState(), ...patch });
+  if (store.getState().isRunning) return;
+  updateState({ isRunning: true, errorMessage: null });
+  await session.runOperation({ title }, task).then(
+    (patch) => updateState({ isRunning: false, repairSentences: [], ...patch }),
+    (error: unknown) =>
+      updateState({
+        isRunning: false,
+        errorMessage: isInterruption(error) ? null : getErrorMessage(error),
+      }),
+  );
+}
+
 export function useVaultCheck(): VaultCheck {
   const platform = usePlatform();
   const session = useSession();
   const { vault } = session;
-  const store = getCheckStore(session);
-  const updateState = (patch: Partial<CheckState>): void =>
-    store.setState({ ...store.getState(), ...patch });
-
-  function startOperation(
-    title: string,
-    task: (context: OperationContext) => Promise<Partial<CheckState>>,
-  ): void {
-    if (store.getState().isRunning) return;
-    updateState({ isRunning: true, errorMessage: null });
-    session.runOperation({ title }, task).then(
-      (patch) => updateState({ isRunning: false, repairSentences: [], ...patch }),
-      (error: unknown) =>
-        updateState({
-          isRunning: false,
-          errorMessage: isInterruption(error) ? null : getErrorMessage(error),
-        }),
-    );
-  }
+  const startOperation = (title: string, task: CheckTask): void =>
+    void runCheckOperation(session, title, task);
 
   return {
-    ...useStore(store),
+    ...useStore(getCheckStore(session)),
     startCheck: (mode) =>
       startOperation('Checking vault', async (context) => ({
         report: await checkVault(vault, mode, context),

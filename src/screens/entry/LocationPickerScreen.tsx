@@ -9,6 +9,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { usePlatform } from '../../hooks/use-platform';
 import type { LocationOption } from '../../services/session/list-locations';
+import { OpenBackupFileRow } from '../backup/OpenBackupFileRow';
 import { EntryLayout } from './EntryLayout';
 import { useChooseLocation } from './use-choose-location';
 import { useLocationOptions } from './use-location-options';
@@ -99,6 +100,7 @@ export function LocationPickerScreen({ notice }: { readonly notice: string | nul
             isDisabled={isChoosing}
             onPress={() => chooseLocation(() => volumeMonitor.requestDirectory(null))}
           />
+          <OpenBackupFileRow isDisabled={isChoosing} />
         </Section>
       </View>
     </EntryLayout>

@@ -9,6 +9,7 @@ import { useSessionController } from '../../hooks/use-session-controller';
 import { getErrorMessage, STORAGE_ERROR_MESSAGES } from '../../services/error-message';
 import type { LockedStatus } from '../../services/session/session-controller';
 import type { VaultSource } from '../../services/session/vault-source';
+import { RepairKeysButton } from '../backup/RepairKeysButton';
 import { EntryLayout } from './EntryLayout';
 import { UnlockForm } from './UnlockForm';
 import { WaitingFilesNotice } from './WaitingFilesNotice';
@@ -16,18 +17,21 @@ import { WaitingFilesNotice } from './WaitingFilesNotice';
 const SOURCE_ICONS = { drive: 'hard-drive', phone: 'smartphone', file: 'archive' } as const;
 
 interface UnavailableVaultProps {
+  readonly source: VaultSource;
   readonly status: Extract<LockedStatus, { state: 'driveRemoved' | 'failed' }>;
 }
 
-function UnavailableVault({ status }: UnavailableVaultProps): ReactElement {
+function UnavailableVault({ source, status }: UnavailableVaultProps): ReactElement {
   const controller = useSessionController();
   const { isRunning, runAction } = useAsyncAction();
-  const isRemoved = status.state === 'driveRemoved';
+  const isRemoved = status.state === 'driveRemoved' && source.location?.kind !== 'phone';
+  const failureMessage =
+    status.state === 'failed' ? getErrorMessage(status.error) : 'Phone storage could not be read.';
   return (
     <View className="items-center gap-3 rounded-card border border-border bg-surface px-6 pb-2 pt-6">
       <Icon name={isRemoved ? 'hard-drive' : 'alert-triangle'} size={32} tone="accent" />
       <Text role="alert" aria-live="polite" className="max-w-56 text-center">
-        {isRemoved ? STORAGE_ERROR_MESSAGES.driveRemoved : getErrorMessage(status.error)}
+        {isRemoved ? STORAGE_ERROR_MESSAGES.driveRemoved : failureMessage}
       </Text>
       <Button
         variant="plain"
@@ -63,10 +67,11 @@ export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElemen
         </View>
         <WaitingFilesNotice />
         {status.state === 'driveRemoved' || status.state === 'failed' ? (
-          <UnavailableVault status={status} />
+          <UnavailableVault source={source} status={status} />
         ) : (
           <UnlockForm source={source} status={status.state === 'ready' ? status : null} />
         )}
+        <RepairKeysButton source={source} status={status} />
       </View>
       <Button
         variant="plain"

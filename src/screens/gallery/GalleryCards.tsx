@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ViewOnlyNotice } from '../../components/items/ViewOnlyNotice';
+import { BackupReminderCard } from '../backup/BackupReminderCard';
+import { GalleryNotice } from '../backup/GalleryNotice';
 import { OnThisDayCard } from './OnThisDayCard';
 
 interface GalleryCardsProps {
@@ -12,7 +13,8 @@ interface GalleryCardsProps {
 export function GalleryCards({ isOverview }: GalleryCardsProps): ReactElement {
   return (
     <View className="gap-2 px-4 pt-1.5">
-      <ViewOnlyNotice />
+      <GalleryNotice />
+      {isOverview && <BackupReminderCard />}
       {isOverview && <OnThisDayCard />}
     </View>
   );

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useLoadState } from '../../hooks/use-load-state';
+import { useSession } from '../../hooks/use-session';
+import {
+  startDriveBackup,
+  startDriveRestore,
+  startFileBackup,
+  startVerification,
+} from './backup-flows';
+import { DestinationSection } from './DestinationSection';
+import { HistorySection } from './HistorySection';
+import { useSessionFlow } from './use-session-flow';
+
+/** The Backup screen of an ordinary vault. */
+export function BackupActions({ isBusy }: { readonly isBusy: boolean }): ReactElement {
+  const { isRunning, startFlow } = useSessionFlow();
+  const isOnPhone = useSession().source.location?.kind === 'phone';
+  const isDisabled = isBusy || isRunning;
+  const isCopyDisabled = useLoadState() !== 'loaded' || isDisabled;
+  return (
+    <>
+      <DestinationSection
+        title="Back up to"
+        footer="A drive backup copies only what is new. Every backup stays encrypted, and is verified when it ends."
+        isDisabled={isCopyDisabled}
+        onChooseDrive={(volumeId) => startFlow((host) => startDriveBackup(host, volumeId))}
+      >
+        <Row
+          icon="archive"
+          label="A file"
+          isDisabled={isCopyDisabled}
+          onPress={() => startFlow(startFileBackup)}
+        />
+      </DestinationSection>
+      {isOnPhone && (
+        <Section footer="The vault also stays in phone storage until you clear Keepstick’s data.">
+          <Row
+            icon="log-out"
+            label="Move this vault to a drive"
+            isDisabled={isCopyDisabled}
+            onPress={() => startFlow((host) => startDriveRestore(host, null))}
+          />
+        </Section>
+      )}
+      <HistorySection />
+      <Section footer="To restore a backup, choose Switch vault in Settings and open it.">
+        <Row
+          icon="check-square"
+          label="Verify a backup"
+          isDisabled={isDisabled}
+          onPress={() => startFlow(startVerification)}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useStore } from '../../hooks/use-store';
+import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import {
+  formatUnprotectedCount,
+  getUnprotectedCountStore,
+} from '../../services/backup/backup-coverage';
+import { getBackupStore } from '../../services/backup/backup-operation';
+import { dismissReminder, isReminderDismissed } from '../../services/backup/backup-preferences';
+import { defineSessionState } from '../../services/session/session-state';
+import { createStore } from '../../services/store';
+import { useIsBackup } from './use-is-backup';
+
+/** Null until it has been read. */
+const getDismissalStore = defineSessionState(() => createStore<boolean | null>(null));
+
+export function BackupReminderCard(): ReactElement | null {
+  const { settingsStore } = usePlatform();
+  const session = useSession();
+  const navigation = useVaultNavigation();
+  const { vaultId } = session.vault;
+  const dismissalStore = getDismissalStore(session);
+  const isDismissed = useStore(dismissalStore);
+  const unprotectedCount = useStore(getUnprotectedCountStore(session));
+  const { isRunning } = useStore(getBackupStore(session));
+  const isBackup = useIsBackup();
+
+  useEffect(() => {
+    if (isDismissed === null)
+      void isReminderDismissed(settingsStore, vaultId).then(dismissalStore.setState);
+  }, [dismissalStore, isDismissed, settingsStore, vaultId]);
+
+  if (isDismissed !== false || isBackup || isRunning || !unprotectedCount) return null;
+  const message = formatUnprotectedCount(unprotectedCount);
+  return (
+    <View className="flex-row items-center overflow-hidden rounded-sheet border border-border bg-surface">
+      <Touchable
+        aria-label={`Back up now, ${message}`}
+        onPress={() => navigation.navigate('Backup')}
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4"
+      >
+        <Icon name="alert-circle" tone="accent" />
+        <View className="flex-1">
+          <Text variant="secondary" isBold>
+            Back up now
+          </Text>
+          <Text variant="footnote" tone="secondary">
+            {message}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        variant="plain"
+        tone="secondary"
+        icon="x"
+        label="Dismiss backup reminder"
+        onPress={() => {
+          dismissalStore.setState(true);
+          void dismissReminder(settingsStore, vaultId);
+        }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { useStore } from '../../hooks/use-store';
+import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { getBackupStore } from '../../services/backup/backup-operation';
+import { createLocationSource } from '../../services/session/vault-source';
+import { BackupActions } from './BackupActions';
+import { OutcomeSection } from './OutcomeSection';
+import { RestoreActions } from './RestoreActions';
+import { StatusRow } from './StatusRow';
+import { useIsBackup } from './use-is-backup';
+
+export function BackupScreen(): ReactElement {
+  const { volumeMonitor } = usePlatform();
+  const controller = useSessionController();
+  const { isRunning, outcome } = useStore(getBackupStore(useSession()));
+  const isBackup = useIsBackup();
+  const isReadOnly = useViewOnlyMessage() !== null && !isBackup;
+  const restoredLocation = outcome && 'result' in outcome ? outcome.restoredLocation : undefined;
+
+  return (
+    <Screen
+      // An outcome returns the list to its top, where it is shown.
+      key={outcome ? 'outcome' : 'idle'}
+      title="Backup"
+      layout="grouped"
+      footer={
+        restoredLocation && (
+          <Button
+            label={`Open the vault in ${restoredLocation.label}`}
+            icon="unlock"
+            onPress={() =>
+              void controller.openSource(createLocationSource(volumeMonitor, restoredLocation))
+            }
+          />
+        )
+      }
+    >
+      <Section title="Status">
+        <StatusRow isBackup={isBackup} />
+      </Section>
+      {isReadOnly && (
+        <Notice
+          icon="eye"
+          message="This drive is read-only. You can back it up, but its history cannot record that."
+        />
+      )}
+      {outcome && <OutcomeSection outcome={outcome} />}
+      {isBackup ? <RestoreActions isBusy={isRunning} /> : <BackupActions isBusy={isRunning} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useVaultIndex } from '../../hooks/use-vault-index';
+import { formatCount, formatDateTime } from '../../lib/text/format';
+import type { BackupRecord } from '../../lib/vault/entities';
+import { listHistory } from '../../services/backup/backup-history';
+
+const PAGE_ROW_COUNT = 10;
+const TARGET_LABELS = { drive: 'Drive', file: 'File' } as const;
+
+function HistoryRow({ record }: { readonly record: BackupRecord }): ReactElement {
+  const { createdAt, target, itemCount, verified, verifyError } = record;
+  const appearance = verified
+    ? ({ icon: 'check-circle', iconTone: 'success' } as const)
+    : verifyError === null
+      ? ({ icon: 'pause-circle' } as const)
+      : ({ icon: 'alert-triangle', iconTone: 'danger' } as const);
+  const resultText = verified ? 'Verified' : (verifyError ?? 'Not finished');
+  return (
+    <Row
+      {...appearance}
+      label={formatDateTime(new Date(createdAt))}
+      description={`${TARGET_LABELS[target]} · ${formatCount(itemCount, 'item')} · ${resultText}`}
+    />
+  );
+}
+
+export function HistorySection(): ReactElement {
+  const records = listHistory(useVaultIndex((index) => index.backups));
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  return (
+    <Section title="Past backups">
+      {records.length === 0 && <Row icon="clock" label="No backups yet" />}
+      {records.slice(0, rowCount).map((record) => (
+        <HistoryRow key={record.id} record={record} />
+      ))}
+      {records.length > rowCount && (
+        <Row label="Show more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />
+      )}
+    </Section>
+  );
+}

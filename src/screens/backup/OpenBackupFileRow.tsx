@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { chooseBackupFile } from './choose-backup';
+import type { FlowHost } from './flow-host';
+import { useEntryFlow } from './use-entry-flow';
+
+export function OpenBackupFileRow({ isDisabled }: { readonly isDisabled: boolean }): ReactElement {
+  const controller = useSessionController();
+  const { isRunning, startFlow } = useEntryFlow();
+
+  async function openFile(host: FlowHost): Promise<void> {
+    const source = await chooseBackupFile(host);
+    if (source) await controller.openSource(source);
+  }
+
+  return (
+    <Row
+      icon="archive"
+      leading={isRunning ? <Spinner /> : undefined}
+      label="Open a backup file"
+      isDisabled={isDisabled || isRunning}
+      onPress={() => startFlow(openFile)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { useSessionController } from '../../hooks/use-session-controller';
+import { runAndClose } from '../../lib/byte-io';
+import { restoreLostKeys } from '../../lib/vault/backup/restore-lost-keys';
+import { locateVault } from '../../lib/vault/locate-vault';
+import { unlockVault } from '../../lib/vault/unlock-vault';
+import { isVaultError } from '../../lib/vault/vault-error';
+import { OTHER_VAULT_MESSAGE } from '../../services/backup/repair-from-backup';
+import { UserFacingError } from '../../services/error-message';
+import type { LockedStatus } from '../../services/session/session-controller';
+import type { VaultSource } from '../../services/session/vault-source';
+import { chooseBackup } from './choose-backup';
+import type { FlowHost } from './flow-host';
+import { useEntryFlow } from './use-entry-flow';
+
+interface RepairKeysButtonProps {
+  readonly source: VaultSource;
+  readonly status: LockedStatus;
+}
+
+/** Shown for a vault that has lost all three key records. */
+export function RepairKeysButton({ source, status }: RepairKeysButtonProps): ReactElement | null {
+  const controller = useSessionController();
+  const { isRunning, startFlow } = useEntryFlow();
+  if (status.state !== 'failed' || !isVaultError(status.error, 'keyRecordsLost')) return null;
+
+  async function repairKeys(host: FlowHost): Promise<void> {
+    const backupSource = await chooseBackup(host, 'Repair from a backup');
+    if (!backupSource) return;
+    const environment = { storage: backupSource.storage, sodium: host.platform.sodium };
+
+    async function copyKeys(password: string): Promise<void> {
+      const storage = await locateVault(source.storage);
+      const backup = await unlockVault(environment, { password }, { isReadOnly: true });
+      const isRestored = await runAndClose(backup, () => restoreLostKeys(backup.core, storage));
+      if (!isRestored) throw new UserFacingError(OTHER_VAULT_MESSAGE);
+    }
+
+    await runAndClose(backupSource, () =>
+      host.sheets.promptText({
+        title: 'Repair from a backup',
+        message:
+          'Enter the password of the backup. It becomes the password of this vault. Items added since the backup are kept.',
+        label: 'Password',
+        submitLabel: 'Repair',
+        isPassword: true,
+        onSubmit: copyKeys,
+      }),
+    );
+    await controller.refreshStatus();
+  }
+
+  return (
+    <Button
+      label="Repair from a backup"
+      icon="tool"
+      isBusy={isRunning}
+      onPress={() => startFlow(repairKeys)}
+    />
+  );
+}

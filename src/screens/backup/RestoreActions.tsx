@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useSession } from '../../hooks/use-session';
+import {
+  confirmAdoption,
+  startDriveRestore,
+  startPhoneRestore,
+  verifyOpenBackup,
+} from './backup-flows';
+import { DestinationSection } from './DestinationSection';
+import { useSessionFlow } from './use-session-flow';
+
+/** The Backup screen of a backup that is open view-only. */
+export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactElement {
+  const { isRunning, startFlow } = useSessionFlow();
+  const { isReadOnly } = useSession().vault.core;
+  const isDisabled = isBusy || isRunning;
+  return (
+    <>
+      <DestinationSection
+        title="Restore to"
+        footer="A restore makes a new vault with the same password. The backup does not change."
+        isDisabled={isDisabled}
+        onChooseDrive={(volumeId) => startFlow((host) => startDriveRestore(host, volumeId))}
+      >
+        <Row
+          icon="smartphone"
+          label="Phone storage"
+          isDisabled={isDisabled}
+          onPress={() => startFlow(startPhoneRestore)}
+        />
+      </DestinationSection>
+      <Section>
+        <Row
+          icon="check-square"
+          label="Verify this backup"
+          isDisabled={isDisabled}
+          onPress={() => startFlow(verifyOpenBackup)}
+        />
+        {!isReadOnly && (
+          <Row
+            icon="edit-3"
+            label="Make this my vault"
+            isDisabled={isDisabled}
+            onPress={() => startFlow(confirmAdoption)}
+          />
+        )}
+      </Section>
+    </>
+  );
+}

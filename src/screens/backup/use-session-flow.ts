@@ -1,0 +1,15 @@
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { runSessionFlow, type SessionFlowHost } from './flow-host';
+import type { FlowStarter } from './use-entry-flow';
+
+export function useSessionFlow(): FlowStarter<SessionFlowHost> {
+  const platform = usePlatform();
+  const session = useSession();
+  const { isRunning, runAction } = useAsyncAction();
+  return {
+    isRunning,
+    startFlow: (flow) => runAction(() => runSessionFlow(platform, session, flow)),
+  };
+}
