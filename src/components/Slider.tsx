@@ -21,6 +21,9 @@ interface SliderProps {
 
 export function Slider({
   label,
+  value,
+  minimumValue,
+  maximumValue,
   step = 1,
   onChange,
   onChangeStart,
@@ -28,7 +31,6 @@ export function Slider({
   valueText,
   isDisabled,
   className,
-  ...range
 }: SliderProps): ReactElement {
   const colors = useThemeColors();
   return (
@@ -44,17 +46,19 @@ export function Slider({
         </View>
       )}
       <NativeSlider
-        {...range}
+        // The library treats a value of 0 as unset, so its range starts at 0.
+        value={value - minimumValue}
+        maximumValue={maximumValue - minimumValue}
         aria-label={label}
-        aria-valuemin={Math.round(range.minimumValue)}
-        aria-valuemax={Math.round(range.maximumValue)}
-        aria-valuenow={Math.round(range.value)}
+        aria-valuemin={Math.round(minimumValue)}
+        aria-valuemax={Math.round(maximumValue)}
+        aria-valuenow={Math.round(value)}
         accessibilityLabel={label}
         step={step}
         disabled={isDisabled}
-        onValueChange={onChange}
+        onValueChange={(offset) => onChange(minimumValue + offset)}
         onSlidingStart={onChangeStart}
-        onSlidingComplete={onChangeEnd}
+        onSlidingComplete={(offset) => onChangeEnd?.(minimumValue + offset)}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.borderStrong}
         thumbTintColor={colors.accent}
