@@ -16,7 +16,7 @@ export interface ToastAction {
   readonly onPress: () => void;
 }
 
-export interface ToastEntry {
+interface ToastEntry {
   readonly message: string;
   readonly isError: boolean;
   readonly action?: ToastAction;

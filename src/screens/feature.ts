@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { VaultRouteParams, VaultScreenProps } from '../hooks/use-vault-navigation';
 
-export type VaultRoutes = {
+type VaultRoutes = {
   readonly [Name in keyof VaultRouteParams]: ComponentType<VaultScreenProps<Name>>;
 };
 

@@ -50,7 +50,7 @@ function createFakeMediaUriProvider() {
   return { ...provider, contents };
 }
 
-export function createFakeSettingsStore() {
+function createFakeSettingsStore() {
   const values = new Map<string, string>();
   const store: SettingsStore = {
     getItem: async (key) => values.get(key) ?? null,

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { usePlatform } from '../../hooks/use-platform';
 import { useSessionController } from '../../hooks/use-session-controller';
+import { useStore } from '../../hooks/use-store';
 import { useThemeColors } from '../../hooks/use-theme-colors';
 import { formatCount } from '../../lib/text/format';
 import { UserFacingError } from '../../services/error-message';
@@ -46,6 +47,7 @@ interface UnlockFormProps {
 export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
   const { appLifecycle } = usePlatform();
   const controller = useSessionController();
+  const isLocking = useStore(controller.mountedSession) !== null;
   const colors = useThemeColors();
   const [password, setPassword] = useState('');
   const { isRunning, errorMessage, runAction, clearError } = useAsyncAction();
@@ -86,6 +88,7 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
       />
       {status && <AttemptCounter status={status} />}
       <Button label="Unlock" isBusy={isRunning} onPress={submitPassword} />
+      {isRunning && isLocking && <Notice message="Saving your last changes first." />}
       {status?.fingerprint === 'enabled' && (
         <View className="mt-4 items-center gap-2">
           <Touchable

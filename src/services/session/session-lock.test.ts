@@ -51,20 +51,28 @@ test('a lock hides at once, awaits handlers and operations, and only then discar
   expect(getSessionState(session)).not.toBe(sessionState);
 });
 
-test('an unlock waits for a lock in progress, which a stuck operation delays by 30 s', async () => {
-  const app = await startTestApp();
-  const session = await app.unlockVault();
-  void session.runOperation({ title: null }, () => createDeferred().promise);
-  session.lockVault();
-  const unlock = app.unlockVault();
-  await flushPromises();
-  expect(app.getPhase().name).toBe('locked');
+test.each([
+  ['operation', (session, task) => session.runOperation({ title: null }, task), [30_000]],
+  ['lock handler', (session, task) => session.addLockHandler(task), [299_999, 1, 30_000]],
+])(
+  'an unlock waits for a lock in progress, until a stuck %s times out',
+  async (_name, addTask, delaysMs) => {
+    const app = await startTestApp();
+    const session = await app.unlockVault();
+    void addTask(session, () => createDeferred().promise);
+    session.lockVault();
+    const unlock = app.unlockVault();
+    for (const delayMs of delaysMs) {
+      await flushPromises();
+      expect(app.controller.mountedSession.getState()).toBe(session);
+      app.platform.appLifecycle.advanceTime(delayMs);
+    }
 
-  app.platform.appLifecycle.advanceTime(30_000);
-  expect(await unlock).not.toBe(session);
-  expect(app.getPhase().name).toBe('unlocked');
-  await expect(addTestItems(session.vault, [{}])).rejects.toMatchObject({ code: 'locked' });
-});
+    expect(await unlock).not.toBe(session);
+    expect(app.getPhase().name).toBe('unlocked');
+    await expect(addTestItems(session.vault, [{}])).rejects.toMatchObject({ code: 'locked' });
+  },
+);
 
 test('a failed purge or a failed unlock leaves no timer or listener behind', async () => {
   const app = await startTestApp();

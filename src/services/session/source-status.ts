@@ -13,7 +13,7 @@ interface ReadableSource {
 }
 
 export type ReadyStatus = ReadableSource & Extract<VaultStatus, { state: 'ready' }>;
-export type AbsentStatus = ReadableSource & { readonly state: 'absent' };
+type AbsentStatus = ReadableSource & { readonly state: 'absent' };
 
 export type SourceStatus =
   | ReadyStatus

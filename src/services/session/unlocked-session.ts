@@ -1,4 +1,3 @@
-import type { Vault } from '../../lib/vault/vault';
 import type { AppLifecycle } from '../../ports/app-lifecycle';
 import type { ReadonlyStore } from '../store';
 import type { LockMonitor } from './lock-monitor';
@@ -10,6 +9,8 @@ import type { VaultSession } from './vault-session';
  * not keep the keys in memory. `Vault.close` still awaits the vault's own reads and writes.
  */
 const OPERATION_ABORT_TIMEOUT_MS = 30_000;
+/** A handler may be saving a long recording. One that is cut off is saved at the next unlock. */
+const LOCK_HANDLER_TIMEOUT_MS = 300_000;
 
 type LockHandler = () => Promise<void> | void;
 
@@ -33,7 +34,7 @@ function trackTask<Result>(tasks: Set<Promise<unknown>>, task: Promise<Result>):
   return task;
 }
 
-async function waitForTasks(tasks: ReadonlySet<Promise<unknown>>): Promise<void> {
+async function drainTasks(tasks: ReadonlySet<Promise<unknown>>): Promise<void> {
   while (tasks.size > 0) await Promise.all([...tasks]);
 }
 
@@ -46,15 +47,23 @@ export function createUnlockedSession(
   const { signal } = abortController;
   const lockHandlers = new Set<LockHandler>();
   const runningHandlers = new Set<Promise<unknown>>();
-  const runningOperations = new Set<Promise<unknown>>();
+  const runningTasks = new Set<Promise<unknown>>();
   const runner = new OperationRunner({
     signal,
     getElapsedMs: () => lifecycle.getElapsedMs(),
     beginActivity: () => monitor.beginActivity(),
   });
 
+  function waitForTasks(tasks: ReadonlySet<Promise<unknown>>, timeoutMs: number): Promise<void> {
+    return new Promise((resolve) => {
+      const cancelTimer = lifecycle.startTimer(timeoutMs, resolve);
+      void drainTasks(tasks).then(cancelTimer).finally(resolve);
+    });
+  }
+
   function callLockHandler(handler: LockHandler): void {
-    void trackTask(runningHandlers, new Promise((resolve) => resolve(handler())));
+    const task = new Promise((resolve) => resolve(handler()));
+    void trackTask(runningTasks, trackTask(runningHandlers, task));
   }
 
   // Registered first, so that handlers run before any operation sees its abort.
@@ -70,8 +79,7 @@ export function createUnlockedSession(
     lockVault: () => monitor.dispatchEvent('manualLock'),
     beginActivity: () => monitor.beginActivity(),
     runSystemUi: (task) => monitor.runSystemUi(task),
-    runOperation: (options, task) =>
-      trackTask(runningOperations, runner.runOperation(options, task)),
+    runOperation: (options, task) => trackTask(runningTasks, runner.runOperation(options, task)),
     addLockHandler(handler) {
       if (signal.aborted) callLockHandler(handler);
       else lockHandlers.add(handler);
@@ -79,12 +87,8 @@ export function createUnlockedSession(
     },
     async stopTasks() {
       abortController.abort();
-      await waitForTasks(runningHandlers);
-      await new Promise<void>((resolve) => {
-        const cancelTimer = lifecycle.startTimer(OPERATION_ABORT_TIMEOUT_MS, resolve);
-        void waitForTasks(runningOperations).then(cancelTimer).then(resolve);
-      });
-      await waitForTasks(runningHandlers);
+      await waitForTasks(runningHandlers, LOCK_HANDLER_TIMEOUT_MS);
+      await waitForTasks(runningTasks, OPERATION_ABORT_TIMEOUT_MS);
     },
   };
 }
