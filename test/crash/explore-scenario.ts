@@ -44,7 +44,7 @@ const RANDOM_CRASH_COUNT = 4;
 /** Power losses per recovery, at seeded points. */
 const NESTED_CRASH_COUNT = 2;
 
-function hashDrive(storage: FakeVaultStorage) {
+export function hashDrive(storage: FakeVaultStorage) {
   const hash = createHash('sha1');
   const files = [...storage.getFiles()].sort(([left], [right]) => (left < right ? -1 : 1));
   for (const [path, bytes] of files) hash.update(`${path} ${bytes.length}`).update(bytes);

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
+import { exploreBackupScenario } from './backup-explorer';
+import { BACKUP_SCENARIOS } from './backup-scenarios';
 import { exploreScenario } from './explore-scenario';
 import { VAULT_SCENARIOS } from './vault-scenarios';
 
@@ -9,11 +11,19 @@ const MIN_STATE_COUNT = 10_000;
 
 // An optional argument selects the scenarios whose name starts with it.
 const [namePrefix = ''] = process.argv.slice(2);
-const jobs = [...VAULT_SCENARIOS]
-  .filter((scenario) => scenario.name.startsWith(namePrefix))
-  .flatMap((scenario) =>
-    [true, false].map((canSyncDirectories) => ({ scenario, canSyncDirectories })),
-  );
+const jobs = [
+  ...VAULT_SCENARIOS.flatMap((scenario) =>
+    [true, false].map((canSyncDirectories) => ({
+      name: scenario.name,
+      exploreStates: () => exploreScenario(scenario, { canSyncDirectories }),
+    })),
+  ),
+  // Without directory syncs a removal can undo the most, so one setting covers both.
+  ...BACKUP_SCENARIOS.map((scenario) => ({
+    name: scenario.name,
+    exploreStates: () => exploreBackupScenario(scenario, { canSyncDirectories: false }),
+  })),
+].filter(({ name }) => name.startsWith(namePrefix));
 
 async function runMatrix() {
   const startMs = performance.now();
@@ -55,8 +65,7 @@ async function runMatrix() {
 
 if (process.env.CRASH_MATRIX_WORKER) {
   process.on('message', async (jobIndex: number) => {
-    const { scenario, canSyncDirectories } = jobs[jobIndex];
-    process.send!(await exploreScenario(scenario, { canSyncDirectories }));
+    process.send!(await jobs[jobIndex].exploreStates());
   });
 } else {
   process.env.CRASH_MATRIX_WORKER = '1';

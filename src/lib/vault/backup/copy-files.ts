@@ -1,10 +1,16 @@
 import { runAndClose } from '../../byte-io';
 import { getPartIds, openBlobFile, publishBlobFiles, type BlobLocation } from '../blob/blob-files';
+import { createContentHasher } from '../crypto/content-hasher';
 import type { Item } from '../entities';
 import type { VaultContext } from '../vault-context';
 import type { VaultCore } from '../vault-core';
 import { isVaultError } from '../vault-error';
-import { deleteOptionalFile, getBlobPath, ignoreStorageError } from '../vault-files';
+import {
+  deleteOptionalFile,
+  getBlobPath,
+  ignoreStorageError,
+  type BlobExtension,
+} from '../vault-files';
 
 /** Receives a byte count, and throws to cancel. */
 type ProgressHandler = (byteCount: number) => void;
@@ -14,7 +20,7 @@ export async function streamStoredFile(
   context: VaultContext,
   { directoryPath, blobId }: BlobLocation,
   startOffset: number,
-  onBytes: (bytes: Uint8Array, offset: number) => Promise<void>,
+  onBytes: (bytes: Uint8Array, offset: number) => Promise<void> | void,
 ): Promise<boolean> {
   const opening = openBlobFile(context, directoryPath, blobId).catch((error: unknown) => {
     if (isVaultError(error, 'blobDamaged')) return null;
@@ -71,11 +77,27 @@ export async function replaceStoredFile(
 ): Promise<void> {
   const { storage } = target;
   await storage.createDirectory(directoryPath);
-  await deleteOptionalFile(storage, getBlobPath(directoryPath, location.blobId, 'tmp'));
+  const deleteName = (extension: BlobExtension): Promise<boolean> =>
+    deleteOptionalFile(storage, getBlobPath(directoryPath, location.blobId, extension));
+  // After a torn rename on FAT the two names share clusters, so both go before any allocation.
+  if (await deleteName('tmp')) await deleteName('bin');
   if (!(await writeTemporaryCopy(source, location, target, directoryPath, onProgress))) return;
-  await deleteOptionalFile(storage, getBlobPath(directoryPath, location.blobId, 'bin'));
+  await deleteName('bin');
   await publishBlobFiles(target, directoryPath, [location.blobId]);
   await storage.syncDirectory(directoryPath);
+}
+
+async function hashStoredFile(
+  context: VaultContext,
+  location: BlobLocation,
+  onProgress: ProgressHandler,
+): Promise<string> {
+  const hasher = createContentHasher(context.sodium);
+  await streamStoredFile(context, location, 0, (bytes) => {
+    onProgress(0);
+    hasher.updateHash(bytes);
+  });
+  return hasher.finalizeHash();
 }
 
 /** Replaces the blob of the same item in `target`. The caller has verified `sourceItem`. */
@@ -92,13 +114,13 @@ export function replaceItemFiles(
     const { directoryPath, layout } = source.getStoredBlob(sourceItem);
     const targetPath = target.getDirectoryPath(targetItem.blobDirectoryIndex);
     for (const blobId of getPartIds(source.context, sourceItem.blobId, layout.partCount)) {
-      await replaceStoredFile(
-        source.context,
-        { directoryPath, blobId },
-        target.context,
-        targetPath,
-        onProgress,
-      );
+      const location = { directoryPath, blobId };
+      const isPartIntact =
+        layout.partCount > 1 &&
+        (await hashStoredFile(source.context, location, onProgress)) ===
+          (await hashStoredFile(target.context, { directoryPath: targetPath, blobId }, onProgress));
+      if (isPartIntact) continue;
+      await replaceStoredFile(source.context, location, target.context, targetPath, onProgress);
     }
   });
 }

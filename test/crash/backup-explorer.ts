@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import type { Vault } from '../../src/lib/vault/vault';
+import { isStorageError } from '../../src/ports/storage-error';
+import { adoptBackup } from '../../src/services/backup/backup-history';
+import { findDamagedItems } from '../../src/services/check/check-vault';
+import { FakeVaultStorage } from '../fakes/fake-vault-storage';
+import { createContext, createPopulatedVault } from '../support/backup-helpers';
+import { createSeededChooser } from '../support/seeded-random';
+import { openWithEitherPassword, type BackupScenario } from './backup-scenarios';
+import { hashDrive } from './explore-scenario';
+import { assertVaultIsWhole } from './verify-recovery';
+
+/** Each write is a removal point, and so is one in this many reads. */
+const READ_INTERVAL = 6;
+
+async function readState(vault: Vault | null) {
+  const { items = [], folders, persons, faces } = vault?.getIndex() ?? {};
+  const damagedItems = vault ? await findDamagedItems(vault, items, createContext()) : [];
+  return {
+    records: vault && { items, folders, persons, faces },
+    damagedIds: damagedItems.map(({ id }) => id),
+  };
+}
+
+/**
+ * Removes each drive at each of its calls. The destination must be as before or as after, and
+ * running the operation again must complete it. Returns the hashes of the drive states checked.
+ */
+export async function exploreBackupScenario(
+  scenario: BackupScenario,
+  driveSettings: Partial<FakeVaultStorage>,
+) {
+  const { openDestination = openWithEitherPassword } = scenario;
+  const choose = createSeededChooser(1);
+  const { vault, storage } = await createPopulatedVault();
+  const initialDrives = [storage, new FakeVaultStorage()];
+  await scenario.prepareDrives?.(vault, initialDrives[1]);
+  await vault.waitUntilIdle();
+  const stateBefore = await readState(await openDestination(initialDrives[1]));
+  const stateAfter = await readState(vault);
+  const stateHashes = new Set<string>();
+
+  async function checkRecovery([source, destination]: FakeVaultStorage[], isAcknowledged: boolean) {
+    const sourceVault = (await openWithEitherPassword(source, false))!;
+    assert.deepEqual(await readState(sourceVault), stateAfter);
+    const { records, damagedIds } = await readState(await openDestination(destination));
+    if (isAcknowledged || !isDeepStrictEqual(records, stateBefore.records))
+      assert.deepEqual(records, stateAfter.records);
+    assert(
+      damagedIds.every((id) => stateBefore.damagedIds.includes(id)),
+      `damaged: ${damagedIds}`,
+    );
+
+    if (!scenario.isSingleUse || !records) await scenario.runOperation(sourceVault, destination);
+    assert.deepEqual(await readState(await openDestination(destination)), stateAfter);
+    if (scenario.openDestination) return;
+    const adoptedVault = (await openWithEitherPassword(destination, false))!;
+    await adoptBackup(adoptedVault);
+    await assertVaultIsWhole(adoptedVault, destination);
+    assert.deepEqual(await readState(adoptedVault), stateAfter);
+  }
+
+  for (const [driveIndex, driveName] of ['source', 'destination'].entries()) {
+    for (let pointIndex = 0, isLastPoint = false; !isLastPoint; pointIndex++) {
+      const drives = initialDrives.map((drive) => Object.assign(drive.createCopy(), driveSettings));
+      const drive = drives[driveIndex];
+      const sourceVault = (await openWithEitherPassword(drives[0], false))!;
+      let label = 'after the acknowledgement';
+      let [pointCount, readCount] = [0, 0];
+      drive.onCall = ({ name, path, isWrite }) => {
+        if ((!isWrite && readCount++ % READ_INTERVAL > 0) || pointCount++ !== pointIndex) return;
+        label = `at ${name} ${path}`;
+        drive.removeDrive(choose);
+      };
+      const isAcknowledged = await scenario.runOperation(sourceVault, drives[1]).then(
+        () => true,
+        (error) => {
+          if (!isStorageError(error, 'driveRemoved')) throw error;
+          return false;
+        },
+      );
+      await sourceVault.close();
+      drive.onCall = null;
+      isLastPoint = !drive.isRemoved;
+      if (isLastPoint) drive.removeDrive(choose);
+      drive.reinsertDrive();
+      stateHashes.add(drives.map(hashDrive).join());
+      await checkRecovery(drives, isAcknowledged).catch((cause) => {
+        throw new Error(
+          `${scenario.name} ${JSON.stringify(driveSettings)}: ${driveName} removed ${label}`,
+          { cause },
+        );
+      });
+    }
+  }
+  return [...stateHashes];
+}

@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import type { Vault } from '../../src/lib/vault/vault';
+import { isVaultError } from '../../src/lib/vault/vault-error';
+import { getVerifyError, type BackupResult } from '../../src/services/backup/backup-result';
+import { listBackupFiles } from '../../src/services/backup/backup-sources';
+import { replaceDamagedItems } from '../../src/services/backup/replace-damaged-items';
+import { restoreVault } from '../../src/services/backup/restore-vault';
+import { backUpToDrive } from '../../src/services/backup/back-up-to-drive';
+import { findDamagedItems } from '../../src/services/check/check-vault';
+import type { FakeVaultStorage } from '../fakes/fake-vault-storage';
+import {
+  corruptFile,
+  createContext,
+  getItemPath,
+  openSmallVault,
+  runDriveBackup,
+  runFileBackup,
+} from '../support/backup-helpers';
+import { addTestItems, TEST_KDF_LIMITS, testSodium } from '../support/create-test-vault';
+import { createNumberedItem, createTestId } from '../support/populate-vault';
+import { NEW_PASSWORD } from './vault-scenarios';
+
+/** An operation from a vault on one drive to a second drive. */
+export interface BackupScenario {
+  name: string;
+  /** Runs without faults. */
+  prepareDrives?(source: Vault, destination: FakeVaultStorage): Promise<unknown>;
+  runOperation(source: Vault, destination: FakeVaultStorage): Promise<unknown>;
+  /** What the destination offers as a complete vault. Defaults to the vault in its root. */
+  openDestination?(destination: FakeVaultStorage): Promise<Vault | null>;
+  /** Set if the operation refuses a destination on which it has already finished. */
+  isSingleUse?: boolean;
+}
+
+/** Null if `storage` holds no vault. */
+export function openWithEitherPassword(storage: FakeVaultStorage, isReadOnly = true) {
+  return openSmallVault(storage, { isReadOnly }).catch((error) => {
+    if (isVaultError(error, 'noVault')) return null;
+    if (!isVaultError(error, 'wrongPassword')) throw error;
+    return openSmallVault(storage, { isReadOnly, password: NEW_PASSWORD });
+  });
+}
+
+const assertPassed = (result: BackupResult) => assert.equal(getVerifyError(result), null);
+const backUp = (source: Vault, destination: FakeVaultStorage) =>
+  backUpToDrive(source, destination, null, createContext()).then(assertPassed);
+const restore = (source: Vault, destination: FakeVaultStorage) =>
+  restoreVault(source, destination, createContext()).then(assertPassed);
+const corruptItem = (source: Vault, destination: FakeVaultStorage) =>
+  corruptFile(destination, getItemPath(source, source.getItem(createTestId(2))!));
+
+export const BACKUP_SCENARIOS: BackupScenario[] = [
+  { name: 'backup, first', runOperation: backUp },
+  {
+    name: 'backup of a new item onto a damaged one',
+    async prepareDrives(source, destination) {
+      await runDriveBackup(source, destination);
+      corruptItem(source, destination);
+      await addTestItems(source, [createNumberedItem(4, 1500)]);
+    },
+    runOperation: backUp,
+  },
+  {
+    name: 'backup after a deletion and a password change',
+    async prepareDrives(source, destination) {
+      await runDriveBackup(source, destination);
+      await source.deleteItemsPermanently([createTestId(2)]);
+      await source.changePassword(NEW_PASSWORD, TEST_KDF_LIMITS);
+    },
+    runOperation: backUp,
+  },
+  {
+    name: 'backup to a file in parts',
+    prepareDrives: async (_, destination) => (destination.maxFileBytes = 16_000),
+    runOperation: (source, destination) => runFileBackup(source, destination).then(assertPassed),
+    async openDestination(destination) {
+      for (const { label, openSource } of await listBackupFiles(testSodium, destination)) {
+        if (destination.getFiles().has(`${label}.001`))
+          return openSmallVault((await openSource()).storage);
+      }
+      return null;
+    },
+  },
+  { name: 'backup restore', runOperation: restore, isSingleUse: true },
+  {
+    name: 'backup repair',
+    async prepareDrives(source, destination) {
+      await restore(source, destination);
+      corruptItem(source, destination);
+    },
+    async runOperation(source, destination) {
+      const vault = await openSmallVault(destination, { isReadOnly: false });
+      await vault.waitUntilLoaded();
+      const items = await findDamagedItems(vault, vault.getIndex().items, createContext());
+      assert.deepEqual(
+        (await replaceDamagedItems(source, vault, items, createContext())).damagedItems,
+        [],
+      );
+    },
+  },
+];
