@@ -14,8 +14,8 @@ export function openPhotograph(sampleNumber: number) {
 
 /** Model-labelled, in fractions of the upright photo. */
 export const TWO_FACE_CENTERS = [
-  { x: 0.22, y: 0.46 },
-  { x: 0.71, y: 0.6 },
+  { x: 0.25, y: 0.66 },
+  { x: 0.73, y: 0.42 },
 ];
 
 /** Per EXIF orientation, the clockwise rotation and then the mirroring that it undoes. */
@@ -24,8 +24,8 @@ const MIRRORED_ORIENTATIONS = [2, 4, 5, 7];
 
 /** 840 by 630 pixels when shown upright, whatever its `orientation`. */
 export async function createTwoFacePhoto(orientation = 1) {
-  const upright = await openPhotograph(3)
-    .extract({ left: 1000, top: 80, width: 840, height: 630 })
+  const upright = await openPhotograph(6)
+    .extract({ left: 150, top: 240, width: 840, height: 630 })
     .png()
     .toBuffer();
   const rotated = await sharp(upright)

@@ -71,7 +71,7 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
       {saving.errorMessage !== null && <Notice variant="danger" message={saving.errorMessage} />}
       <FloatingSurface className="gap-3 p-4.5">
         <Text variant="footnote" tone="secondary" className="text-center">
-          Drag the box onto the face, and its corners to resize it.
+          Drag the box or its corners to fit the face.
         </Text>
         <BoxButtons box={draft.box} onChange={setDraftBox} />
         <View className="flex-row gap-2">

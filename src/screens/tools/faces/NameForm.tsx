@@ -9,9 +9,12 @@ import { foldText } from '../../../lib/catalog/search/fold-text';
 import type { FaceTag } from '../../../lib/vault/entities';
 import { nameFaces } from '../../../services/faces/face-operations';
 import { FaceButton } from './FaceButton';
+import { FaceImage } from './FaceImage';
 import { usePeople } from './use-people';
 
 const MAX_SUGGESTION_COUNT = 20;
+/** As high as the field with its label. */
+const FACE_SIZE = 70;
 
 interface NameFormProps {
   readonly faces: readonly FaceTag[];
@@ -56,20 +59,24 @@ export function NameForm({ faces, actions, onNamed }: NameFormProps): ReactEleme
         </ScrollView>
       )}
       <View className="gap-3 px-6">
-        <TextField
-          label="Name"
-          placeholder={people.length > 0 ? 'Search, or add a new name' : undefined}
-          autoFocus={people.length === 0}
-          autoCapitalize="words"
-          submitBehavior="submit"
-          value={text}
-          errorMessage={errorMessage}
-          onSubmitEditing={() => submitName(text)}
-          onChangeText={(nextText) => {
-            setText(nextText);
-            clearError();
-          }}
-        />
+        <View className="flex-row items-start gap-3.5">
+          <FaceImage face={faces[0] ?? null} size={FACE_SIZE} />
+          <TextField
+            className="flex-1"
+            label="Name"
+            placeholder={people.length > 0 ? 'Search, or add a new name' : undefined}
+            autoFocus={people.length === 0}
+            autoCapitalize="words"
+            submitBehavior="submit"
+            value={text}
+            errorMessage={errorMessage}
+            onSubmitEditing={() => submitName(text)}
+            onChangeText={(nextText) => {
+              setText(nextText);
+              clearError();
+            }}
+          />
+        </View>
         <Button label="Save" isBusy={isRunning} onPress={() => submitName(text)} />
       </View>
       <ActionList actions={actions} />

@@ -1,0 +1,67 @@
+import { openPhotograph } from '../../test/support/sample-photos';
+import { getButton, pressButtons } from '../gallery/gallery-page';
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/test';
+import { openSeededVault, readVaultIndex } from '../support/vault';
+import { dragFrom } from './tools-page';
+
+test.beforeEach(async ({ page }) => {
+  const files = [
+    { name: 'Wide.jpg', buffer: await openPhotograph(3).resize(1200, 800).toBuffer() },
+    {
+      name: 'Tall.jpg',
+      buffer: await openPhotograph(3).resize(600, 800).toBuffer(),
+      metadata: { capturedAt: '2024-08-17T19:05:00' },
+    },
+  ];
+  await openSeededVault(page, { files });
+  await pressButtons(page, 'Wide.jpg', 'More', 'Compare');
+  await page.getByRole('dialog').getByRole('button', { name: 'Tall.jpg' }).click();
+  await expect(getButton(page, 'Keep both')).toBeVisible();
+});
+
+/** The zoom factor, and the fraction of the photo's width that is in the middle of its pane. */
+async function getZoom(page, side) {
+  const pane = page.getByTestId(`compare-${side}`);
+  const paneBox = await pane.boundingBox();
+  const photoBox = await pane.getByRole('img', { name: /jpg/ }).boundingBox();
+  return {
+    scale: photoBox.width / paneBox.width,
+    centerX: (paneBox.x + paneBox.width / 2 - photoBox.x) / photoBox.width,
+  };
+}
+
+test('zoom and pan are synced between photos of different shape', async ({ page }) => {
+  await expect(page.getByText('1200×800')).toBeVisible();
+  await expect(page.getByText('600×800')).toBeVisible();
+  await expect(page.getByText('17 August 2024, 19:05')).toBeVisible();
+  await captureScreen(page, 'compare');
+  await pressButtons(page, 'Zoom in');
+  await expect.poll(async () => (await getZoom(page, 'right')).scale).toBeCloseTo(2.5);
+  await dragFrom(page.getByTestId('compare-left'), [0.2, 0.5], [100, 0]);
+  await expect(async () => {
+    const [left, right] = [await getZoom(page, 'left'), await getZoom(page, 'right')];
+    expect(left.centerX).toBeLessThan(0.42);
+    expect(right).toEqual({
+      scale: expect.closeTo(left.scale),
+      centerX: expect.closeTo(left.centerX),
+    });
+  }).toPass({ timeout: 10_000 });
+});
+
+for (const [label, expectedNames] of [
+  ['Keep left', ['Tall.jpg']],
+  ['Keep right', ['Wide.jpg']],
+  ['Keep both', []],
+] as const) {
+  test(`"${label}" moves ${expectedNames[0] ?? 'nothing'} to Recently deleted`, async ({
+    page,
+  }) => {
+    await pressButtons(page, label);
+    await expect(getButton(page, 'Info')).toBeVisible();
+    const { items } = await readVaultIndex(page);
+    expect(items.filter((item) => item.deletedAt !== null).map((item) => item.name)).toEqual(
+      expectedNames,
+    );
+  });
+}
