@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { formatDuration } from '../../lib/text/format';
 import type { Item } from '../../lib/vault/entities';
 import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-loader';
 import { ItemThumbnail } from '../items/ItemThumbnail';
@@ -8,6 +9,11 @@ import { SelectionBadge } from './SelectionBadge';
 
 const MIN_WIDTH_FOR_EMPTY_BADGE = 76;
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Select' }];
+
+function getTileLabel({ name, durationMs, isFavorite }: Item): string {
+  const duration = durationMs === null ? '' : `, ${formatDuration(durationMs)}`;
+  return name + duration + (isFavorite ? ', favourite' : '');
+}
 
 interface TileProps {
   readonly item: Item;
@@ -32,7 +38,7 @@ export const Tile = memo(function Tile(props: TileProps): ReactElement {
       style={({ pressed }) => ({ position: 'absolute', opacity: pressed ? 0.6 : 1, ...frame })}
       testID="grid-tile"
       role="button"
-      aria-label={item.isFavorite ? `${item.name}, favourite` : item.name}
+      aria-label={getTileLabel(item)}
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
       accessibilityActions={LONG_PRESS_ACTIONS}

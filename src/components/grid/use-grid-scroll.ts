@@ -29,7 +29,8 @@ export class GridScroll {
   private scrollView: ScrollView | null = null;
   /** Kept until the user scrolls, so that successive changes do not drift. */
   private anchor: ScrollAnchor | null = null;
-  private pendingOffset: number | null = null;
+  /** A scroll beyond the end of the previous content, and where it stops if it runs too early. */
+  private pendingScroll: { offset: number; clampedOffset: number } | null = null;
 
   constructor(content: GridContent) {
     this.content = content;
@@ -41,13 +42,14 @@ export class GridScroll {
 
   /** Android can run a scroll command before it resizes the content, and then clamps it. */
   readonly handleContentResize = (): void => {
-    if (this.pendingOffset !== null) this.applyOffset(this.pendingOffset);
-    this.pendingOffset = null;
+    if (this.pendingScroll) this.applyOffset(this.pendingScroll.offset);
   };
 
   handleScroll(offset: number): void {
     if (Math.abs(offset - this.offset.getState()) < 1) return;
-    if (this.pendingOffset === null) this.anchor = null;
+    if (this.pendingScroll && Math.abs(offset - this.pendingScroll.clampedOffset) < 1) return;
+    this.pendingScroll = null;
+    this.anchor = null;
     this.offset.setState(offset);
   }
 
@@ -94,9 +96,11 @@ export class GridScroll {
     const { layout: previousLayout, resetKey } = this.content;
     const offset = this.offset.getState();
     const hasNewLayout = content.layout !== previousLayout;
-    if (hasNewLayout && !this.anchor && offset > previousLayout.metrics.topInset) {
-      this.setAnchor(0, 0);
-    }
+    const clampedOffset = this.getMaxOffset();
+    // At the top, new items push the others down so that they are seen.
+    const isAtTop = offset <= previousLayout.metrics.topInset;
+    if (isAtTop && content.items !== this.content.items) this.anchor = null;
+    if (!isAtTop && hasNewLayout && !this.anchor) this.setAnchor(0, 0);
     this.content = content;
     if (content.resetKey !== resetKey) return this.scrollToOffset(0);
     const { anchor } = this;
@@ -107,11 +111,13 @@ export class GridScroll {
     const anchoredOffset = top + anchor.rowFraction * layout.rowHeight - anchor.viewportY;
     if (Math.abs(anchoredOffset - offset) < 1) return;
     this.applyOffset(anchoredOffset);
-    if (layout.height !== previousLayout.height) this.pendingOffset = anchoredOffset;
+    if (anchoredOffset > clampedOffset)
+      this.pendingScroll = { offset: anchoredOffset, clampedOffset };
   }
 
   private applyOffset(offset: number): void {
     const y = Math.round(Math.max(0, Math.min(this.getMaxOffset(), offset)));
+    this.pendingScroll = null;
     this.offset.setState(y);
     this.scrollView?.scrollTo({ y, animated: false });
   }

@@ -30,7 +30,7 @@ function TypeTile({ item, size }: TilePartProps): ReactElement {
     );
   }
   return (
-    <View className="flex-1 justify-between p-2">
+    <View className="flex-1 justify-end gap-1 p-2">
       <Icon name={icon} size={Math.min(32, Math.round(size * 0.2))} tone="onMedia" />
       <Text
         isBold

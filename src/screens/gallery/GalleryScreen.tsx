@@ -4,6 +4,7 @@ import { FloatingActionButton } from '../../components/FloatingActionButton';
 import { IconButton } from '../../components/IconButton';
 import { ItemCollection } from '../../components/items/ItemCollection';
 import { Screen } from '../../components/Screen';
+import { useBackButton } from '../../hooks/use-back-button';
 import { useIsWritable } from '../../hooks/use-is-writable';
 import { useItems } from '../../hooks/use-items';
 import { useSession } from '../../hooks/use-session';
@@ -24,6 +25,8 @@ export function GalleryScreen({ navigation, route }: VaultScreenProps<'Gallery'>
   const hasItems = useItems({ type: 'timeline', folderId: null }).length > 0;
   const isWritable = useIsWritable();
   const { showMainMenu, showAddMenu, emptyStateActions } = useGalleryMenus(folderId);
+  const selectFolder = (id: string | null): void => navigation.setParams({ folderId: id });
+  useBackButton(folderId === null ? null : () => selectFolder(null));
 
   return (
     <Screen
@@ -41,10 +44,7 @@ export function GalleryScreen({ navigation, route }: VaultScreenProps<'Gallery'>
         header={
           <>
             {hasItems && <SearchButton />}
-            <FolderChips
-              folderId={folderId}
-              onSelect={(id) => navigation.setParams({ folderId: id })}
-            />
+            <FolderChips folderId={folderId} onSelect={selectFolder} />
             <GalleryCards isOverview={hasItems && folderId === null} />
           </>
         }

@@ -1,0 +1,73 @@
+import { createFaceRecord } from '../../test/support/catalog-records';
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/test';
+import { openSeededVault } from '../support/vault';
+import { createPhoto, expectTiles, pressButtons, selectTiles } from './gallery-page';
+
+const [CAFE, TRAM, PASSPORT] = ['Café (1).jpg', 'Tram.jpg, favourite', 'Паспорт.jpg'];
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.setSystemTime(new Date('2030-04-20T12:00:00'));
+  const files = [
+    await createPhoto(CAFE, '2030-04-02T09:00:00', { folderPath: ['Zürich'] }),
+    await createPhoto('Tram.jpg', '2030-03-14T09:00:00', {
+      folderPath: ['Zürich'],
+      patch: { isFavorite: true },
+    }),
+    await createPhoto(PASSPORT, '2021-03-14T09:00:00', { patch: { isDocument: true } }),
+  ];
+  const editVault = (vault) => {
+    const personId = vault.createId();
+    return vault.commitEdits(({ items }) => [
+      { type: 'putPersons', persons: [{ id: personId, name: 'José' }] },
+      { type: 'putFaces', faces: [createFaceRecord(vault.createId(), items[1].id, personId)] },
+    ]);
+  };
+  await openSeededVault(page, { files, editVault });
+  await pressButtons(page, 'Search');
+});
+
+test('typing finds items by name, folder, person and date', async ({ page }) => {
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await captureScreen(page, 'search-start');
+  for (const [text, expectedLabels] of [
+    ['CAFE (', [CAFE]],
+    ['zurich', [CAFE, TRAM]],
+    ['zurich jose', [TRAM]],
+    ['пасп', [PASSPORT]],
+    ['March 2030', [TRAM]],
+    ['2021-03-14', [PASSPORT]],
+    ['2030', [CAFE, TRAM]],
+  ]) {
+    await page.getByRole('searchbox').fill(text);
+    await expectTiles(page, expectedLabels);
+  }
+  await captureScreen(page, 'search-results');
+
+  await selectTiles(page, CAFE);
+  await pressButtons(page, 'Delete', 'Move to Recently deleted');
+  await expectTiles(page, [TRAM]);
+  await page.getByRole('searchbox').fill('.*');
+  await expect(page.getByText('No results')).toBeVisible();
+});
+
+test('filter chips and the date picker narrow the results', async ({ page }) => {
+  await pressButtons(page, 'Documents');
+  await expectTiles(page, [PASSPORT]);
+  await pressButtons(page, 'Photos', 'Favourites');
+  await expectTiles(page, [TRAM]);
+
+  await pressButtons(
+    page,
+    'Favourites',
+    'Dates',
+    '2 April 2030',
+    'Previous month',
+    '14 March 2030',
+  );
+  await captureScreen(page, 'search-dates');
+  await pressButtons(page, 'Apply');
+  await expectTiles(page, [CAFE, TRAM]);
+  await pressButtons(page, '14 Mar 2030 – 2 Apr 2030', 'Any date');
+  await expectTiles(page, [CAFE, TRAM, PASSPORT]);
+});
