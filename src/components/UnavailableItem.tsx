@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useVaultNavigation } from '../hooks/use-vault-navigation';
 import { formatBytes } from '../lib/text/format';
 import type { Item } from '../lib/vault/entities';
 import { getErrorMessage, UserFacingError } from '../services/error-message';
@@ -13,17 +14,23 @@ interface UnavailableItemProps {
 }
 
 export function UnavailableItem({ item, error, onExport }: UnavailableItemProps): ReactElement {
+  const navigation = useVaultNavigation();
+  const text = {
+    title: error === null ? 'This format cannot be shown' : getErrorMessage(error),
+    message: `${item.name}\n${formatBytes(item.sizeBytes)}`,
+  };
   const isReadable = error === null || error instanceof UserFacingError;
-  return (
+  return isReadable ? (
     <EmptyState
-      icon={isReadable ? KIND_ICONS[item.kind] : 'alert-triangle'}
-      title={error === null ? 'This format cannot be shown' : getErrorMessage(error)}
-      message={`${item.name}\n${formatBytes(item.sizeBytes)}`}
-      actions={
-        isReadable && onExport
-          ? [{ label: 'Export to another app', icon: 'share', onPress: onExport }]
-          : []
-      }
+      {...text}
+      icon={KIND_ICONS[item.kind]}
+      actions={onExport && [{ label: 'Export a copy', icon: 'share', onPress: onExport }]}
+    />
+  ) : (
+    <EmptyState
+      {...text}
+      icon="alert-triangle"
+      actions={[{ label: 'Check vault', onPress: () => navigation.navigate('CheckVault') }]}
     />
   );
 }

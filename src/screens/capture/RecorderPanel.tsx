@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useIsLandscape } from '../../hooks/use-is-landscape';
 import { useThemeColors } from '../../hooks/use-theme-colors';
 import { formatDuration } from '../../lib/text/format';
 import type { Microphone } from './use-microphone';
@@ -42,6 +43,19 @@ function LevelMeter({ levels, status }: Microphone): ReactElement {
   );
 }
 
+function LabeledButton(buttonProps: ComponentProps<typeof IconButton>): ReactElement {
+  return (
+    <>
+      <View className="h-20 justify-center">
+        <IconButton {...buttonProps} />
+      </View>
+      <Text aria-hidden variant="footnote" tone="secondary" maxFontSizeMultiplier={1.4}>
+        {buttonProps.label}
+      </Text>
+    </>
+  );
+}
+
 interface RecorderPanelProps {
   readonly microphone: Microphone;
   /** True from the start of a recording until it is saved. */
@@ -53,8 +67,9 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
   const { microphone, isCapturing, onRecord } = props;
   const status = isCapturing && microphone.status === 'idle' ? 'stopping' : microphone.status;
   const isRunning = status === 'recording' || status === 'paused';
+  const isLandscape = useIsLandscape();
   return (
-    <>
+    <View className={`grow gap-4.5 ${isLandscape ? 'flex-row' : ''}`}>
       <View className="grow items-center justify-center gap-2">
         <Text
           isMono
@@ -72,10 +87,10 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
         </View>
         <LevelMeter {...microphone} />
       </View>
-      <View className="flex-row items-center justify-center gap-9 pb-4">
-        <View className="w-14">
+      <View className="flex-row items-center justify-center gap-6">
+        <View className="w-20 items-center gap-1">
           {isRunning && (
-            <IconButton
+            <LabeledButton
               size={56}
               icon={status === 'paused' ? 'mic' : 'pause'}
               label={status === 'paused' ? 'Resume' : 'Pause'}
@@ -83,16 +98,18 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
             />
           )}
         </View>
-        <IconButton
-          variant="accent"
-          size={76}
-          icon={isCapturing ? 'square' : 'mic'}
-          label={isCapturing ? 'Stop' : 'Record'}
-          isDisabled={isCapturing && !isRunning}
-          onPress={isCapturing ? microphone.stopRecording : onRecord}
-        />
-        <View className="w-14" />
+        <View className="w-20 items-center gap-1">
+          <LabeledButton
+            variant="accent"
+            size={76}
+            icon={isCapturing ? 'square' : 'mic'}
+            label={isCapturing ? 'Stop' : 'Record'}
+            isDisabled={isCapturing && !isRunning}
+            onPress={isCapturing ? microphone.stopRecording : onRecord}
+          />
+        </View>
+        {!isLandscape && <View className="w-20" />}
       </View>
-    </>
+    </View>
   );
 }

@@ -14,7 +14,7 @@ const SIDE_BUTTON_SIZE = 52;
 const MAX_PENDING_COUNT = 8;
 
 const SHUTTER_STATES = {
-  photo: { label: 'Take photo', className: 'h-[58px] w-[58px] rounded-full bg-on-media' },
+  photo: { label: 'Take photo', className: 'h-[58px] w-[58px] rounded-full bg-white' },
   video: { label: 'Start recording', className: 'h-[58px] w-[58px] rounded-full bg-danger' },
   recording: { label: 'Stop recording', className: 'h-7 w-7 rounded-control bg-danger' },
 };

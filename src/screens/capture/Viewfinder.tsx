@@ -1,15 +1,25 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { useIsLandscape } from '../../hooks/use-is-landscape';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { usePlatform } from '../../hooks/use-platform';
-import { clampNumber, getFittedSize } from '../../lib/viewer/zoom-geometry';
+import { clampNumber, getFittedSize, type Size } from '../../lib/viewer/zoom-geometry';
 import type { CameraPreviewProps } from '../../ports/camera-preview';
 
 const SENSOR_ASPECT_RATIOS = { photo: 4 / 3, video: 16 / 9 };
 /** `zoom` is a fraction of the lens's largest ratio; this is 1× on a typical 8× lens. */
 const UNMAGNIFIED_ZOOM = 1 / 8;
+const SHUTTER_BAR_HEIGHT = 96;
+
+/** Centred, unless its lower edge would then cross the shutter button. */
+function getFrameStyle(viewport: Size, aspectRatio: number, insets: EdgeInsets): ViewStyle {
+  const frame = getFittedSize(viewport, aspectRatio);
+  const margin = (viewport.height - frame.height) / 2;
+  const top = margin >= insets.bottom + SHUTTER_BAR_HEIGHT ? margin : Math.min(insets.top, margin);
+  return { ...frame, top, left: (viewport.width - frame.width) / 2 };
+}
 
 interface ViewfinderProps extends CameraPreviewProps {
   readonly onZoomChange: (zoom: number) => void;
@@ -22,6 +32,7 @@ export function Viewfinder({ onZoomChange, children, ...preview }: ViewfinderPro
   const [size, handleLayout] = useLayoutSize();
   const sensorRatio = SENSOR_ASPECT_RATIOS[preview.mode];
   const aspectRatio = useIsLandscape() ? sensorRatio : 1 / sensorRatio;
+  const insets = useSafeAreaInsets();
   const startZoomRef = useRef(0);
 
   const pinchGesture = Gesture.Pinch()
@@ -36,13 +47,12 @@ export function Viewfinder({ onZoomChange, children, ...preview }: ViewfinderPro
 
   return (
     <GestureDetector gesture={pinchGesture}>
-      <View
-        collapsable={false}
-        className="flex-1 items-center justify-center"
-        onLayout={handleLayout}
-      >
+      <View collapsable={false} className="flex-1" onLayout={handleLayout}>
         {size && (
-          <View className="absolute overflow-hidden" style={getFittedSize(size, aspectRatio)}>
+          <View
+            className="absolute overflow-hidden"
+            style={getFrameStyle(size, aspectRatio, insets)}
+          >
             <CameraPreview {...preview} />
             {children}
           </View>

@@ -12,10 +12,8 @@ function usePageControlsStore(): Store<ReactNode> {
 /** Renders the current page's controls in the Viewer's footer, which does not move with a swipe. */
 export function PageControls({ children }: { readonly children: ReactNode }): null {
   const store = usePageControlsStore();
-  useLayoutEffect(() => {
-    store.setState(children);
-    return () => store.setState(null);
-  }, [store, children]);
+  useLayoutEffect(() => store.setState(children), [store, children]);
+  useLayoutEffect(() => () => store.setState(null), [store]);
   return null;
 }
 

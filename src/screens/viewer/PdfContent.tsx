@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
+import { useIsLandscape } from '../../hooks/use-is-landscape';
 import { usePlatform } from '../../hooks/use-platform';
 import { useSheets } from '../../hooks/use-sheets';
 import { formatNumber } from '../../lib/text/format';
@@ -10,7 +11,7 @@ import { ZoomControls } from './ZoomControls';
 
 const BUTTON_SCALE = 2;
 const MIN_ZOOMED_SCALE = 1.05;
-/** Keeps the top of the first page clear of the title. */
+/** Keeps the top of the first page clear of the title, where there is height to spare. */
 const HEADER_HEIGHT = 64;
 
 export function PdfContent(props: OpenPageProps): ReactElement {
@@ -18,6 +19,7 @@ export function PdfContent(props: OpenPageProps): ReactElement {
   const { PdfView } = usePlatform();
   const { promptText } = useSheets();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const [password, setPassword] = useState<string | null>(null);
   const [isPasswordRequired, setIsPasswordRequired] = useState(false);
   const [pageText, setPageText] = useState<string | null>(null);
@@ -60,7 +62,7 @@ export function PdfContent(props: OpenPageProps): ReactElement {
     <View
       className="flex-1"
       style={{
-        marginTop: insets.top + HEADER_HEIGHT,
+        marginTop: insets.top + (isLandscape ? 0 : HEADER_HEIGHT),
         marginBottom: insets.bottom,
         marginLeft: insets.left,
         marginRight: insets.right,

@@ -68,7 +68,13 @@ function PlaybackCard(playback: Playback): ReactElement {
           label={isPlaying ? 'Pause' : 'Play'}
           onPress={togglePlayback}
         />
-        <Text isMono role="timer" variant="caption" className="shrink text-center">
+        <Text
+          isMono
+          role="timer"
+          variant="caption"
+          maxFontSizeMultiplier={1.4}
+          className="shrink text-center"
+        >
           {formatDuration(shownSec * 1000)}
           <Text isMono variant="caption" tone="secondary">
             {` / ${formatDuration(durationSec * 1000)}`}

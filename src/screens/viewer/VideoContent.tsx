@@ -1,9 +1,11 @@
 import { useEvent, useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { PassThroughView } from '../../components/PassThroughView';
 import { Spinner } from '../../components/Spinner';
+import { usePlatform } from '../../hooks/use-platform';
+import { createItemPreview } from '../../services/preview/create-item-preview';
 import type { OpenPageProps } from './page-props';
 import { PlaybackControls } from './PlaybackControls';
 import { TapArea } from './TapArea';
@@ -14,17 +16,22 @@ const BUFFER_OPTIONS = { preferredForwardBufferDuration: 10, maxBufferBytes: 48_
 
 export function VideoContent(props: OpenPageProps): ReactElement {
   const { item, uri, shouldAutoplay, onTap, onUnsupported } = props;
+  const { mediaDecoder } = usePlatform();
   const player = useVideoPlayer({ uri, useCaching: false }, (newPlayer) => {
     newPlayer.bufferOptions = BUFFER_OPTIONS;
   });
-  const status = useEvent(player, 'statusChange')?.status ?? player.status;
+  const [status, setStatus] = useState<VideoPlayerStatus>('idle');
   const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
   const [positionSec, setPositionSec] = useState(0);
   const [isMuted, setIsMuted] = useState(false);
+  const [hasPicture, setHasPicture] = useState(true);
   /** Null until the player has been ready once. */
   const [durationSec, setDurationSec] = useState<number | null>(null);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => setPositionSec(currentTime));
+  useEventListener(player, 'statusChange', (event) => setStatus(event.status));
+  // The player starts loading when it is created, before the listener is added.
+  useEffect(() => setStatus(player.status), [player]);
 
   // A layout effect, whose cleanup runs before `useVideoPlayer` releases the player.
   useLayoutEffect(() => {
@@ -34,15 +41,25 @@ export function VideoContent(props: OpenPageProps): ReactElement {
     };
   }, [player]);
 
+  // Without a decoder for the picture, a player plays the sound alone and reports no error.
+  async function canDecodePicture(): Promise<boolean> {
+    const tracks = player.availableVideoTracks;
+    if (tracks.length > 0 ? tracks.some((track) => track.isSupported) : item.thumbLength > 0) {
+      return true;
+    }
+    return (await createItemPreview(mediaDecoder, { uri }, 'video')) !== null;
+  }
+
   const handleStatus = useEffectEvent(() => {
-    if (status === 'error') onUnsupported();
+    if (status === 'error' || !hasPicture) onUnsupported();
     if (status !== 'readyToPlay' || durationSec !== null) return;
     const { duration } = player;
     const isDurationKnown = Number.isFinite(duration) && duration > 0;
     setDurationSec(isDurationKnown ? duration : (item.durationMs ?? 0) / 1000);
     if (shouldAutoplay) player.play();
+    void canDecodePicture().then(setHasPicture);
   });
-  useEffect(() => handleStatus(), [status]);
+  useEffect(() => handleStatus(), [status, hasPicture]);
 
   const isLoading = durationSec === null || status === 'loading';
   return (

@@ -1,13 +1,14 @@
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionCapsule } from '../../components/ActionCapsule';
+import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MediaScreen } from '../../components/MediaScreen';
 import { PassThroughView } from '../../components/PassThroughView';
 import { Sheet } from '../../components/Sheet';
+import { useExport } from '../../hooks/use-export';
 import { useIsLandscape } from '../../hooks/use-is-landscape';
 import { useIsScreenActive } from '../../hooks/use-is-screen-active';
-import { useExport } from '../../hooks/use-export';
 import { useSheets } from '../../hooks/use-sheets';
 import { useVaultNavigation, type VaultScreenProps } from '../../hooks/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
@@ -18,6 +19,7 @@ import type { ViewerPosition } from '../../lib/viewer/viewer-position';
 import { createStore } from '../../services/store';
 import { ItemInfo } from './ItemInfo';
 import { PageControlsContext, PageControlsOutlet } from './PageControls';
+import { useHiddenControls } from './use-hidden-controls';
 import { useViewerActions } from './use-viewer-actions';
 import { useViewerPosition, type ViewerPaging } from './use-viewer-position';
 import { ViewerPage } from './ViewerPage';
@@ -40,14 +42,7 @@ function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): Re
   const [pageControlsStore] = useState(() => createStore<ReactNode>(null));
   const [isZoomed, setIsZoomed] = useState(false);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
-  // Hidden controls stay hidden from photo to photo; any other page needs its own.
-  const [immersiveKey, setImmersiveKey] = useState<string | null>(null);
-  const pageKey = item.kind === 'photo' ? item.kind : item.id;
-  if (immersiveKey !== null && immersiveKey !== pageKey) setImmersiveKey(null);
-  const toggleControls = useCallback(
-    () => setImmersiveKey((key) => (key === null ? pageKey : null)),
-    [pageKey],
-  );
+  const [areControlsHidden, toggleControls] = useHiddenControls(item, pageControlsStore);
 
   const { toolbarActions, menuActions } = useViewerActions(item, () => setIsInfoOpen(true));
   // A landscape window has no height to spare for the toolbar.
@@ -71,26 +66,20 @@ function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): Re
     });
   }
 
+  function renderPageButton(step: -1 | 1, icon: IconName, label: string): ReactElement {
+    if (!(step === 1 ? position.nextItem : position.previousItem)) return <View className="w-11" />;
+    const selectNeighbor = (): void => selectPage(pageOffset + step);
+    return <IconButton variant="floating" icon={icon} label={label} onPress={selectNeighbor} />;
+  }
+
   const footer = (
     <>
       <PassThroughView className="flex-row items-end gap-2">
-        <IconButton
-          variant="floating"
-          icon="chevron-left"
-          label="Previous item"
-          isDisabled={!position.previousItem}
-          onPress={() => selectPage(pageOffset - 1)}
-        />
+        {renderPageButton(-1, 'chevron-left', 'Previous item')}
         <PassThroughView className="flex-1">
           <PageControlsOutlet key={item.id} />
         </PassThroughView>
-        <IconButton
-          variant="floating"
-          icon="chevron-right"
-          label="Next item"
-          isDisabled={!position.nextItem}
-          onPress={() => selectPage(pageOffset + 1)}
-        />
+        {renderPageButton(1, 'chevron-right', 'Next item')}
       </PassThroughView>
       {!isLandscape && <ActionCapsule actions={toolbarActions} />}
     </>
@@ -103,7 +92,7 @@ function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): Re
         subtitle={getSubtitle(item)}
         onClose={() => navigation.goBack()}
         onOpenMenu={sheetActions.length > 0 ? openMenu : undefined}
-        areControlsHidden={immersiveKey !== null}
+        areControlsHidden={areControlsHidden}
         footer={footer}
       >
         <ViewerPager

@@ -27,7 +27,7 @@ export function ZoomControls({
     <PageControls>
       <FloatingSurface shape="capsule" className="max-w-full flex-row items-center self-center">
         {statusText !== undefined && (
-          <Text isMono variant="footnote" className="shrink pl-4.5">
+          <Text isMono variant="footnote" maxFontSizeMultiplier={1.4} className="shrink pl-4.5">
             {statusText}
           </Text>
         )}

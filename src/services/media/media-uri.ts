@@ -6,6 +6,7 @@ import type { Vault } from '../../lib/vault/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { MediaUriProvider } from '../../ports/media-uri-provider';
 import type { Platform } from '../../ports/platform';
+import { isStorageError } from '../../ports/storage-error';
 import type { TempFileStore } from '../../ports/temp-file-store';
 import { UserFacingError } from '../error-message';
 
@@ -62,18 +63,24 @@ function openReaderUri(
   };
 }
 
+/** The drive is only read here, so `driveFull` concerns the phone. */
+function throwTempFileError(error: unknown): never {
+  if (!isStorageError(error, 'driveFull')) throw error;
+  throw new UserFacingError('This phone has no room to open the PDF');
+}
+
 async function openPdfUri(
   tempFileStore: TempFileStore,
   { vault, item, signal }: ItemSource,
 ): Promise<MediaHandle> {
   // A fixed name, so that the item's name never reaches the phone's storage.
-  const file = await tempFileStore.createFile('document.pdf');
+  const file = await tempFileStore.createFile('document.pdf').catch(throwTempFileError);
   try {
     await vault.streamItem(item, (chunk) => file.appendBytes(chunk), { signal });
     await file.close();
   } catch (error) {
     await file.deleteFile();
-    throw error;
+    throwTempFileError(error);
   }
   return { uri: file.uri, close: () => file.deleteFile() };
 }

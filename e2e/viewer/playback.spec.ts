@@ -1,0 +1,72 @@
+import { captureScreen } from '../support/capture-screen';
+import { createJpeg } from '../support/files';
+import { expect, test } from '../support/test';
+import { openSeededVault } from '../support/vault';
+import { createAudio, createVideo, orderFiles } from './media-files';
+import { getButton, getHeading, openItem, pressButtons, setSlider } from './viewer-page';
+
+const MEDIA_KINDS = [
+  { kind: 'video', name: 'Harbour.webm', createFile: createVideo },
+  { kind: 'audio', name: 'Interview with Grandma.wav', createFile: createAudio },
+];
+
+for (const { kind, name, createFile } of MEDIA_KINDS) {
+  test(`plays, seeks and mutes ${kind}, and stops on paging`, async ({ page, device }) => {
+    const files = await orderFiles(createFile(name), createJpeg('Photo.jpg'));
+    await openSeededVault(page, { files });
+    const timer = page.getByRole('timer');
+
+    await openItem(page, name);
+    await expect(timer).toHaveText(/^0:(?!00)\d\d \/ 1:00$/);
+    await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: true });
+    expect(await device.listTempUris()).toEqual([]);
+
+    await pressButtons(page, 'Pause', 'Mute');
+    await setSlider(page, 'Position', 0.76);
+    await expect(timer).toHaveText('0:45 / 1:00');
+    await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
+    if (kind === 'video') await expect(page.locator('video')).toHaveJSProperty('muted', true);
+    await captureScreen(page, `viewer-${kind}`);
+
+    await setSlider(page, 'Position', 0.98);
+    await pressButtons(page, 'Unmute', 'Play');
+    await expect(timer).toHaveText('1:00 / 1:00');
+    await pressButtons(page, 'Play');
+    await expect(timer).toHaveText(/^0:0[1-9] /);
+
+    await pressButtons(page, 'Next item');
+    await expect.poll(device.listMediaUris).toHaveLength(1);
+    await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
+    await pressButtons(page, 'Previous item');
+    await expect(getButton(page, 'Play')).toBeVisible();
+    await expect(timer).toHaveText('0:00 / 1:00');
+  });
+}
+
+test('opens one player at a time among 300 videos', async ({ page, device }) => {
+  const video = await createVideo('Clip');
+  const clips = Array.from({ length: 300 }, (_, index) => ({ ...video, name: `${index}.webm` }));
+  await openSeededVault(page, { files: await orderFiles(...clips) });
+  await openItem(page, /^0\.webm/);
+
+  await pressButtons(page, ...Array(12).fill('Next item'));
+
+  await expect(getHeading(page, '12.webm')).toBeVisible();
+  await expect(getButton(page, 'Start video')).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(1);
+  // Thumbnails are being made meanwhile, also from one video at a time.
+  expect((await device.listMediaUris()).length).toBeLessThanOrEqual(2);
+});
+
+test('a video fills a landscape window and keeps playing through the turn', async ({ page }) => {
+  await openSeededVault(page, { files: [await createVideo('Harbour.webm')] });
+  await openItem(page, 'Harbour.webm');
+  await setSlider(page, 'Position', 0.51);
+
+  await page.setViewportSize({ width: 915, height: 412 });
+
+  await expect(page.locator('video')).toHaveJSProperty('clientWidth', 915);
+  await expect(page.getByRole('timer')).toHaveText(/^0:(3[2-9]|4\d) /);
+  await pressButtons(page, 'Pause', 'More', 'Info');
+  await expect(page.getByRole('dialog')).toContainText('320 × 180');
+});

@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+import { openApp } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import type { Device } from '../support/device';
+import { expect, test } from '../support/test';
+import { openSeededVault, readVaultIndex, unlockVault } from '../support/vault';
+import { getButton, getTile, openItem, pressButtons } from './viewer-page';
+
+const RECOVERY_MESSAGE = '1 capture moved from this phone to the vault';
+
+async function waitForRecordedSound(page: Page) {
+  await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
+}
+
+async function startAudio(page: Page) {
+  await openSeededVault(page);
+  await pressButtons(page, 'Add', 'Record audio', 'Record');
+  await waitForRecordedSound(page);
+}
+
+async function startVideo(page: Page) {
+  await openSeededVault(page);
+  await pressButtons(page, 'Camera');
+  await page.getByRole('radio', { name: 'Video' }).click();
+  await pressButtons(page, 'Start recording');
+  await waitForRecordedSound(page);
+}
+
+async function lockAndUnlock(page: Page, device: Device) {
+  await device.updateDevice({ isInBackground: true });
+  await device.updateDevice({ isInBackground: false });
+  await unlockVault(page);
+}
+
+test('records, pauses, names and plays back audio', async ({ page }) => {
+  await openSeededVault(page);
+  await pressButtons(page, 'Add', 'Record audio');
+  await captureScreen(page, 'recorder-idle');
+  await pressButtons(page, 'Record');
+  await waitForRecordedSound(page);
+  const meter = page.getByRole('progressbar', { name: 'Sound level' });
+  await expect(meter).not.toHaveAttribute('aria-valuenow', '0');
+  await captureScreen(page, 'recorder-recording');
+
+  await pressButtons(page, 'Pause');
+  await expect(page.getByText('Paused')).toBeVisible();
+  const pausedText = await page.getByRole('timer').innerText();
+  await page.waitForTimeout(1200);
+  await expect(page.getByRole('timer')).toHaveText(pausedText);
+  await pressButtons(page, 'Resume');
+  await expect(page.getByRole('timer')).not.toHaveText(pausedText);
+
+  await pressButtons(page, 'Stop');
+  const nameField = page.getByRole('textbox', { name: 'Name' });
+  await expect(nameField).toHaveValue(/^Recording [\d-]{10} [\d.]{8}$/);
+  await captureScreen(page, 'recorder-name');
+  await nameField.fill(' ');
+  await pressButtons(page, 'Save');
+  await expect(page.getByText('Enter a name.')).toBeVisible();
+  await nameField.fill('Grandma’s recipe');
+  await pressButtons(page, 'Save');
+
+  await openItem(page, 'Grandma’s recipe.webm');
+  await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9] \/ 0:(?!00)/);
+});
+
+test('keeps a typed name through a lock', async ({ page, device }) => {
+  await startAudio(page);
+  await pressButtons(page, 'Stop');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Lullaby');
+  await lockAndUnlock(page, device);
+  await expect(getTile(page, 'Lullaby.webm')).toBeVisible();
+});
+
+test('keeps a typed name when the screen is left', async ({ page }) => {
+  await startAudio(page);
+  await pressButtons(page, 'Stop');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Lullaby');
+  await pressButtons(page, 'Back');
+  await expect(getTile(page, 'Lullaby.webm')).toBeVisible();
+});
+
+test('discards a recording after confirmation', async ({ page }) => {
+  await startAudio(page);
+  await pressButtons(page, 'Stop', 'Discard', 'Delete 1 item');
+  await expect(page.getByText('1 item deleted permanently')).toBeVisible();
+  await expect(getButton(page, 'Record')).toBeVisible();
+  expect((await readVaultIndex(page)).items).toEqual([]);
+});
+
+for (const { kind, startRecording, stopLabel, leaveLabel } of [
+  { kind: 'audio', startRecording: startAudio, stopLabel: 'Stop', leaveLabel: 'Back' },
+  { kind: 'video', startRecording: startVideo, stopLabel: 'Stop recording', leaveLabel: 'Close' },
+]) {
+  test.describe(`${kind} is saved once`, () => {
+    test.beforeEach(({ page }) => startRecording(page));
+
+    async function expectOnePlayableItem(page: Page, device: Device) {
+      await expect(page.getByTestId('grid-tile')).toHaveCount(1);
+      await openItem(page, /^(Recording|Video) /);
+      await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9] /);
+      expect((await readVaultIndex(page)).items).toMatchObject([{ kind }]);
+      expect(await device.listRecordings()).toEqual([]);
+      expect(await device.listFiles('staging')).toEqual([]);
+    }
+
+    test('when the screen is left', async ({ page, device }) => {
+      await pressButtons(page, leaveLabel);
+      await expectOnePlayableItem(page, device);
+    });
+
+    test('when the vault locks', async ({ page, device }) => {
+      await lockAndUnlock(page, device);
+      await expectOnePlayableItem(page, device);
+    });
+
+    test('when the drive is removed', async ({ page, device }) => {
+      await device.updateDrive('driveA', { isPlugged: false });
+      await expect(page.getByText('Drive removed. Plug it back in to continue.')).toBeVisible();
+      await expect.poll(() => device.listFiles('staging')).toHaveLength(1);
+      await expect.poll(() => device.findMarker('A_OPUS')).toEqual([]);
+
+      await device.updateDrive('driveA', { isPlugged: true });
+      await unlockVault(page);
+      await expect(page.getByText(RECOVERY_MESSAGE)).toBeVisible();
+      await expectOnePlayableItem(page, device);
+    });
+
+    test('when the drive is full', async ({ page, device }) => {
+      await device.updateDrive('driveA', { freeBytes: 0 });
+      await pressButtons(page, stopLabel);
+      await expect(page.getByRole('alert')).toContainText(/Drive full.*safe on this phone/);
+
+      await device.updateDrive('driveA', { freeBytes: 1e9 });
+      await lockAndUnlock(page, device);
+      await expectOnePlayableItem(page, device);
+    });
+
+    test('when the process is killed while saving', async ({ page, device }) => {
+      await device.updateDrive('driveA', { latencyMs: 60_000 });
+      await pressButtons(page, stopLabel);
+      await expect.poll(device.listRecordings).toHaveLength(1);
+
+      await openApp(page, () => device.updateDrive('driveA', { latencyMs: 0 }));
+      await unlockVault(page);
+      await expect(page.getByText(RECOVERY_MESSAGE)).toBeVisible();
+      await expectOnePlayableItem(page, device);
+    });
+  });
+}
