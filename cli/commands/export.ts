@@ -1,7 +1,6 @@
 import { Command } from 'commander';
 import { getFolderPath } from '../../src/lib/vault/folder-path';
 import type { Vault } from '../../src/lib/vault/vault';
-import { BLOBS_DIRECTORY, HEADER_FILE } from '../../src/lib/vault/vault-files';
 import { createFolderExportTree } from '../../src/services/export/export-tree';
 import {
   createExportJob,

@@ -1,34 +1,12 @@
 import path from 'node:path';
-import type { Locator } from '@playwright/test';
-import sharp from 'sharp';
 import { finishImport, startImport } from '../../e2e/support/import';
 import { expect, test } from '../../e2e/support/test';
 import { openSeededVault, readVaultIndex } from '../../e2e/support/vault';
 import { assertMetadata } from './assert-metadata';
 import { loadCorpus } from './corpus';
+import { MAX_PIXEL_DIFFERENCE, measureDifference } from './measure-difference';
 
 const { files } = loadCorpus();
-
-/** Mean difference of 8-bit samples. A mirrored or rotated copy of the picture exceeds 25. */
-const MAX_PIXEL_DIFFERENCE = 10;
-
-async function measureDifference(image: Locator, referencePath: string): Promise<number> {
-  const screenshot = await image.screenshot();
-  const { width, height } = await sharp(screenshot).metadata();
-  const [actual, expected] = await Promise.all(
-    [screenshot, referencePath].map((input) =>
-      sharp(input)
-        .resize(16, Math.round((16 * height) / width))
-        .removeAlpha()
-        .raw()
-        .toBuffer(),
-    ),
-  );
-  return (
-    actual!.reduce((sum, value, index) => sum + Math.abs(value - expected![index]!), 0) /
-    actual!.length
-  );
-}
 
 test('the app imports every corpus file with the expected metadata', async ({ page }) => {
   test.slow();
