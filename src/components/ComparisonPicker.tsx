@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useItems } from '../hooks/use-items';
 import type { Item } from '../lib/vault/entities';
@@ -7,7 +7,6 @@ import { EmptyState } from './EmptyState';
 import { GROUPINGS } from './grid/groupings';
 import { ItemGrid } from './grid/ItemGrid';
 import { PlaceholderGrid } from './grid/PlaceholderGrid';
-import { useItemSelection } from './grid/use-item-selection';
 import { ItemThumbnail } from './items/ItemThumbnail';
 import { LoadStateGate } from './items/LoadStateGate';
 import { Text } from './Text';
@@ -45,9 +44,6 @@ export function ComparisonPicker({ item, onSelect }: ComparisonPickerProps): Rea
     [item.id, items],
   );
   const suggestions = useMemo(() => selectSuggestions(photos, item), [item, photos]);
-  const [selectedIds, selection] = useItemSelection(item.id);
-  // Only one photo can be chosen, so the grid never stays in its selection mode.
-  useEffect(() => selection.clearItems(), [selectedIds, selection]);
 
   const header = suggestions.length > 0 && (
     <View className="gap-2 pt-2">
@@ -73,7 +69,6 @@ export function ComparisonPicker({ item, onSelect }: ComparisonPickerProps): Rea
     <ItemGrid
       items={photos}
       grouping={GROUPINGS.timeline}
-      selection={selection}
       resetKey={item.id}
       header={header}
       emptyState={

@@ -20,6 +20,8 @@ interface ScreenProps {
    * including the bottom safe area, to a list or an `EmptyState`.
    */
   readonly layout?: 'grouped' | 'form' | 'fixed';
+  /** Gives a `fixed` list of cards the background of the `grouped` layout. */
+  readonly isGrouped?: boolean;
   /** Buttons that stay below the content. */
   readonly footer?: ReactNode;
   readonly children: ReactNode;
@@ -31,6 +33,7 @@ export function Screen({
   onBack,
   actions,
   layout = 'fixed',
+  isGrouped = layout === 'grouped',
   footer,
   children,
 }: ScreenProps): ReactElement {
@@ -41,7 +44,7 @@ export function Screen({
 
   return (
     <View
-      className={`flex-1 ${layout === 'grouped' ? 'bg-background-grouped' : 'bg-background'}`}
+      className={`flex-1 ${isGrouped ? 'bg-background-grouped' : 'bg-background'}`}
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">

@@ -35,8 +35,6 @@ interface ItemActions {
   readonly renameItem: (item: Item) => Promise<boolean>;
 }
 
-const PERMANENT_DELETION_WARNING = 'This cannot be undone.';
-
 const formatItemCount = (items: readonly Item[]): string => formatCount(items.length, 'item');
 
 export function useItemActions(): ItemActions {
@@ -77,7 +75,7 @@ export function useItemActions(): ItemActions {
   const deleteItemsPermanently: ItemsAction = async (items) => {
     const isConfirmed = await confirmAction({
       title: `Delete ${formatItemCount(items)} permanently?`,
-      message: PERMANENT_DELETION_WARNING,
+      message: 'This cannot be undone.',
       confirmLabel: `Delete ${formatItemCount(items)}`,
       isDestructive: true,
     });
@@ -99,17 +97,16 @@ export function useItemActions(): ItemActions {
       const title = `Delete ${formatItemCount(items)}?`;
       const deleteItems = await showSheet<ItemsAction>({ title }, (closeSheet) => (
         <ActionList
+          message={`Recently deleted keeps items for ${RETENTION_DAYS} days.`}
           actions={[
             {
               icon: 'trash',
               label: 'Move to Recently deleted',
-              description: `Kept for ${RETENTION_DAYS} days.`,
               onPress: () => closeSheet(deleteItemsWithUndo),
             },
             {
               icon: 'trash-2',
               label: 'Delete permanently',
-              description: PERMANENT_DELETION_WARNING,
               isDestructive: true,
               onPress: () => closeSheet(deleteItemsPermanently),
             },

@@ -3,6 +3,7 @@ import { I18nManager, View } from 'react-native';
 import { useStore } from '../../hooks/use-store';
 import { GRID_GAP, type GridLayout, type GridRow } from '../../lib/catalog/grid-layout';
 import type { Item } from '../../lib/vault/entities';
+import { createStore } from '../../services/store';
 import type { Grouping } from './groupings';
 import { SectionHeader } from './SectionHeader';
 import { Tile } from './Tile';
@@ -10,25 +11,26 @@ import type { GridScroll } from './use-grid-scroll';
 import type { ItemSelection } from './use-item-selection';
 
 const MAX_OVERSCAN_ROW_COUNT = 7;
+const EMPTY_SELECTION = createStore<ReadonlySet<string>>(new Set());
 
 interface GridRowsProps {
   readonly items: readonly Item[];
   readonly layout: GridLayout;
   readonly grouping: Grouping;
   readonly scroll: GridScroll;
-  readonly selection: ItemSelection;
+  readonly selection: ItemSelection | undefined;
   readonly viewportHeight: number;
   /** False while the fast scroller replaces every row in each frame. */
   readonly hasOverscan: boolean;
   readonly onPressItem: (item: Item) => void;
-  readonly onLongPressItem: (item: Item) => void;
+  readonly onLongPressItem: ((item: Item) => void) | undefined;
 }
 
 /** Mounts only the rows near the viewport, at positions that `layout` computes. */
 export function GridRows(props: GridRowsProps): ReactElement {
   const { items, layout, grouping, scroll, selection, viewportHeight, hasOverscan } = props;
   const { rowHeight, metrics } = layout;
-  const selectedIds = useStore(selection);
+  const selectedIds = useStore(selection ?? EMPTY_SELECTION);
   // Rounded to whole rows, so that scrolling within a row renders nothing.
   const startOffset = useSyncExternalStore(scroll.offset.subscribe, () => {
     const offset = Math.max(0, Math.min(scroll.offset.getState(), layout.height - viewportHeight));
@@ -49,7 +51,7 @@ export function GridRows(props: GridRowsProps): ReactElement {
           grouping={grouping}
           top={top}
           selectedIds={selectedIds}
-          onToggleItems={selection.toggleItems}
+          onToggleItems={selection?.toggleItems}
         />
       );
     }

@@ -26,7 +26,8 @@ const styles = StyleSheet.create({ fill: { flex: 1 }, content: { flexGrow: 1 } }
 interface ItemGridProps {
   readonly items: readonly Item[];
   readonly grouping: Grouping;
-  readonly selection: ItemSelection;
+  /** Without it, items can only be opened. */
+  readonly selection?: ItemSelection;
   /** The grid returns to the top when this changes. */
   readonly resetKey: string;
   readonly header: ReactNode;
@@ -75,14 +76,13 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
   );
 
   const handlePressItem = useCallback(
-    (item: Item) =>
-      selection.getState().size > 0 ? selection.toggleItems([item]) : onOpenItem(item),
+    (item: Item) => (selection?.getState().size ? selection.toggleItems([item]) : onOpenItem(item)),
     [onOpenItem, selection],
   );
   const handleLongPressItem = useCallback(
     (item: Item) => {
       playHaptic('longPress');
-      selection.addItems([item]);
+      selection?.addItems([item]);
     },
     [selection],
   );
@@ -119,7 +119,7 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
                   selection={selection}
                   hasOverscan={!isScrubbing}
                   onPressItem={handlePressItem}
-                  onLongPressItem={handleLongPressItem}
+                  onLongPressItem={selection && handleLongPressItem}
                 />
               )}
             </ScrollView>

@@ -19,7 +19,7 @@ interface SectionHeaderProps {
   readonly grouping: Grouping;
   readonly top: number;
   readonly selectedIds: ReadonlySet<string>;
-  readonly onToggleItems: (items: readonly Item[]) => void;
+  readonly onToggleItems: ((items: readonly Item[]) => void) | undefined;
 }
 
 export const SectionHeader = memo(function SectionHeader(props: SectionHeaderProps): ReactElement {
@@ -55,18 +55,20 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
           {formatCount(itemCount, 'item')}
         </Text>
       </View>
-      <Touchable
-        role="checkbox"
-        aria-label={`Select ${title}`}
-        aria-checked={isSelected}
-        onPress={() => {
-          playHaptic('selection');
-          onToggleItems(getItems());
-        }}
-        className="absolute inset-0 items-end justify-center px-4 pt-2.5"
-      >
-        <SelectionBadge isSelected={isSelected} />
-      </Touchable>
+      {onToggleItems && (
+        <Touchable
+          role="checkbox"
+          aria-label={`Select ${title}`}
+          aria-checked={isSelected}
+          onPress={() => {
+            playHaptic('selection');
+            onToggleItems(getItems());
+          }}
+          className="absolute inset-0 items-end justify-center px-4 pt-2.5"
+        >
+          <SelectionBadge isSelected={isSelected} />
+        </Touchable>
+      )}
     </View>
   );
 });

@@ -25,11 +25,12 @@ interface TileProps {
   /** Undefined outside selection mode. */
   readonly isSelected: boolean | undefined;
   readonly onPress: (item: Item) => void;
-  readonly onLongPress: (item: Item) => void;
+  readonly onLongPress: ((item: Item) => void) | undefined;
 }
 
 export const Tile = memo(function Tile(props: TileProps): ReactElement {
   const { item, priority, isSelected, onPress, onLongPress, ...frame } = props;
+  const selectItem = onLongPress && (() => onLongPress(item));
   const hasBadge = isSelected || (isSelected === false && frame.width >= MIN_WIDTH_FOR_EMPTY_BADGE);
   return (
     <Pressable
@@ -41,11 +42,11 @@ export const Tile = memo(function Tile(props: TileProps): ReactElement {
       aria-label={getTileLabel(item)}
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
-      accessibilityActions={LONG_PRESS_ACTIONS}
-      onAccessibilityAction={() => onLongPress(item)}
+      accessibilityActions={selectItem && LONG_PRESS_ACTIONS}
+      onAccessibilityAction={selectItem}
       delayLongPress={LONG_PRESS_MS}
       onPress={() => onPress(item)}
-      onLongPress={() => onLongPress(item)}
+      onLongPress={selectItem}
     >
       <ItemThumbnail item={item} size={frame.width} height={frame.height} priority={priority} />
       {hasBadge && (

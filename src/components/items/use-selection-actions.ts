@@ -35,11 +35,11 @@ export function useSelectionActions(selection: ItemSelection, isDeleted: boolean
     const areDocuments = photos.length > 0 && photos.every(({ isDocument }) => isDocument);
     showActions({
       title: items.length === 1 ? items[0]!.name : formatCount(items.length, 'item'),
+      message: canCompare ? undefined : 'To compare, select two photos.',
       actions: [
         {
           icon: 'columns',
           label: 'Compare',
-          description: canCompare ? undefined : 'Select two photos',
           isDisabled: !canCompare,
           onPress: () => {
             selection.clearItems();
@@ -49,7 +49,6 @@ export function useSelectionActions(selection: ItemSelection, isDeleted: boolean
         {
           icon: 'edit-2',
           label: 'Rename',
-          description: items.length === 1 ? undefined : 'Select one item',
           isDisabled: isDisabled || items.length !== 1,
           onPress: createHandler(() => actions.renameItem(items[0]!)),
         },
@@ -62,7 +61,6 @@ export function useSelectionActions(selection: ItemSelection, isDeleted: boolean
         {
           icon: 'file-text',
           label: areDocuments ? 'Unmark as document' : 'Mark as document',
-          description: photos.length > 0 ? undefined : 'Select photos of papers',
           isDisabled: isDisabled || photos.length === 0,
           onPress: createHandler(actions.toggleDocument),
         },

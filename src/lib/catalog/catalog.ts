@@ -118,7 +118,7 @@ export class Catalog {
 
     const removedItems = beforeItems.filter(isActive);
     const addedItems = afterItems.filter(isActive);
-    const { folders } = this.source.getIndex();
+    const { folders, items } = this.source.getIndex();
     for (const view of [...this.folderViews.values()].reverse()) {
       const updatedView = updateFolderView(view, folders, removedItems, addedItems);
       if (updatedView) this.folderViews.set(view.folderId, updatedView);
@@ -126,7 +126,10 @@ export class Catalog {
     }
     if (removedItems.length + addedItems.length === 0) return;
 
-    this.activeItems = updateSortedItems(this.activeItems, removedItems, addedItems);
+    this.activeItems =
+      this.deletedItems.length === 0
+        ? items
+        : updateSortedItems(this.activeItems, removedItems, addedItems);
     this.searchIndex?.updateItems(this.activeItems, removedItems.concat(addedItems));
     if (this.folderCounts) {
       const counts = new Map(this.folderCounts);

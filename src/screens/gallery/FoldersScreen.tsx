@@ -25,7 +25,11 @@ export function FoldersScreen({ navigation }: VaultScreenProps<'Folders'>): Reac
   } as const;
 
   return (
-    <Screen title="Folders" actions={<IconButton {...newFolderAction} label="New folder" />}>
+    <Screen
+      isGrouped
+      title="Folders"
+      actions={<IconButton {...newFolderAction} label="New folder" />}
+    >
       <ViewOnlyNotice className="mx-4 mb-2" />
       {hasFolders ? (
         <FolderList
