@@ -18,7 +18,12 @@ export async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
       resolve();
     }
   });
+  sliceStartMs = performance.now();
   throwIfAborted(signal);
+}
+
+export function hasSliceEnded(): boolean {
+  return performance.now() - sliceStartMs >= SLICE_MS;
 }
 
 /** Calls `runStep` for 0 to `stepCount - 1`, and lets rendering and input run between slices. */
@@ -28,10 +33,7 @@ export async function repeatInSlices(
   runStep: (stepIndex: number) => void,
 ): Promise<void> {
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    if (stepIndex % STEPS_PER_CLOCK_CHECK === 0 && performance.now() - sliceStartMs >= SLICE_MS) {
-      await yieldToEventLoop(signal);
-      sliceStartMs = performance.now();
-    }
+    if (stepIndex % STEPS_PER_CLOCK_CHECK === 0 && hasSliceEnded()) await yieldToEventLoop(signal);
     runStep(stepIndex);
   }
   throwIfAborted(signal);

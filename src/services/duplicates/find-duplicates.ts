@@ -4,7 +4,7 @@ import {
   type SimilarityGraph,
 } from '../../lib/catalog/duplicates/duplicate-groups';
 import { findHashCandidates } from '../../lib/catalog/duplicates/hash-candidates';
-import { visitInSlices } from '../../lib/time-slices';
+import { hasSliceEnded, visitInSlices, yieldToEventLoop } from '../../lib/time-slices';
 import type { Item } from '../../lib/vault/entities';
 import type { Vault } from '../../lib/vault/vault';
 import type { PhotoSource } from '../media/decode-photo';
@@ -75,6 +75,7 @@ export async function findDuplicates(options: DuplicateScanOptions): Promise<Dup
       totalBytes: 0,
     });
     for (const candidatePosition of candidatePositions) {
+      if (hasSliceEnded()) await yieldToEventLoop(signal);
       const candidate = photos[candidatePosition]!;
       const pairKey = photo.id + candidate.id;
       const isSimilar = comparisonCache?.get(pairKey) ?? (await comparePhotos(photo, candidate));

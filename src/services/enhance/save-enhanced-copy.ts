@@ -14,6 +14,7 @@ import { UserFacingError } from '../error-message';
 import { checkFreeSpace } from '../free-space';
 import { decodePhoto, type PhotoSource } from '../media/decode-photo';
 import { createItemPreview } from '../preview/create-item-preview';
+import type { OperationContext } from '../session/vault-session';
 
 /** Admits 50-megapixel cameras. Each full-size copy of the pixels takes 4 bytes per pixel. */
 const MAX_PIXEL_COUNT = 52_000_000;
@@ -40,19 +41,29 @@ export interface EnhanceRequest {
 }
 
 async function renderJpeg(
-  source: PhotoSource,
+  source: PhotoSource & OperationContext,
   skia: SkiaApi,
   { item, adjustments, photoSize, renderFraming }: EnhanceRequest,
 ): Promise<Size & { bytes: Uint8Array }> {
   const image = await (renderFraming?.() ?? decodePhoto(source, item, MAX_PIXEL_COUNT));
-  await enhancePixels(skia, image, createUniforms(adjustments, photoSize), source);
+  await enhancePixels(skia, image, createUniforms(adjustments, photoSize), {
+    signal: source.signal,
+    onProgress: (completedCount, totalCount) =>
+      source.reportProgress({
+        currentName: item.name,
+        completedCount,
+        totalCount,
+        completedBytes: 0,
+        totalBytes: 0,
+      }),
+  });
   const bytes = await source.mediaDecoder.encodeJpeg(image, JPEG_QUALITY);
   return { bytes, width: image.width, height: image.height };
 }
 
 /** Adds an upright, full-resolution JPEG beside the original, and returns its id. */
 export async function saveEnhancedCopy(
-  source: PhotoSource,
+  source: PhotoSource & OperationContext,
   skia: SkiaApi,
   request: EnhanceRequest,
 ): Promise<string> {

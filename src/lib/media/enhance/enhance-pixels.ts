@@ -63,6 +63,7 @@ function renderTile(renderer: TileRenderer, image: RgbaImage, tile: Rectangle): 
 interface EnhanceOptions {
   readonly signal: AbortSignal;
   readonly tileEdge?: number;
+  readonly onProgress?: (completedTileCount: number, tileCount: number) => void;
 }
 
 /** Applies the shader to `image` in place, holding at most two rows of tiles beside it. */
@@ -70,7 +71,7 @@ export async function enhancePixels(
   skia: SkiaApi,
   image: RgbaImage,
   uniforms: EnhanceUniforms,
-  { signal, tileEdge = TILE_EDGE }: EnhanceOptions,
+  { signal, tileEdge = TILE_EDGE, onProgress }: EnhanceOptions,
 ): Promise<void> {
   const surface = skia.Surface.MakeOffscreen(
     Math.min(tileEdge, image.width),
@@ -81,6 +82,8 @@ export async function enhancePixels(
   type RenderedTile = readonly [result: RgbaImage, tile: Rectangle];
   const pasteRow = (row: RenderedTile[]): void =>
     row.forEach(([result, tile]) => pasteImage(image, result, tile));
+  const tileCount = Math.ceil(image.width / tileEdge) * Math.ceil(image.height / tileEdge);
+  let completedTileCount = 0;
 
   try {
     // A row is written back only after the next one has read its margin.
@@ -92,6 +95,7 @@ export async function enhancePixels(
         const width = Math.min(tileEdge, image.width - x);
         const tile = { x, y, width, height: Math.min(tileEdge, image.height - y) };
         row.push([renderTile(renderer, image, tile), tile]);
+        onProgress?.(++completedTileCount, tileCount);
       }
       pasteRow(pendingRow);
       pendingRow = row;

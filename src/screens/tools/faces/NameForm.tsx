@@ -64,7 +64,7 @@ export function NameForm({ faces, actions, onNamed }: NameFormProps): ReactEleme
           <TextField
             className="flex-1"
             label="Name"
-            placeholder={people.length > 0 ? 'Search, or add a new name' : undefined}
+            placeholder={people.length > 0 ? 'Search or add' : undefined}
             autoFocus={people.length === 0}
             autoCapitalize="words"
             submitBehavior="submit"
