@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import { throwIfAborted } from '../abort';
+import { throwIfAborted, waitUntilSettled } from '../abort';
 import type { BlobLocation } from './blob/blob-files';
 import { getBlobLayout } from './blob/blob-layout';
 import type { StoredBlob } from './blob/chunk-reader';
@@ -130,6 +130,13 @@ export class VaultCore {
     }
   }
 
+  /** Awaits a caller's source, decoder or output, which can stall and must not block `close`. */
+  async waitForCaller<Result>(value: Promise<Result> | Result): Promise<Result> {
+    await waitUntilSettled(Promise.resolve(value), this.closeController.signal);
+    this.throwIfCancelled();
+    return value;
+  }
+
   /** Runs `task` in the writer queue, whatever state the vault is in. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.runTask(() => this.writerQueue.add(task));
@@ -156,19 +163,21 @@ export class VaultCore {
     let { overflowDirectoryIds } = this.store.index.properties;
     if (this.directoryFileCount >= limits.directoryFileCount) {
       overflowDirectoryIds = [...overflowDirectoryIds, this.createId()];
-      await this.requestRecoveryOnFailure(async () => {
-        await this.store.commitChanges([
-          { type: 'updateProperties', patch: { overflowDirectoryIds } },
-        ]);
-        await storage.createDirectory(this.getDirectoryPath(overflowDirectoryIds.length));
-        await storage.syncDirectory(BLOBS_DIRECTORY);
-      });
+      await this.requestRecoveryOnFailure(() =>
+        this.store.commitChanges([{ type: 'updateProperties', patch: { overflowDirectoryIds } }]),
+      );
       this.directoryFileCount = 0;
+    }
+    const directoryIndex = overflowDirectoryIds.length;
+    const directoryPath = this.getDirectoryPath(directoryIndex);
+    // Also after an earlier commit, since a full drive may have refused to create the directory.
+    if (this.directoryFileCount === 0 && directoryIndex > 0) {
+      await storage.createDirectory(directoryPath);
+      await storage.syncDirectory(BLOBS_DIRECTORY);
     }
     this.directoryFileCount++;
     this.hasAllocatedBlobs = true;
-    const directoryIndex = overflowDirectoryIds.length;
-    return { blobId, directoryIndex, directoryPath: this.getDirectoryPath(directoryIndex) };
+    return { blobId, directoryIndex, directoryPath };
   }
 
   /** For a step that can leave orphans behind when it fails. */

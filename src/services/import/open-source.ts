@@ -1,4 +1,4 @@
-import { throwIfAborted } from '../../lib/abort';
+import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
 import { createReaderStream, runAndClose } from '../../lib/byte-io';
 import { createContentHasher } from '../../lib/vault/crypto/content-hasher';
 import type { TransferOptions } from '../../lib/vault/vault';
@@ -23,14 +23,7 @@ async function runUntilAborted<Result>(
 ): Promise<Result> {
   throwIfAborted(signal);
   const promise = task();
-  await new Promise<void>((resolve) => {
-    const stopWaiting = (): void => {
-      signal?.removeEventListener('abort', stopWaiting);
-      resolve();
-    };
-    signal?.addEventListener('abort', stopWaiting);
-    promise.then(stopWaiting, stopWaiting);
-  });
+  await waitUntilSettled(promise, signal);
   if (signal?.aborted) promise.then(discardResult).catch(() => undefined);
   throwIfAborted(signal);
   return promise.catch(throwSourceError);

@@ -22,7 +22,7 @@ export function writeBlob(
   context: VaultContext,
   location: BlobLocation,
   descriptor: Descriptor,
-  content: ByteStream,
+  content: Pick<ByteStream, 'readBytes'>,
   onProgress: (byteCount: number) => void,
 ): Promise<BlobSummary> {
   const { chunkBytes } = context.limits;

@@ -78,10 +78,11 @@ export function createItemWriter(
         core.context,
         allocation,
         descriptor,
-        item.content,
+        { readBytes: (target) => core.waitForCaller(item.content.readBytes(target)) },
         handleProgress,
       );
-      appendToBatch({ ...allocation, ...summary, folderId, preview: (await preview) ?? null });
+      const itemPreview = (await core.waitForCaller(preview)) ?? null;
+      appendToBatch({ ...allocation, ...summary, folderId, preview: itemPreview });
     } catch (error) {
       core.pendingBlobIds.delete(id);
       if (isStorageError(error)) core.isRecoveryDue = true;

@@ -32,7 +32,7 @@ export async function streamItem(
   await runAndClose(new ChunkReader(core.context, core.getStoredBlob(item)), (reader) =>
     streamBlob(reader, item, async (content) => {
       handleProgress(content.length);
-      if (content.length > 0) await onChunk(content);
+      if (content.length > 0) await core.waitForCaller(onChunk(content));
     }),
   );
 }
