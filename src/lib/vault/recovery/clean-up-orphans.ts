@@ -18,7 +18,11 @@ async function resolveTemporaryFiles(core: VaultCore, scan: DirectoryScan): Prom
   for (const { fileIds } of scan.orphans.filter((orphan) => orphan.isTemporary)) {
     await deleteBlobFiles(context, scan.directoryPath, fileIds);
   }
-  await publishBlobFiles(context, scan.directoryPath, scan.unpublishedFileIds);
+  for (const fileId of scan.unpublishedFileIds) {
+    // Readers fall back to the `.tmp` name, so a failed rename must not block other writes.
+    const rename = publishBlobFiles(context, scan.directoryPath, [fileId]);
+    await ignoreStorageError(rename, 'ioError', 'driveFull');
+  }
 }
 
 /**
@@ -40,7 +44,10 @@ async function resolvePublishedOrphans(
     for (const orphan of publishedOrphans.slice(start, start + MAX_BATCH_COUNT)) {
       handleProgress(0);
       if (await ignoreStorageError(isPack(context, orphan), 'ioError')) {
-        await deleteBlobFiles(context, directoryPath, [orphan.blobId]);
+        await ignoreStorageError(
+          deleteBlobFiles(context, directoryPath, [orphan.blobId]),
+          'ioError',
+        );
         continue;
       }
       const read = summarizeBlob(context, orphan, orphan.sizeBytes, handleProgress).then(
@@ -78,8 +85,8 @@ export async function cleanUpOrphans(
   }
 
   // Torn files go before any allocation: on FAT, deleting one later can free a reused cluster.
-  const expiredBlobIds = await processTombstones(core, scans);
   for (const scan of scans) await resolveTemporaryFiles(core, scan);
+  const expiredBlobIds = await processTombstones(core, scans);
 
   const currentScan = scans[scans.length - 1]!;
   core.directoryFileCount = currentScan.entryCount;

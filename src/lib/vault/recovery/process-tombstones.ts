@@ -1,14 +1,55 @@
 import { groupBy } from '../../group-by';
 import { getPartIds } from '../blob/blob-files';
+import { formatUtcDateTime } from '../date-time';
+import type { Tombstone } from '../entities';
 import { deleteTombstonedBlob } from '../operations/delete-items';
+import { MAX_BATCH_COUNT } from '../operations/store-packs';
+import type { VaultContext } from '../vault-context';
 import type { VaultCore } from '../vault-core';
 import { isPastWriteBack } from '../vault-environment';
-import { ignoreStorageError, listOptionalDirectory } from '../vault-files';
+import { getBlobPath, ignoreStorageError, listOptionalDirectory } from '../vault-files';
 import { createBlobListing } from './blob-listing';
 import type { DirectoryScan } from './scan-directories';
 
 /** Above this count, listing a full directory is faster than probing each file. */
 const MAX_PROBED_COUNT = 64;
+
+async function areFilesAbsent(
+  { storage }: VaultContext,
+  directoryPath: string,
+  fileIds: readonly string[],
+): Promise<boolean> {
+  for (const fileId of fileIds) {
+    for (const extension of ['bin', 'tmp'] as const) {
+      const path = getBlobPath(directoryPath, fileId, extension);
+      const file = await ignoreStorageError(storage.readFile(path), 'notFound');
+      await file?.close();
+      if (file) return false;
+    }
+  }
+  return true;
+}
+
+/** Renews `deletedAt` first, so that a tombstone cannot expire while a crash can undo its deletion. */
+async function completeDeletions(core: VaultCore, tombstones: readonly Tombstone[]): Promise<void> {
+  for (let start = 0; start < tombstones.length; start += MAX_BATCH_COUNT) {
+    const batch = tombstones.slice(start, start + MAX_BATCH_COUNT);
+    const deletedAt = formatUtcDateTime(new Date());
+    const renewal = core.store.commitChanges([
+      { type: 'removeTombstones', blobIds: batch.map(({ blobId }) => blobId) },
+      {
+        type: 'addTombstones',
+        tombstones: batch.map((tombstone) => ({ ...tombstone, deletedAt })),
+      },
+    ]);
+    await ignoreStorageError(renewal, 'driveFull');
+    for (const tombstone of batch) {
+      core.throwIfCancelled();
+      // A file that cannot be deleted keeps its tombstone, and must not block other writes.
+      await ignoreStorageError(deleteTombstonedBlob(core, tombstone), 'ioError');
+    }
+  }
+}
 
 /** Deletes tombstoned blobs that still exist. Returns the blob ids whose tombstones may go. */
 export async function processTombstones(
@@ -24,17 +65,19 @@ export async function processTombstones(
     if (!listing && tombstones.length > MAX_PROBED_COUNT) {
       listing = createBlobListing(await listOptionalDirectory(context.storage, directoryPath));
     }
+    const unfinishedTombstones: Tombstone[] = [];
     for (const tombstone of tombstones) {
       core.throwIfCancelled();
       const fileIds = getPartIds(context, tombstone.blobId, tombstone.partCount);
-      const mayExist = fileIds.some((id) => listing?.has(id) ?? true);
-      // A file that cannot be deleted keeps its tombstone, and must not block other writes.
-      const didExist =
-        mayExist && (await ignoreStorageError(deleteTombstonedBlob(core, tombstone), 'ioError'));
-      if (didExist === false && isPastWriteBack(context.limits, tombstone.deletedAt)) {
+      const isAbsent = listing
+        ? !fileIds.some((id) => listing.has(id))
+        : await ignoreStorageError(areFilesAbsent(context, directoryPath, fileIds), 'ioError');
+      if (!isAbsent) unfinishedTombstones.push(tombstone);
+      else if (isPastWriteBack(context.limits, tombstone.deletedAt)) {
         expiredBlobIds.push(tombstone.blobId);
       }
     }
+    await completeDeletions(core, unfinishedTombstones);
     await ignoreStorageError(context.storage.syncDirectory(directoryPath), 'notFound');
   }
   return expiredBlobIds;
