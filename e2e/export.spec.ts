@@ -127,6 +127,8 @@ test('a vault written by the CLI opens in the app, which sends an item to anothe
   ]);
   expect(download.suggestedFilename()).toBe(photo.name);
   expect(readFileSync(await download.path())).toEqual(photo.buffer);
+  expect(await device.listTempUris()).toHaveLength(1);
+  await device.updateDevice({ isInBackground: true });
   await expect.poll(() => device.listTempUris()).toEqual([]);
 });
 

@@ -28,6 +28,16 @@ test('the decrypted copy outlives a lock, until the share sheet returns', async 
   expect(platform.tempFileStore.files.size).toBe(0);
 });
 
+test('the decrypted copy outlives the share sheet, until the vault locks', async () => {
+  const { platform, session, item, shareSheet } = await createShareFixture();
+  shareSheet.resolve();
+  await shareItem(platform, session, item);
+  expect([...platform.tempFileStore.files]).toEqual([['temp://1/a_b.jpg', Buffer.of(1, 2)]]);
+  session.lockVault();
+  await flushPromises();
+  expect(platform.tempFileStore.files.size).toBe(0);
+});
+
 test('a damaged item is not offered to other apps', async () => {
   const { platform, drive, session, item } = await createShareFixture();
   drive.getFiles().get(`vault/blobs/${item.blobId}.bin`)![50]! ^= 1;

@@ -12,7 +12,10 @@ function throwTempFileError(cause: unknown): never {
   });
 }
 
-/** Offers a decrypted copy to other apps, and deletes it when the share sheet returns. */
+/**
+ * Offers a decrypted copy to other apps. The receiver can open it after the share sheet has
+ * returned, as an upload does, so it is kept until the vault has also locked.
+ */
 export async function shareItem(
   { tempFileStore, fileExporter }: Pick<Platform, 'tempFileStore' | 'fileExporter'>,
   session: VaultSession,
@@ -34,7 +37,10 @@ export async function shareItem(
     await session
       .runSystemUi(() => fileExporter.shareFile(file.uri, item.mime))
       .finally(endExemption);
-  } finally {
+  } catch (error) {
     await file.deleteFile();
+    throw error;
   }
+  // Otherwise the next lock purges it.
+  if (session.signal.aborted) await file.deleteFile();
 }
