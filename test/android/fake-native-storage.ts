@@ -46,6 +46,11 @@ export class FakeNativeStorage {
     return { isGranted, isPresent: !!node, canCreate: canDelete && !!node.children, canDelete };
   }
 
+  async getDocument(uri: string) {
+    const fileSystem = await this.getFileSystem(uri);
+    return fileSystem.getEntry(fileSystem.getNode(uri));
+  }
+
   async listDirectory(uri: string) {
     const fileSystem = await this.getFileSystem(uri);
     if (!fileSystem.isMounted || fileSystem.isUnreadable) return [];

@@ -2,19 +2,24 @@ import PQueue from 'p-queue';
 import type { DocumentEntry } from '../../../modules/vault-native/src/vault-native-types';
 import { StorageError } from '../../ports/storage-error';
 import { listDocuments, type StorageHost } from './document-access';
-import { isPrivateUri, isVolumeUri } from './document-uri';
+import { isPrivateUri, isVolumeUri, predictDocumentUri } from './document-uri';
 
-type EntryMap = Map<string, DocumentEntry>;
+/** A long import is cheaper with one listing than with two queries for every file. */
+const MAX_LOOKUP_COUNT = 64;
 
 /**
- * A directory's documents by name. The Storage Access Framework has no lookup by name, so the
- * directory is listed once and the result is kept up to date. Listings and changes run one at a
- * time, or a listing could miss a file that is being created or renamed.
+ * A directory's documents by name. The Storage Access Framework has no lookup by name, so a name
+ * is queried at its predicted URI, or the directory is listed once and the result is kept up to
+ * date. Queries and changes run one at a time, or a listing could miss a file that is being
+ * created or renamed.
  */
 export class DocumentDirectory {
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly subdirectories = new Map<string, DocumentDirectory>();
-  private entries: EntryMap | null = null;
+  /** Complete only if `isListed`. */
+  private entries = new Map<string, DocumentEntry>();
+  private isListed = false;
+  private lookupCount = 0;
 
   constructor(
     private readonly host: StorageHost,
@@ -23,24 +28,25 @@ export class DocumentDirectory {
 
   /** Applies to subdirectories too. */
   discardListings(): void {
-    this.entries = null;
+    this.discardEntries();
     this.subdirectories.forEach((directory) => directory.discardListings());
   }
 
   /** Always queries the provider. */
   listEntries(): Promise<DocumentEntry[]> {
-    return this.queue.add(async () => [...(await this.loadEntries()).values()]);
+    return this.queue.add(() => this.loadEntries());
   }
 
   async getEntry(name: string): Promise<DocumentEntry> {
-    const entries = this.entries ?? (await this.queue.add(() => this.getEntries()));
-    return this.requireEntry(entries, name);
+    return this.entries.get(this.getKey(name)) ?? this.queue.add(() => this.requireEntry(name));
   }
 
-  /** A file in or below this directory, from the listings already made. */
+  /** A file in or below this directory, from the queries already made. */
   findKnownFile(): DocumentEntry | undefined {
-    for (const entry of this.entries?.values() ?? []) {
-      const file = entry.isDirectory ? this.subdirectories.get(entry.uri)?.findKnownFile() : entry;
+    for (const entry of this.entries.values()) {
+      const file = entry.isDirectory
+        ? this.subdirectories.get(this.getKey(entry.uri))?.findKnownFile()
+        : entry;
       if (file) return file;
     }
     return undefined;
@@ -52,99 +58,120 @@ export class DocumentDirectory {
 
   ensureSubdirectory(name: string): Promise<DocumentDirectory> {
     return this.queue.add(async () => {
-      const entries = await this.getEntries();
-      const existingEntry = entries.get(this.getKey(name));
+      const existingEntry = await this.findEntry(name);
       if (existingEntry) return this.openSubdirectory(existingEntry);
-      const directory = this.openSubdirectory(await this.createEntry(entries, name, true));
+      const directory = this.openSubdirectory(await this.createEntry(name, true));
       directory.entries = new Map();
+      directory.isListed = true;
       return directory;
     });
   }
 
   createFile(name: string): Promise<DocumentEntry> {
-    return this.queue.add(async () => this.createEntry(await this.getEntries(), name, false));
+    return this.queue.add(() => this.createEntry(name, false));
   }
 
   renameEntry(name: string, newName: string): Promise<void> {
     return this.queue.add(async () => {
-      const entries = await this.getEntries();
-      const { uri } = this.requireEntry(entries, name);
-      this.assertNameUnused(entries, newName);
+      const { uri } = await this.requireEntry(name);
+      await this.assertNameUnused(newName);
       await this.runChange(async () => {
         const entry = await this.host.native.renameDocument(uri, newName);
         if (entry.name !== newName) {
           await this.host.native.renameDocument(entry.uri, name);
           throw new StorageError('alreadyExists', `provider changed the name ${newName}`);
         }
-        entries.delete(this.getKey(name));
-        entries.set(this.getKey(newName), entry);
+        this.entries.delete(this.getKey(name));
+        this.entries.set(this.getKey(newName), entry);
       });
     });
   }
 
   deleteEntry(name: string): Promise<void> {
     return this.queue.add(async () => {
-      const entries = await this.getEntries();
-      const entry = this.requireEntry(entries, name);
+      const entry = await this.requireEntry(name);
       // A provider would delete the contents too.
       if (entry.isDirectory && (await this.openSubdirectory(entry).listEntries()).length > 0) {
         throw new StorageError('ioError', `directory ${name} is not empty`);
       }
       await this.runChange(() => this.host.native.deleteDocument(entry.uri));
-      entries.delete(this.getKey(name));
-      this.subdirectories.delete(entry.uri);
+      this.entries.delete(this.getKey(name));
+      this.subdirectories.delete(this.getKey(entry.uri));
     });
   }
 
   /** FAT, exFAT and Android's shared storage ignore case. */
-  private getKey(name: string): string {
-    return isVolumeUri(this.uri) ? name.toLowerCase() : name;
+  private getKey(nameOrUri: string): string {
+    return isVolumeUri(this.uri) ? nameOrUri.toLowerCase() : nameOrUri;
   }
 
-  private requireEntry(entries: EntryMap, name: string): DocumentEntry {
-    const entry = entries.get(this.getKey(name));
+  private discardEntries(): void {
+    this.entries = new Map();
+    this.isListed = false;
+    this.lookupCount = 0;
+  }
+
+  /** Unless `isListed`, undefined can also mean that the query failed. */
+  private async lookUpEntry(name: string): Promise<DocumentEntry | undefined> {
+    const key = this.getKey(name);
+    if (this.isListed || this.entries.has(key)) return this.entries.get(key);
+    const uri = predictDocumentUri(this.uri, name);
+    if (uri === null || ++this.lookupCount > MAX_LOOKUP_COUNT) return this.findListedEntry(key);
+    const entry = await this.host.native.getDocument(uri).catch(() => undefined);
+    if (!entry || this.getKey(entry.name) !== key) return undefined;
+    this.entries.set(key, entry);
+    return entry;
+  }
+
+  /** Only a listing shows that a name is absent. */
+  private async findEntry(name: string): Promise<DocumentEntry | undefined> {
+    const entry = await this.lookUpEntry(name);
+    return entry || this.isListed ? entry : this.findListedEntry(this.getKey(name));
+  }
+
+  private async findListedEntry(key: string): Promise<DocumentEntry | undefined> {
+    return (await this.loadEntries()).find(({ name }) => this.getKey(name) === key);
+  }
+
+  private async requireEntry(name: string): Promise<DocumentEntry> {
+    const entry = await this.findEntry(name);
     if (!entry) throw new StorageError('notFound', `${name} does not exist`);
     return entry;
   }
 
-  private assertNameUnused(entries: EntryMap, name: string): void {
-    if (entries.has(this.getKey(name))) throw new StorageError('alreadyExists', `${name} exists`);
+  /** A collision that this misses is refused by the native call, or undone after it. */
+  private async assertNameUnused(name: string): Promise<void> {
+    if (await this.lookUpEntry(name)) throw new StorageError('alreadyExists', `${name} exists`);
   }
 
-  private async getEntries(): Promise<EntryMap> {
-    return this.entries ?? this.loadEntries();
-  }
-
-  private async loadEntries(): Promise<EntryMap> {
+  private async loadEntries(): Promise<DocumentEntry[]> {
     const entries = await listDocuments(this.host, this.uri);
-    const knownCount = this.entries?.size ?? 0;
+    const knownCount = this.entries.size;
     if (entries.length === 0 && knownCount > 0 && !isPrivateUri(this.uri)) {
       throw new StorageError('ioError', `listing is empty, expected ${knownCount} entries`);
     }
     this.entries = new Map(entries.map((entry) => [this.getKey(entry.name), entry]));
-    return this.entries;
+    this.isListed = true;
+    return [...this.entries.values()];
   }
 
   private openSubdirectory({ uri, name, isDirectory }: DocumentEntry): DocumentDirectory {
     if (!isDirectory) throw new StorageError('ioError', `${name} is not a directory`);
-    const directory = this.subdirectories.get(uri) ?? new DocumentDirectory(this.host, uri);
-    this.subdirectories.set(uri, directory);
+    const key = this.getKey(uri);
+    const directory = this.subdirectories.get(key) ?? new DocumentDirectory(this.host, uri);
+    this.subdirectories.set(key, directory);
     return directory;
   }
 
-  private createEntry(
-    entries: EntryMap,
-    name: string,
-    isDirectory: boolean,
-  ): Promise<DocumentEntry> {
-    this.assertNameUnused(entries, name);
+  private async createEntry(name: string, isDirectory: boolean): Promise<DocumentEntry> {
+    await this.assertNameUnused(name);
     return this.runChange(async () => {
       const entry = await this.host.native.createDocument(this.uri, name, isDirectory);
       if (entry.name !== name) {
         await this.host.native.deleteDocument(entry.uri);
         throw new StorageError('alreadyExists', `provider changed the name ${name}`);
       }
-      entries.set(this.getKey(name), entry);
+      this.entries.set(this.getKey(name), entry);
       return entry;
     });
   }
@@ -154,7 +181,7 @@ export class DocumentDirectory {
     try {
       return await change();
     } catch (error) {
-      this.entries = null;
+      this.discardEntries();
       throw error;
     }
   }

@@ -19,3 +19,7 @@ test.each([
 ])('a path below %s is predicted', (rootUri, expectedSuffix) => {
   expect(predictDocumentUri(rootUri, 'vault/a b')).toBe(rootUri + expectedSuffix);
 });
+
+test('a path that leaves its root is not predicted', () => {
+  expect(predictDocumentUri('file:///data/files', 'vault/../..')).toBeNull();
+});

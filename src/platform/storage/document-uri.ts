@@ -30,6 +30,7 @@ export function getVolumeRootUri(volumeId: string): string {
  * the form of document ids, so a failure to open it proves nothing.
  */
 export function predictDocumentUri(rootUri: string, path: string): string | null {
+  if (path.split('/').some((name) => name === '.' || name === '..')) return null;
   if (isPrivateUri(rootUri)) return [rootUri, ...path.split('/').map(encodeURIComponent)].join('/');
   if (!isVolumeUri(rootUri)) return null;
   return rootUri + encodeURIComponent(rootUri.endsWith('%3A') ? path : `/${path}`);
