@@ -192,3 +192,41 @@ test('a closed vault has no index and accepts no call', async () => {
     await expect(call()).rejects.toMatchObject({ code: 'locked' });
   }
 });
+
+test('edits on a full drive leave room in the slots for a deletion', async () => {
+  const limits = { deltaBytes: 8192, reserveBytes: 8192 };
+  const { vault, storage } = await createTestVault({ limits });
+  const [item] = await addTestItems(vault, [{}]);
+  const ids = Array.from({ length: 20_000 }, (_, number) => createTestId(20_000 - number));
+  const items = ids.map((id) => ({ ...item, id, blobId: id }));
+  await vault.core.runWrite(() => vault.core.store.replaceIndex({ ...vault.getIndex(), items }));
+  storage.isFull = true;
+
+  const renameItems = async () => {
+    for (let start = 0; start < ids.length; start += 500) {
+      const patch = { name: 'n'.repeat(40) };
+      await commitEdit(vault, { type: 'updateItems', ids: ids.slice(start, start + 150), patch });
+    }
+  };
+  await expect(renameItems()).rejects.toMatchObject({ code: 'driveFull' });
+  // One item per segment gives the whole `deletedAt` column an index per row.
+  const deletedIds = ids.filter((_, index) => index % 2000 === 0);
+  const patch = { deletedAt: TEST_DATE_TIME };
+  await commitEdit(vault, { type: 'updateItems', ids: deletedIds, patch });
+  await vault.deleteItemsPermanently(deletedIds);
+
+  expect(vault.getIndex().items).toHaveLength(19_990);
+});
+
+test('a slot that is cross-linked with a large file is not read into memory', async () => {
+  const { vault, storage, environment } = await createTestVault();
+  await addTestItems(vault, [{}]);
+  storage.getFiles().get('index-0').fill(0x70);
+  const readFile = storage.readFile.bind(storage);
+  storage.readFile = async (path) => ({ ...(await readFile(path)), sizeBytes: 2 ** 32 - 1 });
+  let maxByteCount = 0;
+  storage.onCall = ({ byteCount }) => void (maxByteCount = Math.max(maxByteCount, byteCount));
+
+  expect((await reopenTestVault(environment)).getIndex().items).toHaveLength(1);
+  expect(maxByteCount).toBeLessThan(2 ** 20);
+});

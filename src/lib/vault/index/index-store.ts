@@ -11,7 +11,7 @@ import { loadIndex, type LoadOptions } from './load-index';
 import { decodeDelta, type DecodedIndex } from './slot-decoder';
 import { SlotPair } from './slot-pair';
 import { verifySlot } from './slot-reader';
-import { createEmptyIndex, createSnapshot, type Snapshot } from './snapshot';
+import { createEmptyIndex, createSnapshot, getReserveBytes, type Snapshot } from './snapshot';
 
 /**
  * `loading`: the index holds only the newest items and no face tags. `damaged`: neither slot is
@@ -28,6 +28,12 @@ const GROWING_CHANGE_TYPES = new Set<IndexChange['type']>([
   'putPersons',
   'putFaces',
 ]);
+
+function isGrowingChange(change: IndexChange): boolean {
+  if (change.type === 'updateItems')
+    return Object.keys(change.patch).some((key) => key !== 'deletedAt');
+  return GROWING_CHANGE_TYPES.has(change.type);
+}
 
 /** The index in memory, kept equal to the slots. The caller serializes the writing methods. */
 export class IndexStore {
@@ -94,8 +100,8 @@ export class IndexStore {
     if (changes.length === 0) return;
     const delta = encodeJson(changes);
     const { index, itemChanges } = this.applyDelta(delta);
-    const isGrowing = changes.some((change) => GROWING_CHANGE_TYPES.has(change.type));
-    const reserveBytes = isGrowing ? this.context.limits.reserveBytes : 0;
+    const isGrowing = changes.some(isGrowingChange);
+    const reserveBytes = isGrowing ? getReserveBytes(index, this.context.limits) : 0;
     let isDurable = false;
     const appendChanges = async (): Promise<void> => {
       await this.repairSlots();

@@ -20,6 +20,9 @@ export const RECORD_OVERHEAD_BYTES = LENGTH_PREFIX_BYTES + MESSAGE_OVERHEAD_BYTE
 /** Segment index, segment count, delta offset and generation. */
 export const SEGMENT_PREFIX_BYTES = 16;
 
+/** Bounds what a damaged length can allocate. A record of two million tombstones is smaller. */
+const MAX_RECORD_BYTES = 256 * 1024 * 1024;
+
 /** Everything that a record is bound to. */
 export interface RecordPosition {
   readonly snapshotId: Uint8Array;
@@ -78,9 +81,8 @@ export async function readRecord(
   const prefix = await readByteRange(file, position.offset, LENGTH_PREFIX_BYTES);
   if (prefix.length < LENGTH_PREFIX_BYTES) return null;
   const recordBytes = LENGTH_PREFIX_BYTES + readUint32(prefix, 0);
-  if (recordBytes < RECORD_OVERHEAD_BYTES || position.offset + recordBytes > file.sizeBytes) {
-    return null;
-  }
+  const maxBytes = Math.min(MAX_RECORD_BYTES, file.sizeBytes - position.offset);
+  if (recordBytes < RECORD_OVERHEAD_BYTES || recordBytes > maxBytes) return null;
   const bytes = await readByteRange(file, position.offset, recordBytes);
   const plaintext = keys.decryptMessage(
     { purpose: 'index', id: vaultId },

@@ -51,7 +51,7 @@ export async function writeSnapshot(
     offset += record.length;
   }
   const deltaOffset = alignToBlock(offset);
-  const preferredBytes = deltaOffset + context.limits.deltaBytes + context.limits.reserveBytes;
+  const preferredBytes = deltaOffset + context.limits.deltaBytes + snapshot.reserveBytes;
   await writeZeros(file, offset, file.sizeBytes);
   if (shouldResize) {
     const extension = writeZeros(file, Math.max(offset, file.sizeBytes), preferredBytes);

@@ -8,6 +8,7 @@ import { ITEM_TABLE } from './item-table';
 export interface Snapshot {
   readonly generation: number;
   readonly segmentCount: number;
+  readonly reserveBytes: number;
   /** Encodes on first use, so that encoding alternates with writing instead of blocking. */
   getSegment(segmentIndex: number): Uint8Array;
 }
@@ -32,6 +33,14 @@ export function createEmptyIndex(name: string): VaultIndex {
   };
 }
 
+/** Editing one row can widen a dictionary column for every row of its segment. */
+const COLUMN_GROWTH_BYTES_PER_ITEM = 8;
+
+/** Space after a slot's last record, so that a full drive can still delete and compact. */
+export function getReserveBytes({ items }: VaultIndex, limits: VaultLimits): number {
+  return limits.reserveBytes + items.length * COLUMN_GROWTH_BYTES_PER_ITEM;
+}
+
 export function createSnapshot(index: VaultIndex, limits: VaultLimits): Snapshot {
   const { generation, items, faces, ...snapshotDocument } = index;
   const { firstSegmentRowCount, segmentRowCount } = limits;
@@ -52,6 +61,7 @@ export function createSnapshot(index: VaultIndex, limits: VaultLimits): Snapshot
   return {
     generation,
     segmentCount: encoders.length,
+    reserveBytes: getReserveBytes(index, limits),
     getSegment: (segmentIndex) => (segments[segmentIndex] ??= encoders[segmentIndex]!()),
   };
 }
