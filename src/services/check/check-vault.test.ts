@@ -138,3 +138,22 @@ test('a full check can be cancelled', async () => {
   });
   expect(isAbortError(await check.catch((error) => error))).toBe(true);
 });
+
+test('items in a directory that both slots have lost are reported and recovered', async () => {
+  const limits = { ...SMALL_LIMITS, writeBackDelayMs: 0 };
+  const { storage, environment, ...created } = await createTestVault({ limits });
+  await addTestItems(created.vault, Array(12).fill({}));
+  // From here on an unlock no longer lists `blobs/` itself.
+  const firstVault = await reopenTestVault(environment);
+  const earlierFiles = storage.createCopy().getFiles();
+  await addTestItems(firstVault, Array(3).fill({}));
+  await firstVault.close();
+  for (const path of ['index-0', 'index-1']) storage.setFile(path, earlierFiles.get(path));
+
+  const vault = await reopenTestVault(environment);
+  expect((await checkVault(vault, 'quick', context)).unindexedCount).toBe(3);
+  expect(await checkAndRepair(vault)).toMatchObject({
+    recoveredItemCount: 3,
+    remaining: { unindexedCount: 0 },
+  });
+});

@@ -8,8 +8,19 @@ import { verifySlot } from '../index/slot-reader';
 import { createProgressHandler } from '../operations/read-items';
 import type { VaultCore } from '../vault-core';
 import { isVaultError } from '../vault-error';
-import { HEADER_FILE, ignoreStorageError, KEY_RECORD_FILES, SLOT_FILES } from '../vault-files';
-import type { BlobListing, ListedBlob } from './blob-listing';
+import {
+  BLOBS_DIRECTORY,
+  HEADER_FILE,
+  ignoreStorageError,
+  KEY_RECORD_FILES,
+  SLOT_FILES,
+} from '../vault-files';
+import {
+  type BlobListing,
+  createBlobListing,
+  groupUnknownFiles,
+  type ListedBlob,
+} from './blob-listing';
 import { createDirectoryScanner } from './scan-directories';
 
 export type UnrecognizedBlob = ListedBlob & BlobAddress;
@@ -66,6 +77,22 @@ export function hasExpectedFiles(
   );
 }
 
+/** For a directory whose commit both slots have lost. Repair adds it to the index. */
+async function countItemBlobs(
+  { context }: VaultCore,
+  directoryPath: string,
+  onProgress: (byteCount: number) => void,
+): Promise<number> {
+  const listing = createBlobListing(await context.storage.listFiles(directoryPath));
+  let blobCount = 0;
+  for (const blob of groupUnknownFiles(context, directoryPath, listing)) {
+    if (blob.isTemporary) continue;
+    const summary = summarizeBlob(context, blob, blob.sizeBytes, onProgress);
+    if (await ignoreStorageError(summary, 'ioError')) blobCount++;
+  }
+  return blobCount;
+}
+
 /** Checks the header, both slots, and the presence and size of every blob. Writes nothing. */
 export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<StructureReport> {
   return core.runExclusive(async () => {
@@ -82,8 +109,11 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
     let unindexedCount = 0;
     for (let directoryIndex = 0; directoryIndex < directoryCount; directoryIndex++) {
       core.throwIfCancelled(signal);
-      const { listing, orphans } = await scanDirectory(directoryIndex);
+      const { listing, orphans, unknownDirectoryIds } = await scanDirectory(directoryIndex);
       listings.push(listing);
+      for (const id of unknownDirectoryIds) {
+        unindexedCount += await countItemBlobs(core, `${BLOBS_DIRECTORY}/${id}`, checkCancellation);
+      }
       for (const orphan of orphans.filter(({ isTemporary }) => !isTemporary)) {
         const classifyOrphan = async (): Promise<void> => {
           if (await isPack(context, orphan)) return;
