@@ -77,3 +77,17 @@ test('reports when the drive itself could not be re-read', async () => {
     isCacheBypassed: false,
   });
 });
+
+test('the files of a vault or a backup are never deleted as originals', async () => {
+  const { vault, sources, dependencies, importSources } = await createImportFixture();
+  const vaultPaths = ['header', 'index-0', `blobs/${vault.createId()}.bin`].map(
+    (path) => sources.addFile(`drive/vault-backup/${path}`).uri,
+  );
+  sources.addFile('drive/firmware.bin');
+  const job = await importSources({ directories: [sources.addDirectory('drive')] });
+
+  const readBack = await readBackCopies(dependencies, job, context);
+  await deleteOriginals(dependencies, job, readBack, context);
+
+  expect([...sources.files.keys()]).toEqual(vaultPaths);
+});

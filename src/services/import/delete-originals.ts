@@ -1,6 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import type { Item } from '../../lib/vault/entities';
 import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import { KEY_RECORD_FILES, parseBlobEntry } from '../../lib/vault/vault-files';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import { isItemReadError } from '../item-read-error';
@@ -35,12 +36,19 @@ function getStoredItem(vault: Vault, { itemId }: ImportEntry): Item | null {
   return item && !item.deletedAt ? item : null;
 }
 
+/** A picked directory can contain a backup or another vault, or be inside this one. */
+function isVaultFileName(name: string): boolean {
+  const isBlob = parseBlobEntry({ name, isDirectory: false, sizeBytes: 0 }) !== null;
+  return isBlob || KEY_RECORD_FILES.some((path) => path === name);
+}
+
 /** The entry's item, or the reason why its original must stay. */
 async function checkEligibility(
   { vault, sourceDeleter }: Dependencies,
   entry: ImportEntry,
 ): Promise<Item | OriginalOutcome> {
   if (hasSizeMismatch(entry)) return 'differs';
+  if (isVaultFileName(entry.source.name)) return 'notAllowed';
   const isAllowed = await sourceDeleter.canDeleteSource(entry.source.uri).catch(() => false);
   return isAllowed ? (getStoredItem(vault, entry) ?? 'notInVault') : 'notAllowed';
 }
