@@ -30,18 +30,18 @@ async function getDriveFault(
 
 /**
  * Wraps a vault's storage. `onFault` is called before the failed call rejects, so that its caller
- * already sees the session as locking.
+ * already sees the session as locking. `isIoError` is set if the removal is only inferred.
  */
 export function createObservedStorage(
   storage: VaultStorage,
-  onFault: (fault: DriveFault) => void,
+  onFault: (fault: DriveFault, isIoError: boolean) => void,
 ): VaultStorage {
   async function observeCall<Result>(path: string, call: Promise<Result>): Promise<Result> {
     try {
       return await call;
     } catch (error) {
       const fault = await getDriveFault(storage, path, error);
-      if (fault) onFault(fault);
+      if (fault) onFault(fault, isStorageError(error, 'ioError'));
       throw error;
     }
   }

@@ -169,3 +169,29 @@ test.each([
   expect(app.getPhase()).toMatchObject(expectedPhase);
   expect(isDriveReadOnly.getState()).toBe(code === 'readOnly');
 });
+
+test.each([
+  ['header cannot be read', ({ path }) => path === 'vault/header'],
+  ['index-0 cannot be read', ({ path }) => path === 'vault/index-0'],
+  ['every write fails', ({ isWrite }) => isWrite],
+])('a vault opens view-only at the third attempt if %s', async (_, isFaulty) => {
+  const app = await startTestApp();
+  const firstSession = await app.unlockVault();
+  const [item] = await addTestItems(firstSession.vault, [{}]);
+  firstSession.lockVault();
+  app.drive.onCall = (call) => (isFaulty(call) ? { code: 'ioError' } : undefined);
+
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await expect(app.unlockVault()).rejects.toMatchObject({ code: 'ioError' });
+  }
+  await expect(app.unlockVault('wrong')).rejects.toMatchObject({ code: 'wrongPassword' });
+  const session = await app.unlockVault();
+
+  expect(session.vault.getViewOnlyReason()).toBe('readOnly');
+  await session.vault.verifyItem(item);
+  expect(app.getPhase().name).toBe('unlocked');
+
+  session.lockVault();
+  app.drive.onCall = null;
+  expect((await app.unlockVault()).vault.getViewOnlyReason()).toBeNull();
+});

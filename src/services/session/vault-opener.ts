@@ -1,4 +1,5 @@
 import { createVault } from '../../lib/vault/create-vault';
+import type { Credential } from '../../lib/vault/header/key-wrapping';
 import { getKdfLimits } from '../../lib/vault/password';
 import { unlockVault } from '../../lib/vault/unlock-vault';
 import type { Vault } from '../../lib/vault/vault';
@@ -12,6 +13,12 @@ import type { LockMonitor } from './lock-monitor';
 import { createObservedStorage, type DriveFault } from './observed-storage';
 import { inspectSource, type ReadyStatus, type SourceStatus } from './source-status';
 import type { VaultSource } from './vault-source';
+
+/**
+ * A bad sector or a worn-out drive would lock the vault at every unlock. After this many locks in
+ * a row it opens view-only, from the files that still read, so that it can be backed up.
+ */
+const MAX_IO_ERROR_LOCK_COUNT = 2;
 
 export type OpenRequest =
   | { readonly method: 'create'; readonly name: string; readonly password: string }
@@ -27,6 +34,8 @@ export interface OpenObservers {
 export class VaultOpener {
   /** Failed attempts, by `vaultId`, that a read-only drive could not record. */
   private readonly unrecordedAttempts = new Map<string, number>();
+  /** Consecutive unlocks and sessions that an `ioError` ended. */
+  private readonly ioErrorLockCounts = new WeakMap<VaultSource, number>();
 
   constructor(
     private readonly platform: Platform,
@@ -52,30 +61,47 @@ export class VaultOpener {
     if (status.state === 'driveRemoved' || status.state === 'accessRevoked') {
       throw new StorageError(status.state, `source state is ${status.state}`);
     }
-    const storage = createObservedStorage(status.storage, onFault);
     if (request.method === 'create') {
       const { name, password } = request;
       const kdfLimits = getKdfLimits(device.isLowRam());
+      const storage = createObservedStorage(status.storage, onFault);
       return createVault({ storage, sodium }, { name, password, kdfLimits });
     }
     if (status.state === 'absent') throw new VaultError('noVault', 'source state is absent');
 
-    const observedStatus = { ...status, storage };
     if (request.method === 'password') {
-      return this.unlockVault(observedStatus, { password: request.password });
+      return this.unlockSource(source, status, { password: request.password }, onFault);
     }
     if ((await this.fingerprint.checkState(source, status)) !== 'enabled') {
       throw new UserFacingError(FINGERPRINT_INVALIDATED_MESSAGE);
     }
     return this.fingerprint.unlockVault(status.vaultId, monitor, (masterKey) =>
-      this.unlockVault(observedStatus, { masterKey }),
+      this.unlockSource(source, status, { masterKey }, onFault),
     );
   }
 
-  private async unlockVault(
+  private async unlockSource(
+    source: VaultSource,
     status: ReadyStatus,
-    credential: Parameters<typeof unlockVault>[1],
+    credential: Credential,
+    onFault: OpenObservers['onFault'],
   ): Promise<Vault> {
+    const lockCount = this.ioErrorLockCounts.get(source) ?? 0;
+    const isDriveFailing = lockCount >= MAX_IO_ERROR_LOCK_COUNT;
+    let hasIoErrorLocked = false;
+    const storage = createObservedStorage(status.storage, (fault, isIoError) => {
+      if (isIoError && isDriveFailing) return;
+      hasIoErrorLocked ||= isIoError;
+      if (isIoError) this.ioErrorLockCounts.set(source, lockCount + 1);
+      onFault(fault);
+    });
+    const isReadOnly = status.isReadOnly || isDriveFailing;
+    const vault = await this.unlockVault({ ...status, storage, isReadOnly }, credential);
+    if (!hasIoErrorLocked) this.ioErrorLockCounts.delete(source);
+    return vault;
+  }
+
+  private async unlockVault(status: ReadyStatus, credential: Credential): Promise<Vault> {
     const { storage, isReadOnly, vaultId } = status;
     try {
       const environment = { storage, sodium: this.platform.sodium };
