@@ -2,7 +2,6 @@ import { decodeTestPhoto } from '../../../../test/support/create-photo-vault';
 import { createTestBytes } from '../../../../test/support/create-test-vault';
 import { loadSkia, measureCastRemoval } from '../../../../test/support/enhancement';
 import { openPhotograph } from '../../../../test/support/sample-photos';
-import { colors } from '../../../theme';
 import { estimateColorGains, NEUTRAL_GAINS } from './color-cast';
 import { enhancePixels } from './enhance-pixels';
 import { createUniforms } from './enhance-shader';

@@ -85,14 +85,14 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
 
   async function saveCopy(): Promise<void> {
     const { vault } = session;
-    const itemId = await session.runOperation({ title: 'Saving copy' }, ({ signal }) =>
-      saveEnhancedCopy({ vault, mediaDecoder: platform.mediaDecoder, signal }, Skia, {
+    const itemId = await session.runOperation({ title: 'Saving copy' }, (context) =>
+      saveEnhancedCopy({ ...context, vault, mediaDecoder: platform.mediaDecoder }, Skia, {
         item,
         adjustments: getAdjustments(settings, source),
         photoSize: source.photoSize,
         renderFraming: isOriginalFraming(framing)
           ? null
-          : () => renderFramedPhoto(platform, { vault, item, signal }, framing),
+          : () => renderFramedPhoto(platform, { ...context, vault, item }, framing),
       }),
     );
     showToast('Copy saved', {
