@@ -20,6 +20,20 @@ interface TilePartProps {
   readonly size: number;
 }
 
+function ItemName({ item, size }: TilePartProps): ReactElement {
+  return (
+    <Text
+      isBold
+      variant={size > 2 * MIN_SIZE_FOR_TEXT ? 'secondary' : 'caption'}
+      tone="onMedia"
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {item.name}
+    </Text>
+  );
+}
+
 function TypeTile({ item, size }: TilePartProps): ReactElement {
   const icon = KIND_ICONS[item.kind];
   if (size < MIN_SIZE_FOR_TEXT) {
@@ -32,35 +46,19 @@ function TypeTile({ item, size }: TilePartProps): ReactElement {
   return (
     <View className="flex-1 justify-end gap-1 p-2">
       <Icon name={icon} size={Math.min(32, Math.round(size * 0.2))} tone="onMedia" />
-      <Text
-        isBold
-        variant={size > 2 * MIN_SIZE_FOR_TEXT ? 'secondary' : 'caption'}
-        tone="onMedia"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {item.name}
-      </Text>
+      <ItemName item={item} size={size} />
     </View>
   );
 }
 
 /** Pages look alike at this size, so a document's picture carries its name. */
-function DocumentLabel({ item }: Pick<TilePartProps, 'item'>): ReactElement {
+function DocumentLabel({ item, size }: TilePartProps): ReactElement {
   return (
     <View
       className="absolute inset-x-0 bottom-0 px-2 py-1"
       style={{ backgroundColor: typeTileColors[item.kind] }}
     >
-      <Text
-        isBold
-        variant="caption"
-        tone="onMedia"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {item.name}
-      </Text>
+      <ItemName item={item} size={size} />
     </View>
   );
 }
@@ -108,7 +106,9 @@ export const ItemThumbnail = memo(function ItemThumbnail({
         <PrivateImage uri={uri} recyclingKey={item.id} style={StyleSheet.absoluteFill} />
       ) : null}
       {uri === null && <TypeTile item={item} size={size} />}
-      {uri !== null && isDocument && size >= MIN_SIZE_FOR_TEXT && <DocumentLabel item={item} />}
+      {uri !== null && isDocument && size >= MIN_SIZE_FOR_TEXT && (
+        <DocumentLabel item={item} size={size} />
+      )}
       {hasBadges && <Badge item={item} size={size} />}
     </View>
   );

@@ -3,7 +3,7 @@ import type { Section } from './sections';
 
 export const GRID_GAP = 2;
 
-export interface GridMetrics {
+interface GridMetrics {
   readonly width: number;
   readonly columnCount: number;
   readonly sectionHeaderHeight: number;

@@ -2,7 +2,7 @@ import { isExists } from 'date-fns/isExists';
 import { getDayInterval, getMonthInterval, type TimeInterval } from '../time-interval';
 
 /** An absent field matches any value. `month` starts at 1. */
-export interface TypedDate {
+interface TypedDate {
   readonly year?: number;
   readonly month?: number;
   readonly day?: number;
