@@ -244,6 +244,29 @@ test('free space is unknown for a provider that may serve files from a cache', a
   expect(await createFixture('otherProvider').storage.getFreeSpace()).toBeNull();
 });
 
+test('free space is known after a picker, also if the provider opens no directory', async () => {
+  const { storage, fileSystem, native, resumeApp } = createFixture('drive');
+  const headerUri = fileSystem.writeFile('vault/header', 'a');
+  await (await storage.readFile('vault/header')).close();
+  resumeApp();
+  const openFile = jest.spyOn(native, 'openFile');
+  expect(await storage.getFreeSpace()).toBe(8e9);
+  expect(openFile.mock.calls.map(([uri]) => uri)).toEqual([headerUri]);
+});
+
+test.each([
+  [0, 'StorageError driveFull'],
+  [8e9, 'StorageError ioError'],
+])('a refused rename or directory with %d bytes free is a %s', async (freeBytes, expected) => {
+  const { storage, fileSystem, native } = createFixture('drive');
+  fileSystem.writeFile('a.tmp', '');
+  fileSystem.freeBytes = freeBytes;
+  jest.spyOn(native, 'renameDocument').mockRejectedValue(createNativeError('ioError'));
+  jest.spyOn(native, 'createDocument').mockRejectedValue(createNativeError('ioError'));
+  expect(await getOutcome(storage.renameFile('a.tmp', 'a.bin'))).toBe(expected);
+  expect(await getOutcome(storage.createDirectory('blobs'))).toBe(expected);
+});
+
 test('private storage syncs directories', async () => {
   const { storage, fileSystem, native } = createFixture('privateStorage');
   const syncPrivatePath = jest.spyOn(native, 'syncPrivatePath');

@@ -7,6 +7,9 @@ import { isPrivateUri, isVolumeUri, predictDocumentUri } from './document-uri';
 import { runStorageTask, toStorageError } from './native-errors';
 import { openNativeFile, type NativeFile, type NativeFileOptions } from './native-file';
 
+/** A new directory entry can need two clusters, each usually 512 KiB at most. */
+const FULL_DRIVE_BYTES = 1024 * 1024;
+
 function splitPath(path: string): { parentPath: string; name: string } {
   const nameIndex = path.lastIndexOf('/') + 1;
   return { parentPath: path.slice(0, nameIndex), name: path.slice(nameIndex) };
@@ -23,6 +26,7 @@ function getPathSegments(path: string): string[] {
 export function createAndroidVaultStorage(host: StorageHost, rootUri: string): VaultStorage {
   const { native, lifecycle } = host;
   const root = new DocumentDirectory(host, rootUri);
+  let lastOpenedUri: string | undefined;
   // The files may have been changed by a computer or by another app meanwhile.
   native.addListener('onVolumeChange', () => root.discardListings());
   lifecycle.subscribe((event) => {
@@ -47,6 +51,15 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
 
   function runWrite<Result>(task: () => Promise<Result>): Promise<Result> {
     return runTask(task, true);
+  }
+
+  /** A provider gives no reason when it cannot add a directory entry, so free space decides. */
+  function runAllocation(task: () => Promise<void>): Promise<void> {
+    return runWrite(task).catch(async (cause: unknown) => {
+      const freeBytes = isStorageError(cause, 'ioError') ? await getFreeSpace() : null;
+      if (freeBytes === null || freeBytes >= FULL_DRIVE_BYTES) throw cause;
+      throw new StorageError('driveFull', `freeBytes is ${freeBytes}`, { cause });
+    });
   }
 
   async function getDirectory(path: string): Promise<DocumentDirectory> {
@@ -76,6 +89,7 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
 
   async function openSeekableFile(uri: string, options: NativeFileOptions): Promise<NativeFile> {
     const file = await openNativeFile(native, uri, { ...options, runTask });
+    lastOpenedUri = uri;
     if (file.isSeekable) return file;
     await file.close();
     throw new StorageError('ioError', 'document is not a seekable file');
@@ -92,19 +106,23 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
     return openSeekableFile(uri, options).catch(() => openListedFile(path, options));
   }
 
-  async function getFreeSpace(): Promise<number | null> {
+  async function queryFreeSpace(): Promise<number | null> {
     // Another provider's descriptors can belong to its cache, on a different file system.
     const isLocal = isPrivateUri(rootUri) || isVolumeUri(rootUri);
-    try {
-      if (isLocal) {
-        const file = await openNativeFile(native, root.findKnownFile()?.uri ?? rootUri);
-        return await runAndClose(file, () => file.getFreeSpace());
+    for (const uri of isLocal ? [root.findKnownFile()?.uri, lastOpenedUri, rootUri] : []) {
+      if (uri === undefined) continue;
+      try {
+        return await runAndClose(await openNativeFile(native, uri), (file) => file.getFreeSpace());
+      } catch {
+        // A file can be gone, and a provider need not open a directory.
       }
-    } catch {
-      // Free space is unknown if the provider refuses to open a directory.
     }
     await assertAccessible(host, rootUri);
     return null;
+  }
+
+  function getFreeSpace(): Promise<number | null> {
+    return runStorageTask(queryFreeSpace);
   }
 
   return {
@@ -126,12 +144,14 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
       }),
     openFile: (path) => runWrite(() => openListedFile(path, { isWritable: true })),
     renameFile: (path, newName) =>
-      runWrite(() => runOnEntry(path, (directory, name) => directory.renameEntry(name, newName))),
+      runAllocation(() =>
+        runOnEntry(path, (directory, name) => directory.renameEntry(name, newName)),
+      ),
     deleteFile: (path) =>
       runWrite(() => runOnEntry(path, (directory, name) => directory.deleteEntry(name))),
-    getFreeSpace: () => runStorageTask(getFreeSpace),
+    getFreeSpace,
     createDirectory: (path) =>
-      runWrite(async () => {
+      runAllocation(async () => {
         let directory = root;
         for (const name of getPathSegments(path)) {
           directory = await directory.ensureSubdirectory(name);
