@@ -10,6 +10,7 @@ import type { SessionPhase } from '../../services/session/session-controller';
 import { CreateVaultScreen } from '../entry/CreateVaultScreen';
 import { LocationPickerScreen } from '../entry/LocationPickerScreen';
 import { UnlockScreen } from '../entry/UnlockScreen';
+import { BackgroundCover } from './BackgroundCover';
 import { VaultNavigator } from './VaultNavigator';
 
 function EntryScreen({ phase }: { readonly phase: SessionPhase }): ReactElement | null {
@@ -57,6 +58,7 @@ export function RootView(): ReactElement {
           </InteractionContext>
         </View>
       )}
+      <BackgroundCover />
       {isCovered && (
         <View testID="lock-cover" className="absolute inset-0 bg-background">
           <OverlayHost key={phase.name}>
