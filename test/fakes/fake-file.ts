@@ -13,7 +13,7 @@ export class FakeFile {
   /** Earlier versions of each sector written since the last sync, oldest first. */
   private readonly sectorHistory = new Map<number, Uint8Array[]>();
 
-  constructor(bytes = new Uint8Array()) {
+  constructor(bytes: Uint8Array = new Uint8Array()) {
     this.buffer = bytes;
     this.sizeBytes = this.syncedSizeBytes = bytes.length;
   }
