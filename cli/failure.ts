@@ -14,6 +14,8 @@ export class UsageError extends Error {}
 
 function describeError(error: unknown): string {
   if (isVaultError(error, 'indexDamaged')) return 'The index is damaged. Run "check --repair".';
+  if (isVaultError(error, 'keyRecordsLost'))
+    return 'The keys are damaged. Run "check --repair --from BACKUP".';
   if (isVaultError(error)) return getErrorMessage(error);
   if (isStorageError(error, 'alreadyExists', 'driveFull', 'driveRemoved', 'readOnly')) {
     return `${getErrorMessage(error)} (${error.message})`;

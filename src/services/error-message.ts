@@ -21,7 +21,7 @@ export const STORAGE_ERROR_MESSAGES: Readonly<Record<StorageErrorCode, string>> 
 export const VAULT_ERROR_MESSAGES: Readonly<Record<VaultErrorCode, string>> = {
   noVault: 'No vault was found here.',
   vaultExists: 'This location already holds a vault.',
-  keyRecordsLost: 'The keys of this vault are damaged. Restore it from a backup.',
+  keyRecordsLost: 'The keys of this vault are damaged. Repair it from a backup.',
   unsupportedVersion: 'This vault was made by a newer version. Update Keepstick to open it.',
   wrongPassword: 'File damaged or wrong password',
   erased: 'The vault was erased after too many failed attempts.',

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import type { Vault } from '../../src/lib/vault/vault';
 import { isStorageError } from '../../src/ports/storage-error';
-import { adoptBackup } from '../../src/services/backup/backup-history';
+import { adoptBackup } from '../../src/services/backup/adopt-backup';
 import { findDamagedItems } from '../../src/services/check/check-vault';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import { createContext, createPopulatedVault } from '../support/backup-helpers';

@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import { getStoredParts, openBackupFile } from '../../src/lib/backup-file/open-backup-file';
 import { runAndClose } from '../../src/lib/byte-io';
 import type { Item } from '../../src/lib/vault/entities';
@@ -22,6 +23,7 @@ export function createContext(shouldAbort: (progress: OperationProgress) => unkn
 export async function createPopulatedVault() {
   const testVault = await createTestVault({ limits: SMALL_LIMITS });
   await populateVault(testVault.vault);
+  await testVault.vault.waitUntilIdle();
   return testVault;
 }
 
@@ -75,7 +77,7 @@ export async function readContents(vault: Vault) {
   return {
     name: properties.name,
     items: items.map(({ blobDirectoryIndex, ...item }) => item),
-    contents: await Promise.all(items.map((item) => vault.readItem(item))),
+    contents: await pMap(items, (item) => vault.readItem(item), { concurrency: 1 }),
     thumbnails: await vault.readThumbnails(items),
     folders: sortById(folders),
     persons: sortById(persons),

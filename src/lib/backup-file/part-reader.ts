@@ -9,7 +9,7 @@ export interface BackupFilePart {
   readonly openPart: () => Promise<PartFile>;
 }
 
-export interface JoinedParts extends ReadableFile {
+interface JoinedParts extends ReadableFile {
   /** A part before the last one is missing or short. Its range reads as zeros. */
   readonly hasGap: boolean;
 }

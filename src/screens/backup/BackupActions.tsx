@@ -23,7 +23,7 @@ export function BackupActions({ isBusy }: { readonly isBusy: boolean }): ReactEl
     <>
       <DestinationSection
         title="Back up to"
-        footer="A drive backup copies only what is new. Every backup stays encrypted, and is verified when it ends."
+        footer="A drive backup copies only what is new. Every backup is encrypted and verified."
         isDisabled={isCopyDisabled}
         onChooseDrive={(volumeId) => startFlow((host) => startDriveBackup(host, volumeId))}
       >
@@ -44,7 +44,6 @@ export function BackupActions({ isBusy }: { readonly isBusy: boolean }): ReactEl
           />
         </Section>
       )}
-      <HistorySection />
       <Section footer="To restore a backup, choose Switch vault in Settings and open it.">
         <Row
           icon="check-square"
@@ -53,6 +52,7 @@ export function BackupActions({ isBusy }: { readonly isBusy: boolean }): ReactEl
           onPress={() => startFlow(startVerification)}
         />
       </Section>
+      <HistorySection isBusy={isBusy} />
     </>
   );
 }

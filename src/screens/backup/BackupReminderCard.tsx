@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useLoadState } from '../../hooks/use-load-state';
 import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
 import { useStore } from '../../hooks/use-store';
@@ -31,6 +32,7 @@ export function BackupReminderCard(): ReactElement | null {
   const unprotectedCount = useStore(getUnprotectedCountStore(session));
   const { isRunning } = useStore(getBackupStore(session));
   const isBackup = useIsBackup();
+  const isLoading = useLoadState() === 'loading';
 
   useEffect(() => {
     if (isDismissed === null)
@@ -38,7 +40,10 @@ export function BackupReminderCard(): ReactElement | null {
   }, [dismissalStore, isDismissed, settingsStore, vaultId]);
 
   if (isDismissed !== false || isBackup || isRunning || !unprotectedCount) return null;
-  const message = formatUnprotectedCount(unprotectedCount);
+  // Shown before the count is final, so that the grid does not move when loading ends.
+  const message = isLoading
+    ? 'Some items have no verified backup'
+    : formatUnprotectedCount(unprotectedCount);
   return (
     <View className="flex-row items-center overflow-hidden rounded-sheet border border-border bg-surface">
       <Touchable

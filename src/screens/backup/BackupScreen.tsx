@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -8,21 +8,35 @@ import { useSession } from '../../hooks/use-session';
 import { useSessionController } from '../../hooks/use-session-controller';
 import { useStore } from '../../hooks/use-store';
 import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
-import { getBackupStore } from '../../services/backup/backup-operation';
+import type { StorageLocation } from '../../ports/volume-monitor';
+import { getBackupStore, type BackupState } from '../../services/backup/backup-operation';
 import { createLocationSource } from '../../services/session/vault-source';
+import type { Store } from '../../services/store';
 import { BackupActions } from './BackupActions';
 import { OutcomeSection } from './OutcomeSection';
 import { RestoreActions } from './RestoreActions';
 import { StatusRow } from './StatusRow';
 import { useIsBackup } from './use-is-backup';
 
+function dismissOutcome(store: Store<BackupState>): void {
+  store.setState({ ...store.getState(), outcome: null });
+}
+
 export function BackupScreen(): ReactElement {
   const { volumeMonitor } = usePlatform();
   const controller = useSessionController();
-  const { isRunning, outcome } = useStore(getBackupStore(useSession()));
+  const store = getBackupStore(useSession());
+  const { isRunning, outcome } = useStore(store);
   const isBackup = useIsBackup();
   const isReadOnly = useViewOnlyMessage() !== null && !isBackup;
   const restoredLocation = outcome && 'result' in outcome ? outcome.restoredLocation : undefined;
+
+  useEffect(() => () => dismissOutcome(store), [store]);
+
+  function openRestoredVault(location: StorageLocation): void {
+    dismissOutcome(store);
+    void controller.openSource(createLocationSource(volumeMonitor, location));
+  }
 
   return (
     <Screen
@@ -33,11 +47,9 @@ export function BackupScreen(): ReactElement {
       footer={
         restoredLocation && (
           <Button
-            label={`Open the vault in ${restoredLocation.label}`}
+            label="Open the new vault"
             icon="unlock"
-            onPress={() =>
-              void controller.openSource(createLocationSource(volumeMonitor, restoredLocation))
-            }
+            onPress={() => openRestoredVault(restoredLocation)}
           />
         )
       }

@@ -1,3 +1,4 @@
+import type { NavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { playHaptic } from '../../components/haptics';
 import { usePlatform } from '../../hooks/use-platform';
@@ -6,24 +7,22 @@ import { useSheets } from '../../hooks/use-sheets';
 import { useStore } from '../../hooks/use-store';
 import { useToast } from '../../hooks/use-toast';
 import { useVaultNavigation } from '../../hooks/use-vault-navigation';
-import { inspectVault } from '../../lib/vault/inspect-vault';
 import { getBackupStore } from '../../services/backup/backup-operation';
 import { describeResult, getVerifyError } from '../../services/backup/backup-result';
+import type { BackupSource } from '../../services/backup/backup-sources';
 import { getSessionUi } from './flow-host';
 
-/** A backup file has no location to watch. Reading it anew locks the vault if its drive has gone. */
+/** A backup file has no location that the session could watch. */
 function useBackupFileWatch(): void {
-  const { volumeMonitor, sodium } = usePlatform();
-  const { source, vault } = useSession();
+  const { volumeMonitor } = usePlatform();
+  const session = useSession();
   useEffect(() => {
-    if (source.location) return;
-    return volumeMonitor.subscribe(() => {
-      source
-        .close?.()
-        .then(() => inspectVault({ storage: vault.storage, sodium }))
-        .catch(() => undefined);
-    });
-  }, [sodium, source, vault, volumeMonitor]);
+    const { checkAccess }: Partial<BackupSource> = session.source;
+    return (
+      checkAccess &&
+      volumeMonitor.subscribe(() => void checkAccess().catch(() => session.lockVault()))
+    );
+  }, [session, volumeMonitor]);
 }
 
 /** Hosts the flows that a lock interrupted, and reports a result that arrives on another screen. */
@@ -41,8 +40,9 @@ export function BackupTasks(): null {
     if (!outcome) return;
     const hasPassed = 'result' in outcome && getVerifyError(outcome.result) === null;
     playHaptic(hasPassed ? 'success' : 'error');
-    const { routes, index } = navigation.getState();
-    if (routes[index]?.name === 'Backup') return;
+    // Undefined before the first navigation, despite its type.
+    const state = navigation.getState() as NavigationState | undefined;
+    if (state?.routes[state.index]?.name === 'Backup') return;
     const message =
       'result' in outcome ? describeResult(outcome.result).title : outcome.errorMessage;
     showToast(message, { label: 'Details', onPress: () => navigation.navigate('Backup') });

@@ -4,7 +4,7 @@ import { Section } from '../../components/Section';
 import { useVaultIndex } from '../../hooks/use-vault-index';
 import { formatCount, formatDateTime } from '../../lib/text/format';
 import type { BackupRecord } from '../../lib/vault/entities';
-import { listHistory } from '../../services/backup/backup-history';
+import { isFinished, listHistory } from '../../services/backup/backup-history';
 
 const PAGE_ROW_COUNT = 10;
 const TARGET_LABELS = { drive: 'Drive', file: 'File' } as const;
@@ -26,8 +26,11 @@ function HistoryRow({ record }: { readonly record: BackupRecord }): ReactElement
   );
 }
 
-export function HistorySection(): ReactElement {
-  const records = listHistory(useVaultIndex((index) => index.backups));
+export function HistorySection({ isBusy }: { readonly isBusy: boolean }): ReactElement {
+  // A running backup is not a past one.
+  const records = listHistory(useVaultIndex((index) => index.backups)).filter(
+    (record) => !isBusy || isFinished(record),
+  );
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   return (
     <Section title="Past backups">

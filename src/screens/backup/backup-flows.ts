@@ -5,7 +5,7 @@ import type { Vault } from '../../lib/vault/vault';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { backUpToDrive } from '../../services/backup/back-up-to-drive';
 import { FileBackup } from '../../services/backup/back-up-to-file';
-import { adoptBackup } from '../../services/backup/backup-history';
+import { adoptBackup } from '../../services/backup/adopt-backup';
 import {
   getBackupPasswordStore,
   runBackupOperation,

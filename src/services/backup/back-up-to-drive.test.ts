@@ -28,7 +28,8 @@ import {
 import { inspectVault } from '../../lib/vault/inspect-vault';
 import type { Vault } from '../../lib/vault/vault';
 import { backUpToDrive } from './back-up-to-drive';
-import { adoptBackup, findLatestVerifiedRecord } from './backup-history';
+import { adoptBackup } from './adopt-backup';
+import { findLatestVerifiedRecord } from './backup-history';
 import { getVerifyError } from './backup-result';
 
 async function createBackedUpVault() {

@@ -11,8 +11,8 @@ export function formatUnprotectedCount(itemCount: number): string {
   return `${formatCount(itemCount, 'item has', 'items have')} no verified backup`;
 }
 
-/** The number of items that have no verified backup. Null until the index is loaded. */
-export function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null> {
+/** The number of items that have no verified backup. Too low while loading; null if loading failed. */
+function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null> {
   const store = createStore<number | null>(null);
   let record: BackupRecord | null | undefined;
   let backupTime = '';
@@ -26,7 +26,7 @@ export function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null
   }
 
   function updateCount(itemChanges: readonly ItemChange[] | null): void {
-    if (vault.getLoadState() !== 'loaded') return store.setState(null);
+    if (['damaged', 'failed'].includes(vault.getLoadState())) return store.setState(null);
     const { items, backups } = vault.getIndex();
     const latestRecord = findLatestVerifiedRecord(backups);
     if (itemChanges && latestRecord === record) {

@@ -41,7 +41,10 @@ export async function saveRecord(vault: Vault, record: BackupRecord): Promise<bo
 /** Newest first, without the interrupted attempts that a later one continued. */
 export function listHistory(records: readonly BackupRecord[]): BackupRecord[] {
   const sortedRecords = [...records]
-    .sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt))
+    .sort(
+      (left, right) =>
+        Number(left.createdAt > right.createdAt) - Number(left.createdAt < right.createdAt),
+    )
     .reverse();
   return sortedRecords.filter(
     (record, recordIndex) =>
@@ -57,12 +60,4 @@ export function findLatestVerifiedRecord(records: readonly BackupRecord[]): Back
     hasDriveFailure ||= record.target === 'drive';
   }
   return null;
-}
-
-/** Makes a drive backup writable. From then on its history does not count it as a backup. */
-export async function adoptBackup(vault: Vault): Promise<void> {
-  await vault.waitUntilLoaded();
-  const record = findOwnRecord(vault.getIndex());
-  await vault.convertBackupToVault();
-  if (record) await saveRecord(vault, finishRecord(record, 'This backup became the vault.'));
 }

@@ -62,6 +62,16 @@ test('removing the destination fails the backup and leaves the vault unlocked', 
   expect(getBackupPasswordStore(session).getState()).toBeNull();
 });
 
+test('a failure that a lock hides is shown again after unlock', async () => {
+  const { session, destination, startBackup, unlockAfterLock } = await startBackupApp();
+  destination.isReadOnly = true;
+  await startBackup();
+  session.lockVault();
+  expect(getBackupStore(await unlockAfterLock(session)).getState().outcome).toEqual({
+    errorMessage: 'Failed. The destination is read-only.',
+  });
+});
+
 test('a source that fails every attempt does not lock the vault for ever', async () => {
   const { session, drive, destination, startBackup, unlockAfterLock } = await startBackupApp();
   destination.onCall = ({ name }) => {

@@ -6,10 +6,12 @@ import { OutputError } from '../export/output-error';
 import { defineSessionState } from '../session/session-state';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 import { createStore } from '../store';
-import type { BackupResult } from './backup-result';
+import { getVerifyError, type BackupResult } from './backup-result';
 
 /** A drive that fails every attempt would otherwise lock the vault again at every unlock. */
 const MAX_DRIVE_FAULT_COUNT = 2;
+/** Encoding more would delay the lock. */
+const MAX_RETAINED_ITEM_COUNT = 1000;
 
 export type BackupOutcome =
   | { readonly result: BackupResult; readonly restoredLocation?: StorageLocation }
@@ -48,15 +50,29 @@ export function toDestinationError(error: unknown): unknown {
   return isStorageError(error) ? new OutputError(error) : error;
 }
 
-function publishFailure(
-  session: VaultSession,
-  { failurePrefix }: BackupOperation,
-  error: unknown,
-): void {
-  const outcome = isInterruption(error)
-    ? null
-    : { errorMessage: `${failurePrefix} ${getErrorMessage(error)}` };
-  getBackupStore(session).setState({ isRunning: false, outcome });
+/** An outcome that is still shown or unseen at a lock returns after it, and is encrypted meanwhile. */
+function publishOutcome(session: VaultSession, outcome: BackupOutcome | null): void {
+  const store = getBackupStore(session);
+  store.setState({ isRunning: false, outcome });
+  if (!outcome || !shouldRetain(outcome)) return;
+  session.addLockHandler(() => {
+    if (store.getState().outcome !== outcome) return;
+    void publishAfterUnlock(session, session.vault.encryptText(JSON.stringify(outcome)));
+  });
+}
+
+async function publishAfterUnlock(lockedSession: VaultSession, ciphertext: string): Promise<void> {
+  const session = await lockedSession.waitForUnlockedSession();
+  const json = session.vault.decryptText(ciphertext);
+  if (json !== null) publishOutcome(session, JSON.parse(json) as BackupOutcome);
+}
+
+/** The history already shows a backup that passed. */
+function shouldRetain(outcome: BackupOutcome): boolean {
+  if (!('result' in outcome)) return true;
+  const { result } = outcome;
+  const isRecorded = result.operation === 'backup' && getVerifyError(result) === null;
+  return !isRecorded && result.damagedItems.length <= MAX_RETAINED_ITEM_COUNT;
 }
 
 async function runAttempt(
@@ -71,13 +87,15 @@ async function runAttempt(
     const result = await session.runOperation({ title }, (context) =>
       operation.runAttempt(session.vault, passwordStore.getState(), context),
     );
-    const restoredLocation = result.operation === 'restore' ? destination : undefined;
-    store.setState({ isRunning: false, outcome: { result, restoredLocation } });
+    const restoredLocation = result.operation === 'backup' ? undefined : destination;
+    publishOutcome(session, { result, restoredLocation });
   } catch (error) {
     if (session.signal.aborted) return isStorageError(error) ? 'driveFault' : 'locked';
     // An unfinished file goes before the user can start the next one.
     await operation.close?.();
-    publishFailure(session, operation, destination ? toDestinationError(error) : error);
+    const reason = getErrorMessage(destination ? toDestinationError(error) : error);
+    const errorMessage = `${operation.failurePrefix} ${reason}`;
+    publishOutcome(session, isInterruption(error) ? null : { errorMessage });
   } finally {
     passwordStore.setState(null);
   }
@@ -97,7 +115,7 @@ export async function runBackupOperation(
     session = await session.waitForUnlockedSession();
     if (ending === 'driveFault' && ++faultCount === MAX_DRIVE_FAULT_COUNT) {
       const errorMessage = `${operation.failurePrefix} The vault’s drive was disconnected twice.`;
-      getBackupStore(session).setState({ isRunning: false, outcome: { errorMessage } });
+      publishOutcome(session, { errorMessage });
       break;
     }
   }

@@ -3,7 +3,8 @@ import type { Folder, Item } from '../../lib/vault/entities';
 
 /** The outcome of a backup, a verification or a restore that ran to its end. */
 export interface BackupResult {
-  readonly operation: 'backup' | 'restore';
+  /** `copy` is a restore from a vault that is not a backup. */
+  readonly operation: 'backup' | 'restore' | 'copy';
   readonly itemCount: number;
   readonly folders: readonly Folder[];
   /** A failure of the header or the index, as a sentence. */
@@ -19,13 +20,18 @@ export function getVerifyError({ problem, damagedItems }: BackupResult): string 
   return `${formatCount(damagedItems.length, 'item')} could not be read.`;
 }
 
+const SUCCESS_TITLES = {
+  backup: 'Verification passed',
+  restore: 'Vault restored',
+  copy: 'Vault copied',
+};
+
 export function describeResult(result: BackupResult): { title: string; summary: string } {
   const { operation, itemCount, damagedItems } = result;
   const verifyError = getVerifyError(result);
   const itemsText = formatCount(itemCount, 'item');
   if (verifyError === null) {
-    const title = operation === 'backup' ? 'Verification passed' : 'Vault restored';
-    return { title, summary: `${itemsText} decrypted and checked.` };
+    return { title: SUCCESS_TITLES[operation], summary: `${itemsText} decrypted and checked.` };
   }
   const restoredText = `Restored ${formatNumber(itemCount - damagedItems.length)} of ${itemsText}`;
   return {

@@ -15,6 +15,8 @@ import { listVaultDirectories } from './drive-destination';
 export interface BackupSource extends VaultSource {
   /** A file that ends early or lacks a part. */
   readonly isIncomplete: boolean;
+  /** For a file. Rejects if it can no longer be opened. */
+  readonly checkAccess?: () => Promise<void>;
   readonly close: () => Promise<void>;
 }
 
@@ -39,7 +41,8 @@ async function openFileSource(
       ? new UserFacingError('This is not a Keepstick backup file.')
       : error;
   });
-  return { ...file, label, isReadOnly: true };
+  const checkAccess = async (): Promise<void> => (await parts[0]!.openPart()).close();
+  return { ...file, label, isReadOnly: true, checkAccess };
 }
 
 /** Opens picked files, which must be one backup file or the parts of one. */

@@ -32,7 +32,7 @@ test('the source, another vault, a copy in use and an unreadable vault are refus
   const { vault, storage } = await createPopulatedVault();
   await vault.waitUntilIdle();
   await expectRefusal(vault, storage, REFUSAL_MESSAGES.source);
-  await expectRefusal(vault, (await createTestVault()).storage, REFUSAL_MESSAGES.otherVault);
+  await expectRefusal(vault, (await createPopulatedVault()).storage, REFUSAL_MESSAGES.otherVault);
   const copy = await restoreCopy(vault);
   await expectRefusal(vault, copy.storage, REFUSAL_MESSAGES.notBackup);
   for (const paths of [['index-0', 'index-1'], ['header']]) {
@@ -120,4 +120,10 @@ test('a new directory is offered beside a refused one, and found again later', a
   await expect(findDriveDestination(vault, createScopedStorage(drive, 'vault'))).rejects.toThrow(
     'Choose a new folder',
   );
+});
+
+test('a backup is not backed up onto itself', async () => {
+  const drive = new FakeVaultStorage();
+  await runDriveBackup((await createPopulatedVault()).vault, drive);
+  await expectRefusal(await openSmallVault(drive), drive, REFUSAL_MESSAGES.source);
 });

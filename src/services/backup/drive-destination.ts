@@ -21,7 +21,7 @@ export function createRefusalError(refusal: Refusal): Error {
   return new UserFacingError(`${REFUSAL_MESSAGES[refusal]} Choose a new folder beside it.`);
 }
 
-export interface VaultDirectory {
+interface VaultDirectory {
   /** Null for the picked directory itself. */
   readonly name: string | null;
   readonly storage: VaultStorage;
@@ -41,7 +41,7 @@ export async function listVaultDirectories(pickedStorage: VaultStorage): Promise
   ];
 }
 
-export interface DriveDestination {
+interface DriveDestination {
   /** If not null, `directory` is a free one beside the refused one. */
   readonly refusal: Refusal | null;
   readonly directory: VaultDirectory;

@@ -14,11 +14,17 @@ import {
   createTestVault,
   TEST_KDF_LIMITS,
 } from '../../../test/support/create-test-vault';
-import { createNumberedItem, createTestId } from '../../../test/support/populate-vault';
+import {
+  commitEdit,
+  createNumberedItem,
+  createTestId,
+  TEST_DATE_TIME,
+} from '../../../test/support/populate-vault';
 import { createSharpMediaDecoder } from '../../../cli/adapters/sharp-media-decoder';
 import { restoreLostKeys } from '../../lib/vault/backup/restore-lost-keys';
 import type { Vault } from '../../lib/vault/vault';
 import { checkVault } from '../check/check-vault';
+import { adoptBackup } from './adopt-backup';
 import { REFUSAL_MESSAGES } from './drive-destination';
 import {
   findPossiblyDeletedItems,
@@ -26,6 +32,7 @@ import {
   OTHER_VAULT_MESSAGE,
   repairFromBackup,
 } from './repair-from-backup';
+import { restoreVault } from './restore-vault';
 
 async function createBackedUpVault() {
   const { vault, storage } = await createPopulatedVault();
@@ -146,6 +153,25 @@ test.each([true, false])(
     expect(await readContents(repairedVault)).toMatchObject({ contents });
   },
 );
+
+test('Recently deleted starts its period again after a rebuild, a restore or an adoption', async () => {
+  const { vault, drive, reopenWithout } = await createBackedUpVault();
+  const id = createTestId(1);
+  await commitEdit(vault, { type: 'updateItems', ids: [id], patch: { deletedAt: TEST_DATE_TIME } });
+  await runDriveBackup(vault, drive);
+  const rebuilt = await reopenWithout('index-0', 'index-1');
+  await runRepair(rebuilt, drive);
+  const adopted = await openSmallVault(drive, { isReadOnly: false });
+  const target = new FakeVaultStorage();
+  await restoreVault(adopted, target, createContext());
+  await adoptBackup(adopted);
+  for (const result of [rebuilt, adopted, await openSmallVault(target)]) {
+    const deletedItems = result.getIndex().items.filter((item) => item.deletedAt !== null);
+    expect(deletedItems).toMatchObject([
+      { id, deletedAt: expect.not.stringContaining(TEST_DATE_TIME) },
+    ]);
+  }
+});
 
 test('a backup of another vault is refused', async () => {
   const { drive } = await createBackedUpVault();

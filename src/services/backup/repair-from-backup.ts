@@ -11,6 +11,7 @@ import { repairVault } from '../check/repair-vault';
 import { UserFacingError } from '../error-message';
 import type { PreviewDependencies } from '../preview/regenerate-previews';
 import type { OperationContext } from '../session/vault-session';
+import { createRetentionRestart } from './adopt-backup';
 import { findOwnRecord } from './backup-history';
 import { formatItemNames } from './backup-result';
 import { createPhaseContext } from './operation-phase';
@@ -19,7 +20,7 @@ import { openBackup } from './verify-backup';
 
 export const OTHER_VAULT_MESSAGE = 'This is a backup of a different vault.';
 
-export interface BackupRepair {
+interface BackupRepair {
   readonly sentences: readonly string[];
   /** What is still wrong. */
   readonly remaining: CheckReport;
@@ -59,12 +60,13 @@ export async function findPossiblyDeletedItems(vault: Vault, backup: Vault): Pro
 }
 
 function createBaseIndex(backupIndex: VaultIndex, omittedItems: readonly Item[]): VaultIndex {
-  const itemsById = new Map(omittedItems.map((item) => [item.id, item]));
+  const itemsById = new Map(backupIndex.items.map((item) => [item.id, item]));
   const { index } = applyChanges(
     backupIndex,
     itemsById,
     [
-      { type: 'removeItems', ids: [...itemsById.keys()] },
+      { type: 'removeItems', ids: omittedItems.map((item) => item.id) },
+      createRetentionRestart(backupIndex),
       { type: 'updateProperties', patch: { isBackup: false, lastBackupId: null } },
     ],
     0,
@@ -95,7 +97,7 @@ export async function repairFromBackup(
     report = await checkVault(vault, 'full', createPhaseContext(context, 'Checking vault'));
     const listedCount = backupIndex.items.length - omittedItems.length;
     sentences.push(
-      `Rebuilt the list with ${formatCount(listedCount, 'item')} from the backup and ${formatCount(report.itemCount - listedCount, 'newer item')}. Edits made since the backup are lost.`,
+      `Rebuilt the list with ${formatCount(listedCount, 'item')} from the backup and ${formatCount(report.itemCount - listedCount, 'newer item')}. Edits made since the backup are lost, so look through Recently deleted.`,
     );
     if (omittedItems.length > 0) {
       sentences.push(

@@ -8,7 +8,7 @@ import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import { createPhaseContext } from './operation-phase';
 
-export interface Replacement {
+interface Replacement {
   readonly replacedItems: readonly Item[];
   readonly damagedItems: readonly Item[];
   /** How many of `damagedItems` have no intact copy in the source either. */

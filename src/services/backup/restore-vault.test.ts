@@ -35,7 +35,7 @@ test.each(['drive', 'file', 'vault'] as const)(
         ? vault
         : await openSmallVault(kind === 'drive' ? drive : (await openOnlyFile(directory)).storage);
     expect(describeResult(await restoreVault(source, target, createContext())).title).toBe(
-      'Vault restored',
+      kind === 'vault' ? 'Vault copied' : 'Vault restored',
     );
     const restored = await openSmallVault(target, { isReadOnly: false });
     expect(await readContents(restored)).toEqual(await readContents(vault));

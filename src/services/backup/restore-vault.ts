@@ -20,6 +20,7 @@ import { findDamagedItems } from '../check/check-vault';
 import { UserFacingError } from '../error-message';
 import { checkFreeSpace } from '../free-space';
 import type { OperationContext } from '../session/vault-session';
+import { createRetentionRestart } from './adopt-backup';
 import { findOwnRecord, finishRecord } from './backup-history';
 import { getVerifyError, type BackupResult } from './backup-result';
 import { copyMissingFiles } from './copy-missing-files';
@@ -108,7 +109,7 @@ export async function restoreVault(
       );
     }
     const result: BackupResult = {
-      operation: 'restore',
+      operation: index.properties.isBackup ? 'restore' : 'copy',
       itemCount: items.length,
       folders,
       problem: isIndexLost ? LOST_INDEX_PROBLEM : null,
@@ -119,6 +120,7 @@ export async function restoreVault(
     const record = findOwnRecord(index);
     if (record) {
       await core.store.commitChanges([
+        createRetentionRestart(index),
         { type: 'putBackups', backups: [finishRecord(record, getVerifyError(result))] },
       ]);
     }

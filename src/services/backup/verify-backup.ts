@@ -17,7 +17,7 @@ import { createPhaseContext } from './operation-phase';
 
 const INDEX_PROBLEM = 'The list of items in the backup is damaged.';
 const CACHE_NOTE =
-  'The destination itself could not be re-read, so this check may have used a cache. Plug it in again and verify the backup to be sure.';
+  'The destination itself could not be re-read, so the check may have used a cache. To be sure of a drive, plug it in again and verify the backup.';
 
 export interface Verification extends BackupResult {
   /** Thumbnails can be made again, so they do not fail a backup. */
@@ -80,7 +80,10 @@ export async function verifyPastBackup(
   // A record that the history lacks must stay absent: it would allow overwriting that backup.
   const record = vault.getIndex().backups.find(({ id }) => id === backupId);
   if (record) await saveRecord(vault, finishRecord(record, getVerifyError(result)));
-  return result;
+  const isReplaceable = backup !== vault && getVerifyError(result) !== null;
+  return isReplaceable
+    ? { ...result, notes: ['Back up again to replace what is damaged.'] }
+    : result;
 }
 
 function encodeWrappedKey({ core: { context, keyRecord } }: Vault): string {

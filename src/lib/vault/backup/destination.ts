@@ -49,11 +49,11 @@ async function loadDestination(
   await core.startLoading();
   await core.waitUntilLoaded();
   const { properties, backups } = core.store.index;
-  if (!properties.isBackup) {
-    return (await getSlotIdentity(core)) === (await getSlotIdentity(source))
-      ? 'source'
-      : 'notBackup';
-  }
+  const isSource =
+    properties.isBackup === source.store.index.properties.isBackup &&
+    (await getSlotIdentity(core)) === (await getSlotIdentity(source));
+  if (isSource) return 'source';
+  if (!properties.isBackup) return 'notBackup';
   // Every attempt is recorded on both sides before it copies. A source that lacks one of them does
   // not descend from what was copied, so a blob that it lacks may never have been deleted.
   const knownIds = new Set<string | null>(source.store.index.backups.map(({ id }) => id));

@@ -23,7 +23,7 @@ export interface ItemFile extends StoredFile {
 }
 
 /** By directory path. */
-export type BlobListings = ReadonlyMap<string, BlobListing>;
+type BlobListings = ReadonlyMap<string, BlobListing>;
 
 export async function listBlobDirectories(storage: VaultStorage): Promise<BlobListings> {
   const entries = await listOptionalDirectory(storage, BLOBS_DIRECTORY);
