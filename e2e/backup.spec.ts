@@ -1,0 +1,335 @@
+import type { Page } from '@playwright/test';
+import { grantDirectory, openApp } from './support/app';
+import { captureScreen } from './support/capture-screen';
+import type { Device } from './support/device';
+import { createJpeg, pickFiles, type TestFile } from './support/files';
+import { openSettings } from './support/settings';
+import { expect, test } from './support/test';
+import {
+  openSeededVault,
+  PASSWORD,
+  readVault,
+  readVaultIndex,
+  readVaultStatus,
+  unlockVault,
+} from './support/vault';
+
+const NAMES = ['Beach.jpg', 'Garden.jpg', 'Passport.jpg', 'Picnic.jpg', 'Wedding.jpg'];
+const VIEW_ONLY_MESSAGE = 'This is a backup, so it is view-only.';
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const getText = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
+
+async function openVault(page: Page, device: Device) {
+  await openSeededVault(page, { files: await Promise.all(NAMES.map((name) => createJpeg(name))) });
+  await device.updateDrive('driveB', { isPlugged: true });
+}
+
+async function openBackupScreen(page: Page) {
+  await getButton(page, 'Menu').click();
+  await getButton(page, 'Backup').click();
+}
+
+async function submitPrompt(page: Page, label: string, password = PASSWORD) {
+  await page.getByRole('dialog').getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, label).click();
+}
+
+async function startBackup(page: Page, target: 'A file' | 'USB drive B') {
+  await getButton(page, target).click();
+  await grantDirectory(page, { volume: 'USB drive B' });
+  await submitPrompt(page, 'Start backup');
+}
+
+async function openAndBackUp(page: Page, device: Device, target: 'A file' | 'USB drive B') {
+  await openVault(page, device);
+  await openBackupScreen(page);
+  await startBackup(page, target);
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+}
+
+async function readBackupFile(device: Device): Promise<TestFile> {
+  const [{ path }] = await device.listFiles('driveB');
+  return {
+    name: path,
+    mimeType: 'application/x-tar',
+    buffer: Buffer.from(await device.readFile('driveB', path)),
+  };
+}
+
+async function openSettingsRow(page: Page, name: string) {
+  await getButton(page, 'Back').click();
+  await openSettings(page);
+  await getButton(page, name).click();
+}
+
+async function reinstallApp(page: Page, device: Device) {
+  await page.evaluate(() => localStorage.clear());
+  await openApp(page, () => device.eraseArea('driveA'));
+}
+
+async function truncateBlob(page: Page, device: Device, area: 'driveA' | 'driveB') {
+  const { blobId } = (await readVaultIndex(page)).items.find(({ name }) => name === 'Garden.jpg');
+  await device.writeFile(area, `vault/blobs/${blobId}.bin`, new Uint8Array(100));
+}
+
+test('acceptance 11: a backup file passes verification and opens with its 5 items', async ({
+  page,
+  device,
+}) => {
+  await openVault(page, device);
+  await captureScreen(page, 'backup-reminder');
+  await getButton(page, 'Back up now, 5 items have no verified backup').click();
+  await captureScreen(page, 'backup');
+  await getButton(page, 'A file').click();
+  await grantDirectory(page, { volume: 'USB drive B' });
+  await submitPrompt(page, 'Start backup', 'not the password');
+  await expect(getText(page, 'Wrong password.')).toBeVisible();
+  await captureScreen(page, 'backup-password');
+  await submitPrompt(page, 'Start backup');
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+  await expect(getText(page, 'File · 5 items · Verified')).toBeVisible();
+  await expect(getText(page, 'Every item is backed up')).toBeVisible();
+  await captureScreen(page, 'backup-passed');
+  expect(await readVaultStatus(page)).toMatchObject({ failedAttempts: 0 });
+  expect(await device.findMarker('Passport')).toEqual([]);
+
+  await openSettingsRow(page, 'Switch vault');
+  await captureScreen(page, 'backup-location-picker');
+  await pickFiles(getButton(page, 'Open a backup file'), [await readBackupFile(device)]);
+  await captureScreen(page, 'backup-file-locked');
+  await unlockVault(page);
+  await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
+  await expect(getText(page, VIEW_ONLY_MESSAGE)).toBeVisible();
+  await expect(getButton(page, 'Add')).toBeDisabled();
+  await captureScreen(page, 'backup-file-open');
+});
+
+test('a backup file in parts restores on a fresh install, and the vault then moves to a drive', async ({
+  page,
+  device,
+}) => {
+  await openAndBackUp(page, device, 'A file');
+  const file = await readBackupFile(device);
+  const partBytes = Math.ceil(file.buffer.length * 0.6);
+  const parts = [1, 0].map((index) => ({
+    ...file,
+    name: `${file.name}.00${index + 1}`,
+    buffer: file.buffer.subarray(index * partBytes, (index + 1) * partBytes),
+  }));
+  await reinstallApp(page, device);
+  await pickFiles(getButton(page, 'Open a backup file'), [await createJpeg('photo.jpg')]);
+  await expect(getText(page, 'This is not a Keepstick backup file.')).toBeVisible();
+  await pickFiles(getButton(page, 'Open a backup file'), parts);
+  await unlockVault(page);
+  await getButton(page, 'Restore').click();
+  await captureScreen(page, 'backup-restore');
+  await getButton(page, 'Phone storage').click();
+  await getButton(page, 'Restore').click();
+  await expect(getText(page, 'Vault restored')).toBeVisible();
+  await captureScreen(page, 'backup-restored');
+
+  await getButton(page, 'Open the new vault').click();
+  await unlockVault(page);
+  await expect(getButton(page, 'Add')).toBeEnabled();
+  await openBackupScreen(page);
+  await expect(getText(page, 'Every item is backed up')).toBeVisible();
+  await getButton(page, 'Move this vault to a drive').click();
+  await grantDirectory(page, { volume: 'USB drive A' });
+  await expect(getText(page, 'Vault copied')).toBeVisible();
+  await captureScreen(page, 'backup-moved');
+  expect((await readVaultIndex(page)).items.map(({ name }) => name).sort()).toEqual(NAMES);
+});
+
+test('a truncated backup file restores four items and names the fifth', async ({
+  page,
+  device,
+}) => {
+  await openAndBackUp(page, device, 'A file');
+  const lastName = (await readVaultIndex(page)).items[4].name;
+  const file = await readBackupFile(device);
+  await reinstallApp(page, device);
+  await pickFiles(getButton(page, 'Open a backup file'), [
+    { ...file, buffer: file.buffer.subarray(0, -3000) },
+  ]);
+  await expect(getText(page, 'This backup file is incomplete')).toBeVisible();
+  await captureScreen(page, 'backup-file-incomplete');
+  await getButton(page, 'Use what is readable').click();
+  await unlockVault(page);
+  await getButton(page, 'Restore').click();
+  await getButton(page, 'USB drive A').click();
+  await grantDirectory(page);
+  await expect(getText(page, 'Restored 4 of 5 items')).toBeVisible();
+  await expect(getText(page, lastName)).toBeVisible();
+  await captureScreen(page, 'backup-restored-partly');
+});
+
+test('verifying again names a damaged item, and the next backup copies it again', async ({
+  page,
+  device,
+}) => {
+  await openAndBackUp(page, device, 'USB drive B');
+  await truncateBlob(page, device, 'driveB');
+  await getButton(page, 'Verify a backup').click();
+  await captureScreen(page, 'backup-choose');
+  await getButton(page, 'Choose a backup drive or folder').click();
+  await grantDirectory(page, { volume: 'USB drive B' });
+  await submitPrompt(page, 'Verify');
+  await expect(getText(page, 'Verification failed')).toBeVisible();
+  await expect(getText(page, 'Garden.jpg')).toBeVisible();
+  await captureScreen(page, 'backup-failed');
+
+  await getButton(page, 'USB drive B').click();
+  await submitPrompt(page, 'Start backup');
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+  await expect(getText(page, /copied again: Garden.jpg/)).toBeVisible();
+});
+
+test('a drive backup opens view-only until it is made the vault', async ({ page, device }) => {
+  await openAndBackUp(page, device, 'USB drive B');
+  await openSettingsRow(page, 'Switch vault');
+  await getButton(page, /^USB drive B/).click();
+  await grantDirectory(page);
+  await getButton(page, 'Open vault').click();
+  await unlockVault(page);
+  await expect(getText(page, VIEW_ONLY_MESSAGE)).toBeVisible();
+  await getButton(page, 'Restore').click();
+  await getButton(page, 'Verify this backup').click();
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+  await getButton(page, 'Make this my vault').click();
+  await captureScreen(page, 'backup-adopt');
+  await getButton(page, 'Use as my vault').click();
+  await expect(getText(page, '5 items have no verified backup')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Add')).toBeEnabled();
+
+  await getButton(page, 'Dismiss backup reminder').click();
+  await openApp(page);
+  await unlockVault(page);
+  await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
+  await expect(getButton(page, /^Back up now/)).toBeHidden();
+});
+
+test('the vault itself is refused as a destination, and a new folder is offered', async ({
+  page,
+  device,
+}) => {
+  await openVault(page, device);
+  await openBackupScreen(page);
+  await getButton(page, 'Another drive or folder').click();
+  await grantDirectory(page, { volume: 'USB drive A' });
+  await expect(getText(page, /is the vault that you are backing up/)).toBeVisible();
+  await captureScreen(page, 'backup-refused');
+  await getButton(page, 'Use a new folder').click();
+  await expect(getText(page, /same device as the vault/)).toBeVisible();
+  await submitPrompt(page, 'Start backup');
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+  expect(await device.readFile('driveA', 'vault-backup/header')).toHaveLength(8192);
+});
+
+test('a full or removed destination fails the backup, and a lock only pauses it', async ({
+  page,
+  device,
+}) => {
+  await openVault(page, device);
+  await openBackupScreen(page);
+  await device.updateDrive('driveB', { freeBytes: 1000 });
+  await startBackup(page, 'A file');
+  await expect(
+    getText(page, /The destination is full\. .* is needed and 1 kB is free/),
+  ).toBeVisible();
+
+  await device.updateDrive('driveB', { freeBytes: null, bytesUntilUnplug: 40_000 });
+  await startBackup(page, 'USB drive B');
+  await expect(getText(page, /The destination drive was removed/)).toBeVisible();
+  await expect(getText(page, 'Drive · 5 items · Not finished')).toBeVisible();
+  await captureScreen(page, 'backup-destination-removed');
+
+  await device.updateDrive('driveB', { isPlugged: true, bytesUntilUnplug: null });
+  await getButton(page, 'USB drive B').click();
+  await getButton(page, 'Start backup').waitFor();
+  await device.updateDrive('driveB', { latencyMs: 300 });
+  await submitPrompt(page, 'Start backup');
+  await expect(page.getByRole('group', { name: 'Backing up' })).toBeVisible();
+  await captureScreen(page, 'backup-running');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Lock vault').click();
+  await device.updateDrive('driveB', { latencyMs: 0 });
+  await unlockVault(page);
+  await getButton(page, 'Details').click();
+  await expect(getText(page, 'Drive · 5 items · Verified')).toBeVisible();
+  expect(await readVault(page, (vault) => vault.getIndex().items.length, { area: 'driveB' })).toBe(
+    5,
+  );
+});
+
+test('a destination that was picked while the vault locked is used after unlock', async ({
+  page,
+  device,
+}) => {
+  await openVault(page, device);
+  await openBackupScreen(page);
+  await getButton(page, 'A file').click();
+  await device.updateDevice({ isScreenOff: true });
+  await device.updateDevice({ isScreenOff: false });
+  await grantDirectory(page, { volume: 'USB drive B' });
+  await unlockVault(page);
+  await submitPrompt(page, 'Start backup');
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+});
+
+test('Check vault replaces a damaged item from a backup file', async ({ page, device }) => {
+  await openAndBackUp(page, device, 'A file');
+  await truncateBlob(page, device, 'driveA');
+  await openSettingsRow(page, 'Check vault');
+  await getButton(page, /^Quick check/).click();
+  await expect(getText(page, '1 damaged item')).toBeVisible();
+  await getButton(page, 'Repair from a backup').click();
+  await pickFiles(getButton(page, 'Choose a backup file'), [await readBackupFile(device)]);
+  await expect(getText(page, 'Replaced from the backup: Garden.jpg.')).toBeVisible();
+  await expect(getText(page, 'No problems found')).toBeVisible();
+  await captureScreen(page, 'backup-repaired');
+});
+
+test('a vault that lost its header and both slots is repaired from a backup', async ({
+  page,
+  device,
+}) => {
+  await openAndBackUp(page, device, 'USB drive B');
+  const [{ blobId, thumbBlobId }] = (await readVaultIndex(page)).items;
+  await openApp(page, async () => {
+    for (const path of [
+      'header',
+      'index-0',
+      'index-1',
+      `blobs/${blobId}.bin`,
+      `blobs/${thumbBlobId}.bin`,
+    ]) {
+      await device.deleteFile('driveA', `vault/${path}`);
+    }
+  });
+  await getButton(page, 'Repair from a backup').waitFor();
+  await captureScreen(page, 'backup-keys-lost');
+  async function chooseDriveBackup() {
+    await getButton(page, 'Repair from a backup').click();
+    await getButton(page, 'Choose a backup drive or folder').click();
+    await grantDirectory(page, { volume: 'USB drive B' });
+  }
+  await chooseDriveBackup();
+  await submitPrompt(page, 'Repair');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await unlockVault(page);
+  await getButton(page, /^Check vault|^Repair/).click();
+  await captureScreen(page, 'backup-index-lost');
+  await chooseDriveBackup();
+  await expect(getText(page, '1 item is only in the backup')).toBeVisible();
+  await captureScreen(page, 'backup-possibly-deleted');
+  await getButton(page, 'Bring back').click();
+  await expect(getText(page, /^Rebuilt the list with 5 items from the backup/)).toBeVisible();
+  await expect(getText(page, 'No problems found')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Family' })).toBeVisible();
+  await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
+});
