@@ -39,13 +39,13 @@ export function CaptureDateForm({ items, onClose }: CaptureDateFormProps): React
         {formatDateRange(selectedRange)}
         {items.length > 1 && ` for ${formatCount(items.length, 'item')}. Each keeps its time.`}
       </Text>
-      <Calendar selectedRange={selectedRange} onSelectDate={setDate} />
+      {/* Above the calendar, where the keyboard cannot cover it. */}
       {items.length === 1 && (
         <TextField
           selectTextOnFocus
           label="Time"
           inputMode="decimal"
-          className="px-6 pb-2"
+          className="px-6"
           value={timeText}
           errorMessage={errorMessage}
           onSubmitEditing={submitDate}
@@ -55,6 +55,7 @@ export function CaptureDateForm({ items, onClose }: CaptureDateFormProps): React
           }}
         />
       )}
+      <Calendar selectedRange={selectedRange} onSelectDate={setDate} />
       <View className="flex-row flex-wrap gap-3 px-6">
         <Button variant="secondary" label="Cancel" className="grow" onPress={() => onClose(null)} />
         <Button label="Save" className="grow" onPress={submitDate} />

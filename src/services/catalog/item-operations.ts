@@ -3,6 +3,7 @@ import { groupBy } from '../../lib/group-by';
 import { MAX_ITEM_NAME_LENGTH, type Item } from '../../lib/vault/entities';
 import type { ItemPatch } from '../../lib/vault/index/index-change';
 import type { Vault } from '../../lib/vault/vault';
+import { isStorageError } from '../../ports/storage-error';
 import { parseName } from './parse-name';
 
 export interface CaptureDate {
@@ -15,8 +16,27 @@ export interface CaptureDate {
 /** An extension has a letter, which tells it from the end of "Minutes 14.03.2023". */
 const EXTENSION = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i;
 
-export function updateItems(vault: Vault, items: readonly Item[], patch: ItemPatch): Promise<void> {
-  return vault.commitEdits(() => [{ type: 'updateItems', ids: items.map(({ id }) => id), patch }]);
+/** A delta with this many ids fits in the space that the slots reserve for deletions. */
+const FULL_DRIVE_BATCH_COUNT = 1500;
+
+/** One commit, or several on a full drive, where deleting and restoring must still work. */
+export async function updateItems(
+  vault: Vault,
+  items: readonly Item[],
+  patch: ItemPatch,
+): Promise<void> {
+  const itemIds = items.map(({ id }) => id);
+  const commitPatch = (ids: readonly string[]): Promise<void> =>
+    vault.commitEdits(() => [{ type: 'updateItems', ids, patch }]);
+  try {
+    await commitPatch(itemIds);
+  } catch (error) {
+    if (!isStorageError(error, 'driveFull') || itemIds.length <= FULL_DRIVE_BATCH_COUNT)
+      throw error;
+    for (let startIndex = 0; startIndex < itemIds.length; startIndex += FULL_DRIVE_BATCH_COUNT) {
+      await commitPatch(itemIds.slice(startIndex, startIndex + FULL_DRIVE_BATCH_COUNT));
+    }
+  }
 }
 
 /** Sets `field` per item, with one edit for each distinct value. */

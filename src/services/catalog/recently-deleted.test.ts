@@ -57,3 +57,19 @@ test('the latest deletion is listed first', async () => {
     ['second', 20],
   ]);
 });
+
+test('a selection of any size can be deleted on a full drive', async () => {
+  const { vault, storage } = session;
+  const ids = Array.from({ length: 15_000 }, () => vault.createId());
+  const manyItems = ids
+    .sort()
+    .reverse()
+    .map((id) => ({ ...items[0], id, blobId: id }));
+  const index = { ...vault.getIndex(), items: manyItems };
+  await vault.core.runWrite(() => vault.core.store.replaceIndex(index));
+  storage.isFull = true;
+
+  await moveToRecentlyDeleted(session, manyItems);
+
+  expect(vault.getIndex().items.filter((item) => item.deletedAt === null)).toHaveLength(0);
+});
