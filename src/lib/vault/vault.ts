@@ -34,6 +34,8 @@ export interface NewItem extends TransferOptions {
   /** Out-of-range values are normalized: a long name is shortened, a bad date becomes null. */
   readonly metadata: ItemMetadata;
   readonly folderId: string | null;
+  /** Nested folders below `folderId`, which the item's commit finds or creates. */
+  readonly subfolderPath?: readonly string[];
   /** Read to its end. The caller closes it. */
   readonly content: ByteStream;
 }

@@ -12,7 +12,7 @@ import { runConcurrently } from '../run-concurrently';
 import type { OperationContext } from '../session/vault-session';
 import { describeSource } from './describe-source';
 import { findExistingItems } from './existing-items';
-import type { ImportJob, ImportTarget } from './import-job';
+import type { ImportJob } from './import-job';
 import { hashSource, openSource } from './open-source';
 import { SourceError } from './source-error';
 
@@ -53,7 +53,6 @@ export async function importEntries(
   const trackFile = createFileTracker(sources, context);
   const decodeQueue = new PQueue({ concurrency: DECODE_CONCURRENCY });
   const largeFileQueue = new PQueue({ concurrency: 1 });
-  const folderIdsByPath = new Map<readonly string[], Promise<string | null>>();
   const uncommittedEntries = new Map<string, number>();
   const writer = vault.createItemWriter((items) => {
     for (const item of items) {
@@ -62,13 +61,6 @@ export async function importEntries(
       uncommittedEntries.delete(item.id);
     }
   });
-
-  async function ensureFolder({ folderId, folderPath }: ImportTarget): Promise<string | null> {
-    if (folderPath.length === 0) return folderId;
-    const promise = folderIdsByPath.get(folderPath) ?? vault.ensureFolderPath(folderId, folderPath);
-    folderIdsByPath.set(folderPath, promise);
-    return promise;
-  }
 
   async function skipIfPresent(entryIndex: number, options: TransferOptions): Promise<boolean> {
     const candidates = existingItems.get(entryIndex);
@@ -96,7 +88,7 @@ export async function importEntries(
       const description = await describeSource(source, entry.source);
       const { content, previewSource, hasPartialMetadata } = description;
       const metadata = { ...description.metadata, name, derivedFromId: null, derivation: null };
-      const folderId = await ensureFolder(entry);
+      const target = { folderId: entry.folderId, subfolderPath: entry.folderPath };
       const id = vault.createId();
       uncommittedEntries.set(id, entryIndex);
       job.updateEntry(entryIndex, { itemId: id, hasPartialMetadata });
@@ -107,7 +99,7 @@ export async function importEntries(
               signal.aborted ? null : createItemPreview(mediaDecoder, previewSource, metadata.kind),
             )
           : undefined;
-      await writer.addItem({ id, metadata, folderId, content, ...options }, preview);
+      await writer.addItem({ id, metadata, content, ...target, ...options }, preview);
       if (uncommittedEntries.has(id)) job.updateEntry(entryIndex, { status: 'written' });
     });
   }

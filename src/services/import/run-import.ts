@@ -1,6 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
+import { createFolderPathResolver } from '../../lib/vault/folder-path';
 import type { Vault } from '../../lib/vault/vault';
 import { isVaultError } from '../../lib/vault/vault-error';
 import type { OperationContext } from '../session/vault-session';
@@ -35,6 +36,25 @@ async function completeMetadata(vault: Vault, job: ImportJob, signal: AbortSigna
   }
 }
 
+async function createEmptyFolders(
+  vault: Vault,
+  job: ImportJob,
+  signal: AbortSignal,
+): Promise<void> {
+  if (job.pendingFolders.size === 0) return;
+  throwIfAborted(signal);
+  await vault.commitEdits(({ folders }) => {
+    const resolver = createFolderPathResolver(folders, () => vault.createId());
+    job.pendingFolders.forEach(({ folderId, folderPath }) =>
+      resolver.resolvePath(folderId, folderPath),
+    );
+    return resolver.newFolders.length > 0
+      ? [{ type: 'putFolders', folders: resolver.newFolders }]
+      : [];
+  });
+  job.pendingFolders.clear();
+}
+
 /**
  * Runs `job` until nothing waits, including sources added meanwhile. An unreadable source fails
  * only its entry. After a rejection the job can run again, in this session or a later one, and
@@ -56,11 +76,7 @@ export async function runImport(
       }
       await importEntries(dependencies, job, context);
       await completeMetadata(vault, job, context.signal);
-      for (const folder of job.pendingFolders) {
-        throwIfAborted(context.signal);
-        await vault.ensureFolderPath(folder.folderId, folder.folderPath);
-        job.pendingFolders.delete(folder);
-      }
+      await createEmptyFolders(vault, job, context.signal);
     } while (job.hasPendingWork());
   } finally {
     job.getEntries().forEach(({ status }, entryIndex) => {

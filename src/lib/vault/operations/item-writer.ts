@@ -1,9 +1,9 @@
 import { isStorageError } from '../../../ports/storage-error';
-import { createDescriptor } from '../blob/descriptor';
+import { createDescriptor, type Descriptor } from '../blob/descriptor';
 import { getPackEntryBytes, PACK_CAPACITY_BYTES } from '../blob/pack';
 import { writeBlob } from '../blob/write-blob';
 import type { Item } from '../entities';
-import { getFolderPath } from '../folder-path';
+import { createFolderPathResolver, getFolderPath, hasFolder, toFolderName } from '../folder-path';
 import type { ItemPreview, ItemWriter, NewItem } from '../vault';
 import type { AllocatedBlob, VaultCore } from '../vault-core';
 import { VaultError } from '../vault-error';
@@ -13,22 +13,45 @@ import { MAX_BATCH_COUNT } from './store-packs';
 
 const MAX_BATCH_DELAY_MS = 5000;
 
+type BatchEntry = UncommittedBlob & Required<Pick<NewItem, 'subfolderPath'>>;
+
+export function describeNewItem(core: VaultCore, item: NewItem): Descriptor {
+  const { metadata, folderId, subfolderPath = [] } = item;
+  const parentPath = getFolderPath(core.store.index.folders, folderId);
+  return createDescriptor(metadata, parentPath.concat(subfolderPath.map(toFolderName)));
+}
+
 export function createItemWriter(
   core: VaultCore,
   onCommit?: (items: readonly Item[]) => void,
 ): ItemWriter {
-  const batch: UncommittedBlob[] = [];
+  const batch: BatchEntry[] = [];
+  /** Keeps a directory's items together if the user renames or moves its folder meanwhile. */
+  const folderIdsByPath = new Map<string, string | null>();
   let batchPackBytes = 0;
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
   let lastCommit = Promise.resolve();
   let commitFailure: { error: unknown } | undefined;
 
+  function commitWithFolders(entries: readonly BatchEntry[]): Promise<void> {
+    const { folders } = core.store.index;
+    const resolver = createFolderPathResolver(folders, () => core.createId());
+    const blobs = entries.map(({ subfolderPath, ...blob }) => {
+      const pathKey = JSON.stringify([blob.folderId, subfolderPath]);
+      if (!hasFolder(folders, folderIdsByPath.get(pathKey))) {
+        folderIdsByPath.set(pathKey, resolver.resolvePath(blob.folderId, subfolderPath));
+      }
+      return { ...blob, folderId: folderIdsByPath.get(pathKey) ?? null };
+    });
+    return commitBlobs(core, blobs, resolver.newFolders);
+  }
+
   async function commitBatch(
-    blobs: readonly UncommittedBlob[],
+    blobs: readonly BatchEntry[],
     isOperationRunning: boolean,
   ): Promise<void> {
     try {
-      await core.runWrite(() => commitBlobs(core, blobs), { isOperationRunning });
+      await core.runWrite(() => commitWithFolders(blobs), { isOperationRunning });
       onCommit?.(blobs.flatMap(({ blobId }) => core.store.getItem(blobId) ?? []));
     } catch (error) {
       core.isRecoveryDue = true;
@@ -44,7 +67,7 @@ export function createItemWriter(
     if (batch.length > 0) lastCommit = commitBatch(batch.splice(0), isOperationRunning);
   }
 
-  function appendToBatch(blob: UncommittedBlob): void {
+  function appendToBatch(blob: BatchEntry): void {
     const entryBytes = getPackEntryBytes(toPackEntry(blob));
     if (batch.length === MAX_BATCH_COUNT || batchPackBytes + entryBytes > PACK_CAPACITY_BYTES) {
       flushBatch();
@@ -66,13 +89,10 @@ export function createItemWriter(
   async function addItem(item: NewItem, preview?: Promise<ItemPreview | null>): Promise<void> {
     if (commitFailure) throw commitFailure.error;
     core.throwIfCancelled(item.signal);
-    const { id, folderId } = item;
+    const { id, folderId, subfolderPath = [] } = item;
     const allocation = await core.runWrite(() => allocateItem(id), { isOperationRunning: true });
     try {
-      const descriptor = createDescriptor(
-        item.metadata,
-        getFolderPath(core.store.index.folders, folderId),
-      );
+      const descriptor = describeNewItem(core, item);
       const handleProgress = createProgressHandler(core, item);
       const summary = await writeBlob(
         core.context,
@@ -82,7 +102,7 @@ export function createItemWriter(
         handleProgress,
       );
       const itemPreview = (await core.waitForCaller(preview)) ?? null;
-      appendToBatch({ ...allocation, ...summary, folderId, preview: itemPreview });
+      appendToBatch({ ...allocation, ...summary, folderId, subfolderPath, preview: itemPreview });
     } catch (error) {
       core.pendingBlobIds.delete(id);
       if (isStorageError(error)) core.isRecoveryDue = true;

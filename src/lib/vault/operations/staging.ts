@@ -4,17 +4,16 @@ import { createReaderStream, runAndClose } from '../../byte-io';
 import { deleteBlobFiles } from '../blob/blob-files';
 import { getBlobLayout } from '../blob/blob-layout';
 import { ChunkReader } from '../blob/chunk-reader';
-import { createDescriptor } from '../blob/descriptor';
 import { createSeekableBlob } from '../blob/seekable-blob';
 import { summarizeBlob } from '../blob/summarize-blob';
 import { writeBlob, type BlobSummary } from '../blob/write-blob';
-import { getFolderPath } from '../folder-path';
 import { createBlobListing, groupUnknownFiles, type ListedBlob } from '../recovery/blob-listing';
 import type { NewItem, TransferOptions, Vault } from '../vault';
 import type { VaultContext } from '../vault-context';
 import type { VaultCore } from '../vault-core';
 import { isVaultError } from '../vault-error';
 import { deleteOptionalFile, getBlobPath, listOptionalDirectory } from '../vault-files';
+import { describeNewItem } from './item-writer';
 import { createProgressHandler } from './read-items';
 
 // A staged item is an ordinary item blob in `<vaultId>/` of the staging storage.
@@ -25,10 +24,7 @@ export async function stageItem(
   item: NewItem,
 ): Promise<void> {
   const location = { directoryPath: core.context.vaultId, blobId: item.id };
-  const descriptor = createDescriptor(
-    item.metadata,
-    getFolderPath(core.store.index.folders, item.folderId),
-  );
+  const descriptor = describeNewItem(core, item);
   core.stagingBlobIds.add(item.id);
   try {
     await storage.createDirectory(location.directoryPath);
