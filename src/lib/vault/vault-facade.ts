@@ -22,7 +22,7 @@ import { isVaultError } from './vault-error';
 /** Binds each method of `Vault` to its operation, and to the queue that it runs in. */
 export function createVaultFacade(core: VaultCore): Vault {
   const { context, store } = core;
-  const { sodium, keys, vaultId } = context;
+  const { sodium, keys, vaultId, readPriority } = context;
   const deviceKeyLabel = { purpose: 'device', id: vaultId } as const;
 
   const vault: Vault = {
@@ -64,8 +64,10 @@ export function createVaultFacade(core: VaultCore): Vault {
     deleteItemsPermanently: (itemIds, signal) =>
       core.runWrite(() => deleteItemsPermanently(core, itemIds, signal)),
 
-    readThumbnails: (items) => core.runTask(() => readPackFields(core, items, 'thumbnail')),
-    readItem: (item, options) => core.runTask(() => readItem(core, item, options)),
+    readThumbnails: (items) =>
+      readPriority.trackRead(core.runTask(() => readPackFields(core, items, 'thumbnail'))),
+    readItem: (item, options) =>
+      readPriority.trackRead(core.runTask(() => readItem(core, item, options))),
     streamItem: (item, onChunk, options) =>
       core.runTask(() => streamItem(core, item, onChunk, options)),
     openItem: (item) => core.runTask(() => openItem(core, item)),

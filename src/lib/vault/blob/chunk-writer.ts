@@ -84,6 +84,7 @@ export class ChunkWriter {
       this.file = await this.context.storage.writeTempFile(path);
       this.tempFileIds.push(fileId);
     }
+    await this.context.readPriority.waitForReads();
     await this.file.writeRange(offset, bytes);
   }
 
