@@ -7,6 +7,7 @@ class FakePlayer extends EventEmitter {
   readonly status = 'readyToPlay';
   readonly isLoaded = true;
   readonly duration = 10;
+  readonly availableVideoTracks = [{ isSupported: true }];
   currentTime = 0;
   playing = false;
 

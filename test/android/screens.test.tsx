@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import type { VaultRouteParams } from '../../src/hooks/use-vault-navigation';
 import { FEATURES } from '../../src/screens/features';
@@ -111,4 +111,25 @@ test('a photo shared through a pipe while locked is imported after unlock', asyn
   // The item and its thumbnail pack.
   expect(phone.native.drive.findPath('vault/blobs')!.children!.size).toBe(2);
   await lockAndCheckCleanup();
+});
+
+test.each([
+  ['photo', 'Camera', 'Take photo'],
+  ['video', 'Camera', 'Start recording'],
+  ['audio', 'Recorder', 'Record'],
+] as const)('leaving the app saves the %s being captured', async (kind, routeName, buttonName) => {
+  const { navigation, session } = await renderUnlockedApp();
+  const addedKinds: string[] = [];
+  session.vault.subscribe((changes) => {
+    for (const { before, after } of changes ?? []) if (!before) addedKinds.push(after!.kind);
+  });
+  act(() => navigation.navigate(routeName, { folderId: null }));
+  if (kind === 'video') fireEvent.press(await screen.findByRole('radio', { name: 'Video' }));
+  await waitForContent(
+    () => screen.queryByRole('button', { name: buttonName, disabled: false }) !== null,
+  );
+  await pressButton(buttonName);
+  if (kind !== 'photo') await screen.findByRole('button', { name: /^Stop/, disabled: false });
+  await lockAndCheckCleanup();
+  expect(addedKinds).toEqual([kind]);
 });
