@@ -22,6 +22,12 @@ const PROJECTION_SEC = 0.3;
 const DISMISS_DISTANCE = 140;
 const ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
+/** A finger that stops abruptly can report a reversed velocity, which must not undo the drag. */
+function projectDrag(translation: number, velocity: number): number {
+  'worklet';
+  return translation * velocity > 0 ? translation + velocity * PROJECTION_SEC : translation;
+}
+
 interface PageFrameProps {
   readonly pageOffset: number;
   readonly scrollOffset: SharedValue<number>;
@@ -94,7 +100,7 @@ export function ViewerPager({
     })
     .onEnd(({ translationX, velocityX }, isSuccessful) => {
       'worklet';
-      const distance = isSuccessful ? translationX + velocityX * PROJECTION_SEC : 0;
+      const distance = isSuccessful ? projectDrag(translationX, velocityX) : 0;
       const step = Math.abs(distance) > stride / 3 ? -Math.sign(distance) : 0;
       const offset = clampNumber(pageOffset + step, minOffset, maxOffset);
       targetOffset.set(offset);
@@ -113,7 +119,7 @@ export function ViewerPager({
     })
     .onEnd(({ translationY, velocityY }, isSuccessful) => {
       'worklet';
-      const distance = isSuccessful ? translationY + velocityY * PROJECTION_SEC : 0;
+      const distance = isSuccessful ? projectDrag(translationY, velocityY) : 0;
       if (distance > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
       else dragY.set(withTiming(0, ANIMATION));
     });
