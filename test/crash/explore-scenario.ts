@@ -151,7 +151,7 @@ export async function exploreScenario(
   }
 
   const referenceRun = await prepareRun();
-  const stateBefore = getLogicalState(referenceRun);
+  const stateBefore = referenceRun.closedState ?? getLogicalState(referenceRun);
   const calls: StorageCall[] = [];
   const crashes: [FakeVaultStorage, string][] = [];
   function recordCrashes(label: string) {

@@ -8,6 +8,8 @@ export interface ScenarioRun extends VaultEnvironment {
   storage: FakeVaultStorage;
   vault: Vault | null;
   password: string;
+  /** Set by a scenario that starts from a closed vault, which no longer has its index. */
+  closedState?: LogicalState;
 }
 
 export interface Scenario {

@@ -16,7 +16,7 @@ import {
   SUBFOLDER_ID,
   TEST_DATE_TIME,
 } from '../support/populate-vault';
-import type { Scenario, ScenarioRun } from './scenario';
+import { getLogicalState, type Scenario, type ScenarioRun } from './scenario';
 
 export const NEW_PASSWORD = 'changed test password';
 
@@ -26,6 +26,11 @@ export async function createRunVault(run: ScenarioRun) {
     password: run.password,
     kdfLimits: TEST_KDF_LIMITS,
   });
+}
+
+async function closeRunVault(run: ScenarioRun) {
+  run.closedState = getLogicalState(run);
+  await run.vault!.close();
 }
 
 async function reopenRunVault(run: ScenarioRun) {
@@ -152,7 +157,7 @@ export const VAULT_SCENARIOS: Scenario[] = [
       await preparePopulatedVault(run);
       await addTestItems(run.vault!, [createNumberedItem(4)]);
       await run.vault!.setEraseThreshold(5);
-      await run.vault!.close();
+      await closeRunVault(run);
       for (let attempt = 1; attempt < 5; attempt++) {
         await assert.rejects(unlockVault(run, { password: 'wrong' }), { code: 'wrongPassword' });
       }
@@ -172,7 +177,7 @@ export const VAULT_SCENARIOS: Scenario[] = [
         run.vault!,
         [1, 2, 3, 4, 5, 6, 7].map((n) => createNumberedItem(n, n === 2 ? 1500 : 9, { folderId })),
       );
-      await run.vault!.close();
+      await closeRunVault(run);
       for (const path of ['index-0', 'index-1']) run.storage.setFile(path, null);
     },
     async runOperation(run) {
