@@ -73,6 +73,24 @@ test.each([
   expect(await findGroupNames()).toEqual([['paper 1', 'copy']]);
 });
 
+test('among 36 look-alike forms, a copy is found with a few reads per photo', async () => {
+  const files = Array.from({ length: 36 }, async (_, index) => ({
+    name: `form ${index}`,
+    buffer: await sharp(await scanPage(drawForm(generateEntries(index))))
+      .resize(500)
+      .toBuffer(),
+  }));
+  const forms = await Promise.all(files);
+  const copy = {
+    name: 'copy',
+    buffer: await sharp(forms[7].buffer).jpeg({ quality: 50 }).toBuffer(),
+  };
+  const { vault, findGroupNames } = await createPhotoVault([...forms, copy]);
+  const readItem = jest.spyOn(vault, 'readItem');
+  expect(await findGroupNames()).toEqual([['form 7', 'copy']]);
+  expect(readItem.mock.calls.length).toBeLessThanOrEqual(4 * forms.length);
+});
+
 test('blank images are not grouped', async () => {
   const files = ['#fff', '#fefefe', '#888', '#010101'].map(async (background) => ({
     name: background,

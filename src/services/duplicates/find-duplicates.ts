@@ -4,7 +4,7 @@ import {
   type SimilarityGraph,
 } from '../../lib/catalog/duplicates/duplicate-groups';
 import { findHashCandidates } from '../../lib/catalog/duplicates/hash-candidates';
-import { hasSliceEnded, visitInSlices, yieldToEventLoop } from '../../lib/time-slices';
+import { visitInSlices } from '../../lib/time-slices';
 import type { Item } from '../../lib/vault/entities';
 import type { Vault } from '../../lib/vault/vault';
 import type { PhotoSource } from '../media/decode-photo';
@@ -18,7 +18,7 @@ export interface DuplicateScan {
   readonly graph: SimilarityGraph;
 }
 
-export interface DuplicateScanOptions extends PhotoSource, OperationContext {
+interface DuplicateScanOptions extends PhotoSource, OperationContext {
   /** Called once the exact copies are known, and again for each similar pair. */
   readonly onUpdate?: (scan: DuplicateScan) => void;
   /** Results of comparisons, which a later scan of the same vault reuses. */
@@ -64,7 +64,7 @@ export async function findDuplicates(options: DuplicateScanOptions): Promise<Dup
 
   const hashes = photos.map((photo) => photo.perceptualHash!);
   const candidates = await findHashCandidates(hashes, signal);
-  const comparePhotos = createPhotoComparer(options);
+  const selectSimilarPhotos = createPhotoComparer(options, comparisonCache);
   for (const [completedCount, { position, candidatePositions }] of candidates.entries()) {
     const photo = photos[position]!;
     reportProgress({
@@ -74,15 +74,10 @@ export async function findDuplicates(options: DuplicateScanOptions): Promise<Dup
       completedBytes: 0,
       totalBytes: 0,
     });
-    for (const candidatePosition of candidatePositions) {
-      if (hasSliceEnded()) await yieldToEventLoop(signal);
-      const candidate = photos[candidatePosition]!;
-      const pairKey = photo.id + candidate.id;
-      const isSimilar = comparisonCache?.get(pairKey) ?? (await comparePhotos(photo, candidate));
-      comparisonCache?.set(pairKey, isSimilar);
-      if (!isSimilar) continue;
-      addLink(photo, candidate);
-      addLink(candidate, photo);
+    const candidatePhotos = candidatePositions.map((index) => photos[index]!);
+    for (const similarPhoto of await selectSimilarPhotos(photo, candidatePhotos)) {
+      addLink(photo, similarPhoto);
+      addLink(similarPhoto, photo);
       onUpdate?.({ itemIds, graph });
     }
   }

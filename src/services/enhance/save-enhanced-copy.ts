@@ -31,7 +31,7 @@ export function checkEnhanceLimit(pixelCount: number, isLowRam: boolean): void {
   );
 }
 
-export interface EnhanceRequest {
+interface EnhanceRequest {
   readonly item: Item;
   readonly adjustments: Adjustments;
   /** Upright size of the whole photo. */

@@ -7,7 +7,7 @@ const MAX_MATCH_COUNT = 128;
 /** Shared by the hashes that have more matches than `MIN_CANDIDATE_COUNT`. */
 export const SHARED_CANDIDATE_COUNT = 10_000;
 
-export interface HashCandidates {
+interface HashCandidates {
   readonly position: number;
   /** Earlier positions within `MAX_HASH_DISTANCE`, closest first. */
   readonly candidatePositions: readonly number[];

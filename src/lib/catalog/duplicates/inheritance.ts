@@ -7,7 +7,7 @@ export interface KeepChoice {
   readonly removedItems: readonly Item[];
 }
 
-export interface ReversibleEdits {
+interface ReversibleEdits {
   readonly edits: readonly IndexEdit[];
   readonly undoEdits: readonly IndexEdit[];
 }

@@ -24,7 +24,7 @@ function isSameFace(left: FaceBox, right: FaceBox): boolean {
   return containsCenter(left, right) && containsCenter(right, left);
 }
 
-export interface FaceMerge {
+interface FaceMerge {
   readonly addedFaces: readonly FaceTag[];
   /** Existing tags that had no name, and now have one. */
   readonly namedFaces: readonly FaceTag[];

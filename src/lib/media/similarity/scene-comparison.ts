@@ -71,12 +71,15 @@ function isTileMatch(left: Uint8Array, right: Uint8Array, origin: number, shift:
   return residualVariance <= MAX_RESIDUAL_SHARE * variance + NOISE_VARIANCE;
 }
 
-/** True if every region matches, allowing for exposure and for camera movement of about 3%. */
-export function isSameScene(left: SceneSignature, right: SceneSignature): boolean {
+/**
+ * The sum of squared differences, or null unless every region matches, allowing for exposure and
+ * for camera movement of about 3%.
+ */
+export function measureSceneDistance(left: SceneSignature, right: SceneSignature): number | null {
   const factor =
     (left.thumbnail.width * right.thumbnail.height) /
     (left.thumbnail.height * right.thumbnail.width);
-  if (Math.max(factor, 1 / factor) > MAX_ASPECT_RATIO_FACTOR) return false;
+  if (Math.max(factor, 1 / factor) > MAX_ASPECT_RATIO_FACTOR) return null;
 
   const toneMap = createToneMap(right.thumbnail, left.thumbnail);
   const rightGrid = right.grid.map((level) => toneMap[level]!);
@@ -84,9 +87,9 @@ export function isSameScene(left: SceneSignature, right: SceneSignature): boolea
     for (let x = MAX_SHIFT; x + TILE_EDGE + MAX_SHIFT <= GRID_EDGE; x += TILE_EDGE) {
       const origin = y * GRID_EDGE + x;
       if (!SHIFT_OFFSETS.some((shift) => isTileMatch(left.grid, rightGrid, origin, shift))) {
-        return false;
+        return null;
       }
     }
   }
-  return true;
+  return rightGrid.reduce((sum, level, offset) => sum + (level - left.grid[offset]!) ** 2, 0);
 }

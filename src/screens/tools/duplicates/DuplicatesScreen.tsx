@@ -120,6 +120,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
   return (
     <Screen
       title="Duplicates"
+      isGrouped
       subtitle={groups.length > 0 ? formatCount(groups.length, 'group') : undefined}
       footer={
         extraCopies !== null && (

@@ -64,7 +64,7 @@ export function PeopleScreen({ navigation }: VaultScreenProps<'People'>): ReactE
   );
 
   return (
-    <Screen title="People">
+    <Screen title="People" isGrouped>
       <ViewOnlyNotice className="mx-4 mb-2" />
       <LoadStateGate placeholder={<LoadingState label="Loading people" />}>
         {people.length > 0 ? (
