@@ -11,5 +11,15 @@ interface SpinnerProps {
 
 export function Spinner({ label, size = 'small', tone = 'accent' }: SpinnerProps): ReactElement {
   const color = useThemeColors()[TONE_TOKENS[tone]];
-  return <ActivityIndicator aria-label={label} aria-hidden={!label} size={size} color={color} />;
+  return (
+    <ActivityIndicator
+      aria-label={label}
+      aria-hidden={!label}
+      // Unlike View, ActivityIndicator does not translate `aria-*` for Android.
+      accessibilityLabel={label}
+      importantForAccessibility={label ? 'yes' : 'no'}
+      size={size}
+      color={color}
+    />
+  );
 }
