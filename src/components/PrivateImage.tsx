@@ -1,6 +1,8 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
+const VIEW_RELEASE_DELAY_MS = 1000;
+
 interface PrivateImageProps extends Omit<
   ImageProps,
   'source' | 'placeholder' | 'cachePolicy' | 'alt' | 'className'
@@ -25,5 +27,8 @@ export function PrivateImage({ uri, label = '', ...imageProps }: PrivateImagePro
 }
 
 export async function clearImageCache(): Promise<void> {
+  // A bitmap enters the cache when its native view is dropped: a frame after the unmount, or on
+  // return from the background, where Android pauses both view updates and this timer.
+  setTimeout(() => void Image.clearMemoryCache(), VIEW_RELEASE_DELAY_MS);
   await Image.clearMemoryCache();
 }
