@@ -9,7 +9,8 @@ export const DEFAULT_LIMITS = {
   directoryFileCount: 4096,
   /** Small, so that the first grid needs little decoding. */
   firstSegmentRowCount: 256,
-  segmentRowCount: 2048,
+  /** Encoding or decoding a segment is one task, which must not cost the grid a frame. */
+  segmentRowCount: 1024,
   /** Extent of delta records above which the index is compacted. */
   deltaBytes: 256 * 1024,
   /** Space in each slot that only a deletion may use when the drive is full. */

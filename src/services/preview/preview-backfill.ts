@@ -1,3 +1,4 @@
+import { visitInSlices } from '../../lib/time-slices';
 import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import { defineSessionState } from '../session/session-state';
@@ -26,11 +27,13 @@ class PreviewBackfill {
     const { vault, signal } = this.session;
     const scanIndex = (): void => {
       if (vault.getLoadState() !== 'loaded') return;
-      this.enqueueItems(
-        vault
-          .getIndex()
-          .items.filter(isPreviewMissing)
-          .map(({ id }) => id),
+      const itemIds: string[] = [];
+      // In slices, because the task that ends loading also rebuilds the grid. A lock rejects.
+      visitInSlices(vault.getIndex().items, signal, (item) => {
+        if (isPreviewMissing(item)) itemIds.push(item.id);
+      }).then(
+        () => this.enqueueItems(itemIds),
+        () => undefined,
       );
     };
     const unsubscribe = vault.subscribe((itemChanges) => {

@@ -18,7 +18,7 @@ export interface ChunkLocation {
 }
 
 function getBitLength(value: number): number {
-  return value.toString(2).length;
+  return value < 2 ** 32 ? 32 - Math.clz32(value) : 64 - Math.clz32(value / 2 ** 32);
 }
 
 /** Padmé: rounds up so that a length reveals only O(log log length) bits. */
