@@ -1,6 +1,7 @@
 import { createDeletedAt } from '../../lib/catalog/retention';
 import type { VaultIndex } from '../../lib/vault/entities';
 import type { IndexEdit } from '../../lib/vault/index/index-change';
+import { restoreKeyRecords } from '../../lib/vault/recovery/recover-vault';
 import type { Vault } from '../../lib/vault/vault';
 import { findOwnRecord, finishRecord } from './backup-history';
 
@@ -16,7 +17,9 @@ export function createRetentionRestart(index: VaultIndex): IndexEdit {
 export async function adoptBackup(vault: Vault): Promise<void> {
   const { core } = vault;
   await core.runWrite(
-    () => {
+    async () => {
+      // Recreates a missing slot file, which the commit requires.
+      await restoreKeyRecords(core);
       const { index } = core.store;
       const record = findOwnRecord(index);
       const backups = record ? [finishRecord(record, 'This backup became the vault.')] : [];

@@ -19,10 +19,18 @@ function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null> {
   let olderCount = 0;
   let newerCount = 0;
 
-  function countItem(item: Item | undefined, increment: number): void {
-    if (!item) return;
-    if (item.addedAt <= backupTime) olderCount += increment;
-    else if (item.deletedAt === null) newerCount += increment;
+  /** Indexed and on local variables, since it passes over the whole index without a JIT. */
+  function countItems(items: readonly Item[], increment: number): void {
+    const time = backupTime;
+    let olderItemCount = 0;
+    let newerItemCount = 0;
+    for (let index = 0; index < items.length; index++) {
+      const item = items[index]!;
+      if (item.addedAt <= time) olderItemCount++;
+      else if (item.deletedAt === null) newerItemCount++;
+    }
+    olderCount += increment * olderItemCount;
+    newerCount += increment * newerItemCount;
   }
 
   function updateCount(itemChanges: readonly ItemChange[] | null): void {
@@ -31,14 +39,14 @@ function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null> {
     const latestRecord = findLatestVerifiedRecord(backups);
     if (itemChanges && latestRecord === record) {
       for (const { before, after } of itemChanges) {
-        countItem(before, -1);
-        countItem(after, 1);
+        if (before) countItems([before], -1);
+        if (after) countItems([after], 1);
       }
     } else {
       record = latestRecord;
       backupTime = record ? formatUtcDateTime(new Date(record.createdAt)) : '';
       olderCount = newerCount = 0;
-      for (const item of items) countItem(item, 1);
+      countItems(items, 1);
     }
     // An item can be committed after a backup that started later than its `addedAt`.
     store.setState(newerCount + Math.max(0, olderCount - (record?.itemCount ?? 0)));

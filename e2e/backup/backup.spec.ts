@@ -1,79 +1,24 @@
-import type { Page } from '@playwright/test';
-import { grantDirectory, openApp } from './support/app';
-import { captureScreen } from './support/capture-screen';
-import type { Device } from './support/device';
-import { createJpeg, pickFiles, type TestFile } from './support/files';
-import { openSettings } from './support/settings';
-import { expect, test } from './support/test';
+import { grantDirectory, openApp } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import { createJpeg, pickFiles } from '../support/files';
+import { expect, test } from '../support/test';
+import { readVault, readVaultIndex, readVaultStatus, unlockVault } from '../support/vault';
 import {
-  openSeededVault,
-  PASSWORD,
-  readVault,
-  readVaultIndex,
-  readVaultStatus,
-  unlockVault,
-} from './support/vault';
+  getButton,
+  getText,
+  NAMES,
+  openAndBackUp,
+  openBackupScreen,
+  openSettingsRow,
+  openVault,
+  readBackupFile,
+  reinstallApp,
+  startBackup,
+  submitPrompt,
+  truncateBlob,
+} from './backup-page';
 
-const NAMES = ['Beach.jpg', 'Garden.jpg', 'Passport.jpg', 'Picnic.jpg', 'Wedding.jpg'];
 const VIEW_ONLY_MESSAGE = 'This is a backup, so it is view-only.';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const getText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
-
-async function openVault(page: Page, device: Device) {
-  await openSeededVault(page, { files: await Promise.all(NAMES.map((name) => createJpeg(name))) });
-  await device.updateDrive('driveB', { isPlugged: true });
-}
-
-async function openBackupScreen(page: Page) {
-  await getButton(page, 'Menu').click();
-  await getButton(page, 'Backup').click();
-}
-
-async function submitPrompt(page: Page, label: string, password = PASSWORD) {
-  await page.getByRole('dialog').getByLabel('Password', { exact: true }).fill(password);
-  await getButton(page, label).click();
-}
-
-async function startBackup(page: Page, target: 'A file' | 'USB drive B') {
-  await getButton(page, target).click();
-  await grantDirectory(page, { volume: 'USB drive B' });
-  await submitPrompt(page, 'Start backup');
-}
-
-async function openAndBackUp(page: Page, device: Device, target: 'A file' | 'USB drive B') {
-  await openVault(page, device);
-  await openBackupScreen(page);
-  await startBackup(page, target);
-  await expect(getText(page, 'Verification passed')).toBeVisible();
-}
-
-async function readBackupFile(device: Device): Promise<TestFile> {
-  const [{ path }] = await device.listFiles('driveB');
-  return {
-    name: path,
-    mimeType: 'application/x-tar',
-    buffer: Buffer.from(await device.readFile('driveB', path)),
-  };
-}
-
-async function openSettingsRow(page: Page, name: string) {
-  await getButton(page, 'Back').click();
-  await openSettings(page);
-  await getButton(page, name).click();
-}
-
-async function reinstallApp(page: Page, device: Device) {
-  await page.evaluate(() => localStorage.clear());
-  await openApp(page, () => device.eraseArea('driveA'));
-}
-
-async function truncateBlob(page: Page, device: Device, area: 'driveA' | 'driveB') {
-  const { blobId } = (await readVaultIndex(page)).items.find(({ name }) => name === 'Garden.jpg');
-  await device.writeFile(area, `vault/blobs/${blobId}.bin`, new Uint8Array(100));
-}
 
 test('acceptance 11: a backup file passes verification and opens with its 5 items', async ({
   page,
