@@ -264,3 +264,23 @@ test('a camera that never stops does not prevent the lock', async () => {
 
   expect(controller.mountedSession.getState()).toBeNull();
 });
+
+test('a photo is staged if the drive stays busy during a lock', async () => {
+  const capture = await startCapture('photo');
+  const { platform, session } = capture;
+  const rebuild = createDeferred();
+  void session.vault.core.runExclusive(() => rebuild.promise);
+  const result = capture.finishCapture().catch((error) => error);
+
+  session.lockVault();
+  for (const durationMs of [20_000, 300_000, 30_000]) {
+    await flushPromises();
+    platform.appLifecycle.advanceTime(durationMs);
+  }
+  await flushPromises();
+  rebuild.resolve();
+
+  expect(await result).toMatchObject({ status: 'deferred' });
+  const { vault } = await unlockAndRecover(capture);
+  await expectOneIntactItem(platform, vault, 'photo', capture.folderId);
+});

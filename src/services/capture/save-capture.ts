@@ -1,5 +1,6 @@
 import { throwIfAborted } from '../../lib/abort';
 import type { AppLifecycle } from '../../ports/app-lifecycle';
+import type { Unsubscribe } from '../../ports/unsubscribe';
 import type { VaultSession } from '../session/vault-session';
 import {
   createCapture,
@@ -12,6 +13,9 @@ import { isCaptureStored, stageCapture, storeCapture, type CaptureContent } from
 
 /** A camera or microphone that never answers must not keep the keys in memory. */
 const DELIVERY_TIMEOUT_MS = 60_000;
+
+/** Far below the time for which a lock waits, so that staging a photo still has the keys. */
+const STORE_TIMEOUT_MS = 20_000;
 
 interface RecordingDevice {
   /** Resolves to a temporary file's URI when the recording stops, for any reason. */
@@ -82,13 +86,39 @@ async function saveOrHold(
   }
 }
 
+/** Rejects if `storing` is still pending `STORE_TIMEOUT_MS` into a lock. */
+function limitWaitOnLock(
+  lifecycle: AppLifecycle,
+  session: VaultSession,
+  storing: Promise<void>,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    let cancelTimer: Unsubscribe | undefined;
+    const removeLockHandler = session.addLockHandler(() => {
+      cancelTimer = lifecycle.startTimer(STORE_TIMEOUT_MS, () =>
+        reject(new Error(`storeCapture is pending ${STORE_TIMEOUT_MS} ms after the lock`)),
+      );
+    });
+    storing
+      .finally(() => {
+        removeLockHandler();
+        cancelTimer?.();
+      })
+      .then(resolve, reject);
+  });
+}
+
 async function storeOrStage(
   ports: CapturePorts,
-  { vault }: VaultSession,
+  session: VaultSession,
   content: CaptureContent,
 ): Promise<CaptureResult> {
+  const { vault } = session;
   try {
-    await storeCapture(ports, vault, content);
+    const storing = storeCapture(ports, vault, content);
+    // A photo exists only in memory, and the writer queue can be busy for longer than a lock waits.
+    const isInMemory = 'bytes' in content.source;
+    await (isInMemory ? limitWaitOnLock(ports.appLifecycle, session, storing) : storing);
     return { status: 'stored', itemId: content.capture.itemId };
   } catch (cause) {
     await stageCapture(ports, vault, content);
