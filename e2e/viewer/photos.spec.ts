@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { createItemRecord } from '../../test/support/catalog-records';
 import { captureScreen } from '../support/capture-screen';
 import { createJpeg } from '../support/files';
 import { finishImport, startImport } from '../support/import';
@@ -21,6 +23,14 @@ function createPhotos(photoCount: number) {
   );
 }
 
+/** Index records without blobs, newest first. */
+function createMissingItems(itemCount: number) {
+  return Array.from({ length: itemCount }, (_, index) => {
+    const capturedAt = new Date(Date.UTC(2024, 0, 1, -index)).toISOString().slice(0, 19);
+    return createItemRecord(randomUUID(), { name: `${index}.jpg`, capturedAt, contentOffset: 64 });
+  });
+}
+
 test('pages by swipe and button, holding only the neighbours', async ({ page, device }) => {
   await openSeededVault(page, { files: await createPhotos(8) });
   await openItem(page, 'Lisbon 1.jpg');
@@ -41,6 +51,22 @@ test('pages by swipe and button, holding only the neighbours', async ({ page, de
   await dragFromCenter(page, 0, 260);
   await waitForGallery(page);
   await expect.poll(device.listMediaUris).toEqual([]);
+});
+
+test('pages in a list of 100,000 items with three pages mounted', async ({ page }) => {
+  await openSeededVault(page, {
+    files: [await createJpeg('Newest.jpg')],
+    editVault: ({ core }) =>
+      core.runWrite(() =>
+        core.store.commitChanges([{ type: 'addItems', items: createMissingItems(99_999) }]),
+      ),
+  });
+  await openItem(page, 'Newest.jpg');
+
+  await pressButtons(page, ...Array(10).fill('Next item'));
+
+  await expect(getHeading(page, '9.jpg')).toBeVisible();
+  await expect(page.getByText('File damaged or wrong password')).toHaveCount(3);
 });
 
 test('shows the thumbnail while a slow drive delivers the photo', async ({ page, device }) => {
