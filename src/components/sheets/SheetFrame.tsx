@@ -7,10 +7,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/use-back-button';
+import { useLayoutSize } from '../../hooks/use-layout-size';
 import type { SheetEntry } from '../../hooks/use-overlays';
 import { Text } from '../Text';
 
 export const SHEET_ANIMATION = { duration: 200 };
+const TOP_GAP = 24;
 
 const styles = StyleSheet.create({ closing: { pointerEvents: 'none' } });
 
@@ -36,6 +38,7 @@ interface SheetFrameProps {
 export function SheetFrame({ entry, isTopmost }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [frameSize, handleFrameLayout] = useLayoutSize();
   const [bodyHeight, setBodyHeight] = useState(0);
   const [snapPoints] = useState(() =>
     entry?.heightFraction ? [`${entry.heightFraction * 100}%`] : undefined,
@@ -77,6 +80,7 @@ export function SheetFrame({ entry, isTopmost }: SheetFrameProps): ReactElement 
       aria-label={entry?.title}
       aria-hidden={!isTopmost}
       style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+      onLayout={handleFrameLayout}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
@@ -103,7 +107,10 @@ export function SheetFrame({ entry, isTopmost }: SheetFrameProps): ReactElement 
         enableDynamicSizing={!snapPoints}
         enablePanDownToClose
         snapPoints={snapPoints}
-        topInset={insets.top + 24}
+        topInset={insets.top}
+        // After a resize, the library ignores a move to position 0, which would leave a tall sheet
+        // behind the keyboard. The gap keeps the position above 0.
+        maxDynamicContentSize={frameSize ? frameSize.height - insets.top - TOP_GAP : undefined}
         onClose={dismissSheet}
       >
         {snapPoints ? (
