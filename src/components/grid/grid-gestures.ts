@@ -24,7 +24,9 @@ export function createGridGestures({
   onChangeIsPinching,
 }: GridGestureOptions): { scrollGesture: GestureType; containerGesture: ComposedGesture } {
   // Without it, Android cancels the pinch as soon as the first finger starts to scroll.
-  const scrollGesture = Gesture.Native();
+  const scrollGesture = Gesture.Native()
+    // By default, Android ends the scroll without a fling when the finger reaches the title.
+    .shouldCancelWhenOutside(false);
 
   const dragSelection = selection && new DragSelection(scroll, selection);
   const dragGesture = Gesture.Pan()

@@ -59,3 +59,14 @@ test('a scroll that was clamped to the previous content is repeated once after t
   // Item 800 is in row 400, and rows are now 200 high.
   expect(getCommands()).toEqual([80_200, 80_200]);
 });
+
+test('a late event of an earlier scroll command does not move the grid back', () => {
+  const { scroll } = createScroll(0);
+  [1000, 2000, 3000].forEach((offset) => scroll.scrollToOffset(offset));
+  const offsets = [1000.2, 3000, 2000].map((eventOffset) => {
+    scroll.handleScroll(eventOffset);
+    return scroll.offset.getState();
+  });
+  // The last event is the user's: the command to 2000 was already superseded.
+  expect(offsets).toEqual([3000, 3000, 2000]);
+});

@@ -31,6 +31,8 @@ export class GridScroll {
   private anchor: ScrollAnchor | null = null;
   /** A scroll beyond the end of the previous content, and where it stops if it runs too early. */
   private pendingScroll: { offset: number; clampedOffset: number } | null = null;
+  /** Oldest first. On Android, the event of one `scrollTo` can arrive after the next call. */
+  private unreportedOffsets: number[] = [];
 
   constructor(content: GridContent) {
     this.content = content;
@@ -46,8 +48,12 @@ export class GridScroll {
   };
 
   handleScroll(offset: number): void {
-    if (Math.abs(offset - this.offset.getState()) < 1) return;
-    if (this.pendingScroll && Math.abs(offset - this.pendingScroll.clampedOffset) < 1) return;
+    const isSameOffset = (otherOffset: number): boolean => Math.abs(offset - otherOffset) < 1;
+    const reportedCount = this.unreportedOffsets.findLastIndex(isSameOffset) + 1;
+    this.unreportedOffsets.splice(0, reportedCount);
+    if (reportedCount > 0 || isSameOffset(this.offset.getState())) return;
+    if (this.pendingScroll && isSameOffset(this.pendingScroll.clampedOffset)) return;
+    this.unreportedOffsets = [];
     this.pendingScroll = null;
     this.anchor = null;
     this.offset.setState(offset);
@@ -118,6 +124,7 @@ export class GridScroll {
   private applyOffset(offset: number): void {
     const y = Math.round(Math.max(0, Math.min(this.getMaxOffset(), offset)));
     this.pendingScroll = null;
+    this.unreportedOffsets.push(y);
     this.offset.setState(y);
     this.scrollView?.scrollTo({ y, animated: false });
   }
