@@ -2,7 +2,7 @@ import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400R
 import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { KeyboardAvoidingView, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,7 +19,7 @@ import { FEATURES } from './screens/features';
 import { ErrorBoundary } from './screens/root/ErrorBoundary';
 import { RootView } from './screens/root/RootView';
 import { SessionController } from './services/session/session-controller';
-import { createStore } from './services/store';
+import { createStore, type Store } from './services/store';
 import { MONO_FONT_FAMILY } from './theme';
 
 const FONTS = { ...Feather.font, [MONO_FONT_FAMILY]: JetBrainsMono_400Regular };
@@ -58,9 +58,28 @@ function AppFrame({ controller }: { readonly controller: SessionController }): R
   );
 }
 
+interface AppState {
+  readonly controller: SessionController;
+  readonly waitingFiles: Store<readonly SourceFile[]>;
+}
+
+const statesByPlatform = new WeakMap<Platform, AppState>();
+
+/**
+ * Android mounts `App` again in the same process when it recreates the activity. A second
+ * controller would purge temporary files and unlock while the first one was still saving.
+ */
+function getAppState(platform: Platform): AppState {
+  const state = statesByPlatform.get(platform) ?? {
+    controller: new SessionController(platform, clearImageCache),
+    waitingFiles: createStore<readonly SourceFile[]>([]),
+  };
+  statesByPlatform.set(platform, state);
+  return state;
+}
+
 export function App({ platform }: { readonly platform: Platform }): ReactElement {
-  const [controller] = useState(() => new SessionController(platform, clearImageCache));
-  const [waitingFiles] = useState(() => createStore<readonly SourceFile[]>([]));
+  const { controller, waitingFiles } = getAppState(platform);
   useEffect(() => controller.startApp(), [controller]);
 
   return (

@@ -107,7 +107,8 @@ export function VaultNavigator({ session }: { readonly session: UnlockedSession 
       <NavigationContainer
         theme={theme}
         documentTitle={{ enabled: false }}
-        onReady={() => setIsReady(true)}
+        // A new activity can mount a session that is already locking, which starts no task.
+        onReady={() => setIsReady(!session.signal.aborted)}
         onStateChange={handleStateChange}
       >
         <OverlayHost
