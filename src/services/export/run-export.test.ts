@@ -86,6 +86,25 @@ test('an item with a damaged last chunk is named and leaves nothing, and the res
   expect([...output.getFiles()]).toEqual([['1.bin', createTestBytes(1200)]]);
 });
 
+test("deletes a killed export's temporary file, and no other", async () => {
+  const { vault, output, job } = await createExportFixture([10]);
+  for (const name of [`keepstick-${vault.createId()}.partial`, 'keepstick-notes.partial']) {
+    await (await output.writeTempFile(name)).close();
+  }
+  await runExport(vault, job, createTestContext());
+  expect([...output.getFiles().keys()].sort()).toEqual(['0.bin', 'keepstick-notes.partial']);
+});
+
+test('keeps the temporary file of an export that is still running', async () => {
+  const { vault, output, job } = await createExportFixture([10]);
+  jest.spyOn(output, 'renameFile').mockImplementationOnce(async (path, newName) => {
+    await runExport(vault, createExportJob(job.tree, output), createTestContext());
+    await output.renameFile(path, newName);
+  });
+  await runExport(vault, job, createTestContext());
+  expect([...output.getFiles().keys()].sort()).toEqual(['0 (1).bin', '0.bin']);
+});
+
 test('a multi-part export cancelled halfway leaves no partial file, and can continue', async () => {
   const { vault, storage, output, job } = await createExportFixture([10, 6000]);
   const vaultFiles = readTexts(storage);

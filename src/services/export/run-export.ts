@@ -19,6 +19,10 @@ import { OutputError, throwOutputError } from './output-error';
 const FILE_CONCURRENCY = 3;
 /** Failures of the destination that the next file may not have. */
 const SINGLE_FILE_CODES = ['fileTooLarge', 'ioError'];
+const TEMP_NAME_PATTERN = /^keepstick-[\da-f-]{36}\.partial$/;
+
+/** Files that this process is writing; two exports can share a directory. */
+const activeTempNames = new Set<string>();
 
 /** `runExport` records its results here. Running the job again continues with the other items. */
 export interface ExportJob {
@@ -50,14 +54,22 @@ function joinPath(directoryPath: string, name: string): string {
   return directoryPath ? `${directoryPath}/${name}` : name;
 }
 
-/** Null for a vault's directory, which must never receive plaintext. */
+/**
+ * Deletes the temporary files of a killed export. Null for a vault's directory, which must never
+ * receive plaintext.
+ */
 async function openDirectory(output: VaultStorage, path: string): Promise<NameAllocator | null> {
   await output.createDirectory(path).catch(throwOutputError);
   const entries = await output.listFiles(path).catch(throwOutputError);
   const isVault = [HEADER_FILE, BLOBS_DIRECTORY].every((name) =>
     entries.some((entry) => entry.name === name),
   );
-  return isVault ? null : new NameAllocator(entries);
+  if (isVault) return null;
+  for (const { name, isDirectory } of entries) {
+    if (isDirectory || !TEMP_NAME_PATTERN.test(name) || activeTempNames.has(name)) continue;
+    await output.deleteFile(joinPath(path, name)).catch(() => undefined);
+  }
+  return new NameAllocator(entries);
 }
 
 /** Creates the directories of `job`, and names the files of the items that satisfy `isPending`. */
@@ -105,7 +117,8 @@ async function writeFile(
   { item, directoryPath, fileName, names }: OutputFile,
   options: TransferOptions,
 ): Promise<void> {
-  const tempPath = joinPath(directoryPath, `keepstick-${vault.createId()}.partial`);
+  const tempName = `keepstick-${vault.createId()}.partial`;
+  const tempPath = joinPath(directoryPath, tempName);
   const renameFile = (newName: string): Promise<void> =>
     output
       .renameFile(tempPath, newName)
@@ -114,6 +127,7 @@ async function writeFile(
           ? renameFile(names.reserveNumberedName(item.name))
           : throwOutputError(error),
       );
+  activeTempNames.add(tempName);
   try {
     await runAndClose(
       await output.writeTempFile(tempPath).catch(throwOutputError),
@@ -131,6 +145,8 @@ async function writeFile(
   } catch (error) {
     await output.deleteFile(tempPath).catch(() => undefined);
     throw error;
+  } finally {
+    activeTempNames.delete(tempName);
   }
 }
 
