@@ -4,6 +4,7 @@ import { readByteRange } from '../../byte-io';
 import { parseCaptureDate } from './capture-date';
 import type { ContentReader, MediaMetadata } from './media-metadata';
 import { unwrapRawContainer } from './raw-container';
+import { trimErasedContent } from './trim-erased-content';
 
 const MIB = 1024 * 1024;
 /** JPEG segments and PNG chunks are found only by walking them from the start. */
@@ -15,7 +16,7 @@ const MAX_RANGE_BYTES = MIB / 2;
 const MAX_BLOCK_COUNT = 8;
 
 function parseTags(bytes: Uint8Array, group: 'exif' | 'xmp'): ExpandedTags {
-  return load(bytes, {
+  return load(trimErasedContent(bytes), {
     expanded: true,
     includeOffsets: true,
     includeTags: { [group]: true, file: true, png: true, riff: true, gif: true },
