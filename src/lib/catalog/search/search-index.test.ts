@@ -101,6 +101,9 @@ describe('dates', () => {
     ['march', 'abe'],
     ['zoo March 2023', 'b'],
     ['March 2023 zoo', 'b'],
+    ['2021-2023', 'abce'],
+    ['2024 – 2022', 'abcd'],
+    ['zoo 2019 to 2022', 'e'],
     ['mar', ''],
     ['2023-02-32', ''],
   ])('%j', (text, expectedIds) => {

@@ -19,6 +19,7 @@ const MONTH_NAMES =
   );
 const MIN_MONTH_PREFIX_LENGTH = 3;
 const LEAP_YEAR = 2000;
+const YEAR_RANGE_PATTERN = /^((?:18|19|20)\d\d) ?(?:-|\u2013|to) ?((?:18|19|20)\d\d)$/;
 
 /** The readings of each sequence of token types. `03/04/2023` has two. */
 const FIELD_ORDERS: Readonly<Record<string, (keyof TypedDate)[][]>> = {
@@ -47,8 +48,14 @@ function parseToken(text: string): DateToken | null {
   return monthIndex < 0 ? null : { type: 'name', value: monthIndex + 1 };
 }
 
-/** Every valid reading of the whole of `foldedText` as a date. */
+/** Every valid reading of the whole of `foldedText` as a date, or each year of a range of years. */
 export function parseTypedDates(foldedText: string): TypedDate[] {
+  const rangeYears = YEAR_RANGE_PATTERN.exec(foldedText)?.slice(1).map(Number);
+  if (rangeYears) {
+    const firstYear = Math.min(...rangeYears);
+    const length = Math.max(...rangeYears) - firstYear + 1;
+    return Array.from({ length }, (_, index) => ({ year: firstYear + index }));
+  }
   // Alone, an abbreviation is more probably the start of another word.
   if (MONTH_NAMES.includes(foldedText)) return [{ month: MONTH_NAMES.indexOf(foldedText) + 1 }];
   const tokens = foldedText
