@@ -37,8 +37,9 @@ export function getBlobPath(directoryPath: string, id: string, extension: BlobEx
 export function parseBlobEntry(
   entry: DirectoryEntry,
 ): { id: string; extension: BlobExtension } | null {
-  const [id = '', extension, ...rest] = entry.name.split('.');
-  const isBlob = !entry.isDirectory && rest.length === 0 && UUID_PATTERN.test(id);
+  const id = entry.name.slice(0, -'.bin'.length);
+  const extension = entry.name.slice(id.length + 1);
+  const isBlob = !entry.isDirectory && entry.name[id.length] === '.' && UUID_PATTERN.test(id);
   return isBlob && (extension === 'bin' || extension === 'tmp') ? { id, extension } : null;
 }
 

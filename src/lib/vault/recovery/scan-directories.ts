@@ -1,6 +1,7 @@
 import { groupBy } from '../../group-by';
 import { getPartIds } from '../blob/blob-files';
 import { getBlobLayout } from '../blob/blob-layout';
+import type { Item } from '../entities';
 import type { VaultCore } from '../vault-core';
 import { ignoreStorageError, isOverflowDirectory } from '../vault-files';
 import {
@@ -45,6 +46,13 @@ export function createDirectoryScanner(
     getPartIds(context, blobId, partCount),
   );
 
+  // Padding never doubles a blob, so nearly every item is spared the layout calculation.
+  const singlePartBytes = (context.limits.partChunkCount * context.limits.chunkBytes) / 2;
+  const getFileIds = (item: Item): string | string[] =>
+    item.contentOffset + item.sizeBytes < singlePartBytes
+      ? item.blobId
+      : getPartIds(context, item.blobId, getBlobLayout(context.limits, item).partCount);
+
   return async (directoryIndex) => {
     const directoryPath = core.getDirectoryPath(directoryIndex);
     // A blob that is pending now may fail during the listing, and then deletes its own files.
@@ -52,11 +60,7 @@ export function createDirectoryScanner(
     const entries = await ignoreStorageError(context.storage.listFiles(directoryPath), 'notFound');
     const listing = createBlobListing(entries ?? []);
     const directoryItems = itemsByDirectory.get(directoryIndex) ?? [];
-    const referencedIds = directoryItems
-      .flatMap((item) =>
-        getPartIds(context, item.blobId, getBlobLayout(context.limits, item).partCount),
-      )
-      .concat([...packIds]);
+    const referencedIds = directoryItems.flatMap(getFileIds).concat([...packIds]);
     const knownIds = new Set(referencedIds.concat(tombstonedIds));
     return {
       directoryIndex,
