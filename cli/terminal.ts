@@ -2,7 +2,7 @@
 const UNPRINTABLE_PATTERN = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/gu;
 
 /** Keeps a name from moving the cursor or forging a line. The escapes are also valid in JSON. */
-export function escapeControlCharacters(text: string): string {
+function escapeControlCharacters(text: string): string {
   return text.replace(
     UNPRINTABLE_PATTERN,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,

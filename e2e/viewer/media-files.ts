@@ -13,7 +13,7 @@ import sharp from 'sharp';
 import type { VaultFile } from '../../dev/sample-vault/add-files';
 import { createJpeg } from '../support/files';
 
-export const MEDIA_DURATION_SEC = 60;
+const MEDIA_DURATION_SEC = 60;
 const VIDEO_SIZE = { width: 320, height: 180 };
 const WEBP_HEADER_BYTES = 20;
 const SAMPLE_RATE = 22_050;

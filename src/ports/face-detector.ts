@@ -7,7 +7,7 @@ export interface FaceBox {
 }
 
 /** A media URI of an upright JPEG with no orientation tag, and its size in pixels. */
-export interface FaceDetectorInput {
+interface FaceDetectorInput {
   readonly uri: string;
   readonly width: number;
   readonly height: number;

@@ -39,7 +39,7 @@ async function reopenRunVault(run: ScenarioRun) {
   await run.vault.waitUntilIdle();
 }
 
-export async function preparePopulatedVault(run: ScenarioRun) {
+async function preparePopulatedVault(run: ScenarioRun) {
   await createRunVault(run);
   await populateVault(run.vault!);
   await run.vault!.waitUntilIdle();

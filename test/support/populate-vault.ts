@@ -6,9 +6,7 @@ export const createTestId = (number: number) =>
   `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
 export const TEST_DATE_TIME = '2024-05-06T07:08:09Z';
-export const [FOLDER_ID, SUBFOLDER_ID, PERSON_ID, FACE_ID, BACKUP_ID] = [
-  101, 102, 201, 301, 401,
-].map(createTestId);
+export const [FOLDER_ID, SUBFOLDER_ID, PERSON_ID, FACE_ID] = [101, 102, 201, 301].map(createTestId);
 
 export function createNumberedItem(
   number: number,
@@ -59,7 +57,7 @@ export async function populateVault(vault: Vault) {
       type: 'putBackups',
       backups: [
         {
-          id: BACKUP_ID,
+          id: createTestId(401),
           target: 'file',
           createdAt,
           itemCount: 3,

@@ -6,7 +6,7 @@ export function encodeJson(value: unknown): Uint8Array {
   return encodeUtf8(JSON.stringify(value));
 }
 
-export function createDataView(bytes: Uint8Array): DataView {
+function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 

@@ -48,7 +48,7 @@ function clampCenter(center: number, viewportLength: number, contentLength: numb
 }
 
 /** Centres content that is smaller than the viewport, and lets no edge of larger content in. */
-export function clampTransform(transform: ZoomTransform, layout: ZoomLayout): ZoomTransform {
+function clampTransform(transform: ZoomTransform, layout: ZoomLayout): ZoomTransform {
   'worklet';
   const { viewport, content } = layout;
   const { scale } = transform;

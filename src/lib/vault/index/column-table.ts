@@ -3,8 +3,8 @@ import type { SodiumApi } from '../../../ports/sodium-api';
 import { addLengthPrefix, concatBytes, encodeJson, splitLengthPrefixed } from '../bytes';
 import { ENCODINGS, GENERIC_CODECS, type ColumnCodec } from './column-codecs';
 
-export type ColumnCodecs<Row> = { readonly [Name in keyof Row]: ColumnCodec<Row[Name]> };
-export type Columns<Row> = { readonly [Name in keyof Row]: ArrayLike<Row[Name]> };
+type ColumnCodecs<Row> = { readonly [Name in keyof Row]: ColumnCodec<Row[Name]> };
+type Columns<Row> = { readonly [Name in keyof Row]: ArrayLike<Row[Name]> };
 
 /** Maps an entity to columns. `Row` has one field per column. */
 export interface TableDefinition<Entity, Row> {

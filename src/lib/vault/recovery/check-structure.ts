@@ -64,11 +64,7 @@ async function findDamagedFiles(core: VaultCore): Promise<string[]> {
   return [...damagedFiles].sort();
 }
 
-export function hasExpectedFiles(
-  core: VaultCore,
-  item: Item,
-  listing: BlobListing | undefined,
-): boolean {
+function hasExpectedFiles(core: VaultCore, item: Item, listing: BlobListing | undefined): boolean {
   const { context } = core;
   const layout = getBlobLayout(context.limits, item);
   return getPartIds(context, item.blobId, layout.partCount).every(
