@@ -1,5 +1,6 @@
 import { createStore, entries, get, set } from 'idb-keyval';
 import { createScopedStorage } from '../../src/lib/scoped-storage';
+import { getPathSegments } from '../../src/lib/storage-path';
 import { isStorageError, StorageError } from '../../src/ports/storage-error';
 import type { AccessState, StorageLocation, VolumeMonitor } from '../../src/ports/volume-monitor';
 import { type DirectoryChoice, DirectoryPrompt } from '../components/DirectoryPrompt';
@@ -14,7 +15,6 @@ import {
 } from '../device/device-state';
 import { runSystemActivity, showSystemDialog } from '../device/system-ui';
 import { createComputerStorage } from './storage/computer-storage';
-import { splitPath } from './storage/handle-paths';
 import { createOpfsStorage } from './storage/opfs-storage';
 import { createSimulatedDrive, getDriveAccessState } from './storage/simulated-drive';
 
@@ -25,7 +25,7 @@ type LocationRoot = VolumeId | 'phone' | 'computer';
 const computerDirectories = createStore('dev.computerDirectories', 'values');
 
 function parseLocation({ uri }: StorageLocation): { root: LocationRoot; path: string } {
-  const [root, ...segments] = splitPath(uri.slice(URI_PREFIX.length));
+  const [root, ...segments] = getPathSegments(uri.slice(URI_PREFIX.length));
   return { root: root as LocationRoot, path: segments.join('/') };
 }
 
@@ -33,7 +33,7 @@ export async function grantVolumeDirectory(
   volumeId: VolumeId,
   path: string,
 ): Promise<StorageLocation> {
-  const segments = splitPath(path.trim());
+  const segments = getPathSegments(path.trim());
   await createOpfsStorage(volumeId).createDirectory(segments.join('/'));
   updateDrive(volumeId, { isGranted: true });
   return {

@@ -2,7 +2,8 @@
 // renaming and deletion, so this worker shares one per file and reopens it around a move.
 import { expose, transfer } from 'comlink';
 import PQueue from 'p-queue';
-import { type EntryAddress, resolveParent, splitPath } from '../adapters/storage/handle-paths';
+import { getPathSegments } from '../../src/lib/storage-path';
+import { type EntryAddress, resolveParent } from '../adapters/storage/handle-paths';
 
 /** Holds deleted files until their last handle closes, as POSIX does. */
 const UNLINKED_DIRECTORY = 'unlinked';
@@ -97,7 +98,7 @@ const api = {
   syncFile: serializeCalls((handleId: number) => getAccess(handleId).flush()),
   closeFile: serializeCalls(closeFile),
   renameFile: serializeCalls((path: string, newName: string) =>
-    moveFile(path, splitPath(path).with(-1, newName).join('/')),
+    moveFile(path, getPathSegments(path).with(-1, newName).join('/')),
   ),
   deleteFile: serializeCalls(deleteFile),
   eraseDirectory: serializeCalls(async (name: string) => {

@@ -1,12 +1,7 @@
+import { getPathSegments } from '../../../src/lib/storage-path';
 import { isStorageError, StorageError } from '../../../src/ports/storage-error';
 import type { DirectoryEntry, VaultStorage, WritableFile } from '../../../src/ports/vault-storage';
-import {
-  type EntryAddress,
-  getEntryKind,
-  resolveDirectory,
-  resolveParent,
-  splitPath,
-} from './handle-paths';
+import { type EntryAddress, getEntryKind, resolveDirectory, resolveParent } from './handle-paths';
 import { runWithStorageErrors } from './storage-errors';
 
 /** The operations that differ between OPFS and a directory on the computer. */
@@ -47,7 +42,7 @@ export function createDirectoryStorage(backend: FileBackend): VaultStorage {
   return {
     listFiles: (directoryPath) =>
       runWithRoot(async (root) => {
-        const directory = await resolveDirectory(root, splitPath(directoryPath));
+        const directory = await resolveDirectory(root, getPathSegments(directoryPath));
         const handles = await Array.fromAsync(directory.values());
         return (await Promise.all(handles.map(describeEntry))).filter((entry) => entry !== null);
       }),
@@ -75,7 +70,7 @@ export function createDirectoryStorage(backend: FileBackend): VaultStorage {
     getFreeSpace: () => runWithRoot(() => backend.getFreeSpace()),
     createDirectory: (directoryPath) =>
       runWithRoot(async (root) => {
-        await resolveDirectory(root, splitPath(directoryPath), { create: true });
+        await resolveDirectory(root, getPathSegments(directoryPath), { create: true });
       }),
     // The File System API has no equivalent.
     syncDirectory: () => Promise.resolve(),

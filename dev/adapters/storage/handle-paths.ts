@@ -1,6 +1,4 @@
-export function splitPath(path: string): string[] {
-  return path.split('/').filter((segment) => segment !== '');
-}
+import { getPathSegments } from '../../../src/lib/storage-path';
 
 export async function resolveDirectory(
   root: FileSystemDirectoryHandle,
@@ -22,7 +20,7 @@ export async function resolveParent(
   path: string,
   options?: FileSystemGetDirectoryOptions,
 ): Promise<EntryAddress> {
-  const segments = splitPath(path);
+  const segments = getPathSegments(path);
   const name = segments.pop() ?? '';
   return { parent: await resolveDirectory(root, segments, options), name };
 }

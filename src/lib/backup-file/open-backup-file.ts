@@ -1,6 +1,7 @@
 import type { SodiumApi } from '../../ports/sodium-api';
 import { StorageError } from '../../ports/storage-error';
 import type { DirectoryEntry, ReadableFile, VaultStorage } from '../../ports/vault-storage';
+import { splitPath } from '../storage-path';
 import { VaultError } from '../vault/vault-error';
 import { findEntries } from './find-entries';
 import { joinParts, type BackupFilePart } from './part-reader';
@@ -22,21 +23,13 @@ interface ArchivedFile extends DirectoryEntry {
   readonly offset: number;
 }
 
-function splitPath(path: string): { directoryPath: string; name: string } {
-  const separatorIndex = path.lastIndexOf('/');
-  return {
-    directoryPath: path.slice(0, Math.max(0, separatorIndex)),
-    name: path.slice(separatorIndex + 1),
-  };
-}
-
 function createArchiveStorage(
   archive: ReadableFile,
   entries: readonly LocatedEntry[],
 ): VaultStorage {
   const directories = new Map<string, Map<string, ArchivedFile>>();
   function addFile(path: string, isDirectory: boolean, offset = 0, sizeBytes = 0): void {
-    const { directoryPath, name } = splitPath(path);
+    const { parentPath: directoryPath, name } = splitPath(path);
     if (!directories.has(directoryPath)) {
       directories.set(directoryPath, new Map());
       if (directoryPath) addFile(directoryPath, true);
@@ -62,7 +55,7 @@ function createArchiveStorage(
       return files ? Promise.resolve([...files.values()]) : rejectMissing(path);
     },
     readFile(path) {
-      const { directoryPath, name } = splitPath(path);
+      const { parentPath: directoryPath, name } = splitPath(path);
       const file = directories.get(directoryPath)?.get(name);
       if (!file || file.isDirectory) return rejectMissing(path);
       return Promise.resolve({

@@ -1,4 +1,5 @@
 import { runAndClose } from '../../lib/byte-io';
+import { getPathSegments, splitPath } from '../../lib/storage-path';
 import { StorageError, isStorageError } from '../../ports/storage-error';
 import type { ReadFileOptions, VaultStorage } from '../../ports/vault-storage';
 import { assertAccessible, type StorageHost } from './document-access';
@@ -9,15 +10,6 @@ import { openNativeFile, type NativeFile, type NativeFileOptions } from './nativ
 
 /** A new directory entry can need two clusters, each usually 512 KiB at most. */
 const FULL_DRIVE_BYTES = 1024 * 1024;
-
-function splitPath(path: string): { parentPath: string; name: string } {
-  const nameIndex = path.lastIndexOf('/') + 1;
-  return { parentPath: path.slice(0, nameIndex), name: path.slice(nameIndex) };
-}
-
-function getPathSegments(path: string): string[] {
-  return path.split('/').filter((segment) => segment !== '');
-}
 
 /**
  * Storage on a granted or private directory. It caches listings and subscribes to events for the
