@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { clampNumber } from '../lib/numbers';
 
 interface ProgressBarProps {
   readonly label: string;
@@ -8,7 +9,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
-  const percent = Math.min(100, Math.max(0, fraction * 100 || 0));
+  const percent = clampNumber(fraction * 100 || 0, 0, 100);
   return (
     <View
       accessible

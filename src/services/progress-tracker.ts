@@ -1,3 +1,4 @@
+import { getTotalBytes } from '../lib/numbers';
 import type { OperationContext } from './session/vault-session';
 
 type ByteCountListener = (byteCount: number) => void;
@@ -13,7 +14,7 @@ export function createFileTracker(
   files: readonly { readonly sizeBytes: number | null }[],
   { reportProgress }: OperationContext,
 ): FileTracker {
-  const totalBytes = files.reduce((sum, { sizeBytes }) => sum + (sizeBytes ?? 0), 0);
+  const totalBytes = getTotalBytes(files);
   const activeFiles: { readonly name: string }[] = [];
   let completedCount = 0;
   let completedBytes = 0;

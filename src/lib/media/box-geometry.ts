@@ -1,5 +1,6 @@
 import type { FaceBox } from '../../ports/face-detector';
-import { clampNumber, getFittedSize, type Point, type Size } from '../viewer/zoom-geometry';
+import { clampNumber } from '../numbers';
+import { getFittedSize, type Point, type Size } from '../viewer/zoom-geometry';
 
 /** A face or a crop, in fractions of the upright photo. */
 export type Box = FaceBox;

@@ -1,3 +1,5 @@
+import { clampNumber } from '../numbers';
+
 export const MAX_ZOOM_SCALE = 10;
 
 export interface Size {
@@ -28,11 +30,6 @@ export interface ZoomLayout {
 export const FITTED_TRANSFORM: ZoomTransform = { scale: 1, centerX: 0.5, centerY: 0.5 };
 
 // These functions run on the UI thread. A worklet is not hoisted, so callees come first.
-
-export function clampNumber(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 /** The largest size of `aspectRatio` (width over height) that fits inside `viewport`. */
 export function getFittedSize(viewport: Size, aspectRatio: number): Size {

@@ -8,6 +8,7 @@ import { useItems } from '../../hooks/use-items';
 import { useLoadState } from '../../hooks/use-load-state';
 import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
 import { RETENTION_DAYS } from '../../lib/catalog/retention';
+import { getTotalBytes } from '../../lib/numbers';
 import { formatBytes } from '../../lib/text/format';
 
 const QUERY = { type: 'recentlyDeleted' } as const;
@@ -18,7 +19,7 @@ export function RecentlyDeletedScreen(): ReactElement {
   const { deleteItemsPermanently } = useItemActions();
   const viewOnlyMessage = useViewOnlyMessage();
   const canEmpty = useLoadState() === 'loaded' && viewOnlyMessage === null;
-  const sizeBytes = useMemo(() => items.reduce((sum, item) => sum + item.sizeBytes, 0), [items]);
+  const sizeBytes = useMemo(() => getTotalBytes(items), [items]);
 
   return (
     <Screen title="Recently deleted">

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useItemActions } from '../../hooks/use-item-actions';
 import { useItems } from '../../hooks/use-items';
+import { getTotalBytes } from '../../lib/numbers';
 import { formatBytes } from '../../lib/text/format';
 import { isStorageError } from '../../ports/storage-error';
 import { getErrorMessage } from '../../services/error-message';
@@ -17,7 +18,7 @@ function EmptyRecentlyDeletedButton({
 }): ReactElement | null {
   const items = useItems({ type: 'recentlyDeleted' });
   const { deleteItemsPermanently } = useItemActions();
-  const sizeBytes = useMemo(() => items.reduce((sum, item) => sum + item.sizeBytes, 0), [items]);
+  const sizeBytes = useMemo(() => getTotalBytes(items), [items]);
   if (items.length === 0) return null;
   return (
     <Button

@@ -10,9 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useLayoutSize } from '../../hooks/use-layout-size';
+import { clampNumber } from '../../lib/numbers';
 import type { Item } from '../../lib/vault/entities';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
-import { clampNumber } from '../../lib/viewer/zoom-geometry';
 
 const PAGE_GAP = 18;
 const DRAG_THRESHOLD = 14;

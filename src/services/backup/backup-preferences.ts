@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Platform } from '../../ports/platform';
 import type { SettingsStore } from '../../ports/settings-store';
 import type { StorageLocation } from '../../ports/volume-monitor';
 
 // A preference that cannot be read or saved must not prevent a backup, so nothing here rejects.
 
-const REMINDER_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
+const REMINDER_INTERVAL_MS = 7 * millisecondsInDay;
 
 const getReminderKey = (vaultId: string): string => `backup-reminder ${vaultId}`;
 const getLocationKey = (vaultId: string, volumeId: string | null): string =>

@@ -1,5 +1,6 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
+import { getTotalBytes } from '../../lib/numbers';
 import { formatCount, formatNumber } from '../../lib/text/format';
 import type { Item } from '../../lib/vault/entities';
 import type { TransferOptions, Vault } from '../../lib/vault/vault';
@@ -160,7 +161,7 @@ export async function runExport(
   const { signal } = context;
   const isPending = (item: Item): boolean => !exportedItems.has(item) && !failures.has(item);
   const pendingItems = listTreeItems(job.tree).filter(isPending);
-  const requiredBytes = pendingItems.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const requiredBytes = getTotalBytes(pendingItems);
   await output.createDirectory('').catch(throwOutputError);
   await checkFreeSpace(output, requiredBytes).catch(throwOutputError);
 

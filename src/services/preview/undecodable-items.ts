@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Item } from '../../lib/vault/entities';
 import type { SettingsStore } from '../../ports/settings-store';
 
 /** After this, the items get another attempt: a system update may have added a decoder. */
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * millisecondsInDay;
 /** 40 random bits of each id keep 100,000 items below Android's 2 MB limit for one value. */
 const ID_SUFFIX_LENGTH = 10;
 

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../../ports/media-decoder';
-import { clampNumber } from '../../viewer/zoom-geometry';
+import { clampNumber } from '../../numbers';
 
 export type ChannelGains = readonly [red: number, green: number, blue: number];
 

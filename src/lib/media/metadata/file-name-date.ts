@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatUtcDateTime } from '../../vault/date-time';
 import { formatDateFields } from './capture-date';
 
@@ -21,7 +22,7 @@ const UNIX_TIME_PATTERN =
   /^(?:FB_IMG_|FB_VID_|IMG_|VID_|mmexport|wx_camera_)?(1[2-9]\d{11})(?![\da-z])/i;
 /** Pixel cameras name files in UTC. */
 const UTC_NAME_PATTERN = /^PXL_/i;
-const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
+const MAX_CLOCK_SKEW_MS = millisecondsInDay;
 
 function findDateTime(fileName: string): string | null {
   for (const pattern of DATE_PATTERNS) {

@@ -18,6 +18,7 @@ import {
   type DuplicateGroup,
 } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { KeepChoice } from '../../../lib/catalog/duplicates/inheritance';
+import { getTotalBytes } from '../../../lib/numbers';
 import { formatBytes, formatCount } from '../../../lib/text/format';
 import { getErrorMessage, isInterruption } from '../../../services/error-message';
 import { useKeepCopies } from '../use-keep-copies';
@@ -40,7 +41,7 @@ function getGroupTitle({ type, items }: DuplicateGroup): string {
 function describeExtraCopies(exactGroups: readonly DuplicateGroup[]): string | null {
   const copies = exactGroups.flatMap(({ items }) => items.slice(1));
   if (copies.length === 0) return null;
-  const sizeBytes = copies.reduce((sum, item) => sum + item.sizeBytes, 0);
+  const sizeBytes = getTotalBytes(copies);
   return `${formatCount(copies.length, 'identical copy', 'identical copies')} (${formatBytes(sizeBytes)})`;
 }
 
