@@ -4,8 +4,7 @@ import type { Item } from '../../lib/vault/entities';
 import type { IndexEdit } from '../../lib/vault/index/index-change';
 import type { Vault } from '../../lib/vault/vault';
 import { getCatalog } from '../catalog/session-catalog';
-import { isItemReadError } from '../item-read-error';
-import { createFileTracker } from '../progress-tracker';
+import { findDamagedItems } from '../check/check-vault';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 
 export interface KeepResult {
@@ -13,27 +12,6 @@ export interface KeepResult {
   /** Items that were chosen but do not read back. Their duplicates are left in the gallery. */
   readonly damagedItems: readonly Item[];
   readonly undoChanges: () => Promise<void>;
-}
-
-/** A copy is often imported again because the first was damaged, so the kept one is read back. */
-async function findDamagedItems(
-  vault: Vault,
-  items: readonly Item[],
-  context: OperationContext,
-): Promise<Set<Item>> {
-  const damagedItems = new Set<Item>();
-  const trackFile = createFileTracker(items, context);
-  for (const item of items) {
-    try {
-      await trackFile(item, (onProgress) =>
-        vault.verifyItem(item, { signal: context.signal, onProgress }),
-      );
-    } catch (error) {
-      if (!isItemReadError(error)) throw error;
-      damagedItems.add(item);
-    }
-  }
-  return damagedItems;
 }
 
 /** Drops a choice whose kept item has been deleted since, which would leave no copy at all. */
@@ -56,7 +34,8 @@ export async function keepCopies(
 ): Promise<KeepResult> {
   const { vault } = session;
   const keptItems = choices.map((choice) => choice.keptItem);
-  const damagedItems = await findDamagedItems(vault, keptItems, context);
+  // A copy is often imported again because the first was damaged, so the kept one is read back.
+  const damagedItems = new Set(await findDamagedItems(vault, keptItems, context));
   const intactChoices = choices.filter((choice) => !damagedItems.has(choice.keptItem));
 
   let undoEdits: readonly IndexEdit[] = [];
