@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import * as fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { runAndClose } from '../src/lib/byte-io';
@@ -8,7 +7,8 @@ import { createVault } from '../src/lib/vault/create-vault';
 import type { Vault } from '../src/lib/vault/vault';
 import { createRotatedPhoto, PHOTO_CAPTURED_AT } from '../test/support/create-media-files';
 import { addTestItems, TEST_KDF_LIMITS, testSodium } from '../test/support/create-test-vault';
-import { CLI_PATH, readDirectoryTree, runCli, startCli } from '../test/support/run-cli';
+import { createTempDirectory, readDirectoryTree } from '../test/support/directories';
+import { CLI_PATH, runCli, startCli } from '../test/support/run-cli';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 
 const PASSWORD = ' café au lait ';
@@ -36,7 +36,7 @@ async function seedVault<Result>(editVault?: (vault: Vault) => Promise<Result>) 
 }
 
 beforeEach(() => {
-  directory = fs.mkdtempSync(join(tmpdir(), 'keepstick-'));
+  directory = createTempDirectory();
   writeFile('password', PASSWORD);
 });
 afterEach(() => fs.rmSync(directory, { recursive: true }));

@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { readDirectoryTree, runCli } from '../test/support/run-cli';
+import { readDirectoryTree } from '../test/support/directories';
+import { runCli } from '../test/support/run-cli';
 import { grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { copyFromDrive, createJpeg } from './support/files';

@@ -1,13 +1,13 @@
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { vaultStorageContract } from '../../test/contracts/vault-storage-contract';
 import { createTestBytes } from '../../test/support/create-test-vault';
 import { readByteRange, runAndClose } from '../../src/lib/byte-io';
+import { createTempDirectory } from '../../test/support/directories';
 import { createNodeVaultStorage } from './node-vault-storage';
 
 let directory: string;
-beforeEach(() => void (directory = mkdtempSync(join(tmpdir(), 'keepstick-'))));
+beforeEach(() => void (directory = createTempDirectory()));
 afterEach(() => rmSync(directory, { recursive: true, force: true }));
 
 test.each(Object.entries(vaultStorageContract))('%s', (_, runCase) =>

@@ -1,5 +1,4 @@
 import * as fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createVault } from '../../src/lib/vault/create-vault';
 import {
@@ -9,7 +8,8 @@ import {
   TEST_PASSWORD,
   testSodium,
 } from '../../test/support/create-test-vault';
-import { readDirectoryTree, runCli } from '../../test/support/run-cli';
+import { createTempDirectory, readDirectoryTree } from '../../test/support/directories';
+import { runCli } from '../../test/support/run-cli';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 
 const FILES = {
@@ -40,7 +40,7 @@ async function expectContents(path: string) {
 }
 
 beforeEach(async () => {
-  directory = fs.mkdtempSync(join(tmpdir(), 'keepstick-'));
+  directory = createTempDirectory();
   fs.writeFileSync(resolvePath('password'), TEST_PASSWORD);
   const environment = {
     storage: createNodeVaultStorage(resolvePath('source')),

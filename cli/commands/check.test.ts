@@ -1,10 +1,10 @@
-import { mkdirSync, mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { readDirectoryTree, runCli } from '../../test/support/run-cli';
+import { createTempDirectory, readDirectoryTree } from '../../test/support/directories';
+import { runCli } from '../../test/support/run-cli';
 
 test('check names damage without writing, and --repair rebuilds a lost index', async () => {
-  const directory = mkdtempSync(path.join(tmpdir(), 'keepstick-check-'));
+  const directory = createTempDirectory();
   const resolvePath = (relativePath) => path.join(directory, relativePath);
   const runCommand = (command, ...rest) =>
     runCli([command, resolvePath('vault'), ...rest, '--password-file', resolvePath('password')]);

@@ -1,10 +1,10 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { readDirectoryTree, runCli } from '../../test/support/run-cli';
+import { createTempDirectory, readDirectoryTree } from '../../test/support/directories';
+import { runCli } from '../../test/support/run-cli';
 import { createHalfSizeCopy, createTwoFacePhoto } from '../../test/support/sample-photos';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'keepstick-duplicates-'));
+const directory = createTempDirectory();
 afterAll(() => rmSync(directory, { recursive: true }));
 
 async function readOutput(command, ...rest) {

@@ -1,9 +1,10 @@
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { StorageArea } from '../../dev/adapters/storage/opfs-storage';
 import { createRandom } from '../../dev/sample-vault/random';
+import { listFilePaths } from '../../test/support/directories';
 import { openApp } from './app';
 import { connectDevice } from './device';
 
@@ -78,18 +79,10 @@ export async function copyToDrive(
   sourceDirectory: string,
   area: StorageArea = 'driveA',
 ): Promise<void> {
-  const entries = await readdir(sourceDirectory, { recursive: true, withFileTypes: true });
-  const copies = entries
-    .filter((entry) => entry.isFile())
-    .map(async (entry) => {
-      const filePath = path.join(entry.parentPath, entry.name);
-      const drivePath = path.relative(sourceDirectory, filePath).replaceAll(path.sep, '/');
-      await connectDevice(page).writeFile(
-        area,
-        drivePath,
-        new Uint8Array(await readFile(filePath)),
-      );
-    });
+  const copies = listFilePaths(sourceDirectory).map(async (filePath) => {
+    const drivePath = path.relative(sourceDirectory, filePath).replaceAll(path.sep, '/');
+    await connectDevice(page).writeFile(area, drivePath, new Uint8Array(await readFile(filePath)));
+  });
   await Promise.all(copies);
 }
 

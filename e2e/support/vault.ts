@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { createNodeSodium } from '../../cli/adapters/node-sodium';
 import { createNodeVaultStorage } from '../../cli/adapters/node-vault-storage';
@@ -15,24 +12,14 @@ import { locateVault } from '../../src/lib/vault/locate-vault';
 import { unlockVault as unlockCoreVault } from '../../src/lib/vault/unlock-vault';
 import type { Vault } from '../../src/lib/vault/vault';
 import type { VaultEnvironment } from '../../src/lib/vault/vault-environment';
+import { runInTempDirectory } from '../../test/support/directories';
 import { grantDirectory, openApp } from './app';
 import { connectDevice } from './device';
 import { copyFromDrive, copyToDrive } from './files';
 
-/** The password of every vault that these helpers make. */
+/** The password of every vault that this module creates. */
 export const PASSWORD = SAMPLE_PASSWORD;
 export const VAULT_NAME = 'Family';
-
-async function runInTempDirectory<Result>(
-  task: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'keepstick-e2e-'));
-  try {
-    return await task(directory);
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
-}
 
 async function createEnvironment(directory: string): Promise<VaultEnvironment> {
   const storage = await locateVault(createNodeVaultStorage(directory));

@@ -1,42 +1,37 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createMemoryReader } from '../../src/lib/byte-io';
 import type * as metadataModule from '../../src/lib/media/metadata/read-media-metadata';
 import type { Item } from '../../src/lib/vault/entities';
 import { createImportFixture } from '../support/create-import-fixture';
 import { TEST_PASSWORD } from '../support/create-test-vault';
+import { readDirectoryTree, runInTempDirectory } from '../support/directories';
 import { loadWithPhoneGlobals } from '../support/phone-globals';
-import { readDirectoryTree, runCli } from '../support/run-cli';
+import { runCli } from '../support/run-cli';
 import { assertMetadata } from './assert-metadata';
 import type { Corpus, CorpusCheck } from './corpus';
 
-async function runCliRoundTrip({ directory, files }: Corpus) {
-  const workDirectory = mkdtempSync(path.join(tmpdir(), 'keepstick-corpus-'));
+async function runCliRoundTrip({ directory, files }: Corpus, workDirectory: string) {
   async function runCommand(...cliArguments: string[]): Promise<string> {
     const result = await runCli([...cliArguments, '--password-file', 'password'], workDirectory);
     assert.deepEqual([result.exitCode, result.stderr], [0, '']);
     return result.stdout;
   }
-  try {
-    writeFileSync(path.join(workDirectory, 'password'), TEST_PASSWORD);
-    const sourcePaths = new Set(
-      files.map((file) => path.join(directory, file.path.split('/')[0]!)),
-    );
-    await runCommand('create', 'vault', '--name', 'Corpus');
-    await runCommand('import', 'vault', ...sourcePaths);
-    await runCommand('export', 'vault', 'output');
-    const items: Item[] = JSON.parse(await runCommand('list', 'vault', '--json'));
-    return { items, exportedFiles: readDirectoryTree(path.join(workDirectory, 'output')) };
-  } finally {
-    rmSync(workDirectory, { recursive: true });
-  }
+  writeFileSync(path.join(workDirectory, 'password'), TEST_PASSWORD);
+  const sourcePaths = new Set(files.map((file) => path.join(directory, file.path.split('/')[0]!)));
+  await runCommand('create', 'vault', '--name', 'Corpus');
+  await runCommand('import', 'vault', ...sourcePaths);
+  await runCommand('export', 'vault', 'output');
+  const items: Item[] = JSON.parse(await runCommand('list', 'vault', '--json'));
+  return { items, exportedFiles: readDirectoryTree(path.join(workDirectory, 'output')) };
 }
 
 export async function createChecks(corpus: Corpus): Promise<CorpusCheck[]> {
-  const { items, exportedFiles } = await runCliRoundTrip(corpus);
+  const { items, exportedFiles } = await runInTempDirectory((directory) =>
+    runCliRoundTrip(corpus, directory),
+  );
   assert.equal(items.length, corpus.files.length);
   const phoneModule = await loadWithPhoneGlobals<typeof metadataModule>(
     'src/lib/media/metadata/read-media-metadata',

@@ -1,9 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { JSONReport } from '@playwright/test/reporter';
+import { runInTempDirectory } from '../support/directories';
 import { loadCorpus, type Corpus, type CorpusCheck } from './corpus';
 
 const USAGE = 'Usage: npm run test:corpus -- DIR [FILE_NAME_PREFIX...]   (DIR holds expected.json)';
@@ -29,14 +29,13 @@ async function runCheckFile(fileName: string, corpus: Corpus): Promise<void> {
 }
 
 async function runBrowserSpecs(fileNames: string[], corpus: Corpus): Promise<void> {
-  const reportDirectory = mkdtempSync(path.join(tmpdir(), 'keepstick-corpus-'));
-  const reportPath = path.join(reportDirectory, 'report.json');
   const options = [
     '--config',
     path.join(__dirname, 'playwright.config.ts'),
     '--reporter=list,json',
   ];
-  try {
+  await runInTempDirectory((reportDirectory) => {
+    const reportPath = path.join(reportDirectory, 'report.json');
     spawnSync(
       process.execPath,
       [require.resolve('@playwright/test/cli'), 'test', ...options, ...fileNames],
@@ -52,9 +51,7 @@ async function runBrowserSpecs(fileNames: string[], corpus: Corpus): Promise<voi
     const { stats, errors }: JSONReport = JSON.parse(readFileSync(reportPath, 'utf8'));
     counts.passed += stats.expected;
     counts.failed += stats.unexpected + stats.flaky + stats.skipped + errors.length;
-  } finally {
-    rmSync(reportDirectory, { recursive: true });
-  }
+  });
 }
 
 async function runCorpus([directoryArgument, ...prefixes]: string[]): Promise<number> {

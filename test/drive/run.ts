@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { runAndClose } from '../../src/lib/byte-io';
 import { createTestBytes } from '../support/create-test-vault';
-import { readDirectoryTree, runCli } from '../support/run-cli';
+import { readDirectoryTree, runInTempDirectory } from '../support/directories';
+import { runCli } from '../support/run-cli';
 import { ExfatDrive, getSkipReason, waitUntil } from './exfat-drive';
 
 const FILE_COUNT = 16;
@@ -89,12 +89,9 @@ async function testDrive(directory: string, drive: ExfatDrive) {
 async function runSuite() {
   const skipReason = getSkipReason();
   if (skipReason) return console.log(`Skipped: ${skipReason}\n0 passed, 0 failed, 1 skipped`);
-  const directory = mkdtempSync(path.join(tmpdir(), 'keepstick-drive-'));
-  try {
-    await runAndClose(new ExfatDrive(directory), (drive) => testDrive(directory, drive));
-  } finally {
-    rmSync(directory, { recursive: true, force: true });
-  }
+  await runInTempDirectory((directory) =>
+    runAndClose(new ExfatDrive(directory), (drive) => testDrive(directory, drive)),
+  );
 }
 
 void runSuite();

@@ -7,7 +7,7 @@ import { assertVaultIsWhole } from '../crash/verify-recovery';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import expectedContents from '../fixtures/vault-v1.json';
 import { addTestItems, testSodium } from '../support/create-test-vault';
-import { readDirectoryTree } from '../support/run-cli';
+import { readDirectoryTree } from '../support/directories';
 
 // The fixture stands for users' vaults. If a test here fails, fix the code, never the fixture.
 

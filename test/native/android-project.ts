@@ -1,9 +1,9 @@
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import { DOMParser, type Element } from '@xmldom/xmldom';
 
+import { createTempDirectory } from '../support/directories';
 import { PROJECT_ROOT, runCommand } from './native-check';
 
 export function runExpo(commandArguments: readonly string[], cwd = PROJECT_ROOT): Promise<string> {
@@ -16,7 +16,7 @@ export function runExpo(commandArguments: readonly string[], cwd = PROJECT_ROOT)
 /** Prebuilds a copy of the project, because prebuild rewrites package.json. Returns `android/`. */
 export async function prebuildProjectCopy(): Promise<string> {
   // Outside the project, where Metro and Jest do not index its package.json.
-  const copyDirectory = mkdtempSync(path.join(tmpdir(), 'keepstick-prebuild-'));
+  const copyDirectory = createTempDirectory();
   process.once('exit', () => rmSync(copyDirectory, { recursive: true, force: true }));
   for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
     cpSync(path.join(PROJECT_ROOT, name), path.join(copyDirectory, name), { recursive: true });
