@@ -4,12 +4,11 @@ import type { Page } from '@playwright/test';
 import { createTestBytes } from '../test/support/create-test-vault';
 import { openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
+import { getButton } from './support/controls';
 import { createJpeg } from './support/files';
 import { finishImport, readItemPaths, startImport } from './support/import';
 import { expect, test } from './support/test';
 import { openSeededVault, readVault, unlockVault } from './support/vault';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Each is about `sizeBytes` long. */
 function createPhotos(photoCount: number, sizeBytes = 0) {

@@ -1,4 +1,5 @@
-import { createTimeline, getButton, pressButtons, selectTiles } from './gallery/gallery-page';
+import { createTimeline, selectTiles } from './gallery/gallery-page';
+import { getButton, pressButtons } from './support/controls';
 import { expect, test } from './support/test';
 import { openSeededVault } from './support/vault';
 

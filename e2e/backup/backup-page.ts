@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { grantDirectory, openApp } from '../support/app';
+import { getButton } from '../support/controls';
 import type { Device } from '../support/device';
 import { createJpeg, type TestFile } from '../support/files';
 import { openSettings } from '../support/settings';
@@ -8,8 +9,6 @@ import { openSeededVault, PASSWORD, readVaultIndex } from '../support/vault';
 
 export const NAMES = ['Beach.jpg', 'Garden.jpg', 'Passport.jpg', 'Picnic.jpg', 'Wedding.jpg'];
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 export const getText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 

@@ -1,10 +1,10 @@
 import { grantDirectory, openApp } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { createJpeg, pickFiles } from '../support/files';
 import { expect, test } from '../support/test';
 import { readVault, readVaultIndex, readVaultStatus, unlockVault } from '../support/vault';
 import {
-  getButton,
   getText,
   NAMES,
   openAndBackUp,

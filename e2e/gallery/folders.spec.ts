@@ -1,7 +1,8 @@
 import { captureScreen } from '../support/capture-screen';
+import { getButton, pressButtons } from '../support/controls';
 import { expect, test } from '../support/test';
 import { openSeededVault } from '../support/vault';
-import { createPhoto, expectTiles, getButton, pressButtons } from './gallery-page';
+import { createPhoto, expectTiles } from './gallery-page';
 
 async function submitName(page, name, buttonName = 'Create') {
   await page.getByLabel('Folder name').fill(name);

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { VaultFile } from '../../dev/sample-vault/add-files';
+import { getButton, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
 
 export async function createPhoto(
@@ -18,14 +19,6 @@ export function createTimeline(itemCount: number) {
       return createPhoto(`photo-${index}.jpg`, date.toISOString().slice(0, 19));
     }),
   );
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await getButton(page, name).click();
 }
 
 /** The mounted tiles of the screen in front. */

@@ -1,14 +1,8 @@
 import { captureScreen } from '../support/capture-screen';
+import { getButton, pressButtons } from '../support/controls';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex, seedVault, unlockVault } from '../support/vault';
-import {
-  createPhoto,
-  createTimeline,
-  expectTiles,
-  getButton,
-  pressButtons,
-  selectTiles,
-} from './gallery-page';
+import { createPhoto, createTimeline, expectTiles, selectTiles } from './gallery-page';
 
 test('an empty vault offers Import and Camera', async ({ page }) => {
   await openSeededVault(page);

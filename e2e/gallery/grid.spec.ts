@@ -1,14 +1,8 @@
 import { captureScreen } from '../support/capture-screen';
+import { getButton, pressButtons } from '../support/controls';
 import { expect, test } from '../support/test';
 import { openSeededVault, unlockVault } from '../support/vault';
-import {
-  createTimeline,
-  getButton,
-  getCenter,
-  getTiles,
-  pressButtons,
-  startLongPress,
-} from './gallery-page';
+import { createTimeline, getCenter, getTiles, startLongPress } from './gallery-page';
 
 const ITEM_COUNT = 400;
 

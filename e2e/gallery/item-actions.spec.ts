@@ -1,7 +1,8 @@
 import { captureScreen } from '../support/capture-screen';
+import { getButton, pressButtons } from '../support/controls';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex, unlockVault } from '../support/vault';
-import { createTimeline, expectTiles, getButton, pressButtons, selectTiles } from './gallery-page';
+import { createTimeline, expectTiles, selectTiles } from './gallery-page';
 
 const NAMES = ['photo-0.jpg', 'photo-1.jpg', 'photo-2.jpg'];
 

@@ -1,8 +1,9 @@
 import { createFaceRecord } from '../../test/support/catalog-records';
 import { captureScreen } from '../support/capture-screen';
+import { pressButtons } from '../support/controls';
 import { expect, test } from '../support/test';
 import { openSeededVault } from '../support/vault';
-import { createPhoto, expectTiles, pressButtons, selectTiles } from './gallery-page';
+import { createPhoto, expectTiles, selectTiles } from './gallery-page';
 
 const [CAFE, TRAM, PASSPORT] = ['Café (1).jpg', 'Tram.jpg, favourite', 'Паспорт.jpg'];
 

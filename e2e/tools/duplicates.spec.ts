@@ -1,6 +1,6 @@
 import { createHalfSizeCopy, openPhotograph } from '../../test/support/sample-photos';
-import { getButton, pressButtons } from '../gallery/gallery-page';
 import { captureScreen } from '../support/capture-screen';
+import { getButton, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
 import { finishImport, startImport } from '../support/import';
 import { expect, test } from '../support/test';

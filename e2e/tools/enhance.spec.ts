@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { openPhotograph } from '../../test/support/sample-photos';
-import { getButton, pressButtons } from '../gallery/gallery-page';
 import { captureScreen } from '../support/capture-screen';
+import { getButton, pressButtons } from '../support/controls';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVault, readVaultIndex } from '../support/vault';
 import { dragFrom } from './tools-page';

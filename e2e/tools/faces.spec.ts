@@ -3,8 +3,9 @@ import {
   openPhotograph,
   TWO_FACE_CENTERS,
 } from '../../test/support/sample-photos';
-import { expectTiles, getButton, pressButtons } from '../gallery/gallery-page';
+import { expectTiles } from '../gallery/gallery-page';
 import { captureScreen } from '../support/capture-screen';
+import { getButton, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex } from '../support/vault';

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { pressButtons } from '../gallery/gallery-page';
+import { pressButtons } from '../support/controls';
 
 /** Drags from a point of `locator`, given in fractions of its size, by a distance in pixels. */
 export async function dragFrom(

@@ -1,15 +1,9 @@
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex } from '../support/vault';
-import {
-  getButton,
-  getHeading,
-  openItem,
-  pressButtons,
-  setSlider,
-  waitForPhoto,
-} from './viewer-page';
+import { getHeading, openItem, pressButtons, setSlider, waitForPhoto } from './viewer-page';
 
 test('acceptance 07: a photo goes into the vault and not to the phone', async ({
   page,

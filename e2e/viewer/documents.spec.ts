@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex, seedVault, unlockVault } from '../support/vault';
@@ -6,7 +7,6 @@ import { createAudio, createPdf, createProtectedPdf, createVideo, orderFiles } f
 import {
   canReadUri,
   dragFromCenter,
-  getButton,
   getHeading,
   openItem,
   pressButtons,

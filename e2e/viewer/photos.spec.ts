@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { createItemRecord } from '../../test/support/catalog-records';
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { createJpeg } from '../support/files';
 import { finishImport, startImport } from '../support/import';
 import { expect, test } from '../support/test';
@@ -9,7 +10,6 @@ import { openSeededVault, seedVault, unlockVault, waitForGallery } from '../supp
 import { createAnimatedGif, orderFiles } from './media-files';
 import {
   dragFromCenter,
-  getButton,
   getHeading,
   getTile,
   openItem,

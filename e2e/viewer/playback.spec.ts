@@ -1,9 +1,10 @@
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault } from '../support/vault';
 import { createAudio, createVideo, orderFiles } from './media-files';
-import { getButton, getHeading, openItem, pressButtons, setSlider } from './viewer-page';
+import { getHeading, openItem, pressButtons, setSlider } from './viewer-page';
 
 const MEDIA_KINDS = [
   { kind: 'video', name: 'Harbour.webm', createFile: createVideo },

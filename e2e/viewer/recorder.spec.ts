@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import type { Device } from '../support/device';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex, unlockVault } from '../support/vault';
-import { getButton, getTile, openItem, pressButtons } from './viewer-page';
+import { getTile, openItem, pressButtons } from './viewer-page';
 
 const RECOVERY_MESSAGE = '1 capture moved from this phone to the vault';
 

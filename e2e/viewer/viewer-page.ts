@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/controls';
 import { expect } from '../support/test';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
+/** Where a sheet repeats the name of a button behind it, presses the one in the sheet. */
 export async function pressButtons(page: Page, ...names: string[]) {
   for (const name of names) await getButton(page, name).last().click();
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
-import { pressButtons } from '../../e2e/gallery/gallery-page';
+import { pressButtons } from '../../e2e/support/controls';
 import { finishImport, startImport } from '../../e2e/support/import';
 import { expect, test } from '../../e2e/support/test';
 import { openSeededVault, readVaultIndex } from '../../e2e/support/vault';

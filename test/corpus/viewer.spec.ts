@@ -1,10 +1,10 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { getButton } from '../../e2e/support/controls';
 import { finishImport, startImport } from '../../e2e/support/import';
 import { expect, test } from '../../e2e/support/test';
 import { openSeededVault } from '../../e2e/support/vault';
 import {
-  getButton,
   getHeading,
   getTile,
   openItem,
@@ -108,13 +108,11 @@ for (const file of files.filter(({ kind }) => kind === 'video' || kind === 'audi
     }
 
     await setSlider(page, 'Position', SEEK_FRACTION);
-    await expect
-      .poll(getPlayback)
-      .toEqual({
-        hasEnded: false,
-        isSeeking: false,
-        playedFraction: expect.closeTo(SEEK_FRACTION, 1),
-      });
+    await expect.poll(getPlayback).toEqual({
+      hasEnded: false,
+      isSeeking: false,
+      playedFraction: expect.closeTo(SEEK_FRACTION, 1),
+    });
     await pressButtons(page, 'Play');
     await expect.poll(getPlayback).toMatchObject({ hasEnded: true });
     expect(await device.listTempUris()).toEqual([]);
