@@ -64,7 +64,7 @@ export function FastScroller(props: FastScrollerProps): ReactElement {
       })
       .onUpdate(({ absoluteY }) => {
         const fraction = drag.startFraction + (absoluteY - drag.startY) / trackHeight;
-        scroll.scrollToOffset(fraction * scroll.getMaxOffset());
+        scroll.scrubToOffset(fraction * scroll.getMaxOffset());
       })
       .onFinalize(() => onChangeIsDragging(false));
   }, [onChangeIsDragging, scroll, trackHeight]);

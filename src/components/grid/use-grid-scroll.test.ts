@@ -70,3 +70,19 @@ test('a late event of an earlier scroll command does not move the grid back', ()
   // The last event is the user's: the command to 2000 was already superseded.
   expect(offsets).toEqual([3000, 3000, 2000]);
 });
+
+test('only scrubbing by a screen or more is a jump, and a pause ends it', () => {
+  jest.useFakeTimers();
+  const { scroll } = createScroll(0);
+  const scrubAndWait = (offset, delayMs) => {
+    scroll.scrubToOffset(offset);
+    jest.advanceTimersByTime(delayMs);
+    return scroll.isJumping.getState();
+  };
+  expect(scrubAndWait(700, 0)).toBe(false);
+  expect([scrubAndWait(5000, 50), scrubAndWait(9000, 50)]).toEqual([true, true]);
+  expect(scrubAndWait(1e6, 100)).toBe(false);
+  // The grid is already at its end.
+  expect(scrubAndWait(2e6, 0)).toBe(false);
+  jest.useRealTimers();
+});

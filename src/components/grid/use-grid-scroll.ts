@@ -5,6 +5,8 @@ import type { Item } from '../../lib/vault/entities';
 import { findSortedIndex } from '../../lib/vault/item-order';
 import { createStore } from '../../services/store';
 
+const JUMP_END_DELAY_MS = 80;
+
 interface GridContent {
   readonly layout: GridLayout;
   readonly items: readonly Item[];
@@ -25,7 +27,10 @@ interface ScrollAnchor {
 /** A grid's scroll offset and current content, for gesture handlers that outlive a render. */
 export class GridScroll {
   readonly offset = createStore(0);
+  /** True while scrubbing replaces every row faster than thumbnails could load. */
+  readonly isJumping = createStore(false);
   content: GridContent;
+  private jumpTimer: ReturnType<typeof setTimeout> | undefined;
   private scrollView: ScrollView | null = null;
   /** Kept until the user scrolls, so that successive changes do not drift. */
   private anchor: ScrollAnchor | null = null;
@@ -79,6 +84,15 @@ export class GridScroll {
   scrollToOffset(offset: number): void {
     this.anchor = null;
     this.applyOffset(offset);
+  }
+
+  scrubToOffset(offset: number): void {
+    const previousOffset = this.offset.getState();
+    this.scrollToOffset(offset);
+    if (Math.abs(this.offset.getState() - previousOffset) < this.content.viewportHeight) return;
+    this.isJumping.setState(true);
+    clearTimeout(this.jumpTimer);
+    this.jumpTimer = setTimeout(() => this.isJumping.setState(false), JUMP_END_DELAY_MS);
   }
 
   /** Keeps the tile at this point of the viewport there through the next layout change. */
