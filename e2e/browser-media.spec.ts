@@ -125,6 +125,26 @@ for (const format of ['jpeg', 'webp'] as const) {
   });
 }
 
+test('a media URI shows a rotated WebP upright', async ({ page }) => {
+  const { buffer } = await createJpeg('rotated.jpg', { width: 120, height: 80 });
+  const webp = await sharp(buffer).withMetadata({ orientation: 6 }).webp().toBuffer();
+  const bundle = await loadAdapters(page);
+  const size = await bundle.evaluate(async (adapters, bytes) => {
+    const image = new Image();
+    image.src = (await adapters.createBrowserMediaUriProvider()).createUri({
+      mime: 'image/webp',
+      sizeBytes: bytes.length,
+      async readRange(offset, target) {
+        target.set(bytes.subarray(offset, offset + target.length));
+        return target.length;
+      },
+    });
+    await image.decode();
+    return [image.naturalWidth, image.naturalHeight];
+  }, new Uint8Array(webp));
+  expect(size).toEqual([80, 120]);
+});
+
 test('the decoder flattens transparency, and gives null for malformed content', async ({
   page,
 }) => {

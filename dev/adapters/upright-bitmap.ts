@@ -15,8 +15,12 @@ const ORIENTATION_MATRICES: Partial<Record<number, readonly [number, number, num
   8: [0, -1, 1, 0],
 };
 
+function readOrientation({ buffer }: Uint8Array<ArrayBuffer>): number {
+  return Number(load(buffer, { expanded: true }).exif?.Orientation?.value);
+}
+
 async function decodeExtendedWebp(bytes: Uint8Array<ArrayBuffer>): Promise<ImageBitmap> {
-  const orientation = Number(load(bytes.buffer, { expanded: true }).exif?.Orientation?.value);
+  const orientation = readOrientation(bytes);
   // Hides the tag from a browser that does apply it.
   bytes[WEBP_FLAGS_OFFSET] = (bytes[WEBP_FLAGS_OFFSET] ?? 0) & ~WEBP_EXIF_FLAG;
   const bitmap = await createImageBitmap(new Blob([bytes]));
@@ -36,4 +40,14 @@ async function decodeExtendedWebp(bytes: Uint8Array<ArrayBuffer>): Promise<Image
 export async function createUprightBitmap(blob: Blob): Promise<ImageBitmap> {
   if ((await blob.slice(8, 16).text()) !== 'WEBPVP8X') return createImageBitmap(blob);
   return decodeExtendedWebp(new Uint8Array(await blob.arrayBuffer()));
+}
+
+/** An upright PNG of a WebP, or null if the WebP is upright as stored. */
+export async function convertRotatedWebp(bytes: Uint8Array<ArrayBuffer>): Promise<Blob | null> {
+  if (!ORIENTATION_MATRICES[readOrientation(bytes)]) return null;
+  const bitmap = await decodeExtendedWebp(bytes);
+  const context = createCanvasContext(bitmap.width, bitmap.height);
+  context.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  return context.canvas.convertToBlob();
 }
