@@ -108,6 +108,15 @@ test.each([
   expect(await runCommand('list', 'vault')).toMatchObject({ exitCode });
 });
 
+test('a wrong password with a stray space says so', async () => {
+  await seedVault();
+  writeFile('password', `${PASSWORD} \r\n`);
+  expect(await runCommand('list', 'vault')).toMatchObject({
+    exitCode: 3,
+    stderr: expect.stringContaining('starts or ends with a space'),
+  });
+});
+
 test('a short or missing password creates nothing', async () => {
   writeFile('password', 'too short\n');
   expect(await runCommand('create', 'vault', '--name', 'A')).toMatchObject({ exitCode: 2 });

@@ -59,6 +59,8 @@ async function unlockAndRun<Result>(
   const password = options.password ?? (await readPassword(options));
   const vault = await unlockVault(environment, { password }, { isReadOnly }).catch(
     (error: unknown) => {
+      if (isVaultError(error, 'wrongPassword') && password !== password.trim())
+        printError('The password starts or ends with a space, which counts as part of it.');
       if (
         options.access !== 'writeIfPossible' ||
         !isStorageError(error, 'readOnly', 'accessRevoked')
