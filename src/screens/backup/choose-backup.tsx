@@ -12,6 +12,7 @@ import type { FlowHost } from './flow-host';
 // Each function resolves to null if the user cancels. The caller closes the source.
 
 const TARGET_ICONS = { drive: 'hard-drive', file: 'archive' } as const;
+const TARGET_DESCRIPTIONS = { drive: 'Folder', file: 'Backup file' } as const;
 
 interface SourceOption extends Omit<SheetAction, 'onPress'> {
   readonly openSource: () => Promise<BackupSource | null>;
@@ -51,7 +52,11 @@ async function chooseInDirectory(
     ...(await listBackupFiles(sodium, storage)),
   ]
     .filter(({ kind }) => kinds.includes(kind))
-    .map((candidate) => ({ ...candidate, icon: TARGET_ICONS[candidate.kind] }));
+    .map((candidate) => ({
+      ...candidate,
+      icon: TARGET_ICONS[candidate.kind],
+      description: `${TARGET_DESCRIPTIONS[candidate.kind]} in ${location.label}`,
+    }));
   const [firstOption] = options;
   if (!firstOption) throw new UserFacingError('No backup was found in this folder.');
   return options.length === 1

@@ -1,0 +1,37 @@
+import { grantDirectory } from '../support/app';
+import { getButton } from '../support/controls';
+import { pickFiles } from '../support/files';
+import { expect, test } from '../support/test';
+import { unlockVault } from '../support/vault';
+import { getText, openAndBackUp, openSettingsRow, readBackupFile } from './backup-page';
+
+test('parts open from their directory, and removing that drive locks the backup', async ({
+  page,
+  device,
+}) => {
+  await openAndBackUp(page, device, 'A file');
+  const file = await readBackupFile(device);
+  const partBytes = Math.ceil(file.buffer.length * 0.6);
+  const parts = [0, 1].map((index) => ({
+    ...file,
+    name: `parts.tar.00${index + 1}`,
+    buffer: file.buffer.subarray(index * partBytes, (index + 1) * partBytes),
+  }));
+  for (const { name, buffer } of parts)
+    await device.writeFile('driveB', name, new Uint8Array(buffer));
+
+  await openSettingsRow(page, 'Switch vault');
+  await pickFiles(getButton(page, 'Open a backup file'), parts.slice(0, 1));
+  await getButton(page, 'Choose the folder with all parts').click();
+  await grantDirectory(page, { volume: 'USB drive B' });
+  await expect(getButton(page, 'parts.tar')).toContainText('Backup file in USB drive B');
+  await getButton(page, 'parts.tar').click();
+  await unlockVault(page);
+  await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
+
+  await device.updateDrive('driveB', { isPlugged: false });
+  await expect(getText(page, 'Drive removed. Plug it back in to continue.')).toBeVisible();
+  await device.updateDrive('driveB', { isPlugged: true });
+  await unlockVault(page);
+  await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
+});
