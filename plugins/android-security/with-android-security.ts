@@ -55,7 +55,9 @@ const withMainManifest: ConfigPlugin = (config) =>
       'android:dataExtractionRules': '@xml/data_extraction_rules',
       // Uninstalling offers to keep the app's data, which can hold the only copy of a vault.
       'android:hasFragileUserData': 'true',
-      'tools:replace': 'android:allowBackup',
+      // The interface is English. Mirroring would swap `left` and `right` in face and crop boxes.
+      'android:supportsRtl': 'false',
+      'tools:replace': 'android:allowBackup,android:supportsRtl',
     });
     for (const [tag, names] of Object.entries(REMOVED_ELEMENTS)) {
       setNamedElements(application, tag, names, { 'tools:node': 'remove' });

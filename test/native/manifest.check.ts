@@ -79,6 +79,12 @@ export const runCheck: NativeCheck = async ({ runTest }) => {
     assert.deepEqual(variantPermissions, [['debug', INTERNET]]);
   });
 
+  await runTest('layouts are not mirrored in a right-to-left locale', () => {
+    const application = findElements(mainManifest.root, /^application$/)[0]!;
+    assert.equal(application.getAttribute('android:supportsRtl'), 'false');
+    assert.match(application.getAttribute('tools:replace')!, /android:supportsRtl/);
+  });
+
   await runTest('backup and device transfer are off', () => {
     const application = findElements(mainManifest.root, /^application$/)[0]!;
     assert.equal(application.getAttribute('android:allowBackup'), 'false');

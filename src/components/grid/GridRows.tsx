@@ -1,10 +1,11 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from '../../hooks/use-store';
 import { GRID_GAP, type GridLayout, type GridRow } from '../../lib/catalog/grid-layout';
 import type { Item } from '../../lib/vault/entities';
 import { createStore } from '../../services/store';
 import type { Grouping } from './groupings';
+import { PlaceholderRow } from './PlaceholderRow';
 import { SectionHeader } from './SectionHeader';
 import { Tile } from './Tile';
 import type { GridScroll } from './use-grid-scroll';
@@ -31,6 +32,7 @@ export function GridRows(props: GridRowsProps): ReactElement {
   const { items, layout, grouping, scroll, selection, viewportHeight, hasOverscan } = props;
   const { rowHeight, metrics } = layout;
   const selectedIds = useStore(selection ?? EMPTY_SELECTION);
+  const isJumping = useStore(scroll.isJumping);
   // Rounded to whole rows, so that scrolling within a row renders nothing.
   const startOffset = useSyncExternalStore(scroll.offset.subscribe, () => {
     const offset = Math.max(0, Math.min(scroll.offset.getState(), layout.height - viewportHeight));
@@ -40,7 +42,7 @@ export function GridRows(props: GridRowsProps): ReactElement {
   const overscan = hasOverscan ? Math.min(viewportHeight, MAX_OVERSCAN_ROW_COUNT * rowHeight) : 0;
 
   // Tiles are siblings, so that one keeps its image when an edit or a pinch moves it to another row.
-  function renderRow(row: GridRow): ReactElement | ReactElement[] {
+  function renderRow(row: GridRow, rowIndex: number): ReactElement | ReactElement[] {
     const top = row.top - metrics.topInset;
     if (row.type === 'header') {
       return (
@@ -54,6 +56,9 @@ export function GridRows(props: GridRowsProps): ReactElement {
           onToggleItems={selection?.toggleItems}
         />
       );
+    }
+    if (isJumping) {
+      return <PlaceholderRow key={`row-${rowIndex}`} layout={layout} row={row} top={top} />;
     }
     const isVisible = row.top + row.height > startOffset && row.top < endOffset;
     return items
@@ -75,13 +80,7 @@ export function GridRows(props: GridRowsProps): ReactElement {
   }
 
   return (
-    // The gestures' geometry runs from left to right, also in a right-to-left locale.
-    <View
-      style={[
-        { height: layout.height - metrics.topInset },
-        I18nManager.isRTL && { direction: 'ltr' },
-      ]}
-    >
+    <View style={{ height: layout.height - metrics.topInset }}>
       {layout.getRows(startOffset - overscan, endOffset + overscan).flatMap(renderRow)}
     </View>
   );
