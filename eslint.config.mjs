@@ -82,6 +82,26 @@ export default defineConfig(
       'no-restricted-globals': [
         'error',
         ...['Buffer', 'crypto', 'document', 'localStorage', 'navigator', 'process', 'window'],
+        ...['Atomics', 'CompressionStream', 'DecompressionStream', 'DOMParser'],
+        ...['FinalizationRegistry', 'SharedArrayBuffer', 'WebAssembly', 'Worker'],
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted' },
+        { property: 'throwIfAborted' },
+        { object: 'Array', property: 'fromAsync' },
+        { object: 'Map', property: 'groupBy' },
+        { object: 'Object', property: 'groupBy' },
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no `v` flag.' },
+        {
+          selector:
+            'MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!="next"]',
+          message: 'Hermes has no iterator helpers.',
+        },
       ],
       'no-restricted-imports': ['error', { paths: [expoImageRestriction], patterns: ['node:*'] }],
     },
