@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useVaultNavigation } from '../hooks/use-vault-navigation';
 import { formatBytes } from '../lib/text/format';
+import { isolateName } from '../lib/text/format-name';
 import type { Item } from '../lib/vault/entities';
 import { getErrorMessage, UserFacingError } from '../services/error-message';
 import { EmptyState } from './EmptyState';
@@ -17,7 +18,7 @@ export function UnavailableItem({ item, error, onExport }: UnavailableItemProps)
   const navigation = useVaultNavigation();
   const text = {
     title: error === null ? 'This format cannot be shown' : getErrorMessage(error),
-    message: `${item.name}\n${formatBytes(item.sizeBytes)}`,
+    message: `${isolateName(item.name)}\n${formatBytes(item.sizeBytes)}`,
   };
   const isReadable = error === null || error instanceof UserFacingError;
   return isReadable ? (

@@ -1,3 +1,4 @@
+import { quoteName } from '../lib/text/format-name';
 import type { Folder } from '../lib/vault/entities';
 import { getFolderPath } from '../lib/vault/folder-path';
 import { createFolder } from '../services/catalog/folder-operations';
@@ -13,7 +14,7 @@ export function useFolderPrompt(): (parentId: string | null) => Promise<Folder |
     let folder: Folder | null = null;
     await promptText({
       title: 'New folder',
-      message: parentName && `Inside “${parentName}”`,
+      message: parentName && `Inside ${quoteName(parentName)}`,
       label: 'Folder name',
       submitLabel: 'Create',
       onSubmit: async (text) => {

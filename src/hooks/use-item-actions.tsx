@@ -3,6 +3,7 @@ import { CaptureDateForm } from '../components/items/CaptureDateForm';
 import { ActionList } from '../components/sheets/ActionList';
 import { RETENTION_DAYS } from '../lib/catalog/retention';
 import { formatCount } from '../lib/text/format';
+import { quoteName } from '../lib/text/format-name';
 import type { Item } from '../lib/vault/entities';
 import {
   renameItem,
@@ -128,7 +129,7 @@ export function useItemActions(): ItemActions {
       const { folder } = choice;
       return reportEdit(
         updateItems(vault, items, { folderId: folder?.id ?? null }),
-        `${formatItemCount(items)} moved${folder ? ` to “${folder.name}”` : ''}`,
+        `${formatItemCount(items)} moved${folder ? ` to ${quoteName(folder.name)}` : ''}`,
         () => revertField(vault, items, 'folderId'),
       );
     },

@@ -1,8 +1,9 @@
 import { useVaultIndex } from '../../hooks/use-vault-index';
+import { isolateName } from '../../lib/text/format-name';
 
 export function useDestinationText(folderId: string | null): string {
   const name = useVaultIndex(
     ({ folders, properties }) => folders.find(({ id }) => id === folderId)?.name ?? properties.name,
   );
-  return `Saves to ${name}`;
+  return `Saves to ${isolateName(name)}`;
 }

@@ -3,6 +3,7 @@ import { KIND_ICONS } from '../../components/items/item-kinds';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { formatDate, formatNumber } from '../../lib/text/format';
+import { formatFolderPath } from '../../lib/text/format-name';
 import type { Folder, Item } from '../../lib/vault/entities';
 import { getFolderPath } from '../../lib/vault/folder-path';
 
@@ -30,7 +31,7 @@ export function DamagedItemsSection({
           iconTone="danger"
           label={item.name}
           description={[
-            getFolderPath(folders, item.folderId).join(' / '),
+            formatFolderPath(getFolderPath(folders, item.folderId)),
             formatDate(item.timelineMs),
           ]
             .filter(Boolean)

@@ -1,8 +1,8 @@
 import { runAndClose } from '../../lib/byte-io';
 import { formatCount } from '../../lib/text/format';
+import { formatNames } from '../../lib/text/format-name';
 import type { Item } from '../../lib/vault/entities';
 import type { Vault } from '../../lib/vault/vault';
-import { formatItemNames } from '../../services/backup/backup-result';
 import {
   findPossiblyDeletedItems,
   openBackupForRepair,
@@ -27,7 +27,7 @@ async function chooseOmittedItems(
       { icon: 'minus-circle', label: 'Leave out', omittedItems: items },
       { icon: 'rotate-ccw', label: 'Bring back', omittedItems: [] },
     ],
-    `Deleted permanently since the backup, or lost from the drive: ${formatItemNames(items)}.`,
+    `Deleted permanently since the backup, or lost from the drive: ${formatNames(items)}.`,
   );
   return option && option.omittedItems;
 }

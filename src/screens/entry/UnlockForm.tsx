@@ -12,6 +12,7 @@ import { useSessionController } from '../../hooks/use-session-controller';
 import { useStore } from '../../hooks/use-store';
 import { useThemeColors } from '../../hooks/use-theme-colors';
 import { formatCount } from '../../lib/text/format';
+import { isolateName } from '../../lib/text/format-name';
 import { UserFacingError } from '../../services/error-message';
 import { FINGERPRINT_INVALIDATED_MESSAGE } from '../../services/session/fingerprint-unlock';
 import type { LockedStatus } from '../../services/session/session-controller';
@@ -70,7 +71,10 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
   return (
     <View className="gap-3">
       {status?.isReadOnly && (
-        <Notice icon="eye" message={`${source.label} is read-only. The vault opens view-only.`} />
+        <Notice
+          icon="eye"
+          message={`${isolateName(source.label)} is read-only. The vault opens view-only.`}
+        />
       )}
       {status?.fingerprint === 'invalidated' && (
         <Notice message={FINGERPRINT_INVALIDATED_MESSAGE} />

@@ -3,6 +3,7 @@ import { usePlatform } from '../../hooks/use-platform';
 import { useSessionController } from '../../hooks/use-session-controller';
 import { useSheets } from '../../hooks/use-sheets';
 import { useToast } from '../../hooks/use-toast';
+import { isolateName } from '../../lib/text/format-name';
 import { StorageError } from '../../ports/storage-error';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { UserFacingError } from '../../services/error-message';
@@ -37,7 +38,7 @@ export function useChooseLocation(): LocationChooser {
     } else if (status.state === 'ready') {
       const isConfirmed = await confirmAction({
         title: 'Vault found',
-        message: `${source.label} holds a vault.${warning}`,
+        message: `${isolateName(source.label)} holds a vault.${warning}`,
         confirmLabel: 'Open vault',
         icon: 'unlock',
       });
@@ -50,7 +51,7 @@ export function useChooseLocation(): LocationChooser {
       }
       const isConfirmed = await confirmAction({
         title: 'No vault found',
-        message: `${source.label} has no vault yet.${warning || ' Creating one leaves its other files as they are.'}`,
+        message: `${isolateName(source.label)} has no vault yet.${warning || ' Creating one leaves its other files as they are.'}`,
         confirmLabel: 'Create a vault',
         icon: 'plus',
       });

@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/use-session';
 import { useSheets } from '../../hooks/use-sheets';
 import { useToast } from '../../hooks/use-toast';
 import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { quoteName } from '../../lib/text/format-name';
 import type { Folder } from '../../lib/vault/entities';
 import { getFolderPath } from '../../lib/vault/folder-path';
 import { deleteFolder, moveFolder, renameFolder } from '../../services/catalog/folder-operations';
@@ -34,7 +35,7 @@ export function useFolderMenu(): (folder: Folder) => void {
   }
 
   async function promptMove({ id, name }: Folder): Promise<void> {
-    const choice = await pickFolder(`Move “${name}”`, {
+    const choice = await pickFolder(`Move ${quoteName(name)}`, {
       rootLabel: 'Top level',
       excludedFolderId: id,
     });
@@ -50,9 +51,9 @@ export function useFolderMenu(): (folder: Folder) => void {
       !getCatalog(session).getFolderCounts().get(id) &&
       !folders.some((folder) => folder.parentId === id);
     const parentName = getFolderPath(folders, parentId).pop();
-    const destination = parentName === undefined ? 'the top level' : `“${parentName}”`;
+    const destination = parentName === undefined ? 'the top level' : quoteName(parentName);
     const isConfirmed = await confirmAction({
-      title: `Delete “${name}”?`,
+      title: `Delete ${quoteName(name)}?`,
       message: isEmpty
         ? 'This folder is empty.'
         : `This folder is not empty. Its contents will move to ${destination}.`,

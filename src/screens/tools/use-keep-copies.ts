@@ -3,6 +3,7 @@ import { useSession } from '../../hooks/use-session';
 import { useToast } from '../../hooks/use-toast';
 import type { KeepChoice } from '../../lib/catalog/duplicates/inheritance';
 import { formatCount } from '../../lib/text/format';
+import { quoteName } from '../../lib/text/format-name';
 import { keepCopies, type KeepResult } from '../../services/duplicates/keep-copies';
 import { UserFacingError } from '../../services/error-message';
 
@@ -20,7 +21,8 @@ export function useKeepCopies(): KeepCopies {
   function reportResult({ removedCount, damagedItems, undoChanges }: KeepResult): void {
     const sentences = [
       removedCount > 0 && `${formatCount(removedCount, 'item')} moved to Recently deleted`,
-      damagedItems.length === 1 && `“${damagedItems[0]!.name}” is damaged: keep another copy`,
+      damagedItems.length === 1 &&
+        `${quoteName(damagedItems[0]!.name)} is damaged: keep another copy`,
       damagedItems.length > 1 &&
         `${formatCount(damagedItems.length, 'item')} are damaged: keep other copies`,
     ];

@@ -6,6 +6,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../components/tone';
 import { formatBytes } from '../../lib/text/format';
+import { formatFolderPath } from '../../lib/text/format-name';
 import {
   hasSizeMismatch,
   type ImportEntry,
@@ -67,7 +68,9 @@ export function ImportRow({ job, entryIndex, isRunning }: ImportRowProps): React
             {source.name}
           </Text>
           <Text variant="footnote" tone={entry.status === 'failed' ? 'danger' : 'secondary'}>
-            {[folderPath.at(-1), describeEntry(entry, isRunning)].filter(Boolean).join(' · ')}
+            {[formatFolderPath(folderPath.slice(-1)), describeEntry(entry, isRunning)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
         {storedBytes !== null && (

@@ -13,21 +13,13 @@ import { useToast } from '../../hooks/use-toast';
 import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
 import { useWaitingFiles } from '../../hooks/use-waiting-files';
-import { formatCount, formatNumber } from '../../lib/text/format';
+import { formatCount } from '../../lib/text/format';
+import { formatNames } from '../../lib/text/format-name';
 import type { Folder } from '../../lib/vault/entities';
 import type { SourceFile } from '../../ports/source-files';
 import { startImport } from '../../services/import/start-import';
 
 const MAX_NAMED_FILE_COUNT = 2;
-
-function formatFileNames(files: readonly SourceFile[]): string {
-  const names = files
-    .slice(0, MAX_NAMED_FILE_COUNT)
-    .map(({ name }) => name)
-    .join(', ');
-  const otherCount = files.length - MAX_NAMED_FILE_COUNT;
-  return otherCount > 0 ? `${names} and ${formatNumber(otherCount)} more` : names;
-}
 
 export function ShareReceiverScreen({
   navigation,
@@ -55,7 +47,10 @@ export function ShareReceiverScreen({
   }
 
   return (
-    <Screen title={`Import ${formatCount(files.length, 'file')}`} subtitle={formatFileNames(files)}>
+    <Screen
+      title={`Import ${formatCount(files.length, 'file')}`}
+      subtitle={formatNames(files, MAX_NAMED_FILE_COUNT)}
+    >
       {isWritable ? (
         <View className="flex-1" style={{ paddingBottom }}>
           <Text

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useItem } from '../../hooks/use-item';
 import { useVaultIndex } from '../../hooks/use-vault-index';
 import { formatBytes, formatDateTime, formatDuration } from '../../lib/text/format';
+import { formatFolderPath } from '../../lib/text/format-name';
 import type { Derivation, Item } from '../../lib/vault/entities';
 import { getFolderPath } from '../../lib/vault/folder-path';
 
@@ -54,7 +55,10 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
     <View className="px-6 pt-2">
       <InfoRow label="Taken" value={capturedAt && formatDateTime(item.timelineMs)} />
       <InfoRow label="Added" value={formatDateTime(Date.parse(item.addedAt))} />
-      <InfoRow label="Folder" value={getFolderPath(folders, item.folderId).join(' / ') || null} />
+      <InfoRow
+        label="Folder"
+        value={formatFolderPath(getFolderPath(folders, item.folderId)) || null}
+      />
       <InfoRow isMono label="Format" value={item.mime} />
       <InfoRow isMono label="Size" value={formatBytes(item.sizeBytes)} />
       <InfoRow isMono label="Dimensions" value={width && height ? `${width} × ${height}` : null} />

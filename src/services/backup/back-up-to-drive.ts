@@ -1,3 +1,4 @@
+import { formatNames } from '../../lib/text/format-name';
 import { estimateRequiredBytes, planCopy, type CopyPlan } from '../../lib/vault/backup/copy-plan';
 import { openDestination, type Destination } from '../../lib/vault/backup/destination';
 import {
@@ -19,7 +20,7 @@ import type { VaultStorage } from '../../ports/vault-storage';
 import { checkFreeSpace } from '../free-space';
 import type { OperationContext } from '../session/vault-session';
 import { createBackupRecord, finishRecord, saveRecord } from './backup-history';
-import { formatItemNames, getVerifyError, type BackupResult } from './backup-result';
+import { getVerifyError, type BackupResult } from './backup-result';
 import { copyMissingFiles } from './copy-missing-files';
 import { createRefusalError } from './drive-destination';
 import { replaceDamagedItems, replaceDamagedPacks } from './replace-damaged-items';
@@ -70,7 +71,7 @@ async function copyDamageAgain(
   );
   const notes = describeFailureCauses(damagedItems.length, unavailableCount);
   if (replacedItems.length > 0)
-    notes.push(`Damaged in the backup, and copied again: ${formatItemNames(replacedItems)}.`);
+    notes.push(`Damaged in the backup, and copied again: ${formatNames(replacedItems)}.`);
   return { ...verification, damagedItems, notes: [...notes, ...verification.notes] };
 }
 

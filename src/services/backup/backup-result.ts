@@ -39,12 +39,3 @@ export function describeResult(result: BackupResult): { title: string; summary: 
     summary: verifyError,
   };
 }
-
-const MAX_LISTED_NAME_COUNT = 10;
-
-/** "a.jpg, b.jpg and 3 more" */
-export function formatItemNames(items: readonly Item[]): string {
-  const names = items.slice(0, MAX_LISTED_NAME_COUNT).map((item) => item.name);
-  const omittedCount = items.length - names.length;
-  return names.join(', ') + (omittedCount > 0 ? ` and ${formatNumber(omittedCount)} more` : '');
-}

@@ -1,4 +1,5 @@
 import { formatCount } from '../../lib/text/format';
+import { formatNames } from '../../lib/text/format-name';
 import { listBlobDirectories } from '../../lib/vault/backup/stored-files';
 import type { Item, VaultIndex } from '../../lib/vault/entities';
 import { applyChanges } from '../../lib/vault/index/apply-changes';
@@ -13,7 +14,6 @@ import type { PreviewDependencies } from '../preview/regenerate-previews';
 import type { OperationContext } from '../session/vault-session';
 import { createRetentionRestart } from './adopt-backup';
 import { findOwnRecord } from './backup-history';
-import { formatItemNames } from './backup-result';
 import { createPhaseContext } from './operation-phase';
 import { replaceDamagedItems } from './replace-damaged-items';
 import { openBackup } from './verify-backup';
@@ -101,7 +101,7 @@ export async function repairFromBackup(
     );
     if (omittedItems.length > 0) {
       sentences.push(
-        `Left out, and kept in the backup: ${formatItemNames(omittedItems)}. Your next backup needs a new folder.`,
+        `Left out, and kept in the backup: ${formatNames(omittedItems)}. Your next backup needs a new folder.`,
       );
     }
   }
@@ -113,7 +113,7 @@ export async function repairFromBackup(
     context,
   );
   if (replacedItems.length > 0)
-    sentences.push(`Replaced from the backup: ${formatItemNames(replacedItems)}.`);
+    sentences.push(`Replaced from the backup: ${formatNames(replacedItems)}.`);
   if (unavailableCount > 0)
     sentences.push(`This backup has no intact copy of ${formatCount(unavailableCount, 'item')}.`);
   const repair = await repairVault(dependencies, { ...report, damagedItems }, context);

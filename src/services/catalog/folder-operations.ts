@@ -1,4 +1,5 @@
 import { getSubtreeIds } from '../../lib/catalog/folder-tree';
+import { quoteName } from '../../lib/text/format-name';
 import { formatUtcDateTime } from '../../lib/vault/date-time';
 import { MAX_FOLDER_NAME_LENGTH, type Folder } from '../../lib/vault/entities';
 import { getNameKey, normalizeName } from '../../lib/vault/names';
@@ -26,8 +27,10 @@ function saveFolder(vault: Vault, getValue: (folders: readonly Folder[]) => Fold
         id !== folder.id && parentId === folder.parentId && getNameKey(name) === nameKey,
     );
     if (duplicate) {
-      const location = parent ? ` in “${parent.name}”` : '';
-      throw new UserFacingError(`A folder named “${duplicate.name}” already exists${location}.`);
+      const location = parent ? ` in ${quoteName(parent.name)}` : '';
+      throw new UserFacingError(
+        `A folder named ${quoteName(duplicate.name)} already exists${location}.`,
+      );
     }
     return [{ type: 'putFolders', folders: [folder] }];
   });

@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useVaultIndex } from '../../../hooks/use-vault-index';
 import { formatBytes, formatDate } from '../../../lib/text/format';
+import { formatFolderPath } from '../../../lib/text/format-name';
 import type { Item } from '../../../lib/vault/entities';
 import { getFolderPath } from '../../../lib/vault/folder-path';
 import { DERIVATION_LABELS, formatResolution } from '../item-facts';
@@ -23,7 +24,10 @@ interface CopyRowProps {
 
 export function CopyRow({ item, isKept, isBest, onOpen, onSelect }: CopyRowProps): ReactElement {
   const folders = useVaultIndex((index) => index.folders);
-  const origin = [formatDate(item.timelineMs), getFolderPath(folders, item.folderId).at(-1)];
+  const origin = [
+    formatDate(item.timelineMs),
+    formatFolderPath(getFolderPath(folders, item.folderId).slice(-1)),
+  ];
   const sizes = [formatResolution(item), formatBytes(item.sizeBytes)];
   const derivationLabel = item.derivation && DERIVATION_LABELS[item.derivation];
   const bestLabel = isBest ? 'Best quality' : null;

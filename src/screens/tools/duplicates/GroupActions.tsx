@@ -6,6 +6,7 @@ import { useVaultNavigation } from '../../../hooks/use-vault-navigation';
 import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { KeepChoice } from '../../../lib/catalog/duplicates/inheritance';
 import { formatNumber } from '../../../lib/text/format';
+import { quoteName } from '../../../lib/text/format-name';
 
 interface GroupActionsProps {
   readonly group: DuplicateGroup;
@@ -19,7 +20,7 @@ function describeChoice({ group, choice }: GroupActionsProps): string {
   if (!choice) return 'Select the photo to keep.';
   const removedCount = choice.removedItems.length;
   if (removedCount < group.items.length - 1) {
-    const names = choice.removedItems.map(({ name }) => `“${name}”`).join(', ');
+    const names = choice.removedItems.map(({ name }) => quoteName(name)).join(', ');
     return `Only photos similar to this one move to Recently deleted: ${names}.`;
   }
   return removedCount === 1

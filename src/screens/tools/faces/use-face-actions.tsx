@@ -6,6 +6,7 @@ import { useToast } from '../../../hooks/use-toast';
 import { useVaultNavigation } from '../../../hooks/use-vault-navigation';
 import { useViewOnlyMessage } from '../../../hooks/use-view-only-message';
 import { formatCount } from '../../../lib/text/format';
+import { isolateName } from '../../../lib/text/format-name';
 import type { FaceTag } from '../../../lib/vault/entities';
 import { clearFaceNames, removeFaces, restoreFaces } from '../../../services/faces/face-operations';
 import { NameForm } from './NameForm';
@@ -97,7 +98,8 @@ export function useFaceActions(): FaceActions {
 
   function promptName(faces: readonly FaceTag[]): void {
     void showNameForm('Who is this?', faces, []).then((name) => {
-      if (name !== null) offerUndo(`${formatCount(faces.length, 'face')} named ${name}`, faces);
+      if (name !== null)
+        offerUndo(`${formatCount(faces.length, 'face')} named ${isolateName(name)}`, faces);
     });
   }
 

@@ -5,6 +5,7 @@ import { useSession } from '../../../hooks/use-session';
 import { useSheets } from '../../../hooks/use-sheets';
 import { useToast } from '../../../hooks/use-toast';
 import { useViewOnlyMessage } from '../../../hooks/use-view-only-message';
+import { quoteName } from '../../../lib/text/format-name';
 import type { Person } from '../../../lib/vault/entities';
 import { deletePerson, renamePerson } from '../../../services/faces/face-operations';
 import { PersonRow } from './PersonRow';
@@ -49,25 +50,25 @@ export function usePersonMenu(
 
   async function promptMerge(person: Person): Promise<void> {
     const target = await showSheet<Person>(
-      { title: `Merge ${person.name} into`, heightFraction: 0.6 },
+      { title: `Merge ${quoteName(person.name)} into`, heightFraction: 0.6 },
       (closeSheet) => <MergeTargets sourceId={person.id} onSelect={closeSheet} />,
     );
     if (!target) return;
     const isConfirmed = await confirmAction({
       title: 'Merge these people?',
-      message: `Every face named ${person.name} will be named ${target.name}.`,
+      message: `Every face named ${quoteName(person.name)} will be named ${quoteName(target.name)}.`,
       confirmLabel: 'Merge',
       icon: 'git-merge',
     });
     if (!isConfirmed) return;
     await deletePerson(vault, person.id, target.id);
-    showToast(`Merged into ${target.name}`);
+    showToast(`Merged into ${quoteName(target.name)}`);
     onRemoved?.(target);
   }
 
   async function promptDelete(person: Person): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: `Delete ${person.name}?`,
+      title: `Delete ${quoteName(person.name)}?`,
       message: 'The name is removed from every face. No photo is deleted.',
       confirmLabel: 'Delete person',
       isDestructive: true,
