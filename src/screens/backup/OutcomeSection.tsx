@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import type { BackupOutcome } from '../../services/backup/backup-operation';
 import { describeResult, getVerifyError } from '../../services/backup/backup-result';
 import { DamagedItemsSection } from '../check/DamagedItemsSection';
+import { ResultSection } from '../check/ResultSection';
 
 export function OutcomeSection({ outcome }: { readonly outcome: BackupOutcome }): ReactElement {
   if ('errorMessage' in outcome) return <Notice variant="danger" message={outcome.errorMessage} />;
@@ -14,19 +12,12 @@ export function OutcomeSection({ outcome }: { readonly outcome: BackupOutcome })
   const hasPassed = getVerifyError(result) === null;
   return (
     <>
-      <Section title="Result">
-        <Row
-          icon={hasPassed ? 'check-circle' : 'alert-triangle'}
-          iconTone={hasPassed ? 'success' : 'danger'}
-          label={title}
-          description={summary}
-        />
-        {result.notes.map((note) => (
-          <Text key={note} variant="secondary" className="px-4.5 py-3.5">
-            {note}
-          </Text>
-        ))}
-      </Section>
+      <ResultSection
+        hasPassed={hasPassed}
+        label={title}
+        description={summary}
+        notes={result.notes}
+      />
       {result.damagedItems.length > 0 && (
         <DamagedItemsSection
           items={result.damagedItems}

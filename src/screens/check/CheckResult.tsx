@@ -1,7 +1,4 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import { useSession } from '../../hooks/use-session';
 import { formatCount } from '../../lib/text/format';
 import type { CheckReport } from '../../services/check/check-vault';
@@ -11,6 +8,7 @@ import {
   hasDamage,
 } from '../../services/check/describe-reports';
 import { DamagedItemsSection } from './DamagedItemsSection';
+import { ResultSection } from './ResultSection';
 
 export const CHECK_MODE_LABELS = { quick: 'Quick check', full: 'Full check' } as const;
 
@@ -21,23 +19,15 @@ interface CheckResultProps {
 
 export function CheckResult({ report, repairSentences }: CheckResultProps): ReactElement {
   const { vault } = useSession();
-  const isDamaged = hasDamage(report);
   const scope = `${CHECK_MODE_LABELS[report.mode]} of ${formatCount(report.itemCount, 'item')}`;
   return (
     <>
-      <Section title="Result">
-        <Row
-          icon={isDamaged ? 'alert-triangle' : 'check-circle'}
-          iconTone={isDamaged ? 'danger' : 'success'}
-          label={describeOutcome(report)}
-          description={report.isIndexLost ? undefined : scope}
-        />
-        {[...repairSentences, ...describeFindings(report)].map((sentence) => (
-          <Text key={sentence} variant="secondary" className="px-4.5 py-3.5">
-            {sentence}
-          </Text>
-        ))}
-      </Section>
+      <ResultSection
+        hasPassed={!hasDamage(report)}
+        label={describeOutcome(report)}
+        description={report.isIndexLost ? undefined : scope}
+        notes={[...repairSentences, ...describeFindings(report)]}
+      />
       {report.damagedItems.length > 0 && (
         <DamagedItemsSection
           items={report.damagedItems}
