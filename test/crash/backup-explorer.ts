@@ -5,7 +5,8 @@ import { isStorageError } from '../../src/ports/storage-error';
 import { adoptBackup } from '../../src/services/backup/adopt-backup';
 import { findDamagedItems } from '../../src/services/check/check-vault';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
-import { createContext, createPopulatedVault } from '../support/backup-helpers';
+import { createOperationContext } from '../support/operation-context';
+import { createPopulatedVault } from '../support/populate-vault';
 import { createSeededChooser } from '../support/seeded-random';
 import { openWithEitherPassword, type BackupScenario } from './backup-scenarios';
 import { hashDrive } from './explore-scenario';
@@ -16,7 +17,7 @@ const READ_INTERVAL = 6;
 
 async function readState(vault: Vault | null) {
   const { items = [], folders, persons, faces } = vault?.getIndex() ?? {};
-  const damagedItems = vault ? await findDamagedItems(vault, items, createContext()) : [];
+  const damagedItems = vault ? await findDamagedItems(vault, items, createOperationContext()) : [];
   return {
     records: vault && { items, folders, persons, faces },
     damagedIds: damagedItems.map(({ id }) => id),

@@ -10,13 +10,13 @@ import { findDamagedItems } from '../../src/services/check/check-vault';
 import type { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import {
   corruptFile,
-  createContext,
   getItemPath,
   openSmallVault,
   runDriveBackup,
   runFileBackup,
 } from '../support/backup-helpers';
 import { addTestItems, TEST_KDF_LIMITS, testSodium } from '../support/create-test-vault';
+import { createOperationContext } from '../support/operation-context';
 import { createNumberedItem, createTestId } from '../support/populate-vault';
 import { NEW_PASSWORD } from './vault-scenarios';
 
@@ -43,9 +43,9 @@ export function openWithEitherPassword(storage: FakeVaultStorage, isReadOnly = t
 
 const assertPassed = (result: BackupResult) => assert.equal(getVerifyError(result), null);
 const backUp = (source: Vault, destination: FakeVaultStorage) =>
-  backUpToDrive(source, destination, null, createContext()).then(assertPassed);
-const restore = (source: Vault, destination: FakeVaultStorage) =>
-  restoreVault(source, destination, createContext()).then(assertPassed);
+  backUpToDrive(source, destination, null, createOperationContext()).then(assertPassed);
+const runRestore = (source: Vault, destination: FakeVaultStorage) =>
+  restoreVault(source, destination, createOperationContext()).then(assertPassed);
 const corruptItem = (source: Vault, destination: FakeVaultStorage) =>
   corruptFile(destination, getItemPath(source, source.getItem(createTestId(2))!));
 
@@ -81,19 +81,19 @@ export const BACKUP_SCENARIOS: BackupScenario[] = [
       return null;
     },
   },
-  { name: 'backup restore', runOperation: restore, isSingleUse: true },
+  { name: 'backup restore', runOperation: runRestore, isSingleUse: true },
   {
     name: 'backup repair',
     async prepareDrives(source, destination) {
-      await restore(source, destination);
+      await runRestore(source, destination);
       corruptItem(source, destination);
     },
     async runOperation(source, destination) {
       const vault = await openSmallVault(destination, { isReadOnly: false });
       await vault.waitUntilLoaded();
-      const items = await findDamagedItems(vault, vault.getIndex().items, createContext());
+      const items = await findDamagedItems(vault, vault.getIndex().items, createOperationContext());
       assert.deepEqual(
-        (await replaceDamagedItems(source, vault, items, createContext())).damagedItems,
+        (await replaceDamagedItems(source, vault, items, createOperationContext())).damagedItems,
         [],
       );
     },

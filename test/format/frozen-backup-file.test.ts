@@ -6,8 +6,9 @@ import { unlockVault } from '../../src/lib/vault/unlock-vault';
 import { restoreVault } from '../../src/services/backup/restore-vault';
 import { assertVaultIsWhole } from '../crash/verify-recovery';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
-import { createContext, openOnlyFile } from '../support/backup-helpers';
+import { openOnlyFile } from '../support/backup-helpers';
 import { testSodium } from '../support/create-test-vault';
+import { createOperationContext } from '../support/operation-context';
 
 // The fixture stands for users' backups. If a test here fails, fix the code, never the fixture.
 
@@ -24,7 +25,7 @@ test('the frozen version 1 backup file opens in place and restores whole', async
   expect(backup.getViewOnlyReason()).toBe('backup');
 
   const storage = new FakeVaultStorage();
-  await restoreVault(backup, storage, createContext());
+  await restoreVault(backup, storage, createOperationContext());
   const vault = await unlockVault({ storage, sodium: testSodium }, CREDENTIAL);
   await vault.waitUntilIdle();
   await assertVaultIsWhole(vault, storage);

@@ -7,25 +7,9 @@ import type { Vault } from '../../src/lib/vault/vault';
 import type { VaultStorage } from '../../src/ports/vault-storage';
 import { backUpToDrive } from '../../src/services/backup/back-up-to-drive';
 import { FileBackup } from '../../src/services/backup/back-up-to-file';
-import type { OperationProgress } from '../../src/services/session/vault-session';
 import type { FakeVaultStorage } from '../fakes/fake-vault-storage';
-import { createTestVault, SMALL_LIMITS, TEST_PASSWORD, testSodium } from './create-test-vault';
-import { populateVault } from './populate-vault';
-
-/** Aborts as soon as `shouldAbort` returns true for a progress report. */
-export function createContext(shouldAbort: (progress: OperationProgress) => unknown = () => false) {
-  const controller = new AbortController();
-  const reportProgress = (progress: OperationProgress) =>
-    void (shouldAbort(progress) === true && controller.abort());
-  return { signal: controller.signal, reportProgress };
-}
-
-export async function createPopulatedVault() {
-  const testVault = await createTestVault({ limits: SMALL_LIMITS });
-  await populateVault(testVault.vault);
-  await testVault.vault.waitUntilIdle();
-  return testVault;
-}
+import { SMALL_LIMITS, TEST_PASSWORD, testSodium } from './create-test-vault';
+import { createOperationContext } from './operation-context';
 
 export async function openSmallVault(
   storage: VaultStorage,
@@ -40,11 +24,19 @@ export async function openSmallVault(
   return vault;
 }
 
-export function runDriveBackup(vault: Vault, storage: VaultStorage, context = createContext()) {
+export function runDriveBackup(
+  vault: Vault,
+  storage: VaultStorage,
+  context = createOperationContext(),
+) {
   return backUpToDrive(vault, storage, TEST_PASSWORD, context);
 }
 
-export function runFileBackup(vault: Vault, directory: VaultStorage, context = createContext()) {
+export function runFileBackup(
+  vault: Vault,
+  directory: VaultStorage,
+  context = createOperationContext(),
+) {
   return runAndClose(new FileBackup(directory), (backup) =>
     backup.runBackup(vault, TEST_PASSWORD, context),
   );

@@ -7,10 +7,7 @@ import { runImport } from '../../src/services/import/run-import';
 import type { OperationContext } from '../../src/services/session/vault-session';
 import { FakeSources } from '../fakes/fake-sources';
 import { createTestVault, testSodium } from './create-test-vault';
-
-export function createTestContext(overrides: Partial<OperationContext> = {}): OperationContext {
-  return { signal: new AbortController().signal, reportProgress: () => {}, ...overrides };
-}
+import { createOperationContext } from './operation-context';
 
 export function createImportJob(request: Partial<ImportRequest>): ImportJob {
   const job = new ImportJob();
@@ -50,7 +47,7 @@ export async function createImportFixture(options?: Parameters<typeof createTest
     context?: Partial<OperationContext>,
   ) {
     const job = createImportJob(request);
-    await runImport(dependencies, job, createTestContext(context));
+    await runImport(dependencies, job, { ...createOperationContext(), ...context });
     return job;
   }
 

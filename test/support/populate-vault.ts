@@ -1,6 +1,12 @@
 import type { IndexEdit } from '../../src/lib/vault/index/index-change';
 import type { Vault } from '../../src/lib/vault/vault';
-import { addTestItems, createTestBytes, type TestItem } from './create-test-vault';
+import {
+  addTestItems,
+  createTestBytes,
+  createTestVault,
+  SMALL_LIMITS,
+  type TestItem,
+} from './create-test-vault';
 
 export const createTestId = (number: number) =>
   `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
@@ -67,4 +73,11 @@ export async function populateVault(vault: Vault) {
       ],
     },
   );
+}
+
+export async function createPopulatedVault() {
+  const testVault = await createTestVault({ limits: SMALL_LIMITS });
+  await populateVault(testVault.vault);
+  await testVault.vault.waitUntilIdle();
+  return testVault;
 }

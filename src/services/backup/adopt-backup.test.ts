@@ -1,12 +1,12 @@
 import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
-import {
-  createContext,
-  createPopulatedVault,
-  openSmallVault,
-  runDriveBackup,
-} from '../../../test/support/backup-helpers';
+import { openSmallVault, runDriveBackup } from '../../../test/support/backup-helpers';
 import { addTestItems } from '../../../test/support/create-test-vault';
-import { createNumberedItem, createTestId } from '../../../test/support/populate-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
+import {
+  createNumberedItem,
+  createPopulatedVault,
+  createTestId,
+} from '../../../test/support/populate-vault';
 import { adoptBackup } from './adopt-backup';
 import { findLatestVerifiedRecord } from './backup-history';
 
@@ -19,7 +19,7 @@ test('an adopted backup is writable, no longer counts as a backup, and revives n
     runDriveBackup(
       vault,
       drive,
-      createContext(({ title }) => title === 'Verifying backup'),
+      createOperationContext(({ title }) => title === 'Verifying backup'),
     ),
   ).rejects.toThrow('aborted');
   const backup = await openSmallVault(drive, { isReadOnly: false });

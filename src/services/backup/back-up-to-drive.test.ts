@@ -3,8 +3,6 @@ import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
 import {
   copyFiles,
   corruptFile,
-  createContext,
-  createPopulatedVault,
   getItemPath,
   openSmallVault,
   readContents,
@@ -16,9 +14,11 @@ import {
   TEST_KDF_LIMITS,
   testSodium,
 } from '../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
 import {
   commitEdit,
   createNumberedItem,
+  createPopulatedVault,
   createTestId,
   FACE_ID,
   FOLDER_ID,
@@ -62,7 +62,7 @@ test('a later backup creates only the new files, and verification writes nothing
   const createdPaths: string[] = [];
   drive.onCall = ({ name, path }) =>
     void (name === 'writeTempFile' && createdPaths.push(path.replace('.tmp', '.bin')));
-  const context = createContext(
+  const context = createOperationContext(
     ({ title }) => void (drive.isReadOnly ||= title === 'Verifying backup'),
   );
   expect(getVerifyError(await runDriveBackup(vault, drive, context))).toBeNull();
@@ -220,7 +220,7 @@ describe('damage', () => {
   test('a drive that discards writes never passes', async () => {
     const { vault, drive } = await createBackedUpVault();
     await addTestItems(vault, [createNumberedItem(4)]);
-    const context = createContext(() => void (drive.discardAfterBytes = 0));
+    const context = createOperationContext(() => void (drive.discardAfterBytes = 0));
     const result = await runDriveBackup(vault, drive, context).then(
       getVerifyError,
       (error) => error.code,
@@ -241,7 +241,7 @@ test('an interrupted first backup is no vault, and continues without copying aga
     runDriveBackup(
       vault,
       drive,
-      createContext(({ completedCount }) => completedCount === 4),
+      createOperationContext(({ completedCount }) => completedCount === 4),
     ),
   ).rejects.toThrow('aborted');
   expect(await inspectVault({ storage: drive, sodium: testSodium })).toEqual({ state: 'absent' });
@@ -252,7 +252,9 @@ test('an interrupted first backup is no vault, and continues without copying aga
     name === 'writeTempFile' && copiedPaths.includes(path.replace('.tmp', '.bin'))
       ? { code: 'ioError' }
       : undefined;
-  expect(getVerifyError(await backUpToDrive(vault, drive, null, createContext()))).toBeNull();
+  expect(
+    getVerifyError(await backUpToDrive(vault, drive, null, createOperationContext())),
+  ).toBeNull();
   expect(await readContents(await openSmallVault(drive))).toEqual(await readContents(vault));
 });
 
@@ -262,7 +264,9 @@ test('a backup keeps the old password until the next one, and never erases itsel
   await vault.setEraseThreshold(5);
   await vault.changePassword(password, TEST_KDF_LIMITS);
   await openSmallVault(drive);
-  expect(getVerifyError(await backUpToDrive(vault, drive, password, createContext()))).toBeNull();
+  expect(
+    getVerifyError(await backUpToDrive(vault, drive, password, createOperationContext())),
+  ).toBeNull();
   await expect(openSmallVault(drive)).rejects.toMatchObject({ code: 'wrongPassword' });
   expect((await openSmallVault(drive, { password })).getEraseThreshold()).toBeNull();
 });

@@ -3,8 +3,6 @@ import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
 import {
   copyFiles,
   corruptFile,
-  createContext,
-  createPopulatedVault,
   getItemPath,
   openOnlyFile,
   openSmallVault,
@@ -12,7 +10,8 @@ import {
   runFileBackup,
 } from '../../../test/support/backup-helpers';
 import { TEST_PASSWORD } from '../../../test/support/create-test-vault';
-import { createTestId } from '../../../test/support/populate-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
+import { createPopulatedVault, createTestId } from '../../../test/support/populate-vault';
 import { concatBytes } from '../../lib/vault/bytes';
 import { FileBackup } from './back-up-to-file';
 import { getVerifyError } from './backup-result';
@@ -66,7 +65,11 @@ test('an existing file is never overwritten', async () => {
   const [[name, bytes]] = copyFiles(directory);
   await runFileBackup(vault, directory);
   await expect(
-    new FileBackup(directory, name.toUpperCase()).runBackup(vault, TEST_PASSWORD, createContext()),
+    new FileBackup(directory, name.toUpperCase()).runBackup(
+      vault,
+      TEST_PASSWORD,
+      createOperationContext(),
+    ),
   ).rejects.toThrow('already exists');
   expect(listNames(directory)).toHaveLength(2);
   expect(directory.getFiles().get(name)).toEqual(bytes);
@@ -83,7 +86,7 @@ test('a backup that is interrupted at every report continues without writing a b
       .runBackup(
         vault,
         null,
-        createContext(() => directory.writtenBytes > writtenBytes),
+        createOperationContext(() => directory.writtenBytes > writtenBytes),
       )
       .catch((error) => {
         expect(error.name).toBe('AbortError');
@@ -103,11 +106,11 @@ test('an interrupted backup starts again if a file that it needs was deleted', a
     backup.runBackup(
       vault,
       null,
-      createContext(({ completedCount }) => completedCount === 2),
+      createOperationContext(({ completedCount }) => completedCount === 2),
     ),
   ).rejects.toThrow('aborted');
   await vault.deleteItemsPermanently([createTestId(1)]);
-  expect(await backup.runBackup(vault, null, createContext())).toMatchObject({
+  expect(await backup.runBackup(vault, null, createOperationContext())).toMatchObject({
     itemCount: 2,
     damagedItems: [],
   });
@@ -121,7 +124,7 @@ test('cancelling leaves no file, and an abandoned one is deleted unless it is co
     runFileBackup(
       vault,
       directory,
-      createContext(({ completedCount }) => completedCount === 4),
+      createOperationContext(({ completedCount }) => completedCount === 4),
     ),
   ).rejects.toThrow('aborted');
   expect(listNames(directory)).toEqual([]);
@@ -180,7 +183,11 @@ test('verifying a past backup names its damage and updates its record, and write
   entries.find(({ header }) => header.name.includes(createTestId(1)))!.data![50] ^= 1;
   directory.setFile(listNames(directory)[0], await packTar(entries));
   directory.isReadOnly = true;
-  const result = await verifyPastBackup(vault, await openFileVault(directory), createContext());
+  const result = await verifyPastBackup(
+    vault,
+    await openFileVault(directory),
+    createOperationContext(),
+  );
   expect(result.damagedItems).toMatchObject([{ id: createTestId(1) }]);
   expect(vault.getIndex().backups.at(-1)).toMatchObject({
     verified: false,

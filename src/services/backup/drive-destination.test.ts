@@ -1,13 +1,8 @@
 import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
-import {
-  copyFiles,
-  createContext,
-  createPopulatedVault,
-  openSmallVault,
-  runDriveBackup,
-} from '../../../test/support/backup-helpers';
+import { copyFiles, openSmallVault, runDriveBackup } from '../../../test/support/backup-helpers';
 import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
-import { createNumberedItem } from '../../../test/support/populate-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
+import { createNumberedItem, createPopulatedVault } from '../../../test/support/populate-vault';
 import { createScopedStorage } from '../../lib/scoped-storage';
 import { repairStructure } from '../../lib/vault/recovery/repair-structure';
 import type { Vault } from '../../lib/vault/vault';
@@ -24,7 +19,7 @@ async function expectRefusal(vault: Vault, drive: FakeVaultStorage, message: str
 
 async function restoreCopy(source: Vault) {
   const storage = new FakeVaultStorage();
-  await restoreVault(source, storage, createContext());
+  await restoreVault(source, storage, createOperationContext());
   return { storage, vault: await openSmallVault(storage, { isReadOnly: false }) };
 }
 
@@ -77,7 +72,7 @@ test.each([false, true])(
     await runDriveBackup(
       vault,
       drive,
-      createContext(({ completedCount }) => isInterrupted && completedCount === 1),
+      createOperationContext(({ completedCount }) => isInterrupted && completedCount === 1),
     ).catch(() => {});
     await expectRefusal(older.vault, drive, REFUSAL_MESSAGES.unknownHistory);
 

@@ -2,8 +2,6 @@ import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
 import {
   copyFiles,
   corruptFile,
-  createContext,
-  createPopulatedVault,
   getItemPath,
   openSmallVault,
   readContents,
@@ -14,9 +12,11 @@ import {
   createTestVault,
   TEST_KDF_LIMITS,
 } from '../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
 import {
   commitEdit,
   createNumberedItem,
+  createPopulatedVault,
   createTestId,
   TEST_DATE_TIME,
 } from '../../../test/support/populate-vault';
@@ -51,13 +51,13 @@ async function runRepair(vault: Vault, drive: FakeVaultStorage, shouldIncludeDel
   drive.isReadOnly = true;
   const backup = await openBackupForRepair(vault, drive);
   const omittedItems = shouldIncludeDeleted ? [] : await findPossiblyDeletedItems(vault, backup);
-  const report = await checkVault(vault, 'full', createContext());
+  const report = await checkVault(vault, 'full', createOperationContext());
   const repair = await repairFromBackup(
     { vault, mediaDecoder: createSharpMediaDecoder() },
     backup,
     report,
     omittedItems,
-    createContext(),
+    createOperationContext(),
   );
   drive.isReadOnly = false;
   return repair;
@@ -163,7 +163,7 @@ test('Recently deleted starts its period again after a rebuild, a restore or an 
   await runRepair(rebuilt, drive);
   const adopted = await openSmallVault(drive, { isReadOnly: false });
   const target = new FakeVaultStorage();
-  await restoreVault(adopted, target, createContext());
+  await restoreVault(adopted, target, createOperationContext());
   await adoptBackup(adopted);
   for (const result of [rebuilt, adopted, await openSmallVault(target)]) {
     const deletedItems = result.getIndex().items.filter((item) => item.deletedAt !== null);

@@ -1,8 +1,6 @@
 import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
 import {
   copyFiles,
-  createContext,
-  createPopulatedVault,
   getItemPath,
   openOnlyFile,
   openSmallVault,
@@ -11,7 +9,12 @@ import {
   runFileBackup,
 } from '../../../test/support/backup-helpers';
 import { addTestItems, createTestVault, testSodium } from '../../../test/support/create-test-vault';
-import { createNumberedItem, createTestId } from '../../../test/support/populate-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
+import {
+  createNumberedItem,
+  createPopulatedVault,
+  createTestId,
+} from '../../../test/support/populate-vault';
 import { inspectVault } from '../../lib/vault/inspect-vault';
 import { findDamagedItems } from '../check/check-vault';
 import { describeResult, getVerifyError } from './backup-result';
@@ -34,7 +37,7 @@ test.each(['drive', 'file', 'vault'] as const)(
       kind === 'vault'
         ? vault
         : await openSmallVault(kind === 'drive' ? drive : (await openOnlyFile(directory)).storage);
-    expect(describeResult(await restoreVault(source, target, createContext())).title).toBe(
+    expect(describeResult(await restoreVault(source, target, createOperationContext())).title).toBe(
       kind === 'vault' ? 'Vault copied' : 'Vault restored',
     );
     const restored = await openSmallVault(target, { isReadOnly: false });
@@ -49,12 +52,12 @@ test('with one of five blobs truncated, four restore and the fifth is named', as
   const item = vault.getItem(createTestId(5))!;
   const path = getItemPath(vault, item);
   drive.setFile(path, drive.getFiles().get(path)!.subarray(0, 100));
-  const result = await restoreVault(await openSmallVault(drive), target, createContext());
+  const result = await restoreVault(await openSmallVault(drive), target, createOperationContext());
   expect(result.damagedItems).toMatchObject([{ name: item.name }]);
   expect(describeResult(result).title).toBe('Restored 4 of 5 items');
   const restored = await openSmallVault(target);
   expect(
-    await findDamagedItems(restored, restored.getIndex().items, createContext()),
+    await findDamagedItems(restored, restored.getIndex().items, createOperationContext()),
   ).toMatchObject([{ id: item.id }]);
 });
 
@@ -74,7 +77,7 @@ test('a file truncated anywhere after its index restores what it has, and cannot
     const { itemCount, damagedItems } = await restoreVault(
       await openSmallVault(file.storage),
       target,
-      createContext(),
+      createOperationContext(),
     );
     expect(itemCount).toBe(5);
     damagedCounts.add(damagedItems.length);
@@ -90,7 +93,7 @@ test('a file truncated anywhere after its index restores what it has, and cannot
 test('a backup without an index restores every blob', async () => {
   const { drive, target } = await createBackups();
   for (const path of ['index-0', 'index-1']) drive.setFile(path, null);
-  const result = await restoreVault(await openSmallVault(drive), target, createContext());
+  const result = await restoreVault(await openSmallVault(drive), target, createOperationContext());
   expect(result).toMatchObject({
     itemCount: 5,
     damagedItems: [],
@@ -105,7 +108,7 @@ test('a restore never replaces a vault, even a damaged one', async () => {
   for (const paths of [[], ['header', 'index-0', 'index-1']]) {
     paths.forEach((path) => storage.setFile(path, null));
     storage.isReadOnly = true;
-    await expect(restoreVault(vault, storage, createContext())).rejects.toThrow(
+    await expect(restoreVault(vault, storage, createOperationContext())).rejects.toThrow(
       'already holds a vault',
     );
   }
@@ -118,7 +121,7 @@ test('an interrupted restore is no vault, and can be continued or replaced', asy
     restoreVault(
       backup,
       target,
-      createContext(({ title }) => title === 'Verifying copy'),
+      createOperationContext(({ title }) => title === 'Verifying copy'),
     ),
   ).rejects.toThrow('aborted');
   expect(await inspectVault({ storage: target, sodium: testSodium })).toEqual({ state: 'absent' });
@@ -129,10 +132,10 @@ test('an interrupted restore is no vault, and can be continued or replaced', asy
   const otherVault = (await createTestVault({ limits: vault.core.context.limits })).vault;
   await addTestItems(otherVault, [{}]);
   const otherTarget = target.createCopy();
-  await restoreVault(otherVault, otherTarget, createContext());
+  await restoreVault(otherVault, otherTarget, createOperationContext());
   expect(otherTarget.getFiles().size).toBe(4);
 
-  expect(getVerifyError(await restoreVault(backup, target, createContext()))).toBeNull();
+  expect(getVerifyError(await restoreVault(backup, target, createOperationContext()))).toBeNull();
   expect(await readContents(await openSmallVault(target))).toEqual(await readContents(vault));
 });
 
@@ -140,7 +143,7 @@ test('a destination that corrupts blobs does not become a vault', async () => {
   const { vault, target } = await createBackups();
   target.onCall = ({ name, path }) =>
     void (name === 'renameFile' && target.setFile(path, new Uint8Array(40)));
-  await expect(restoreVault(vault, target, createContext())).rejects.toThrow(
+  await expect(restoreVault(vault, target, createOperationContext())).rejects.toThrow(
     'did not keep what was written',
   );
   expect(await inspectVault({ storage: target, sodium: testSodium })).toEqual({ state: 'absent' });

@@ -7,11 +7,12 @@ import {
   reopenTestVault,
   SMALL_LIMITS,
 } from '../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
 import {
   commitEdit,
   createNumberedItem,
+  createPopulatedVault,
   createTestId,
-  populateVault,
 } from '../../../test/support/populate-vault';
 import { isAbortError } from '../../lib/abort';
 import { getFolderPath } from '../../lib/vault/folder-path';
@@ -20,20 +21,13 @@ import { checkVault } from './check-vault';
 import { hasDamage } from './describe-reports';
 import { repairVault } from './repair-vault';
 
-const context = { signal: new AbortController().signal, reportProgress: () => {} };
+const context = createOperationContext();
 const getNames = (items) => items.map((item) => item.name);
 const getBlobPath = (number) => `blobs/${createTestId(number)}.bin`;
 
 async function checkAndRepair(vault) {
   const report = await checkVault(vault, 'full', context);
   return repairVault({ vault, mediaDecoder: createSharpMediaDecoder() }, report, context);
-}
-
-async function createPopulatedVault() {
-  const testVault = await createTestVault({ limits: SMALL_LIMITS });
-  await populateVault(testVault.vault);
-  await testVault.vault.waitUntilIdle();
-  return testVault;
 }
 
 test('a check of a healthy vault finds nothing and writes nothing', async () => {
@@ -131,11 +125,11 @@ test('a blob that does not authenticate is kept until the user deletes it', asyn
 
 test('a full check can be cancelled', async () => {
   const { vault } = await createPopulatedVault();
-  const controller = new AbortController();
-  const check = checkVault(vault, 'full', {
-    signal: controller.signal,
-    reportProgress: () => controller.abort(),
-  });
+  const check = checkVault(
+    vault,
+    'full',
+    createOperationContext(() => true),
+  );
   expect(isAbortError(await check.catch((error) => error))).toBe(true);
 });
 

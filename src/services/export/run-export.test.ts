@@ -1,11 +1,11 @@
 import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
-import { createTestContext } from '../../../test/support/create-import-fixture';
 import {
   addTestItems,
   createTestBytes,
   createTestVault,
   SMALL_LIMITS,
 } from '../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
 import { isStorageError } from '../../ports/storage-error';
 import { createFolderExportTree } from './export-tree';
 import { createExportJob, runExport } from './run-export';
@@ -57,7 +57,7 @@ test('recreates folders, adjusts colliding names and overwrites nothing', async 
     vault.getIndex(),
     await vault.ensureFolderPath(null, ['Trip']),
   );
-  await runExport(vault, createExportJob(tree, output), createTestContext());
+  await runExport(vault, createExportJob(tree, output), createOperationContext());
   expect(readTexts(output.createCrashCopy())).toEqual({
     'TRIP/A.jpg': 'existing',
     'TRIP/a (1).jpg': 'Trip/a (1).jpg',
@@ -73,7 +73,7 @@ test('a file that appears during the export is not overwritten', async () => {
   const { vault, output, job } = await createExportFixture([0]);
   output.onCall = ({ name }) =>
     void (name === 'syncFile' && output.setFile('0.bin', encodeText('existing')));
-  await runExport(vault, job, createTestContext());
+  await runExport(vault, job, createOperationContext());
   expect(readTexts(output)).toEqual({ '0.bin': 'existing', '0 (1).bin': '' });
 });
 
@@ -81,7 +81,7 @@ test('an item with a damaged last chunk is named and leaves nothing, and the res
   const { vault, storage, items, output, job } = await createExportFixture([1200, 1200]);
   const [, blob] = [...storage.getFiles()].find(([path]) => path.includes(items[0]!.blobId))!;
   blob[blob.length - 1]! ^= 1;
-  await runExport(vault, job, createTestContext());
+  await runExport(vault, job, createOperationContext());
   expect([...job.failures]).toEqual([[items[0], 'File damaged or wrong password']]);
   expect([...output.getFiles()]).toEqual([['1.bin', createTestBytes(1200)]]);
 });
@@ -91,33 +91,29 @@ test("deletes a killed export's temporary file, and no other", async () => {
   for (const name of [`keepstick-${vault.createId()}.partial`, 'keepstick-notes.partial']) {
     await (await output.writeTempFile(name)).close();
   }
-  await runExport(vault, job, createTestContext());
+  await runExport(vault, job, createOperationContext());
   expect([...output.getFiles().keys()].sort()).toEqual(['0.bin', 'keepstick-notes.partial']);
 });
 
 test('keeps the temporary file of an export that is still running', async () => {
   const { vault, output, job } = await createExportFixture([10]);
   jest.spyOn(output, 'renameFile').mockImplementationOnce(async (path, newName) => {
-    await runExport(vault, createExportJob(job.tree, output), createTestContext());
+    await runExport(vault, createExportJob(job.tree, output), createOperationContext());
     await output.renameFile(path, newName);
   });
-  await runExport(vault, job, createTestContext());
+  await runExport(vault, job, createOperationContext());
   expect([...output.getFiles().keys()].sort()).toEqual(['0 (1).bin', '0.bin']);
 });
 
 test('a multi-part export cancelled halfway leaves no partial file, and can continue', async () => {
   const { vault, storage, output, job } = await createExportFixture([10, 6000]);
   const vaultFiles = readTexts(storage);
-  const controller = new AbortController();
-  const context = createTestContext({
-    signal: controller.signal,
-    reportProgress: ({ completedBytes }) => completedBytes > 3000 && controller.abort(),
-  });
+  const context = createOperationContext(({ completedBytes }) => completedBytes > 3000);
   await expect(runExport(vault, job, context)).rejects.toMatchObject({ name: 'AbortError' });
   expect([...output.getFiles().keys()]).toEqual(['0.bin']);
   expect(readTexts(storage)).toEqual(vaultFiles);
 
-  await runExport(vault, job, createTestContext());
+  await runExport(vault, job, createOperationContext());
   expect([...output.getFiles()]).toEqual([
     ['0.bin', createTestBytes(10)],
     ['1.bin', createTestBytes(6000)],
@@ -127,7 +123,7 @@ test('a multi-part export cancelled halfway leaves no partial file, and can cont
 test('a file too large for the destination fails alone', async () => {
   const { vault, output, job } = await createExportFixture([6000, 10]);
   output.maxFileBytes = 4000;
-  await runExport(vault, job, createTestContext());
+  await runExport(vault, job, createOperationContext());
   expect([...job.failures.values()]).toEqual(['It is too large for the destination drive.']);
   expect([...output.getFiles().keys()]).toEqual(['1.bin']);
 });
@@ -137,7 +133,7 @@ test.each([true, false])(
   async (isFreeSpaceKnown) => {
     const { vault, output, job } = await createExportFixture([6000]);
     Object.assign(output, { capacityBytes: 3000, isFreeSpaceKnown });
-    const error = await runExport(vault, job, createTestContext()).catch((cause) => cause);
+    const error = await runExport(vault, job, createOperationContext()).catch((cause) => cause);
     expect(error.message).toMatch(/^The destination is full/);
     expect(isStorageError(error)).toBe(false);
     expect([output.getFiles().size, output.writtenBytes]).toEqual([0, isFreeSpaceKnown ? 0 : 3000]);
@@ -146,13 +142,13 @@ test.each([true, false])(
 
 test("a vault's directory never receives plaintext", async () => {
   const { vault, storage, items, output, job } = await createExportFixture([10]);
-  await expect(runExport(vault, { ...job, output: storage }, createTestContext())).rejects.toThrow(
-    'holds a vault',
-  );
+  await expect(
+    runExport(vault, { ...job, output: storage }, createOperationContext()),
+  ).rejects.toThrow('holds a vault');
 
   await output.createDirectory('vault/blobs');
   output.setFile('vault/header', encodeText('header'));
   const tree = { items: [], subfolders: [{ name: 'Vault', items, subfolders: [] }] };
-  await runExport(vault, { ...job, tree }, createTestContext());
+  await runExport(vault, { ...job, tree }, createOperationContext());
   expect([...output.getFiles().keys()].sort()).toEqual(['Vault (1)/0.bin', 'vault/header']);
 });

@@ -1,12 +1,10 @@
-import {
-  createImportFixture,
-  createTestContext,
-} from '../../../test/support/create-import-fixture';
+import { createImportFixture } from '../../../test/support/create-import-fixture';
 import { createTestBytes } from '../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
 import { canDeleteOriginals, deleteOriginals, readBackCopies } from './delete-originals';
 import { runImport } from './run-import';
 
-const context = createTestContext();
+const context = createOperationContext();
 
 test('deletes only originals that are allowed, complete, unchanged and still in the vault', async () => {
   const { vault, sources, dependencies, importSources } = await createImportFixture();

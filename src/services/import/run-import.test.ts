@@ -1,7 +1,6 @@
 import {
   createImportFixture,
   createImportJob,
-  createTestContext,
   listItemPaths,
 } from '../../../test/support/create-import-fixture';
 import {
@@ -10,6 +9,7 @@ import {
   PHOTO_CAPTURED_AT,
 } from '../../../test/support/create-media-files';
 import { createTestBytes, reopenTestVault } from '../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
 import { StorageError } from '../../ports/storage-error';
 import { MAX_PREFIX_BYTES } from './describe-source';
 import { runImport } from './run-import';
@@ -131,7 +131,7 @@ test('an unreadable source is named with its cause, and the rest continue', asyn
 
   ['gone', 'card', 'denied/inner'].forEach((uri) => sources.addFile(uri));
   job.retryFailures();
-  await runImport(dependencies, job, createTestContext());
+  await runImport(dependencies, job, createOperationContext());
   expect(listItemPaths(vault)).toEqual(['card', 'denied/inner', 'empty', 'gone']);
 });
 
@@ -156,16 +156,12 @@ test('the import proceeds when the free space is unknown', async () => {
 });
 
 test('cancelling does not wait for a stalled pipe, and commits the finished files', async () => {
-  const controller = new AbortController();
   const stalledFile = fixture.sources.addFile('stalled', 'x', {
     isPipe: true,
     onRead: () => new Promise(() => {}),
   });
   const job = createImportJob({ files: [stalledFile, ...addNumberedFiles(2)] });
-  const context = createTestContext({
-    signal: controller.signal,
-    reportProgress: ({ completedCount }) => completedCount === 2 && controller.abort(),
-  });
+  const context = createOperationContext(({ completedCount }) => completedCount === 2);
   await expect(runImport(fixture.dependencies, job, context)).rejects.toMatchObject({
     name: 'AbortError',
   });
@@ -188,7 +184,7 @@ test.each(['driveRemoved', 'driveFull'] as const)(
           ? storage.removeDrive((count) => faultIndex % count)
           : { code };
       };
-      await runImport(dependencies, job, createTestContext()).catch((error) =>
+      await runImport(dependencies, job, createOperationContext()).catch((error) =>
         expect(error.code).toBe(code),
       );
       isInterrupted = writeIndex > faultIndex;
@@ -199,7 +195,7 @@ test.each(['driveRemoved', 'driveFull'] as const)(
         storage.reinsertDrive();
         dependencies.vault = await reopenTestVault(environment);
       }
-      await runImport(dependencies, job, createTestContext());
+      await runImport(dependencies, job, createOperationContext());
       await dependencies.vault.close();
       expect(job.countEntries('imported')).toBe(6);
       expect(listItemPaths(await reopenTestVault(environment))).toEqual(
