@@ -3,28 +3,16 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { JSONReport } from '@playwright/test/reporter';
+import { reportFailure, reportTotals, resultCounts, runAndReport } from '../support/check-reporter';
 import { runInTempDirectory } from '../support/directories';
 import { loadCorpus, type Corpus, type CorpusCheck } from './corpus';
 
 const USAGE = 'Usage: npm run test:corpus -- DIR [FILE_NAME_PREFIX...]   (DIR holds expected.json)';
 
-const counts = { passed: 0, failed: 0 };
-
-function reportFailure(title: string, error: unknown): void {
-  counts.failed++;
-  console.log(`FAIL ${title}\n${String(error).replace(/^/gm, '     ')}`);
-}
-
 async function runCheckFile(fileName: string, corpus: Corpus): Promise<void> {
   const { createChecks } = await import(pathToFileURL(path.join(__dirname, fileName)).href);
   for (const check of (await createChecks(corpus)) as CorpusCheck[]) {
-    try {
-      await check.run();
-      counts.passed++;
-      console.log(`ok   ${check.title}`);
-    } catch (error) {
-      reportFailure(check.title, error);
-    }
+    await runAndReport(check.title, () => check.run());
   }
 }
 
@@ -49,8 +37,8 @@ async function runBrowserSpecs(fileNames: string[], corpus: Corpus): Promise<voi
       },
     );
     const { stats, errors }: JSONReport = JSON.parse(readFileSync(reportPath, 'utf8'));
-    counts.passed += stats.expected;
-    counts.failed += stats.unexpected + stats.flaky + stats.skipped + errors.length;
+    resultCounts.passed += stats.expected;
+    resultCounts.failed += stats.unexpected + stats.flaky + stats.skipped + errors.length;
   });
 }
 
@@ -72,8 +60,7 @@ async function runCorpus([directoryArgument, ...prefixes]: string[]): Promise<nu
   if (specNames.length > 0) {
     await runBrowserSpecs(specNames, corpus).catch((error) => reportFailure('Playwright', error));
   }
-  console.log(`${counts.passed} passed, ${counts.failed} failed`);
-  return counts.failed === 0 && counts.passed > 0 ? 0 : 1;
+  return reportTotals();
 }
 
 void runCorpus(process.argv.slice(2)).then((exitCode) => (process.exitCode = exitCode));

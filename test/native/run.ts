@@ -3,17 +3,10 @@ import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { reportFailure, reportTotals, runAndReport } from '../support/check-reporter';
 import { PROJECT_ROOT, type NativeCheck } from './native-check';
 
 const CHECK_SUFFIX = '.check.ts';
-
-const counts = { passed: 0, failed: 0 };
-
-function reportFailure(title: string, error: unknown): void {
-  counts.failed += 1;
-  const message = error instanceof Error ? error.message : String(error);
-  console.log(`FAIL ${title}\n${message.replace(/^/gm, '     ')}`);
-}
 
 async function runNamedCheck(checkName: string): Promise<void> {
   const cacheDirectory = path.join(PROJECT_ROOT, '.cache/native', checkName);
@@ -23,15 +16,7 @@ async function runNamedCheck(checkName: string): Promise<void> {
     const { runCheck }: { runCheck: NativeCheck } = await import(checkUrl.href);
     await runCheck({
       cacheDirectory,
-      async runTest(title, body) {
-        try {
-          await body();
-          counts.passed += 1;
-          console.log(`ok   ${checkName}: ${title}`);
-        } catch (error) {
-          reportFailure(`${checkName}: ${title}`, error);
-        }
-      },
+      runTest: (title, body) => runAndReport(`${checkName}: ${title}`, body),
     });
   } catch (error) {
     reportFailure(checkName, error);
@@ -52,8 +37,7 @@ async function runChecks(namePrefixes: readonly string[]): Promise<void> {
     );
   }
   await Promise.all(selectedNames.map(runNamedCheck));
-  console.log(`${counts.passed} passed, ${counts.failed} failed`);
-  process.exitCode = counts.failed === 0 ? 0 : 1;
+  process.exitCode = reportTotals();
 }
 
 void runChecks(process.argv.slice(2));
