@@ -35,7 +35,7 @@ function checkLength(
 }
 
 /** A pointer and its `unsigned long long` length, which WebAssembly takes as two 32-bit halves. */
-function withLength(bytes: Uint8Array | null): [Uint8Array | null, number, number] {
+function toBufferArguments(bytes: Uint8Array | null): [Uint8Array | null, number, number] {
   return [bytes, bytes?.length ?? 0, 0];
 }
 
@@ -76,7 +76,7 @@ export async function createBrowserSodium(): Promise<SodiumApi> {
         { output: key },
         key.length,
         0,
-        ...withLength(password),
+        ...toBufferArguments(password),
         salt,
         opsLimit,
         0,
@@ -92,7 +92,7 @@ export async function createBrowserSodium(): Promise<SodiumApi> {
         'crypto_generichash',
         { output: digest },
         digest.length,
-        ...withLength(message),
+        ...toBufferArguments(message),
         key,
         key?.length ?? 0,
       );
@@ -101,7 +101,7 @@ export async function createBrowserSodium(): Promise<SodiumApi> {
       callChecked('crypto_generichash_init', toHashState(state), null, 0, digestBytes);
     },
     updateHash(state, message) {
-      callChecked('crypto_generichash_update', toHashState(state), ...withLength(message));
+      callChecked('crypto_generichash_update', toHashState(state), ...toBufferArguments(message));
     },
     finalizeHash(state, digest) {
       checkLength('digest', digest, MIN_HASH_BYTES, MAX_HASH_BYTES);
@@ -118,8 +118,8 @@ export async function createBrowserSodium(): Promise<SodiumApi> {
         `${AEAD}_encrypt`,
         { output: checkLength('ciphertext', ciphertext, message.length + MAC_BYTES) },
         null,
-        ...withLength(message),
-        ...withLength(additionalData),
+        ...toBufferArguments(message),
+        ...toBufferArguments(additionalData),
         null,
         checkLength('nonce', nonce, AEAD_NONCE_BYTES),
         checkLength('key', key, KEY_BYTES),
@@ -131,8 +131,8 @@ export async function createBrowserSodium(): Promise<SodiumApi> {
         { output: message },
         null,
         null,
-        ...withLength(checkLength('ciphertext', ciphertext, message.length + MAC_BYTES)),
-        ...withLength(additionalData),
+        ...toBufferArguments(checkLength('ciphertext', ciphertext, message.length + MAC_BYTES)),
+        ...toBufferArguments(additionalData),
         checkLength('nonce', nonce, AEAD_NONCE_BYTES),
         checkLength('key', key, KEY_BYTES),
       );
@@ -151,8 +151,8 @@ export async function createBrowserSodium(): Promise<SodiumApi> {
         toStreamState(state),
         { output: ciphertext },
         null,
-        ...withLength(message),
-        ...withLength(additionalData),
+        ...toBufferArguments(message),
+        ...toBufferArguments(additionalData),
         tag,
       );
     },
@@ -170,8 +170,8 @@ export async function createBrowserSodium(): Promise<SodiumApi> {
         { output: message },
         null,
         { output: tag },
-        ...withLength(ciphertext),
-        ...withLength(additionalData),
+        ...toBufferArguments(ciphertext),
+        ...toBufferArguments(additionalData),
       );
       return status === 0 ? tag[0]! : null;
     },

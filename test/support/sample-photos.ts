@@ -92,7 +92,7 @@ export function scanPage(content: string) {
   return renderSvg(1240, 1754, content);
 }
 
-export function photographOnDesk(content: string, angle = 4) {
+export function createDeskPhoto(content: string, angle = 4) {
   return renderSvg(
     1500,
     2000,

@@ -32,11 +32,11 @@ export async function encodeEntryHeader(
 /** Null unless `block` is an entry's header with a valid checksum. */
 export async function decodeEntryHeader(block: Uint8Array): Promise<TarHeader | null> {
   let header: TarHeader | null = null;
-  const filter = (decodedHeader: TarHeader): boolean => {
+  const captureHeader = (decodedHeader: TarHeader): boolean => {
     header = decodedHeader;
     return false;
   };
   // One block is never a whole archive, so this rejects also after a valid header.
-  await unpackTar(block, { strict: true, filter }).catch(() => undefined);
+  await unpackTar(block, { strict: true, filter: captureHeader }).catch(() => undefined);
   return header;
 }

@@ -11,16 +11,19 @@ import {
 } from './box-geometry';
 import { getFramedSize, getSourceCrop, rotateFraming } from './enhance/framing';
 
-const fraction = (min, max) => fc.double({ min, max, noNaN: true });
+const createDoubleArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
 const boxArbitrary = fc
   .record({
-    x: fraction(-0.2, 0.9),
-    y: fraction(-0.2, 0.9),
-    w: fraction(0.21, 1.5),
-    h: fraction(0.21, 1.5),
+    x: createDoubleArbitrary(-0.2, 0.9),
+    y: createDoubleArbitrary(-0.2, 0.9),
+    w: createDoubleArbitrary(0.21, 1.5),
+    h: createDoubleArbitrary(0.21, 1.5),
   })
   .map((box) => clipBox(box)!);
-const pointArbitrary = fc.record({ x: fraction(-2, 2), y: fraction(-2, 2) });
+const pointArbitrary = fc.record({
+  x: createDoubleArbitrary(-2, 2),
+  y: createDoubleArbitrary(-2, 2),
+});
 const cornerArbitrary = fc.record({ x: fc.nat(1), y: fc.nat(1) });
 const sizeArbitrary = fc.record({
   width: fc.integer({ min: 1, max: 9000 }),
@@ -34,7 +37,7 @@ test('every edit leaves a box that has an area and lies inside the photo', () =>
       pointArbitrary,
       cornerArbitrary,
       sizeArbitrary,
-      fraction(0.1, 9),
+      createDoubleArbitrary(0.1, 9),
       (box, point, corner, size, factor) => {
         for (const result of [
           moveBox(box, point),

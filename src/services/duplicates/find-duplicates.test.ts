@@ -7,7 +7,7 @@ import {
   drawTextPage,
   generateDigits,
   openPhotograph,
-  photographOnDesk,
+  createDeskPhoto,
   scanPage,
 } from '../../../test/support/sample-photos';
 import { MAX_HASH_DISTANCE } from '../../lib/catalog/duplicates/hash-index';
@@ -56,11 +56,11 @@ test.each([
     'forms that differ in one digit',
     (index) => scanPage(drawForm([`10${'386'[index]}400`, ...generateEntries(0).slice(1)])),
   ],
-  ['forms on one desk', (index) => photographOnDesk(drawForm(generateEntries(index)))],
-  ['pages on one desk', (index) => photographOnDesk(drawTextPage(`page ${index}`))],
+  ['forms on one desk', (index) => createDeskPhoto(drawForm(generateEntries(index)))],
+  ['pages on one desk', (index) => createDeskPhoto(drawTextPage(`page ${index}`))],
   [
     'pages laid on one desk by hand',
-    (index) => photographOnDesk(drawTextPage(`page ${index}`), 4 + index / 5),
+    (index) => createDeskPhoto(drawTextPage(`page ${index}`), 4 + index / 5),
   ],
 ])('%s are not grouped, though a copy of one is', async (_, createPaper) => {
   const buffers = await Promise.all([0, 1, 2].map(createPaper));
