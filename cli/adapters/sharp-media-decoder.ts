@@ -1,3 +1,4 @@
+import { getDownscaledSize } from '../../src/lib/geometry';
 import type {
   DecodedImage,
   DecodeOptions,
@@ -18,9 +19,7 @@ async function decodeImage(
     // Like a phone's decoder, accept files with a truncated scan or a minor format violation.
     const image = sharp('uri' in source ? source.uri : source.bytes, { failOn: 'none' });
     const { width: sourceWidth, height: sourceHeight } = (await image.metadata()).autoOrient;
-    const scale = Math.min(1, Math.sqrt(maxPixelCount / (sourceWidth * sourceHeight)));
-    const width = Math.max(1, Math.round(sourceWidth * scale));
-    const height = Math.max(1, Math.round(sourceHeight * scale));
+    const { width, height } = getDownscaledSize(sourceWidth, sourceHeight, maxPixelCount);
     const pixels = await image
       .autoOrient()
       .resize(width, height, { fit: 'fill' })

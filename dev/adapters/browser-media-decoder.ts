@@ -1,3 +1,4 @@
+import { getDownscaledSize } from '../../src/lib/geometry';
 import type {
   DecodedImage,
   ImageReferenceReader,
@@ -19,9 +20,7 @@ function readPixels(
   { width: sourceWidth, height: sourceHeight }: { width: number; height: number },
   maxPixelCount: number,
 ): DecodedImage {
-  const scale = Math.min(1, Math.sqrt(maxPixelCount / (sourceWidth * sourceHeight)));
-  const width = Math.max(1, Math.round(sourceWidth * scale));
-  const height = Math.max(1, Math.round(sourceHeight * scale));
+  const { width, height } = getDownscaledSize(sourceWidth, sourceHeight, maxPixelCount);
   const context = createCanvasContext(width, height);
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);

@@ -5,7 +5,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useLayoutSize } from '../hooks/use-layout-size';
 import { useZoomGesture } from '../hooks/use-zoom-gesture';
 import type { ZoomState } from '../hooks/use-zoom-state';
-import { getFittedSize, getTranslation, type Size } from '../lib/viewer/zoom-geometry';
+import { getFittedSize, type Size } from '../lib/geometry';
+import { getTranslation } from '../lib/viewer/zoom-geometry';
 
 interface ZoomableViewProps {
   readonly zoomState: ZoomState;

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../lib/viewer/zoom-geometry';
+import type { Size } from '../lib/geometry';
 
 /** A view's size, null until it has an area, and the `onLayout` handler that measures it. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {

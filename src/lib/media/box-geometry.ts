@@ -1,6 +1,6 @@
 import type { FaceBox } from '../../ports/face-detector';
+import { getFittedSize, type Point, type Size } from '../geometry';
 import { clampNumber } from '../numbers';
-import { getFittedSize, type Point, type Size } from '../viewer/zoom-geometry';
 
 /** A face or a crop, in fractions of the upright photo. */
 export type Box = FaceBox;

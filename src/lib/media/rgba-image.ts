@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../ports/media-decoder';
-import type { Point } from '../viewer/zoom-geometry';
+import type { Point } from '../geometry';
 import type { Rectangle } from './box-geometry';
 
 /** Copies `rectangle`, which lies inside `image`, into a buffer of its own. */

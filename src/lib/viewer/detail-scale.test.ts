@@ -1,5 +1,5 @@
+import { getFittedSize } from '../geometry';
 import { getDetailScale, MAX_DETAIL_EDGE, MAX_DETAIL_PIXEL_COUNT } from './detail-scale';
-import { getFittedSize } from './zoom-geometry';
 
 function getDecodedSize(width, height) {
   const displayed = getFittedSize({ width: 1080, height: 2400 }, width / height);

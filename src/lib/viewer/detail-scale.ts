@@ -1,4 +1,4 @@
-import type { Size } from './zoom-geometry';
+import type { Size } from '../geometry';
 
 /** 64 MB as a bitmap. Android refuses to draw one of more than 100 MB. */
 export const MAX_DETAIL_PIXEL_COUNT = 16_000_000;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { getFittedSize } from '../geometry';
 import {
   FITTED_TRANSFORM,
-  getFittedSize,
   getTranslation,
   MAX_ZOOM_SCALE,
   panTransform,

@@ -1,16 +1,7 @@
+import type { Point, Size } from '../geometry';
 import { clampNumber } from '../numbers';
 
 export const MAX_ZOOM_SCALE = 10;
-
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
-
-export interface Point {
-  readonly x: number;
-  readonly y: number;
-}
 
 /** Independent of any view's size, so that views of different aspect ratio can share it. */
 export interface ZoomTransform {
@@ -30,12 +21,6 @@ export interface ZoomLayout {
 export const FITTED_TRANSFORM: ZoomTransform = { scale: 1, centerX: 0.5, centerY: 0.5 };
 
 // These functions run on the UI thread. A worklet is not hoisted, so callees come first.
-
-/** The largest size of `aspectRatio` (width over height) that fits inside `viewport`. */
-export function getFittedSize(viewport: Size, aspectRatio: number): Size {
-  const width = Math.min(viewport.width, viewport.height * aspectRatio);
-  return { width, height: width / aspectRatio };
-}
 
 function clampCenter(center: number, viewportLength: number, contentLength: number): number {
   'worklet';

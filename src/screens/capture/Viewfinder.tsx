@@ -5,8 +5,8 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 import { useIsLandscape } from '../../hooks/use-is-landscape';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { usePlatform } from '../../hooks/use-platform';
+import { getFittedSize, type Size } from '../../lib/geometry';
 import { clampNumber } from '../../lib/numbers';
-import { getFittedSize, type Size } from '../../lib/viewer/zoom-geometry';
 import type { CameraPreviewProps } from '../../ports/camera-preview';
 
 const SENSOR_ASPECT_RATIOS = { photo: 4 / 3, video: 16 / 9 };

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { Point } from '../../lib/geometry';
 import {
   moveBox,
   moveBoxCorner,
@@ -8,7 +9,6 @@ import {
   type Corner,
   type Rectangle,
 } from '../../lib/media/box-geometry';
-import type { Point } from '../../lib/viewer/zoom-geometry';
 
 const CORNERS: readonly Corner[] = [
   { x: 0, y: 0 },

@@ -1,4 +1,5 @@
 import { createMemoryReader, createReaderStream } from '../../lib/byte-io';
+import type { Size } from '../../lib/geometry';
 import { enhancePixels } from '../../lib/media/enhance/enhance-pixels';
 import {
   createUniforms,
@@ -8,7 +9,6 @@ import {
 import { estimateStoredBytes } from '../../lib/vault/blob/blob-layout';
 import { MAX_ITEM_NAME_LENGTH, type Item, type ItemMetadata } from '../../lib/vault/entities';
 import { normalizeName } from '../../lib/vault/names';
-import type { Size } from '../../lib/viewer/zoom-geometry';
 import type { RgbaImage } from '../../ports/media-decoder';
 import { UserFacingError } from '../error-message';
 import { checkFreeSpace } from '../free-space';

@@ -1,6 +1,6 @@
 import type { ImageInfo, SkImage, Skia, SkRuntimeEffect } from '@shopify/react-native-skia';
 import type { RgbaImage } from '../../../ports/media-decoder';
-import type { Size } from '../../viewer/zoom-geometry';
+import type { Size } from '../../geometry';
 import type { Rectangle } from '../box-geometry';
 import { cropImage } from '../rgba-image';
 import type { ChannelGains } from './color-cast';

@@ -1,4 +1,4 @@
-import type { Size } from '../../viewer/zoom-geometry';
+import type { Size } from '../../geometry';
 import { FULL_BOX, getPixelRectangle, rotateBox, type Box } from '../box-geometry';
 
 export interface Framing {

@@ -1,5 +1,5 @@
+import type { Point } from '../../geometry';
 import { repeatInSlices } from '../../time-slices';
-import type { Point } from '../../viewer/zoom-geometry';
 import { createToneMap, resizeLevels, type LuminanceImage } from './luminance-image';
 
 const BLOCK_EDGE = 32;

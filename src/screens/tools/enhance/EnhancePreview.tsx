@@ -10,10 +10,10 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLayoutSize } from '../../../hooks/use-layout-size';
+import { getFittedSize, type Size } from '../../../lib/geometry';
 import { FULL_BOX, getPixelRectangle, type Box } from '../../../lib/media/box-geometry';
 import { createUniforms, type Adjustments } from '../../../lib/media/enhance/enhance-shader';
 import { getFramedSize, getSourceCrop, type Framing } from '../../../lib/media/enhance/framing';
-import { getFittedSize, type Size } from '../../../lib/viewer/zoom-geometry';
 import { BoxEditor } from '../BoxEditor';
 import type { PreviewSource } from './use-preview-source';
 

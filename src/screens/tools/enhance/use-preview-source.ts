@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { usePlatform } from '../../../hooks/use-platform';
 import { useSession } from '../../../hooks/use-session';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
+import type { Size } from '../../../lib/geometry';
 import { estimateColorGains, type ChannelGains } from '../../../lib/media/enhance/color-cast';
 import { compileEnhanceEffect, createSkiaImage } from '../../../lib/media/enhance/enhance-shader';
 import type { Item } from '../../../lib/vault/entities';
-import type { Size } from '../../../lib/viewer/zoom-geometry';
 import { checkEnhanceLimit } from '../../../services/enhance/save-enhanced-copy';
 import { decodePhoto, type PhotoSource } from '../../../services/media/decode-photo';
 

@@ -5,8 +5,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useThemeColors } from '../../../hooks/use-theme-colors';
 import { STEP_ZOOM_SCALE, type ZoomState } from '../../../hooks/use-zoom-state';
+import type { Size } from '../../../lib/geometry';
 import type { FaceTag } from '../../../lib/vault/entities';
-import type { Size } from '../../../lib/viewer/zoom-geometry';
 import { radii } from '../../../theme';
 
 const MIN_TARGET_SIZE = 44;
