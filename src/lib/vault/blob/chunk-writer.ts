@@ -84,8 +84,8 @@ export class ChunkWriter {
       this.file = await this.context.storage.writeTempFile(path);
       this.tempFileIds.push(fileId);
     }
-    await this.context.readPriority.waitForReads();
-    await this.file.writeRange(offset, bytes);
+    const { file } = this;
+    await this.context.readPriority.runWrite(() => file.writeRange(offset, bytes));
   }
 
   private async finishPart(): Promise<void> {

@@ -1,3 +1,4 @@
+import { FakeVaultStorage } from '../../../../test/fakes/fake-vault-storage';
 import { listItemPaths } from '../../../../test/support/create-import-fixture';
 import {
   addTestItems,
@@ -68,4 +69,15 @@ test.each(['readThumbnails', 'readItem'])('blob writes wait for %s', async (meth
   await Promise.all([read, write]);
   await writer.finishWriting();
   expect(vault.getIndex().items).toHaveLength(2);
+});
+
+test('staging does not wait for a read that the drive never answers', async () => {
+  const { vault, storage } = await createTestVault();
+  const [item] = await addTestItems(vault, [{}]);
+  storage.readFile = () => new Promise(() => {});
+  void vault.readItem(item);
+
+  const stagingStorage = new FakeVaultStorage();
+  await vault.stageItem(stagingStorage, createNewItem(vault));
+  expect(stagingStorage.getFiles().size).toBe(1);
 });

@@ -7,6 +7,7 @@ import { ChunkReader } from '../blob/chunk-reader';
 import { createSeekableBlob } from '../blob/seekable-blob';
 import { summarizeBlob } from '../blob/summarize-blob';
 import { writeBlob, type BlobSummary } from '../blob/write-blob';
+import { ReadPriority } from '../read-priority';
 import { createBlobListing, groupUnknownFiles, type ListedBlob } from '../recovery/blob-listing';
 import type { NewItem, TransferOptions, Vault } from '../vault';
 import type { VaultContext } from '../vault-context';
@@ -28,7 +29,8 @@ export async function stageItem(
   core.stagingBlobIds.add(item.id);
   try {
     await storage.createDirectory(location.directoryPath);
-    const context = { ...core.context, storage };
+    // Staging must not wait for the requests of a drive that has stopped answering.
+    const context = { ...core.context, storage, readPriority: new ReadPriority() };
     await writeBlob(context, location, descriptor, item.content, createProgressHandler(core, item));
     for (const path of [location.directoryPath, '']) await storage.syncDirectory(path);
   } finally {
