@@ -1,4 +1,14 @@
-import type { FileHandle } from 'node:fs/promises';
+import {
+  closeSync,
+  fstatSync,
+  fsync,
+  ftruncate,
+  openSync,
+  read,
+  write,
+  type PathLike,
+} from 'node:fs';
+import { promisify } from 'node:util';
 import { StorageError, type StorageErrorCode } from '../../src/ports/storage-error';
 import type { WritableFile } from '../../src/ports/vault-storage';
 
@@ -24,36 +34,86 @@ export function toStorageError(error: unknown): StorageError {
 }
 
 /** Runs `node:fs` calls, and rejects with a `StorageError`. */
-export type FileOperationRunner = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+export type FileOperationRunner = <Result>(
+  operation: () => Promise<Result> | Result,
+) => Promise<Result>;
 
-export function wrapFileHandle(
-  handle: FileHandle,
+const readBytes = promisify(read);
+const writeBytes = promisify(write);
+const truncateFile = promisify(ftruncate);
+const syncFile = promisify(fsync);
+
+function wrapDescriptor(
+  descriptor: number,
   sizeBytes: number,
   runOperation: FileOperationRunner,
 ): WritableFile {
+  const runningCalls = new Set<Promise<unknown>>();
+  let closing: Promise<void> | undefined;
+
+  /** The system reuses a closed descriptor's number for another file. */
+  const runWhileOpen: FileOperationRunner = (operation) => {
+    if (closing) return Promise.reject(new StorageError('ioError', 'file is closed'));
+    const call = runOperation(operation);
+    runningCalls.add(call);
+    return call.finally(() => runningCalls.delete(call));
+  };
+
   return {
     sizeBytes,
     readRange: (offset, target) =>
-      runOperation(async () => {
+      runWhileOpen(async () => {
         let byteCount = 0;
         while (byteCount < target.length) {
           const length = target.length - byteCount;
-          const { bytesRead } = await handle.read(target, byteCount, length, offset + byteCount);
+          const { bytesRead } = await readBytes(
+            descriptor,
+            target,
+            byteCount,
+            length,
+            offset + byteCount,
+          );
           byteCount += bytesRead;
           if (bytesRead === 0 || offset + byteCount === sizeBytes) break;
         }
         return byteCount;
       }),
     writeRange: (offset, bytes) =>
-      runOperation(async () => {
+      runWhileOpen(async () => {
         for (let byteCount = 0; byteCount < bytes.length;) {
           const length = bytes.length - byteCount;
-          const { bytesWritten } = await handle.write(bytes, byteCount, length, offset + byteCount);
+          const { bytesWritten } = await writeBytes(
+            descriptor,
+            bytes,
+            byteCount,
+            length,
+            offset + byteCount,
+          );
           byteCount += bytesWritten;
         }
       }),
-    truncateFile: (newSizeBytes) => runOperation(() => handle.truncate(newSizeBytes)),
-    syncFile: () => runOperation(() => handle.sync()),
-    close: () => handle.close().catch(() => undefined),
+    truncateFile: (newSizeBytes) => runWhileOpen(() => truncateFile(descriptor, newSizeBytes)),
+    syncFile: () => runWhileOpen(() => syncFile(descriptor)),
+    close: () =>
+      (closing ??= Promise.allSettled([...runningCalls])
+        .then(() => closeSync(descriptor))
+        .catch(() => undefined)),
   };
+}
+
+/** Opening and closing block, since a trip through the thread pool costs more than either. */
+export function openNodeFile(
+  path: PathLike,
+  flags: string,
+  runOperation: FileOperationRunner,
+): WritableFile {
+  const descriptor = openSync(path, flags);
+  try {
+    const stats = fstatSync(descriptor);
+    if (stats.isDirectory()) throw new StorageError('ioError', `${String(path)} is a directory`);
+    return wrapDescriptor(descriptor, stats.size, runOperation);
+  } catch (error) {
+    closeSync(descriptor);
+    throw error;
+  }
 }

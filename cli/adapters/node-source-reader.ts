@@ -3,7 +3,7 @@ import { realpathSync, statSync, type Stats } from 'node:fs';
 import { open, readdir } from 'node:fs/promises';
 import { basename, resolve, sep } from 'node:path';
 import type { SourceListing, SourceReader } from '../../src/ports/source-files';
-import { toStorageError, wrapFileHandle, type FileOperationRunner } from './node-file';
+import { openNodeFile, toStorageError, type FileOperationRunner } from './node-file';
 
 /** A URI is an absolute path or, for a path that is not valid UTF-8, this prefix and its bytes. */
 const HEX_PREFIX = 'hex:';
@@ -32,7 +32,9 @@ function getStats(path: Buffer): Stats | null {
 }
 
 const runOperation: FileOperationRunner = (operation) =>
-  operation().catch((error: unknown) => Promise.reject(toStorageError(error)));
+  Promise.resolve()
+    .then(operation)
+    .catch((error: unknown) => Promise.reject(toStorageError(error)));
 
 async function listDirectory(uri: string): Promise<SourceListing> {
   const directoryPath = appendSeparator(decodeUri(uri));
@@ -78,10 +80,9 @@ export function createNodeSourceReader(): SourceReader {
         };
       }),
     openRandomAccess: (uri) =>
-      runOperation(async () => {
+      runOperation(() => {
         const path = decodeUri(uri);
-        const stats = statSync(path);
-        return stats.isFile() ? wrapFileHandle(await open(path), stats.size, runOperation) : null;
+        return statSync(path).isFile() ? openNodeFile(path, 'r', runOperation) : null;
       }),
     listDirectory: (uri) => runOperation(() => listDirectory(uri)),
   };

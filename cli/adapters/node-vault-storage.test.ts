@@ -1,4 +1,4 @@
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { vaultStorageContract } from '../../test/contracts/vault-storage-contract';
 import { createTestBytes } from '../../test/support/create-test-vault';
@@ -52,4 +52,20 @@ test('a path cannot leave the root', async () => {
   const storage = createNodeVaultStorage(join(directory, 'root'));
   await storage.createDirectory('');
   await expect(storage.writeTempFile('../file')).rejects.toMatchObject({ code: 'ioError' });
+});
+
+test('a closed handle never reaches the file that reuses its descriptor', async () => {
+  const storage = createNodeVaultStorage(directory);
+  const firstFile = await storage.writeTempFile('first');
+  await Promise.all([firstFile.writeRange(0, Buffer.from('first')), firstFile.close()]);
+  await runAndClose(await storage.writeTempFile('second'), async (secondFile) => {
+    await expect(firstFile.writeRange(0, Buffer.from('stale bytes'))).rejects.toMatchObject({
+      code: 'ioError',
+    });
+    await firstFile.close();
+    await secondFile.writeRange(0, Buffer.from('second'));
+  });
+  for (const name of ['first', 'second']) {
+    expect(readFileSync(join(directory, name), 'utf8')).toBe(name);
+  }
 });

@@ -1,10 +1,10 @@
-import { existsSync, lstatSync, statSync } from 'node:fs';
+import { existsSync, lstatSync, renameSync, statSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
 import { StorageError } from '../../src/ports/storage-error';
 import type { VaultStorage, WritableFile } from '../../src/ports/vault-storage';
 import { openDirectFile } from './node-direct-file';
-import { toStorageError, wrapFileHandle, type FileOperationRunner } from './node-file';
+import { openNodeFile, toStorageError, type FileOperationRunner } from './node-file';
 
 /** Windows, and some FUSE and network file systems, cannot sync a directory. */
 const UNSUPPORTED_SYNC_CODES = ['EINVAL', 'EISDIR', 'ENOSYS', 'ENOTSUP', 'EPERM'];
@@ -48,17 +48,8 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
     }
   };
 
-  async function openFile(path: string, flags: string): Promise<WritableFile> {
-    const handle = await fs.open(resolvePath(path), flags);
-    try {
-      const stats = await handle.stat();
-      if (stats.isDirectory()) throw new StorageError('ioError', `${path} is a directory`);
-      return wrapFileHandle(handle, stats.size, runOperation);
-    } catch (error) {
-      await handle.close();
-      throw error;
-    }
-  }
+  const openFile = (path: string, flags: string): WritableFile =>
+    openNodeFile(resolvePath(path), flags, runOperation);
 
   return {
     listFiles: (directoryPath) =>
@@ -80,21 +71,18 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
         const directFile = options?.bypassCache
           ? await openDirectFile(resolvePath(path), runOperation)
           : null;
-        return directFile ?? { ...(await openFile(path, 'r')), isCacheBypassed: false };
+        return directFile ?? { ...openFile(path, 'r'), isCacheBypassed: false };
       }),
-    writeTempFile: (path) =>
-      runOperation(async () =>
-        wrapFileHandle(await fs.open(resolvePath(path), 'wx+'), 0, runOperation),
-      ),
+    writeTempFile: (path) => runOperation(() => openFile(path, 'wx+')),
     openFile: (path) => runOperation(() => openFile(path, 'r+')),
     renameFile: (path, newName) =>
-      runOperation(async () => {
+      runOperation(() => {
         const oldPath = resolvePath(path);
         const newPath = join(dirname(oldPath), checkSegment(newName));
         // Node has no RENAME_NOREPLACE, and FAT has no hard links.
         if (lstatSync(newPath, { throwIfNoEntry: false }))
           throw new StorageError('alreadyExists', `${newPath} exists`);
-        await fs.rename(oldPath, newPath);
+        renameSync(oldPath, newPath);
       }),
     deleteFile: (path) =>
       runOperation(async () => {
