@@ -19,7 +19,7 @@ test('the full check names a damaged item, and offers to delete an unreadable fi
   await seedPhotos(page);
   const { blobId } = (await readVaultIndex(page)).items.find(({ name }) => name === 'Garden.jpg');
   const blobPath = `vault/blobs/${blobId}.bin`;
-  const strayPath = 'vault/blobs/00000000-0000-4000-8000-000000000000.bin';
+  const orphanPath = 'vault/blobs/00000000-0000-4000-8000-000000000000.bin';
   await unlockVault(page);
   await openSettings(page);
   await page.getByRole('button', { name: /^Check vault/ }).click();
@@ -31,7 +31,7 @@ test('the full check names a damaged item, and offers to delete an unreadable fi
   const damagedBytes = (await device.readFile('driveA', blobPath)).map((byte, index) =>
     index === 99 ? byte ^ 1 : byte,
   );
-  for (const path of [blobPath, strayPath]) await device.writeFile('driveA', path, damagedBytes);
+  for (const path of [blobPath, orphanPath]) await device.writeFile('driveA', path, damagedBytes);
   await page.getByRole('button', { name: /^Full check/ }).click();
   await expect(page.getByText('1 damaged item')).toBeVisible();
   await expect(page.getByText('Garden.jpg')).toBeVisible();
@@ -40,7 +40,7 @@ test('the full check names a damaged item, and offers to delete an unreadable fi
   await page.getByRole('button', { name: 'Delete unreadable files' }).click();
   await page.getByRole('button', { name: 'Delete 1 file' }).click();
   await expect(page.getByText(/belong to no item/)).toBeHidden();
-  await expect(device.readFile('driveA', strayPath)).rejects.toThrow();
+  await expect(device.readFile('driveA', orphanPath)).rejects.toThrow();
   expect(await device.readFile('driveA', blobPath)).toEqual(damagedBytes);
 });
 

@@ -33,7 +33,7 @@ export interface Corpus {
 export interface CorpusCheck {
   readonly title: string;
   /** Throws or rejects to fail. */
-  readonly run: () => unknown;
+  readonly runCheck: () => unknown;
 }
 
 export function loadCorpus(directory = process.env.CORPUS_DIR): Corpus {

@@ -40,7 +40,7 @@ export async function createChecks(corpus: Corpus): Promise<CorpusCheck[]> {
   return corpus.files.flatMap((file) => [
     {
       title: `CLI import and export: ${file.path}`,
-      run() {
+      runCheck() {
         const name = path.basename(file.path);
         const item = items.find((item) => item.name === name && item.sizeBytes === file.sizeBytes);
         assert.ok(item, 'the item is listed');
@@ -58,14 +58,14 @@ export async function createChecks(corpus: Corpus): Promise<CorpusCheck[]> {
     },
     {
       title: `metadata with the phone's globals and no file name: ${file.path}`,
-      async run() {
+      async runCheck() {
         const reader = createMemoryReader(readFileSync(file.absolutePath));
         assertMetadata(await phoneModule.readMediaMetadata(reader, ''), file);
       },
     },
     {
       title: `import from a pipe, with a wrong extension: ${file.path}`,
-      async run() {
+      async runCheck() {
         const { vault, sources, importSources } = await createImportFixture();
         const name = file.kind === 'photo' ? 'ファイル.PDF' : 'ファイル.JPG';
         const source = sources.addFile(name, readFileSync(file.absolutePath), { isPipe: true });

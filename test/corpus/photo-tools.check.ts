@@ -48,11 +48,11 @@ export async function createChecks({ files }: Corpus): Promise<CorpusCheck[]> {
   const checks: CorpusCheck[] = [
     {
       title: `${groupedCount} of ${galleryPhotos.length} gallery photos group with a half-size, quality-60 copy`,
-      run: () => assert.ok(groupedCount >= 0.95 * galleryPhotos.length),
+      runCheck: () => assert.ok(groupedCount >= 0.95 * galleryPhotos.length),
     },
     {
       title: 'no two different scenes group',
-      run: () =>
+      runCheck: () =>
         assert.deepEqual(
           groups.filter((group) => new Set(group.map(getSceneName)).size > 1),
           [],
@@ -60,7 +60,7 @@ export async function createChecks({ files }: Corpus): Promise<CorpusCheck[]> {
     },
     {
       title: `colour correction changes ${unchangedCount} of ${images.length} gallery photos by 5% or less`,
-      run: () => assert.ok(unchangedCount >= 0.75 * images.length),
+      runCheck: () => assert.ok(unchangedCount >= 0.75 * images.length),
     },
   ];
   for (const [castName, gains] of Object.entries(CAST_GAINS)) {
@@ -69,7 +69,7 @@ export async function createChecks({ files }: Corpus): Promise<CorpusCheck[]> {
     const median = shares.sort((left, right) => left - right)[(shares.length - 1) >> 1]!;
     checks.push({
       title: `colour correction removes a median ${Math.round(median * 100)}% of a ${castName} cast`,
-      run: () => assert.ok(median >= 0.7),
+      runCheck: () => assert.ok(median >= 0.7),
     });
   }
   return checks;

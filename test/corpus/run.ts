@@ -12,7 +12,7 @@ const USAGE = 'Usage: npm run test:corpus -- DIR [FILE_NAME_PREFIX...]   (DIR ho
 async function runCheckFile(fileName: string, corpus: Corpus): Promise<void> {
   const { createChecks } = await import(pathToFileURL(path.join(__dirname, fileName)).href);
   for (const check of (await createChecks(corpus)) as CorpusCheck[]) {
-    await runAndReport(check.title, () => check.run());
+    await runAndReport(check.title, check.runCheck);
   }
 }
 

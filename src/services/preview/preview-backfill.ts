@@ -21,7 +21,7 @@ class PreviewBackfill {
 
   constructor(private readonly session: VaultSession) {}
 
-  start(ports: BackfillPorts): void {
+  startBackfill(ports: BackfillPorts): void {
     if (this.ports) return;
     this.ports = ports;
     const { vault, signal } = this.session;
@@ -46,7 +46,7 @@ class PreviewBackfill {
     scanIndex();
   }
 
-  pause(): Unsubscribe {
+  pauseBackfill(): Unsubscribe {
     this.pauseCount++;
     return () => {
       this.pauseCount--;
@@ -94,12 +94,12 @@ const getBackfill = defineSessionState((session) => new PreviewBackfill(session)
 
 /** Until the session locks, adds missing thumbnails and hashes in the background. */
 export function startPreviewBackfill(ports: BackfillPorts, session: VaultSession): void {
-  getBackfill(session).start(ports);
+  getBackfill(session).startBackfill(ports);
 }
 
 /** Leaves the drive and the decoder to an import, until the returned function is called. */
 export function pausePreviewBackfill(session: VaultSession): Unsubscribe {
-  return getBackfill(session).pause();
+  return getBackfill(session).pauseBackfill();
 }
 
 /** Replaces a thumbnail that turned out to be damaged. */

@@ -54,7 +54,7 @@ export class ChunkWriter {
 
   /**
    * Syncs the files and renames the first. Continuation parts stay `.tmp` until their commit,
-   * because a stray `.bin` part could not be recognized. Returns the seek table, if any.
+   * because an orphan `.bin` part could not be recognized. Returns the seek table, if any.
    */
   async publishFiles(): Promise<Uint8Array | null> {
     await this.pendingWrite;
