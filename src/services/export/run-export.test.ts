@@ -145,6 +145,11 @@ test("a vault's directory never receives plaintext", async () => {
   await expect(
     runExport(vault, { ...job, output: storage }, createOperationContext()),
   ).rejects.toThrow('holds a vault');
+  const blobDirectory = new FakeVaultStorage();
+  blobDirectory.setFile(`${items[0]!.blobId}.bin`, encodeText('blob'));
+  await expect(
+    runExport(vault, { ...job, output: blobDirectory }, createOperationContext()),
+  ).rejects.toThrow('holds a vault');
 
   await output.createDirectory('vault/blobs');
   output.setFile('vault/header', encodeText('header'));

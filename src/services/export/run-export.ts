@@ -4,7 +4,7 @@ import { getTotalBytes } from '../../lib/numbers';
 import { formatCount, formatNumber } from '../../lib/text/format';
 import type { Item } from '../../lib/vault/entities';
 import type { TransferOptions, Vault } from '../../lib/vault/vault';
-import { BLOBS_DIRECTORY, HEADER_FILE } from '../../lib/vault/vault-files';
+import { BLOBS_DIRECTORY, HEADER_FILE, parseBlobEntry } from '../../lib/vault/vault-files';
 import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { getErrorMessage, UserFacingError } from '../error-message';
@@ -65,7 +65,9 @@ async function openDirectory(output: VaultStorage, path: string): Promise<NameAl
   const isVault = [HEADER_FILE, BLOBS_DIRECTORY].every((name) =>
     entries.some((entry) => entry.name === name),
   );
-  if (isVault) return null;
+  // A grant does not reach its parents, so a picked blob directory is recognized by its files.
+  const isBlobDirectory = path === '' && entries.filter(parseBlobEntry).length > entries.length / 2;
+  if (isVault || isBlobDirectory) return null;
   for (const { name, isDirectory } of entries) {
     if (isDirectory || !TEMP_NAME_PATTERN.test(name) || activeTempNames.has(name)) continue;
     await output.deleteFile(joinPath(path, name)).catch(() => undefined);
