@@ -58,6 +58,7 @@ test('a read-only drive opens view-only, counts attempts in memory and is never 
 }) => {
   await seedVault(page, { editVault: (vault) => vault.setEraseThreshold(5) });
   await device.updateDrive('driveA', { isReadOnly: true });
+  await expect(page.getByText('Failed attempts: 0')).toBeVisible();
   for (let attemptCount = 1; attemptCount <= 6; attemptCount++) {
     await submitPassword(page, 'not the password');
     await expect(page.getByText(`Failed attempts: ${attemptCount}`, { exact: true })).toBeVisible();

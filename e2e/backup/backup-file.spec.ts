@@ -26,6 +26,7 @@ test('parts open from their directory, and removing that drive locks the backup'
   await grantDirectory(page, { volume: 'USB drive B' });
   await expect(getButton(page, 'parts.tar')).toContainText('Backup file in USB drive B');
   await getButton(page, 'parts.tar').click();
+  await expect(getText(page, 'the password that you used when you made it')).toBeVisible();
   await unlockVault(page);
   await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
 

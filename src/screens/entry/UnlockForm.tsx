@@ -20,10 +20,12 @@ import type { ReadyStatus } from '../../services/session/source-status';
 import type { VaultSource } from '../../services/session/vault-source';
 
 const WARNING_ATTEMPT_COUNT = 3;
+const BACKUP_FILE_MESSAGE =
+  'A backup file opens view-only, with the password that you used when you made it.';
 
 function AttemptCounter({ status }: { readonly status: ReadyStatus }): ReactElement | null {
   const { failedAttempts, eraseThreshold, isReadOnly } = status;
-  if (eraseThreshold === null || failedAttempts === 0) return null;
+  if (eraseThreshold === null) return null;
   // An interrupted attempt is counted but never erases, so the count can reach the threshold.
   const remainingCount = Math.max(1, eraseThreshold - failedAttempts);
   const remainingText = formatCount(remainingCount, 'attempt remains', 'attempts remain');
@@ -73,7 +75,11 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
       {status?.isReadOnly && (
         <Notice
           icon="eye"
-          message={`${isolateName(source.label)} is read-only. The vault opens view-only.`}
+          message={
+            source.location
+              ? `${isolateName(source.label)} is read-only. The vault opens view-only.`
+              : BACKUP_FILE_MESSAGE
+          }
         />
       )}
       {status?.fingerprint === 'invalidated' && (
