@@ -1,6 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
 import { createTestBytes } from '../test/support/create-test-vault';
 import { openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';

@@ -16,7 +16,6 @@ import { useWaitingFiles } from '../../hooks/use-waiting-files';
 import { formatCount } from '../../lib/text/format';
 import { formatNames } from '../../lib/text/format-name';
 import type { Folder } from '../../lib/vault/entities';
-import type { SourceFile } from '../../ports/source-files';
 import { startImport } from '../../services/import/start-import';
 
 const MAX_NAMED_FILE_COUNT = 2;
