@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/use-bottom-clearance';
 import { useOverlays } from '../hooks/use-overlays';
@@ -47,7 +47,7 @@ export function Screen({
       className={`flex-1 ${isGrouped ? 'bg-background-grouped' : 'bg-background'}`}
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
+      <View className="min-h-16 flex-row items-center gap-3 px-4 py-1.5">
         {handleBack && <IconButton icon="arrow-left" label="Back" onPress={handleBack} />}
         <View className="flex-1">
           <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -86,7 +86,11 @@ function ScreenFooter({ children }: { readonly children: ReactNode }): ReactElem
   const paddingBottom = useSafeAreaInsets().bottom + 12;
   const handleLayout = useBottomClearance();
   return (
-    <View onLayout={handleLayout} className="gap-2 px-4 pt-3" style={{ paddingBottom }}>
+    <View
+      onLayout={handleLayout}
+      className="gap-2 border-border px-4 pt-3"
+      style={{ paddingBottom, borderTopWidth: StyleSheet.hairlineWidth }}
+    >
       {children}
     </View>
   );

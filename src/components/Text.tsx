@@ -32,12 +32,14 @@ export function Text({
 }: TextProps): ReactElement {
   const color = useThemeColors()[TONE_TOKENS[tone]];
   const fontClass = isMono ? 'font-mono !font-normal' : isBold ? 'font-semibold' : '';
+  // A right-to-left name stays aligned with the lines around it.
+  const alignClass = /text-(center|right)/.test(className) ? '' : 'text-left';
   return (
     <NativeText
       // Unlike View, Text does not translate `aria-live` for Android.
       accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
-      className={`${VARIANT_CLASSES[variant]} ${fontClass} ${className}`}
+      className={`${VARIANT_CLASSES[variant]} ${fontClass} ${alignClass} ${className}`}
       style={[{ color }, style]}
     />
   );

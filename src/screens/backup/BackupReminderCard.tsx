@@ -45,13 +45,13 @@ export function BackupReminderCard(): ReactElement | null {
     ? 'Some items have no verified backup'
     : formatUnprotectedCount(unprotectedCount);
   return (
-    <View className="flex-row items-center overflow-hidden rounded-sheet border border-border bg-surface">
+    <View className="flex-row items-center overflow-hidden rounded-tile border border-border bg-surface">
       <Touchable
         aria-label={`Back up now, ${message}`}
         onPress={() => navigation.navigate('Backup')}
-        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4"
+        className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2 pl-3"
       >
-        <Icon name="alert-circle" tone="accent" />
+        <Icon name="alert-circle" size={18} tone="accent" />
         <View className="flex-1">
           <Text variant="secondary" isBold>
             Back up now

@@ -9,7 +9,7 @@ import { useVaultNavigation } from '../../hooks/use-vault-navigation';
 import { getYears } from '../../lib/catalog/sections';
 import { formatCount } from '../../lib/text/format';
 
-const PREVIEW_COUNT = 3;
+const PREVIEW_COUNT = 2;
 const PREVIEW_SIZE = 44;
 
 /** Has the same height with and without items, so that the grid stays still as the index loads. */
@@ -24,10 +24,13 @@ export function OnThisDayCard(): ReactElement {
     <Touchable
       aria-label={`On this day, ${summary}`}
       onPress={() => navigation.navigate('OnThisDay')}
-      className="min-h-16 flex-row items-center gap-2 rounded-sheet border border-border bg-surface py-2 pl-4 pr-2"
+      className="min-h-[58px] flex-row items-center gap-2.5 rounded-tile border border-border bg-surface px-3 py-1.5"
     >
+      <Icon name="calendar" size={18} tone="secondary" />
       <View className="flex-1">
-        <Text isBold>On this day</Text>
+        <Text variant="secondary" isBold>
+          On this day
+        </Text>
         <Text variant="footnote" tone="secondary">
           {summary}
         </Text>

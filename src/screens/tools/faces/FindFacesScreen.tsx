@@ -75,6 +75,7 @@ export function FindFacesScreen({ navigation }: VaultScreenProps<'FindFaces'>): 
 
   return (
     <Screen
+      isGrouped
       title="Find faces"
       subtitle={
         selectedFaces.length > 0 ? `${formatNumber(selectedFaces.length)} selected` : undefined
