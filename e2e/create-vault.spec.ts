@@ -113,7 +113,7 @@ test('a full drive is reported on Create Vault, and the form is kept for a retry
 
 test('an existing vault is found on its drive, and through its own directory', async ({ page }) => {
   await seedVault(page);
-  await page.getByRole('button', { name: 'Switch location' }).click();
+  await page.getByRole('button', { name: 'Switch vault' }).click();
   await page.getByRole('button', { name: 'USB drive A, Has a vault' }).click();
   await expect(page.getByRole('dialog', { name: 'Vault found' })).toBeVisible();
   await page.getByRole('button', { name: 'Cancel' }).click();

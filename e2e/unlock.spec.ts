@@ -154,7 +154,7 @@ test('shared files are announced on Unlock and on the Location picker', async ({
   await shareFiles(page, [await createJpeg('a.jpg'), await createJpeg('b.jpg')]);
   await expect(notice).toBeVisible();
   await captureScreen(page, 'unlock-waiting-files');
-  await page.getByRole('button', { name: 'Switch location' }).click();
+  await page.getByRole('button', { name: 'Switch vault' }).click();
   await expect(page.getByRole('heading', { name: 'Keepstick' })).toBeVisible();
   await expect(notice).toBeVisible();
 });

@@ -70,7 +70,7 @@ test('a directory from showDirectoryPicker opens as a vault, also after a restar
       (await navigator.storage.getDirectory()).getDirectoryHandle('driveA');
   });
   await seedVault(page, { files: [await createJpeg('photo.jpg')] });
-  await page.getByRole('button', { name: 'Switch location' }).click();
+  await page.getByRole('button', { name: 'Switch vault' }).click();
   await device.updateDrive('driveA', { isPlugged: false });
   await page.getByRole('button', { name: 'Choose a folder' }).click();
   await page.getByRole('button', { name: 'Use a folder on this computer' }).click();

@@ -25,7 +25,7 @@ export function UnavailableItem({ item, error, onExport }: UnavailableItemProps)
     <EmptyState
       {...text}
       icon={KIND_ICONS[item.kind]}
-      actions={onExport && [{ label: 'Export a copy', icon: 'share', onPress: onExport }]}
+      actions={onExport && [{ label: 'Export a copy', icon: 'share-2', onPress: onExport }]}
     />
   ) : (
     <EmptyState

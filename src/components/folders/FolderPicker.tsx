@@ -31,13 +31,7 @@ export function FolderPicker({
       onSelect={onSelect}
       header={
         <>
-          <Row
-            icon="folder-plus"
-            iconTone="accent"
-            label="New folder"
-            hasChevron={false}
-            onPress={selectNewFolder}
-          />
+          <Row icon="folder-plus" label="New folder" hasChevron={false} onPress={selectNewFolder} />
           <Separator />
           <Row icon="home" label={rootLabel} hasChevron={false} onPress={() => onSelect(null)} />
         </>

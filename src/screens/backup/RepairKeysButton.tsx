@@ -54,7 +54,7 @@ export function RepairKeysButton({ source, status }: RepairKeysButtonProps): Rea
   return (
     <Button
       label="Repair from a backup"
-      icon="tool"
+      icon="archive"
       isBusy={isRunning}
       onPress={() => startFlow(repairKeys)}
     />

@@ -75,7 +75,7 @@ export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElemen
       </View>
       <Button
         variant="plain"
-        label="Switch location"
+        label="Switch vault"
         className="self-center"
         onPress={() => controller.showLocationPicker()}
       />

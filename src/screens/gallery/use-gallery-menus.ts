@@ -58,7 +58,7 @@ export function useGalleryMenus(folderId: string | null): GalleryMenus {
             label: 'Recently deleted',
             onPress: () => navigation.navigate('RecentlyDeleted'),
           },
-          { icon: 'hard-drive', label: 'Backup', onPress: () => navigation.navigate('Backup') },
+          { icon: 'archive', label: 'Backup', onPress: () => navigation.navigate('Backup') },
           { icon: 'grid', label: 'Grid size', onPress: showGridSizes },
           { icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') },
         ],

@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
         <ChoiceRow
           icon="clock"
           label="Auto-lock"
-          message="How long the vault stays open without a touch. Immediately allows 30 seconds."
+          message="How long the vault stays open without a touch. With “Immediately”, that is 30 seconds."
           value={lockTimeoutSec}
           options={LOCK_TIMEOUTS_SEC}
           optionLabels={TIMEOUT_LABELS}

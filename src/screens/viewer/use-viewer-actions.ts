@@ -56,7 +56,7 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
       ...selectForPhoto(
         createWriteAction('sliders', 'Enhance', () => navigation.push('Enhance', routeParams)),
       ),
-      { icon: 'share', label: 'Export', onPress: () => exportItems(items) },
+      { icon: 'share-2', label: 'Export', onPress: () => exportItems(items) },
       {
         ...createWriteAction('trash-2', 'Delete', () => itemActions.deleteItems(items)),
         isDestructive: true,

@@ -54,7 +54,6 @@ export function PeopleScreen({ navigation }: VaultScreenProps<'People'>): ReactE
       <Section>
         <Row
           icon="user-plus"
-          iconTone="accent"
           label="Find faces"
           value={unnamedCount > 0 ? `${formatNumber(unnamedCount)} unnamed` : undefined}
           onPress={openFindFaces}
