@@ -5,6 +5,9 @@ import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { printJson, printLines } from '../terminal';
 
+/** Lines that are printed in batches are collected young, which is far cheaper. */
+const BATCH_LINE_COUNT = 500;
+
 /** The fields of the data model's `Item`, without the storage details. */
 function toPublicItem(item: Item): Partial<Item> {
   return {
@@ -29,14 +32,17 @@ function toPublicItem(item: Item): Partial<Item> {
   };
 }
 
-function formatRows({ folders }: VaultIndex, items: readonly Item[]): string[] {
+function printRows({ folders }: VaultIndex, items: readonly Item[]): void {
   const pathPrefixes = new Map<string | null, string>(
     folders.map(({ id }) => [id, `${getFolderPath(folders, id).join('/')}/`]),
   );
-  return items.map(({ capturedAt, addedAt, kind, sizeBytes, folderId, name }) => {
+  function formatRow({ capturedAt, addedAt, kind, sizeBytes, folderId, name }: Item): string {
     const columns = `${(capturedAt ?? addedAt).padEnd(25)}  ${kind.padEnd(5)} ${String(sizeBytes).padStart(12)}`;
     return `${columns}  ${pathPrefixes.get(folderId) ?? ''}${name}`;
-  });
+  }
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_LINE_COUNT) {
+    printLines(items.slice(startIndex, startIndex + BATCH_LINE_COUNT).map(formatRow));
+  }
 }
 
 async function runCommand(
@@ -48,7 +54,7 @@ async function runCommand(
     const index = vault.getIndex();
     const items = index.items.filter((item) => item.deletedAt === null);
     if (options.json) printJson(items.map(toPublicItem));
-    else printLines(formatRows(index, items));
+    else printRows(index, items);
   });
 }
 
