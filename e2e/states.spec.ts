@@ -20,6 +20,7 @@ test('screens show loading states, not empty ones, until the index has loaded', 
   await unlockVault(page);
   await device.updateDrive('driveA', { latencyMs: 3000 });
   await expect(getTiles(page)).toHaveCount(1);
+  await expect(getButton(page, 'On this day, Loading')).toBeVisible();
   await captureScreen(page, 'gallery-loading');
 
   for (const [screenName, label] of [

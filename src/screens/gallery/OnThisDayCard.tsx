@@ -5,6 +5,7 @@ import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useItems } from '../../hooks/use-items';
+import { useLoadState } from '../../hooks/use-load-state';
 import { useVaultNavigation } from '../../hooks/use-vault-navigation';
 import { getYears } from '../../lib/catalog/sections';
 import { formatCount } from '../../lib/text/format';
@@ -18,8 +19,9 @@ export function OnThisDayCard(): ReactElement {
   const items = useItems({ type: 'onThisDay' });
   const years = getYears(items);
   const period = years.length === 1 ? years[0] : formatCount(years.length, 'year');
+  const emptySummary = useLoadState() === 'loading' ? 'Loading' : 'Nothing today';
   const summary =
-    items.length === 0 ? 'Nothing today' : `${formatCount(items.length, 'item')} from ${period}`;
+    items.length === 0 ? emptySummary : `${formatCount(items.length, 'item')} from ${period}`;
   return (
     <Touchable
       aria-label={`On this day, ${summary}`}
