@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CardSummary } from '../../components/CardSummary';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLoadState } from '../../hooks/use-load-state';
 import { usePlatform } from '../../hooks/use-platform';
@@ -52,14 +52,7 @@ export function BackupReminderCard(): ReactElement | null {
         className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2 pl-3"
       >
         <Icon name="alert-circle" size={18} tone="accent" />
-        <View className="flex-1">
-          <Text variant="secondary" isBold>
-            Back up now
-          </Text>
-          <Text variant="footnote" tone="secondary">
-            {message}
-          </Text>
-        </View>
+        <CardSummary title="Back up now" message={message} />
       </Touchable>
       <IconButton
         variant="plain"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CardSummary } from '../../components/CardSummary';
 import { Icon } from '../../components/Icon';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useItems } from '../../hooks/use-items';
 import { useLoadState } from '../../hooks/use-load-state';
@@ -29,14 +29,7 @@ export function OnThisDayCard(): ReactElement {
       className="min-h-[58px] flex-row items-center gap-2.5 rounded-tile border border-border bg-surface px-3 py-1.5"
     >
       <Icon name="calendar" size={18} tone="secondary" />
-      <View className="flex-1">
-        <Text variant="secondary" isBold>
-          On this day
-        </Text>
-        <Text variant="footnote" tone="secondary">
-          {summary}
-        </Text>
-      </View>
+      <CardSummary title="On this day" message={summary} />
       <View className="flex-row gap-0.5 overflow-hidden rounded-control">
         {items.slice(0, PREVIEW_COUNT).map((item) => (
           <ItemThumbnail key={item.id} item={item} size={PREVIEW_SIZE} hasBadges={false} />
