@@ -3,7 +3,13 @@ import { getButton } from '../support/controls';
 import { pickFiles } from '../support/files';
 import { expect, test } from '../support/test';
 import { unlockVault } from '../support/vault';
-import { getText, openAndBackUp, openSettingsRow, readBackupFile } from './backup-page';
+import {
+  getText,
+  openAndBackUp,
+  openSettingsRow,
+  readBackupFile,
+  splitBackupFile,
+} from './backup-page';
 
 test('parts open from their directory, and removing that drive locks the backup', async ({
   page,
@@ -11,12 +17,7 @@ test('parts open from their directory, and removing that drive locks the backup'
 }) => {
   await openAndBackUp(page, device, 'A file');
   const file = await readBackupFile(device);
-  const partBytes = Math.ceil(file.buffer.length * 0.6);
-  const parts = [0, 1].map((index) => ({
-    ...file,
-    name: `parts.tar.00${index + 1}`,
-    buffer: file.buffer.subarray(index * partBytes, (index + 1) * partBytes),
-  }));
+  const parts = splitBackupFile({ ...file, name: 'parts.tar' });
   for (const { name, buffer } of parts)
     await device.writeFile('driveB', name, new Uint8Array(buffer));
 

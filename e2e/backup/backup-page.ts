@@ -49,6 +49,15 @@ export async function readBackupFile(device: Device): Promise<TestFile> {
   };
 }
 
+export function splitBackupFile(file: TestFile): TestFile[] {
+  const partBytes = Math.ceil(file.buffer.length * 0.6);
+  return [0, 1].map((index) => ({
+    ...file,
+    name: `${file.name}.00${index + 1}`,
+    buffer: file.buffer.subarray(index * partBytes, (index + 1) * partBytes),
+  }));
+}
+
 export async function openSettingsRow(page: Page, name: string) {
   await getButton(page, 'Back').click();
   await openSettings(page);

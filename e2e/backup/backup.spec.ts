@@ -13,6 +13,7 @@ import {
   openVault,
   readBackupFile,
   reinstallApp,
+  splitBackupFile,
   startBackup,
   submitPrompt,
   truncateBlob,
@@ -58,12 +59,7 @@ test('a backup file in parts restores on a fresh install, and the vault then mov
 }) => {
   await openAndBackUp(page, device, 'A file');
   const file = await readBackupFile(device);
-  const partBytes = Math.ceil(file.buffer.length * 0.6);
-  const parts = [1, 0].map((index) => ({
-    ...file,
-    name: `${file.name}.00${index + 1}`,
-    buffer: file.buffer.subarray(index * partBytes, (index + 1) * partBytes),
-  }));
+  const parts = splitBackupFile(file).reverse();
   await reinstallApp(page, device);
   await pickFiles(getButton(page, 'Open a backup file'), [await createJpeg('photo.jpg')]);
   await expect(getText(page, 'This is not a Keepstick backup file.')).toBeVisible();

@@ -1,4 +1,5 @@
 import { createRandom } from '../../dev/sample-vault/random';
+import { NO_PACK_REFERENCE } from '../../src/lib/vault/blob/pack';
 import type { FaceTag, Folder, Item, StoredItem } from '../../src/lib/vault/entities';
 import type { IndexChange } from '../../src/lib/vault/index/index-change';
 import { getTimelineMs } from '../../src/lib/vault/item-order';
@@ -30,12 +31,7 @@ export function createItemRecord(id: string, fields: Partial<StoredItem> = {}): 
     deletedAt: null,
     blobDirectoryIndex: 0,
     contentOffset: 0,
-    thumbBlobId: null,
-    packDirectoryIndex: 0,
-    thumbOffset: 0,
-    thumbLength: 0,
-    seekTableOffset: 0,
-    seekTableLength: 0,
+    ...NO_PACK_REFERENCE,
     ...fields,
     timelineMs: getTimelineMs(fields.capturedAt ?? null, fields.addedAt ?? ADDED_AT),
   };
