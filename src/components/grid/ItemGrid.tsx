@@ -6,6 +6,7 @@ import { useColumnCount } from '../../hooks/use-column-count';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { useOverlays } from '../../hooks/use-overlays';
 import { useStore } from '../../hooks/use-store';
+import { useVaultIndex } from '../../hooks/use-vault-index';
 import { GridLayout } from '../../lib/catalog/grid-layout';
 import type { Item } from '../../lib/vault/entities';
 import { playHaptic } from '../haptics';
@@ -51,16 +52,17 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
   const topInset = Math.round(headerSize?.height ?? 0);
   const cardsHeight = useStore(useOverlays().cardsHeight);
   const bottomInset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE + cardsHeight;
+  const properties = useVaultIndex((index) => index.properties);
   const layout = useMemo(
     () =>
-      new GridLayout(grouping.createSections(items), {
+      new GridLayout(grouping.createSections(items, properties), {
         width,
         columnCount,
         sectionHeaderHeight: SECTION_HEADER_HEIGHT,
         topInset,
         bottomInset,
       }),
-    [bottomInset, columnCount, grouping, items, topInset, width],
+    [bottomInset, columnCount, grouping, items, properties, topInset, width],
   );
   const { isTimelineOrder } = grouping;
   const scroll = useGridScroll({ layout, items, viewportHeight, isTimelineOrder, resetKey });

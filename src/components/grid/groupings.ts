@@ -7,12 +7,12 @@ import {
   type Section,
 } from '../../lib/catalog/sections';
 import { formatCount, formatMonth } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
+import type { Item, VaultProperties } from '../../lib/vault/entities';
 
 /** How a list is divided under headers. */
 export interface Grouping {
   readonly isTimelineOrder: boolean;
-  readonly createSections: (items: readonly Item[]) => Section[];
+  readonly createSections: (items: readonly Item[], properties: VaultProperties) => Section[];
   readonly getTitle: (section: Section) => string;
 }
 
@@ -36,7 +36,8 @@ export const GROUPINGS: Readonly<Record<GridQuery['type'], Grouping>> = {
   },
   recentlyDeleted: {
     isTimelineOrder: false,
-    createSections: (items) => createSections(items, (item) => getDaysLeft(item, new Date())),
+    createSections: (items, properties) =>
+      createSections(items, (item) => getDaysLeft(item.deletedAt!, properties, new Date())),
     getTitle: ({ key }) => (key === 0 ? 'Last day' : `${formatCount(key, 'day')} left`),
   },
 };

@@ -21,10 +21,6 @@ function addToCounts(
   items.forEach(({ folderId }) => counts.set(folderId, (counts.get(folderId) ?? 0) + step));
 }
 
-function findLatestAddedAt(items: readonly Item[], initialValue: string): string {
-  return items.reduce((latest, { addedAt }) => (addedAt > latest ? addedAt : latest), initialValue);
-}
-
 /**
  * Sorted lists and counts derived from a vault. A commit updates them from its item changes, with
  * no JavaScript pass over the other items.
@@ -35,7 +31,6 @@ export class Catalog {
   private deletedItems: readonly Item[] = [];
   private folderCounts: FolderCounts | null = null;
   private searchIndex: SearchIndex | null = null;
-  private latestAddedAt: string | null = null;
   private version = 0;
   private readonly folderViews = new LRUCache<string, FolderView>({ max: MAX_FOLDER_VIEW_COUNT });
   private readonly listeners = new Set<() => void>();
@@ -83,12 +78,6 @@ export class Catalog {
     return counts;
   }
 
-  /** The time of the latest import, or 0: a lower bound for the present. */
-  getLatestAddedMs(): number {
-    this.latestAddedAt ??= findLatestAddedAt(this.source.getIndex().items, '');
-    return Date.parse(this.latestAddedAt) || 0;
-  }
-
   getSearchIndex(): SearchIndex {
     this.searchIndex ??= new SearchIndex(this.source, this.activeItems);
     return this.searchIndex;
@@ -100,16 +89,12 @@ export class Catalog {
     this.activeItems = updateSortedItems(items, this.deletedItems, []);
     this.folderCounts = null;
     this.searchIndex = null;
-    this.latestAddedAt = null;
     this.folderViews.clear();
   }
 
   private applyChanges(itemChanges: readonly ItemChange[]): void {
     const beforeItems = itemChanges.flatMap(({ before }) => before ?? []);
     const afterItems = itemChanges.flatMap(({ after }) => after ?? []);
-    if (this.latestAddedAt !== null) {
-      this.latestAddedAt = findLatestAddedAt(afterItems, this.latestAddedAt);
-    }
     this.deletedItems = updateSortedItems(
       this.deletedItems,
       beforeItems.filter(isDeleted),

@@ -3,7 +3,7 @@ import { compareItems } from '../vault/item-order';
 import type { Catalog } from './catalog';
 import type { ItemQuery } from './item-query';
 import { selectOnThisDay } from './on-this-day';
-import { sortByDaysLeft } from './retention';
+import { sortByDeletedAt } from './retention';
 
 type ItemSelector = () => readonly Item[];
 
@@ -66,10 +66,7 @@ function createUncachedSelector(catalog: Catalog, query: ItemQuery, now: Date): 
     case 'ids':
       return reuseEqualResult(() => getActiveItems(catalog, query.ids));
     case 'recentlyDeleted':
-      return memoizeByInput(
-        () => catalog.getDeletedItems(),
-        (items) => sortByDaysLeft(items, now),
-      );
+      return memoizeByInput(() => catalog.getDeletedItems(), sortByDeletedAt);
   }
 }
 

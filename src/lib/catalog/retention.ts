@@ -1,47 +1,75 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatUtcDateTime } from '../vault/date-time';
-import type { Item } from '../vault/entities';
 import { groupBy } from '../group-by';
+import { formatUtcDateTime } from '../vault/date-time';
+import type { Item, VaultIndex, VaultProperties } from '../vault/entities';
+import type { IndexEdit } from '../vault/index/index-change';
+
+// A clock that jumped looks the same as a long absence. Retention is therefore measured over the
+// intervals between recorded clock readings, and the longest interval is not counted.
 
 export const RETENTION_DAYS = 30;
 
-/** No vault is older, so an earlier time comes from a clock that was reset. */
-const EARLIEST_VALID_MS = Date.UTC(2026, 0, 1);
+const RETENTION_MS = RETENTION_DAYS * millisecondsInDay;
+/** With this limit, two forward jumps do not end a period either. */
+const MAX_COUNTED_INTERVAL_MS = RETENTION_MS / 2;
+const MIN_READING_INTERVAL_MS = millisecondsInDay / 2;
 
-/** Recorded while the clock is wrong. The retention period starts once the clock is right. */
-const UNKNOWN_DELETED_AT = '1970-01-01T00:00:00Z';
-
-/** False if `now` precedes an event that the vault has already recorded by more than a day. */
-export function isClockPlausible(now: Date, latestRecordedMs: number): boolean {
-  return now.getTime() >= Math.max(EARLIEST_VALID_MS, latestRecordedMs - millisecondsInDay);
+/** The recorded readings in the range (`startMs`, `now`]. A later one contradicts `now`. */
+function getReadings(properties: VaultProperties, startMs: number, now: Date): string[] {
+  return (properties.clockReadings ?? []).filter((reading) => {
+    const readingMs = Date.parse(reading);
+    return readingMs > startMs && readingMs <= now.getTime();
+  });
 }
 
-export function createDeletedAt(now: Date, latestRecordedMs: number): string {
-  if (!isClockPlausible(now, latestRecordedMs)) return UNKNOWN_DELETED_AT;
-  return formatUtcDateTime(new Date(Math.max(now.getTime(), latestRecordedMs)));
+function createReadingEdits(properties: VaultProperties, clockReadings: string[]): IndexEdit[] {
+  const isUnchanged = clockReadings.join() === (properties.clockReadings ?? []).join();
+  return isUnchanged ? [] : [{ type: 'updateProperties', patch: { clockReadings } }];
 }
 
-/** Null if the item is not deleted, or if its retention period has not started. */
-export function getExpiryMs({ deletedAt }: Item): number | null {
-  const deletedMs = Date.parse(deletedAt ?? UNKNOWN_DELETED_AT);
-  return deletedMs < EARLIEST_VALID_MS ? null : deletedMs + RETENTION_DAYS * millisecondsInDay;
+/** Moves items to Recently deleted, or starts their retention period again. */
+export function createDeletionEdits(
+  { properties }: VaultIndex,
+  ids: readonly string[],
+  now: Date,
+): IndexEdit[] {
+  return [
+    { type: 'updateItems', ids, patch: { deletedAt: formatUtcDateTime(now) } },
+    ...createReadingEdits(properties, getReadings(properties, -Infinity, now)),
+  ];
 }
 
-/** 0 on the day of expiry and after it. */
-export function getDaysLeft(item: Item, now: Date): number {
-  const expiryMs = getExpiryMs(item);
-  if (expiryMs === null) return RETENTION_DAYS;
-  const deletedMs = expiryMs - RETENTION_DAYS * millisecondsInDay;
-  return Math.max(0, RETENTION_DAYS - differenceInCalendarDays(now, deletedMs));
+/** Records `now`, and keeps only the readings that measure the period of one of `deletedItems`. */
+export function createClockReadingEdits(
+  { properties }: VaultIndex,
+  deletedItems: readonly Item[],
+  now: Date,
+): IndexEdit[] {
+  const startMs = deletedItems.reduce(
+    (earliestMs, { deletedAt }) => Math.min(earliestMs, Date.parse(deletedAt!)),
+    Infinity,
+  );
+  const readings = getReadings(properties, startMs, now);
+  const lastMs = readings.length > 0 ? Date.parse(readings[readings.length - 1]!) : startMs;
+  if (now.getTime() - lastMs >= MIN_READING_INTERVAL_MS) readings.push(formatUtcDateTime(now));
+  return createReadingEdits(properties, readings);
+}
+
+/** 0 once the retention period that started at `deletedAt` has ended. */
+export function getDaysLeft(deletedAt: string, properties: VaultProperties, now: Date): number {
+  const startMs = Date.parse(deletedAt);
+  const timesMs = [...getReadings(properties, startMs, now).map(Date.parse), now.getTime()];
+  const intervalsMs = timesMs.map((timeMs, index) =>
+    Math.min(MAX_COUNTED_INTERVAL_MS, timeMs - (timesMs[index - 1] ?? startMs)),
+  );
+  const totalMs = intervalsMs.reduce((sum, intervalMs) => sum + intervalMs, 0);
+  const countedMs = totalMs - Math.max(...intervalsMs);
+  return Math.max(0, Math.ceil((RETENTION_MS - countedMs) / millisecondsInDay));
 }
 
 /** Latest deletion first. Items that were deleted together keep their order. */
-export function sortByDaysLeft(deletedItems: readonly Item[], now: Date): Item[] {
-  const batches = groupBy(deletedItems, (item) => item.deletedAt);
-  const defaultExpiryMs = now.getTime() + RETENTION_DAYS * millisecondsInDay;
-  return [...batches.values()]
-    .map((items) => ({ items, expiryMs: getExpiryMs(items[0]!) ?? defaultExpiryMs }))
-    .sort((left, right) => right.expiryMs - left.expiryMs)
-    .flatMap(({ items }) => items);
+export function sortByDeletedAt(deletedItems: readonly Item[]): Item[] {
+  return [...groupBy(deletedItems, (item) => item.deletedAt!)]
+    .sort(([leftAt], [rightAt]) => Date.parse(rightAt) - Date.parse(leftAt))
+    .flatMap(([, items]) => items);
 }

@@ -116,6 +116,8 @@ export interface VaultProperties {
   readonly overflowDirectoryIds: readonly string[];
   /** Blob directories with a lower index have had their final orphan cleanup. */
   readonly cleanDirectoryCount: number;
+  /** Ascending UTC times of unlocks, which measure the retention of Recently deleted. */
+  readonly clockReadings?: readonly string[];
 }
 
 /** An immutable state of the index. A commit replaces only the members that it changes. */

@@ -10,11 +10,12 @@ import { useExport } from '../../hooks/use-export';
 import { useIsLandscape } from '../../hooks/use-is-landscape';
 import { useIsScreenActive } from '../../hooks/use-is-screen-active';
 import { useSheets } from '../../hooks/use-sheets';
+import { useVaultIndex } from '../../hooks/use-vault-index';
 import { useVaultNavigation, type VaultScreenProps } from '../../hooks/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
 import { getDaysLeft } from '../../lib/catalog/retention';
 import { formatCount, formatDateTime } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
+import type { Item, VaultProperties } from '../../lib/vault/entities';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
 import { createStore } from '../../services/store';
 import { ItemInfo } from './ItemInfo';
@@ -25,10 +26,10 @@ import { useViewerPosition, type ViewerPaging } from './use-viewer-position';
 import { ViewerPage } from './ViewerPage';
 import { ViewerPager } from './ViewerPager';
 
-function getSubtitle(item: Item): string {
+function getSubtitle(item: Item, properties: VaultProperties): string {
   return item.deletedAt === null
     ? formatDateTime(item.timelineMs)
-    : `Deleted · ${formatCount(getDaysLeft(item, new Date()), 'day')} left`;
+    : `Deleted · ${formatCount(getDaysLeft(item.deletedAt, properties, new Date()), 'day')} left`;
 }
 
 function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): ReactElement {
@@ -39,6 +40,7 @@ function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): Re
   const { exportItems } = useExport();
   const viewOnlyMessage = useViewOnlyMessage();
   const isLandscape = useIsLandscape();
+  const properties = useVaultIndex((index) => index.properties);
   const [pageControlsStore] = useState(() => createStore<ReactNode>(null));
   const [isZoomed, setIsZoomed] = useState(false);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
@@ -89,7 +91,7 @@ function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): Re
     <PageControlsContext value={pageControlsStore}>
       <MediaScreen
         title={item.name}
-        subtitle={getSubtitle(item)}
+        subtitle={getSubtitle(item, properties)}
         onClose={() => navigation.goBack()}
         onOpenMenu={sheetActions.length > 0 ? openMenu : undefined}
         areControlsHidden={areControlsHidden}

@@ -1,4 +1,4 @@
-import { createDeletedAt } from '../../lib/catalog/retention';
+import { createDeletionEdits } from '../../lib/catalog/retention';
 import type { VaultIndex } from '../../lib/vault/entities';
 import type { IndexEdit } from '../../lib/vault/index/index-change';
 import { restoreKeyRecords } from '../../lib/vault/recovery/recover-vault';
@@ -6,11 +6,9 @@ import type { Vault } from '../../lib/vault/vault';
 import { findOwnRecord, finishRecord } from './backup-history';
 
 /** Keeps the Recently deleted items of an old backup from expiring as soon as it is writable. */
-export function createRetentionRestart(index: VaultIndex): IndexEdit {
+export function createRetentionRestart(index: VaultIndex): IndexEdit[] {
   const ids = index.items.filter((item) => item.deletedAt !== null).map((item) => item.id);
-  const record = findOwnRecord(index);
-  const deletedAt = createDeletedAt(new Date(), record ? Date.parse(record.createdAt) : 0);
-  return { type: 'updateItems', ids, patch: { deletedAt } };
+  return createDeletionEdits(index, ids, new Date());
 }
 
 /** Makes a drive backup writable. From then on its history does not count it as a backup. */
@@ -24,7 +22,7 @@ export async function adoptBackup(vault: Vault): Promise<void> {
       const record = findOwnRecord(index);
       const backups = record ? [finishRecord(record, 'This backup became the vault.')] : [];
       return core.store.commitChanges([
-        createRetentionRestart(index),
+        ...createRetentionRestart(index),
         { type: 'putBackups', backups },
       ]);
     },

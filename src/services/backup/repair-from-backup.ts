@@ -66,7 +66,7 @@ function createBaseIndex(backupIndex: VaultIndex, omittedItems: readonly Item[])
     itemsById,
     [
       { type: 'removeItems', ids: omittedItems.map((item) => item.id) },
-      createRetentionRestart(backupIndex),
+      ...createRetentionRestart(backupIndex),
       { type: 'updateProperties', patch: { isBackup: false, lastBackupId: null } },
     ],
     0,

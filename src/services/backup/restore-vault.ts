@@ -120,7 +120,7 @@ export async function restoreVault(
     const record = findOwnRecord(index);
     if (record) {
       await core.store.commitChanges([
-        createRetentionRestart(index),
+        ...createRetentionRestart(index),
         { type: 'putBackups', backups: [finishRecord(record, getVerifyError(result))] },
       ]);
     }

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { groupBy } from '../../lib/group-by';
-import { MAX_ITEM_NAME_LENGTH, type Item } from '../../lib/vault/entities';
-import type { ItemPatch } from '../../lib/vault/index/index-change';
+import { MAX_ITEM_NAME_LENGTH, type Item, type VaultIndex } from '../../lib/vault/entities';
+import type { IndexEdit, ItemPatch } from '../../lib/vault/index/index-change';
 import type { Vault } from '../../lib/vault/vault';
 import { isStorageError } from '../../ports/storage-error';
 import { parseName } from './parse-name';
@@ -20,23 +20,27 @@ const EXTENSION = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i;
 const FULL_DRIVE_BATCH_COUNT = 1500;
 
 /** One commit, or several on a full drive, where deleting and restoring must still work. */
-export async function updateItems(
+export async function commitItemEdits(
   vault: Vault,
   items: readonly Item[],
-  patch: ItemPatch,
+  createEdits: (index: VaultIndex, ids: readonly string[]) => readonly IndexEdit[],
 ): Promise<void> {
   const itemIds = items.map(({ id }) => id);
-  const commitPatch = (ids: readonly string[]): Promise<void> =>
-    vault.commitEdits(() => [{ type: 'updateItems', ids, patch }]);
+  const commitBatch = (ids: readonly string[]): Promise<void> =>
+    vault.commitEdits((index) => createEdits(index, ids));
   try {
-    await commitPatch(itemIds);
+    await commitBatch(itemIds);
   } catch (error) {
     if (!isStorageError(error, 'driveFull') || itemIds.length <= FULL_DRIVE_BATCH_COUNT)
       throw error;
     for (let startIndex = 0; startIndex < itemIds.length; startIndex += FULL_DRIVE_BATCH_COUNT) {
-      await commitPatch(itemIds.slice(startIndex, startIndex + FULL_DRIVE_BATCH_COUNT));
+      await commitBatch(itemIds.slice(startIndex, startIndex + FULL_DRIVE_BATCH_COUNT));
     }
   }
+}
+
+export function updateItems(vault: Vault, items: readonly Item[], patch: ItemPatch): Promise<void> {
+  return commitItemEdits(vault, items, (_, ids) => [{ type: 'updateItems', ids, patch }]);
 }
 
 /** Sets `field` per item, with one edit for each distinct value. */

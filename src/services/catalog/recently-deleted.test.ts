@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
-import { getDaysLeft, sortByDaysLeft } from '../../lib/catalog/retention';
+import { getDaysLeft, sortByDeletedAt } from '../../lib/catalog/retention';
 import { deleteExpiredItems, moveToRecentlyDeleted } from './recently-deleted';
 
 let session;
@@ -19,40 +20,112 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-function deleteItemAt(time, item = items[0]) {
-  jest.setSystemTime(new Date(time));
+const DAY_MS = 86_400_000;
+const START_MS = Date.parse('2027-06-01T12:00:00Z');
+
+const setClockDay = (dayIndex) => jest.setSystemTime(START_MS + dayIndex * DAY_MS);
+
+function deleteItemOn(dayIndex, item = items[0]) {
+  setClockDay(dayIndex);
   return moveToRecentlyDeleted(session, [item]);
 }
 
-async function countItemsAt(time) {
-  jest.setSystemTime(new Date(time));
+/** Runs the expiry of an unlock, and returns whether `item` is still in the vault. */
+async function isRetainedOn(dayIndex, item = items[0]) {
+  setClockDay(dayIndex);
   await deleteExpiredItems(session, new AbortController().signal);
-  return session.vault.getIndex().items.length;
+  return session.vault.getItem(item.id) !== undefined;
 }
 
-test('an item is kept for exactly 30 days', async () => {
-  await deleteItemAt('2027-06-01T12:00:00Z');
-  expect(await countItemsAt('2027-07-01T11:59:59Z')).toBe(2);
-  expect(await countItemsAt('2027-07-01T12:00:00Z')).toBe(1);
+/** Unlocks every `intervalDays` from `firstDayIndex` on, and returns the day of expiry. */
+async function findExpiryDay(firstDayIndex, intervalDays = 1) {
+  let dayIndex = firstDayIndex;
+  while (dayIndex < 1000 && (await isRetainedOn(dayIndex))) dayIndex += intervalDays;
+  return dayIndex;
+}
+
+test.each([
+  [1, 31],
+  [7, 42],
+  [30, 90],
+])('with an unlock every %d days, an item expires on day %d', async (intervalDays, expectedDay) => {
+  await deleteItemOn(0);
+  expect(await findExpiryDay(0, intervalDays)).toBe(expectedDay);
+  expect(session.vault.getIndex().properties.clockReadings).toEqual([]);
 });
 
-test.each(['1970-01-01T00:05:00Z', '2020-01-01T00:00:00Z', '2027-01-15T00:00:00Z'])(
-  'with the clock at %s during deletion, the 30 days start once it is right',
-  async (wrongTime) => {
-    await deleteItemAt(wrongTime);
-    expect(await countItemsAt(wrongTime)).toBe(2);
-    expect(await countItemsAt('2027-06-01T12:00:00Z')).toBe(2);
-    expect(await countItemsAt('2027-07-01T11:59:59Z')).toBe(2);
-    expect(await countItemsAt('2027-07-01T12:00:00Z')).toBe(1);
+test('unlocks with the clock a year ahead delete nothing, and do not delay expiry', async () => {
+  await deleteItemOn(0);
+  for (const dayIndex of [1, 2, 367, 368, 3, 369]) expect(await isRetainedOn(dayIndex)).toBe(true);
+  expect(await findExpiryDay(4)).toBe(31);
+});
+
+test.each([-45, -2000, -START_MS / DAY_MS, 3650])(
+  'with the clock wrong by %d days during deletion, the period starts once it is right',
+  async (errorDays) => {
+    await deleteItemOn(errorDays);
+    expect(await isRetainedOn(errorDays)).toBe(true);
+    expect(await findExpiryDay(0)).toBe(errorDays < 0 ? 30 : 31);
   },
 );
 
-test('the latest deletion is listed first', async () => {
-  await deleteItemAt('2027-06-01T12:00:00', items[1]);
-  await deleteItemAt('2027-06-11T08:00:00', items[0]);
-  const now = new Date();
-  const sortedItems = sortByDaysLeft(session.vault.getIndex().items, now);
-  expect(sortedItems.map((item) => [item.name, getDaysLeft(item, now)])).toEqual([
+test('readings from before a deletion on a slow clock do not count towards its period', async () => {
+  await deleteItemOn(-25, items[1]);
+  for (let dayIndex = -25; dayIndex < 0; dayIndex++) await isRetainedOn(dayIndex);
+  await deleteItemOn(-45);
+  expect(await findExpiryDay(0)).toBe(30);
+});
+
+test('an import dated 2037 does not stop expiry', async () => {
+  jest.setSystemTime(new Date('2037-01-01T00:00:00Z'));
+  await addTestItems(session.vault, [{}]);
+  await deleteItemOn(0);
+  expect(await findExpiryDay(0)).toBe(31);
+});
+
+test('one period with a wrong clock never ends retention early, and expiry follows', async () => {
+  const unlockCount = 12;
+  const clockFault = fc.record({
+    intervalsDays: fc.array(fc.integer({ min: 0, max: 6 }), {
+      minLength: unlockCount,
+      maxLength: unlockCount,
+    }),
+    firstWrongIndex: fc.nat(unlockCount),
+    wrongCount: fc.integer({ min: 1, max: 4 }),
+    errorDays: fc.oneof(fc.integer({ min: -50, max: 50 }), fc.constantFrom(-9000, 365, 3650)),
+  });
+  await fc.assert(
+    fc.asyncProperty(clockFault, async (fault) => {
+      const { intervalsDays, firstWrongIndex, wrongCount, errorDays } = fault;
+      const getErrorDays = (readingIndex) =>
+        readingIndex >= firstWrongIndex && readingIndex < firstWrongIndex + wrongCount
+          ? errorDays
+          : 0;
+      items = await addTestItems(session.vault, [{}]);
+      await deleteItemOn(getErrorDays(0));
+      let dayIndex = 0;
+      for (const [unlockIndex, intervalDays] of intervalsDays.entries()) {
+        dayIndex += intervalDays;
+        const isRetained = await isRetainedOn(dayIndex + getErrorDays(unlockIndex + 1));
+        if (dayIndex < 30) expect(isRetained).toBe(true);
+      }
+      expect(await findExpiryDay(dayIndex)).toBeLessThanOrEqual(dayIndex + 31);
+    }),
+    { seed: 5, numRuns: 100 },
+  );
+});
+
+test('the latest deletion is listed first, with the most days left', async () => {
+  await deleteItemOn(0, items[1]);
+  for (let dayIndex = 1; dayIndex <= 11; dayIndex++) await isRetainedOn(dayIndex);
+  await deleteItemOn(11, items[0]);
+  const index = session.vault.getIndex();
+  expect(
+    sortByDeletedAt(index.items).map(({ name, deletedAt }) => [
+      name,
+      getDaysLeft(deletedAt, index.properties, new Date()),
+    ]),
+  ).toEqual([
     ['first', 30],
     ['second', 20],
   ]);

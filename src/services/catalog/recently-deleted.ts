@@ -1,19 +1,23 @@
-import { createDeletedAt, getExpiryMs, isClockPlausible } from '../../lib/catalog/retention';
+import {
+  createClockReadingEdits,
+  createDeletionEdits,
+  getDaysLeft,
+} from '../../lib/catalog/retention';
+import { groupBy } from '../../lib/group-by';
 import type { Item } from '../../lib/vault/entities';
 import type { VaultSession } from '../session/vault-session';
-import { updateItems } from './item-operations';
+import { commitItemEdits } from './item-operations';
 import { getCatalog } from './session-catalog';
 
-export async function moveToRecentlyDeleted(
-  session: VaultSession,
+export function moveToRecentlyDeleted(
+  { vault }: VaultSession,
   items: readonly Item[],
 ): Promise<void> {
-  await session.vault.waitUntilLoaded();
-  const deletedAt = createDeletedAt(new Date(), getCatalog(session).getLatestAddedMs());
-  await updateItems(session.vault, items, { deletedAt });
+  const now = new Date();
+  return commitItemEdits(vault, items, (index, ids) => createDeletionEdits(index, ids, now));
 }
 
-/** Deletes the items whose retention period has ended, and starts those that a wrong clock delayed. */
+/** Deletes the items whose retention period has ended, and records the clock for the others. */
 export async function deleteExpiredItems(
   session: VaultSession,
   signal: AbortSignal,
@@ -21,15 +25,23 @@ export async function deleteExpiredItems(
   const { vault } = session;
   await vault.waitUntilIdle();
   const catalog = getCatalog(session);
-  const deletedItems = catalog.getDeletedItems();
   const now = new Date();
-  const expiredIds = deletedItems
-    .filter((item) => (getExpiryMs(item) ?? Infinity) <= now.getTime())
-    .map((item) => item.id);
+  const { properties } = vault.getIndex();
+  const batches = [...groupBy(catalog.getDeletedItems(), (item) => item.deletedAt!)];
+  const selectItems = (isSelected: (deletedAt: string) => boolean): Item[] =>
+    batches.flatMap(([deletedAt, items]) => (isSelected(deletedAt) ? items : []));
+
+  const expiredItems = selectItems((deletedAt) => getDaysLeft(deletedAt, properties, now) === 0);
+  const expiredIds = expiredItems.map((item) => item.id);
   if (expiredIds.length > 0) await vault.deleteItemsPermanently(expiredIds, signal);
 
-  const undatedItems = catalog.getDeletedItems().filter((item) => getExpiryMs(item) === null);
-  if (undatedItems.length > 0 && isClockPlausible(now, catalog.getLatestAddedMs())) {
-    await moveToRecentlyDeleted(session, undatedItems);
-  }
+  // A period that starts in the future would not end, so it starts again now.
+  const postdatedItems = selectItems((deletedAt) => Date.parse(deletedAt) > now.getTime());
+  await commitItemEdits(vault, postdatedItems, (index, ids) => {
+    const deletedIds = ids.filter((id) => vault.getItem(id)?.deletedAt);
+    return deletedIds.length > 0 ? createDeletionEdits(index, deletedIds, now) : [];
+  });
+  await vault.commitEdits((index) =>
+    createClockReadingEdits(index, catalog.getDeletedItems(), now),
+  );
 }

@@ -1,9 +1,8 @@
 import { createInheritanceEdits, type KeepChoice } from '../../lib/catalog/duplicates/inheritance';
-import { createDeletedAt } from '../../lib/catalog/retention';
+import { createDeletionEdits } from '../../lib/catalog/retention';
 import type { Item } from '../../lib/vault/entities';
 import type { IndexEdit } from '../../lib/vault/index/index-change';
 import type { Vault } from '../../lib/vault/vault';
-import { getCatalog } from '../catalog/session-catalog';
 import { findDamagedItems } from '../check/check-vault';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 
@@ -40,18 +39,17 @@ export async function keepCopies(
 
   let undoEdits: readonly IndexEdit[] = [];
   let removedCount = 0;
-  await vault.commitEdits(({ faces }) => {
+  await vault.commitEdits((index) => {
     const currentChoices = refreshChoices(vault, intactChoices);
     const ids = currentChoices.flatMap((choice) => choice.removedItems.map(({ id }) => id));
     if (ids.length === 0) return [];
-    const inheritance = createInheritanceEdits(currentChoices, faces, () => vault.createId());
-    const deletedAt = createDeletedAt(new Date(), getCatalog(session).getLatestAddedMs());
+    const inheritance = createInheritanceEdits(currentChoices, index.faces, () => vault.createId());
     removedCount = ids.length;
     undoEdits = [
       ...inheritance.undoEdits,
       { type: 'updateItems', ids, patch: { deletedAt: null } },
     ];
-    return [...inheritance.edits, { type: 'updateItems', ids, patch: { deletedAt } }];
+    return [...inheritance.edits, ...createDeletionEdits(index, ids, new Date())];
   });
   return {
     removedCount,

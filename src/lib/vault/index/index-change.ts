@@ -43,7 +43,8 @@ export type IndexEdit =
   | { readonly type: 'deletePerson'; readonly id: string; readonly replacementId: string | null }
   | { readonly type: 'putFaces'; readonly faces: readonly FaceTag[] }
   | { readonly type: 'deleteFaces'; readonly ids: readonly string[] }
-  | { readonly type: 'putBackups'; readonly backups: readonly BackupRecord[] };
+  | { readonly type: 'putBackups'; readonly backups: readonly BackupRecord[] }
+  | { readonly type: 'updateProperties'; readonly patch: Pick<VaultProperties, 'clockReadings'> };
 
 export type IndexChange =
   | IndexEdit

@@ -110,6 +110,7 @@ const properties = z.looseObject({
   lastBackupId: id.nullable(),
   overflowDirectoryIds: ids,
   cleanDirectoryCount: uint32,
+  clockReadings: z.array(utcDateTime).optional(),
 });
 
 /** The JSON document in a snapshot's first segment: everything but items and face tags. */
