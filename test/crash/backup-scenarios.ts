@@ -70,6 +70,14 @@ export const BACKUP_SCENARIOS: BackupScenario[] = [
     runOperation: backUp,
   },
   {
+    name: 'backup after a blob replacement',
+    async prepareDrives(source, destination) {
+      await runDriveBackup(source, destination);
+      await addTestItems(source, [createNumberedItem(4, 100, { replacedItemId: createTestId(2) })]);
+    },
+    runOperation: backUp,
+  },
+  {
     name: 'backup to a file in parts',
     prepareDrives: async (_, destination) => (destination.maxFileBytes = 16_000),
     runOperation: (source, destination) => runFileBackup(source, destination).then(assertPassed),

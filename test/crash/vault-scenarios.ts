@@ -112,6 +112,12 @@ export const VAULT_SCENARIOS: Scenario[] = [
         createNumberedItem(5, 100, { folderId: SUBFOLDER_ID }),
       ]),
   },
+  {
+    name: 'blob replacement',
+    prepareRun: preparePopulatedVault,
+    runOperation: ({ vault }) =>
+      addTestItems(vault!, [createNumberedItem(4, 1600, { replacedItemId: ids[1] })]),
+  },
   ...EDITS.map((edit) => ({
     name: `${edit.type} ${'patch' in edit ? Object.keys(edit.patch) : ''}`.trim(),
     prepareRun: preparePopulatedVault,

@@ -45,7 +45,8 @@ export async function reopenTestVault(environment: VaultEnvironment, options?: U
   return vault;
 }
 
-export interface TestItem extends Partial<ItemMetadata> {
+export interface TestItem
+  extends Partial<ItemMetadata>, Pick<NewItem, 'replacedItemId' | 'createEdits'> {
   id?: string;
   /** Defaults to a short text that is unique to the item. */
   content?: Uint8Array;
@@ -54,10 +55,20 @@ export interface TestItem extends Partial<ItemMetadata> {
 }
 
 export function createNewItem(vault: Vault, testItem: TestItem = {}): NewItem {
-  const { id = vault.createId(), content, folderId = null, preview, ...metadata } = testItem;
+  const {
+    id = vault.createId(),
+    content,
+    folderId = null,
+    preview,
+    replacedItemId,
+    createEdits,
+    ...metadata
+  } = testItem;
   return {
     id,
     folderId,
+    replacedItemId,
+    createEdits,
     content: createReaderStream(
       createMemoryReader(content ?? new TextEncoder().encode(`content ${id}`)),
     ),

@@ -6,6 +6,7 @@ import { deleteItemsPermanently } from './operations/delete-items';
 import { createItemWriter } from './operations/item-writer';
 import {
   openItem,
+  readDescriptor,
   readItem,
   readPackFields,
   streamItem,
@@ -14,6 +15,7 @@ import {
 import { savePreviews } from './operations/save-previews';
 import { importStagedItems, stageItem } from './operations/staging';
 import { updateKeyRecord } from './operations/update-key-record';
+import { findIncompleteItems } from './recovery/check-structure';
 import { restoreKeyRecords } from './recovery/recover-vault';
 import type { Vault } from './vault';
 import type { VaultCore } from './vault-core';
@@ -72,6 +74,9 @@ export function createVaultFacade(core: VaultCore): Vault {
       core.runTask(() => streamItem(core, item, onChunk, options)),
     openItem: (item) => core.runTask(() => openItem(core, item)),
     verifyItem: (item, options) => core.runTask(() => verifyItem(core, item, options)),
+    findIncompleteItems: (items, signal) =>
+      core.runTask(() => findIncompleteItems(core, items, signal)),
+    readDescriptor: (item) => core.runTask(() => readDescriptor(core, item)),
 
     stageItem: (storage, item) => core.runTask(() => stageItem(core, storage, item)),
     importStagedItems: (storage, options) =>

@@ -2,6 +2,7 @@ import type { ByteStream, RandomAccessReader } from '../../ports/byte-io';
 import type { KdfLimits } from '../../ports/sodium-api';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import type { VaultStorage } from '../../ports/vault-storage';
+import type { Descriptor } from './blob/descriptor';
 import type { Item, ItemMetadata, VaultIndex } from './entities';
 import type { IndexEdit } from './index/index-change';
 import type { IndexListener, LoadState } from './index/index-store';
@@ -38,6 +39,13 @@ export interface NewItem extends TransferOptions {
   readonly subfolderPath?: readonly string[];
   /** Read to its end. The caller closes it. */
   readonly content: ByteStream;
+  /**
+   * The item whose blob this content replaces, once it has been read back. That item keeps its id,
+   * edits and face tags, and `id` becomes its `blobId`. If it is gone, a new item is added.
+   */
+  readonly replacedItemId?: string;
+  /** Edits for the commit that adds the item. `index` does not hold the item yet. */
+  readonly createEdits?: (index: VaultIndex) => readonly IndexEdit[];
 }
 
 /** Writes items, and commits them in batches: when a pack is full, or after 5 seconds. */
@@ -110,6 +118,10 @@ export interface Vault {
   openItem(item: Item): Promise<RandomAccessReader>;
   /** Reads the blob back, past the page cache where possible, and matches `contentHash`. */
   verifyItem(item: Item, options?: TransferOptions): Promise<{ isCacheBypassed: boolean }>;
+  /** Those of `items` with a file that is missing or has the wrong size. Reads no content. */
+  findIncompleteItems(items: readonly Item[], signal?: AbortSignal): Promise<Item[]>;
+  /** The item's name, dates and folder path as at its import. Reads the blob's first chunk. */
+  readDescriptor(item: Item): Promise<Descriptor>;
 
   /** Encrypts an item into `stagingStorage` without touching the drive. */
   stageItem(stagingStorage: VaultStorage, item: NewItem): Promise<void>;

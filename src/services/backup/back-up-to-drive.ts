@@ -12,11 +12,13 @@ import {
   deleteStoredFiles,
   prepareDestination,
 } from '../../lib/vault/backup/write-destination';
+import { NO_PACK_REFERENCE } from '../../lib/vault/blob/pack';
 import { finishCreation } from '../../lib/vault/create-vault';
 import type { BackupRecord, VaultIndex } from '../../lib/vault/entities';
 import type { Vault } from '../../lib/vault/vault';
 import { createVaultFacade } from '../../lib/vault/vault-facade';
 import type { VaultStorage } from '../../ports/vault-storage';
+import { findDamagedItems } from '../check/check-vault';
 import { checkFreeSpace } from '../free-space';
 import type { OperationContext } from '../session/vault-session';
 import { createBackupRecord, finishRecord, saveRecord } from './backup-history';
@@ -25,6 +27,26 @@ import { copyMissingFiles } from './copy-missing-files';
 import { createRefusalError } from './drive-destination';
 import { replaceDamagedItems, replaceDamagedPacks } from './replace-damaged-items';
 import { describeFailureCauses, verifyNewBackup, type Verification } from './verify-backup';
+
+/** Where an item's new blob is damaged, the backup keeps the blob that it already has. */
+async function retainPreviousBlobs(
+  vault: Vault,
+  index: VaultIndex,
+  { core: { store } }: Destination,
+  context: OperationContext,
+): Promise<VaultIndex> {
+  const replacedItems = index.items.filter(
+    ({ id, blobId }) => blobId !== id && blobId !== (store.getItem(id)?.blobId ?? blobId),
+  );
+  const damagedItems = new Set(await findDamagedItems(vault, replacedItems, context));
+  if (damagedItems.size === 0) return index;
+  const items = index.items.map((item) => {
+    if (!damagedItems.has(item)) return item;
+    const { blobId, contentOffset, sizeBytes, contentHash } = store.getItem(item.id)!;
+    return { ...item, ...NO_PACK_REFERENCE, blobId, contentOffset, sizeBytes, contentHash };
+  });
+  return { ...index, items };
+}
 
 /** Until its last step, the destination opens as the previous backup, or as no vault. */
 async function copyToDrive(
@@ -87,7 +109,8 @@ export async function backUpToDrive(
     const destination = await openDestination(vault.core, storage);
     if (typeof destination === 'string') throw createRefusalError(destination);
     const record = createBackupRecord(vault, index, 'drive');
-    const { obsoleteFiles } = await copyToDrive(vault, index, record, destination, context);
+    const copiedIndex = await retainPreviousBlobs(vault, index, destination, context);
+    const { obsoleteFiles } = await copyToDrive(vault, copiedIndex, record, destination, context);
 
     const { core, header } = destination;
     const verification = await verifyNewBackup(vault, storage, record, password, context);

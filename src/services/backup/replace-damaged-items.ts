@@ -1,8 +1,9 @@
+import { createReaderStream, runAndClose } from '../../lib/byte-io';
 import { groupBy } from '../../lib/group-by';
 import { replaceItemFiles, replaceStoredFile } from '../../lib/vault/backup/copy-files';
 import type { Item } from '../../lib/vault/entities';
 import { createProgressHandler } from '../../lib/vault/operations/read-items';
-import type { Vault } from '../../lib/vault/vault';
+import type { TransferOptions, Vault } from '../../lib/vault/vault';
 import { findDamagedItems } from '../check/check-vault';
 import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';
@@ -15,6 +16,28 @@ interface Replacement {
   readonly unavailableCount: number;
 }
 
+async function replaceItem(
+  source: Vault,
+  item: Item,
+  target: Vault,
+  options: TransferOptions,
+): Promise<void> {
+  const targetItem = target.getItem(item.id);
+  if (!targetItem) return;
+  if (targetItem.blobId === item.blobId) {
+    const handleProgress = createProgressHandler(source.core, options);
+    return replaceItemFiles(source.core, item, target.core, handleProgress);
+  }
+  // One side has given the item a new blob, whose key differs, so the content is encrypted again.
+  const metadata = await source.readDescriptor(item);
+  const newItem = { ...options, metadata, folderId: targetItem.folderId, replacedItemId: item.id };
+  const writer = target.createItemWriter();
+  await runAndClose(createReaderStream(await source.openItem(item)), (content) =>
+    writer.addItem({ ...newItem, id: target.createId(), content }),
+  );
+  await writer.finishWriting();
+}
+
 /** Replaces the blobs of `items` in `target` with those of `source` that verify, and verifies them. */
 export async function replaceDamagedItems(
   source: Vault,
@@ -23,9 +46,9 @@ export async function replaceDamagedItems(
   operationContext: OperationContext,
 ): Promise<Replacement> {
   const context = createPhaseContext(operationContext, 'Replacing damaged items');
-  const candidates = items.flatMap(({ id, contentHash, contentOffset }) => {
+  const candidates = items.flatMap(({ id, blobId }) => {
     const item = source.getItem(id);
-    return item?.contentHash === contentHash && item.contentOffset === contentOffset ? item : [];
+    return item && (item.blobId === blobId || !target.getViewOnlyReason()) ? item : [];
   });
   const damagedCandidates = new Set(await findDamagedItems(source, candidates, context));
   const intactItems = candidates.filter((item) => !damagedCandidates.has(item));
@@ -33,12 +56,7 @@ export async function replaceDamagedItems(
   const trackFile = createFileTracker(intactItems, context);
   for (const item of intactItems) {
     await trackFile(item, (onProgress) =>
-      replaceItemFiles(
-        source.core,
-        item,
-        target.core,
-        createProgressHandler(source.core, { signal: context.signal, onProgress }),
-      ),
+      replaceItem(source, item, target, { signal: context.signal, onProgress }),
     );
   }
   const copies = intactItems.flatMap(({ id }) => target.getItem(id) ?? []);

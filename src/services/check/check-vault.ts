@@ -47,8 +47,8 @@ export async function findDamagedItems(
       damagedItems.push(item);
     }
   }
-  // An item that the user deleted meanwhile is not damaged.
-  return damagedItems.filter((item) => vault.getItem(item.id));
+  // An item that was deleted or given a new blob meanwhile is not damaged.
+  return damagedItems.filter((item) => vault.getItem(item.id)?.blobId === item.blobId);
 }
 
 async function findDamagedThumbnails(

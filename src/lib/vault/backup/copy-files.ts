@@ -110,7 +110,7 @@ export function replaceItemFiles(
   // In the writer queue, neither orphan cleanup nor a deletion can meet the `.tmp` file.
   return target.runExclusive(async () => {
     const targetItem = target.store.getItem(sourceItem.id);
-    if (!targetItem) return;
+    if (targetItem?.blobId !== sourceItem.blobId) return;
     const { directoryPath, layout } = source.getStoredBlob(sourceItem);
     const targetPath = target.getDirectoryPath(targetItem.blobDirectoryIndex);
     for (const blobId of getPartIds(source.context, sourceItem.blobId, layout.partCount)) {

@@ -53,9 +53,10 @@ export async function planCopy(
   const relocatedItems = new Set<Item | null>();
   await visitInSlices(sourceIndex.items, signal, (item) => {
     const previousItem = store.getItem(item.id);
-    const blobDirectoryIndex = previousItem
-      ? translateDirectory(previousItem.blobDirectoryIndex)
-      : item.blobDirectoryIndex;
+    const blobDirectoryIndex =
+      previousItem?.blobId === item.blobId
+        ? translateDirectory(previousItem.blobDirectoryIndex)
+        : item.blobDirectoryIndex;
     if (blobDirectoryIndex !== item.blobDirectoryIndex) relocatedItems.add(item);
     items.push(relocatedItems.has(item) ? { ...item, blobDirectoryIndex } : item);
   });

@@ -11,6 +11,8 @@ import { VaultError } from '../vault-error';
 export interface Descriptor extends ItemMetadata {
   readonly addedAt: string;
   readonly folderPath: readonly string[];
+  /** Set if the blob was written to take the place of `blobId` in an existing item. */
+  readonly replaces?: { readonly itemId: string; readonly blobId: string };
 }
 
 export const MAX_DESCRIPTOR_BYTES = 64 * 1024;
@@ -21,6 +23,7 @@ const descriptorSchema = z.object({
   ...itemMetadataShape,
   addedAt: z.iso.datetime(),
   folderPath: z.array(z.string()),
+  replaces: z.object({ itemId: z.string(), blobId: z.string() }).optional(),
 });
 
 function toUint32(value: number | null): number | null {
@@ -32,6 +35,7 @@ function toUint32(value: number | null): number | null {
 export function createDescriptor(
   metadata: ItemMetadata,
   folderPath: readonly string[],
+  replaces?: Descriptor['replaces'],
 ): Descriptor {
   const { capturedAt } = metadata;
   const { data, error } = descriptorSchema.safeParse({
@@ -43,6 +47,7 @@ export function createDescriptor(
     durationMs: toUint32(metadata.durationMs),
     addedAt: formatUtcDateTime(new Date()),
     folderPath: folderPath.slice(0, MAX_FOLDER_DEPTH),
+    replaces,
   });
   if (error) throw new VaultError('invalidChange', z.prettifyError(error));
   return data;

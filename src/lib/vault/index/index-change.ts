@@ -22,6 +22,8 @@ export type ItemPatch = Partial<
     | 'height'
     | 'durationMs'
     | 'perceptualHash'
+    | 'derivedFromId'
+    | 'derivation'
     | 'isFavorite'
     | 'isDocument'
     | 'isFaceScanned'
@@ -48,6 +50,11 @@ export type IndexEdit =
 
 export type IndexChange =
   | IndexEdit
+  | {
+      readonly type: 'updateItems';
+      readonly ids: readonly string[];
+      readonly patch: Partial<Omit<StoredItem, 'id'>>;
+    }
   | { readonly type: 'updateProperties'; readonly patch: Partial<VaultProperties> }
   | { readonly type: 'addItems'; readonly items: readonly StoredItem[] }
   /** Marks the item's previous pack as stale. */

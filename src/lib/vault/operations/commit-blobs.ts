@@ -1,14 +1,17 @@
 import { getPartIds, publishBlobFiles } from '../blob/blob-files';
 import { NO_PACK_REFERENCE, type PackEntry } from '../blob/pack';
 import type { BlobSummary } from '../blob/write-blob';
-import type { BlobAddress, Folder, PackReference, StoredItem } from '../entities';
-import type { ItemPreview } from '../vault';
+import type { BlobAddress, Folder, Item, PackReference, StoredItem } from '../entities';
+import type { IndexChange } from '../index/index-change';
+import type { ItemPreview, NewItem } from '../vault';
 import type { VaultCore } from '../vault-core';
 import { ignoreStorageError } from '../vault-files';
-import { storePackEntries, syncBlobDirectories } from './store-packs';
+import { createTombstone, deleteTombstonedBlob } from './delete-items';
+import { readPackFields } from './read-items';
+import { rewriteStalePacks, storePackEntries, syncBlobDirectories } from './store-packs';
 
 /** An item blob that is on the drive and not yet in the index. */
-export interface UncommittedBlob extends BlobAddress, BlobSummary {
+export interface UncommittedBlob extends BlobAddress, BlobSummary, Pick<NewItem, 'createEdits'> {
   readonly folderId: string | null;
   readonly preview: ItemPreview | null;
 }
@@ -17,8 +20,8 @@ export function toPackEntry({ blobId, preview, seekTable }: UncommittedBlob): Pa
   return { blobId, thumbnail: preview?.thumbnail ?? null, seekTable };
 }
 
-function toStoredItem(blob: UncommittedBlob, reference: PackReference): StoredItem {
-  const { folderPath, ...metadata } = blob.descriptor;
+export function toStoredItem(blob: UncommittedBlob, reference = NO_PACK_REFERENCE): StoredItem {
+  const { folderPath, replaces, ...metadata } = blob.descriptor;
   return {
     ...metadata,
     ...reference,
@@ -40,29 +43,93 @@ function toStoredItem(blob: UncommittedBlob, reference: PackReference): StoredIt
   };
 }
 
-/** Writes the blobs' pack and adds them to the index. Call within `runWrite`. */
+/** Undefined also if that item has since been removed or given another blob. */
+export function findReplacedItem(core: VaultCore, { descriptor }: BlobSummary): Item | undefined {
+  const item = descriptor.replaces && core.store.getItem(descriptor.replaces.itemId);
+  return item?.blobId === descriptor.replaces?.blobId ? item : undefined;
+}
+
+function createReplacementChanges(
+  core: VaultCore,
+  item: Item,
+  blob: UncommittedBlob,
+  reference: PackReference,
+): IndexChange[] {
+  const { blobId, contentOffset, sizeBytes, contentHash } = blob;
+  // Backups cover items by `addedAt`, and hold the previous content. An undated item is sorted by it.
+  const isNewContent = contentHash !== item.contentHash && item.capturedAt !== null;
+  const patch = {
+    blobId,
+    blobDirectoryIndex: blob.directoryIndex,
+    contentOffset,
+    sizeBytes,
+    contentHash,
+    addedAt: isNewContent ? blob.descriptor.addedAt : item.addedAt,
+    perceptualHash: blob.preview?.perceptualHash ?? item.perceptualHash,
+  };
+  return [
+    { type: 'setPackReference', id: item.id, reference },
+    { type: 'updateItems', ids: [item.id], patch },
+    { type: 'addTombstones', tombstones: [createTombstone(core, item)] },
+  ];
+}
+
+/** A replacement without a preview keeps the thumbnail of its item. */
+async function createPackEntries(
+  core: VaultCore,
+  blobs: readonly UncommittedBlob[],
+  replacedItems: ReadonlyMap<UncommittedBlob, Item>,
+): Promise<PackEntry[]> {
+  const entries: PackEntry[] = [];
+  for (const blob of blobs) {
+    const entry = toPackEntry(blob);
+    const item = blob.preview ? undefined : replacedItems.get(blob);
+    const [thumbnail = entry.thumbnail] = item
+      ? await readPackFields(core, [item], 'thumbnail')
+      : [];
+    entries.push({ ...entry, thumbnail });
+  }
+  return entries;
+}
+
+/**
+ * Writes the blobs' pack, and commits each blob as a new item or in place of the blob that it
+ * replaces. Passes those items to `onCommit`. Call within `runWrite`.
+ */
 export async function commitBlobs(
   core: VaultCore,
   blobs: readonly UncommittedBlob[],
-  newFolders: readonly Folder[] = [],
+  newFolders: readonly Folder[],
+  onCommit?: (items: readonly Item[]) => void,
 ): Promise<void> {
-  // Content matters more than thumbnails: on a full drive it is committed without them.
-  const references = await ignoreStorageError(
-    storePackEntries(core, blobs.map(toPackEntry)),
-    'driveFull',
+  const { store } = core;
+  // Of several replacements for one item, the last applies and the others become items.
+  const blobsByItem = new Map(blobs.map((blob) => [findReplacedItem(core, blob), blob]));
+  const replacedItems = new Map(
+    [...blobsByItem].flatMap(([item, blob]) => (item ? [[blob, item] as const] : [])),
   );
+  const entries = await createPackEntries(core, blobs, replacedItems);
+  // Content matters more than thumbnails: on a full drive it is committed without them.
+  const references = await ignoreStorageError(storePackEntries(core, entries), 'driveFull');
   await syncBlobDirectories(
     core,
     references,
     blobs.map((blob) => blob.directoryIndex),
   );
-  const items = blobs.map((blob) =>
-    toStoredItem(blob, references?.get(blob.blobId) ?? NO_PACK_REFERENCE),
-  );
-  await core.store.commitChanges([
+  const getReference = ({ blobId }: UncommittedBlob): PackReference =>
+    references?.get(blobId) ?? NO_PACK_REFERENCE;
+  const newBlobs = blobs.filter((blob) => !replacedItems.has(blob));
+  await store.commitChanges([
     { type: 'putFolders', folders: newFolders },
-    { type: 'addItems', items },
+    { type: 'addItems', items: newBlobs.map((blob) => toStoredItem(blob, getReference(blob))) },
+    ...[...replacedItems].flatMap(([blob, item]) =>
+      createReplacementChanges(core, item, blob, getReference(blob)),
+    ),
+    ...blobs.flatMap((blob) => blob.createEdits?.(store.index) ?? []),
   ]);
+  const items = blobs.map((blob) => store.getItem(replacedItems.get(blob)?.id ?? blob.blobId)!);
+  onCommit?.(items);
+
   for (const item of items) {
     const { directoryPath, layout } = core.getStoredBlob(item);
     for (const partId of getPartIds(core.context, item.blobId, layout.partCount).slice(1)) {
@@ -70,4 +137,10 @@ export async function commitBlobs(
       await ignoreStorageError(publishBlobFiles(core.context, directoryPath, [partId]), 'notFound');
     }
   }
+  if (replacedItems.size === 0) return;
+  for (const item of replacedItems.values()) {
+    // A damaged file that cannot be deleted keeps its tombstone.
+    await ignoreStorageError(deleteTombstonedBlob(core, createTombstone(core, item)), 'ioError');
+  }
+  await rewriteStalePacks(core);
 }

@@ -5,7 +5,7 @@ import type { StoredItem, Tombstone } from '../entities';
 import type { VaultCore } from '../vault-core';
 import { MAX_BATCH_COUNT, rewriteStalePacks, syncBlobDirectories } from './store-packs';
 
-function createTombstone(core: VaultCore, item: StoredItem): Tombstone {
+export function createTombstone(core: VaultCore, item: StoredItem): Tombstone {
   return {
     blobId: item.blobId,
     directoryIndex: item.blobDirectoryIndex,

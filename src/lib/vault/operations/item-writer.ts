@@ -6,9 +6,16 @@ import type { Item } from '../entities';
 import { createFolderPathResolver, getFolderPath, hasFolder, toFolderName } from '../folder-path';
 import type { ItemPreview, ItemWriter, NewItem } from '../vault';
 import type { AllocatedBlob, VaultCore } from '../vault-core';
-import { VaultError } from '../vault-error';
-import { commitBlobs, toPackEntry, type UncommittedBlob } from './commit-blobs';
-import { createProgressHandler } from './read-items';
+import { isVaultError, VaultError } from '../vault-error';
+import {
+  commitBlobs,
+  findReplacedItem,
+  toPackEntry,
+  toStoredItem,
+  type UncommittedBlob,
+} from './commit-blobs';
+import { createTombstone, deleteTombstonedBlob } from './delete-items';
+import { createProgressHandler, verifyItem } from './read-items';
 import { MAX_BATCH_COUNT } from './store-packs';
 
 const MAX_BATCH_DELAY_MS = 5000;
@@ -18,7 +25,33 @@ type BatchEntry = UncommittedBlob & Required<Pick<NewItem, 'subfolderPath'>>;
 export function describeNewItem(core: VaultCore, item: NewItem): Descriptor {
   const { metadata, folderId, subfolderPath = [] } = item;
   const parentPath = getFolderPath(core.store.index.folders, folderId);
-  return createDescriptor(metadata, parentPath.concat(subfolderPath.map(toFolderName)));
+  const replacedItem = core.store.getItem(item.replacedItemId ?? '');
+  return createDescriptor(
+    metadata,
+    parentPath.concat(subfolderPath.map(toFolderName)),
+    replacedItem && { itemId: replacedItem.id, blobId: replacedItem.blobId },
+  );
+}
+
+/** Its commit deletes the previous blob, so a replacement that is not read back is discarded. */
+async function verifyReplacement(
+  core: VaultCore,
+  blob: UncommittedBlob,
+  signal: AbortSignal | undefined,
+): Promise<void> {
+  const item = toStoredItem(blob);
+  try {
+    await core.requestRecoveryOnFailure(() => verifyItem(core, item, { signal }));
+  } catch (error) {
+    // After an interruption, orphan cleanup authenticates the blob and completes the replacement.
+    if (!isVaultError(error, 'blobDamaged') && !isStorageError(error, 'ioError')) throw error;
+    const tombstone = createTombstone(core, item);
+    await core.runWrite(async () => {
+      await core.store.commitChanges([{ type: 'addTombstones', tombstones: [tombstone] }]);
+      await deleteTombstonedBlob(core, tombstone);
+    });
+    throw error;
+  }
 }
 
 export function createItemWriter(
@@ -37,13 +70,14 @@ export function createItemWriter(
     const { folders } = core.store.index;
     const resolver = createFolderPathResolver(folders, () => core.createId());
     const blobs = entries.map(({ subfolderPath, ...blob }) => {
+      if (findReplacedItem(core, blob)) return blob;
       const pathKey = JSON.stringify([blob.folderId, subfolderPath]);
       if (!hasFolder(folders, folderIdsByPath.get(pathKey))) {
         folderIdsByPath.set(pathKey, resolver.resolvePath(blob.folderId, subfolderPath));
       }
       return { ...blob, folderId: folderIdsByPath.get(pathKey) ?? null };
     });
-    return commitBlobs(core, blobs, resolver.newFolders);
+    return commitBlobs(core, blobs, resolver.newFolders, onCommit);
   }
 
   async function commitBatch(
@@ -52,7 +86,6 @@ export function createItemWriter(
   ): Promise<void> {
     try {
       await core.runWrite(() => commitWithFolders(blobs), { isOperationRunning });
-      onCommit?.(blobs.flatMap(({ blobId }) => core.store.getItem(blobId) ?? []));
     } catch (error) {
       core.isRecoveryDue = true;
       commitFailure ??= { error };
@@ -89,7 +122,7 @@ export function createItemWriter(
   async function addItem(item: NewItem, preview?: Promise<ItemPreview | null>): Promise<void> {
     if (commitFailure) throw commitFailure.error;
     core.throwIfCancelled(item.signal);
-    const { id, folderId, subfolderPath = [] } = item;
+    const { id, folderId, subfolderPath = [], createEdits } = item;
     const allocation = await core.runWrite(() => allocateItem(id), { isOperationRunning: true });
     try {
       const descriptor = describeNewItem(core, item);
@@ -102,7 +135,9 @@ export function createItemWriter(
         handleProgress,
       );
       const itemPreview = (await core.waitForCaller(preview)) ?? null;
-      appendToBatch({ ...allocation, ...summary, folderId, subfolderPath, preview: itemPreview });
+      const blob = { ...allocation, ...summary, folderId, createEdits, preview: itemPreview };
+      if (descriptor.replaces) await verifyReplacement(core, blob, item.signal);
+      appendToBatch({ ...blob, subfolderPath });
     } catch (error) {
       core.pendingBlobIds.delete(id);
       if (isStorageError(error)) core.isRecoveryDue = true;

@@ -1,11 +1,13 @@
 import type { RandomAccessReader } from '../../../ports/byte-io';
-import { runAndClose } from '../../byte-io';
+import { readByteRange, runAndClose } from '../../byte-io';
 import { groupBy } from '../../group-by';
 import { ChunkReader } from '../blob/chunk-reader';
+import { decodeDescriptor, type Descriptor } from '../blob/descriptor';
 import { readPackField, type PackField } from '../blob/pack';
 import { createSeekableBlob } from '../blob/seekable-blob';
 import { hashBlob, streamBlob } from '../blob/stream-blob';
-import type { Item } from '../entities';
+import { LENGTH_PREFIX_BYTES } from '../bytes';
+import type { Item, StoredItem } from '../entities';
 import type { TransferOptions } from '../vault';
 import type { VaultCore } from '../vault-core';
 import { VaultError } from '../vault-error';
@@ -52,9 +54,18 @@ export async function readItem(
   return content;
 }
 
+export async function readDescriptor(core: VaultCore, item: Item): Promise<Descriptor> {
+  const reader = createSeekableBlob(new ChunkReader(core.context, core.getStoredBlob(item)), {
+    contentOffset: LENGTH_PREFIX_BYTES,
+    sizeBytes: item.contentOffset - LENGTH_PREFIX_BYTES,
+  });
+  const json = await runAndClose(reader, () => readByteRange(reader, 0, reader.sizeBytes));
+  return decodeDescriptor(core.context.sodium, json);
+}
+
 export function verifyItem(
   core: VaultCore,
-  item: Item,
+  item: StoredItem,
   options?: TransferOptions,
 ): Promise<{ isCacheBypassed: boolean }> {
   return runAndClose(

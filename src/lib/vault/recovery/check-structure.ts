@@ -13,6 +13,7 @@ import {
   HEADER_FILE,
   ignoreStorageError,
   KEY_RECORD_FILES,
+  listOptionalDirectory,
   SLOT_FILES,
 } from '../vault-files';
 import {
@@ -70,6 +71,23 @@ function hasExpectedFiles(core: VaultCore, item: Item, listing: BlobListing | un
   return getPartIds(context, item.blobId, layout.partCount).every(
     (id, partIndex) =>
       listing?.get(id)?.sizeBytes === getPartBytes(context.limits, layout, partIndex),
+  );
+}
+
+export async function findIncompleteItems(
+  core: VaultCore,
+  items: readonly Item[],
+  signal?: AbortSignal,
+): Promise<Item[]> {
+  const listings = new Map<number, BlobListing>();
+  for (const directoryIndex of new Set(items.map((item) => item.blobDirectoryIndex))) {
+    core.throwIfCancelled(signal);
+    const path = core.getDirectoryPath(directoryIndex);
+    const entries = await listOptionalDirectory(core.context.storage, path);
+    listings.set(directoryIndex, createBlobListing(entries));
+  }
+  return items.filter(
+    (item) => !hasExpectedFiles(core, item, listings.get(item.blobDirectoryIndex)),
   );
 }
 

@@ -3,7 +3,7 @@ import { isPack } from '../blob/pack';
 import { summarizeBlob } from '../blob/summarize-blob';
 import { createFolderPathResolver } from '../folder-path';
 import type { IndexChange } from '../index/index-change';
-import { commitBlobs, type UncommittedBlob } from '../operations/commit-blobs';
+import { commitBlobs, findReplacedItem, type UncommittedBlob } from '../operations/commit-blobs';
 import { createProgressHandler } from '../operations/read-items';
 import { MAX_BATCH_COUNT } from '../operations/store-packs';
 import type { TransferOptions } from '../vault';
@@ -58,7 +58,8 @@ async function resolvePublishedOrphans(
       );
       const summary = await ignoreStorageError(read, 'ioError');
       if (!summary) continue;
-      const folderId = resolver.resolvePath(null, summary.descriptor.folderPath);
+      const folderPath = findReplacedItem(core, summary) ? [] : summary.descriptor.folderPath;
+      const folderId = resolver.resolvePath(null, folderPath);
       blobs.push({ ...summary, blobId: orphan.blobId, directoryIndex, folderId, preview: null });
     }
     if (blobs.length > 0) await commitBlobs(core, blobs, resolver.newFolders);

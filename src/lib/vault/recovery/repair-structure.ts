@@ -92,9 +92,10 @@ export function deleteUnrecognizedBlobs(
 ): Promise<void> {
   return core.runWrite(async () => {
     const deletedAt = formatUtcDateTime(new Date());
+    const indexedIds = new Set(core.store.index.items.map((item) => item.blobId));
     const tombstones = blobs
       // A repair from a backup may have indexed one of them since the check.
-      .filter(({ blobId }) => !core.store.getItem(blobId))
+      .filter(({ blobId }) => !indexedIds.has(blobId))
       .map(({ blobId, directoryIndex, fileIds }) => ({
         blobId,
         directoryIndex,
