@@ -99,6 +99,11 @@ export default defineConfig(
         { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no `v` flag.' },
         {
           selector:
+            'CallExpression[callee.property.name="renameFile"]:not(Property[key.name="renameFile"] *, FunctionDeclaration[id.name="renameFileDurably"] *)',
+          message: 'On FAT32 a renamed file is empty until it is synced. Use renameFileDurably.',
+        },
+        {
+          selector:
             'MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!="next"]',
           message: 'Hermes has no iterator helpers.',
         },

@@ -22,6 +22,5 @@ export async function runWithDestination<Result>(
 ): Promise<Result> {
   const storage = createNodeVaultStorage(directory);
   await storage.createDirectory('');
-  await createNodeVaultStorage(dirname(directory)).syncDirectory('');
   return runWithDirectoryLock(directory, () => task(storage));
 }

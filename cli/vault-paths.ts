@@ -21,3 +21,11 @@ export async function locateVaultDirectory(path: string): Promise<string> {
   const storage = createNodeVaultStorage(path);
   return (await locateVault(storage)) === storage ? path : childPath;
 }
+
+/** `path` and the directories above it, up to the root of its file system. */
+export function listParentDirectories(path: string): string[] {
+  const realPath = realpathSync(path);
+  const parentPath = dirname(realPath);
+  const isRoot = parentPath === realPath || statSync(parentPath).dev !== statSync(realPath).dev;
+  return [realPath, ...(isRoot ? [] : listParentDirectories(parentPath))];
+}

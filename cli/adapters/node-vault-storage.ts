@@ -99,7 +99,11 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
     createDirectory: (directoryPath) =>
       runOperation(async () => {
         await throwIfRemoved();
-        await fs.mkdir(resolvePath(directoryPath), { recursive: true });
+        const createdPath = await fs.mkdir(resolvePath(directoryPath), { recursive: true });
+        // No caller can sync the directories above the root.
+        for (let path = root; createdPath && path.startsWith(createdPath); path = dirname(path)) {
+          await syncDirectory(dirname(path));
+        }
         deviceId ??= (await fs.stat(root)).dev;
       }),
     syncDirectory: (directoryPath) => runOperation(() => syncDirectory(resolvePath(directoryPath))),

@@ -19,8 +19,9 @@ import {
   hasDamage,
   isRepairable,
 } from '../../src/services/check/describe-reports';
-import { repairVault } from '../../src/services/check/repair-vault';
+import { repairVault, type RepairDependencies } from '../../src/services/check/repair-vault';
 import { UserFacingError } from '../../src/services/error-message';
+import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
 import { EXIT_FAILURE, UsageError } from '../failure';
 import { runWithEnvironment, runWithVault } from '../open-vault';
@@ -28,6 +29,7 @@ import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
 import { formatDamagedItems } from '../reports';
 import { printLines } from '../terminal';
+import { listParentDirectories } from '../vault-paths';
 
 interface CheckOptions extends PasswordOptions {
   readonly quick?: boolean;
@@ -36,13 +38,13 @@ interface CheckOptions extends PasswordOptions {
   readonly includeDeleted?: boolean;
 }
 
-function printReport(vault: Vault, report: CheckReport): void {
+function printReport(vault: Vault, report: CheckReport, { repair }: CheckOptions): void {
   const { folders } = vault.getIndex();
   printLines([
     ...formatDamagedItems(report.damagedItems, folders),
     `${describeOutcome(report)}.${report.isIndexLost ? '' : ` ${formatCount(report.itemCount, 'item')} checked.`}`,
     ...describeFindings(report),
-    ...(isRepairable(report) ? ['Run check again with --repair.'] : []),
+    ...(!repair && isRepairable(report) ? ['Run check again with --repair.'] : []),
   ]);
   if (hasDamage(report)) process.exitCode = EXIT_FAILURE;
 }
@@ -53,26 +55,36 @@ function runCheck(vault: Vault, { quick }: CheckOptions): Promise<CheckReport> {
   );
 }
 
-async function repairWithBackup(vault: Vault, backup: Vault, options: CheckOptions): Promise<void> {
+function createRepairDependencies(vault: Vault, path: string): RepairDependencies {
+  const parentDirectories = listParentDirectories(path).map(createNodeVaultStorage);
+  return { vault, mediaDecoder: createSharpMediaDecoder(), parentDirectories };
+}
+
+async function repairWithBackup(
+  path: string,
+  vault: Vault,
+  backup: Vault,
+  options: CheckOptions,
+): Promise<void> {
   const report = await runCheck(vault, options);
   const omittedItems = options.includeDeleted ? [] : await findPossiblyDeletedItems(vault, backup);
-  const dependencies = { vault, mediaDecoder: createSharpMediaDecoder() };
+  const dependencies = createRepairDependencies(vault, path);
   const repair = await runWithProgress('Repairing', (context) =>
     repairFromBackup(dependencies, backup, report, omittedItems, context),
   );
   printLines(repair.sentences);
-  printReport(vault, repair.remaining);
+  printReport(vault, repair.remaining, options);
 }
 
-async function checkAndRepair(vault: Vault, options: CheckOptions): Promise<void> {
+async function checkAndRepair(path: string, vault: Vault, options: CheckOptions): Promise<void> {
   const report = await runCheck(vault, options);
-  if (!options.repair || !isRepairable(report)) return printReport(vault, report);
-  const dependencies = { vault, mediaDecoder: createSharpMediaDecoder() };
+  if (!options.repair || !isRepairable(report)) return printReport(vault, report, options);
+  const dependencies = createRepairDependencies(vault, path);
   const repair = await runWithProgress('Repairing', (context) =>
     repairVault(dependencies, report, context),
   );
   printLines(describeRepair(repair));
-  printReport(vault, repair.remaining);
+  printReport(vault, repair.remaining, options);
 }
 
 /** If the vault has no key record left, gives it the backup's and returns the password. */
@@ -98,7 +110,7 @@ async function runCommand(path: string, options: CheckOptions): Promise<void> {
   if (backupPath === undefined) {
     if (options.includeDeleted) throw new UsageError('--include-deleted requires --from.');
     return runWithVault(path, { ...options, access: repair ? 'write' : 'read' }, (vault) =>
-      checkAndRepair(vault, options),
+      checkAndRepair(path, vault, options),
     );
   }
   if (!repair) throw new UsageError('--from requires --repair.');
@@ -106,7 +118,7 @@ async function runCommand(path: string, options: CheckOptions): Promise<void> {
   await runWithEnvironment(backupPath, 'read', ({ storage }) =>
     runWithVault(path, { ...options, password, access: 'write' }, async (vault) =>
       runAndClose(await openBackupForRepair(vault, storage), (backup) =>
-        repairWithBackup(vault, backup, options),
+        repairWithBackup(path, vault, backup, options),
       ),
     ),
   );

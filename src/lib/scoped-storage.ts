@@ -1,8 +1,9 @@
 import type { VaultStorage } from '../ports/vault-storage';
+import { joinPath } from './storage-path';
 
 /** A view of `storage` whose root is `directoryPath`, which need not exist yet. */
 export function createScopedStorage(storage: VaultStorage, directoryPath: string): VaultStorage {
-  const resolvePath = (path: string): string => (path ? `${directoryPath}/${path}` : directoryPath);
+  const resolvePath = (path: string): string => joinPath(directoryPath, path);
   return {
     listFiles: (path) => storage.listFiles(resolvePath(path)),
     readFile: (path, options) => storage.readFile(resolvePath(path), options),

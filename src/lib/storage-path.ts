@@ -10,3 +10,7 @@ export function splitPath(path: string): { parentPath: string; name: string } {
 export function getPathSegments(path: string): string[] {
   return path.split('/').filter((segment) => segment !== '');
 }
+
+export function joinPath(parentPath: string, path: string): string {
+  return parentPath && path ? `${parentPath}/${path}` : parentPath || path;
+}

@@ -3,7 +3,7 @@ import type { RandomAccessReader } from './byte-io';
 export interface DirectoryEntry {
   readonly name: string;
   readonly isDirectory: boolean;
-  /** 0 for a directory. */
+  /** 0 for a directory, and for a file whose size cannot be read. */
   readonly sizeBytes: number;
 }
 
@@ -41,7 +41,10 @@ export interface VaultStorage {
   writeTempFile(path: string): Promise<WritableFile>;
   /** Opens an existing file for in-place writes, without truncating it. */
   openFile(path: string): Promise<WritableFile>;
-  /** Renames a closed file within its directory, or rejects with `alreadyExists`. */
+  /**
+   * Renames a closed file within its directory, or rejects with `alreadyExists`. Until the file is
+   * synced again, a power loss can leave it empty: use `renameFileDurably`.
+   */
   renameFile(path: string, newName: string): Promise<void>;
   /** Deletes a file or an empty directory. A non-empty directory rejects with `ioError`. */
   deleteFile(path: string): Promise<void>;

@@ -83,8 +83,9 @@ export const BACKUP_SCENARIOS: BackupScenario[] = [
     runOperation: (source, destination) => runFileBackup(source, destination).then(assertPassed),
     async openDestination(destination) {
       for (const { label, openSource } of await listBackupFiles(testSodium, destination)) {
-        if (destination.getFiles().has(`${label}.001`))
-          return openSmallVault((await openSource()).storage);
+        if (!destination.getFiles().has(`${label}.001`)) continue;
+        const { storage, isIncomplete } = await openSource();
+        if (!isIncomplete) return openSmallVault(storage);
       }
       return null;
     },

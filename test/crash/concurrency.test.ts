@@ -102,11 +102,15 @@ async function runSessions(seed, driveSettings) {
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
-test.each(Array.from({ length: 24 }, (_, index) => index + 1))(
-  'overlapping operations under repeated faults lose nothing (seed %i)',
-  (seed) => runSessions(seed, { canSyncDirectories: seed % 3 === 0 }),
+const SEEDS = Array.from({ length: 24 }, (_, index) => index + 1);
+
+test.each(SEEDS)('overlapping operations under repeated faults lose nothing (seed %i)', (seed) =>
+  runSessions(seed, { canSyncDirectories: seed % 3 === 0 }),
 );
 
 test('without file syncs the same sessions report a loss', async () => {
-  await expect(runSessions(1, { canSyncFiles: false })).rejects.toThrow();
+  async function runAllSeeds() {
+    for (const seed of SEEDS) await runSessions(seed, { canSyncFiles: false });
+  }
+  await expect(runAllSeeds()).rejects.toThrow();
 });

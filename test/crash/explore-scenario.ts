@@ -10,7 +10,7 @@ import { SMALL_LIMITS, TEST_PASSWORD } from '../support/create-test-vault';
 import { commitEdit } from '../support/populate-vault';
 import { createSeededChooser, createSeededSodium } from '../support/seeded-random';
 import { getLogicalState, type LogicalState, type Scenario, type ScenarioRun } from './scenario';
-import { assertRecovered, recoverRun } from './verify-recovery';
+import { assertRecovered, recoverRun, repairAfterFsck } from './verify-recovery';
 
 interface Fault {
   name: string;
@@ -103,11 +103,10 @@ export async function exploreScenario(
     storage: FakeVaultStorage,
     allowedStates: LogicalState[],
     label: string,
-    isNested = false,
-    isCached = false,
+    { isNested = false, isCached = false, isRepairAllowed = false } = {},
   ) {
     const hash = hashDrive(storage);
-    const stateKey = `${hash} ${allowedStates.length} ${isCached}`;
+    const stateKey = `${hash} ${allowedStates.length} ${isCached} ${isRepairAllowed}`;
     if (checkedStates.has(stateKey)) return;
     checkedStates.add(stateKey);
     stateHashes.add(hash);
@@ -129,6 +128,7 @@ export async function exploreScenario(
       const run = createRun(storage);
       await recoverRun(scenario, run);
       storage.onCall = null;
+      if (isRepairAllowed) await repairAfterFsck(run);
       await assertRecovered(scenario, run, allowedStates);
     } catch (cause) {
       throw new Error(`${scenario.name} ${JSON.stringify(driveSettings)}: ${label}`, { cause });
@@ -136,7 +136,12 @@ export async function exploreScenario(
     if (!faultyRun) return;
 
     for (const nestedCrash of nestedCrashes) {
-      await checkState(nestedCrash, allowedStates, `${label}, then power loss in recovery`, true);
+      // Only recovery renames a committed file. If that rename is torn too, fsck has the content.
+      const isRepairAllowed = nestedCrash.getLostFileCount() > storage.getLostFileCount();
+      await checkState(nestedCrash, allowedStates, `${label}, then power loss in recovery`, {
+        isNested: true,
+        isRepairAllowed,
+      });
     }
     const fault = FAULTS[choose(FAULTS.length)];
     injectAtCall(faultyRun.storage, choose(callCount), fault);
@@ -146,7 +151,7 @@ export async function exploreScenario(
       clearFaults(faultyRun.storage),
       allowedStates,
       `${label}, then ${fault.name} in recovery`,
-      true,
+      { isNested: true },
     );
   }
 
@@ -196,13 +201,9 @@ export async function exploreScenario(
       }
       await run.vault?.close();
       const storage = isKilled ? clearFaults(run.storage) : createCrashCopy(run.storage);
-      await checkState(
-        storage,
-        isAcknowledged ? [stateAfter] : [stateBefore, stateAfter],
-        label,
-        false,
-        isKilled,
-      );
+      await checkState(storage, isAcknowledged ? [stateAfter] : [stateBefore, stateAfter], label, {
+        isCached: isKilled,
+      });
     }
   }
   return [...stateHashes];

@@ -51,16 +51,18 @@ async function runMatrix() {
   }
 
   const importScenario = VAULT_SCENARIOS.find(({ name }) => name === 'import')!;
-  await assert.rejects(
-    exploreScenario(importScenario, { canSyncFiles: false }),
-    /power loss after the acknowledgement/,
-    'the matrix reported no loss although syncFile does nothing',
-  );
+  for (const driveSettings of [{ canSyncFiles: false }, { canSyncRenames: false }]) {
+    await assert.rejects(
+      exploreScenario(importScenario, driveSettings),
+      /power loss after the acknowledgement$/,
+      `the matrix reported no loss with ${JSON.stringify(driveSettings)}`,
+    );
+  }
 
   const seconds = ((performance.now() - startMs) / 1000).toFixed(0);
   console.log(`Crash matrix: ${stateHashes.size} distinct crash states recovered in ${seconds} s`);
   assert(namePrefix || stateHashes.size >= MIN_STATE_COUNT, `expected ${MIN_STATE_COUNT} states`);
-  console.log(`${jobs.length + 1} passed, 0 failed`);
+  console.log(`${jobs.length + 2} passed, 0 failed`);
 }
 
 if (process.env.CRASH_MATRIX_WORKER) {

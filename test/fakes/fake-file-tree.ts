@@ -1,4 +1,4 @@
-import type { Chooser, FakeFile } from './fake-file';
+import { FakeFile, type Chooser } from './fake-file';
 
 /** Null stands for a directory. */
 type TreeNode = FakeFile | null;
@@ -14,11 +14,18 @@ export function getParentPath(path: string) {
   return path.slice(0, Math.max(0, path.lastIndexOf('/')));
 }
 
-/** A namespace whose unsynced creations, renames and deletions a power loss can undo. */
+/**
+ * A namespace whose unsynced creations, renames and deletions a power loss can undo. As on vfat,
+ * a rename adds an entry that is empty until its file is synced, and removes the old one separately.
+ */
 export class FakeFileTree {
   /** Children by full path, per directory. */
   readonly directories = new Map<string, Map<string, TreeNode>>([['', new Map()]]);
+  /** Content that a power loss left without any name, which fsck would recover. */
+  readonly lostFiles: FakeFile[] = [];
   private unsyncedChanges: NameChange[] = [];
+  /** Files that have not been synced since their rename. */
+  readonly unfilledFiles = new Set<TreeNode>();
 
   getNode(path: string) {
     return this.directories.get(getParentPath(path))?.get(path);
@@ -49,6 +56,12 @@ export class FakeFileTree {
     if (change.oldPath) this.deleteNode(change.oldPath);
     if (change.newPath) this.setNode(change.newPath, change.node);
     this.unsyncedChanges.push(change);
+    if (change.oldPath && change.newPath) this.unfilledFiles.add(change.node);
+    if (change.newPath || !change.node?.isCrossLinked) return;
+    // Deleting one name frees the clusters of the other.
+    for (const [path, file] of this.getFiles()) {
+      if (file === change.node) this.setNode(path, new FakeFile(new Uint8Array(file.sizeBytes)));
+    }
   }
 
   syncDirectory(directoryPath: string) {
@@ -57,8 +70,9 @@ export class FakeFileTree {
     );
   }
 
-  /** As on FAT, syncing a file makes its creation and that of its directories durable. */
-  syncCreation(path: string) {
+  /** As on FAT, syncing a file makes its entry and those of its directories durable. */
+  syncEntry(path: string) {
+    this.unfilledFiles.delete(this.getNode(path)!);
     this.unsyncedChanges = this.unsyncedChanges.filter(
       ({ oldPath, newPath }) => oldPath || !`${path}/`.startsWith(`${newPath}/`),
     );
@@ -74,10 +88,27 @@ export class FakeFileTree {
     for (const { node, oldPath, newPath } of undoneChanges.reverse()) {
       if (newPath && copy.getNode(newPath) !== node) continue;
       if (oldPath && copy.getNode(oldPath) !== undefined) continue;
-      if (newPath) copy.deleteNode(newPath);
+      const hasBothNames = oldPath && newPath && (!this.unfilledFiles.has(node) || choose(2) === 1);
+      if (newPath && !hasBothNames) copy.deleteNode(newPath);
       if (oldPath && copy.directories.has(getParentPath(oldPath))) copy.setNode(oldPath, node);
+      // fsck truncates either name. Without it, the two share their clusters.
+      const truncatedPath = hasBothNames && [newPath, oldPath, null][choose(3)];
+      if (truncatedPath) copy.setNode(truncatedPath, new FakeFile());
     }
-    copy.getFiles().forEach((file, path) => copy.setNode(path, file.createCrashCopy(choose)));
+    const fileCopies = new Map<FakeFile, FakeFile>();
+    const emptiedFiles: FakeFile[] = [];
+    for (const [path, file] of copy.getFiles()) {
+      if (this.unfilledFiles.has(file) && this.getNode(path) === file && choose(2) === 0) {
+        copy.setNode(path, new FakeFile());
+        emptiedFiles.push(file);
+        continue;
+      }
+      const fileCopy = fileCopies.get(file) ?? file.createCrashCopy(choose);
+      fileCopy.isCrossLinked = fileCopies.has(file);
+      fileCopies.set(file, fileCopy);
+      copy.setNode(path, fileCopy);
+    }
+    copy.lostFiles.push(...this.lostFiles, ...emptiedFiles.filter((file) => !fileCopies.has(file)));
     return copy;
   }
 }

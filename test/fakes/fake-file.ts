@@ -8,6 +8,8 @@ export class FakeFile {
   sizeBytes: number;
   /** What the device holds, if it has silently discarded later writes. */
   deviceBytes: Uint8Array | null = null;
+  /** Whether two directory entries refer to this file's clusters. */
+  isCrossLinked = false;
   private buffer: Uint8Array;
   private syncedSizeBytes: number;
   /** Earlier versions of each sector written since the last sync, oldest first. */

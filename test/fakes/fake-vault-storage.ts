@@ -3,6 +3,8 @@ import type { ReadFileOptions, VaultStorage } from '../../src/ports/vault-storag
 import { FakeFile, type Chooser } from './fake-file';
 import { FakeFileTree, getParentPath } from './fake-file-tree';
 
+const CLUSTER_BYTES = 4096;
+
 export interface StorageCall {
   readonly name: string;
   readonly path: string;
@@ -29,6 +31,8 @@ export class FakeVaultStorage implements VaultStorage {
   /** False behaves as SAF does. */
   canSyncDirectories = true;
   canSyncFiles = true;
+  /** False ignores the sync of a file that was renamed, as if the writer had omitted it. */
+  canSyncRenames = true;
   canBypassCache = true;
   /** Once `writtenBytes` exceeds this, writes are acknowledged and reach the page cache only. */
   discardAfterBytes = Infinity;
@@ -47,6 +51,21 @@ export class FakeVaultStorage implements VaultStorage {
   /** Live views of every file by path: changing their bytes corrupts the drive. */
   getFiles() {
     return new Map([...this.tree.getFiles()].map(([path, file]) => [path, file.getBytes()]));
+  }
+
+  getLostFileCount() {
+    return this.tree.lostFiles.length;
+  }
+
+  /** The directory around this one after fsck, which rounds lost files up to a cluster. */
+  createParentAfterFsck() {
+    const parent = new FakeVaultStorage();
+    this.tree.lostFiles.forEach((file, fileIndex) => {
+      const clusters = new Uint8Array(Math.ceil(file.sizeBytes / CLUSTER_BYTES) * CLUSTER_BYTES);
+      clusters.set(file.getBytes());
+      parent.setFile(`LOST.DIR/${fileIndex}`, clusters);
+    });
+    return parent;
   }
 
   /** Replaces a file, or with null removes a file or directory, behind the vault's back. */
@@ -247,9 +266,9 @@ export class FakeVaultStorage implements VaultStorage {
         runFileCall('truncateFile', () => file.truncateBytes(sizeBytes)),
       syncFile: () =>
         runFileCall('syncFile', () => {
-          if (!this.canSyncFiles) return;
+          if (!this.canSyncFiles || (!this.canSyncRenames && tree.unfilledFiles.has(file))) return;
           file.syncBytes();
-          tree.syncCreation(path);
+          tree.syncEntry(path);
         }),
       close: async () => {
         if (isOpen) this.openHandleCount--;

@@ -1,5 +1,6 @@
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { ReadableFile } from '../../ports/vault-storage';
+import { groupBy } from '../group-by';
 import { parsePartName } from './part-names';
 
 type PartFile = RandomAccessReader & Partial<ReadableFile>;
@@ -14,9 +15,24 @@ interface JoinedParts extends ReadableFile {
   readonly hasGap: boolean;
 }
 
+/** A torn rename can leave a part under both of its names, and either of them empty. */
+async function selectLongestPart(parts: readonly BackupFilePart[]): Promise<BackupFilePart> {
+  if (parts.length === 1) return parts[0]!;
+  const sizes: number[] = [];
+  for (const part of parts) {
+    const file = await part.openPart();
+    sizes.push(file.sizeBytes);
+    await file.close();
+  }
+  return parts[sizes.indexOf(Math.max(...sizes))]!;
+}
+
 /** Reads the concatenation of `parts`, which may be given in any order. */
 export async function joinParts(parts: readonly BackupFilePart[]): Promise<JoinedParts> {
-  const partsByIndex = new Map(parts.map((part) => [parsePartName(part.name).partIndex, part]));
+  const partsByIndex = new Map<number, BackupFilePart>();
+  for (const [partIndex, group] of groupBy(parts, (part) => parsePartName(part.name).partIndex)) {
+    partsByIndex.set(partIndex, await selectLongestPart(group));
+  }
   const openFiles = new Map<number, Promise<PartFile>>();
 
   async function closeFiles(partIndices: readonly number[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage, WritableFile } from '../../ports/vault-storage';
 import { runAndClose } from '../byte-io';
+import { renameFileDurably, syncClosedFile } from '../durable-rename';
 import { ignoreStorageError } from '../vault/vault-files';
 import { getPartName, PARTIAL_SUFFIX } from './part-names';
 
@@ -87,8 +88,8 @@ export class PartWriter {
     await this.closePart();
     for (const [partIndex, part] of [...this.parts.entries()].reverse()) {
       const name = this.parts.length === 1 ? this.fileName : getPartName(this.fileName, partIndex);
-      if (part.name !== name) await this.storage.renameFile(part.name, name);
-      part.name = name;
+      if (part.name === name) await syncClosedFile(this.storage, name);
+      else await renameFileDurably(this.storage, part.name, name, () => (part.name = name));
     }
     await this.storage.syncDirectory('');
     return this.parts.map((part) => part.name);

@@ -72,7 +72,7 @@ export async function writeEntry(
     await writer.appendBytes(await encodeEntryHeader(entry, mtime));
   if (getWrittenBytes() < sizeBytes) {
     if ('blobId' in content)
-      await streamStoredFile(source, content, getWrittenBytes(), appendContent);
+      await streamStoredFile(source, { ...content, sizeBytes }, getWrittenBytes(), appendContent);
     else {
       while (getWrittenBytes() < sizeBytes) {
         await appendContent(

@@ -68,6 +68,13 @@ export async function listOptionalDirectory(
   return (await ignoreStorageError(storage.listFiles(directoryPath), 'notFound')) ?? [];
 }
 
+/** Unlike a listing, this tells an empty file from an unreadable one. */
+export async function readFileSize(storage: VaultStorage, path: string): Promise<number> {
+  const file = await storage.readFile(path);
+  await file.close();
+  return file.sizeBytes;
+}
+
 /** Returns whether the file existed. */
 export async function deleteOptionalFile(storage: VaultStorage, path: string): Promise<boolean> {
   const deletion = storage.deleteFile(path).then(() => true);

@@ -7,6 +7,7 @@ import {
   TEST_PASSWORD,
   addTestItems,
   createTestBytes,
+  createTestVault,
   reopenTestVault,
   testSodium,
 } from '../../../test/support/create-test-vault';
@@ -58,6 +59,21 @@ const WRITES: typeof READS = [
 describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (name) => {
   test.each(Object.entries(vaultStorageContract))('%s', async (_title, runCase) => {
     await runCase(createFixture(name).storage);
+  });
+
+  test('a blob is synced under its new name', async () => {
+    const { storage, native } = createFixture(name);
+    const { vault } = await createTestVault({ storage });
+    const [renameDocument, openFile, syncFile] = ['renameDocument', 'openFile', 'syncFile'].map(
+      (method) => jest.spyOn(native, method),
+    );
+    await addTestItems(vault, [{}]);
+    const renamedEntry = await renameDocument.mock.results[0].value;
+    const callIndex = openFile.mock.calls.findLastIndex(([uri]) => uri === renamedEntry.uri);
+    expect(openFile.mock.invocationCallOrder[callIndex]).toBeGreaterThan(
+      renameDocument.mock.invocationCallOrder[0],
+    );
+    expect(syncFile).toHaveBeenCalledWith(await openFile.mock.results[callIndex].value);
   });
 
   test('the vault core imports, deletes and reopens, and leaves no handle open', async () => {

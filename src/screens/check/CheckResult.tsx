@@ -32,7 +32,7 @@ export function CheckResult({ report, repairSentences }: CheckResultProps): Reac
         <DamagedItemsSection
           items={report.damagedItems}
           folders={vault.getIndex().folders}
-          footer="Only a backup or the original file can replace these. Other items are not affected."
+          footer="Repair looks for these elsewhere on the drive. A backup also replaces them, and so does importing the original again."
         />
       )}
     </>

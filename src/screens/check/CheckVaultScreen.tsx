@@ -40,7 +40,7 @@ export function CheckVaultScreen(): ReactElement {
       layout="grouped"
       footer={
         report &&
-        (isRepairable(report) || report.damagedItems.length > 0) && (
+        isRepairable(report) && (
           <>
             {isBackupUseful && (
               <Button
@@ -51,15 +51,13 @@ export function CheckVaultScreen(): ReactElement {
                 onPress={() => backupFlow.startFlow(startBackupRepair)}
               />
             )}
-            {isRepairable(report) && (
-              <Button
-                label="Repair"
-                icon="tool"
-                variant={isBackupUseful ? 'secondary' : 'primary'}
-                isDisabled={isWriteDisabled}
-                onPress={() => check.startRepair(report)}
-              />
-            )}
+            <Button
+              label="Repair"
+              icon="tool"
+              variant={isBackupUseful ? 'secondary' : 'primary'}
+              isDisabled={isWriteDisabled}
+              onPress={() => check.startRepair(report)}
+            />
           </>
         )
       }

@@ -11,7 +11,7 @@ import {
 import { checkVault } from '../../services/check/check-vault';
 import { chooseBackup, chooseOption } from '../backup/choose-backup';
 import type { SessionFlowHost } from '../backup/flow-host';
-import { getCheckStore, runCheckOperation } from './use-vault-check';
+import { getCheckStore, getRepairDependencies, runCheckOperation } from './use-vault-check';
 
 /** Null if the user cancels. */
 async function chooseOmittedItems(
@@ -41,7 +41,7 @@ async function repairWithBackup(host: SessionFlowHost, backup: Vault): Promise<v
     // A lock behind the picker discards the report.
     const report =
       getCheckStore(session).getState().report ?? (await checkVault(vault, 'full', context));
-    const dependencies = { vault, mediaDecoder: platform.mediaDecoder, mediaPorts: platform };
+    const dependencies = getRepairDependencies(session, platform);
     const repair = await repairFromBackup(dependencies, backup, report, omittedItems, context);
     return { report: repair.remaining, repairSentences: repair.sentences };
   });

@@ -2,9 +2,10 @@ import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
 import { useStore } from '../../hooks/use-store';
 import { deleteUnrecognizedBlobs } from '../../lib/vault/recovery/repair-structure';
+import type { Platform } from '../../ports/platform';
 import { checkVault, type CheckMode, type CheckReport } from '../../services/check/check-vault';
 import { describeRepair } from '../../services/check/describe-reports';
-import { repairVault } from '../../services/check/repair-vault';
+import { repairVault, type RepairDependencies } from '../../services/check/repair-vault';
 import { getErrorMessage, isInterruption } from '../../services/error-message';
 import { defineSessionState } from '../../services/session/session-state';
 import type { OperationContext, VaultSession } from '../../services/session/vault-session';
@@ -56,6 +57,14 @@ export async function runCheckOperation(
   );
 }
 
+export function getRepairDependencies(
+  { vault, source }: VaultSession,
+  platform: Platform,
+): RepairDependencies {
+  const { mediaDecoder } = platform;
+  return { vault, mediaDecoder, mediaPorts: platform, parentDirectories: [source.storage] };
+}
+
 export function useVaultCheck(): VaultCheck {
   const platform = usePlatform();
   const session = useSession();
@@ -71,7 +80,7 @@ export function useVaultCheck(): VaultCheck {
       })),
     startRepair: (report) =>
       startOperation('Repairing vault', async (context) => {
-        const dependencies = { vault, mediaDecoder: platform.mediaDecoder, mediaPorts: platform };
+        const dependencies = getRepairDependencies(session, platform);
         const repair = await repairVault(dependencies, report, context);
         return { report: repair.remaining, repairSentences: describeRepair(repair) };
       }),

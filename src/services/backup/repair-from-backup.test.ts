@@ -53,7 +53,7 @@ async function runRepair(vault: Vault, drive: FakeVaultStorage, shouldIncludeDel
   const omittedItems = shouldIncludeDeleted ? [] : await findPossiblyDeletedItems(vault, backup);
   const report = await checkVault(vault, 'full', createOperationContext());
   const repair = await repairFromBackup(
-    { vault, mediaDecoder: createSharpMediaDecoder() },
+    { vault, mediaDecoder: createSharpMediaDecoder(), parentDirectories: [] },
     backup,
     report,
     omittedItems,
@@ -85,7 +85,10 @@ test('an item that the backup lacks or has damaged is left as it is, and stays r
   const expectedBytes = copyFiles(storage).get(getPath(2));
   const { sentences, remaining } = await runRepair(vault, drive);
   expect(remaining.damagedItems.map((item) => item.id)).toEqual([4, 2].map(createTestId));
-  expect(sentences).toEqual(['This backup has no intact copy of 2 items.']);
+  expect(sentences).toEqual([
+    'This backup has no intact copy of 2 items.',
+    'Items with no intact copy on the drive: 2.',
+  ]);
   expect(storage.getFiles().get(getPath(2))).toEqual(expectedBytes);
 });
 

@@ -8,9 +8,8 @@ import { isVaultError } from '../../lib/vault/vault-error';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { checkVault, type CheckReport } from '../check/check-vault';
 import { describeRepair } from '../check/describe-reports';
-import { repairVault } from '../check/repair-vault';
+import { repairVault, type RepairDependencies } from '../check/repair-vault';
 import { UserFacingError } from '../error-message';
-import type { PreviewDependencies } from '../preview/regenerate-previews';
 import type { OperationContext } from '../session/vault-session';
 import { createRetentionRestart } from './adopt-backup';
 import { findOwnRecord } from './backup-history';
@@ -81,7 +80,7 @@ function createBaseIndex(backupIndex: VaultIndex, omittedItems: readonly Item[])
  * the backup's, without `omittedItems`, and from the newer blobs. Writes nothing to the backup.
  */
 export async function repairFromBackup(
-  dependencies: PreviewDependencies,
+  dependencies: RepairDependencies,
   backup: Vault,
   firstReport: CheckReport,
   omittedItems: readonly Item[],

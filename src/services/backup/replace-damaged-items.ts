@@ -80,10 +80,11 @@ export async function replaceDamagedPacks(
   for (const [blobId, packItems] of groupBy(items, (item) => item.thumbBlobId)) {
     if (blobId === null || (await source.readThumbnails(packItems)).includes(null)) continue;
     const directoryPath = backup.core.getDirectoryPath(packItems[0]!.packDirectoryIndex);
+    const sizeBytes = Math.max(...packItems.map((item) => item.thumbOffset + item.thumbLength));
     const checkCancellation = createProgressHandler(source.core, { signal });
     await replaceStoredFile(
       source.core.context,
-      { directoryPath, blobId },
+      { directoryPath, blobId, sizeBytes },
       backup.core.context,
       directoryPath,
       checkCancellation,

@@ -27,7 +27,11 @@ const getBlobPath = (number) => `blobs/${createTestId(number)}.bin`;
 
 async function checkAndRepair(vault) {
   const report = await checkVault(vault, 'full', context);
-  return repairVault({ vault, mediaDecoder: createSharpMediaDecoder() }, report, context);
+  return repairVault(
+    { vault, mediaDecoder: createSharpMediaDecoder(), parentDirectories: [] },
+    report,
+    context,
+  );
 }
 
 test('a check of a healthy vault finds nothing and writes nothing', async () => {

@@ -2,18 +2,16 @@ import { formatCount, formatNumber } from '../../lib/text/format';
 import type { CheckReport } from './check-vault';
 import type { RepairReport } from './repair-vault';
 
-/** Whether Repair has something to do without a backup. */
+/** Whether Repair has something to try without a backup. */
 export function isRepairable(report: CheckReport): boolean {
-  const { isIndexLost, damagedFiles, damagedThumbnailItems, unindexedCount } = report;
-  return isIndexLost || damagedFiles.length + damagedThumbnailItems.length + unindexedCount > 0;
+  const { isIndexLost, damagedFiles, damagedItems, damagedThumbnailItems, unindexedCount } = report;
+  const damagedCount = damagedFiles.length + damagedItems.length + damagedThumbnailItems.length;
+  return isIndexLost || damagedCount + unindexedCount > 0;
 }
 
 /** The remains of an interrupted import are not damage: the next unlock indexes them. */
 export function hasDamage(report: CheckReport): boolean {
-  return (
-    isRepairable({ ...report, unindexedCount: 0 }) ||
-    report.damagedItems.length + report.unrecognizedBlobs.length > 0
-  );
+  return isRepairable({ ...report, unindexedCount: 0 }) || report.unrecognizedBlobs.length > 0;
 }
 
 export function describeOutcome(report: CheckReport): string {
@@ -53,6 +51,11 @@ export function describeRepair(report: RepairReport): string[] {
       ];
   return [
     ...sentences,
+    ...describeCount('Items repaired from files found on the drive', report.repairedItems.length),
+    ...describeCount(
+      'Items with no intact copy on the drive',
+      report.remaining.damagedItems.length,
+    ),
     ...describeCount('Thumbnails made again', report.regeneratedThumbnailCount),
   ];
 }

@@ -1,26 +1,58 @@
-import type { VaultIndex } from '../../lib/vault/entities';
+import type { Item, VaultIndex } from '../../lib/vault/entities';
 import { discardThumbnails } from '../../lib/vault/operations/save-previews';
+import { listLostFiles, recoverItemFiles } from '../../lib/vault/recovery/lost-files';
 import { repairStructure } from '../../lib/vault/recovery/repair-structure';
+import { ignoreStorageError } from '../../lib/vault/vault-files';
+import type { VaultStorage } from '../../ports/vault-storage';
 import {
   isPreviewMissing,
   regeneratePreviews,
   type PreviewDependencies,
 } from '../preview/regenerate-previews';
+import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';
-import { checkVault, type CheckReport } from './check-vault';
+import { checkVault, findDamagedItems, type CheckReport } from './check-vault';
+
+export interface RepairDependencies extends PreviewDependencies {
+  /** Directories around the vault, in which a file system check may have left its files. */
+  readonly parentDirectories: readonly VaultStorage[];
+}
 
 export interface RepairReport {
   readonly wasIndexRebuilt: boolean;
   readonly restoredFiles: readonly string[];
   readonly recoveredItemCount: number;
+  /** Damaged items whose content was found elsewhere on the drive. */
+  readonly repairedItems: readonly Item[];
   readonly regeneratedThumbnailCount: number;
   /** What is still wrong. */
   readonly remaining: CheckReport;
 }
 
-/** Repairs what `report` found, as far as the vault's own files allow. Deletes no content. */
+/** Returns those of `items` that were repaired and then verified. */
+async function repairFromLostFiles(
+  { vault, parentDirectories }: RepairDependencies,
+  items: readonly Item[],
+  context: OperationContext,
+): Promise<Item[]> {
+  if (items.length === 0) return [];
+  const { core } = vault;
+  const lostFiles = await listLostFiles(parentDirectories);
+  const trackFile = createFileTracker(items, context);
+  const recoveredItems: Item[] = [];
+  for (const item of items) {
+    const recovery = trackFile(item, () =>
+      core.runWrite(() => recoverItemFiles(core, item, lostFiles, context.signal)),
+    );
+    if (await ignoreStorageError(recovery, 'ioError')) recoveredItems.push(item);
+  }
+  const damagedItems = new Set(await findDamagedItems(vault, recoveredItems, context));
+  return recoveredItems.filter((item) => !damagedItems.has(item));
+}
+
+/** Repairs what `report` found, as far as the files on the drive allow. Deletes no content. */
 export async function repairVault(
-  dependencies: PreviewDependencies,
+  dependencies: RepairDependencies,
   report: CheckReport,
   context: OperationContext,
   baseIndex?: VaultIndex,
@@ -45,9 +77,10 @@ export async function repairVault(
   });
 
   const recoveredItems = vault.getIndex().items.filter((item) => !previousIds.has(item.id));
+  const repairedItems = await repairFromLostFiles(dependencies, report.damagedItems, context);
   const previewItems = [
     ...report.damagedThumbnailItems,
-    ...recoveredItems.filter(isPreviewMissing),
+    ...[...recoveredItems, ...repairedItems].filter(isPreviewMissing),
   ];
   const failedItems = new Set(await regeneratePreviews(dependencies, previewItems, context));
   // Without its damaged thumbnail, an item gets a new one on a device that can decode it.
@@ -60,10 +93,12 @@ export async function repairVault(
   const damagedIds = new Set(
     [...report.damagedItems, ...quickReport.damagedItems].map((item) => item.id),
   );
+  for (const { id } of repairedItems) damagedIds.delete(id);
   return {
     wasIndexRebuilt: report.isIndexLost,
     restoredFiles: report.damagedFiles.filter((path) => !quickReport.damagedFiles.includes(path)),
     recoveredItemCount: recoveredItems.length,
+    repairedItems,
     regeneratedThumbnailCount: previewItems.length - failedItems.size,
     remaining: {
       ...quickReport,

@@ -157,3 +157,18 @@ test("a vault's directory never receives plaintext", async () => {
   await runExport(vault, { ...job, tree }, createOperationContext());
   expect([...output.getFiles().keys()].sort()).toEqual(['Vault (1)/0.bin', 'vault/header']);
 });
+
+test('exported files survive a power loss straight afterwards', async () => {
+  const { vault, output, job } = await createExportFixture([10, 2000]);
+  await runExport(vault, job, createOperationContext());
+  expect(output.createCrashCopy().getFiles()).toEqual(output.getFiles());
+});
+
+test('a file whose rename cannot be synced is removed, and counts as failed', async () => {
+  const { vault, output, job, items } = await createExportFixture([10, 20]);
+  output.onCall = ({ name, path }) =>
+    name === 'syncFile' && path === '0.bin' ? { code: 'ioError' } : undefined;
+  await runExport(vault, job, createOperationContext());
+  expect([...job.failures.keys()]).toEqual([items[0]]);
+  expect([...output.getFiles().keys()]).toEqual(['1.bin']);
+});

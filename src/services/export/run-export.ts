@@ -1,6 +1,8 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
+import { renameFileDurably } from '../../lib/durable-rename';
 import { getTotalBytes } from '../../lib/numbers';
+import { joinPath } from '../../lib/storage-path';
 import { formatCount, formatNumber } from '../../lib/text/format';
 import type { Item } from '../../lib/vault/entities';
 import type { TransferOptions, Vault } from '../../lib/vault/vault';
@@ -49,10 +51,6 @@ export function createExportJob(tree: ExportTree, output: VaultStorage): ExportJ
 export function formatExportSummary({ exportedItems, failures }: ExportJob): string {
   const summary = `${formatCount(exportedItems.size, 'file')} exported`;
   return failures.size > 0 ? `${summary}, ${formatNumber(failures.size)} failed` : summary;
-}
-
-function joinPath(directoryPath: string, name: string): string {
-  return directoryPath ? `${directoryPath}/${name}` : name;
 }
 
 /**
@@ -122,14 +120,14 @@ async function writeFile(
 ): Promise<void> {
   const tempName = `keepstick-${vault.createId()}.partial`;
   const tempPath = joinPath(directoryPath, tempName);
+  let currentPath = tempPath;
   const renameFile = (newName: string): Promise<void> =>
-    output
-      .renameFile(tempPath, newName)
-      .catch((error: unknown) =>
+    renameFileDurably(output, tempPath, newName, (newPath) => (currentPath = newPath)).catch(
+      (error: unknown) =>
         isStorageError(error, 'alreadyExists')
           ? renameFile(names.reserveNumberedName(item.name))
           : throwOutputError(error),
-      );
+    );
   activeTempNames.add(tempName);
   try {
     await runAndClose(
@@ -146,7 +144,7 @@ async function writeFile(
     );
     await renameFile(fileName);
   } catch (error) {
-    await output.deleteFile(tempPath).catch(() => undefined);
+    await output.deleteFile(currentPath).catch(() => undefined);
     throw error;
   } finally {
     activeTempNames.delete(tempName);

@@ -1,5 +1,6 @@
 import { runAndClose } from '../../byte-io';
-import { getPartIds, openBlobFile, publishBlobFiles, type BlobLocation } from '../blob/blob-files';
+import { getPartIds, openBlobFile, publishBlobFiles } from '../blob/blob-files';
+import { getPartBytes } from '../blob/blob-layout';
 import { createContentHasher } from '../crypto/content-hasher';
 import type { Item } from '../entities';
 import type { VaultContext } from '../vault-context';
@@ -11,6 +12,7 @@ import {
   ignoreStorageError,
   type BlobExtension,
 } from '../vault-files';
+import type { StoredFile } from './stored-files';
 
 /** Receives a byte count, and throws to cancel. */
 type ProgressHandler = (byteCount: number) => void;
@@ -18,11 +20,11 @@ type ProgressHandler = (byteCount: number) => void;
 /** Passes on a file's ciphertext. Returns false if the file is missing or gives `ioError`. */
 export async function streamStoredFile(
   context: VaultContext,
-  { directoryPath, blobId }: BlobLocation,
+  location: StoredFile,
   startOffset: number,
   onBytes: (bytes: Uint8Array, offset: number) => Promise<void> | void,
 ): Promise<boolean> {
-  const opening = openBlobFile(context, directoryPath, blobId).catch((error: unknown) => {
+  const opening = openBlobFile(context, location, location.sizeBytes).catch((error: unknown) => {
     if (isVaultError(error, 'blobDamaged')) return null;
     throw error;
   });
@@ -45,7 +47,7 @@ export async function streamStoredFile(
 /** Writes a synced `.tmp` copy. Returns false, and leaves no file, if the source is unreadable. */
 export async function writeTemporaryCopy(
   source: VaultContext,
-  location: BlobLocation,
+  location: StoredFile,
   { storage }: VaultContext,
   directoryPath: string,
   onProgress: ProgressHandler,
@@ -70,7 +72,7 @@ export async function writeTemporaryCopy(
 /** The damaged file is deleted only once its replacement is synced. */
 export async function replaceStoredFile(
   source: VaultContext,
-  location: BlobLocation,
+  location: StoredFile,
   target: VaultContext,
   directoryPath: string,
   onProgress: ProgressHandler,
@@ -89,7 +91,7 @@ export async function replaceStoredFile(
 
 async function hashStoredFile(
   context: VaultContext,
-  location: BlobLocation,
+  location: StoredFile,
   onProgress: ProgressHandler,
 ): Promise<string> {
   const hasher = createContentHasher(context.sodium);
@@ -113,12 +115,15 @@ export function replaceItemFiles(
     if (targetItem?.blobId !== sourceItem.blobId) return;
     const { directoryPath, layout } = source.getStoredBlob(sourceItem);
     const targetPath = target.getDirectoryPath(targetItem.blobDirectoryIndex);
-    for (const blobId of getPartIds(source.context, sourceItem.blobId, layout.partCount)) {
-      const location = { directoryPath, blobId };
+    const partIds = getPartIds(source.context, sourceItem.blobId, layout.partCount);
+    for (const [partIndex, blobId] of partIds.entries()) {
+      const sizeBytes = getPartBytes(source.context.limits, layout, partIndex);
+      const location = { directoryPath, blobId, sizeBytes };
+      const targetLocation = { ...location, directoryPath: targetPath };
       const isPartIntact =
         layout.partCount > 1 &&
         (await hashStoredFile(source.context, location, onProgress)) ===
-          (await hashStoredFile(target.context, { directoryPath: targetPath, blobId }, onProgress));
+          (await hashStoredFile(target.context, targetLocation, onProgress));
       if (isPartIntact) continue;
       await replaceStoredFile(source.context, location, target.context, targetPath, onProgress);
     }

@@ -18,7 +18,9 @@ export interface CopyPlan {
   readonly missingFiles: readonly ItemFile[];
   /** `.tmp` files to rename: a crash undid the rename of a finished copy. */
   readonly unpublishedFiles: readonly StoredFile[];
-  /** `.tmp` files to delete. */
+  /** Files that an interrupted attempt copied and renamed. */
+  readonly resumedFiles: readonly StoredFile[];
+  /** Unfinished and empty files to delete. */
   readonly partialFiles: readonly StoredFile[];
   readonly obsoleteFiles: readonly StoredFile[];
 }
@@ -90,13 +92,13 @@ export async function planCopy(
   const deletedAt = formatUtcDateTime(new Date());
   let previousPaths: Map<string, string> | undefined;
   for (const [directoryPath, listing] of listings) {
-    for (const [blobId, { sizeBytes, isTemporary }] of listing) {
+    for (const [blobId, { sizeBytes, isTemporary, isUnreadable }] of listing) {
       const file = { directoryPath, blobId, sizeBytes };
-      if (isTemporary) {
+      if (!isUnreadable && (isTemporary || sizeBytes === 0)) {
         previousPaths ??= await getPathsById(store.index);
         // What the source has lost cannot be copied again, so verification decides about it.
         const isOnlyCopy = retainedPaths.has(blobId) && !sourceIds.has(blobId);
-        if (previousPaths.get(blobId) !== directoryPath && !isOnlyCopy) {
+        if (sizeBytes === 0 || (previousPaths.get(blobId) !== directoryPath && !isOnlyCopy)) {
           partialFiles.push(file);
           if (retainedPaths.get(blobId) === directoryPath) retainedPaths.delete(blobId);
           continue;
@@ -110,12 +112,20 @@ export async function planCopy(
     }
   }
 
+  function isCopied({ directoryPath, blobId }: StoredFile): boolean {
+    const file = listings.get(directoryPath)?.get(blobId);
+    return file !== undefined && !file.isTemporary && file.sizeBytes > 0;
+  }
+
   return {
     index: { ...index, tombstones: [...tombstones.values()] },
-    missingFiles: sourceFiles.filter(({ directoryPath, blobId, item }) => {
-      const isPublished = listings.get(directoryPath)?.get(blobId)?.isTemporary === false;
-      return !isPublished && !retainedPaths.has(blobId) && !relocatedItems.has(item);
-    }),
+    missingFiles: sourceFiles.filter(
+      (file) =>
+        !isCopied(file) && !retainedPaths.has(file.blobId) && !relocatedItems.has(file.item),
+    ),
+    resumedFiles: sourceFiles
+      .filter(({ item }) => item && store.getItem(item.id)?.blobId !== item.blobId)
+      .filter(isCopied),
     unpublishedFiles,
     partialFiles,
     obsoleteFiles,

@@ -3,7 +3,7 @@ import { visitInSlices } from '../../time-slices';
 import { getPartIds, type BlobLocation } from '../blob/blob-files';
 import { getBlobLayout } from '../blob/blob-layout';
 import type { Item, VaultIndex } from '../entities';
-import { createBlobListing, groupUnknownFiles, type BlobListing } from '../recovery/blob-listing';
+import { groupUnknownFiles, listBlobFiles, type BlobListing } from '../recovery/blob-listing';
 import type { VaultContext } from '../vault-context';
 import {
   BLOBS_DIRECTORY,
@@ -27,10 +27,12 @@ type BlobListings = ReadonlyMap<string, BlobListing>;
 
 export async function listBlobDirectories(storage: VaultStorage): Promise<BlobListings> {
   const entries = await listOptionalDirectory(storage, BLOBS_DIRECTORY);
-  const listings = new Map([[BLOBS_DIRECTORY, createBlobListing(entries)]]);
+  const listings = new Map([
+    [BLOBS_DIRECTORY, await listBlobFiles(storage, BLOBS_DIRECTORY, entries)],
+  ]);
   for (const { name } of entries.filter(isOverflowDirectory)) {
     const path = `${BLOBS_DIRECTORY}/${name}`;
-    listings.set(path, createBlobListing(await storage.listFiles(path)));
+    listings.set(path, await listBlobFiles(storage, path));
   }
   return listings;
 }
@@ -76,7 +78,7 @@ export function findUnindexedFiles(
   }
   return [...listings].flatMap(([directoryPath, listing]) =>
     groupUnknownFiles(context, directoryPath, listing, knownIds)
-      .flatMap((blob) => (blob.isTemporary ? [] : blob.fileIds))
+      .flatMap((blob) => (blob.isUnfinished ? [] : blob.fileIds))
       .map((blobId) => ({
         directoryPath,
         blobId,

@@ -1,4 +1,4 @@
-import { deleteBlobFiles, publishBlobFiles } from '../blob/blob-files';
+import { completeRenames, deleteBlobFiles, syncBlobFiles } from '../blob/blob-files';
 import { beginCreation } from '../create-vault';
 import type { KeyRecord } from '../header/key-record';
 import { getPasswordId } from '../header/key-wrapping';
@@ -39,7 +39,11 @@ export async function prepareDestination(
   // Torn files go before any allocation: on FAT, deleting one later can free a reused cluster.
   await deleteStoredFiles(core, plan.partialFiles, signal);
   for (const { directoryPath, blobId } of plan.unpublishedFiles) {
-    await publishBlobFiles(context, directoryPath, [blobId]);
+    await completeRenames(context, directoryPath, [blobId]);
+  }
+  for (const { directoryPath, blobId } of plan.resumedFiles) {
+    core.throwIfCancelled(signal);
+    await syncBlobFiles(context, directoryPath, [blobId]);
   }
 
   if (header) {
@@ -71,8 +75,9 @@ export async function commitPlannedIndex(
   signal: AbortSignal,
 ): Promise<void> {
   const { context, store } = core;
-  if (plan.missingFiles.length > 0) {
-    for (const path of getDirectoryPaths(plan.missingFiles).add(BLOBS_DIRECTORY))
+  const renamedFiles = [...plan.missingFiles, ...plan.resumedFiles, ...plan.unpublishedFiles];
+  if (renamedFiles.length > 0) {
+    for (const path of getDirectoryPaths(renamedFiles).add(BLOBS_DIRECTORY))
       await context.storage.syncDirectory(path);
   }
   const canAppend = header !== null && !store.isCompactionDue(false);

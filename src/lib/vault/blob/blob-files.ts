@@ -1,8 +1,10 @@
+import { isStorageError } from '../../../ports/storage-error';
 import type { ReadableFile } from '../../../ports/vault-storage';
+import { renameFileDurably, syncClosedFile } from '../../durable-rename';
 import { formatVersion4Uuid, UUID_BYTES } from '../crypto/uuid';
 import type { VaultContext } from '../vault-context';
 import { VaultError } from '../vault-error';
-import { deleteOptionalFile, getBlobPath, ignoreStorageError } from '../vault-files';
+import { deleteOptionalFile, getBlobPath, ignoreStorageError, readFileSize } from '../vault-files';
 
 export interface BlobLocation {
   readonly directoryPath: string;
@@ -20,20 +22,31 @@ export function getPartIds(context: VaultContext, blobId: string, partCount: num
   return Array.from({ length: partCount }, (_, partIndex) => getPartId(context, blobId, partIndex));
 }
 
-/** Falls back to the `.tmp` name, since a crash can undo a rename on a drive that is now read-only. */
+/**
+ * Opens the `.bin` name or, if that is missing or shorter than `minimumBytes`, the longer of both
+ * names: after a torn rename the content can be under `.tmp` only.
+ */
 export async function openBlobFile(
   { storage }: VaultContext,
-  directoryPath: string,
-  fileId: string,
+  { directoryPath, blobId }: BlobLocation,
+  minimumBytes: number,
   bypassCache = false,
 ): Promise<ReadableFile> {
-  // `.bin` is tried again last, because orphan cleanup may rename the file between the attempts.
-  for (const extension of ['bin', 'tmp', 'bin'] as const) {
-    const path = getBlobPath(directoryPath, fileId, extension);
-    const file = await ignoreStorageError(storage.readFile(path, { bypassCache }), 'notFound');
-    if (file) return file;
+  const files: ReadableFile[] = [];
+  try {
+    // `.bin` is tried again last, because orphan cleanup may rename the file between the attempts.
+    for (const extension of ['bin', 'tmp', 'bin'] as const) {
+      const path = getBlobPath(directoryPath, blobId, extension);
+      const file = await ignoreStorageError(storage.readFile(path, { bypassCache }), 'notFound');
+      if (file && file.sizeBytes >= minimumBytes) return file;
+      if (file) files.push(file);
+    }
+    const longestFile = files.sort((left, right) => left.sizeBytes - right.sizeBytes).pop();
+    if (!longestFile) throw new VaultError('blobDamaged', `blob file ${blobId} is missing`);
+    return longestFile;
+  } finally {
+    for (const file of files) await file.close();
   }
-  throw new VaultError('blobDamaged', `blob file ${fileId} is missing`);
 }
 
 /** Deletes both names of each file. Returns whether any existed. */
@@ -52,13 +65,48 @@ export async function deleteBlobFiles(
   return hasDeleted;
 }
 
-/** Renames synced `.tmp` files to `.bin`. */
+/** Durably renames synced `.tmp` files to `.bin`, in place of the empty one of a torn rename. */
 export async function publishBlobFiles(
   { storage }: VaultContext,
   directoryPath: string,
   fileIds: readonly string[],
 ): Promise<void> {
   for (const fileId of fileIds) {
-    await storage.renameFile(getBlobPath(directoryPath, fileId, 'tmp'), `${fileId}.bin`);
+    const path = getBlobPath(directoryPath, fileId, 'bin');
+    const renameFile = (): Promise<void> =>
+      renameFileDurably(storage, getBlobPath(directoryPath, fileId, 'tmp'), `${fileId}.bin`);
+    await renameFile().catch(async (error: unknown) => {
+      // A name that is not empty may share its clusters with the other, and must not be deleted.
+      if (!isStorageError(error, 'alreadyExists') || (await readFileSize(storage, path)) > 0)
+        throw error;
+      await storage.deleteFile(path);
+      await renameFile();
+    });
+  }
+}
+
+/** For files that an earlier writer left. Readers find a `.tmp` name, so a failure blocks nothing. */
+export async function completeRenames(
+  context: VaultContext,
+  directoryPath: string,
+  fileIds: readonly string[],
+): Promise<void> {
+  for (const fileId of fileIds) {
+    const rename = publishBlobFiles(context, directoryPath, [fileId]);
+    const result = await ignoreStorageError(rename, 'alreadyExists', 'driveFull', 'ioError');
+    // A failed rename may still have happened.
+    if (result === null) await syncBlobFiles(context, directoryPath, [fileId]);
+  }
+}
+
+/** For `.bin` files whose writer may have been killed between the rename and its sync. */
+export async function syncBlobFiles(
+  { storage }: VaultContext,
+  directoryPath: string,
+  fileIds: readonly string[],
+): Promise<void> {
+  for (const fileId of fileIds) {
+    const sync = syncClosedFile(storage, getBlobPath(directoryPath, fileId, 'bin'));
+    await ignoreStorageError(sync, 'notFound', 'ioError');
   }
 }

@@ -10,7 +10,7 @@ import type { SecretStream } from '../crypto/secret-stream';
 import type { VaultContext } from '../vault-context';
 import { VaultError } from '../vault-error';
 import { getPartId, openBlobFile, type BlobLocation } from './blob-files';
-import { getChunkPlaintextBytes, locateChunk, type BlobLayout } from './blob-layout';
+import { getChunkPlaintextBytes, getPartBytes, locateChunk, type BlobLayout } from './blob-layout';
 
 export interface StoredBlob extends BlobLocation {
   readonly layout: BlobLayout;
@@ -86,13 +86,14 @@ export class ChunkReader {
     offset: number,
     target: Uint8Array,
   ): Promise<Uint8Array> {
-    const { blobId, directoryPath } = this.blob;
+    const { blobId, directoryPath, layout } = this.blob;
     if (this.isClosed) throw new VaultError('locked', `reader of blob ${blobId} is closed`);
     if (!this.files.has(partIndex)) {
-      const fileId = getPartId(this.context, blobId, partIndex);
+      const location = { directoryPath, blobId: getPartId(this.context, blobId, partIndex) };
+      const partBytes = getPartBytes(this.context.limits, layout, partIndex);
       this.files.set(
         partIndex,
-        openBlobFile(this.context, directoryPath, fileId, this.shouldBypassCache),
+        openBlobFile(this.context, location, partBytes, this.shouldBypassCache),
       );
     }
     const file = await this.files.get(partIndex)!;

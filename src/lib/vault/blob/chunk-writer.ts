@@ -53,15 +53,14 @@ export class ChunkWriter {
   }
 
   /**
-   * Syncs the files and renames the first. Continuation parts stay `.tmp` until their commit,
-   * because an orphan `.bin` part could not be recognized. Returns the seek table, if any.
+   * Syncs the files and renames them in order, because a `.bin` continuation part without its first
+   * part could not be recognized. Returns the seek table, if any.
    */
   async publishFiles(): Promise<Uint8Array | null> {
     await this.pendingWrite;
     await this.finishPart();
     // A failed rename may still have happened, so from here on orphan cleanup owns the files.
-    this.tempFileIds.length = 0;
-    await publishBlobFiles(this.context, this.location.directoryPath, [this.location.blobId]);
+    await publishBlobFiles(this.context, this.location.directoryPath, this.tempFileIds.splice(0));
     return this.nonces.length > 1 ? concatBytes(this.nonces) : null;
   }
 

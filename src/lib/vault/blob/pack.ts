@@ -84,12 +84,12 @@ export async function writePack(
 /** Empty if the pack is missing. */
 async function readPackRange(
   context: VaultContext,
-  { directoryPath, blobId }: BlobLocation,
+  location: BlobLocation,
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
   try {
-    const file = await openBlobFile(context, directoryPath, blobId);
+    const file = await openBlobFile(context, location, offset + length);
     return await runAndClose(file, () =>
       readByteRange(file, offset, Math.min(length, MAX_PACK_BYTES)),
     );

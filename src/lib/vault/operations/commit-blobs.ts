@@ -1,4 +1,3 @@
-import { getPartIds, publishBlobFiles } from '../blob/blob-files';
 import { NO_PACK_REFERENCE, type PackEntry } from '../blob/pack';
 import type { BlobSummary } from '../blob/write-blob';
 import type { BlobAddress, Folder, Item, PackReference, StoredItem } from '../entities';
@@ -127,16 +126,7 @@ export async function commitBlobs(
     ),
     ...blobs.flatMap((blob) => blob.createEdits?.(store.index) ?? []),
   ]);
-  const items = blobs.map((blob) => store.getItem(replacedItems.get(blob)?.id ?? blob.blobId)!);
-  onCommit?.(items);
-
-  for (const item of items) {
-    const { directoryPath, layout } = core.getStoredBlob(item);
-    for (const partId of getPartIds(core.context, item.blobId, layout.partCount).slice(1)) {
-      // The parts of a re-indexed blob may have been renamed already.
-      await ignoreStorageError(publishBlobFiles(core.context, directoryPath, [partId]), 'notFound');
-    }
-  }
+  onCommit?.(blobs.map((blob) => store.getItem(replacedItems.get(blob)?.id ?? blob.blobId)!));
   if (replacedItems.size === 0) return;
   for (const item of replacedItems.values()) {
     // A damaged file that cannot be deleted keeps its tombstone.

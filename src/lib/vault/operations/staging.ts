@@ -8,12 +8,11 @@ import { createSeekableBlob } from '../blob/seekable-blob';
 import { summarizeBlob } from '../blob/summarize-blob';
 import { writeBlob, type BlobSummary } from '../blob/write-blob';
 import { ReadPriority } from '../read-priority';
-import { createBlobListing, groupUnknownFiles, type ListedBlob } from '../recovery/blob-listing';
+import { groupUnknownFiles, listBlobFiles, type ListedBlob } from '../recovery/blob-listing';
 import type { NewItem, TransferOptions, Vault } from '../vault';
 import type { VaultContext } from '../vault-context';
 import type { VaultCore } from '../vault-core';
 import { isVaultError } from '../vault-error';
-import { deleteOptionalFile, getBlobPath, listOptionalDirectory } from '../vault-files';
 import { describeNewItem } from './item-writer';
 import { createProgressHandler } from './read-items';
 
@@ -87,7 +86,7 @@ export async function importStagedItems(
   const { core, vaultId } = vault;
   const context = { ...core.context, storage };
   const activeBlobIds = new Set(core.stagingBlobIds);
-  const listing = createBlobListing(await listOptionalDirectory(storage, vaultId));
+  const listing = await listBlobFiles(storage, vaultId);
   const blobs = groupUnknownFiles(context, vaultId, listing).filter(
     ({ blobId }) => !activeBlobIds.has(blobId) && !core.stagingBlobIds.has(blobId),
   );
@@ -99,9 +98,8 @@ export async function importStagedItems(
       await importStagedBlob(vault, context, { ...blob, ...summary }, options);
       await deleteBlobFiles(context, vaultId, blob.fileIds);
       importedCount++;
-    } else if (blob.isTemporary) {
-      for (const id of blob.temporaryFileIds)
-        await deleteOptionalFile(storage, getBlobPath(vaultId, id, 'tmp'));
+    } else if (blob.isUnfinished) {
+      await deleteBlobFiles(context, vaultId, blob.fileIds);
     }
   }
   if (blobs.length > 0) await storage.syncDirectory(vaultId);

@@ -1,11 +1,22 @@
-import type { DirectoryEntry } from '../../../ports/vault-storage';
+import type { DirectoryEntry, VaultStorage } from '../../../ports/vault-storage';
 import { getPartId, type BlobLocation } from '../blob/blob-files';
 import type { VaultContext } from '../vault-context';
-import { parseBlobEntry } from '../vault-files';
+import {
+  ignoreStorageError,
+  listOptionalDirectory,
+  parseBlobEntry,
+  readFileSize,
+} from '../vault-files';
 
+/** A file under its `.bin` name, its `.tmp` name or, after a torn rename, the longer of both. */
 interface ListedFile {
   readonly sizeBytes: number;
+  /** Whether the content is under the `.tmp` name. */
   readonly isTemporary: boolean;
+  /** Whether the `.bin` name exists, which shows that the file was written completely. */
+  readonly isPublished: boolean;
+  /** Whether a name gave `ioError`, so that `sizeBytes` is no evidence. */
+  readonly isUnreadable: boolean;
 }
 
 /** Blob files by id. */
@@ -15,26 +26,43 @@ export type BlobListing = ReadonlyMap<string, ListedFile>;
 export interface ListedBlob extends BlobLocation {
   readonly fileIds: readonly string[];
   readonly temporaryFileIds: readonly string[];
-  /** Whether the first part, which is renamed last, is still a `.tmp` file. */
-  readonly isTemporary: boolean;
+  /** Whether its writer stopped before the first rename, or a torn rename left a part empty. */
+  readonly isUnfinished: boolean;
   readonly sizeBytes: number;
 }
 
-/**
- * A `.tmp` beside its `.bin` is left out. After a torn rename on FAT the two can share clusters,
- * and deleting one would destroy the other.
- */
-export function createBlobListing(entries: readonly DirectoryEntry[]): BlobListing {
+/** A missing directory is empty. Pass `listedEntries` if the directory has just been listed. */
+export async function listBlobFiles(
+  storage: VaultStorage,
+  directoryPath: string,
+  listedEntries?: readonly DirectoryEntry[],
+): Promise<BlobListing> {
   const listing = new Map<string, ListedFile>();
-  for (const entry of entries) {
+  for (const entry of listedEntries ?? (await listOptionalDirectory(storage, directoryPath))) {
     const file = parseBlobEntry(entry);
-    if (!file || (file.extension === 'tmp' && listing.has(file.id))) continue;
-    listing.set(file.id, { sizeBytes: entry.sizeBytes, isTemporary: file.extension === 'tmp' });
+    if (!file) continue;
+    const path = `${directoryPath}/${entry.name}`;
+    const sizeBytes =
+      entry.sizeBytes ||
+      (await ignoreStorageError(readFileSize(storage, path), 'ioError', 'notFound'));
+    const isTemporary = file.extension === 'tmp';
+    const other = listing.get(file.id);
+    const excessBytes = (sizeBytes ?? 0) - (other?.sizeBytes ?? -1);
+    const isPreferred = excessBytes > 0 || (excessBytes === 0 && !isTemporary);
+    listing.set(file.id, {
+      sizeBytes: Math.max(sizeBytes ?? 0, other?.sizeBytes ?? 0),
+      isTemporary: isPreferred ? isTemporary : !isTemporary,
+      isPublished: !isTemporary || other !== undefined,
+      isUnreadable: sizeBytes === null || other?.isUnreadable === true,
+    });
   }
   return listing;
 }
 
-/** Groups the files whose id is not in `knownFileIds` into blobs with their continuation parts. */
+/**
+ * Groups the files whose id is not in `knownFileIds` into blobs with their continuation parts.
+ * Leaves out a blob with an unreadable file, which may be intact.
+ */
 export function groupUnknownFiles(
   context: VaultContext,
   directoryPath: string,
@@ -48,15 +76,19 @@ export function groupUnknownFiles(
       for (let id = blobId; listing.has(id); id = getPartId(context, blobId, fileIds.length)) {
         fileIds.push(id);
       }
+      const files = fileIds.map((id) => listing.get(id)!);
       return {
         directoryPath,
         blobId,
         fileIds,
         temporaryFileIds: fileIds.filter((id) => listing.get(id)!.isTemporary),
-        isTemporary: listing.get(blobId)!.isTemporary,
-        sizeBytes: fileIds.reduce((total, id) => total + listing.get(id)!.sizeBytes, 0),
+        isUnfinished: !files[0]!.isPublished || files.some((file) => file.sizeBytes === 0),
+        sizeBytes: files.reduce((total, file) => total + file.sizeBytes, 0),
       };
     });
   const continuationIds = new Set(blobs.flatMap((blob) => blob.fileIds.slice(1)));
-  return blobs.filter((blob) => !continuationIds.has(blob.blobId));
+  return blobs.filter(
+    ({ blobId, fileIds }) =>
+      !continuationIds.has(blobId) && !fileIds.some((id) => listing.get(id)!.isUnreadable),
+  );
 }

@@ -13,13 +13,12 @@ import {
   HEADER_FILE,
   ignoreStorageError,
   KEY_RECORD_FILES,
-  listOptionalDirectory,
   SLOT_FILES,
 } from '../vault-files';
 import {
   type BlobListing,
-  createBlobListing,
   groupUnknownFiles,
+  listBlobFiles,
   type ListedBlob,
 } from './blob-listing';
 import { createDirectoryScanner } from './scan-directories';
@@ -83,8 +82,7 @@ export async function findIncompleteItems(
   for (const directoryIndex of new Set(items.map((item) => item.blobDirectoryIndex))) {
     core.throwIfCancelled(signal);
     const path = core.getDirectoryPath(directoryIndex);
-    const entries = await listOptionalDirectory(core.context.storage, path);
-    listings.set(directoryIndex, createBlobListing(entries));
+    listings.set(directoryIndex, await listBlobFiles(core.context.storage, path));
   }
   return items.filter(
     (item) => !hasExpectedFiles(core, item, listings.get(item.blobDirectoryIndex)),
@@ -97,10 +95,10 @@ async function countItemBlobs(
   directoryPath: string,
   onProgress: (byteCount: number) => void,
 ): Promise<number> {
-  const listing = createBlobListing(await context.storage.listFiles(directoryPath));
+  const listing = await listBlobFiles(context.storage, directoryPath);
   let blobCount = 0;
   for (const blob of groupUnknownFiles(context, directoryPath, listing)) {
-    if (blob.isTemporary) continue;
+    if (blob.isUnfinished) continue;
     const summary = summarizeBlob(context, blob, blob.sizeBytes, onProgress);
     if (await ignoreStorageError(summary, 'ioError')) blobCount++;
   }
@@ -128,7 +126,7 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
       for (const id of unknownDirectoryIds) {
         unindexedCount += await countItemBlobs(core, `${BLOBS_DIRECTORY}/${id}`, checkCancellation);
       }
-      for (const orphan of orphans.filter(({ isTemporary }) => !isTemporary)) {
+      for (const orphan of orphans.filter(({ isUnfinished }) => !isUnfinished)) {
         const classifyOrphan = async (): Promise<void> => {
           if (await isPack(context, orphan)) return;
           if (await summarizeBlob(context, orphan, orphan.sizeBytes, checkCancellation))

@@ -1,4 +1,5 @@
-import { deleteBlobFiles, publishBlobFiles } from '../blob/blob-files';
+import { runAndClose } from '../../byte-io';
+import { completeRenames, deleteBlobFiles, syncBlobFiles } from '../blob/blob-files';
 import { isPack } from '../blob/pack';
 import { summarizeBlob } from '../blob/summarize-blob';
 import { createFolderPathResolver } from '../folder-path';
@@ -7,22 +8,32 @@ import { commitBlobs, findReplacedItem, type UncommittedBlob } from '../operatio
 import { createProgressHandler } from '../operations/read-items';
 import { MAX_BATCH_COUNT } from '../operations/store-packs';
 import type { TransferOptions } from '../vault';
+import type { VaultContext } from '../vault-context';
 import type { VaultCore } from '../vault-core';
 import { isPastWriteBack } from '../vault-environment';
-import { BLOBS_DIRECTORY, ignoreStorageError } from '../vault-files';
+import { BLOBS_DIRECTORY, getBlobPath, ignoreStorageError } from '../vault-files';
+import type { ListedBlob } from './blob-listing';
 import { processTombstones } from './process-tombstones';
 import { createDirectoryScanner, type DirectoryScan } from './scan-directories';
 
+async function deleteUnfinishedBlob(context: VaultContext, blob: ListedBlob): Promise<void> {
+  const { directoryPath, fileIds, temporaryFileIds } = blob;
+  // A crash can undo some of the deletions, and a lone part is recognized only if it is empty.
+  for (const fileId of fileIds.length > 1 ? [...fileIds].reverse() : []) {
+    const extension = temporaryFileIds.includes(fileId) ? 'tmp' : 'bin';
+    const opening = context.storage.openFile(getBlobPath(directoryPath, fileId, extension));
+    const file = await ignoreStorageError(opening, 'notFound');
+    if (file) await runAndClose(file, () => file.truncateFile(0).then(() => file.syncFile()));
+  }
+  await deleteBlobFiles(context, directoryPath, fileIds);
+}
+
 async function resolveTemporaryFiles(core: VaultCore, scan: DirectoryScan): Promise<void> {
   const { context } = core;
-  for (const { fileIds } of scan.orphans.filter((orphan) => orphan.isTemporary)) {
-    await deleteBlobFiles(context, scan.directoryPath, fileIds);
+  for (const blob of scan.orphans.filter((orphan) => orphan.isUnfinished)) {
+    await ignoreStorageError(deleteUnfinishedBlob(context, blob), 'ioError');
   }
-  for (const fileId of scan.unpublishedFileIds) {
-    // Readers fall back to the `.tmp` name, so a failed rename must not block other writes.
-    const rename = publishBlobFiles(context, scan.directoryPath, [fileId]);
-    await ignoreStorageError(rename, 'ioError', 'driveFull');
-  }
+  await completeRenames(context, scan.directoryPath, scan.unpublishedFileIds);
 }
 
 /**
@@ -37,7 +48,7 @@ async function resolvePublishedOrphans(
   const { context } = core;
   const handleProgress = createProgressHandler(core, options);
   let unauthenticCount = 0;
-  const publishedOrphans = orphans.filter((orphan) => !orphan.isTemporary);
+  const publishedOrphans = orphans.filter((orphan) => !orphan.isUnfinished);
   for (let start = 0; start < publishedOrphans.length; start += MAX_BATCH_COUNT) {
     const resolver = createFolderPathResolver(core.store.index.folders, () => core.createId());
     const blobs: UncommittedBlob[] = [];
@@ -58,6 +69,8 @@ async function resolvePublishedOrphans(
       );
       const summary = await ignoreStorageError(read, 'ioError');
       if (!summary) continue;
+      await syncBlobFiles(context, directoryPath, orphan.fileIds);
+      await completeRenames(context, directoryPath, orphan.temporaryFileIds);
       const folderPath = findReplacedItem(core, summary) ? [] : summary.descriptor.folderPath;
       const folderId = resolver.resolvePath(null, folderPath);
       blobs.push({ ...summary, blobId: orphan.blobId, directoryIndex, folderId, preview: null });

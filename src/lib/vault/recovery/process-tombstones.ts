@@ -7,8 +7,8 @@ import { MAX_BATCH_COUNT } from '../operations/store-packs';
 import type { VaultContext } from '../vault-context';
 import type { VaultCore } from '../vault-core';
 import { isPastWriteBack } from '../vault-environment';
-import { getBlobPath, ignoreStorageError, listOptionalDirectory } from '../vault-files';
-import { createBlobListing } from './blob-listing';
+import { getBlobPath, ignoreStorageError, readFileSize } from '../vault-files';
+import { listBlobFiles } from './blob-listing';
 import type { DirectoryScan } from './scan-directories';
 
 /** Above this count, listing a full directory is faster than probing each file. */
@@ -22,9 +22,8 @@ async function areFilesAbsent(
   for (const fileId of fileIds) {
     for (const extension of ['bin', 'tmp'] as const) {
       const path = getBlobPath(directoryPath, fileId, extension);
-      const file = await ignoreStorageError(storage.readFile(path), 'notFound');
-      await file?.close();
-      if (file) return false;
+      if ((await ignoreStorageError(readFileSize(storage, path), 'notFound')) !== null)
+        return false;
     }
   }
   return true;
@@ -63,7 +62,7 @@ export async function processTombstones(
     const directoryPath = core.getDirectoryPath(directoryIndex);
     let listing = scans.find((scan) => scan.directoryIndex === directoryIndex)?.listing;
     if (!listing && tombstones.length > MAX_PROBED_COUNT) {
-      listing = createBlobListing(await listOptionalDirectory(context.storage, directoryPath));
+      listing = await listBlobFiles(context.storage, directoryPath);
     }
     const unfinishedTombstones: Tombstone[] = [];
     for (const tombstone of tombstones) {

@@ -13,7 +13,7 @@ import {
   isOverflowDirectory,
   listOptionalDirectory,
 } from '../vault-files';
-import { createBlobListing, groupUnknownFiles } from './blob-listing';
+import { groupUnknownFiles, listBlobFiles } from './blob-listing';
 import { findDamagedHeaderFiles, type UnrecognizedBlob } from './check-structure';
 import { recoverVault, restoreKeyRecords } from './recover-vault';
 
@@ -36,11 +36,12 @@ async function publishCompleteBlobs(
   const { context } = core;
   const checkCancellation = createProgressHandler(core, { signal });
   const entries = await listOptionalDirectory(context.storage, directoryPath);
+  const listing = await listBlobFiles(context.storage, directoryPath, entries);
   let totalBytes = 0;
-  for (const blob of groupUnknownFiles(context, directoryPath, createBlobListing(entries))) {
+  for (const blob of groupUnknownFiles(context, directoryPath, listing)) {
     totalBytes += blob.sizeBytes;
     if (
-      blob.isTemporary &&
+      blob.isUnfinished &&
       (await summarizeBlob(context, blob, blob.sizeBytes, checkCancellation))
     ) {
       await publishBlobFiles(context, directoryPath, blob.temporaryFileIds);

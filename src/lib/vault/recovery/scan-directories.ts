@@ -5,8 +5,8 @@ import type { Item } from '../entities';
 import type { VaultCore } from '../vault-core';
 import { ignoreStorageError, isOverflowDirectory } from '../vault-files';
 import {
-  createBlobListing,
   groupUnknownFiles,
+  listBlobFiles,
   type BlobListing,
   type ListedBlob,
 } from './blob-listing';
@@ -58,7 +58,7 @@ export function createDirectoryScanner(
     // A blob that is pending now may fail during the listing, and then deletes its own files.
     const pendingBlobIds = new Set(core.pendingBlobIds);
     const entries = await ignoreStorageError(context.storage.listFiles(directoryPath), 'notFound');
-    const listing = createBlobListing(entries ?? []);
+    const listing = await listBlobFiles(context.storage, directoryPath, entries ?? []);
     const directoryItems = itemsByDirectory.get(directoryIndex) ?? [];
     const referencedIds = directoryItems.flatMap(getFileIds).concat([...packIds]);
     const knownIds = new Set(referencedIds.concat(tombstonedIds));
