@@ -4,12 +4,9 @@ import { MAX_VAULT_NAME_LENGTH } from '../../src/lib/vault/entities';
 import { inspectVault } from '../../src/lib/vault/inspect-vault';
 import { locateVault } from '../../src/lib/vault/locate-vault';
 import { getNameLength } from '../../src/lib/vault/names';
-import {
-  getKdfLimits,
-  isPasswordLongEnough,
-  MIN_PASSWORD_LENGTH,
-} from '../../src/lib/vault/password';
+import { getKdfLimits, getNewPasswordError } from '../../src/lib/vault/password';
 import { VaultError } from '../../src/lib/vault/vault-error';
+import { NEW_PASSWORD_ERROR_MESSAGES } from '../../src/services/error-message';
 import { createNodeSodium } from '../adapters/node-sodium';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 import { runWithDirectoryLock } from '../directory-lock';
@@ -19,8 +16,9 @@ import { printLines } from '../terminal';
 
 async function readNewPassword(options: PasswordOptions): Promise<string> {
   const password = await readPassword(options, 'New password:');
-  if (!isPasswordLongEnough(password)) {
-    throw new UsageError(`The password must have at least ${MIN_PASSWORD_LENGTH} characters.`);
+  const errorCode = getNewPasswordError(password);
+  if (errorCode) {
+    throw new UsageError(`The password is too short. ${NEW_PASSWORD_ERROR_MESSAGES[errorCode]}`);
   }
   if (!options.passwordFile && password !== (await readPassword(options, 'Confirm password:'))) {
     throw new UsageError('The passwords do not match.');

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
-import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '../lib/vault/password';
+import { getNewPasswordError } from '../lib/vault/password';
+import { NEW_PASSWORD_ERROR_MESSAGES } from '../services/error-message';
 import { PasswordField } from './PasswordField';
 import { StrengthMeter } from './StrengthMeter';
 
@@ -12,9 +13,8 @@ interface NewPassword {
 export const EMPTY_NEW_PASSWORD: NewPassword = { password: '', confirmation: '' };
 
 function getFieldErrors({ password, confirmation }: NewPassword): Partial<NewPassword> | null {
-  if (!isPasswordLongEnough(password)) {
-    return { password: `Use at least ${MIN_PASSWORD_LENGTH} characters.` };
-  }
+  const errorCode = getNewPasswordError(password);
+  if (errorCode) return { password: NEW_PASSWORD_ERROR_MESSAGES[errorCode] };
   if (password.normalize('NFC') !== confirmation.normalize('NFC')) {
     return { confirmation: 'The passwords do not match.' };
   }

@@ -1,4 +1,5 @@
 import { isAbortError } from '../lib/abort';
+import { MIN_PASSWORD_LENGTH, type NewPasswordErrorCode } from '../lib/vault/password';
 import { isVaultError, type VaultErrorCode } from '../lib/vault/vault-error';
 import { isStorageError, type StorageErrorCode } from '../ports/storage-error';
 
@@ -31,6 +32,12 @@ export const VAULT_ERROR_MESSAGES: Readonly<Record<VaultErrorCode, string>> = {
   invalidChange: 'This change is no longer possible.',
   viewOnly: 'This vault is view-only.',
   locked: 'The vault is locked.',
+};
+
+export const NEW_PASSWORD_ERROR_MESSAGES: Readonly<Record<NewPasswordErrorCode, string>> = {
+  tooShort: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  blankCharacters: `Use at least ${MIN_PASSWORD_LENGTH} characters. Extra spaces and invisible characters do not count.`,
+  combinedCharacters: `Use at least ${MIN_PASSWORD_LENGTH} characters. An emoji or an accented letter counts as one.`,
 };
 
 /** Technical messages can contain paths and names, so they are never shown. */

@@ -1,7 +1,9 @@
 import type { Score, ZxcvbnFactory } from '@zxcvbn-ts/core';
+import { getNewPasswordError } from '../lib/vault/password';
 
 /** Matching time grows faster than length, and a longer prefix would not change the score. */
 const MAX_SCORED_LENGTH = 40;
+const WEAK_SCORE = 1;
 
 let estimator: Promise<ZxcvbnFactory> | undefined;
 
@@ -14,8 +16,9 @@ async function loadEstimator(): Promise<ZxcvbnFactory> {
   return new core.ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs });
 }
 
-/** From 0, trivial to guess, to 4. */
+/** From 0, trivial to guess, to 4. A password under the minimum length is at best weak. */
 export async function estimatePasswordScore(password: string): Promise<Score> {
   estimator ??= loadEstimator();
-  return (await estimator).check(password.slice(0, MAX_SCORED_LENGTH), ['keepstick']).score;
+  const { score } = (await estimator).check(password.slice(0, MAX_SCORED_LENGTH), ['keepstick']);
+  return score > WEAK_SCORE && getNewPasswordError(password) ? WEAK_SCORE : score;
 }

@@ -1,12 +1,30 @@
+import { collectGraphemes } from 'unicode-segmenter/grapheme';
 import { KEY_BYTES, type KdfLimits, type SodiumApi } from '../../ports/sodium-api';
 import { encodeUtf8 } from './bytes';
-import { getNameLength } from './names';
 import { VaultError } from './vault-error';
 
 export const MIN_PASSWORD_LENGTH = 10;
 
-export function isPasswordLongEnough(password: string): boolean {
-  return getNameLength(password.normalize('NFC')) >= MIN_PASSWORD_LENGTH;
+/** U+2800, the empty Braille pattern, is a symbol that draws nothing. */
+const VISIBLE_PATTERN = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export type NewPasswordErrorCode = 'tooShort' | 'blankCharacters' | 'combinedCharacters';
+
+/** Visible grapheme clusters, plus one for each gap between words. */
+function countCharacters(password: string): number {
+  const wordLengths = password
+    .split(/\p{Zs}/u)
+    .map((word) => collectGraphemes(word).filter((cluster) => VISIBLE_PATTERN.test(cluster)).length)
+    .filter((wordLength) => wordLength > 0);
+  const gapCount = Math.max(0, wordLengths.length - 1);
+  return wordLengths.reduce((sum, wordLength) => sum + wordLength, gapCount);
+}
+
+/** Why `password` is under the minimum, or null. Never applied to an existing password. */
+export function getNewPasswordError(password: string): NewPasswordErrorCode | null {
+  if (countCharacters(password) >= MIN_PASSWORD_LENGTH) return null;
+  if (collectGraphemes(password).length >= MIN_PASSWORD_LENGTH) return 'blankCharacters';
+  return password.length >= MIN_PASSWORD_LENGTH ? 'combinedCharacters' : 'tooShort';
 }
 
 export function getKdfLimits(isLowRam: boolean): KdfLimits {

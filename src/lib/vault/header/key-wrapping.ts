@@ -8,12 +8,7 @@ import {
 } from '../../../ports/sodium-api';
 import { KeyRing } from '../crypto/key-ring';
 import { createRandomBytes, parseUuid } from '../crypto/uuid';
-import {
-  getKdfLimits,
-  isPasswordLongEnough,
-  MIN_PASSWORD_LENGTH,
-  runWithPasswordKey,
-} from '../password';
+import { getKdfLimits, getNewPasswordError, runWithPasswordKey } from '../password';
 import type { VaultContext } from '../vault-context';
 import { isVaultError, VaultError } from '../vault-error';
 import type { KeyRecord } from './key-record';
@@ -37,9 +32,8 @@ export async function wrapMasterKey(
   password: string,
   kdfLimits: KdfLimits,
 ): Promise<Omit<KeyRecord, 'sequence' | 'eraseThreshold'>> {
-  if (!isPasswordLongEnough(password)) {
-    throw new VaultError('invalidChange', `password has under ${MIN_PASSWORD_LENGTH} code points`);
-  }
+  const errorCode = getNewPasswordError(password);
+  if (errorCode) throw new VaultError('invalidChange', `password is invalid: ${errorCode}`);
   const { sodium, keys, vaultId } = context;
   const kdfSalt = createRandomBytes(sodium, SALT_BYTES);
   const nonce = createRandomBytes(sodium, AEAD_NONCE_BYTES);
