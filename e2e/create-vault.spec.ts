@@ -1,7 +1,14 @@
 import { grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { expect, test } from './support/test';
-import { createVault, PASSWORD, seedVault, unlockVault, waitForGallery } from './support/vault';
+import {
+  createVault,
+  PASSWORD,
+  seedVault,
+  submitNewVault,
+  unlockVault,
+  waitForGallery,
+} from './support/vault';
 
 const NO_DRIVE_MESSAGE = 'No USB drive detected. Plug one in or use phone storage.';
 
@@ -96,6 +103,47 @@ test('Create Vault names each invalid field, and phone storage warns about unins
   await submitButton.click();
   await waitForGallery(page);
   expect(await device.listFiles('phone')).toHaveLength(3);
+});
+
+test('Create Vault says why blanks and emoji do not reach the minimum', async ({ page }) => {
+  await openApp(page);
+  await submitNewVault(page, { password: ' '.repeat(10) });
+  await expect(page.getByRole('alert')).toHaveText(
+    'Use at least 10 characters. Extra spaces and invisible characters do not count.',
+  );
+  await captureScreen(page, 'create-vault-blank-password');
+  await page.getByLabel('Password', { exact: true }).fill('\u{1f1ee}\u{1f1ea}'.repeat(5));
+  await expect(page.getByRole('alert')).toHaveText(
+    'Use at least 10 characters. An emoji or an accented letter counts as one.',
+  );
+});
+
+test('Create Vault clears and hides both passwords when the app is left', async ({
+  page,
+  device,
+}) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Use phone storage' }).click();
+  await page.getByRole('button', { name: 'Create a vault' }).click();
+  await page.getByLabel('Vault name').fill('Papers');
+  const fields = [
+    page.getByLabel('Password', { exact: true }),
+    page.getByLabel('Confirm password'),
+  ];
+
+  for (const stateName of ['isScreenOff', 'isInBackground']) {
+    for (const field of fields) {
+      await field.fill(PASSWORD);
+      await page.getByRole('button', { name: 'Show password' }).first().click();
+    }
+    await device.updateDevice({ [stateName]: true });
+    await device.updateDevice({ [stateName]: false });
+    for (const field of fields) {
+      await expect(field).toHaveValue('');
+      await expect(field).toHaveJSProperty('type', 'password');
+    }
+  }
+  await expect(page.getByLabel('Vault name')).toHaveValue('Papers');
 });
 
 test('a full drive is reported on Create Vault, and the form is kept for a retry', async ({

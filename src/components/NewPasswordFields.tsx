@@ -29,7 +29,8 @@ interface NewPasswordFieldsProps {
   readonly ref: Ref<TextInput>;
   readonly label: string;
   readonly value: NewPassword;
-  readonly onChange: (value: NewPassword) => void;
+  /** Receives an updater, because both fields clear themselves before the next render. */
+  readonly onChange: (updateValue: (value: NewPassword) => NewPassword) => void;
   readonly areErrorsShown: boolean;
   readonly onSubmit?: () => void;
 }
@@ -53,7 +54,7 @@ export function NewPasswordFields({
           label={label}
           value={value.password}
           isInvalid={Boolean(errors?.password)}
-          onChangeText={(password) => onChange({ ...value, password })}
+          onChangeText={(password) => onChange((current) => ({ ...current, password }))}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => confirmationRef.current?.focus()}
@@ -65,7 +66,7 @@ export function NewPasswordFields({
         label={`Confirm ${label.toLowerCase()}`}
         value={value.confirmation}
         errorMessage={errors?.confirmation}
-        onChangeText={(confirmation) => onChange({ ...value, confirmation })}
+        onChangeText={(confirmation) => onChange((current) => ({ ...current, confirmation }))}
         enterKeyHint="done"
         onSubmitEditing={onSubmit}
       />

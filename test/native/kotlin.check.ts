@@ -17,7 +17,7 @@ export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
     runTool('ktlint', [
       '--relative',
       `--editorconfig=${MODULE_DIRECTORY}/.editorconfig`,
-      `${MODULE_DIRECTORY}/android/src/**/*.kt`,
+      'modules/*/android/src/**/*.kt',
       `${TEST_DIRECTORY}/*.kt`,
     ]),
   );
