@@ -79,6 +79,11 @@ export function EraseRows({ isDisabled }: { readonly isDisabled: boolean }): Rea
     }
   }
 
+  async function disableErase(): Promise<void> {
+    const message = 'Wrong passwords will no longer erase the vault, however many are tried.';
+    if (await confirmPassword('Turn off erase', message)) await saveThreshold(null);
+  }
+
   return (
     <View>
       <SwitchRow
@@ -86,7 +91,7 @@ export function EraseRows({ isDisabled }: { readonly isDisabled: boolean }): Rea
         label="Erase after failed attempts"
         isOn={threshold !== null}
         isDisabled={isDisabled}
-        onChange={(isOn) => void (isOn ? chooseThreshold() : saveThreshold(null)).catch(showError)}
+        onChange={(isOn) => void (isOn ? chooseThreshold() : disableErase()).catch(showError)}
       />
       {threshold !== null && (
         <>
