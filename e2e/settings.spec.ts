@@ -1,7 +1,7 @@
 import { openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { createJpeg } from './support/files';
-import { openSettings } from './support/settings';
+import { confirmPassword, openSettings } from './support/settings';
 import { expect, test } from './support/test';
 import {
   openSeededVault,
@@ -27,7 +27,7 @@ test('Settings shows the defaults, storage and About, and switches the vault', a
   await page.getByRole('button', { name: 'Auto-lock, 5 minutes' }).click();
   await expect(page.getByRole('radio', { name: '5 minutes', exact: true })).toBeChecked();
   await captureScreen(page, 'settings-auto-lock');
-  await page.getByRole('radio', { name: '15 minutes' }).click();
+  await page.getByRole('radio', { name: '1 minute', exact: true }).click();
 
   await page.getByRole('button', { name: 'About' }).click();
   await expect(page.getByText('No internet permission')).toBeVisible();
@@ -52,21 +52,63 @@ test('the appearance setting overrides the system and survives a restart', async
   await expect(page.getByLabel('Password', { exact: true })).toHaveCSS('color', darkText);
 });
 
-test('a read-only drive opens view-only, counts attempts in memory and is never erased', async ({
+test('turning erase off needs the password', async ({ page, device }) => {
+  const toggle = page.getByRole('switch', { name: 'Erase after failed attempts' });
+  await openSeededVault(page, { editVault: (vault) => vault.setEraseThreshold(5) });
+  await openSettings(page);
+  await toggle.click();
+  await captureScreen(page, 'settings-erase-off');
+  await confirmPassword(page, 'not the password');
+  await expect(page.getByRole('alert')).toHaveText('Wrong password.');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(toggle).toBeChecked();
+
+  await toggle.click();
+  await device.updateDrive('driveA', { isPlugged: false });
+  await device.updateDrive('driveA', { isPlugged: true });
+  await expect(page.getByText('Failed attempts: 0 of 5')).toBeVisible();
+
+  await unlockVault(page);
+  await openSettings(page);
+  await toggle.click();
+  await confirmPassword(page);
+  await expect(toggle).not.toBeChecked();
+  expect(await readVaultStatus(page)).toMatchObject({ eraseThreshold: null });
+});
+
+test('a longer auto-lock time needs the password', async ({ page }) => {
+  await openSeededVault(page);
+  await openSettings(page);
+  await page.getByRole('button', { name: 'Auto-lock, 5 minutes' }).click();
+  await page.getByRole('radio', { name: '15 minutes' }).click();
+  await captureScreen(page, 'settings-auto-lock-longer');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: 'Auto-lock, 5 minutes' }).click();
+  await page.getByRole('radio', { name: '15 minutes' }).click();
+  await confirmPassword(page);
+  await expect(page.getByRole('button', { name: 'Auto-lock, 15 minutes' })).toBeVisible();
+});
+
+test('a read-only drive opens view-only, counts no attempts and is never erased', async ({
   page,
   device,
 }) => {
   await seedVault(page, { editVault: (vault) => vault.setEraseThreshold(5) });
   await device.updateDrive('driveA', { isReadOnly: true });
-  await expect(page.getByText('Failed attempts: 0')).toBeVisible();
   for (let attemptCount = 1; attemptCount <= 6; attemptCount++) {
     await submitPassword(page, 'not the password');
-    await expect(page.getByText(`Failed attempts: ${attemptCount}`, { exact: true })).toBeVisible();
     await expect(page.getByRole('alert')).toHaveText('File damaged or wrong password');
   }
+  await expect(page.getByText(/^Wrong passwords are not counted/)).toBeVisible();
   await captureScreen(page, 'unlock-read-only');
-  expect(await readVaultStatus(page)).toMatchObject({ state: 'ready', failedAttempts: 0 });
+  await device.updateDrive('driveA', { isReadOnly: false });
+  // No event reports this, so Unlock still says that the next attempt is not counted.
+  await submitPassword(page, 'not the password');
+  await expect(page.getByText('Failed attempts: 0 of 5')).toBeVisible();
+  await expect(page.getByText(/before this vault is erased/)).toBeHidden();
 
+  await device.updateDrive('driveA', { isReadOnly: true });
   await unlockVault(page);
   await openSettings(page);
   await expect(page.getByText(/the vault is view-only/).filter({ visible: true })).toBeVisible();

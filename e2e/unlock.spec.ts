@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { writeStatus } from '../src/lib/vault/header/write-header';
 import { answerFingerprintPrompt, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { connectDevice } from './support/device';
@@ -84,6 +85,22 @@ test('acceptance 04: five wrong passwords erase the vault', async ({ page, devic
   await captureScreen(page, 'location-picker-erased');
 });
 
+test('after more interrupted attempts than the threshold, one attempt remains', async ({
+  page,
+}) => {
+  await seedVault(page, {
+    async editVault({ core, vaultId, setEraseThreshold }) {
+      await setEraseThreshold(5);
+      await writeStatus(core.context, { state: 'ready', failedAttempts: 7, vaultId });
+    },
+  });
+  await expect(page.getByText(/^Failed attempts/)).toHaveText('Failed attempts: 4 of 5');
+  await expect(page.getByRole('alert')).toHaveText(/^1 attempt remains/);
+  await expect(page.getByText(/cut off by unplugging the drive.* counts as failed/)).toBeVisible();
+  await submitPassword(page, 'not the password');
+  await expect(page.getByText(/^The vault was erased/)).toBeVisible();
+});
+
 test('a fingerprint unlocks until another is enrolled', async ({ page, device }) => {
   await openSettingsWithFingerprint(page);
   await openApp(page);
@@ -94,12 +111,29 @@ test('a fingerprint unlocks until another is enrolled', async ({ page, device })
   await getFingerprintButton(page).click();
   await answerFingerprintPrompt(page);
   await page.getByRole('button', { name: 'Lock vault' }).click();
+  await expect(getFingerprintButton(page)).toBeVisible();
 
   await device.enrolFingerprint();
   await getFingerprintButton(page).click();
   await expect(page.getByText(/^Fingerprint unlock was turned off/)).toBeVisible();
   await expect(getFingerprintButton(page)).toBeHidden();
   await unlockVault(page);
+});
+
+test('a fingerprint enrolled while the app was left shows as off without a prompt', async ({
+  page,
+  device,
+}) => {
+  await openSettingsWithFingerprint(page);
+  await device.updateDevice({ isInBackground: true });
+  await device.enrolFingerprint();
+  await device.updateDevice({ isInBackground: false });
+  await expect(page.getByText(/^Fingerprint unlock was turned off/)).toBeVisible();
+  await expect(getFingerprintButton(page)).toBeHidden();
+  await captureScreen(page, 'unlock-fingerprint-invalidated');
+  await unlockVault(page);
+  await openSettings(page);
+  await expect(page.getByRole('switch', { name: 'Fingerprint unlock' })).not.toBeChecked();
 });
 
 test('changing the password replaces the old one and turns the fingerprint off', async ({
@@ -145,6 +179,7 @@ test('keyboard suggestions stay off while the password is shown', async ({ page,
 
   await device.updateDevice({ isScreenOff: true });
   await expect(passwordField).toHaveValue('');
+  await expect(passwordField).toHaveJSProperty('type', 'password');
 });
 
 test('shared files are announced on Unlock and on the Location picker', async ({ page }) => {

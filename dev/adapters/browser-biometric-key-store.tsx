@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, set, values } from 'idb-keyval';
 import type { BiometricKeyStore } from '../../src/ports/biometric-key-store';
 import { SystemDialog } from '../components/SystemDialog';
 import { getDeviceState } from '../device/device-state';
@@ -43,6 +43,12 @@ export function createBrowserBiometricKeyStore(): BiometricKeyStore {
       const record: KeyRecord = { fingerprintCount, wrappingKey, algorithm, ciphertext };
       await set(vaultId, record, keyRecords);
       return true;
+    },
+    async hasValidKey() {
+      const records = await values<KeyRecord>(keyRecords);
+      return records.some(
+        (record) => record.fingerprintCount === getDeviceState().fingerprintCount,
+      );
     },
     async readKey(vaultId) {
       const record = await get<KeyRecord>(vaultId, keyRecords);

@@ -31,6 +31,14 @@ test('a lockout or a hardware fault does not pass for an invalidated key', async
   await expect(keyStore.readKey('a')).rejects.toThrow('Hardware unavailable');
 });
 
+test('a destroyed key is detected without a prompt', async () => {
+  await keyStore.storeKey('a', key);
+  phone.promptError = 'Hardware unavailable. Try later.';
+  expect(await keyStore.hasValidKey()).toBe(true);
+  phone.secureStore.clear();
+  expect(await keyStore.hasValidKey()).toBe(false);
+});
+
 test('only an enrolled strong biometric is available', async () => {
   expect(await keyStore.getAvailability()).toBe('available');
   jest.mocked(getEnrolledLevelAsync).mockResolvedValueOnce(SecurityLevel.BIOMETRIC_WEAK);

@@ -10,6 +10,8 @@ export interface BiometricKeyStore {
   getAvailability(): Promise<BiometricAvailability>;
   /** Returns false if the user cancels the prompt. The caller zeroes `key`. */
   storeKey(vaultId: string, key: Uint8Array): Promise<boolean>;
+  /** Shows no prompt. False from an enrolment change, which destroys every key, to `storeKey`. */
+  hasValidKey(): Promise<boolean>;
   readKey(vaultId: string): Promise<BiometricReadResult>;
   deleteKey(vaultId: string): Promise<void>;
 }

@@ -15,7 +15,7 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-async function fillField(label: string, text: string) {
+export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 

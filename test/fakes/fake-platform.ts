@@ -24,6 +24,10 @@ class FakeBiometricKeyStore implements BiometricKeyStore {
     return isConfirmed;
   }
 
+  async hasValidKey() {
+    return this.keys.size > 0;
+  }
+
   async readKey(vaultId: string): Promise<BiometricReadResult> {
     const key = this.keys.get(vaultId)?.slice();
     if (!key) return { status: 'invalidated' };

@@ -3,7 +3,7 @@ import { SessionController } from '../../src/services/session/session-controller
 import { createLocationSource } from '../../src/services/session/vault-source';
 import { createFakePlatform } from '../fakes/fake-platform';
 import { DRIVE_LOCATION } from '../fakes/fake-volume-monitor';
-import { createTestVault, TEST_PASSWORD } from './create-test-vault';
+import { addTestItems, createTestVault, TEST_PASSWORD } from './create-test-vault';
 
 /** Fakes resolve without timers, so all of their pending work ends before the next macrotask. */
 export function flushPromises() {
@@ -43,4 +43,17 @@ export async function startTestApp(platform = createFakePlatform(), clearImageCa
   }
   const getPhase = controller.phase.getState;
   return { platform, drive, environment, controller, source, getPhase, unlockVault };
+}
+
+/** Locked, with one item, fingerprint unlock, and erase after 5 failures. */
+export async function startProtectedApp() {
+  const app = await startTestApp();
+  const session = await app.unlockVault();
+  await addTestItems(session.vault, [{}]);
+  await session.vault.setEraseThreshold(5);
+  await app.controller.fingerprint.enableUnlock(session);
+  session.lockVault();
+  await app.controller.refreshStatus();
+  const unlockByFingerprint = () => app.controller.openVault(app.source, { method: 'fingerprint' });
+  return { ...app, session, unlockByFingerprint };
 }

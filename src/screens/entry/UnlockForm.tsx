@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -7,14 +7,12 @@ import { PasswordField } from '../../components/PasswordField';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAsyncAction } from '../../hooks/use-async-action';
-import { usePlatform } from '../../hooks/use-platform';
 import { useSessionController } from '../../hooks/use-session-controller';
 import { useStore } from '../../hooks/use-store';
 import { useThemeColors } from '../../hooks/use-theme-colors';
 import { formatCount } from '../../lib/text/format';
 import { isolateName } from '../../lib/text/format-name';
 import { UserFacingError } from '../../services/error-message';
-import { FINGERPRINT_INVALIDATED_MESSAGE } from '../../services/session/fingerprint-unlock';
 import type { LockedStatus } from '../../services/session/session-controller';
 import type { ReadyStatus } from '../../services/session/source-status';
 import type { VaultSource } from '../../services/session/vault-source';
@@ -22,21 +20,36 @@ import type { VaultSource } from '../../services/session/vault-source';
 const WARNING_ATTEMPT_COUNT = 3;
 const BACKUP_FILE_MESSAGE =
   'A backup file opens view-only, with the password that you used when you made it.';
+const FINGERPRINT_INVALIDATED_MESSAGE =
+  'Fingerprint unlock was turned off because the password or the fingerprints on this phone changed. Enter your password.';
 
 function AttemptCounter({ status }: { readonly status: ReadyStatus }): ReactElement | null {
   const { failedAttempts, eraseThreshold, isReadOnly } = status;
   if (eraseThreshold === null) return null;
-  // An interrupted attempt is counted but never erases, so the count can reach the threshold.
-  const remainingCount = Math.max(1, eraseThreshold - failedAttempts);
+  if (isReadOnly) {
+    return (
+      <Text variant="footnote" tone="secondary" className="text-center">
+        Wrong passwords are not counted while the vault is view-only, and erase nothing.
+      </Text>
+    );
+  }
+  // Interrupted attempts can pass the threshold, but only the next wrong password erases.
+  const shownCount = Math.min(failedAttempts, eraseThreshold - 1);
+  const remainingCount = eraseThreshold - shownCount;
   const remainingText = formatCount(remainingCount, 'attempt remains', 'attempts remain');
   return (
     <>
-      {!isReadOnly && remainingCount <= WARNING_ATTEMPT_COUNT && (
+      {remainingCount <= WARNING_ATTEMPT_COUNT && (
         <Notice variant="danger" message={`${remainingText} before this vault is erased.`} />
       )}
-      <Text variant="footnote" tone="secondary" isMono className="text-center">
-        {`Failed attempts: ${failedAttempts}${isReadOnly ? '' : ` of ${eraseThreshold}`}`}
-      </Text>
+      <View className="gap-1">
+        <Text variant="footnote" tone="secondary" isMono className="text-center">
+          {`Failed attempts: ${shownCount} of ${eraseThreshold}`}
+        </Text>
+        <Text variant="footnote" tone="secondary" className="text-center">
+          An attempt cut off by unplugging the drive or closing the app counts as failed.
+        </Text>
+      </View>
     </>
   );
 }
@@ -48,24 +61,18 @@ interface UnlockFormProps {
 }
 
 export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
-  const { appLifecycle } = usePlatform();
   const controller = useSessionController();
   const isLocking = useStore(controller.mountedSession) !== null;
   const colors = useThemeColors();
   const [password, setPassword] = useState('');
   const { isRunning, errorMessage, runAction, clearError } = useAsyncAction();
 
-  // A password left in the field would let the next person who holds the phone unlock.
-  useEffect(
-    () => appLifecycle.subscribe((event) => event === 'foreground' || setPassword('')),
-    [appLifecycle],
-  );
-
   function submitPassword(): void {
+    const isUncounted = status?.isReadOnly && status.eraseThreshold !== null;
     runAction(async () => {
       if (password === '') throw new UserFacingError('Enter your password.');
       await controller
-        .openVault(source, { method: 'password', password })
+        .openVault(source, { method: 'password', password, isUncounted })
         .finally(() => setPassword(''));
     });
   }

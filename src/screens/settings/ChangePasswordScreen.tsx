@@ -16,6 +16,7 @@ import { useSessionController } from '../../hooks/use-session-controller';
 import { useToast } from '../../hooks/use-toast';
 import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
 import { getKdfLimits } from '../../lib/vault/password';
+import { getErrorMessage, UserFacingError } from '../../services/error-message';
 import { changePassword } from '../../services/session/change-password';
 import { WRONG_PASSWORD_MESSAGE } from './use-confirm-password';
 
@@ -25,13 +26,19 @@ export function ChangePasswordScreen({
   const { device } = usePlatform();
   const session = useSession();
   const { fingerprint } = useSessionController();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
   const newPasswordRef = useRef<TextInput>(null);
   const [currentPassword, setCurrentPassword] = useState('');
   const [currentPasswordError, setCurrentPasswordError] = useState<string | null>(null);
   const [newPassword, setNewPassword] = useState(EMPTY_NEW_PASSWORD);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const { isRunning, errorMessage, runAction } = useAsyncAction();
+
+  /** After Back, the form is no longer there to show the reason. */
+  function reportFailure(reason: string): void {
+    if (!navigation.isFocused())
+      showError(new UserFacingError(`The password change did not finish. ${reason}`));
+  }
 
   function submitForm(): void {
     setAreErrorsShown(true);
@@ -43,8 +50,14 @@ export function ChangePasswordScreen({
         currentPassword,
         newPassword: newPassword.password,
         kdfLimits: getKdfLimits(device.isLowRam()),
+      }).catch((error: unknown) => {
+        reportFailure(getErrorMessage(error));
+        throw error;
       });
-      if (!isChanged) return setCurrentPasswordError(WRONG_PASSWORD_MESSAGE);
+      if (!isChanged) {
+        reportFailure(WRONG_PASSWORD_MESSAGE);
+        return setCurrentPasswordError(WRONG_PASSWORD_MESSAGE);
+      }
       showToast('Password changed');
       if (navigation.isFocused()) navigation.goBack();
     });

@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Row, SwitchRow } from '../../components/Row';
 import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
 import { useSessionController } from '../../hooks/use-session-controller';
-import { useStore } from '../../hooks/use-store';
 import { useToast } from '../../hooks/use-toast';
 import { useVaultState } from '../../hooks/use-vault-state';
 import type { BiometricAvailability } from '../../ports/biometric-key-store';
@@ -23,12 +22,12 @@ export function FingerprintRow(): ReactElement {
   const [availability, setAvailability] = useState<BiometricAvailability>('available');
   const isBackup = useVaultState((vault) => vault.getViewOnlyReason() === 'backup');
   const { vault } = session;
-  const isOn =
-    useStore(settings).biometricVaults[vault.vaultId]?.passwordId === vault.getPasswordId();
+  const isOn = useSyncExternalStore(settings.subscribe, () => fingerprint.isEnabled(session));
 
   useEffect(() => {
     biometricKeyStore.getAvailability().then(setAvailability, () => setAvailability('unsupported'));
-  }, [biometricKeyStore]);
+    void fingerprint.checkEnrolment();
+  }, [biometricKeyStore, fingerprint]);
 
   async function toggleUnlock(): Promise<void> {
     if (isOn) return fingerprint.disableUnlock(vault.vaultId);
@@ -44,11 +43,6 @@ export function FingerprintRow(): ReactElement {
   if (isBackup) return <Row {...content} description="Cannot be changed in a backup." />;
   if (!isOn && description) return <Row {...content} value="Off" />;
   return (
-    <SwitchRow
-      {...content}
-      isOn={isOn}
-
-      onChange={() => void toggleUnlock().catch(showError)}
-    />
+    <SwitchRow {...content} isOn={isOn} onChange={() => void toggleUnlock().catch(showError)} />
   );
 }

@@ -21,9 +21,9 @@ export function changePassword(
     .runOperation({ title: null }, async ({ signal }) => {
       if (!(await vault.verifyPassword(currentPassword))) return false;
       throwIfAborted(signal);
-      // First, so that a failure here is not reported for a password that did change.
-      await fingerprint.disableUnlock(vault.vaultId);
-      await vault.changePassword(newPassword, kdfLimits);
+      await fingerprint.runPasswordChange(session, () =>
+        vault.changePassword(newPassword, kdfLimits),
+      );
       return true;
     })
     .finally(endActivity);

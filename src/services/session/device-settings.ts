@@ -17,6 +17,16 @@ const locationSchema = z.object({
   volumeId: z.string().nullable(),
 });
 
+/** The password and location with which fingerprint unlock was enabled. */
+const biometricRecordSchema = z.object({
+  passwordId: z.string(),
+  locationUri: z.string().optional(),
+  /** The location of a password change, from its start until its result has been read there. */
+  passwordChangeUri: z.string().optional(),
+});
+
+export type BiometricRecord = Readonly<z.infer<typeof biometricRecordSchema>>;
+
 /** An invalid field takes its default without affecting the others. */
 const settingsSchema = z.object({
   lockTimeoutSec: z.literal(LOCK_TIMEOUTS_SEC).catch(300),
@@ -24,10 +34,8 @@ const settingsSchema = z.object({
   lastVaultUri: z.string().nullable().catch(null),
   /** Most recently opened first. */
   knownLocations: z.array(locationSchema).catch([]),
-  /** By `vaultId`: the password and location with which fingerprint unlock was enabled. */
-  biometricVaults: z
-    .record(z.string(), z.object({ passwordId: z.string(), locationUri: z.string().optional() }))
-    .catch({}),
+  /** By `vaultId`. */
+  biometricVaults: z.record(z.string(), biometricRecordSchema).catch({}),
 });
 
 export type DeviceSettings = Readonly<z.infer<typeof settingsSchema>>;

@@ -1,14 +1,13 @@
 import { createFakePlatform } from '../../../test/fakes/fake-platform';
 import { DRIVE_LOCATION } from '../../../test/fakes/fake-volume-monitor';
+import { TEST_PASSWORD } from '../../../test/support/create-test-vault';
 import {
-  addTestItems,
-  reopenTestVault,
-  TEST_KDF_LIMITS,
-  TEST_PASSWORD,
-} from '../../../test/support/create-test-vault';
-import { flushPromises, startController, startTestApp } from '../../../test/support/start-test-app';
+  flushPromises,
+  startController,
+  startProtectedApp,
+  startTestApp,
+} from '../../../test/support/start-test-app';
 import { createCapture } from '../capture/capture';
-import { FINGERPRINT_INVALIDATED_MESSAGE } from './fingerprint-unlock';
 import { listLocations } from './list-locations';
 import { createLocationSource } from './vault-source';
 
@@ -16,19 +15,6 @@ async function failUnlock(app, attemptCount) {
   for (let index = 0; index < attemptCount; index++) {
     await expect(app.unlockVault('wrong')).rejects.toMatchObject({ code: 'wrongPassword' });
   }
-}
-
-/** Locked, with one item, fingerprint unlock, and erase after 5 failures. */
-async function startProtectedApp() {
-  const app = await startTestApp();
-  const session = await app.unlockVault();
-  await addTestItems(session.vault, [{}]);
-  await session.vault.setEraseThreshold(5);
-  await app.controller.fingerprint.enableUnlock(session);
-  session.lockVault();
-  await app.controller.refreshStatus();
-  const unlockByFingerprint = () => app.controller.openVault(app.source, { method: 'fingerprint' });
-  return { ...app, session, unlockByFingerprint };
 }
 
 describe('start-up', () => {
@@ -153,74 +139,44 @@ describe('erase', () => {
   });
 });
 
-test.each(['readOnly', 'writable'])(
-  'a read-only drive reported as %s counts attempts in memory',
-  async (accessState) => {
+describe('attempts that cannot be recorded', () => {
+  test.each(['readOnly', 'writable'])(
+    'on a read-only drive reported as %s are not counted, then or later',
+    async (accessState) => {
+      const app = await startProtectedApp();
+      await failUnlock(app, 1);
+      app.drive.isReadOnly = true;
+      const getAccessState = jest.spyOn(app.platform.volumeMonitor, 'getAccessState');
+      getAccessState.mockResolvedValue(accessState);
+      await failUnlock(app, 6);
+      expect(app.getPhase().status).toMatchObject({ isReadOnly: true, failedAttempts: 1 });
+
+      getAccessState.mockRestore();
+      app.drive.removeDrive();
+      await app.controller.refreshStatus();
+      app.drive.reinsertDrive();
+      app.drive.isReadOnly = false;
+      await failUnlock(app, 1);
+      expect(app.getPhase().status).toMatchObject({ isReadOnly: false, failedAttempts: 2 });
+    },
+  );
+
+  test('end in a view-only session, after which writing is tried again', async () => {
     const app = await startProtectedApp();
-    app.drive.isReadOnly = true;
-    app.platform.volumeMonitor.getAccessState = async () => accessState;
+    app.drive.onCall = ({ isWrite }) => (isWrite ? { code: 'readOnly' } : undefined);
+    await failUnlock(app, 1);
+    expect((await app.unlockVault()).vault.getViewOnlyReason()).toBe('readOnly');
+    app.controller.lockVault();
+    app.drive.onCall = null;
+    expect((await app.unlockVault()).vault.getViewOnlyReason()).toBeNull();
+  });
+
+  test('on a failing drive are announced as read-only, and not counted', async () => {
+    const app = await startProtectedApp();
+    app.drive.onCall = ({ isWrite }) => (isWrite ? { code: 'ioError' } : undefined);
+    await Promise.allSettled([app.unlockVault(), app.unlockVault()]);
+    expect(app.getPhase().status.isReadOnly).toBe(true);
     await failUnlock(app, 6);
-    expect(app.getPhase().status).toMatchObject({ state: 'ready', failedAttempts: 6 });
-
-    const session = await app.unlockVault();
-    expect(session.vault.getViewOnlyReason()).toBe('readOnly');
-    session.lockVault();
-    await app.controller.refreshStatus();
     expect(app.getPhase().status.failedAttempts).toBe(0);
-  },
-);
-
-describe('fingerprint unlock', () => {
-  test('is not offered for a copy with an older password, and stays on for the original', async () => {
-    const { controller, drive, source, getPhase, unlockVault } = await startTestApp();
-    const location = { ...DRIVE_LOCATION, uri: 'fake://copy' };
-    const copySource = { ...source, location, storage: drive.createCopy() };
-    const session = await unlockVault();
-    await session.vault.changePassword('a new password', TEST_KDF_LIMITS);
-    await controller.fingerprint.enableUnlock(session);
-
-    await controller.openSource(copySource);
-    expect(getPhase().status.fingerprint).toBe('disabled');
-    await controller.openSource(source);
-    expect(getPhase().status.fingerprint).toBe('enabled');
-  });
-
-  test.each([
-    [['background', 'foreground'], true, 'unlocked'],
-    [['screenOff', 'background', 'foreground'], true, 'locked'],
-    [[], false, 'locked'],
-  ])('events %j during a prompt that returns %s end %s', async (events, isConfirmed, name) => {
-    const app = await startProtectedApp();
-    app.platform.biometricKeyStore.showPrompt = async () => {
-      events.forEach((event) => app.platform.appLifecycle.emitEvent(event));
-      return isConfirmed;
-    };
-    await app.unlockByFingerprint();
-    expect(app.getPhase().name).toBe(name);
-    expect(app.platform.biometricKeyStore.keys.size).toBe(1);
-  });
-
-  test.each([
-    ['a new enrolment', ({ platform }) => platform.biometricKeyStore.keys.clear()],
-    [
-      'a wrong stored key',
-      ({ platform }) => platform.biometricKeyStore.keys.forEach((key) => key.fill(1)),
-    ],
-    [
-      'a password change on another device',
-      async ({ environment }) => {
-        const vault = await reopenTestVault(environment);
-        await vault.changePassword(TEST_PASSWORD, TEST_KDF_LIMITS);
-        await vault.close();
-      },
-    ],
-  ])('%s invalidates it, and is not a failed attempt', async (_name, invalidateKey) => {
-    const app = await startProtectedApp();
-    expect(app.getPhase().status.fingerprint).toBe('enabled');
-    await invalidateKey(app);
-
-    await expect(app.unlockByFingerprint()).rejects.toThrow(FINGERPRINT_INVALIDATED_MESSAGE);
-    expect(app.getPhase().status).toMatchObject({ fingerprint: 'disabled', failedAttempts: 0 });
-    expect(app.platform.biometricKeyStore.keys.size).toBe(0);
   });
 });

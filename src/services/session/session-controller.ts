@@ -105,7 +105,7 @@ export class SessionController {
 
   /**
    * Creates or unlocks the vault at `source`. It resolves with the vault still locked if the
-   * fingerprint prompt was cancelled, or if anything that locks happened meanwhile.
+   * fingerprint was cancelled or invalidated, or if anything that locks happened meanwhile.
    */
   async openVault(source: VaultSource, request: OpenRequest): Promise<void> {
     const { monitor, isDriveReadOnly, onFault } = this.startMonitoring(source);

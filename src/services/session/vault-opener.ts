@@ -3,12 +3,11 @@ import type { Credential } from '../../lib/vault/header/key-wrapping';
 import { getKdfLimits } from '../../lib/vault/password';
 import { unlockVault } from '../../lib/vault/unlock-vault';
 import type { Vault } from '../../lib/vault/vault';
-import { isVaultError, VaultError } from '../../lib/vault/vault-error';
+import { VaultError } from '../../lib/vault/vault-error';
 import type { Platform } from '../../ports/platform';
 import { isStorageError, StorageError } from '../../ports/storage-error';
 import { parseCapture } from '../capture/capture';
-import { UserFacingError } from '../error-message';
-import { FINGERPRINT_INVALIDATED_MESSAGE, type FingerprintUnlock } from './fingerprint-unlock';
+import type { FingerprintUnlock } from './fingerprint-unlock';
 import type { LockMonitor } from './lock-monitor';
 import { createObservedStorage, type DriveFault } from './observed-storage';
 import { inspectSource, type ReadyStatus, type SourceStatus } from './source-status';
@@ -22,7 +21,8 @@ const MAX_IO_ERROR_LOCK_COUNT = 2;
 
 export type OpenRequest =
   | { readonly method: 'create'; readonly name: string; readonly password: string }
-  | { readonly method: 'password'; readonly password: string }
+  /** `isUncounted` opens view-only, even if the drive has become writable since Unlock said so. */
+  | { readonly method: 'password'; readonly password: string; readonly isUncounted?: boolean }
   | { readonly method: 'fingerprint' };
 
 export interface OpenObservers {
@@ -32,8 +32,8 @@ export interface OpenObservers {
 
 /** Inspects, creates and unlocks vaults, and keeps this phone's data about them consistent. */
 export class VaultOpener {
-  /** Failed attempts, by `vaultId`, that a read-only drive could not record. */
-  private readonly unrecordedAttempts = new Map<string, number>();
+  /** Reported as writable, but refused a write. Forgotten at the next unlock or removal. */
+  private readonly writeProtectedSources = new WeakSet<VaultSource>();
   /** Consecutive unlocks and sessions that an `ioError` ended. */
   private readonly ioErrorLockCounts = new WeakMap<VaultSource, number>();
 
@@ -42,14 +42,15 @@ export class VaultOpener {
     private readonly fingerprint: FingerprintUnlock,
   ) {}
 
+  /** `isReadOnly` tells how the next attempt will run, and so whether it is counted. */
   async inspectSource(source: VaultSource): Promise<SourceStatus> {
     const status = await inspectSource(this.platform, source, this.deleteDeviceData);
-    if (status.state !== 'ready') return status;
-    const unrecordedCount = this.unrecordedAttempts.get(status.vaultId) ?? 0;
-    return { ...status, failedAttempts: status.failedAttempts + unrecordedCount };
+    if (status.state === 'driveRemoved') this.writeProtectedSources.delete(source);
+    const isUnwritable = this.writeProtectedSources.has(source) || this.isDriveFailing(source);
+    return status.state === 'ready' && isUnwritable ? { ...status, isReadOnly: true } : status;
   }
 
-  /** Null if the user cancels the fingerprint prompt. */
+  /** Null if the fingerprint prompt is cancelled, or fingerprint unlock turns out to be off. */
   async openVault(
     source: VaultSource,
     request: OpenRequest,
@@ -70,14 +71,18 @@ export class VaultOpener {
     if (status.state === 'absent') throw new VaultError('noVault', 'source state is absent');
 
     if (request.method === 'password') {
-      return this.unlockSource(source, status, { password: request.password }, onFault);
+      const { password, isUncounted = false } = request;
+      const isReadOnly = status.isReadOnly || isUncounted;
+      return this.unlockSource(source, { ...status, isReadOnly }, { password }, onFault);
     }
-    if ((await this.fingerprint.checkState(source, status)) !== 'enabled') {
-      throw new UserFacingError(FINGERPRINT_INVALIDATED_MESSAGE);
-    }
+    if ((await this.fingerprint.checkState(source, status)) !== 'enabled') return null;
     return this.fingerprint.unlockVault(status.vaultId, monitor, (masterKey) =>
       this.unlockSource(source, status, { masterKey }, onFault),
     );
+  }
+
+  private isDriveFailing(source: VaultSource): boolean {
+    return (this.ioErrorLockCounts.get(source) ?? 0) >= MAX_IO_ERROR_LOCK_COUNT;
   }
 
   private async unlockSource(
@@ -87,7 +92,7 @@ export class VaultOpener {
     onFault: OpenObservers['onFault'],
   ): Promise<Vault> {
     const lockCount = this.ioErrorLockCounts.get(source) ?? 0;
-    const isDriveFailing = lockCount >= MAX_IO_ERROR_LOCK_COUNT;
+    const isDriveFailing = this.isDriveFailing(source);
     let hasIoErrorLocked = false;
     const storage = createObservedStorage(status.storage, (fault, isIoError) => {
       if (isIoError && isDriveFailing) return;
@@ -95,29 +100,19 @@ export class VaultOpener {
       if (isIoError) this.ioErrorLockCounts.set(source, lockCount + 1);
       onFault(fault);
     });
-    const isReadOnly = status.isReadOnly || isDriveFailing;
-    const vault = await this.unlockVault({ ...status, storage, isReadOnly }, credential);
-    if (!hasIoErrorLocked) this.ioErrorLockCounts.delete(source);
-    return vault;
-  }
-
-  private async unlockVault(status: ReadyStatus, credential: Credential): Promise<Vault> {
-    const { storage, isReadOnly, vaultId } = status;
+    const { isReadOnly, vaultId } = status;
     try {
       const environment = { storage, sodium: this.platform.sodium };
       const options = { isReadOnly, onErase: this.deleteDeviceData };
       const vault = await unlockVault(environment, credential, options);
-      this.unrecordedAttempts.delete(vaultId);
+      if (!hasIoErrorLocked) this.ioErrorLockCounts.delete(source);
+      this.writeProtectedSources.delete(source);
+      this.fingerprint.acknowledgeInvalidation(vaultId);
       return vault;
     } catch (error) {
-      // A write-protected drive can be reported as writable until the first write.
-      if (!isReadOnly && isStorageError(error, 'readOnly')) {
-        return this.unlockVault({ ...status, isReadOnly: true }, credential);
-      }
-      if (isReadOnly && 'password' in credential && isVaultError(error, 'wrongPassword')) {
-        this.unrecordedAttempts.set(vaultId, (this.unrecordedAttempts.get(vaultId) ?? 0) + 1);
-      }
-      throw error;
+      if (isReadOnly || !isStorageError(error, 'readOnly')) throw error;
+      this.writeProtectedSources.add(source);
+      return this.unlockSource(source, { ...status, isReadOnly: true }, credential, onFault);
     }
   }
 
