@@ -8,10 +8,12 @@ import {
   testSodium,
 } from '../../../../test/support/create-test-vault';
 import { createVault } from '../create-vault';
+import { resumeErase } from '../erase-vault';
 import { inspectVault } from '../inspect-vault';
 import { locateVault } from '../locate-vault';
 import { getKdfLimits } from '../password';
 import { unlockVault } from '../unlock-vault';
+import { writeStatus } from './write-header';
 
 const CREATE_OPTIONS = { name: 'Other', password: TEST_PASSWORD, kdfLimits: TEST_KDF_LIMITS };
 const WRONG = { password: 'wrong' };
@@ -82,6 +84,21 @@ test('the threshold erases the vault, fingerprint key first, and leaves foreign 
   expect(codes).toEqual([...Array(4).fill('wrongPassword'), 'erased', 'noVault']);
   expect(fileCountsAtErase).toEqual([5]);
   expect([...storage.getFiles().keys()]).toEqual(['blobs/notes.txt']);
+});
+
+test('an erasing status deletes nothing while erase is off', async () => {
+  const { vault, environment } = await createTestVault();
+  const [item] = await addTestItems(vault, [{}]);
+  await writeStatus(environment, { state: 'erasing', failedAttempts: 20, vaultId: vault.vaultId });
+  await resumeErase(environment);
+  expect(await inspectVault(environment)).toMatchObject({ state: 'ready' });
+
+  const reopenedVault = await vault.runWithMasterKey((masterKey) =>
+    unlockVault(environment, { masterKey }),
+  );
+  await reopenedVault.verifyItem(item);
+  await reopenedVault.setEraseThreshold(5);
+  expect(await inspectVault(environment)).toMatchObject({ state: 'ready', failedAttempts: 0 });
 });
 
 test('a read-only unlock writes nothing and never erases', async () => {

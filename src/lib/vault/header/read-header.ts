@@ -87,7 +87,10 @@ export async function readHeader(
 
   if (keyRecord) {
     const ownStatus = status?.vaultId === keyRecord.vaultId ? status : null;
-    if (ownStatus?.state === 'erasing') return { state: 'erasing', vaultId: keyRecord.vaultId };
+    // Nothing sets `erasing` while erase is off, so that status is stray and must delete nothing.
+    if (ownStatus?.state === 'erasing' && keyRecord.eraseThreshold !== null) {
+      return { state: 'erasing', vaultId: keyRecord.vaultId };
+    }
     const encodeRecord = (record?: KeyRecord | null): string =>
       record ? sodium.encodeHex(encodeKeyRecord(sodium, record)) : '';
     const expectedRecord = encodeRecord(keyRecord);
