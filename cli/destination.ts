@@ -1,5 +1,6 @@
 import { realpathSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
+import { normalizeVaultNames } from '../src/lib/vault/locate-vault';
 import type { VaultStorage } from '../src/ports/vault-storage';
 import { UserFacingError } from '../src/services/error-message';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
@@ -22,5 +23,5 @@ export async function runWithDestination<Result>(
 ): Promise<Result> {
   const storage = createNodeVaultStorage(directory);
   await storage.createDirectory('');
-  return runWithDirectoryLock(directory, () => task(storage));
+  return runWithDirectoryLock(directory, async () => task(await normalizeVaultNames(storage)));
 }

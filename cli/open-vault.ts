@@ -8,27 +8,23 @@ import {
 import { groupParts, parsePartName } from '../src/lib/backup-file/part-names';
 import { runAndClose } from '../src/lib/byte-io';
 import { inspectVault } from '../src/lib/vault/inspect-vault';
-import { unlockVault } from '../src/lib/vault/unlock-vault';
+import { normalizeVaultNames } from '../src/lib/vault/locate-vault';
 import type { Vault } from '../src/lib/vault/vault';
 import type { VaultEnvironment } from '../src/lib/vault/vault-environment';
 import { isVaultError } from '../src/lib/vault/vault-error';
-import { isStorageError } from '../src/ports/storage-error';
 import { UserFacingError } from '../src/services/error-message';
 import { createNodeSodium } from './adapters/node-sodium';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 import { runWithDirectoryLock } from './directory-lock';
 import { readPassword, type PasswordOptions } from './password';
 import { printError } from './terminal';
+import { unlockWithAccess, type VaultAccess } from './unlock-with-access';
 import { getStats, locateVaultDirectory } from './vault-paths';
 
 const ERASE_WARNING_ATTEMPT_COUNT = 3;
 
 interface OpenOptions extends PasswordOptions {
-  /**
-   * `read` writes nothing, not even the attempt counter. `write` excludes other CLI writers, and so
-   * does `writeIfPossible`, which opens a read-only drive view-only.
-   */
-  readonly access: 'read' | 'write' | 'writeIfPossible';
+  readonly access: VaultAccess;
   /** A password that the command has already read. */
   readonly password?: string;
 }
@@ -57,16 +53,11 @@ async function unlockAndRun<Result>(
     printError(`Attempts left before the vault is erased: ${Math.max(1, attemptCount)}`);
   }
   const password = options.password ?? (await readPassword(options));
-  const vault = await unlockVault(environment, { password }, { isReadOnly }).catch(
+  const vault = await unlockWithAccess(environment, password, options.access).catch(
     (error: unknown) => {
       if (isVaultError(error, 'wrongPassword') && password !== password.trim())
         printError('The password starts or ends with a space, which counts as part of it.');
-      if (
-        options.access !== 'writeIfPossible' ||
-        !isStorageError(error, 'readOnly', 'accessRevoked')
-      )
-        throw error;
-      return unlockVault(environment, { password }, { isReadOnly: true });
+      throw error;
     },
   );
   return runAndClose(vault, async () => {
@@ -99,7 +90,7 @@ async function openBackupFileAt(path: string): Promise<BackupFile> {
 /** Passes `task` the vault in `path`, in its `vault/`, or in the backup file at `path`. */
 export async function runWithEnvironment<Result>(
   path: string,
-  access: OpenOptions['access'],
+  access: VaultAccess,
   task: (environment: VaultEnvironment) => Promise<Result>,
 ): Promise<Result> {
   const sodium = createNodeSodium();
@@ -112,8 +103,8 @@ export async function runWithEnvironment<Result>(
     });
   }
   const directory = await locateVaultDirectory(path);
-  const runTask = (): Promise<Result> =>
-    task({ storage: createNodeVaultStorage(directory), sodium });
+  const runTask = async (): Promise<Result> =>
+    task({ storage: await normalizeVaultNames(createNodeVaultStorage(directory)), sodium });
   return access === 'read' ? runTask() : runWithDirectoryLock(directory, runTask);
 }
 

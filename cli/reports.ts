@@ -1,5 +1,7 @@
 import type { Folder, Item } from '../src/lib/vault/entities';
 import { getFolderPath } from '../src/lib/vault/folder-path';
+import { findDamagedFiles } from '../src/lib/vault/recovery/check-structure';
+import type { Vault } from '../src/lib/vault/vault';
 import {
   describeResult,
   getVerifyError,
@@ -7,13 +9,22 @@ import {
 } from '../src/services/backup/backup-result';
 import { VAULT_ERROR_MESSAGES } from '../src/services/error-message';
 import { EXIT_FAILURE } from './failure';
-import { printLines } from './terminal';
+import { printError, printLines } from './terminal';
 
 export function formatDamagedItems(items: readonly Item[], folders: readonly Folder[]): string[] {
   return items.map(
     ({ folderId, name }) =>
       `${[...getFolderPath(folders, folderId), name].join('/')}: ${VAULT_ERROR_MESSAGES.blobDamaged}`,
   );
+}
+
+/** Names what a backup or restore from a view-only `source` has to do without. */
+export async function printDamagedFiles(source: Vault): Promise<void> {
+  if (!source.getViewOnlyReason()) return;
+  const { core } = source;
+  for (const name of await core.runExclusive(() => findDamagedFiles(core))) {
+    printError(`The source's file "${name}" is damaged or cannot be read.`);
+  }
 }
 
 export function printBackupResult(result: BackupResult): void {

@@ -1,6 +1,6 @@
 import { existsSync, realpathSync, statSync, type Stats } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
-import { locateVault, VAULT_DIRECTORY } from '../src/lib/vault/locate-vault';
+import { findVaultPath } from '../src/lib/vault/locate-vault';
 import { BLOBS_DIRECTORY, HEADER_FILE } from '../src/lib/vault/vault-files';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 
@@ -10,16 +10,16 @@ export function getStats(path: string): Stats | undefined {
 
 export function isInsideVault(path: string): boolean {
   const realPath = existsSync(path) ? realpathSync(path) : resolve(path);
-  if ([HEADER_FILE, BLOBS_DIRECTORY].every((name) => existsSync(join(realPath, name)))) return true;
+  const hasEntry = (name: string): boolean =>
+    [name, name.toUpperCase()].some((storedName) => existsSync(join(realPath, storedName)));
+  if ([HEADER_FILE, BLOBS_DIRECTORY].every(hasEntry)) return true;
   return dirname(realPath) !== realPath && isInsideVault(dirname(realPath));
 }
 
 /** `path` itself, unless it is no vault and has a `vault/`, as a drive that the app wrote does. */
 export async function locateVaultDirectory(path: string): Promise<string> {
-  const childPath = join(path, VAULT_DIRECTORY);
-  if (!existsSync(childPath)) return path;
-  const storage = createNodeVaultStorage(path);
-  return (await locateVault(storage)) === storage ? path : childPath;
+  const vaultPath = join(path, await findVaultPath(createNodeVaultStorage(path)));
+  return existsSync(vaultPath) ? vaultPath : path;
 }
 
 /** `path` and the directories above it, up to the root of its file system. */

@@ -1,8 +1,8 @@
-import { existsSync, lstatSync, renameSync, statSync } from 'node:fs';
+import { existsSync, lstatSync, renameSync, statSync, type Dirent } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
 import { StorageError } from '../../src/ports/storage-error';
-import type { VaultStorage, WritableFile } from '../../src/ports/vault-storage';
+import type { DirectoryEntry, VaultStorage, WritableFile } from '../../src/ports/vault-storage';
 import { openDirectFile } from './node-direct-file';
 import { openNodeFile, toStorageError, type FileOperationRunner } from './node-file';
 
@@ -22,6 +22,20 @@ async function syncDirectory(path: string): Promise<void> {
     await handle.sync().finally(() => handle.close());
   } catch (error) {
     if (!UNSUPPORTED_SYNC_CODES.includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
+  }
+}
+
+/** Null if the entry has been deleted since the listing. One unreadable file does not fail it. */
+function describeEntry(directory: string, dirent: Dirent): DirectoryEntry | null {
+  const entry = { name: dirent.name, isDirectory: dirent.isDirectory(), sizeBytes: 0 };
+  if (entry.isDirectory) return entry;
+  try {
+    // For thousands of entries, the thread pool would cost several times the system calls.
+    const stats = lstatSync(join(directory, entry.name), { throwIfNoEntry: false });
+    return stats ? { ...entry, sizeBytes: stats.size } : null;
+  } catch (error) {
+    if (toStorageError(error).code !== 'ioError') throw error;
+    return entry;
   }
 }
 
@@ -55,14 +69,8 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
     listFiles: (directoryPath) =>
       runOperation(async () => {
         const path = resolvePath(directoryPath);
-        const names = await fs.readdir(path);
-        const entries = names.flatMap((name) => {
-          // For thousands of entries, the thread pool would cost several times the system calls.
-          const stats = lstatSync(join(path, name), { throwIfNoEntry: false });
-          if (!stats) return [];
-          const isDirectory = stats.isDirectory();
-          return [{ name, isDirectory, sizeBytes: isDirectory ? 0 : stats.size }];
-        });
+        const dirents = await fs.readdir(path, { withFileTypes: true });
+        const entries = dirents.flatMap((dirent) => describeEntry(path, dirent) ?? []);
         await throwIfRemoved();
         return entries;
       }),

@@ -14,7 +14,7 @@ import { resolveDestination, runWithDestination } from '../destination';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
-import { printBackupResult } from '../reports';
+import { printBackupResult, printDamagedFiles } from '../reports';
 import { getStats, isInsideVault, locateVaultDirectory } from '../vault-paths';
 
 interface BackupTarget {
@@ -60,10 +60,12 @@ async function runCommand(
   const result = await runWithVault(
     vaultPath,
     { ...options, access: 'writeIfPossible' },
-    (vault, _, password) =>
-      runWithDestination(directory, (storage) =>
+    async (vault, _, password) => {
+      await printDamagedFiles(vault);
+      return runWithDestination(directory, (storage) =>
         runWithProgress('Backing up', (context) => runBackup(vault, storage, password, context)),
-      ),
+      );
+    },
   );
   printBackupResult(result);
 }

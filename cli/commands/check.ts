@@ -109,14 +109,14 @@ async function runCommand(path: string, options: CheckOptions): Promise<void> {
   const { from: backupPath, repair } = options;
   if (backupPath === undefined) {
     if (options.includeDeleted) throw new UsageError('--include-deleted requires --from.');
-    return runWithVault(path, { ...options, access: repair ? 'write' : 'read' }, (vault) =>
+    return runWithVault(path, { ...options, access: repair ? 'repair' : 'read' }, (vault) =>
       checkAndRepair(path, vault, options),
     );
   }
   if (!repair) throw new UsageError('--from requires --repair.');
   const password = await restoreKeys(path, backupPath, options);
   await runWithEnvironment(backupPath, 'read', ({ storage }) =>
-    runWithVault(path, { ...options, password, access: 'write' }, async (vault) =>
+    runWithVault(path, { ...options, password, access: 'repair' }, async (vault) =>
       runAndClose(await openBackupForRepair(vault, storage), (backup) =>
         repairWithBackup(path, vault, backup, options),
       ),

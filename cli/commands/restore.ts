@@ -4,7 +4,7 @@ import { resolveDestination, runWithDestination } from '../destination';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
-import { printBackupResult } from '../reports';
+import { printBackupResult, printDamagedFiles } from '../reports';
 
 async function runCommand(
   backupPath: string,
@@ -12,11 +12,12 @@ async function runCommand(
   options: PasswordOptions,
 ): Promise<void> {
   const directory = await resolveDestination(path);
-  const result = await runWithVault(backupPath, { ...options, access: 'read' }, (backup) =>
-    runWithDestination(directory, (storage) =>
+  const result = await runWithVault(backupPath, { ...options, access: 'read' }, async (backup) => {
+    await printDamagedFiles(backup);
+    return runWithDestination(directory, (storage) =>
       runWithProgress('Restoring', (context) => restoreVault(backup, storage, context)),
-    ),
-  );
+    );
+  });
   printBackupResult(result);
 }
 

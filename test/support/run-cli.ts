@@ -5,14 +5,17 @@ import { text } from 'node:stream/consumers';
 
 export const CLI_PATH = path.resolve(__dirname, '../../cli/launch.mjs');
 
-export function startCli(cliArguments: readonly string[], cwd?: string) {
-  const child = spawn(process.execPath, [CLI_PATH, ...cliArguments], { cwd });
+export function startCli(cliArguments: readonly string[], cwd?: string, environment = {}) {
+  const child = spawn(process.execPath, [CLI_PATH, ...cliArguments], {
+    cwd,
+    env: { ...process.env, ...environment },
+  });
   const result = Promise.all([once(child, 'close'), text(child.stdout), text(child.stderr)]).then(
     ([[exitCode], stdout, stderr]) => ({ exitCode: exitCode as number | null, stdout, stderr }),
   );
   return { child, result };
 }
 
-export function runCli(cliArguments: readonly string[], cwd?: string) {
-  return startCli(cliArguments, cwd).result;
+export function runCli(cliArguments: readonly string[], cwd?: string, environment = {}) {
+  return startCli(cliArguments, cwd, environment).result;
 }

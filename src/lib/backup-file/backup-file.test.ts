@@ -71,6 +71,22 @@ test('entries after a damaged or extended tar header are found', async () => {
   ).toHaveLength(3);
 });
 
+test('entries after an unreadable tar header are found', async () => {
+  const reader = createMemoryReader(await packEntries([1, 2, 3, 4].map(getBlobName)));
+  const openWithBadSectors = (isBad) => {
+    const readRange = (offset, target) =>
+      isBad(offset)
+        ? Promise.reject(new StorageError('ioError', 'EIO'))
+        : reader.readRange(offset, target);
+    return openBackupFile(testSodium, [
+      { name: 'a.tar', openPart: async () => ({ ...reader, readRange }) },
+    ]);
+  };
+  const file = await openWithBadSectors((offset) => offset === 1536);
+  expect(await listNames(file, 'blobs')).toContain(`${createTestId(4)}.bin`);
+  await expect(openWithBadSectors(() => true)).rejects.toMatchObject({ code: 'ioError' });
+});
+
 test('a missing part loses only its own entries', async () => {
   const bytes = await packEntries([1, 2, 3].map(getBlobName));
   const directory = new FakeVaultStorage();

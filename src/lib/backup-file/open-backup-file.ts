@@ -1,5 +1,5 @@
 import type { SodiumApi } from '../../ports/sodium-api';
-import { StorageError } from '../../ports/storage-error';
+import { isStorageError, StorageError } from '../../ports/storage-error';
 import type { DirectoryEntry, ReadableFile, VaultStorage } from '../../ports/vault-storage';
 import { splitPath } from '../storage-path';
 import { VaultError } from '../vault/vault-error';
@@ -79,6 +79,24 @@ function createArchiveStorage(
   };
 }
 
+/** An unreadable range is passed over as a damaged one is, unless no entry can be read at all. */
+async function findReadableEntries(
+  sodium: SodiumApi,
+  archive: ReadableFile,
+  signal: AbortSignal | undefined,
+): Promise<LocatedEntry[]> {
+  let ioError: StorageError | undefined;
+  const readRange: ReadableFile['readRange'] = (offset, target) =>
+    archive.readRange(offset, target).catch((error: unknown) => {
+      if (!isStorageError(error, 'ioError')) throw error;
+      ioError = error;
+      return target.fill(0).length;
+    });
+  const entries = await findEntries(sodium, { ...archive, readRange }, signal);
+  if (ioError && entries.length === 0) throw ioError;
+  return entries;
+}
+
 /** Opens a backup file in place. Rejects with `noVault` if `parts` are not one. */
 export async function openBackupFile(
   sodium: SodiumApi,
@@ -87,7 +105,7 @@ export async function openBackupFile(
 ): Promise<BackupFile> {
   const archive = await joinParts(parts);
   try {
-    const entries = await findEntries(sodium, archive, signal);
+    const entries = await findReadableEntries(sodium, archive, signal);
     const storage = createArchiveStorage(archive, entries);
     const lastEntry = entries[entries.length - 1]!;
     const expectedBytes = lastEntry.headerOffset + getEntryBytes(lastEntry) + TAR_END_BYTES;

@@ -62,7 +62,7 @@ async function copyToDrive(
   const files = await findReferencedFiles(
     vault.core.context,
     index,
-    await listBlobDirectories(vault.storage),
+    await listBlobDirectories(vault.storage, { shouldSkipUnreadable: true }),
     signal,
   );
   const plan = await planCopy(toBackupIndex(index, record), files, core, signal);

@@ -105,7 +105,7 @@ export class FileBackup {
     const files = await findReferencedFiles(
       core.context,
       index,
-      await listBlobDirectories(vault.storage),
+      await listBlobDirectories(vault.storage, { shouldSkipUnreadable: true }),
       signal,
     );
     const filesById = new Map(files.map((file) => [file.blobId, file]));

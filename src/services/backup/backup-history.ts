@@ -35,7 +35,7 @@ export function findOwnRecord({ backups, properties }: VaultIndex): BackupRecord
 export async function saveRecord(vault: Vault, record: BackupRecord): Promise<boolean> {
   if (vault.getViewOnlyReason()) return false;
   const commit = vault.commitEdits(() => [{ type: 'putBackups', backups: [record] }]);
-  return (await ignoreStorageError(commit, 'readOnly', 'driveFull')) !== null;
+  return (await ignoreStorageError(commit, 'readOnly', 'driveFull', 'ioError')) !== null;
 }
 
 /** Newest first, without the interrupted attempts that a later one continued. */

@@ -1,12 +1,17 @@
 import { createScopedStorage } from '../../lib/scoped-storage';
 import { openDestination, type Refusal } from '../../lib/vault/backup/destination';
-import { locateVault, VAULT_DIRECTORY } from '../../lib/vault/locate-vault';
+import {
+  findVaultPath,
+  locateVault,
+  normalizeVaultNames,
+  VAULT_DIRECTORY,
+} from '../../lib/vault/locate-vault';
 import type { Vault } from '../../lib/vault/vault';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { UserFacingError } from '../error-message';
 
 const BACKUP_DIRECTORY = `${VAULT_DIRECTORY}-backup`;
-const BACKUP_DIRECTORY_PATTERN = /^vault-backup(?:-\d+)?$/;
+const BACKUP_DIRECTORY_PATTERN = /^vault-backup(?:-\d+)?$/i;
 
 export const REFUSAL_MESSAGES: Readonly<Record<Refusal, string>> = {
   source: 'The destination is the vault that you are backing up.',
@@ -30,15 +35,20 @@ interface VaultDirectory {
 /** Where `pickedStorage` can hold a vault or a backup. The default location is first. */
 export async function listVaultDirectories(pickedStorage: VaultStorage): Promise<VaultDirectory[]> {
   const storage = await locateVault(pickedStorage);
-  if (storage === pickedStorage) return [{ name: null, storage }];
+  const vaultPath = await findVaultPath(pickedStorage);
+  if (vaultPath === '') return [{ name: null, storage }];
   const names = (await pickedStorage.listFiles(''))
     .filter(({ name, isDirectory }) => isDirectory && BACKUP_DIRECTORY_PATTERN.test(name))
     .map(({ name }) => name)
     .sort();
-  return [
-    { name: VAULT_DIRECTORY, storage },
-    ...names.map((name) => ({ name, storage: createScopedStorage(pickedStorage, name) })),
-  ];
+  const directories = [{ name: vaultPath, storage }];
+  for (const name of names) {
+    directories.push({
+      name,
+      storage: await normalizeVaultNames(createScopedStorage(pickedStorage, name)),
+    });
+  }
+  return directories;
 }
 
 interface DriveDestination {

@@ -88,7 +88,8 @@ export async function repairFromBackup(
 ): Promise<BackupRepair> {
   const { vault } = dependencies;
   const backupIndex = backup.getIndex();
-  vault.core.throwIfViewOnly();
+  if (firstReport.isIndexLost || vault.getViewOnlyReason() === 'backup')
+    vault.core.throwIfViewOnly();
   const sentences: string[] = [];
   let report = firstReport;
   if (report.isIndexLost) {

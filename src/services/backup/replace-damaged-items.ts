@@ -4,6 +4,7 @@ import { replaceItemFiles, replaceStoredFile } from '../../lib/vault/backup/copy
 import type { Item } from '../../lib/vault/entities';
 import { createProgressHandler } from '../../lib/vault/operations/read-items';
 import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import { ignoreStorageError } from '../../lib/vault/vault-files';
 import { findDamagedItems } from '../check/check-vault';
 import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';
@@ -26,9 +27,10 @@ async function replaceItem(
   if (!targetItem) return;
   if (targetItem.blobId === item.blobId) {
     const handleProgress = createProgressHandler(source.core, options);
-    return replaceItemFiles(source.core, item, target.core, handleProgress);
+    const copy = replaceItemFiles(source.core, item, target.core, handleProgress);
+    if ((await ignoreStorageError(copy, 'ioError')) !== null || target.getViewOnlyReason()) return;
   }
-  // One side has given the item a new blob, whose key differs, so the content is encrypted again.
+  // The blobs have different keys, or the damaged file cannot be deleted, so a new blob is written.
   const metadata = await source.readDescriptor(item);
   const newItem = { ...options, metadata, folderId: targetItem.folderId, replacedItemId: item.id };
   const writer = target.createItemWriter();

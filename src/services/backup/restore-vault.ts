@@ -51,7 +51,7 @@ async function copySnapshot(
 ): Promise<void> {
   const { signal } = context;
   const sourceContext = source.core.context;
-  const listings = await listBlobDirectories(source.storage);
+  const listings = await listBlobDirectories(source.storage, { shouldSkipUnreadable: true });
   let files = await findReferencedFiles(sourceContext, index, listings, signal);
   // Without orphan cleanup, these are what a lost index listed or an interrupted backup copied.
   if (source.core.isRecoveryDue)

@@ -2,6 +2,7 @@ import type { Item, VaultIndex } from '../../lib/vault/entities';
 import { discardThumbnails } from '../../lib/vault/operations/save-previews';
 import { listLostFiles, recoverItemFiles } from '../../lib/vault/recovery/lost-files';
 import { repairStructure } from '../../lib/vault/recovery/repair-structure';
+import type { Vault } from '../../lib/vault/vault';
 import { ignoreStorageError } from '../../lib/vault/vault-files';
 import type { VaultStorage } from '../../ports/vault-storage';
 import {
@@ -42,7 +43,7 @@ async function repairFromLostFiles(
   const recoveredItems: Item[] = [];
   for (const item of items) {
     const recovery = trackFile(item, () =>
-      core.runWrite(() => recoverItemFiles(core, item, lostFiles, context.signal)),
+      core.runExclusive(() => recoverItemFiles(core, item, lostFiles, context.signal)),
     );
     if (await ignoreStorageError(recovery, 'ioError')) recoveredItems.push(item);
   }
@@ -50,14 +51,12 @@ async function repairFromLostFiles(
   return recoveredItems.filter((item) => !damagedItems.has(item));
 }
 
-/** Repairs what `report` found, as far as the files on the drive allow. Deletes no content. */
-export async function repairVault(
-  dependencies: RepairDependencies,
-  report: CheckReport,
+/** Returns the items that were added to the index. */
+async function repairIndex(
+  vault: Vault,
   context: OperationContext,
-  baseIndex?: VaultIndex,
-): Promise<RepairReport> {
-  const { vault } = dependencies;
+  baseIndex: VaultIndex | undefined,
+): Promise<Item[]> {
   const previousIds = new Set(vault.getIndex().items.map((item) => item.id));
   const progress = {
     currentName: null,
@@ -75,19 +74,43 @@ export async function repairVault(
       context.reportProgress({ ...progress });
     },
   });
+  return vault.getIndex().items.filter((item) => !previousIds.has(item.id));
+}
 
-  const recoveredItems = vault.getIndex().items.filter((item) => !previousIds.has(item.id));
-  const repairedItems = await repairFromLostFiles(dependencies, report.damagedItems, context);
-  const previewItems = [
-    ...report.damagedThumbnailItems,
-    ...[...recoveredItems, ...repairedItems].filter(isPreviewMissing),
-  ];
-  const failedItems = new Set(await regeneratePreviews(dependencies, previewItems, context));
+/** Returns the count of thumbnails that were made again. */
+async function repairThumbnails(
+  dependencies: PreviewDependencies,
+  { damagedThumbnailItems }: CheckReport,
+  recoveredItems: readonly Item[],
+  context: OperationContext,
+): Promise<number> {
+  const items = [...damagedThumbnailItems, ...recoveredItems.filter(isPreviewMissing)];
+  const failedItems = new Set(await regeneratePreviews(dependencies, items, context));
   // Without its damaged thumbnail, an item gets a new one on a device that can decode it.
   await discardThumbnails(
-    vault.core,
-    report.damagedThumbnailItems.filter((item) => failedItems.has(item)),
+    dependencies.vault.core,
+    damagedThumbnailItems.filter((item) => failedItems.has(item)),
   );
+  return items.length - failedItems.size;
+}
+
+/**
+ * Repairs what `report` found, as far as the files on the drive allow. Deletes no content. After a
+ * read-only unlock, which an unreadable header or slot forces, it repairs only the items' files.
+ */
+export async function repairVault(
+  dependencies: RepairDependencies,
+  report: CheckReport,
+  context: OperationContext,
+  baseIndex?: VaultIndex,
+): Promise<RepairReport> {
+  const { vault } = dependencies;
+  const canCommit = vault.getViewOnlyReason() !== 'readOnly';
+  const recoveredItems = canCommit ? await repairIndex(vault, context, baseIndex) : [];
+  const repairedItems = await repairFromLostFiles(dependencies, report.damagedItems, context);
+  const regeneratedThumbnailCount = canCommit
+    ? await repairThumbnails(dependencies, report, [...recoveredItems, ...repairedItems], context)
+    : 0;
 
   const quickReport = await checkVault(vault, 'quick', context);
   const damagedIds = new Set(
@@ -99,7 +122,7 @@ export async function repairVault(
     restoredFiles: report.damagedFiles.filter((path) => !quickReport.damagedFiles.includes(path)),
     recoveredItemCount: recoveredItems.length,
     repairedItems,
-    regeneratedThumbnailCount: previewItems.length - failedItems.size,
+    regeneratedThumbnailCount,
     remaining: {
       ...quickReport,
       mode: report.mode,

@@ -5,8 +5,9 @@ import { getTotalBytes } from '../../lib/numbers';
 import { joinPath } from '../../lib/storage-path';
 import { formatCount, formatNumber } from '../../lib/text/format';
 import type { Item } from '../../lib/vault/entities';
+import { isVaultListing } from '../../lib/vault/locate-vault';
 import type { TransferOptions, Vault } from '../../lib/vault/vault';
-import { BLOBS_DIRECTORY, HEADER_FILE, parseBlobEntry } from '../../lib/vault/vault-files';
+import { parseBlobEntry } from '../../lib/vault/vault-files';
 import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { getErrorMessage, UserFacingError } from '../error-message';
@@ -60,12 +61,9 @@ export function formatExportSummary({ exportedItems, failures }: ExportJob): str
 async function openDirectory(output: VaultStorage, path: string): Promise<NameAllocator | null> {
   await output.createDirectory(path).catch(throwOutputError);
   const entries = await output.listFiles(path).catch(throwOutputError);
-  const isVault = [HEADER_FILE, BLOBS_DIRECTORY].every((name) =>
-    entries.some((entry) => entry.name === name),
-  );
   // A grant does not reach its parents, so a picked blob directory is recognized by its files.
   const isBlobDirectory = path === '' && entries.filter(parseBlobEntry).length > entries.length / 2;
-  if (isVault || isBlobDirectory) return null;
+  if (isVaultListing(entries) || isBlobDirectory) return null;
   for (const { name, isDirectory } of entries) {
     if (isDirectory || !TEMP_NAME_PATTERN.test(name) || activeTempNames.has(name)) continue;
     await output.deleteFile(joinPath(path, name)).catch(() => undefined);

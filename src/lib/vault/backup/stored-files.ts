@@ -8,6 +8,7 @@ import type { VaultContext } from '../vault-context';
 import {
   BLOBS_DIRECTORY,
   getDirectoryPath,
+  ignoreStorageError,
   isOverflowDirectory,
   listOptionalDirectory,
 } from '../vault-files';
@@ -25,14 +26,20 @@ export interface ItemFile extends StoredFile {
 /** By directory path. */
 type BlobListings = ReadonlyMap<string, BlobListing>;
 
-export async function listBlobDirectories(storage: VaultStorage): Promise<BlobListings> {
+/** With `shouldSkipUnreadable`, an overflow directory that gives `ioError` is left out. */
+export async function listBlobDirectories(
+  storage: VaultStorage,
+  { shouldSkipUnreadable = false } = {},
+): Promise<BlobListings> {
   const entries = await listOptionalDirectory(storage, BLOBS_DIRECTORY);
   const listings = new Map([
     [BLOBS_DIRECTORY, await listBlobFiles(storage, BLOBS_DIRECTORY, entries)],
   ]);
   for (const { name } of entries.filter(isOverflowDirectory)) {
     const path = `${BLOBS_DIRECTORY}/${name}`;
-    listings.set(path, await listBlobFiles(storage, path));
+    const reading = listBlobFiles(storage, path);
+    const listing = await (shouldSkipUnreadable ? ignoreStorageError(reading, 'ioError') : reading);
+    if (listing) listings.set(path, listing);
   }
   return listings;
 }

@@ -10,7 +10,7 @@ import {
 import { createVault } from '../create-vault';
 import { resumeErase } from '../erase-vault';
 import { inspectVault } from '../inspect-vault';
-import { locateVault } from '../locate-vault';
+import { findVaultPath, locateVault } from '../locate-vault';
 import { getKdfLimits } from '../password';
 import { unlockVault } from '../unlock-vault';
 import { writeStatus } from './write-header';
@@ -186,4 +186,21 @@ test('a vault is found in the picked directory or in its vault/', async () => {
     'vault/index-1',
   ]);
   expect(await locateVault(storage)).toBe(storage);
+});
+
+test('a vault whose names are in upper case is found, but an unrelated Vault/ is not used', async () => {
+  const { vault, storage, environment } = await createTestVault();
+  const items = await addTestItems(vault, [{}, {}]);
+  const drive = new FakeVaultStorage();
+  drive.setFile('Vault/notes.txt', Uint8Array.of(1));
+  expect(await findVaultPath(drive)).toBe('vault');
+  storage.getFiles().forEach((bytes, path) => drive.setFile(`VAULT/${path.toUpperCase()}`, bytes));
+
+  const foundVault = await reopenTestVault({ ...environment, storage: await locateVault(drive) });
+
+  expect(await foundVault.findIncompleteItems(items)).toEqual([]);
+  await foundVault.deleteItemsPermanently([items[0].id]);
+  expect([...drive.getFiles().keys()].filter((path) => path.includes('BLOBS'))).toEqual([
+    `VAULT/BLOBS/${items[1].blobId.toUpperCase()}.BIN`,
+  ]);
 });

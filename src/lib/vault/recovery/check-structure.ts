@@ -50,7 +50,8 @@ export async function findDamagedHeaderFiles(core: VaultCore): Promise<readonly 
   }
 }
 
-async function findDamagedFiles(core: VaultCore): Promise<string[]> {
+/** Those of `header` and the slots that are missing, damaged or unreadable. */
+export async function findDamagedFiles(core: VaultCore): Promise<string[]> {
   const damagedFiles = new Set(await findDamagedHeaderFiles(core));
   const { generation } = core.store.index;
   for (const path of SLOT_FILES) {
@@ -121,8 +122,10 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
     let unindexedCount = 0;
     for (let directoryIndex = 0; directoryIndex < directoryCount; directoryIndex++) {
       core.throwIfCancelled(signal);
-      const { listing, orphans, unknownDirectoryIds } = await scanDirectory(directoryIndex);
-      listings.push(listing);
+      const scan = await ignoreStorageError(scanDirectory(directoryIndex), 'ioError');
+      if (!scan) continue;
+      const { listing, orphans, unknownDirectoryIds } = scan;
+      listings[directoryIndex] = listing;
       for (const id of unknownDirectoryIds) {
         unindexedCount += await countItemBlobs(core, `${BLOBS_DIRECTORY}/${id}`, checkCancellation);
       }

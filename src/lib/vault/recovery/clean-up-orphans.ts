@@ -93,9 +93,15 @@ export async function cleanUpOrphans(
   const { overflowDirectoryIds, cleanDirectoryCount } = store.index.properties;
   const scanDirectory = createDirectoryScanner(core, firstDirectoryIndex);
   const scans: DirectoryScan[] = [];
+  let firstUncleanIndex = overflowDirectoryIds.length;
   for (let index = firstDirectoryIndex; index <= overflowDirectoryIds.length; index++) {
     core.throwIfCancelled(options.signal);
-    scans.push(await scanDirectory(index));
+    // Of the directories that may be unreadable, only the one that receives writes must block them.
+    const isCurrent = index === overflowDirectoryIds.length;
+    const scanning = scanDirectory(index);
+    const scan = await (isCurrent ? scanning : ignoreStorageError(scanning, 'ioError'));
+    if (scan) scans.push(scan);
+    else firstUncleanIndex = Math.min(firstUncleanIndex, index);
   }
 
   // Torn files go before any allocation: on FAT, deleting one later can free a reused cluster.
@@ -118,7 +124,6 @@ export async function cleanUpOrphans(
 
   // A directory is listed again until an unlock finds nothing to do in it, and its renames are
   // too old to be undone.
-  let firstUncleanIndex = currentScan.directoryIndex;
   for (const scan of scans) {
     const unauthenticCount = await resolvePublishedOrphans(core, scan, options);
     const resolvedCount = scan.orphans.length + scan.unpublishedFileIds.length - unauthenticCount;

@@ -92,7 +92,7 @@ async function isPartAuthentic(
 
 /**
  * Replaces each damaged file of `item` with its `.tmp` name, or with a copy of one of `lostFiles`,
- * whichever authenticates. Returns whether it replaced any. Call within `runWrite`.
+ * whichever authenticates. Returns whether it replaced any. Call within the writer queue.
  */
 export async function recoverItemFiles(
   core: VaultCore,

@@ -62,7 +62,9 @@ export async function processTombstones(
     const directoryPath = core.getDirectoryPath(directoryIndex);
     let listing = scans.find((scan) => scan.directoryIndex === directoryIndex)?.listing;
     if (!listing && tombstones.length > MAX_PROBED_COUNT) {
-      listing = await listBlobFiles(context.storage, directoryPath);
+      listing =
+        (await ignoreStorageError(listBlobFiles(context.storage, directoryPath), 'ioError')) ??
+        undefined;
     }
     const unfinishedTombstones: Tombstone[] = [];
     for (const tombstone of tombstones) {
@@ -77,7 +79,7 @@ export async function processTombstones(
       }
     }
     await completeDeletions(core, unfinishedTombstones);
-    await ignoreStorageError(context.storage.syncDirectory(directoryPath), 'notFound');
+    await ignoreStorageError(context.storage.syncDirectory(directoryPath), 'notFound', 'ioError');
   }
   return expiredBlobIds;
 }

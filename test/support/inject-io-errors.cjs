@@ -1,0 +1,42 @@
+// Preloaded into the CLI. IO_ERROR is the JSON `{ path, calls, isCuredByWrite }`: those `node:fs`
+// calls fail with EIO on `path` and everything below it.
+const fs = require('node:fs');
+const { syncBuiltinESMExports } = require('node:module');
+
+const { path, calls, isCuredByWrite } = JSON.parse(process.env.IO_ERROR);
+const descriptors = new Set();
+let isCured = false;
+
+const createError = (name) => Object.assign(new Error(`EIO: i/o error, ${name}`), { code: 'EIO' });
+const shouldFail = (name, target) =>
+  !isCured && calls.includes(name) && (String(target).startsWith(path) || descriptors.has(target));
+
+/** Keeps the original's properties, which `util.promisify` reads. */
+function wrapFunction(owner, name, handleCall) {
+  owner[name] = new Proxy(owner[name], {
+    apply: (original, _, callArguments) =>
+      handleCall(() => original(...callArguments), ...callArguments),
+  });
+}
+
+for (const name of ['lstatSync', 'openSync']) {
+  wrapFunction(fs, name, (callOriginal, target) => {
+    if (shouldFail(name, target)) throw createError(name);
+    const result = callOriginal();
+    if (name === 'openSync') descriptors[target === path ? 'add' : 'delete'](result);
+    return result;
+  });
+}
+for (const name of ['read', 'write']) {
+  wrapFunction(fs, name, (callOriginal, descriptor, ...rest) => {
+    if (shouldFail(name, descriptor)) return rest.at(-1)(createError(name));
+    isCured ||= isCuredByWrite && name === 'write' && descriptors.has(descriptor);
+    return callOriginal();
+  });
+}
+for (const name of ['lstat', 'open', 'readdir']) {
+  wrapFunction(fs.promises, name, (callOriginal, target) =>
+    shouldFail(name, target) ? Promise.reject(createError(name)) : callOriginal(),
+  );
+}
+syncBuiltinESMExports();
