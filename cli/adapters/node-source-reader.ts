@@ -31,6 +31,10 @@ function getStats(path: Buffer): Stats | null {
   }
 }
 
+function getFileSize(stats: Stats | null): number | null {
+  return stats?.isFile() ? stats.size : null;
+}
+
 const runOperation: FileOperationRunner = (operation) =>
   Promise.resolve()
     .then(operation)
@@ -49,7 +53,7 @@ async function listDirectory(uri: string): Promise<SourceListing> {
       const isAncestor = directoryPath.indexOf(appendSeparator(realPath)) === 0;
       if (!isAncestor) listing.directories.push({ uri: encodeUri(realPath), name });
     } else if (!stats || stats.isFile()) {
-      listing.files.push({ uri: encodeUri(path), name, sizeBytes: stats?.size ?? null });
+      listing.files.push({ uri: encodeUri(path), name, sizeBytes: getFileSize(stats) });
     }
   }
   return listing;
@@ -62,7 +66,7 @@ export function resolveSourcePaths(paths: readonly string[]): SourceListing {
     const name = basename(path);
     const stats = getStats(Buffer.from(path));
     if (stats?.isDirectory()) listing.directories.push({ uri: realpathSync.native(path), name });
-    else listing.files.push({ uri: path, name, sizeBytes: stats?.isFile() ? stats.size : null });
+    else listing.files.push({ uri: path, name, sizeBytes: getFileSize(stats) });
   }
   return listing;
 }
@@ -85,5 +89,6 @@ export function createNodeSourceReader(): SourceReader {
         return statSync(path).isFile() ? openNodeFile(path, 'r', runOperation) : null;
       }),
     listDirectory: (uri) => runOperation(() => listDirectory(uri)),
+    getReportedSize: (uri) => runOperation(() => getFileSize(statSync(decodeUri(uri)))),
   };
 }

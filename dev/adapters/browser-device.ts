@@ -1,7 +1,10 @@
 import type { Device, PermissionName } from '../../src/ports/device';
 import { getDeviceState } from '../device/device-state';
 import { runSystemActivity } from '../device/system-ui';
-import { showAppSettings } from './app-settings-dialog';
+import { showAppSettings, showMediaPrompt } from './permission-dialogs';
+
+/** Android stops asking after this many refusals. */
+const MAX_REFUSAL_COUNT = 2;
 
 function isDenied(name: PermissionName): boolean {
   return getDeviceState().deniedPermissions.includes(name);
@@ -26,12 +29,22 @@ async function requestMediaAccess(constraints: MediaStreamConstraints): Promise<
 }
 
 export function createBrowserDevice(): Device {
+  let mediaRefusalCount = 0;
+  const isPermissionBlocked = (name: PermissionName): boolean =>
+    isDenied(name) && (name !== 'mediaLocation' || mediaRefusalCount >= MAX_REFUSAL_COUNT);
+
   return {
     isLowRam: () => getDeviceState().isLowRam,
     hasPermission,
+    isPermissionBlocked,
     async requestPermission(name) {
-      if (isDenied(name)) return false;
+      if (isPermissionBlocked(name)) return false;
       if (await hasPermission(name)) return true;
+      if (name === 'mediaLocation') {
+        await runSystemActivity(showMediaPrompt);
+        if (isDenied(name)) mediaRefusalCount++;
+        return !isDenied(name);
+      }
       return runSystemActivity(() =>
         requestMediaAccess(name === 'camera' ? { video: true } : { audio: true }),
       );

@@ -26,11 +26,13 @@ export function createBrowserSourceReader(): SourceReader {
     openStream: async (uri) => createReaderStream(createBlobReader(await readBlob(uri))),
     openRandomAccess: async (uri) => createBlobReader(await readBlob(uri)),
     listDirectory: (uri) => runWithStorageErrors(() => listGalleryDirectory(uri)),
+    getReportedSize: async (uri) => (await readBlob(uri)).size,
   };
 }
 
 export function createBrowserSourceDeleter(): SourceDeleter {
   return {
+    isOnPhone: (uri) => Promise.resolve(findOriginal(uri)?.isOnPhone ?? false),
     canDeleteSource: (uri) => Promise.resolve(findOriginal(uri)?.isDeletable ?? false),
     deleteSource: (uri) => runWithStorageErrors(() => deleteOriginal(uri)),
   };

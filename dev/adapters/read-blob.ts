@@ -1,4 +1,6 @@
+import { getDeviceState } from '../device/device-state';
 import { findOriginal } from '../device/phone-gallery';
+import { redactLocation } from '../device/redact-location';
 import { isMediaUri } from './browser-media-uri-provider';
 import { readTempBlob } from './browser-temp-file-store';
 import { runWithStorageErrors } from './storage/storage-errors';
@@ -7,6 +9,9 @@ import { runWithStorageErrors } from './storage/storage-errors';
 export function readBlob(uri: string): Promise<Blob> {
   return runWithStorageErrors(async () => {
     if (isMediaUri(uri)) return (await fetch(uri)).blob();
-    return findOriginal(uri)?.file ?? readTempBlob(uri);
+    const file = findOriginal(uri)?.file;
+    if (!file) return readTempBlob(uri);
+    const isRedacted = getDeviceState().deniedPermissions.includes('mediaLocation');
+    return isRedacted ? redactLocation(file) : file;
   });
 }

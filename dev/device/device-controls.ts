@@ -1,4 +1,3 @@
-import type { PermissionName } from '../../src/ports/device';
 import type { Platform } from '../../src/ports/platform';
 import type { RetainedRecording } from '../../src/ports/temp-file-store';
 import { listMediaUris } from '../adapters/browser-media-uri-provider';
@@ -8,6 +7,7 @@ import { eraseArea } from '../adapters/storage/opfs-storage';
 import { deleteAreaFile, listAreaFiles, readAreaFile, writeAreaFile } from './area-files';
 import {
   getDeviceState,
+  setPermissionDenied,
   subscribeToDevice,
   updateDevice,
   updateDrive,
@@ -26,10 +26,7 @@ const staticControls = {
   updateDrive,
   enrolFingerprint: (): void =>
     updateDevice({ fingerprintCount: getDeviceState().fingerprintCount + 1 }),
-  setPermissionDenied: (name: PermissionName, isDenied: boolean): void => {
-    const otherNames = getDeviceState().deniedPermissions.filter((other) => other !== name);
-    updateDevice({ deniedPermissions: isDenied ? [...otherNames, name] : otherNames });
-  },
+  setPermissionDenied,
   shareFiles,
   saveLaunchShare,
   listOriginalNames,

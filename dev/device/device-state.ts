@@ -32,6 +32,8 @@ export interface DeviceState {
   readonly fingerprintCount: number;
   readonly isLowRam: boolean;
   readonly deniedPermissions: readonly PermissionName[];
+  /** Files that are picked or shared now belong to a cloud provider. */
+  readonly isSourceInCloud: boolean;
   readonly isInBackground: boolean;
   readonly isScreenOff: boolean;
   readonly isScreenKeptOn: boolean;
@@ -64,6 +66,7 @@ let state: DeviceState = {
   fingerprintCount: 0,
   isLowRam: false,
   deniedPermissions: [],
+  isSourceInCloud: false,
   ...(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<DeviceState>),
   // A page load is a process start, which is always in the foreground.
   isInBackground: false,
@@ -87,6 +90,11 @@ export function updateDevice(patch: Partial<DeviceState>): void {
   state = nextState;
   localStorage.setItem(STORAGE_KEY, JSON.stringify(nextState));
   for (const listener of [...listeners]) listener(nextState, previousState);
+}
+
+export function setPermissionDenied(name: PermissionName, isDenied: boolean): void {
+  const otherNames = state.deniedPermissions.filter((other) => other !== name);
+  updateDevice({ deniedPermissions: isDenied ? [...otherNames, name] : otherNames });
 }
 
 export function updateDrive(

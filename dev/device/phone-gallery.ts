@@ -1,6 +1,7 @@
 import { createStore, del, get, set } from 'idb-keyval';
 import type { SourceDirectory, SourceFile, SourceListing } from '../../src/ports/source-files';
 import { StorageError } from '../../src/ports/storage-error';
+import { getDeviceState } from './device-state';
 
 /** Holds files that belong to other apps on a phone, so it is not part of the app's storage. */
 export const GALLERY_DATABASE_NAME = 'dev.phoneGallery';
@@ -8,6 +9,7 @@ export const GALLERY_DATABASE_NAME = 'dev.phoneGallery';
 /** Deleting an original removes only this record, never the file on the computer. */
 interface Original {
   readonly file: File;
+  readonly isOnPhone: boolean;
   readonly isDeletable: boolean;
 }
 
@@ -17,6 +19,11 @@ let launchShare: File[] = [];
 
 function createRootUri(): string {
   return `gallery://${crypto.randomUUID()}`;
+}
+
+function createOriginal(file: File, hasWriteGrant: boolean): Original {
+  const isOnPhone = !getDeviceState().isSourceInCloud;
+  return { file, isOnPhone, isDeletable: isOnPhone && hasWriteGrant };
 }
 
 function toSourceFile(uri: string, file: File): SourceFile {
@@ -40,10 +47,10 @@ export function takeLaunchShare(): File[] {
   return launchShare.splice(0);
 }
 
-export function addOriginals(files: readonly File[], isDeletable: boolean): SourceFile[] {
+export function addOriginals(files: readonly File[], hasWriteGrant: boolean): SourceFile[] {
   return files.map((file) => {
     const uri = createRootUri();
-    originals.set(uri, { file, isDeletable });
+    originals.set(uri, createOriginal(file, hasWriteGrant));
     return toSourceFile(uri, file);
   });
 }
@@ -55,7 +62,7 @@ export async function addDirectory(files: readonly File[]): Promise<SourceDirect
   const rootUri = createRootUri();
   const entries = files.map((file): [string, Original] => {
     const segments = file.webkitRelativePath.split('/').slice(1).map(encodeURIComponent);
-    return [[rootUri, ...segments].join('/'), { file, isDeletable: true }];
+    return [[rootUri, ...segments].join('/'), createOriginal(file, true)];
   });
   await set('directory', entries, database);
   for (const [uri, original] of entries) originals.set(uri, original);
@@ -94,8 +101,8 @@ export function deleteOriginal(uri: string): void {
 
 /** Withdraws the write grant of every original named `name`. */
 export function protectOriginal(name: string): void {
-  for (const [uri, { file }] of originals) {
-    if (file.name === name) originals.set(uri, { file, isDeletable: false });
+  for (const [uri, original] of originals) {
+    if (original.file.name === name) originals.set(uri, { ...original, isDeletable: false });
   }
 }
 

@@ -59,6 +59,11 @@ export function ControlPanel({ controls, state }: ControlPanelProps): ReactNode 
           isOn={state.isScreenOff}
           onChange={(isScreenOff) => controls.updateDevice({ isScreenOff })}
         />
+        <Toggle
+          label="Files come from a cloud app"
+          isOn={state.isSourceInCloud}
+          onChange={(isSourceInCloud) => controls.updateDevice({ isSourceInCloud })}
+        />
         <button onClick={() => void chooseFiles('files').then(controls.shareFiles)}>
           Share files to the app
         </button>

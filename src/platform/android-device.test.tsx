@@ -17,6 +17,8 @@ test.each([
   ['never_ask_again', false],
 ] as const)('a permission answered with %s gives %s', async (answer, expected) => {
   const request = jest.mocked(PermissionsAndroid.request).mockResolvedValue(answer);
-  expect(await createAndroidDevice(phone.native).requestPermission('microphone')).toBe(expected);
+  const device = createAndroidDevice(phone.native);
+  expect(await device.requestPermission('microphone')).toBe(expected);
+  expect(device.isPermissionBlocked('microphone')).toBe(answer === 'never_ask_again');
   expect(request).toHaveBeenLastCalledWith(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO);
 });

@@ -1,4 +1,4 @@
-import { Linking, PermissionsAndroid, type Permission } from 'react-native';
+import { Linking, PermissionsAndroid, type Permission, type PermissionStatus } from 'react-native';
 import type { VaultNative } from '../../modules/vault-native/src/vault-native-types';
 import type { Device, PermissionName } from '../ports/device';
 
@@ -12,16 +12,19 @@ const PERMISSIONS: Record<PermissionName, Permission> = {
 };
 
 export function createAndroidDevice(native: VaultNative): Device {
-  const hasPermission = (name: PermissionName): Promise<boolean> =>
-    PermissionsAndroid.check(PERMISSIONS[name]);
+  const lastAnswers = new Map<PermissionName, PermissionStatus>();
   return {
     isLowRam() {
       const { isLowRamDevice, totalBytes } = native.getMemoryInfo();
       return isLowRamDevice || totalBytes <= LOW_RAM_MAX_BYTES;
     },
-    hasPermission,
-    requestPermission: async (name) =>
-      (await PermissionsAndroid.request(PERMISSIONS[name])) === 'granted',
+    hasPermission: (name) => PermissionsAndroid.check(PERMISSIONS[name]),
+    async requestPermission(name) {
+      const answer = await PermissionsAndroid.request(PERMISSIONS[name]);
+      lastAnswers.set(name, answer);
+      return answer === 'granted';
+    },
+    isPermissionBlocked: (name) => lastAnswers.get(name) === 'never_ask_again',
     openAppSettings: () => Linking.openSettings(),
   };
 }

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { FakeFileSystem } from '../../test/android/fake-file-system';
 import { phone } from '../../test/android/fake-phone';
 import { createAndroidPlatform } from './create-android-platform';
 
@@ -45,14 +46,38 @@ test('a picked directory lists, and is never empty because its drive was pulled'
 
 test('an original can be deleted only with write access', async () => {
   const { sourceDeleter } = createAndroidPlatform();
-  const { otherProvider } = phone.native;
-  const { uri } = phone.createSourceFile('a.jpg', 'a');
+  const sharedStorage = new FakeFileSystem('volume', 'primary');
+  phone.native.fileSystems.push(sharedStorage);
+  const uri = sharedStorage.writeFile('DCIM/a.jpg', 'a');
   for (const isReadOnly of [true, false]) {
-    otherProvider.isReadOnly = isReadOnly;
+    sharedStorage.isReadOnly = isReadOnly;
     expect(await sourceDeleter.canDeleteSource(uri)).toBe(!isReadOnly);
   }
   await sourceDeleter.deleteSource(uri);
-  expect(otherProvider.listFilePaths()).toEqual([]);
+  expect(sharedStorage.listFilePaths()).toEqual([]);
+});
+
+test('an original on a drive cannot be deleted, whatever its path', async () => {
+  const uri = phone.native.drive.writeFile('document/primary:DCIM/a.jpg', 'a');
+  expect(await createAndroidPlatform().sourceDeleter.canDeleteSource(uri)).toBe(false);
+});
+
+test.each([
+  ['com.android.providers.media.documents', '/storage/emulated/0/DCIM/a.jpg', true],
+  ['com.android.providers.media.documents', '/mnt/user/10/emulated/10/DCIM/a.jpg', true],
+  ['com.android.providers.media.documents', '/storage/AB12-CD34/DCIM/a.jpg', false],
+  ['com.android.providers.media.documents', '/mnt/media_rw/1234/emulated/0/a.jpg', false],
+  ['com.android.providers.media.documents', 'pipe:[7]', false],
+  ['com.android.providers.downloads.documents', '/storage/emulated/0/Download/a.jpg', true],
+  ['com.android.providers.downloads.documents', '/mnt/user/0/AB12-CD34/Download/a.jpg', false],
+  ['media', '/storage/AB12-CD34/storage/emulated/0/a.jpg', false],
+  ['org.nextcloud.documents', '/storage/emulated/0/Android/media/nextcloud/a.jpg', false],
+])('an original of %s at %s can be deleted: %s', async (authority, filePath, expected) => {
+  Object.assign(phone.native.otherProvider, { treeUri: `content://${authority}` });
+  const { uri } = phone.createSourceFile('a.jpg', 'a');
+  phone.native.filePathsByUri.set(uri, filePath);
+  expect(await createAndroidPlatform().sourceDeleter.canDeleteSource(uri)).toBe(expected);
+  expect(phone.native.handles.size).toBe(0);
 });
 
 test('each share is delivered once, also one that arrives with no listener', async () => {

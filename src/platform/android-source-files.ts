@@ -5,6 +5,16 @@ import { listDocuments, type StorageHost } from './storage/document-access';
 import { runStorageTask } from './storage/native-errors';
 import { openNativeFile } from './storage/native-file';
 
+/** A document id of this provider starts with its volume. */
+const BUILT_IN_DOCUMENT_PATTERN =
+  /^content:\/\/com\.android\.externalstorage\.documents\/(?:tree\/[^/]+\/)?document\/(?:primary|home)%3A/;
+/** MediaStore and its two document providers serve every volume, under ids that name none. */
+const MEDIA_STORE_PATTERN =
+  /^content:\/\/(?:media|com\.android\.providers\.(?:media|downloads)\.documents)\//;
+/** The mount points of built-in shared storage. Those of a drive or a card end in its UUID. */
+const BUILT_IN_PATH_PATTERN =
+  /^\/(?:(?:storage|mnt\/(?:user|pass_through)\/\d+)\/emulated|data\/media)\/\d+\//;
+
 export function createAndroidSourceReader(host: StorageHost): SourceReader {
   return {
     async openStream(uri) {
@@ -26,13 +36,25 @@ export function createAndroidSourceReader(host: StorageHost): SourceReader {
       }
       return listing;
     },
+    getReportedSize: (uri) => runStorageTask(() => host.native.getReportedSize(uri)),
   };
 }
 
 export function createAndroidSourceDeleter(native: VaultNative): SourceDeleter {
+  async function isOnPhone(uri: string): Promise<boolean> {
+    // Another provider's path proves nothing: a cloud app opens its cache, and deletes remotely.
+    if (!MEDIA_STORE_PATTERN.test(uri)) return BUILT_IN_DOCUMENT_PATTERN.test(uri);
+    const handle = await native.openFile(uri, false, null);
+    const filePath = await native.getFilePath(handle).finally(() => native.closeFile(handle));
+    return BUILT_IN_PATH_PATTERN.test(filePath);
+  }
+
   return {
+    isOnPhone: (uri) => runStorageTask(() => isOnPhone(uri)),
     canDeleteSource: (uri) =>
-      runStorageTask(async () => (await native.getDocumentAccess(uri)).canDelete),
+      runStorageTask(
+        async () => (await isOnPhone(uri)) && (await native.getDocumentAccess(uri)).canDelete,
+      ),
     deleteSource: (uri) => runStorageTask(() => native.deleteDocument(uri)),
   };
 }

@@ -26,9 +26,14 @@ export interface SourceReader {
   /** Null if the source is not seekable, such as a pipe from another app. */
   openRandomAccess(uri: string): Promise<RandomAccessReader | null>;
   listDirectory(uri: string): Promise<SourceListing>;
+  /** The `sizeBytes` that the file would have if it were picked now. */
+  getReportedSize(uri: string): Promise<number | null>;
 }
 
 export interface SourceDeleter {
+  /** Whether the file is proven to be in built-in storage, and not on a drive or in a cloud. */
+  isOnPhone(uri: string): Promise<boolean>;
+  /** True only for a file that `isOnPhone`. */
   canDeleteSource(uri: string): Promise<boolean>;
   deleteSource(uri: string): Promise<void>;
 }

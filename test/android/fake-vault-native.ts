@@ -13,6 +13,8 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
   readonly bitmaps = new Map<number, RgbaImage>();
   readonly mediaSizesByUri = new Map<string, number>();
   readonly memoryInfo = { isLowRamDevice: true, totalBytes: 2e9 };
+  /** The files that providers open for their URIs. */
+  readonly filePathsByUri = new Map<string, string>();
   isScreenKeptOn = false;
   private readonly decoder = createSharpMediaDecoder();
   private readonly events = new EventEmitter().setMaxListeners(0);
@@ -38,6 +40,15 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
     const { volumeId } = Object.assign(this.drive, { isMounted, isListed: isMounted });
     for (const file of this.handles.values()) file.isEjected ||= file.volumeId === volumeId;
     this.emitEvent('onVolumeChange', { type: isMounted ? 'mounted' : 'removed', volumeId });
+  }
+
+  async getReportedSize(uri: string) {
+    return (await this.getDocument(uri)).sizeBytes;
+  }
+
+  async getFilePath(handle: number) {
+    const { fileSystem, node } = this.handles.get(handle)!;
+    return this.filePathsByUri.get(fileSystem.getUri(node)) ?? `pipe:[${handle}]`;
   }
 
   /** Reads a media URI as a player does. */

@@ -79,6 +79,7 @@ export function createFakePlatform<Ports extends Partial<Platform>>(ports = {} a
       isLowRam: () => true,
       requestPermission: async () => true,
       hasPermission: async () => true,
+      isPermissionBlocked: () => false,
       openAppSettings: async () => {},
     },
   };

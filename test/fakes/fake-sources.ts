@@ -15,6 +15,10 @@ interface FakeSourceOptions {
   isPipe?: boolean;
   reportedBytes?: number;
   isProtected?: boolean;
+  /** In a cloud provider or on another drive. */
+  isRemote?: boolean;
+  /** Bytes that read as zeros without `hasLocationAccess`. */
+  locationRange?: readonly [start: number, end: number];
   /** Awaited before each read; it may reject. */
   onRead?: (offset: number) => unknown;
 }
@@ -24,6 +28,7 @@ export class FakeSources implements SourceReader, SourceDeleter {
   readonly files = new Map<string, FakeSourceOptions & { bytes: Uint8Array; source: SourceFile }>();
   readonly directories = new Map<string, SourceListing>();
   openHandleCount = 0;
+  hasLocationAccess = true;
 
   addDirectory(uri: string) {
     const directory = { uri, name: uri.split('/').at(-1)! };
@@ -67,8 +72,16 @@ export class FakeSources implements SourceReader, SourceDeleter {
     return listing;
   }
 
+  async getReportedSize(uri: string) {
+    return this.getFile(uri).source.sizeBytes;
+  }
+
+  async isOnPhone(uri: string) {
+    return !this.getFile(uri).isRemote;
+  }
+
   async canDeleteSource(uri: string) {
-    return !this.getFile(uri).isProtected;
+    return (await this.isOnPhone(uri)) && !this.getFile(uri).isProtected;
   }
 
   async deleteSource(uri: string) {
@@ -89,13 +102,16 @@ export class FakeSources implements SourceReader, SourceDeleter {
 
   private openReader(uri: string): RandomAccessReader {
     const file = this.getFile(uri);
-    const reader = createMemoryReader(file.bytes);
+    const redactedRange = this.hasLocationAccess ? undefined : file.locationRange;
     this.openHandleCount++;
     return {
-      sizeBytes: reader.sizeBytes,
-      async readRange(offset, target) {
+      sizeBytes: file.bytes.length,
+      readRange: async (offset, target) => {
         await file.onRead?.(offset);
-        return reader.readRange(offset, target);
+        // An open handle sees what `addFile` has written since.
+        const { bytes } = this.files.get(uri) ?? file;
+        const content = redactedRange ? Uint8Array.from(bytes).fill(0, ...redactedRange) : bytes;
+        return createMemoryReader(content).readRange(offset, target);
       },
       close: async () => void this.openHandleCount--,
     };
