@@ -1,7 +1,13 @@
 import { openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
+import { getButton } from './support/controls';
 import { createJpeg, shareFiles } from './support/files';
-import { finishImport, readItemPaths } from './support/import';
+import {
+  createGeotaggedJpeg,
+  finishImport,
+  isStoredUnchanged,
+  readItemPaths,
+} from './support/import';
 import { expect, test } from './support/test';
 import {
   openSeededVault,
@@ -30,7 +36,7 @@ test('shared files survive a missing drive, and go into a new folder', async ({ 
   await openSeededVault(page);
   await shareFiles(page, [NOTE]);
   await device.updateDrive('driveA', { isPlugged: false });
-  await expect(page.getByText('Drive removed.')).toBeVisible();
+  await expect(page.getByText('Drive removed.').first()).toBeVisible();
   await shareFiles(page, [await createJpeg('scan.jpg')]);
   await device.updateDrive('driveA', { isPlugged: true });
   await unlockVault(page);
@@ -71,4 +77,34 @@ test('a view-only vault keeps shared files waiting, and leaving the folder choic
   await lockButton.click();
   await expect(page.getByRole('heading', { name: 'Vault locked' })).toBeVisible();
   await expect(page.getByText('waiting to be imported')).toBeHidden();
+});
+
+test('each shared photo offers location access, in the end through Settings', async ({
+  page,
+  device,
+}) => {
+  const photo = await createGeotaggedJpeg('Lisbon.jpg');
+  async function sharePhoto(...buttonNames: string[]) {
+    await shareFiles(page, [photo]);
+    await page.getByRole('button', { name: 'No folder' }).click();
+    for (const name of buttonNames) await getButton(page, name).click();
+  }
+  await openSeededVault(page);
+  await device.setPermissionDenied('mediaLocation', true);
+  await sharePhoto('Continue', 'Cancel');
+  await finishImport(page);
+  await sharePhoto('Continue', 'Cancel', 'Not now');
+  await finishImport(page);
+
+  await sharePhoto();
+  await expect(page.getByRole('dialog', { name: 'Allow access in Settings?' })).toBeVisible();
+  await captureScreen(page, 'import-location-settings');
+  await getButton(page, 'Open Settings').click();
+  await expect(getButton(page, 'Allow all')).toBeVisible();
+  for (const isScreenOff of [true, false]) await device.updateDevice({ isScreenOff });
+  await getButton(page, 'Allow all').click();
+  await unlockVault(page);
+  await expect(page.getByText('2 locations added')).toBeVisible();
+  expect(await readItemPaths(page)).toEqual(['Lisbon.jpg', 'Lisbon.jpg']);
+  expect(await isStoredUnchanged(page, photo)).toBe(true);
 });

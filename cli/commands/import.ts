@@ -39,7 +39,7 @@ async function runCommand(
 export const command = new Command('import')
   .summary('add files and directories')
   .description(
-    'Add files and directories. Directories become folders; importing one again skips the files that are already in its folder. Originals are never deleted.',
+    'Add files and directories. Directories become folders; importing one again skips the files that are already intact in its folder. The original of a missing or damaged item repairs that item. Originals are never deleted.',
   )
   .argument('<VAULT_DIR>', 'vault directory')
   .argument('<PATH...>', 'files and directories to add')

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import sharp from 'sharp';
 import { listItemPaths } from '../../test/support/create-import-fixture';
-import { pickFiles } from './files';
+import { createJpeg, pickFiles, type TestFile } from './files';
 import { readVault } from './vault';
 
 /** From the Gallery to the Import screen. A string is the path of a directory. */
@@ -22,4 +23,17 @@ export async function finishImport(page: Page): Promise<void> {
 /** Sorted `folder/name` paths of the items on USB drive A. */
 export function readItemPaths(page: Page): Promise<string[]> {
   return readVault(page, listItemPaths);
+}
+
+export async function createGeotaggedJpeg(name: string): Promise<TestFile> {
+  const photo = await createJpeg(name);
+  const IFD3 = { GPSLatitude: '38/1 43/1 20/1', GPSLongitude: '9/1 8/1 21/1' };
+  return { ...photo, buffer: await sharp(photo.buffer).withExif({ IFD3 }).toBuffer() };
+}
+
+export function isStoredUnchanged(page: Page, { name, buffer }: TestFile): Promise<boolean> {
+  return readVault(page, async (vault) => {
+    const item = vault.getIndex().items.find((candidate) => candidate.name === name)!;
+    return buffer.equals(await vault.readItem(item));
+  });
 }

@@ -2,7 +2,9 @@ import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder'
 import { getFolderPath } from '../../src/lib/vault/folder-path';
 import type { Vault } from '../../src/lib/vault/vault';
 import type { MediaDecoder } from '../../src/ports/media-decoder';
+import { deleteOriginals, readBackCopies } from '../../src/services/import/delete-originals';
 import { ImportJob, type ImportRequest } from '../../src/services/import/import-job';
+import { formatImportSummary } from '../../src/services/import/import-summary';
 import { runImport } from '../../src/services/import/run-import';
 import type { OperationContext } from '../../src/services/session/vault-session';
 import { FakeSources } from '../fakes/fake-sources';
@@ -40,6 +42,7 @@ export async function createImportFixture(options?: Parameters<typeof createTest
     sourceReader: sources,
     sourceDeleter: sources,
     mediaDecoder,
+    device: { hasPermission: async () => sources.hasLocationAccess },
   };
 
   async function importSources(
@@ -51,5 +54,19 @@ export async function createImportFixture(options?: Parameters<typeof createTest
     return job;
   }
 
-  return { ...testVault, sources, dependencies, importSources };
+  /** As Try again does. Returns the summary. */
+  async function retryImport(job: ImportJob) {
+    job.retryFailures();
+    await runImport(dependencies, job, createOperationContext());
+    return formatImportSummary(job);
+  }
+
+  /** As answering yes to both questions does. */
+  async function confirmDeletion(job: ImportJob) {
+    const context = createOperationContext();
+    const readBack = await readBackCopies(dependencies, job, context);
+    await deleteOriginals(dependencies, job, readBack, context);
+  }
+
+  return { ...testVault, sources, dependencies, importSources, retryImport, confirmDeletion };
 }

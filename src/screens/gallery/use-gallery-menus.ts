@@ -1,12 +1,12 @@
 import { useColumnCount } from '../../hooks/use-column-count';
 import { useFolderPrompt } from '../../hooks/use-folder-prompt';
-import { useImport } from '../../hooks/use-import';
 import { useIsWritable } from '../../hooks/use-is-writable';
 import { useSheets } from '../../hooks/use-sheets';
 import { useToast } from '../../hooks/use-toast';
 import { useVaultNavigation } from '../../hooks/use-vault-navigation';
 import { COLUMN_STEPS } from '../../lib/catalog/column-steps';
 import type { ButtonProps } from '../../components/Button';
+import { useImport } from '../transfer/use-import';
 
 interface GalleryMenus {
   readonly showMainMenu: () => void;

@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import type { DeletionOffer } from './use-original-deletion';
 
 /** The footer does not scroll, so its text must leave room for the list. */
 const MAX_FONT_SCALE = 1.4;
 
 interface ImportFooterProps {
-  readonly offer: DeletionOffer;
+  readonly canDelete: boolean;
   readonly onDelete: () => void;
   readonly onClose: () => void;
 }
 
-export function ImportFooter({ offer, onDelete, onClose }: ImportFooterProps): ReactElement {
-  if (!offer.canDelete) return <Button label="Done" onPress={onClose} />;
+export function ImportFooter({ canDelete, onDelete, onClose }: ImportFooterProps): ReactElement {
+  if (!canDelete) return <Button label="Done" onPress={onClose} />;
   return (
     <View className="gap-1 rounded-card border border-border bg-surface p-4.5">
       <Text role="heading" aria-level={2} isBold maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -23,11 +22,6 @@ export function ImportFooter({ offer, onDelete, onClose }: ImportFooterProps): R
       <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         Each copy is read back and checked first.
       </Text>
-      {!offer.hasLocationAccess && (
-        <Text variant="footnote" tone="danger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          Access to photo locations is off, so the copies may not record where they were taken.
-        </Text>
-      )}
       <View className="mt-2 flex-row flex-wrap gap-2">
         <Button label="No, keep them" onPress={onClose} className="max-w-full grow" />
         <Button

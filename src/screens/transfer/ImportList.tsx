@@ -14,51 +14,25 @@ import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { useOverlays } from '../../hooks/use-overlays';
 import { useStore } from '../../hooks/use-store';
-import { formatCount, formatNumber } from '../../lib/text/format';
+import { formatNumber } from '../../lib/text/format';
 import type { ImportJob } from '../../services/import/import-job';
+import { getJobResult, ImportNotices } from './ImportNotices';
 import { ImportRow } from './ImportRow';
-
-interface JobResult {
-  readonly deletedCount: number;
-  readonly keptIndices: readonly number[];
-  readonly missingIndices: readonly number[];
-}
-
-function getJobResult(job: ImportJob): JobResult {
-  const deletedCount = job.findEntryIndices(
-    ({ originalOutcome }) => originalOutcome === 'deleted',
-  ).length;
-  const hasOutcomes = job.getEntries().some(({ originalOutcome }) => originalOutcome);
-  return {
-    deletedCount,
-    keptIndices: job.findEntryIndices(
-      ({ originalOutcome }) => hasOutcomes && originalOutcome !== 'deleted',
-    ),
-    missingIndices: job.findEntryIndices(
-      ({ status }) => status === 'failed' || status === 'waiting',
-    ),
-  };
-}
 
 interface ImportListProps {
   readonly job: ImportJob;
   readonly isImporting: boolean;
-  readonly isDeleting: boolean;
+  /** Also true while the originals are checked or deleted. */
+  readonly isBusy: boolean;
   readonly header: ReactNode;
 }
 
-export function ImportList({
-  job,
-  isImporting,
-  isDeleting,
-  header,
-}: ImportListProps): ReactElement {
+export function ImportList({ job, isImporting, isBusy, header }: ImportListProps): ReactElement {
   const entryCount = useSyncExternalStore(job.subscribe, () => job.getEntries().length);
   const allIndices = useMemo(
     () => Array.from({ length: entryCount }, (_, index) => index),
     [entryCount],
   );
-  const isBusy = isImporting || isDeleting;
   const result = useMemo(() => (isBusy ? null : getJobResult(job)), [isBusy, job]);
   const [selectedLabel, setSelectedLabel] = useState('All');
   const cardsHeight = useStore(useOverlays().cardsHeight);
@@ -74,28 +48,20 @@ export function ImportList({
   const partialFilters = [
     { label: 'Not imported', entryIndices: result?.missingIndices ?? [] },
     { label: 'Still on phone', entryIndices: result?.keptIndices ?? [] },
+    { label: 'Stored elsewhere', entryIndices: result?.externalIndices ?? [] },
   ].filter(({ entryIndices }) => entryIndices.length > 0 && entryIndices.length < entryCount);
   const selectedFilter = partialFilters.find(({ label }) => label === selectedLabel) ?? allFilter;
 
   const listHeader = (
     <View className="gap-2 px-4 pb-2">
       {header}
-      {job.damagedItemIds.size > 0 && (
+      {job.hasFailedReadBack && (
         <Notice
           variant="danger"
           message="The drive did not return what was written to it, and may be faulty. Keep your originals and run Check vault."
         />
       )}
-      {result && result.deletedCount + result.keptIndices.length > 0 && (
-        <Notice
-          icon="smartphone"
-          message={`${formatCount(result.deletedCount, 'original')} deleted${
-            result.keptIndices.length > 0
-              ? `, ${formatNumber(result.keptIndices.length)} still on the phone`
-              : ''
-          }`}
-        />
-      )}
+      {result && <ImportNotices result={result} />}
       {partialFilters.length > 0 && (
         <View className="flex-row flex-wrap gap-x-2">
           {[allFilter, ...partialFilters].map((filter) => (

@@ -22,27 +22,36 @@ const STATUS_STYLES: Readonly<
   importing: { label: 'Importing', tone: 'accent' },
   written: { label: 'Saving', icon: 'clock', tone: 'accent' },
   imported: { label: 'Imported', icon: 'check-circle', tone: 'success' },
+  repaired: { label: 'Repaired its item', icon: 'tool', tone: 'success' },
   skipped: { label: 'Already in the vault', icon: 'check-circle', tone: 'secondary' },
   failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
 };
 
 const OUTCOME_LABELS: Readonly<Record<OriginalOutcome, string>> = {
-  deleted: 'Imported. Original deleted.',
+  deleted: 'Original deleted.',
+  notOnPhone: 'Original kept: it may be stored outside this phone.',
   notAllowed: 'Original kept: Keepstick is not allowed to delete it.',
   differs: 'Original kept: it differs from the copy in the vault.',
   notInVault: 'Original kept: its copy is no longer in the vault.',
   failed: 'Original kept: it could not be deleted.',
 };
 
-function describeEntry(entry: ImportEntry, isRunning: boolean): string {
-  const { status, failureMessage, originalOutcome, source } = entry;
-  if (failureMessage) return `Not imported. ${failureMessage}`;
-  if (originalOutcome) return OUTCOME_LABELS[originalOutcome];
-  if (status === 'waiting' && !isRunning) return 'Not imported';
+function describeStatus(job: ImportJob, entry: ImportEntry): string {
+  const { status, failureMessage, source, itemId = '' } = entry;
   const { label } = STATUS_STYLES[status];
-  return hasSizeMismatch(entry) && source.sizeBytes
-    ? `${label}, but its source reported another size (${formatBytes(source.sizeBytes)}).`
-    : label;
+  if (failureMessage) return `${label}, but not updated from its original`;
+  if (hasSizeMismatch(entry) && source.sizeBytes)
+    return `${label}, but its source reported another size (${formatBytes(source.sizeBytes)})`;
+  if (entry.mayLackLocation) return `${label}, possibly without its location`;
+  return job.replacedItemIds.redacted.has(itemId) ? 'Location added' : label;
+}
+
+function describeEntry(job: ImportJob, entry: ImportEntry, isRunning: boolean): string {
+  const { status, failureMessage, originalOutcome } = entry;
+  const isMissing = status === 'failed' || (status === 'waiting' && !isRunning);
+  const label = isMissing ? 'Not imported' : describeStatus(job, entry);
+  const detail = failureMessage ?? (originalOutcome && OUTCOME_LABELS[originalOutcome]);
+  return detail ? `${label}. ${detail}` : label;
 }
 
 interface ImportRowProps {
@@ -68,7 +77,7 @@ export function ImportRow({ job, entryIndex, isRunning }: ImportRowProps): React
             {source.name}
           </Text>
           <Text variant="footnote" tone={entry.status === 'failed' ? 'danger' : 'secondary'}>
-            {[formatFolderPath(folderPath.slice(-1)), describeEntry(entry, isRunning)]
+            {[formatFolderPath(folderPath.slice(-1)), describeEntry(job, entry, isRunning)]
               .filter(Boolean)
               .join(' · ')}
           </Text>

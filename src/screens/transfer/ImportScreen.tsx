@@ -16,16 +16,16 @@ function ImportProgress({ state }: { readonly state: ImportState }): ReactElemen
   const session = useSession();
   const controller = useImportController();
   const isImporting = state.phase === 'running' || state.phase === 'interrupted';
-  const { offer, isDeleting, startDeletion } = useOriginalDeletion(state.job, isImporting);
+  const { canDelete, isDeleting, startDeletion } = useOriginalDeletion(state.job, isImporting);
   const retryImport = useIsWritable() && !isDeleting ? () => controller.retryImport(session) : null;
 
   return (
     <Screen
       title="Import"
       footer={
-        offer && (
+        canDelete !== null && (
           <ImportFooter
-            offer={offer}
+            canDelete={canDelete}
             onDelete={startDeletion}
             onClose={() => navigation.goBack()}
           />
@@ -35,7 +35,7 @@ function ImportProgress({ state }: { readonly state: ImportState }): ReactElemen
       <ImportList
         job={state.job}
         isImporting={isImporting}
-        isDeleting={isDeleting}
+        isBusy={isImporting || isDeleting || canDelete === null}
         header={<ImportSummary state={state} onRetry={retryImport} />}
       />
     </Screen>

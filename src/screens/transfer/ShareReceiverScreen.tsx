@@ -6,28 +6,23 @@ import { FolderPicker } from '../../components/folders/FolderPicker';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useIsWritable } from '../../hooks/use-is-writable';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
 import { useStore } from '../../hooks/use-store';
-import { useToast } from '../../hooks/use-toast';
 import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
 import { useWaitingFiles } from '../../hooks/use-waiting-files';
 import { formatCount } from '../../lib/text/format';
 import { formatNames } from '../../lib/text/format-name';
 import type { Folder } from '../../lib/vault/entities';
-import { startImport } from '../../services/import/start-import';
+import { useImport } from './use-import';
 
 const MAX_NAMED_FILE_COUNT = 2;
 
 export function ShareReceiverScreen({
   navigation,
 }: VaultScreenProps<'ShareReceiver'>): ReactElement {
-  const platform = usePlatform();
-  const session = useSession();
+  const { importSources } = useImport();
   const waitingFiles = useWaitingFiles();
   const files = useStore(waitingFiles);
-  const { showError } = useToast();
   const isWritable = useIsWritable();
   const unwritableReason = useViewOnlyMessage() ?? 'The list of items could not be read.';
   const paddingBottom = useSafeAreaInsets().bottom;
@@ -42,7 +37,7 @@ export function ShareReceiverScreen({
     const request = { folderId: folder?.id ?? null, files: waitingFiles.getState() };
     if (request.files.length === 0) return;
     navigation.goBack();
-    startImport(platform, session, request).catch(showError);
+    importSources(request);
   }
 
   return (

@@ -6,21 +6,15 @@ import { useToast } from '../../hooks/use-toast';
 import { formatCount } from '../../lib/text/format';
 import { UserFacingError } from '../../services/error-message';
 import {
-  canDeleteOriginals,
+  checkOriginals,
   deleteOriginals,
   readBackCopies,
 } from '../../services/import/delete-originals';
 import type { ImportJob } from '../../services/import/import-job';
 
-export interface DeletionOffer {
-  readonly canDelete: boolean;
-  /** Without it, Android removed the GPS tags from the bytes that were imported. */
-  readonly hasLocationAccess: boolean;
-}
-
 interface OriginalDeletion {
   /** Null while the import or the deletion runs, and until the originals have been checked. */
-  readonly offer: DeletionOffer | null;
+  readonly canDelete: boolean | null;
   readonly isDeleting: boolean;
   readonly startDeletion: () => void;
 }
@@ -31,21 +25,18 @@ export function useOriginalDeletion(job: ImportJob, isImporting: boolean): Origi
   const { vault } = session;
   const { confirmAction } = useSheets();
   const { showError } = useToast();
-  const [offer, setOffer] = useState<DeletionOffer | null>(null);
+  const [canDelete, setCanDelete] = useState<boolean | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
 
   useEffect(() => {
     if (isImporting || isDeleting) return;
     const controller = new AbortController();
-    void Promise.all([
-      canDeleteOriginals({ ...platform, vault }, job, controller.signal),
-      platform.device.hasPermission('mediaLocation').catch(() => false),
-    ]).then(([canDelete, hasLocationAccess]) => {
-      if (!controller.signal.aborted) setOffer({ canDelete, hasLocationAccess });
+    void checkOriginals({ ...platform, vault }, job, controller.signal).then((isOffered) => {
+      if (!controller.signal.aborted) setCanDelete(isOffered);
     });
     return () => {
       controller.abort();
-      setOffer(null);
+      setCanDelete(null);
     };
   }, [isDeleting, isImporting, job, platform, vault]);
 
@@ -74,7 +65,7 @@ export function useOriginalDeletion(job: ImportJob, isImporting: boolean): Origi
   }
 
   return {
-    offer,
+    canDelete,
     isDeleting,
     startDeletion() {
       if (isDeleting) return;

@@ -1,8 +1,7 @@
 import { createImportFixture } from '../../../test/support/create-import-fixture';
 import { createTestBytes } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
-import { canDeleteOriginals, deleteOriginals, readBackCopies } from './delete-originals';
-import { runImport } from './run-import';
+import { checkOriginals, deleteOriginals, readBackCopies } from './delete-originals';
 
 const context = createOperationContext();
 
@@ -19,7 +18,7 @@ test('deletes only originals that are allowed, complete, unchanged and still in 
       pickedTwice,
     ],
   });
-  expect(await canDeleteOriginals(dependencies, job, context.signal)).toBe(true);
+  expect(await checkOriginals(dependencies, job, context.signal)).toBe(true);
   const readBack = await readBackCopies(dependencies, job, context);
   expect([readBack.isCacheBypassed, sources.files.size]).toEqual([true, 5]);
 
@@ -40,30 +39,28 @@ test('deletes only originals that are allowed, complete, unchanged and still in 
     'deleted',
     'deleted',
   ]);
-  expect(await canDeleteOriginals(dependencies, job, context.signal)).toBe(false);
+  expect(await checkOriginals(dependencies, job, context.signal)).toBe(false);
 });
 
 test('on a drive that discards writes, the read-back fails and deletion is not offered', async () => {
-  const { storage, sources, dependencies, importSources } = await createImportFixture();
+  const { vault, storage, sources, dependencies, importSources, retryImport, confirmDeletion } =
+    await createImportFixture();
   for (let index = 0; index < 8; index++)
     sources.addFile(`trip/${index}`, createTestBytes(100_000, index));
   storage.discardAfterBytes = storage.writtenBytes + 550_000;
   const job = await importSources({ directories: [sources.addDirectory('trip')] });
   expect(job.countEntries('imported')).toBe(8);
 
-  await deleteOriginals(
-    dependencies,
-    job,
-    await readBackCopies(dependencies, job, context),
-    context,
-  );
+  await confirmDeletion(job);
   expect([job.countEntries('failed'), sources.files.size]).toEqual([3, 8]);
-  expect(await canDeleteOriginals(dependencies, job, context.signal)).toBe(false);
+  expect(await checkOriginals(dependencies, job, context.signal)).toBe(false);
 
   // The damaged copies have the right hash in the index, but must not count as present.
-  job.retryFailures();
-  await runImport(dependencies, job, context);
-  expect(job.countEntries('imported')).toBe(8);
+  expect(await retryImport(job)).toBe('5 files imported, 3 failed');
+  storage.discardAfterBytes = Infinity;
+  expect(await retryImport(job)).toBe('5 files imported, 3 repaired');
+  expect(vault.getIndex().items).toHaveLength(8);
+  for (const item of vault.getIndex().items) await vault.verifyItem(item);
 });
 
 test('reports when the drive itself could not be re-read', async () => {
@@ -77,15 +74,26 @@ test('reports when the drive itself could not be re-read', async () => {
 });
 
 test('the files of a vault or a backup are never deleted as originals', async () => {
-  const { vault, sources, dependencies, importSources } = await createImportFixture();
+  const { vault, sources, importSources, confirmDeletion } = await createImportFixture();
   const vaultPaths = ['header', 'index-0', `blobs/${vault.createId()}.bin`].map(
     (path) => sources.addFile(`drive/vault-backup/${path}`).uri,
   );
   sources.addFile('drive/firmware.bin');
   const job = await importSources({ directories: [sources.addDirectory('drive')] });
 
-  const readBack = await readBackCopies(dependencies, job, context);
-  await deleteOriginals(dependencies, job, readBack, context);
-
+  await confirmDeletion(job);
   expect([...sources.files.keys()]).toEqual(vaultPaths);
+});
+
+test('originals outside the phone are named before the question, and never part of it', async () => {
+  const { sources, dependencies, importSources, confirmDeletion } = await createImportFixture();
+  const cloudFile = sources.addFile('cloud', 'text', { isRemote: true });
+  const cloudJob = await importSources({ files: [cloudFile] });
+  expect(await checkOriginals(dependencies, cloudJob, context.signal)).toBe(false);
+
+  const job = await importSources({ files: [sources.addFile('phone'), cloudFile] });
+  expect(await checkOriginals(dependencies, job, context.signal)).toBe(true);
+  expect(job.getEntries().map((entry) => entry.originalOutcome)).toEqual([undefined, 'notOnPhone']);
+  await confirmDeletion(job);
+  expect([...sources.files.keys()]).toEqual(['cloud']);
 });

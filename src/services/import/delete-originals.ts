@@ -1,4 +1,5 @@
 import { throwIfAborted } from '../../lib/abort';
+import { runAndClose } from '../../lib/byte-io';
 import type { Item } from '../../lib/vault/entities';
 import type { TransferOptions, Vault } from '../../lib/vault/vault';
 import { KEY_RECORD_FILES, parseBlobEntry } from '../../lib/vault/vault-files';
@@ -9,11 +10,12 @@ import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import {
   hasSizeMismatch,
+  isStored,
   type ImportEntry,
   type ImportJob,
   type OriginalOutcome,
 } from './import-job';
-import { hashSource } from './open-source';
+import { digestSource, openSource } from './open-source';
 import { SourceError } from './source-error';
 
 interface Dependencies extends Pick<Platform, 'sodium' | 'sourceReader' | 'sourceDeleter'> {
@@ -27,8 +29,9 @@ export interface ReadBackResult {
   readonly isCacheBypassed: boolean;
 }
 
-function isStored({ status, originalOutcome }: ImportEntry): boolean {
-  return (status === 'imported' || status === 'skipped') && !originalOutcome;
+/** A redacted original has the hash of its copy, so no later check would notice the loss. */
+function isDeletionCandidate(entry: ImportEntry): boolean {
+  return isStored(entry) && !entry.originalOutcome && !entry.mayLackLocation;
 }
 
 function getStoredItem(vault: Vault, { itemId }: ImportEntry): Item | null {
@@ -53,14 +56,24 @@ async function checkEligibility(
   return isAllowed ? (getStoredItem(vault, entry) ?? 'notInVault') : 'notAllowed';
 }
 
-/** Whether "Delete originals from phone?" applies to any entry. */
-export async function canDeleteOriginals(
+/**
+ * Marks the originals that are `notOnPhone`, and returns whether "Delete originals from phone?"
+ * applies to any other.
+ */
+export async function checkOriginals(
   dependencies: Dependencies,
   job: ImportJob,
   signal: AbortSignal,
 ): Promise<boolean> {
-  if (job.damagedItemIds.size > 0) return false;
-  for (const entry of job.getEntries().filter(isStored)) {
+  const entryIndices = job.findEntryIndices((entry) => isStored(entry) && !entry.originalOutcome);
+  for (const entryIndex of entryIndices) {
+    const { uri } = job.getEntry(entryIndex).source;
+    const isOnPhone = await dependencies.sourceDeleter.isOnPhone(uri).catch(() => false);
+    if (signal.aborted) return false;
+    if (!isOnPhone) job.updateEntry(entryIndex, { originalOutcome: 'notOnPhone' });
+  }
+  if (job.hasFailedReadBack) return false;
+  for (const entry of job.getEntries().filter(isDeletionCandidate)) {
     if (signal.aborted) break;
     if (typeof (await checkEligibility(dependencies, entry)) === 'object') return true;
   }
@@ -76,13 +89,13 @@ export async function readBackCopies(
   const { signal } = context;
   const sources = job
     .getEntries()
-    .filter(isStored)
+    .filter(isDeletionCandidate)
     .map(({ source }) => source);
   const trackFile = createFileTracker(sources, context);
   const verifiedEntryIndices: number[] = [];
   let isCacheBypassed = true;
 
-  for (const entryIndex of job.findEntryIndices(isStored)) {
+  for (const entryIndex of job.findEntryIndices(isDeletionCandidate)) {
     throwIfAborted(signal);
     const entry = job.getEntry(entryIndex);
     await trackFile(entry.source, async (onProgress) => {
@@ -94,12 +107,12 @@ export async function readBackCopies(
         verifiedEntryIndices.push(entryIndex);
       } catch (error) {
         if (!isItemReadError(error)) throw error;
-        job.markDamaged(entryIndex, item.id);
+        job.markDamaged(entryIndex);
       }
     });
   }
   return {
-    verifiedEntryIndices: job.damagedItemIds.size > 0 ? [] : verifiedEntryIndices,
+    verifiedEntryIndices: job.hasFailedReadBack ? [] : verifiedEntryIndices,
     isCacheBypassed,
   };
 }
@@ -111,7 +124,10 @@ async function deleteOriginal(
 ): Promise<OriginalOutcome> {
   try {
     // The question can be answered long after the import, when the original has been edited.
-    const contentHash = await hashSource(dependencies, entry.source.uri, options);
+    const { contentHash } = await runAndClose(
+      await openSource(dependencies.sourceReader, entry.source.uri, options.signal),
+      (source) => digestSource(dependencies.sodium, source, options),
+    );
     const item = getStoredItem(dependencies.vault, entry);
     if (!item) return 'notInVault';
     if (item.contentHash !== contentHash) return 'differs';

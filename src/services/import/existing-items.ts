@@ -1,19 +1,40 @@
+import { groupBy } from '../../lib/group-by';
 import { MAX_ITEM_NAME_LENGTH, type Item, type VaultIndex } from '../../lib/vault/entities';
 import { createFolderPathResolver } from '../../lib/vault/folder-path';
 import { toStorableText } from '../../lib/vault/names';
-import type { ImportJob } from './import-job';
+import type { Vault } from '../../lib/vault/vault';
+import type { ImportEntry, ImportJob } from './import-job';
+import type { ContentDigest } from './open-source';
 
 const NEW_FOLDER_ID = 'new';
+/** More items of one size are in a format of fixed size, and are compared only under one name. */
+const MAX_COMPARED_ITEM_COUNT = 4;
+
+interface SizeGroup {
+  readonly itemsByHash: ReadonlyMap<string, Item[]>;
+  readonly itemsByName: ReadonlyMap<string, Item[]>;
+}
+
+/** The items of a source's size that it may be the original of. */
+export interface Candidates {
+  /** The source is not imported again if one of these holds it. */
+  readonly ownItems: readonly Item[];
+  /** Other items with its hash. Entries share this array, and remove each item that they check. */
+  readonly identicalItems: Item[];
+  /** Other items with another hash, which may be redacted copies. */
+  readonly differingItems: readonly Item[];
+}
 
 function getChildKey(parentId: string | null, name: string): string {
   return `${parentId}/${name}`;
 }
 
-/**
- * For each of `entryIndices` that comes from a directory, the items in its folder with its name
- * and size. They are only candidates: the file is skipped if its hash matches too.
- */
-export function findExistingItems(
+function getItemName({ source }: ImportEntry): string {
+  return toStorableText(source.name, MAX_ITEM_NAME_LENGTH);
+}
+
+/** For each of `entryIndices` from a directory, the items in its folder with its name and size. */
+function findItemsByPath(
   index: VaultIndex,
   job: ImportJob,
   entryIndices: readonly number[],
@@ -24,19 +45,20 @@ export function findExistingItems(
 
   const entryIndicesByKey = new Map<string, number[]>();
   for (const entryIndex of entryIndices) {
-    const { source, folderId: parentId, folderPath } = job.getEntry(entryIndex);
+    const entry = job.getEntry(entryIndex);
+    const { folderId: parentId, folderPath } = entry;
     if (folderPath.length === 0) continue;
     const folderId = folderIdsByPath.get(folderPath) ?? resolver.resolvePath(parentId, folderPath);
     folderIdsByPath.set(folderPath, folderId);
     if (folderId === NEW_FOLDER_ID) continue;
-    const key = getChildKey(folderId, toStorableText(source.name, MAX_ITEM_NAME_LENGTH));
+    const key = getChildKey(folderId, getItemName(entry));
     entryIndicesByKey.set(key, [...(entryIndicesByKey.get(key) ?? []), entryIndex]);
   }
 
   const existingItems = new Map<number, Item[]>();
   if (entryIndicesByKey.size === 0) return existingItems;
   for (const item of index.items) {
-    if (item.deletedAt || job.damagedItemIds.has(item.id)) continue;
+    if (item.deletedAt) continue;
     for (const entryIndex of entryIndicesByKey.get(getChildKey(item.folderId, item.name)) ?? []) {
       if ((job.getEntry(entryIndex).source.sizeBytes || item.sizeBytes) !== item.sizeBytes)
         continue;
@@ -44,4 +66,59 @@ export function findExistingItems(
     }
   }
   return existingItems;
+}
+
+/** Looks up the items that `entryIndices` may match, as they were before any was imported. */
+export class ExistingItems {
+  private readonly ownItems: Map<number, Item[]>;
+  /** Without the items that an entry owns, which that entry checks. */
+  private readonly itemsBySize: ReadonlyMap<number, Item[]>;
+  private readonly sizeGroups = new Map<number, SizeGroup>();
+
+  constructor(
+    vault: Vault,
+    private readonly job: ImportJob,
+    entryIndices: readonly number[],
+  ) {
+    const index = vault.getIndex();
+    const newIndices = entryIndices.filter((entryIndex) => !job.getEntry(entryIndex).itemId);
+    this.ownItems = findItemsByPath(index, job, newIndices);
+    const excludedIds = new Set<string>();
+    for (const entryIndex of entryIndices) {
+      const { itemId, provisionalItemId } = job.getEntry(entryIndex);
+      const item = itemId && itemId !== provisionalItemId && vault.getItem(itemId);
+      if (item) this.ownItems.set(entryIndex, [item]);
+      if (provisionalItemId) excludedIds.add(provisionalItemId);
+      for (const { id } of this.getOwnItems(entryIndex)) excludedIds.add(id);
+    }
+    const items = index.items.filter(({ id, deletedAt }) => !deletedAt && !excludedIds.has(id));
+    this.itemsBySize = groupBy(items, (item) => item.sizeBytes);
+  }
+
+  getOwnItems(entryIndex: number): readonly Item[] {
+    return this.ownItems.get(entryIndex) ?? [];
+  }
+
+  /** `sizeBytes` is undefined for a pipe. */
+  hasCandidates(entryIndex: number, sizeBytes: number | undefined): boolean {
+    if (this.ownItems.has(entryIndex)) return true;
+    return sizeBytes !== undefined && this.itemsBySize.has(sizeBytes);
+  }
+
+  getCandidates(entryIndex: number, { sizeBytes, contentHash }: ContentDigest): Candidates {
+    const items = this.itemsBySize.get(sizeBytes) ?? [];
+    const group = this.sizeGroups.get(sizeBytes) ?? {
+      itemsByHash: groupBy(items, (item) => item.contentHash),
+      itemsByName: groupBy(items, (item) => item.name),
+    };
+    this.sizeGroups.set(sizeBytes, group);
+    const name = getItemName(this.job.getEntry(entryIndex));
+    const comparedItems =
+      items.length > MAX_COMPARED_ITEM_COUNT ? (group.itemsByName.get(name) ?? []) : items;
+    return {
+      ownItems: this.getOwnItems(entryIndex).filter((item) => item.sizeBytes === sizeBytes),
+      identicalItems: group.itemsByHash.get(contentHash) ?? [],
+      differingItems: comparedItems.filter((item) => item.contentHash !== contentHash),
+    };
+  }
 }

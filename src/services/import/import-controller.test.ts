@@ -3,6 +3,7 @@ import { FakeSources } from '../../../test/fakes/fake-sources';
 import { listItemPaths } from '../../../test/support/create-import-fixture';
 import { flushPromises, startTestApp } from '../../../test/support/start-test-app';
 import { getImportController, ImportController } from './import-controller';
+import { formatImportSummary } from './import-summary';
 import { startImport } from './start-import';
 
 const PATHS = ['Lisbon/a', 'Lisbon/b', 'Lisbon/c'];
@@ -11,7 +12,7 @@ const PATHS = ['Lisbon/a', 'Lisbon/b', 'Lisbon/c'];
 async function startStalledImport() {
   const sources = new FakeSources();
   const platform = createFakePlatform({ sourceReader: sources });
-  const requestPermission = jest.spyOn(platform.device, 'requestPermission');
+  platform.device.hasPermission = async () => sources.hasLocationAccess;
   const app = await startTestApp(platform);
   const session = await app.unlockVault();
   const controller = getImportController(platform, session);
@@ -35,26 +36,18 @@ async function startStalledImport() {
   }
 
   const releaseSource = () => sources.addFile('Lisbon/c');
-  return { ...app, session, sources, controller, requestPermission, lockAndResume, releaseSource };
+  return { ...app, session, sources, controller, lockAndResume, releaseSource };
 }
 
 test('a lock suspends the import, and files picked meanwhile join it after the unlock', async () => {
-  const {
-    platform,
-    session,
-    sources,
-    controller,
-    requestPermission,
-    lockAndResume,
-    releaseSource,
-  } = await startStalledImport();
+  const { platform, session, sources, controller, lockAndResume, releaseSource } =
+    await startStalledImport();
   session.lockVault();
   void startImport(platform, session, { folderId: null, files: [sources.addFile('picked')] });
   releaseSource();
   const { vault } = await lockAndResume(controller);
   expect(listItemPaths(vault)).toEqual([...PATHS, 'picked']);
   expect(controller.state.getState()?.phase).toBe('finished');
-  expect(requestPermission.mock.calls).toEqual([['mediaLocation']]);
 });
 
 test('a new process resumes a directory import from an encrypted record', async () => {
@@ -98,4 +91,20 @@ test('a drive that disconnects at every blob write does not lock the vault in a 
   expect((await lockAndResume(controller)).signal.aborted).toBe(true);
   expect((await lockAndResume(controller)).signal.aborted).toBe(false);
   expect(controller.state.getState()?.phase).toBe('failed');
+});
+
+test('access that was granted while the vault was locked replaces the redacted copies', async () => {
+  const { platform, session, sources, controller, lockAndResume, releaseSource } =
+    await startStalledImport();
+  const bytes = Uint8Array.of(0xff, 0xd8, 0xff, 0xe1, 38, 9);
+  const photo = sources.addFile('photo', bytes, { locationRange: [4, 6] });
+  sources.hasLocationAccess = false;
+  await startImport(platform, session, { folderId: null, files: [photo] });
+  releaseSource();
+  await lockAndResume(controller);
+
+  sources.hasLocationAccess = true;
+  await lockAndResume(controller);
+  const { job } = controller.state.getState()!;
+  expect(formatImportSummary(job)).toBe('4 files imported, 1 location added');
 });

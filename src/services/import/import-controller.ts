@@ -16,7 +16,7 @@ import {
 
 export type ImportPorts = Pick<
   Platform,
-  'sodium' | 'sourceReader' | 'mediaDecoder' | 'settingsStore'
+  'sodium' | 'sourceReader' | 'mediaDecoder' | 'settingsStore' | 'device'
 >;
 
 export interface ImportState {
@@ -59,10 +59,18 @@ export class ImportController {
     session.addLockHandler(() => this.discardResult());
     if (!this.store.getState()) await this.restoreSavedImport(session);
     const state = this.store.getState();
-    if (state?.phase !== 'interrupted') return;
+    if (state?.phase !== 'interrupted') return this.restoreLocations(session);
     // Sources on the same drive or hub failed when it was pulled.
     state.job.retryFailures();
     await this.runJob(session, state.job, true);
+  }
+
+  /** Replaces the redacted copies of a finished import, if location access has been granted. */
+  async restoreLocations(session: VaultSession): Promise<void> {
+    if (!(await this.ports.device.hasPermission('mediaLocation'))) return;
+    const state = this.store.getState();
+    if (state?.phase !== 'finished' || session.signal.aborted) return;
+    if (state.job.getEntries().some((entry) => entry.mayLackLocation)) this.retryImport(session);
   }
 
   requestScreen(): void {
@@ -138,14 +146,14 @@ export class ImportController {
     const options = { title: 'Importing', onOpenDetails: () => this.requestScreen() };
     return session.runOperation(options, async (context) => {
       const resumeBackfill = pausePreviewBackfill(session);
-      const importedCount = job.countEntries('imported');
+      const storedCount = job.countEntries('imported', 'repaired');
       try {
         await this.saveDirectories(session);
         await runImport({ ...this.ports, vault }, job, context);
         this.updateState({ phase: 'finished' });
       } catch (error) {
         // A drive that fails every write would otherwise lock the vault again at every unlock.
-        const hasProgress = job.countEntries('imported') > importedCount;
+        const hasProgress = job.countEntries('imported', 'repaired') > storedCount;
         const isRepeatedFault = isAutomatic && !hasProgress && isStorageError(error);
         if (session.signal.aborted && !isRepeatedFault)
           return this.updateState({ phase: 'interrupted' });

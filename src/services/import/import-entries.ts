@@ -1,24 +1,26 @@
 import PQueue from 'p-queue';
 import { throwIfAborted } from '../../lib/abort';
-import { runAndClose } from '../../lib/byte-io';
+import { createReaderStream, runAndClose } from '../../lib/byte-io';
 import { estimateStoredBytes } from '../../lib/vault/blob/blob-layout';
-import type { Item } from '../../lib/vault/entities';
 import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import { isVaultError } from '../../lib/vault/vault-error';
+import type { Device } from '../../ports/device';
 import type { Platform } from '../../ports/platform';
 import { checkFreeSpace } from '../free-space';
-import { createItemPreview, isDecodableKind } from '../preview/create-item-preview';
 import { createFileTracker } from '../progress-tracker';
 import { runConcurrently } from '../run-concurrently';
 import type { OperationContext } from '../session/vault-session';
-import { describeSource } from './describe-source';
-import { findExistingItems } from './existing-items';
-import type { ImportJob } from './import-job';
-import { hashSource, openSource } from './open-source';
+import { createEntryWriter } from './entry-writer';
+import { ExistingItems } from './existing-items';
+import { isPending, isStored, type ImportJob } from './import-job';
+import { matchSource, type SourceMatch } from './match-source';
+import { digestSource, type OpenSource } from './open-source';
+import { canHoldLocation } from './redaction';
 import { SourceError } from './source-error';
+import { getCurrentSize, openStableSource, requireHash } from './stable-source';
 
 /** While one file is opened, described or decoded, others keep the drive's queue filled. */
 const FILE_CONCURRENCY = 4;
-const DECODE_CONCURRENCY = 2;
 /** Larger files are written one at a time: one fills the queue, and interleaving fragments FAT. */
 const LARGE_FILE_BYTES = 32 * 1024 * 1024;
 
@@ -27,97 +29,124 @@ export interface ImportDependencies extends Pick<
   'sodium' | 'sourceReader' | 'mediaDecoder'
 > {
   readonly vault: Vault;
+  /** Absent on a computer, which redacts no location. */
+  readonly device?: Pick<Device, 'hasPermission'>;
 }
 
-export function markImported(job: ImportJob, entryIndex: number, item: Item): void {
-  job.updateEntry(entryIndex, { status: 'imported', storedBytes: item.sizeBytes });
+/** An entry needs no space if the blob of one of its own items is complete. */
+async function getRequiredBytes(
+  vault: Vault,
+  job: ImportJob,
+  entryIndices: readonly number[],
+  existingItems: ExistingItems,
+  signal: AbortSignal,
+): Promise<number> {
+  const ownItems = entryIndices.flatMap((entryIndex) => existingItems.getOwnItems(entryIndex));
+  const incompleteItems = await vault.findIncompleteItems(ownItems, signal);
+  const incompleteIds = new Set(incompleteItems.map(({ id }) => id));
+  return entryIndices
+    .filter((entryIndex) =>
+      existingItems.getOwnItems(entryIndex).every(({ id }) => incompleteIds.has(id)),
+    )
+    .map((entryIndex) => job.getEntry(entryIndex))
+    .filter((entry) => !isStored(entry))
+    .reduce((sum, { source }) => sum + estimateStoredBytes(source.sizeBytes ?? 0), 0);
 }
 
-/** Imports the job's waiting entries. What was written is committed even if this rejects. */
+/** Imports the job's pending entries. What was written is committed even if this rejects. */
 export async function importEntries(
   dependencies: ImportDependencies,
   job: ImportJob,
   context: OperationContext,
 ): Promise<void> {
-  const { vault, sourceReader, mediaDecoder } = dependencies;
+  const { vault, sodium, sourceReader, device } = dependencies;
   const { signal } = context;
-  const entryIndices = job.findEntryIndices(({ status }) => status === 'waiting');
-  const existingItems = findExistingItems(vault.getIndex(), job, entryIndices);
-  const requiredBytes = entryIndices
-    .filter((entryIndex) => !existingItems.has(entryIndex))
-    .map((entryIndex) => estimateStoredBytes(job.getEntry(entryIndex).source.sizeBytes ?? 0))
-    .reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+  const hasLocationAccess = (await device?.hasPermission('mediaLocation')) ?? true;
+  if (hasLocationAccess) job.queueLocationRechecks();
+  const entryIndices = job.findEntryIndices(isPending);
+  const existingItems = new ExistingItems(vault, job, entryIndices);
+  const requiredBytes = await getRequiredBytes(vault, job, entryIndices, existingItems, signal);
   await checkFreeSpace(vault.storage, requiredBytes);
 
   const sources = entryIndices.map((entryIndex) => job.getEntry(entryIndex).source);
   const trackFile = createFileTracker(sources, context);
-  const decodeQueue = new PQueue({ concurrency: DECODE_CONCURRENCY });
   const largeFileQueue = new PQueue({ concurrency: 1 });
-  const uncommittedEntries = new Map<string, number>();
-  const writer = vault.createItemWriter((items) => {
-    for (const item of items) {
-      const entryIndex = uncommittedEntries.get(item.id);
-      if (entryIndex !== undefined) markImported(job, entryIndex, item);
-      uncommittedEntries.delete(item.id);
-    }
-  });
+  const writer = createEntryWriter(dependencies, job, hasLocationAccess);
+  const claimedItemIds = new Set<string>();
 
-  async function skipIfPresent(entryIndex: number, options: TransferOptions): Promise<boolean> {
-    const candidates = existingItems.get(entryIndex);
-    if (!candidates) return false;
-    const contentHash = await hashSource(
-      dependencies,
-      job.getEntry(entryIndex).source.uri,
-      options,
-    );
-    const item = candidates.find((candidate) => candidate.contentHash === contentHash);
-    // The user may have deleted the item since the import started.
-    if (!item || vault.getItem(item.id)?.deletedAt !== null) return false;
-    job.updateEntry(entryIndex, {
-      status: 'skipped',
-      itemId: item.id,
-      storedBytes: item.sizeBytes,
-    });
-    return true;
+  async function openEntry(entryIndex: number): Promise<OpenSource> {
+    const { source, provisionalItemId } = job.getEntry(entryIndex);
+    if (!provisionalItemId) return openStableSource(dependencies, source, signal);
+    const item = vault.getItem(provisionalItemId);
+    if (!item) throw new SourceError('Its copy is no longer in the vault.');
+    const reader = await vault.openItem(item);
+    return { ...createReaderStream(reader), reader };
   }
 
-  async function writeEntry(entryIndex: number, options: TransferOptions): Promise<void> {
+  async function applyMatch(
+    entryIndex: number,
+    match: SourceMatch | null,
+    options: TransferOptions,
+  ): Promise<void> {
     const entry = job.getEntry(entryIndex);
-    const { uri, name } = entry.source;
-    await runAndClose(await openSource(sourceReader, uri, signal), async (source) => {
-      const description = await describeSource(source, entry.source);
-      const { content, previewSource, hasPartialMetadata } = description;
-      const metadata = { ...description.metadata, name, derivedFromId: null, derivation: null };
-      const target = { folderId: entry.folderId, subfolderPath: entry.folderPath };
-      const id = vault.createId();
-      uncommittedEntries.set(id, entryIndex);
-      job.updateEntry(entryIndex, { itemId: id, hasPartialMetadata });
+    if (!match && isStored(entry)) {
+      if (entry.provisionalItemId) return job.updateEntry(entryIndex, { isRecheckDue: false });
+      throw new SourceError('It no longer matches its copy in the vault.');
+    }
+    if (match && !match.defect) {
+      return job.updateEntry(entryIndex, {
+        status: isStored(entry) ? entry.status : 'skipped',
+        itemId: match.item.id,
+        storedBytes: match.item.sizeBytes,
+        mayLackLocation: !hasLocationAccess && canHoldLocation(match.item),
+        isRecheckDue: false,
+      });
+    }
+    // Another entry is replacing this blob, so the next round decides.
+    if (match && claimedItemIds.has(match.item.id))
+      return job.updateEntry(entryIndex, { status: isStored(entry) ? entry.status : 'waiting' });
+    if (match) claimedItemIds.add(match.item.id);
+    await runAndClose(await openEntry(entryIndex), (source) => {
+      const content = match ? requireHash(sodium, source, match.contentHash) : source;
+      return writer.writeEntry(entryIndex, content, match, options);
+    });
+  }
 
-      const preview =
-        previewSource && isDecodableKind(metadata.kind)
-          ? decodeQueue.add(async () =>
-              signal.aborted ? null : createItemPreview(mediaDecoder, previewSource, metadata.kind),
-            )
-          : undefined;
-      await writer.addItem({ id, metadata, content, ...target, ...options }, preview);
-      if (uncommittedEntries.has(id)) job.updateEntry(entryIndex, { status: 'written' });
+  async function storeEntry(entryIndex: number, options: TransferOptions): Promise<void> {
+    const { itemId, provisionalItemId, storedBytes } = job.getEntry(entryIndex);
+    if (provisionalItemId && !existingItems.hasCandidates(entryIndex, storedBytes))
+      return applyMatch(entryIndex, null, options);
+    const openContent = (): Promise<OpenSource> => openEntry(entryIndex);
+    await runAndClose(await openContent(), async (source) => {
+      if (!itemId && !existingItems.hasCandidates(entryIndex, source.reader?.sizeBytes))
+        return writer.writeEntry(entryIndex, source, null, options);
+      const digest = await digestSource(sodium, source, options);
+      const candidates = existingItems.getCandidates(entryIndex, digest);
+      const request = { ...digest, openContent, itemId, hasLocationAccess, signal };
+      await applyMatch(entryIndex, await matchSource(dependencies, candidates, request), options);
     });
   }
 
   async function importEntry(entryIndex: number): Promise<void> {
     throwIfAborted(signal);
-    const { source } = job.getEntry(entryIndex);
-    job.updateEntry(entryIndex, { status: 'importing' });
+    const entry = job.getEntry(entryIndex);
+    const { source } = entry;
+    if (!isStored(entry)) job.updateEntry(entryIndex, { status: 'importing' });
+    if (entry.isSizeStale) {
+      const sizeBytes = await getCurrentSize(sourceReader, source, signal);
+      job.updateEntry(entryIndex, { source: { ...source, sizeBytes }, isSizeStale: false });
+    }
     try {
       await trackFile(source, async (onProgress) => {
-        if (await skipIfPresent(entryIndex, { signal, onProgress })) return;
-        const writeSource = (): Promise<void> => writeEntry(entryIndex, { signal, onProgress });
+        const storeSource = (): Promise<void> => storeEntry(entryIndex, { signal, onProgress });
         const isLarge = (source.sizeBytes ?? 0) > LARGE_FILE_BYTES;
-        await (isLarge ? largeFileQueue.add(writeSource) : writeSource());
+        await (isLarge ? largeFileQueue.add(storeSource) : storeSource());
       });
     } catch (error) {
+      if (isVaultError(error, 'blobDamaged')) return job.markDamaged(entryIndex);
       if (!(error instanceof SourceError)) throw error;
-      job.updateEntry(entryIndex, { status: 'failed', failureMessage: error.message });
+      const status = isStored(entry) ? entry.status : 'failed';
+      job.updateEntry(entryIndex, { status, failureMessage: error.message, isRecheckDue: false });
     }
   }
 

@@ -1,3 +1,4 @@
+import type { Item } from '../../lib/vault/entities';
 import type { SourceDirectory, SourceFile } from '../../ports/source-files';
 import { createStore } from '../store';
 
@@ -12,23 +13,56 @@ export interface DirectoryRequest extends ImportTarget {
   readonly source: SourceDirectory;
 }
 
-/** `written`: the blob is on the drive and awaits its commit. `skipped`: already in its folder. */
-export type ImportStatus = 'waiting' | 'importing' | 'written' | 'imported' | 'skipped' | 'failed';
+/**
+ * `written`: the blob is on the drive and awaits its commit. `repaired`: it replaced the blob of a
+ * damaged item. `skipped`: the vault already had its item.
+ */
+export type ImportStatus =
+  'waiting' | 'importing' | 'written' | 'imported' | 'repaired' | 'skipped' | 'failed';
 
-export type OriginalOutcome = 'deleted' | 'notAllowed' | 'differs' | 'notInVault' | 'failed';
+export type OriginalOutcome =
+  'deleted' | 'notOnPhone' | 'notAllowed' | 'differs' | 'notInVault' | 'failed';
 
-export interface ImportEntry extends ImportTarget {
-  readonly source: SourceFile;
+/** Why an item's blob is replaced. `redacted`: Android zeroed its location as it was read. */
+export type ItemDefect = 'damaged' | 'redacted';
+
+/** The members of an entry that change when its source is stored. */
+export interface EntryResult {
   readonly status: ImportStatus;
-  /** True for a directory that could not be listed. */
-  readonly isDirectory?: boolean;
-  /** The item of the latest attempt, or the item that a skipped file matched. */
+  /** The item that holds the source's content. */
   readonly itemId?: string;
-  /** Size of the item, which may differ from the size that the source reported. */
-  readonly storedBytes?: number;
   /** The item's metadata came from only the start of an unseekable source. */
   readonly hasPartialMetadata?: boolean;
-  /** For the user. */
+  /** A photo or video that was read without location access. */
+  readonly mayLackLocation?: boolean;
+  /** The source is stored, and is to be compared with the vault's items again. */
+  readonly isRecheckDue?: boolean;
+  /**
+   * A pipe may be readable only once, so it is stored first and this item is compared instead.
+   * The item is deleted if it repairs another.
+   */
+  readonly provisionalItemId?: string;
+}
+
+/** A blob that is being written, and what its commit will mean. */
+interface ImportAttempt {
+  readonly blobId: string;
+  readonly itemId: string;
+  /** Null for a new item. */
+  readonly defect: ItemDefect | null;
+  readonly result: EntryResult;
+}
+
+export interface ImportEntry extends ImportTarget, EntryResult {
+  readonly source: SourceFile;
+  /** True for a directory that could not be listed. */
+  readonly isDirectory?: boolean;
+  /** `source.sizeBytes` dates from before a failure. */
+  readonly isSizeStale?: boolean;
+  readonly attempt?: ImportAttempt;
+  /** Size of the item, which may differ from the size that the source reported. */
+  readonly storedBytes?: number;
+  /** For the user. An entry that is stored has one if its recheck failed. */
   readonly failureMessage?: string;
   readonly originalOutcome?: OriginalOutcome;
 }
@@ -44,14 +78,25 @@ export interface ImportRequest {
   readonly directories?: readonly SourceDirectory[];
 }
 
+export function isStored({ status }: ImportEntry): boolean {
+  return status === 'imported' || status === 'repaired' || status === 'skipped';
+}
+
+export function isPending({ status, isRecheckDue = false }: ImportEntry): boolean {
+  return status === 'waiting' || isRecheckDue;
+}
+
 export function hasSizeMismatch({ source, storedBytes }: ImportEntry): boolean {
   return source.sizeBytes !== null && storedBytes !== undefined && source.sizeBytes !== storedBytes;
 }
 
 /** The sources of one import and their status. It holds no key, and outlives a lock. */
 export class ImportJob {
-  /** Copies that failed their read-back. */
-  readonly damagedItemIds = new Set<string>();
+  hasFailedReadBack = false;
+  readonly replacedItemIds: Readonly<Record<ItemDefect, Set<string>>> = {
+    damaged: new Set(),
+    redacted: new Set(),
+  };
   /** Directories without files, whose folders have not been created yet. */
   readonly pendingFolders = new Set<ImportTarget>();
   /** Elements are replaced in place, since a copy per update would be quadratic. */
@@ -85,7 +130,7 @@ export class ImportJob {
   }
 
   hasPendingWork(): boolean {
-    return this.pendingDirectories.length > 0 || this.countEntries('waiting') > 0;
+    return this.pendingDirectories.length > 0 || this.entries.some(isPending);
   }
 
   addRequest({ folderId, files = [], directories = [] }: ImportRequest): void {
@@ -109,18 +154,40 @@ export class ImportJob {
     this.notifyListeners();
   }
 
-  markDamaged(entryIndex: number, itemId: string): void {
-    this.damagedItemIds.add(itemId);
-    const failureMessage = 'Its copy on the drive could not be read back.';
-    this.updateEntry(entryIndex, { status: 'failed', failureMessage });
+  /** Has no effect unless `item` holds the blob of the entry's attempt. */
+  completeAttempt(entryIndex: number, item: Item): void {
+    const { attempt } = this.getEntry(entryIndex);
+    if (attempt?.blobId !== item.blobId) return;
+    if (attempt.defect) this.replacedItemIds[attempt.defect].add(item.id);
+    const patch = { ...attempt.result, itemId: item.id, storedBytes: item.sizeBytes };
+    this.updateEntry(entryIndex, { ...patch, attempt: undefined });
+  }
+
+  markDamaged(entryIndex: number): void {
+    this.hasFailedReadBack = true;
+    this.updateEntry(entryIndex, {
+      status: 'failed',
+      failureMessage: 'Its copy on the drive could not be read back.',
+      mayLackLocation: false,
+      isRecheckDue: false,
+    });
+  }
+
+  /** Queues the entries whose copies may need replacing, now that locations can be read. */
+  queueLocationRechecks(): void {
+    this.entries.forEach(({ mayLackLocation, failureMessage }, entryIndex) => {
+      if (mayLackLocation && !failureMessage) this.updateEntry(entryIndex, { isRecheckDue: true });
+    });
   }
 
   /** Queues failed sources again. Entry indices change, so the job must not be running. */
   retryFailures(): void {
     const entries = this.entries.flatMap((entry): ImportEntry[] => {
-      if (entry.status !== 'failed') return [entry];
-      const { source, folderId, folderPath } = entry;
-      if (!entry.isDirectory) return [{ source, folderId, folderPath, status: 'waiting' }];
+      if (!entry.failureMessage) return [entry];
+      if (isStored(entry)) return [{ ...entry, failureMessage: undefined, isRecheckDue: true }];
+      const { source, folderId, folderPath, itemId } = entry;
+      if (!entry.isDirectory)
+        return [{ source, folderId, folderPath, itemId, status: 'waiting', isSizeStale: true }];
       this.pendingDirectories.push({ source, folderId, folderPath });
       return [];
     });

@@ -1,9 +1,10 @@
 import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
-import { createReaderStream, runAndClose } from '../../lib/byte-io';
+import { createReaderStream } from '../../lib/byte-io';
 import { createContentHasher } from '../../lib/vault/crypto/content-hasher';
+import type { Item } from '../../lib/vault/entities';
 import type { TransferOptions } from '../../lib/vault/vault';
 import type { ByteStream, RandomAccessReader } from '../../ports/byte-io';
-import type { Platform } from '../../ports/platform';
+import type { SodiumApi } from '../../ports/sodium-api';
 import type { SourceReader } from '../../ports/source-files';
 import { throwSourceError } from './source-error';
 
@@ -16,7 +17,7 @@ export interface OpenSource extends ByteStream {
 }
 
 /** Another app can stall a call indefinitely, and a lock must not wait for it. */
-async function runUntilAborted<Result>(
+export async function runUntilAborted<Result>(
   signal: AbortSignal | undefined,
   task: () => Promise<Result>,
   discardResult?: (result: Result) => unknown,
@@ -67,20 +68,21 @@ export async function openSource(
   };
 }
 
-/** The `contentHash` that the source would have as an item. */
-export async function hashSource(
-  { sodium, sourceReader }: Pick<Platform, 'sodium' | 'sourceReader'>,
-  uri: string,
+export type ContentDigest = Pick<Item, 'contentHash' | 'sizeBytes'>;
+
+/** Reads `source` to its end. */
+export async function digestSource(
+  sodium: SodiumApi,
+  source: OpenSource,
   { signal, onProgress }: TransferOptions,
-): Promise<string> {
-  return runAndClose(await openSource(sourceReader, uri, signal), async (source) => {
-    const hasher = createContentHasher(sodium);
-    const buffer = new Uint8Array(Math.min(READ_BYTES, source.reader?.sizeBytes || READ_BYTES));
-    for (let byteCount; (byteCount = await source.readBytes(buffer)) > 0;) {
-      throwIfAborted(signal);
-      hasher.updateHash(buffer.subarray(0, byteCount));
-      onProgress?.(byteCount);
-    }
-    return hasher.finalizeHash();
-  });
+): Promise<ContentDigest> {
+  const hasher = createContentHasher(sodium);
+  const buffer = new Uint8Array(Math.min(READ_BYTES, source.reader?.sizeBytes || READ_BYTES));
+  let sizeBytes = 0;
+  for (let byteCount; (byteCount = await source.readBytes(buffer)) > 0; sizeBytes += byteCount) {
+    throwIfAborted(signal);
+    hasher.updateHash(buffer.subarray(0, byteCount));
+    onProgress?.(byteCount);
+  }
+  return { contentHash: hasher.finalizeHash(), sizeBytes };
 }

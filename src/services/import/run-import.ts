@@ -5,15 +5,15 @@ import { createFolderPathResolver } from '../../lib/vault/folder-path';
 import type { Vault } from '../../lib/vault/vault';
 import { isVaultError } from '../../lib/vault/vault-error';
 import type { OperationContext } from '../session/vault-session';
-import { importEntries, markImported, type ImportDependencies } from './import-entries';
+import { importEntries, type ImportDependencies } from './import-entries';
 import type { ImportJob } from './import-job';
 import { scanDirectory } from './scan-directory';
 
 /** A blob that was complete when the drive was pulled is re-indexed at the next unlock. */
 function adoptRecoveredItems(vault: Vault, job: ImportJob): void {
-  job.getEntries().forEach(({ status, itemId }, entryIndex) => {
-    const item = status === 'waiting' && itemId && vault.getItem(itemId);
-    if (item) markImported(job, entryIndex, item);
+  job.getEntries().forEach(({ attempt }, entryIndex) => {
+    const item = attempt && vault.getItem(attempt.itemId);
+    if (item) job.completeAttempt(entryIndex, item);
   });
 }
 
@@ -30,10 +30,27 @@ async function completeMetadata(vault: Vault, job: ImportJob, signal: AbortSigna
       await vault.commitEdits(() => [{ type: 'updateItems', ids: [item.id], patch }]);
     } catch (error) {
       if (!isVaultError(error, 'blobDamaged')) throw error;
-      job.markDamaged(entryIndex, item.id);
+      job.markDamaged(entryIndex);
     }
     job.updateEntry(entryIndex, { hasPartialMetadata: false });
   }
+}
+
+/** Deletes the provisional items that repaired another, and keeps the rest. */
+async function resolveProvisionalItems(
+  vault: Vault,
+  job: ImportJob,
+  signal: AbortSignal,
+): Promise<void> {
+  const entryIndices = job.findEntryIndices(
+    ({ provisionalItemId, isRecheckDue }) => provisionalItemId !== undefined && !isRecheckDue,
+  );
+  const redundantIds = entryIndices
+    .map((entryIndex) => job.getEntry(entryIndex))
+    .flatMap(({ itemId, provisionalItemId: id }) => (id && id !== itemId ? id : []));
+  if (redundantIds.length > 0) await vault.deleteItemsPermanently(redundantIds, signal);
+  for (const entryIndex of entryIndices)
+    job.updateEntry(entryIndex, { provisionalItemId: undefined });
 }
 
 async function createEmptyFolders(
@@ -76,6 +93,7 @@ export async function runImport(
       }
       await importEntries(dependencies, job, context);
       await completeMetadata(vault, job, context.signal);
+      await resolveProvisionalItems(vault, job, context.signal);
       await createEmptyFolders(vault, job, context.signal);
     } while (job.hasPendingWork());
   } finally {

@@ -6,7 +6,7 @@ import type { RandomAccessReader } from '../../ports/byte-io';
 import type { SourceListing, SourceReader } from '../../ports/source-files';
 import type { OperationContext } from '../session/vault-session';
 import type { DirectoryRequest, DirectoryScan } from './import-job';
-import { SourceError } from './source-error';
+import { getSourceErrorMessage } from './source-error';
 
 // Other hidden files and directories are imported, since people also hide photos that way.
 const SYSTEM_FILE_PATTERN =
@@ -74,7 +74,7 @@ export async function scanDirectory(
       listing = await dependencies.sourceReader.listDirectory(uri);
     } catch (error) {
       const source = { uri, name, sizeBytes: null };
-      const failureMessage = new SourceError(error).message;
+      const failureMessage = getSourceErrorMessage(error);
       scan.entries.push({
         ...request,
         source,

@@ -9,13 +9,13 @@ const SOURCE_ERROR_MESSAGES: Partial<Record<StorageErrorCode, string>> = {
 };
 
 /** A failure of one source. Unlike a `StorageError`, it neither stops the import nor locks. */
-export class SourceError extends UserFacingError {
-  constructor(cause: unknown) {
-    const message = isStorageError(cause) ? SOURCE_ERROR_MESSAGES[cause.code] : undefined;
-    super(message ?? 'It could not be read.', { cause });
-  }
+export class SourceError extends UserFacingError {}
+
+export function getSourceErrorMessage(cause: unknown): string {
+  const message = isStorageError(cause) ? SOURCE_ERROR_MESSAGES[cause.code] : undefined;
+  return message ?? 'It could not be read.';
 }
 
 export function throwSourceError(cause: unknown): never {
-  throw isAbortError(cause) ? cause : new SourceError(cause);
+  throw isAbortError(cause) ? cause : new SourceError(getSourceErrorMessage(cause), { cause });
 }

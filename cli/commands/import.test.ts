@@ -1,0 +1,56 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
+import path from 'node:path';
+import { createTempDirectory } from '../../test/support/directories';
+import { runCli } from '../../test/support/run-cli';
+
+const PASSWORD = 'command line password';
+
+let directory: string;
+const resolvePath = (relativePath: string) => path.join(directory, relativePath);
+const runCommand = (command: string, ...rest: string[]) =>
+  runCli([command, 'vault', ...rest, '--password-file', 'password'], directory);
+const listItems = async (): Promise<{ id: string; blobId: string }[]> =>
+  JSON.parse((await runCommand('list', '--json')).stdout);
+
+beforeEach(async () => {
+  directory = createTempDirectory();
+  writeFileSync(resolvePath('password'), PASSWORD);
+  mkdirSync(resolvePath('Papers'));
+  for (const name of ['a.txt', 'b.txt', 'c.txt'])
+    writeFileSync(resolvePath(`Papers/${name}`), name);
+  await runCommand('create', '--name', 'Test');
+});
+afterEach(() => rmSync(directory, { recursive: true }));
+
+test('importing a directory again repairs missing and empty blobs in place', async () => {
+  await runCommand('import', 'Papers');
+  const items = await listItems();
+  rmSync(resolvePath(`vault/blobs/${items[0].blobId}.bin`));
+  truncateSync(resolvePath(`vault/blobs/${items[1].blobId}.bin`));
+
+  expect(await runCommand('import', 'Papers')).toMatchObject({
+    exitCode: 0,
+    stdout: '0 files imported, 2 repaired, 1 already in the vault\n',
+  });
+  expect(await listItems()).toMatchObject(items.map(({ id }) => ({ id })));
+  expect((await runCommand('check')).exitCode).toBe(0);
+});
+
+test('a file that shrinks during the import is named, and not stored', async () => {
+  execFileSync('mkfifo', [resolvePath('pipe')]);
+  const result = runCli(['import', 'vault', 'Papers/a.txt', '--password-file', 'pipe'], directory);
+  // This resolves when the command reads its password, which is after it has measured the file.
+  const pipe = await open(resolvePath('pipe'), 'w');
+  truncateSync(resolvePath('Papers/a.txt'), 2);
+  await pipe.writeFile(PASSWORD);
+  await pipe.close();
+
+  expect(await result).toMatchObject({
+    exitCode: 1,
+    stdout: '0 files imported, 1 failed\n',
+    stderr: expect.stringContaining('a.txt: It changed during the import.'),
+  });
+  expect(await listItems()).toEqual([]);
+});

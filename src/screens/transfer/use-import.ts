@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import type { ImportRequest } from '../../services/import/import-job';
+import { mayHoldLocations } from '../../services/import/redaction';
+import { startImport } from '../../services/import/start-import';
+import { runSessionFlow, type SessionFlowHost } from '../backup/flow-host';
+import { requestLocationAccess } from './location-access';
+
+/** Each opens the Import screen. `importFiles` and `importDirectory` first open a picker. */
+interface ImportActions {
+  readonly importFiles: (folderId: string | null) => void;
+  readonly importDirectory: (folderId: string | null) => void;
+  readonly importSources: (request: ImportRequest) => void;
+}
+
+async function importSources(host: SessionFlowHost, request: ImportRequest): Promise<void> {
+  // The files are imported whatever the answer, and the Import screen offers the access again.
+  if (mayHoldLocations(request)) await requestLocationAccess(host).catch(() => undefined);
+  await startImport(host.platform, host.session, request);
+}
+
+async function importFiles(host: SessionFlowHost, folderId: string | null): Promise<void> {
+  const files = await host.runSystemUi(() => host.platform.filePicker.pickFiles());
+  if (files.length > 0) await importSources(host, { folderId, files });
+}
+
+async function importDirectory(host: SessionFlowHost, folderId: string | null): Promise<void> {
+  const directory = await host.runSystemUi(() => host.platform.filePicker.pickDirectory());
+  if (directory) await importSources(host, { folderId, directories: [directory] });
+}
+
+export function useImport(): ImportActions {
+  const platform = usePlatform();
+  const session = useSession();
+
+  return useMemo(() => {
+    const startFlow = (flow: (host: SessionFlowHost) => Promise<void>): void =>
+      void runSessionFlow(platform, session, flow);
+    return {
+      importFiles: (folderId) => startFlow((host) => importFiles(host, folderId)),
+      importDirectory: (folderId) => startFlow((host) => importDirectory(host, folderId)),
+      importSources: (request) => startFlow((host) => importSources(host, request)),
+    };
+  }, [platform, session]);
+}

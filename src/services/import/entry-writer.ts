@@ -1,0 +1,90 @@
+import PQueue from 'p-queue';
+import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import type { MediaDecoder } from '../../ports/media-decoder';
+import { createItemPreview, isDecodableKind } from '../preview/create-item-preview';
+import { describeSource } from './describe-source';
+import { isStored, type EntryResult, type ImportEntry, type ImportJob } from './import-job';
+import type { SourceMatch } from './match-source';
+import type { OpenSource } from './open-source';
+import { canHoldLocation } from './redaction';
+
+const DECODE_CONCURRENCY = 2;
+
+interface EntryWriter {
+  /** Stores `source` as a new item or, given a `match`, as the new blob of its item. */
+  writeEntry(
+    entryIndex: number,
+    source: OpenSource,
+    match: SourceMatch | null,
+    options: TransferOptions,
+  ): Promise<void>;
+  finishWriting(): Promise<void>;
+}
+
+function getReplacementResult(job: ImportJob, entry: ImportEntry, match: SourceMatch): EntryResult {
+  const unrepairedStatus = isStored(entry) ? entry.status : 'skipped';
+  return {
+    status: match.defect === 'damaged' ? 'repaired' : unrepairedStatus,
+    // Not after a second repair of one item, which could repeat without end on a failing drive.
+    isRecheckDue: match.hasUncheckedItems && !job.replacedItemIds.damaged.has(match.item.id),
+    // Completing the metadata would overwrite a date that the user has set.
+    hasPartialMetadata: false,
+  };
+}
+
+/** Writes the entries of `job`, and records each commit in it. */
+export function createEntryWriter(
+  { vault, mediaDecoder }: { readonly vault: Vault; readonly mediaDecoder: MediaDecoder },
+  job: ImportJob,
+  hasLocationAccess: boolean,
+): EntryWriter {
+  const decodeQueue = new PQueue({ concurrency: DECODE_CONCURRENCY });
+  const entryIndicesByBlobId = new Map<string, number>();
+  const writer = vault.createItemWriter((items) => {
+    for (const item of items) {
+      const entryIndex = entryIndicesByBlobId.get(item.blobId);
+      if (entryIndex !== undefined) job.completeAttempt(entryIndex, item);
+      entryIndicesByBlobId.delete(item.blobId);
+    }
+  });
+
+  return {
+    async writeEntry(entryIndex, source, match, options) {
+      const entry = job.getEntry(entryIndex);
+      const description = await describeSource(source, entry.source);
+      const { content, previewSource, hasPartialMetadata } = description;
+      const { name } = entry.source;
+      const metadata = { ...description.metadata, name, derivedFromId: null, derivation: null };
+      const id = vault.createId();
+      const replacedItemId = match?.item.id;
+      const target = { folderId: entry.folderId, subfolderPath: entry.folderPath, replacedItemId };
+
+      const pipeResult = source.reader ? null : { provisionalItemId: id, isRecheckDue: true };
+      const result: EntryResult = {
+        ...(match
+          ? getReplacementResult(job, entry, match)
+          : { status: 'imported', hasPartialMetadata, ...pipeResult }),
+        mayLackLocation: !hasLocationAccess && canHoldLocation(metadata),
+      };
+      const defect = match?.defect ?? null;
+      entryIndicesByBlobId.set(id, entryIndex);
+      job.updateEntry(entryIndex, {
+        attempt: { blobId: id, itemId: replacedItemId ?? id, defect, result },
+      });
+
+      // The URI of a provisional item's entry is a pipe that has been read.
+      const preview =
+        previewSource && isDecodableKind(metadata.kind) && !entry.provisionalItemId
+          ? decodeQueue.add(async () =>
+              options.signal?.aborted
+                ? null
+                : createItemPreview(mediaDecoder, previewSource, metadata.kind),
+            )
+          : undefined;
+      await writer.addItem({ id, metadata, content, ...target, ...options }, preview);
+      if (job.getEntry(entryIndex).status === 'importing')
+        job.updateEntry(entryIndex, { status: 'written' });
+    },
+    finishWriting: () => writer.finishWriting(),
+  };
+}

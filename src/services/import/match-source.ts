@@ -1,0 +1,76 @@
+import { runAndClose } from '../../lib/byte-io';
+import type { Item } from '../../lib/vault/entities';
+import type { Vault } from '../../lib/vault/vault';
+import type { ByteStream } from '../../ports/byte-io';
+import type { SodiumApi } from '../../ports/sodium-api';
+import { isItemReadError } from '../item-read-error';
+import type { Candidates } from './existing-items';
+import type { ItemDefect } from './import-job';
+import { canHoldLocation, findRedactedSide } from './redaction';
+
+interface Dependencies {
+  readonly vault: Vault;
+  readonly sodium: SodiumApi;
+}
+
+interface MatchRequest {
+  readonly contentHash: string;
+  readonly openContent: () => Promise<ByteStream>;
+  /** The item that this import has already made from, or matched with, the source. */
+  readonly itemId: string | undefined;
+  readonly hasLocationAccess: boolean;
+  readonly signal: AbortSignal;
+}
+
+export interface SourceMatch {
+  readonly item: Item;
+  /** The hash that the source had when it was compared. */
+  readonly contentHash: string;
+  /** Null if the item was read back, and holds all of the source. */
+  readonly defect: ItemDefect | null;
+  readonly hasUncheckedItems: boolean;
+}
+
+/** Null if the source is not the original of `item`. */
+async function assessItem(
+  dependencies: Dependencies,
+  item: Item,
+  { contentHash, openContent, itemId, hasLocationAccess, signal }: MatchRequest,
+): Promise<ItemDefect | 'intact' | null> {
+  const isIdentical = item.contentHash === contentHash;
+  try {
+    if (isIdentical) {
+      await dependencies.vault.verifyItem(item, { signal });
+      return 'intact';
+    }
+    if (!canHoldLocation(item)) return null;
+    const redactedSide = await runAndClose(await openContent(), (source) =>
+      findRedactedSide(dependencies, item, source, signal),
+    );
+    if (redactedSide === 'item') return 'redacted';
+    return redactedSide === 'source' && !hasLocationAccess ? 'intact' : null;
+  } catch (error) {
+    if (!isItemReadError(error)) throw error;
+    return isIdentical || item.id === itemId ? 'damaged' : null;
+  }
+}
+
+/** The first candidate whose blob the source should replace; otherwise an intact own item. */
+export async function matchSource(
+  dependencies: Dependencies,
+  { ownItems, identicalItems, differingItems }: Candidates,
+  request: MatchRequest,
+): Promise<SourceMatch | null> {
+  const items = [...ownItems, ...differingItems];
+  let intactMatch: SourceMatch | null = null;
+  for (let item; (item = items.shift() ?? identicalItems.pop());) {
+    const condition = await assessItem(dependencies, item, request);
+    // The user may have deleted the item since the import started.
+    if (!condition || dependencies.vault.getItem(item.id)?.deletedAt !== null) continue;
+    const hasUncheckedItems = items.length + identicalItems.length > 0;
+    const match = { item, contentHash: request.contentHash, hasUncheckedItems };
+    if (condition !== 'intact') return { ...match, defect: condition };
+    if (ownItems.includes(item)) intactMatch = { ...match, defect: null };
+  }
+  return intactMatch;
+}
