@@ -35,18 +35,18 @@ test('an item is renamed, marked as a document and made a favourite', async ({ p
   await pressButtons(page, 'More');
   await captureScreen(page, 'selection-more');
   await pressButtons(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Passport');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Booking.com');
   await pressButtons(page, 'Save');
   await expect(getButton(page, 'Add')).toBeVisible();
-  await selectTiles(page, 'Passport.jpg');
+  await selectTiles(page, 'Booking.com.jpg');
   await pressButtons(page, 'More', 'Mark as document');
-  await expect(getButton(page, 'Passport.jpg')).toContainText('Passport.jpg');
-  await selectTiles(page, 'Passport.jpg', NAMES[1]);
+  await expect(getButton(page, 'Booking.com.jpg')).toContainText('Booking.com.jpg');
+  await selectTiles(page, 'Booking.com.jpg', NAMES[1]);
   await pressButtons(page, 'Favourite');
 
-  await expectTiles(page, ['Passport.jpg, favourite', 'photo-1.jpg, favourite', NAMES[2]]);
+  await expectTiles(page, ['Booking.com.jpg, favourite', 'photo-1.jpg, favourite', NAMES[2]]);
   expect((await readVaultIndex(page)).items[0]).toMatchObject({
-    name: 'Passport.jpg',
+    name: 'Booking.com.jpg',
     isDocument: true,
     isFavorite: true,
   });

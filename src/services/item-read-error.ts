@@ -5,3 +5,8 @@ import { isStorageError } from '../ports/storage-error';
 export function isItemReadError(error: unknown): boolean {
   return isVaultError(error, 'blobDamaged') || isStorageError(error, 'ioError');
 }
+
+export function skipUnreadableItem(error: unknown): null {
+  if (!isItemReadError(error)) throw error;
+  return null;
+}

@@ -1,19 +1,52 @@
 import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
-import { renameItem, revertField, setCaptureDate } from './item-operations';
+import { renameItem, revertField, setCaptureDate, updateItems } from './item-operations';
 
-let vault;
-beforeEach(async () => ({ vault } = await createTestVault()));
+let vault, storage;
+beforeEach(async () => ({ vault, storage } = await createTestVault()));
 afterEach(() => vault.close());
 
+const PDF = 'application/pdf';
+const JPEG = 'image/jpeg';
+
 test.each([
-  ['scan.PDF', 'Passport', 'Passport.PDF'],
-  ['scan.pdf', 'Minutes 14.03.2023', 'Minutes 14.03.2023.pdf'],
-  ['scan.jpeg', ' Passport.jpg ', 'Passport.jpg'],
-  ['notes', 'Will', 'Will'],
-])('renaming %j to %j gives %j', async (name, text, expectedName) => {
-  const [item] = await addTestItems(vault, [{ name }]);
+  ['scan.PDF', 'Passport', 'Passport.PDF', PDF],
+  ['scan.pdf', 'Minutes 14.03.2023', 'Minutes 14.03.2023.pdf', PDF],
+  ['scan.pdf', 'Receipt Booking.com', 'Receipt Booking.com.pdf', PDF],
+  ['scan.pdf', 'Smith & Co.', 'Smith & Co.pdf', PDF],
+  ['clip.m4a', 'Meeting at 10.30am', 'Meeting at 10.30am.m4a', 'audio/mp4'],
+  ['rows.csv', 'Orders Amazon.in', 'Orders Amazon.in.csv', 'text/plain'],
+  ['sheet.numbers', 'Budget', 'Budget.numbers', 'application/zip'],
+  ['wallet.kdbx', 'Passwords.KDBX', 'Passwords.KDBX', 'application/octet-stream'],
+  ['scan.jpeg', ' Passport.jpg ', 'Passport.jpg', JPEG],
+  ['scan.jpg', 'Passport.pdf', 'Passport.pdf.jpg', JPEG],
+  ['mislabelled.png', 'Passport.JPG', 'Passport.JPG', JPEG],
+  ['rows.txt', 'Orders.csv', 'Orders.csv', 'text/plain'],
+  ['notes', 'Will', 'Will', 'text/plain'],
+  ['.profile', 'Shell settings', 'Shell settings', 'text/plain'],
+  ['Scan at 10.30am', 'Will', 'Will', PDF],
+  ['download', 'Will.pdf', 'Will.pdf', PDF],
+])('renaming %j to %j gives %j', async (name, text, expectedName, mime) => {
+  const [item] = await addTestItems(vault, [{ name, mime }]);
   await renameItem(vault, item, text);
   expect(vault.getItem(item.id).name).toBe(expectedName);
+});
+
+test.each([
+  ['scan.pdf', 'Booking.com', 'Hotel.pdf', PDF],
+  ['notes', 'Booking.com', 'Hotel', 'text/plain'],
+  ['rows.txt', 'Orders.csv', 'Hotel.csv', 'text/plain'],
+])('%j, now named %j, is renamed to %j', async (name, storedName, expectedName, mime) => {
+  const [item] = await addTestItems(vault, [{ name, mime }]);
+  await updateItems(vault, [item], { name: storedName });
+  await renameItem(vault, vault.getItem(item.id), 'Hotel');
+  expect(vault.getItem(item.id).name).toBe(expectedName);
+});
+
+test('a damaged item can be renamed', async () => {
+  const [item] = await addTestItems(vault, [{ name: 'a.kdbx', mime: 'application/octet-stream' }]);
+  storage.setFile(`blobs/${item.blobId}.bin`, new Uint8Array(9));
+  await renameItem(vault, item, 'Booking.com');
+  expect(vault.getItem(item.id).name).toBe('Booking.com.kdbx');
 });
 
 test('a name that leaves no room for the extension is refused', async () => {

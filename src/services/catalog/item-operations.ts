@@ -1,9 +1,11 @@
 import { format } from 'date-fns/format';
 import { groupBy } from '../../lib/group-by';
+import { getMissingExtension } from '../../lib/media/file-extension';
 import { MAX_ITEM_NAME_LENGTH, type Item, type VaultIndex } from '../../lib/vault/entities';
 import type { IndexEdit, ItemPatch } from '../../lib/vault/index/index-change';
 import type { Vault } from '../../lib/vault/vault';
 import { isStorageError } from '../../ports/storage-error';
+import { createFileNameReader } from './file-name-reader';
 import { parseName } from './parse-name';
 
 export interface CaptureDate {
@@ -12,9 +14,6 @@ export interface CaptureDate {
   /** `HH:mm:ss`, or null to keep each item's own. */
   readonly time: string | null;
 }
-
-/** An extension has a letter, which tells it from the end of "Minutes 14.03.2023". */
-const EXTENSION = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i;
 
 /** A delta with this many ids fits in the space that the slots reserve for deletions. */
 const FULL_DRIVE_BATCH_COUNT = 1500;
@@ -82,10 +81,11 @@ export function setCaptureDate(
   );
 }
 
-/** A name typed without an extension keeps the present one, which other apps need after export. */
+/** The item keeps its extension, which other apps need after export. */
 export async function renameItem(vault: Vault, item: Item, text: string): Promise<void> {
   const typedName = parseName(text, MAX_ITEM_NAME_LENGTH);
-  const extension = EXTENSION.test(typedName) ? '' : (EXTENSION.exec(item.name)?.[0] ?? '');
-  const name = parseName(typedName, MAX_ITEM_NAME_LENGTH - extension.length) + extension;
+  const { extension } = await createFileNameReader(vault)(item);
+  const suffix = getMissingExtension(typedName, extension, item.mime);
+  const name = parseName(typedName, MAX_ITEM_NAME_LENGTH - suffix.length) + suffix;
   await updateItems(vault, [item], { name });
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
 import { isStorageError } from '../../ports/storage-error';
+import { updateItems } from '../catalog/item-operations';
 import { createFolderExportTree } from './export-tree';
 import { createExportJob, runExport } from './run-export';
 
@@ -171,4 +172,20 @@ test('a file whose rename cannot be synced is removed, and counts as failed', as
   await runExport(vault, job, createOperationContext());
   expect([...job.failures.keys()]).toEqual([items[0]]);
   expect([...output.getFiles().keys()]).toEqual(['1.bin']);
+});
+
+test('a name that lost its extension gets it back, and imported names stay as they are', async () => {
+  const { vault } = await createTestVault();
+  const unchangedNames = ['a.ai', 'b.ai', 'c.pdf', 'd'];
+  const [renamedItem] = await addTestItems(
+    vault,
+    ['scan.pdf', ...unchangedNames].map((name) => ({ name, mime: 'application/pdf' })),
+  );
+  await updateItems(vault, [renamedItem!], { name: 'Booking.com' });
+  const readDescriptor = jest.spyOn(vault, 'readDescriptor');
+  const output = new FakeVaultStorage();
+  const job = createExportJob(createFolderExportTree(vault.getIndex(), null), output);
+  await runExport(vault, job, createOperationContext());
+  expect([...output.getFiles().keys()].sort()).toEqual(['Booking.com.pdf', ...unchangedNames]);
+  expect(readDescriptor).toHaveBeenCalledTimes(3);
 });

@@ -10,6 +10,7 @@ import type { TransferOptions, Vault } from '../../lib/vault/vault';
 import { parseBlobEntry } from '../../lib/vault/vault-files';
 import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage } from '../../ports/vault-storage';
+import { createFileNameReader } from '../catalog/file-name-reader';
 import { getErrorMessage, UserFacingError } from '../error-message';
 import { checkFreeSpace } from '../free-space';
 import { isItemReadError } from '../item-read-error';
@@ -40,6 +41,8 @@ export interface ExportJob {
 interface OutputFile {
   readonly item: Item;
   readonly directoryPath: string;
+  /** `fileName` before it was made safe and unique. */
+  readonly preferredName: string;
   readonly fileName: string;
   readonly names: NameAllocator;
 }
@@ -73,12 +76,14 @@ async function openDirectory(output: VaultStorage, path: string): Promise<NameAl
 
 /** Creates the directories of `job`, and names the files of the items that satisfy `isPending`. */
 async function planFiles(
+  vault: Vault,
   { tree, output }: ExportJob,
   isPending: (item: Item) => boolean,
   signal: AbortSignal,
 ): Promise<{ files: OutputFile[]; directoryPaths: string[] }> {
   const files: OutputFile[] = [];
   const directoryPaths: string[] = [];
+  const readFileName = createFileNameReader(vault);
 
   async function planDirectory(
     { items, subfolders }: ExportTree,
@@ -94,12 +99,18 @@ async function planFiles(
         if (childNames) await planDirectory(subfolder, childPath, childNames);
       }
     }
-    // Numbered names come last, so that none takes the original name of another item.
     const pendingItems = items.filter(isPending);
-    const originalNames = pendingItems.map(({ name }) => names.reserveName(name));
+    const preferredNames: string[] = [];
+    for (const item of pendingItems) {
+      throwIfAborted(signal);
+      preferredNames.push((await readFileName(item)).name);
+    }
+    // Numbered names come last, so that none takes the original name of another item.
+    const originalNames = preferredNames.map((name) => names.reserveName(name));
     pendingItems.forEach((item, itemIndex) => {
-      const fileName = originalNames[itemIndex] ?? names.reserveNumberedName(item.name);
-      files.push({ item, directoryPath, fileName, names });
+      const preferredName = preferredNames[itemIndex]!;
+      const fileName = originalNames[itemIndex] ?? names.reserveNumberedName(preferredName);
+      files.push({ item, directoryPath, preferredName, fileName, names });
     });
   }
 
@@ -113,7 +124,7 @@ async function planFiles(
 async function writeFile(
   vault: Vault,
   output: VaultStorage,
-  { item, directoryPath, fileName, names }: OutputFile,
+  { item, directoryPath, preferredName, fileName, names }: OutputFile,
   options: TransferOptions,
 ): Promise<void> {
   const tempName = `keepstick-${vault.createId()}.partial`;
@@ -123,7 +134,7 @@ async function writeFile(
     renameFileDurably(output, tempPath, newName, (newPath) => (currentPath = newPath)).catch(
       (error: unknown) =>
         isStorageError(error, 'alreadyExists')
-          ? renameFile(names.reserveNumberedName(item.name))
+          ? renameFile(names.reserveNumberedName(preferredName))
           : throwOutputError(error),
     );
   activeTempNames.add(tempName);
@@ -163,7 +174,7 @@ export async function runExport(
   await output.createDirectory('').catch(throwOutputError);
   await checkFreeSpace(output, requiredBytes).catch(throwOutputError);
 
-  const { files, directoryPaths } = await planFiles(job, isPending, signal);
+  const { files, directoryPaths } = await planFiles(vault, job, isPending, signal);
   const trackFile = createFileTracker(pendingItems, context);
   await runConcurrently(files, FILE_CONCURRENCY, async (file) => {
     throwIfAborted(signal);

@@ -1,6 +1,7 @@
 import { createFakePlatform } from '../../../test/fakes/fake-platform';
 import { addTestItems } from '../../../test/support/create-test-vault';
 import { createDeferred, flushPromises, startTestApp } from '../../../test/support/start-test-app';
+import { updateItems } from '../catalog/item-operations';
 import { shareItem } from './share-item';
 
 async function createShareFixture() {
@@ -44,4 +45,12 @@ test('a damaged item is not offered to other apps', async () => {
   await expect(shareItem(platform, session, item)).rejects.toMatchObject({ code: 'blobDamaged' });
   expect(platform.fileExporter.shareFile).not.toHaveBeenCalled();
   expect(platform.tempFileStore.files.size).toBe(0);
+});
+
+test('a name that lost its extension is shared with it', async () => {
+  const { platform, session, item, shareSheet } = await createShareFixture();
+  await updateItems(session.vault, [item], { name: 'Booking.com' });
+  shareSheet.resolve();
+  await shareItem(platform, session, session.vault.getItem(item.id)!);
+  expect([...platform.tempFileStore.files.keys()]).toEqual(['temp://1/Booking.com.jpg']);
 });

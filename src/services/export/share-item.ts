@@ -1,6 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import type { Item } from '../../lib/vault/entities';
 import type { Platform } from '../../ports/platform';
+import { createFileNameReader } from '../catalog/file-name-reader';
 import { UserFacingError } from '../error-message';
 import { createFileTracker } from '../progress-tracker';
 import type { VaultSession } from '../session/vault-session';
@@ -21,7 +22,8 @@ export async function shareItem(
   session: VaultSession,
   item: Item,
 ): Promise<void> {
-  const file = await tempFileStore.createFile(toSafeFileName(item.name)).catch(throwTempFileError);
+  const { name } = await createFileNameReader(session.vault)(item);
+  const file = await tempFileStore.createFile(toSafeFileName(name)).catch(throwTempFileError);
   try {
     await session.runOperation({ title: 'Preparing' }, async (context) => {
       const appendChunk = (chunk: Uint8Array): Promise<void> =>
