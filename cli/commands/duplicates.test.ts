@@ -2,7 +2,11 @@ import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createTempDirectory, readDirectoryTree } from '../../test/support/directories';
 import { runCli } from '../../test/support/run-cli';
-import { createHalfSizeCopy, createTwoFacePhoto } from '../../test/support/sample-photos';
+import {
+  createHalfSizeCopy,
+  createNumberedPhoto,
+  createTwoFacePhoto,
+} from '../../test/support/sample-photos';
 
 const directory = createTempDirectory();
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -22,6 +26,8 @@ test('duplicates lists disjoint groups, best copy first, and writes nothing', as
     'small.jpg': await createHalfSizeCopy(photo),
     'photo.jpg': photo,
     'photo (1).jpg': photo,
+    '2020-01-01 sign.jpg': await createNumberedPhoto(1),
+    '2020-01-01 sign (1).jpg': await createNumberedPhoto(2),
     'a.txt': 'same',
     'a (1).txt': 'same',
     'b.txt': 'different',
@@ -40,9 +46,10 @@ test('duplicates lists disjoint groups, best copy first, and writes nothing', as
   expect(groups.map((ids) => ids.map(getName))).toEqual([
     ['a.txt', 'a.txt'],
     ['photo.jpg', 'photo.jpg', 'small.jpg'],
+    ['2020-01-01 sign.jpg', '2020-01-01 sign.jpg'],
   ]);
   expect(await readOutput('duplicates')).toMatch(
-    /^2 identical items\n.*3 similar photos\n.* 420x315 +\d+ {2}small\.jpg\n$/s,
+    /^2 identical items\n.*3 similar photos\n.* 420x315 +\d+ {2}small\.jpg\n2 similar photos\n/s,
   );
   expect(readDirectoryTree(path.join(directory, 'vault'))).toEqual(filesBefore);
 });

@@ -2,8 +2,7 @@ import { Command } from 'commander';
 import type { DuplicateGroup } from '../../src/lib/catalog/duplicates/duplicate-groups';
 import type { Folder } from '../../src/lib/vault/entities';
 import { getFolderPath } from '../../src/lib/vault/folder-path';
-import { findDuplicates, getDuplicateGroups } from '../../src/services/duplicates/find-duplicates';
-import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
+import { findDuplicates } from '../../src/services/duplicates/find-duplicates';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
@@ -31,10 +30,9 @@ async function runCommand(
   options: PasswordOptions & { json?: boolean },
 ): Promise<void> {
   await runWithVault(path, { ...options, access: 'read' }, async (vault) => {
-    const scan = await runWithProgress('Comparing photos', (context) =>
-      findDuplicates({ ...context, vault, mediaDecoder: createSharpMediaDecoder() }),
+    const groups = selectDisjointGroups(
+      await runWithProgress('Comparing photos', (context) => findDuplicates(vault, context)),
     );
-    const groups = selectDisjointGroups(getDuplicateGroups(vault, scan));
     if (options.json) printJson(groups.map(({ items }) => items.map(({ id }) => id)));
     else if (groups.length === 0) printLines(['No duplicates.']);
     else printLines(groups.flatMap((group) => formatGroup(group, vault.getIndex().folders)));

@@ -1,13 +1,21 @@
 import { openPhotograph } from '../../test/support/sample-photos';
 import { captureScreen } from '../support/capture-screen';
 import { getButton, pressButtons } from '../support/controls';
+import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex } from '../support/vault';
 import { dragFrom } from './tools-page';
 
 test.beforeEach(async ({ page }) => {
+  const buffer = await openPhotograph(3).resize(1200, 800).toBuffer();
   const files = [
-    { name: 'Wide.jpg', buffer: await openPhotograph(3).resize(1200, 800).toBuffer() },
+    { name: 'Wide.jpg', buffer },
+    { name: 'Twin.jpg', buffer },
+    {
+      ...(await createJpeg('Scan.jpg')),
+      folderPath: ['Papers'],
+      patch: { name: 'Passport.jpg', isDocument: true },
+    },
     {
       name: 'Tall.jpg',
       buffer: await openPhotograph(3).resize(600, 800).toBuffer(),
@@ -30,6 +38,24 @@ async function getZoom(page, side) {
     centerX: (paneBox.x + paneBox.width / 2 - photoBox.x) / photoBox.width,
   };
 }
+
+test('a twin is not offered, and nothing passes from an unrelated photo', async ({ page }) => {
+  await pressButtons(page, 'Keep both', 'More', 'Compare');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByTestId('grid-tile')).toHaveCount(2);
+  await sheet.getByRole('button', { name: 'Passport.jpg' }).click();
+  await pressButtons(page, 'Keep left');
+  await expect(sheet).toContainText(
+    'The folder “Papers” loses 1 item. Not carried over: the name “Passport.jpg”; a document mark.',
+  );
+  await captureScreen(page, 'compare-confirmation');
+  await pressButtons(page, 'Move to Recently deleted');
+  await expect(getButton(page, 'Info')).toBeVisible();
+  const { items } = await readVaultIndex(page);
+  expect(items.filter((item) => item.isDocument)).toMatchObject([
+    { name: 'Passport.jpg', deletedAt: expect.any(String) },
+  ]);
+});
 
 test('zoom and pan are synced between photos of different shape', async ({ page }) => {
   await expect(page.getByText('1200×800')).toBeVisible();

@@ -1,4 +1,8 @@
-import { createHalfSizeCopy, openPhotograph } from '../../test/support/sample-photos';
+import {
+  createHalfSizeCopy,
+  createNumberedPhoto,
+  openPhotograph,
+} from '../../test/support/sample-photos';
 import { captureScreen } from '../support/capture-screen';
 import { getButton, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
@@ -12,6 +16,15 @@ async function readGalleryNames(page) {
     .filter((item) => item.deletedAt === null)
     .map((item) => item.name)
     .sort();
+}
+
+async function scrollUntilVisible(locator) {
+  const { mouse } = locator.page();
+  await mouse.move(200, 400);
+  await expect(async () => {
+    await mouse.wheel(0, 2000);
+    await expect(locator).toBeInViewport({ timeout: 500 });
+  }).toPass();
 }
 
 async function createFiles() {
@@ -80,6 +93,89 @@ test('all exact groups resolve at once; a similar photo needs a choice', async (
   expect((await readVaultIndex(page)).items).toContainEqual(
     expect.objectContaining({ name: 'Party.jpg', isFavorite: true, deletedAt: null }),
   );
+});
+
+test('the edited copy is preselected, and the confirmation names what is lost', async ({
+  page,
+}) => {
+  const [harbour, garden] = await Promise.all(
+    ['IMG_1.jpg', 'IMG_2.jpg'].map((name) => createJpeg(name)),
+  );
+  const capturedAt = '1975-06-01T12:00:00';
+  const files = [
+    { ...harbour, folderPath: ['Phone'] },
+    { ...garden, folderPath: ['Phone'], patch: { name: 'Roses.jpg' } },
+    { ...harbour, folderPath: ['Laptop'], patch: { name: 'Old harbour.jpg', capturedAt } },
+    { ...garden, folderPath: ['Laptop'], patch: { name: 'Our garden.jpg', capturedAt } },
+  ];
+  await openSeededVault(page, { files });
+  const { items } = await readVaultIndex(page);
+  await pressButtons(page, 'Menu', 'Duplicates');
+  await expect(page.getByRole('radio', { checked: true })).toHaveText([/Laptop/, /Laptop/]);
+  await pressButtons(page, /^Remove 2 identical copies/);
+  await expect(page.getByRole('dialog')).toContainText(
+    'The folder “Phone” loses 2 items. Not carried over: the name “Roses.jpg”.',
+  );
+  await captureScreen(page, 'duplicates-confirmation');
+  await pressButtons(page, 'Move to Recently deleted');
+  await expect(page.getByText('No duplicates')).toBeVisible();
+  await pressButtons(page, 'Undo');
+  await expect(page.getByText('2 groups')).toBeVisible();
+  expect((await readVaultIndex(page)).items).toEqual(items);
+
+  await page.getByRole('radio', { name: /^IMG_1/ }).click();
+  await pressButtons(page, /^Remove 2 identical copies/, 'Move to Recently deleted');
+  await expect(page.getByText('No duplicates')).toBeVisible();
+  const { id } = items.find(({ name }) => name === 'IMG_1.jpg');
+  expect((await readVaultIndex(page)).items).toContainEqual(
+    expect.objectContaining({ id, name: 'Old harbour.jpg', capturedAt, deletedAt: null }),
+  );
+});
+
+test('photos whose details differ are listed, labelled, and left out of bulk removal', async ({
+  page,
+}) => {
+  const photos = await Promise.all(
+    Array.from({ length: 9 }, async (_, digit) => ({
+      name: `Sign ${digit}.jpg`,
+      buffer: await createNumberedPhoto(digit),
+    })),
+  );
+  await openSeededVault(page, { files: [...photos, ...photos] });
+  await pressButtons(page, 'Menu', 'Duplicates');
+  await expect(page.getByText('10 groups')).toBeVisible();
+  await scrollUntilVisible(getButton(page, 'Show more (8)'));
+  await captureScreen(page, 'duplicates-long-group');
+  await pressButtons(page, 'Show more (8)');
+  await expect(getButton(page, /^Show more/)).toBeHidden();
+  await scrollUntilVisible(getButton(page, 'Compare'));
+  await pressButtons(page, 'Compare');
+  const getPhoto = (side) => page.getByTestId(`compare-${side}`).getByRole('img', { name: /jpg/ });
+  expect(await getPhoto('left').ariaSnapshot()).not.toBe(await getPhoto('right').ariaSnapshot());
+
+  await pressButtons(page, 'Keep both', /^Remove 9 identical copies/, 'Move to Recently deleted');
+  await expect(page.getByText('1 group')).toBeVisible();
+  await pressButtons(page, 'Back', 'Menu', 'Duplicates');
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['9 similar photos']);
+  await expect(page.getByText('Details differ')).toBeVisible();
+  await captureScreen(page, 'duplicates-details-differ');
+  await page.getByRole('radio', { name: /Best quality/ }).click();
+  await scrollUntilVisible(getButton(page, 'Keep selected'));
+  await pressButtons(page, 'Keep selected');
+  await expect(page.getByRole('dialog')).toContainText(/Remove 8 items\?.*different things/);
+  await pressButtons(page, 'Cancel');
+  expect(await readGalleryNames(page)).toHaveLength(9);
+});
+
+test('an unplug discards the confirmation, and removes nothing', async ({ page, device }) => {
+  await openSeededVault(page, { files: await createFiles() });
+  await pressButtons(page, 'Menu', 'Duplicates', /^Remove 2/);
+  await expect(getButton(page, 'Move to Recently deleted')).toBeVisible();
+  await device.updateDrive('driveA', { isPlugged: false });
+  await expect(page.getByText('Drive removed. Plug it back in to continue.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await device.updateDrive('driveA', { isPlugged: true });
+  expect(await readGalleryNames(page)).toHaveLength(6);
 });
 
 test('a read-only drive lists duplicates but removes none', async ({ page, device }) => {

@@ -51,6 +51,24 @@ test('acceptance 09: a named face is found by search', async ({ page }) => {
   await expectTiles(page, ['Friends.jpg']);
 });
 
+test('two named people keep a photo whose enhanced copy is kept', async ({ page }) => {
+  await openFaces(page);
+  for (const [faceIndex, name] of ['Anna', 'José'].entries()) {
+    await pressButtons(page, `Add name to face ${faceIndex + 1}`);
+    await submitName(page, name);
+  }
+  await pressButtons(page, 'Close', 'Enhance', 'Crop', 'Rotate', 'Save as copy', 'More', 'Compare');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /enhanced/ })
+    .click();
+  await pressButtons(page, 'Keep right');
+  await expect(getButton(page, 'Info')).toBeVisible();
+  await pressButtons(page, 'Close', 'Search');
+  await page.getByRole('searchbox').fill('Anna José');
+  await expectTiles(page, ['Friends (enhanced).jpg']);
+});
+
 test('boxes follow the zoom; detecting again keeps names and restores a removed box', async ({
   page,
 }) => {

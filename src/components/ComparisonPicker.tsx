@@ -36,12 +36,13 @@ interface ComparisonPickerProps {
   readonly onSelect: (item: Item) => void;
 }
 
-/** Chooses one photo other than `item`. It fills its parent. */
+/** Chooses one photo whose content differs from that of `item`. It fills its parent. */
 export function ComparisonPicker({ item, onSelect }: ComparisonPickerProps): ReactElement {
   const items = useItems({ type: 'timeline', folderId: null });
   const photos = useMemo(
-    () => items.filter(({ id, kind }) => kind === 'photo' && id !== item.id),
-    [item.id, items],
+    () =>
+      items.filter(({ kind, contentHash }) => kind === 'photo' && contentHash !== item.contentHash),
+    [item.contentHash, items],
   );
   const suggestions = useMemo(() => selectSuggestions(photos, item), [item, photos]);
 
@@ -76,7 +77,7 @@ export function ComparisonPicker({ item, onSelect }: ComparisonPickerProps): Rea
           <EmptyState
             icon="columns"
             title="No other photos"
-            message="Add a second photo to compare this one with."
+            message="Add a different photo to compare this one with."
           />
         </LoadStateGate>
       }

@@ -51,6 +51,16 @@ export async function createChecks({ files }: Corpus): Promise<CorpusCheck[]> {
       runCheck: () => assert.ok(groupedCount >= 0.95 * galleryPhotos.length),
     },
     {
+      title: 'the nine orientation samples are in one group',
+      runCheck: () =>
+        assert.deepEqual(
+          groups
+            .map((group) => group.filter((name) => /Landscape_\d\.jpg$/.test(name)).length)
+            .filter((sampleCount) => sampleCount > 0),
+          [9],
+        ),
+    },
+    {
       title: 'no two different scenes group',
       runCheck: () =>
         assert.deepEqual(

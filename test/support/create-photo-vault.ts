@@ -1,6 +1,9 @@
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
 import { addFiles, type VaultFile } from '../../dev/sample-vault/add-files';
-import { findDuplicates, getDuplicateGroups } from '../../src/services/duplicates/find-duplicates';
+import type { Box } from '../../src/lib/media/box-geometry';
+import type { Item } from '../../src/lib/vault/entities';
+import { findDuplicates } from '../../src/services/duplicates/find-duplicates';
+import { addFace, nameFaces } from '../../src/services/faces/face-operations';
 import { createTestVault } from './create-test-vault';
 
 const mediaDecoder = createSharpMediaDecoder();
@@ -24,8 +27,16 @@ export async function createPhotoVault(files: readonly VaultFile[]) {
     getItem,
     damageItem: (name: string) =>
       storage.setFile(`blobs/${getItem(name).blobId}.bin`, new Uint8Array(99)),
+    addNamedFace: async (item: Item, box: Box, name: string) =>
+      nameFaces(vault, [(await addFace(vault, item.id, box)).id], name),
+    getNamedBoxes(item: Item) {
+      const { faces, persons } = vault.getIndex();
+      const getName = (personId: string | null) => persons.find(({ id }) => id === personId)?.name;
+      const itemFaces = faces.filter(({ itemId }) => itemId === item.id);
+      return Object.fromEntries(itemFaces.map(({ personId, box }) => [getName(personId), box]));
+    },
     async findGroupNames() {
-      const groups = getDuplicateGroups(vault, await findDuplicates(context));
+      const groups = await findDuplicates(vault, context);
       return groups.map(({ items }) => items.map(({ name }) => name));
     },
   };

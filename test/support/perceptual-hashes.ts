@@ -1,6 +1,7 @@
 import { createRandom } from '../../dev/sample-vault/random';
-import { findHashCandidates } from '../../src/lib/catalog/duplicates/hash-candidates';
+import { findHashClusters } from '../../src/lib/catalog/duplicates/hash-clusters';
 import { getBitCounts, MAX_HASH_DISTANCE } from '../../src/lib/catalog/duplicates/hash-index';
+import { groupBy } from '../../src/lib/group-by';
 
 export function formatHash(bits: readonly number[]): string {
   return BigInt(`0b${bits.join('')}`)
@@ -49,8 +50,8 @@ export function generateHashes(
   });
 }
 
-/** The reference: every pair, with the index's popcount table and its early exits. */
-export function compareAllPairs(hashes: readonly string[]): string[] {
+/** The reference clusters: every pair is compared, with the index's popcount table and its early exits. */
+export function compareAllPairs(hashes: readonly string[]): number[][] {
   const counts = getBitCounts();
   const maxDistance = MAX_HASH_DISTANCE;
   const parseWords = (offset: number): Uint16Array =>
@@ -61,7 +62,9 @@ export function compareAllPairs(hashes: readonly string[]): string[] {
     parseWords(8),
     parseWords(12),
   ];
-  const pairs: string[] = [];
+  const parents = hashes.map((_, position) => position);
+  const findRoot = (position: number): number =>
+    parents[position] === position ? position : (parents[position] = findRoot(parents[position]!));
   for (let left = 0; left < hashes.length; left++) {
     const [word0, word1, word2, word3] = [
       words0[left]!,
@@ -78,18 +81,15 @@ export function compareAllPairs(hashes: readonly string[]): string[] {
         distance + counts[word0 ^ words0[right]!]! + counts[word1 ^ words1[right]!]! <=
         maxDistance
       ) {
-        pairs.push(`${left} ${right}`);
+        parents[findRoot(left)] = findRoot(right);
       }
     }
   }
-  return pairs.sort();
+  return [...groupBy(parents.keys(), findRoot).values()].filter((cluster) => cluster.length > 1);
 }
 
-export async function searchPairs(hashes: readonly string[]): Promise<string[]> {
-  const results = await findHashCandidates(hashes, new AbortController().signal);
-  return results
-    .flatMap(({ position, candidatePositions }) =>
-      candidatePositions.map((other) => `${position} ${other}`),
-    )
-    .sort();
+/** In the order of `compareAllPairs`. */
+export async function searchClusters(hashes: readonly string[]): Promise<number[][]> {
+  const clusters = await findHashClusters(hashes, new AbortController().signal);
+  return clusters.map((positions) => positions.sort((left, right) => left - right));
 }

@@ -104,3 +104,25 @@ export function createDeskPhoto(content: string, angle = 4) {
     <rect width="1500" height="2000" fill="url(#shade)"/>`,
   );
 }
+
+/** One photograph with a large `digit` in its middle, as in the EXIF orientation samples. */
+export function createNumberedPhoto(digit: number) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="51" height="72" viewBox="0 0 17 24">
+    <rect width="17" height="24" fill="#fff"/>${drawDigits(String(digit), 4, 4)}</svg>`;
+  return openPhotograph(3)
+    .resize(960)
+    .composite([{ input: Buffer.from(svg) }])
+    .toBuffer();
+}
+
+/** One frame of a hand-held series: with each `frameIndex`, the camera drifts and a subject moves. */
+export async function createHandHeldShot(frameIndex: number) {
+  const scene = await openPhotograph(3).resize(1100).toBuffer();
+  const subject = await sharp(scene)
+    .extract({ left: 400, top: 200, width: 160, height: 160 })
+    .toBuffer();
+  return sharp(scene)
+    .extract({ left: frameIndex * 6, top: frameIndex * 4, width: 960, height: 660 })
+    .composite([{ input: subject, left: 400 + frameIndex * 45, top: 200 }])
+    .toBuffer();
+}

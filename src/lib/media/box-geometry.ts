@@ -20,6 +20,12 @@ export function clipBox(box: Box): Box | null {
   return w > 0 && h > 0 ? { x, y, w, h } : null;
 }
 
+export function containsCenter(box: Box, other: Box): boolean {
+  const x = other.x + other.w / 2;
+  const y = other.y + other.h / 2;
+  return x >= box.x && x <= box.x + box.w && y >= box.y && y <= box.y + box.h;
+}
+
 export function moveBox(box: Box, distance: Point): Box {
   return {
     ...box,

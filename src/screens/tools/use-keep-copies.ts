@@ -1,20 +1,32 @@
 import { useState } from 'react';
+import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
+import { useSheets } from '../../hooks/use-sheets';
 import { useToast } from '../../hooks/use-toast';
-import type { KeepChoice } from '../../lib/catalog/duplicates/inheritance';
+import type { KeepChoice } from '../../lib/catalog/duplicates/keep-choice';
 import { formatCount } from '../../lib/text/format';
 import { quoteName } from '../../lib/text/format-name';
-import { keepCopies, type KeepResult } from '../../services/duplicates/keep-copies';
+import { keepCopies, listLosses, type KeepResult } from '../../services/duplicates/keep-copies';
 import { UserFacingError } from '../../services/error-message';
+import type { OperationContext } from '../../services/session/vault-session';
+import { describeLosses } from './describe-losses';
+
+interface KeepRequest {
+  readonly getChoices: (context: OperationContext) => KeepChoice[] | Promise<KeepChoice[]>;
+  /** Opens the confirmation. Without it, the user is asked only if something would be lost. */
+  readonly message?: string;
+}
 
 interface KeepCopies {
   readonly isKeeping: boolean;
   /** Reports the result in a toast, with Undo. Resolves to whether any item was removed. */
-  readonly applyChoices: (choices: readonly KeepChoice[]) => Promise<boolean>;
+  readonly applyChoices: (request: KeepRequest) => Promise<boolean>;
 }
 
 export function useKeepCopies(): KeepCopies {
   const session = useSession();
+  const { mediaDecoder } = usePlatform();
+  const { confirmAction } = useSheets();
   const { showToast, showError } = useToast();
   const [isKeeping, setIsKeeping] = useState(false);
 
@@ -29,18 +41,43 @@ export function useKeepCopies(): KeepCopies {
     const message = sentences.filter(Boolean).join('. ');
     if (removedCount > 0) {
       showToast(message, { label: 'Undo', onPress: () => void undoChanges().catch(showError) });
-    } else if (message) {
-      showError(new UserFacingError(message));
+    } else {
+      showError(
+        new UserFacingError(message || 'One of these has been deleted, so nothing was removed.'),
+      );
     }
   }
 
-  async function applyChoices(choices: readonly KeepChoice[]): Promise<boolean> {
+  async function applyChoices({ getChoices, message = '' }: KeepRequest): Promise<boolean> {
+    const { vault } = session;
     setIsKeeping(true);
     try {
+      const { choices, losses } = await session.runOperation(
+        { title: 'Looking for edits' },
+        async (context) => {
+          const choices = await getChoices(context);
+          return {
+            choices,
+            losses: await listLosses(session, choices, { ...context, vault, mediaDecoder }),
+          };
+        },
+      );
+      const removedCount = choices.reduce((sum, choice) => sum + choice.removedItems.length, 0);
+      const consequence = `${message} ${describeLosses(losses, vault.getIndex())}`.trim();
+      const isConfirmed =
+        consequence === '' ||
+        (await confirmAction({
+          title: `Remove ${formatCount(removedCount, 'item')}?`,
+          message: consequence,
+          confirmLabel: 'Move to Recently deleted',
+          isDestructive: true,
+        }));
+      if (!isConfirmed) return false;
+
       const title =
         choices.length === 1 ? 'Checking the copy to keep' : 'Checking the copies to keep';
       const result = await session.runOperation({ title }, (context) =>
-        keepCopies(session, choices, context),
+        keepCopies(session, choices, { ...context, vault, mediaDecoder }),
       );
       reportResult(result);
       return result.removedCount > 0;

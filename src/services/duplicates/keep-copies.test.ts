@@ -1,85 +1,259 @@
+import sharp from 'sharp';
 import { createPhotoVault } from '../../../test/support/create-photo-vault';
-import { keepCopies } from './keep-copies';
+import { openPhotograph } from '../../../test/support/sample-photos';
+import { updateItems } from '../catalog/item-operations';
+import { addFace } from '../faces/face-operations';
+import { findOrganizedCopy } from './find-organized-copy';
+import { keepCopies, listLosses } from './keep-copies';
 
 const LEFT_BOX = { x: 0, y: 0, w: 0.25, h: 0.25 };
 const RIGHT_BOX = { ...LEFT_BOX, x: 0.5 };
+const TYPED_DATE = '1975-06-01T12:00:00';
 
+/** Items are addressed by their names at import, without the extension. */
 async function createFixture() {
-  const buffer = Buffer.from('same');
+  const [buffer, ...otherBuffers] = await Promise.all(
+    [3, 2, 5].map((sampleNumber) => openPhotograph(sampleNumber).resize(320).toBuffer()),
+  );
   const fixture = await createPhotoVault([
-    { name: 'kept', buffer },
-    { name: 'exact', buffer, patch: { isFavorite: true, isDocument: true } },
-    { name: 'similar', buffer: Buffer.from('other'), patch: { isFavorite: true } },
+    { name: 'first.jpg', buffer, folderPath: ['Phone'] },
+    { name: 'second.jpg', buffer, folderPath: ['Laptop'] },
+    { name: 'unfiled.jpg', buffer, metadata: { capturedAt: '2019-03-12T00:00:00' } },
+    { name: 'similar.png', buffer: await sharp(buffer).resize(200).png().toBuffer() },
+    { name: 'earlier.jpg', buffer: otherBuffers[0] },
+    { name: 'later.jpg', buffer: otherBuffers[1] },
   ]);
-  const { vault, context, getItem } = fixture;
-  const persons = ['Anna', 'José'].map((name) => ({ id: vault.createId(), name }));
-  const createFace = (name, box, personId) => ({
-    id: vault.createId(),
-    itemId: getItem(name).id,
-    box,
-    personId,
-  });
-  const faces = [
-    createFace('kept', LEFT_BOX, null),
-    createFace('exact', LEFT_BOX, persons[0].id),
-    createFace('exact', RIGHT_BOX, persons[1].id),
-    createFace('similar', RIGHT_BOX, persons[0].id),
-  ];
-  await vault.commitEdits(() => [
-    { type: 'putPersons', persons },
-    { type: 'putFaces', faces },
-  ]);
-  const createChoice = (keptName, removedName) => ({
-    keptItem: getItem(keptName),
-    removedItems: [getItem(removedName)],
-  });
+  const { vault, context } = fixture;
+  const session = { vault };
+  const ids = new Map(vault.getIndex().items.map(({ name, id }) => [name.slice(0, -4), id]));
+  const getItem = (key) => vault.getItem(ids.get(key));
+  const editItem = (key, patch) => updateItems(vault, [getItem(key)], patch);
+  const createChoices = (keyLists) =>
+    keyLists.map(([keptKey, ...removedKeys]) => ({
+      keptItem: getItem(keptKey),
+      removedItems: removedKeys.map(getItem),
+    }));
   return {
     ...fixture,
-    createChoice,
-    applyChoice: (choice) => keepCopies({ vault }, [choice], context),
-    getFaceNames: (name) =>
-      vault
-        .getIndex()
-        .faces.filter((face) => face.itemId === getItem(name).id)
-        .map((face) => persons.find(({ id }) => id === face.personId)?.name)
-        .sort(),
+    getItem,
+    editItem,
+    linkItem: (key, sourceKey, derivation = 'trace') =>
+      editItem(key, { derivedFromId: ids.get(sourceKey), derivation }),
+    addNamedFace: (key, box, name) => fixture.addNamedFace(getItem(key), box, name),
+    getFaceNames: (key) => Object.keys(fixture.getNamedBoxes(getItem(key))).sort(),
+    keepItems: (...keyLists) => keepCopies(session, createChoices(keyLists), context),
+    listLossTypes: async (...keyLists) =>
+      (await listLosses(session, createChoices(keyLists), context)).map(({ type }) => type).sort(),
+    findPreselected: (keys) => findOrganizedCopy(session, keys.map(getItem), context.signal),
   };
 }
 
-test('the kept item inherits the flags and face tags of an exact copy, and Undo reverts it all', async () => {
-  const { vault, getItem, createChoice, applyChoice, getFaceNames } = await createFixture();
+let fixture;
+beforeEach(async () => (fixture = await createFixture()));
+
+async function organizeItem(key, name) {
+  await fixture.editItem(key, { name, capturedAt: TYPED_DATE, isFavorite: true, isDocument: true });
+  await fixture.linkItem(key, 'earlier');
+  await fixture.addNamedFace(key, LEFT_BOX, 'Anna');
+}
+
+test.each([
+  ['second', 'Wedding.jpg', ['folder']],
+  ['similar', 'Wedding.png', []],
+])('every edit of %s passes in one commit, and Undo reverts it', async (key, name, lossTypes) => {
+  const { vault, getItem, linkItem, keepItems, listLossTypes, getFaceNames } = fixture;
+  await organizeItem(key, name);
+  await linkItem('later', key);
   const before = vault.getIndex();
-  const { removedCount, undoChanges } = await applyChoice(createChoice('kept', 'exact'));
+  expect(await listLossTypes(['first', key])).toEqual(lossTypes);
+
+  const { removedCount, undoChanges } = await keepItems(['first', key]);
   expect(removedCount).toBe(1);
   expect(vault.getIndex().generation).toBe(before.generation + 1);
-  expect(getItem('kept')).toMatchObject({ isFavorite: true, isDocument: true, deletedAt: null });
-  expect(getItem('exact').deletedAt).not.toBeNull();
-  expect(getFaceNames('kept')).toEqual(['Anna', 'José']);
+  expect(getItem('first')).toMatchObject({
+    name: 'Wedding.jpg',
+    capturedAt: TYPED_DATE,
+    isFavorite: true,
+    isDocument: true,
+    derivedFromId: getItem('earlier').id,
+    derivation: 'trace',
+    deletedAt: null,
+  });
+  expect(getItem('later').derivedFromId).toBe(getItem('first').id);
+  expect(getFaceNames('first')).toEqual(['Anna']);
+  expect(getItem(key).deletedAt).not.toBeNull();
 
   await undoChanges();
-  expect(vault.getIndex().items).toEqual(before.items);
-  expect(getFaceNames('kept')).toEqual([undefined]);
+  expect(vault.getIndex()).toMatchObject({ items: before.items, faces: before.faces });
 });
 
-test('a merely similar photo passes on its favourite flag, but no face tag', async () => {
-  const { getItem, createChoice, applyChoice, getFaceNames } = await createFixture();
-  await applyChoice(createChoice('kept', 'similar'));
-  expect(getItem('kept').isFavorite).toBe(true);
-  expect(getFaceNames('kept')).toEqual([undefined]);
+test('an exact copy names the boxes of the kept one and ends its face scan, until Undo', async () => {
+  const { vault, getItem, editItem, addNamedFace, keepItems, getFaceNames } = fixture;
+  await addFace(vault, getItem('first').id, LEFT_BOX);
+  await addNamedFace('second', LEFT_BOX, 'Anna');
+  await editItem('second', { isFaceScanned: true });
+  const { items, faces } = vault.getIndex();
+  const { undoChanges } = await keepItems(['first', 'second']);
+  expect(getFaceNames('first')).toEqual(['Anna']);
+  expect(getItem('first').isFaceScanned).toBe(true);
+  await undoChanges();
+  expect(vault.getIndex()).toMatchObject({ items, faces });
+});
+
+test('conflicting edits are listed, and those of the kept copy stay', async () => {
+  const { getItem, editItem, linkItem, addNamedFace, keepItems, listLossTypes } = fixture;
+  await organizeItem('second', 'Wedding.jpg');
+  await addNamedFace('second', RIGHT_BOX, 'José');
+  const patch = { name: 'Party.jpg', capturedAt: '1980-01-01T00:00:00' };
+  await editItem('first', patch);
+  await linkItem('first', 'later');
+  await addNamedFace('first', LEFT_BOX, 'Priya');
+
+  expect(await listLossTypes(['first', 'second'])).toEqual([
+    'date',
+    'folder',
+    'link',
+    'name',
+    'person',
+  ]);
+  await keepItems(['first', 'second']);
+  expect(getItem('first')).toMatchObject({ ...patch, derivedFromId: getItem('later').id });
+  expect(fixture.getFaceNames('first')).toEqual(['José', 'Priya']);
+});
+
+test('nothing passes between unrelated photos, and every edit is listed', async () => {
+  const { getItem, linkItem, keepItems, listLossTypes, getFaceNames } = fixture;
+  await organizeItem('later', 'Passport.jpg');
+  await linkItem('similar', 'later');
+  const itemsBefore = ['first', 'similar'].map(getItem);
+  expect((await listLossTypes(['first', 'later'])).join(' ')).toBe(
+    'date document favorite link link name person',
+  );
+  await keepItems(['first', 'later']);
+  expect(['first', 'similar'].map(getItem)).toEqual(itemsBefore);
+  expect(getFaceNames('first')).toEqual([]);
+});
+
+test('an imported name does not pass, and an imported date passes only to an undated copy', async () => {
+  const { getItem, editItem, keepItems, listLossTypes } = fixture;
+  await editItem('second', { capturedAt: TYPED_DATE });
+  expect(await listLossTypes(['second', 'unfiled'])).toEqual([]);
+  await keepItems(['first', 'unfiled']);
+  expect(getItem('first')).toMatchObject({ name: 'first.jpg', capturedAt: '2019-03-12T00:00:00' });
+});
+
+test('edits pass on a second time, also from a damaged copy', async () => {
+  const { getItem, damageItem, keepItems } = fixture;
+  await organizeItem('similar', 'Wedding.png');
+  damageItem('Wedding.png');
+  await keepItems(['second', 'similar']);
+  await keepItems(['first', 'second']);
+  expect(getItem('first')).toMatchObject({ name: 'Wedding.jpg', capturedAt: TYPED_DATE });
+});
+
+test('nothing passes from a photo to its Trace photo, however alike they are', async () => {
+  const { getItem, linkItem, keepItems, listLossTypes } = fixture;
+  await fixture.editItem('unfiled', { capturedAt: TYPED_DATE });
+  await linkItem('similar', 'unfiled');
+  const tracePhoto = getItem('similar');
+  expect(await listLossTypes(['similar', 'unfiled'])).toEqual(['date']);
+  await keepItems(['similar', 'unfiled']);
+  expect(getItem('similar')).toBe(tracePhoto);
+});
+
+test.each([
+  ['source', ['first', 'second']],
+  ['last photo', ['second', 'first']],
+])('keeping the %s of a series links no photo to itself', async (_, keys) => {
+  const { vault, linkItem, keepItems } = fixture;
+  await linkItem('later', 'first');
+  await linkItem('second', 'later');
+  const getSourceIds = () => vault.getIndex().items.map((item) => item.derivedFromId);
+  const expectedIds = getSourceIds();
+  await keepItems(keys);
+  expect(getSourceIds()).toEqual(expectedIds);
+});
+
+test("an enhanced copy takes over its original's Trace link", async () => {
+  const { getItem, linkItem, keepItems } = fixture;
+  await linkItem('first', 'earlier');
+  await linkItem('later', 'first', 'enhance');
+  await keepItems(['later', 'first']);
+  expect(getItem('later')).toMatchObject({
+    derivedFromId: getItem('earlier').id,
+    derivation: 'trace',
+  });
+});
+
+test('a link follows both of its ends when their groups are resolved together', async () => {
+  const { getItem, linkItem, keepItems } = fixture;
+  await linkItem('second', 'similar');
+  await keepItems(['first', 'second'], ['unfiled', 'similar']);
+  expect(getItem('first').derivedFromId).toBe(getItem('unfiled').id);
+});
+
+test('a similar photo does not become an enhanced copy', async () => {
+  await fixture.linkItem('similar', 'second', 'enhance');
+  await fixture.keepItems(['first', 'similar']);
+  expect(fixture.getItem('first').derivation).toBeNull();
+});
+
+test.each([
+  ['renamed', () => fixture.editItem('second', { name: 'Wedding.jpg' })],
+  ['re-dated', () => fixture.editItem('second', { capturedAt: TYPED_DATE })],
+  ['traced', () => fixture.linkItem('later', 'second')],
+  ['tagged', () => fixture.addNamedFace('second', LEFT_BOX, 'Anna')],
+  [
+    'moved',
+    async () =>
+      fixture.editItem('second', { folderId: await fixture.vault.ensureFolderPath(null, ['New']) }),
+  ],
+])('the %s copy is preselected', async (_, editCopy) => {
+  const { getItem, findPreselected } = fixture;
+  expect(await findPreselected(['first', 'second'])).toBe(getItem('first'));
+  await editCopy();
+  expect(await findPreselected(['first', 'second'])).toBe(getItem('second'));
+});
+
+test('a copy that is found damaged is not preselected', async () => {
+  await fixture.editItem('second', { name: 'Wedding.jpg' });
+  fixture.damageItem('Wedding.jpg');
+  expect(await fixture.findPreselected(['first', 'second'])).toBe(fixture.getItem('first'));
+});
+
+test('an unedited pair costs one descriptor read from preselection to removal', async () => {
+  const readDescriptor = jest.spyOn(fixture.vault, 'readDescriptor');
+  for (const runStep of [fixture.findPreselected, fixture.listLossTypes, fixture.keepItems]) {
+    await runStep(['first', 'second']);
+  }
+  expect(readDescriptor).toHaveBeenCalledTimes(1);
 });
 
 test('nothing is removed in favour of a damaged copy', async () => {
-  const { getItem, damageItem, createChoice, applyChoice } = await createFixture();
-  damageItem('kept');
-  const result = await applyChoice(createChoice('kept', 'exact'));
-  expect(result).toMatchObject({ removedCount: 0, damagedItems: [getItem('kept')] });
-  expect(getItem('exact').deletedAt).toBeNull();
+  const { getItem, damageItem, keepItems } = fixture;
+  damageItem('first.jpg');
+  const result = await keepItems(['first', 'second']);
+  expect(result).toMatchObject({ removedCount: 0, damagedItems: [getItem('first')] });
+  expect(getItem('second').deletedAt).toBeNull();
+});
+
+test.each([
+  ['a removed drive', () => fixture.storage.removeDrive(), { code: 'driveRemoved' }],
+  ['a lock', () => fixture.controller.abort(), { name: 'AbortError' }],
+])('%s while edits are read changes nothing', async (_, injectFault, expectedError) => {
+  const { vault, keepItems } = fixture;
+  const before = vault.getIndex();
+  const { readDescriptor } = vault;
+  jest.spyOn(vault, 'readDescriptor').mockImplementation((item) => {
+    injectFault();
+    return readDescriptor(item);
+  });
+  await expect(keepItems(['first', 'second'])).rejects.toMatchObject(expectedError);
+  expect(vault.getIndex()).toBe(before);
 });
 
 test('two opposite choices leave one copy', async () => {
-  const { getItem, createChoice, applyChoice } = await createFixture();
-  await Promise.all(
-    [createChoice('kept', 'exact'), createChoice('exact', 'kept')].map(applyChoice),
-  );
-  expect(['kept', 'exact'].filter((name) => getItem(name).deletedAt === null)).toHaveLength(1);
+  const { getItem, keepItems } = fixture;
+  await Promise.all([keepItems(['first', 'second']), keepItems(['second', 'first'])]);
+  expect(['first', 'second'].filter((key) => getItem(key).deletedAt === null)).toHaveLength(1);
 });

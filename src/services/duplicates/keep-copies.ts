@@ -1,10 +1,13 @@
-import { createInheritanceEdits, type KeepChoice } from '../../lib/catalog/duplicates/inheritance';
+import { createInheritanceEdits } from '../../lib/catalog/duplicates/inheritance';
+import type { KeepChoice, Loss } from '../../lib/catalog/duplicates/keep-choice';
 import { createDeletionEdits } from '../../lib/catalog/retention';
 import type { Item } from '../../lib/vault/entities';
 import type { IndexEdit } from '../../lib/vault/index/index-change';
 import type { Vault } from '../../lib/vault/vault';
 import { findDamagedItems } from '../check/check-vault';
+import type { PhotoSource } from '../media/decode-photo';
 import type { OperationContext, VaultSession } from '../session/vault-session';
+import { readMergeContext } from './read-merge-context';
 
 export interface KeepResult {
   readonly removedCount: number;
@@ -25,17 +28,34 @@ function refreshChoices(vault: Vault, choices: readonly KeepChoice[]): KeepChoic
   );
 }
 
+/** What `keepCopies` could not pass on to the kept items. Writes nothing. */
+export async function listLosses(
+  session: VaultSession,
+  choices: readonly KeepChoice[],
+  context: PhotoSource & OperationContext,
+): Promise<readonly Loss[]> {
+  const { vault } = session;
+  const currentChoices = refreshChoices(vault, choices);
+  const mergeContext = await readMergeContext(session, currentChoices, context);
+  return createInheritanceEdits(currentChoices, vault.getIndex(), mergeContext).losses;
+}
+
 /** Moves the removed items to Recently deleted, in one commit with what the kept ones inherit. */
 export async function keepCopies(
   session: VaultSession,
   choices: readonly KeepChoice[],
-  context: OperationContext,
+  context: PhotoSource & OperationContext,
 ): Promise<KeepResult> {
   const { vault } = session;
   const keptItems = choices.map((choice) => choice.keptItem);
   // A copy is often imported again because the first was damaged, so the kept one is read back.
   const damagedItems = new Set(await findDamagedItems(vault, keptItems, context));
   const intactChoices = choices.filter((choice) => !damagedItems.has(choice.keptItem));
+  const mergeContext = await readMergeContext(
+    session,
+    refreshChoices(vault, intactChoices),
+    context,
+  );
 
   let undoEdits: readonly IndexEdit[] = [];
   let removedCount = 0;
@@ -43,7 +63,7 @@ export async function keepCopies(
     const currentChoices = refreshChoices(vault, intactChoices);
     const ids = currentChoices.flatMap((choice) => choice.removedItems.map(({ id }) => id));
     if (ids.length === 0) return [];
-    const inheritance = createInheritanceEdits(currentChoices, index.faces, () => vault.createId());
+    const inheritance = createInheritanceEdits(currentChoices, index, mergeContext);
     removedCount = ids.length;
     undoEdits = [
       ...inheritance.undoEdits,

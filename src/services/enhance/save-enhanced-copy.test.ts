@@ -1,7 +1,12 @@
+import sharp from 'sharp';
 import { createPhotoVault, decodeTestPhoto } from '../../../test/support/create-photo-vault';
 import { loadSkia } from '../../../test/support/enhancement';
 import { createTwoFacePhoto } from '../../../test/support/sample-photos';
+import { getPixelRectangle } from '../../lib/media/box-geometry';
 import { NEUTRAL_GAINS } from '../../lib/media/enhance/color-cast';
+import { getSourceCrop, ORIGINAL_FRAMING } from '../../lib/media/enhance/framing';
+import { updateItems } from '../catalog/item-operations';
+import { keepCopies, listLosses } from '../duplicates/keep-copies';
 import { checkEnhanceLimit, saveEnhancedCopy } from './save-enhanced-copy';
 
 let skia;
@@ -19,13 +24,22 @@ async function createFixture(name = 'Party.JPG') {
     },
   ]);
   const item = fixture.getItem(name);
-  const request = {
-    item,
-    photoSize: item,
-    adjustments: { light: 40, sharpness: 0, colorGains: NEUTRAL_GAINS },
-    renderFraming: null,
-  };
-  return { ...fixture, item, saveCopy: () => saveEnhancedCopy(fixture.context, skia, request) };
+  async function renderFraming(framing) {
+    const { x, y, ...size } = getPixelRectangle(getSourceCrop(framing), item);
+    const framed = sharp(await createTwoFacePhoto())
+      .extract({ left: x, top: y, ...size })
+      .rotate(90 * framing.quarterTurnCount);
+    return decodeTestPhoto(await framed.toBuffer());
+  }
+  const saveCopy = (framing = ORIGINAL_FRAMING) =>
+    saveEnhancedCopy(fixture.context, skia, {
+      item: fixture.vault.getItem(item.id),
+      photoSize: item,
+      adjustments: { light: 40, sharpness: 0, colorGains: NEUTRAL_GAINS },
+      framing,
+      renderFraming: () => renderFraming(framing),
+    });
+  return { ...fixture, item, saveCopy };
 }
 
 test('the copy is upright, at full resolution, beside the unchanged original', async () => {
@@ -43,7 +57,82 @@ test('the copy is upright, at full resolution, beside the unchanged original', a
     sourceHeight: 630,
   });
   expect(vault.getItem(item.id)).toBe(item);
-  expect((await findGroupNames()).flat().sort()).toEqual([copy.name, item.name]);
+  expect(await findGroupNames()).toEqual([[item.name, copy.name]]);
+});
+
+test('the copy of an undated document is a document beside it in the timeline', async () => {
+  const { vault, item, saveCopy } = await createFixture();
+  const addedAt = '2020-02-03T04:05:06Z';
+  await updateItems(vault, [item], { capturedAt: null, addedAt, isDocument: true });
+  expect(vault.getItem(await saveCopy())).toMatchObject({
+    timelineMs: Date.parse(addedAt),
+    isDocument: true,
+  });
+});
+
+const FACE_BOXES = {
+  Anna: { x: 0.1, y: 0.5, w: 0.2, h: 0.3 },
+  José: { x: 0.6, y: 0.3, w: 0.2, h: 0.2 },
+};
+
+describe.each([
+  ['whole', ORIGINAL_FRAMING, FACE_BOXES],
+  [
+    'upside-down',
+    { ...ORIGINAL_FRAMING, quarterTurnCount: 2 },
+    { Anna: { x: 0.7, y: 0.2, w: 0.2, h: 0.3 }, José: { x: 0.2, y: 0.5, w: 0.2, h: 0.2 } },
+  ],
+  [
+    'rotated and cropped',
+    { quarterTurnCount: 1, crop: { x: 0.1, y: 0.45, w: 0.8, h: 0.5 } },
+    { José: { x: 0.5, y: 0.3, w: 0.25, h: 0.4 } },
+  ],
+])('faces on a copy that is %s', (_, framing, copyBoxes) => {
+  let fixture;
+  beforeEach(async () => (fixture = await createFixture()));
+
+  async function addFaces(item, boxes) {
+    for (const [name, box] of Object.entries(boxes)) await fixture.addNamedFace(item, box, name);
+  }
+
+  function expectFaces(item, expectedBoxes) {
+    const actualBoxes = fixture.getNamedBoxes(item);
+    expect(Object.keys(actualBoxes)).toEqual(Object.keys(copyBoxes));
+    for (const [name, box] of Object.entries(actualBoxes)) {
+      for (const [key, value] of Object.entries(box)) {
+        expect(Math.abs(value - expectedBoxes[name][key])).toBeLessThan(0.02);
+      }
+    }
+  }
+
+  test('are committed with it', async () => {
+    const { vault, item, saveCopy } = fixture;
+    await addFaces(item, FACE_BOXES);
+    const { generation } = vault.getIndex();
+    expectFaces(vault.getItem(await saveCopy(framing)), copyBoxes);
+    expect(vault.getIndex().generation).toBe(generation + 1);
+  });
+
+  test('pass from the original when it is kept, and those outside it are listed', async () => {
+    const { vault, context, item, saveCopy } = fixture;
+    const copy = vault.getItem(await saveCopy(framing));
+    await addFaces(item, FACE_BOXES);
+    const choices = [{ keptItem: copy, removedItems: [item] }];
+    expect(await listLosses({ vault }, choices, context)).toMatchObject(
+      'Anna' in copyBoxes ? [] : [{ type: 'person', personId: vault.getIndex().persons[0].id }],
+    );
+    await keepCopies({ vault }, choices, context);
+    expectFaces(copy, copyBoxes);
+    expect(vault.getItem(copy.id).derivedFromId).toBe(item.id);
+  });
+
+  test('pass to the original when that is kept', async () => {
+    const { vault, context, item, saveCopy } = fixture;
+    const copy = vault.getItem(await saveCopy(framing));
+    await addFaces(copy, copyBoxes);
+    await keepCopies({ vault }, [{ keptItem: item, removedItems: [copy] }], context);
+    expectFaces(item, FACE_BOXES);
+  });
 });
 
 test.each([
@@ -53,6 +142,12 @@ test.each([
 ])('names the copy after its source (%#)', async (name, expectedName) => {
   const { vault, saveCopy } = await createFixture(name);
   expect(vault.getItem(await saveCopy()).name).toBe(expectedName);
+});
+
+test('a typed name that lost its extension stays whole in the name of the copy', async () => {
+  const { vault, item, saveCopy } = await createFixture();
+  await updateItems(vault, [item], { name: 'Booking.com' });
+  expect(vault.getItem(await saveCopy()).name).toBe('Booking.com (enhanced).jpg');
 });
 
 test.each([

@@ -6,10 +6,19 @@ import {
   type Adjustments,
   type SkiaApi,
 } from '../../lib/media/enhance/enhance-shader';
+import { isOriginalFraming, toFramedBox, type Framing } from '../../lib/media/enhance/framing';
 import { estimateStoredBytes } from '../../lib/vault/blob/blob-layout';
-import { MAX_ITEM_NAME_LENGTH, type Item, type ItemMetadata } from '../../lib/vault/entities';
+import {
+  MAX_ITEM_NAME_LENGTH,
+  type Item,
+  type ItemMetadata,
+  type VaultIndex,
+} from '../../lib/vault/entities';
+import type { IndexEdit } from '../../lib/vault/index/index-change';
 import { normalizeName } from '../../lib/vault/names';
+import type { Vault } from '../../lib/vault/vault';
 import type { RgbaImage } from '../../ports/media-decoder';
+import { createFileNameReader } from '../catalog/file-name-reader';
 import { UserFacingError } from '../error-message';
 import { checkFreeSpace } from '../free-space';
 import { decodePhoto, type PhotoSource } from '../media/decode-photo';
@@ -21,7 +30,7 @@ const MAX_PIXEL_COUNT = 52_000_000;
 const MAX_LOW_RAM_PIXEL_COUNT = 17_000_000;
 const JPEG_QUALITY = 93;
 const NAME_SUFFIX = ' (enhanced).jpg';
-const REPLACED_SUFFIX = /( \(enhanced\))?(\.[a-z]{3,4})?$/i;
+const REPLACED_SUFFIX = / \(enhanced\)$/i;
 
 export function checkEnhanceLimit(pixelCount: number, isLowRam: boolean): void {
   const maxPixelCount = isLowRam ? MAX_LOW_RAM_PIXEL_COUNT : MAX_PIXEL_COUNT;
@@ -36,16 +45,19 @@ interface EnhanceRequest {
   readonly adjustments: Adjustments;
   /** Upright size of the whole photo. */
   readonly photoSize: Size;
-  /** Gives the rotated and cropped pixels. Null keeps the whole photo. */
-  readonly renderFraming: (() => Promise<RgbaImage>) | null;
+  readonly framing: Framing;
+  /** Gives the pixels of `framing`, if that rotates or crops the photo. */
+  readonly renderFraming: () => Promise<RgbaImage>;
 }
 
 async function renderJpeg(
   source: PhotoSource & OperationContext,
   skia: SkiaApi,
-  { item, adjustments, photoSize, renderFraming }: EnhanceRequest,
+  { item, adjustments, photoSize, framing, renderFraming }: EnhanceRequest,
 ): Promise<Size & { bytes: Uint8Array }> {
-  const image = await (renderFraming?.() ?? decodePhoto(source, item, MAX_PIXEL_COUNT));
+  const image = await (isOriginalFraming(framing)
+    ? decodePhoto(source, item, MAX_PIXEL_COUNT)
+    : renderFraming());
   await enhancePixels(skia, image, createUniforms(adjustments, photoSize), {
     signal: source.signal,
     onProgress: (completedCount, totalCount) =>
@@ -61,6 +73,26 @@ async function renderJpeg(
   return { bytes, width: image.width, height: image.height };
 }
 
+/** Gives the copy the document flag of its original, and the faces that are within its frame. */
+function createCopyEdits(
+  vault: Vault,
+  index: VaultIndex,
+  copyId: string,
+  { item, framing }: EnhanceRequest,
+): IndexEdit[] {
+  const { isDocument, isFaceScanned } = item;
+  const faces = index.faces
+    .filter(({ itemId }) => itemId === item.id)
+    .flatMap((face) => {
+      const box = toFramedBox(face.box, framing);
+      return box ? { ...face, id: vault.createId(), itemId: copyId, box } : [];
+    });
+  return [
+    { type: 'updateItems', ids: [copyId], patch: { isDocument, isFaceScanned } },
+    { type: 'putFaces', faces },
+  ];
+}
+
 /** Adds an upright, full-resolution JPEG beside the original, and returns its id. */
 export async function saveEnhancedCopy(
   source: PhotoSource & OperationContext,
@@ -73,12 +105,14 @@ export async function saveEnhancedCopy(
   await checkFreeSpace(vault.storage, estimateStoredBytes(bytes.length));
 
   const id = vault.createId();
-  const stem = item.name.replace(REPLACED_SUFFIX, '');
+  const fileName = await createFileNameReader(vault)(item);
+  const stem = fileName.stem.replace(REPLACED_SUFFIX, '');
   const metadata: ItemMetadata = {
     kind: 'photo',
     name: normalizeName(stem, MAX_ITEM_NAME_LENGTH - NAME_SUFFIX.length) + NAME_SUFFIX,
     mime: 'image/jpeg',
-    capturedAt: item.capturedAt,
+    // The timeline lists an undated original by `addedAt`.
+    capturedAt: item.capturedAt ?? item.addedAt,
     width,
     height,
     durationMs: null,
@@ -86,10 +120,12 @@ export async function saveEnhancedCopy(
     derivation: 'enhance',
   };
   const content = createReaderStream(createMemoryReader(bytes));
+  const createEdits = (index: VaultIndex): IndexEdit[] =>
+    createCopyEdits(vault, index, id, request);
   const writer = vault.createItemWriter();
   try {
     await writer.addItem(
-      { id, metadata, folderId: item.folderId, content, signal },
+      { id, metadata, folderId: item.folderId, content, signal, createEdits },
       createItemPreview(mediaDecoder, { bytes }, 'photo'),
     );
   } finally {

@@ -14,12 +14,13 @@ export function getBitCounts(): Uint8Array {
   return bitCounts;
 }
 
-/** A hash table of one 16-bit key per hash, chained through `previous`. */
+/** A hash table of one 16-bit key per hash. Each bucket is a doubly linked list of positions. */
 interface KeyTable {
   readonly keys: Uint16Array;
   /** Per key, the position that was added last, or -1. */
   readonly heads: Int32Array;
   readonly previous: Int32Array;
+  readonly next: Int32Array;
   readonly bucketSizes: Int32Array;
 }
 
@@ -28,6 +29,7 @@ function createKeyTable(capacity: number): KeyTable {
     keys: new Uint16Array(capacity),
     heads: new Int32Array(KEY_COUNT).fill(-1),
     previous: new Int32Array(capacity),
+    next: new Int32Array(capacity).fill(-1),
     bucketSizes: new Int32Array(KEY_COUNT),
   };
 }
@@ -48,10 +50,14 @@ function splitHash(hash: string): number[] {
   );
 }
 
-export interface HashMatch {
-  /** Counts the hashes that were added before the matching one. */
-  readonly position: number;
-  readonly distance: number;
+export function areHashesClose(left: string, right: string): boolean {
+  const counts = getBitCounts();
+  const rightKeys = splitHash(right);
+  const distance = splitHash(left).reduce(
+    (sum, key, keyIndex) => sum + counts[key ^ rightKeys[keyIndex]!]!,
+    0,
+  );
+  return distance <= MAX_HASH_DISTANCE;
 }
 
 /**
@@ -61,49 +67,64 @@ export interface HashMatch {
  */
 export class HashIndex {
   private readonly tables: readonly KeyTable[];
-  /** Per position, `hashCount` at its last match, so that only one table reports a pair. */
-  private readonly matchStamps: Int32Array;
-  private hashCount = 0;
+  private readonly presenceFlags: Uint8Array;
 
   constructor(capacity: number) {
     this.tables = Array.from({ length: 4 }, () => createKeyTable(capacity));
-    this.matchStamps = new Int32Array(capacity);
+    this.presenceFlags = new Uint8Array(capacity);
   }
 
-  /**
-   * Adds `hash`, and returns the earlier hashes within `MAX_HASH_DISTANCE`. The search stops at
-   * `maxMatchCount`, so that a cluster of near-equal hashes takes linear time; it visits the most
-   * recently added hashes of a bucket first.
-   */
-  addHash(hash: string, maxMatchCount: number): HashMatch[] {
-    const hashKeys = splitHash(hash);
-    const matches: HashMatch[] = [];
-    const position = this.hashCount++;
-    const sizes = this.tables.map((table, tableIndex) => table.bucketSizes[hashKeys[tableIndex]!]!);
-    const crowdedTableIndex = sizes.indexOf(Math.max(...sizes));
-    this.tables.forEach(({ keys, heads, previous, bucketSizes }, tableIndex) => {
-      if (matches.length < maxMatchCount) {
-        const radius = tableIndex === crowdedTableIndex ? 0 : 1;
-        this.searchTable(tableIndex, radius, hashKeys, matches, maxMatchCount);
-      }
-      const key = hashKeys[tableIndex]!;
+  hasPosition(position: number): boolean {
+    return this.presenceFlags[position] === 1;
+  }
+
+  addHash(hash: string, position: number): void {
+    this.presenceFlags[position] = 1;
+    splitHash(hash).forEach((key, tableIndex) => {
+      const { keys, heads, previous, next, bucketSizes } = this.tables[tableIndex]!;
+      const head = heads[key]!;
       keys[position] = key;
-      previous[position] = heads[key]!;
+      previous[position] = head;
+      if (head >= 0) next[head] = position;
       heads[key] = position;
       bucketSizes[key]!++;
     });
-    return matches;
+  }
+
+  removePosition(position: number): void {
+    this.presenceFlags[position] = 0;
+    for (const { keys, heads, previous, next, bucketSizes } of this.tables) {
+      const key = keys[position]!;
+      const previousPosition = previous[position]!;
+      const nextPosition = next[position]!;
+      if (previousPosition >= 0) next[previousPosition] = nextPosition;
+      if (nextPosition >= 0) previous[nextPosition] = previousPosition;
+      else heads[key] = previousPosition;
+      bucketSizes[key]!--;
+    }
+  }
+
+  /**
+   * Removes every hash within `MAX_HASH_DISTANCE` of the one that was added at `position`, and
+   * appends its position to `matches`.
+   */
+  extractMatches(position: number, matches: number[]): void {
+    const hashKeys = this.tables.map(({ keys }) => keys[position]!);
+    const sizes = this.tables.map((table, tableIndex) => table.bucketSizes[hashKeys[tableIndex]!]!);
+    const crowdedTableIndex = sizes.indexOf(Math.max(...sizes));
+    for (let tableIndex = 0; tableIndex < sizes.length; tableIndex++) {
+      this.searchTable(tableIndex, tableIndex === crowdedTableIndex ? 0 : 1, hashKeys, matches);
+    }
   }
 
   private searchTable(
     tableIndex: number,
     radius: 0 | 1,
     hashKeys: readonly number[],
-    matches: HashMatch[],
-    maxMatchCount: number,
+    matches: number[],
   ): void {
     // Locals, since an interpreter does not hoist property loads out of the loop.
-    const { tables, matchStamps, hashCount } = this;
+    const { tables } = this;
     const { heads, previous } = tables[tableIndex]!;
     const counts = getBitCounts();
     const tableKey = hashKeys[tableIndex]!;
@@ -117,17 +138,16 @@ export class HashIndex {
 
     // The probes are 0, and then each single bit.
     for (let probe = 0; probe < probeLimit; probe = probe * 2 || 1) {
-      const tableDistance = probe === 0 ? 0 : 1;
-      const maxDistance = MAX_HASH_DISTANCE - tableDistance;
+      const maxDistance = probe === 0 ? MAX_HASH_DISTANCE : MAX_HASH_DISTANCE - 1;
       for (let position = heads[tableKey ^ probe]!; position >= 0; position = previous[position]!) {
         let distance = counts[secondKey ^ secondKeys[position]!]!;
         if (distance > maxDistance) continue;
         distance += counts[thirdKey ^ thirdKeys[position]!]!;
         if (distance > maxDistance) continue;
         distance += counts[fourthKey ^ fourthKeys[position]!]!;
-        if (distance > maxDistance || matchStamps[position] === hashCount) continue;
-        matchStamps[position] = hashCount;
-        if (matches.push({ position, distance: distance + tableDistance }) >= maxMatchCount) return;
+        if (distance > maxDistance) continue;
+        matches.push(position);
+        this.removePosition(position);
       }
     }
   }

@@ -1,6 +1,7 @@
 import type { FaceBox } from '../../../ports/face-detector';
 import type { FaceTag } from '../../vault/entities';
 import { groupBy } from '../../group-by';
+import { containsCenter } from '../../media/box-geometry';
 
 export function groupFacesByItem(
   faces: readonly FaceTag[],
@@ -13,14 +14,8 @@ export function groupFacesByItem(
   );
 }
 
-function containsCenter(box: FaceBox, other: FaceBox): boolean {
-  const x = other.x + other.w / 2;
-  const y = other.y + other.h / 2;
-  return x >= box.x && x <= box.x + box.w && y >= box.y && y <= box.y + box.h;
-}
-
 /** Holds for a hand-placed box and a detected one, whose sizes can differ widely. */
-function isSameFace(left: FaceBox, right: FaceBox): boolean {
+export function isSameFace(left: FaceBox, right: FaceBox): boolean {
   return containsCenter(left, right) && containsCenter(right, left);
 }
 

@@ -71,15 +71,12 @@ function isTileMatch(left: Uint8Array, right: Uint8Array, origin: number, shift:
   return residualVariance <= MAX_RESIDUAL_SHARE * variance + NOISE_VARIANCE;
 }
 
-/**
- * The sum of squared differences, or null unless every region matches, allowing for exposure and
- * for camera movement of about 3%.
- */
-export function measureSceneDistance(left: SceneSignature, right: SceneSignature): number | null {
+/** Whether every region matches, allowing for exposure and for camera movement of about 3%. */
+export function isSameScene(left: SceneSignature, right: SceneSignature): boolean {
   const factor =
     (left.thumbnail.width * right.thumbnail.height) /
     (left.thumbnail.height * right.thumbnail.width);
-  if (Math.max(factor, 1 / factor) > MAX_ASPECT_RATIO_FACTOR) return null;
+  if (Math.max(factor, 1 / factor) > MAX_ASPECT_RATIO_FACTOR) return false;
 
   const toneMap = createToneMap(right.thumbnail, left.thumbnail);
   const rightGrid = right.grid.map((level) => toneMap[level]!);
@@ -87,9 +84,9 @@ export function measureSceneDistance(left: SceneSignature, right: SceneSignature
     for (let x = MAX_SHIFT; x + TILE_EDGE + MAX_SHIFT <= GRID_EDGE; x += TILE_EDGE) {
       const origin = y * GRID_EDGE + x;
       if (!SHIFT_OFFSETS.some((shift) => isTileMatch(left.grid, rightGrid, origin, shift))) {
-        return null;
+        return false;
       }
     }
   }
-  return rightGrid.reduce((sum, level, offset) => sum + (level - left.grid[offset]!) ** 2, 0);
+  return true;
 }

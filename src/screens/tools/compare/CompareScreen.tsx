@@ -66,7 +66,9 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
   const closeScreen = (): void => navigation.goBack();
 
   async function keepPhoto(keptItem: Item, removedItem: Item): Promise<void> {
-    const isRemoved = await applyChoices([{ keptItem, removedItems: [removedItem] }]);
+    const isRemoved = await applyChoices({
+      getChoices: () => [{ keptItem, removedItems: [removedItem] }],
+    });
     if (isRemoved && navigation.isFocused()) closeScreen();
   }
 
@@ -105,6 +107,7 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
   return (
     <MediaScreen
       title="Compare"
+      subtitle={leftItem.contentHash === rightItem.contentHash ? 'Identical files' : undefined}
       layout="stacked"
       onClose={closeScreen}
       actions={<ZoomButton zoomState={zoomState} />}

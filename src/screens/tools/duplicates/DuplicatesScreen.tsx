@@ -9,32 +9,33 @@ import { LoadingState } from '../../../components/LoadingState';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Separator } from '../../../components/Section';
-import { Text } from '../../../components/Text';
 import { useIsWritable } from '../../../hooks/use-is-writable';
-import { useSheets } from '../../../hooks/use-sheets';
+import { useSession } from '../../../hooks/use-session';
 import type { VaultScreenProps } from '../../../hooks/use-vault-navigation';
 import {
   selectDuplicatesOf,
   type DuplicateGroup,
 } from '../../../lib/catalog/duplicates/duplicate-groups';
-import type { KeepChoice } from '../../../lib/catalog/duplicates/inheritance';
+import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
 import { getTotalBytes } from '../../../lib/numbers';
-import { formatBytes, formatCount } from '../../../lib/text/format';
+import { formatBytes, formatCount, formatNumber } from '../../../lib/text/format';
+import type { Item } from '../../../lib/vault/entities';
+import { findOrganizedCopy } from '../../../services/duplicates/find-organized-copy';
+import { visitWithProgress } from '../../../services/duplicates/visit-with-progress';
 import { getErrorMessage, isInterruption } from '../../../services/error-message';
+import type { OperationContext } from '../../../services/session/vault-session';
 import { useKeepCopies } from '../use-keep-copies';
 import { CopyRow } from './CopyRow';
-import {
-  createDuplicateRows,
-  getGroupKey,
-  getKeptItem,
-  type DuplicateRow,
-  type KeptIds,
-} from './duplicate-rows';
+import { createDuplicateRows, getGroupKey, type DuplicateRow } from './duplicate-rows';
 import { GroupActions } from './GroupActions';
+import { GroupHeader } from './GroupHeader';
 import { useDuplicateScan } from './use-duplicate-scan';
+import { useGroupFindings } from './use-group-findings';
 
-function getGroupTitle({ type, items }: DuplicateGroup): string {
-  return formatCount(items.length, type === 'exact' ? 'identical item' : 'similar photo');
+const VIEWABILITY_CONFIG = { minimumViewTime: 50, itemVisiblePercentThreshold: 1 };
+
+function createChoice({ items }: DuplicateGroup, keptItem: Item): KeepChoice {
+  return { keptItem, removedItems: selectDuplicatesOf(keptItem, items) };
 }
 
 /** For example "3 extra copies (4.2 MB)", or null if there is no exact group. */
@@ -46,32 +47,48 @@ function describeExtraCopies(exactGroups: readonly DuplicateGroup[]): string | n
 }
 
 export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>): ReactElement {
-  const { scan, groups, status, error, restartScan } = useDuplicateScan();
+  const session = useSession();
+  const { groups, status, error, restartScan } = useDuplicateScan();
   const { isKeeping, applyChoices } = useKeepCopies();
-  const { confirmAction } = useSheets();
   const isDisabled = !useIsWritable() || isKeeping;
   const paddingBottom = useSafeAreaInsets().bottom + 120;
-  const [keptIds, setKeptIds] = useState<KeptIds>(new Map());
-  const rows = useMemo(() => createDuplicateRows(groups), [groups]);
+  // Both are keyed by `getGroupKey`.
+  const [selectedIds, setSelectedIds] = useState(new Map<string, string>());
+  const [shownCounts, setShownCounts] = useState(new Map<string, number>());
+  const rows = useMemo(() => createDuplicateRows(groups, shownCounts), [groups, shownCounts]);
+  const { findings, onViewableItemsChanged } = useGroupFindings(rows);
   const exactGroups = useMemo(() => groups.filter(({ type }) => type === 'exact'), [groups]);
   const extraCopies = useMemo(() => describeExtraCopies(exactGroups), [exactGroups]);
 
-  function getChoice(group: DuplicateGroup): KeepChoice | undefined {
-    const keptItem = getKeptItem(group, keptIds);
-    return (
-      keptItem && { keptItem, removedItems: selectDuplicatesOf(keptItem, group.items, scan.graph) }
-    );
+  function getKeptItem(group: DuplicateGroup): Item | undefined {
+    const selectedId = selectedIds.get(getGroupKey(group));
+    const selectedItem = selectedId && group.items.find(({ id }) => id === selectedId);
+    return selectedItem || findings.get(group)?.organizedItem;
   }
 
-  async function resolveExactGroups(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: `Remove ${extraCopies}?`,
-      message:
-        'The selected copy of each item stays, and takes over favourites and face names. Similar photos are not changed.',
-      confirmLabel: 'Move to Recently deleted',
-      isDestructive: true,
+  async function getExactChoices(context: OperationContext): Promise<KeepChoice[]> {
+    const choices: KeepChoice[] = [];
+    await visitWithProgress(exactGroups, context, async (group) => {
+      const keptItem =
+        getKeptItem(group) ?? (await findOrganizedCopy(session, group.items, context.signal));
+      choices.push(createChoice(group, keptItem));
     });
-    if (isConfirmed) await applyChoices(exactGroups.flatMap((group) => getChoice(group) ?? []));
+    return choices;
+  }
+
+  function resolveExactGroups(): void {
+    void applyChoices({
+      getChoices: getExactChoices,
+      message: 'One copy of each identical item stays, and takes over the edits of the others.',
+    });
+  }
+
+  function resolveGroup(group: DuplicateGroup, choice: KeepChoice): void {
+    const areCopies = group.type === 'exact' || findings.get(group)?.hasSameDetails === true;
+    void applyChoices({
+      getChoices: () => [choice],
+      message: areCopies ? undefined : 'These photos look alike, but may show different things.',
+    });
   }
 
   function renderRow(row: DuplicateRow): ReactElement {
@@ -84,9 +101,9 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
           {!isFirst && <Separator />}
           <CopyRow
             item={item}
-            isKept={item === getKeptItem(group, keptIds)}
+            isKept={item === getKeptItem(group)}
             isBest={isFirst && group.type === 'similar'}
-            onSelect={() => setKeptIds(new Map(keptIds).set(getGroupKey(group), item.id))}
+            onSelect={() => setSelectedIds(new Map(selectedIds).set(getGroupKey(group), item.id))}
             onOpen={() =>
               navigation.navigate('Viewer', {
                 query: { type: 'ids', ids: group.items.map(({ id }) => id) },
@@ -97,18 +114,32 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
         </View>
       );
     }
-    return row.type === 'header' ? (
-      <Text role="heading" aria-level={2} variant="label" tone="secondary" className="px-4.5 py-2">
-        {getGroupTitle(group)}
-      </Text>
-    ) : (
+    if (row.type === 'header') {
+      return (
+        <GroupHeader
+          group={group}
+          hasDifferentDetails={findings.get(group)?.hasSameDetails === false}
+        />
+      );
+    }
+    const keptItem = getKeptItem(group);
+    return (
       <View className="mb-4 rounded-b-card bg-surface">
+        {row.hiddenCount > 0 && (
+          <Button
+            variant="plain"
+            label={`Show more (${formatNumber(row.hiddenCount)})`}
+            onPress={() =>
+              setShownCounts(new Map(shownCounts).set(getGroupKey(group), row.nextShownCount))
+            }
+          />
+        )}
         <Separator />
         <GroupActions
           group={group}
-          choice={getChoice(group)}
+          choice={keptItem && createChoice(group, keptItem)}
           isDisabled={isDisabled}
-          onKeep={(choice) => void applyChoices([choice])}
+          onKeep={(choice) => resolveGroup(group, choice)}
         />
       </View>
     );
@@ -156,6 +187,8 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           renderItem={({ item }) => renderRow(item)}
+          viewabilityConfig={VIEWABILITY_CONFIG}
+          onViewableItemsChanged={onViewableItemsChanged}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
           maintainVisibleContentPosition={{ disabled: true }}
         />

@@ -3,24 +3,27 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useVaultNavigation } from '../../../hooks/use-vault-navigation';
-import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
-import type { KeepChoice } from '../../../lib/catalog/duplicates/inheritance';
+import {
+  selectComparisonPair,
+  type DuplicateGroup,
+} from '../../../lib/catalog/duplicates/duplicate-groups';
+import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
 import { formatNumber } from '../../../lib/text/format';
-import { quoteName } from '../../../lib/text/format-name';
+import { formatNames } from '../../../lib/text/format-name';
 
 interface GroupActionsProps {
   readonly group: DuplicateGroup;
-  /** Undefined until the user has selected the photo to keep. */
+  /** Undefined until a copy is selected. */
   readonly choice: KeepChoice | undefined;
   readonly isDisabled: boolean;
   readonly onKeep: (choice: KeepChoice) => void;
 }
 
 function describeChoice({ group, choice }: GroupActionsProps): string {
-  if (!choice) return 'Select the photo to keep.';
+  if (!choice) return 'Select the one to keep.';
   const removedCount = choice.removedItems.length;
   if (removedCount < group.items.length - 1) {
-    const names = choice.removedItems.map(({ name }) => quoteName(name)).join(', ');
+    const names = formatNames(choice.removedItems, 3);
     return `Only photos similar to this one move to Recently deleted: ${names}.`;
   }
   return removedCount === 1
@@ -32,11 +35,9 @@ export function GroupActions(props: GroupActionsProps): ReactElement {
   const { group, choice, isDisabled, onKeep } = props;
   const navigation = useVaultNavigation();
 
-  function compareWithBest(): void {
-    const leftItemId = group.items[0]!.id;
-    const rightItem =
-      choice && choice.keptItem.id !== leftItemId ? choice.keptItem : group.items[1]!;
-    navigation.navigate('Compare', { leftItemId, rightItemId: rightItem.id });
+  function openComparison(): void {
+    const [left, right] = selectComparisonPair(choice?.keptItem ?? group.items[0]!, group.items);
+    navigation.navigate('Compare', { leftItemId: left.id, rightItemId: right.id });
   }
 
   return (
@@ -51,7 +52,7 @@ export function GroupActions(props: GroupActionsProps): ReactElement {
             icon="columns"
             label="Compare"
             className="grow"
-            onPress={compareWithBest}
+            onPress={openComparison}
           />
         )}
         <Button

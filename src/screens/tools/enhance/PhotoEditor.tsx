@@ -90,9 +90,8 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
         item,
         adjustments: getAdjustments(settings, source),
         photoSize: source.photoSize,
-        renderFraming: isOriginalFraming(framing)
-          ? null
-          : () => renderFramedPhoto(platform, { ...context, vault, item }, framing),
+        framing,
+        renderFraming: () => renderFramedPhoto(platform, { ...context, vault, item }, framing),
       }),
     );
     showToast('Copy saved', {

@@ -1,0 +1,118 @@
+import { splitFileName } from '../../media/file-extension';
+import { MAX_ITEM_NAME_LENGTH, type Item } from '../../vault/entities';
+import type { ItemPatch } from '../../vault/index/index-change';
+import { toStorableText } from '../../vault/names';
+import { listLineage } from './item-relations';
+import type { EditFlags, KeepChoice, Loss, MergeContext } from './keep-choice';
+
+interface FieldRule {
+  readonly type: Loss['type'];
+  /** Whether the user gave `item` its value. */
+  readonly hasEdit: (item: Item) => boolean;
+  readonly getValue: (item: Item) => unknown;
+  /** Gives the kept item the value of `item`. */
+  readonly createPatch: (item: Item) => ItemPatch;
+}
+
+function createRules({ keptItem, removedItems }: KeepChoice, context: MergeContext): FieldRule[] {
+  // The values of an unreadable item count as edits, since passing one on loses nothing.
+  const hasFlag = (item: Item, flag: keyof EditFlags): boolean => {
+    const flags = context.editFlags.get(item.id);
+    return flags === null || flags?.[flag] === true;
+  };
+  const getSource = (item: Item): Item | undefined => context.getItem(item.derivedFromId ?? '');
+
+  function hasLink(item: Item): boolean {
+    const source = getSource(item);
+    if (!source) return false;
+    if (item === keptItem) return !removedItems.includes(source);
+    // A photo does not become an enhanced copy by resembling one.
+    const isTransferable =
+      item.derivation === 'trace' ||
+      item.contentHash === keptItem.contentHash ||
+      (keptItem.derivation === 'enhance' && keptItem.derivedFromId === item.id);
+    const isCyclic = listLineage(source, context).some(
+      (ancestor) => ancestor === keptItem || removedItems.includes(ancestor),
+    );
+    return isTransferable && !isCyclic;
+  }
+
+  /** A name from a file of another type takes the extension of the kept one. */
+  function getName({ name, mime }: Item): string {
+    if (mime === keptItem.mime) return name;
+    const { extension } = splitFileName(keptItem.name);
+    return (
+      toStorableText(splitFileName(name).stem, MAX_ITEM_NAME_LENGTH - extension.length) + extension
+    );
+  }
+
+  return [
+    {
+      type: 'name',
+      hasEdit: (item) => hasFlag(item, 'isRenamed'),
+      getValue: getName,
+      createPatch: (item) => ({ name: getName(item) }),
+    },
+    {
+      type: 'date',
+      hasEdit: (item) => item.capturedAt !== null && hasFlag(item, 'isRedated'),
+      getValue: (item) => item.timelineMs,
+      createPatch: ({ capturedAt }) => ({ capturedAt }),
+    },
+    {
+      type: 'link',
+      hasEdit: hasLink,
+      getValue: (item) => getSource(item)?.contentHash,
+      createPatch: ({ derivedFromId, derivation }) => ({ derivedFromId, derivation }),
+    },
+    createFlagRule('favorite', 'isFavorite'),
+    createFlagRule('document', 'isDocument'),
+  ];
+}
+
+function createFlagRule(type: Loss['type'], flag: 'isFavorite' | 'isDocument'): FieldRule {
+  const isSet = (item: Item): boolean => item[flag];
+  return { type, hasEdit: isSet, getValue: isSet, createPatch: () => ({ [flag]: true }) };
+}
+
+/** Fills in what `keptItem` lacks. A second face scan would bring back boxes that were removed. */
+function createCompletionPatch(keptItem: Item, relatedItems: readonly Item[]): ItemPatch {
+  const datedItem = relatedItems.find(
+    ({ capturedAt, timelineMs }) => capturedAt !== null && timelineMs !== keptItem.timelineMs,
+  );
+  const isFaceScanned = relatedItems.some(
+    (item) => item.isFaceScanned && item.contentHash === keptItem.contentHash,
+  );
+  return {
+    ...(datedItem && keptItem.capturedAt === null && { capturedAt: datedItem.capturedAt }),
+    ...(isFaceScanned && !keptItem.isFaceScanned && { isFaceScanned }),
+  };
+}
+
+/**
+ * Per field, the kept item's own edit stays, or else it takes that of the first of `relatedItems`
+ * to have one. Every other edit of a removed item is a loss.
+ */
+export function mergeFields(
+  choice: KeepChoice,
+  relatedItems: readonly Item[],
+  context: MergeContext,
+): { patch: ItemPatch; losses: Loss[] } {
+  const { keptItem, removedItems } = choice;
+  const losses = removedItems
+    .filter(({ folderId }) => folderId !== null && folderId !== keptItem.folderId)
+    .map((item): Loss => ({ type: 'folder', item }));
+  let patch = createCompletionPatch(keptItem, relatedItems);
+
+  for (const { type, hasEdit, getValue, createPatch } of createRules(choice, context)) {
+    const editedItems = removedItems.filter(hasEdit);
+    if (editedItems.length === 0) continue;
+    const sourceItem = [keptItem, ...relatedItems].find(hasEdit) ?? keptItem;
+    const value = getValue(sourceItem);
+    if (value !== getValue(keptItem)) patch = { ...patch, ...createPatch(sourceItem) };
+    for (const item of editedItems) {
+      if (getValue(item) !== value) losses.push({ type, item });
+    }
+  }
+  return { patch, losses };
+}

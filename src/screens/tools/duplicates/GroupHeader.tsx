@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
+import { formatCount } from '../../../lib/text/format';
+import { Tag } from '../Tag';
+
+interface GroupHeaderProps {
+  readonly group: DuplicateGroup;
+  readonly hasDifferentDetails: boolean;
+}
+
+/** Its height leaves room for the tag, so that the rows stay still when that arrives. */
+export function GroupHeader({ group, hasDifferentDetails }: GroupHeaderProps): ReactElement {
+  return (
+    <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-2 px-4.5 py-1.5">
+      <Text role="heading" aria-level={2} variant="label" tone="secondary">
+        {formatCount(
+          group.items.length,
+          group.type === 'exact' ? 'identical item' : 'similar photo',
+        )}
+      </Text>
+      {hasDifferentDetails && <Tag isAccented label="Details differ" />}
+    </View>
+  );
+}
