@@ -1,4 +1,5 @@
 import { openPhotograph } from '../../test/support/sample-photos';
+import { selectTiles } from '../gallery/gallery-page';
 import { captureScreen } from '../support/capture-screen';
 import { getButton, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
@@ -55,6 +56,15 @@ test('a twin is not offered, and nothing passes from an unrelated photo', async 
   expect(items.filter((item) => item.isDocument)).toMatchObject([
     { name: 'Passport.jpg', deletedAt: expect.any(String) },
   ]);
+});
+
+test('a selection of identical twins cannot be compared', async ({ page }) => {
+  await pressButtons(page, 'Keep both', 'Close');
+  await selectTiles(page, 'Wide.jpg', 'Twin.jpg');
+  await pressButtons(page, 'More');
+  await expect(page.getByText('These two photos are identical.')).toBeVisible();
+  await expect(getButton(page, 'Compare')).toBeDisabled();
+  await captureScreen(page, 'selection-twins');
 });
 
 test('zoom and pan are synced between photos of different shape', async ({ page }) => {

@@ -124,8 +124,10 @@ test('the edited copy is preselected, and the confirmation names what is lost', 
   expect((await readVaultIndex(page)).items).toEqual(items);
 
   await page.getByRole('radio', { name: /^IMG_1/ }).click();
-  await pressButtons(page, /^Remove 2 identical copies/, 'Move to Recently deleted');
-  await expect(page.getByText('No duplicates')).toBeVisible();
+  await getButton(page, 'Keep selected').last().click();
+  await expect(page.getByRole('dialog')).toContainText('The folder “Laptop” loses 1 item.');
+  await pressButtons(page, 'Move to Recently deleted');
+  await expect(page.getByText('1 group')).toBeVisible();
   const { id } = items.find(({ name }) => name === 'IMG_1.jpg');
   expect((await readVaultIndex(page)).items).toContainEqual(
     expect.objectContaining({ id, name: 'Old harbour.jpg', capturedAt, deletedAt: null }),

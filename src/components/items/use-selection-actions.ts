@@ -31,11 +31,15 @@ export function useSelectionActions(selection: ItemSelection, isDeleted: boolean
   function showMoreActions(): void {
     const items = getItems();
     const photos = items.filter(({ kind }) => kind === 'photo');
-    const canCompare = items.length === 2 && photos.length === 2;
+    const isPair = items.length === 2 && photos.length === 2;
+    const canCompare = isPair && photos[0]!.contentHash !== photos[1]!.contentHash;
+    const compareHint = isPair
+      ? 'These two photos are identical.'
+      : 'To compare, select two photos.';
     const areDocuments = photos.length > 0 && photos.every(({ isDocument }) => isDocument);
     showActions({
       title: items.length === 1 ? items[0]!.name : formatCount(items.length, 'item'),
-      message: canCompare ? undefined : 'To compare, select two photos.',
+      message: canCompare ? undefined : compareHint,
       actions: [
         {
           icon: 'columns',

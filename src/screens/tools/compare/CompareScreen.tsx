@@ -107,7 +107,6 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
   return (
     <MediaScreen
       title="Compare"
-      subtitle={leftItem.contentHash === rightItem.contentHash ? 'Identical files' : undefined}
       layout="stacked"
       onClose={closeScreen}
       actions={<ZoomButton zoomState={zoomState} />}
