@@ -1,7 +1,7 @@
 import { mkdirSync, readdirSync, renameSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { addTestItems, createTestVault, TEST_PASSWORD } from '../test/support/create-test-vault';
-import { createTempDirectory } from '../test/support/directories';
+import { createTempDirectory, readDirectoryTree } from '../test/support/directories';
 import { runCli } from '../test/support/run-cli';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 
@@ -20,10 +20,10 @@ async function runCommand(...cliArguments) {
   return `${stderr}${stdout}exit ${exitCode}`;
 }
 
-function injectIoError(relativePath, calls, isCuredByWrite = false) {
+function injectIoError(relativePath, calls) {
   environment = {
     NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('../test/support/inject-io-errors.cjs'))}`,
-    IO_ERROR: JSON.stringify({ path: resolvePath(relativePath), calls, isCuredByWrite }),
+    IO_ERROR: JSON.stringify({ path: resolvePath(relativePath), calls }),
   };
 }
 
@@ -86,6 +86,16 @@ describe.each([
   });
 });
 
+test('a backup copies the files of a directory that cannot be listed', async () => {
+  injectIoError('drive/vault/blobs', ['readdir']);
+  for (const options of [['backup'], ['backup.tar', '--file']]) {
+    expect(await runCommand('backup', 'drive', ...options)).toMatch(
+      /^Verification passed. 3 items/,
+    );
+  }
+  expect(await runCommand('restore', 'drive', 'restored')).toMatch(/^Vault copied. 3 items/);
+});
+
 test('a blob whose lstat alone fails is intact', async () => {
   injectIoError(blobPaths['a.txt'], ['lstatSync']);
   expect(await runCommand('check', 'drive', '--quick')).toMatch(/^No problems found.*exit 0$/s);
@@ -112,9 +122,11 @@ describe.each(['header', 'index-1'])('with an unreadable %s', (name) => {
     expect(await listExportedNames('drive')).toEqual(['a.txt', 'b.txt', 'c.txt']);
   });
 
-  test('repair overwrites it', async () => {
-    injectIoError(filePath, ['open', 'read'], true);
-    expect(await runCommand('check', 'drive', '--repair')).toMatch(/No problems found.*exit 0$/s);
+  test('repair does not overwrite it, since it may hold the newest state', async () => {
+    const filesBefore = readDirectoryTree(resolvePath('drive'));
+    injectIoError(filePath, ['open', 'read']);
+    expect(await runCommand('check', 'drive', '--repair')).toMatch(/Run "restore .*exit 1$/s);
+    expect(readDirectoryTree(resolvePath('drive'))).toEqual(filesBefore);
   });
 });
 

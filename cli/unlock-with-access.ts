@@ -1,5 +1,3 @@
-import { runAndClose } from '../src/lib/byte-io';
-import { clearUnreadableFiles } from '../src/lib/vault/recovery/clear-unreadable-files';
 import { unlockVault } from '../src/lib/vault/unlock-vault';
 import type { Vault } from '../src/lib/vault/vault';
 import type { VaultEnvironment } from '../src/lib/vault/vault-environment';
@@ -8,10 +6,9 @@ import { isStorageError } from '../src/ports/storage-error';
 
 /**
  * `read` writes nothing, not even the attempt counter. The others exclude other CLI writers.
- * `writeIfPossible` opens a read-only or failing drive view-only, and so does `repair` if
- * overwriting the unreadable parts of the header and the index does not help.
+ * `writeIfPossible` opens a read-only or failing drive view-only.
  */
-export type VaultAccess = 'read' | 'write' | 'writeIfPossible' | 'repair';
+export type VaultAccess = 'read' | 'write' | 'writeIfPossible';
 
 /** Null if the header, a slot or the recovery gives `ioError`. */
 async function unlockUnlessFailing(
@@ -35,13 +32,6 @@ export async function unlockWithAccess(
     unlockVault(environment, { password }, { isReadOnly: true });
   if (access === 'read') return unlockReadOnly();
   if (access === 'write') return unlockVault(environment, { password });
-  if (access === 'repair') {
-    const vault = await unlockUnlessFailing(environment, password);
-    if (vault) return vault;
-    await runAndClose(await unlockReadOnly(), ({ core }) =>
-      ignoreStorageError(clearUnreadableFiles(core), 'ioError', 'readOnly'),
-    );
-  }
   const unlocking = unlockUnlessFailing(environment, password);
   return (await ignoreStorageError(unlocking, 'readOnly', 'accessRevoked')) ?? unlockReadOnly();
 }

@@ -1,4 +1,4 @@
-import { existsSync, lstatSync, renameSync, statSync, type Dirent } from 'node:fs';
+import { existsSync, lstatSync, renameSync, statSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
 import { StorageError } from '../../src/ports/storage-error';
@@ -26,16 +26,16 @@ async function syncDirectory(path: string): Promise<void> {
 }
 
 /** Null if the entry has been deleted since the listing. One unreadable file does not fail it. */
-function describeEntry(directory: string, dirent: Dirent): DirectoryEntry | null {
-  const entry = { name: dirent.name, isDirectory: dirent.isDirectory(), sizeBytes: 0 };
-  if (entry.isDirectory) return entry;
+function describeEntry(directory: string, name: string): DirectoryEntry | null {
   try {
     // For thousands of entries, the thread pool would cost several times the system calls.
-    const stats = lstatSync(join(directory, entry.name), { throwIfNoEntry: false });
-    return stats ? { ...entry, sizeBytes: stats.size } : null;
+    const stats = lstatSync(join(directory, name), { throwIfNoEntry: false });
+    if (!stats) return null;
+    const isDirectory = stats.isDirectory();
+    return { name, isDirectory, sizeBytes: isDirectory ? 0 : stats.size };
   } catch (error) {
     if (toStorageError(error).code !== 'ioError') throw error;
-    return entry;
+    return { name, isDirectory: false, sizeBytes: 0 };
   }
 }
 
@@ -69,8 +69,7 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
     listFiles: (directoryPath) =>
       runOperation(async () => {
         const path = resolvePath(directoryPath);
-        const dirents = await fs.readdir(path, { withFileTypes: true });
-        const entries = dirents.flatMap((dirent) => describeEntry(path, dirent) ?? []);
+        const entries = (await fs.readdir(path)).flatMap((name) => describeEntry(path, name) ?? []);
         await throwIfRemoved();
         return entries;
       }),

@@ -38,13 +38,23 @@ interface CheckOptions extends PasswordOptions {
   readonly includeDeleted?: boolean;
 }
 
-function printReport(vault: Vault, report: CheckReport, { repair }: CheckOptions): void {
+function describeNextStep(vault: Vault, { repair }: CheckOptions): string[] {
+  const viewOnlyReason = vault.getViewOnlyReason();
+  if (viewOnlyReason === 'backup') return ['Back up again to replace what is damaged.'];
+  if (!repair) return ['Run check again with --repair.'];
+  if (viewOnlyReason === null) return [];
+  return [
+    'The drive is read-only or failing, so the header and the index were left as they are. Run "restore VAULT NEW_VAULT_DIR" to copy everything readable to another drive.',
+  ];
+}
+
+function printReport(vault: Vault, report: CheckReport, options: CheckOptions): void {
   const { folders } = vault.getIndex();
   printLines([
     ...formatDamagedItems(report.damagedItems, folders),
     `${describeOutcome(report)}.${report.isIndexLost ? '' : ` ${formatCount(report.itemCount, 'item')} checked.`}`,
     ...describeFindings(report),
-    ...(!repair && isRepairable(report) ? ['Run check again with --repair.'] : []),
+    ...(isRepairable(report) ? describeNextStep(vault, options) : []),
   ]);
   if (hasDamage(report)) process.exitCode = EXIT_FAILURE;
 }
@@ -109,14 +119,16 @@ async function runCommand(path: string, options: CheckOptions): Promise<void> {
   const { from: backupPath, repair } = options;
   if (backupPath === undefined) {
     if (options.includeDeleted) throw new UsageError('--include-deleted requires --from.');
-    return runWithVault(path, { ...options, access: repair ? 'repair' : 'read' }, (vault) =>
-      checkAndRepair(path, vault, options),
+    return runWithVault(
+      path,
+      { ...options, access: repair ? 'writeIfPossible' : 'read' },
+      (vault) => checkAndRepair(path, vault, options),
     );
   }
   if (!repair) throw new UsageError('--from requires --repair.');
   const password = await restoreKeys(path, backupPath, options);
   await runWithEnvironment(backupPath, 'read', ({ storage }) =>
-    runWithVault(path, { ...options, password, access: 'repair' }, async (vault) =>
+    runWithVault(path, { ...options, password, access: 'writeIfPossible' }, async (vault) =>
       runAndClose(await openBackupForRepair(vault, storage), (backup) =>
         repairWithBackup(path, vault, backup, options),
       ),

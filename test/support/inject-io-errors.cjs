@@ -1,15 +1,14 @@
-// Preloaded into the CLI. IO_ERROR is the JSON `{ path, calls, isCuredByWrite }`: those `node:fs`
+// Preloaded into the CLI. IO_ERROR is the JSON `{ path, calls }`: those `node:fs`
 // calls fail with EIO on `path` and everything below it.
 const fs = require('node:fs');
 const { syncBuiltinESMExports } = require('node:module');
 
-const { path, calls, isCuredByWrite } = JSON.parse(process.env.IO_ERROR);
+const { path, calls } = JSON.parse(process.env.IO_ERROR);
 const descriptors = new Set();
-let isCured = false;
 
 const createError = (name) => Object.assign(new Error(`EIO: i/o error, ${name}`), { code: 'EIO' });
 const shouldFail = (name, target) =>
-  !isCured && calls.includes(name) && (String(target).startsWith(path) || descriptors.has(target));
+  calls.includes(name) && (String(target).startsWith(path) || descriptors.has(target));
 
 /** Keeps the original's properties, which `util.promisify` reads. */
 function wrapFunction(owner, name, handleCall) {
@@ -30,7 +29,6 @@ for (const name of ['lstatSync', 'openSync']) {
 for (const name of ['read', 'write']) {
   wrapFunction(fs, name, (callOriginal, descriptor, ...rest) => {
     if (shouldFail(name, descriptor)) return rest.at(-1)(createError(name));
-    isCured ||= isCuredByWrite && name === 'write' && descriptors.has(descriptor);
     return callOriginal();
   });
 }

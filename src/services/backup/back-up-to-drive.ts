@@ -6,7 +6,7 @@ import {
   toBackupIndex,
   toBackupKeyRecord,
 } from '../../lib/vault/backup/source-snapshot';
-import { findReferencedFiles, listBlobDirectories } from '../../lib/vault/backup/stored-files';
+import { findReferencedFiles, listSourceDirectories } from '../../lib/vault/backup/stored-files';
 import {
   commitPlannedIndex,
   deleteStoredFiles,
@@ -62,7 +62,7 @@ async function copyToDrive(
   const files = await findReferencedFiles(
     vault.core.context,
     index,
-    await listBlobDirectories(vault.storage, { shouldSkipUnreadable: true }),
+    await listSourceDirectories(vault.core.context, index),
     signal,
   );
   const plan = await planCopy(toBackupIndex(index, record), files, core, signal);

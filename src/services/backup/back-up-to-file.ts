@@ -20,7 +20,7 @@ import {
 } from '../../lib/vault/backup/source-snapshot';
 import {
   findReferencedFiles,
-  listBlobDirectories,
+  listSourceDirectories,
   type ItemFile,
 } from '../../lib/vault/backup/stored-files';
 import type { BackupRecord, VaultIndex } from '../../lib/vault/entities';
@@ -105,7 +105,7 @@ export class FileBackup {
     const files = await findReferencedFiles(
       core.context,
       index,
-      await listBlobDirectories(vault.storage, { shouldSkipUnreadable: true }),
+      await listSourceDirectories(core.context, index),
       signal,
     );
     const filesById = new Map(files.map((file) => [file.blobId, file]));

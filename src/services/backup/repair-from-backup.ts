@@ -64,7 +64,6 @@ function createBaseIndex(backupIndex: VaultIndex, omittedItems: readonly Item[])
     backupIndex,
     itemsById,
     [
-      { type: 'removeItems', ids: omittedItems.map((item) => item.id) },
       ...createRetentionRestart(backupIndex),
       { type: 'updateProperties', patch: { isBackup: false, lastBackupId: null } },
     ],
@@ -77,23 +76,34 @@ function createBaseIndex(backupIndex: VaultIndex, omittedItems: readonly Item[])
 
 /**
  * Replaces the damaged items of `report` with verified copies. A lost index is first rebuilt from
- * the backup's, without `omittedItems`, and from the newer blobs. Writes nothing to the backup.
+ * the backup's, and from the newer blobs, without those of `possiblyDeletedItems` that no newer blob
+ * replaces. Writes nothing to the backup.
  */
 export async function repairFromBackup(
   dependencies: RepairDependencies,
   backup: Vault,
   firstReport: CheckReport,
-  omittedItems: readonly Item[],
+  possiblyDeletedItems: readonly Item[],
   context: OperationContext,
 ): Promise<BackupRepair> {
   const { vault } = dependencies;
   const backupIndex = backup.getIndex();
-  if (firstReport.isIndexLost || vault.getViewOnlyReason() === 'backup')
-    vault.core.throwIfViewOnly();
+  if (vault.getViewOnlyReason() === 'backup') vault.core.throwIfViewOnly();
   const sentences: string[] = [];
   let report = firstReport;
   if (report.isIndexLost) {
-    await repairVault(dependencies, report, context, createBaseIndex(backupIndex, omittedItems));
+    const baseIndex = createBaseIndex(backupIndex, possiblyDeletedItems);
+    const { wasIndexRebuilt, remaining } = await repairVault(
+      dependencies,
+      report,
+      context,
+      baseIndex,
+    );
+    if (!wasIndexRebuilt) return { sentences: [], remaining };
+    const omittedItems = possiblyDeletedItems.filter(
+      ({ id, blobId }) => vault.getItem(id)?.blobId === blobId,
+    );
+    await vault.deleteItemsPermanently(omittedItems.map((item) => item.id));
     report = await checkVault(vault, 'full', createPhaseContext(context, 'Checking vault'));
     const listedCount = backupIndex.items.length - omittedItems.length;
     sentences.push(

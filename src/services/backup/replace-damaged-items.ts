@@ -3,9 +3,10 @@ import { groupBy } from '../../lib/group-by';
 import { replaceItemFiles, replaceStoredFile } from '../../lib/vault/backup/copy-files';
 import type { Item } from '../../lib/vault/entities';
 import { createProgressHandler } from '../../lib/vault/operations/read-items';
-import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import type { ItemWriter, TransferOptions, Vault } from '../../lib/vault/vault';
 import { ignoreStorageError } from '../../lib/vault/vault-files';
 import { findDamagedItems } from '../check/check-vault';
+import { isItemReadError } from '../item-read-error';
 import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import { createPhaseContext } from './operation-phase';
@@ -21,6 +22,7 @@ async function replaceItem(
   source: Vault,
   item: Item,
   target: Vault,
+  writer: ItemWriter,
   options: TransferOptions,
 ): Promise<void> {
   const targetItem = target.getItem(item.id);
@@ -28,16 +30,15 @@ async function replaceItem(
   if (targetItem.blobId === item.blobId) {
     const handleProgress = createProgressHandler(source.core, options);
     const copy = replaceItemFiles(source.core, item, target.core, handleProgress);
-    if ((await ignoreStorageError(copy, 'ioError')) !== null || target.getViewOnlyReason()) return;
+    if ((await ignoreStorageError(copy, 'ioError')) !== null) return;
   }
+  if (target.getViewOnlyReason()) return;
   // The blobs have different keys, or the damaged file cannot be deleted, so a new blob is written.
   const metadata = await source.readDescriptor(item);
   const newItem = { ...options, metadata, folderId: targetItem.folderId, replacedItemId: item.id };
-  const writer = target.createItemWriter();
   await runAndClose(createReaderStream(await source.openItem(item)), (content) =>
     writer.addItem({ ...newItem, id: target.createId(), content }),
   );
-  await writer.finishWriting();
 }
 
 /** Replaces the blobs of `items` in `target` with those of `source` that verify, and verifies them. */
@@ -48,18 +49,23 @@ export async function replaceDamagedItems(
   operationContext: OperationContext,
 ): Promise<Replacement> {
   const context = createPhaseContext(operationContext, 'Replacing damaged items');
-  const candidates = items.flatMap(({ id, blobId }) => {
-    const item = source.getItem(id);
-    return item && (item.blobId === blobId || !target.getViewOnlyReason()) ? item : [];
-  });
+  const candidates = items.flatMap(({ id }) => source.getItem(id) ?? []);
   const damagedCandidates = new Set(await findDamagedItems(source, candidates, context));
   const intactItems = candidates.filter((item) => !damagedCandidates.has(item));
 
   const trackFile = createFileTracker(intactItems, context);
-  for (const item of intactItems) {
-    await trackFile(item, (onProgress) =>
-      replaceItem(source, item, target, { signal: context.signal, onProgress }),
-    );
+  const writer = target.createItemWriter();
+  try {
+    for (const item of intactItems) {
+      await trackFile(item, (onProgress) =>
+        replaceItem(source, item, target, writer, { signal: context.signal, onProgress }),
+      ).catch((error: unknown) => {
+        // The verification below reports the item.
+        if (!isItemReadError(error)) throw error;
+      });
+    }
+  } finally {
+    await ignoreStorageError(writer.finishWriting(), 'ioError');
   }
   const copies = intactItems.flatMap(({ id }) => target.getItem(id) ?? []);
   const damagedCopies = new Set(await findDamagedItems(target, copies, context));

@@ -4,7 +4,7 @@ import { runWithSnapshot } from '../../lib/vault/backup/source-snapshot';
 import {
   findReferencedFiles,
   findUnindexedFiles,
-  listBlobDirectories,
+  listSourceDirectories,
 } from '../../lib/vault/backup/stored-files';
 import { commitPlannedIndex, prepareDestination } from '../../lib/vault/backup/write-destination';
 import { finishCreation } from '../../lib/vault/create-vault';
@@ -51,7 +51,7 @@ async function copySnapshot(
 ): Promise<void> {
   const { signal } = context;
   const sourceContext = source.core.context;
-  const listings = await listBlobDirectories(source.storage, { shouldSkipUnreadable: true });
+  const listings = await listSourceDirectories(sourceContext, index);
   let files = await findReferencedFiles(sourceContext, index, listings, signal);
   // Without orphan cleanup, these are what a lost index listed or an interrupted backup copied.
   if (source.core.isRecoveryDue)

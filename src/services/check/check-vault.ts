@@ -25,6 +25,7 @@ export const LOST_INDEX_REPORT: CheckReport = {
   damagedItems: [],
   damagedThumbnailItems: [],
   unindexedCount: 0,
+  unreadableCount: 0,
   unrecognizedBlobs: [],
 };
 

@@ -11,7 +11,10 @@ export function isRepairable(report: CheckReport): boolean {
 
 /** The remains of an interrupted import are not damage: the next unlock indexes them. */
 export function hasDamage(report: CheckReport): boolean {
-  return isRepairable({ ...report, unindexedCount: 0 }) || report.unrecognizedBlobs.length > 0;
+  return (
+    isRepairable({ ...report, unindexedCount: 0 }) ||
+    report.unreadableCount + report.unrecognizedBlobs.length > 0
+  );
 }
 
 export function describeOutcome(report: CheckReport): string {
@@ -35,6 +38,10 @@ export function describeFindings(report: CheckReport): string[] {
     ),
     ...describeCount('Damaged thumbnails', report.damagedThumbnailItems.length),
     ...describeCount('Items from an interrupted import, not listed yet', report.unindexedCount),
+    ...describeCount(
+      'Files that the drive fails to read, which may be items',
+      report.unreadableCount,
+    ),
     ...describeCount('Unreadable files that belong to no item', report.unrecognizedBlobs.length),
   ];
 }

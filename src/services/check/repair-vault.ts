@@ -41,7 +41,11 @@ async function repairFromLostFiles(
   const lostFiles = await listLostFiles(parentDirectories);
   const trackFile = createFileTracker(items, context);
   const recoveredItems: Item[] = [];
-  for (const item of items) {
+  // fsck numbers files in about the order of writing, so each item matches one of the first left.
+  const sortedItems = [...items].sort(
+    (left, right) => Date.parse(left.addedAt) - Date.parse(right.addedAt),
+  );
+  for (const item of sortedItems) {
     const recovery = trackFile(item, () =>
       core.runExclusive(() => recoverItemFiles(core, item, lostFiles, context.signal)),
     );
@@ -105,12 +109,14 @@ export async function repairVault(
   baseIndex?: VaultIndex,
 ): Promise<RepairReport> {
   const { vault } = dependencies;
-  const canCommit = vault.getViewOnlyReason() !== 'readOnly';
-  const recoveredItems = canCommit ? await repairIndex(vault, context, baseIndex) : [];
+  // What a failing drive refuses shows in the report of what remains.
+  const runCommits = async <Result>(step: () => Promise<Result>): Promise<Result | null> =>
+    vault.getViewOnlyReason() === 'readOnly' ? null : ignoreStorageError(step(), 'ioError');
+  const recoveredItems = await runCommits(() => repairIndex(vault, context, baseIndex));
   const repairedItems = await repairFromLostFiles(dependencies, report.damagedItems, context);
-  const regeneratedThumbnailCount = canCommit
-    ? await repairThumbnails(dependencies, report, [...recoveredItems, ...repairedItems], context)
-    : 0;
+  const thumbnailCount = await runCommits(() =>
+    repairThumbnails(dependencies, report, [...(recoveredItems ?? []), ...repairedItems], context),
+  );
 
   const quickReport = await checkVault(vault, 'quick', context);
   const damagedIds = new Set(
@@ -118,11 +124,11 @@ export async function repairVault(
   );
   for (const { id } of repairedItems) damagedIds.delete(id);
   return {
-    wasIndexRebuilt: report.isIndexLost,
+    wasIndexRebuilt: report.isIndexLost && recoveredItems !== null,
     restoredFiles: report.damagedFiles.filter((path) => !quickReport.damagedFiles.includes(path)),
-    recoveredItemCount: recoveredItems.length,
+    recoveredItemCount: recoveredItems?.length ?? 0,
     repairedItems,
-    regeneratedThumbnailCount,
+    regeneratedThumbnailCount: thumbnailCount ?? 0,
     remaining: {
       ...quickReport,
       mode: report.mode,

@@ -1,4 +1,6 @@
-import type { VaultStorage } from '../../../ports/vault-storage';
+import type { DirectoryEntry, VaultStorage } from '../../../ports/vault-storage';
+import { createScopedStorage } from '../../scoped-storage';
+import { splitPath } from '../../storage-path';
 import { visitInSlices } from '../../time-slices';
 import { getPartIds, type BlobLocation } from '../blob/blob-files';
 import { getBlobLayout } from '../blob/blob-layout';
@@ -26,22 +28,50 @@ export interface ItemFile extends StoredFile {
 /** By directory path. */
 type BlobListings = ReadonlyMap<string, BlobListing>;
 
-/** With `shouldSkipUnreadable`, an overflow directory that gives `ioError` is left out. */
-export async function listBlobDirectories(
-  storage: VaultStorage,
-  { shouldSkipUnreadable = false } = {},
-): Promise<BlobListings> {
+export async function listBlobDirectories(storage: VaultStorage): Promise<BlobListings> {
   const entries = await listOptionalDirectory(storage, BLOBS_DIRECTORY);
   const listings = new Map([
     [BLOBS_DIRECTORY, await listBlobFiles(storage, BLOBS_DIRECTORY, entries)],
   ]);
   for (const { name } of entries.filter(isOverflowDirectory)) {
     const path = `${BLOBS_DIRECTORY}/${name}`;
-    const reading = listBlobFiles(storage, path);
-    const listing = await (shouldSkipUnreadable ? ignoreStorageError(reading, 'ioError') : reading);
-    if (listing) listings.set(path, listing);
+    listings.set(path, await listBlobFiles(storage, path));
   }
   return listings;
+}
+
+/** The entries that `index` expects in a blob directory, with unknown sizes. */
+function getExpectedEntries(
+  context: VaultContext,
+  { items, properties }: VaultIndex,
+  directoryPath: string,
+): DirectoryEntry[] {
+  const { overflowDirectoryIds } = properties;
+  const directoryIndex = overflowDirectoryIds.indexOf(splitPath(directoryPath).name) + 1;
+  if (getDirectoryPath(properties, directoryIndex) !== directoryPath) return [];
+  const fileIds = items.flatMap((item) => [
+    ...(item.packDirectoryIndex === directoryIndex && item.thumbBlobId ? [item.thumbBlobId] : []),
+    ...(item.blobDirectoryIndex === directoryIndex
+      ? getPartIds(context, item.blobId, getBlobLayout(context.limits, item).partCount)
+      : []),
+  ]);
+  const directoryNames = directoryIndex === 0 ? overflowDirectoryIds : [];
+  return [
+    ...[...new Set(fileIds)].map((id) => ({ name: `${id}.bin`, isDirectory: false, sizeBytes: 0 })),
+    ...directoryNames.map((name) => ({ name, isDirectory: true, sizeBytes: 0 })),
+  ];
+}
+
+/** For a vault that is being copied. In a directory that gives `ioError`, files are opened by name. */
+export function listSourceDirectories(
+  context: VaultContext,
+  index: VaultIndex,
+): Promise<BlobListings> {
+  const { storage } = context;
+  const listFiles: VaultStorage['listFiles'] = async (path) =>
+    (await ignoreStorageError(storage.listFiles(path), 'ioError')) ??
+    getExpectedEntries(context, index, path);
+  return listBlobDirectories({ ...createScopedStorage(storage, ''), listFiles });
 }
 
 /** The files in `listings` that `index` references: packs, then item blobs. */

@@ -4,11 +4,19 @@ import { renameFileDurably, syncClosedFile } from '../../durable-rename';
 import { formatVersion4Uuid, UUID_BYTES } from '../crypto/uuid';
 import type { VaultContext } from '../vault-context';
 import { VaultError } from '../vault-error';
-import { deleteOptionalFile, getBlobPath, ignoreStorageError, readFileSize } from '../vault-files';
+import {
+  deleteOptionalFile,
+  getBlobPath,
+  ignoreStorageError,
+  readFileSize,
+  type BlobExtension,
+} from '../vault-files';
 
 export interface BlobLocation {
   readonly directoryPath: string;
   readonly blobId: string;
+  /** For a second attempt, after the `.bin` name did not authenticate. */
+  readonly prefersTemporary?: boolean;
 }
 
 /** Ids of continuation parts look random to anyone without the master key. */
@@ -28,14 +36,14 @@ export function getPartIds(context: VaultContext, blobId: string, partCount: num
  */
 export async function openBlobFile(
   { storage }: VaultContext,
-  { directoryPath, blobId }: BlobLocation,
+  { directoryPath, blobId, prefersTemporary }: BlobLocation,
   minimumBytes: number,
   bypassCache = false,
 ): Promise<ReadableFile> {
   const files: ReadableFile[] = [];
   try {
     // `.bin` is tried again last, because orphan cleanup may rename the file between the attempts.
-    for (const extension of ['bin', 'tmp', 'bin'] as const) {
+    for (const extension of (['bin', 'tmp', 'bin'] as const).slice(prefersTemporary ? 1 : 0)) {
       const path = getBlobPath(directoryPath, blobId, extension);
       const file = await ignoreStorageError(storage.readFile(path, { bypassCache }), 'notFound');
       if (file && file.sizeBytes >= minimumBytes) return file;
@@ -57,10 +65,12 @@ export async function deleteBlobFiles(
 ): Promise<boolean> {
   let hasDeleted = false;
   for (const fileId of fileIds) {
-    for (const extension of ['bin', 'tmp'] as const) {
+    const deleteName = async (extension: BlobExtension): Promise<void> => {
       const path = getBlobPath(directoryPath, fileId, extension);
       if (await deleteOptionalFile(storage, path)) hasDeleted = true;
-    }
+    };
+    // A name that cannot be deleted must not keep the content under the other.
+    await deleteName('bin').finally(() => deleteName('tmp'));
   }
   return hasDeleted;
 }

@@ -86,10 +86,10 @@ export class ChunkReader {
     offset: number,
     target: Uint8Array,
   ): Promise<Uint8Array> {
-    const { blobId, directoryPath, layout } = this.blob;
+    const { blobId, layout } = this.blob;
     if (this.isClosed) throw new VaultError('locked', `reader of blob ${blobId} is closed`);
     if (!this.files.has(partIndex)) {
-      const location = { directoryPath, blobId: getPartId(this.context, blobId, partIndex) };
+      const location = { ...this.blob, blobId: getPartId(this.context, blobId, partIndex) };
       const partBytes = getPartBytes(this.context.limits, layout, partIndex);
       this.files.set(
         partIndex,

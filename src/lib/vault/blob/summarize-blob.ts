@@ -10,8 +10,7 @@ import { createSeekableBlob } from './seekable-blob';
 import { hashBlob } from './stream-blob';
 import type { BlobSummary } from './write-blob';
 
-/** Reads an item blob without its index entry. Null unless it authenticates completely. */
-export async function summarizeBlob(
+async function summarizeFiles(
   context: VaultContext,
   location: BlobLocation,
   ciphertextBytes: number,
@@ -20,7 +19,7 @@ export async function summarizeBlob(
   const layout = getLayoutFromCiphertext(context.limits, ciphertextBytes);
   if (!layout || layout.plaintextBytes < LENGTH_PREFIX_BYTES + TRAILER_BYTES) return null;
   const { plaintextBytes } = layout;
-  const reader = new ChunkReader(context, { ...location, layout });
+  const reader = new ChunkReader(context, { ...location, layout }, true);
   const wholePlaintext = createSeekableBlob(reader, {
     contentOffset: 0,
     sizeBytes: plaintextBytes,
@@ -48,4 +47,20 @@ export async function summarizeBlob(
     if (isVaultError(error, 'blobDamaged')) return null;
     throw error;
   }
+}
+
+/**
+ * Reads an item blob without its index entry, past the page cache where possible. Null unless it
+ * authenticates completely under one of its names.
+ */
+export async function summarizeBlob(
+  context: VaultContext,
+  location: BlobLocation,
+  ciphertextBytes: number,
+  onProgress: (byteCount: number) => void,
+): Promise<BlobSummary | null> {
+  return (
+    (await summarizeFiles(context, location, ciphertextBytes, onProgress)) ??
+    summarizeFiles(context, { ...location, prefersTemporary: true }, ciphertextBytes, onProgress)
+  );
 }

@@ -5,11 +5,20 @@ import {
   openSmallVault,
   runDriveBackup,
 } from '../../../../test/support/backup-helpers';
-import { addTestItems, createTestBytes } from '../../../../test/support/create-test-vault';
+import {
+  addTestItems,
+  createNewItem,
+  createTestBytes,
+} from '../../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../../test/support/operation-context';
 import { createPopulatedVault, createTestId } from '../../../../test/support/populate-vault';
 import { getVerifyError } from '../../../services/backup/backup-result';
+import {
+  findPossiblyDeletedItems,
+  repairFromBackup,
+} from '../../../services/backup/repair-from-backup';
 import { replaceDamagedItems } from '../../../services/backup/replace-damaged-items';
+import { LOST_INDEX_REPORT } from '../../../services/check/check-vault';
 import { repairStructure } from '../recovery/repair-structure';
 
 const ITEM_ID = createTestId(2);
@@ -48,6 +57,23 @@ test('a replacement that does not read back leaves the item as it was', async ()
   expect([...storage.getFiles().keys()]).toEqual(paths);
 });
 
+test('a cancelled replacement is completed only if the drive holds it', async () => {
+  const { vault, storage } = await createPopulatedVault();
+  const item = vault.getItem(ITEM_ID);
+  const controller = new AbortController();
+  storage.discardAfterBytes = storage.writtenBytes + 1200;
+  storage.onCall = ({ name }) => {
+    if (name !== 'renameFile') return;
+    storage.discardAfterBytes = Infinity;
+    controller.abort();
+  };
+  const newItem = { ...createNewItem(vault, REPLACEMENT), signal: controller.signal };
+  await expect(vault.createItemWriter().addItem(newItem)).rejects.toThrow('aborted');
+  await vault.waitUntilIdle();
+  expect(vault.getItem(ITEM_ID)).toBe(item);
+  await vault.verifyItem(item);
+});
+
 test('a second replacement in one batch, or one for a removed item, becomes an item', async () => {
   const { vault } = await createPopulatedVault();
   await addTestItems(vault, [REPLACEMENT, REPLACEMENT, { replacedItemId: createTestId(9) }]);
@@ -61,7 +87,7 @@ test('a lost index is rebuilt with one item for a replaced blob', async () => {
   for (const path of ['index-0', 'index-1']) storage.setFile(path, null);
   const reopenedVault = await openSmallVault(storage, { isReadOnly: false });
   await repairStructure(reopenedVault.core);
-  const getHashes = ({ items }) => items.map((item) => item.contentHash).sort();
+  const getHashes = ({ items }) => items.map((item) => `${item.id} ${item.contentHash}`).sort();
   expect(getHashes(reopenedVault.getIndex())).toEqual(getHashes(vault.getIndex()));
 });
 
@@ -78,6 +104,28 @@ describe('with a backup from before the replacement', () => {
   test('the next backup holds the new blob only', async () => {
     expect(getVerifyError(await runDriveBackup(vault, drive))).toBeNull();
     expect([...drive.getFiles().keys()].sort()).toEqual([...storage.getFiles().keys()].sort());
+  });
+
+  test('a lost index is rebuilt from it with the item and its edits', async () => {
+    for (const path of ['index-0', 'index-1']) storage.setFile(path, null);
+    const lostVault = await openSmallVault(storage, { isReadOnly: false });
+    const backup = await openSmallVault(drive);
+    const dependencies = {
+      vault: lostVault,
+      mediaDecoder: { decodeImage: async () => null },
+      parentDirectories: [],
+    };
+    const items = await findPossiblyDeletedItems(lostVault, backup);
+    await repairFromBackup(
+      dependencies,
+      backup,
+      LOST_INDEX_REPORT,
+      items,
+      createOperationContext(),
+    );
+    const { name, blobId } = vault.getItem(ITEM_ID);
+    expect(lostVault.getItem(ITEM_ID)).toMatchObject({ name, blobId });
+    expect(lostVault.getIndex().faces).toEqual(vault.getIndex().faces);
   });
 
   test('the backup keeps its copy if the new blob is damaged, and repairs the item', async () => {

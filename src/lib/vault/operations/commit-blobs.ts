@@ -11,6 +11,8 @@ import { rewriteStalePacks, storePackEntries, syncBlobDirectories } from './stor
 
 /** An item blob that is on the drive and not yet in the index. */
 export interface UncommittedBlob extends BlobAddress, BlobSummary, Pick<NewItem, 'createEdits'> {
+  /** The id of a new item. `blobId` by default, which makes re-indexing a blob idempotent. */
+  readonly itemId?: string;
   readonly folderId: string | null;
   readonly preview: ItemPreview | null;
 }
@@ -24,8 +26,7 @@ export function toStoredItem(blob: UncommittedBlob, reference = NO_PACK_REFERENC
   return {
     ...metadata,
     ...reference,
-    // Equal ids make re-indexing a blob idempotent.
-    id: blob.blobId,
+    id: blob.itemId ?? blob.blobId,
     blobId: blob.blobId,
     blobDirectoryIndex: blob.directoryIndex,
     folderId: blob.folderId,
@@ -126,7 +127,9 @@ export async function commitBlobs(
     ),
     ...blobs.flatMap((blob) => blob.createEdits?.(store.index) ?? []),
   ]);
-  onCommit?.(blobs.map((blob) => store.getItem(replacedItems.get(blob)?.id ?? blob.blobId)!));
+  onCommit?.(
+    blobs.map((blob) => store.getItem((replacedItems.get(blob) ?? toStoredItem(blob)).id)!),
+  );
   if (replacedItems.size === 0) return;
   for (const item of replacedItems.values()) {
     // A damaged file that cannot be deleted keeps its tombstone.

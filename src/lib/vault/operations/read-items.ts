@@ -10,7 +10,7 @@ import { LENGTH_PREFIX_BYTES } from '../bytes';
 import type { Item, StoredItem } from '../entities';
 import type { TransferOptions } from '../vault';
 import type { VaultCore } from '../vault-core';
-import { VaultError } from '../vault-error';
+import { isVaultError, VaultError } from '../vault-error';
 import { ignoreStorageError } from '../vault-files';
 
 /** The result reports progress, and throws once the transfer is cancelled or the vault closed. */
@@ -31,12 +31,24 @@ export async function streamItem(
   options?: TransferOptions,
 ): Promise<void> {
   const handleProgress = createProgressHandler(core, options);
-  await runAndClose(new ChunkReader(core.context, core.getStoredBlob(item)), (reader) =>
-    streamBlob(reader, item, async (content) => {
-      handleProgress(content.length);
-      if (content.length > 0) await core.waitForCaller(onChunk(content));
-    }),
-  );
+  let passedBytes = 0;
+  async function streamFiles(prefersTemporary: boolean): Promise<void> {
+    let offset = 0;
+    const reader = new ChunkReader(core.context, { ...core.getStoredBlob(item), prefersTemporary });
+    await runAndClose(reader, () =>
+      streamBlob(reader, item, async (chunk) => {
+        const content = chunk.subarray(passedBytes - offset);
+        offset += chunk.length;
+        passedBytes += content.length;
+        handleProgress(content.length);
+        if (content.length > 0) await core.waitForCaller(onChunk(content));
+      }),
+    );
+  }
+  await streamFiles(false).catch((error: unknown) => {
+    if (!isVaultError(error, 'blobDamaged')) throw error;
+    return streamFiles(true);
+  });
 }
 
 export async function readItem(

@@ -108,7 +108,12 @@ async function replacePacks(
   ]);
   if (core.snapshotCount > 0) return;
   for (const { blobId, directoryIndex } of packs) {
-    await deleteBlobFiles(core.context, core.getDirectoryPath(directoryIndex), [blobId]);
+    // A pack that cannot be deleted keeps its tombstone.
+    const deletion = deleteBlobFiles(core.context, core.getDirectoryPath(directoryIndex), [blobId]);
+    await ignoreStorageError(
+      core.requestRecoveryOnFailure(() => deletion),
+      'ioError',
+    );
   }
 }
 

@@ -26,8 +26,11 @@ export type BlobListing = ReadonlyMap<string, ListedFile>;
 export interface ListedBlob extends BlobLocation {
   readonly fileIds: readonly string[];
   readonly temporaryFileIds: readonly string[];
-  /** Whether its writer stopped before the first rename, or a torn rename left a part empty. */
+  /** Whether its writer stopped before the first rename. */
   readonly isUnfinished: boolean;
+  readonly hasEmptyFile: boolean;
+  /** Such a blob may be intact, and is neither unfinished nor empty. */
+  readonly isUnreadable: boolean;
   readonly sizeBytes: number;
 }
 
@@ -59,10 +62,7 @@ export async function listBlobFiles(
   return listing;
 }
 
-/**
- * Groups the files whose id is not in `knownFileIds` into blobs with their continuation parts.
- * Leaves out a blob with an unreadable file, which may be intact.
- */
+/** Groups the files whose id is not in `knownFileIds` into blobs with their continuation parts. */
 export function groupUnknownFiles(
   context: VaultContext,
   directoryPath: string,
@@ -77,18 +77,18 @@ export function groupUnknownFiles(
         fileIds.push(id);
       }
       const files = fileIds.map((id) => listing.get(id)!);
+      const isUnreadable = files.some((file) => file.isUnreadable);
       return {
         directoryPath,
         blobId,
         fileIds,
         temporaryFileIds: fileIds.filter((id) => listing.get(id)!.isTemporary),
-        isUnfinished: !files[0]!.isPublished || files.some((file) => file.sizeBytes === 0),
+        isUnfinished: !isUnreadable && !files[0]!.isPublished,
+        hasEmptyFile: !isUnreadable && files.some((file) => file.sizeBytes === 0),
+        isUnreadable,
         sizeBytes: files.reduce((total, file) => total + file.sizeBytes, 0),
       };
     });
   const continuationIds = new Set(blobs.flatMap((blob) => blob.fileIds.slice(1)));
-  return blobs.filter(
-    ({ blobId, fileIds }) =>
-      !continuationIds.has(blobId) && !fileIds.some((id) => listing.get(id)!.isUnreadable),
-  );
+  return blobs.filter((blob) => !continuationIds.has(blob.blobId));
 }

@@ -34,6 +34,8 @@ export interface StructureReport {
   readonly damagedThumbnailItems: readonly Item[];
   /** Intact item blobs that are not in the index yet. */
   readonly unindexedCount: number;
+  /** Unreferenced blobs that give `ioError`, and may be intact items. */
+  readonly unreadableCount: number;
   /** Unreferenced `.bin` files that do not authenticate. */
   readonly unrecognizedBlobs: readonly UnrecognizedBlob[];
 }
@@ -120,6 +122,7 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
     const listings: BlobListing[] = [];
     const unrecognizedBlobs: UnrecognizedBlob[] = [];
     let unindexedCount = 0;
+    let unreadableCount = 0;
     for (let directoryIndex = 0; directoryIndex < directoryCount; directoryIndex++) {
       core.throwIfCancelled(signal);
       const scan = await ignoreStorageError(scanDirectory(directoryIndex), 'ioError');
@@ -137,7 +140,8 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
           else unrecognizedBlobs.push({ ...orphan, directoryIndex });
         };
         // A file that could not be read may be intact, so it is never offered for deletion.
-        await ignoreStorageError(classifyOrphan(), 'ioError');
+        if (orphan.isUnreadable || (await ignoreStorageError(classifyOrphan(), 'ioError')) === null)
+          unreadableCount++;
       }
     }
 
@@ -155,6 +159,7 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
         },
       ),
       unindexedCount,
+      unreadableCount,
       unrecognizedBlobs,
     };
   });

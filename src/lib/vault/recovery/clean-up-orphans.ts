@@ -38,17 +38,18 @@ async function resolveTemporaryFiles(core: VaultCore, scan: DirectoryScan): Prom
 
 /**
  * Deletes orphan packs and re-indexes orphan items. Returns the count of blobs that do not
- * authenticate, which are kept.
+ * authenticate, which are kept. `reservedIds` are those that other orphans may take.
  */
 async function resolvePublishedOrphans(
   core: VaultCore,
   { directoryIndex, directoryPath, orphans }: DirectoryScan,
+  reservedIds: Set<string>,
   options: TransferOptions,
 ): Promise<number> {
   const { context } = core;
   const handleProgress = createProgressHandler(core, options);
   let unauthenticCount = 0;
-  const publishedOrphans = orphans.filter((orphan) => !orphan.isUnfinished);
+  const publishedOrphans = orphans.filter((orphan) => !orphan.isUnfinished && !orphan.isUnreadable);
   for (let start = 0; start < publishedOrphans.length; start += MAX_BATCH_COUNT) {
     const resolver = createFolderPathResolver(core.store.index.folders, () => core.createId());
     const blobs: UncommittedBlob[] = [];
@@ -73,7 +74,19 @@ async function resolvePublishedOrphans(
       await completeRenames(context, directoryPath, orphan.temporaryFileIds);
       const folderPath = findReplacedItem(core, summary) ? [] : summary.descriptor.folderPath;
       const folderId = resolver.resolvePath(null, folderPath);
-      blobs.push({ ...summary, blobId: orphan.blobId, directoryIndex, folderId, preview: null });
+      // After a rebuild, links and backups still know a replacement by the id of its item.
+      const { itemId: previousId = orphan.blobId } = summary.descriptor.replaces ?? {};
+      const itemId =
+        reservedIds.has(previousId) || core.store.getItem(previousId) ? orphan.blobId : previousId;
+      reservedIds.add(itemId);
+      blobs.push({
+        ...summary,
+        itemId,
+        blobId: orphan.blobId,
+        directoryIndex,
+        folderId,
+        preview: null,
+      });
     }
     if (blobs.length > 0) await commitBlobs(core, blobs, resolver.newFolders);
   }
@@ -122,10 +135,11 @@ export async function cleanUpOrphans(
     return cleanUpOrphans(core, firstDirectoryIndex, options);
   }
 
+  const reservedIds = new Set(scans.flatMap((scan) => scan.orphans.map(({ blobId }) => blobId)));
   // A directory is listed again until an unlock finds nothing to do in it, and its renames are
   // too old to be undone.
   for (const scan of scans) {
-    const unauthenticCount = await resolvePublishedOrphans(core, scan, options);
+    const unauthenticCount = await resolvePublishedOrphans(core, scan, reservedIds, options);
     const resolvedCount = scan.orphans.length + scan.unpublishedFileIds.length - unauthenticCount;
     if (resolvedCount > 0 || !isPastWriteBack(context.limits, scan.lastAddedAt)) {
       firstUncleanIndex = Math.min(firstUncleanIndex, scan.directoryIndex);

@@ -63,8 +63,9 @@ test('an unlock gives each intact .tmp the name of its empty .bin', async () => 
   expect(new Map(files)).toEqual(new Map(blobFiles));
 });
 
-test('Repair prefers the .tmp that authenticates to a .bin of the same size', async () => {
-  tearRenames((bytes) => new Uint8Array(bytes.length));
+test('reads and Repair prefer the .tmp that authenticates to a .bin of the same size', async () => {
+  tearRenames((bytes) => bytes.slice().fill(0, -20));
+  expect((await readContents(vault)).contents).toEqual(expected.contents);
   expect((await runRepair()).repairedItems).toHaveLength(3);
   expect((await readContents(vault)).contents).toEqual(expected.contents);
 });
@@ -120,4 +121,60 @@ test('the next backup fills the files that a power loss left empty', async () =>
   for (const [path] of blobFiles) drive.setFile(path, new Uint8Array());
   expect(getVerifyError(await runDriveBackup(vault, drive))).toBeNull();
   expect(await readContents(await openSmallVault(drive))).toEqual(expected);
+});
+
+test('a .bin that gives ioError is not deleted for its .tmp, which may share its clusters', async () => {
+  tearRenames((bytes) => bytes);
+  const paths = [...storage.getFiles().keys()];
+  const itemPath = getItemPath(vault, vault.getItem(createTestId(1)));
+  storage.onCall = ({ name, path }) =>
+    name === 'readRange' && path === itemPath ? { code: 'ioError' } : undefined;
+  await runRepair();
+  expect([...storage.getFiles().keys()]).toEqual(paths);
+});
+
+test.each([
+  ['an unreadable pack', ({ path }) => path.includes(expected.items[0].thumbBlobId)],
+  ['a slot that refuses writes', ({ path, isWrite }) => isWrite && path === 'index-1'],
+])('Repair goes on past %s', async (_, shouldFail) => {
+  const parent = new FakeVaultStorage();
+  blobFiles.forEach(([path, bytes], fileIndex) => {
+    parent.setFile(`LOST.DIR/${fileIndex}`, bytes);
+    storage.setFile(path, new Uint8Array());
+  });
+  storage.onCall = (call) => (shouldFail(call) ? { code: 'ioError' } : undefined);
+  expect((await runRepair([parent])).repairedItems).toHaveLength(3);
+});
+
+describe('a rebuild of the index', () => {
+  async function runRebuild() {
+    for (const path of ['index-0', 'index-1']) storage.setFile(path, null);
+    vault = await openSmallVault(storage, { isReadOnly: false });
+    return (await runRepair()).remaining;
+  }
+
+  test('keeps and reports a blob with an empty file, also at later unlocks', async () => {
+    for (const id of [1, 2].map(createTestId)) {
+      storage.setFile(getItemPath(vault, vault.getItem(id)), new Uint8Array());
+    }
+    await runRebuild();
+    vault = await openSmallVault(storage, { isReadOnly: false });
+    const { unrecognizedBlobs } = await checkVault(vault, 'quick', context);
+    expect(unrecognizedBlobs.map(({ fileIds }) => fileIds.length)).toEqual([1, 2]);
+  });
+
+  test('reports a blob that gives ioError, and indexes it once it reads', async () => {
+    storage.onCall = ({ path }) =>
+      path.includes(createTestId(1)) ? { code: 'ioError' } : undefined;
+    const report = await runRebuild();
+    expect([report.itemCount, report.unreadableCount, hasDamage(report)]).toEqual([2, 1, true]);
+    storage.onCall = null;
+    expect((await runRepair()).remaining).toMatchObject({ itemCount: 3, unreadableCount: 0 });
+  });
+
+  test('uses an intact .tmp beside a damaged .bin', async () => {
+    tearRenames((bytes) => new Uint8Array(bytes.length));
+    await runRebuild();
+    expect((await readContents(vault)).contents).toEqual(expected.contents);
+  });
 });

@@ -65,13 +65,13 @@ function substituteFile(
   return { ...context, storage: { ...createScopedStorage(context.storage, ''), readFile } };
 }
 
-/** The earlier parts must be intact, since each chunk's nonce follows from those before it. */
+/** Null after an `ioError`. The earlier parts must be intact, since nonces follow from them. */
 async function isPartAuthentic(
   context: VaultContext,
   blob: StoredBlob,
   partIndex: number,
   onProgress: (byteCount: number) => void,
-): Promise<boolean> {
+): Promise<boolean | null> {
   const { chunkBytes, partChunkCount } = context.limits;
   const endIndex = Math.min(blob.layout.chunkCount, (partIndex + 1) * partChunkCount);
   const range = { contentOffset: 0, sizeBytes: blob.layout.plaintextBytes };
@@ -81,9 +81,10 @@ async function isPartAuthentic(
       onProgress(0);
       await readByteRange(plaintext, chunkIndex * chunkBytes, 1);
     }
+    return true;
   });
   try {
-    return (await ignoreStorageError(reading, 'notFound', 'ioError')) !== null;
+    return await ignoreStorageError(reading, 'ioError');
   } catch (error) {
     if (isVaultError(error, 'blobDamaged')) return false;
     throw error;
@@ -107,12 +108,18 @@ export async function recoverItemFiles(
   const { directoryPath, layout } = blob;
   const checkCancellation = createProgressHandler(core, { signal });
 
-  async function recoverPart(blobId: string, partIndex: number): Promise<boolean> {
+  async function recoverPart(
+    blobId: string,
+    partIndex: number,
+    isUnreadable: boolean,
+  ): Promise<boolean> {
     const path = getBlobPath(directoryPath, blobId, 'bin');
     const sizeBytes = getPartBytes(limits, layout, partIndex);
     const temporaryFile = { storage, path: getBlobPath(directoryPath, blobId, 'tmp') };
     const roundedSizes = new Set(CLUSTER_SIZES.map((size) => Math.ceil(sizeBytes / size) * size));
-    const groups = [[temporaryFile], ...[...roundedSizes].map((size) => lostFiles.get(size) ?? [])];
+    const groups = [...roundedSizes].map((size) => lostFiles.get(size) ?? []);
+    // Unless the two names are known to differ, deleting one may free the clusters of both.
+    if (!isUnreadable) groups.unshift([temporaryFile]);
     for (const group of groups) {
       for (const [candidateIndex, candidate] of group.entries()) {
         const source = substituteFile(context, path, sizeBytes, candidate);
@@ -135,8 +142,9 @@ export async function recoverItemFiles(
 
   let hasRecovered = false;
   for (const [partIndex, partId] of getPartIds(context, item.blobId, layout.partCount).entries()) {
-    if (await isPartAuthentic(context, blob, partIndex, checkCancellation)) continue;
-    if (!(await recoverPart(partId, partIndex))) break;
+    const isAuthentic = await isPartAuthentic(context, blob, partIndex, checkCancellation);
+    if (isAuthentic) continue;
+    if (!(await recoverPart(partId, partIndex, isAuthentic === null))) break;
     hasRecovered = true;
   }
   return hasRecovered;

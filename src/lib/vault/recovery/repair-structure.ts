@@ -78,7 +78,7 @@ export function repairStructure(core: VaultCore, options: RepairOptions = {}): P
       const baseIndex = options.baseIndex ?? store.index;
       await store.replaceIndex({
         ...baseIndex,
-        properties: { ...baseIndex.properties, cleanDirectoryCount: 0 },
+        properties: { ...baseIndex.properties, cleanDirectoryCount: 0, isRebuilt: true },
       });
     }
     store.requestSlotVerification();

@@ -72,9 +72,12 @@ export function createDirectoryScanner(
         '1970-01-01T00:00:00Z',
       ),
       unpublishedFileIds: referencedIds.filter((id) => listing.get(id)?.isTemporary),
-      orphans: groupUnknownFiles(context, directoryPath, listing, knownIds).filter(
-        ({ blobId }) => !pendingBlobIds.has(blobId) && !core.store.getItem(blobId),
-      ),
+      orphans: groupUnknownFiles(context, directoryPath, listing, knownIds)
+        .filter(({ blobId }) => !pendingBlobIds.has(blobId) && !core.store.getItem(blobId))
+        // A torn rename before the commit leaves an empty file.
+        .map((blob) =>
+          blob.hasEmptyFile && !properties.isRebuilt ? { ...blob, isUnfinished: true } : blob,
+        ),
       unknownDirectoryIds: (directoryIndex === 0 && entries ? entries : [])
         .filter(isOverflowDirectory)
         .map((entry) => entry.name)
