@@ -44,3 +44,33 @@ export async function createMp4({ hasVideo = true, packetBytes = 100, localDate 
   await output.finalize();
   return Buffer.from(target.buffer!);
 }
+
+/** What a killed muxer leaves: samples, and no index. */
+export async function createUnfinishedMp4() {
+  const bytes = await createMp4({ packetBytes: 5000 });
+  const dataOffset = bytes.indexOf('mdat') + 4;
+  return Buffer.concat([bytes.subarray(0, dataOffset), createTestBytes(8000)]);
+}
+
+/** What a muxer writes before the first sample, with `reservedBytes` of space for the index. */
+export async function createMp4Header(reservedBytes = 0) {
+  const bytes = await createMp4();
+  const freeBox = Buffer.alloc(8 + reservedBytes);
+  freeBox.writeUInt32BE(freeBox.length);
+  freeBox.write('free', 4);
+  return Buffer.concat([
+    bytes.subarray(0, bytes.readUInt32BE()),
+    freeBox,
+    Buffer.from('\0\0\0\0mdat'),
+  ]);
+}
+
+export const ADTS_FRAME_MS = 1024 / 44.1;
+
+/** Stereo AAC-LC at 44.1 kHz. Its frames are not decodable. */
+export function createAdts(frameCount: number, frameBytes = 378) {
+  const header = Buffer.from([0xff, 0xf1, 0x50, 0, 0, 0, 0]);
+  header.writeUInt32BE(0x80001ffc + frameBytes * 2 ** 13, 3);
+  const frame = Buffer.concat([header, createTestBytes(frameBytes - header.length)]);
+  return Buffer.alloc(frameCount * frameBytes, frame);
+}

@@ -16,6 +16,7 @@ import {
 } from 'mediabunny';
 import { readByteRange } from '../../byte-io';
 import { formatUtcDateTime } from '../../vault/date-time';
+import { readAdtsDurationSec } from './adts-duration';
 import { parseCaptureDate } from './capture-date';
 import type { ContentReader, MediaMetadata } from './media-metadata';
 
@@ -41,8 +42,11 @@ async function readCaptureDate(input: Input): Promise<string | null> {
   return formatUtcDateTime(new Date(timeMs < 0 ? timeMs - QUICKTIME_EPOCH_MS : timeMs));
 }
 
-async function readDurationMs(input: Input): Promise<number | null> {
-  const seconds = (await input.getDurationFromMetadata()) || (await input.computeDuration());
+async function readDurationMs(input: Input, reader: ContentReader): Promise<number | null> {
+  const seconds =
+    (await input.getFormat()) === ADTS
+      ? await readAdtsDurationSec(reader)
+      : (await input.getDurationFromMetadata()) || (await input.computeDuration());
   return seconds > 0 && Number.isFinite(seconds) ? Math.round(seconds * 1000) : null;
 }
 
@@ -75,7 +79,7 @@ export async function readContainerMetadata(
     return {
       ...(await readTrackMetadata(input, mime).catch(() => null)),
       capturedAt: await readCaptureDate(input).catch(() => null),
-      durationMs: await readDurationMs(input).catch(() => null),
+      durationMs: await readDurationMs(input, reader).catch(() => null),
     };
   } finally {
     input.dispose();

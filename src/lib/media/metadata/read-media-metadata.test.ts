@@ -1,5 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 import {
+  ADTS_FRAME_MS,
+  createAdts,
   createMp4,
   createRotatedPhoto,
   PHOTO_CAPTURED_AT,
@@ -158,6 +160,38 @@ describe.each([
       kind: 'audio',
       durationMs: 1200,
     });
+  });
+
+  test('ADTS has the duration of its complete frames, wherever it is truncated', async () => {
+    const bytes = createAdts(12, 40);
+    for (let length = 400; length <= bytes.length; length++) {
+      expect(await describeBytes(bytes.subarray(0, length))).toMatchObject({
+        kind: 'audio',
+        mime: 'audio/aac',
+        durationMs: Math.round(Math.floor(length / 40) * ADTS_FRAME_MS),
+      });
+    }
+  });
+
+  test('tags, junk and erased flash add nothing to the duration of ADTS', async () => {
+    // The tag is 128 KiB of frames.
+    const tag = concatParts('ID3', [4, 0, 0, 0, 8, 0, 0], createAdts(512, 256));
+    const erasedBytes = Buffer.alloc(8 * MIB, 0xff);
+    const { durationMs, readBytes } = await describeBytes(
+      concatParts(tag, createAdts(300), 'junk', createAdts(141, 90), erasedBytes),
+    );
+    expect(durationMs).toBe(10_240);
+    expect(readBytes).toBeLessThan(3 * MIB);
+  });
+
+  test('three hours of ADTS at a varying bit rate are measured in few reads', async () => {
+    const reader = createMemoryReader(
+      concatParts(createAdts(65_000, 250), createAdts(400_000, 100)),
+    );
+    const readRange = jest.spyOn(reader, 'readRange');
+    const { durationMs } = await readMediaMetadata(reader, '');
+    expect(durationMs).toBe(Math.round(465_000 * ADTS_FRAME_MS));
+    expect(readRange.mock.calls.length).toBeLessThan(reader.sizeBytes / MIB + 10);
   });
 
   test('documents and unknown content', async () => {
