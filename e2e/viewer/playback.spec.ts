@@ -32,6 +32,7 @@ for (const { kind, name, createFile } of MEDIA_KINDS) {
     await setSlider(page, 'Position', 0.98);
     await pressButtons(page, 'Unmute', 'Play');
     await expect(timer).toHaveText('1:00 / 1:00');
+    await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
     await pressButtons(page, 'Play');
     await expect(timer).toHaveText(/^0:0[1-9] /);
 

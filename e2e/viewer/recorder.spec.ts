@@ -1,29 +1,32 @@
 import type { Page } from '@playwright/test';
+import { createUnfinishedMp4 } from '../../test/support/create-media-files';
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { getButton } from '../support/controls';
 import type { Device } from '../support/device';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex, unlockVault } from '../support/vault';
-import { getTile, openItem, pressButtons } from './viewer-page';
+import { getHeading, getTile, openItem, pressButtons } from './viewer-page';
 
 const RECOVERY_MESSAGE = '1 capture moved from this phone to the vault';
+const PRESS_DURATION_MS = 40;
 
 async function waitForRecordedSound(page: Page) {
   await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
 }
 
-async function startAudio(page: Page) {
+async function startAudio(page: Page, clickCount = 1) {
   await openSeededVault(page);
-  await pressButtons(page, 'Add', 'Record audio', 'Record');
+  await pressButtons(page, 'Add', 'Record audio');
+  await getButton(page, 'Record').click({ clickCount, delay: PRESS_DURATION_MS });
   await waitForRecordedSound(page);
 }
 
-async function startVideo(page: Page) {
+async function startVideo(page: Page, clickCount = 1) {
   await openSeededVault(page);
   await pressButtons(page, 'Camera');
   await page.getByRole('radio', { name: 'Video' }).click();
-  await pressButtons(page, 'Start recording');
+  await getButton(page, 'Start recording').click({ clickCount, delay: PRESS_DURATION_MS });
   await waitForRecordedSound(page);
 }
 
@@ -31,6 +34,15 @@ async function lockAndUnlock(page: Page, device: Device) {
   await device.updateDevice({ isInBackground: true });
   await device.updateDevice({ isInBackground: false });
   await unlockVault(page);
+}
+
+async function expectOnePlayableItem(page: Page, device: Device, kind: string) {
+  await expect(page.getByTestId('grid-tile')).toHaveCount(1);
+  await openItem(page, /^(Recording|Video) /);
+  await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9] /);
+  expect((await readVaultIndex(page)).items).toMatchObject([{ kind }]);
+  expect(await device.listRecordings()).toEqual([]);
+  expect(await device.listFiles('staging')).toEqual([]);
 }
 
 test('records, pauses, names and plays back audio', async ({ page }) => {
@@ -89,30 +101,67 @@ test('discards a recording after confirmation', async ({ page }) => {
   expect((await readVaultIndex(page)).items).toEqual([]);
 });
 
+test('auto-lock saves a paused recording', async ({ page, device }) => {
+  await page.clock.install();
+  await startAudio(page);
+  await pressButtons(page, 'Pause');
+  await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
+
+  await page.clock.fastForward('05:01');
+
+  await expect(getHeading(page, 'Vault locked')).toBeVisible();
+  await unlockVault(page);
+  await expectOnePlayableItem(page, device, 'audio');
+});
+
+test('an unfinished video is kept as a file that can be exported', async ({ page, device }) => {
+  // Chromium's own videos play when they are cut off, so its recorder emits a phone's instead.
+  await page.addInitScript(
+    (bytes) => {
+      Object.defineProperty(BlobEvent.prototype, 'data', {
+        get: () => new Blob([Uint8Array.from(bytes.splice(0))]),
+      });
+    },
+    [...(await createUnfinishedMp4())],
+  );
+  await startVideo(page);
+  await expect.poll(() => device.findMarker('mdat')).toHaveLength(1);
+
+  await openApp(page);
+  await unlockVault(page);
+  await expect(page.getByText('Unfinished video kept')).toBeVisible();
+  await captureScreen(page, 'recovered-unfinished-video');
+  await pressButtons(page, 'Open');
+
+  await expect(getHeading(page, 'This unfinished video cannot be played')).toBeVisible();
+  await expect(getButton(page, 'Export a copy')).toBeEnabled();
+  await captureScreen(page, 'viewer-unfinished-video');
+  expect(await device.findMarker('mdat')).toEqual([]);
+});
+
 for (const { kind, startRecording, stopLabel, leaveLabel } of [
   { kind: 'audio', startRecording: startAudio, stopLabel: 'Stop', leaveLabel: 'Back' },
   { kind: 'video', startRecording: startVideo, stopLabel: 'Stop recording', leaveLabel: 'Close' },
 ]) {
+  test(`double taps on Start and on Stop save one ${kind} item`, async ({ page, device }) => {
+    await startRecording(page, 2);
+    await getButton(page, stopLabel).dblclick({ delay: 4 * PRESS_DURATION_MS });
+    await expect(getButton(page, stopLabel)).toBeHidden();
+    await pressButtons(page, leaveLabel);
+    await expectOnePlayableItem(page, device, kind);
+  });
+
   test.describe(`${kind} is saved once`, () => {
     test.beforeEach(({ page }) => startRecording(page));
 
-    async function expectOnePlayableItem(page: Page, device: Device) {
-      await expect(page.getByTestId('grid-tile')).toHaveCount(1);
-      await openItem(page, /^(Recording|Video) /);
-      await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9] /);
-      expect((await readVaultIndex(page)).items).toMatchObject([{ kind }]);
-      expect(await device.listRecordings()).toEqual([]);
-      expect(await device.listFiles('staging')).toEqual([]);
-    }
-
     test('when the screen is left', async ({ page, device }) => {
       await pressButtons(page, leaveLabel);
-      await expectOnePlayableItem(page, device);
+      await expectOnePlayableItem(page, device, kind);
     });
 
     test('when the vault locks', async ({ page, device }) => {
       await lockAndUnlock(page, device);
-      await expectOnePlayableItem(page, device);
+      await expectOnePlayableItem(page, device, kind);
     });
 
     test('when the drive is removed', async ({ page, device }) => {
@@ -124,7 +173,7 @@ for (const { kind, startRecording, stopLabel, leaveLabel } of [
       await device.updateDrive('driveA', { isPlugged: true });
       await unlockVault(page);
       await expect(page.getByText(RECOVERY_MESSAGE)).toBeVisible();
-      await expectOnePlayableItem(page, device);
+      await expectOnePlayableItem(page, device, kind);
     });
 
     test('when the drive is full', async ({ page, device }) => {
@@ -134,7 +183,19 @@ for (const { kind, startRecording, stopLabel, leaveLabel } of [
 
       await device.updateDrive('driveA', { freeBytes: 1e9 });
       await lockAndUnlock(page, device);
-      await expectOnePlayableItem(page, device);
+      await expectOnePlayableItem(page, device, kind);
+    });
+
+    test('when the process is killed while recording', async ({ page, device }) => {
+      await expect(page.getByRole('timer')).toHaveText(/0:(0[4-9]|[1-5]\d)/);
+      await openApp(page);
+      await unlockVault(page);
+
+      await expect(page.getByText(/^(Recording|Video) recovered$/)).toBeVisible();
+      await captureScreen(page, `recovered-${kind}`);
+      await pressButtons(page, 'Not now');
+      await expectOnePlayableItem(page, device, kind);
+      expect(await device.findMarker('A_OPUS')).toEqual([]);
     });
 
     test('when the process is killed while saving', async ({ page, device }) => {
@@ -145,7 +206,7 @@ for (const { kind, startRecording, stopLabel, leaveLabel } of [
       await openApp(page, () => device.updateDrive('driveA', { latencyMs: 0 }));
       await unlockVault(page);
       await expect(page.getByText(RECOVERY_MESSAGE)).toBeVisible();
-      await expectOnePlayableItem(page, device);
+      await expectOnePlayableItem(page, device, kind);
     });
   });
 }

@@ -81,7 +81,7 @@ test('the camera gives a JPEG without a file, and a video as a cache file', asyn
   expect(phone.native.privateStorage.listFilePaths()).toEqual(privatePaths);
   const recording = ref.current!.recordVideo();
   ref.current!.stopRecording();
-  expect(await recording).toMatch(/\/cache\/Camera\//);
+  expect(await recording).toMatch(/\/files\/Camera\//);
 });
 
 test('the PDF view tells a password error from any other', () => {

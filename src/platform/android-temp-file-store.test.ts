@@ -7,6 +7,7 @@ function createFixture(native = new FakeVaultNative()) {
   const files = native.privateStorage;
   const store = createAndroidTempFileStore(native, testSodium, {
     cacheUri: files.getUri(files.createDirectory('cache')),
+    recorderUris: ['Audio', 'Camera'].map((path) => files.getUri(files.createDirectory(path))),
     recordingsUri: files.getUri(files.createDirectory('recordings')),
   });
   return { native, files, store };
@@ -38,6 +39,7 @@ test('a purge keeps only exempt files, fonts and retained recordings', async () 
   ]) {
     files.writeFile(`cache/${path}`, 'content');
   }
+  files.writeFile('Audio/without-metadata.aac', 'content');
   await store.createFile('export.jpg');
   await store.retainRecording(`${files.treeUri}/cache/Camera/a.mp4`, '');
   await store.purgeFiles([`${files.treeUri.replace('///', '/')}/cache/Audio/a b.m4a`]);
@@ -59,7 +61,7 @@ test('a purge reports a file that it cannot delete, and deletes the others', asy
 
 test('a retained recording survives the process, until it is deleted', async () => {
   const { native, files, store } = createFixture();
-  const recording = await store.retainRecording(files.writeFile('cache/Audio/a.m4a', 'audio'), 'é');
+  const recording = await store.retainRecording(files.writeFile('Audio/a.aac', 'audio'), 'é');
   const restartedStore = createFixture(native).store;
   expect(await restartedStore.listRecordings()).toEqual([
     { uri: recording.uri, sizeBytes: 5, metadata: 'é' },
@@ -77,7 +79,7 @@ test.each([
   ['deleteDocument', 'new'],
 ] as const)('a kill at %s while replacing metadata leaves the %s one', async (method, metadata) => {
   const { native, files, store } = createFixture();
-  const { uri } = await store.retainRecording(files.writeFile('cache/Audio/a.m4a', 'audio'), 'old');
+  const { uri } = await store.retainRecording(files.writeFile('Audio/a.aac', 'audio'), 'old');
   await new Promise<void>((onKill) => {
     jest.spyOn(native, method).mockImplementationOnce(() => new Promise<never>(() => onKill()));
     void store.retainRecording(uri, 'new');
@@ -86,4 +88,70 @@ test.each([
     { sizeBytes: 5, metadata },
   ]);
   expect(files.listFilePaths()).toHaveLength(2);
+});
+
+/** Whether `task` was cut off, at its native call of index `callIndex` that changes a file. */
+function killAtCall(native: FakeVaultNative, callIndex: number, task: () => Promise<unknown>) {
+  let callCount = 0;
+  return new Promise<boolean>((resolve, reject) => {
+    for (const method of ['createDocument', 'writeRange', 'movePrivateFile', 'deleteDocument']) {
+      const callMethod = native[method].bind(native);
+      native[method] = (...parameters: unknown[]) =>
+        callCount++ === callIndex ? new Promise(() => resolve(true)) : callMethod(...parameters);
+    }
+    task().then(() => resolve(false), reject);
+  }).finally(() => (callCount = Infinity));
+}
+
+test('a recording survives a kill while it grows, and another at any call of the purge', async () => {
+  let callIndex = 0;
+  for (let isKilled = true; isKilled; callIndex++) {
+    const { native, files, store } = createFixture();
+    await store.beginRecording('running');
+    files.writeFile('Camera/a.mp4', 'video');
+    expect(await store.listRecordings()).toEqual([]);
+
+    isKilled = await killAtCall(native, callIndex, () =>
+      createFixture(native).store.purgeFiles([]),
+    );
+
+    const restartedStore = createFixture(native).store;
+    await restartedStore.purgeFiles([]);
+    expect(await restartedStore.listRecordings()).toMatchObject([
+      { sizeBytes: 5, metadata: 'running' },
+    ]);
+    expect(files.listFilePaths()).toHaveLength(2);
+  }
+  expect(callIndex).toBeGreaterThan(2);
+});
+
+test('a kill at any call from the beginning of a recording to its end leaves its file once', async () => {
+  const outcomes: string[] = [];
+  for (let isKilled = true; isKilled;) {
+    const { native, files, store } = createFixture();
+    isKilled = await killAtCall(native, outcomes.length, async () => {
+      const endRecording = await store.beginRecording('running');
+      await store.retainRecording(files.writeFile('Audio/a.aac', 'audio'), 'finished');
+      await endRecording();
+    });
+
+    const restartedStore = createFixture(native).store;
+    await restartedStore.purgeFiles([]);
+    const recordings = await restartedStore.listRecordings();
+    expect(files.listFilePaths()).toHaveLength(2 * recordings.length);
+    outcomes.push(recordings.map(({ metadata }) => metadata).join('+') || 'none');
+  }
+  expect(outcomes.join('')).toMatch(/^(none){3}(running)+(finished)+$/);
+});
+
+test('a late end of one recording leaves the next one running', async () => {
+  const { files, store } = createFixture();
+  const endFirstRecording = await store.beginRecording('first');
+  files.writeFile('Camera/a.mp4', '1');
+  const endSecondRecording = await store.beginRecording('second');
+  files.writeFile('Camera/b.mp4', '22');
+
+  expect(await endFirstRecording()).toBeNull();
+  expect(await store.listRecordings()).toMatchObject([{ sizeBytes: 1, metadata: 'first' }]);
+  expect(await endSecondRecording()).toMatchObject({ sizeBytes: 2, metadata: 'second' });
 });

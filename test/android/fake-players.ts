@@ -1,5 +1,7 @@
 import { EventEmitter } from 'expo';
+import type { RecordingOptions } from 'expo-audio';
 import { useState } from 'react';
+import { createAdts, createUnfinishedMp4 } from '../support/create-media-files';
 import { phone } from './fake-phone';
 
 /** What expo-video's and expo-audio's players share. It loads at once and never advances. */
@@ -24,24 +26,49 @@ class FakePlayer extends EventEmitter {
   }
 }
 
-class FakeRecorder {
+type StatusListener = (status: { hasError: boolean }) => void;
+
+/** Its file has 100 frames and part of another from the start, and is never finalized. */
+export class FakeRecorder {
   uri: string | null = null;
   isRecording = false;
+  private isPaused = false;
+  private isPrepared = false;
+  private isAtSizeLimit = false;
 
-  async prepareToRecordAsync() {
-    this.uri = phone.native.privateStorage.writeFile('cache/Audio/recording.m4a', 'audio');
+  constructor(
+    private readonly options: RecordingOptions,
+    private readonly onStatus: StatusListener,
+  ) {}
+
+  async prepareToRecordAsync(options = this.options) {
+    if (this.isPrepared) throw new Error('recorder is already prepared');
+    this.isPrepared = true;
+    const { directory, extension, outputFormat, maxFileSize } = { ...options, ...options.android };
+    const bytes =
+      outputFormat === 'aac_adts' ? createAdts(101).subarray(0, -50) : await createUnfinishedMp4();
+    this.isAtSizeLimit = bytes.length > (maxFileSize ?? Infinity);
+    this.uri = phone.native.privateStorage.writeFile(
+      `${directory === 'document' ? 'files' : 'cache'}/Audio/recording${extension}`,
+      bytes.subarray(0, maxFileSize),
+    );
   }
 
   record() {
     this.isRecording = true;
+    this.isPaused = false;
+    if (this.isAtSizeLimit) this.onStatus({ hasError: true });
   }
 
   pause() {
     this.isRecording = false;
+    this.isPaused = true;
   }
 
+  /** As in Android's ADTS writer, it never returns during a pause. */
   async stop() {
-    this.pause();
+    if (this.isPaused) await new Promise(() => {});
+    this.isRecording = this.isPrepared = false;
   }
 
   getStatus() {
@@ -50,4 +77,5 @@ class FakeRecorder {
 }
 
 export const useFakePlayer = () => useState(() => new FakePlayer())[0];
-export const useFakeRecorder = () => useState(() => new FakeRecorder())[0];
+export const useFakeRecorder = (options: RecordingOptions, onStatus: StatusListener) =>
+  useState(() => new FakeRecorder(options, onStatus))[0];

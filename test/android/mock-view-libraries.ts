@@ -28,7 +28,7 @@ jest.mock('expo-video', () => ({
 }));
 
 jest.mock('expo-audio', () => ({
-  RecordingPresets: { HIGH_QUALITY: {} },
+  ...jest.requireActual('expo-audio/build/RecordingConstants'),
   useAudioPlayer: jest.requireActual('./fake-players').useFakePlayer,
   useAudioPlayerStatus: (player: object) => player,
   useAudioRecorder: jest.requireActual('./fake-players').useFakeRecorder,

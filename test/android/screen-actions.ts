@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '../support/create-test-vault';
 
 // React Native loads its components lazily, so with a cold cache a test also compiles them.
@@ -38,10 +38,18 @@ export async function unlockThroughScreen() {
 }
 
 /** Jest lays nothing out, so this gives every view that measures itself a phone's size. */
-export async function layOutViews() {
+async function layOutViews() {
   const layout = { x: 0, y: 0, width: 400, height: 800 };
   const views = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout);
   await act(async () => {
     for (const { props } of views) props.onLayout({ nativeEvent: { layout }, persist() {} });
+  });
+}
+
+/** Repeats the layout, because measured content mounts further views. */
+export function waitForContent(isPresent: () => boolean) {
+  return waitFor(async () => {
+    await layOutViews();
+    expect(isPresent()).toBe(true);
   });
 }

@@ -4,8 +4,9 @@ import type { VaultRouteParams } from '../../src/hooks/use-vault-navigation';
 import { FEATURES } from '../../src/screens/features';
 import { addTestItems } from '../support/create-test-vault';
 import { phone } from './fake-phone';
+import { waitForSamples } from './recorded-files';
 import { renderUnlockedApp } from './render-android-app';
-import { layOutViews, pressButton, unlockThroughScreen } from './screen-actions';
+import { pressButton, unlockThroughScreen, waitForContent } from './screen-actions';
 
 const QUERY = { type: 'timeline', folderId: null } as const;
 
@@ -30,14 +31,6 @@ async function renderAppWithItems() {
     ]),
   );
   return { ...app, items: { photo, copy, video, pdf, audio } };
-}
-
-/** Repeats the layout, because measured content mounts further views. */
-function waitForContent(isPresent: () => boolean) {
-  return waitFor(async () => {
-    await layOutViews();
-    expect(isPresent()).toBe(true);
-  });
 }
 
 let consoleError: jest.SpyInstance;
@@ -129,7 +122,7 @@ test.each([
     () => screen.queryByRole('button', { name: buttonName, disabled: false }) !== null,
   );
   await pressButton(buttonName);
-  if (kind !== 'photo') await screen.findByRole('button', { name: /^Stop/, disabled: false });
+  if (kind !== 'photo') await waitForSamples();
   await lockAndCheckCleanup();
   expect(addedKinds).toEqual([kind]);
 });

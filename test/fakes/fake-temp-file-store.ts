@@ -1,5 +1,8 @@
 import type { TempFileStore } from '../../src/ports/temp-file-store';
 
+/** Where a camera or microphone writes. */
+export const RECORDER_FILE_URI = 'recorder://file';
+
 export class FakeTempFileStore implements TempFileStore {
   /** Contents by URI, including retained recordings. */
   readonly files = new Map<string, Uint8Array>();
@@ -25,13 +28,21 @@ export class FakeTempFileStore implements TempFileStore {
     }
   }
 
+  async beginRecording(metadata: string) {
+    this.recordingMetadata.set(RECORDER_FILE_URI, metadata);
+    return async () =>
+      this.files.has(RECORDER_FILE_URI) ? this.getRecording(RECORDER_FILE_URI) : null;
+  }
+
   async retainRecording(uri: string, metadata: string) {
     this.recordingMetadata.set(uri, metadata);
     return this.getRecording(uri);
   }
 
   async listRecordings() {
-    return [...this.recordingMetadata.keys()].map((uri) => this.getRecording(uri));
+    return [...this.recordingMetadata.keys()]
+      .filter((uri) => this.files.has(uri))
+      .map((uri) => this.getRecording(uri));
   }
 
   async deleteRecording(uri: string) {

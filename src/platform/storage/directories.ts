@@ -2,9 +2,11 @@ import { Directory, Paths } from 'expo-file-system';
 import { getNativeErrorCode } from './native-errors';
 
 /** `file://` URIs with no trailing slash. */
-interface PrivateDirectories {
+export interface PrivateDirectories {
   readonly cacheUri: string;
   readonly phoneStorageUri: string;
+  /** Where expo-audio and expo-camera record. Android could clear the cache before a recovery. */
+  readonly recorderUris: readonly string[];
   readonly recordingsUri: string;
   readonly stagingUri: string;
 }
@@ -23,6 +25,7 @@ export function createPrivateDirectories(): PrivateDirectories {
   return {
     cacheUri: getUri(Paths.cache),
     phoneStorageUri: ensureDirectory('phone-storage'),
+    recorderUris: ['Audio', 'Camera'].map(ensureDirectory),
     recordingsUri: ensureDirectory('recordings'),
     stagingUri: ensureDirectory('staging'),
   };

@@ -5,12 +5,13 @@ import { Text } from '../../components/Text';
 import { useIsLandscape } from '../../hooks/use-is-landscape';
 import { useThemeColors } from '../../hooks/use-theme-colors';
 import { formatDuration } from '../../lib/text/format';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 import type { Microphone } from './use-microphone';
 
 const METER_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 4;
 
-const STATUS_TEXTS: Readonly<Record<Microphone['status'], string>> = {
+const STATUS_TEXTS: Readonly<Record<Microphone['status'] | 'idle', string>> = {
   idle: 'Ready to record',
   starting: 'Starting',
   recording: 'Recording',
@@ -61,13 +62,15 @@ interface RecorderPanelProps {
   /** True from the start of a recording until it is saved. */
   readonly isCapturing: boolean;
   readonly onRecord: () => void;
+  readonly onStop: () => void;
 }
 
 export function RecorderPanel(props: RecorderPanelProps): ReactElement {
-  const { microphone, isCapturing, onRecord } = props;
-  const status = isCapturing && microphone.status === 'idle' ? 'stopping' : microphone.status;
+  const { microphone, isCapturing, onRecord, onStop } = props;
+  const status = isCapturing ? microphone.status : 'idle';
   const isRunning = status === 'recording' || status === 'paused';
   const isLandscape = useIsLandscape();
+  const { isBlocked, blockSecondTap } = useDoubleTapGuard();
   return (
     <View className={`grow gap-4.5 ${isLandscape ? 'flex-row' : ''}`}>
       <View className="grow items-center justify-center gap-2">
@@ -77,7 +80,7 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
           maxFontSizeMultiplier={1.2}
           style={{ fontSize: 56, lineHeight: 68 }}
         >
-          {formatDuration(isCapturing ? microphone.elapsedMs : 0)}
+          {formatDuration(microphone.elapsedMs)}
         </Text>
         <View className="mb-4 flex-row items-center gap-2">
           {status === 'recording' && <View className="h-2.5 w-2.5 rounded-full bg-danger" />}
@@ -104,8 +107,12 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
             size={76}
             icon={isCapturing ? 'square' : 'mic'}
             label={isCapturing ? 'Stop' : 'Record'}
-            isDisabled={isCapturing && !isRunning}
-            onPress={isCapturing ? microphone.stopRecording : onRecord}
+            isDisabled={isBlocked || (isCapturing && !isRunning)}
+            onPress={() => {
+              blockSecondTap();
+              if (isCapturing) onStop();
+              else onRecord();
+            }}
           />
         </View>
         {!isLandscape && <View className="w-20" />}

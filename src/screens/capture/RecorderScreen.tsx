@@ -5,7 +5,7 @@ import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
 import { useToast } from '../../hooks/use-toast';
 import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
-import { captureRecording } from '../../services/capture/save-capture';
+import { startRecording } from '../../services/capture/start-recording';
 import { PermissionState } from './PermissionState';
 import { RecorderPanel } from './RecorderPanel';
 import { RecordingNameForm } from './RecordingNameForm';
@@ -15,6 +15,11 @@ import { useLeaveGuard } from './use-leave-guard';
 import { useMicrophone } from './use-microphone';
 import { usePermission } from './use-permission';
 
+interface RunningCapture {
+  readonly stopRecording: () => void;
+  readonly savedItemId: Promise<string | null>;
+}
+
 export function RecorderScreen({ route }: VaultScreenProps<'Recorder'>): ReactElement {
   const { folderId } = route.params;
   const platform = usePlatform();
@@ -23,24 +28,30 @@ export function RecorderScreen({ route }: VaultScreenProps<'Recorder'>): ReactEl
   const reportCapture = useCaptureReport();
   const permission = usePermission('microphone');
   const microphone = useMicrophone();
-  const captureRef = useRef<Promise<string | null> | null>(null);
+  const captureRef = useRef<RunningCapture | null>(null);
   const [isCapturing, setIsCapturing] = useState(false);
   const [itemId, setItemId] = useState<string | null>(null);
   const item = useItem(itemId);
 
   useLeaveGuard(isCapturing, async () => {
-    microphone.stopRecording();
-    if (await captureRef.current) showToast('Recording saved');
+    captureRef.current?.stopRecording();
+    if (await captureRef.current?.savedItemId) showToast('Recording saved');
   });
 
   async function recordAudio(): Promise<void> {
     if (captureRef.current) return;
     const target = { kind: 'audio', folderId, tracedItemId: null } as const;
-    const save = captureRecording(platform, session, target, microphone);
-    captureRef.current = reportCapture('audio', save);
+    const { stopRecording, result } = startRecording(
+      platform,
+      session,
+      target,
+      microphone.recordAudio,
+    );
+    captureRef.current = { stopRecording, savedItemId: reportCapture('audio', result) };
     setIsCapturing(true);
-    setItemId(await captureRef.current);
+    setItemId(await captureRef.current.savedItemId);
     setIsCapturing(false);
+    microphone.resetState();
     captureRef.current = null;
   }
 
@@ -52,6 +63,7 @@ export function RecorderScreen({ route }: VaultScreenProps<'Recorder'>): ReactEl
         microphone={microphone}
         isCapturing={isCapturing}
         onRecord={() => void recordAudio()}
+        onStop={() => captureRef.current?.stopRecording()}
       />
     );
   }

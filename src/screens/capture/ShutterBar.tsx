@@ -66,7 +66,7 @@ export function ShutterBar(props: ShutterBarProps): ReactElement {
       <LastCapture shutter={shutter} />
       <Touchable
         aria-label={label}
-        isDisabled={!isRecording && !canCapture}
+        isDisabled={shutter.isBlocked || (!isRecording && !canCapture)}
         onPress={() => shutter.pressShutter(mode)}
         className="h-[76px] w-[76px] items-center justify-center rounded-full border-4 border-white bg-scrim"
       >

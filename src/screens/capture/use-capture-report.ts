@@ -1,3 +1,4 @@
+import { useSession } from '../../hooks/use-session';
 import { useSheets } from '../../hooks/use-sheets';
 import { useToast } from '../../hooks/use-toast';
 import { isStorageError } from '../../ports/storage-error';
@@ -11,8 +12,9 @@ type ReportCapture = (
   save: Promise<CaptureResult>,
 ) => Promise<string | null>;
 
-/** Tells the user when a capture did not reach the drive, also after its screen has closed. */
+/** Tells the user when a capture is not intact on the drive, also after its screen has closed. */
 export function useCaptureReport(): ReportCapture {
+  const { vault, signal } = useSession();
   const { confirmAction } = useSheets();
   const { showError } = useToast();
 
@@ -20,7 +22,13 @@ export function useCaptureReport(): ReportCapture {
     const noun = CAPTURE_LABELS[kind].toLowerCase();
     try {
       const result = await save;
-      if (result.status === 'stored') return result.itemId;
+      if (result.status === 'stored') {
+        if (!signal.aborted && vault.getItem(result.itemId)?.kind === 'other') {
+          const problem = `The ${noun} was not finished and cannot be played.`;
+          showError(new UserFacingError(`${problem} It is in your vault as a file.`));
+        }
+        return result.itemId;
+      }
       const reason = isStorageError(result.cause, 'driveFull')
         ? 'Drive full'
         : 'The drive could not be written';
@@ -29,7 +37,7 @@ export function useCaptureReport(): ReportCapture {
     } catch (error) {
       if (error instanceof UnsavedCaptureError) {
         const shouldRetry = await confirmAction({
-          title: `This ${noun} is not saved yet`,
+          title: 'This photo is not saved yet',
           message:
             'Neither the drive nor this phone has room for it. Delete some items permanently before you leave Keepstick; it is saved when the vault locks.',
           icon: 'refresh-cw',
@@ -37,6 +45,8 @@ export function useCaptureReport(): ReportCapture {
           cancelLabel: 'Make room first',
         });
         if (shouldRetry) return reportCapture(kind, error.retrySave());
+      } else if (isStorageError(error, 'driveFull')) {
+        showError(new UserFacingError('This phone has no free space to record. Free some first.'));
       } else if (!isInterruption(error)) {
         showError(new UserFacingError(`No ${noun} was captured. Try again.`));
       }

@@ -1,11 +1,14 @@
 import { useRef, useState, type RefObject } from 'react';
 import { playHaptic } from '../../components/haptics';
+import { useActivity } from '../../hooks/use-activity';
 import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
 import type { CameraHandle, CameraPreviewProps } from '../../ports/camera-preview';
 import type { CaptureResult, CaptureTarget } from '../../services/capture/capture';
-import { capturePhoto, captureRecording } from '../../services/capture/save-capture';
+import { capturePhoto } from '../../services/capture/save-capture';
+import { startRecording, type ActiveRecording } from '../../services/capture/start-recording';
 import { useCaptureReport } from './use-capture-report';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 import { useLeaveGuard } from './use-leave-guard';
 
 export type CameraMode = CameraPreviewProps['mode'];
@@ -14,6 +17,8 @@ export interface Shutter {
   readonly cameraRef: RefObject<CameraHandle | null>;
   /** The kind of capture that occupies the camera. Saving does not occupy it. */
   readonly activeMode: CameraMode | null;
+  /** True for a moment after a video was started or stopped. */
+  readonly isBlocked: boolean;
   /** Captures that are not saved yet, including the active one. */
   readonly pendingCount: number;
   /** Items captured on this screen, newest first. */
@@ -28,43 +33,46 @@ export function useShutter(target: CaptureTarget): Shutter {
   const reportCapture = useCaptureReport();
   const cameraRef = useRef<CameraHandle>(null);
   const cameraTaskRef = useRef<Promise<unknown> | null>(null);
+  const recordingRef = useRef<ActiveRecording | null>(null);
+  const { isBlocked, blockSecondTap } = useDoubleTapGuard();
   const [activeMode, setActiveMode] = useState<CameraMode | null>(null);
   const [pendingCount, setPendingCount] = useState(0);
   const [itemIds, setItemIds] = useState<readonly string[]>([]);
 
+  useActivity(activeMode === 'video');
   useLeaveGuard(activeMode !== null, async () => {
-    if (activeMode === 'video') cameraRef.current?.stopRecording();
+    recordingRef.current?.stopRecording();
     await cameraTaskRef.current;
   });
 
   function occupyCamera<Result>(mode: CameraMode, task: Promise<Result>): Promise<Result> {
     cameraTaskRef.current = task;
     setActiveMode(mode);
-    return task.finally(() => {
+    void Promise.allSettled([task]).then(() => {
       cameraTaskRef.current = null;
       setActiveMode(null);
     });
+    return task;
   }
 
   function startCapture(camera: CameraHandle, mode: CameraMode): Promise<CaptureResult> {
     if (mode === 'photo') {
       return capturePhoto(platform, session, target, () => occupyCamera(mode, camera.takePhoto()));
     }
-    return captureRecording(
-      platform,
-      session,
-      { ...target, kind: mode },
-      {
-        startRecording: () => occupyCamera(mode, camera.recordVideo()),
-        stopRecording: () => camera.stopRecording(),
-      },
-    );
+    const recording = startRecording(platform, session, { ...target, kind: mode }, (stopSignal) => {
+      stopSignal.addEventListener('abort', () => camera.stopRecording());
+      return camera.recordVideo();
+    });
+    recordingRef.current = recording;
+    void occupyCamera(mode, recording.delivery);
+    return recording.result;
   }
 
   function pressShutter(mode: CameraMode): void {
     const camera = cameraRef.current;
     playHaptic('selection');
-    if (activeMode === 'video') camera?.stopRecording();
+    if (mode === 'video') blockSecondTap();
+    if (activeMode === 'video') recordingRef.current?.stopRecording();
     if (!camera || cameraTaskRef.current) return;
     setPendingCount((count) => count + 1);
     void reportCapture(mode, startCapture(camera, mode)).then((itemId) => {
@@ -73,5 +81,5 @@ export function useShutter(target: CaptureTarget): Shutter {
     });
   }
 
-  return { cameraRef, activeMode, pendingCount, itemIds, pressShutter };
+  return { cameraRef, activeMode, isBlocked, pendingCount, itemIds, pressShutter };
 }

@@ -4,6 +4,7 @@ import { FloatingSurface } from '../../components/FloatingSurface';
 import { IconButton } from '../../components/IconButton';
 import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
+import { useActivity } from '../../hooks/use-activity';
 import { useIsLandscape } from '../../hooks/use-is-landscape';
 import { useSession } from '../../hooks/use-session';
 import { formatDuration } from '../../lib/text/format';
@@ -95,9 +96,8 @@ function PlaybackCard(playback: Playback): ReactElement {
 /** Shows a player's controls, counts playback as activity, and pauses as soon as a lock starts. */
 export function PlaybackControls(playback: Playback): ReactElement {
   const session = useSession();
-  const { isPlaying } = playback;
   const pausePlayback = useEffectEvent(playback.onPause);
-  useEffect(() => (isPlaying ? session.beginActivity() : undefined), [session, isPlaying]);
+  useActivity(playback.isPlaying);
   useEffect(() => session.addLockHandler(() => pausePlayback()), [session]);
 
   return (

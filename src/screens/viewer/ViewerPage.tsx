@@ -11,12 +11,16 @@ import { useMediaUri } from '../../hooks/use-media-uri';
 import { useThumbnailUri } from '../../hooks/use-thumbnail-uri';
 import { formatBytes } from '../../lib/text/format';
 import type { Item } from '../../lib/vault/entities';
+import { isUnfinishedVideo } from '../../services/capture/describe-capture';
+import { UserFacingError } from '../../services/error-message';
 import { typeTileColors } from '../../theme';
 import { AudioContent } from './AudioContent';
 import type { OpenPageProps, PageProps } from './page-props';
 import { PdfContent } from './PdfContent';
 import { PhotoPage } from './PhotoPage';
 import { VideoContent } from './VideoContent';
+
+const UNFINISHED_VIDEO_ERROR = new UserFacingError('This unfinished video cannot be played');
 
 function Poster({ item }: { readonly item: Item }): ReactElement {
   const thumbnailUri = useThumbnailUri(item.kind === 'video' ? item : undefined);
@@ -86,7 +90,9 @@ export function ViewerPage(props: PageProps): ReactElement {
       return <OpenedPage {...props} Content={AudioContent} />;
     case 'pdf':
       return <OpenedPage {...props} Content={PdfContent} />;
-    case 'other':
-      return <UnavailableItem item={props.item} error={null} onExport={props.onExport} />;
+    case 'other': {
+      const error = isUnfinishedVideo(props.item) ? UNFINISHED_VIDEO_ERROR : null;
+      return <UnavailableItem item={props.item} error={error} onExport={props.onExport} />;
+    }
   }
 }

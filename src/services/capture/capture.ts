@@ -15,6 +15,8 @@ const captureSchema = z.object({
   folderId: z.string().nullable(),
   tracedItemId: z.string().nullable(),
   capturedAt: z.string(),
+  /** Set until the recorder has finished its file. */
+  isInterrupted: z.boolean().optional(),
 });
 
 /** Holds ids and a time only, because it is stored unencrypted beside a retained recording. */

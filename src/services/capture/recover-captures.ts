@@ -1,64 +1,100 @@
 import { throwIfAborted } from '../../lib/abort';
-import type { Vault } from '../../lib/vault/vault';
-import type { RetainedRecording } from '../../ports/temp-file-store';
-import { parseCapture, type CapturePorts } from './capture';
+import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import { VaultError } from '../../lib/vault/vault-error';
+import type { RetainedRecording, TempFileStore } from '../../ports/temp-file-store';
+import { createFileTracker } from '../progress-tracker';
+import type { OperationContext } from '../session/vault-session';
+import { getCaptureName, parseCapture, type Capture, type CapturePorts } from './capture';
+import { EmptyRecordingError } from './describe-capture';
 import { isCaptureStored, storeCapture } from './store-capture';
 
-interface RecoveryResult {
-  readonly recoveredCount: number;
-  /** Why captures remain on the phone until the next unlock. */
-  readonly errors: readonly unknown[];
+interface VaultRecording extends RetainedRecording {
+  readonly capture: Capture;
+  readonly name: string;
 }
 
-/** Returns the number of items added, 0 or 1. */
+export interface RecoveryResult {
+  /** Finished captures that were moved to the drive. */
+  recoveredCount: number;
+  /** Recordings that were cut off, and are now items. */
+  readonly interruptedItemIds: string[];
+  /** Recordings that were cut off before their first sample, and are now deleted. */
+  emptyCount: number;
+  /** Why captures remain on the phone until the next unlock. */
+  readonly errors: unknown[];
+}
+
+export async function listVaultRecordings(
+  store: TempFileStore,
+  vaultId: string,
+): Promise<VaultRecording[]> {
+  return (await store.listRecordings()).flatMap((recording) => {
+    const capture = parseCapture(recording.metadata);
+    if (capture?.vaultId !== vaultId) return [];
+    return { ...recording, capture, name: getCaptureName(capture) };
+  });
+}
+
+/** Adds its outcome to `result`. */
 async function recoverRecording(
   ports: CapturePorts,
   vault: Vault,
-  recording: RetainedRecording,
-  signal: AbortSignal,
-): Promise<number> {
+  { uri, capture }: VaultRecording,
+  options: TransferOptions,
+  result: RecoveryResult,
+): Promise<void> {
   const { tempFileStore } = ports;
-  const lastAttempt = parseCapture(recording.metadata);
-  if (lastAttempt?.vaultId !== vault.vaultId) return 0;
-  if (await isCaptureStored(vault, lastAttempt, signal)) {
-    await tempFileStore.deleteRecording(recording.uri);
-    return 0;
+  try {
+    if (!(await isCaptureStored(vault, capture, options.signal))) {
+      // An id serves one attempt. The new one is saved first, in case this one is killed too.
+      capture = { ...capture, itemId: vault.createId() };
+      // This fails if the recording has filled the phone. Going on risks only a duplicate.
+      const retention = tempFileStore.retainRecording(uri, JSON.stringify(capture));
+      uri = (await retention.catch(() => null))?.uri ?? uri;
+      await storeCapture(ports, vault, { capture, source: { uri } }, options);
+      if (!capture.isInterrupted) result.recoveredCount++;
+    }
+    if (capture.isInterrupted) result.interruptedItemIds.push(capture.itemId);
+  } catch (error) {
+    if (!(error instanceof EmptyRecordingError)) throw error;
+    result.emptyCount++;
   }
-  // An id serves one attempt. The new one is recorded first, in case this attempt is killed too.
-  const capture = { ...lastAttempt, itemId: vault.createId() };
-  const { uri } = await tempFileStore.retainRecording(recording.uri, JSON.stringify(capture));
-  await storeCapture(ports, vault, { capture, source: { uri } }, signal);
   await tempFileStore.deleteRecording(uri);
-  return 1;
 }
 
 /** Moves this vault's staged captures and retained recordings to the drive. Call it at unlock. */
 export async function recoverCaptures(
   ports: CapturePorts,
   vault: Vault,
-  signal: AbortSignal,
+  context: OperationContext,
 ): Promise<RecoveryResult> {
+  const { signal } = context;
   // Listed before any wait, so that a recording that this session is saving is not among them.
-  const recordings = await ports.tempFileStore.listRecordings();
+  const recordings = await listVaultRecordings(ports.tempFileStore, vault.vaultId);
   await vault.waitUntilIdle();
 
-  let recoveredCount = 0;
   const errors: unknown[] = [];
-  const isWritable = vault.getLoadState() === 'loaded' && vault.getViewOnlyReason() === null;
-  if (!isWritable) return { recoveredCount, errors };
+  const result = { recoveredCount: 0, interruptedItemIds: [], emptyCount: 0, errors };
+  if (vault.getLoadState() !== 'loaded' || vault.getViewOnlyReason() !== null) {
+    if (recordings.length > 0) errors.push(new VaultError('viewOnly', 'vault is not writable'));
+    return result;
+  }
   try {
-    recoveredCount = await vault.importStagedItems(ports.stagingStorage, { signal });
+    result.recoveredCount = await vault.importStagedItems(ports.stagingStorage, { signal });
   } catch (error) {
     // A recording may also be staged, and would be stored twice if it went first.
-    return { recoveredCount, errors: [error] };
+    return { ...result, errors: [error] };
   }
+  const trackFile = createFileTracker(recordings, context);
   for (const recording of recordings) {
-    throwIfAborted(signal);
     try {
-      recoveredCount += await recoverRecording(ports, vault, recording, signal);
+      throwIfAborted(signal);
+      await trackFile(recording, (onProgress) =>
+        recoverRecording(ports, vault, recording, { signal, onProgress }, result),
+      );
     } catch (error) {
       errors.push(error);
     }
   }
-  return { recoveredCount, errors };
+  return result;
 }

@@ -1,18 +1,23 @@
 import { createFakePlatform } from '../../../test/fakes/fake-platform';
+import { RECORDER_FILE_URI } from '../../../test/fakes/fake-temp-file-store';
+import { createAdts, createMp4, createMp4Header } from '../../../test/support/create-media-files';
 import {
   createTestBytes,
   createTestVault,
   reopenTestVault,
 } from '../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
 import { createDeferred, flushPromises, startTestApp } from '../../../test/support/start-test-app';
 import { createMemoryReader } from '../../lib/byte-io';
 import { createScopedStorage } from '../../lib/scoped-storage';
+import { EmptyRecordingError } from './describe-capture';
 import { recoverCaptures } from './recover-captures';
-import { capturePhoto, captureRecording, UnsavedCaptureError } from './save-capture';
+import { capturePhoto, UnsavedCaptureError } from './save-capture';
+import { startRecording } from './start-recording';
 
-const CONTENT = createTestBytes(3000);
-const RECORDING_URI = 'cache://recording';
-const NEVER_ABORTED = new AbortController().signal;
+const contents = { photo: createTestBytes(3000), audio: new Uint8Array(createAdts(8)) };
+beforeAll(async () => void (contents.video = new Uint8Array(await createMp4())));
+
 const keepNothingUnsynced = () => 0;
 const keepEverythingUnsynced = (choiceCount) => choiceCount - 1;
 
@@ -33,24 +38,24 @@ function createPlatform() {
 }
 
 /** A capture in progress: the camera or microphone has not delivered its content yet. */
-async function startCapture(kind, { isDeviceStuck = false } = {}) {
+async function startCapture(kind, { isDeviceStuck = false, content = contents[kind] } = {}) {
   const app = await startTestApp(createPlatform());
   const { platform } = app;
   const session = await app.unlockVault();
   const folderId = await session.vault.ensureFolderPath(null, ['Secret folder']);
   const target = { kind, folderId, tracedItemId: null };
   const delivery = createDeferred();
-  const deliverContent = () => {
-    if (kind !== 'photo') platform.tempFileStore.files.set(RECORDING_URI, CONTENT);
-    delivery.resolve(kind === 'photo' ? CONTENT : RECORDING_URI);
+  const deliverContent = () => delivery.resolve(kind === 'photo' ? content : RECORDER_FILE_URI);
+  const recordFile = (stopSignal) => {
+    platform.tempFileStore.files.set(RECORDER_FILE_URI, content);
+    if (!isDeviceStuck) stopSignal.addEventListener('abort', deliverContent);
+    return delivery.promise;
   };
   const result =
     kind === 'photo'
       ? capturePhoto(platform, session, target, () => delivery.promise)
-      : captureRecording(platform, session, target, {
-          startRecording: () => delivery.promise,
-          stopRecording: isDeviceStuck ? () => {} : deliverContent,
-        });
+      : startRecording(platform, session, target, recordFile).result;
+  await flushPromises();
   const finishCapture = () => {
     deliverContent();
     return result;
@@ -61,19 +66,19 @@ async function startCapture(kind, { isDeviceStuck = false } = {}) {
 async function expectOneIntactItem(platform, vault, kind, folderId) {
   const { items } = vault.getIndex();
   expect(items).toMatchObject([{ kind, folderId }]);
-  expect(await vault.readItem(items[0])).toEqual(CONTENT);
+  expect(await vault.readItem(items[0])).toEqual(contents[kind]);
   expect(platform.stagingStorage.getFiles().size).toBe(0);
   expect(platform.tempFileStore.files.size).toBe(0);
 }
 
-async function unlockAndRecover(capture) {
+async function unlockAndRecover(capture, context = createOperationContext()) {
   capture.controller.mountedSession.getState()?.lockVault();
   await flushPromises();
   capture.drive.onCall = null;
   capture.drive.reinsertDrive();
   await capture.controller.openSource(capture.source);
-  const { vault, signal } = await capture.unlockVault();
-  return { vault, ...(await recoverCaptures(capture.platform, vault, signal)) };
+  const { vault } = await capture.unlockVault();
+  return { vault, ...(await recoverCaptures(capture.platform, vault, context)) };
 }
 
 /** Runs `onReached` before the call of index `callIndex` to any of `storages`. */
@@ -92,9 +97,10 @@ function watchCalls(storages, callIndex, onReached) {
 function copyPersistentState(platform, drive) {
   const copy = { ...createPlatform(), stagingStorage: platform.stagingStorage.createCopy() };
   const driveCopy = drive.createCopy();
+  const files = new Map(platform.tempFileStore.files);
   return platform.tempFileStore.listRecordings().then(async (recordings) => {
     for (const { uri, metadata } of recordings) {
-      copy.tempFileStore.files.set(uri, CONTENT);
+      copy.tempFileStore.files.set(uri, files.get(uri));
       await copy.tempFileStore.retainRecording(uri, metadata);
     }
     const storage = createScopedStorage(driveCopy, 'vault');
@@ -105,8 +111,9 @@ function copyPersistentState(platform, drive) {
 
 describe.each(['photo', 'video', 'audio'])('%s capture', (kind) => {
   test('is stored with its local capture time, and leaves nothing on the phone', async () => {
-    const { platform, session, folderId, finishCapture } = await startCapture(kind);
-    expect(platform.appLifecycle.isScreenKeptOn).toBe(true);
+    const { platform, drive, session, folderId, finishCapture } = await startCapture(kind);
+    let wasScreenKeptOn;
+    watchCalls([drive], 0, () => void (wasScreenKeptOn = platform.appLifecycle.isScreenKeptOn));
 
     const { itemId } = await finishCapture();
 
@@ -115,7 +122,7 @@ describe.each(['photo', 'video', 'audio'])('%s capture', (kind) => {
     expect(item.capturedAt).toMatch(/T[\d:]{8}[+-]\d\d:\d\d$/);
     expect(item.name).toContain(item.capturedAt.slice(0, 10));
     expect(item.thumbLength > 0).toBe(kind !== 'audio');
-    expect(platform.appLifecycle.isScreenKeptOn).toBe(false);
+    expect([wasScreenKeptOn, platform.appLifecycle.isScreenKeptOn]).toEqual([true, false]);
   });
 
   test('is saved before a lock zeroes the keys', async () => {
@@ -162,7 +169,7 @@ describe.each(['photo', 'video', 'audio'])('%s capture', (kind) => {
       cause: { code: 'driveFull' },
     });
     const [stagedBytes] = platform.stagingStorage.getFiles().values();
-    expect(Buffer.from(stagedBytes).includes(CONTENT.subarray(0, 16))).toBe(false);
+    expect(Buffer.from(stagedBytes).includes(contents[kind].subarray(0, 16))).toBe(false);
     expect(await unlockAndRecover(capture)).toMatchObject({ errors: [{ code: 'driveFull' }] });
 
     drive.isFull = false;
@@ -185,8 +192,9 @@ describe.each(['photo', 'video', 'audio'])('%s capture', (kind) => {
     drive.isFull = platform.stagingStorage.isFull = true;
     platform.tempFileStore.retainRecording = () => Promise.reject(new Error('ENOSPC'));
 
-    const error = await capture.finishCapture().catch((reason) => reason);
-    await expect(error.retrySave()).rejects.toBeInstanceOf(UnsavedCaptureError);
+    const outcome = await capture.finishCapture().catch((error) => error);
+    if (kind !== 'photo') expect(outcome.status).toBe('deferred');
+    else await expect(outcome.retrySave()).rejects.toBeInstanceOf(UnsavedCaptureError);
 
     drive.isFull = false;
     const { vault } = await unlockAndRecover(capture);
@@ -209,7 +217,7 @@ describe.each(['photo', 'video', 'audio'])('%s capture', (kind) => {
       if (!watch.isReached) break;
 
       const next = await restart;
-      await recoverCaptures(next.platform, next.vault, NEVER_ABORTED);
+      await recoverCaptures(next.platform, next.vault, createOperationContext());
       itemCounts.push(next.vault.getIndex().items.length);
       if (itemCounts.at(-1)) await expectOneIntactItem(next.platform, next.vault, kind, folderId);
     }
@@ -218,10 +226,47 @@ describe.each(['photo', 'video', 'audio'])('%s capture', (kind) => {
   });
 });
 
-test('a second kill at any call of the recovery leaves exactly one item', async () => {
-  const { platform, drive, folderId, finishCapture } = await startCapture('video');
-  drive.isFull = platform.stagingStorage.isFull = true;
-  expect((await finishCapture()).status).toBe('deferred');
+test.each([
+  ['an empty file', 'audio', () => new Uint8Array()],
+  ['part of a frame', 'audio', () => createAdts(1).subarray(0, 100)],
+  ['too few frames to play', 'audio', () => createAdts(3)],
+  ['a header', 'video', () => createMp4Header()],
+  ['a padded header', 'video', () => createMp4Header(400_000)],
+])('%s of %s is not an item, after a stop or a kill', async (_title, kind, createContent) => {
+  const capture = await startCapture(kind, { content: await createContent() });
+  const next = await copyPersistentState(capture.platform, capture.drive);
+
+  await expect(capture.finishCapture()).rejects.toBeInstanceOf(EmptyRecordingError);
+  const result = await recoverCaptures(next.platform, next.vault, createOperationContext());
+
+  expect(result).toMatchObject({ emptyCount: 1, errors: [] });
+  for (const { platform, vault } of [{ ...capture, ...capture.session }, next]) {
+    expect(vault.getIndex().items).toEqual([]);
+    expect(platform.tempFileStore.files.size + platform.stagingStorage.getFiles().size).toBe(0);
+  }
+});
+
+test('an interrupted recording waits on the phone until a recovery succeeds', async () => {
+  const capture = await startCapture('audio', { isDeviceStuck: true });
+  capture.session.lockVault();
+  await flushPromises();
+  capture.platform.appLifecycle.advanceTime(60_000);
+
+  const cancellation = createOperationContext(({ completedBytes }) => completedBytes > 0);
+  expect((await unlockAndRecover(capture, cancellation)).errors).toHaveLength(1);
+  for (const fault of ['isFull', 'isReadOnly']) {
+    capture.drive[fault] = true;
+    expect((await unlockAndRecover(capture)).errors).toHaveLength(1);
+    capture.drive[fault] = false;
+  }
+
+  const { vault, interruptedItemIds } = await unlockAndRecover(capture);
+  await expectOneIntactItem(capture.platform, vault, 'audio', capture.folderId);
+  expect(interruptedItemIds).toEqual([vault.getIndex().items[0].id]);
+});
+
+test('a kill while recording, and another at any call of the recovery, leave one item', async () => {
+  const { platform, drive, folderId } = await startCapture('video');
 
   let callIndex = 0;
   for (; ; callIndex++) {
@@ -230,11 +275,12 @@ test('a second kill at any call of the recovery leaves exactly one item', async 
     const watch = watchCalls([second.drive], callIndex, () => {
       restart = copyPersistentState(second.platform, second.drive);
     });
-    await recoverCaptures(second.platform, second.vault, NEVER_ABORTED);
+    await recoverCaptures(second.platform, second.vault, createOperationContext());
     if (!watch.isReached) break;
 
     const third = await restart;
-    await recoverCaptures(third.platform, third.vault, NEVER_ABORTED);
+    const result = await recoverCaptures(third.platform, third.vault, createOperationContext());
+    expect(result.interruptedItemIds).toHaveLength(1);
     await expectOneIntactItem(third.platform, third.vault, 'video', folderId);
   }
   expect(callIndex).toBeGreaterThan(8);
@@ -246,7 +292,7 @@ test('a retained recording carries no name, and is not given to another vault', 
   await finishCapture();
   const { vault: otherVault } = await createTestVault();
 
-  await recoverCaptures(platform, otherVault, NEVER_ABORTED);
+  await recoverCaptures(platform, otherVault, createOperationContext());
 
   expect(otherVault.getIndex().items).toEqual([]);
   const [recording] = await platform.tempFileStore.listRecordings();

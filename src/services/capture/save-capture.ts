@@ -17,13 +17,7 @@ const DELIVERY_TIMEOUT_MS = 60_000;
 /** Far below the time for which a lock waits, so that staging a photo still has the keys. */
 const STORE_TIMEOUT_MS = 20_000;
 
-interface RecordingDevice {
-  /** Resolves to a temporary file's URI when the recording stops, for any reason. */
-  readonly startRecording: () => Promise<string>;
-  readonly stopRecording: () => void;
-}
-
-/** Neither the drive nor the phone took the capture. It is held, and retried once more on lock. */
+/** Neither the drive nor the phone took the photo. It is held, and retried once more on lock. */
 export class UnsavedCaptureError extends Error {
   override readonly name = 'UnsavedCaptureError';
   readonly retrySave: () => Promise<CaptureResult>;
@@ -46,21 +40,17 @@ function waitForDelivery(lifecycle: AppLifecycle, delivery: Promise<unknown>): P
 }
 
 /** Saves what `delivery` resolves to. A lock waits for the save instead of aborting it. */
-function saveBeforeLock<Content>(
+export function saveBeforeLock<Content>(
   { appLifecycle }: CapturePorts,
   session: VaultSession,
   delivery: Promise<Content>,
   saveContent: (content: Content) => Promise<CaptureResult>,
 ): Promise<CaptureResult> {
-  const endActivity = session.beginActivity();
-  const result = delivery.then(saveContent);
+  const result = delivery.then((content) => saveContent(content).finally(session.beginActivity()));
   const removeLockHandler = session.addLockHandler(async () => {
     if (await waitForDelivery(appLifecycle, delivery)) await result;
   });
-  return result.finally(() => {
-    removeLockHandler();
-    endActivity();
-  });
+  return result.finally(removeLockHandler);
 }
 
 /** Runs `saveContent`, and keeps it available for a retry if it fails. */
@@ -108,7 +98,7 @@ function limitWaitOnLock(
   });
 }
 
-async function storeOrStage(
+export async function storeOrStage(
   ports: CapturePorts,
   session: VaultSession,
   content: CaptureContent,
@@ -126,29 +116,6 @@ async function storeOrStage(
   }
 }
 
-async function saveRecording(
-  ports: CapturePorts,
-  session: VaultSession,
-  capture: Capture,
-  temporaryUri: string,
-): Promise<CaptureResult> {
-  const { tempFileStore } = ports;
-  // Retaining needs free space on the phone, which a long video may just have used up.
-  const recording = await tempFileStore
-    .retainRecording(temporaryUri, JSON.stringify(capture))
-    .catch(() => null);
-  const uri = recording?.uri ?? temporaryUri;
-  try {
-    const result = await storeOrStage(ports, session, { capture, source: { uri } });
-    // If this fails, the purge on lock or `recoverCaptures` deletes the file.
-    await tempFileStore.deleteRecording(uri).catch(() => undefined);
-    return result;
-  } catch (cause) {
-    if (!recording) throw cause;
-    return { status: 'deferred', cause };
-  }
-}
-
 /** Takes a photo and saves it. A lock that starts meanwhile waits for both. */
 export async function capturePhoto(
   ports: CapturePorts,
@@ -162,20 +129,5 @@ export async function capturePhoto(
     saveOrHold(session, firstAttempt, (capture) =>
       storeOrStage(ports, session, { capture, source: { bytes } }),
     ),
-  );
-}
-
-/** Records until `device` stops, then saves. A lock stops the recording and waits for the save. */
-export async function captureRecording(
-  ports: CapturePorts,
-  session: VaultSession,
-  target: CaptureTarget & { readonly kind: 'video' | 'audio' },
-  device: RecordingDevice,
-): Promise<CaptureResult> {
-  throwIfAborted(session.signal);
-  const firstAttempt = createCapture(session.vault, target.kind, target);
-  const recording = device.startRecording().finally(session.addLockHandler(device.stopRecording));
-  return saveBeforeLock(ports, session, recording, (uri) =>
-    saveOrHold(session, firstAttempt, (capture) => saveRecording(ports, session, capture, uri)),
   );
 }

@@ -1,19 +1,11 @@
 import { createMemoryReader, createReaderStream, runAndClose } from '../../lib/byte-io';
-import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
-import type { NewItem, Vault } from '../../lib/vault/vault';
+import type { NewItem, TransferOptions, Vault } from '../../lib/vault/vault';
 import { isVaultError } from '../../lib/vault/vault-error';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { MediaSource } from '../../ports/media-decoder';
 import { createItemPreview } from '../preview/create-item-preview';
-import { getCaptureName, type Capture, type CapturePorts } from './capture';
-
-const EXTENSIONS: Readonly<Record<string, string>> = {
-  'image/jpeg': '.jpg',
-  'video/mp4': '.mp4',
-  'video/webm': '.webm',
-  'audio/mp4': '.m4a',
-  'audio/webm': '.webm',
-};
+import type { Capture, CapturePorts } from './capture';
+import { describeCapture } from './describe-capture';
 
 export interface CaptureContent {
   readonly capture: Capture;
@@ -32,24 +24,14 @@ async function runWithNewItem(
   { capture, source }: CaptureContent,
   task: (item: NewItem) => Promise<void>,
 ): Promise<void> {
-  const { itemId, kind, folderId, capturedAt, tracedItemId } = capture;
-  await runAndClose(await openContent(ports, source), async (reader) => {
-    const name = getCaptureName(capture);
-    const detected = await readMediaMetadata(reader, name);
-    await task({
-      id: itemId,
-      folderId,
+  await runAndClose(await openContent(ports, source), async (reader) =>
+    task({
+      id: capture.itemId,
+      folderId: capture.folderId,
       content: createReaderStream(reader),
-      metadata: {
-        ...detected,
-        kind,
-        name: name + (EXTENSIONS[detected.mime] ?? ''),
-        capturedAt,
-        derivedFromId: tracedItemId,
-        derivation: tracedItemId === null ? null : 'trace',
-      },
-    });
-  });
+      metadata: await describeCapture(capture, reader),
+    }),
+  );
 }
 
 /** Whether an earlier, interrupted attempt left an intact item on the drive. */
@@ -75,12 +57,14 @@ export function storeCapture(
   ports: CapturePorts,
   vault: Vault,
   content: CaptureContent,
-  signal?: AbortSignal,
+  { signal, onProgress }: TransferOptions = {},
 ): Promise<void> {
   return runWithNewItem(ports, content, async (item) => {
     const preview = createItemPreview(ports.mediaDecoder, content.source, item.metadata.kind);
     const writer = vault.createItemWriter();
-    await writer.addItem({ ...item, signal }, preview).finally(() => writer.finishWriting());
+    await writer
+      .addItem({ ...item, signal, onProgress }, preview)
+      .finally(() => writer.finishWriting());
     // The user can see, and so delete, the item as soon as it is committed.
     const storedItem = vault.getItem(item.id);
     if (storedItem) await vault.verifyItem(storedItem, { signal });
