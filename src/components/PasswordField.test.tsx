@@ -8,7 +8,7 @@ import { EMPTY_NEW_PASSWORD, NewPasswordFields } from './NewPasswordFields';
 import { TextPrompt } from './sheets/TextPrompt';
 
 const KOTLIN_PATH =
-  'modules/credential-guard/android/src/main/java/expo/modules/credentialguard/PasswordFieldsPackage.kt';
+  'modules/vault-native/android/src/main/java/expo/modules/vaultnative/system/Credentials.kt';
 
 function PasswordForms(): ReactElement {
   const [value, setValue] = useState(EMPTY_NEW_PASSWORD);

@@ -27,7 +27,7 @@ export function PasswordField(fieldProps: PasswordFieldProps): ReactElement {
   return (
     <TextField
       {...fieldProps}
-      // PasswordFieldsPackage.kt empties views with this prefix, which React cannot while paused.
+      // Credentials.kt empties views with this prefix, which React cannot while paused.
       id={`password-field${fieldId}`}
       autoCapitalize="none"
       secureTextEntry={!isVisible}

@@ -1,7 +1,7 @@
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { SecurityLevel, getEnrolledLevelAsync, hasHardwareAsync } from 'expo-local-authentication';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { getCredentialGuard } from '../../modules/credential-guard/src/credential-guard-module';
+import { getVaultNative } from '../../modules/vault-native/src/vault-native-module';
 import type { BiometricKeyStore } from '../ports/biometric-key-store';
 import { UserFacingError } from '../services/error-message';
 
@@ -42,7 +42,7 @@ export const androidBiometricKeyStore: BiometricKeyStore = {
     }
   },
   // The app's only Keystore key is the one with which expo-secure-store encrypts every entry.
-  hasValidKey: () => getCredentialGuard().hasValidKeystoreKey(),
+  hasValidKey: () => getVaultNative().hasValidKeystoreKey(),
   async readKey(vaultId) {
     try {
       const keyHex = await getItemAsync(getEntryName(vaultId), {

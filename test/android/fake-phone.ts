@@ -11,7 +11,7 @@ class FakePhone {
   pickedTreeUri: string | null = this.native.drive.treeUri;
   pickedFiles: SourceFile[] = [];
   readonly waitingShares: SourceFile[][] = [];
-  readonly secureStore = new Map<string, string>();
+  readonly secureStore = this.native.keystoreEntries;
   /** expo-secure-store's text for the error with which fingerprint prompts end. */
   promptError: string | null = null;
 

@@ -15,6 +15,7 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
   readonly memoryInfo = { isLowRamDevice: true, totalBytes: 2e9 };
   /** The files that providers open for their URIs. */
   readonly filePathsByUri = new Map<string, string>();
+  readonly keystoreEntries = new Map<string, string>();
   isScreenKeptOn = false;
   private readonly decoder = createSharpMediaDecoder();
   private readonly events = new EventEmitter().setMaxListeners(0);
@@ -143,5 +144,9 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
 
   getMemoryInfo() {
     return this.memoryInfo;
+  }
+
+  async hasValidKeystoreKey() {
+    return this.keystoreEntries.size > 0;
   }
 }

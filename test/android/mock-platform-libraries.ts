@@ -9,10 +9,6 @@ jest.mock('../../modules/vault-native/src/vault-native-module', () => ({
   getVaultNative: () => mockPhone.native,
 }));
 
-jest.mock('../../modules/credential-guard/src/credential-guard-module', () => ({
-  getCredentialGuard: () => ({ hasValidKeystoreKey: async () => mockPhone.secureStore.size > 0 }),
-}));
-
 // The phone's own binding is tested by `npm run test:native`.
 jest.mock('../../src/platform/android-sodium', () => ({ createAndroidSodium: () => mockSodium }));
 

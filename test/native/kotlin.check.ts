@@ -17,7 +17,7 @@ export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
     runTool('ktlint', [
       '--relative',
       `--editorconfig=${MODULE_DIRECTORY}/.editorconfig`,
-      'modules/*/android/src/**/*.kt',
+      `${MODULE_DIRECTORY}/android/src/**/*.kt`,
       `${TEST_DIRECTORY}/*.kt`,
     ]),
   );

@@ -140,7 +140,7 @@ export const runCheck: NativeCheck = async ({ runTest }) => {
   await runTest(
     'autolinking includes the native modules, and no test engine or updates client',
     () => {
-      for (const name of ['credential-guard', 'vault-native', 'react-native-libsodium']) {
+      for (const name of ['vault-native', 'react-native-libsodium']) {
         assert.ok(findLibrary(name), `${name} is not linked`);
       }
       for (const name of ['javascriptcore', 'expo-updates', 'expo-dev-client']) {
