@@ -27,7 +27,7 @@ test('Settings shows the defaults, storage and About, and switches the vault', a
   await page.getByRole('button', { name: 'Auto-lock, 5 minutes' }).click();
   await expect(page.getByRole('radio', { name: '5 minutes', exact: true })).toBeChecked();
   await captureScreen(page, 'settings-auto-lock');
-  await page.getByRole('radio', { name: '1 minute', exact: true }).click();
+  await page.getByRole('radio', { name: '15 minutes' }).click();
 
   await page.getByRole('button', { name: 'About' }).click();
   await expect(page.getByText('No internet permission')).toBeVisible();
@@ -74,20 +74,6 @@ test('turning erase off needs the password', async ({ page, device }) => {
   await confirmPassword(page);
   await expect(toggle).not.toBeChecked();
   expect(await readVaultStatus(page)).toMatchObject({ eraseThreshold: null });
-});
-
-test('a longer auto-lock time needs the password', async ({ page }) => {
-  await openSeededVault(page);
-  await openSettings(page);
-  await page.getByRole('button', { name: 'Auto-lock, 5 minutes' }).click();
-  await page.getByRole('radio', { name: '15 minutes' }).click();
-  await captureScreen(page, 'settings-auto-lock-longer');
-  await page.getByRole('button', { name: 'Cancel' }).click();
-
-  await page.getByRole('button', { name: 'Auto-lock, 5 minutes' }).click();
-  await page.getByRole('radio', { name: '15 minutes' }).click();
-  await confirmPassword(page);
-  await expect(page.getByRole('button', { name: 'Auto-lock, 15 minutes' })).toBeVisible();
 });
 
 test('a read-only drive opens view-only, counts no attempts and is never erased', async ({

@@ -8,12 +8,11 @@ import { useStore } from '../../hooks/use-store';
 import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
 import { APPEARANCES } from '../../services/session/device-settings';
-import { LOCK_TIMEOUTS_SEC, type LockTimeoutSec } from '../../services/session/lock-policy';
+import { LOCK_TIMEOUTS_SEC } from '../../services/session/lock-policy';
 import { ChoiceRow } from './ChoiceRow';
 import { EraseRows } from './EraseRows';
 import { FingerprintRow } from './FingerprintRow';
 import { StorageSection } from './StorageSection';
-import { useConfirmPassword } from './use-confirm-password';
 
 const TIMEOUT_LABELS = { 0: 'Immediately', 60: '1 minute', 300: '5 minutes', 900: '15 minutes' };
 const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
@@ -23,14 +22,6 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
   const { lockTimeoutSec, appearance } = useStore(settings);
   const viewOnlyMessage = useViewOnlyMessage();
   const isViewOnly = viewOnlyMessage !== null;
-  const confirmPassword = useConfirmPassword();
-
-  async function changeLockTimeout(timeoutSec: LockTimeoutSec): Promise<void> {
-    const title = `Auto-lock after ${TIMEOUT_LABELS[timeoutSec]}`;
-    const message = 'The vault will stay open for longer when you put the phone down.';
-    if (timeoutSec > lockTimeoutSec && !(await confirmPassword(title, message))) return;
-    await settings.updateSettings(() => ({ lockTimeoutSec: timeoutSec }));
-  }
 
   return (
     <Screen title="Settings" layout="grouped">
@@ -46,7 +37,7 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
           value={lockTimeoutSec}
           options={LOCK_TIMEOUTS_SEC}
           optionLabels={TIMEOUT_LABELS}
-          onChange={changeLockTimeout}
+          onChange={(value) => settings.updateSettings(() => ({ lockTimeoutSec: value }))}
         />
         <FingerprintRow />
         <EraseRows isDisabled={isViewOnly} />
