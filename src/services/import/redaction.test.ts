@@ -121,3 +121,15 @@ test.each([
   }
   expect(listItemPaths(vault)).toEqual(['scan', 'scan']);
 });
+
+test('an original with a flipped bit does not replace its intact copy', async () => {
+  const { sources, vault } = fixture;
+  sources.hasLocationAccess = true;
+  const content = await createRotatedPhoto().jpeg().toBuffer();
+  const damagedContent = Buffer.from(content);
+  damagedContent[content.lastIndexOf(0)] = 1;
+  for (const bytes of [content, damagedContent]) {
+    await fixture.importSources({ files: [sources.addFile('picked', bytes)] });
+  }
+  expect(vault.getIndex().items).toHaveLength(2);
+});

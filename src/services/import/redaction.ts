@@ -7,6 +7,8 @@ import type { ImportRequest } from './import-job';
 
 /** The GPS values of EXIF and XMP, and the location boxes of a video, take a few hundred bytes. */
 const MAX_REDACTED_BYTES = 4096;
+/** Fewer are damage to one of the files, which must not replace the other. */
+const MIN_REDACTED_BYTES = 4;
 /** Android does not redact these, and zeros in them can be a black mark that the user drew. */
 const UNCOMPRESSED_MIMES = ['image/bmp', 'image/tiff'];
 /** Android chooses what to redact by the extension. A shared file's name may have none. */
@@ -71,7 +73,8 @@ export async function findRedactedSide(
     if (error instanceof UnrelatedContentError) return null;
     throw error;
   }
-  if (zeroedBytes.item + zeroedBytes.source > MAX_REDACTED_BYTES) return null;
+  const totalBytes = zeroedBytes.item + zeroedBytes.source;
+  if (totalBytes < MIN_REDACTED_BYTES || totalBytes > MAX_REDACTED_BYTES) return null;
   if (zeroedBytes.item === 0) return 'source';
   return zeroedBytes.source === 0 ? 'item' : null;
 }
