@@ -58,3 +58,29 @@ test('Repair restores every item after both index slots are deleted', async ({ p
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(3);
 });
+
+test('Repair takes a lost file from LOST.DIR, and leaves it there', async ({ page, device }) => {
+  await seedPhotos(page);
+  const [foundPath, lostPath] = (await readVaultIndex(page)).items.map(
+    ({ blobId }) => `vault/blobs/${blobId}.bin`,
+  );
+  const bytes = await device.readFile('driveA', foundPath);
+  const clusters = Array.from(
+    { length: Math.ceil(bytes.length / 4096) * 4096 },
+    (_, index) => bytes[index] ?? 0,
+  );
+  await device.writeFile('driveA', 'LOST.DIR/1234', clusters);
+  for (const path of [foundPath, lostPath]) await device.writeFile('driveA', path, []);
+  await unlockVault(page);
+  await openSettings(page);
+  await page.getByRole('button', { name: /^Check vault/ }).click();
+  await page.getByRole('button', { name: /^Quick check/ }).click();
+  await expect(page.getByText('2 damaged items')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Repair', exact: true }).click();
+
+  await expect(page.getByText('Items repaired from files found on the drive: 1.')).toBeVisible();
+  await expect(page.getByText('1 damaged item')).toBeVisible();
+  await captureScreen(page, 'check-vault-lost-file');
+  expect(await device.readFile('driveA', 'LOST.DIR/1234')).toHaveLength(clusters.length);
+});

@@ -116,8 +116,8 @@ export interface VaultProperties {
   readonly overflowDirectoryIds: readonly string[];
   /** Blob directories with a lower index have had their final orphan cleanup. */
   readonly cleanDirectoryCount: number;
-  /** Set once the index has been rebuilt: a blob that it lacks may have been acknowledged. */
-  readonly isRebuilt?: boolean;
+  /** Blobs that had an empty file when the index was rebuilt, and may have been acknowledged. */
+  readonly retainedBlobIds?: readonly string[];
   /** Ascending UTC times of unlocks, which measure the retention of Recently deleted. */
   readonly clockReadings?: readonly string[];
 }

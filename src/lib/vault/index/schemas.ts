@@ -110,7 +110,7 @@ const properties = z.looseObject({
   lastBackupId: id.nullable(),
   overflowDirectoryIds: ids,
   cleanDirectoryCount: uint32,
-  isRebuilt: z.boolean().optional(),
+  retainedBlobIds: ids.optional(),
   clockReadings: z.array(utcDateTime).optional(),
 });
 

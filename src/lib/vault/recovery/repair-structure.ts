@@ -1,3 +1,4 @@
+import { getTotalBytes } from '../../numbers';
 import { publishBlobFiles } from '../blob/blob-files';
 import { summarizeBlob } from '../blob/summarize-blob';
 import { formatUtcDateTime } from '../date-time';
@@ -13,7 +14,7 @@ import {
   isOverflowDirectory,
   listOptionalDirectory,
 } from '../vault-files';
-import { groupUnknownFiles, listBlobFiles } from './blob-listing';
+import { groupUnknownFiles, listBlobFiles, type ListedBlob } from './blob-listing';
 import { findDamagedHeaderFiles, type UnrecognizedBlob } from './check-structure';
 import { recoverVault, restoreKeyRecords } from './recover-vault';
 
@@ -26,20 +27,19 @@ export interface RepairOptions extends TransferOptions {
 
 /**
  * Renames the complete `.tmp` blobs, which the lost index may have referenced and orphan cleanup
- * would delete. Returns the size of all blobs.
+ * would delete. Returns all blobs.
  */
 async function publishCompleteBlobs(
   core: VaultCore,
   directoryPath: string,
   signal: AbortSignal | undefined,
-): Promise<number> {
+): Promise<ListedBlob[]> {
   const { context } = core;
   const checkCancellation = createProgressHandler(core, { signal });
   const entries = await listOptionalDirectory(context.storage, directoryPath);
   const listing = await listBlobFiles(context.storage, directoryPath, entries);
-  let totalBytes = 0;
-  for (const blob of groupUnknownFiles(context, directoryPath, listing)) {
-    totalBytes += blob.sizeBytes;
+  let blobs = groupUnknownFiles(context, directoryPath, listing);
+  for (const blob of blobs) {
     if (
       blob.isUnfinished &&
       (await summarizeBlob(context, blob, blob.sizeBytes, checkCancellation))
@@ -51,9 +51,9 @@ async function publishCompleteBlobs(
   for (const { name } of directoryPath === BLOBS_DIRECTORY
     ? entries.filter(isOverflowDirectory)
     : []) {
-    totalBytes += await publishCompleteBlobs(core, `${directoryPath}/${name}`, signal);
+    blobs = blobs.concat(await publishCompleteBlobs(core, `${directoryPath}/${name}`, signal));
   }
-  return totalBytes;
+  return blobs;
 }
 
 /** Restores the header and the slots, and indexes every intact blob. Deletes no content. */
@@ -72,13 +72,16 @@ export function repairStructure(core: VaultCore, options: RepairOptions = {}): P
     }
 
     if (isIndexLost) {
-      const totalBytes = await publishCompleteBlobs(core, BLOBS_DIRECTORY, options.signal);
-      options.onRebuildStart?.(totalBytes);
+      const blobs = await publishCompleteBlobs(core, BLOBS_DIRECTORY, options.signal);
+      options.onRebuildStart?.(getTotalBytes(blobs));
+      const retainedBlobIds = blobs.flatMap((blob) =>
+        blob.hasEmptyFile && !blob.isUnfinished ? blob.blobId : [],
+      );
       // With every directory unclean, an interrupted rebuild continues at the next unlock.
       const baseIndex = options.baseIndex ?? store.index;
       await store.replaceIndex({
         ...baseIndex,
-        properties: { ...baseIndex.properties, cleanDirectoryCount: 0, isRebuilt: true },
+        properties: { ...baseIndex.properties, cleanDirectoryCount: 0, retainedBlobIds },
       });
     }
     store.requestSlotVerification();

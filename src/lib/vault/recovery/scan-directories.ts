@@ -46,6 +46,8 @@ export function createDirectoryScanner(
     getPartIds(context, blobId, partCount),
   );
 
+  const retainedIds = new Set(properties.retainedBlobIds);
+
   // Padding never doubles a blob, so nearly every item is spared the layout calculation.
   const singlePartBytes = (context.limits.partChunkCount * context.limits.chunkBytes) / 2;
   const getFileIds = (item: Item): string | string[] =>
@@ -76,7 +78,9 @@ export function createDirectoryScanner(
         .filter(({ blobId }) => !pendingBlobIds.has(blobId) && !core.store.getItem(blobId))
         // A torn rename before the commit leaves an empty file.
         .map((blob) =>
-          blob.hasEmptyFile && !properties.isRebuilt ? { ...blob, isUnfinished: true } : blob,
+          blob.hasEmptyFile && !retainedIds.has(blob.blobId)
+            ? { ...blob, isUnfinished: true }
+            : blob,
         ),
       unknownDirectoryIds: (directoryIndex === 0 && entries ? entries : [])
         .filter(isOverflowDirectory)
