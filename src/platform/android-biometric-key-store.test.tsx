@@ -39,6 +39,22 @@ test('a destroyed key is detected without a prompt', async () => {
   expect(await keyStore.hasValidKey()).toBe(false);
 });
 
+describe('a key lost with the screen lock', () => {
+  beforeEach(async () => {
+    await keyStore.storeKey('a', key);
+    phone.native.isKeystoreKeyUnrecoverable = true;
+  });
+
+  test('is reported as invalid', async () => {
+    expect(await keyStore.hasValidKey()).toBe(false);
+  });
+
+  test('is replaced by the next stored key', async () => {
+    expect(await keyStore.storeKey('b', key)).toBe(true);
+    expect(await keyStore.readKey('b')).toEqual({ status: 'success', key });
+  });
+});
+
 test('only an enrolled strong biometric is available', async () => {
   expect(await keyStore.getAvailability()).toBe('available');
   jest.mocked(getEnrolledLevelAsync).mockResolvedValueOnce(SecurityLevel.BIOMETRIC_WEAK);

@@ -30,6 +30,7 @@ export const androidBiometricKeyStore: BiometricKeyStore = {
     return isEnrolled ? 'available' : 'notEnrolled';
   },
   async storeKey(vaultId, key) {
+    await getVaultNative().deleteUnrecoverableKeys();
     try {
       await setItemAsync(getEntryName(vaultId), toHex(key), {
         requireAuthentication: true,
@@ -41,8 +42,11 @@ export const androidBiometricKeyStore: BiometricKeyStore = {
       return false;
     }
   },
-  // The app's only Keystore key is the one with which expo-secure-store encrypts every entry.
-  hasValidKey: () => getVaultNative().hasValidKeystoreKey(),
+  async hasValidKey() {
+    await getVaultNative().deleteUnrecoverableKeys();
+    // The app's only Keystore key is the one with which expo-secure-store encrypts every entry.
+    return getVaultNative().hasValidKeystoreKey();
+  },
   async readKey(vaultId) {
     try {
       const keyHex = await getItemAsync(getEntryName(vaultId), {

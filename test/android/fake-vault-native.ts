@@ -16,6 +16,7 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
   /** The files that providers open for their URIs. */
   readonly filePathsByUri = new Map<string, string>();
   readonly keystoreEntries = new Map<string, string>();
+  isKeystoreKeyUnrecoverable = false;
   isScreenKeptOn = false;
   private readonly decoder = createSharpMediaDecoder();
   private readonly events = new EventEmitter().setMaxListeners(0);
@@ -146,7 +147,17 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
     return this.memoryInfo;
   }
 
+  loadKeystoreKey() {
+    if (this.isKeystoreKeyUnrecoverable) throw new Error('UnrecoverableKeyException');
+  }
+
+  async deleteUnrecoverableKeys() {
+    if (this.isKeystoreKeyUnrecoverable) this.keystoreEntries.clear();
+    this.isKeystoreKeyUnrecoverable = false;
+  }
+
   async hasValidKeystoreKey() {
+    this.loadKeystoreKey();
     return this.keystoreEntries.size > 0;
   }
 }

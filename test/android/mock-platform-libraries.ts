@@ -67,6 +67,7 @@ jest.mock('expo-secure-store', () => {
   }
   return {
     async setItemAsync(key: string, value: string, options = {}) {
+      mockPhone.native.loadKeystoreKey();
       showPrompt(options);
       mockPhone.secureStore.set(key, value);
     },
