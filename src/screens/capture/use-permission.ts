@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { usePlatform } from '../../hooks/use-platform';
 import { useSession } from '../../hooks/use-session';
 import { useToast } from '../../hooks/use-toast';
-import type { Unsubscribe } from '../../ports/unsubscribe';
+import { visitAppSettings } from '../../services/app-settings';
 
 export type CapturePermissionName = 'camera' | 'microphone';
 
@@ -28,13 +28,8 @@ export function usePermission(name: CapturePermissionName, isNeeded = true): Per
       .then(setIsGranted, () => setIsGranted(false));
   }, [device, session, name, isNeeded]);
 
-  // `openAppSettings` resolves when Settings opens, but the lock is deferred until it closes.
   async function visitSettings(): Promise<boolean> {
-    let unsubscribe: Unsubscribe | undefined;
-    await new Promise<void>((resolve, reject) => {
-      unsubscribe = appLifecycle.subscribe((event) => event === 'foreground' && resolve());
-      device.openAppSettings().catch(reject);
-    }).finally(() => unsubscribe?.());
+    await visitAppSettings({ appLifecycle, device });
     return device.hasPermission(name);
   }
 
