@@ -15,9 +15,10 @@ export async function requestLocationAccess(host: FlowHost): Promise<void> {
       cancelLabel: 'Not now',
     });
     if (!isAccepted) return;
-    await host.runSystemUi(() => device.requestPermission('mediaLocation'));
-    if (!device.isPermissionBlocked('mediaLocation')) return;
   }
+  // A prompt that was dismissed also counts as blocked, and a blocked request shows nothing.
+  await host.runSystemUi(() => device.requestPermission('mediaLocation'));
+  if (!device.isPermissionBlocked('mediaLocation')) return;
   const isConfirmed = await host.sheets.confirmAction({
     title: 'Allow access in Settings?',
     message:
