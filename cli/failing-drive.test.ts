@@ -137,7 +137,7 @@ test('repair finds a blob in FOUND.000 beside the vault', async () => {
   truncateSync(lostPath, 16_384);
   expect(await runCommand('check', 'drive/vault')).toContain('Run check again with --repair.');
   expect(await runCommand('check', 'drive/vault', '--repair')).toMatch(
-    /found on the drive: 1\.\nNo problems found.*exit 0$/s,
+    /found and repaired: 1\.\nNo problems found.*exit 0$/s,
   );
   expect(readdirSync(resolvePath('drive/FOUND.000'))).toEqual(['FILE0000.CHK']);
 });

@@ -65,12 +65,11 @@ test('Repair takes a lost file from LOST.DIR, and leaves it there', async ({ pag
     ({ blobId }) => `vault/blobs/${blobId}.bin`,
   );
   const bytes = await device.readFile('driveA', foundPath);
-  const clusters = Array.from(
-    { length: Math.ceil(bytes.length / 4096) * 4096 },
-    (_, index) => bytes[index] ?? 0,
-  );
+  const clusters = new Uint8Array(Math.ceil(bytes.length / 4096) * 4096);
+  clusters.set(bytes);
   await device.writeFile('driveA', 'LOST.DIR/1234', clusters);
-  for (const path of [foundPath, lostPath]) await device.writeFile('driveA', path, []);
+  for (const path of [foundPath, lostPath])
+    await device.writeFile('driveA', path, new Uint8Array());
   await unlockVault(page);
   await openSettings(page);
   await page.getByRole('button', { name: /^Check vault/ }).click();
@@ -79,8 +78,8 @@ test('Repair takes a lost file from LOST.DIR, and leaves it there', async ({ pag
 
   await page.getByRole('button', { name: 'Repair', exact: true }).click();
 
-  await expect(page.getByText('Items repaired from files found on the drive: 1.')).toBeVisible();
+  await expect(page.getByText('Items found and repaired: 1.')).toBeVisible();
   await expect(page.getByText('1 damaged item')).toBeVisible();
   await captureScreen(page, 'check-vault-lost-file');
-  expect(await device.readFile('driveA', 'LOST.DIR/1234')).toHaveLength(clusters.length);
+  expect(await device.readFile('driveA', 'LOST.DIR/1234')).toEqual(clusters);
 });

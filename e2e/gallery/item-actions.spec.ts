@@ -130,7 +130,13 @@ test('the delete sheet also deletes permanently', async ({ page }) => {
   expect((await readVaultIndex(page)).items.map(({ name }) => name)).toEqual(NAMES.slice(1));
 });
 
-test('a deleted item is removed at the first unlock after 30 days', async ({ page }) => {
+test('a deleted item outlasts a clock that jumps, and expires over later unlocks', async ({
+  page,
+}) => {
+  async function readLastReadingDay() {
+    const reading = (await readVaultIndex(page)).properties.clockReadings?.at(-1);
+    return Math.round((Date.parse(reading) - Date.now()) / 86_400_000);
+  }
   async function unlockAfterDays(dayCount) {
     await pressButtons(page, 'Lock vault');
     await page.clock.setSystemTime(Date.now() + dayCount * 86_400_000);
@@ -141,9 +147,17 @@ test('a deleted item is removed at the first unlock after 30 days', async ({ pag
   await pressButtons(page, 'Delete', 'Move to Recently deleted');
   await expectTiles(page, NAMES.slice(1));
 
-  await unlockAfterDays(28);
-  await expectTiles(page, [NAMES[0]]);
-  await pressButtons(page, 'Back');
-  await unlockAfterDays(31);
+  for (const [dayCount, daysLeft] of [
+    [365, 30],
+    [16, 30],
+    [32, 15],
+  ]) {
+    await unlockAfterDays(dayCount);
+    await expectTiles(page, [NAMES[0]]);
+    await expect(page.getByRole('heading', { name: `${daysLeft} days left` })).toBeVisible();
+    await expect.poll(readLastReadingDay).toBe(dayCount);
+    await pressButtons(page, 'Back');
+  }
+  await unlockAfterDays(48);
   await expect(page.getByText('No deleted items')).toBeVisible();
 });

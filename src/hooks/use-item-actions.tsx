@@ -98,7 +98,7 @@ export function useItemActions(): ItemActions {
       const title = `Delete ${formatItemCount(items)}?`;
       const deleteItems = await showSheet<ItemsAction>({ title }, (closeSheet) => (
         <ActionList
-          message={`Recently deleted keeps items for ${RETENTION_DAYS} days.`}
+          message={`Recently deleted keeps items for at least ${RETENTION_DAYS} days.`}
           actions={[
             {
               icon: 'trash',

@@ -12,7 +12,7 @@ import { getTotalBytes } from '../../lib/numbers';
 import { formatBytes } from '../../lib/text/format';
 
 const QUERY = { type: 'recentlyDeleted' } as const;
-const RETENTION_MESSAGE = `Deleted items are kept here for ${RETENTION_DAYS} days.`;
+const RETENTION_MESSAGE = `Deleted items are kept here for at least ${RETENTION_DAYS} days.`;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const items = useItems(QUERY);

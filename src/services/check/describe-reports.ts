@@ -58,7 +58,7 @@ export function describeRepair(report: RepairReport): string[] {
       ];
   return [
     ...sentences,
-    ...describeCount('Items repaired from files found on the drive', report.repairedItems.length),
+    ...describeCount('Items found and repaired', report.repairedItems.length),
     ...describeCount(
       'Items with no intact copy on the drive',
       report.remaining.damagedItems.length,
