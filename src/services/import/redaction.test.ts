@@ -8,9 +8,9 @@ const LOCATION = Buffer.from('+38.7223-009.1393/');
 
 let fixture: Awaited<ReturnType<typeof createImportFixture>>;
 
-function addLocatedFile(uri: string, content: Uint8Array) {
-  const locationRange = [content.length, content.length + LOCATION.length] as const;
-  return fixture.sources.addFile(uri, Buffer.concat([content, LOCATION]), { locationRange });
+function addLocatedFile(uri: string, content: Uint8Array, location = LOCATION) {
+  const locationRange = [content.length, content.length + location.length] as const;
+  return fixture.sources.addFile(uri, Buffer.concat([content, location]), { locationRange });
 }
 
 beforeEach(async () => {
@@ -120,6 +120,18 @@ test.each([
     await importSources({ files: [sources.addFile('scan', content)] });
   }
   expect(listItemPaths(vault)).toEqual(['scan', 'scan']);
+});
+
+test('a copy that lacks only its GPS version tag is replaced', async () => {
+  const { sources, importSources, retryImport, confirmDeletion } = fixture;
+  const content = await createRotatedPhoto().jpeg().toBuffer();
+  const job = await importSources({
+    files: [addLocatedFile('picked', content, Buffer.of(2, 3, 0, 0))],
+  });
+  sources.hasLocationAccess = true;
+  await retryImport(job);
+  await confirmDeletion(job);
+  expect(job.getEntry(0).originalOutcome).toBe('deleted');
 });
 
 test('an original with a flipped bit does not replace its intact copy', async () => {

@@ -7,8 +7,11 @@ import type { ImportRequest } from './import-job';
 
 /** The GPS values of EXIF and XMP, and the location boxes of a video, take a few hundred bytes. */
 const MAX_REDACTED_BYTES = 4096;
-/** Fewer are damage to one of the files, which must not replace the other. */
-const MIN_REDACTED_BYTES = 4;
+/**
+ * A camera without a position writes only GPSVersionID, such as 2.3.0.0. A single byte is damage
+ * to one of the files, which must not replace the other.
+ */
+const MIN_REDACTED_BYTES = 2;
 /** Android does not redact these, and zeros in them can be a black mark that the user drew. */
 const UNCOMPRESSED_MIMES = ['image/bmp', 'image/tiff'];
 /** Android chooses what to redact by the extension. A shared file's name may have none. */
