@@ -54,10 +54,14 @@ export function createEntryWriter(
       const description = await describeSource(source, entry.source);
       const { content, previewSource, hasPartialMetadata } = description;
       const { name } = entry.source;
-      const metadata = { ...description.metadata, name, derivedFromId: null, derivation: null };
+      // A replacement describes its item's link and folder: Duplicates and a rebuild read them.
+      const { derivedFromId = null, derivation = null } = match?.item ?? {};
+      const metadata = { ...description.metadata, name, derivedFromId, derivation };
       const id = vault.createId();
       const replacedItemId = match?.item.id;
-      const target = { folderId: entry.folderId, subfolderPath: entry.folderPath, replacedItemId };
+      const target = match
+        ? { folderId: match.item.folderId, replacedItemId }
+        : { folderId: entry.folderId, subfolderPath: entry.folderPath };
 
       const pipeResult = source.reader ? null : { provisionalItemId: id, isRecheckDue: true };
       const result: EntryResult = {

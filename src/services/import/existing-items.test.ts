@@ -3,7 +3,11 @@ import {
   createImportJob,
   listItemPaths,
 } from '../../../test/support/create-import-fixture';
-import { createTestBytes, reopenTestVault } from '../../../test/support/create-test-vault';
+import {
+  addTestItems,
+  createTestBytes,
+  reopenTestVault,
+} from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
 import type { Item } from '../../lib/vault/entities';
 import type { Vault } from '../../lib/vault/vault';
@@ -129,6 +133,29 @@ test.each([false, true])(
     expect(getItems()).toHaveLength(4);
   },
 );
+
+test('an empty file repairs only an item of its own name', async () => {
+  const [first, second] = ['a', 'b'].map((name) => fixture.sources.addFile(name, ''));
+  await fixture.importSources({ files: [first!] });
+  damageItems(getItems());
+  const job = await fixture.importSources({ files: [second!, first!] });
+  expect(job.getEntries().map(({ status }) => status)).toEqual(['imported', 'repaired']);
+  expect(await listIntactPaths()).toEqual(['a', 'b']);
+});
+
+test("a repaired blob describes its item's folder and Trace link, for a rebuilt index", async () => {
+  const { vault, sources } = fixture;
+  const content = createTestBytes(9);
+  const link = { derivedFromId: vault.createId(), derivation: 'trace' } as const;
+  const folderId = await vault.ensureFolderPath(null, ['Garden']);
+  damageItems(await addTestItems(vault, [{ content, folderId, ...link }]));
+  sources.addFile('trip/a', content);
+  await importDirectory();
+  expect(await vault.readDescriptor(getItems()[0]!)).toMatchObject({
+    folderPath: ['Garden'],
+    ...link,
+  });
+});
 
 test('a file that is edited after it has matched replaces nothing', async () => {
   const { vault, sources } = fixture;

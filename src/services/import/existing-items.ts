@@ -113,11 +113,12 @@ export class ExistingItems {
     };
     this.sizeGroups.set(sizeBytes, group);
     const name = getItemName(this.job.getEntry(entryIndex));
-    const comparedItems =
-      items.length > MAX_COMPARED_ITEM_COUNT ? (group.itemsByName.get(name) ?? []) : items;
+    const sameNameItems = group.itemsByName.get(name) ?? [];
+    const comparedItems = items.length > MAX_COMPARED_ITEM_COUNT ? sameNameItems : items;
     return {
       ownItems: this.getOwnItems(entryIndex).filter((item) => item.sizeBytes === sizeBytes),
-      identicalItems: group.itemsByHash.get(contentHash) ?? [],
+      // All empty files have one hash, so only the name identifies an original.
+      identicalItems: sizeBytes === 0 ? sameNameItems : (group.itemsByHash.get(contentHash) ?? []),
       differingItems: comparedItems.filter((item) => item.contentHash !== contentHash),
     };
   }
