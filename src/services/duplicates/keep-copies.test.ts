@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { createPhotoVault } from '../../../test/support/create-photo-vault';
+import { addTestItems } from '../../../test/support/create-test-vault';
 import { openPhotograph } from '../../../test/support/sample-photos';
 import { updateItems } from '../catalog/item-operations';
 import { addFace } from '../faces/face-operations';
@@ -149,6 +150,28 @@ test('edits pass on a second time, also from a damaged copy', async () => {
   await keepItems(['second', 'similar']);
   await keepItems(['first', 'second']);
   expect(getItem('first')).toMatchObject({ name: 'Wedding.jpg', capturedAt: TYPED_DATE });
+});
+
+/** Replaces the blob as an import of a file named `sourceName` does. */
+async function repairItem(key, sourceName) {
+  const { vault, getItem } = fixture;
+  const { id: replacedItemId, folderId } = getItem(key);
+  const content = await vault.readItem(getItem(key));
+  await addTestItems(vault, [{ name: sourceName, content, folderId, replacedItemId }]);
+}
+
+test.each([
+  ['the renamed copy from its export', 'second', 'Wedding.jpg'],
+  ['the untouched copy from a file of another name', 'first', 'download.jpg'],
+])('a typed name passes after a repair of %s', async (_, key, sourceName) => {
+  const { getItem, editItem, findPreselected, keepItems } = fixture;
+  // As if both were imported under one name. The repair discards the descriptor that says otherwise.
+  if (key === 'first') await editItem('first', { name: getItem('second').name });
+  await editItem('second', { name: 'Wedding.jpg' });
+  await repairItem(key, sourceName);
+  expect(await findPreselected(['first', 'second'])).toBe(getItem('second'));
+  await keepItems(['first', 'second']);
+  expect(getItem('first').name).toBe('Wedding.jpg');
 });
 
 test('nothing passes from a photo to its Trace photo, however alike they are', async () => {
