@@ -51,6 +51,8 @@ test.each([
   ['an enhanced copy', { derivation: 'enhance', derivedFromId: 'a' }],
   ['an enhanced copy of a deleted twin', { derivation: 'enhance', derivedFromId: 'twin' }],
   ['an enhanced copy of a deleted copy', { derivation: 'enhance', derivedFromId: 'd' }],
+  ['an enhanced copy of a purged twin', { derivation: 'enhance', derivedFromId: 'absent' }],
+  ['an enhanced copy that Export numbered', { name: 'IMG_1 (enhanced) (2).jpg' }],
   ["another gallery's edit", { name: 'IMG_1-edited.jpg' }],
   ['an enhanced copy that was exported and imported', { name: 'IMG_1 (enhanced).jpg' }],
 ])('%s ranks after its original, although it is larger', async (_, fields) => {

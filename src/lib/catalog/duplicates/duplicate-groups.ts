@@ -16,7 +16,7 @@ export interface DuplicateGroup {
 }
 
 /** The ending that galleries, and an export from this app, give the name of an edited copy. */
-const EDITED_NAME_PATTERN = /[-_ ]\(?(?:edited|enhanced)\)?\.\w+$/i;
+const EDITED_NAME_PATTERN = /[-_ ]\(?(?:edited|enhanced)\)?(?: ?\(\d+\))?\.\w+$/i;
 
 export function getPixelCount({ width, height }: Item): number {
   return (width ?? 0) * (height ?? 0);
@@ -37,11 +37,16 @@ function compareExactCopies(left: Item, right: Item): number {
  */
 function rankPhotos(copyLists: readonly Item[][], lookup: ItemLookup): Item[] {
   const contentHashes = new Set(copyLists.map((copies) => copies[0]!.contentHash));
-  const getEditDepth = (item: Item): number =>
-    item.derivation === 'enhance'
-      ? listOriginals(item, lookup).filter(({ contentHash }) => contentHashes.has(contentHash))
-          .length
-      : Number(EDITED_NAME_PATTERN.test(item.name));
+
+  function getEditDepth(item: Item): number {
+    if (item.derivation !== 'enhance') return Number(EDITED_NAME_PATTERN.test(item.name));
+    const originals = listOriginals(item, lookup);
+    // Any of the photos may be identical to an original that was deleted permanently.
+    const hasUnknownOriginal = (originals.at(-1) ?? item).derivation === 'enhance';
+    const listedOriginals = originals.filter(({ contentHash }) => contentHashes.has(contentHash));
+    return listedOriginals.length + Number(hasUnknownOriginal);
+  }
+
   return copyLists
     .map((copies) => ({
       copies,
