@@ -87,7 +87,9 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
     const areCopies = group.type === 'exact' || findings.get(group)?.hasSameDetails === true;
     void applyChoices({
       getChoices: () => [choice],
-      message: areCopies ? undefined : 'These photos look alike, but may show different things.',
+      message: areCopies
+        ? undefined
+        : 'These photos look alike, but may show different things. The one you keep takes over the edits of the others.',
     });
   }
 
