@@ -11,7 +11,12 @@ import {
   createTestBytes,
 } from '../../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../../test/support/operation-context';
-import { createPopulatedVault, createTestId } from '../../../../test/support/populate-vault';
+import {
+  commitEdit,
+  createPopulatedVault,
+  createTestId,
+  TEST_DATE_TIME,
+} from '../../../../test/support/populate-vault';
 import { getVerifyError } from '../../../services/backup/backup-result';
 import {
   findPossiblyDeletedItems,
@@ -45,6 +50,20 @@ test('a replacement gives a lost item its content, and keeps everything else', a
   expect(await vault.readThumbnails([newItem])).toEqual(thumbnails);
   expect(await vault.findIncompleteItems(vault.getIndex().items)).toEqual([]);
   expect(storage.getFiles().has(getItemPath(vault, item))).toBe(false);
+});
+
+test.each([
+  ['the same', CONTENT, false],
+  ['other', createTestBytes(1500, 9), true],
+])('a replacement with %s content counts as backed up only if it is', async (_, content, isNew) => {
+  const { vault } = await createPopulatedVault();
+  await commitEdit(vault, {
+    type: 'updateItems',
+    ids: [ITEM_ID],
+    patch: { capturedAt: null, addedAt: TEST_DATE_TIME },
+  });
+  await addTestItems(vault, [{ ...REPLACEMENT, content }]);
+  expect(vault.getItem(ITEM_ID).addedAt > TEST_DATE_TIME).toBe(isNew);
 });
 
 test('a replacement that does not read back leaves the item as it was', async () => {

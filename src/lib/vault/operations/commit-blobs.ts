@@ -56,8 +56,8 @@ function createReplacementChanges(
   reference: PackReference,
 ): IndexChange[] {
   const { blobId, contentOffset, sizeBytes, contentHash } = blob;
-  // Backups cover items by `addedAt`, and hold the previous content. An undated item is sorted by it.
-  const isNewContent = contentHash !== item.contentHash && item.capturedAt !== null;
+  // Backups cover items by `addedAt`, and hold the previous content.
+  const isNewContent = contentHash !== item.contentHash;
   const patch = {
     blobId,
     blobDirectoryIndex: blob.directoryIndex,
