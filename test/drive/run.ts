@@ -1,97 +1,131 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import pMap from 'p-map';
 import { runAndClose } from '../../src/lib/byte-io';
-import { createTestBytes } from '../support/create-test-vault';
-import { readDirectoryTree, runInTempDirectory } from '../support/directories';
+import { reportFailure, reportTotals, runAndReport } from '../support/check-reporter';
+import { runInTempDirectory } from '../support/directories';
 import { runCli } from '../support/run-cli';
-import { ExfatDrive, getSkipReason, waitUntil } from './exfat-drive';
+import { listCutPoints, sampleCutPoints, type CutPoint } from './cut-points';
+import { DriveImages, type FileSystem } from './drive-images';
+import { getDamageKind } from './fsck-report';
+import { buildInitramfs, findKernel } from './guest-image';
+import { writeGuestInput } from './guest-input';
+import { PowerCutTester } from './power-cut-tester';
+import { listMissingPrerequisites } from './prerequisites';
+import { BACKUP_FILE_PATH, STEPS } from './steps';
+import { AgentError, startVirtualMachine, type GuestFiles } from './virtual-machine';
 
-const FILE_COUNT = 16;
-/** The drive is killed when this many new files have appeared in `blobs/`. */
-const KILL_POINTS = [1, 3, 6, 10, 14, FILE_COUNT];
+interface Configuration {
+  readonly fileSystem: FileSystem;
+  readonly mountOptions: string;
+  /** A rename leaves an empty entry until the file is synced. */
+  readonly hasNegativeControl?: boolean;
+}
 
-async function testDrive(directory: string, drive: ExfatDrive) {
-  const vaultPath = path.join(drive.mountPath, 'vault');
-  const [passwordPath, sourcePath, outputPath] = ['password', 'source', 'output'].map((name) =>
-    path.join(directory, name),
-  );
-  const listBlobs = () => readdirSync(path.join(vaultPath, 'blobs'));
-  const startCommand = (command: string, ...rest: string[]) =>
-    runCli([command, vaultPath, ...rest, '--password-file', passwordPath]);
+const CONFIGURATIONS: Configuration[] = [
+  { fileSystem: 'vfat', mountOptions: 'flush', hasNegativeControl: true },
+  { fileSystem: 'vfat', mountOptions: 'flush,dirsync' },
+  { fileSystem: 'exfat', mountOptions: 'defaults' },
+  { fileSystem: 'exfat', mountOptions: 'dirsync' },
+];
 
-  async function runCommand(command: string, ...rest: string[]) {
-    const { exitCode, stdout, stderr } = await startCommand(command, ...rest);
-    assert.equal(exitCode, 0, `${command} failed: ${stdout}${stderr}`);
-  }
+// An optional argument sets the least cut points per command; `Infinity` cuts at every write.
+const minimumCutCount = Number(process.argv[2] ?? 6);
+const outcomeCounts = { intact: 0, unreadable: 0, refused: 0, damaged: 0, failed: 0 };
 
-  /** Every exported file equals its source, and every acknowledged file is among them. */
-  async function assertExport(acknowledgedPaths: string[]) {
-    rmSync(outputPath, { recursive: true, force: true });
-    await runCommand('export', outputPath);
-    const [sources, outputs] = [sourcePath, outputPath].map(readDirectoryTree);
-    for (const filePath of new Set([...acknowledgedPaths, ...Object.keys(outputs)])) {
-      assert(
-        sources[filePath] && outputs[filePath]?.equals(sources[filePath]),
-        `${filePath} differs`,
+const getTitle = ({ fileSystem, mountOptions }: Configuration) =>
+  `${fileSystem} -o ${mountOptions}`;
+
+async function testCutPoints(tester: PowerCutTester, candidates: readonly CutPoint[]) {
+  const damageKinds = new Map<CutPoint, string>();
+  for (const cutPoint of candidates)
+    damageKinds.set(cutPoint, getDamageKind(await tester.replayWithFsck(cutPoint)));
+
+  const failures: string[] = [];
+  for (const cutPoint of sampleCutPoints(damageKinds, minimumCutCount)) {
+    const outcome = await tester.testCutPoint(cutPoint).catch((error) => {
+      if (!(error instanceof AgentError)) throw error;
+      const phase = cutPoint.isAcknowledged ? 'after success' : 'during the command';
+      failures.push(
+        `cut at write ${cutPoint.writeCount}, ${phase}: ${error.message}`,
+        `  fsck found: ${JSON.stringify(damageKinds.get(cutPoint))}`,
       );
-    }
-    return Object.keys(outputs).length;
+      return 'failed' as const;
+    });
+    outcomeCounts[outcome]++;
   }
+  if (failures.length > 0) throw new Error(failures.join('\n'));
+}
 
-  writeFileSync(passwordPath, 'drive test password');
-  await drive.mountDrive();
-  await runCommand('create', '--name', 'Drive');
-  let acknowledgedPaths: string[] = [];
-  let interruptedCount = 0;
-  for (const killPoint of KILL_POINTS) {
-    const roundPath = path.join(sourcePath, `Round ${killPoint}`);
-    mkdirSync(roundPath, { recursive: true });
-    for (let index = 0; index < FILE_COUNT; index++) {
-      writeFileSync(
-        path.join(roundPath, `${index}.dat`),
-        createTestBytes(index ** 2 * 12_000, killPoint * 100 + index),
-      );
-    }
-    const killBlobCount = listBlobs().length + killPoint;
-    const interruptedImport = startCommand('import', roundPath);
-    await waitUntil(() => listBlobs().length >= killBlobCount, `${killBlobCount} blobs`);
-    await drive.killDrive();
-    if ((await interruptedImport).exitCode !== 0) interruptedCount++;
-
-    const wasCorrected = drive.repairFileSystem();
-    await drive.mountDrive();
-    await runCommand('check');
-    await assertExport(acknowledgedPaths);
-    await runCommand('import', roundPath);
-    assert.deepEqual(
-      listBlobs().filter((name) => !name.endsWith('.bin')),
-      [],
-    );
-    acknowledgedPaths = Object.keys(readDirectoryTree(sourcePath));
-    console.log(
-      `ok   killed at file ${killPoint} of ${FILE_COUNT}; fsck corrected errors: ${wasCorrected}`,
-    );
-  }
-  assert(
-    interruptedCount >= KILL_POINTS.length / 2,
-    `only ${interruptedCount} imports were interrupted`,
+async function testNegativeControl(tester: PowerCutTester) {
+  const { dir, base } = path.parse(BACKUP_FILE_PATH);
+  const markers = await tester.recordScript(
+    `cd ${dir} && mv ${base} old && mv old ${base} && sync .`,
   );
+  const cutPoint = listCutPoints(markers, STEPS.length - 1).find(
+    ({ isAcknowledged }) => isAcknowledged,
+  )!;
+  await assert.rejects(tester.testCutPoint(cutPoint), /verifyAcknowledged .* No vault was found/);
+}
 
-  await drive.killDrive();
-  drive.repairFileSystem();
-  await drive.mountDrive();
-  await runCommand('check');
-  console.log(`ok   ${await assertExport(acknowledgedPaths)} files export byte for byte`);
-  console.log(`${KILL_POINTS.length + 1} passed, 0 failed`);
+async function testConfiguration(
+  configuration: Configuration,
+  files: GuestFiles,
+  directory: string,
+) {
+  const title = getTitle(configuration);
+  const images = new DriveImages(directory, configuration.fileSystem);
+  await images.formatDrives();
+  const machine = await startVirtualMachine(files, images, path.join(directory, 'console.log'));
+  const tester = new PowerCutTester(machine, images, `-t ${title}`);
+  await runAndClose(machine, async () => {
+    for (const [stepIndex, step] of STEPS.entries()) {
+      const cutPoints = listCutPoints(await tester.recordStep(step), stepIndex);
+      await runAndReport(`${title}: ${step.title}`, () => testCutPoints(tester, cutPoints));
+    }
+    if (configuration.hasNegativeControl)
+      await runAndReport(`${title}: an unsynced rename is reported`, () =>
+        testNegativeControl(tester),
+      );
+  });
+}
+
+async function testConfigurations(directory: string) {
+  const kernel = findKernel()!;
+  const files = {
+    kernelPath: kernel.imagePath,
+    initramfsPath: buildInitramfs(kernel, directory),
+    inputDirectory: path.join(directory, 'input'),
+  };
+  await writeGuestInput(files.inputDirectory);
+  // The CLI caches its bundle in the checkout, which the guest cannot write.
+  await runCli(['--help']);
+  await pMap(
+    CONFIGURATIONS,
+    (configuration) =>
+      runInTempDirectory((imageDirectory) =>
+        testConfiguration(configuration, files, imageDirectory),
+      ).catch((error) => reportFailure(getTitle(configuration), error)),
+    { concurrency: availableParallelism() },
+  );
+  const { intact, unreadable, refused, damaged, failed } = outcomeCounts;
+  const totalCount = intact + unreadable + refused + damaged + failed;
+  console.log(`Power cuts: ${totalCount} cut points, ${failed} failing`);
+  console.log(
+    `Until an fsck, the driver failed reads at ${unreadable}, failed writes at ${refused} and damaged new files at ${damaged}`,
+  );
 }
 
 async function runSuite() {
-  const skipReason = getSkipReason();
-  if (skipReason) return console.log(`Skipped: ${skipReason}\n0 passed, 0 failed, 1 skipped`);
-  await runInTempDirectory((directory) =>
-    runAndClose(new ExfatDrive(directory), (drive) => testDrive(directory, drive)),
-  );
+  // Only root has mkfs, fsck and modprobe on its path.
+  process.env.PATH += ':/usr/sbin';
+  const missingNames = listMissingPrerequisites().join(', ');
+  if (missingNames && !process.env.CI)
+    return console.log(`Skipped: needs ${missingNames}\n0 passed, 0 failed, 1 skipped`);
+  if (missingNames) reportFailure('prerequisites', `needs ${missingNames}`);
+  else await runInTempDirectory(testConfigurations);
+  process.exitCode = reportTotals();
 }
 
 void runSuite();
