@@ -76,7 +76,8 @@ async function openBackupFileAt(path: string): Promise<BackupFile> {
     : [];
   const { fileName } = parsePartName(basename(path));
   const partNames = (groupParts(entries).get(fileName) ?? []).map(({ name }) => name);
-  const isWholeFile = fileName === basename(path) && getStats(path)?.isFile();
+  // After a torn rename, fsck can empty the final name and leave the content under `.partial`.
+  const isWholeFile = fileName === basename(path) && (getStats(path)?.size ?? 0) > 0;
   const names = isWholeFile ? [fileName] : partNames.filter((name) => name !== fileName);
   const parts = getStoredParts(createNodeVaultStorage(directory), names);
   const file = await openBackupFile(createNodeSodium(), parts).catch((error: unknown) => {

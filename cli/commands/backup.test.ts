@@ -84,6 +84,13 @@ test('a backup file is never overwritten or changed, and restores from its parts
   await expectContents('restored');
 });
 
+test('the empty name of a torn rename does not hide a complete backup file', async () => {
+  await expectCommand('backup source copy.tar --file', 0);
+  fs.renameSync(resolvePath('copy.tar'), resolvePath('copy.tar.001.partial'));
+  fs.writeFileSync(resolvePath('copy.tar'), '');
+  await expectContents('copy.tar');
+});
+
 test('unsuitable arguments are refused with the reason', async () => {
   await Promise.all([
     expectCommand('backup source ./source/', 1, 'is the vault that you are backing up'),
