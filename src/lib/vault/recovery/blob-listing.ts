@@ -34,11 +34,15 @@ export interface ListedBlob extends BlobLocation {
   readonly sizeBytes: number;
 }
 
-/** A missing directory is empty. Pass `listedEntries` if the directory has just been listed. */
+/**
+ * A missing directory is empty. Pass `listedEntries` if the directory has just been listed. A file
+ * that is listed as empty is opened to confirm that, unless its id is in `unprobedIds`.
+ */
 export async function listBlobFiles(
   storage: VaultStorage,
   directoryPath: string,
   listedEntries?: readonly DirectoryEntry[],
+  unprobedIds?: ReadonlySet<string>,
 ): Promise<BlobListing> {
   const listing = new Map<string, ListedFile>();
   for (const entry of listedEntries ?? (await listOptionalDirectory(storage, directoryPath))) {
@@ -46,8 +50,9 @@ export async function listBlobFiles(
     if (!file) continue;
     const path = `${directoryPath}/${entry.name}`;
     const sizeBytes =
-      entry.sizeBytes ||
-      (await ignoreStorageError(readFileSize(storage, path), 'ioError', 'notFound'));
+      entry.sizeBytes > 0 || unprobedIds?.has(file.id)
+        ? entry.sizeBytes
+        : await ignoreStorageError(readFileSize(storage, path), 'ioError', 'notFound');
     const isTemporary = file.extension === 'tmp';
     const other = listing.get(file.id);
     const excessBytes = (sizeBytes ?? 0) - (other?.sizeBytes ?? -1);

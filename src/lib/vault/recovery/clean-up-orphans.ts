@@ -104,7 +104,7 @@ export async function cleanUpOrphans(
 ): Promise<void> {
   const { store, context } = core;
   const { overflowDirectoryIds, cleanDirectoryCount } = store.index.properties;
-  const scanDirectory = createDirectoryScanner(core, firstDirectoryIndex);
+  const scanDirectory = createDirectoryScanner(core, { firstDirectoryIndex });
   const scans: DirectoryScan[] = [];
   let firstUncleanIndex = overflowDirectoryIds.length;
   for (let index = firstDirectoryIndex; index <= overflowDirectoryIds.length; index++) {

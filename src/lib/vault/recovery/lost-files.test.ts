@@ -63,6 +63,14 @@ test('an unlock gives each intact .tmp the name of its empty .bin', async () => 
   expect(new Map(files)).toEqual(new Map(blobFiles));
 });
 
+test('an unlock does not open the empty files of items', async () => {
+  for (const [path] of blobFiles) storage.setFile(path, new Uint8Array());
+  const openedPaths = [];
+  storage.onCall = ({ path }) => void (path.endsWith('.bin') && openedPaths.push(path));
+  await openSmallVault(storage, { isReadOnly: false });
+  expect(openedPaths).toEqual([]);
+});
+
 test('reads and Repair prefer the .tmp that authenticates to a .bin of the same size', async () => {
   tearRenames((bytes) => bytes.slice().fill(0, -20));
   expect((await readContents(vault)).contents).toEqual(expected.contents);

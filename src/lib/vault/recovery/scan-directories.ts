@@ -30,7 +30,7 @@ export interface DirectoryScan {
 /** Returns a scanner for the current index. Use it within one task of the writer queue. */
 export function createDirectoryScanner(
   core: VaultCore,
-  firstDirectoryIndex = 0,
+  { firstDirectoryIndex = 0, shouldProbeKnownFiles = false },
 ): (directoryIndex: number) => Promise<DirectoryScan> {
   const { context } = core;
   const { items, stalePacks, tombstones, properties } = core.store.index;
@@ -60,10 +60,11 @@ export function createDirectoryScanner(
     // A blob that is pending now may fail during the listing, and then deletes its own files.
     const pendingBlobIds = new Set(core.pendingBlobIds);
     const entries = await ignoreStorageError(context.storage.listFiles(directoryPath), 'notFound');
-    const listing = await listBlobFiles(context.storage, directoryPath, entries ?? []);
     const directoryItems = itemsByDirectory.get(directoryIndex) ?? [];
     const referencedIds = directoryItems.flatMap(getFileIds).concat([...packIds]);
     const knownIds = new Set(referencedIds.concat(tombstonedIds));
+    const unprobedIds = shouldProbeKnownFiles ? undefined : knownIds;
+    const listing = await listBlobFiles(context.storage, directoryPath, entries ?? [], unprobedIds);
     return {
       directoryIndex,
       directoryPath,
