@@ -1,4 +1,5 @@
 import { groupBy } from '../../lib/group-by';
+import { visitInSlices } from '../../lib/time-slices';
 import { MAX_ITEM_NAME_LENGTH, type Item, type VaultIndex } from '../../lib/vault/entities';
 import { createFolderPathResolver } from '../../lib/vault/folder-path';
 import { toStorableText } from '../../lib/vault/names';
@@ -72,10 +73,28 @@ function findItemsByPath(
 export class ExistingItems {
   private readonly ownItems: Map<number, Item[]>;
   /** Without the items that an entry owns, which that entry checks. */
-  private readonly itemsBySize: ReadonlyMap<number, Item[]>;
+  private readonly itemsBySize = new Map<number, Item[]>();
+  private readonly excludedIds = new Set<string>();
   private readonly sizeGroups = new Map<number, SizeGroup>();
 
-  constructor(
+  static async create(
+    vault: Vault,
+    job: ImportJob,
+    entryIndices: readonly number[],
+    signal: AbortSignal,
+  ): Promise<ExistingItems> {
+    const existingItems = new ExistingItems(vault, job, entryIndices);
+    const { itemsBySize, excludedIds } = existingItems;
+    await visitInSlices(vault.getIndex().items, signal, (item) => {
+      if (item.deletedAt || excludedIds.has(item.id)) return;
+      const items = itemsBySize.get(item.sizeBytes);
+      if (items) items.push(item);
+      else itemsBySize.set(item.sizeBytes, [item]);
+    });
+    return existingItems;
+  }
+
+  private constructor(
     vault: Vault,
     private readonly job: ImportJob,
     entryIndices: readonly number[],
@@ -83,7 +102,7 @@ export class ExistingItems {
     const index = vault.getIndex();
     const newIndices = entryIndices.filter((entryIndex) => !job.getEntry(entryIndex).itemId);
     this.ownItems = findItemsByPath(index, job, newIndices);
-    const excludedIds = new Set<string>();
+    const { excludedIds } = this;
     for (const entryIndex of entryIndices) {
       const { itemId, provisionalItemId } = job.getEntry(entryIndex);
       const item = itemId && itemId !== provisionalItemId && vault.getItem(itemId);
@@ -91,8 +110,6 @@ export class ExistingItems {
       if (provisionalItemId) excludedIds.add(provisionalItemId);
       for (const { id } of this.getOwnItems(entryIndex)) excludedIds.add(id);
     }
-    const items = index.items.filter(({ id, deletedAt }) => !deletedAt && !excludedIds.has(id));
-    this.itemsBySize = groupBy(items, (item) => item.sizeBytes);
   }
 
   getOwnItems(entryIndex: number): readonly Item[] {

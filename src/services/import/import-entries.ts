@@ -64,7 +64,7 @@ export async function importEntries(
   const hasLocationAccess = (await device?.hasPermission('mediaLocation')) ?? true;
   if (hasLocationAccess) job.queueLocationRechecks();
   const entryIndices = job.findEntryIndices(isPending);
-  const existingItems = new ExistingItems(vault, job, entryIndices);
+  const existingItems = await ExistingItems.create(vault, job, entryIndices, signal);
   const requiredBytes = await getRequiredBytes(vault, job, entryIndices, existingItems, signal);
   await checkFreeSpace(vault.storage, requiredBytes);
 
