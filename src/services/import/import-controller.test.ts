@@ -8,6 +8,14 @@ import { startImport } from './start-import';
 
 const PATHS = ['Lisbon/a', 'Lisbon/b', 'Lisbon/c'];
 
+/** Each round of an import yields to one timer, and none here has more than a few rounds. */
+async function flushImport() {
+  for (let roundIndex = 0; roundIndex < 10; roundIndex++) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    await flushPromises();
+  }
+}
+
 /** Imports a directory whose last file cannot be read until `releaseSource` is called. */
 async function startStalledImport() {
   const sources = new FakeSources();
@@ -23,15 +31,15 @@ async function startStalledImport() {
     folderId: null,
     directories: [sources.addDirectory('Lisbon')],
   });
-  await flushPromises();
+  await flushImport();
 
   /** With a new controller, this stands for a killed process. */
   async function lockAndResume(controller: ImportController) {
     app.controller.lockVault();
-    await flushPromises();
+    await flushImport();
     const nextSession = await app.unlockVault();
     void controller.resumeImport(nextSession);
-    await flushPromises();
+    await flushImport();
     return nextSession;
   }
 
@@ -69,7 +77,7 @@ test('an import that makes no progress between two restarts waits for the user',
 
   releaseSource();
   controller.retryImport(session);
-  await flushPromises();
+  await flushImport();
   expect(listItemPaths(session.vault)).toEqual(PATHS);
 });
 
@@ -77,7 +85,7 @@ test('a cancelled import is not resumed, and a lock discards its names', async (
   const { session, controller, lockAndResume, releaseSource } = await startStalledImport();
   controller.closeScreen();
   session.operations.getState()[0]!.cancelOperation();
-  await flushPromises();
+  await flushImport();
   expect(controller.state.getState()?.phase).toBe('cancelled');
   releaseSource();
   expect(listItemPaths((await lockAndResume(controller)).vault)).toEqual(PATHS.slice(0, 2));
