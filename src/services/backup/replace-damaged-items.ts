@@ -6,7 +6,7 @@ import { createProgressHandler } from '../../lib/vault/operations/read-items';
 import type { ItemWriter, TransferOptions, Vault } from '../../lib/vault/vault';
 import { ignoreStorageError } from '../../lib/vault/vault-files';
 import { findDamagedItems } from '../check/check-vault';
-import { isItemReadError } from '../item-read-error';
+import { skipUnreadableItem } from '../item-read-error';
 import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import { createPhaseContext } from './operation-phase';
@@ -57,12 +57,10 @@ export async function replaceDamagedItems(
   const writer = target.createItemWriter();
   try {
     for (const item of intactItems) {
+      // The verification below reports a skipped item.
       await trackFile(item, (onProgress) =>
         replaceItem(source, item, target, writer, { signal: context.signal, onProgress }),
-      ).catch((error: unknown) => {
-        // The verification below reports the item.
-        if (!isItemReadError(error)) throw error;
-      });
+      ).catch(skipUnreadableItem);
     }
   } finally {
     await ignoreStorageError(writer.finishWriting(), 'ioError');
