@@ -1,6 +1,6 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { StorageArea } from '../../dev/adapters/storage/opfs-storage';
 import { createRandom } from '../../dev/sample-vault/random';
@@ -86,16 +86,26 @@ export async function copyToDrive(
   await Promise.all(copies);
 }
 
-/** Copies every file of a simulated drive into `outputDirectory`. */
+/**
+ * Copies every file of a simulated drive into `outputDirectory`. The app can still be writing, for
+ * example thumbnails, so the drive is read again until its listing is the same before and after.
+ */
 export async function copyFromDrive(
   page: Page,
   outputDirectory: string,
   area: StorageArea = 'driveA',
 ): Promise<void> {
   const device = connectDevice(page);
-  for (const file of await device.listFiles(area)) {
-    const filePath = path.join(outputDirectory, file.path);
+  const contentsByPath = new Map<string, Uint8Array>();
+  await expect(async () => {
+    contentsByPath.clear();
+    const files = await device.listFiles(area);
+    for (const file of files) contentsByPath.set(file.path, await device.readFile(area, file.path));
+    expect(await device.listFiles(area)).toEqual(files);
+  }).toPass({ timeout: 60_000 });
+  for (const [drivePath, content] of contentsByPath) {
+    const filePath = path.join(outputDirectory, drivePath);
     await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(filePath, await device.readFile(area, file.path));
+    await writeFile(filePath, content);
   }
 }
