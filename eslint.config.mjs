@@ -9,7 +9,14 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 // Lowest layer first. A layer imports only itself and the layers before it.
-const LAYERS = [['ports'], ['lib'], ['services'], ['components', 'hooks'], ['screens']];
+const LAYERS = [
+  ['ports'],
+  ['lib'],
+  ['services', 'messages'],
+  ['hooks'],
+  ['components'],
+  ['screens'],
+];
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
 const layerZones = LAYERS.map((layer, layerIndex) => ({
   target: toSourcePaths(layer),
@@ -18,7 +25,7 @@ const layerZones = LAYERS.map((layer, layerIndex) => ({
 
 const expoImageRestriction = {
   name: 'expo-image',
-  message: 'expo-image caches to disk by default. Use components/PrivateImage.',
+  message: 'expo-image caches to disk by default. Use components/media/PrivateImage.',
 };
 
 export default defineConfig(
@@ -111,7 +118,7 @@ export default defineConfig(
       'no-restricted-imports': ['error', { paths: [expoImageRestriction], patterns: ['node:*'] }],
     },
   },
-  { files: ['src/components/PrivateImage.tsx'], rules: { 'no-restricted-imports': 'off' } },
+  { files: ['src/components/media/PrivateImage.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['src/lib/**', 'src/services/**'],
     ignores: TEST_FILES,

@@ -1,8 +1,8 @@
 import { realpathSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { normalizeVaultNames } from '../src/lib/vault/locate-vault';
+import { normalizeVaultNames } from '../src/lib/vault';
 import type { VaultStorage } from '../src/ports/vault-storage';
-import { UserFacingError } from '../src/services/error-message';
+import { UserFacingError } from '../src/messages/error-message';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 import { runWithDirectoryLock } from './directory-lock';
 import { getStats, isInsideVault, locateVaultDirectory } from './vault-paths';

@@ -4,7 +4,7 @@ import { constants } from 'node:fs';
 import { open, realpath } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { runAndClose } from '../src/lib/byte-io';
-import { UserFacingError } from '../src/services/error-message';
+import { UserFacingError } from '../src/messages/error-message';
 
 /** From BSD's `fcntl.h`; Node does not export it. */
 const O_EXLOCK = 0x20;

@@ -1,7 +1,8 @@
 import { CommanderError } from 'commander';
-import { isVaultError } from '../src/lib/vault/vault-error';
+import { isVaultError } from '../src/lib/vault';
 import { isStorageError } from '../src/ports/storage-error';
-import { getErrorMessage, isInterruption } from '../src/services/error-message';
+import { getErrorMessage } from '../src/messages/error-message';
+import { isInterruption } from '../src/services/service-error';
 import { printError } from './terminal';
 
 export const EXIT_FAILURE = 1;

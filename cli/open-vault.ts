@@ -2,17 +2,18 @@ import { readdirSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
 import {
   getStoredParts,
+  groupParts,
+  inspectVault,
+  isVaultError,
+  normalizeVaultNames,
   openBackupFile,
+  parsePartName,
   type BackupFile,
-} from '../src/lib/backup-file/open-backup-file';
-import { groupParts, parsePartName } from '../src/lib/backup-file/part-names';
+  type Vault,
+  type VaultEnvironment,
+} from '../src/lib/vault';
 import { runAndClose } from '../src/lib/byte-io';
-import { inspectVault } from '../src/lib/vault/inspect-vault';
-import { normalizeVaultNames } from '../src/lib/vault/locate-vault';
-import type { Vault } from '../src/lib/vault/vault';
-import type { VaultEnvironment } from '../src/lib/vault/vault-environment';
-import { isVaultError } from '../src/lib/vault/vault-error';
-import { UserFacingError } from '../src/services/error-message';
+import { UserFacingError } from '../src/messages/error-message';
 import { createNodeSodium } from './adapters/node-sodium';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 import { runWithDirectoryLock } from './directory-lock';

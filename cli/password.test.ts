@@ -6,8 +6,8 @@ import { runCli } from '../test/support/run-cli';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 
 // Lets this process write a vault with any password. The CLI, a child process, keeps the rule.
-jest.mock('../src/lib/vault/password', () => ({
-  ...jest.requireActual('../src/lib/vault/password'),
+jest.mock('../src/lib/vault/model/password', () => ({
+  ...jest.requireActual('../src/lib/vault/model/password'),
   getNewPasswordError: () => null,
 }));
 

@@ -1,13 +1,16 @@
-import type { Folder, Item } from '../src/lib/vault/entities';
-import { getFolderPath } from '../src/lib/vault/folder-path';
-import { findDamagedFiles } from '../src/lib/vault/recovery/check-structure';
-import type { Vault } from '../src/lib/vault/vault';
+import {
+  findDamagedFiles,
+  getFolderPath,
+  type Folder,
+  type Item,
+  type Vault,
+} from '../src/lib/vault';
 import {
   describeResult,
   getVerifyError,
   type BackupResult,
 } from '../src/services/backup/backup-result';
-import { VAULT_ERROR_MESSAGES } from '../src/services/error-message';
+import { VAULT_ERROR_MESSAGES } from '../src/messages/vault-messages';
 import { EXIT_FAILURE } from './failure';
 import { printError, printLines } from './terminal';
 

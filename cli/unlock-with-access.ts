@@ -1,7 +1,9 @@
-import { unlockVault } from '../src/lib/vault/unlock-vault';
-import type { Vault } from '../src/lib/vault/vault';
-import type { VaultEnvironment } from '../src/lib/vault/vault-environment';
-import { ignoreStorageError } from '../src/lib/vault/vault-files';
+import {
+  ignoreStorageError,
+  unlockVault,
+  type Vault,
+  type VaultEnvironment,
+} from '../src/lib/vault';
 import { isStorageError } from '../src/ports/storage-error';
 
 /**

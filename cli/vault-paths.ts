@@ -1,7 +1,6 @@
 import { existsSync, realpathSync, statSync, type Stats } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
-import { findVaultPath } from '../src/lib/vault/locate-vault';
-import { BLOBS_DIRECTORY, HEADER_FILE } from '../src/lib/vault/vault-files';
+import { BLOBS_DIRECTORY, findVaultPath, HEADER_FILE } from '../src/lib/vault';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 
 export function getStats(path: string): Stats | undefined {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { writeStatus } from '../src/lib/vault/header/write-header';
+import { writeStatus } from '../src/lib/vault/format/header/write-header';
 import { answerFingerprintPrompt, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { connectDevice } from './support/device';

@@ -1,6 +1,6 @@
 import * as fs from 'node:fs';
 import { join } from 'node:path';
-import { createVault } from '../../src/lib/vault/create-vault';
+import { createVault } from '../../src/lib/vault/runtime/create-vault';
 import {
   addTestItems,
   createTestBytes,

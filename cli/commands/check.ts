@@ -2,9 +2,7 @@ import { Command } from 'commander';
 import { runAndClose } from '../../src/lib/byte-io';
 import { formatCount } from '../../src/lib/text/format';
 import { restoreLostKeys } from '../../src/lib/vault/backup/restore-lost-keys';
-import { inspectVault } from '../../src/lib/vault/inspect-vault';
-import type { Vault } from '../../src/lib/vault/vault';
-import { isVaultError } from '../../src/lib/vault/vault-error';
+import { inspectVault, isVaultError, type Vault } from '../../src/lib/vault';
 import {
   findPossiblyDeletedItems,
   openBackupForRepair,
@@ -20,7 +18,7 @@ import {
   isRepairable,
 } from '../../src/services/check/describe-reports';
 import { repairVault, type RepairDependencies } from '../../src/services/check/repair-vault';
-import { UserFacingError } from '../../src/services/error-message';
+import { UserFacingError } from '../../src/messages/error-message';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
 import { EXIT_FAILURE, UsageError } from '../failure';

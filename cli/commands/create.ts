@@ -1,12 +1,15 @@
 import { Command } from 'commander';
-import { createVault } from '../../src/lib/vault/create-vault';
-import { MAX_VAULT_NAME_LENGTH } from '../../src/lib/vault/entities';
-import { inspectVault } from '../../src/lib/vault/inspect-vault';
-import { locateVault } from '../../src/lib/vault/locate-vault';
-import { getNameLength } from '../../src/lib/vault/names';
-import { getKdfLimits, getNewPasswordError } from '../../src/lib/vault/password';
-import { VaultError } from '../../src/lib/vault/vault-error';
-import { NEW_PASSWORD_ERROR_MESSAGES } from '../../src/services/error-message';
+import {
+  createVault,
+  getKdfLimits,
+  getNameLength,
+  getNewPasswordError,
+  inspectVault,
+  locateVault,
+  MAX_VAULT_NAME_LENGTH,
+  VaultError,
+} from '../../src/lib/vault';
+import { NEW_PASSWORD_ERROR_MESSAGES } from '../../src/messages/vault-messages';
 import { createNodeSodium } from '../adapters/node-sodium';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 import { runWithDirectoryLock } from '../directory-lock';

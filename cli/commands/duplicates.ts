@@ -1,7 +1,6 @@
 import { Command } from 'commander';
 import type { DuplicateGroup } from '../../src/lib/catalog/duplicates/duplicate-groups';
-import type { Folder } from '../../src/lib/vault/entities';
-import { getFolderPath } from '../../src/lib/vault/folder-path';
+import { getFolderPath, type Folder } from '../../src/lib/vault';
 import { findDuplicates } from '../../src/services/duplicates/find-duplicates';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';

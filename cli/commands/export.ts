@@ -1,6 +1,5 @@
 import { Command } from 'commander';
-import { getFolderPath } from '../../src/lib/vault/folder-path';
-import type { Vault } from '../../src/lib/vault/vault';
+import { getFolderPath, type Vault } from '../../src/lib/vault';
 import { createFolderExportTree } from '../../src/services/export/export-tree';
 import {
   createExportJob,

@@ -1,6 +1,5 @@
 import { Command } from 'commander';
-import type { Item, VaultIndex } from '../../src/lib/vault/entities';
-import { getFolderPath } from '../../src/lib/vault/folder-path';
+import { getFolderPath, type Item, type VaultIndex } from '../../src/lib/vault';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { printJson, printLines } from '../terminal';

@@ -1,8 +1,6 @@
 import { createMemoryReader, createReaderStream } from '../../src/lib/byte-io';
 import { readMediaMetadata } from '../../src/lib/media/metadata/read-media-metadata';
-import type { ItemMetadata } from '../../src/lib/vault/entities';
-import type { IndexEdit, ItemPatch } from '../../src/lib/vault/index/index-change';
-import type { Vault } from '../../src/lib/vault/vault';
+import type { IndexEdit, ItemMetadata, ItemPatch, Vault } from '../../src/lib/vault';
 import type { MediaDecoder } from '../../src/ports/media-decoder';
 import { createItemPreview } from '../../src/services/preview/create-item-preview';
 

@@ -1,7 +1,6 @@
 import { wrap } from 'comlink';
 import { pMapIterable } from 'p-map';
-import { createVault } from '../../src/lib/vault/create-vault';
-import { locateVault } from '../../src/lib/vault/locate-vault';
+import { createVault, locateVault } from '../../src/lib/vault';
 import type { Platform } from '../../src/ports/platform';
 import type { VaultStorage } from '../../src/ports/vault-storage';
 import type { SampleWorkerApi } from '../workers/sample-worker';

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { InteractionContext } from '../hooks/use-report-interaction';
-import { Spinner } from './Spinner';
-import { Touchable } from './Touchable';
+import { InteractionContext } from '../hooks/session/use-report-interaction';
+import { Spinner } from './feedback/Spinner';
+import { Touchable } from './primitives/Touchable';
 
 test('a press without a touch restarts the inactivity timeout', () => {
   const [reportInteraction, onPress] = [jest.fn(), jest.fn()];

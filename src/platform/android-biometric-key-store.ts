@@ -3,7 +3,7 @@ import { SecurityLevel, getEnrolledLevelAsync, hasHardwareAsync } from 'expo-loc
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { getVaultNative } from '../../modules/vault-native/src/vault-native-module';
 import type { BiometricKeyStore } from '../ports/biometric-key-store';
-import { UserFacingError } from '../services/error-message';
+import { UserFacingError } from '../messages/error-message';
 
 // expo-secure-store has one code for every prompt error, and names the cause in the message.
 // Code 5 is BiometricPrompt.ERROR_CANCELED: the system closed the prompt.

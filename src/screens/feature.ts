@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { VaultRouteParams, VaultScreenProps } from '../hooks/use-vault-navigation';
+import type { VaultRouteParams, VaultScreenProps } from '../hooks/navigation/use-vault-navigation';
 
 type VaultRoutes = {
   readonly [Name in keyof VaultRouteParams]: ComponentType<VaultScreenProps<Name>>;

@@ -1,4 +1,4 @@
-import { isVaultError } from '../lib/vault/vault-error';
+import { isVaultError } from '../lib/vault';
 import { isStorageError } from '../ports/storage-error';
 
 /** Whether a failed read of an item concerns only that item, so that others are worth trying. */

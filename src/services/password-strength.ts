@@ -1,5 +1,5 @@
 import type { Score, ZxcvbnFactory } from '@zxcvbn-ts/core';
-import { getNewPasswordError } from '../lib/vault/password';
+import { getNewPasswordError } from '../lib/vault';
 
 /** Matching time grows faster than length, and a longer prefix would not change the score. */
 const MAX_SCORED_LENGTH = 40;

@@ -2,7 +2,7 @@ import '../../src/platform/polyfills';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
-import type { VaultRouteParams } from '../../src/hooks/use-vault-navigation';
+import type { VaultRouteParams } from '../../src/hooks/navigation/use-vault-navigation';
 import { createAndroidPlatform } from '../../src/platform/create-android-platform';
 import type { UnlockedSession } from '../../src/services/session/unlocked-session';
 import { createVaultThroughScreens } from './screen-actions';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
-import type { VaultRouteParams } from '../../src/hooks/use-vault-navigation';
+import type { VaultRouteParams } from '../../src/hooks/navigation/use-vault-navigation';
 import { FEATURES } from '../../src/screens/features';
 import { addTestItems } from '../support/create-test-vault';
 import { phone } from './fake-phone';

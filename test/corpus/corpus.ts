@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { ItemKind } from '../../src/lib/vault/entities';
+import type { ItemKind } from '../../src/lib/vault/model/entities';
 
 /** One entry of the corpus's `expected.json`. */
 export interface CorpusFile {

@@ -4,7 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createMemoryReader } from '../../src/lib/byte-io';
 import type * as metadataModule from '../../src/lib/media/metadata/read-media-metadata';
-import type { Item } from '../../src/lib/vault/entities';
+import type { Item } from '../../src/lib/vault/model/entities';
 import { createImportFixture } from '../support/create-import-fixture';
 import { TEST_PASSWORD } from '../support/create-test-vault';
 import { readDirectoryTree, runInTempDirectory } from '../support/directories';

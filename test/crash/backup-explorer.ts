@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import type { Vault } from '../../src/lib/vault/vault';
+import type { Vault } from '../../src/lib/vault/runtime/vault';
 import { isStorageError } from '../../src/ports/storage-error';
-import { adoptBackup } from '../../src/services/backup/adopt-backup';
+import { promoteBackup } from '../../src/services/backup/promote-backup';
 import { findDamagedItems } from '../../src/services/check/check-vault';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import { createOperationContext } from '../support/operation-context';
@@ -10,7 +10,7 @@ import { createPopulatedVault } from '../support/populate-vault';
 import { createSeededChooser } from '../support/seeded-random';
 import { openWithEitherPassword, type BackupScenario } from './backup-scenarios';
 import { hashDrive } from './explore-scenario';
-import { assertVaultIsWhole } from './verify-recovery';
+import { assertVaultIntegrity } from './verify-recovery';
 
 /** Each write is a removal point, and so is one in this many reads. */
 const READ_INTERVAL = 6;
@@ -56,10 +56,10 @@ export async function exploreBackupScenario(
     if (!scenario.isSingleUse || !records) await scenario.runOperation(sourceVault, destination);
     assert.deepEqual(await readState(await openDestination(destination)), stateAfter);
     if (scenario.openDestination) return;
-    const adoptedVault = (await openWithEitherPassword(destination, false))!;
-    await adoptBackup(adoptedVault);
-    await assertVaultIsWhole(adoptedVault, destination);
-    assert.deepEqual(await readState(adoptedVault), stateAfter);
+    const promotedVault = (await openWithEitherPassword(destination, false))!;
+    await promoteBackup(promotedVault);
+    await assertVaultIntegrity(promotedVault, destination);
+    assert.deepEqual(await readState(promotedVault), stateAfter);
   }
 
   for (const [driveIndex, driveName] of ['source', 'destination'].entries()) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import type { Vault } from '../../src/lib/vault/vault';
-import { isVaultError } from '../../src/lib/vault/vault-error';
+import type { Vault } from '../../src/lib/vault/runtime/vault';
+import { isVaultError } from '../../src/lib/vault/model/vault-error';
 import { getVerifyError, type BackupResult } from '../../src/services/backup/backup-result';
 import { listBackupFiles } from '../../src/services/backup/backup-sources';
 import { replaceDamagedItems } from '../../src/services/backup/replace-damaged-items';

@@ -1,5 +1,5 @@
 import { repairStructure } from '../../src/lib/vault/recovery/repair-structure';
-import { unlockVault } from '../../src/lib/vault/unlock-vault';
+import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import {
   addTestItems,
@@ -10,7 +10,7 @@ import {
 } from '../support/create-test-vault';
 import { commitEdit, createNumberedItem } from '../support/populate-vault';
 import { createSeededChooser, createSeededSodium } from '../support/seeded-random';
-import { assertVaultIsWhole } from './verify-recovery';
+import { assertVaultIntegrity } from './verify-recovery';
 
 // The crash matrix injects one fault into one operation, with the clock stopped. Here operations
 // overlap, faults repeat, and tombstones expire.
@@ -95,7 +95,7 @@ async function runSessions(seed, driveSettings) {
     }
     await repairStructure(vault.core);
     expect([...deletedIds].filter((id) => vault.getItem(id))).toEqual([]);
-    await assertVaultIsWhole(vault, crashCopy);
+    await assertVaultIntegrity(vault, crashCopy);
   }
 }
 

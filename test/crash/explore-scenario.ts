@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { isVaultError } from '../../src/lib/vault/vault-error';
+import { isVaultError } from '../../src/lib/vault/model/vault-error';
 import { isStorageError } from '../../src/ports/storage-error';
 import {
   FakeVaultStorage,

@@ -14,7 +14,7 @@ import {
   TEST_DATE_TIME,
 } from '../support/populate-vault';
 import { createSeededChooser, createSeededSodium } from '../support/seeded-random';
-import { assertVaultIsWhole } from './verify-recovery';
+import { assertVaultIntegrity } from './verify-recovery';
 
 const selectKey = (map, number) => [...map.keys()][number % map.size] ?? null;
 
@@ -110,7 +110,7 @@ test('random operation sequences with unplugging match a model', async () => {
           0,
         );
       }
-      await assertVaultIsWhole(state.vault, storage);
+      await assertVaultIntegrity(state.vault, storage);
     }),
     { seed: 3, numRuns: 40 },
   );

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { inspectVault } from '../../src/lib/vault/inspect-vault';
-import { unlockVault } from '../../src/lib/vault/unlock-vault';
-import { isVaultError } from '../../src/lib/vault/vault-error';
+import { inspectVault } from '../../src/lib/vault/runtime/inspect-vault';
+import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
+import { isVaultError } from '../../src/lib/vault/model/vault-error';
 import {
   createTestBytes,
   createTestVault,
@@ -9,7 +9,7 @@ import {
   SMALL_LIMITS,
 } from '../support/create-test-vault';
 import { commitEdit, createTestId, populateVault } from '../support/populate-vault';
-import { assertVaultIsWhole } from './verify-recovery';
+import { assertVaultIntegrity } from './verify-recovery';
 
 const MUTATIONS = {
   flipBit: (bytes, offset) =>
@@ -79,7 +79,7 @@ test('damage to any one of header, index-0 and index-1 is repaired by unlocking'
       });
       const vault = await reopenTestVault(environment);
       expect(vault.getIndex()).toEqual(original.vault.getIndex());
-      await assertVaultIsWhole(vault, environment.storage);
+      await assertVaultIntegrity(vault, environment.storage);
     }),
     { seed: 4, numRuns: 250 },
   );

@@ -1,6 +1,6 @@
-import { getFolderPath } from '../../src/lib/vault/folder-path';
-import type { Vault } from '../../src/lib/vault/vault';
-import type { VaultEnvironment } from '../../src/lib/vault/vault-environment';
+import { getFolderPath } from '../../src/lib/vault/model/folder-path';
+import type { Vault } from '../../src/lib/vault/runtime/vault';
+import type { VaultEnvironment } from '../../src/lib/vault/format/vault-environment';
 import type { FakeVaultStorage } from '../fakes/fake-vault-storage';
 
 /** The drive under test, and the vault that is open on it, if any. */

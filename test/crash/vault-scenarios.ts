@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { createVault } from '../../src/lib/vault/create-vault';
-import type { IndexEdit } from '../../src/lib/vault/index/index-change';
+import { createVault } from '../../src/lib/vault/runtime/create-vault';
+import type { IndexEdit } from '../../src/lib/vault/model/index-change';
 import { repairStructure } from '../../src/lib/vault/recovery/repair-structure';
-import { unlockVault } from '../../src/lib/vault/unlock-vault';
-import { isVaultError } from '../../src/lib/vault/vault-error';
+import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
+import { isVaultError } from '../../src/lib/vault/model/vault-error';
 import { addTestItems, createTestBytes, TEST_KDF_LIMITS } from '../support/create-test-vault';
 import {
   commitEdit,

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import { getPartIds } from '../../src/lib/vault/blob/blob-files';
-import { resumeErase } from '../../src/lib/vault/erase-vault';
-import { verifySlot } from '../../src/lib/vault/index/slot-reader';
+import { getPartIds } from '../../src/lib/vault/format/blob/blob-files';
+import { resumeErase } from '../../src/lib/vault/runtime/erase-vault';
+import { verifySlot } from '../../src/lib/vault/format/index/slot-reader';
 import { findDamagedHeaderFiles } from '../../src/lib/vault/recovery/check-structure';
-import { unlockVault } from '../../src/lib/vault/unlock-vault';
-import type { Vault } from '../../src/lib/vault/vault';
-import { isVaultError } from '../../src/lib/vault/vault-error';
-import { SLOT_FILES } from '../../src/lib/vault/vault-files';
+import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
+import type { Vault } from '../../src/lib/vault/runtime/vault';
+import { isVaultError } from '../../src/lib/vault/model/vault-error';
+import { SLOT_FILES } from '../../src/lib/vault/format/vault-files';
 import { checkVault } from '../../src/services/check/check-vault';
 import { repairVault } from '../../src/services/check/repair-vault';
 import { addTestItems, TEST_PASSWORD } from '../support/create-test-vault';
@@ -43,7 +43,7 @@ export async function repairAfterFsck({ vault, storage }: ScenarioRun) {
 }
 
 /** Every item and thumbnail decrypts, all redundancy is restored, and no other file remains. */
-export async function assertVaultIsWhole(vault: Vault, storage: ScenarioRun['storage']) {
+export async function assertVaultIntegrity(vault: Vault, storage: ScenarioRun['storage']) {
   const { core } = vault;
   const { items, generation } = vault.getIndex();
   const expectedPaths = new Set(['header', ...SLOT_FILES]);
@@ -88,7 +88,7 @@ export async function assertRecovered(
     : allowedStates.some((state) => isDeepStrictEqual(state, actualState));
   if (!isAllowed) assert.deepEqual(actualState, allowedStates.at(-1));
 
-  if (run.vault) await assertVaultIsWhole(run.vault, run.storage);
+  if (run.vault) await assertVaultIntegrity(run.vault, run.storage);
   else if (allowedStates.at(-1) === null) assert.deepEqual([...run.storage.getFiles().keys()], []);
   if (!run.vault) await createRunVault(run);
   await addTestItems(run.vault!, [{}]);

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { unpackTar } from 'modern-tar';
-import { decodeEntryTable } from '../../src/lib/backup-file/entry-table';
-import { unlockVault } from '../../src/lib/vault/unlock-vault';
+import { decodeEntryTable } from '../../src/lib/vault/backup-file/entry-table';
+import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
 import { restoreVault } from '../../src/services/backup/restore-vault';
-import { assertVaultIsWhole } from '../crash/verify-recovery';
+import { assertVaultIntegrity } from '../crash/verify-recovery';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import { openOnlyFile } from '../support/backup-helpers';
 import { testSodium } from '../support/create-test-vault';
@@ -28,7 +28,7 @@ test('the frozen version 1 backup file opens in place and restores whole', async
   await restoreVault(backup, storage, createOperationContext());
   const vault = await unlockVault({ storage, sodium: testSodium }, CREDENTIAL);
   await vault.waitUntilIdle();
-  await assertVaultIsWhole(vault, storage);
+  await assertVaultIntegrity(vault, storage);
   expect(vault.getIndex()).toMatchObject({
     items: [
       { name: '写真 3.jpg', sizeBytes: 0 },

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { readByteRange } from '../../src/lib/byte-io';
-import { getPartId } from '../../src/lib/vault/blob/blob-files';
-import { unlockVault } from '../../src/lib/vault/unlock-vault';
-import { assertVaultIsWhole } from '../crash/verify-recovery';
+import { getPartId } from '../../src/lib/vault/format/blob/blob-files';
+import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
+import { assertVaultIntegrity } from '../crash/verify-recovery';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import expectedContents from '../fixtures/vault-v1.json';
 import { addTestItems, testSodium } from '../support/create-test-vault';
@@ -40,7 +40,7 @@ test('the frozen version 1 vault opens whole, also after being written to and co
   expect(vault.getEraseThreshold()).toBe(10);
   const [item] = await addTestItems(vault, [{}]);
   await vault.deleteItemsPermanently([item.id]);
-  await assertVaultIsWhole(vault, storage);
+  await assertVaultIntegrity(vault, storage);
   await vault.close();
   expect(await readContents(await unlockFixture(storage))).toMatchObject(expectedContents);
 });

@@ -1,9 +1,9 @@
 import pMap from 'p-map';
-import { getStoredParts, openBackupFile } from '../../src/lib/backup-file/open-backup-file';
+import { getStoredParts, openBackupFile } from '../../src/lib/vault/backup-file/open-backup-file';
 import { runAndClose } from '../../src/lib/byte-io';
-import type { Item } from '../../src/lib/vault/entities';
-import { unlockVault } from '../../src/lib/vault/unlock-vault';
-import type { Vault } from '../../src/lib/vault/vault';
+import type { Item } from '../../src/lib/vault/model/entities';
+import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
+import type { Vault } from '../../src/lib/vault/runtime/vault';
 import type { VaultStorage } from '../../src/ports/vault-storage';
 import { backUpToDrive } from '../../src/services/backup/back-up-to-drive';
 import { FileBackup } from '../../src/services/backup/back-up-to-file';

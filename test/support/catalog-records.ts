@@ -1,8 +1,8 @@
 import { createRandom } from '../../dev/sample-vault/random';
-import { NO_PACK_REFERENCE } from '../../src/lib/vault/blob/pack';
-import type { FaceTag, Folder, Item, StoredItem } from '../../src/lib/vault/entities';
-import type { IndexChange } from '../../src/lib/vault/index/index-change';
-import { getTimelineMs } from '../../src/lib/vault/item-order';
+import { NO_PACK_REFERENCE } from '../../src/lib/vault/format/blob/pack';
+import type { FaceTag, Folder, Item, StoredItem } from '../../src/lib/vault/model/entities';
+import type { IndexChange } from '../../src/lib/vault/model/index-change';
+import { getTimelineMs } from '../../src/lib/vault/model/item-order';
 
 const ADDED_AT = '2026-06-01T12:00:00Z';
 

@@ -1,6 +1,6 @@
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
-import { getFolderPath } from '../../src/lib/vault/folder-path';
-import type { Vault } from '../../src/lib/vault/vault';
+import { getFolderPath } from '../../src/lib/vault/model/folder-path';
+import type { Vault } from '../../src/lib/vault/runtime/vault';
 import type { MediaDecoder } from '../../src/ports/media-decoder';
 import { deleteOriginals, readBackCopies } from '../../src/services/import/delete-originals';
 import { ImportJob, type ImportRequest } from '../../src/services/import/import-job';

@@ -1,7 +1,7 @@
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
 import { addFiles, type VaultFile } from '../../dev/sample-vault/add-files';
 import type { Box } from '../../src/lib/media/box-geometry';
-import type { Item } from '../../src/lib/vault/entities';
+import type { Item } from '../../src/lib/vault/model/entities';
 import { findDuplicates } from '../../src/services/duplicates/find-duplicates';
 import { addFace, nameFaces } from '../../src/services/faces/face-operations';
 import { createTestVault } from './create-test-vault';

@@ -1,10 +1,10 @@
 import { createNodeSodium } from '../../cli/adapters/node-sodium';
 import { createMemoryReader, createReaderStream } from '../../src/lib/byte-io';
-import { createVault } from '../../src/lib/vault/create-vault';
-import type { ItemMetadata } from '../../src/lib/vault/entities';
-import { unlockVault, type UnlockOptions } from '../../src/lib/vault/unlock-vault';
-import type { ItemPreview, NewItem, Vault } from '../../src/lib/vault/vault';
-import type { VaultEnvironment, VaultLimits } from '../../src/lib/vault/vault-environment';
+import { createVault } from '../../src/lib/vault/runtime/create-vault';
+import type { ItemMetadata } from '../../src/lib/vault/model/entities';
+import { unlockVault, type UnlockOptions } from '../../src/lib/vault/runtime/unlock-vault';
+import type { ItemPreview, NewItem, Vault } from '../../src/lib/vault/runtime/vault';
+import type { VaultEnvironment, VaultLimits } from '../../src/lib/vault/format/vault-environment';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 
 export const TEST_PASSWORD = 'unit test password';

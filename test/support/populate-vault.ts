@@ -1,5 +1,5 @@
-import type { IndexEdit } from '../../src/lib/vault/index/index-change';
-import type { Vault } from '../../src/lib/vault/vault';
+import type { IndexEdit } from '../../src/lib/vault/model/index-change';
+import type { Vault } from '../../src/lib/vault/runtime/vault';
 import {
   addTestItems,
   createTestBytes,

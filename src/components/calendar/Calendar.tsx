@@ -10,10 +10,10 @@ import { View } from 'react-native';
 import { formatCalendarDate } from '../../lib/catalog/calendar-date';
 import type { DateRange } from '../../lib/catalog/item-query';
 import { formatDate, formatMonth } from '../../lib/text/format';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Icon } from '../primitives/Icon';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
 import { CalendarGrid, type CalendarCell } from './CalendarGrid';
 
 const WEEKDAY_LABELS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];

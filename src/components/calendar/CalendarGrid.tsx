@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
 
 export interface CalendarCell {
   readonly text: string;

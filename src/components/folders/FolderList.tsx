@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { useFolderTotals, useFolderTree } from '../../hooks/use-folder-tree';
-import { useLoadState } from '../../hooks/use-load-state';
+import { useFolderTotals, useFolderTree } from '../../hooks/vault/use-folder-tree';
+import { useLoadState } from '../../hooks/vault/use-load-state';
 import { selectVisibleNodes, type FolderNode } from '../../lib/catalog/folder-tree';
 import { formatCount } from '../../lib/text/format';
-import type { Folder } from '../../lib/vault/entities';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { Row } from '../Row';
-import { Separator } from '../Section';
+import type { Folder } from '../../lib/vault';
+import { Icon } from '../primitives/Icon';
+import { IconButton } from '../controls/IconButton';
+import { Row } from '../layout/Row';
+import { Separator } from '../layout/Section';
 
 const INDENT_WIDTH = 20;
 const MAX_INDENT_DEPTH = 4;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useFolderPrompt } from '../../hooks/use-folder-prompt';
-import type { Folder } from '../../lib/vault/entities';
-import { Row } from '../Row';
-import { Separator } from '../Section';
+import { useFolderPrompt } from './use-folder-prompt';
+import type { Folder } from '../../lib/vault';
+import { Row } from '../layout/Row';
+import { Separator } from '../layout/Section';
 import { FolderList } from './FolderList';
 
 export interface FolderPickerOptions {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { GridLayout } from '../../lib/catalog/grid-layout';
-import { FloatingSurface } from '../FloatingSurface';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { FloatingSurface } from '../layout/FloatingSurface';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
 import type { Grouping } from './groupings';
 import type { GridScroll } from './use-grid-scroll';
 

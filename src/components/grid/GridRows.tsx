@@ -1,8 +1,8 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from '../../hooks/use-store';
+import { useStore } from '../../hooks/app/use-store';
 import { GRID_GAP, type GridLayout, type GridRow } from '../../lib/catalog/grid-layout';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import { createStore } from '../../services/store';
 import type { Grouping } from './groupings';
 import { PlaceholderRow } from './PlaceholderRow';

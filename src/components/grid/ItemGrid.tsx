@@ -2,14 +2,14 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColumnCount } from '../../hooks/use-column-count';
-import { useLayoutSize } from '../../hooks/use-layout-size';
-import { useOverlays } from '../../hooks/use-overlays';
-import { useStore } from '../../hooks/use-store';
-import { useVaultIndex } from '../../hooks/use-vault-index';
+import { useColumnCount } from '../../hooks/layout/use-column-count';
+import { useLayoutSize } from '../../hooks/layout/use-layout-size';
+import { useOverlays } from '../../hooks/feedback/use-overlays';
+import { useStore } from '../../hooks/app/use-store';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { GridLayout } from '../../lib/catalog/grid-layout';
-import type { Item } from '../../lib/vault/entities';
-import { playHaptic } from '../haptics';
+import type { Item } from '../../lib/vault';
+import { playHaptic } from '../../hooks/feedback/haptics';
 import { FastScroller } from './FastScroller';
 import { createGridGestures } from './grid-gestures';
 import { GridRows } from './GridRows';
@@ -19,7 +19,7 @@ import { useGridScroll } from './use-grid-scroll';
 import type { ItemSelection } from './use-item-selection';
 
 /** Lets the last row scroll above the selection controls. */
-const BOTTOM_CLEARANCE = 144;
+const BOTTOM_INSET = 144;
 const MIN_PAGE_COUNT_FOR_FAST_SCROLLER = 3;
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, content: { flexGrow: 1 } });
@@ -51,7 +51,7 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
   const { width, height: viewportHeight } = viewportSize ?? { width: 0, height: 0 };
   const topInset = Math.round(headerSize?.height ?? 0);
   const cardsHeight = useStore(useOverlays().cardsHeight);
-  const bottomInset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE + cardsHeight;
+  const bottomInset = useSafeAreaInsets().bottom + BOTTOM_INSET + cardsHeight;
   const properties = useVaultIndex((index) => index.properties);
   const layout = useMemo(
     () =>

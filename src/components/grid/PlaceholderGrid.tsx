@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useColumnCount } from '../../hooks/use-column-count';
+import { useColumnCount } from '../../hooks/layout/use-column-count';
 
 export function PlaceholderGrid(): ReactElement {
   const [columnCount] = useColumnCount();

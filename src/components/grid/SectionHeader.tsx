@@ -2,10 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Section } from '../../lib/catalog/sections';
 import { formatCount } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
-import { playHaptic } from '../haptics';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import type { Item } from '../../lib/vault';
+import { playHaptic } from '../../hooks/feedback/haptics';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
 import type { Grouping } from './groupings';
 import { SelectionBadge } from './SelectionBadge';
 

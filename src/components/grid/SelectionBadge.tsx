@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../Icon';
+import { Icon } from '../primitives/Icon';
 
 interface SelectionBadgeProps {
   readonly isSelected: boolean;

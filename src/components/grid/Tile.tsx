@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatDuration } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-loader';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { LONG_PRESS_MS } from './grid-gestures';

@@ -1,5 +1,5 @@
-import type { Item } from '../../lib/vault/entities';
-import { playHaptic } from '../haptics';
+import type { Item } from '../../lib/vault';
+import { playHaptic } from '../../hooks/feedback/haptics';
 import type { GridScroll } from './use-grid-scroll';
 import type { ItemSelection } from './use-item-selection';
 

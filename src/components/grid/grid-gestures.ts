@@ -1,6 +1,6 @@
 import { Gesture, type ComposedGesture, type GestureType } from 'react-native-gesture-handler';
 import { getPinchedColumnCount } from '../../lib/catalog/column-steps';
-import { playHaptic } from '../haptics';
+import { playHaptic } from '../../hooks/feedback/haptics';
 import { DragSelection } from './drag-selection';
 import type { GridScroll } from './use-grid-scroll';
 import type { ItemSelection } from './use-item-selection';

@@ -7,7 +7,7 @@ import {
   type Section,
 } from '../../lib/catalog/sections';
 import { formatCount, formatMonth } from '../../lib/text/format';
-import type { Item, VaultProperties } from '../../lib/vault/entities';
+import type { Item, VaultProperties } from '../../lib/vault';
 
 /** How a list is divided under headers. */
 export interface Grouping {

@@ -1,7 +1,7 @@
 import { createItemRecord } from '../../../test/support/catalog-records';
 import { GridLayout } from '../../lib/catalog/grid-layout';
 import { createMonthSections } from '../../lib/catalog/sections';
-import { compareItems } from '../../lib/vault/item-order';
+import { compareItems } from '../../lib/vault/model/item-order';
 import { GridScroll } from './use-grid-scroll';
 
 const METRICS = { width: 398, sectionHeaderHeight: 50, topInset: 150, bottomInset: 0 };

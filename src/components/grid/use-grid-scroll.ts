@@ -1,8 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import type { GridLayout } from '../../lib/catalog/grid-layout';
-import type { Item } from '../../lib/vault/entities';
-import { findSortedIndex } from '../../lib/vault/item-order';
+import { findSortedIndex, type Item } from '../../lib/vault';
 import { createStore } from '../../services/store';
 
 const JUMP_END_DELAY_MS = 80;

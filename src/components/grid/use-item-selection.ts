@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { useSession } from '../../hooks/use-session';
-import { useStore } from '../../hooks/use-store';
-import type { Item } from '../../lib/vault/entities';
+import { useSession } from '../../hooks/session/use-session';
+import { useStore } from '../../hooks/app/use-store';
+import type { Item } from '../../lib/vault';
 import { createStore, type ReadonlyStore } from '../../services/store';
 
 const NO_IDS: ReadonlySet<string> = new Set();

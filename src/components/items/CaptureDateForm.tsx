@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCalendarDate, formatDateRange } from '../../lib/catalog/calendar-date';
 import { formatCount } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { CaptureDate } from '../../services/catalog/item-operations';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 import { Calendar } from '../calendar/Calendar';
-import { Text } from '../Text';
-import { TextField } from '../TextField';
+import { Text } from '../primitives/Text';
+import { TextField } from '../forms/TextField';
 
 /** The separator is optional, because Android's numeric keypad has no colon. */
 const TIME_PATTERN = /^([01]?\d|2[0-3])[:.,\- ]?([0-5]\d)$/;

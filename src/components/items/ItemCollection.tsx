@@ -1,14 +1,14 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useItems } from '../../hooks/use-items';
-import { useLoadProblem } from '../../hooks/use-load-problem';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
-import type { Item } from '../../lib/vault/entities';
+import { useItems } from '../../hooks/vault/use-items';
+import { useIndexLoadError } from '../../hooks/vault/use-index-load-error';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import type { Item } from '../../lib/vault';
 import { GROUPINGS, type GridQuery } from '../grid/groupings';
 import { ItemGrid } from '../grid/ItemGrid';
 import { PlaceholderGrid } from '../grid/PlaceholderGrid';
 import { useItemSelection } from '../grid/use-item-selection';
-import { Notice } from '../Notice';
+import { Notice } from '../feedback/Notice';
 import { LoadStateGate } from './LoadStateGate';
 import { SelectionBar } from './SelectionBar';
 
@@ -31,7 +31,7 @@ export function ItemCollection({
 }: ItemCollectionProps): ReactElement {
   const navigation = useVaultNavigation();
   const items = useItems(query);
-  const loadProblem = useLoadProblem();
+  const loadProblem = useIndexLoadError();
   const queryKey = JSON.stringify(query);
   const [selectedIds, selection] = useItemSelection(queryKey);
 

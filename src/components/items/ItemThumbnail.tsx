@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useThemeColors } from '../../hooks/use-theme-colors';
-import { useThumbnail } from '../../hooks/use-thumbnail-uri';
+import { useThemeColors } from '../../hooks/layout/use-theme-colors';
+import { useThumbnail } from '../../hooks/vault/use-thumbnail-uri';
 import { formatDuration } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-loader';
 import { typeTileColors } from '../../theme';
-import { Icon } from '../Icon';
-import { PrivateImage } from '../PrivateImage';
-import { Text } from '../Text';
+import { Icon } from '../primitives/Icon';
+import { PrivateImage } from '../media/PrivateImage';
+import { Text } from '../primitives/Text';
 import { KIND_ICONS } from './item-kinds';
 
 const MIN_SIZE_FOR_TEXT = 76;

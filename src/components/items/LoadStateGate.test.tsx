@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { SessionContext } from '../../hooks/use-session';
+import { SessionContext } from '../../hooks/session/use-session';
 import { LoadStateGate } from './LoadStateGate';
 
 test.each([

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useLoadProblem } from '../../hooks/use-load-problem';
-import { useLoadState } from '../../hooks/use-load-state';
-import { EmptyState } from '../EmptyState';
+import { useIndexLoadError } from '../../hooks/vault/use-index-load-error';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { EmptyState } from '../feedback/EmptyState';
 
 interface LoadStateGateProps {
   readonly placeholder: ReactNode;
@@ -11,7 +11,7 @@ interface LoadStateGateProps {
 /** Withholds an empty state until the whole index confirms it. */
 export function LoadStateGate({ placeholder, children }: LoadStateGateProps): ReactNode {
   const loadState = useLoadState();
-  const problem = useLoadProblem();
+  const problem = useIndexLoadError();
   if (problem) return <EmptyState {...problem} icon="alert-triangle" actions={[problem.action]} />;
   return loadState === 'loaded' ? children : placeholder;
 }

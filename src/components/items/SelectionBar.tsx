@@ -1,16 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { useBackButton } from '../../hooks/use-back-button';
-import { useStore } from '../../hooks/use-store';
+import { useBackButton } from '../../hooks/navigation/use-back-button';
+import { useStore } from '../../hooks/app/use-store';
 import { formatNumber } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
-import { ActionCapsule } from '../ActionCapsule';
-import { BottomBar } from '../BottomBar';
-import { Button } from '../Button';
-import { FloatingSurface } from '../FloatingSurface';
+import type { Item } from '../../lib/vault';
+import { ActionCapsule } from '../controls/ActionCapsule';
+import { BottomBar } from '../layout/BottomBar';
+import { Button } from '../controls/Button';
+import { FloatingSurface } from '../layout/FloatingSurface';
 import type { ItemSelection } from '../grid/use-item-selection';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../primitives/Text';
 import { useSelectionActions } from './use-selection-actions';
 import { ViewOnlyNotice } from './ViewOnlyNotice';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
-import { Notice } from '../Notice';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
+import { Notice } from '../feedback/Notice';
 
 export function ViewOnlyNotice({
   className,

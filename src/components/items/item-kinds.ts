@@ -1,5 +1,5 @@
-import type { ItemKind } from '../../lib/vault/entities';
-import type { IconName } from '../Icon';
+import type { ItemKind } from '../../lib/vault';
+import type { IconName } from '../primitives/Icon';
 
 export const KIND_ICONS: Readonly<Record<ItemKind, IconName>> = {
   photo: 'image',

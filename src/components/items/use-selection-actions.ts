@@ -1,12 +1,12 @@
-import { useExport } from '../../hooks/use-export';
-import { useIsWritable } from '../../hooks/use-is-writable';
-import { useItemActions } from '../../hooks/use-item-actions';
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { useExport } from './use-export';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useItemActions } from './use-item-actions';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../sheets/use-sheets';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { formatCount } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
-import type { CapsuleAction } from '../ActionCapsule';
+import type { Item } from '../../lib/vault';
+import type { CapsuleAction } from '../controls/ActionCapsule';
 import type { ItemSelection } from '../grid/use-item-selection';
 
 export function useSelectionActions(selection: ItemSelection, isDeleted: boolean): CapsuleAction[] {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Icon, type IconName } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
 
 export interface SheetAction {
   readonly label: string;

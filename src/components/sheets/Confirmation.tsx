@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { IconName } from '../Icon';
+import type { IconName } from '../primitives/Icon';
 import { ActionList, type SheetAction } from './ActionList';
 
 export interface ConfirmationOptions {

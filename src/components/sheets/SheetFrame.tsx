@@ -6,10 +6,10 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '../../hooks/use-back-button';
-import { useLayoutSize } from '../../hooks/use-layout-size';
-import type { SheetEntry } from '../../hooks/use-overlays';
-import { Text } from '../Text';
+import { useBackButton } from '../../hooks/navigation/use-back-button';
+import { useLayoutSize } from '../../hooks/layout/use-layout-size';
+import type { SheetEntry } from '../../hooks/feedback/use-overlays';
+import { Text } from '../primitives/Text';
 
 export const SHEET_ANIMATION = { duration: 200 };
 const TOP_GAP = 24;

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import type { SheetEntry } from '../../hooks/use-overlays';
+import type { SheetEntry } from '../../hooks/feedback/use-overlays';
 import { SHEET_ANIMATION, SheetFrame } from './SheetFrame';
 
 type SheetEntries = ReadonlyMap<string, SheetEntry>;

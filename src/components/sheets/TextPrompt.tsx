@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View, type TextInputProps } from 'react-native';
-import { useAsyncAction } from '../../hooks/use-async-action';
-import { UserFacingError } from '../../services/error-message';
-import { Button } from '../Button';
-import { PasswordField } from '../PasswordField';
-import { Text } from '../Text';
-import { TextField } from '../TextField';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { UserFacingError } from '../../messages/error-message';
+import { Button } from '../controls/Button';
+import { PasswordField } from '../forms/PasswordField';
+import { Text } from '../primitives/Text';
+import { TextField } from '../forms/TextField';
 
 export interface TextPromptOptions extends Pick<
   TextInputProps,

@@ -6,7 +6,7 @@ import {
   createItemRecord,
   generateLibrary,
 } from '../../../test/support/catalog-records';
-import { getFolderPath } from '../vault/folder-path';
+import { getFolderPath } from '../vault/model/folder-path';
 import { Catalog } from './catalog';
 import { createFolderTree, getSubtreeIds, sumFolderCounts } from './folder-tree';
 import { createItemSelector } from './item-selector';

@@ -1,8 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Unsubscribe } from '../../ports/unsubscribe';
-import type { Item } from '../vault/entities';
-import type { ItemChange } from '../vault/index/index-change';
-import { updateSortedItems } from '../vault/item-order';
+import { updateSortedItems, type Item, type ItemChange } from '../vault';
 import type { CatalogSource } from './catalog-source';
 import type { FolderCounts } from './folder-tree';
 import { createFolderView, updateFolderView, type FolderView } from './folder-view';

@@ -1,4 +1,4 @@
-import type { Folder } from '../vault/entities';
+import type { Folder } from '../vault';
 import { groupBy } from '../group-by';
 import { foldText } from './search/fold-text';
 

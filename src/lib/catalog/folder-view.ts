@@ -1,5 +1,4 @@
-import type { Folder, Item } from '../vault/entities';
-import { updateSortedItems } from '../vault/item-order';
+import { updateSortedItems, type Folder, type Item } from '../vault';
 import { getSubtreeIds } from './folder-tree';
 
 /** The items of a folder and its descendants. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createItemRecord } from '../../../test/support/catalog-records';
-import { compareItems } from '../vault/item-order';
+import { compareItems } from '../vault/model/item-order';
 import { COLUMN_STEPS, getPinchedColumnCount } from './column-steps';
 import { GRID_GAP, GridLayout } from './grid-layout';
 import { createMonthSections } from './sections';

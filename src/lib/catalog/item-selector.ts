@@ -1,5 +1,4 @@
-import type { Item } from '../vault/entities';
-import { compareItems } from '../vault/item-order';
+import { compareItems, type Item } from '../vault';
 import type { Catalog } from './catalog';
 import type { ItemQuery } from './item-query';
 import { selectOnThisDay } from './on-this-day';

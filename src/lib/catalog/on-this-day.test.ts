@@ -1,5 +1,5 @@
 import { createItemRecord } from '../../../test/support/catalog-records';
-import { compareItems } from '../vault/item-order';
+import { compareItems } from '../vault/model/item-order';
 import { selectOnThisDay } from './on-this-day';
 
 function selectDates(dates, today) {

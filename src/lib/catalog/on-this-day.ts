@@ -1,5 +1,5 @@
 import { isExists } from 'date-fns/isExists';
-import type { Item } from '../vault/entities';
+import type { Item } from '../vault';
 import { getYears } from './sections';
 import { getDayInterval, selectItemsInInterval } from './time-interval';
 

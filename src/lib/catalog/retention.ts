@@ -1,8 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { groupBy } from '../group-by';
-import { formatUtcDateTime } from '../vault/date-time';
-import type { Item, VaultIndex, VaultProperties } from '../vault/entities';
-import type { IndexEdit } from '../vault/index/index-change';
+import {
+  formatUtcDateTime,
+  type IndexEdit,
+  type Item,
+  type VaultIndex,
+  type VaultProperties,
+} from '../vault';
 
 // A clock that jumped looks the same as a long absence. Retention is therefore measured over the
 // intervals between recorded clock readings, and the longest interval is not counted.

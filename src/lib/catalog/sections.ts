@@ -1,6 +1,6 @@
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
-import type { Item } from '../vault/entities';
+import type { Item } from '../vault';
 import { findPartitionPoint } from './partition-point';
 
 /** A run of consecutive items under one header. */

@@ -1,4 +1,4 @@
-import type { Item } from '../vault/entities';
+import type { Item } from '../vault';
 import { findPartitionPoint } from './partition-point';
 
 /** Includes `startMs` and excludes `endMs`. */

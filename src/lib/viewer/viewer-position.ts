@@ -1,5 +1,4 @@
-import type { Item } from '../vault/entities';
-import { findSortedIndex } from '../vault/item-order';
+import { findSortedIndex, type Item } from '../vault';
 
 export interface ViewerPosition {
   readonly item: Item;

@@ -11,8 +11,8 @@ import {
   reopenTestVault,
   testSodium,
 } from '../../../test/support/create-test-vault';
-import { createVault } from '../../lib/vault/create-vault';
-import { locateVault } from '../../lib/vault/locate-vault';
+import { createVault } from '../../lib/vault/runtime/create-vault';
+import { locateVault } from '../../lib/vault/runtime/locate-vault';
 import type { AppLifecycle, LifecycleEvent } from '../../ports/app-lifecycle';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { createAndroidVaultStorage } from './android-vault-storage';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { useLoadState } from '../../hooks/use-load-state';
-import { useSession } from '../../hooks/use-session';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { useSession } from '../../hooks/session/use-session';
 import {
   startDriveBackup,
   startDriveRestore,

@@ -1,14 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CardSummary } from '../../components/CardSummary';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
-import { useLoadState } from '../../hooks/use-load-state';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useStore } from '../../hooks/use-store';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { CardSummary } from '../../components/layout/CardSummary';
+import { Icon } from '../../components/primitives/Icon';
+import { IconButton } from '../../components/controls/IconButton';
+import { Touchable } from '../../components/primitives/Touchable';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useStore } from '../../hooks/app/use-store';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import {
   formatUnprotectedCount,
   getUnprotectedCountStore,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { useSession } from '../../hooks/use-session';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { useSession } from '../../hooks/session/use-session';
 import { useVolumes } from './use-volumes';
 
 interface DestinationSectionProps {

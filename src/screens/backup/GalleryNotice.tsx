@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ViewOnlyNotice } from '../../components/items/ViewOnlyNotice';
-import { Notice } from '../../components/Notice';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
-import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { Notice } from '../../components/feedback/Notice';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { useIsBackup } from './use-is-backup';
 
 /** The view-only notice which, in a backup, leads to restoring it. */

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { useVaultIndex } from '../../hooks/use-vault-index';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { formatCount, formatDateTime } from '../../lib/text/format';
-import type { BackupRecord } from '../../lib/vault/entities';
+import type { BackupRecord } from '../../lib/vault/model/entities';
 import { isFinished, listHistory } from '../../services/backup/backup-history';
 
 const PAGE_ROW_COUNT = 10;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Spinner } from '../../components/Spinner';
-import { useSessionController } from '../../hooks/use-session-controller';
+import { Row } from '../../components/layout/Row';
+import { Spinner } from '../../components/feedback/Spinner';
+import { useSessionController } from '../../hooks/session/use-session-controller';
 import { chooseBackupFile } from './choose-backup';
 import type { FlowHost } from './flow-host';
 import { useEntryFlow } from './use-entry-flow';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import type { BackupOutcome } from '../../services/backup/backup-operation';
 import { describeResult, getVerifyError } from '../../services/backup/backup-result';
 import { DamagedItemsSection } from '../check/DamagedItemsSection';

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { useSessionController } from '../../hooks/use-session-controller';
+import { Button } from '../../components/controls/Button';
+import { useSessionController } from '../../hooks/session/use-session-controller';
 import { runAndClose } from '../../lib/byte-io';
 import { restoreLostKeys } from '../../lib/vault/backup/restore-lost-keys';
-import { locateVault } from '../../lib/vault/locate-vault';
-import { unlockVault } from '../../lib/vault/unlock-vault';
-import { isVaultError } from '../../lib/vault/vault-error';
+import { isVaultError, locateVault, unlockVault } from '../../lib/vault';
 import { OTHER_VAULT_MESSAGE } from '../../services/backup/repair-from-backup';
-import { UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
 import type { LockedStatus } from '../../services/session/session-controller';
 import type { VaultSource } from '../../services/session/vault-source';
 import { chooseBackup } from './choose-backup';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { useSession } from '../../hooks/use-session';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { useSession } from '../../hooks/session/use-session';
 import {
-  confirmAdoption,
+  confirmPromotion,
   startDriveRestore,
   startPhoneRestore,
   verifyOpenBackup,
@@ -43,7 +43,7 @@ export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactE
             icon="edit-3"
             label="Make this my vault"
             isDisabled={isDisabled}
-            onPress={() => startFlow(confirmAdoption)}
+            onPress={() => startFlow(confirmPromotion)}
           />
         )}
       </Section>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Spinner } from '../../components/Spinner';
-import { useLoadState } from '../../hooks/use-load-state';
-import { useSession } from '../../hooks/use-session';
-import { useStore } from '../../hooks/use-store';
-import { useVaultIndex } from '../../hooks/use-vault-index';
+import { Row } from '../../components/layout/Row';
+import { Spinner } from '../../components/feedback/Spinner';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { useSession } from '../../hooks/session/use-session';
+import { useStore } from '../../hooks/app/use-store';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { formatCount, formatDateTime } from '../../lib/text/format';
 import {
   formatUnprotectedCount,

@@ -1,11 +1,9 @@
 import { runAndClose } from '../../lib/byte-io';
-import { inspectVault } from '../../lib/vault/inspect-vault';
-import { locateVault } from '../../lib/vault/locate-vault';
-import type { Vault } from '../../lib/vault/vault';
+import { inspectVault, locateVault, type Vault } from '../../lib/vault';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { backUpToDrive } from '../../services/backup/back-up-to-drive';
 import { FileBackup } from '../../services/backup/back-up-to-file';
-import { adoptBackup } from '../../services/backup/adopt-backup';
+import { promoteBackup } from '../../services/backup/promote-backup';
 import {
   getBackupPasswordStore,
   runBackupOperation,
@@ -17,7 +15,7 @@ import { findDriveDestination, REFUSAL_MESSAGES } from '../../services/backup/dr
 import { OTHER_VAULT_MESSAGE } from '../../services/backup/repair-from-backup';
 import { restoreVault } from '../../services/backup/restore-vault';
 import { openBackup, verifyPastBackup } from '../../services/backup/verify-backup';
-import { UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { PHONE_STORAGE_WARNING } from '../entry/use-choose-location';
 import { WRONG_PASSWORD_MESSAGE } from '../settings/use-confirm-password';
 import { chooseBackup } from './choose-backup';
@@ -181,7 +179,7 @@ export async function startPhoneRestore(host: SessionFlowHost): Promise<void> {
   if (isConfirmed) await restoreTo(host, host.platform.volumeMonitor.getPhoneLocation());
 }
 
-export async function confirmAdoption({ session, sheets }: SessionFlowHost): Promise<void> {
+export async function confirmPromotion({ session, sheets }: SessionFlowHost): Promise<void> {
   const isConfirmed = await sheets.confirmAction({
     title: 'Make this my vault?',
     message:
@@ -189,5 +187,5 @@ export async function confirmAdoption({ session, sheets }: SessionFlowHost): Pro
     confirmLabel: 'Use as my vault',
     icon: 'edit-3',
   });
-  if (isConfirmed) await adoptBackup(session.vault);
+  if (isConfirmed) await promoteBackup(session.vault);
 }

@@ -6,7 +6,7 @@ import {
   type BackupCandidate,
   type BackupSource,
 } from '../../services/backup/backup-sources';
-import { UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
 import type { FlowHost } from './flow-host';
 
 // Each function resolves to null if the user cancels. The caller closes the source.

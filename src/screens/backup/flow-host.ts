@@ -1,4 +1,4 @@
-import type { Sheets } from '../../hooks/use-sheets';
+import type { Sheets } from '../../components/sheets/use-sheets';
 import type { Platform } from '../../ports/platform';
 import { defineSessionState } from '../../services/session/session-state';
 import type { VaultSession } from '../../services/session/vault-session';

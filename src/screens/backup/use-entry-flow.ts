@@ -1,7 +1,7 @@
-import { useAsyncAction } from '../../hooks/use-async-action';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
 import type { FlowHost } from './flow-host';
 
 export interface FlowStarter<Host> {

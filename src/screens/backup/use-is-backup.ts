@@ -1,5 +1,5 @@
-import { useSession } from '../../hooks/use-session';
-import { useVaultIndex } from '../../hooks/use-vault-index';
+import { useSession } from '../../hooks/session/use-session';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 
 /** A source without a location is a backup file, even if its index cannot say so. */
 export function useIsBackup(): boolean {

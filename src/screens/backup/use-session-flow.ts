@@ -1,6 +1,6 @@
-import { useAsyncAction } from '../../hooks/use-async-action';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
 import { runSessionFlow, type SessionFlowHost } from './flow-host';
 import type { FlowStarter } from './use-entry-flow';
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
+import { usePlatform } from '../../hooks/app/use-platform';
 import type { Volume } from '../../ports/volume-monitor';
 
 /** The mounted drives. If they cannot be listed, the system's prompt still reaches them. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { Camera } from './Camera';
 import { useDestinationText } from './use-destination-text';
 import { useShutter } from './use-shutter';

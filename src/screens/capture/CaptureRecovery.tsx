@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { ConfirmationOptions } from '../../components/sheets/Confirmation';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { formatCount } from '../../lib/text/format';
 import { quoteName } from '../../lib/text/format-name';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import { isStorageError } from '../../ports/storage-error';
 import { isUnfinishedVideo } from '../../services/capture/describe-capture';
 import {
@@ -15,7 +15,7 @@ import {
   recoverCaptures,
   type RecoveryResult,
 } from '../../services/capture/recover-captures';
-import { UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
 
 const SHEET_ACTIONS: ConfirmationOptions = {
   icon: 'eye',

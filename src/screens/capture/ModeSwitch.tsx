@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FloatingSurface } from '../../components/FloatingSurface';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { FloatingSurface } from '../../components/layout/FloatingSurface';
+import { Text } from '../../components/primitives/Text';
+import { Touchable } from '../../components/primitives/Touchable';
 import { CAPTURE_LABELS } from '../../services/capture/capture';
 import type { CameraMode } from './use-shutter';
 

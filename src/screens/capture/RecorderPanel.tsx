@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import { useIsLandscape } from '../../hooks/use-is-landscape';
-import { useThemeColors } from '../../hooks/use-theme-colors';
+import { IconButton } from '../../components/controls/IconButton';
+import { Text } from '../../components/primitives/Text';
+import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
+import { useThemeColors } from '../../hooks/layout/use-theme-colors';
 import { formatDuration } from '../../lib/text/format';
 import { useDoubleTapGuard } from './use-double-tap-guard';
 import type { Microphone } from './use-microphone';

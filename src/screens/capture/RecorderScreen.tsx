@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
-import { useItem } from '../../hooks/use-item';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useToast } from '../../hooks/use-toast';
-import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { Screen } from '../../components/layout/Screen';
+import { useItem } from '../../hooks/vault/use-item';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useToast } from '../../hooks/feedback/use-toast';
+import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { startRecording } from '../../services/capture/start-recording';
 import { PermissionState } from './PermissionState';
 import { RecorderPanel } from './RecorderPanel';

@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { TextField } from '../../components/TextField';
-import { useAsyncAction } from '../../hooks/use-async-action';
-import { useItemActions } from '../../hooks/use-item-actions';
-import { useSession } from '../../hooks/use-session';
-import { useToast } from '../../hooks/use-toast';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { TextField } from '../../components/forms/TextField';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { useItemActions } from '../../components/items/use-item-actions';
+import { useSession } from '../../hooks/session/use-session';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { formatBytes, formatDuration } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import { renameItem } from '../../services/catalog/item-operations';
 
 /** `item` is already in the vault under its default name, so no plaintext waits for the user. */

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { FloatingSurface } from '../../components/FloatingSurface';
-import { Text } from '../../components/Text';
-import { usePlatform } from '../../hooks/use-platform';
+import { FloatingSurface } from '../../components/layout/FloatingSurface';
+import { Text } from '../../components/primitives/Text';
+import { usePlatform } from '../../hooks/app/use-platform';
 import { formatDuration } from '../../lib/text/format';
 
 const UPDATE_INTERVAL_MS = 250;

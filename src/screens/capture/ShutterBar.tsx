@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
-import { PassThroughView } from '../../components/PassThroughView';
-import { Spinner } from '../../components/Spinner';
-import { Touchable } from '../../components/Touchable';
-import { useItems } from '../../hooks/use-items';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { PassThroughView } from '../../components/primitives/PassThroughView';
+import { Spinner } from '../../components/feedback/Spinner';
+import { Touchable } from '../../components/primitives/Touchable';
+import { useItems } from '../../hooks/vault/use-items';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import type { CameraMode, Shutter } from './use-shutter';
 
 const SIDE_BUTTON_SIZE = 52;

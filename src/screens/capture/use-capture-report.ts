@@ -1,10 +1,11 @@
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { isStorageError } from '../../ports/storage-error';
 import { CAPTURE_LABELS, type Capture, type CaptureResult } from '../../services/capture/capture';
 import { UnsavedCaptureError } from '../../services/capture/save-capture';
-import { isInterruption, UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
+import { isInterruption } from '../../services/service-error';
 
 /** Resolves to the new item's id, or to null if the capture is not on the drive. Never rejects. */
 type ReportCapture = (

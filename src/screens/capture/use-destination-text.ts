@@ -1,4 +1,4 @@
-import { useVaultIndex } from '../../hooks/use-vault-index';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { isolateName } from '../../lib/text/format-name';
 
 export function useDestinationText(folderId: string | null): string {

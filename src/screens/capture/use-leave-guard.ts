@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 
 /** Delays leaving the screen until `finishTask` settles: unmounting would discard the capture. */
 export function useLeaveGuard(isEnabled: boolean, finishTask: () => Promise<unknown>): void {

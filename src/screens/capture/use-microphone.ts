@@ -1,10 +1,10 @@
 import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-audio';
 import { useEffect, useRef, useState } from 'react';
-import { useActivity } from '../../hooks/use-activity';
-import { usePlatform } from '../../hooks/use-platform';
-import { useToast } from '../../hooks/use-toast';
+import { useActivity } from '../../hooks/session/use-activity';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { waitUntilSettled } from '../../lib/abort';
-import { UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
 
 const LEVEL_COUNT = 36;
 const POLL_INTERVAL_MS = 100;

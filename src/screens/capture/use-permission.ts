@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useToast } from '../../hooks/use-toast';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { visitAppSettings } from '../../services/app-settings';
 
 export type CapturePermissionName = 'camera' | 'microphone';

@@ -1,8 +1,8 @@
 import { useRef, useState, type RefObject } from 'react';
-import { playHaptic } from '../../components/haptics';
-import { useActivity } from '../../hooks/use-activity';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
+import { playHaptic } from '../../hooks/feedback/haptics';
+import { useActivity } from '../../hooks/session/use-activity';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
 import type { CameraHandle, CameraPreviewProps } from '../../ports/camera-preview';
 import type { CaptureResult, CaptureTarget } from '../../services/capture/capture';
 import { capturePhoto } from '../../services/capture/save-capture';

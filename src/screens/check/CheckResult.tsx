@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSession } from '../../hooks/use-session';
+import { useSession } from '../../hooks/session/use-session';
 import { formatCount } from '../../lib/text/format';
 import type { CheckReport } from '../../services/check/check-vault';
 import {

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { KIND_ICONS } from '../../components/items/item-kinds';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { formatDate, formatNumber } from '../../lib/text/format';
 import { formatFolderPath } from '../../lib/text/format-name';
-import type { Folder, Item } from '../../lib/vault/entities';
-import { getFolderPath } from '../../lib/vault/folder-path';
+import { getFolderPath, type Folder, type Item } from '../../lib/vault';
 
 /** A failing drive can damage thousands of items, and these rows are not virtualized. */
 const PAGE_ROW_COUNT = 50;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { Text } from '../../components/primitives/Text';
 
 interface ResultSectionProps {
   readonly hasPassed: boolean;

@@ -1,8 +1,7 @@
 import { runAndClose } from '../../lib/byte-io';
 import { formatCount } from '../../lib/text/format';
 import { formatNames } from '../../lib/text/format-name';
-import type { Item } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import type { Item, Vault } from '../../lib/vault';
 import {
   findPossiblyDeletedItems,
   openBackupForRepair,

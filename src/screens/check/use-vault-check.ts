@@ -1,12 +1,13 @@
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useStore } from '../../hooks/use-store';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useStore } from '../../hooks/app/use-store';
 import { deleteUnrecognizedBlobs } from '../../lib/vault/recovery/repair-structure';
 import type { Platform } from '../../ports/platform';
 import { checkVault, type CheckMode, type CheckReport } from '../../services/check/check-vault';
 import { describeRepair } from '../../services/check/describe-reports';
 import { repairVault, type RepairDependencies } from '../../services/check/repair-vault';
-import { getErrorMessage, isInterruption } from '../../services/error-message';
+import { getErrorMessage } from '../../messages/error-message';
+import { isInterruption } from '../../services/service-error';
 import { defineSessionState } from '../../services/session/session-state';
 import type { OperationContext, VaultSession } from '../../services/session/vault-session';
 import { createStore } from '../../services/store';

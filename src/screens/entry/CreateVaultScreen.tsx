@@ -1,21 +1,20 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
-import { Button } from '../../components/Button';
-import { Checkbox } from '../../components/Checkbox';
-import { FieldError } from '../../components/FieldError';
+import { Button } from '../../components/controls/Button';
+import { Checkbox } from '../../components/controls/Checkbox';
+import { FieldError } from '../../components/forms/FieldError';
 import {
   EMPTY_NEW_PASSWORD,
   isNewPasswordValid,
   NewPasswordFields,
-} from '../../components/NewPasswordFields';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { useAsyncAction } from '../../hooks/use-async-action';
-import { useBackButton } from '../../hooks/use-back-button';
-import { useSessionController } from '../../hooks/use-session-controller';
-import { MAX_VAULT_NAME_LENGTH } from '../../lib/vault/entities';
-import { getNameLength, normalizeName } from '../../lib/vault/names';
+} from '../../components/forms/NewPasswordFields';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { TextField } from '../../components/forms/TextField';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { useBackButton } from '../../hooks/navigation/use-back-button';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { getNameLength, MAX_VAULT_NAME_LENGTH, normalizeName } from '../../lib/vault';
 import type { VaultSource } from '../../services/session/vault-source';
 import { PHONE_STORAGE_WARNING } from './use-choose-location';
 

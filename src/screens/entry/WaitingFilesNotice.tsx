@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
-import { useStore } from '../../hooks/use-store';
-import { useWaitingFiles } from '../../hooks/use-waiting-files';
+import { Notice } from '../../components/feedback/Notice';
+import { useStore } from '../../hooks/app/use-store';
+import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { formatCount } from '../../lib/text/format';
 
 export function WaitingFilesNotice(): ReactElement | null {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSessionController } from '../../hooks/use-session-controller';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { isolateName } from '../../lib/text/format-name';
 import { StorageError } from '../../ports/storage-error';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { createLocationSource } from '../../services/session/vault-source';
 
 export const PHONE_STORAGE_WARNING =

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSessionController } from '../../hooks/use-session-controller';
-import { useToast } from '../../hooks/use-toast';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { listLocations, type LocationOption } from '../../services/session/list-locations';
 
 /** Follows drives as they are plugged in and removed. Null until the first listing. */

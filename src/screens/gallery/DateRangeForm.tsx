@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { Calendar } from '../../components/calendar/Calendar';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/primitives/Text';
 import { formatDateRange } from '../../lib/catalog/calendar-date';
 import type { DateRange } from '../../lib/catalog/item-query';
 

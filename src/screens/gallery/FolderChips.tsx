@@ -1,11 +1,11 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { Icon } from '../../components/Icon';
-import { useFolderTree } from '../../hooks/use-folder-tree';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { Chip } from '../../components/controls/Chip';
+import { Icon } from '../../components/primitives/Icon';
+import { useFolderTree } from '../../hooks/vault/use-folder-tree';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { getFolderLevel } from '../../lib/catalog/folder-tree';
-import type { Folder } from '../../lib/vault/entities';
+import type { Folder } from '../../lib/vault';
 
 /** The Folders screen lists the rest. */
 const MAX_CHIP_COUNT = 20;

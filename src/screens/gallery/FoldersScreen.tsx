@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { FolderList } from '../../components/folders/FolderList';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { LoadStateGate } from '../../components/items/LoadStateGate';
 import { ViewOnlyNotice } from '../../components/items/ViewOnlyNotice';
-import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
-import { useFolderPrompt } from '../../hooks/use-folder-prompt';
-import { useIsWritable } from '../../hooks/use-is-writable';
-import { useVaultIndex } from '../../hooks/use-vault-index';
-import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
+import { LoadingState } from '../../components/feedback/LoadingState';
+import { Screen } from '../../components/layout/Screen';
+import { useFolderPrompt } from '../../components/folders/use-folder-prompt';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useFolderMenu } from './use-folder-menu';
 
 export function FoldersScreen({ navigation }: VaultScreenProps<'Folders'>): ReactElement {

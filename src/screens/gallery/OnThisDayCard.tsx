@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CardSummary } from '../../components/CardSummary';
-import { Icon } from '../../components/Icon';
+import { CardSummary } from '../../components/layout/CardSummary';
+import { Icon } from '../../components/primitives/Icon';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
-import { Touchable } from '../../components/Touchable';
-import { useItems } from '../../hooks/use-items';
-import { useLoadState } from '../../hooks/use-load-state';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { Touchable } from '../../components/primitives/Touchable';
+import { useItems } from '../../hooks/vault/use-items';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { getYears } from '../../lib/catalog/sections';
 import { formatCount } from '../../lib/text/format';
 

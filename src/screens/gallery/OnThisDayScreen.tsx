@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { ItemCollection } from '../../components/items/ItemCollection';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 
 export function OnThisDayScreen(): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { Icon } from '../../components/primitives/Icon';
+import { Text } from '../../components/primitives/Text';
+import { Touchable } from '../../components/primitives/Touchable';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 
 export const SEARCH_FIELD_CLASS =
   'mx-4 min-h-11 flex-row items-center gap-2 rounded-full bg-fill pl-4';

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useColumnCountLoader } from '../../hooks/use-column-count';
-import { useLoadState } from '../../hooks/use-load-state';
-import { useSession } from '../../hooks/use-session';
-import { useToast } from '../../hooks/use-toast';
-import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { useColumnCountLoader } from '../../hooks/layout/use-column-count';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { useSession } from '../../hooks/session/use-session';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { deleteExpiredItems } from '../../services/catalog/recently-deleted';
 import type { Feature } from '../feature';
 import { FoldersScreen } from './FoldersScreen';

@@ -1,14 +1,13 @@
-import { useExport } from '../../hooks/use-export';
-import { useFolderPicker } from '../../hooks/use-folder-picker';
-import { useFolderPrompt } from '../../hooks/use-folder-prompt';
-import { useIsWritable } from '../../hooks/use-is-writable';
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
-import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { useExport } from '../../components/items/use-export';
+import { useFolderPicker } from '../../components/folders/use-folder-picker';
+import { useFolderPrompt } from '../../components/folders/use-folder-prompt';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { quoteName } from '../../lib/text/format-name';
-import type { Folder } from '../../lib/vault/entities';
-import { getFolderPath } from '../../lib/vault/folder-path';
+import { getFolderPath, type Folder } from '../../lib/vault';
 import { deleteFolder, moveFolder, renameFolder } from '../../services/catalog/folder-operations';
 import { getCatalog } from '../../services/catalog/session-catalog';
 

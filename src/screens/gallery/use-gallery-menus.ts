@@ -1,11 +1,11 @@
-import { useColumnCount } from '../../hooks/use-column-count';
-import { useFolderPrompt } from '../../hooks/use-folder-prompt';
-import { useIsWritable } from '../../hooks/use-is-writable';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { useColumnCount } from '../../hooks/layout/use-column-count';
+import { useFolderPrompt } from '../../components/folders/use-folder-prompt';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { COLUMN_STEPS } from '../../lib/catalog/column-steps';
-import type { ButtonProps } from '../../components/Button';
+import type { ButtonProps } from '../../components/controls/Button';
 import { useImport } from '../transfer/use-import';
 
 interface GalleryMenus {

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePlatform } from '../../hooks/use-platform';
+import { usePlatform } from '../../hooks/app/use-platform';
 
 /**
  * Android can freeze the app behind a picker or share sheet until its lock is overdue, and draws

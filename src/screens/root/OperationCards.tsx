@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ProgressCard } from '../../components/ProgressCard';
-import { useStore } from '../../hooks/use-store';
+import { ProgressCard } from '../../components/feedback/ProgressCard';
+import { useStore } from '../../hooks/app/use-store';
 import { formatBytes, formatDuration, formatNumber } from '../../lib/text/format';
 import type { OperationStatus } from '../../services/session/operation-runner';
 import type { UnlockedSession } from '../../services/session/unlocked-session';

@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useContext, useEffect, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { OverlayHost } from '../../components/OverlayHost';
-import { InteractionContext } from '../../hooks/use-report-interaction';
-import { useSessionController } from '../../hooks/use-session-controller';
-import { useStore } from '../../hooks/use-store';
-import { ColorSchemeContext } from '../../hooks/use-theme-colors';
+import { OverlayHost } from '../../components/feedback/OverlayHost';
+import { InteractionContext } from '../../hooks/session/use-report-interaction';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { useStore } from '../../hooks/app/use-store';
+import { ColorSchemeContext } from '../../hooks/layout/use-theme-colors';
 import type { SessionPhase } from '../../services/session/session-controller';
 import { CreateVaultScreen } from '../entry/CreateVaultScreen';
 import { LocationPickerScreen } from '../entry/LocationPickerScreen';

@@ -15,12 +15,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { OverlayHost } from '../../components/OverlayHost';
-import { ThemeScope } from '../../components/ThemeScope';
-import { ScreenActiveContext } from '../../hooks/use-is-screen-active';
-import { SessionContext } from '../../hooks/use-session';
-import { ColorSchemeContext, useThemeColors } from '../../hooks/use-theme-colors';
-import type { VaultRouteParams } from '../../hooks/use-vault-navigation';
+import { OverlayHost } from '../../components/feedback/OverlayHost';
+import { ThemeScope } from '../../components/primitives/ThemeScope';
+import { ScreenActiveContext } from '../../hooks/navigation/use-is-screen-active';
+import { SessionContext } from '../../hooks/session/use-session';
+import { ColorSchemeContext, useThemeColors } from '../../hooks/layout/use-theme-colors';
+import type { VaultRouteParams } from '../../hooks/navigation/use-vault-navigation';
 import type { UnlockedSession } from '../../services/session/unlocked-session';
 import { FEATURES } from '../features';
 import { OperationCards } from './OperationCards';

@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '../../components/Icon';
-import { Mark } from '../../components/Mark';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
+import type { IconName } from '../../components/primitives/Icon';
+import { Mark } from '../../components/primitives/Mark';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { Text } from '../../components/primitives/Text';
 
 type Fact = readonly [icon: IconName, label: string, description: string];
 

@@ -1,22 +1,22 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import {
   EMPTY_NEW_PASSWORD,
   isNewPasswordValid,
   NewPasswordFields,
-} from '../../components/NewPasswordFields';
-import { Notice } from '../../components/Notice';
-import { PasswordField } from '../../components/PasswordField';
-import { Screen } from '../../components/Screen';
-import { useAsyncAction } from '../../hooks/use-async-action';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useSessionController } from '../../hooks/use-session-controller';
-import { useToast } from '../../hooks/use-toast';
-import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
-import { getKdfLimits } from '../../lib/vault/password';
-import { getErrorMessage, UserFacingError } from '../../services/error-message';
+} from '../../components/forms/NewPasswordFields';
+import { Notice } from '../../components/feedback/Notice';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { Screen } from '../../components/layout/Screen';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { useToast } from '../../hooks/feedback/use-toast';
+import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
+import { getKdfLimits } from '../../lib/vault';
+import { getErrorMessage, UserFacingError } from '../../messages/error-message';
 import { changePassword } from '../../services/session/change-password';
 import { WRONG_PASSWORD_MESSAGE } from './use-confirm-password';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { IconName } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
+import type { IconName } from '../../components/primitives/Icon';
+import { Row } from '../../components/layout/Row';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
 
 interface ChoiceRowProps<Value extends string | number> {
   readonly icon: IconName;

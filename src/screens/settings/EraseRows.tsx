@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { Row, SwitchRow } from '../../components/Row';
-import { Separator } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
-import { MAX_ERASE_THRESHOLD, MIN_ERASE_THRESHOLD } from '../../lib/vault/header/key-record';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Row, SwitchRow } from '../../components/layout/Row';
+import { Separator } from '../../components/layout/Section';
+import { Text } from '../../components/primitives/Text';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { MAX_ERASE_THRESHOLD, MIN_ERASE_THRESHOLD } from '../../lib/vault';
 import { useConfirmPassword } from './use-confirm-password';
 
 const DEFAULT_ERASE_THRESHOLD = 10;

@@ -1,10 +1,10 @@
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
-import { Row, SwitchRow } from '../../components/Row';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useSessionController } from '../../hooks/use-session-controller';
-import { useToast } from '../../hooks/use-toast';
-import { useVaultState } from '../../hooks/use-vault-state';
+import { Row, SwitchRow } from '../../components/layout/Row';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useVaultState } from '../../hooks/vault/use-vault-state';
 import type { BiometricAvailability } from '../../ports/biometric-key-store';
 import { useConfirmPassword } from './use-confirm-password';
 

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { useIsScreenActive } from '../../hooks/use-is-screen-active';
-import { useLoadState } from '../../hooks/use-load-state';
-import { useSession } from '../../hooks/use-session';
-import { useSessionController } from '../../hooks/use-session-controller';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { useSession } from '../../hooks/session/use-session';
+import { useSessionController } from '../../hooks/session/use-session-controller';
 import { formatBytes } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 
 function getUsedBytes(items: readonly Item[]): number {
   let usedBytes = 0;

@@ -1,5 +1,5 @@
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../../components/sheets/use-sheets';
 
 export const WRONG_PASSWORD_MESSAGE = 'Wrong password.';
 

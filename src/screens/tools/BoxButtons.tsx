@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { moveBox, scaleBox, type Box } from '../../lib/media/box-geometry';
 
 const MOVE_SHARE = 0.1;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { MediaScreen } from '../../components/MediaScreen';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { MediaScreen } from '../../components/layout/MediaScreen';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 
 export function MissingPhotoScreen({ title }: { readonly title: string }): ReactElement {
   const navigation = useVaultNavigation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
-import type { ZoomState } from '../../hooks/use-zoom-state';
+import { IconButton } from '../../components/controls/IconButton';
+import type { ZoomState } from '../../components/zoom/use-zoom-state';
 
 export function ZoomButton({ zoomState }: { readonly zoomState: ZoomState }): ReactElement {
   return (

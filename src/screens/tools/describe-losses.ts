@@ -2,8 +2,7 @@ import type { Loss } from '../../lib/catalog/duplicates/keep-choice';
 import { groupBy } from '../../lib/group-by';
 import { formatCount, formatDate, formatNumber } from '../../lib/text/format';
 import { formatFolderPath, quoteName } from '../../lib/text/format-name';
-import type { VaultIndex } from '../../lib/vault/entities';
-import { getFolderPath } from '../../lib/vault/folder-path';
+import { getFolderPath, type VaultIndex } from '../../lib/vault';
 
 const MAX_LIST_LENGTH = 3;
 

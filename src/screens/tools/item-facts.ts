@@ -1,4 +1,4 @@
-import type { Derivation, Item } from '../../lib/vault/entities';
+import type { Derivation, Item } from '../../lib/vault';
 
 export const DERIVATION_LABELS: Readonly<Record<Derivation, string>> = {
   enhance: 'Enhanced copy',

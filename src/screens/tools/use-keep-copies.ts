@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
 import type { KeepChoice } from '../../lib/catalog/duplicates/keep-choice';
 import { formatCount } from '../../lib/text/format';
 import { quoteName } from '../../lib/text/format-name';
 import { keepCopies, listLosses, type KeepResult } from '../../services/duplicates/keep-copies';
-import { UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
 import type { OperationContext } from '../../services/session/vault-session';
 import { describeLosses } from './describe-losses';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Text } from '../../components/primitives/Text';
 
 /** The footer does not scroll, so its text must leave room for the list. */
 const MAX_FONT_SCALE = 1.4;

@@ -10,10 +10,10 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Chip } from '../../components/Chip';
-import { Notice } from '../../components/Notice';
-import { useOverlays } from '../../hooks/use-overlays';
-import { useStore } from '../../hooks/use-store';
+import { Chip } from '../../components/controls/Chip';
+import { Notice } from '../../components/feedback/Notice';
+import { useOverlays } from '../../hooks/feedback/use-overlays';
+import { useStore } from '../../hooks/app/use-store';
 import { formatNumber } from '../../lib/text/format';
 import type { ImportJob } from '../../services/import/import-job';
 import { getJobResult, ImportNotices } from './ImportNotices';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
-import { useIsWritable } from '../../hooks/use-is-writable';
-import { useStore } from '../../hooks/use-store';
+import { Notice } from '../../components/feedback/Notice';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useStore } from '../../hooks/app/use-store';
 import { formatCount, formatNumber } from '../../lib/text/format';
 import type { ImportJob } from '../../services/import/import-job';
 import { useSessionFlow } from '../backup/use-session-flow';

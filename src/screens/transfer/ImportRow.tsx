@@ -1,10 +1,10 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
-import { Separator } from '../../components/Section';
-import { Spinner } from '../../components/Spinner';
-import { Text } from '../../components/Text';
-import type { Tone } from '../../components/tone';
+import { Icon, type IconName } from '../../components/primitives/Icon';
+import { Separator } from '../../components/layout/Section';
+import { Spinner } from '../../components/feedback/Spinner';
+import { Text } from '../../components/primitives/Text';
+import type { Tone } from '../../components/primitives/tone';
 import { formatBytes } from '../../lib/text/format';
 import { formatFolderPath } from '../../lib/text/format-name';
 import {

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
-import { useIsWritable } from '../../hooks/use-is-writable';
-import { useSession } from '../../hooks/use-session';
-import { useStore } from '../../hooks/use-store';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
+import { Screen } from '../../components/layout/Screen';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useSession } from '../../hooks/session/use-session';
+import { useStore } from '../../hooks/app/use-store';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import type { ImportState } from '../../services/import/import-controller';
 import { ImportFooter } from './ImportFooter';
 import { ImportList } from './ImportList';

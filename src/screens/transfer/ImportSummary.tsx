@@ -1,12 +1,12 @@
 import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { useItemActions } from '../../hooks/use-item-actions';
-import { useItems } from '../../hooks/use-items';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { useItemActions } from '../../components/items/use-item-actions';
+import { useItems } from '../../hooks/vault/use-items';
 import { getTotalBytes } from '../../lib/numbers';
 import { formatBytes } from '../../lib/text/format';
 import { isStorageError } from '../../ports/storage-error';
-import { getErrorMessage } from '../../services/error-message';
+import { getErrorMessage } from '../../messages/error-message';
 import { InsufficientSpaceError } from '../../services/free-space';
 import type { ImportState } from '../../services/import/import-controller';
 import { formatImportSummary } from '../../services/import/import-summary';

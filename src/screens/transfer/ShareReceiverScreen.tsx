@@ -1,18 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { FolderPicker } from '../../components/folders/FolderPicker';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useIsWritable } from '../../hooks/use-is-writable';
-import { useStore } from '../../hooks/use-store';
-import type { VaultScreenProps } from '../../hooks/use-vault-navigation';
-import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
-import { useWaitingFiles } from '../../hooks/use-waiting-files';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/primitives/Text';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useStore } from '../../hooks/app/use-store';
+import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
+import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { formatCount } from '../../lib/text/format';
 import { formatNames } from '../../lib/text/format-name';
-import type { Folder } from '../../lib/vault/entities';
+import type { Folder } from '../../lib/vault';
 import { useImport } from './use-import';
 
 const MAX_NAMED_FILE_COUNT = 2;

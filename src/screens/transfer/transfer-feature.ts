@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
 import { startPreviewBackfill } from '../../services/preview/preview-backfill';
 import type { Feature } from '../feature';
 import { ImportScreen } from './ImportScreen';

@@ -1,14 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
-import { useStore } from '../../hooks/use-store';
-import { useToast } from '../../hooks/use-toast';
+import { Button } from '../../components/controls/Button';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/primitives/Text';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useStore } from '../../hooks/app/use-store';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { formatNumber } from '../../lib/text/format';
-import { getErrorMessage, isInterruption } from '../../services/error-message';
+import { getErrorMessage } from '../../messages/error-message';
+import { isInterruption } from '../../services/service-error';
 import { getExportResultStore, type ExportResult } from '../../services/export/export-to-directory';
 import { formatExportSummary } from '../../services/export/run-export';
 

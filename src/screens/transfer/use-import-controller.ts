@@ -1,5 +1,5 @@
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
 import {
   getImportController,
   type ImportController,

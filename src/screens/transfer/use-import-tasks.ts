@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useSession } from '../../hooks/use-session';
-import { useStore } from '../../hooks/use-store';
-import { useToast } from '../../hooks/use-toast';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
-import { getErrorMessage } from '../../services/error-message';
+import { useSession } from '../../hooks/session/use-session';
+import { useStore } from '../../hooks/app/use-store';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { getErrorMessage } from '../../messages/error-message';
 import { formatImportSummary } from '../../services/import/import-summary';
 import { useImportController } from './use-import-controller';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
 import type { ImportRequest } from '../../services/import/import-job';
 import { mayHoldLocations } from '../../services/import/redaction';
 import { startImport } from '../../services/import/start-import';

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useSheets } from '../../hooks/use-sheets';
-import { useToast } from '../../hooks/use-toast';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { formatCount } from '../../lib/text/format';
-import { UserFacingError } from '../../services/error-message';
+import { UserFacingError } from '../../messages/error-message';
 import {
   checkOriginals,
   deleteOriginals,

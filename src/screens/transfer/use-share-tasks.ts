@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSession } from '../../hooks/use-session';
-import { useStore } from '../../hooks/use-store';
-import { useToast } from '../../hooks/use-toast';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
-import { useWaitingFiles } from '../../hooks/use-waiting-files';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useStore } from '../../hooks/app/use-store';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { createStore } from '../../services/store';
 
 /** A share of plain text, or of files that the sender did not grant, awaits its message. */

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { useItem } from '../../hooks/use-item';
-import { useVaultIndex } from '../../hooks/use-vault-index';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/primitives/Text';
+import { useItem } from '../../hooks/vault/use-item';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { formatBytes, formatDateTime, formatDuration } from '../../lib/text/format';
 import { formatFolderPath } from '../../lib/text/format-name';
-import type { Derivation, Item } from '../../lib/vault/entities';
-import { getFolderPath } from '../../lib/vault/folder-path';
+import { getFolderPath, type Derivation, type Item } from '../../lib/vault';
 
 const DERIVATION_LABELS: Readonly<Record<Derivation, string>> = {
   enhance: 'Enhanced from',

@@ -1,6 +1,6 @@
 import { createContext, useLayoutEffect, type ReactNode } from 'react';
-import { useRequiredContext } from '../../hooks/use-required-context';
-import { useStore } from '../../hooks/use-store';
+import { useRequiredContext } from '../../hooks/app/use-required-context';
+import { useStore } from '../../hooks/app/use-store';
 import type { Store } from '../../services/store';
 
 export const PageControlsContext = createContext<Store<ReactNode> | null>(null);

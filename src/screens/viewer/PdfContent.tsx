@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/EmptyState';
-import { useIsLandscape } from '../../hooks/use-is-landscape';
-import { usePlatform } from '../../hooks/use-platform';
-import { useSheets } from '../../hooks/use-sheets';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSheets } from '../../components/sheets/use-sheets';
 import { formatNumber } from '../../lib/text/format';
 import type { OpenPageProps } from './page-props';
 import { ZoomControls } from './ZoomControls';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ZoomablePhoto } from '../../components/ZoomablePhoto';
-import { useZoomState } from '../../hooks/use-zoom-state';
+import { ZoomablePhoto } from '../../components/zoom/ZoomablePhoto';
+import { useZoomState } from '../../components/zoom/use-zoom-state';
 import type { PageProps } from './page-props';
 import { ZoomControls } from './ZoomControls';
 

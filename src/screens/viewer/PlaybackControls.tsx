@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { FloatingSurface } from '../../components/FloatingSurface';
-import { IconButton } from '../../components/IconButton';
-import { Slider } from '../../components/Slider';
-import { Text } from '../../components/Text';
-import { useActivity } from '../../hooks/use-activity';
-import { useIsLandscape } from '../../hooks/use-is-landscape';
-import { useSession } from '../../hooks/use-session';
+import { FloatingSurface } from '../../components/layout/FloatingSurface';
+import { IconButton } from '../../components/controls/IconButton';
+import { Slider } from '../../components/controls/Slider';
+import { Text } from '../../components/primitives/Text';
+import { useActivity } from '../../hooks/session/use-activity';
+import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
+import { useSession } from '../../hooks/session/use-session';
 import { formatDuration } from '../../lib/text/format';
 import { PageControls } from './PageControls';
 

@@ -1,10 +1,10 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
-import { PassThroughView } from '../../components/PassThroughView';
-import { Spinner } from '../../components/Spinner';
-import { usePlatform } from '../../hooks/use-platform';
+import { IconButton } from '../../components/controls/IconButton';
+import { PassThroughView } from '../../components/primitives/PassThroughView';
+import { Spinner } from '../../components/feedback/Spinner';
+import { usePlatform } from '../../hooks/app/use-platform';
 import { createItemPreview } from '../../services/preview/create-item-preview';
 import type { OpenPageProps } from './page-props';
 import { PlaybackControls } from './PlaybackControls';

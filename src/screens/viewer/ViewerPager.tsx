@@ -9,9 +9,9 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useLayoutSize } from '../../hooks/use-layout-size';
+import { useLayoutSize } from '../../hooks/layout/use-layout-size';
 import { clampNumber } from '../../lib/numbers';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
 
 const PAGE_GAP = 18;

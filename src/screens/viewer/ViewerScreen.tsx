@@ -1,21 +1,24 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ActionCapsule } from '../../components/ActionCapsule';
-import type { IconName } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { MediaScreen } from '../../components/MediaScreen';
-import { PassThroughView } from '../../components/PassThroughView';
-import { Sheet } from '../../components/Sheet';
-import { useExport } from '../../hooks/use-export';
-import { useIsLandscape } from '../../hooks/use-is-landscape';
-import { useIsScreenActive } from '../../hooks/use-is-screen-active';
-import { useSheets } from '../../hooks/use-sheets';
-import { useVaultIndex } from '../../hooks/use-vault-index';
-import { useVaultNavigation, type VaultScreenProps } from '../../hooks/use-vault-navigation';
-import { useViewOnlyMessage } from '../../hooks/use-view-only-message';
+import { ActionCapsule } from '../../components/controls/ActionCapsule';
+import type { IconName } from '../../components/primitives/Icon';
+import { IconButton } from '../../components/controls/IconButton';
+import { MediaScreen } from '../../components/layout/MediaScreen';
+import { PassThroughView } from '../../components/primitives/PassThroughView';
+import { Sheet } from '../../components/sheets/Sheet';
+import { useExport } from '../../components/items/use-export';
+import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
+import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import {
+  useVaultNavigation,
+  type VaultScreenProps,
+} from '../../hooks/navigation/use-vault-navigation';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { getDaysLeft } from '../../lib/catalog/retention';
 import { formatCount, formatDateTime } from '../../lib/text/format';
-import type { Item, VaultProperties } from '../../lib/vault/entities';
+import type { Item, VaultProperties } from '../../lib/vault';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
 import { createStore } from '../../services/store';
 import { ItemInfo } from './ItemInfo';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { FloatingSurface } from '../../components/FloatingSurface';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { FloatingSurface } from '../../components/layout/FloatingSurface';
+import { IconButton } from '../../components/controls/IconButton';
+import { Text } from '../../components/primitives/Text';
 import { PageControls } from './PageControls';
 
 interface ZoomControlsProps {

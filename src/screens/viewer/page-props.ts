@@ -1,4 +1,4 @@
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 
 export interface PageProps {
   readonly item: Item;

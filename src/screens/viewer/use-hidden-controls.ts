@@ -1,5 +1,5 @@
 import { useCallback, useState, useSyncExternalStore, type ReactNode } from 'react';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { ReadonlyStore } from '../../services/store';
 
 /** Whether a tap has hidden the Viewer's controls, and the handler of that tap. */

@@ -1,10 +1,10 @@
-import type { CapsuleAction } from '../../components/ActionCapsule';
-import { useComparePicker } from '../../hooks/use-compare-picker';
-import { useExport } from '../../hooks/use-export';
-import { useIsWritable } from '../../hooks/use-is-writable';
-import { useItemActions } from '../../hooks/use-item-actions';
-import { useVaultNavigation } from '../../hooks/use-vault-navigation';
-import type { Item } from '../../lib/vault/entities';
+import type { CapsuleAction } from '../../components/controls/ActionCapsule';
+import { useComparePicker } from '../../components/items/use-compare-picker';
+import { useExport } from '../../components/items/use-export';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useItemActions } from '../../components/items/use-item-actions';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import type { Item } from '../../lib/vault';
 
 interface ViewerActions {
   readonly toolbarActions: readonly CapsuleAction[];

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useItem } from '../../hooks/use-item';
-import { useItems } from '../../hooks/use-items';
+import { useItem } from '../../hooks/vault/use-item';
+import { useItems } from '../../hooks/vault/use-items';
 import type { ItemQuery } from '../../lib/catalog/item-query';
 import { getViewerPosition, type ViewerPosition } from '../../lib/viewer/viewer-position';
 

@@ -25,8 +25,8 @@ import {
   PERSON_ID,
   SUBFOLDER_ID,
 } from '../../../test/support/populate-vault';
-import { inspectVault } from '../../lib/vault/inspect-vault';
-import type { Vault } from '../../lib/vault/vault';
+import { inspectVault } from '../../lib/vault/runtime/inspect-vault';
+import type { Vault } from '../../lib/vault/runtime/vault';
 import { backUpToDrive } from './back-up-to-drive';
 import { getVerifyError } from './backup-result';
 

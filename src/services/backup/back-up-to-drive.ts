@@ -12,11 +12,11 @@ import {
   deleteStoredFiles,
   prepareDestination,
 } from '../../lib/vault/backup/write-destination';
-import { NO_PACK_REFERENCE } from '../../lib/vault/blob/pack';
-import { finishCreation } from '../../lib/vault/create-vault';
-import type { BackupRecord, VaultIndex } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
-import { createVaultFacade } from '../../lib/vault/vault-facade';
+import { NO_PACK_REFERENCE } from '../../lib/vault/format/blob/pack';
+import { finishCreation } from '../../lib/vault/runtime/create-vault';
+import type { Vault, VaultIndex } from '../../lib/vault';
+import type { BackupRecord } from '../../lib/vault/model/entities';
+import { createVaultFacade } from '../../lib/vault/runtime/vault-facade';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { findDamagedItems } from '../check/check-vault';
 import { checkFreeSpace } from '../free-space';
@@ -24,7 +24,7 @@ import type { OperationContext } from '../session/vault-session';
 import { createBackupRecord, finishRecord, saveRecord } from './backup-history';
 import { getVerifyError, type BackupResult } from './backup-result';
 import { copyMissingFiles } from './copy-missing-files';
-import { createRefusalError } from './drive-destination';
+import { createDestinationError } from './drive-destination';
 import { replaceDamagedItems, replaceDamagedPacks } from './replace-damaged-items';
 import { describeFailureCauses, verifyNewBackup, type Verification } from './verify-backup';
 
@@ -107,7 +107,7 @@ export async function backUpToDrive(
   await vault.waitUntilLoaded();
   return runWithSnapshot(vault.core, async (index) => {
     const destination = await openDestination(vault.core, storage);
-    if (typeof destination === 'string') throw createRefusalError(destination);
+    if (typeof destination === 'string') throw createDestinationError(destination);
     const record = createBackupRecord(vault, index, 'drive');
     const copiedIndex = await retainPreviousBlobs(vault, index, destination, context);
     const { obsoleteFiles } = await copyToDrive(vault, copiedIndex, record, destination, context);

@@ -12,7 +12,7 @@ import {
 import { TEST_PASSWORD } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
 import { createPopulatedVault, createTestId } from '../../../test/support/populate-vault';
-import { concatBytes } from '../../lib/vault/bytes';
+import { concatBytes } from '../../lib/vault/format/bytes';
 import { FileBackup } from './back-up-to-file';
 import { getVerifyError } from './backup-result';
 import { verifyPastBackup } from './verify-backup';

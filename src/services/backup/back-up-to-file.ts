@@ -1,16 +1,21 @@
 import { format } from 'date-fns/format';
 import {
   getStoredParts,
+  groupParts,
+  ignoreStorageError,
+  isVaultError,
   openBackupFile,
   type BackupFile,
-} from '../../lib/backup-file/open-backup-file';
-import { groupParts, PARTIAL_SUFFIX } from '../../lib/backup-file/part-names';
-import { PartWriter } from '../../lib/backup-file/part-writer';
+  type Vault,
+  type VaultIndex,
+} from '../../lib/vault';
+import { PARTIAL_SUFFIX } from '../../lib/vault/backup-file/part-names';
+import { PartWriter } from '../../lib/vault/backup-file/part-writer';
 import {
   planEntries,
   writeEntry,
   type PlannedEntry,
-} from '../../lib/backup-file/write-backup-file';
+} from '../../lib/vault/backup-file/write-backup-file';
 import { runAndClose } from '../../lib/byte-io';
 import { encodeMetadataFiles } from '../../lib/vault/backup/metadata-files';
 import {
@@ -23,14 +28,11 @@ import {
   listSourceDirectories,
   type ItemFile,
 } from '../../lib/vault/backup/stored-files';
-import type { BackupRecord, VaultIndex } from '../../lib/vault/entities';
+import type { BackupRecord } from '../../lib/vault/model/entities';
 import { createProgressHandler } from '../../lib/vault/operations/read-items';
-import type { Vault } from '../../lib/vault/vault';
-import { isVaultError } from '../../lib/vault/vault-error';
-import { ignoreStorageError } from '../../lib/vault/vault-files';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { findDamagedItems } from '../check/check-vault';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { checkFreeSpace } from '../free-space';
 import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';

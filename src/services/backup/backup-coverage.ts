@@ -1,8 +1,6 @@
 import { formatCount } from '../../lib/text/format';
-import { formatUtcDateTime } from '../../lib/vault/date-time';
-import type { BackupRecord, Item } from '../../lib/vault/entities';
-import type { ItemChange } from '../../lib/vault/index/index-change';
-import type { Vault } from '../../lib/vault/vault';
+import { formatUtcDateTime, type Item, type ItemChange, type Vault } from '../../lib/vault';
+import type { BackupRecord } from '../../lib/vault/model/entities';
 import { defineSessionState } from '../session/session-state';
 import { createStore, type ReadonlyStore } from '../store';
 import { findLatestVerifiedRecord } from './backup-history';

@@ -1,6 +1,5 @@
-import type { BackupRecord, VaultIndex } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
-import { ignoreStorageError } from '../../lib/vault/vault-files';
+import { ignoreStorageError, type Vault, type VaultIndex } from '../../lib/vault';
+import type { BackupRecord } from '../../lib/vault/model/entities';
 
 /** A record with neither result is a backup that is running or was interrupted. */
 export function isFinished({ verified, verifyError }: BackupRecord): boolean {

@@ -1,7 +1,8 @@
-import type { Vault } from '../../lib/vault/vault';
+import type { Vault } from '../../lib/vault';
 import { isStorageError } from '../../ports/storage-error';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { getErrorMessage, isInterruption } from '../error-message';
+import { getErrorMessage } from '../../messages/error-message';
+import { isInterruption } from '../service-error';
 import { OutputError } from '../export/output-error';
 import { defineSessionState } from '../session/session-state';
 import type { OperationContext, VaultSession } from '../session/vault-session';

@@ -1,5 +1,5 @@
 import { formatCount, formatNumber } from '../../lib/text/format';
-import type { Folder, Item } from '../../lib/vault/entities';
+import type { Folder, Item } from '../../lib/vault';
 
 /** The outcome of a backup, a verification or a restore that ran to its end. */
 export interface BackupResult {

@@ -1,13 +1,17 @@
-import { getStoredParts, openBackupFile } from '../../lib/backup-file/open-backup-file';
-import { groupParts, parsePartName } from '../../lib/backup-file/part-names';
-import type { BackupFilePart } from '../../lib/backup-file/part-reader';
-import { inspectVault } from '../../lib/vault/inspect-vault';
-import { isVaultError } from '../../lib/vault/vault-error';
+import {
+  getStoredParts,
+  groupParts,
+  inspectVault,
+  isVaultError,
+  openBackupFile,
+  parsePartName,
+} from '../../lib/vault';
+import type { BackupFilePart } from '../../lib/vault/backup-file/part-reader';
 import type { Platform } from '../../ports/platform';
 import type { SodiumApi } from '../../ports/sodium-api';
 import type { SourceFile } from '../../ports/source-files';
 import type { VaultStorage } from '../../ports/vault-storage';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import type { VaultSource } from '../session/vault-source';
 import { listVaultDirectories } from './drive-destination';
 

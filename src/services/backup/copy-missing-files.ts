@@ -1,8 +1,8 @@
 import { writeTemporaryCopy } from '../../lib/vault/backup/copy-files';
 import type { CopyPlan } from '../../lib/vault/backup/copy-plan';
-import { publishBlobFiles } from '../../lib/vault/blob/blob-files';
+import { publishBlobFiles } from '../../lib/vault/format/blob/blob-files';
 import { createProgressHandler } from '../../lib/vault/operations/read-items';
-import type { VaultCore } from '../../lib/vault/vault-core';
+import type { VaultCore } from '../../lib/vault/runtime/vault-core';
 import { createFileTracker } from '../progress-tracker';
 import { runConcurrently } from '../run-concurrently';
 import type { OperationContext } from '../session/vault-session';

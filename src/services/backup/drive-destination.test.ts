@@ -5,7 +5,7 @@ import { createOperationContext } from '../../../test/support/operation-context'
 import { createNumberedItem, createPopulatedVault } from '../../../test/support/populate-vault';
 import { createScopedStorage } from '../../lib/scoped-storage';
 import { repairStructure } from '../../lib/vault/recovery/repair-structure';
-import type { Vault } from '../../lib/vault/vault';
+import type { Vault } from '../../lib/vault/runtime/vault';
 import { findDriveDestination, REFUSAL_MESSAGES } from './drive-destination';
 import { restoreVault } from './restore-vault';
 

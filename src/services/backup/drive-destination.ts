@@ -1,19 +1,14 @@
 import { createScopedStorage } from '../../lib/scoped-storage';
-import { openDestination, type Refusal } from '../../lib/vault/backup/destination';
-import {
-  findVaultPath,
-  locateVault,
-  normalizeVaultNames,
-  VAULT_DIRECTORY,
-} from '../../lib/vault/locate-vault';
-import type { Vault } from '../../lib/vault/vault';
+import { openDestination, type DestinationErrorCode } from '../../lib/vault/backup/destination';
+import { findVaultPath, locateVault, normalizeVaultNames, type Vault } from '../../lib/vault';
+import { VAULT_DIRECTORY } from '../../lib/vault/runtime/locate-vault';
 import type { VaultStorage } from '../../ports/vault-storage';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 
 const BACKUP_DIRECTORY = `${VAULT_DIRECTORY}-backup`;
 const BACKUP_DIRECTORY_PATTERN = /^vault-backup(?:-\d+)?$/i;
 
-export const REFUSAL_MESSAGES: Readonly<Record<Refusal, string>> = {
+export const REFUSAL_MESSAGES: Readonly<Record<DestinationErrorCode, string>> = {
   source: 'The destination is the vault that you are backing up.',
   otherVault: 'The destination holds a different vault.',
   notBackup: 'The destination holds a copy of this vault that is not a backup.',
@@ -22,7 +17,7 @@ export const REFUSAL_MESSAGES: Readonly<Record<Refusal, string>> = {
     'The destination holds a backup that is not in this vault’s history. It may have newer items, which updating it would delete.',
 };
 
-export function createRefusalError(refusal: Refusal): Error {
+export function createDestinationError(refusal: DestinationErrorCode): Error {
   return new UserFacingError(`${REFUSAL_MESSAGES[refusal]} Choose a new folder beside it.`);
 }
 
@@ -53,7 +48,7 @@ export async function listVaultDirectories(pickedStorage: VaultStorage): Promise
 
 interface DriveDestination {
   /** If not null, `directory` is a free one beside the refused one. */
-  readonly refusal: Refusal | null;
+  readonly refusal: DestinationErrorCode | null;
   readonly directory: VaultDirectory;
 }
 
@@ -64,7 +59,7 @@ export async function findDriveDestination(
 ): Promise<DriveDestination> {
   await vault.waitUntilLoaded();
   const directories = await listVaultDirectories(pickedStorage);
-  let refusal: Refusal | null = null;
+  let refusal: DestinationErrorCode | null = null;
   let freeDirectory: VaultDirectory | null = null;
   for (const directory of directories) {
     const destination = await openDestination(vault.core, directory.storage);
@@ -77,7 +72,7 @@ export async function findDriveDestination(
   }
   if (refusal === null) return { refusal, directory: directories[0]! };
   // Nothing beside the picked directory is accessible.
-  if (directories[0]!.name === null) throw createRefusalError(refusal);
+  if (directories[0]!.name === null) throw createDestinationError(refusal);
   if (freeDirectory) return { refusal, directory: freeDirectory };
 
   const usedNames = new Set(

@@ -22,9 +22,9 @@ import {
 } from '../../../test/support/populate-vault';
 import { createSharpMediaDecoder } from '../../../cli/adapters/sharp-media-decoder';
 import { restoreLostKeys } from '../../lib/vault/backup/restore-lost-keys';
-import type { Vault } from '../../lib/vault/vault';
+import type { Vault } from '../../lib/vault/runtime/vault';
 import { checkVault } from '../check/check-vault';
-import { adoptBackup } from './adopt-backup';
+import { promoteBackup } from './promote-backup';
 import { REFUSAL_MESSAGES } from './drive-destination';
 import {
   findPossiblyDeletedItems,
@@ -167,7 +167,7 @@ test('Recently deleted starts its period again after a rebuild, a restore or an 
   const adopted = await openSmallVault(drive, { isReadOnly: false });
   const target = new FakeVaultStorage();
   await restoreVault(adopted, target, createOperationContext());
-  await adoptBackup(adopted);
+  await promoteBackup(adopted);
   for (const result of [rebuilt, adopted, await openSmallVault(target)]) {
     const deletedItems = result.getIndex().items.filter((item) => item.deletedAt !== null);
     expect(deletedItems).toMatchObject([

@@ -1,10 +1,9 @@
 import { createReaderStream, runAndClose } from '../../lib/byte-io';
 import { groupBy } from '../../lib/group-by';
 import { replaceItemFiles, replaceStoredFile } from '../../lib/vault/backup/copy-files';
-import type { Item } from '../../lib/vault/entities';
+import { ignoreStorageError, type Item, type TransferOptions, type Vault } from '../../lib/vault';
 import { createProgressHandler } from '../../lib/vault/operations/read-items';
-import type { ItemWriter, TransferOptions, Vault } from '../../lib/vault/vault';
-import { ignoreStorageError } from '../../lib/vault/vault-files';
+import type { ItemWriter } from '../../lib/vault/runtime/vault';
 import { findDamagedItems } from '../check/check-vault';
 import { skipUnreadableItem } from '../item-read-error';
 import { createFileTracker } from '../progress-tracker';

@@ -15,7 +15,7 @@ import {
   createPopulatedVault,
   createTestId,
 } from '../../../test/support/populate-vault';
-import { inspectVault } from '../../lib/vault/inspect-vault';
+import { inspectVault } from '../../lib/vault/runtime/inspect-vault';
 import { findDamagedItems } from '../check/check-vault';
 import { describeResult, getVerifyError } from './backup-result';
 import { restoreVault } from './restore-vault';

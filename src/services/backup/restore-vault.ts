@@ -7,20 +7,18 @@ import {
   listSourceDirectories,
 } from '../../lib/vault/backup/stored-files';
 import { commitPlannedIndex, prepareDestination } from '../../lib/vault/backup/write-destination';
-import { finishCreation } from '../../lib/vault/create-vault';
-import type { VaultIndex } from '../../lib/vault/entities';
-import { readHeader } from '../../lib/vault/header/read-header';
+import { finishCreation } from '../../lib/vault/runtime/create-vault';
+import { isVaultError, type Vault, type VaultIndex } from '../../lib/vault';
+import { readHeader } from '../../lib/vault/format/header/read-header';
 import { recoverVault } from '../../lib/vault/recovery/recover-vault';
-import type { Vault } from '../../lib/vault/vault';
-import type { VaultCore } from '../../lib/vault/vault-core';
-import { isVaultError } from '../../lib/vault/vault-error';
-import { createVaultFacade } from '../../lib/vault/vault-facade';
+import type { VaultCore } from '../../lib/vault/runtime/vault-core';
+import { createVaultFacade } from '../../lib/vault/runtime/vault-facade';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { findDamagedItems } from '../check/check-vault';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { checkFreeSpace } from '../free-space';
 import type { OperationContext } from '../session/vault-session';
-import { createRetentionRestart } from './adopt-backup';
+import { createRetentionRestart } from './promote-backup';
 import { findOwnRecord, finishRecord } from './backup-history';
 import { getVerifyError, type BackupResult } from './backup-result';
 import { copyMissingFiles } from './copy-missing-files';

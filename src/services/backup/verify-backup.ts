@@ -1,15 +1,19 @@
 import { runAndClose } from '../../lib/byte-io';
 import { formatCount } from '../../lib/text/format';
-import type { BackupRecord, Item } from '../../lib/vault/entities';
-import { encodeKeyRecord } from '../../lib/vault/header/key-record';
-import type { Credential } from '../../lib/vault/header/key-wrapping';
-import { unlockVault } from '../../lib/vault/unlock-vault';
-import type { Vault } from '../../lib/vault/vault';
-import { isVaultError } from '../../lib/vault/vault-error';
-import { HEADER_FILE, ignoreStorageError } from '../../lib/vault/vault-files';
+import {
+  HEADER_FILE,
+  ignoreStorageError,
+  isVaultError,
+  unlockVault,
+  type Credential,
+  type Item,
+  type Vault,
+} from '../../lib/vault';
+import type { BackupRecord } from '../../lib/vault/model/entities';
+import { encodeKeyRecord } from '../../lib/vault/format/header/key-record';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { checkVault } from '../check/check-vault';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import type { OperationContext } from '../session/vault-session';
 import { findOwnRecord, finishRecord, saveRecord } from './backup-history';
 import { getVerifyError, type BackupResult } from './backup-result';

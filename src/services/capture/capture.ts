@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { z } from 'zod';
-import type { Vault } from '../../lib/vault/vault';
+import type { Vault } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 
 export type CapturePorts = Pick<

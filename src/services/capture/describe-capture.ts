@@ -1,6 +1,6 @@
 import { readByteRange } from '../../lib/byte-io';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
-import type { ItemMetadata } from '../../lib/vault/entities';
+import type { ItemMetadata } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import { getCaptureName, type Capture } from './capture';
 

@@ -1,6 +1,5 @@
 import { throwIfAborted } from '../../lib/abort';
-import type { TransferOptions, Vault } from '../../lib/vault/vault';
-import { VaultError } from '../../lib/vault/vault-error';
+import { VaultError, type TransferOptions, type Vault } from '../../lib/vault';
 import type { RetainedRecording, TempFileStore } from '../../ports/temp-file-store';
 import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';

@@ -1,6 +1,5 @@
 import { createMemoryReader, createReaderStream, runAndClose } from '../../lib/byte-io';
-import type { NewItem, TransferOptions, Vault } from '../../lib/vault/vault';
-import { isVaultError } from '../../lib/vault/vault-error';
+import { isVaultError, type NewItem, type TransferOptions, type Vault } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { MediaSource } from '../../ports/media-decoder';
 import { createItemPreview } from '../preview/create-item-preview';

@@ -4,8 +4,7 @@ import {
   splitFileName,
   type FileName,
 } from '../../lib/media/file-extension';
-import type { Item } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import type { Item, Vault } from '../../lib/vault';
 import { skipUnreadableItem } from '../item-read-error';
 
 /**

@@ -1,5 +1,5 @@
 import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
-import { getFolderPath } from '../../lib/vault/folder-path';
+import { getFolderPath } from '../../lib/vault/model/folder-path';
 import { createFolder, deleteFolder, moveFolder, renameFolder } from './folder-operations';
 
 let vault;

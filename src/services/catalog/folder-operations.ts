@@ -1,10 +1,14 @@
 import { getSubtreeIds } from '../../lib/catalog/folder-tree';
 import { quoteName } from '../../lib/text/format-name';
-import { formatUtcDateTime } from '../../lib/vault/date-time';
-import { MAX_FOLDER_NAME_LENGTH, type Folder } from '../../lib/vault/entities';
-import { getNameKey, normalizeName } from '../../lib/vault/names';
-import type { Vault } from '../../lib/vault/vault';
-import { UserFacingError } from '../error-message';
+import {
+  formatUtcDateTime,
+  getNameKey,
+  MAX_FOLDER_NAME_LENGTH,
+  normalizeName,
+  type Folder,
+  type Vault,
+} from '../../lib/vault';
+import { UserFacingError } from '../../messages/error-message';
 import { parseName } from './parse-name';
 
 function getFolder(folders: readonly Folder[], folderId: string): Folder {

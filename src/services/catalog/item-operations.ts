@@ -1,9 +1,14 @@
 import { format } from 'date-fns/format';
 import { groupBy } from '../../lib/group-by';
 import { getMissingExtension } from '../../lib/media/file-extension';
-import { MAX_ITEM_NAME_LENGTH, type Item, type VaultIndex } from '../../lib/vault/entities';
-import type { IndexEdit, ItemPatch } from '../../lib/vault/index/index-change';
-import type { Vault } from '../../lib/vault/vault';
+import {
+  MAX_ITEM_NAME_LENGTH,
+  type IndexEdit,
+  type Item,
+  type ItemPatch,
+  type Vault,
+  type VaultIndex,
+} from '../../lib/vault';
 import { isStorageError } from '../../ports/storage-error';
 import { createFileNameReader } from './file-name-reader';
 import { parseName } from './parse-name';

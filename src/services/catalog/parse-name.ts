@@ -1,5 +1,5 @@
-import { getNameLength, normalizeName } from '../../lib/vault/names';
-import { UserFacingError } from '../error-message';
+import { getNameLength, normalizeName } from '../../lib/vault';
+import { UserFacingError } from '../../messages/error-message';
 
 /** The stored form of a typed name. A name that is too long is refused, not shortened. */
 export function parseName(text: string, maxLength: number): string {

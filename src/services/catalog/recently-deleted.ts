@@ -4,7 +4,7 @@ import {
   getDaysLeft,
 } from '../../lib/catalog/retention';
 import { groupBy } from '../../lib/group-by';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { VaultSession } from '../session/vault-session';
 import { commitItemEdits } from './item-operations';
 import { getCatalog } from './session-catalog';

@@ -15,7 +15,7 @@ import {
   createTestId,
 } from '../../../test/support/populate-vault';
 import { isAbortError } from '../../lib/abort';
-import { getFolderPath } from '../../lib/vault/folder-path';
+import { getFolderPath } from '../../lib/vault/model/folder-path';
 import { deleteUnrecognizedBlobs } from '../../lib/vault/recovery/repair-structure';
 import { checkVault } from './check-vault';
 import { hasDamage } from './describe-reports';

@@ -1,9 +1,8 @@
 import { throwIfAborted } from '../../lib/abort';
 import { groupBy } from '../../lib/group-by';
-import type { Item } from '../../lib/vault/entities';
+import type { Item, Vault } from '../../lib/vault';
 import { checkStructure, type StructureReport } from '../../lib/vault/recovery/check-structure';
-import type { Vault } from '../../lib/vault/vault';
-import { SLOT_FILES } from '../../lib/vault/vault-files';
+import { SLOT_FILES } from '../../lib/vault/format/vault-files';
 import { isItemReadError } from '../item-read-error';
 import { createFileTracker } from '../progress-tracker';
 import type { OperationContext } from '../session/vault-session';

@@ -1,9 +1,7 @@
-import type { Item, VaultIndex } from '../../lib/vault/entities';
+import { ignoreStorageError, type Item, type Vault, type VaultIndex } from '../../lib/vault';
 import { discardThumbnails } from '../../lib/vault/operations/save-previews';
 import { listLostFiles, recoverItemFiles } from '../../lib/vault/recovery/lost-files';
 import { repairStructure } from '../../lib/vault/recovery/repair-structure';
-import type { Vault } from '../../lib/vault/vault';
-import { ignoreStorageError } from '../../lib/vault/vault-files';
 import type { VaultStorage } from '../../ports/vault-storage';
 import {
   isPreviewMissing,

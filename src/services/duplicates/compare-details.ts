@@ -10,7 +10,7 @@ import {
   isSameScene,
   type SceneSignature,
 } from '../../lib/media/similarity/scene-comparison';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import { decodePhoto, type PhotoSource } from '../media/decode-photo';
 import { readThumbnailLuminance, skipUnreadablePhoto } from './read-luminance';
 

@@ -4,7 +4,7 @@ import {
   type DuplicateGroup,
 } from '../../lib/catalog/duplicates/duplicate-groups';
 import { visitInSlices } from '../../lib/time-slices';
-import type { Vault } from '../../lib/vault/vault';
+import type { Vault } from '../../lib/vault';
 import type { OperationContext } from '../session/vault-session';
 
 /** Uses the index alone: it reads no blob and writes nothing. */

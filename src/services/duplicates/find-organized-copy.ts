@@ -1,4 +1,4 @@
-import type { Item, VaultIndex } from '../../lib/vault/entities';
+import type { Item, VaultIndex } from '../../lib/vault';
 import type { VaultSession } from '../session/vault-session';
 import { readEditFlags } from './read-edit-flags';
 

@@ -1,9 +1,7 @@
-import { createInheritanceEdits } from '../../lib/catalog/duplicates/inheritance';
+import { createMetadataMergeEdits } from '../../lib/catalog/duplicates/metadata-merge';
 import type { KeepChoice, Loss } from '../../lib/catalog/duplicates/keep-choice';
 import { createDeletionEdits } from '../../lib/catalog/retention';
-import type { Item } from '../../lib/vault/entities';
-import type { IndexEdit } from '../../lib/vault/index/index-change';
-import type { Vault } from '../../lib/vault/vault';
+import type { IndexEdit, Item, Vault } from '../../lib/vault';
 import { findDamagedItems } from '../check/check-vault';
 import type { PhotoSource } from '../media/decode-photo';
 import type { OperationContext, VaultSession } from '../session/vault-session';
@@ -37,7 +35,7 @@ export async function listLosses(
   const { vault } = session;
   const currentChoices = refreshChoices(vault, choices);
   const mergeContext = await readMergeContext(session, currentChoices, context);
-  return createInheritanceEdits(currentChoices, vault.getIndex(), mergeContext).losses;
+  return createMetadataMergeEdits(currentChoices, vault.getIndex(), mergeContext).losses;
 }
 
 /** Moves the removed items to Recently deleted, in one commit with what the kept ones inherit. */
@@ -63,7 +61,7 @@ export async function keepCopies(
     const currentChoices = refreshChoices(vault, intactChoices);
     const ids = currentChoices.flatMap((choice) => choice.removedItems.map(({ id }) => id));
     if (ids.length === 0) return [];
-    const inheritance = createInheritanceEdits(currentChoices, index, mergeContext);
+    const inheritance = createMetadataMergeEdits(currentChoices, index, mergeContext);
     removedCount = ids.length;
     undoEdits = [
       ...inheritance.undoEdits,

@@ -1,10 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import type { EditFlags, KeepChoice } from '../../lib/catalog/duplicates/keep-choice';
 import { groupBy } from '../../lib/group-by';
-import type { Descriptor } from '../../lib/vault/blob/descriptor';
-import type { Item } from '../../lib/vault/entities';
-import { getFolderPath } from '../../lib/vault/folder-path';
-import { getNameKey } from '../../lib/vault/names';
+import { getFolderPath, getNameKey, type Descriptor, type Item } from '../../lib/vault';
 import { skipUnreadableItem } from '../item-read-error';
 import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';

@@ -2,7 +2,7 @@ import {
   createLuminanceImage,
   type LuminanceImage,
 } from '../../lib/media/similarity/luminance-image';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import { decodePhoto, isUnreadablePhotoError, type PhotoSource } from '../media/decode-photo';
 
 const THUMBNAIL_PIXEL_COUNT = 160 * 160;

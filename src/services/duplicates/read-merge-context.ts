@@ -1,5 +1,5 @@
 import { getPixelCount } from '../../lib/catalog/duplicates/duplicate-groups';
-import { groupChoiceFaces } from '../../lib/catalog/duplicates/inheritance';
+import { groupChoiceFaces } from '../../lib/catalog/duplicates/metadata-merge';
 import { isEnhancementPair } from '../../lib/catalog/duplicates/item-relations';
 import type {
   BoxTransform,
@@ -10,7 +10,7 @@ import type {
 import { selectAbsentPersons } from '../../lib/catalog/duplicates/merge-face-tags';
 import { findFraming, type PhotoSample } from '../../lib/media/enhance/find-framing';
 import { toFramedBox, toSourceBox } from '../../lib/media/enhance/framing';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { PhotoSource } from '../media/decode-photo';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 import { readEditFlags } from './read-edit-flags';

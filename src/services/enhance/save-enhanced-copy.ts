@@ -7,19 +7,19 @@ import {
   type SkiaApi,
 } from '../../lib/media/enhance/enhance-shader';
 import { isOriginalFraming, toFramedBox, type Framing } from '../../lib/media/enhance/framing';
-import { estimateStoredBytes } from '../../lib/vault/blob/blob-layout';
 import {
+  estimateStoredBytes,
   MAX_ITEM_NAME_LENGTH,
+  normalizeName,
+  type IndexEdit,
   type Item,
   type ItemMetadata,
+  type Vault,
   type VaultIndex,
-} from '../../lib/vault/entities';
-import type { IndexEdit } from '../../lib/vault/index/index-change';
-import { normalizeName } from '../../lib/vault/names';
-import type { Vault } from '../../lib/vault/vault';
+} from '../../lib/vault';
 import type { RgbaImage } from '../../ports/media-decoder';
 import { createFileNameReader } from '../catalog/file-name-reader';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { checkFreeSpace } from '../free-space';
 import { decodePhoto, type PhotoSource } from '../media/decode-photo';
 import { createItemPreview } from '../preview/create-item-preview';

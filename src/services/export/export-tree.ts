@@ -1,4 +1,4 @@
-import type { Item, VaultIndex } from '../../lib/vault/entities';
+import type { Item, VaultIndex } from '../../lib/vault';
 
 /** The content of one output directory. */
 export interface ExportTree {

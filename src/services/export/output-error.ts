@@ -1,5 +1,5 @@
 import { isStorageError, type StorageErrorCode } from '../../ports/storage-error';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { InsufficientSpaceError } from '../free-space';
 
 const OUTPUT_ERROR_MESSAGES: Partial<Record<StorageErrorCode, string>> = {

@@ -4,14 +4,17 @@ import { renameFileDurably } from '../../lib/durable-rename';
 import { getTotalBytes } from '../../lib/numbers';
 import { joinPath } from '../../lib/storage-path';
 import { formatCount, formatNumber } from '../../lib/text/format';
-import type { Item } from '../../lib/vault/entities';
-import { isVaultListing } from '../../lib/vault/locate-vault';
-import type { TransferOptions, Vault } from '../../lib/vault/vault';
-import { parseBlobEntry } from '../../lib/vault/vault-files';
+import {
+  isVaultListing,
+  parseBlobEntry,
+  type Item,
+  type TransferOptions,
+  type Vault,
+} from '../../lib/vault';
 import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { createFileNameReader } from '../catalog/file-name-reader';
-import { getErrorMessage, UserFacingError } from '../error-message';
+import { getErrorMessage, UserFacingError } from '../../messages/error-message';
 import { checkFreeSpace } from '../free-space';
 import { isItemReadError } from '../item-read-error';
 import { createFileTracker } from '../progress-tracker';

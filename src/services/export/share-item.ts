@@ -1,8 +1,8 @@
 import { throwIfAborted } from '../../lib/abort';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { createFileNameReader } from '../catalog/file-name-reader';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { createFileTracker } from '../progress-tracker';
 import type { VaultSession } from '../session/vault-session';
 import { toSafeFileName } from './file-names';

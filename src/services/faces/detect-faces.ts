@@ -1,11 +1,10 @@
 import { groupFacesByItem, mergeFaces } from '../../lib/catalog/people/face-tags';
 import { clipBox } from '../../lib/media/box-geometry';
 import { throwIfAborted } from '../../lib/abort';
-import type { Item } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import type { Item, Vault } from '../../lib/vault';
 import type { FaceBox } from '../../ports/face-detector';
 import type { Platform } from '../../ports/platform';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { decodePhoto, isUnreadablePhotoError } from '../media/decode-photo';
 import { runWithMediaUri } from '../media/media-uri';
 import type { OperationContext } from '../session/vault-session';

@@ -5,7 +5,7 @@ import { throwIfAborted } from '../../lib/abort';
 import type { Size } from '../../lib/geometry';
 import { createSquareBox, getPixelRectangle, type Box } from '../../lib/media/box-geometry';
 import { cropImage } from '../../lib/media/rgba-image';
-import type { FaceTag, Item } from '../../lib/vault/entities';
+import type { FaceTag, Item } from '../../lib/vault';
 import type { DecodedImage, MediaDecoder } from '../../ports/media-decoder';
 import { decodePhoto } from '../media/decode-photo';
 import { defineSessionState } from '../session/session-state';

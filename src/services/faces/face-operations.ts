@@ -1,10 +1,14 @@
-import { MAX_PERSON_NAME_LENGTH, type FaceTag, type Person } from '../../lib/vault/entities';
-import type { IndexEdit } from '../../lib/vault/index/index-change';
-import { getNameKey } from '../../lib/vault/names';
-import type { Vault } from '../../lib/vault/vault';
+import {
+  getNameKey,
+  MAX_PERSON_NAME_LENGTH,
+  type FaceTag,
+  type IndexEdit,
+  type Person,
+  type Vault,
+} from '../../lib/vault';
 import type { FaceBox } from '../../ports/face-detector';
 import { parseName } from '../catalog/parse-name';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 
 function findPerson(persons: readonly Person[], name: string): Person | undefined {
   const nameKey = getNameKey(name);

@@ -1,8 +1,12 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
-import type { Item } from '../../lib/vault/entities';
-import type { TransferOptions, Vault } from '../../lib/vault/vault';
-import { KEY_RECORD_FILES, parseBlobEntry } from '../../lib/vault/vault-files';
+import {
+  KEY_RECORD_FILES,
+  parseBlobEntry,
+  type Item,
+  type TransferOptions,
+  type Vault,
+} from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import { isItemReadError } from '../item-read-error';

@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import type { TransferOptions, Vault } from '../../lib/vault/vault';
+import type { TransferOptions, Vault } from '../../lib/vault';
 import type { MediaDecoder } from '../../ports/media-decoder';
 import { createItemPreview, isDecodableKind } from '../preview/create-item-preview';
 import { describeSource } from './describe-source';

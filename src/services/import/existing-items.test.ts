@@ -9,8 +9,8 @@ import {
   reopenTestVault,
 } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
-import type { Item } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import type { Item } from '../../lib/vault/model/entities';
+import type { Vault } from '../../lib/vault/runtime/vault';
 import { formatImportSummary } from './import-summary';
 import { runImport } from './run-import';
 

@@ -1,9 +1,13 @@
 import { groupBy } from '../../lib/group-by';
 import { visitInSlices } from '../../lib/time-slices';
-import { MAX_ITEM_NAME_LENGTH, type Item, type VaultIndex } from '../../lib/vault/entities';
-import { createFolderPathResolver } from '../../lib/vault/folder-path';
-import { toStorableText } from '../../lib/vault/names';
-import type { Vault } from '../../lib/vault/vault';
+import {
+  createFolderPathResolver,
+  MAX_ITEM_NAME_LENGTH,
+  toStorableText,
+  type Item,
+  type Vault,
+  type VaultIndex,
+} from '../../lib/vault';
 import type { ImportEntry, ImportJob } from './import-job';
 import type { ContentDigest } from './open-source';
 

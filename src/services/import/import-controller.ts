@@ -1,6 +1,7 @@
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
-import { isInterruption, UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
+import { isInterruption } from '../service-error';
 import { pausePreviewBackfill } from '../preview/preview-backfill';
 import { getVaultKey } from '../session/session-registry';
 import type { VaultSession } from '../session/vault-session';

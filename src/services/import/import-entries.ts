@@ -1,9 +1,12 @@
 import PQueue from 'p-queue';
 import { throwIfAborted } from '../../lib/abort';
 import { createReaderStream, runAndClose } from '../../lib/byte-io';
-import { estimateStoredBytes } from '../../lib/vault/blob/blob-layout';
-import type { TransferOptions, Vault } from '../../lib/vault/vault';
-import { isVaultError } from '../../lib/vault/vault-error';
+import {
+  estimateStoredBytes,
+  isVaultError,
+  type TransferOptions,
+  type Vault,
+} from '../../lib/vault';
 import type { Device } from '../../ports/device';
 import type { Platform } from '../../ports/platform';
 import { checkFreeSpace } from '../free-space';

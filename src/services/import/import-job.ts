@@ -1,4 +1,4 @@
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { SourceDirectory, SourceFile } from '../../ports/source-files';
 import { createStore } from '../store';
 

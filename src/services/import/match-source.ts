@@ -1,6 +1,5 @@
 import { runAndClose } from '../../lib/byte-io';
-import type { Item } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import type { Item, Vault } from '../../lib/vault';
 import type { ByteStream } from '../../ports/byte-io';
 import type { SodiumApi } from '../../ports/sodium-api';
 import { isItemReadError } from '../item-read-error';

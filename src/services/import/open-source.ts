@@ -1,8 +1,6 @@
 import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
 import { createReaderStream } from '../../lib/byte-io';
-import { createContentHasher } from '../../lib/vault/crypto/content-hasher';
-import type { Item } from '../../lib/vault/entities';
-import type { TransferOptions } from '../../lib/vault/vault';
+import { createContentHasher, type Item, type TransferOptions } from '../../lib/vault';
 import type { ByteStream, RandomAccessReader } from '../../ports/byte-io';
 import type { SodiumApi } from '../../ports/sodium-api';
 import type { SourceReader } from '../../ports/source-files';

@@ -1,6 +1,4 @@
-import { createContentHasher } from '../../lib/vault/crypto/content-hasher';
-import type { Item, ItemMetadata } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import { createContentHasher, type Item, type ItemMetadata, type Vault } from '../../lib/vault';
 import type { ByteStream } from '../../ports/byte-io';
 import type { SodiumApi } from '../../ports/sodium-api';
 import type { ImportRequest } from './import-job';

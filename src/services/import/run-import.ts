@@ -1,16 +1,14 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
-import { createFolderPathResolver } from '../../lib/vault/folder-path';
-import type { Vault } from '../../lib/vault/vault';
-import { isVaultError } from '../../lib/vault/vault-error';
+import { createFolderPathResolver, isVaultError, type Vault } from '../../lib/vault';
 import type { OperationContext } from '../session/vault-session';
 import { importEntries, type ImportDependencies } from './import-entries';
 import type { ImportJob } from './import-job';
 import { scanDirectory } from './scan-directory';
 
 /** A blob that was complete when the drive was pulled is re-indexed at the next unlock. */
-function adoptRecoveredItems(vault: Vault, job: ImportJob): void {
+function commitRecoveredItems(vault: Vault, job: ImportJob): void {
   job.getEntries().forEach(({ attempt }, entryIndex) => {
     const item = attempt && vault.getItem(attempt.itemId);
     if (item) job.completeAttempt(entryIndex, item);
@@ -85,7 +83,7 @@ export async function runImport(
   const { vault } = dependencies;
   await vault.waitUntilLoaded();
   await vault.waitUntilIdle();
-  adoptRecoveredItems(vault, job);
+  commitRecoveredItems(vault, job);
   try {
     do {
       for (let request; (request = job.getPendingDirectory());) {

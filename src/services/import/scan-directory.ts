@@ -1,7 +1,6 @@
 import { throwIfAborted } from '../../lib/abort';
 import { readByteRange, runAndClose } from '../../lib/byte-io';
-import type { Vault } from '../../lib/vault/vault';
-import { HEADER_FILE } from '../../lib/vault/vault-files';
+import { HEADER_FILE, type Vault } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { SourceListing, SourceReader } from '../../ports/source-files';
 import type { OperationContext } from '../session/vault-session';

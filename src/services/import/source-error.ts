@@ -1,6 +1,6 @@
 import { isAbortError } from '../../lib/abort';
 import { isStorageError, type StorageErrorCode } from '../../ports/storage-error';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 
 const SOURCE_ERROR_MESSAGES: Partial<Record<StorageErrorCode, string>> = {
   accessRevoked: 'Keepstick is not allowed to read it.',

@@ -1,5 +1,5 @@
 import { runAndClose } from '../../lib/byte-io';
-import { createContentHasher } from '../../lib/vault/crypto/content-hasher';
+import { createContentHasher } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import type { SodiumApi } from '../../ports/sodium-api';
 import type { SourceFile, SourceReader } from '../../ports/source-files';

@@ -1,8 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
-import type { Item } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import type { Item, Vault } from '../../lib/vault';
 import type { DecodedImage, MediaDecoder } from '../../ports/media-decoder';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import { isItemReadError } from '../item-read-error';
 import { MAX_PHOTO_BYTES } from './media-uri';
 

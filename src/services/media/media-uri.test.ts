@@ -5,7 +5,7 @@ import {
   createTestVault,
 } from '../../../test/support/create-test-vault';
 import { readByteRange } from '../../lib/byte-io';
-import { getErrorMessage } from '../error-message';
+import { getErrorMessage } from '../../messages/error-message';
 import { MAX_PHOTO_BYTES, openItemUri, runWithMediaUri } from './media-uri';
 
 const CHUNK_BYTES = 4096;

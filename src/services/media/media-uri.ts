@@ -1,14 +1,13 @@
 import prettyBytes from 'pretty-bytes';
 import { throwIfAborted } from '../../lib/abort';
 import { createMemoryReader, runAndClose } from '../../lib/byte-io';
-import type { Item } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import type { Item, Vault } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { MediaUriProvider } from '../../ports/media-uri-provider';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import type { TempFileStore } from '../../ports/temp-file-store';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 
 /** A photo is held in memory while it is shown, because it must authenticate as a whole first. */
 export const MAX_PHOTO_BYTES = 128_000_000;

@@ -1,6 +1,5 @@
 import { computePerceptualHash } from '../../lib/media/perceptual-hash';
-import type { ItemKind } from '../../lib/vault/entities';
-import type { ItemPreview } from '../../lib/vault/vault';
+import type { ItemKind, ItemPreview } from '../../lib/vault';
 import type { DecodeOptions, MediaDecoder, MediaSource } from '../../ports/media-decoder';
 
 /** 384×288 at 4:3. A tile of the 4-column grid is 270 pixels wide on a 1080-pixel screen. */

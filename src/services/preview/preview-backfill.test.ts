@@ -4,7 +4,7 @@ import { createFakePlatform } from '../../../test/fakes/fake-platform';
 import { createRotatedPhoto } from '../../../test/support/create-media-files';
 import { addTestItems } from '../../../test/support/create-test-vault';
 import { flushPromises, startTestApp } from '../../../test/support/start-test-app';
-import type { Vault } from '../../lib/vault/vault';
+import type { Vault } from '../../lib/vault/runtime/vault';
 import { pausePreviewBackfill, requestPreview, startPreviewBackfill } from './preview-backfill';
 
 async function createBackfillFixture() {

@@ -1,6 +1,5 @@
 import { throwIfAborted } from '../../lib/abort';
-import type { Item } from '../../lib/vault/entities';
-import type { ItemPreview, Vault } from '../../lib/vault/vault';
+import type { Item, ItemPreview, Vault } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isItemReadError } from '../item-read-error';
 import { MAX_PHOTO_BYTES, runWithMediaUri } from '../media/media-uri';

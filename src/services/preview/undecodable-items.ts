@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { Item } from '../../lib/vault/entities';
+import type { Item } from '../../lib/vault';
 import type { SettingsStore } from '../../ports/settings-store';
 
 /** After this, the items get another attempt: a system update may have added a decoder. */

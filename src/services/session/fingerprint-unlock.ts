@@ -1,7 +1,6 @@
-import type { Vault } from '../../lib/vault/vault';
-import { isVaultError } from '../../lib/vault/vault-error';
+import { isVaultError, type Vault } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
-import { UserFacingError } from '../error-message';
+import { UserFacingError } from '../../messages/error-message';
 import type { BiometricRecord, DeviceSettingsStore } from './device-settings';
 import type { ReadyStatus } from './source-status';
 import type { VaultSession } from './vault-session';

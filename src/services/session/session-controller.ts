@@ -1,8 +1,8 @@
 import PQueue from 'p-queue';
-import { isVaultError } from '../../lib/vault/vault-error';
+import { isVaultError } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/unsubscribe';
-import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from '../error-message';
+import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from '../../messages/vault-messages';
 import { createStore, type ReadonlyStore } from '../store';
 import {
   createDeviceSettings,

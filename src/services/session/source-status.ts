@@ -1,6 +1,10 @@
-import { resumeErase, type EraseListener } from '../../lib/vault/erase-vault';
-import { inspectVault, type VaultStatus } from '../../lib/vault/inspect-vault';
-import { locateVault } from '../../lib/vault/locate-vault';
+import {
+  inspectVault,
+  locateVault,
+  resumeErase,
+  type EraseListener,
+  type VaultStatus,
+} from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage } from '../../ports/vault-storage';

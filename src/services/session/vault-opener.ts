@@ -1,9 +1,11 @@
-import { createVault } from '../../lib/vault/create-vault';
-import type { Credential } from '../../lib/vault/header/key-wrapping';
-import { getKdfLimits } from '../../lib/vault/password';
-import { unlockVault } from '../../lib/vault/unlock-vault';
-import type { Vault } from '../../lib/vault/vault';
-import { VaultError } from '../../lib/vault/vault-error';
+import {
+  createVault,
+  getKdfLimits,
+  unlockVault,
+  VaultError,
+  type Credential,
+  type Vault,
+} from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError, StorageError } from '../../ports/storage-error';
 import { parseCapture } from '../capture/capture';

@@ -1,4 +1,4 @@
-import type { Vault } from '../../lib/vault/vault';
+import type { Vault } from '../../lib/vault';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import type { ReadonlyStore } from '../store';
 import type { VaultSource } from './vault-source';

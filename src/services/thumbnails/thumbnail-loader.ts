@@ -1,7 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { LRUCache } from 'lru-cache';
-import type { Item } from '../../lib/vault/entities';
-import type { Vault } from '../../lib/vault/vault';
+import type { Item, Vault } from '../../lib/vault';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 
 const DEFAULT_MAX_CACHE_BYTES = 32 * 1024 * 1024;

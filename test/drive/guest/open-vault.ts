@@ -1,6 +1,6 @@
 import { runWithEnvironment } from '../../../cli/open-vault';
 import { runAndClose } from '../../../src/lib/byte-io';
-import type { Vault } from '../../../src/lib/vault/vault';
+import type { Vault } from '../../../src/lib/vault/runtime/vault';
 import type { SodiumApi } from '../../../src/ports/sodium-api';
 import { reopenTestVault, testSodium } from '../../support/create-test-vault';
 

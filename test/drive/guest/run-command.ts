@@ -6,7 +6,7 @@ import { command as checkCommand } from '../../../cli/commands/check';
 import { command as exportCommand } from '../../../cli/commands/export';
 import { command as importCommand } from '../../../cli/commands/import';
 import { command as restoreCommand } from '../../../cli/commands/restore';
-import { createVault } from '../../../src/lib/vault/create-vault';
+import { createVault } from '../../../src/lib/vault/runtime/create-vault';
 import { TEST_KDF_LIMITS, TEST_PASSWORD, testSodium } from '../../support/create-test-vault';
 import type { Step } from '../steps';
 

@@ -1,5 +1,5 @@
 import { rmSync, truncateSync } from 'node:fs';
-import { BLOCK_BYTES, SLOT_FILES } from '../../../src/lib/vault/vault-files';
+import { BLOCK_BYTES, SLOT_FILES } from '../../../src/lib/vault/format/vault-files';
 import { TEST_KDF_LIMITS, TEST_PASSWORD } from '../../support/create-test-vault';
 import { VAULT_PATH } from '../steps';
 import { runWithTestVault } from './open-vault';

@@ -1,10 +1,10 @@
 import { createMemoryReader, createReaderStream, readByteRange } from '../../../src/lib/byte-io';
-import { createVault } from '../../../src/lib/vault/create-vault';
-import { getKdfLimits } from '../../../src/lib/vault/password';
-import { unlockVault } from '../../../src/lib/vault/unlock-vault';
-import type { Vault } from '../../../src/lib/vault/vault';
-import { DEFAULT_LIMITS } from '../../../src/lib/vault/vault-environment';
-import type { VaultError } from '../../../src/lib/vault/vault-error';
+import { createVault } from '../../../src/lib/vault/runtime/create-vault';
+import { getKdfLimits } from '../../../src/lib/vault/model/password';
+import { unlockVault } from '../../../src/lib/vault/runtime/unlock-vault';
+import type { Vault } from '../../../src/lib/vault/runtime/vault';
+import { DEFAULT_LIMITS } from '../../../src/lib/vault/format/vault-environment';
+import type { VaultError } from '../../../src/lib/vault/model/vault-error';
 import type { SodiumApi } from '../../../src/ports/sodium-api';
 import {
   allocateBytes,

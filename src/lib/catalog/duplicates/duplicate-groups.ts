@@ -1,7 +1,6 @@
 import { groupBy } from '../../group-by';
 import { visitInSlices } from '../../time-slices';
-import type { Item } from '../../vault/entities';
-import { compareItems } from '../../vault/item-order';
+import { compareItems, type Item } from '../../vault';
 import { findHashClusters } from './hash-clusters';
 import { areDuplicates, listOriginals, type ItemLookup } from './item-relations';
 

@@ -1,4 +1,4 @@
-import type { Item } from '../../vault/entities';
+import type { Item } from '../../vault';
 import { areHashesClose } from './hash-index';
 
 export interface ItemLookup {

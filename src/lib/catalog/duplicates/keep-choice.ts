@@ -1,5 +1,5 @@
 import type { Box } from '../../media/box-geometry';
-import type { Item } from '../../vault/entities';
+import type { Item } from '../../vault';
 import type { ItemLookup } from './item-relations';
 
 export interface KeepChoice {

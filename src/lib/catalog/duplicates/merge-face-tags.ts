@@ -1,4 +1,4 @@
-import type { FaceTag } from '../../vault/entities';
+import type { FaceTag } from '../../vault';
 import { isSameFace, mergeFaces } from '../people/face-tags';
 import { areDuplicates } from './item-relations';
 import type { KeepChoice, Loss, MergeContext } from './keep-choice';

@@ -1,7 +1,5 @@
 import { splitFileName } from '../../media/file-extension';
-import { MAX_ITEM_NAME_LENGTH, type Item } from '../../vault/entities';
-import type { ItemPatch } from '../../vault/index/index-change';
-import { toStorableText } from '../../vault/names';
+import { MAX_ITEM_NAME_LENGTH, toStorableText, type Item, type ItemPatch } from '../../vault';
 import { listLineage } from './item-relations';
 import type { EditFlags, KeepChoice, Loss, MergeContext } from './keep-choice';
 

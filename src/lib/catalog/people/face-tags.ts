@@ -1,5 +1,5 @@
 import type { FaceBox } from '../../../ports/face-detector';
-import type { FaceTag } from '../../vault/entities';
+import type { FaceTag } from '../../vault';
 import { groupBy } from '../../group-by';
 import { containsCenter } from '../../media/box-geometry';
 

@@ -1,4 +1,4 @@
-import type { FaceTag, Person } from '../../vault/entities';
+import type { FaceTag, Person } from '../../vault';
 import { groupBy } from '../../group-by';
 import { foldText } from '../search/fold-text';
 

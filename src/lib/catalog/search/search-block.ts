@@ -1,4 +1,4 @@
-import type { Item } from '../../vault/entities';
+import type { Item } from '../../vault';
 import { foldText } from './fold-text';
 import type { SearchCriteria, SearchTerm } from './search-criteria';
 

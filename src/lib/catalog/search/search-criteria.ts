@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
-import type { Item, ItemKind } from '../../vault/entities';
+import type { Item, ItemKind } from '../../vault';
 import type { ItemQuery, SearchFilter } from '../item-query';
 import type { TimeInterval } from '../time-interval';
 import { foldText } from './fold-text';

@@ -1,7 +1,11 @@
 import { repeatInSlices } from '../../time-slices';
-import type { Item, VaultIndex } from '../../vault/entities';
-import { getFolderPath } from '../../vault/folder-path';
-import { compareItems, findSortedIndex } from '../../vault/item-order';
+import {
+  compareItems,
+  findSortedIndex,
+  getFolderPath,
+  type Item,
+  type VaultIndex,
+} from '../../vault';
 import type { CatalogSource } from '../catalog-source';
 import { findPartitionPoint } from '../partition-point';
 import { getYears } from '../sections';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { isValidCapturedAt } from '../../vault/date-time';
+import { isValidCapturedAt } from '../../vault/model/date-time';
 import { parseCaptureDate } from './capture-date';
 
 test.each([

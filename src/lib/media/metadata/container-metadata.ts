@@ -15,7 +15,7 @@ import {
   WEBM,
 } from 'mediabunny';
 import { readByteRange } from '../../byte-io';
-import { formatUtcDateTime } from '../../vault/date-time';
+import { formatUtcDateTime } from '../../vault';
 import { readAdtsDurationSec } from './adts-duration';
 import { parseCaptureDate } from './capture-date';
 import type { ContentReader, MediaMetadata } from './media-metadata';

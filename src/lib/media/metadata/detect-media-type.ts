@@ -1,6 +1,6 @@
 import { fileTypeFromTokenizer } from 'file-type/core';
 import { AbstractTokenizer, EndOfStreamError, type IReadChunkOptions } from 'strtok3/core';
-import type { ItemKind } from '../../vault/entities';
+import type { ItemKind } from '../../vault';
 import type { ContentReader, MediaMetadata } from './media-metadata';
 
 /** Telling ZIP-based formats apart could otherwise scan a whole archive. */

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { formatUtcDateTime } from '../../vault/date-time';
+import { formatUtcDateTime } from '../../vault';
 import { formatDateFields } from './capture-date';
 
 const DATE = '((?:19|20)\\d\\d)[-_.]?(\\d\\d)[-_.]?(\\d\\d)';

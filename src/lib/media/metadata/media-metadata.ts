@@ -1,5 +1,5 @@
 import type { RandomAccessReader } from '../../../ports/byte-io';
-import type { ItemMetadata } from '../../vault/entities';
+import type { ItemMetadata } from '../../vault';
 
 export type MediaMetadata = Pick<
   ItemMetadata,

@@ -1,17 +1,17 @@
 import { runAndClose } from '../../byte-io';
-import { getPartIds, openBlobFile, publishBlobFiles } from '../blob/blob-files';
-import { getPartBytes } from '../blob/blob-layout';
-import { createContentHasher } from '../crypto/content-hasher';
-import type { Item } from '../entities';
-import type { VaultContext } from '../vault-context';
-import type { VaultCore } from '../vault-core';
-import { isVaultError } from '../vault-error';
+import { getPartIds, openBlobFile, publishBlobFiles } from '../format/blob/blob-files';
+import { getPartBytes } from '../format/blob/blob-layout';
+import { createContentHasher } from '../format/crypto/content-hasher';
+import type { Item } from '../model/entities';
+import type { VaultContext } from '../format/vault-context';
+import type { VaultCore } from '../runtime/vault-core';
+import { isVaultError } from '../model/vault-error';
 import {
   deleteOptionalFile,
   getBlobPath,
   ignoreStorageError,
   type BlobExtension,
-} from '../vault-files';
+} from '../format/vault-files';
 import type { StoredFile } from './stored-files';
 
 /** Receives a byte count, and throws to cancel. */

@@ -1,9 +1,9 @@
 import { visitInSlices } from '../../time-slices';
-import { formatUtcDateTime } from '../date-time';
-import type { Item, Tombstone, VaultIndex } from '../entities';
-import type { VaultCore } from '../vault-core';
-import { isPastWriteBack } from '../vault-environment';
-import { BLOBS_DIRECTORY } from '../vault-files';
+import { formatUtcDateTime } from '../model/date-time';
+import type { Item, Tombstone, VaultIndex } from '../model/entities';
+import type { VaultCore } from '../runtime/vault-core';
+import { isPastWriteBack } from '../format/vault-environment';
+import { BLOBS_DIRECTORY } from '../format/vault-files';
 import {
   findReferencedFiles,
   listBlobDirectories,

@@ -1,14 +1,15 @@
 import type { VaultStorage } from '../../../ports/vault-storage';
-import type { KeyRecord } from '../header/key-record';
-import { readHeader, type ReadyHeader } from '../header/read-header';
-import { readSlotHead } from '../index/slot-reader';
+import type { KeyRecord } from '../format/header/key-record';
+import { readHeader, type ReadyHeader } from '../format/header/read-header';
+import { readSlotHead } from '../format/index/slot-reader';
 import { recoverVault } from '../recovery/recover-vault';
-import { VaultCore } from '../vault-core';
-import { isVaultError } from '../vault-error';
-import { SLOT_FILES } from '../vault-files';
+import { VaultCore } from '../runtime/vault-core';
+import { isVaultError } from '../model/vault-error';
+import { SLOT_FILES } from '../format/vault-files';
 
 /** Why a directory may not receive a backup. */
-export type Refusal = 'source' | 'otherVault' | 'notBackup' | 'unreadable' | 'unknownHistory';
+export type DestinationErrorCode =
+  'source' | 'otherVault' | 'notBackup' | 'unreadable' | 'unknownHistory';
 
 export interface Destination {
   /** Shares the keys of the source, and so must never be closed. It keeps no file open. */
@@ -37,7 +38,7 @@ async function getSlotIdentity({ context }: VaultCore): Promise<string> {
 async function loadDestination(
   source: VaultCore,
   storage: VaultStorage,
-): Promise<Destination | Refusal> {
+): Promise<Destination | DestinationErrorCode> {
   const header = await readHeader({ ...source.context, storage });
   if (header.state === 'absent') {
     return { core: createDestinationCore(source, storage, source.keyRecord), header: null };
@@ -66,7 +67,7 @@ async function loadDestination(
 export function openDestination(
   source: VaultCore,
   storage: VaultStorage,
-): Promise<Destination | Refusal> {
+): Promise<Destination | DestinationErrorCode> {
   return loadDestination(source, storage).catch((error: unknown) => {
     if (isVaultError(error, 'keyRecordsLost', 'indexDamaged', 'unsupportedVersion'))
       return 'unreadable';

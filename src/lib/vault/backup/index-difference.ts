@@ -1,7 +1,7 @@
 import { visitInSlices } from '../../time-slices';
-import type { FaceTag, Item, VaultIndex } from '../entities';
-import type { IndexChange } from '../index/index-change';
-import type { IndexStore } from '../index/index-store';
+import type { FaceTag, Item, VaultIndex } from '../model/entities';
+import type { IndexChange } from '../model/index-change';
+import type { IndexStore } from '../format/index/index-store';
 import { MAX_BATCH_COUNT } from '../operations/store-packs';
 
 function hasEqualFields<Entity extends object>(left: Entity, right: Entity): boolean {

@@ -1,13 +1,13 @@
 import { createMemoryReader } from '../../byte-io';
-import { concatBytes } from '../bytes';
-import type { VaultIndex } from '../entities';
-import { encodeKeyRecord, type KeyRecord } from '../header/key-record';
-import { encodeStatusBlock } from '../header/status-block';
-import { writeSnapshot } from '../index/slot-writer';
-import { createSnapshot } from '../index/snapshot';
+import { concatBytes } from '../format/bytes';
+import type { VaultIndex } from '../model/entities';
+import { encodeKeyRecord, type KeyRecord } from '../format/header/key-record';
+import { encodeStatusBlock } from '../format/header/status-block';
+import { writeSnapshot } from '../format/index/slot-writer';
+import { createSnapshot } from '../format/index/snapshot';
 import { yieldToEventLoop } from '../../time-slices';
-import type { VaultContext } from '../vault-context';
-import { HEADER_FILE, SLOT_FILES } from '../vault-files';
+import type { VaultContext } from '../format/vault-context';
+import { HEADER_FILE, SLOT_FILES } from '../format/vault-files';
 
 /** The contents of `header` and the two slots, by name, for a vault that is not on a file system. */
 export async function encodeMetadataFiles(

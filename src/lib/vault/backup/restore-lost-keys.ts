@@ -1,8 +1,8 @@
 import type { VaultStorage } from '../../../ports/vault-storage';
-import { writeKeyRecord, writeStatus } from '../header/write-header';
-import { readSlotHead } from '../index/slot-reader';
-import type { VaultCore } from '../vault-core';
-import { KEY_RECORD_FILES, SLOT_FILES } from '../vault-files';
+import { writeKeyRecord, writeStatus } from '../format/header/write-header';
+import { readSlotHead } from '../format/index/slot-reader';
+import type { VaultCore } from '../runtime/vault-core';
+import { KEY_RECORD_FILES, SLOT_FILES } from '../format/vault-files';
 import { listBlobDirectories } from './stored-files';
 
 /** Without a key record there is no `vaultId`, so the evidence is a slot or a blob in common. */

@@ -1,6 +1,6 @@
-import type { BackupRecord, VaultIndex } from '../entities';
-import type { KeyRecord } from '../header/key-record';
-import type { VaultCore } from '../vault-core';
+import type { BackupRecord, VaultIndex } from '../model/entities';
+import type { KeyRecord } from '../format/header/key-record';
+import type { VaultCore } from '../runtime/vault-core';
 
 /**
  * Passes `task` the current index. The vault stays editable, but the files of that index are not

@@ -2,18 +2,18 @@ import type { DirectoryEntry, VaultStorage } from '../../../ports/vault-storage'
 import { createScopedStorage } from '../../scoped-storage';
 import { splitPath } from '../../storage-path';
 import { visitInSlices } from '../../time-slices';
-import { getPartIds, type BlobLocation } from '../blob/blob-files';
-import { getBlobLayout } from '../blob/blob-layout';
-import type { Item, VaultIndex } from '../entities';
+import { getPartIds, type BlobLocation } from '../format/blob/blob-files';
+import { getBlobLayout } from '../format/blob/blob-layout';
+import type { Item, VaultIndex } from '../model/entities';
 import { groupUnknownFiles, listBlobFiles, type BlobListing } from '../recovery/blob-listing';
-import type { VaultContext } from '../vault-context';
+import type { VaultContext } from '../format/vault-context';
 import {
   BLOBS_DIRECTORY,
   getDirectoryPath,
   ignoreStorageError,
   isOverflowDirectory,
   listOptionalDirectory,
-} from '../vault-files';
+} from '../format/vault-files';
 
 /** One file of a blob. `blobId` is the id in the file's name, also for a continuation part. */
 export interface StoredFile extends BlobLocation {

@@ -1,10 +1,10 @@
-import { NO_PACK_REFERENCE, type PackEntry } from '../blob/pack';
-import type { BlobSummary } from '../blob/write-blob';
-import type { BlobAddress, Folder, Item, PackReference, StoredItem } from '../entities';
-import type { IndexChange } from '../index/index-change';
-import type { ItemPreview, NewItem } from '../vault';
-import type { VaultCore } from '../vault-core';
-import { ignoreStorageError } from '../vault-files';
+import { NO_PACK_REFERENCE, type PackEntry } from '../format/blob/pack';
+import type { BlobSummary } from '../format/blob/write-blob';
+import type { BlobAddress, Folder, Item, PackReference, StoredItem } from '../model/entities';
+import type { IndexChange } from '../model/index-change';
+import type { ItemPreview, NewItem } from '../runtime/vault';
+import type { VaultCore } from '../runtime/vault-core';
+import { ignoreStorageError } from '../format/vault-files';
 import { createTombstone, deleteTombstonedBlob } from './delete-items';
 import { readPackFields } from './read-items';
 import { rewriteStalePacks, storePackEntries, syncBlobDirectories } from './store-packs';

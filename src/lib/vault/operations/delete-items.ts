@@ -1,8 +1,8 @@
-import { deleteBlobFiles, getPartIds } from '../blob/blob-files';
-import { getBlobLayout } from '../blob/blob-layout';
-import { formatUtcDateTime } from '../date-time';
-import type { StoredItem, Tombstone } from '../entities';
-import type { VaultCore } from '../vault-core';
+import { deleteBlobFiles, getPartIds } from '../format/blob/blob-files';
+import { getBlobLayout } from '../format/blob/blob-layout';
+import { formatUtcDateTime } from '../model/date-time';
+import type { StoredItem, Tombstone } from '../model/entities';
+import type { VaultCore } from '../runtime/vault-core';
 import { MAX_BATCH_COUNT, rewriteStalePacks, syncBlobDirectories } from './store-packs';
 
 export function createTombstone(core: VaultCore, item: StoredItem): Tombstone {

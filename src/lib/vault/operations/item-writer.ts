@@ -1,12 +1,17 @@
 import { isStorageError } from '../../../ports/storage-error';
-import { createDescriptor, type Descriptor } from '../blob/descriptor';
-import { getPackEntryBytes, PACK_CAPACITY_BYTES } from '../blob/pack';
-import { writeBlob } from '../blob/write-blob';
-import type { Item } from '../entities';
-import { createFolderPathResolver, getFolderPath, hasFolder, toFolderName } from '../folder-path';
-import type { ItemPreview, ItemWriter, NewItem } from '../vault';
-import type { AllocatedBlob, VaultCore } from '../vault-core';
-import { isVaultError, VaultError } from '../vault-error';
+import { createDescriptor, type Descriptor } from '../format/blob/descriptor';
+import { getPackEntryBytes, PACK_CAPACITY_BYTES } from '../format/blob/pack';
+import { writeBlob } from '../format/blob/write-blob';
+import type { Item } from '../model/entities';
+import {
+  createFolderPathResolver,
+  getFolderPath,
+  hasFolder,
+  toFolderName,
+} from '../model/folder-path';
+import type { ItemPreview, ItemWriter, NewItem } from '../runtime/vault';
+import type { AllocatedBlob, VaultCore } from '../runtime/vault-core';
+import { isVaultError, VaultError } from '../model/vault-error';
 import {
   commitBlobs,
   findReplacedItem,

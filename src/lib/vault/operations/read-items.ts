@@ -1,17 +1,17 @@
 import type { RandomAccessReader } from '../../../ports/byte-io';
 import { readByteRange, runAndClose } from '../../byte-io';
 import { groupBy } from '../../group-by';
-import { ChunkReader } from '../blob/chunk-reader';
-import { decodeDescriptor, type Descriptor } from '../blob/descriptor';
-import { readPackField, type PackField } from '../blob/pack';
-import { createSeekableBlob } from '../blob/seekable-blob';
-import { hashBlob, streamBlob } from '../blob/stream-blob';
-import { LENGTH_PREFIX_BYTES } from '../bytes';
-import type { Item, StoredItem } from '../entities';
-import type { TransferOptions } from '../vault';
-import type { VaultCore } from '../vault-core';
-import { isVaultError, VaultError } from '../vault-error';
-import { ignoreStorageError } from '../vault-files';
+import { ChunkReader } from '../format/blob/chunk-reader';
+import { decodeDescriptor, type Descriptor } from '../format/blob/descriptor';
+import { readPackField, type PackField } from '../format/blob/pack';
+import { createSeekableBlob } from '../format/blob/seekable-blob';
+import { hashBlob, streamBlob } from '../format/blob/stream-blob';
+import { LENGTH_PREFIX_BYTES } from '../format/bytes';
+import type { Item, StoredItem } from '../model/entities';
+import type { TransferOptions } from '../runtime/vault';
+import type { VaultCore } from '../runtime/vault-core';
+import { isVaultError, VaultError } from '../model/vault-error';
+import { ignoreStorageError } from '../format/vault-files';
 
 /** The result reports progress, and throws once the transfer is cancelled or the vault closed. */
 export function createProgressHandler(

@@ -1,7 +1,7 @@
-import type { Item } from '../entities';
-import type { IndexChange } from '../index/index-change';
-import type { ItemPreview } from '../vault';
-import type { VaultCore } from '../vault-core';
+import type { Item } from '../model/entities';
+import type { IndexChange } from '../model/index-change';
+import type { ItemPreview } from '../runtime/vault';
+import type { VaultCore } from '../runtime/vault-core';
 import { readPackFields } from './read-items';
 import {
   createReferenceChanges,

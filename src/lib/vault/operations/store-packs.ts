@@ -1,17 +1,17 @@
 import { groupBy } from '../../group-by';
-import { deleteBlobFiles } from '../blob/blob-files';
+import { deleteBlobFiles } from '../format/blob/blob-files';
 import {
   getPackEntryBytes,
   NO_PACK_REFERENCE,
   PACK_CAPACITY_BYTES,
   writePack,
   type PackEntry,
-} from '../blob/pack';
-import { formatUtcDateTime } from '../date-time';
-import type { BlobAddress, Item, PackReference } from '../entities';
-import type { IndexChange } from '../index/index-change';
-import type { VaultCore } from '../vault-core';
-import { ignoreStorageError } from '../vault-files';
+} from '../format/blob/pack';
+import { formatUtcDateTime } from '../model/date-time';
+import type { BlobAddress, Item, PackReference } from '../model/entities';
+import type { IndexChange } from '../model/index-change';
+import type { VaultCore } from '../runtime/vault-core';
+import { ignoreStorageError } from '../format/vault-files';
 import { readPackFields } from './read-items';
 
 /** Items per commit. A delta that deletes or repacks this many fits in a slot's reserve. */

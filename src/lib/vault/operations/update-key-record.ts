@@ -1,8 +1,8 @@
-import { encodeKeyRecord, type KeyRecord } from '../header/key-record';
-import { writeKeyRecord } from '../header/write-header';
+import { encodeKeyRecord, type KeyRecord } from '../format/header/key-record';
+import { writeKeyRecord } from '../format/header/write-header';
 import { restoreKeyRecords } from '../recovery/recover-vault';
-import type { VaultCore } from '../vault-core';
-import { ignoreStorageError, KEY_RECORD_FILES } from '../vault-files';
+import type { VaultCore } from '../runtime/vault-core';
+import { ignoreStorageError, KEY_RECORD_FILES } from '../format/vault-files';
 
 /** Resolves when all three copies are synced. Call within `runWrite`. */
 export async function updateKeyRecord(core: VaultCore, patch: Partial<KeyRecord>): Promise<void> {

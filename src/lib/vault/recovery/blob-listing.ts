@@ -1,12 +1,12 @@
 import type { DirectoryEntry, VaultStorage } from '../../../ports/vault-storage';
-import { getPartId, type BlobLocation } from '../blob/blob-files';
-import type { VaultContext } from '../vault-context';
+import { getPartId, type BlobLocation } from '../format/blob/blob-files';
+import type { VaultContext } from '../format/vault-context';
 import {
   ignoreStorageError,
   listOptionalDirectory,
   parseBlobEntry,
   readFileSize,
-} from '../vault-files';
+} from '../format/vault-files';
 
 /** A file under its `.bin` name, its `.tmp` name or, after a torn rename, the longer of both. */
 interface ListedFile {

@@ -1,20 +1,20 @@
-import { getPartIds } from '../blob/blob-files';
-import { getBlobLayout, getPartBytes } from '../blob/blob-layout';
-import { isPack } from '../blob/pack';
-import { summarizeBlob } from '../blob/summarize-blob';
-import type { BlobAddress, Item } from '../entities';
-import { readHeader } from '../header/read-header';
-import { verifySlot } from '../index/slot-reader';
+import { getPartIds } from '../format/blob/blob-files';
+import { getBlobLayout, getPartBytes } from '../format/blob/blob-layout';
+import { isPack } from '../format/blob/pack';
+import { summarizeBlob } from '../format/blob/summarize-blob';
+import type { BlobAddress, Item } from '../model/entities';
+import { readHeader } from '../format/header/read-header';
+import { verifySlot } from '../format/index/slot-reader';
 import { createProgressHandler } from '../operations/read-items';
-import type { VaultCore } from '../vault-core';
-import { isVaultError } from '../vault-error';
+import type { VaultCore } from '../runtime/vault-core';
+import { isVaultError } from '../model/vault-error';
 import {
   BLOBS_DIRECTORY,
   HEADER_FILE,
   ignoreStorageError,
   KEY_RECORD_FILES,
   SLOT_FILES,
-} from '../vault-files';
+} from '../format/vault-files';
 import {
   type BlobListing,
   groupUnknownFiles,

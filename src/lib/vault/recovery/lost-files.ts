@@ -3,16 +3,16 @@ import { readByteRange, runAndClose } from '../../byte-io';
 import { groupBy } from '../../group-by';
 import { createScopedStorage } from '../../scoped-storage';
 import { replaceStoredFile } from '../backup/copy-files';
-import { getPartIds, publishBlobFiles } from '../blob/blob-files';
-import { getPartBytes } from '../blob/blob-layout';
-import { ChunkReader, type StoredBlob } from '../blob/chunk-reader';
-import { createSeekableBlob } from '../blob/seekable-blob';
-import type { Item } from '../entities';
+import { getPartIds, publishBlobFiles } from '../format/blob/blob-files';
+import { getPartBytes } from '../format/blob/blob-layout';
+import { ChunkReader, type StoredBlob } from '../format/blob/chunk-reader';
+import { createSeekableBlob } from '../format/blob/seekable-blob';
+import type { Item } from '../model/entities';
 import { createProgressHandler } from '../operations/read-items';
-import type { VaultContext } from '../vault-context';
-import type { VaultCore } from '../vault-core';
-import { isVaultError } from '../vault-error';
-import { deleteOptionalFile, getBlobPath, ignoreStorageError } from '../vault-files';
+import type { VaultContext } from '../format/vault-context';
+import type { VaultCore } from '../runtime/vault-core';
+import { isVaultError } from '../model/vault-error';
+import { deleteOptionalFile, getBlobPath, ignoreStorageError } from '../format/vault-files';
 
 // A file system check saves content that has lost its name under a number, rounded up to a
 // cluster: Android in LOST.DIR, Windows in FOUND.000, exfatprogs in LOST+FOUND and dosfstools as

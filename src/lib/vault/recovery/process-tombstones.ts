@@ -1,13 +1,13 @@
 import { groupBy } from '../../group-by';
-import { getPartIds } from '../blob/blob-files';
-import { formatUtcDateTime } from '../date-time';
-import type { Tombstone } from '../entities';
+import { getPartIds } from '../format/blob/blob-files';
+import { formatUtcDateTime } from '../model/date-time';
+import type { Tombstone } from '../model/entities';
 import { deleteTombstonedBlob } from '../operations/delete-items';
 import { MAX_BATCH_COUNT } from '../operations/store-packs';
-import type { VaultContext } from '../vault-context';
-import type { VaultCore } from '../vault-core';
-import { isPastWriteBack } from '../vault-environment';
-import { getBlobPath, ignoreStorageError, readFileSize } from '../vault-files';
+import type { VaultContext } from '../format/vault-context';
+import type { VaultCore } from '../runtime/vault-core';
+import { isPastWriteBack } from '../format/vault-environment';
+import { getBlobPath, ignoreStorageError, readFileSize } from '../format/vault-files';
 import { listBlobFiles } from './blob-listing';
 import type { DirectoryScan } from './scan-directories';
 

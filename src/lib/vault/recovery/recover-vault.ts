@@ -1,7 +1,7 @@
-import { writeKeyRecord } from '../header/write-header';
+import { writeKeyRecord } from '../format/header/write-header';
 import { rewriteStalePacks } from '../operations/store-packs';
-import type { TransferOptions } from '../vault';
-import type { VaultCore } from '../vault-core';
+import type { TransferOptions } from '../runtime/vault';
+import type { VaultCore } from '../runtime/vault-core';
 import { cleanUpOrphans } from './clean-up-orphans';
 
 export async function restoreKeyRecords(core: VaultCore): Promise<void> {

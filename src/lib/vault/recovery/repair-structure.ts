@@ -1,19 +1,19 @@
 import { getTotalBytes } from '../../numbers';
-import { publishBlobFiles } from '../blob/blob-files';
-import { summarizeBlob } from '../blob/summarize-blob';
-import { formatUtcDateTime } from '../date-time';
-import type { VaultIndex } from '../entities';
-import { writeStatus } from '../header/write-header';
+import { publishBlobFiles } from '../format/blob/blob-files';
+import { summarizeBlob } from '../format/blob/summarize-blob';
+import { formatUtcDateTime } from '../model/date-time';
+import type { VaultIndex } from '../model/entities';
+import { writeStatus } from '../format/header/write-header';
 import { deleteTombstonedBlob } from '../operations/delete-items';
 import { createProgressHandler } from '../operations/read-items';
-import type { TransferOptions } from '../vault';
-import type { VaultCore } from '../vault-core';
+import type { TransferOptions } from '../runtime/vault';
+import type { VaultCore } from '../runtime/vault-core';
 import {
   BLOBS_DIRECTORY,
   HEADER_FILE,
   isOverflowDirectory,
   listOptionalDirectory,
-} from '../vault-files';
+} from '../format/vault-files';
 import { groupUnknownFiles, listBlobFiles, type ListedBlob } from './blob-listing';
 import { findDamagedHeaderFiles, type UnrecognizedBlob } from './check-structure';
 import { recoverVault, restoreKeyRecords } from './recover-vault';

@@ -1,9 +1,9 @@
 import { groupBy } from '../../group-by';
-import { getPartIds } from '../blob/blob-files';
-import { getBlobLayout } from '../blob/blob-layout';
-import type { Item } from '../entities';
-import type { VaultCore } from '../vault-core';
-import { ignoreStorageError, isOverflowDirectory } from '../vault-files';
+import { getPartIds } from '../format/blob/blob-files';
+import { getBlobLayout } from '../format/blob/blob-layout';
+import type { Item } from '../model/entities';
+import type { VaultCore } from '../runtime/vault-core';
+import { ignoreStorageError, isOverflowDirectory } from '../format/vault-files';
 import {
   groupUnknownFiles,
   listBlobFiles,

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { FloatingSurface } from '../../../components/FloatingSurface';
+import { Button } from '../../../components/controls/Button';
+import { FloatingSurface } from '../../../components/layout/FloatingSurface';
 import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
-import { MediaScreen } from '../../../components/MediaScreen';
-import { Text } from '../../../components/Text';
-import type { Tone } from '../../../components/tone';
-import { ZoomablePhoto } from '../../../components/ZoomablePhoto';
-import { useIsWritable } from '../../../hooks/use-is-writable';
-import { useItem } from '../../../hooks/use-item';
-import type { VaultScreenProps } from '../../../hooks/use-vault-navigation';
-import { useZoomState } from '../../../hooks/use-zoom-state';
+import { MediaScreen } from '../../../components/layout/MediaScreen';
+import { Text } from '../../../components/primitives/Text';
+import type { Tone } from '../../../components/primitives/tone';
+import { ZoomablePhoto } from '../../../components/zoom/ZoomablePhoto';
+import { useIsWritable } from '../../../hooks/vault/use-is-writable';
+import { useItem } from '../../../hooks/vault/use-item';
+import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
+import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import { formatBytes, formatDateTime } from '../../../lib/text/format';
-import type { Item } from '../../../lib/vault/entities';
+import type { Item } from '../../../lib/vault';
 import { DERIVATION_LABELS, formatResolution } from '../item-facts';
 import { MissingPhotoScreen } from '../MissingPhotoScreen';
 import { Tag } from '../Tag';
@@ -22,13 +22,13 @@ import { ZoomButton } from '../ZoomButton';
 
 const FACT_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.4 } as const;
 
-interface PhotoFactsProps {
+interface PhotoMetadataProps {
   readonly item: Item;
   readonly otherItem: Item;
 }
 
 /** The higher resolution and the larger size stand out. */
-function PhotoFacts({ item, otherItem }: PhotoFactsProps): ReactElement {
+function PhotoMetadata({ item, otherItem }: PhotoMetadataProps): ReactElement {
   const getTone = (getValue: (photo: Item) => number): Tone =>
     getValue(item) > getValue(otherItem) ? 'accent' : 'secondary';
   return (
@@ -78,7 +78,7 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
       <FloatingSurface className="gap-2 p-3.5">
         <View className="mb-1 flex-row gap-2">
           {sides.map(({ side, ...photos }) => (
-            <PhotoFacts key={side} {...photos} />
+            <PhotoMetadata key={side} {...photos} />
           ))}
         </View>
         <View className="flex-row gap-2">

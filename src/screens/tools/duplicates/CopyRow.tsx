@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SelectionBadge } from '../../../components/grid/SelectionBadge';
 import { ItemThumbnail } from '../../../components/items/ItemThumbnail';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { useVaultIndex } from '../../../hooks/use-vault-index';
+import { Text } from '../../../components/primitives/Text';
+import { Touchable } from '../../../components/primitives/Touchable';
+import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import { formatBytes, formatDate } from '../../../lib/text/format';
 import { formatFolderPath } from '../../../lib/text/format-name';
-import type { Item } from '../../../lib/vault/entities';
-import { getFolderPath } from '../../../lib/vault/folder-path';
+import { getFolderPath, type Item } from '../../../lib/vault';
 import { DERIVATION_LABELS, formatResolution } from '../item-facts';
 import { Tag } from '../Tag';
 

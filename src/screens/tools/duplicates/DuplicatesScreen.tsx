@@ -2,16 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
-import { LoadingState } from '../../../components/LoadingState';
-import { Notice } from '../../../components/Notice';
-import { Screen } from '../../../components/Screen';
-import { Separator } from '../../../components/Section';
-import { useIsWritable } from '../../../hooks/use-is-writable';
-import { useSession } from '../../../hooks/use-session';
-import type { VaultScreenProps } from '../../../hooks/use-vault-navigation';
+import { LoadingState } from '../../../components/feedback/LoadingState';
+import { Notice } from '../../../components/feedback/Notice';
+import { Screen } from '../../../components/layout/Screen';
+import { Separator } from '../../../components/layout/Section';
+import { useIsWritable } from '../../../hooks/vault/use-is-writable';
+import { useSession } from '../../../hooks/session/use-session';
+import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
 import {
   selectDuplicatesOf,
   type DuplicateGroup,
@@ -19,10 +19,11 @@ import {
 import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
 import { getTotalBytes } from '../../../lib/numbers';
 import { formatBytes, formatCount, formatNumber } from '../../../lib/text/format';
-import type { Item } from '../../../lib/vault/entities';
+import type { Item } from '../../../lib/vault';
 import { findOrganizedCopy } from '../../../services/duplicates/find-organized-copy';
 import { visitWithProgress } from '../../../services/duplicates/visit-with-progress';
-import { getErrorMessage, isInterruption } from '../../../services/error-message';
+import { getErrorMessage } from '../../../messages/error-message';
+import { isInterruption } from '../../../services/service-error';
 import type { OperationContext } from '../../../services/session/vault-session';
 import { useKeepCopies } from '../use-keep-copies';
 import { CopyRow } from './CopyRow';

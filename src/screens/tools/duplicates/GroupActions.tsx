@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Text } from '../../../components/Text';
-import { useVaultNavigation } from '../../../hooks/use-vault-navigation';
+import { Button } from '../../../components/controls/Button';
+import { Text } from '../../../components/primitives/Text';
+import { useVaultNavigation } from '../../../hooks/navigation/use-vault-navigation';
 import {
   selectComparisonPair,
   type DuplicateGroup,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/primitives/Text';
 import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
 import { formatCount } from '../../../lib/text/format';
 import { Tag } from '../Tag';

@@ -1,5 +1,5 @@
 import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
-import type { Item } from '../../../lib/vault/entities';
+import type { Item } from '../../../lib/vault';
 
 /** Thousands of screenshots would otherwise bury their group's actions and every later group. */
 const INITIAL_SHOWN_COUNT = 10;

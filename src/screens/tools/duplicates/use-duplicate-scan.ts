@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useSession } from '../../../hooks/use-session';
-import { useVaultIndex } from '../../../hooks/use-vault-index';
+import { useSession } from '../../../hooks/session/use-session';
+import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
 import { findDuplicates, refreshDuplicates } from '../../../services/duplicates/find-duplicates';
 import { startEffectOperation } from './start-effect-operation';

@@ -1,11 +1,11 @@
 import type { ViewToken } from '@shopify/flash-list';
 import { useCallback, useEffect, useState } from 'react';
-import { useIsScreenActive } from '../../../hooks/use-is-screen-active';
-import { usePlatform } from '../../../hooks/use-platform';
-import { useSession } from '../../../hooks/use-session';
-import { useToast } from '../../../hooks/use-toast';
+import { useIsScreenActive } from '../../../hooks/navigation/use-is-screen-active';
+import { usePlatform } from '../../../hooks/app/use-platform';
+import { useSession } from '../../../hooks/session/use-session';
+import { useToast } from '../../../hooks/feedback/use-toast';
 import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
-import type { Item } from '../../../lib/vault/entities';
+import type { Item } from '../../../lib/vault';
 import { haveSameDetails } from '../../../services/duplicates/compare-details';
 import { findOrganizedCopy } from '../../../services/duplicates/find-organized-copy';
 import type { PhotoSource } from '../../../services/media/decode-photo';

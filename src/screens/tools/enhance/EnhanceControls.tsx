@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { IconButton } from '../../../components/IconButton';
-import { SwitchRow } from '../../../components/Row';
-import { Separator } from '../../../components/Section';
-import { Slider } from '../../../components/Slider';
+import { Chip } from '../../../components/controls/Chip';
+import { IconButton } from '../../../components/controls/IconButton';
+import { SwitchRow } from '../../../components/layout/Row';
+import { Separator } from '../../../components/layout/Section';
+import { Slider } from '../../../components/controls/Slider';
 import { createCenteredBox, FULL_BOX, type Box } from '../../../lib/media/box-geometry';
 import { getFramedSize, rotateFraming, type Framing } from '../../../lib/media/enhance/framing';
 import { BoxButtons } from '../BoxButtons';

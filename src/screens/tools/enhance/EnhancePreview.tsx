@@ -9,7 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLayoutSize } from '../../../hooks/use-layout-size';
+import { useLayoutSize } from '../../../hooks/layout/use-layout-size';
 import { getFittedSize, type Size } from '../../../lib/geometry';
 import { FULL_BOX, getPixelRectangle, type Box } from '../../../lib/media/box-geometry';
 import { createUniforms, type Adjustments } from '../../../lib/media/enhance/enhance-shader';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../../components/ErrorState';
-import { LoadingState } from '../../../components/LoadingState';
-import { MediaScreen } from '../../../components/MediaScreen';
-import { useItem } from '../../../hooks/use-item';
-import type { VaultScreenProps } from '../../../hooks/use-vault-navigation';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { LoadingState } from '../../../components/feedback/LoadingState';
+import { MediaScreen } from '../../../components/layout/MediaScreen';
+import { useItem } from '../../../hooks/vault/use-item';
+import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
 import { MissingPhotoScreen } from '../MissingPhotoScreen';
 import { PhotoEditor } from './PhotoEditor';
 import { usePreviewSource } from './use-preview-source';

@@ -1,20 +1,20 @@
 import { Skia } from '@shopify/react-native-skia';
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { FloatingSurface } from '../../../components/FloatingSurface';
-import { IconButton } from '../../../components/IconButton';
+import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/controls/Chip';
+import { FloatingSurface } from '../../../components/layout/FloatingSurface';
+import { IconButton } from '../../../components/controls/IconButton';
 import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
-import { MediaScreen } from '../../../components/MediaScreen';
-import { useAsyncAction } from '../../../hooks/use-async-action';
-import { useBackButton } from '../../../hooks/use-back-button';
-import { useIsWritable } from '../../../hooks/use-is-writable';
-import { usePlatform } from '../../../hooks/use-platform';
-import { useSession } from '../../../hooks/use-session';
-import { useSheets } from '../../../hooks/use-sheets';
-import { useToast } from '../../../hooks/use-toast';
-import { useVaultNavigation } from '../../../hooks/use-vault-navigation';
+import { MediaScreen } from '../../../components/layout/MediaScreen';
+import { useAsyncAction } from '../../../hooks/feedback/use-async-action';
+import { useBackButton } from '../../../hooks/navigation/use-back-button';
+import { useIsWritable } from '../../../hooks/vault/use-is-writable';
+import { usePlatform } from '../../../hooks/app/use-platform';
+import { useSession } from '../../../hooks/session/use-session';
+import { useSheets } from '../../../components/sheets/use-sheets';
+import { useToast } from '../../../hooks/feedback/use-toast';
+import { useVaultNavigation } from '../../../hooks/navigation/use-vault-navigation';
 import { NEUTRAL_GAINS } from '../../../lib/media/enhance/color-cast';
 import type { Adjustments } from '../../../lib/media/enhance/enhance-shader';
 import {
@@ -22,7 +22,7 @@ import {
   isOriginalFraming,
   ORIGINAL_FRAMING,
 } from '../../../lib/media/enhance/framing';
-import type { Item } from '../../../lib/vault/entities';
+import type { Item } from '../../../lib/vault';
 import { saveEnhancedCopy } from '../../../services/enhance/save-enhanced-copy';
 import { formatResolution } from '../item-facts';
 import { AdjustControls, CropControls, type EnhanceSettings } from './EnhanceControls';

@@ -1,8 +1,7 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPixelRectangle } from '../../../lib/media/box-geometry';
 import { getSourceCrop, type Framing } from '../../../lib/media/enhance/framing';
-import type { Item } from '../../../lib/vault/entities';
-import type { Vault } from '../../../lib/vault/vault';
+import type { Item, Vault } from '../../../lib/vault';
 import type { RgbaImage } from '../../../ports/media-decoder';
 import type { Platform } from '../../../ports/platform';
 import { runWithMediaUri } from '../../../services/media/media-uri';

@@ -1,12 +1,12 @@
 import { Skia, type SkImage, type SkRuntimeEffect } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
-import { usePlatform } from '../../../hooks/use-platform';
-import { useSession } from '../../../hooks/use-session';
+import { usePlatform } from '../../../hooks/app/use-platform';
+import { useSession } from '../../../hooks/session/use-session';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { Size } from '../../../lib/geometry';
 import { estimateColorGains, type ChannelGains } from '../../../lib/media/enhance/color-cast';
 import { compileEnhanceEffect, createSkiaImage } from '../../../lib/media/enhance/enhance-shader';
-import type { Item } from '../../../lib/vault/entities';
+import type { Item } from '../../../lib/vault';
 import { checkEnhanceLimit } from '../../../services/enhance/save-enhanced-copy';
 import { decodePhoto, type PhotoSource } from '../../../services/media/decode-photo';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text } from '../../../components/Text';
-import type { Tone } from '../../../components/tone';
-import { Touchable } from '../../../components/Touchable';
-import type { FaceTag } from '../../../lib/vault/entities';
+import { Text } from '../../../components/primitives/Text';
+import type { Tone } from '../../../components/primitives/tone';
+import { Touchable } from '../../../components/primitives/Touchable';
+import type { FaceTag } from '../../../lib/vault';
 import { FaceImage } from './FaceImage';
 
 interface FaceButtonProps {

@@ -3,10 +3,10 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SelectionBadge } from '../../../components/grid/SelectionBadge';
-import { Touchable } from '../../../components/Touchable';
-import { useItem } from '../../../hooks/use-item';
-import { useLayoutSize } from '../../../hooks/use-layout-size';
-import type { FaceTag } from '../../../lib/vault/entities';
+import { Touchable } from '../../../components/primitives/Touchable';
+import { useItem } from '../../../hooks/vault/use-item';
+import { useLayoutSize } from '../../../hooks/layout/use-layout-size';
+import type { FaceTag } from '../../../lib/vault';
 import { FaceImage } from './FaceImage';
 
 const MIN_TILE_SIZE = 88;

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { PrivateImage } from '../../../components/PrivateImage';
-import { useItem } from '../../../hooks/use-item';
-import { usePlatform } from '../../../hooks/use-platform';
-import { useSession } from '../../../hooks/use-session';
-import { useThumbnailUri } from '../../../hooks/use-thumbnail-uri';
-import type { FaceTag, Item } from '../../../lib/vault/entities';
+import { Icon } from '../../../components/primitives/Icon';
+import { PrivateImage } from '../../../components/media/PrivateImage';
+import { useItem } from '../../../hooks/vault/use-item';
+import { usePlatform } from '../../../hooks/app/use-platform';
+import { useSession } from '../../../hooks/session/use-session';
+import { useThumbnailUri } from '../../../hooks/vault/use-thumbnail-uri';
+import type { FaceTag, Item } from '../../../lib/vault';
 import { getFaceCropBox, loadFaceCrop } from '../../../services/faces/face-crops';
 
 /** Tiles that scroll past sooner than this start no read. */

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { useThemeColors } from '../../../hooks/use-theme-colors';
-import { STEP_ZOOM_SCALE, type ZoomState } from '../../../hooks/use-zoom-state';
+import { Text } from '../../../components/primitives/Text';
+import { Touchable } from '../../../components/primitives/Touchable';
+import { useThemeColors } from '../../../hooks/layout/use-theme-colors';
+import { STEP_ZOOM_SCALE, type ZoomState } from '../../../components/zoom/use-zoom-state';
 import type { Size } from '../../../lib/geometry';
-import type { FaceTag } from '../../../lib/vault/entities';
+import type { FaceTag } from '../../../lib/vault';
 import { radii } from '../../../theme';
 
 const MIN_TARGET_SIZE = 44;

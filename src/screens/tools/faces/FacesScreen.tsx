@@ -1,27 +1,30 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { ActionCapsule } from '../../../components/ActionCapsule';
-import { Button } from '../../../components/Button';
-import { FloatingSurface } from '../../../components/FloatingSurface';
+import { ActionCapsule } from '../../../components/controls/ActionCapsule';
+import { Button } from '../../../components/controls/Button';
+import { FloatingSurface } from '../../../components/layout/FloatingSurface';
 import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
-import { MediaScreen } from '../../../components/MediaScreen';
-import { Notice } from '../../../components/Notice';
-import { Spinner } from '../../../components/Spinner';
-import { Text } from '../../../components/Text';
-import { ZoomablePhoto } from '../../../components/ZoomablePhoto';
-import { useAsyncAction } from '../../../hooks/use-async-action';
-import { useBackButton } from '../../../hooks/use-back-button';
-import { useIsWritable } from '../../../hooks/use-is-writable';
-import { useItem } from '../../../hooks/use-item';
-import { useLayoutSize } from '../../../hooks/use-layout-size';
-import { useLoadState } from '../../../hooks/use-load-state';
-import { useSession } from '../../../hooks/use-session';
-import { useVaultNavigation, type VaultScreenProps } from '../../../hooks/use-vault-navigation';
-import { useZoomState } from '../../../hooks/use-zoom-state';
+import { MediaScreen } from '../../../components/layout/MediaScreen';
+import { Notice } from '../../../components/feedback/Notice';
+import { Spinner } from '../../../components/feedback/Spinner';
+import { Text } from '../../../components/primitives/Text';
+import { ZoomablePhoto } from '../../../components/zoom/ZoomablePhoto';
+import { useAsyncAction } from '../../../hooks/feedback/use-async-action';
+import { useBackButton } from '../../../hooks/navigation/use-back-button';
+import { useIsWritable } from '../../../hooks/vault/use-is-writable';
+import { useItem } from '../../../hooks/vault/use-item';
+import { useLayoutSize } from '../../../hooks/layout/use-layout-size';
+import { useLoadState } from '../../../hooks/vault/use-load-state';
+import { useSession } from '../../../hooks/session/use-session';
+import {
+  useVaultNavigation,
+  type VaultScreenProps,
+} from '../../../hooks/navigation/use-vault-navigation';
+import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { Box } from '../../../lib/media/box-geometry';
 import { formatCount } from '../../../lib/text/format';
-import type { Item } from '../../../lib/vault/entities';
+import type { Item } from '../../../lib/vault';
 import { addFace } from '../../../services/faces/face-operations';
 import { BoxButtons } from '../BoxButtons';
 import { BoxEditor } from '../BoxEditor';

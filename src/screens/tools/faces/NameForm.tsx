@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { ActionList, type SheetAction } from '../../../components/sheets/ActionList';
-import { TextField } from '../../../components/TextField';
-import { useAsyncAction } from '../../../hooks/use-async-action';
-import { useSession } from '../../../hooks/use-session';
+import { TextField } from '../../../components/forms/TextField';
+import { useAsyncAction } from '../../../hooks/feedback/use-async-action';
+import { useSession } from '../../../hooks/session/use-session';
 import { foldText } from '../../../lib/catalog/search/fold-text';
-import type { FaceTag } from '../../../lib/vault/entities';
+import type { FaceTag } from '../../../lib/vault';
 import { nameFaces } from '../../../services/faces/face-operations';
 import { FaceButton } from './FaceButton';
 import { FaceImage } from './FaceImage';

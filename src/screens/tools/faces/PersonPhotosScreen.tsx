@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { IconButton } from '../../../components/controls/IconButton';
 import { ItemCollection } from '../../../components/items/ItemCollection';
-import { Screen } from '../../../components/Screen';
-import { useItems } from '../../../hooks/use-items';
-import { useVaultIndex } from '../../../hooks/use-vault-index';
-import type { VaultScreenProps } from '../../../hooks/use-vault-navigation';
+import { Screen } from '../../../components/layout/Screen';
+import { useItems } from '../../../hooks/vault/use-items';
+import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
+import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
 import { formatCount } from '../../../lib/text/format';
 import { usePersonMenu } from './use-person-menu';
 

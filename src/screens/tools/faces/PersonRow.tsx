@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Row } from '../../../components/Row';
+import { Row } from '../../../components/layout/Row';
 import type { PersonSummary } from '../../../lib/catalog/people/people';
 import { formatCount } from '../../../lib/text/format';
 import { FaceImage } from './FaceImage';

@@ -1,18 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { FolderList } from '../../../components/folders/FolderList';
-import { Row } from '../../../components/Row';
-import { Section } from '../../../components/Section';
-import { useIsWritable } from '../../../hooks/use-is-writable';
-import { useItems } from '../../../hooks/use-items';
-import { usePlatform } from '../../../hooks/use-platform';
-import { useSession } from '../../../hooks/use-session';
-import { useSheets } from '../../../hooks/use-sheets';
-import { useStore } from '../../../hooks/use-store';
-import { useToast } from '../../../hooks/use-toast';
+import { Row } from '../../../components/layout/Row';
+import { Section } from '../../../components/layout/Section';
+import { useIsWritable } from '../../../hooks/vault/use-is-writable';
+import { useItems } from '../../../hooks/vault/use-items';
+import { usePlatform } from '../../../hooks/app/use-platform';
+import { useSession } from '../../../hooks/session/use-session';
+import { useSheets } from '../../../components/sheets/use-sheets';
+import { useStore } from '../../../hooks/app/use-store';
+import { useToast } from '../../../hooks/feedback/use-toast';
 import { formatCount } from '../../../lib/text/format';
-import type { Folder } from '../../../lib/vault/entities';
+import type { Folder } from '../../../lib/vault';
 import {
   isAwaitingFaceScan,
   scanFaces,

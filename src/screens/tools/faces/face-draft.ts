@@ -1,7 +1,7 @@
-import type { ZoomState } from '../../../hooks/use-zoom-state';
+import type { ZoomState } from '../../../components/zoom/use-zoom-state';
 import { getFittedSize, type Size } from '../../../lib/geometry';
 import { createSquareBox, type Box, type Rectangle } from '../../../lib/media/box-geometry';
-import type { Item } from '../../../lib/vault/entities';
+import type { Item } from '../../../lib/vault';
 import { getTranslation, type ZoomTransform } from '../../../lib/viewer/zoom-geometry';
 
 const INITIAL_EDGE_LENGTH = 112;

@@ -1,13 +1,13 @@
 import type { SheetAction } from '../../../components/sheets/ActionList';
-import { useIsWritable } from '../../../hooks/use-is-writable';
-import { useSession } from '../../../hooks/use-session';
-import { useSheets } from '../../../hooks/use-sheets';
-import { useToast } from '../../../hooks/use-toast';
-import { useVaultNavigation } from '../../../hooks/use-vault-navigation';
-import { useViewOnlyMessage } from '../../../hooks/use-view-only-message';
+import { useIsWritable } from '../../../hooks/vault/use-is-writable';
+import { useSession } from '../../../hooks/session/use-session';
+import { useSheets } from '../../../components/sheets/use-sheets';
+import { useToast } from '../../../hooks/feedback/use-toast';
+import { useVaultNavigation } from '../../../hooks/navigation/use-vault-navigation';
+import { useViewOnlyMessage } from '../../../hooks/vault/use-view-only-message';
 import { formatCount } from '../../../lib/text/format';
 import { isolateName } from '../../../lib/text/format-name';
-import type { FaceTag } from '../../../lib/vault/entities';
+import type { FaceTag } from '../../../lib/vault';
 import { clearFaceNames, removeFaces, restoreFaces } from '../../../services/faces/face-operations';
 import { NameForm } from './NameForm';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useItems } from '../../../hooks/use-items';
-import { useVaultIndex } from '../../../hooks/use-vault-index';
+import { useItems } from '../../../hooks/vault/use-items';
+import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import { summarizePeople, type PersonSummary } from '../../../lib/catalog/people/people';
-import type { FaceTag } from '../../../lib/vault/entities';
+import type { FaceTag } from '../../../lib/vault';
 
 /** The face tags of the photos that are not in Recently deleted. */
 function useActiveFaces(): readonly FaceTag[] {

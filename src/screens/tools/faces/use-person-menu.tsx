@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useIsWritable } from '../../../hooks/use-is-writable';
-import { useSession } from '../../../hooks/use-session';
-import { useSheets } from '../../../hooks/use-sheets';
-import { useToast } from '../../../hooks/use-toast';
-import { useViewOnlyMessage } from '../../../hooks/use-view-only-message';
+import { useIsWritable } from '../../../hooks/vault/use-is-writable';
+import { useSession } from '../../../hooks/session/use-session';
+import { useSheets } from '../../../components/sheets/use-sheets';
+import { useToast } from '../../../hooks/feedback/use-toast';
+import { useViewOnlyMessage } from '../../../hooks/vault/use-view-only-message';
 import { quoteName } from '../../../lib/text/format-name';
-import type { Person } from '../../../lib/vault/entities';
+import type { Person } from '../../../lib/vault';
 import { deletePerson, renamePerson } from '../../../services/faces/face-operations';
 import { PersonRow } from './PersonRow';
 import { usePeople } from './use-people';

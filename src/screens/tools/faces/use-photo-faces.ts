@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useIsWritable } from '../../../hooks/use-is-writable';
-import { usePlatform } from '../../../hooks/use-platform';
-import { useSession } from '../../../hooks/use-session';
-import { useVaultIndex } from '../../../hooks/use-vault-index';
-import type { FaceTag, Item } from '../../../lib/vault/entities';
-import { getErrorMessage } from '../../../services/error-message';
+import { useIsWritable } from '../../../hooks/vault/use-is-writable';
+import { usePlatform } from '../../../hooks/app/use-platform';
+import { useSession } from '../../../hooks/session/use-session';
+import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
+import type { FaceTag, Item } from '../../../lib/vault';
+import { getErrorMessage } from '../../../messages/error-message';
 import { detectPhotoFaces } from '../../../services/faces/detect-faces';
 
 interface LabeledFace {

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FLOATING_SHADOW } from '../../theme';
+import { BottomBar } from '../layout/BottomBar';
+import type { IconName } from '../primitives/Icon';
+import { IconButton } from './IconButton';
+
+interface FloatingActionButtonProps {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly icon?: IconName;
+  readonly isDisabled?: boolean;
+}
+
+/** Positions itself at the bottom right of the screen. */
+export function FloatingActionButton({
+  icon = 'plus',
+  ...buttonProps
+}: FloatingActionButtonProps): ReactElement {
+  return (
+    <BottomBar className="items-end">
+      <View className="mb-1.5 mr-1.5 rounded-full" style={{ boxShadow: FLOATING_SHADOW }}>
+        <IconButton {...buttonProps} icon={icon} variant="accent" size={58} />
+      </View>
+    </BottomBar>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FloatingSurface } from '../layout/FloatingSurface';
+import { IconButton } from '../controls/IconButton';
+import { ProgressBar } from './ProgressBar';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+interface ProgressCardProps {
+  readonly title: string;
+  readonly currentName: string | null;
+  readonly fraction: number;
+  /** Count, speed and time left. */
+  readonly statistics: string;
+  readonly isCancelling: boolean;
+  readonly onCancel: () => void;
+  readonly onOpenDetails?: () => void;
+}
+
+export function ProgressCard({
+  title,
+  currentName,
+  fraction,
+  statistics,
+  isCancelling,
+  onCancel,
+  onOpenDetails,
+}: ProgressCardProps): ReactElement {
+  return (
+    <FloatingSurface role="group" aria-label={title} className="mt-2 gap-2 px-4.5 pb-3.5 pt-2.5">
+      <View className="min-h-11 justify-center pr-12">
+        <Text variant="secondary" isBold numberOfLines={1}>
+          {isCancelling ? 'Cancelling' : title}
+        </Text>
+        {currentName ? (
+          <Text variant="footnote" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {currentName}
+          </Text>
+        ) : null}
+      </View>
+      <ProgressBar label={`${title} progress`} fraction={fraction} />
+      {statistics ? (
+        <Text variant="caption" tone="secondary" isMono>
+          {statistics}
+        </Text>
+      ) : null}
+      {onOpenDetails && (
+        <Touchable
+          aria-label="Show details"
+          onPress={() => onOpenDetails()}
+          className="absolute inset-0 active:bg-fill"
+        />
+      )}
+      <View className="absolute right-2.5 top-2.5">
+        <IconButton icon="x" label="Cancel" isDisabled={isCancelling} onPress={onCancel} />
+      </View>
+    </FloatingSurface>
+  );
+}

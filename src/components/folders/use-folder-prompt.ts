@@ -1,0 +1,25 @@
+import { quoteName } from '../../lib/text/format-name';
+import { getFolderPath, type Folder } from '../../lib/vault';
+import { createFolder } from '../../services/catalog/folder-operations';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../sheets/use-sheets';
+
+/** The function asks for a name and creates the folder. It resolves to null if cancelled. */
+export function useFolderPrompt(): (parentId: string | null) => Promise<Folder | null> {
+  const { vault } = useSession();
+  const { promptText } = useSheets();
+  return async (parentId) => {
+    const parentName = getFolderPath(vault.getIndex().folders, parentId).pop();
+    let folder: Folder | null = null;
+    await promptText({
+      title: 'New folder',
+      message: parentName && `Inside ${quoteName(parentName)}`,
+      label: 'Folder name',
+      submitLabel: 'Create',
+      onSubmit: async (text) => {
+        folder = await createFolder(vault, parentId, text);
+      },
+    });
+    return folder;
+  };
+}

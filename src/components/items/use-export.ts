@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import type { SheetAction } from '../sheets/ActionList';
+import { formatCount } from '../../lib/text/format';
+import type { Item } from '../../lib/vault';
+import { exportToDirectory } from '../../services/export/export-to-directory';
+import {
+  createFolderExportTree,
+  listTreeItems,
+  type ExportTree,
+} from '../../services/export/export-tree';
+import { shareItem } from '../../services/export/share-item';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
+import { useSheets } from '../sheets/use-sheets';
+import { useToast } from '../../hooks/feedback/use-toast';
+
+/** Each opens a sheet of destinations. */
+interface ExportActions {
+  readonly exportItems: (items: readonly Item[]) => void;
+  /** Null exports the whole vault. */
+  readonly exportFolder: (folderId: string | null) => void;
+}
+
+export function useExport(): ExportActions {
+  const platform = usePlatform();
+  const session = useSession();
+  const { showActions } = useSheets();
+  const { showError, showToast } = useToast();
+
+  return useMemo(() => {
+    function showDestinations(tree: ExportTree): void {
+      const items = listTreeItems(tree);
+      const [firstItem] = items;
+      if (!firstItem) return showToast('There is nothing to export.');
+      const saveAction: SheetAction = {
+        label: 'Save to a folder',
+        icon: 'folder',
+        onPress: () => void exportToDirectory(platform, session, tree).catch(showError),
+      };
+      const shareAction: SheetAction = {
+        label: 'Send to another app',
+        icon: 'share-2',
+        onPress: () => void shareItem(platform, session, firstItem).catch(showError),
+      };
+      showActions({
+        title: `Export ${formatCount(items.length, 'item')}`,
+        message: 'Exported copies are not encrypted.',
+        actions: items.length === 1 ? [shareAction, saveAction] : [saveAction],
+      });
+    }
+
+    async function exportFolder(folderId: string | null): Promise<void> {
+      await session.vault.waitUntilLoaded();
+      showDestinations(createFolderExportTree(session.vault.getIndex(), folderId));
+    }
+
+    return {
+      exportItems: (items) => showDestinations({ items, subfolders: [] }),
+      exportFolder: (folderId) => void exportFolder(folderId).catch(showError),
+    };
+  }, [platform, session, showActions, showError, showToast]);
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ItemQuery } from '../../lib/catalog/item-query';
+
+/** Routes of an unlocked vault. */
+export type VaultRouteParams = {
+  Gallery: { folderId: string | null } | undefined;
+  Folders: undefined;
+  Search: undefined;
+  OnThisDay: undefined;
+  RecentlyDeleted: undefined;
+  Import: undefined;
+  ShareReceiver: undefined;
+  Viewer: { query: ItemQuery; itemId: string };
+  Camera: { folderId: string | null };
+  Trace: { itemId: string };
+  Recorder: { folderId: string | null };
+  Faces: { itemId: string };
+  People: undefined;
+  PersonPhotos: { personId: string };
+  FindFaces: undefined;
+  Enhance: { itemId: string };
+  Compare: { leftItemId: string; rightItemId: string };
+  Duplicates: undefined;
+  Backup: undefined;
+  CheckVault: undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
+  About: undefined;
+};
+
+export type VaultScreenProps<Name extends keyof VaultRouteParams> = NativeStackScreenProps<
+  VaultRouteParams,
+  Name
+>;
+
+export function useVaultNavigation(): NativeStackNavigationProp<VaultRouteParams> {
+  return useNavigation<NativeStackNavigationProp<VaultRouteParams>>();
+}

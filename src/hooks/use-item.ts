@@ -1,6 +1,0 @@
-import type { Item } from '../lib/vault/entities';
-import { useVaultState } from './use-vault-state';
-
-export function useItem(itemId: string | null): Item | undefined {
-  return useVaultState((vault) => (itemId === null ? undefined : vault.getItem(itemId)));
-}

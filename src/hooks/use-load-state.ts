@@ -1,6 +1,0 @@
-import type { LoadState } from '../lib/vault/vault';
-import { useVaultState } from './use-vault-state';
-
-export function useLoadState(): LoadState {
-  return useVaultState((vault) => vault.getLoadState());
-}

@@ -1,9 +1,0 @@
-import { createContext } from 'react';
-import type { SessionController } from '../services/session/session-controller';
-import { useRequiredContext } from './use-required-context';
-
-export const SessionControllerContext = createContext<SessionController | null>(null);
-
-export function useSessionController(): SessionController {
-  return useRequiredContext(SessionControllerContext, 'SessionControllerContext');
-}

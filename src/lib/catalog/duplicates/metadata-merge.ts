@@ -1,0 +1,97 @@
+import { groupBy } from '../../group-by';
+import type { FaceTag, IndexEdit, Item, ItemPatch, VaultIndex } from '../../vault';
+import { groupFacesByItem } from '../people/face-tags';
+import { areRelated, listLineage } from './item-relations';
+import type { KeepChoice, Loss, MergeContext } from './keep-choice';
+import { mergeFaceTags } from './merge-face-tags';
+import { mergeFields } from './merge-fields';
+
+interface MetadataMerge {
+  readonly edits: readonly IndexEdit[];
+  readonly undoEdits: readonly IndexEdit[];
+  readonly losses: readonly Loss[];
+}
+
+export function groupChoiceFaces(
+  choices: readonly KeepChoice[],
+  faces: readonly FaceTag[],
+): Map<string, FaceTag[]> {
+  return groupFacesByItem(
+    faces,
+    choices.flatMap((choice) => [choice.keptItem, ...choice.removedItems].map(({ id }) => id)),
+  );
+}
+
+/** One edit per distinct patch. */
+function createItemEdits(patches: Iterable<readonly [Item, ItemPatch]>): IndexEdit[] {
+  const entriesByPatch = groupBy(patches, ([, patch]) => JSON.stringify(patch));
+  return Array.from(entriesByPatch.values(), (entries) => ({
+    type: 'updateItems',
+    ids: entries.map(([item]) => item.id),
+    patch: entries[0]![1],
+  }));
+}
+
+function invertPatch([item, patch]: readonly [Item, ItemPatch]): [Item, ItemPatch] {
+  const fields = Object.keys(patch) as (keyof ItemPatch)[];
+  return [item, Object.fromEntries(fields.map((field) => [field, item[field]]))];
+}
+
+/**
+ * Each kept item takes the place of the removed items that are related to it: its duplicates, its
+ * originals and its enhanced copies. Nothing passes from any other item.
+ */
+export function createMetadataMergeEdits(
+  choices: readonly KeepChoice[],
+  index: VaultIndex,
+  context: MergeContext,
+): MetadataMerge {
+  const facesByItem = groupChoiceFaces(choices, index.faces);
+  const faceMerges = choices
+    .filter(({ removedItems }) => removedItems.some(({ id }) => facesByItem.has(id)))
+    .map((choice) => mergeFaceTags(choice, facesByItem, context));
+  const losses = faceMerges.flatMap((merge) => merge.losses);
+  const patches = new Map<Item, ItemPatch>();
+  /** By the id of a removed item. Null if it is unrelated to the kept one. */
+  const replacements = new Map<string | null, Item | null>();
+
+  for (const choice of choices) {
+    const { keptItem, removedItems } = choice;
+    for (const item of removedItems) {
+      replacements.set(item.id, areRelated(keptItem, item, context) ? keptItem : null);
+    }
+    const relatedItems = removedItems.filter(({ id }) => replacements.get(id));
+    const merge = mergeFields(choice, relatedItems, context);
+    if (Object.keys(merge.patch).length > 0) patches.set(keptItem, merge.patch);
+    merge.losses.forEach((loss) => losses.push(loss));
+  }
+
+  const derivedItems = index.items.filter((item) => item.derivedFromId !== null);
+  for (const item of new Set([...derivedItems, ...patches.keys()])) {
+    const patch = patches.get(item);
+    const replacement = replacements.get(patch?.derivedFromId ?? item.derivedFromId);
+    if (replacement === undefined || replacements.has(item.id)) continue;
+    if (replacement === null) {
+      const isKept = choices.some(({ keptItem }) => keptItem === item);
+      if (item.derivation === 'trace' && !item.deletedAt && !isKept)
+        losses.push({ type: 'link', item });
+    } else if (!listLineage(replacement, context).includes(item)) {
+      patches.set(item, { ...patch, derivedFromId: replacement.id });
+    }
+  }
+
+  const addedFaces = faceMerges.flatMap((merge) => merge.addedFaces);
+  const namedFaces = faceMerges.flatMap((merge) => merge.namedFaces);
+  return {
+    edits: [
+      ...createItemEdits(patches),
+      { type: 'putFaces', faces: addedFaces.concat(namedFaces) },
+    ],
+    undoEdits: [
+      ...createItemEdits(Array.from(patches, invertPatch)),
+      { type: 'deleteFaces', ids: addedFaces.map(({ id }) => id) },
+      { type: 'putFaces', faces: namedFaces.map((face) => ({ ...face, personId: null })) },
+    ],
+    losses,
+  };
+}

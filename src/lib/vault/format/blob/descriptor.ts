@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import type { SodiumApi } from '../../../../ports/sodium-api';
+import { formatUtcDateTime, isValidCapturedAt } from '../../model/date-time';
+import { MAX_ITEM_NAME_LENGTH, type ItemMetadata } from '../../model/entities';
+import { NULL_UINT32 } from '../index/column-codecs';
+import { itemMetadataShape } from '../../model/schemas';
+import { toStorableText } from '../../model/names';
+import { VaultError } from '../../model/vault-error';
+
+/** What a blob says about itself, so that an index can be rebuilt without either slot. */
+export interface Descriptor extends ItemMetadata {
+  readonly addedAt: string;
+  readonly folderPath: readonly string[];
+  /** Set if the blob was written to take the place of `blobId` in an existing item. */
+  readonly replaces?: { readonly itemId: string; readonly blobId: string };
+}
+
+export const MAX_DESCRIPTOR_BYTES = 64 * 1024;
+/** Keeps the longest possible descriptor within `MAX_DESCRIPTOR_BYTES`. */
+const MAX_FOLDER_DEPTH = 100;
+
+const descriptorSchema = z.object({
+  ...itemMetadataShape,
+  addedAt: z.iso.datetime(),
+  folderPath: z.array(z.string()),
+  replaces: z.object({ itemId: z.string(), blobId: z.string() }).optional(),
+});
+
+function toUint32(value: number | null): number | null {
+  const integer = Math.round(value ?? NaN);
+  return integer >= 0 && integer < NULL_UINT32 ? integer : null;
+}
+
+/** Odd metadata in a user's file must not prevent storing it, so values are brought into range. */
+export function createDescriptor(
+  metadata: ItemMetadata,
+  folderPath: readonly string[],
+  replaces?: Descriptor['replaces'],
+): Descriptor {
+  const { capturedAt } = metadata;
+  const { data, error } = descriptorSchema.safeParse({
+    ...metadata,
+    name: toStorableText(metadata.name, MAX_ITEM_NAME_LENGTH) || 'Untitled',
+    capturedAt: capturedAt !== null && isValidCapturedAt(capturedAt) ? capturedAt : null,
+    width: toUint32(metadata.width),
+    height: toUint32(metadata.height),
+    durationMs: toUint32(metadata.durationMs),
+    addedAt: formatUtcDateTime(new Date()),
+    folderPath: folderPath.slice(0, MAX_FOLDER_DEPTH),
+    replaces,
+  });
+  if (error) throw new VaultError('invalidChange', z.prettifyError(error));
+  return data;
+}
+
+export function decodeDescriptor(sodium: SodiumApi, json: Uint8Array): Descriptor {
+  try {
+    return descriptorSchema.parse(JSON.parse(sodium.decodeUtf8(json)));
+  } catch (cause) {
+    throw new VaultError('blobDamaged', 'blob descriptor is malformed', { cause });
+  }
+}

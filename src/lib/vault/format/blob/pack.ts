@@ -1,0 +1,132 @@
+import { readByteRange, runAndClose } from '../../../byte-io';
+import { concatBytes, encodeUtf8 } from '../bytes';
+import { MESSAGE_OVERHEAD_BYTES } from '../crypto/key-ring';
+import { createRandomBytes } from '../crypto/uuid';
+import type { PackReference } from '../../model/entities';
+import type { VaultContext } from '../vault-context';
+import { isVaultError } from '../../model/vault-error';
+import { getBlobPath, ignoreStorageError } from '../vault-files';
+import { openBlobFile, publishBlobFiles, type BlobLocation } from './blob-files';
+import { getPaddedLength } from './blob-layout';
+
+const MAX_PACK_BYTES = 1024 * 1024;
+export const PACK_CAPACITY_BYTES = MAX_PACK_BYTES - MESSAGE_OVERHEAD_BYTES;
+const MARKER_DATA = 'pack';
+
+/** The derived data of the item whose blob is `blobId`. */
+export interface PackEntry {
+  readonly blobId: string;
+  readonly thumbnail: Uint8Array | null;
+  readonly seekTable: Uint8Array | null;
+}
+
+export type PackField = 'thumbnail' | 'seekTable';
+export type PackRanges = Omit<PackReference, 'thumbBlobId' | 'packDirectoryIndex'>;
+
+export const NO_PACK_REFERENCE: PackReference = {
+  thumbBlobId: null,
+  packDirectoryIndex: 0,
+  thumbOffset: 0,
+  thumbLength: 0,
+  seekTableOffset: 0,
+  seekTableLength: 0,
+};
+
+export function getPackEntryBytes({ thumbnail, seekTable }: PackEntry): number {
+  const getMessageBytes = (bytes: Uint8Array | null): number =>
+    bytes ? MESSAGE_OVERHEAD_BYTES + bytes.length : 0;
+  return getMessageBytes(thumbnail) + getMessageBytes(seekTable);
+}
+
+/** Writes a synced `.bin` file. `entries` must fit in `PACK_CAPACITY_BYTES`. */
+export async function writePack(
+  context: VaultContext,
+  { directoryPath, blobId: packId }: BlobLocation,
+  entries: readonly PackEntry[],
+): Promise<PackRanges[]> {
+  const { keys, storage, sodium } = context;
+  const messages: Uint8Array[] = [];
+  let packBytes = 0;
+  function appendMessage(plaintext: Uint8Array | null, additionalData: string): [number, number] {
+    if (!plaintext) return [0, 0];
+    const message = keys.encryptMessage(
+      { purpose: 'pack', id: packId },
+      plaintext,
+      encodeUtf8(additionalData),
+    );
+    messages.push(message);
+    packBytes += message.length;
+    return [packBytes - message.length, message.length];
+  }
+
+  appendMessage(new Uint8Array(), MARKER_DATA);
+  const ranges = entries.map(({ blobId, thumbnail, seekTable }) => {
+    const [thumbOffset, thumbLength] = appendMessage(thumbnail, `thumbnail/${blobId}`);
+    const [seekTableOffset, seekTableLength] = appendMessage(seekTable, `seekTable/${blobId}`);
+    return { thumbOffset, thumbLength, seekTableOffset, seekTableLength };
+  });
+  messages.push(createRandomBytes(sodium, getPaddedLength(packBytes) - packBytes));
+
+  const tempPath = getBlobPath(directoryPath, packId, 'tmp');
+  try {
+    await runAndClose(await storage.writeTempFile(tempPath), async (file) => {
+      await file.writeRange(0, concatBytes(messages));
+      await file.syncFile();
+    });
+  } catch (error) {
+    await ignoreStorageError(storage.deleteFile(tempPath));
+    throw error;
+  }
+  await publishBlobFiles(context, directoryPath, [packId]);
+  return ranges;
+}
+
+/** Empty if the pack is missing. */
+async function readPackRange(
+  context: VaultContext,
+  location: BlobLocation,
+  offset: number,
+  length: number,
+): Promise<Uint8Array> {
+  try {
+    const file = await openBlobFile(context, location, offset + length);
+    return await runAndClose(file, () =>
+      readByteRange(file, offset, Math.min(length, MAX_PACK_BYTES)),
+    );
+  } catch (error) {
+    if (isVaultError(error, 'blobDamaged')) return new Uint8Array();
+    throw error;
+  }
+}
+
+export async function isPack(context: VaultContext, location: BlobLocation): Promise<boolean> {
+  const marker = await readPackRange(context, location, 0, MESSAGE_OVERHEAD_BYTES);
+  const label = { purpose: 'pack', id: location.blobId } as const;
+  return context.keys.decryptMessage(label, marker, encodeUtf8(MARKER_DATA)) !== null;
+}
+
+/** Reads one field of several items with a single read. Null where absent or damaged. */
+export async function readPackField(
+  context: VaultContext,
+  location: BlobLocation,
+  items: readonly (PackRanges & { readonly blobId: string })[],
+  field: PackField,
+): Promise<(Uint8Array | null)[]> {
+  const ranges = items.map((item) =>
+    field === 'thumbnail'
+      ? { blobId: item.blobId, offset: item.thumbOffset, length: item.thumbLength }
+      : { blobId: item.blobId, offset: item.seekTableOffset, length: item.seekTableLength },
+  );
+  const presentRanges = ranges.filter(({ length }) => length > 0);
+  if (presentRanges.length === 0) return ranges.map(() => null);
+  const startOffset = Math.min(...presentRanges.map(({ offset }) => offset));
+  const endOffset = Math.max(...presentRanges.map(({ offset, length }) => offset + length));
+  const bytes = await readPackRange(context, location, startOffset, endOffset - startOffset);
+  return ranges.map(({ blobId, offset, length }) =>
+    context.keys.decryptMessage(
+      { purpose: 'pack', id: location.blobId },
+      bytes.subarray(offset - startOffset).subarray(0, length),
+      encodeUtf8(`${field}/${blobId}`),
+    ),
+  );
+}

@@ -1,0 +1,54 @@
+export { getStoredParts, openBackupFile, type BackupFile } from './backup-file/open-backup-file';
+export { groupParts, parsePartName } from './backup-file/part-names';
+export { estimateStoredBytes } from './format/blob/blob-layout';
+export type { Descriptor } from './format/blob/descriptor';
+export { createContentHasher } from './format/crypto/content-hasher';
+export { MAX_ERASE_THRESHOLD, MIN_ERASE_THRESHOLD } from './format/header/key-record';
+export type { Credential } from './format/header/key-wrapping';
+export type { VaultEnvironment } from './format/vault-environment';
+export {
+  BLOBS_DIRECTORY,
+  HEADER_FILE,
+  ignoreStorageError,
+  KEY_RECORD_FILES,
+  parseBlobEntry,
+} from './format/vault-files';
+export { formatUtcDateTime } from './model/date-time';
+export {
+  MAX_FOLDER_NAME_LENGTH,
+  MAX_ITEM_NAME_LENGTH,
+  MAX_PERSON_NAME_LENGTH,
+  MAX_VAULT_NAME_LENGTH,
+  type Derivation,
+  type FaceTag,
+  type Folder,
+  type Item,
+  type ItemKind,
+  type ItemMetadata,
+  type Person,
+  type VaultIndex,
+  type VaultProperties,
+} from './model/entities';
+export { createFolderPathResolver, getFolderPath } from './model/folder-path';
+export type { IndexEdit, ItemChange, ItemPatch } from './model/index-change';
+export { compareItems, findSortedIndex, updateSortedItems } from './model/item-order';
+export { getNameKey, getNameLength, normalizeName, toStorableText } from './model/names';
+export {
+  getKdfLimits,
+  getNewPasswordError,
+  MIN_PASSWORD_LENGTH,
+  type NewPasswordErrorCode,
+} from './model/password';
+export { isVaultError, VaultError, type VaultErrorCode } from './model/vault-error';
+export { findDamagedFiles } from './recovery/check-structure';
+export { createVault } from './runtime/create-vault';
+export { resumeErase, type EraseListener } from './runtime/erase-vault';
+export { inspectVault, type VaultStatus } from './runtime/inspect-vault';
+export {
+  findVaultPath,
+  isVaultListing,
+  locateVault,
+  normalizeVaultNames,
+} from './runtime/locate-vault';
+export { unlockVault } from './runtime/unlock-vault';
+export type { ItemPreview, LoadState, NewItem, TransferOptions, Vault } from './runtime/vault';

@@ -1,0 +1,126 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { encodeUtf8 } from '../format/bytes';
+import { createFolderPathResolver } from '../model/folder-path';
+import { getPasswordId, unwrapMasterKey, wrapMasterKey } from '../format/header/key-wrapping';
+import { deleteItemsPermanently } from '../operations/delete-items';
+import { createItemWriter } from '../operations/item-writer';
+import {
+  openItem,
+  readDescriptor,
+  readItem,
+  readPackFields,
+  streamItem,
+  verifyItem,
+} from '../operations/read-items';
+import { savePreviews } from '../operations/save-previews';
+import { importStagedItems, stageItem } from '../operations/staging';
+import { updateKeyRecord } from '../operations/update-key-record';
+import { findIncompleteItems } from '../recovery/check-structure';
+import { restoreKeyRecords } from '../recovery/recover-vault';
+import type { Vault } from './vault';
+import type { VaultCore } from './vault-core';
+import { isVaultError } from '../model/vault-error';
+
+/** Binds each method of `Vault` to its operation, and to the queue that it runs in. */
+export function createVaultFacade(core: VaultCore): Vault {
+  const { context, store } = core;
+  const { sodium, keys, vaultId, readPriority } = context;
+  const deviceKeyLabel = { purpose: 'device', id: vaultId } as const;
+
+  const vault: Vault = {
+    vaultId,
+    storage: context.storage,
+    core,
+    getViewOnlyReason: () => core.getViewOnlyReason(),
+    convertBackupToVault: () =>
+      core.runWrite(
+        async () => {
+          await restoreKeyRecords(core);
+          const patch = { isBackup: false, lastBackupId: null };
+          await store.commitChanges([{ type: 'updateProperties', patch }]);
+        },
+        { isBackupWrite: true },
+      ),
+
+    getLoadState: () => store.loadState,
+    waitUntilLoaded: () => core.waitUntilLoaded(),
+    waitUntilIdle: () => core.waitUntilIdle(),
+    getIndex: () => store.index,
+    getItem: (itemId) => store.getItem(itemId),
+    subscribe: (listener) => store.subscribe(listener),
+
+    createId: () => core.createId(),
+    commitEdits: (createEdits) =>
+      core.runWrite(() => store.commitChanges(createEdits(store.index))),
+    ensureFolderPath: (parentId, names) =>
+      core.runWrite(async () => {
+        const resolver = createFolderPathResolver(store.index.folders, () => core.createId());
+        const folderId = resolver.resolvePath(parentId, names);
+        if (resolver.newFolders.length > 0) {
+          await store.commitChanges([{ type: 'putFolders', folders: resolver.newFolders }]);
+        }
+        return folderId;
+      }),
+    createItemWriter: (onCommit) => createItemWriter(core, onCommit),
+    savePreviews: (previews) => core.runWrite(() => savePreviews(core, previews)),
+    deleteItemsPermanently: (itemIds, signal) =>
+      core.runWrite(() => deleteItemsPermanently(core, itemIds, signal)),
+
+    readThumbnails: (items) =>
+      readPriority.trackRead(core.runTask(() => readPackFields(core, items, 'thumbnail'))),
+    readItem: (item, options) =>
+      readPriority.trackRead(core.runTask(() => readItem(core, item, options))),
+    streamItem: (item, onChunk, options) =>
+      core.runTask(() => streamItem(core, item, onChunk, options)),
+    openItem: (item) => core.runTask(() => openItem(core, item)),
+    verifyItem: (item, options) => core.runTask(() => verifyItem(core, item, options)),
+    findIncompleteItems: (items, signal) =>
+      core.runTask(() => findIncompleteItems(core, items, signal)),
+    readDescriptor: (item) => core.runTask(() => readDescriptor(core, item)),
+
+    stageItem: (storage, item) => core.runTask(() => stageItem(core, storage, item)),
+    importStagedItems: (storage, options) =>
+      core.runTask(() => importStagedItems(vault, storage, options)),
+    encryptText: (text) =>
+      toBase64(keys.encryptMessage(deviceKeyLabel, encodeUtf8(text), new Uint8Array())),
+    decryptText(ciphertext) {
+      try {
+        const plaintext = keys.decryptMessage(
+          deviceKeyLabel,
+          fromBase64(ciphertext),
+          new Uint8Array(),
+        );
+        return plaintext && sodium.decodeUtf8(plaintext);
+      } catch (error) {
+        if (isVaultError(error)) throw error;
+        return null;
+      }
+    },
+
+    getPasswordId: () => getPasswordId(sodium, core.keyRecord),
+    getEraseThreshold: () => core.keyRecord.eraseThreshold,
+    setEraseThreshold: (eraseThreshold) =>
+      core.runWrite(() => updateKeyRecord(core, { eraseThreshold })),
+    // Argon2id runs outside `runTask`, so that a lock never waits for it.
+    async verifyPassword(password) {
+      const unwrappedKeys = await unwrapMasterKey(sodium, core.keyRecord, { password });
+      unwrappedKeys?.zeroKeys();
+      return unwrappedKeys !== null;
+    },
+    async changePassword(newPassword, kdfLimits) {
+      const patch = await wrapMasterKey(context, newPassword, kdfLimits);
+      await core.runWrite(() => updateKeyRecord(core, patch));
+    },
+    async runWithMasterKey(task) {
+      const masterKey = keys.getMasterKey().slice();
+      try {
+        return await task(masterKey);
+      } finally {
+        sodium.zeroMemory(masterKey);
+      }
+    },
+
+    close: () => core.close(),
+  };
+  return vault;
+}

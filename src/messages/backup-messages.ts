@@ -1,0 +1,1 @@
+export const describeBackupError: (error: unknown) => string | null = () => null;

@@ -1,0 +1,1 @@
+export const describeEnhanceError: (error: unknown) => string | null = () => null;

@@ -1,0 +1,28 @@
+import { isAbortError } from '../lib/abort';
+import { isVaultError } from '../lib/vault';
+import { isStorageError } from '../ports/storage-error';
+import { describeBackupError } from './backup-messages';
+import { describeEnhanceError } from './enhance-messages';
+import { describeExportError } from './export-messages';
+import { describeImportError } from './import-messages';
+import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
+
+/** An error whose `message` is written for the user and shown unchanged. */
+export class UserFacingError extends Error {
+  override readonly name = 'UserFacingError';
+}
+
+/** Technical messages can contain paths and names, so they are never shown. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
+  if (isStorageError(error)) return STORAGE_ERROR_MESSAGES[error.code];
+  if (isVaultError(error)) return VAULT_ERROR_MESSAGES[error.code];
+  if (isAbortError(error)) return 'Cancelled';
+  return (
+    describeBackupError(error) ??
+    describeEnhanceError(error) ??
+    describeExportError(error) ??
+    describeImportError(error) ??
+    'Something went wrong. Try again.'
+  );
+}

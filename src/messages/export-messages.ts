@@ -1,0 +1,1 @@
+export const describeExportError: (error: unknown) => string | null = () => null;

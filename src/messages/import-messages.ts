@@ -1,0 +1,1 @@
+export const describeImportError: (error: unknown) => string | null = () => null;
