@@ -1,5 +1,8 @@
 import type { SettingsStore } from '../../src/ports/settings-store';
-import { createDeviceSettings, rememberLocation } from '../../src/services/session/device-settings';
+import {
+  createDeviceSettings,
+  saveVaultLocation,
+} from '../../src/services/session/device-settings';
 import { grantVolumeDirectory } from '../adapters/browser-volume-monitor';
 import type { VolumeId } from './device-state';
 
@@ -7,5 +10,5 @@ import type { VolumeId } from './device-state';
 export async function selectDrive(settingsStore: SettingsStore, volumeId: VolumeId): Promise<void> {
   const settings = createDeviceSettings(settingsStore);
   await settings.loadSettings();
-  await rememberLocation(settings, await grantVolumeDirectory(volumeId, ''));
+  await saveVaultLocation(settings, await grantVolumeDirectory(volumeId, ''));
 }

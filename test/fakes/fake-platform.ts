@@ -57,6 +57,7 @@ function createFakeMediaUriProvider() {
 function createFakeSettingsStore() {
   const values = new Map<string, string>();
   const store: SettingsStore = {
+    getAllKeys: async () => [...values.keys()],
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),

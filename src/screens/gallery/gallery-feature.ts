@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useColumnCountLoader } from '../../hooks/layout/use-column-count';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useToast } from '../../hooks/feedback/use-toast';
@@ -26,11 +25,6 @@ function ExpiryTask(): null {
   return null;
 }
 
-function ColumnCountTask(): null {
-  useColumnCountLoader();
-  return null;
-}
-
 export const galleryFeature: Feature = {
   routes: {
     Gallery: GalleryScreen,
@@ -40,5 +34,4 @@ export const galleryFeature: Feature = {
     RecentlyDeleted: RecentlyDeletedScreen,
   },
   SessionTasks: ExpiryTask,
-  AppTasks: ColumnCountTask,
 };

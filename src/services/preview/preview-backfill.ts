@@ -77,7 +77,7 @@ class PreviewBackfill {
   private async drainQueue(ports: BackfillPorts, context: OperationContext): Promise<void> {
     const { vault } = this.session;
     await vault.waitUntilIdle();
-    const undecodableItems = await loadUndecodableItems(ports.settingsStore, vault.vaultId);
+    const undecodableItems = await loadUndecodableItems(ports.settingsStore);
     const dependencies = { vault, mediaDecoder: ports.mediaDecoder, mediaPorts: ports };
     while (this.hasWork()) {
       const items = this.queuedItemIds

@@ -6,12 +6,13 @@ import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from '../../messages/vau
 import { createStore, type ReadonlyStore } from '../store';
 import {
   createDeviceSettings,
-  rememberLocation,
+  saveVaultLocation,
   type DeviceSettingsStore,
 } from './device-settings';
 import { FingerprintUnlock, type FingerprintState } from './fingerprint-unlock';
 import { LockMonitor } from './lock-monitor';
 import type { LockReason } from './lock-policy';
+import { migrateSettings } from './migrate-settings';
 import type { DriveFault } from './observed-storage';
 import { SessionRegistry } from './session-registry';
 import type { ReadyStatus, SourceStatus } from './source-status';
@@ -117,7 +118,7 @@ export class SessionController {
         if (!isCurrent()) return;
         const vault = await this.opener.openVault(source, request, { monitor, onFault });
         if (!vault) return;
-        await this.rememberSource(source);
+        await this.saveSourceLocation(source);
         if (isCurrent()) {
           this.registry.startSession({ vault, source, isDriveReadOnly, monitor });
           this.setPhase({ name: 'unlocked', source });
@@ -166,6 +167,7 @@ export class SessionController {
   private async restoreLastLocation(): Promise<void> {
     if (this.phase.getState().name !== 'starting') return;
     await Promise.allSettled([this.registry.purgeTempFiles(), this.settings.loadSettings()]);
+    await migrateSettings(this.platform.settingsStore, this.settings);
     const { lastVaultUri, knownLocations } = this.settings.getState();
     const location = knownLocations.find(({ uri }) => uri === lastVaultUri);
     if (location) void this.openSource(createLocationSource(this.platform.volumeMonitor, location));
@@ -178,7 +180,7 @@ export class SessionController {
       const fingerprint = await this.fingerprint.checkState(source, status);
       if (!this.isShowing(source)) return;
       this.setPhase({ name: 'locked', source, status: { ...status, fingerprint } });
-      await this.rememberSource(source);
+      await this.saveSourceLocation(source);
       return;
     }
     if (!this.isShowing(source)) return;
@@ -196,10 +198,9 @@ export class SessionController {
     return (phase.name === 'creating' || phase.name === 'locked') && phase.source === source;
   }
 
-  private async rememberSource({ location }: VaultSource): Promise<void> {
+  private async saveSourceLocation({ location }: VaultSource): Promise<void> {
     if (!location || location.uri === this.settings.getState().lastVaultUri) return;
-    // A full phone must not keep the user from the vault on the drive.
-    await rememberLocation(this.settings, location).catch(() => undefined);
+    await saveVaultLocation(this.settings, location);
   }
 
   private setPhase(phase: SessionPhase): void {
