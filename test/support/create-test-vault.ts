@@ -15,6 +15,7 @@ export const SMALL_LIMITS: VaultLimits = {
   chunkBytes: 512,
   partChunkCount: 3,
   directoryFileCount: 6,
+  replicaDistanceBytes: 1_000_000,
   firstSegmentRowCount: 2,
   segmentRowCount: 4,
   deltaBytes: 8192,

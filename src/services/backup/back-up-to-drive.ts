@@ -58,7 +58,7 @@ async function copyToDrive(
 ): Promise<CopyPlan> {
   const { signal } = context;
   const { core, header } = destination;
-  const keyRecord = toBackupKeyRecord(vault.core.keyRecord);
+  const keyRecord = toBackupKeyRecord(vault.core.keyRecords.getRecord());
   const files = await findReferencedFiles(
     vault.core.context,
     index,
@@ -74,7 +74,7 @@ async function copyToDrive(
     await core.store.commitChanges([{ type: 'putBackups', backups: [record] }]);
   await copyMissingFiles(vault.core, core, plan, context);
   await commitPlannedIndex(destination, plan, signal);
-  if (!header) await finishCreation(core);
+  await (header ? core.keyRecords.createReplicaIfDue(plan.index.items) : finishCreation(core));
   return plan;
 }
 

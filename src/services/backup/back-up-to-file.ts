@@ -161,7 +161,8 @@ export class FileBackup {
     files: readonly ItemFile[],
     signal: AbortSignal,
   ): Promise<FilePlan> {
-    const { context, keyRecord } = vault.core;
+    const { context } = vault.core;
+    const keyRecord = vault.core.keyRecords.getRecord();
     const passwordId = vault.getPasswordId();
     const record = createBackupRecord(vault, index, 'file');
     await this.deleteAbandonedFiles(vault, signal);

@@ -1,6 +1,5 @@
 import { createDeletionEdits } from '../../lib/catalog/retention';
 import type { IndexEdit, Vault, VaultIndex } from '../../lib/vault';
-import { restoreKeyRecords } from '../../lib/vault/recovery/recover-vault';
 import { findOwnRecord, finishRecord } from './backup-history';
 
 /** Keeps the Recently deleted items of an old backup from expiring as soon as it is writable. */
@@ -14,8 +13,6 @@ export async function promoteBackup(vault: Vault): Promise<void> {
   const { core } = vault;
   await core.runWrite(
     async () => {
-      // Recreates a missing slot file, which the commit requires.
-      await restoreKeyRecords(core);
       const { index } = core.store;
       const record = findOwnRecord(index);
       const backups = record ? [finishRecord(record, 'This backup became the vault.')] : [];

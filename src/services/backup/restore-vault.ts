@@ -52,7 +52,7 @@ async function copySnapshot(
   const listings = await listSourceDirectories(sourceContext, index);
   let files = await findReferencedFiles(sourceContext, index, listings, signal);
   // Without orphan cleanup, these are what a lost index listed or an interrupted backup copied.
-  if (source.core.isRecoveryDue)
+  if (source.core.isRecoveryDue())
     files = files.concat(findUnindexedFiles(sourceContext, index, listings, files));
 
   const properties = {
@@ -64,11 +64,11 @@ async function copySnapshot(
   const plan = await planCopy({ ...index, properties }, files, core, signal);
   await checkFreeSpace(core.context.storage, estimateRequiredBytes(plan, core, true));
   const destination = { core, header: null };
-  await prepareDestination(destination, core.keyRecord, plan, signal);
+  await prepareDestination(destination, core.keyRecords.getRecord(), plan, signal);
   await copyMissingFiles(source.core, core, plan, context);
   await commitPlannedIndex(destination, plan, signal);
   // The renames are recent, so the first unlock must list every directory again.
-  core.hasAllocatedBlobs = true;
+  core.allocator.recordAllocation();
   await recoverVault(core, 0, { signal });
 }
 
@@ -81,7 +81,9 @@ export async function restoreVault(
   storage: VaultStorage,
   context: OperationContext,
 ): Promise<BackupResult> {
-  const core = createDestinationCore(source.core, storage, source.core.keyRecord);
+  const core = createDestinationCore(source.core, storage, {
+    keyRecord: source.core.keyRecords.getRecord(),
+  });
   await throwIfOccupied(core);
   return runWithSnapshot(source.core, async (index) => {
     const isIndexLost = source.getLoadState() === 'damaged';

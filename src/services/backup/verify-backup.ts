@@ -90,9 +90,13 @@ export async function verifyPastBackup(
     : result;
 }
 
-function encodeWrappedKey({ core: { context, keyRecord } }: Vault): string {
+function encodeWrappedKey({ core: { context, keyRecords } }: Vault): string {
   return context.sodium.encodeHex(
-    encodeKeyRecord(context.sodium, { ...keyRecord, sequence: 0, eraseThreshold: null }),
+    encodeKeyRecord(context.sodium, {
+      ...keyRecords.getRecord(),
+      sequence: 0,
+      eraseThreshold: null,
+    }),
   );
 }
 

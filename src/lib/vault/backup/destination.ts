@@ -1,11 +1,11 @@
 import type { VaultStorage } from '../../../ports/vault-storage';
-import type { KeyRecord } from '../format/header/key-record';
-import { readHeader, type ReadyHeader } from '../format/header/read-header';
+import { readHeader, type KeyRecordState, type ReadyHeader } from '../format/header/read-header';
 import { readSlotHead } from '../format/index/slot-reader';
 import { recoverVault } from '../recovery/recover-vault';
 import { VaultCore } from '../runtime/vault-core';
 import { isVaultError } from '../model/vault-error';
 import { SLOT_FILES } from '../format/vault-files';
+import { toBackupKeyRecord } from './source-snapshot';
 
 /** Why a directory may not receive a backup. */
 export type DestinationErrorCode =
@@ -21,11 +21,11 @@ export interface Destination {
 export function createDestinationCore(
   source: VaultCore,
   storage: VaultStorage,
-  keyRecord: KeyRecord,
+  keyRecordState: KeyRecordState,
 ): VaultCore {
   return new VaultCore(
     { ...source.context, storage },
-    { keyRecord, isReadOnly: false, recoverVault },
+    { ...keyRecordState, isReadOnly: false, recoverVault },
   );
 }
 
@@ -41,12 +41,13 @@ async function loadDestination(
 ): Promise<Destination | DestinationErrorCode> {
   const header = await readHeader({ ...source.context, storage });
   if (header.state === 'absent') {
-    return { core: createDestinationCore(source, storage, source.keyRecord), header: null };
+    const keyRecord = toBackupKeyRecord(source.keyRecords.getRecord());
+    return { core: createDestinationCore(source, storage, { keyRecord }), header: null };
   }
   if (header.state === 'erasing') return 'unreadable';
   if (header.keyRecord.vaultId !== source.context.vaultId) return 'otherVault';
 
-  const core = createDestinationCore(source, storage, header.keyRecord);
+  const core = createDestinationCore(source, storage, header);
   await core.startLoading();
   await core.waitUntilLoaded();
   const { properties, backups } = core.store.index;

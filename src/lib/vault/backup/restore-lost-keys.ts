@@ -24,7 +24,7 @@ async function isSameVault(backup: VaultCore, storage: VaultStorage): Promise<bo
 export async function restoreLostKeys(backup: VaultCore, storage: VaultStorage): Promise<boolean> {
   if (!(await isSameVault(backup, storage))) return false;
   const context = { ...backup.context, storage };
-  await writeKeyRecord(context, backup.keyRecord, KEY_RECORD_FILES);
+  await writeKeyRecord(context, backup.keyRecords.getRecord(), KEY_RECORD_FILES);
   await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId: context.vaultId });
   return true;
 }

@@ -12,13 +12,13 @@ export async function runWithSnapshot<Result>(
 ): Promise<Result> {
   await core.waitUntilIdle();
   const { index } = core.store;
-  core.snapshotCount++;
+  const releaseFiles = core.retainFiles();
   try {
     return await task(index);
   } finally {
-    core.snapshotCount--;
+    releaseFiles();
     if (core.store.index.tombstones !== index.tombstones) {
-      await core.runExclusive(() => Promise.resolve((core.isRecoveryDue = true)));
+      await core.runExclusive(() => Promise.resolve(core.requestRecovery()));
       await core.waitUntilIdle();
     }
   }

@@ -3,8 +3,6 @@ import { beginCreation } from '../runtime/create-vault';
 import type { KeyRecord } from '../format/header/key-record';
 import { getPasswordId } from '../format/header/key-wrapping';
 import { writeStatus } from '../format/header/write-header';
-import { updateKeyRecord } from '../operations/update-key-record';
-import { restoreKeyRecords } from '../recovery/recover-vault';
 import type { VaultCore } from '../runtime/vault-core';
 import { BLOBS_DIRECTORY } from '../format/vault-files';
 import type { CopyPlan } from './copy-plan';
@@ -38,6 +36,7 @@ export async function prepareDestination(
   const { context, store } = core;
   // Torn files go before any allocation: on FAT, deleting one later can free a reused cluster.
   await deleteStoredFiles(core, plan.partialFiles, signal);
+  await core.keyRecords.restoreReplica();
   for (const { directoryPath, blobId } of plan.unpublishedFiles) {
     await completeRenames(context, directoryPath, [blobId]);
   }
@@ -47,20 +46,19 @@ export async function prepareDestination(
   }
 
   if (header) {
-    core.outdatedKeyRecordFiles = header.outdatedFiles;
-    await restoreKeyRecords(core);
+    await core.keyRecords.restoreRecords();
     if (!header.isStatusValid) {
       await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId: context.vaultId });
     }
     store.requestSlotVerification();
     await store.repairSlots();
     if (
-      getPasswordId(context.sodium, core.keyRecord) !== getPasswordId(context.sodium, keyRecord)
+      getPasswordId(context.sodium, core.keyRecords.getRecord()) !==
+      getPasswordId(context.sodium, keyRecord)
     ) {
-      await updateKeyRecord(core, keyRecord);
+      await core.keyRecords.updateRecord(keyRecord);
     }
   } else {
-    core.keyRecord = keyRecord;
     await deleteStoredFiles(core, plan.obsoleteFiles, signal);
     await beginCreation(context);
   }

@@ -7,6 +7,8 @@ export const DEFAULT_LIMITS = {
   /** Chunks per file, which keeps a file under FAT32's 4 GiB. Fixed by the format. */
   partChunkCount: 4000,
   directoryFileCount: 4096,
+  /** Content that a vault holds before its key replica is allocated: twice a common erase block. */
+  replicaDistanceBytes: 8 * 1024 * 1024,
   /** Small, so that the first grid needs little decoding. */
   firstSegmentRowCount: 256,
   /** Encoding or decoding a segment is one task, which must not cost the grid a frame. */

@@ -1,5 +1,6 @@
 import { isStorageError, type StorageErrorCode } from '../../../ports/storage-error';
 import type { DirectoryEntry, VaultStorage, WritableFile } from '../../../ports/vault-storage';
+import { readByteRange, runAndClose } from '../../byte-io';
 import { UUID_PATTERN } from './crypto/uuid';
 import type { VaultProperties } from '../model/entities';
 import { VaultError } from '../model/vault-error';
@@ -73,6 +74,16 @@ export async function readFileSize(storage: VaultStorage, path: string): Promise
   const file = await storage.readFile(path);
   await file.close();
   return file.sizeBytes;
+}
+
+/** At most `byteCount` bytes, or null if the file is missing. */
+export async function readFileStart(
+  storage: VaultStorage,
+  path: string,
+  byteCount: number,
+): Promise<Uint8Array | null> {
+  const file = await ignoreStorageError(storage.readFile(path), 'notFound');
+  return file && runAndClose(file, () => readByteRange(file, 0, byteCount));
 }
 
 /** Returns whether the file existed. */

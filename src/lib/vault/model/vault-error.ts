@@ -1,7 +1,7 @@
 export type VaultErrorCode =
   | 'noVault'
   | 'vaultExists'
-  /** Vault files are present, but none of the three key records is valid. */
+  /** Vault files are present, but no copy of the key record is valid. */
   | 'keyRecordsLost'
   | 'unsupportedVersion'
   | 'wrongPassword'

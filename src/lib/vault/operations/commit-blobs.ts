@@ -130,6 +130,7 @@ export async function commitBlobs(
   onCommit?.(
     blobs.map((blob) => store.getItem((replacedItems.get(blob) ?? toStoredItem(blob)).id)!),
   );
+  await core.keyRecords.createReplicaIfDue(store.index.items);
   if (replacedItems.size === 0) return;
   for (const item of replacedItems.values()) {
     // A damaged file that cannot be deleted keeps its tombstone.

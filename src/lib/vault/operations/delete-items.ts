@@ -16,7 +16,7 @@ export function createTombstone(core: VaultCore, item: StoredItem): Tombstone {
 
 /** Both slots must hold `tombstone`. Returns false only if no file existed. */
 export function deleteTombstonedBlob(core: VaultCore, tombstone: Tombstone): Promise<boolean> {
-  if (core.snapshotCount > 0) return Promise.resolve(true);
+  if (core.areFilesRetained()) return Promise.resolve(true);
   return deleteBlobFiles(
     core.context,
     core.getDirectoryPath(tombstone.directoryIndex),

@@ -10,8 +10,8 @@ import {
   toFolderName,
 } from '../model/folder-path';
 import type { ItemPreview, ItemWriter, NewItem } from '../runtime/vault';
-import type { AllocatedBlob, VaultCore } from '../runtime/vault-core';
-import { isVaultError, VaultError } from '../model/vault-error';
+import type { VaultCore } from '../runtime/vault-core';
+import { isVaultError } from '../model/vault-error';
 import {
   commitBlobs,
   findReplacedItem,
@@ -92,10 +92,10 @@ export function createItemWriter(
     try {
       await core.runWrite(() => commitWithFolders(blobs), { isOperationRunning });
     } catch (error) {
-      core.isRecoveryDue = true;
+      core.requestRecovery();
       commitFailure ??= { error };
     } finally {
-      blobs.forEach(({ blobId }) => core.pendingBlobIds.delete(blobId));
+      blobs.forEach(({ blobId }) => core.allocator.releasePendingBlob(blobId));
     }
   }
 
@@ -115,20 +115,13 @@ export function createItemWriter(
     batchPackBytes += entryBytes;
   }
 
-  async function allocateItem(id: string): Promise<AllocatedBlob> {
-    if (core.store.getItem(id) || core.pendingBlobIds.has(id)) {
-      throw new VaultError('invalidChange', `item id ${id} is in use`);
-    }
-    const allocation = await core.allocateBlob(id);
-    core.pendingBlobIds.add(id);
-    return allocation;
-  }
-
   async function addItem(item: NewItem, preview?: Promise<ItemPreview | null>): Promise<void> {
     if (commitFailure) throw commitFailure.error;
     core.throwIfCancelled(item.signal);
     const { id, folderId, subfolderPath = [], createEdits } = item;
-    const allocation = await core.runWrite(() => allocateItem(id), { isOperationRunning: true });
+    const allocation = await core.runWrite(() => core.allocator.allocatePendingBlob(id), {
+      isOperationRunning: true,
+    });
     try {
       const descriptor = describeNewItem(core, item);
       const handleProgress = createProgressHandler(core, item);
@@ -144,8 +137,8 @@ export function createItemWriter(
       if (descriptor.replaces) await verifyReplacement(core, blob, item.signal);
       appendToBatch({ ...blob, subfolderPath });
     } catch (error) {
-      core.pendingBlobIds.delete(id);
-      if (isStorageError(error)) core.isRecoveryDue = true;
+      core.allocator.releasePendingBlob(id);
+      if (isStorageError(error)) core.requestRecovery();
       throw error;
     }
   }

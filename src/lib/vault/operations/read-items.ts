@@ -132,12 +132,12 @@ export async function openItem(core: VaultCore, item: Item): Promise<RandomAcces
     await blob.close();
     throw error;
   }
-  core.openReaders.add(blob);
+  const untrackReader = core.trackReader(blob);
   return {
     sizeBytes: blob.sizeBytes,
     readRange: (offset, target) => core.runTask(() => blob.readRange(offset, target)),
     close() {
-      core.openReaders.delete(blob);
+      untrackReader();
       return blob.close();
     },
   };

@@ -18,14 +18,20 @@ import { createProgressHandler } from './read-items';
 
 // A staged item is an ordinary item blob in `<vaultId>/` of the staging storage.
 
+interface Staging {
+  readonly core: VaultCore;
+  readonly storage: VaultStorage;
+  /** Blobs that are being written to `storage`. */
+  readonly stagingBlobIds: Set<string>;
+}
+
 export async function stageItem(
-  core: VaultCore,
-  storage: VaultStorage,
+  { core, storage, stagingBlobIds }: Staging,
   item: NewItem,
 ): Promise<void> {
   const location = { directoryPath: core.context.vaultId, blobId: item.id };
   const descriptor = describeNewItem(core, item);
-  core.stagingBlobIds.add(item.id);
+  stagingBlobIds.add(item.id);
   try {
     await storage.createDirectory(location.directoryPath);
     // Staging must not wait for the requests of a drive that has stopped answering.
@@ -33,7 +39,7 @@ export async function stageItem(
     await writeBlob(context, location, descriptor, item.content, createProgressHandler(core, item));
     for (const path of [location.directoryPath, '']) await storage.syncDirectory(path);
   } finally {
-    core.stagingBlobIds.delete(item.id);
+    stagingBlobIds.delete(item.id);
   }
 }
 
@@ -63,7 +69,6 @@ async function importStagedBlob(
   options: TransferOptions,
 ): Promise<void> {
   // An interrupted attempt may have stored this blob, and the user may since have deleted it.
-  await vault.core.runWrite(() => Promise.resolve());
   if (vault.getIndex().tombstones.some(({ blobId }) => blobId === blob.blobId)) return;
   const existingItem = vault.getItem(blob.blobId);
   try {
@@ -80,21 +85,23 @@ async function importStagedBlob(
 
 export async function importStagedItems(
   vault: Vault,
-  storage: VaultStorage,
+  { core, storage, stagingBlobIds }: Staging,
   options: TransferOptions = {},
 ): Promise<number> {
-  const { core, vaultId } = vault;
+  const { vaultId } = vault;
   const context = { ...core.context, storage };
-  const activeBlobIds = new Set(core.stagingBlobIds);
+  const activeBlobIds = new Set(stagingBlobIds);
   const listing = await listBlobFiles(storage, vaultId);
   const blobs = groupUnknownFiles(context, vaultId, listing).filter(
-    ({ blobId }) => !activeBlobIds.has(blobId) && !core.stagingBlobIds.has(blobId),
+    ({ blobId }) => !activeBlobIds.has(blobId) && !stagingBlobIds.has(blobId),
   );
   const checkCancellation = createProgressHandler(core, { signal: options.signal });
   let importedCount = 0;
   for (const blob of blobs) {
     const summary = await summarizeBlob(context, blob, blob.sizeBytes, checkCancellation);
     if (summary) {
+      // An empty write runs a due recovery, which indexes what an interrupted attempt has written.
+      await core.runWrite(() => Promise.resolve());
       await importStagedBlob(vault, context, { ...blob, ...summary }, options);
       await deleteBlobFiles(context, vaultId, blob.fileIds);
       importedCount++;

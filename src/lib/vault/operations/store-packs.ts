@@ -46,7 +46,7 @@ export async function storePackEntries(
 ): Promise<Map<string, PackReference>> {
   const references = new Map<string, PackReference>();
   for (const packEntries of splitIntoPacks(entries)) {
-    const pack = await core.allocateBlob(core.createId());
+    const pack = await core.allocator.allocateBlob(core.createId());
     const ranges = await core.requestRecoveryOnFailure(() =>
       writePack(core.context, pack, packEntries),
     );
@@ -106,7 +106,7 @@ async function replacePacks(
       tombstones: packs.map((pack) => ({ ...pack, partCount: 1, deletedAt })),
     },
   ]);
-  if (core.snapshotCount > 0) return;
+  if (core.areFilesRetained()) return;
   for (const { blobId, directoryIndex } of packs) {
     // A pack that cannot be deleted keeps its tombstone.
     const deletion = deleteBlobFiles(core.context, core.getDirectoryPath(directoryIndex), [blobId]);

@@ -122,7 +122,7 @@ export async function cleanUpOrphans(
   const expiredBlobIds = await processTombstones(core, scans);
 
   const currentScan = scans[scans.length - 1]!;
-  core.directoryFileCount = currentScan.entryCount;
+  core.allocator.setDirectoryFileCount(currentScan.entryCount);
   if (currentScan.entryCount === 0) {
     await context.storage.createDirectory(currentScan.directoryPath);
     for (const path of [BLOBS_DIRECTORY, '']) await context.storage.syncDirectory(path);
@@ -146,7 +146,7 @@ export async function cleanUpOrphans(
     }
   }
   const changes: IndexChange[] = [];
-  if (firstUncleanIndex > cleanDirectoryCount && !core.hasAllocatedBlobs) {
+  if (firstUncleanIndex > cleanDirectoryCount && !core.allocator.hasAllocatedBlobs()) {
     const patch = { cleanDirectoryCount: firstUncleanIndex };
     changes.push({ type: 'updateProperties', patch });
   }

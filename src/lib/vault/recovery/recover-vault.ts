@@ -1,13 +1,7 @@
-import { writeKeyRecord } from '../format/header/write-header';
 import { rewriteStalePacks } from '../operations/store-packs';
 import type { TransferOptions } from '../runtime/vault';
 import type { VaultCore } from '../runtime/vault-core';
 import { cleanUpOrphans } from './clean-up-orphans';
-
-export async function restoreKeyRecords(core: VaultCore): Promise<void> {
-  await writeKeyRecord(core.context, core.keyRecord, core.outdatedKeyRecordFiles);
-  core.outdatedKeyRecordFiles = [];
-}
 
 /** Completes whatever a crash or a failed write interrupted. Call within the writer queue. */
 export async function recoverVault(
@@ -15,11 +9,12 @@ export async function recoverVault(
   firstDirectoryIndex = core.store.index.properties.cleanDirectoryCount,
   options?: TransferOptions,
 ): Promise<void> {
-  core.isRecoveryDue = false;
-  await core.requestRecoveryOnFailure(async () => {
-    await restoreKeyRecords(core);
+  await core.runRecovery(async () => {
+    await core.keyRecords.restoreReplica();
+    await core.keyRecords.restoreRecords();
     await core.store.repairSlots();
     await cleanUpOrphans(core, firstDirectoryIndex, options);
     await rewriteStalePacks(core);
+    await core.keyRecords.createReplicaIfDue(core.store.index.items);
   });
 }

@@ -16,7 +16,7 @@ import {
 } from '../format/vault-files';
 import { groupUnknownFiles, listBlobFiles, type ListedBlob } from './blob-listing';
 import { findDamagedHeaderFiles, type UnrecognizedBlob } from './check-structure';
-import { recoverVault, restoreKeyRecords } from './recover-vault';
+import { recoverVault } from './recover-vault';
 
 export interface RepairOptions extends TransferOptions {
   /** Receives the size of the blobs that rebuilding a lost index will read. */
@@ -65,8 +65,7 @@ export function repairStructure(core: VaultCore, options: RepairOptions = {}): P
     core.throwIfViewOnly();
 
     const damagedFiles = await findDamagedHeaderFiles(core);
-    core.outdatedKeyRecordFiles = damagedFiles;
-    await restoreKeyRecords(core);
+    await core.keyRecords.restoreRecords(damagedFiles);
     if (damagedFiles.includes(HEADER_FILE)) {
       await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId: context.vaultId });
     }

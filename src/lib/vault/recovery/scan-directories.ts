@@ -58,7 +58,7 @@ export function createDirectoryScanner(
   return async (directoryIndex) => {
     const directoryPath = core.getDirectoryPath(directoryIndex);
     // A blob that is pending now may fail during the listing, and then deletes its own files.
-    const pendingBlobIds = new Set(core.pendingBlobIds);
+    const pendingBlobIds = new Set(core.allocator.getPendingBlobIds());
     const entries = await ignoreStorageError(context.storage.listFiles(directoryPath), 'notFound');
     const directoryItems = itemsByDirectory.get(directoryIndex) ?? [];
     const referencedIds = directoryItems.flatMap(getFileIds).concat([...packIds]);

@@ -33,11 +33,12 @@ export async function beginCreation(context: VaultContext): Promise<void> {
 }
 
 /** The blobs and the index must be complete: the first key record makes the directory a vault. */
-export async function finishCreation({ context, keyRecord }: VaultCore): Promise<void> {
+export async function finishCreation({ context, keyRecords, store }: VaultCore): Promise<void> {
   await context.storage.createDirectory(BLOBS_DIRECTORY);
   await context.storage.syncDirectory('');
-  await writeKeyRecord(context, keyRecord, KEY_RECORD_FILES);
+  await writeKeyRecord(context, keyRecords.getRecord(), KEY_RECORD_FILES);
   await writeStatus(context, { state: 'ready', failedAttempts: 0, vaultId: context.vaultId });
+  await keyRecords.createReplicaIfDue(store.index.items);
 }
 
 /** Creates the directory if needed. Replaces an unfinished creation, and refuses any other vault. */
@@ -60,10 +61,9 @@ export async function createVault(
     const core = new VaultCore(context, { keyRecord, isReadOnly: false, recoverVault });
     await beginCreation(context);
     // An unfinished backup or restore leaves blobs behind.
-    await deleteBlobDirectory(storage, BLOBS_DIRECTORY);
+    await core.runRecovery(async () => void (await deleteBlobDirectory(storage, BLOBS_DIRECTORY)));
     await core.store.replaceIndex(createEmptyIndex(vaultName));
     await finishCreation(core);
-    core.isRecoveryDue = false;
     return createVaultFacade(core);
   } catch (error) {
     keys.zeroKeys();

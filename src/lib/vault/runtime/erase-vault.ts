@@ -1,5 +1,6 @@
-import type { VaultStorage } from '../../../ports/vault-storage';
+import type { VaultStorage, WritableFile } from '../../../ports/vault-storage';
 import { runAndClose } from '../../byte-io';
+import { getReplicaPaths, isReplicaEntry } from '../format/header/key-replica';
 import { readHeader } from '../format/header/read-header';
 import { encodeStatusBlock } from '../format/header/status-block';
 import type { VaultEnvironment } from '../format/vault-environment';
@@ -29,7 +30,7 @@ export async function deleteBlobDirectory(
   let isEmpty = true;
   for (const entry of entries) {
     const path = `${directoryPath}/${entry.name}`;
-    if (parseBlobEntry(entry)) await deleteOptionalFile(storage, path);
+    if (parseBlobEntry(entry) || isReplicaEntry(entry)) await deleteOptionalFile(storage, path);
     else if (!isOverflowDirectory(entry) || !(await deleteBlobDirectory(storage, path))) {
       isEmpty = false;
     }
@@ -50,14 +51,22 @@ export async function resumeErase(
   await onErase?.(header.vaultId);
 
   const eraseBlock = encodeStatusBlock(sodium, { ...header, failedAttempts: 0 });
-  for (const path of KEY_RECORD_FILES) {
+  const overwriteFile = async (
+    path: string,
+    write: (file: WritableFile) => Promise<void>,
+  ): Promise<void> => {
     const file = await ignoreStorageError(storage.openFile(path), 'notFound');
-    if (!file) continue;
-    await runAndClose(file, async () => {
-      await file.writeRange(0, eraseBlock);
-      if (path !== HEADER_FILE) await writeZeros(file, BLOCK_BYTES, file.sizeBytes);
-      await file.syncFile();
-    });
+    if (file) await runAndClose(file, () => write(file).then(() => file.syncFile()));
+  };
+  // Every key goes before the slots, which can take seconds to overwrite.
+  const writeEraseBlock = (file: WritableFile): Promise<void> => file.writeRange(0, eraseBlock);
+  for (const path of getReplicaPaths(header.vaultId)) {
+    // A replica that cannot be written must not protect the other keys. It is deleted below.
+    await ignoreStorageError(overwriteFile(path, writeEraseBlock), 'ioError', 'driveFull');
+  }
+  for (const path of KEY_RECORD_FILES) await overwriteFile(path, writeEraseBlock);
+  for (const path of SLOT_FILES) {
+    await overwriteFile(path, (file) => writeZeros(file, BLOCK_BYTES, file.sizeBytes));
   }
   await deleteBlobDirectory(storage, BLOBS_DIRECTORY);
   for (const path of [...SLOT_FILES, HEADER_FILE]) {

@@ -71,11 +71,9 @@ export async function unlockVault(
     if (!isReadOnly) await resumeErase(environment, options.onErase);
     throw new VaultError('noVault', `directory holds no vault: state is ${header.state}`);
   }
-  const { keyRecord } = header;
   const keys = await authenticateUser(environment, header, credential, options);
-  const context = createVaultContext(environment, keyRecord.vaultId, keys);
-  const core = new VaultCore(context, { keyRecord, isReadOnly, recoverVault });
-  core.outdatedKeyRecordFiles = header.outdatedFiles;
+  const context = createVaultContext(environment, header.keyRecord.vaultId, keys);
+  const core = new VaultCore(context, { ...header, isReadOnly, recoverVault });
   try {
     await core.startLoading();
   } catch (error) {

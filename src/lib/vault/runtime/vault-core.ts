@@ -1,17 +1,22 @@
 import PQueue from 'p-queue';
+import type { Unsubscribe } from '../../../ports/unsubscribe';
 import { throwIfAborted, waitUntilSettled } from '../../abort';
-import type { BlobLocation } from '../format/blob/blob-files';
+import { createErrorRecorder } from '../../error-log';
 import { getBlobLayout } from '../format/blob/blob-layout';
 import type { StoredBlob } from '../format/blob/chunk-reader';
 import { createUuid } from '../format/crypto/uuid';
-import type { BlobAddress, StoredItem } from '../model/entities';
-import type { KeyRecord } from '../format/header/key-record';
+import type { StoredItem } from '../model/entities';
+import type { KeyRecordState } from '../format/header/read-header';
 import { IndexStore } from '../format/index/index-store';
 import type { VaultContext } from '../format/vault-context';
-import { VaultError } from '../model/vault-error';
-import { BLOBS_DIRECTORY, getDirectoryPath, ignoreStorageError } from '../format/vault-files';
+import { isVaultError, VaultError } from '../model/vault-error';
+import { getDirectoryPath, ignoreStorageError } from '../format/vault-files';
+import { BlobAllocator } from './blob-allocator';
+import { KeyRecordStore } from './key-record-store';
 
-export interface AllocatedBlob extends BlobAddress, BlobLocation {}
+interface OpenReader {
+  close(): Promise<void>;
+}
 
 export interface WriteOptions {
   /** The operation makes further commits, so only a large backlog of deltas is compacted. */
@@ -20,8 +25,7 @@ export interface WriteOptions {
   readonly isBackupWrite?: boolean;
 }
 
-interface CoreOptions {
-  readonly keyRecord: KeyRecord;
+interface CoreOptions extends KeyRecordState {
   readonly isReadOnly: boolean;
   /** Restores the invariants after a crash or a failed write. Runs in the writer queue. */
   readonly recoverVault: (core: VaultCore) => Promise<void>;
@@ -31,32 +35,24 @@ interface CoreOptions {
 export class VaultCore {
   readonly context: VaultContext;
   readonly store: IndexStore;
+  readonly keyRecords: KeyRecordStore;
+  readonly allocator: BlobAllocator;
   readonly isReadOnly: boolean;
-  /** Blobs that are being written or await their commit. Orphan cleanup leaves them alone. */
-  readonly pendingBlobIds = new Set<string>();
-  /** Blobs that are being written to the staging storage. */
-  readonly stagingBlobIds = new Set<string>();
-  readonly openReaders = new Set<{ close(): Promise<void> }>();
-  keyRecord: KeyRecord;
-  /** Files whose key record is missing, damaged or older than `keyRecord`. */
-  outdatedKeyRecordFiles: readonly string[] = [];
-  isRecoveryDue = true;
-  hasAllocatedBlobs = false;
-  /** Running copies of an earlier index. Tombstoned files are kept until there is none. */
-  snapshotCount = 0;
-  /** Files in the directory that receives writes, as last listed plus those allocated since. */
-  directoryFileCount = 0;
 
   private readonly recoverVault: CoreOptions['recoverVault'];
   private readonly writerQueue = new PQueue({ concurrency: 1 });
   private readonly runningTasks = new Set<Promise<unknown>>();
   private readonly closeController = new AbortController();
   private loading: Promise<void> = Promise.resolve();
+  private readonly openReaders = new Set<OpenReader>();
+  private isRecovered = false;
+  private snapshotCount = 0;
 
-  constructor(context: VaultContext, { keyRecord, isReadOnly, recoverVault }: CoreOptions) {
+  constructor(context: VaultContext, { isReadOnly, recoverVault, ...keyRecordState }: CoreOptions) {
     this.context = context;
     this.store = new IndexStore(context);
-    this.keyRecord = keyRecord;
+    this.keyRecords = new KeyRecordStore(context, keyRecordState);
+    this.allocator = new BlobAllocator(context, this.store, () => this.requestRecovery());
     this.isReadOnly = isReadOnly;
     this.recoverVault = recoverVault;
   }
@@ -70,7 +66,7 @@ export class VaultCore {
       });
       const options = { signal: this.closeController.signal, isReadOnly: this.isReadOnly };
       this.loading = this.runExclusive(() => this.store.loadSlots(options));
-      this.loading.catch(() => {});
+      this.loading.catch(createErrorRecorder('loadIndex'));
     });
     if (this.store.loadState === 'failed') await this.loading;
   }
@@ -83,7 +79,9 @@ export class VaultCore {
 
   async waitUntilIdle(): Promise<void> {
     // An empty write runs a due recovery. If that fails, the next real write reports it.
-    await this.runWrite(() => Promise.resolve()).catch(() => {});
+    await this.runWrite(() => Promise.resolve()).catch((error: unknown) => {
+      if (!isVaultError(error, 'viewOnly')) createErrorRecorder('recoverVault')(error);
+    });
     await this.writerQueue.onIdle();
   }
 
@@ -147,37 +145,33 @@ export class VaultCore {
     return this.runExclusive(async () => {
       await this.waitUntilLoaded();
       if (this.isReadOnly || !options.isBackupWrite) this.throwIfViewOnly();
-      if (this.isRecoveryDue && !options.isBackupWrite) {
+      if (options.isBackupWrite) await this.keyRecords.restoreRecords();
+      else if (!this.isRecovered) {
         // A full drive must still accept the deletion that frees it.
         await ignoreStorageError(this.recoverVault(this), 'driveFull');
       }
       const result = await task();
-      this.scheduleCompaction(options.isOperationRunning ?? this.pendingBlobIds.size > 0);
+      this.scheduleCompaction(
+        options.isOperationRunning ?? this.allocator.getPendingBlobIds().size > 0,
+      );
       return result;
     });
   }
 
-  /** Assigns `blobId` a directory, committing a new one if needed. Call within `runWrite`. */
-  async allocateBlob(blobId: string): Promise<AllocatedBlob> {
-    const { storage, limits } = this.context;
-    let { overflowDirectoryIds } = this.store.index.properties;
-    if (this.directoryFileCount >= limits.directoryFileCount) {
-      overflowDirectoryIds = [...overflowDirectoryIds, this.createId()];
-      await this.requestRecoveryOnFailure(() =>
-        this.store.commitChanges([{ type: 'updateProperties', patch: { overflowDirectoryIds } }]),
-      );
-      this.directoryFileCount = 0;
-    }
-    const directoryIndex = overflowDirectoryIds.length;
-    const directoryPath = this.getDirectoryPath(directoryIndex);
-    // Also after an earlier commit, since a full drive may have refused to create the directory.
-    if (this.directoryFileCount === 0 && directoryIndex > 0) {
-      await storage.createDirectory(directoryPath);
-      await storage.syncDirectory(BLOBS_DIRECTORY);
-    }
-    this.directoryFileCount++;
-    this.hasAllocatedBlobs = true;
-    return { blobId, directoryIndex, directoryPath };
+  /** Whether the blob directories may hold files that the index does not account for. */
+  isRecoveryDue(): boolean {
+    return !this.isRecovered;
+  }
+
+  /** Makes the next write start with a recovery. */
+  requestRecovery(): void {
+    this.isRecovered = false;
+  }
+
+  /** Runs the steps that make the drive consistent. A request made meanwhile stays due. */
+  runRecovery(steps: () => Promise<void>): Promise<void> {
+    this.isRecovered = true;
+    return this.requestRecoveryOnFailure(steps);
   }
 
   /** For a step that can leave orphans behind when it fails. */
@@ -185,9 +179,25 @@ export class VaultCore {
     try {
       return await step();
     } catch (error) {
-      this.isRecoveryDue = true;
+      this.requestRecovery();
       throw error;
     }
+  }
+
+  /** Keeps the files of the current index on the drive, while it is being copied. */
+  retainFiles(): Unsubscribe {
+    this.snapshotCount++;
+    return () => void this.snapshotCount--;
+  }
+
+  areFilesRetained(): boolean {
+    return this.snapshotCount > 0;
+  }
+
+  /** Closes `reader` with the vault, unless the returned function is called first. */
+  trackReader(reader: OpenReader): Unsubscribe {
+    this.openReaders.add(reader);
+    return () => void this.openReaders.delete(reader);
   }
 
   async close(): Promise<void> {
@@ -206,6 +216,6 @@ export class VaultCore {
     this.runExclusive(async () => {
       this.throwIfCancelled();
       if (this.store.isCompactionDue(isOperationRunning)) await this.store.compactSlots();
-    }).catch(() => {});
+    }).catch(createErrorRecorder('compactIndex'));
   }
 }

@@ -1,6 +1,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { encodeUtf8 } from '../format/bytes';
 import { createFolderPathResolver } from '../model/folder-path';
+import type { KeyRecord } from '../format/header/key-record';
 import { getPasswordId, unwrapMasterKey, wrapMasterKey } from '../format/header/key-wrapping';
 import { deleteItemsPermanently } from '../operations/delete-items';
 import { createItemWriter } from '../operations/item-writer';
@@ -14,18 +15,20 @@ import {
 } from '../operations/read-items';
 import { savePreviews } from '../operations/save-previews';
 import { importStagedItems, stageItem } from '../operations/staging';
-import { updateKeyRecord } from '../operations/update-key-record';
 import { findIncompleteItems } from '../recovery/check-structure';
-import { restoreKeyRecords } from '../recovery/recover-vault';
 import type { Vault } from './vault';
+import { registerVaultCore } from './core-registry';
 import type { VaultCore } from './vault-core';
 import { isVaultError } from '../model/vault-error';
 
 /** Binds each method of `Vault` to its operation, and to the queue that it runs in. */
 export function createVaultFacade(core: VaultCore): Vault {
-  const { context, store } = core;
+  const { context, store, keyRecords } = core;
   const { sodium, keys, vaultId, readPriority } = context;
   const deviceKeyLabel = { purpose: 'device', id: vaultId } as const;
+  const stagingBlobIds = new Set<string>();
+  const updateKeyRecord = (patch: Partial<KeyRecord>): Promise<void> =>
+    core.runWrite(() => core.requestRecoveryOnFailure(() => keyRecords.updateRecord(patch)));
 
   const vault: Vault = {
     vaultId,
@@ -35,7 +38,6 @@ export function createVaultFacade(core: VaultCore): Vault {
     convertBackupToVault: () =>
       core.runWrite(
         async () => {
-          await restoreKeyRecords(core);
           const patch = { isBackup: false, lastBackupId: null };
           await store.commitChanges([{ type: 'updateProperties', patch }]);
         },
@@ -78,9 +80,10 @@ export function createVaultFacade(core: VaultCore): Vault {
       core.runTask(() => findIncompleteItems(core, items, signal)),
     readDescriptor: (item) => core.runTask(() => readDescriptor(core, item)),
 
-    stageItem: (storage, item) => core.runTask(() => stageItem(core, storage, item)),
+    stageItem: (storage, item) =>
+      core.runTask(() => stageItem({ core, storage, stagingBlobIds }, item)),
     importStagedItems: (storage, options) =>
-      core.runTask(() => importStagedItems(vault, storage, options)),
+      core.runTask(() => importStagedItems(vault, { core, storage, stagingBlobIds }, options)),
     encryptText: (text) =>
       toBase64(keys.encryptMessage(deviceKeyLabel, encodeUtf8(text), new Uint8Array())),
     decryptText(ciphertext) {
@@ -97,19 +100,18 @@ export function createVaultFacade(core: VaultCore): Vault {
       }
     },
 
-    getPasswordId: () => getPasswordId(sodium, core.keyRecord),
-    getEraseThreshold: () => core.keyRecord.eraseThreshold,
-    setEraseThreshold: (eraseThreshold) =>
-      core.runWrite(() => updateKeyRecord(core, { eraseThreshold })),
+    getPasswordId: () => getPasswordId(sodium, keyRecords.getRecord()),
+    getEraseThreshold: () => keyRecords.getRecord().eraseThreshold,
+    setEraseThreshold: (eraseThreshold) => updateKeyRecord({ eraseThreshold }),
     // Argon2id runs outside `runTask`, so that a lock never waits for it.
     async verifyPassword(password) {
-      const unwrappedKeys = await unwrapMasterKey(sodium, core.keyRecord, { password });
+      const unwrappedKeys = await unwrapMasterKey(sodium, keyRecords.getRecord(), { password });
       unwrappedKeys?.zeroKeys();
       return unwrappedKeys !== null;
     },
     async changePassword(newPassword, kdfLimits) {
       const patch = await wrapMasterKey(context, newPassword, kdfLimits);
-      await core.runWrite(() => updateKeyRecord(core, patch));
+      await updateKeyRecord(patch);
     },
     async runWithMasterKey(task) {
       const masterKey = keys.getMasterKey().slice();
@@ -122,5 +124,6 @@ export function createVaultFacade(core: VaultCore): Vault {
 
     close: () => core.close(),
   };
+  registerVaultCore(vault, core);
   return vault;
 }

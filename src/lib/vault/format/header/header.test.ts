@@ -142,7 +142,7 @@ test('a master key opens its own vault only, and is not counted as an attempt', 
 
 test('a later formatVersion is refused, and nothing is written', async () => {
   const { environment, storage } = await createTestVault();
-  patchKeyRecord(storage.getFiles().get('header'), 8, 2);
+  patchKeyRecord(storage.getFiles().get('header'), 8, 3);
   storage.writtenBytes = 0;
   await expect(reopenTestVault(environment)).rejects.toMatchObject({ code: 'unsupportedVersion' });
   await expect(createVault(environment, CREATE_OPTIONS)).rejects.toMatchObject({

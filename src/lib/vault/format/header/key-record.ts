@@ -6,7 +6,8 @@ import { VaultError } from '../../model/vault-error';
 import { encodeBlock, isValidBlock } from './checksummed-block';
 
 const MAGIC = 'KEEPSTCK';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+const VERSION_OFFSET = 8;
 export const MIN_ERASE_THRESHOLD = 5;
 export const MAX_ERASE_THRESHOLD = 20;
 
@@ -51,8 +52,8 @@ export function encodeKeyRecord(sodium: SodiumApi, record: KeyRecord): Uint8Arra
 /** Returns null for a damaged block; throws for an intact one of a later format. */
 export function decodeKeyRecord(sodium: SodiumApi, block: Uint8Array): KeyRecord | null {
   if (!isValidBlock(sodium, MAGIC, block)) return null;
-  const formatVersion = readUint32(block, 8);
-  if (formatVersion !== FORMAT_VERSION) {
+  const formatVersion = readUint32(block, VERSION_OFFSET);
+  if (formatVersion < 1 || formatVersion > FORMAT_VERSION) {
     throw new VaultError('unsupportedVersion', `formatVersion ${formatVersion} is not supported`);
   }
   const record: KeyRecord = {
@@ -66,4 +67,9 @@ export function decodeKeyRecord(sodium: SodiumApi, block: Uint8Array): KeyRecord
     eraseThreshold: readUint32(block, 144) || null,
   };
   return rangeSchema.safeParse(record).success ? record : null;
+}
+
+/** `block` is a valid key record. */
+export function isPreviousFormat(block: Uint8Array): boolean {
+  return readUint32(block, VERSION_OFFSET) < FORMAT_VERSION;
 }

@@ -1,6 +1,5 @@
 import { isStorageError, type StorageError } from '../../../../ports/storage-error';
 import type { VaultStorage } from '../../../../ports/vault-storage';
-import { readByteRange, runAndClose } from '../../../byte-io';
 import type { VaultEnvironment } from '../vault-environment';
 import { VaultError } from '../../model/vault-error';
 import {
@@ -11,17 +10,24 @@ import {
   KEY_RECORD_FILES,
   listOptionalDirectory,
   parseBlobEntry,
+  readFileStart,
 } from '../vault-files';
-import { decodeKeyRecord, encodeKeyRecord, type KeyRecord } from './key-record';
+import { decodeKeyRecord, encodeKeyRecord, isPreviousFormat, type KeyRecord } from './key-record';
+import { findReplica } from './key-replica';
 import { decodeStatusBlock } from './status-block';
 
-export interface ReadyHeader {
-  readonly state: 'ready';
+export interface KeyRecordState {
   readonly keyRecord: KeyRecord;
+  /** Files whose copy of `keyRecord` is missing, damaged or older. */
+  readonly outdatedFiles?: readonly string[];
+  /** Files whose record has an earlier `formatVersion`, which is not damage. */
+  readonly previousFormatFiles?: readonly string[];
+}
+
+export interface ReadyHeader extends Required<KeyRecordState> {
+  readonly state: 'ready';
   readonly failedAttempts: number;
   readonly isStatusValid: boolean;
-  /** Files whose copy of `keyRecord` is missing, damaged or older. */
-  readonly outdatedFiles: readonly string[];
 }
 
 export type HeaderState =
@@ -30,12 +36,6 @@ export type HeaderState =
   | ReadyHeader;
 
 const HEADER_BYTES = 2 * BLOCK_BYTES;
-
-/** Reads one byte more than a header has, to tell a header from a longer foreign file. */
-async function readFileStart(storage: VaultStorage, path: string): Promise<Uint8Array | null> {
-  const file = await ignoreStorageError(storage.readFile(path), 'notFound');
-  return file && runAndClose(file, () => readByteRange(file, 0, HEADER_BYTES + 1));
-}
 
 /** The highest sequence among the records of the vault that most of the files belong to. */
 function selectKeyRecord(records: KeyRecord[]): KeyRecord | undefined {
@@ -67,7 +67,8 @@ export async function readHeader(
   const fileStarts: (Uint8Array | null)[] = [];
   for (const path of KEY_RECORD_FILES) {
     try {
-      fileStarts.push(await readFileStart(storage, path));
+      // One byte more than a header has tells it from a longer foreign file.
+      fileStarts.push(await readFileStart(storage, path, HEADER_BYTES + 1));
     } catch (error) {
       if (!isReadOnly || !isStorageError(error, 'ioError')) throw error;
       ioError = error;
@@ -85,7 +86,7 @@ export async function readHeader(
     return { state: 'absent' };
   }
 
-  if (keyRecord) {
+  const describeVault = (keyRecord: KeyRecord): HeaderState => {
     const ownStatus = status?.vaultId === keyRecord.vaultId ? status : null;
     // Nothing sets `erasing` while erase is off, so that status is stray and must delete nothing.
     if (ownStatus?.state === 'erasing' && keyRecord.eraseThreshold !== null) {
@@ -102,20 +103,26 @@ export async function readHeader(
       outdatedFiles: KEY_RECORD_FILES.filter(
         (_, fileIndex) => encodeRecord(records[fileIndex]) !== expectedRecord,
       ),
+      previousFormatFiles: KEY_RECORD_FILES.filter(
+        (_, fileIndex) => records[fileIndex] && isPreviousFormat(firstBlocks[fileIndex]!),
+      ),
     };
-  }
-  if (ioError) throw ioError;
+  };
+  if (keyRecord) return describeVault(keyRecord);
 
   // Erase puts its status block in place of each key record, in case a deletion is undone.
   const eraseStatus = [
     status,
     ...firstBlocks.map((block) => block && decodeStatusBlock(sodium, block)),
   ].find((candidate) => candidate?.state === 'erasing');
-  if (eraseStatus) return { state: 'erasing', vaultId: eraseStatus.vaultId };
+  if (eraseStatus) {
+    if (ioError) throw ioError;
+    return { state: 'erasing', vaultId: eraseStatus.vaultId };
+  }
 
   const hasOtherFiles = slots.some(Boolean) || (header?.length ?? 0) > HEADER_BYTES;
-  if (hasOtherFiles || (await hasBlobs(storage))) {
-    throw new VaultError('keyRecordsLost', 'no valid key record in header, index-0 or index-1');
-  }
-  return { state: 'absent' };
+  if (!ioError && !hasOtherFiles && !(await hasBlobs(storage))) return { state: 'absent' };
+  const replica = await findReplica({ storage, sodium }, status?.vaultId);
+  if (replica) return describeVault(replica);
+  throw ioError ?? new VaultError('keyRecordsLost', 'no copy of the key record is valid');
 }

@@ -1,0 +1,88 @@
+// A fourth copy of the key record, among the blobs. The other three lie close together, around the
+// status block that every unlock writes, so one lost flash block can take them all.
+import type { DirectoryEntry, VaultStorage } from '../../../../ports/vault-storage';
+import { runAndClose } from '../../../byte-io';
+import { renameFileDurably } from '../../../durable-rename';
+import { splitPath } from '../../../storage-path';
+import { UUID_PATTERN } from '../crypto/uuid';
+import type { VaultEnvironment } from '../vault-environment';
+import {
+  BLOBS_DIRECTORY,
+  BLOCK_BYTES,
+  deleteOptionalFile,
+  listOptionalDirectory,
+  readFileStart,
+} from '../vault-files';
+import { decodeKeyRecord, encodeKeyRecord, type KeyRecord } from './key-record';
+import { writeBlock } from './write-header';
+
+/** Orphan cleanup must not see the temporary name: after a torn rename, both share a cluster. */
+export function getReplicaPaths(vaultId: string): readonly [path: string, temporaryPath: string] {
+  return [`${BLOBS_DIRECTORY}/${vaultId}.key`, `${BLOBS_DIRECTORY}/${vaultId}.new`];
+}
+
+export function isReplicaEntry({ name, isDirectory }: DirectoryEntry): boolean {
+  return !isDirectory && UUID_PATTERN.test(/^(.*)\.(?:key|new)$/.exec(name)?.[1] ?? '');
+}
+
+/** Neither name may exist. */
+export async function createReplica(
+  { storage, sodium }: VaultEnvironment,
+  record: KeyRecord,
+): Promise<void> {
+  const [path, temporaryPath] = getReplicaPaths(record.vaultId);
+  // Later writes are in place, which is safe only if the file has its cluster before its name.
+  await runAndClose(await storage.writeTempFile(temporaryPath), async (file) => {
+    await file.writeRange(0, encodeKeyRecord(sodium, record));
+    await file.syncFile();
+  });
+  await renameFileDurably(storage, temporaryPath, splitPath(path).name);
+  await storage.syncDirectory(BLOBS_DIRECTORY);
+}
+
+export async function deleteReplica(storage: VaultStorage, vaultId: string): Promise<void> {
+  for (const path of getReplicaPaths(vaultId)) {
+    if (await deleteOptionalFile(storage, path)) await storage.syncDirectory(BLOBS_DIRECTORY);
+  }
+}
+
+/**
+ * Makes an existing replica equal to `record`, and deletes an unfinished one. Returns whether there
+ * is a replica.
+ */
+export async function updateReplica(
+  environment: VaultEnvironment,
+  record: KeyRecord,
+): Promise<boolean> {
+  const { storage, sodium } = environment;
+  const paths = getReplicaPaths(record.vaultId);
+  const blocks = [];
+  for (const path of paths) blocks.push(await readFileStart(storage, path, BLOCK_BYTES));
+  if (!blocks[0]?.length) {
+    if (blocks.some(Boolean)) await deleteReplica(storage, record.vaultId);
+    return false;
+  }
+  const expectedBlock = encodeKeyRecord(sodium, record);
+  for (const [pathIndex, block] of blocks.entries()) {
+    if (block?.length && sodium.encodeHex(block) !== sodium.encodeHex(expectedBlock)) {
+      await writeBlock(environment, paths[pathIndex]!, 0, expectedBlock);
+    }
+  }
+  return true;
+}
+
+/** For a vault with no other key record. `vaultId` is that of its status block, if that is valid. */
+export async function findReplica(
+  { storage, sodium }: VaultEnvironment,
+  vaultId: string | undefined,
+): Promise<KeyRecord | null> {
+  for (const { name } of (await listOptionalDirectory(storage, BLOBS_DIRECTORY)).filter(
+    isReplicaEntry,
+  )) {
+    const path = `${BLOBS_DIRECTORY}/${name}`;
+    const block = await readFileStart(storage, path, BLOCK_BYTES);
+    const record = block && decodeKeyRecord(sodium, block);
+    if (record && path === getReplicaPaths(vaultId ?? record.vaultId)[0]) return record;
+  }
+  return null;
+}
