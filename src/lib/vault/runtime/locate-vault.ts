@@ -1,6 +1,7 @@
 import type { DirectoryEntry, VaultStorage } from '../../../ports/vault-storage';
 import { createLowerCaseStorage } from '../../lower-case-storage';
 import { createScopedStorage } from '../../scoped-storage';
+import { isReplicaEntry } from '../format/header/key-replica';
 import { BLOBS_DIRECTORY, ignoreStorageError, KEY_RECORD_FILES } from '../format/vault-files';
 
 export const VAULT_DIRECTORY = 'vault';
@@ -35,6 +36,10 @@ export async function findVaultPath(pickedStorage: VaultStorage): Promise<string
   const entries = await pickedStorage.listFiles('');
   if (isVaultListing(entries)) return '';
   const names = entries.map(({ name }) => name);
+  // The blobs and their key replica are enough to open and repair a vault.
+  if (names.includes(BLOBS_DIRECTORY) && !names.includes(VAULT_DIRECTORY)) {
+    if ((await listReadableEntries(pickedStorage, BLOBS_DIRECTORY)).some(isReplicaEntry)) return '';
+  }
   for (const name of names.includes(VAULT_DIRECTORY) ? [] : names) {
     if (name.toLowerCase() !== VAULT_DIRECTORY) continue;
     if (isVaultListing(await listReadableEntries(pickedStorage, name))) return name;

@@ -55,19 +55,18 @@ export async function updateReplica(
   record: KeyRecord,
 ): Promise<boolean> {
   const { storage, sodium } = environment;
-  const paths = getReplicaPaths(record.vaultId);
-  const blocks = [];
-  for (const path of paths) blocks.push(await readFileStart(storage, path, BLOCK_BYTES));
-  if (!blocks[0]?.length) {
-    if (blocks.some(Boolean)) await deleteReplica(storage, record.vaultId);
+  const [path, temporaryPath] = getReplicaPaths(record.vaultId);
+  const expectedBlock = encodeKeyRecord(sodium, record);
+  const block = await readFileStart(storage, path, BLOCK_BYTES);
+  // Android lists the whole directory to confirm that a file is missing, so that lookup is spared.
+  if (block && sodium.encodeHex(block) === sodium.encodeHex(expectedBlock)) return true;
+  const temporaryBlock = await readFileStart(storage, temporaryPath, BLOCK_BYTES);
+  if (!block?.length) {
+    if (block ?? temporaryBlock) await deleteReplica(storage, record.vaultId);
     return false;
   }
-  const expectedBlock = encodeKeyRecord(sodium, record);
-  for (const [pathIndex, block] of blocks.entries()) {
-    if (block?.length && sodium.encodeHex(block) !== sodium.encodeHex(expectedBlock)) {
-      await writeBlock(environment, paths[pathIndex]!, 0, expectedBlock);
-    }
-  }
+  if (temporaryBlock?.length) await writeBlock(environment, temporaryPath, 0, expectedBlock);
+  await writeBlock(environment, path, 0, expectedBlock);
   return true;
 }
 
