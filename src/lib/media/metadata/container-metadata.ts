@@ -15,6 +15,7 @@ import {
   WEBM,
 } from 'mediabunny';
 import { readByteRange } from '../../byte-io';
+import { createErrorRecorder } from '../../error-log';
 import { formatUtcDateTime } from '../../vault';
 import { readAdtsDurationSec } from './adts-duration';
 import { parseCaptureDate } from './capture-date';
@@ -77,9 +78,11 @@ export async function readContainerMetadata(
   const input = new Input({ source, formats: FORMATS });
   try {
     return {
-      ...(await readTrackMetadata(input, mime).catch(() => null)),
-      capturedAt: await readCaptureDate(input).catch(() => null),
-      durationMs: await readDurationMs(input, reader).catch(() => null),
+      ...(await readTrackMetadata(input, mime).catch(createErrorRecorder('readTrackMetadata'))),
+      capturedAt:
+        (await readCaptureDate(input).catch(createErrorRecorder('readCaptureDate'))) ?? null,
+      durationMs:
+        (await readDurationMs(input, reader).catch(createErrorRecorder('readDuration'))) ?? null,
     };
   } finally {
     input.dispose();

@@ -1,6 +1,7 @@
 import { fileTypeFromTokenizer } from 'file-type/core';
 import { AbstractTokenizer, EndOfStreamError, type IReadChunkOptions } from 'strtok3/core';
 import type { ItemKind } from '../../vault';
+import { createErrorRecorder } from '../../error-log';
 import type { ContentReader, MediaMetadata } from './media-metadata';
 
 /** Telling ZIP-based formats apart could otherwise scan a whole archive. */
@@ -77,7 +78,11 @@ function getKind(mime: string): ItemKind {
 }
 
 async function detectMime(reader: ContentReader, head: Uint8Array): Promise<string> {
-  const mime = (await fileTypeFromTokenizer(new ReaderTokenizer(reader)).catch(() => null))?.mime;
+  const mime = (
+    await fileTypeFromTokenizer(new ReaderTokenizer(reader)).catch(
+      createErrorRecorder('detectMediaType'),
+    )
+  )?.mime;
   if (mime && !/^(?:image|video|audio)\//.test(mime)) return mime;
 
   const prefix = head.subarray(0, SIGNATURE_RANGE_BYTES);

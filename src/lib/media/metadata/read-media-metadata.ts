@@ -1,4 +1,5 @@
 import { createMemoryReader, readByteRange } from '../../byte-io';
+import { createErrorRecorder } from '../../error-log';
 import { readContainerMetadata } from './container-metadata';
 import { detectMediaType } from './detect-media-type';
 import { parseFileNameDate } from './file-name-date';
@@ -11,7 +12,12 @@ async function parseContent(reader: ContentReader, head: Uint8Array): Promise<Me
   const { kind, mime } = await detectMediaType(reader, head);
   const metadata = { kind, mime, capturedAt: null, width: null, height: null, durationMs: null };
   if (kind === 'photo') {
-    return { ...metadata, ...(await readPhotoMetadata(reader, head, mime).catch(() => null)) };
+    return {
+      ...metadata,
+      ...(await readPhotoMetadata(reader, head, mime).catch(
+        createErrorRecorder('readPhotoMetadata'),
+      )),
+    };
   }
   if (kind === 'video' || kind === 'audio') {
     return { ...metadata, ...(await readContainerMetadata(reader, mime)) };

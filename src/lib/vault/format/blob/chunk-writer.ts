@@ -4,6 +4,7 @@ import {
   TAG_FINAL,
   TAG_MESSAGE,
 } from '../../../../ports/sodium-api';
+import { createErrorRecorder } from '../../../error-log';
 import type { WritableFile } from '../../../../ports/vault-storage';
 import { concatBytes } from '../bytes';
 import type { SecretStream } from '../crypto/secret-stream';
@@ -49,7 +50,7 @@ export class ChunkWriter {
     const { partIndex, offset } = locateChunk(this.context.limits, chunkIndex);
     this.pendingWrite = this.writeToPart(partIndex, offset - headerBytes, bytes);
     // The next call awaits the write; until then its failure must not count as unhandled.
-    this.pendingWrite.catch(() => {});
+    this.pendingWrite.catch(createErrorRecorder('writeChunk'));
   }
 
   /**
@@ -67,7 +68,7 @@ export class ChunkWriter {
   /** Deletes the files unless they were published. */
   async close(): Promise<void> {
     this.stream.zeroState();
-    await this.pendingWrite.catch(() => {});
+    await Promise.allSettled([this.pendingWrite]);
     await this.file?.close();
     for (const fileId of this.tempFileIds.reverse()) {
       const path = getBlobPath(this.location.directoryPath, fileId, 'tmp');

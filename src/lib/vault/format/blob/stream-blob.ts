@@ -1,4 +1,5 @@
 import { concatBytes } from '../bytes';
+import { createErrorRecorder } from '../../../error-log';
 import { createContentHasher } from '../crypto/content-hasher';
 import type { StoredItem } from '../../model/entities';
 import type { ChunkReader } from './chunk-reader';
@@ -27,7 +28,7 @@ export function streamBlob(
         const ciphertext = await pendingRead;
         if (chunkIndex + 1 < chunkCount) {
           pendingRead = readChunk(chunkIndex + 1);
-          pendingRead.catch(() => {});
+          pendingRead.catch(createErrorRecorder('readChunk'));
         }
         nonces.push(stream.getNextChunkNonce());
         const plaintext = reader.decryptChunk(stream, chunkIndex, ciphertext, plaintextBuffer);
@@ -39,7 +40,7 @@ export function streamBlob(
     } finally {
       stream.zeroState();
       // The buffer returns to the pool only after the read into it has ended.
-      await pendingRead.catch(() => {});
+      await Promise.allSettled([pendingRead]);
     }
     return chunkCount > 1 ? concatBytes(nonces) : null;
   });
