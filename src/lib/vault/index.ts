@@ -13,6 +13,7 @@ export {
   KEY_RECORD_FILES,
   parseBlobEntry,
 } from './format/vault-files';
+export { isItemReadError, skipUnreadableItem } from './maintenance/item-read-error';
 export { formatUtcDateTime } from './model/date-time';
 export {
   MAX_FOLDER_NAME_LENGTH,

@@ -7,7 +7,7 @@ import { getTotalBytes } from '../../lib/numbers';
 import { formatBytes } from '../../lib/text/format';
 import { isStorageError } from '../../ports/storage-error';
 import { getErrorMessage } from '../../messages/error-message';
-import { InsufficientSpaceError } from '../../services/free-space';
+import { InsufficientSpaceError } from '../../lib/free-space';
 import type { ImportState } from '../../services/import/import-controller';
 import { formatImportSummary } from '../../services/import/import-summary';
 

@@ -19,7 +19,7 @@ import type { BackupRecord } from '../../lib/vault/model/entities';
 import { createVaultFacade } from '../../lib/vault/runtime/vault-facade';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { findDamagedItems } from '../check/check-vault';
-import { checkFreeSpace } from '../free-space';
+import { checkFreeSpace } from '../../lib/free-space';
 import type { OperationContext } from '../session/vault-session';
 import { createBackupRecord, finishRecord, saveRecord } from './backup-history';
 import { getVerifyError, type BackupResult } from './backup-result';

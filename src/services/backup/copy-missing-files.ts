@@ -3,8 +3,8 @@ import type { CopyPlan } from '../../lib/vault/backup/copy-plan';
 import { publishBlobFiles } from '../../lib/vault/format/blob/blob-files';
 import { createProgressHandler } from '../../lib/vault/operations/read-items';
 import type { VaultCore } from '../../lib/vault/runtime/vault-core';
-import { createFileTracker } from '../progress-tracker';
-import { runConcurrently } from '../run-concurrently';
+import { createFileTracker } from '../../lib/progress-tracker';
+import { runConcurrently } from '../../lib/run-concurrently';
 import type { OperationContext } from '../session/vault-session';
 
 /** Lets one file be read while another is synced. */

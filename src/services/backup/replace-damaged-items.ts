@@ -1,12 +1,17 @@
 import { createReaderStream, runAndClose } from '../../lib/byte-io';
 import { groupBy } from '../../lib/group-by';
 import { replaceItemFiles, replaceStoredFile } from '../../lib/vault/backup/copy-files';
-import { ignoreStorageError, type Item, type TransferOptions, type Vault } from '../../lib/vault';
+import {
+  skipUnreadableItem,
+  ignoreStorageError,
+  type Item,
+  type TransferOptions,
+  type Vault,
+} from '../../lib/vault';
 import { createProgressHandler } from '../../lib/vault/operations/read-items';
 import type { ItemWriter } from '../../lib/vault/runtime/vault';
 import { findDamagedItems } from '../check/check-vault';
-import { skipUnreadableItem } from '../item-read-error';
-import { createFileTracker } from '../progress-tracker';
+import { createFileTracker } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import { createPhaseContext } from './operation-phase';
 

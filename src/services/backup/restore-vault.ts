@@ -16,7 +16,7 @@ import { createVaultFacade } from '../../lib/vault/runtime/vault-facade';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { findDamagedItems } from '../check/check-vault';
 import { UserFacingError } from '../../messages/error-message';
-import { checkFreeSpace } from '../free-space';
+import { checkFreeSpace } from '../../lib/free-space';
 import type { OperationContext } from '../session/vault-session';
 import { createRetentionRestart } from './promote-backup';
 import { findOwnRecord, finishRecord } from './backup-history';

@@ -1,7 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import { VaultError, type TransferOptions, type Vault } from '../../lib/vault';
 import type { RetainedRecording, TempFileStore } from '../../ports/temp-file-store';
-import { createFileTracker } from '../progress-tracker';
+import { createFileTracker } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import { getCaptureName, parseCapture, type Capture, type CapturePorts } from './capture';
 import { EmptyRecordingError } from './describe-capture';

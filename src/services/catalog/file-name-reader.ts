@@ -4,8 +4,7 @@ import {
   splitFileName,
   type FileName,
 } from '../../lib/media/file-extension';
-import type { Item, Vault } from '../../lib/vault';
-import { skipUnreadableItem } from '../item-read-error';
+import { skipUnreadableItem, type Item, type Vault } from '../../lib/vault';
 
 /**
  * The function gives an item's name with the extension that other apps need. A stored name can

@@ -1,10 +1,9 @@
 import { throwIfAborted } from '../../lib/abort';
 import { groupBy } from '../../lib/group-by';
-import type { Item, Vault } from '../../lib/vault';
+import { isItemReadError, type Item, type Vault } from '../../lib/vault';
 import { checkStructure, type StructureReport } from '../../lib/vault/recovery/check-structure';
 import { SLOT_FILES } from '../../lib/vault/format/vault-files';
-import { isItemReadError } from '../item-read-error';
-import { createFileTracker } from '../progress-tracker';
+import { createFileTracker } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 
 /** `quick` checks presence and sizes; `full` also decrypts and hashes everything. */

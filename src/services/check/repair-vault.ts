@@ -8,7 +8,7 @@ import {
   regeneratePreviews,
   type PreviewDependencies,
 } from '../preview/regenerate-previews';
-import { createFileTracker } from '../progress-tracker';
+import { createFileTracker } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import { checkVault, findDamagedItems, type CheckReport } from './check-vault';
 

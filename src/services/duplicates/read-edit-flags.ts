@@ -1,8 +1,13 @@
 import { throwIfAborted } from '../../lib/abort';
 import type { EditFlags, KeepChoice } from '../../lib/catalog/duplicates/keep-choice';
 import { groupBy } from '../../lib/group-by';
-import { getFolderPath, getNameKey, type Descriptor, type Item } from '../../lib/vault';
-import { skipUnreadableItem } from '../item-read-error';
+import {
+  skipUnreadableItem,
+  getFolderPath,
+  getNameKey,
+  type Descriptor,
+  type Item,
+} from '../../lib/vault';
 import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
 

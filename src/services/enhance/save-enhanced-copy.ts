@@ -20,7 +20,7 @@ import {
 import type { RgbaImage } from '../../ports/media-decoder';
 import { createFileNameReader } from '../catalog/file-name-reader';
 import { UserFacingError } from '../../messages/error-message';
-import { checkFreeSpace } from '../free-space';
+import { checkFreeSpace } from '../../lib/free-space';
 import { decodePhoto, type PhotoSource } from '../media/decode-photo';
 import { createItemPreview } from '../preview/create-item-preview';
 import type { OperationContext } from '../session/vault-session';

@@ -1,6 +1,6 @@
 import { isStorageError, type StorageErrorCode } from '../../ports/storage-error';
 import { UserFacingError } from '../../messages/error-message';
-import { InsufficientSpaceError } from '../free-space';
+import { InsufficientSpaceError } from '../../lib/free-space';
 
 const OUTPUT_ERROR_MESSAGES: Partial<Record<StorageErrorCode, string>> = {
   accessRevoked: 'Keepstick is not allowed to write to the destination.',

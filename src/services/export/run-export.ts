@@ -5,6 +5,7 @@ import { getTotalBytes } from '../../lib/numbers';
 import { joinPath } from '../../lib/storage-path';
 import { formatCount, formatNumber } from '../../lib/text/format';
 import {
+  isItemReadError,
   isVaultListing,
   parseBlobEntry,
   type Item,
@@ -15,10 +16,9 @@ import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { createFileNameReader } from '../catalog/file-name-reader';
 import { getErrorMessage, UserFacingError } from '../../messages/error-message';
-import { checkFreeSpace } from '../free-space';
-import { isItemReadError } from '../item-read-error';
-import { createFileTracker } from '../progress-tracker';
-import { runConcurrently } from '../run-concurrently';
+import { checkFreeSpace } from '../../lib/free-space';
+import { createFileTracker } from '../../lib/progress-tracker';
+import { runConcurrently } from '../../lib/run-concurrently';
 import type { OperationContext } from '../session/vault-session';
 import { listTreeItems, type ExportTree } from './export-tree';
 import { NameAllocator } from './file-names';

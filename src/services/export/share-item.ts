@@ -3,7 +3,7 @@ import type { Item } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { createFileNameReader } from '../catalog/file-name-reader';
 import { UserFacingError } from '../../messages/error-message';
-import { createFileTracker } from '../progress-tracker';
+import { createFileTracker } from '../../lib/progress-tracker';
 import type { VaultSession } from '../session/vault-session';
 import { toSafeFileName } from './file-names';
 

@@ -1,6 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
 import {
+  isItemReadError,
   KEY_RECORD_FILES,
   parseBlobEntry,
   type Item,
@@ -9,8 +10,7 @@ import {
 } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
-import { isItemReadError } from '../item-read-error';
-import { createFileTracker } from '../progress-tracker';
+import { createFileTracker } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import {
   hasSizeMismatch,

@@ -9,9 +9,9 @@ import {
 } from '../../lib/vault';
 import type { Device } from '../../ports/device';
 import type { Platform } from '../../ports/platform';
-import { checkFreeSpace } from '../free-space';
-import { createFileTracker } from '../progress-tracker';
-import { runConcurrently } from '../run-concurrently';
+import { checkFreeSpace } from '../../lib/free-space';
+import { createFileTracker } from '../../lib/progress-tracker';
+import { runConcurrently } from '../../lib/run-concurrently';
 import type { OperationContext } from '../session/vault-session';
 import { createEntryWriter } from './entry-writer';
 import { ExistingItems } from './existing-items';

@@ -1,8 +1,7 @@
 import { runAndClose } from '../../lib/byte-io';
-import type { Item, Vault } from '../../lib/vault';
+import { isItemReadError, type Item, type Vault } from '../../lib/vault';
 import type { ByteStream } from '../../ports/byte-io';
 import type { SodiumApi } from '../../ports/sodium-api';
-import { isItemReadError } from '../item-read-error';
 import type { Candidates } from './existing-items';
 import type { ItemDefect } from './import-job';
 import { canHoldLocation, findRedactedSide } from './redaction';

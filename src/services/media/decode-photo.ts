@@ -1,8 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
-import type { Item, Vault } from '../../lib/vault';
+import { isItemReadError, type Item, type Vault } from '../../lib/vault';
 import type { DecodedImage, MediaDecoder } from '../../ports/media-decoder';
 import { UserFacingError } from '../../messages/error-message';
-import { isItemReadError } from '../item-read-error';
 import { MAX_PHOTO_BYTES } from './media-uri';
 
 export interface PhotoSource {

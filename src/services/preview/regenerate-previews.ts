@@ -1,9 +1,8 @@
 import { throwIfAborted } from '../../lib/abort';
-import type { Item, ItemPreview, Vault } from '../../lib/vault';
+import { isItemReadError, type Item, type ItemPreview, type Vault } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
-import { isItemReadError } from '../item-read-error';
 import { MAX_PHOTO_BYTES, runWithMediaUri } from '../media/media-uri';
-import { createFileTracker } from '../progress-tracker';
+import { createFileTracker } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import { createItemPreview, isDecodableKind } from './create-item-preview';
 

@@ -1,4 +1,4 @@
-import { formatBytes } from '../lib/text/format';
+import { formatBytes } from './text/format';
 import { StorageError } from '../ports/storage-error';
 import type { VaultStorage } from '../ports/vault-storage';
 

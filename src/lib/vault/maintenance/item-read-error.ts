@@ -1,5 +1,5 @@
-import { isVaultError } from '../lib/vault';
-import { isStorageError } from '../ports/storage-error';
+import { isStorageError } from '../../../ports/storage-error';
+import { isVaultError } from '../model/vault-error';
 
 /** Whether a failed read of an item concerns only that item, so that others are worth trying. */
 export function isItemReadError(error: unknown): boolean {

@@ -1,21 +1,29 @@
-import { getTotalBytes } from '../lib/numbers';
-import type { OperationContext } from './session/vault-session';
+import { getTotalBytes } from './numbers';
+
+export interface FileProgress {
+  readonly currentName: string | null;
+  readonly completedCount: number;
+  readonly totalCount: number;
+  readonly completedBytes: number;
+  /** 0 if unknown. */
+  readonly totalBytes: number;
+}
 
 type ByteCountListener = (byteCount: number) => void;
 
 /** Runs the transfer of one file. However it ends, the file then counts with `sizeBytes`. */
 export type FileTracker = <Result>(
-  file: { readonly name: string; readonly sizeBytes: number | null },
+  file: { readonly name: string | null; readonly sizeBytes: number | null },
   transferFile: (onProgress: ByteCountListener) => Promise<Result>,
 ) => Promise<Result>;
 
 /** Combines the progress of the possibly overlapping transfers of `files`. */
 export function createFileTracker(
   files: readonly { readonly sizeBytes: number | null }[],
-  { reportProgress }: OperationContext,
+  { reportProgress }: { readonly reportProgress: (progress: FileProgress) => void },
 ): FileTracker {
   const totalBytes = getTotalBytes(files);
-  const activeFiles: { readonly name: string }[] = [];
+  const activeFiles: { readonly name: string | null }[] = [];
   let completedCount = 0;
   let completedBytes = 0;
 
