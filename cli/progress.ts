@@ -1,5 +1,6 @@
 import { SingleBar } from 'cli-progress';
 import { formatBytes } from '../src/lib/text/format';
+import { describeOperationTitle } from '../src/messages/operation-messages';
 import type { OperationContext, OperationProgress } from '../src/services/session/vault-session';
 
 const REFRESH_INTERVAL_MS = 100;
@@ -11,7 +12,7 @@ function updateBar(bar: SingleBar, title: string, progress: OperationProgress): 
     totalBytes > 0 ? `  ${formatBytes(completedBytes)} of ${formatBytes(totalBytes)}` : '';
   bar.setTotal(totalBytes || totalCount || 1);
   bar.update(totalBytes > 0 ? completedBytes : completedCount, {
-    title: progress.title ?? title,
+    title: progress.phase ? describeOperationTitle(progress.phase) : title,
     details: `${completedCount}/${totalCount}${sizes}`,
   });
 }

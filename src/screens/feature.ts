@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { VaultRouteParams, VaultScreenProps } from '../hooks/navigation/use-vault-navigation';
+import type { OperationView } from './operation-view';
 
 type VaultRoutes = {
   readonly [Name in keyof VaultRouteParams]: ComponentType<VaultScreenProps<Name>>;
@@ -8,7 +9,9 @@ type VaultRoutes = {
 /** What one area of the app contributes to the navigator. */
 export interface Feature {
   readonly routes: Partial<VaultRoutes>;
-  /** Mounted while the vault is unlocked, once the navigator is ready. */
+  /** Its resumable operations and stored outcomes. Only these are restored after an unlock. */
+  readonly operations?: readonly OperationView[];
+  /** Mounted while the vault is unlocked, once the navigator is ready and operations are restored. */
   readonly SessionTasks?: ComponentType;
   /** Mounted for as long as the app runs. It has a platform, but no session or navigator. */
   readonly AppTasks?: ComponentType;

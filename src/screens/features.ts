@@ -3,6 +3,7 @@ import { checkFeature } from './check/check-feature';
 import { captureFeature } from './capture/capture-feature';
 import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
+import type { OperationView } from './operation-view';
 import { settingsFeature } from './settings/settings-feature';
 import { toolsFeature } from './tools/tools-feature';
 import { transferFeature } from './transfer/transfer-feature';
@@ -18,3 +19,11 @@ export const FEATURES: readonly Feature[] = [
   toolsFeature,
   backupFeature,
 ];
+
+const OPERATION_VIEWS = FEATURES.flatMap(({ operations = [] }) => operations);
+
+export const OPERATION_DEFINITIONS = OPERATION_VIEWS.map(({ definition }) => definition);
+
+export function findOperationView(type: string | undefined): OperationView | undefined {
+  return OPERATION_VIEWS.find(({ definition }) => definition.type === type);
+}

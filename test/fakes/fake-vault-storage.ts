@@ -21,6 +21,8 @@ export interface InjectedFault {
 /** An in-memory drive with a page cache, FAT's limits, and injectable faults. */
 export class FakeVaultStorage implements VaultStorage {
   isRemoved = false;
+  /** Calls never settle. */
+  isUnresponsive = false;
   isReadOnly = false;
   /** Refuses growth; overwriting and deleting still work. */
   isFull = false;
@@ -173,6 +175,7 @@ export class FakeVaultStorage implements VaultStorage {
     tree = this.tree,
   ) {
     const fault = this.onCall?.({ name, path, isWrite, byteCount });
+    if (this.isUnresponsive) await new Promise(() => {});
     if (this.isRemoved || tree !== this.tree) throw new StorageError('driveRemoved', path);
     if (isWrite && this.isReadOnly) throw new StorageError('readOnly', path);
     if (!fault) return applyCall(false);

@@ -83,8 +83,9 @@ export function useItemActions(): ItemActions {
     if (!isConfirmed) return false;
     const itemIds = items.map(({ id }) => id);
     return reportEdit(
-      session.runOperation({ title: `Deleting ${formatItemCount(items)}` }, ({ signal }) =>
-        vault.deleteItemsPermanently(itemIds, signal),
+      session.runOperation(
+        { title: { code: 'deletingItems', itemCount: items.length } },
+        ({ signal }) => vault.deleteItemsPermanently(itemIds, signal),
       ),
       `${formatItemCount(items)} deleted permanently`,
     );

@@ -52,7 +52,7 @@ async function confirmAndBackUp(
   void runBackupOperation(session, {
     ...job,
     destination,
-    title: 'Backing up',
+    title: 'backingUp',
     failurePrefix: 'The backup did not finish.',
   });
 }
@@ -105,7 +105,7 @@ export function verifyOpenBackup(
   backup = session.vault,
 ): Promise<void> {
   return runBackupOperation(session, {
-    title: 'Verifying backup',
+    title: 'verifyingBackup',
     failurePrefix: 'The backup could not be verified.',
     runAttempt: (vault, _, context) => verifyPastBackup(vault, backup, context),
   });
@@ -150,7 +150,7 @@ function restoreTo(
 ): Promise<void> {
   return runBackupOperation(session, {
     destination,
-    title: `Copying to ${destination.label}`,
+    title: { code: 'copyingTo', label: destination.label },
     failurePrefix: 'The vault was not copied.',
     runAttempt: async (vault, _, context) =>
       restoreVault(

@@ -70,7 +70,7 @@ export function CaptureRecovery(): null {
     listVaultRecordings(platform.tempFileStore, vault.vaultId)
       .then((recordings) => {
         // With a title it also suspends auto-lock, which a long video's recovery would outlast.
-        const title = recordings.length > 0 ? 'Recovering' : null;
+        const title = recordings.length > 0 ? 'recovering' : null;
         return session.runOperation({ title }, (context) =>
           recoverCaptures(platform, vault, context),
         );

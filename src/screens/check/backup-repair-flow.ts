@@ -36,7 +36,7 @@ async function repairWithBackup(host: SessionFlowHost, backup: Vault): Promise<v
   const { vault } = session;
   const omittedItems = await chooseOmittedItems(host, backup);
   if (!omittedItems) return;
-  await runCheckOperation(session, 'Repairing vault', async (context) => {
+  await runCheckOperation(session, 'repairingVault', async (context) => {
     // A lock behind the picker discards the report.
     const report =
       getCheckStore(session).getState().report ?? (await checkVault(vault, 'full', context));

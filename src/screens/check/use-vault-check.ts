@@ -8,6 +8,7 @@ import { describeRepair } from '../../services/check/describe-reports';
 import { repairVault, type RepairDependencies } from '../../services/check/repair-vault';
 import { getErrorMessage } from '../../messages/error-message';
 import { isInterruption } from '../../services/service-error';
+import type { OperationTitle } from '../../services/operations/operation-title';
 import { defineSessionState } from '../../services/session/session-state';
 import type { OperationContext, VaultSession } from '../../services/session/vault-session';
 import { createStore } from '../../services/store';
@@ -40,7 +41,7 @@ export const getCheckStore = defineSessionState(() =>
 /** Ignored while another check or repair runs. Never rejects. */
 export async function runCheckOperation(
   session: VaultSession,
-  title: string,
+  title: OperationTitle,
   task: CheckTask,
 ): Promise<void> {
   const store = getCheckStore(session);
@@ -70,23 +71,23 @@ export function useVaultCheck(): VaultCheck {
   const platform = usePlatform();
   const session = useSession();
   const { vault } = session;
-  const startOperation = (title: string, task: CheckTask): void =>
+  const startOperation = (title: OperationTitle, task: CheckTask): void =>
     void runCheckOperation(session, title, task);
 
   return {
     ...useStore(getCheckStore(session)),
     startCheck: (mode) =>
-      startOperation('Checking vault', async (context) => ({
+      startOperation('checkingVault', async (context) => ({
         report: await checkVault(vault, mode, context),
       })),
     startRepair: (report) =>
-      startOperation('Repairing vault', async (context) => {
+      startOperation('repairingVault', async (context) => {
         const dependencies = getRepairDependencies(session, platform);
         const repair = await repairVault(dependencies, report, context);
         return { report: repair.remaining, repairSentences: describeRepair(repair) };
       }),
     deleteUnreadableFiles: (report) =>
-      startOperation('Deleting files', async () => {
+      startOperation('deletingFiles', async () => {
         await deleteUnrecognizedBlobs(vault.core, report.unrecognizedBlobs);
         return { report: { ...report, unrecognizedBlobs: [] } };
       }),

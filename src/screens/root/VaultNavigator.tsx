@@ -21,20 +21,23 @@ import { ScreenActiveContext } from '../../hooks/navigation/use-is-screen-active
 import { SessionContext } from '../../hooks/session/use-session';
 import { ColorSchemeContext, useThemeColors } from '../../hooks/layout/use-theme-colors';
 import type { VaultRouteParams } from '../../hooks/navigation/use-vault-navigation';
+import { resumeOperations } from '../../services/operations/resumable-operations';
 import type { UnlockedSession } from '../../services/session/unlocked-session';
-import { FEATURES } from '../features';
+import { FEATURES, OPERATION_DEFINITIONS } from '../features';
 import { OperationCards } from './OperationCards';
 
 type RouteName = keyof VaultRouteParams;
 
 const Stack = createNativeStackNavigator<VaultRouteParams>();
 
+const INITIAL_ROUTE = 'Gallery';
+
 const ROUTES = FEATURES.flatMap(({ routes }) => Object.entries(routes)) as [
   RouteName,
   ComponentType,
 ][];
 
-const DARK_ROUTES: ReadonlySet<string | undefined> = new Set<RouteName>([
+const DARK_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'Viewer',
   'Camera',
   'Trace',
@@ -68,7 +71,7 @@ function ScreenFrame({ routeName, children }: ScreenFrameProps): ReactElement {
 const VaultStack = memo(function VaultStack(): ReactElement {
   return (
     <Stack.Navigator
-      initialRouteName="Gallery"
+      initialRouteName={INITIAL_ROUTE}
       screenLayout={({ route, children }) => (
         <ScreenFrame routeName={route.name}>{children}</ScreenFrame>
       )}
@@ -90,14 +93,21 @@ const VaultStack = memo(function VaultStack(): ReactElement {
 export function VaultNavigator({ session }: { readonly session: UnlockedSession }): ReactElement {
   const { background } = useThemeColors();
   const [isReady, setIsReady] = useState(false);
-  const [isDarkRoute, setIsDarkRoute] = useState(false);
+  const [routeName, setRouteName] = useState<string>(INITIAL_ROUTE);
+  const isDarkRoute = DARK_ROUTES.has(routeName);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
 
+  async function startTasks(): Promise<void> {
+    await resumeOperations(session, OPERATION_DEFINITIONS);
+    // A new activity can mount a session that is already locking, which starts no task.
+    setIsReady(!session.signal.aborted);
+  }
+
   function handleStateChange(state: NavigationState | undefined): void {
-    setIsDarkRoute(DARK_ROUTES.has(state?.routes[state.index]?.name));
+    setRouteName(state?.routes[state.index]?.name ?? INITIAL_ROUTE);
     // The back button and screen readers navigate without a touch.
     session.monitor.dispatchEvent('interaction');
   }
@@ -107,12 +117,11 @@ export function VaultNavigator({ session }: { readonly session: UnlockedSession 
       <NavigationContainer
         theme={theme}
         documentTitle={{ enabled: false }}
-        // A new activity can mount a session that is already locking, which starts no task.
-        onReady={() => setIsReady(!session.signal.aborted)}
+        onReady={() => void startTasks()}
         onStateChange={handleStateChange}
       >
         <OverlayHost
-          cards={<OperationCards session={session} />}
+          cards={<OperationCards session={session} routeName={routeName} />}
           colorScheme={isDarkRoute ? 'dark' : undefined}
         >
           <VaultStack />

@@ -53,7 +53,7 @@ export function useKeepCopies(): KeepCopies {
     setIsKeeping(true);
     try {
       const { choices, losses } = await session.runOperation(
-        { title: 'Looking for edits' },
+        { title: 'findingEdits' },
         async (context) => {
           const choices = await getChoices(context);
           return {
@@ -74,8 +74,7 @@ export function useKeepCopies(): KeepCopies {
         }));
       if (!isConfirmed) return false;
 
-      const title =
-        choices.length === 1 ? 'Checking the copy to keep' : 'Checking the copies to keep';
+      const title = { code: 'checkingKeptCopies', itemCount: choices.length } as const;
       const result = await session.runOperation({ title }, (context) =>
         keepCopies(session, choices, { ...context, vault, mediaDecoder }),
       );

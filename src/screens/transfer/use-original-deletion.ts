@@ -42,7 +42,7 @@ export function useOriginalDeletion(job: ImportJob, isImporting: boolean): Origi
 
   async function runDeletion(): Promise<void> {
     const dependencies = { ...platform, vault };
-    const readBack = await session.runOperation({ title: 'Checking copies' }, (context) =>
+    const readBack = await session.runOperation({ title: 'checkingCopies' }, (context) =>
       readBackCopies(dependencies, job, context),
     );
     const originalCount = readBack.verifiedEntryIndices.length;
@@ -59,7 +59,7 @@ export function useOriginalDeletion(job: ImportJob, isImporting: boolean): Origi
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await session.runOperation({ title: 'Deleting originals' }, (context) =>
+    await session.runOperation({ title: 'deletingOriginals' }, (context) =>
       deleteOriginals(dependencies, job, readBack, context),
     );
   }

@@ -63,7 +63,7 @@ test('a later backup creates only the new files, and verification writes nothing
   drive.onCall = ({ name, path }) =>
     void (name === 'writeTempFile' && createdPaths.push(path.replace('.tmp', '.bin')));
   const context = createOperationContext(
-    ({ title }) => void (drive.isReadOnly ||= title === 'Verifying backup'),
+    ({ phase }) => void (drive.isReadOnly ||= phase === 'verifyingBackup'),
   );
   expect(getVerifyError(await runDriveBackup(vault, drive, context))).toBeNull();
   expect(drive.isReadOnly).toBe(true);

@@ -18,7 +18,7 @@ async function startBackupApp() {
   function startBackup() {
     getBackupPasswordStore(session).setState(TEST_PASSWORD);
     return runBackupOperation(session, {
-      title: 'Backing up',
+      title: 'backingUp',
       failurePrefix: 'Failed.',
       destination: DRIVE_LOCATION,
       runAttempt(vault, password, context) {

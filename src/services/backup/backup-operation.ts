@@ -4,6 +4,7 @@ import type { StorageLocation } from '../../ports/volume-monitor';
 import { getErrorMessage } from '../../messages/error-message';
 import { isInterruption } from '../service-error';
 import { OutputError } from '../export/output-error';
+import type { OperationTitle } from '../operations/operation-title';
 import { defineSessionState } from '../session/session-state';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 import { createStore } from '../store';
@@ -31,7 +32,7 @@ export const getBackupStore = defineSessionState(() =>
 export const getBackupPasswordStore = defineSessionState(() => createStore<string | null>(null));
 
 export interface BackupOperation {
-  readonly title: string;
+  readonly title: OperationTitle;
   /** Precedes the reason in a failure message. */
   readonly failurePrefix: string;
   /** The location that is written, if any. */

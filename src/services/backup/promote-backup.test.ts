@@ -19,7 +19,7 @@ test('an adopted backup is writable, no longer counts as a backup, and revives n
     runDriveBackup(
       vault,
       drive,
-      createOperationContext(({ title }) => title === 'Verifying backup'),
+      createOperationContext(({ phase }) => phase === 'verifyingBackup'),
     ),
   ).rejects.toThrow('aborted');
   const backup = await openSmallVault(drive, { isReadOnly: false });

@@ -102,7 +102,7 @@ export async function repairFromBackup(
       ({ id, blobId }) => vault.getItem(id)?.blobId === blobId,
     );
     await vault.deleteItemsPermanently(omittedItems.map((item) => item.id));
-    report = await checkVault(vault, 'full', createPhaseContext(context, 'Checking vault'));
+    report = await checkVault(vault, 'full', createPhaseContext(context, 'checkingVault'));
     const listedCount = backupIndex.items.length - omittedItems.length;
     sentences.push(
       `Rebuilt the list with ${formatCount(listedCount, 'item')} from the backup and ${formatCount(report.itemCount - listedCount, 'newer item')}. Edits made since the backup are lost, so look through Recently deleted.`,

@@ -52,7 +52,7 @@ export async function replaceDamagedItems(
   items: readonly Item[],
   operationContext: OperationContext,
 ): Promise<Replacement> {
-  const context = createPhaseContext(operationContext, 'Replacing damaged items');
+  const context = createPhaseContext(operationContext, 'replacingDamagedItems');
   const candidates = items.flatMap(({ id }) => source.getItem(id) ?? []);
   const damagedCandidates = new Set(await findDamagedItems(source, candidates, context));
   const intactItems = candidates.filter((item) => !damagedCandidates.has(item));

@@ -121,7 +121,7 @@ test('an interrupted restore is no vault, and can be continued or replaced', asy
     restoreVault(
       backup,
       target,
-      createOperationContext(({ title }) => title === 'Verifying copy'),
+      createOperationContext(({ phase }) => phase === 'verifyingCopy'),
     ),
   ).rejects.toThrow('aborted');
   expect(await inspectVault({ storage: target, sodium: testSodium })).toEqual({ state: 'absent' });

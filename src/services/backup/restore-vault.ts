@@ -95,7 +95,7 @@ export async function restoreVault(
     const failedItems = await findDamagedItems(
       vault,
       items,
-      createPhaseContext(context, 'Verifying copy'),
+      createPhaseContext(context, 'verifyingCopy'),
     );
     const { damagedItems, unavailableCount } = await replaceDamagedItems(
       source,

@@ -54,7 +54,7 @@ export function openBackup(
 
 async function checkBackup(backup: Vault, context: OperationContext): Promise<Verification> {
   await backup.waitUntilIdle();
-  const report = await checkVault(backup, 'full', createPhaseContext(context, 'Verifying backup'));
+  const report = await checkVault(backup, 'full', createPhaseContext(context, 'verifyingBackup'));
   const [damagedFile] = report.damagedFiles;
   const fileProblem = damagedFile ? `The file "${damagedFile}" in the backup is damaged.` : null;
   return {

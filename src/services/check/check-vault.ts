@@ -57,7 +57,7 @@ async function findDamagedThumbnails(
   const items = vault.getIndex().items.filter((item) => item.thumbLength > 0);
   const damagedItems: Item[] = [];
   const progress = {
-    title: 'Checking thumbnails',
+    phase: 'checkingThumbnails' as const,
     currentName: null,
     completedBytes: 0,
     totalBytes: 0,

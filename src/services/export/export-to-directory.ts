@@ -33,7 +33,7 @@ export async function exportToDirectory(
     session = await session.waitForUnlockedSession();
     const { vault } = session;
     error = await session
-      .runOperation({ title: 'Exporting' }, (context) => runExport(vault, job, context))
+      .runOperation({ title: 'exporting' }, (context) => runExport(vault, job, context))
       .then(
         () => null,
         (cause: unknown) => cause,

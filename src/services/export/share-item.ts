@@ -25,7 +25,7 @@ export async function shareItem(
   const { name } = await createFileNameReader(session.vault)(item);
   const file = await tempFileStore.createFile(toSafeFileName(name)).catch(throwTempFileError);
   try {
-    await session.runOperation({ title: 'Preparing' }, async (context) => {
+    await session.runOperation({ title: 'preparing' }, async (context) => {
       const appendChunk = (chunk: Uint8Array): Promise<void> =>
         file.appendBytes(chunk).catch(throwTempFileError);
       const trackFile = createFileTracker([item], context);

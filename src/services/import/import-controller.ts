@@ -144,7 +144,7 @@ export class ImportController {
   private runJob(session: VaultSession, job: ImportJob, isAutomatic = false): Promise<void> {
     const { vault } = session;
     this.updateState({ phase: 'running', error: undefined });
-    const options = { title: 'Importing', onOpenDetails: () => this.requestScreen() };
+    const options = { title: 'importing' as const, onOpenDetails: () => this.requestScreen() };
     return session.runOperation(options, async (context) => {
       const resumeBackfill = pausePreviewBackfill(session);
       const storedCount = job.countEntries('imported', 'repaired');

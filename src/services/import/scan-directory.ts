@@ -60,7 +60,7 @@ export async function scanDirectory(
     if (ancestorUris.includes(uri)) return;
     throwIfAborted(signal);
     reportProgress({
-      title: 'Finding files',
+      phase: 'findingFiles',
       currentName: name,
       completedCount: 0,
       totalCount: scan.entries.length,

@@ -26,7 +26,7 @@ function startOperation(title) {
 }
 
 test('publishes the first and the last of a burst of reports', () => {
-  const { runner, context, getStatus } = startOperation('Importing');
+  const { runner, context, getStatus } = startOperation('importing');
   const fractions = [];
   runner.statuses.subscribe(() => fractions.push(getStatus().fraction));
   for (let completedBytes = 1; completedBytes <= 500; completedBytes++) {
@@ -37,33 +37,33 @@ test('publishes the first and the last of a burst of reports', () => {
 });
 
 test('estimates speed and time left, and starts again in a new phase', () => {
-  const { context, getStatus } = startOperation('Backing up');
+  const { context, getStatus } = startOperation('backingUp');
   context.reportProgress({ ...PROGRESS, completedBytes: 0 });
   jest.advanceTimersByTime(2000);
   context.reportProgress({ ...PROGRESS, completedBytes: 200 });
   expect(getStatus()).toMatchObject({
-    title: 'Backing up',
+    title: 'backingUp',
     bytesPerSecond: 100,
     remainingMs: 8000,
   });
 
   jest.advanceTimersByTime(2000);
-  context.reportProgress({ ...PROGRESS, title: 'Verifying', completedBytes: 300 });
+  context.reportProgress({ ...PROGRESS, phase: 'verifyingBackup', completedBytes: 300 });
   expect(getStatus()).toMatchObject({
-    title: 'Verifying',
+    title: 'verifyingBackup',
     bytesPerSecond: null,
     remainingMs: null,
   });
 });
 
 test('follows the counts when totalBytes is unknown', () => {
-  const { context, getStatus } = startOperation('Importing');
+  const { context, getStatus } = startOperation('importing');
   context.reportProgress({ ...PROGRESS, completedCount: 1, completedBytes: 9, totalBytes: 0 });
   expect(getStatus().fraction).toBe(0.25);
 });
 
 test('Cancel aborts the operation, whose status and activity end with its task', async () => {
-  const { context, getStatus, rejectTask, result, activity } = startOperation('Importing');
+  const { context, getStatus, rejectTask, result, activity } = startOperation('importing');
   getStatus().cancelOperation();
   expect([context.signal.aborted, getStatus().isCancelling, activity.count]).toEqual([
     true,

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../ports/unsubscribe';
+import type { OperationTitle } from '../operations/operation-title';
 import { createStore } from '../store';
 import { createProgressEstimator, type ProgressEstimate } from './progress-estimator';
 import type { OperationContext, OperationOptions, OperationProgress } from './vault-session';
@@ -8,7 +9,8 @@ const PROGRESS_INTERVAL_MS = 200;
 /** What the progress card shows for one operation. */
 export interface OperationStatus extends ProgressEstimate {
   readonly id: number;
-  readonly title: string;
+  readonly title: OperationTitle;
+  readonly type?: string;
   readonly progress: OperationProgress | null;
   readonly isCancelling: boolean;
   readonly cancelOperation: () => void;
@@ -34,7 +36,7 @@ export class OperationRunner {
   constructor(private readonly environment: RunnerEnvironment) {}
 
   async runOperation<Result>(
-    { title, onOpenDetails }: OperationOptions,
+    { title, ...details }: OperationOptions,
     task: (context: OperationContext) => Promise<Result>,
   ): Promise<Result> {
     const { signal } = this.environment;
@@ -42,7 +44,7 @@ export class OperationRunner {
     const abortOperation = (): void => controller.abort();
     if (signal.aborted) abortOperation();
     signal.addEventListener('abort', abortOperation);
-    const publisher = title === null ? null : this.addStatus(title, abortOperation, onOpenDetails);
+    const publisher = title === null ? null : this.addStatus(title, abortOperation, details);
     try {
       return await task({
         signal: controller.signal,
@@ -55,9 +57,9 @@ export class OperationRunner {
   }
 
   private addStatus(
-    title: string,
+    title: OperationTitle,
     abortOperation: () => void,
-    onOpenDetails: (() => void) | undefined,
+    details: Omit<OperationOptions, 'title'>,
   ): StatusPublisher {
     const { getState, setState } = this.statuses;
     const id = this.nextId++;
@@ -75,7 +77,7 @@ export class OperationRunner {
       timer = progress ? setTimeout(publishProgress, PROGRESS_INTERVAL_MS) : undefined;
       if (!progress) return;
       const estimate = estimateProgress(progress, this.environment.getElapsedMs());
-      updateStatus({ ...estimate, progress, title: progress.title ?? title });
+      updateStatus({ ...estimate, progress, title: progress.phase ?? title });
     };
 
     const cancelOperation = (): void => {
@@ -86,7 +88,7 @@ export class OperationRunner {
     const noProgress = { progress: null, fraction: 0, bytesPerSecond: null, remainingMs: null };
     setState([
       ...getState(),
-      { ...noProgress, id, title, isCancelling: false, cancelOperation, onOpenDetails },
+      { ...noProgress, id, title, isCancelling: false, cancelOperation, ...details },
     ]);
     return {
       reportProgress(progress) {

@@ -32,7 +32,7 @@ export function createProgressEstimator(): (
     const fraction = getFraction(progress);
     const previous = samples[samples.length - 1];
     const isSamePhase =
-      previous && previous.progress.title === progress.title && previous.fraction <= fraction;
+      previous && previous.progress.phase === progress.phase && previous.fraction <= fraction;
     const isRecent = (sample: Sample): boolean =>
       sample === previous || timeMs - sample.timeMs <= WINDOW_MS;
     samples = isSamePhase ? samples.filter(isRecent) : [];

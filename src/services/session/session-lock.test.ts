@@ -20,7 +20,7 @@ test('a lock hides at once, awaits handlers and operations, and only then discar
   mediaUriProvider.createUri({ ...createMemoryReader(new Uint8Array(1)), mime: 'image/jpeg' });
   const events = [];
   const [handler, operation] = [createDeferred(), createDeferred()];
-  void session.runOperation({ title: 'Importing' }, ({ signal }) => {
+  void session.runOperation({ title: 'importing' }, ({ signal }) => {
     signal.addEventListener('abort', () => events.push('abort'));
     return operation.promise;
   });

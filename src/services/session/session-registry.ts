@@ -35,7 +35,7 @@ export class SessionRegistry {
           return () => void this.exemptFiles.delete(exemption);
         },
       },
-      this.platform.appLifecycle,
+      this.platform,
     );
     this.mountedSession.setState(session);
     this.waitersByVault.get(vaultKey)?.forEach((resolve) => resolve(session));

@@ -1,4 +1,5 @@
-import type { AppLifecycle } from '../../ports/app-lifecycle';
+import { createErrorRecorder } from '../../lib/error-log';
+import type { Platform } from '../../ports/platform';
 import type { ReadonlyStore } from '../store';
 import type { LockMonitor } from './lock-monitor';
 import { OperationRunner, type OperationStatus } from './operation-runner';
@@ -38,11 +39,9 @@ async function drainTasks(tasks: ReadonlySet<Promise<unknown>>): Promise<void> {
   while (tasks.size > 0) await Promise.all([...tasks]);
 }
 
-export function createUnlockedSession(
-  parts: SessionParts,
-  lifecycle: AppLifecycle,
-): UnlockedSession {
+export function createUnlockedSession(parts: SessionParts, platform: Platform): UnlockedSession {
   const { monitor } = parts;
+  const lifecycle = platform.appLifecycle;
   const abortController = new AbortController();
   const { signal } = abortController;
   const lockHandlers = new Set<LockHandler>();
@@ -62,7 +61,9 @@ export function createUnlockedSession(
   }
 
   function callLockHandler(handler: LockHandler): void {
-    const task = new Promise((resolve) => resolve(handler()));
+    const task = new Promise((resolve) => resolve(handler())).catch(
+      createErrorRecorder('runLockHandler'),
+    );
     void trackTask(runningTasks, trackTask(runningHandlers, task));
   }
 
@@ -74,6 +75,7 @@ export function createUnlockedSession(
 
   return {
     ...parts,
+    platform,
     signal,
     operations: runner.statuses,
     lockVault: () => monitor.dispatchEvent('manualLock'),

@@ -1,11 +1,13 @@
 import type { Vault } from '../../lib/vault';
+import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/unsubscribe';
+import type { OperationPhase, OperationTitle } from '../operations/operation-title';
 import type { ReadonlyStore } from '../store';
 import type { VaultSource } from './vault-source';
 
 export interface OperationProgress {
-  /** Replaces the operation's title, for a phase such as "Verifying". */
-  readonly title?: string;
+  /** Replaces the operation's title. */
+  readonly phase?: OperationPhase;
   readonly currentName: string | null;
   readonly completedCount: number;
   readonly totalCount: number;
@@ -24,13 +26,16 @@ export interface OperationContext {
 
 export interface OperationOptions {
   /** Shown on the progress card. Null for background work: no card, and not user activity. */
-  readonly title: string | null;
+  readonly title: OperationTitle | null;
+  /** The `type` of a resumable operation, whose card can open its screen. */
+  readonly type?: string;
   /** Called when the progress card is tapped. */
   readonly onOpenDetails?: () => void;
 }
 
 /** One unlocked period of one vault. */
 export interface VaultSession {
+  readonly platform: Platform;
   readonly vault: Vault;
   readonly source: VaultSource;
   /** Also becomes true when the drive starts refusing writes during the session. */

@@ -1,11 +1,12 @@
 import { throwIfAborted } from '../../../lib/abort';
 import type { Unsubscribe } from '../../../ports/unsubscribe';
+import type { OperationTitle } from '../../../services/operations/operation-title';
 import type { OperationContext, VaultSession } from '../../../services/session/vault-session';
 
 /** Returns an effect's cleanup function, which aborts `task` without calling `onError`. */
 export function startEffectOperation(
   session: VaultSession,
-  title: string | null,
+  title: OperationTitle | null,
   task: (context: OperationContext) => Promise<void>,
   onError: (error: unknown) => void,
 ): Unsubscribe {

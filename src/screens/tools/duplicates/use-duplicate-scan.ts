@@ -28,7 +28,7 @@ export function useDuplicateScan(): DuplicateScan {
     if (error !== null) return;
     return startEffectOperation(
       session,
-      'Comparing photos',
+      'comparingPhotos',
       (context) => findDuplicates(session.vault, context).then(setFoundGroups),
       setError,
     );

@@ -85,7 +85,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
 
   async function saveCopy(): Promise<void> {
     const { vault } = session;
-    const itemId = await session.runOperation({ title: 'Saving copy' }, (context) =>
+    const itemId = await session.runOperation({ title: 'savingCopy' }, (context) =>
       saveEnhancedCopy({ ...context, vault, mediaDecoder: platform.mediaDecoder }, Skia, {
         item,
         adjustments: getAdjustments(settings, source),

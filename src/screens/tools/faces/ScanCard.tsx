@@ -52,7 +52,7 @@ export function ScanCard({ folder, onChangeFolder }: ScanCardProps): ReactElemen
     if (isScanningStore.getState()) return;
     isScanningStore.setState(true);
     void session
-      .runOperation({ title: 'Finding faces' }, (context) =>
+      .runOperation({ title: 'findingFaces' }, (context) =>
         scanFaces(platform, session.vault, photos, context),
       )
       .then((result) => showToast(describeResult(result)), showError)

@@ -1,0 +1,94 @@
+import PQueue from 'p-queue';
+import { readByteRange, runAndClose } from '../../lib/byte-io';
+import { joinPath } from '../../lib/storage-path';
+import { createContentHasher, ignoreStorageError } from '../../lib/vault';
+import type { Platform } from '../../ports/platform';
+
+const MAX_BATCH_LINE_COUNT = 256;
+
+type JournalPorts = Pick<Platform, 'sodium' | 'stagingStorage'>;
+
+/**
+ * One vault's append-only files on the phone, one per operation. A line is a ciphertext, so this
+ * can outlive a session, and holds the lines that a full phone refused until they can be written.
+ */
+export class JournalFiles {
+  private readonly queue = new PQueue({ concurrency: 1 });
+  private readonly unwrittenLines = new Map<string, string[]>();
+
+  constructor(
+    private readonly ports: JournalPorts,
+    private readonly directoryPath: string,
+  ) {}
+
+  listIds(): Promise<string[]> {
+    return this.queue.add(async () => {
+      const listing = this.ports.stagingStorage.listFiles(this.directoryPath);
+      const entries = (await ignoreStorageError(listing, 'notFound')) ?? [];
+      return [...new Set([...entries.map(({ name }) => name), ...this.unwrittenLines.keys()])];
+    });
+  }
+
+  /** A torn line is among the result, and fails authentication. */
+  readLines(id: string): Promise<string[]> {
+    const { sodium, stagingStorage } = this.ports;
+    return this.queue.add(async () => {
+      const file = await ignoreStorageError(stagingStorage.readFile(this.getPath(id)), 'notFound');
+      const bytes = file && (await runAndClose(file, () => readByteRange(file, 0, file.sizeBytes)));
+      const writtenLines = bytes ? sodium.decodeUtf8(bytes).split('\n').slice(1) : [];
+      // A retried write can repeat a line. Random nonces make all other lines distinct.
+      return [...new Set([...writtenLines, ...(this.unwrittenLines.get(id) ?? [])])];
+    });
+  }
+
+  /** Lines that are appended during a write share the next one. */
+  appendLines(id: string, lines: readonly string[]): Promise<void> {
+    const unwrittenLines = this.unwrittenLines.get(id) ?? [];
+    unwrittenLines.push(...lines);
+    this.unwrittenLines.set(id, unwrittenLines);
+    return this.queue.add(async () => {
+      while (unwrittenLines.length > 0) {
+        // Bounded, so that each retry on a full phone does not cost the whole backlog.
+        const batch = unwrittenLines.slice(0, MAX_BATCH_LINE_COUNT);
+        await this.writeLines(this.getPath(id), batch);
+        unwrittenLines.splice(0, batch.length);
+      }
+    });
+  }
+
+  deleteLines(id: string): Promise<void> {
+    const { stagingStorage } = this.ports;
+    return this.queue.add(async () => {
+      this.unwrittenLines.delete(id);
+      await ignoreStorageError(stagingStorage.deleteFile(this.getPath(id)), 'notFound');
+    });
+  }
+
+  private async writeLines(path: string, lines: readonly string[]): Promise<void> {
+    const storage = this.ports.stagingStorage;
+    const existingFile = await ignoreStorageError(storage.openFile(path), 'notFound');
+    if (!existingFile) await storage.createDirectory(this.directoryPath);
+    await runAndClose(existingFile ?? (await storage.writeTempFile(path)), async (file) => {
+      // The leading separator ends a line that an earlier write left torn.
+      await file.writeRange(file.sizeBytes, new TextEncoder().encode(`\n${lines.join('\n')}`));
+      await file.syncFile();
+    });
+    if (!existingFile) await storage.syncDirectory(this.directoryPath);
+  }
+
+  private getPath(id: string): string {
+    return joinPath(this.directoryPath, id);
+  }
+}
+
+const filesByPlatform = new WeakMap<JournalPorts, Map<string, JournalFiles>>();
+
+export function getJournalFiles(ports: JournalPorts, vaultKey: string): JournalFiles {
+  const hasher = createContentHasher(ports.sodium);
+  hasher.updateHash(new TextEncoder().encode(vaultKey));
+  const directoryPath = joinPath('operations', hasher.finalizeHash());
+  const filesByPath = filesByPlatform.get(ports) ?? new Map<string, JournalFiles>();
+  const files = filesByPath.get(directoryPath) ?? new JournalFiles(ports, directoryPath);
+  filesByPlatform.set(ports, filesByPath.set(directoryPath, files));
+  return files;
+}

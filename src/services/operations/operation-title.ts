@@ -1,0 +1,26 @@
+/** What an operation is doing. `messages/operation-messages.ts` words it. */
+export type OperationPhase =
+  | 'backingUp'
+  | 'checkingCopies'
+  | 'checkingThumbnails'
+  | 'checkingVault'
+  | 'comparingPhotos'
+  | 'deletingFiles'
+  | 'deletingOriginals'
+  | 'exporting'
+  | 'findingEdits'
+  | 'findingFaces'
+  | 'findingFiles'
+  | 'importing'
+  | 'preparing'
+  | 'recovering'
+  | 'repairingVault'
+  | 'replacingDamagedItems'
+  | 'savingCopy'
+  | 'verifyingBackup'
+  | 'verifyingCopy';
+
+export type OperationTitle =
+  | OperationPhase
+  | { readonly code: 'checkingKeptCopies' | 'deletingItems'; readonly itemCount: number }
+  | { readonly code: 'copyingTo'; readonly label: string };
