@@ -75,7 +75,7 @@ const EDITS: IndexEdit[] = [
         createdAt,
         itemCount: 3,
         verified: false,
-        verifyError: 'error',
+        verifyError: 'unopenable',
       },
     ],
   },

@@ -2,7 +2,7 @@ import type { CatalogSource } from '../../src/lib/catalog/catalog-source';
 import type { Item, VaultIndex } from '../../src/lib/vault/model/entities';
 import { applyChanges, updateItemMap } from '../../src/lib/vault/model/apply-changes';
 import type { IndexChange, ItemChange } from '../../src/lib/vault/model/index-change';
-import { createEmptyIndex } from '../../src/lib/vault/format/index/snapshot';
+import { createEmptyIndex } from '../../src/lib/vault/model/index-schema';
 import type { Unsubscribe } from '../../src/ports/unsubscribe';
 
 type Listener = (itemChanges: readonly ItemChange[] | null) => void;

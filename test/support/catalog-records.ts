@@ -1,7 +1,7 @@
 import { createRandom } from '../../dev/sample-vault/random';
-import { NO_PACK_REFERENCE } from '../../src/lib/vault/format/blob/pack';
 import type { FaceTag, Folder, Item, StoredItem } from '../../src/lib/vault/model/entities';
 import type { IndexChange } from '../../src/lib/vault/model/index-change';
+import { ITEM_DEFAULTS } from '../../src/lib/vault/model/item-fields';
 import { getTimelineMs } from '../../src/lib/vault/model/item-order';
 
 const ADDED_AT = '2026-06-01T12:00:00Z';
@@ -9,29 +9,17 @@ const ADDED_AT = '2026-06-01T12:00:00Z';
 /** An index record that has no blob. */
 export function createItemRecord(id: string, fields: Partial<StoredItem> = {}): Item {
   return {
+    ...ITEM_DEFAULTS,
     id,
     blobId: id,
     kind: 'photo',
     name: id,
     mime: 'image/jpeg',
-    folderId: null,
-    capturedAt: null,
     addedAt: ADDED_AT,
     sizeBytes: 1,
-    width: null,
-    height: null,
-    durationMs: null,
     contentHash: '0'.repeat(64),
-    perceptualHash: null,
-    derivedFromId: null,
-    derivation: null,
-    isFavorite: false,
-    isDocument: false,
-    isFaceScanned: false,
-    deletedAt: null,
     blobDirectoryIndex: 0,
     contentOffset: 0,
-    ...NO_PACK_REFERENCE,
     ...fields,
     timelineMs: getTimelineMs(fields.capturedAt ?? null, fields.addedAt ?? ADDED_AT),
   };

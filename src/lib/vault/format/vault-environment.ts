@@ -1,5 +1,6 @@
 import type { SodiumApi } from '../../../ports/sodium-api';
 import type { VaultStorage } from '../../../ports/vault-storage';
+import type { IndexSchema } from '../model/index-schema';
 
 export const DEFAULT_LIMITS = {
   /** Plaintext bytes per blob chunk. Fixed by the format. */
@@ -29,6 +30,8 @@ export interface VaultEnvironment {
   readonly sodium: SodiumApi;
   /** Tests scale the limits down to reach every boundary with small files. */
   readonly limits?: Partial<VaultLimits>;
+  /** Tests pass the schema of another release. */
+  readonly indexSchema?: IndexSchema;
 }
 
 /** Whether a rename or deletion made at `dateTime` is on the drive even without a directory sync. */

@@ -1,4 +1,6 @@
-import type { FaceBox } from '../../../ports/face-detector';
+import type { Encoding, RowOf } from './field';
+import type { ITEM_FIELDS, ITEM_METADATA_FIELDS, PACK_REFERENCE_FIELDS } from './item-fields';
+import type { Row, TableRows } from './tables';
 
 export const ITEM_KINDS = ['photo', 'video', 'pdf', 'audio', 'other'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
@@ -12,53 +14,9 @@ export const MAX_FOLDER_NAME_LENGTH = 80;
 export const MAX_PERSON_NAME_LENGTH = 60;
 export const MAX_VAULT_NAME_LENGTH = 80;
 
-/** What is known about an item before its content is written. */
-export interface ItemMetadata {
-  readonly kind: ItemKind;
-  readonly name: string;
-  readonly mime: string;
-  /** `YYYY-MM-DDTHH:mm:ss`, then `±HH:mm` if the offset is known, or `Z` if only UTC is. */
-  readonly capturedAt: string | null;
-  /** Displayed size, after orientation. */
-  readonly width: number | null;
-  readonly height: number | null;
-  readonly durationMs: number | null;
-  /** May refer to an item that has since been deleted. */
-  readonly derivedFromId: string | null;
-  readonly derivation: Derivation | null;
-}
-
-/** Byte ranges of an item's derived data within one pack. A length of 0 means absent. */
-export interface PackReference {
-  /** Id of the pack. */
-  readonly thumbBlobId: string | null;
-  readonly packDirectoryIndex: number;
-  readonly thumbOffset: number;
-  readonly thumbLength: number;
-  readonly seekTableOffset: number;
-  readonly seekTableLength: number;
-}
-
-export interface StoredItem extends ItemMetadata, PackReference {
-  readonly id: string;
-  readonly blobId: string;
-  readonly folderId: string | null;
-  /** `YYYY-MM-DDTHH:mm:ssZ` */
-  readonly addedAt: string;
-  readonly sizeBytes: number;
-  /** BLAKE2b-256 of the content, 64 hexadecimal digits. */
-  readonly contentHash: string;
-  /** 16 hexadecimal digits. */
-  readonly perceptualHash: string | null;
-  readonly isFavorite: boolean;
-  readonly isDocument: boolean;
-  readonly isFaceScanned: boolean;
-  /** UTC time at which the item moved to Recently deleted. */
-  readonly deletedAt: string | null;
-  readonly blobDirectoryIndex: number;
-  /** Offset of the content in the blob's plaintext, after the descriptor. */
-  readonly contentOffset: number;
-}
+export type ItemMetadata = RowOf<typeof ITEM_METADATA_FIELDS>;
+export type PackReference = RowOf<typeof PACK_REFERENCE_FIELDS>;
+export type StoredItem = RowOf<typeof ITEM_FIELDS>;
 
 /** Immutable: an edit replaces the object, so identity is a valid cache key. */
 export interface Item extends StoredItem {
@@ -81,12 +39,19 @@ export interface Person {
   readonly name: string;
 }
 
-export interface FaceTag {
-  readonly id: string;
-  readonly itemId: string;
-  readonly box: FaceBox;
-  readonly personId: string | null;
-}
+export type FaceTag = TableRows['faces'][number];
+
+export type VerifyErrorCode =
+  | 'damagedItems'
+  /** `header` or an index slot. */
+  | 'damagedFile'
+  | 'damagedIndex'
+  /** A restore found no index in the backup, and rebuilt one. */
+  | 'rebuiltIndex'
+  /** The backup does not open with the password. */
+  | 'unopenable'
+  /** The backup became the vault. */
+  | 'promoted';
 
 export interface BackupRecord {
   readonly id: string;
@@ -94,7 +59,12 @@ export interface BackupRecord {
   readonly createdAt: string;
   readonly itemCount: number;
   readonly verified: boolean;
-  readonly verifyError: string | null;
+  /** A later release may have stored a code that this one does not know. */
+  readonly verifyError: VerifyErrorCode | (string & {}) | null;
+  /** Meaningful only with `damagedItems`. */
+  readonly damagedItemCount?: number;
+  /** Meaningful only with `damagedFile`. */
+  readonly damagedFileName?: string;
 }
 
 export interface BlobAddress {
@@ -122,9 +92,25 @@ export interface VaultProperties {
   readonly clockReadings?: readonly string[];
 }
 
+/** The lowest `IndexSchema.version` that may open the vault, and that may write to it. */
+export interface Compatibility {
+  readonly minReaderVersion: number;
+  readonly minWriterVersion: number;
+}
+
+/** A change as it is stored, whether or not this release knows its type. */
+export interface StoredChange {
+  readonly type: string;
+  /** The change is dropped with this item. */
+  readonly itemId?: unknown;
+  /** The id of a permanently deleted item is removed from this array. */
+  readonly itemIds?: unknown;
+}
+
 /** An immutable state of the index. A commit replaces only the members that it changes. */
-export interface VaultIndex {
+export interface VaultIndex extends TableRows {
   readonly generation: number;
+  readonly compatibility: Compatibility;
   readonly properties: VaultProperties;
   /** Newest first, in the order of `compareItems`. Includes items in Recently deleted. */
   readonly items: readonly Item[];
@@ -135,4 +121,9 @@ export interface VaultIndex {
   readonly tombstones: readonly Tombstone[];
   /** Packs that still contain entries of deleted items and await rewriting. */
   readonly stalePacks: readonly BlobAddress[];
+  /** Changes of unknown types, in order, kept for a release that can apply them. */
+  readonly deferredChanges: readonly StoredChange[];
+  readonly unknownTables: Readonly<Record<string, readonly Row[]>>;
+  /** The stored encoding of each unknown column, by table. Its values are members of the rows. */
+  readonly unknownColumns: Readonly<Record<string, Readonly<Record<string, Encoding>>>>;
 }

@@ -9,33 +9,25 @@ import type {
   Tombstone,
   VaultProperties,
 } from './entities';
+import type { FieldNamesWith } from './field';
+import type { ITEM_FIELDS } from './item-fields';
+import type { TableRows } from './tables';
 
-export type ItemPatch = Partial<
-  Pick<
-    StoredItem,
-    | 'kind'
-    | 'mime'
-    | 'name'
-    | 'folderId'
-    | 'capturedAt'
-    | 'width'
-    | 'height'
-    | 'durationMs'
-    | 'perceptualHash'
-    | 'derivedFromId'
-    | 'derivation'
-    | 'isFavorite'
-    | 'isDocument'
-    | 'isFaceScanned'
-    | 'deletedAt'
-  >
->;
+export type ItemPatch = Partial<Pick<StoredItem, FieldNamesWith<typeof ITEM_FIELDS, 'isEditable'>>>;
+
+/** Every release applies these, also to a table that it does not know. */
+type RowEdit = {
+  [Name in keyof TableRows]:
+    | { readonly type: 'putRows'; readonly table: Name; readonly rows: TableRows[Name] }
+    | { readonly type: 'deleteRows'; readonly table: Name; readonly ids: readonly string[] };
+}[keyof TableRows];
 
 /**
  * A change that touches no blob. `put` inserts or replaces by id. Unknown ids are ignored, and a
  * reference to a missing folder or person becomes null.
  */
 export type IndexEdit =
+  | RowEdit
   | { readonly type: 'updateItems'; readonly ids: readonly string[]; readonly patch: ItemPatch }
   | { readonly type: 'putFolders'; readonly folders: readonly Folder[] }
   /** Items and subfolders move to the folder's parent. */
@@ -59,7 +51,7 @@ export type IndexChange =
   | { readonly type: 'addItems'; readonly items: readonly StoredItem[] }
   /** Marks the item's previous pack as stale. */
   | { readonly type: 'setPackReference'; readonly id: string; readonly reference: PackReference }
-  /** Also removes the items' face tags, and marks their packs as stale. */
+  /** Also removes the rows whose `itemId` they are, and marks their packs as stale. */
   | { readonly type: 'removeItems'; readonly ids: readonly string[] }
   /** A tombstoned pack is no longer stale. */
   | { readonly type: 'addTombstones'; readonly tombstones: readonly Tombstone[] }

@@ -2,6 +2,7 @@ import { NO_PACK_REFERENCE, type PackEntry } from '../format/blob/pack';
 import type { BlobSummary } from '../format/blob/write-blob';
 import type { BlobAddress, Folder, Item, PackReference, StoredItem } from '../model/entities';
 import type { IndexChange } from '../model/index-change';
+import { ITEM_DEFAULTS } from '../model/item-fields';
 import type { ItemPreview, NewItem } from '../runtime/vault';
 import type { VaultCore } from '../runtime/vault-core';
 import { ignoreStorageError } from '../format/vault-files';
@@ -24,6 +25,7 @@ export function toPackEntry({ blobId, preview, seekTable }: UncommittedBlob): Pa
 export function toStoredItem(blob: UncommittedBlob, reference = NO_PACK_REFERENCE): StoredItem {
   const { folderPath, replaces, ...metadata } = blob.descriptor;
   return {
+    ...ITEM_DEFAULTS,
     ...metadata,
     ...reference,
     id: blob.itemId ?? blob.blobId,
@@ -36,10 +38,6 @@ export function toStoredItem(blob: UncommittedBlob, reference = NO_PACK_REFERENC
     width: blob.preview?.width ?? metadata.width,
     height: blob.preview?.height ?? metadata.height,
     perceptualHash: blob.preview?.perceptualHash ?? null,
-    isFavorite: false,
-    isDocument: false,
-    isFaceScanned: false,
-    deletedAt: null,
   };
 }
 

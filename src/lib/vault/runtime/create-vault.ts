@@ -6,7 +6,7 @@ import { deleteBlobDirectory } from './erase-vault';
 import { wrapMasterKey } from '../format/header/key-wrapping';
 import { readHeader } from '../format/header/read-header';
 import { writeBlock, writeKeyRecord, writeStatus } from '../format/header/write-header';
-import { createEmptyIndex } from '../format/index/snapshot';
+import { createEmptyIndex } from '../model/index-schema';
 import { normalizeName } from '../model/names';
 import { recoverVault } from '../recovery/recover-vault';
 import type { Vault } from './vault';
@@ -62,7 +62,7 @@ export async function createVault(
     await beginCreation(context);
     // An unfinished backup or restore leaves blobs behind.
     await core.runRecovery(async () => void (await deleteBlobDirectory(storage, BLOBS_DIRECTORY)));
-    await core.store.replaceIndex(createEmptyIndex(vaultName));
+    await core.store.replaceIndex(createEmptyIndex(vaultName, context.indexSchema));
     await finishCreation(core);
     return createVaultFacade(core);
   } catch (error) {

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import type { SodiumApi } from '../../../../ports/sodium-api';
 import { formatUtcDateTime, isValidCapturedAt } from '../../model/date-time';
 import { MAX_ITEM_NAME_LENGTH, type ItemMetadata } from '../../model/entities';
-import { NULL_UINT32 } from '../index/column-codecs';
-import { itemMetadataShape } from '../../model/schemas';
+import { createRowShape, NULL_UINT32 } from '../../model/field';
+import { ITEM_METADATA_FIELDS } from '../../model/item-fields';
 import { toStorableText } from '../../model/names';
 import { VaultError } from '../../model/vault-error';
 
@@ -20,7 +20,7 @@ export const MAX_DESCRIPTOR_BYTES = 64 * 1024;
 const MAX_FOLDER_DEPTH = 100;
 
 const descriptorSchema = z.object({
-  ...itemMetadataShape,
+  ...createRowShape(ITEM_METADATA_FIELDS),
   addedAt: z.iso.datetime(),
   folderPath: z.array(z.string()),
   replaces: z.object({ itemId: z.string(), blobId: z.string() }).optional(),

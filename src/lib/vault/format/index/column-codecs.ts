@@ -1,5 +1,7 @@
-import * as z from 'zod';
+import { fromHex } from '@exodus/bytes/hex.js';
 import type { SodiumApi } from '../../../../ports/sodium-api';
+import { NULL_UINT32, type Encoding } from '../../model/field';
+import { toStorableText } from '../../model/names';
 import {
   addLengthPrefix,
   concatBytes,
@@ -7,97 +9,110 @@ import {
   encodeUtf8,
   splitLengthPrefixed,
 } from '../bytes';
-import { fromHex } from '@exodus/bytes/hex.js';
 
 // Each decoder leaves the per-value work to a native call where it can, since Hermes has no JIT.
 // Typed arrays use the host's byte order, which is little-endian on every supported platform.
 
-export const ENCODINGS = ['text', 'dictionary', 'uint32', 'float64', 'hex'] as const;
-export type Encoding = (typeof ENCODINGS)[number];
-export const NULL_UINT32 = 0xffff_ffff;
-
-export interface ColumnCodec<Value> {
-  readonly encoding: Encoding;
-  encodeValues(values: readonly Value[]): Uint8Array;
-  /** Throws if a value is out of range. The caller checks the length of the result. */
-  decodeValues(bytes: Uint8Array, rowCount: number, sodium: SodiumApi): ArrayLike<Value>;
+interface DecodedColumn {
+  /** The caller checks the length. */
+  readonly values: ArrayLike<unknown>;
+  readonly hasNull: boolean;
+  /** The few values that stand for the column in validation. */
+  readonly samples: readonly unknown[];
 }
 
-function replaceWithNull<Value>(values: (Value | null)[], sentinel: Value): (Value | null)[] {
-  for (let index = values.lastIndexOf(sentinel); index >= 0; index--) {
-    if (values[index] === sentinel) values[index] = null;
+/** Every encoding can store null. */
+interface ColumnCodec {
+  /** Whether these values, none of which is null, decode to themselves. */
+  canEncode(values: readonly unknown[]): boolean;
+  encodeValues(values: readonly unknown[]): Uint8Array;
+  decodeValues(bytes: Uint8Array, rowCount: number, sodium: SodiumApi): DecodedColumn;
+}
+
+function replaceWithNull<Value>(
+  values: ArrayLike<Value> & { includes(value: Value): boolean },
+  sentinel: Value,
+): DecodedColumn {
+  if (!values.includes(sentinel)) return { values, hasNull: false, samples: [] };
+  const nullableValues = new Array<Value | null>(values.length).fill(null);
+  for (let rowIndex = values.length - 1; rowIndex >= 0; rowIndex--) {
+    const value = values[rowIndex]!;
+    // The second comparison is false for NaN.
+    if (value !== sentinel && value === value) nullableValues[rowIndex] = value;
   }
-  return values;
+  return { values: nullableValues, hasNull: true, samples: [] };
 }
 
-export const textCodec: ColumnCodec<string> = {
-  encoding: 'text',
-  encodeValues: (values) => encodeUtf8(values.join('\0')),
-  decodeValues(bytes, _, sodium) {
-    const values = sodium.decodeUtf8(bytes).split('\0');
-    if (values.includes('')) throw new RangeError('required text column has an empty value');
-    return values;
+function encodeNumbers(
+  ArrayType: Uint32ArrayConstructor | Float64ArrayConstructor,
+  values: readonly unknown[],
+  sentinel: number,
+): Uint8Array {
+  const numbers = values.includes(null) ? values.map((value) => value ?? sentinel) : values;
+  return new Uint8Array(new ArrayType(numbers as number[]).buffer);
+}
+
+function getIndexArrayType(dictionarySize: number): Uint8ArrayConstructor | Uint16ArrayConstructor {
+  return dictionarySize <= 256 ? Uint8Array : Uint16Array;
+}
+
+export const COLUMN_CODECS: Readonly<Record<Encoding, ColumnCodec>> = {
+  text: {
+    canEncode: (values) =>
+      values.every(
+        (value) => typeof value === 'string' && value && toStorableText(value, Infinity) === value,
+      ),
+    encodeValues: (values) => encodeUtf8((values as (string | null)[]).join('\0')),
+    decodeValues: (bytes, _, sodium) => replaceWithNull(sodium.decodeUtf8(bytes).split('\0'), ''),
   },
-};
 
-export const nullableTextCodec: ColumnCodec<string | null> = {
-  encoding: 'text',
-  encodeValues: (values) => encodeUtf8(values.join('\0')),
-  decodeValues: (bytes, _, sodium) => replaceWithNull(sodium.decodeUtf8(bytes).split('\0'), ''),
-};
-
-export const uint32Codec: ColumnCodec<number> = {
-  encoding: 'uint32',
-  encodeValues: (values) => new Uint8Array(new Uint32Array(values).buffer),
-  decodeValues(bytes) {
-    const values = new Uint32Array(bytes.slice().buffer);
-    if (values.includes(NULL_UINT32)) throw new RangeError('required uint32 column has a null');
-    return values;
+  uint32: {
+    canEncode: (values) =>
+      values.every((value) => typeof value === 'number' && (value >>> 0) % NULL_UINT32 === value),
+    encodeValues: (values) => encodeNumbers(Uint32Array, values, NULL_UINT32),
+    decodeValues: (bytes) => replaceWithNull(new Uint32Array(bytes.slice().buffer), NULL_UINT32),
   },
-};
 
-export const nullableUint32Codec: ColumnCodec<number | null> = {
-  encoding: 'uint32',
-  encodeValues: (values) => uint32Codec.encodeValues(values.map((value) => value ?? NULL_UINT32)),
-  decodeValues: (bytes) =>
-    replaceWithNull(Array.from(new Uint32Array(bytes.slice().buffer)), NULL_UINT32),
-};
-
-export function createFloat64Codec(minimum: number, maximum: number): ColumnCodec<number> {
-  return {
-    encoding: 'float64',
-    encodeValues: (values) => new Uint8Array(new Float64Array(values).buffer),
+  float64: {
+    canEncode: (values) => values.every(Number.isFinite),
+    encodeValues: (values) => encodeNumbers(Float64Array, values, NaN),
     decodeValues(bytes) {
-      const values = new Float64Array(bytes.slice().buffer);
-      if (!values.every((value) => value >= minimum && value <= maximum)) {
-        throw new RangeError(`float64 column has a value outside ${minimum} to ${maximum}`);
-      }
-      return values;
+      const numbers = new Float64Array(bytes.slice().buffer);
+      const column = replaceWithNull(numbers, NaN);
+      if (column.hasNull) return column;
+      const sortedNumbers = numbers.slice().sort();
+      return { ...column, samples: [sortedNumbers[0], sortedNumbers[numbers.length - 1]] };
     },
-  };
-}
-
-export const hexCodec: ColumnCodec<string> = {
-  encoding: 'hex',
-  encodeValues: (values) => fromHex(values.join('')),
-  decodeValues(bytes, rowCount, sodium) {
-    const hex = sodium.encodeHex(bytes);
-    const digitCount = hex.length / rowCount;
-    const values: string[] = [];
-    for (let offset = 0; offset < hex.length; offset += digitCount) {
-      values.push(hex.slice(offset, offset + digitCount));
-    }
-    return values;
   },
-};
 
-/** Distinct values as a JSON array, then one index per row: 0, 1 or 2 bytes wide. */
-export function createDictionaryCodec<Value>(valueSchema: z.ZodType<Value>): ColumnCodec<Value> {
-  const dictionarySchema = z.array(valueSchema);
-  const getIndexArrayType = (size: number): Uint8ArrayConstructor | Uint16ArrayConstructor =>
-    size <= 256 ? Uint8Array : Uint16Array;
-  return {
-    encoding: 'dictionary',
+  hex: {
+    canEncode: (values) =>
+      values.every(
+        (value) =>
+          typeof value === 'string' &&
+          value.length === String(values[0]).length &&
+          /^(?!0*$)([0-9a-f]{2})+$/.test(value),
+      ),
+    encodeValues(values) {
+      const texts = values as (string | null)[];
+      const zeros = '0'.repeat(texts.find(Boolean)?.length ?? 2);
+      return fromHex((texts.includes(null) ? texts.map((text) => text ?? zeros) : texts).join(''));
+    },
+    decodeValues(bytes, rowCount, sodium) {
+      const hex = sodium.encodeHex(bytes);
+      const digitCount = hex.length / rowCount;
+      const texts: string[] = [];
+      for (let offset = 0; offset < hex.length; offset += digitCount) {
+        texts.push(hex.slice(offset, offset + digitCount));
+      }
+      const column = replaceWithNull(texts, '0'.repeat(digitCount));
+      return { ...column, samples: [column.values[0]] };
+    },
+  },
+
+  /** Distinct values as a JSON array, then one index per row: 0, 1 or 2 bytes wide. */
+  dictionary: {
+    canEncode: () => true,
     encodeValues(values) {
       const dictionary = [...new Set(values)];
       const encodedDictionary = addLengthPrefix(encodeJson(dictionary));
@@ -110,26 +125,18 @@ export function createDictionaryCodec<Value>(valueSchema: z.ZodType<Value>): Col
     },
     decodeValues(bytes, rowCount, sodium) {
       const [json, indexBytes] = splitLengthPrefixed(bytes);
-      const dictionary = dictionarySchema.parse(JSON.parse(sodium.decodeUtf8(json)));
-      const values = new Array<Value>(rowCount).fill(dictionary[0] as Value);
-      if (dictionary.length === 1) return values;
-      const indices = new (getIndexArrayType(dictionary.length))(indexBytes.slice().buffer);
-      for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-        values[rowIndex] = dictionary[indices[rowIndex]!] as Value;
+      const dictionary = JSON.parse(sodium.decodeUtf8(json)) as unknown[];
+      const values = new Array<unknown>(rowCount).fill(dictionary[0]);
+      if (dictionary.length !== 1) {
+        const indices = new (getIndexArrayType(dictionary.length))(indexBytes.slice().buffer);
+        for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+          values[rowIndex] = dictionary[indices[rowIndex]!];
+        }
+        if (values.includes(undefined)) {
+          throw new RangeError(`dictionary index exceeds size ${dictionary.length}`);
+        }
       }
-      if ((values as unknown[]).includes(undefined)) {
-        throw new RangeError(`dictionary index exceeds size ${dictionary.length}`);
-      }
-      return values;
+      return { values, hasNull: dictionary.includes(null), samples: dictionary };
     },
-  };
-}
-
-/** For columns that this release does not know. */
-export const GENERIC_CODECS: Record<Encoding, ColumnCodec<unknown>> = {
-  text: nullableTextCodec,
-  dictionary: createDictionaryCodec(z.unknown()),
-  uint32: nullableUint32Codec,
-  float64: createFloat64Codec(-Number.MAX_VALUE, Number.MAX_VALUE),
-  hex: hexCodec,
+  },
 };

@@ -1,99 +1,130 @@
 import * as z from 'zod';
-import type { SodiumApi } from '../../../../ports/sodium-api';
+import type { VaultIndex } from '../../model/entities';
+import { ENCODINGS, type Encoding, type Field } from '../../model/field';
+import type { IndexSchema } from '../../model/index-schema';
+import type { Row } from '../../model/tables';
 import { addLengthPrefix, concatBytes, encodeJson, splitLengthPrefixed } from '../bytes';
-import { ENCODINGS, GENERIC_CODECS, type ColumnCodec } from './column-codecs';
+import type { VaultContext } from '../vault-context';
+import { COLUMN_CODECS } from './column-codecs';
+import { getRowMapping } from './row-mappings';
 
-type ColumnCodecs<Row> = { readonly [Name in keyof Row]: ColumnCodec<Row[Name]> };
-type Columns<Row> = { readonly [Name in keyof Row]: ArrayLike<Row[Name]> };
+type Members = Record<string, unknown>;
+type ColumnLayout = [name: string, encoding: Encoding, byteLength: number];
+type ColumnEncodings = VaultIndex['unknownColumns'][string];
+type CodecContext = Pick<VaultContext, 'sodium' | 'indexSchema'>;
 
-/** Maps an entity to columns. `Row` has one field per column. */
-export interface TableDefinition<Entity, Row> {
-  readonly name: TableLayout['table'];
-  readonly codecs: ColumnCodecs<Row>;
-  /** Columns whose value is not the entity's field of the same name. */
-  readonly getters: { readonly [Name in keyof Row]?: (entity: Entity) => Row[Name] };
-  /** Every field that this release gives the entity. */
-  readonly knownFields: readonly string[];
-  createEntities(columns: Columns<Row>, rowCount: number): Entity[];
+export interface RowBatch {
+  readonly table: string;
+  readonly rows: readonly Row[];
 }
 
+// A tuple schema for the columns would take a tenth of the loading time.
 const layoutSchema = z.object({
-  table: z.enum(['items', 'faces']),
+  table: z.string(),
   rowCount: z.int().min(0).max(65_536),
-  columns: z
-    .array(z.tuple([z.string().regex(/^[a-z][A-Za-z0-9]*$/), z.enum(ENCODINGS), z.int().min(0)]))
-    .max(256),
+  columns: z.custom<ColumnLayout[]>(Array.isArray),
 });
 
-type TableLayout = z.infer<typeof layoutSchema>;
-
-export interface EncodedTable extends TableLayout {
-  readonly columnBytes: Uint8Array;
+function getStoredFields(schema: IndexSchema, table: string): Map<string, Field> {
+  const fields = table === 'items' ? schema.itemFields : schema.tables[table]?.fields;
+  return new Map(Object.entries({ ...fields, ...getRowMapping(table).storedFields }));
 }
 
-function findUnknownFields(entities: readonly object[], knownFields: readonly string[]): string[] {
-  const fields = new Set<string>();
-  for (const entity of entities) {
-    const keys = Object.keys(entity);
-    if (keys.length > knownFields.length) keys.forEach((key) => fields.add(key));
-  }
-  return [...fields].filter((field) => !knownFields.includes(field));
+/** An unknown column keeps its stored encoding. One that only changes have set has none yet. */
+function chooseEncoding(values: readonly unknown[], storedEncoding?: Encoding): Encoding {
+  const presentValues = values.filter((value) => value !== null);
+  return storedEncoding && COLUMN_CODECS[storedEncoding].canEncode(presentValues)
+    ? storedEncoding
+    : 'dictionary';
 }
 
-export function encodeTable<Entity extends object, Row>(
-  definition: TableDefinition<Entity, Row>,
-  entities: readonly Entity[],
+export function encodeTable(
+  schema: IndexSchema,
+  { table, rows }: RowBatch,
+  unknownColumns: ColumnEncodings = {},
 ): Uint8Array {
-  const codecs = definition.codecs as Record<string, ColumnCodec<unknown>>;
-  const getters = definition.getters as Record<string, (entity: Entity) => unknown>;
-  const columnNames = [
-    ...Object.keys(codecs),
-    ...findUnknownFields(entities, definition.knownFields),
-  ];
+  const fields = getStoredFields(schema, table);
+  const { getters, derivedMembers } = getRowMapping(table);
+  const memberNames = Object.keys(Object.assign({}, unknownColumns, ...rows) as Members);
+  const unknownNames = memberNames.filter(
+    (name) => !fields.has(name) && !derivedMembers.includes(name),
+  );
 
-  const layout: TableLayout = { table: definition.name, rowCount: entities.length, columns: [] };
-  const columns = columnNames.map((name) => {
-    const codec = codecs[name] ?? GENERIC_CODECS.dictionary;
-    const getValue =
-      getters[name] ?? ((entity): unknown => (entity as Record<string, unknown>)[name] ?? null);
-    const bytes = codec.encodeValues(entities.map(getValue));
-    layout.columns.push([name, codec.encoding, bytes.length]);
+  const columns: ColumnLayout[] = [];
+  const columnBytes = [...fields.keys(), ...unknownNames].map((name) => {
+    const values = rows.map(
+      getters[name] ?? ((row): unknown => (row as Row & Members)[name] ?? null),
+    );
+    const encoding = fields.get(name)?.encoding ?? chooseEncoding(values, unknownColumns[name]);
+    const bytes = COLUMN_CODECS[encoding].encodeValues(values);
+    columns.push([name, encoding, bytes.length]);
     return bytes;
   });
-  return concatBytes([addLengthPrefix(encodeJson(layout)), ...columns]);
+  const layout = encodeJson({ table, rowCount: rows.length, columns });
+  return concatBytes([addLengthPrefix(layout), ...columnBytes]);
 }
 
-export function parseTable(sodium: SodiumApi, bytes: Uint8Array): EncodedTable {
+function decodeColumn(
+  { sodium }: CodecContext,
+  [name, encoding, byteLength]: ColumnLayout,
+  bytes: Uint8Array,
+  rowCount: number,
+  field: Field | undefined,
+): ArrayLike<unknown> {
+  if (!ENCODINGS.includes(encoding)) throw new RangeError(`encoding ${encoding} is unknown`);
+  if (rowCount === 0) return [];
+  const { values, hasNull, samples } = COLUMN_CODECS[encoding].decodeValues(
+    bytes,
+    rowCount,
+    sodium,
+  );
+  if (bytes.length !== byteLength || values.length !== rowCount) {
+    throw new RangeError(`column ${name} is not ${rowCount} ${encoding} values`);
+  }
+  if (!field) return values;
+
+  const { defaultValue, columnSchema = field.schema } = field;
+  // A writer that did not know the column may have chosen another encoding.
+  for (const value of encoding === field.encoding ? samples : new Set(Array.from(values))) {
+    if (value !== null) columnSchema.parse(value);
+  }
+  if (!hasNull || defaultValue === null) return values;
+  if (defaultValue === undefined) throw new RangeError(`required column ${name} has a null`);
+  return Array.from(values, (value) => value ?? defaultValue);
+}
+
+/** An unknown column becomes a member of each row, and a missing one takes its default. */
+export function decodeTable(
+  context: CodecContext,
+  bytes: Uint8Array,
+): RowBatch & { readonly unknownColumns: ColumnEncodings } {
   const [json, columnBytes] = splitLengthPrefixed(bytes);
-  return { ...layoutSchema.parse(JSON.parse(sodium.decodeUtf8(json))), columnBytes };
-}
-
-/** An unknown column becomes a field of each entity, and is encoded again as such. */
-export function decodeTable<Entity extends object, Row>(
-  sodium: SodiumApi,
-  definition: TableDefinition<Entity, Row>,
-  { rowCount, columns: columnLayouts, columnBytes }: EncodedTable,
-): Entity[] {
-  const codecs = definition.codecs as Record<string, ColumnCodec<unknown>>;
-  const columns: Record<string, ArrayLike<unknown>> = {};
+  const layout = layoutSchema.parse(JSON.parse(context.sodium.decodeUtf8(json)));
+  const { table, rowCount } = layout;
+  const fields = getStoredFields(context.indexSchema, table);
+  const columns = new Map<string, ArrayLike<unknown>>();
+  const unknownColumns: Record<string, Encoding> = {};
   let offset = 0;
-  for (const [name, encoding, byteLength] of columnLayouts) {
-    const codec = codecs[name] ?? GENERIC_CODECS[encoding];
-    const bytes = columnBytes.subarray(offset, offset + byteLength);
-    const values = rowCount === 0 ? [] : codec.decodeValues(bytes, rowCount, sodium);
-    if (codec.encoding !== encoding || bytes.length !== byteLength || values.length !== rowCount) {
-      throw new RangeError(`column ${name} is not ${rowCount} ${codec.encoding} values`);
-    }
-    columns[name] = values;
-    offset += byteLength;
+  for (const column of layout.columns) {
+    const [name, encoding, byteLength] = column;
+    const encodedValues = columnBytes.subarray(offset, (offset += byteLength));
+    columns.set(name, decodeColumn(context, column, encodedValues, rowCount, fields.get(name)));
+    if (!fields.has(name)) unknownColumns[name] = encoding;
   }
-  const missingName = Object.keys(codecs).find((name) => !columns[name]);
-  if (missingName) throw new RangeError(`column ${missingName} is missing`);
+  for (const [name, { defaultValue }] of fields) {
+    if (columns.has(name)) continue;
+    if (defaultValue === undefined) throw new RangeError(`required column ${name} is missing`);
+    columns.set(name, new Array<unknown>(rowCount).fill(defaultValue));
+  }
 
-  const entities = definition.createEntities(columns as Columns<Row>, rowCount);
-  for (const [name, values] of Object.entries(columns)) {
-    if (codecs[name]) continue;
-    entities.forEach((entity, rowIndex) => Object.assign(entity, { [name]: values[rowIndex] }));
+  const mapping = getRowMapping(table);
+  const rows = mapping.createRows(Object.fromEntries(columns), rowCount) as (Row & Members)[];
+  const createdNames = new Set([...Object.keys(rows[0] ?? {}), ...Object.keys(mapping.getters)]);
+  for (const [name, values] of columns) {
+    if (createdNames.has(name)) continue;
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++)
+      rows[rowIndex]![name] = values[rowIndex];
   }
-  return entities;
+  if (rows[0] && typeof rows[0].id !== 'string') throw new RangeError(`table ${table} has no id`);
+  return { table, rows, unknownColumns };
 }

@@ -5,13 +5,15 @@ import type { Item, VaultIndex } from '../../model/entities';
 import type { VaultContext } from '../vault-context';
 import { isVaultError, VaultError } from '../../model/vault-error';
 import { SLOT_FILES, type SlotFile } from '../vault-files';
-import { applyChanges, updateItemMap, type AppliedChanges } from '../../model/apply-changes';
+import { applyChanges, updateItemMap } from '../../model/apply-changes';
+import type { AppliedChanges } from '../../model/index-draft';
+import { createEmptyIndex } from '../../model/index-schema';
 import type { IndexChange, ItemChange } from '../../model/index-change';
 import { loadIndex, type LoadOptions } from './load-index';
 import { decodeDelta, type DecodedIndex } from './slot-decoder';
 import { SlotPair } from './slot-pair';
 import { verifySlot } from './slot-reader';
-import { createEmptyIndex, createSnapshot, getReserveBytes, type Snapshot } from './snapshot';
+import { createSnapshot, getReserveBytes, type Snapshot } from './snapshot';
 
 /**
  * `loading`: the index holds only the newest items and no face tags. `damaged`: neither slot is
@@ -166,8 +168,15 @@ export class IndexStore {
   /** Decodes the bytes that will be written, so that an unloadable delta never is. */
   private applyDelta(delta: Uint8Array): AppliedChanges {
     try {
-      const changes = decodeDelta(this.context.sodium, delta);
-      return applyChanges(this.index, this.itemsById, changes, this.index.generation + 1);
+      const { sodium, indexSchema } = this.context;
+      const changes = decodeDelta(sodium, delta);
+      return applyChanges(
+        this.index,
+        this.itemsById,
+        changes,
+        this.index.generation + 1,
+        indexSchema,
+      );
     } catch (cause) {
       throw new VaultError('invalidChange', `index change is invalid: ${String(cause)}`, { cause });
     }

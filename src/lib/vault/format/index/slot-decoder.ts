@@ -1,14 +1,12 @@
 import type { SodiumApi } from '../../../../ports/sodium-api';
 import { splitLengthPrefixed } from '../bytes';
-import type { FaceTag, Item, VaultIndex } from '../../model/entities';
+import type { FaceTag, Item, StoredChange, VaultIndex } from '../../model/entities';
 import { compareItems } from '../../model/item-order';
 import { VaultError } from '../../model/vault-error';
-import { applyChanges, updateItemMap } from '../../model/apply-changes';
-import { decodeTable, parseTable } from './column-table';
-import { FACE_TABLE } from './face-table';
-import type { IndexChange } from '../../model/index-change';
-import { ITEM_TABLE } from './item-table';
-import { changesSchema, snapshotDocumentSchema } from '../../model/schemas';
+import { applyChanges, parseChanges, updateItemMap } from '../../model/apply-changes';
+import { decodeTable } from './column-table';
+import { createEmptyIndex, INDEX_SCHEMA } from '../../model/index-schema';
+import { documentSchema } from '../../model/document-schema';
 import type { SlotHead } from './slot-reader';
 
 export interface DecodedIndex {
@@ -18,15 +16,15 @@ export interface DecodedIndex {
 
 /** Every function throws `indexDamaged` if authentic bytes are malformed. */
 export interface SlotDecoder {
-  readonly changes: readonly IndexChange[];
+  readonly changes: readonly StoredChange[];
   /** The first segment with the deltas applied. */
   readonly provisionalIndex: DecodedIndex;
   readonly addSegment: (segment: Uint8Array) => void;
   readonly finishDecoding: () => DecodedIndex;
 }
 
-export function decodeDelta(sodium: SodiumApi, delta: Uint8Array): IndexChange[] {
-  return changesSchema.parse(JSON.parse(sodium.decodeUtf8(delta)));
+export function decodeDelta(sodium: SodiumApi, delta: Uint8Array): StoredChange[] {
+  return parseChanges(INDEX_SCHEMA, JSON.parse(sodium.decodeUtf8(delta)));
 }
 
 export function createSlotDecoder(sodium: SodiumApi, head: SlotHead): SlotDecoder {
@@ -44,13 +42,13 @@ export function createSlotDecoder(sodium: SodiumApi, head: SlotHead): SlotDecode
   }
 
   function addTable(bytes: Uint8Array): void {
-    const table = parseTable(sodium, bytes);
+    const table = decodeTable({ sodium, indexSchema: INDEX_SCHEMA }, bytes);
     if (table.table === 'faces') {
-      decodeTable(sodium, FACE_TABLE, table).forEach((face) => faces.push(face));
+      (table.rows as FaceTag[]).forEach((face) => faces.push(face));
       return;
     }
     let previousItem = items[items.length - 1];
-    for (const item of decodeTable(sodium, ITEM_TABLE, table)) {
+    for (const item of table.rows as Item[]) {
       // UTC-only dates move relative to wall-clock dates when the time zone changes.
       if (previousItem && previousItem.timelineMs <= item.timelineMs) {
         isSorted &&= compareItems(previousItem, item) < 0;
@@ -63,7 +61,7 @@ export function createSlotDecoder(sodium: SodiumApi, head: SlotHead): SlotDecode
 
   return runDecodingStep(() => {
     const [json, firstTable] = splitLengthPrefixed(head.firstSegment);
-    const snapshotDocument = snapshotDocumentSchema.parse(JSON.parse(sodium.decodeUtf8(json)));
+    const snapshotDocument = documentSchema.parse(JSON.parse(sodium.decodeUtf8(json)));
     const changes = head.deltas.flatMap((delta) => decodeDelta(sodium, delta));
     addTable(firstTable);
 
@@ -71,6 +69,7 @@ export function createSlotDecoder(sodium: SodiumApi, head: SlotHead): SlotDecode
       if (itemsById.size !== items.length) throw new RangeError('item ids are not unique');
       const sortedItems = isSorted ? items.slice() : items.slice().sort(compareItems);
       const snapshot = {
+        ...createEmptyIndex(''),
         ...snapshotDocument,
         generation: 0,
         items: sortedItems,

@@ -2,8 +2,7 @@ import { addLengthPrefix, concatBytes, encodeJson } from '../bytes';
 import type { VaultIndex } from '../../model/entities';
 import type { VaultLimits } from '../vault-environment';
 import { encodeTable } from './column-table';
-import { FACE_TABLE } from './face-table';
-import { ITEM_TABLE } from './item-table';
+import { INDEX_SCHEMA } from '../../model/index-schema';
 
 export interface Snapshot {
   readonly generation: number;
@@ -11,26 +10,6 @@ export interface Snapshot {
   readonly reserveBytes: number;
   /** Encodes on first use, so that encoding alternates with writing instead of blocking. */
   getSegment(segmentIndex: number): Uint8Array;
-}
-
-export function createEmptyIndex(name: string): VaultIndex {
-  return {
-    generation: 0,
-    properties: {
-      name,
-      isBackup: false,
-      lastBackupId: null,
-      overflowDirectoryIds: [],
-      cleanDirectoryCount: 0,
-    },
-    items: [],
-    folders: [],
-    persons: [],
-    faces: [],
-    backups: [],
-    tombstones: [],
-    stalePacks: [],
-  };
 }
 
 /** Editing one row can widen a dictionary column for every row of its segment. */
@@ -42,20 +21,38 @@ export function getReserveBytes({ items }: VaultIndex, limits: VaultLimits): num
 }
 
 export function createSnapshot(index: VaultIndex, limits: VaultLimits): Snapshot {
-  const { generation, items, faces, ...snapshotDocument } = index;
+  const {
+    generation,
+    compatibility,
+    unknownTables,
+    unknownColumns,
+    items,
+    faces,
+    ...snapshotDocument
+  } = index;
   const { firstSegmentRowCount, segmentRowCount } = limits;
   const encoders = [
     (): Uint8Array =>
       concatBytes([
         addLengthPrefix(encodeJson(snapshotDocument)),
-        encodeTable(ITEM_TABLE, items.slice(0, firstSegmentRowCount)),
+        encodeTable(INDEX_SCHEMA, { table: 'items', rows: items.slice(0, firstSegmentRowCount) }),
       ]),
   ];
   for (let start = firstSegmentRowCount; start < items.length; start += segmentRowCount) {
-    encoders.push(() => encodeTable(ITEM_TABLE, items.slice(start, start + segmentRowCount)));
+    encoders.push(() =>
+      encodeTable(INDEX_SCHEMA, {
+        table: 'items',
+        rows: items.slice(start, start + segmentRowCount),
+      }),
+    );
   }
   for (let start = 0; start < faces.length; start += segmentRowCount) {
-    encoders.push(() => encodeTable(FACE_TABLE, faces.slice(start, start + segmentRowCount)));
+    encoders.push(() =>
+      encodeTable(INDEX_SCHEMA, {
+        table: 'faces',
+        rows: faces.slice(start, start + segmentRowCount),
+      }),
+    );
   }
   const segments: Uint8Array[] = [];
   return {

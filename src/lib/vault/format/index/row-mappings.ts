@@ -1,0 +1,110 @@
+import type { FaceTag, Item, StoredItem } from '../../model/entities';
+import { REFERENCE_FIELD, type Fields } from '../../model/field';
+import { ITEM_FIELDS } from '../../model/item-fields';
+import { getTimelineMs } from '../../model/item-order';
+import type { Row } from '../../model/tables';
+import { CONTENT_HASH_BYTES } from '../crypto/content-hasher';
+
+type Columns<Members> = { readonly [Name in keyof Members]: ArrayLike<Members[Name]> };
+
+/** For a table whose rows are not simply one member per column. A new table needs none. */
+export interface RowMapping<TableRow extends Row = Row, Members = Record<string, unknown>> {
+  /** Columns that are stored differently from their declared field. */
+  readonly storedFields: Fields;
+  /** Columns whose value is not the row's member of the same name. */
+  readonly getters: { readonly [Name in keyof Members]?: (row: TableRow) => Members[Name] };
+  /** Members that have no column. */
+  readonly derivedMembers: readonly string[];
+  /** A column that this leaves out is then assigned by name. */
+  createRows(columns: Columns<Members>, rowCount: number): Partial<TableRow>[];
+}
+
+/** A null `blobId` equals `id`. */
+type ItemColumns = Omit<StoredItem, 'blobId'> & { blobId: string | null };
+
+const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
+  storedFields: {
+    blobId: REFERENCE_FIELD,
+    contentHash: { ...ITEM_FIELDS.contentHash, defaultValue: '00'.repeat(CONTENT_HASH_BYTES) },
+  },
+  getters: { blobId: (item) => (item.blobId === item.id ? null : item.blobId) },
+  derivedMembers: ['timelineMs'],
+
+  // One object literal per row is several times faster than assigning by column name.
+  createRows(columns, rowCount) {
+    const items: Partial<Item>[] = [];
+    for (let row = 0; row < rowCount; row++) {
+      const id = columns.id[row]!;
+      const capturedAt = columns.capturedAt[row] as string | null;
+      const addedAt = columns.addedAt[row]!;
+      const timelineMs = getTimelineMs(capturedAt, addedAt);
+      if (Number.isNaN(timelineMs)) throw new RangeError(`item ${id} has an invalid date`);
+      items.push({
+        id,
+        blobId: columns.blobId[row] ?? id,
+        kind: columns.kind[row],
+        name: columns.name[row],
+        mime: columns.mime[row],
+        capturedAt,
+        width: columns.width[row],
+        height: columns.height[row],
+        durationMs: columns.durationMs[row],
+        derivedFromId: columns.derivedFromId[row],
+        derivation: columns.derivation[row],
+        thumbBlobId: columns.thumbBlobId[row],
+        packDirectoryIndex: columns.packDirectoryIndex[row],
+        thumbOffset: columns.thumbOffset[row],
+        thumbLength: columns.thumbLength[row],
+        seekTableOffset: columns.seekTableOffset[row],
+        seekTableLength: columns.seekTableLength[row],
+        folderId: columns.folderId[row],
+        addedAt,
+        sizeBytes: columns.sizeBytes[row],
+        contentHash: columns.contentHash[row],
+        perceptualHash: columns.perceptualHash[row],
+        isFavorite: columns.isFavorite[row],
+        isDocument: columns.isDocument[row],
+        isFaceScanned: columns.isFaceScanned[row],
+        deletedAt: columns.deletedAt[row],
+        blobDirectoryIndex: columns.blobDirectoryIndex[row],
+        contentOffset: columns.contentOffset[row],
+        timelineMs,
+      });
+    }
+    return items;
+  },
+};
+
+const FACE_MAPPING: RowMapping<FaceTag, Omit<FaceTag, 'box'> & FaceTag['box']> = {
+  storedFields: {},
+  getters: {
+    x: (face) => face.box.x,
+    y: (face) => face.box.y,
+    w: (face) => face.box.w,
+    h: (face) => face.box.h,
+  },
+  derivedMembers: ['box'],
+  createRows: ({ id, itemId, personId, x, y, w, h }, rowCount) =>
+    Array.from({ length: rowCount }, (_, row) => ({
+      id: id[row],
+      itemId: itemId[row],
+      personId: personId[row],
+      box: { x: x[row]!, y: y[row]!, w: w[row]!, h: h[row]! },
+    })),
+};
+
+const PLAIN_MAPPING: RowMapping = {
+  storedFields: {},
+  getters: {},
+  derivedMembers: [],
+  createRows: (_, rowCount) => Array.from({ length: rowCount }, () => ({})),
+};
+
+const MAPPINGS = new Map<string, object>([
+  ['items', ITEM_MAPPING],
+  ['faces', FACE_MAPPING],
+]);
+
+export function getRowMapping(table: string): RowMapping {
+  return (MAPPINGS.get(table) ?? PLAIN_MAPPING) as RowMapping;
+}
