@@ -2,7 +2,7 @@ import { CommanderError } from 'commander';
 import { isVaultError } from '../src/lib/vault';
 import { isStorageError } from '../src/ports/storage-error';
 import { getErrorMessage } from '../src/messages/error-message';
-import { isInterruption } from '../src/services/service-error';
+import { isInterruption, ServiceError } from '../src/services/service-error';
 import { printError } from './terminal';
 
 export const EXIT_FAILURE = 1;
@@ -26,7 +26,8 @@ function describeError(error: unknown): string {
     !isStorageError(error) &&
     isStorageError(error.cause) &&
     !error.message.includes(error.cause.message);
-  return hasDetail ? `${error.message} (${describeError(error.cause)})` : error.message;
+  const message = error instanceof ServiceError ? getErrorMessage(error) : error.message;
+  return hasDetail ? `${message} (${describeError(error.cause)})` : message;
 }
 
 /** Prints `error` and returns its exit code. */

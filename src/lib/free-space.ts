@@ -4,7 +4,10 @@ import type { VaultStorage } from '../ports/vault-storage';
 
 /** A `driveFull` that was predicted before anything was written. `message` is for the user. */
 export class InsufficientSpaceError extends StorageError {
-  constructor(requiredBytes: number, freeBytes: number) {
+  constructor(
+    readonly requiredBytes: number,
+    readonly freeBytes: number,
+  ) {
     super(
       'driveFull',
       `${formatBytes(requiredBytes)} is needed and ${formatBytes(freeBytes)} is free.`,

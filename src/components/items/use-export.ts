@@ -30,7 +30,7 @@ export function useExport(): ExportActions {
   return useMemo(() => {
     function showDestinations(tree: ExportTree): void {
       const items = listTreeItems(tree);
-      const [firstItem] = items;
+      const firstItem = items[0] && session.vault.getItem(items[0].id);
       if (!firstItem) return showToast('There is nothing to export.');
       const saveAction: SheetAction = {
         label: 'Save to a folder',

@@ -11,7 +11,7 @@ import { formatNumber } from '../../lib/text/format';
 import { getErrorMessage } from '../../messages/error-message';
 import { isInterruption } from '../../services/service-error';
 import { getExportResultStore, type ExportResult } from '../../services/export/export-to-directory';
-import { formatExportSummary } from '../../services/export/run-export';
+import { EXPORT_FAILURE_MESSAGES, formatExportSummary } from '../../messages/export-messages';
 
 const MAX_LISTED_FAILURE_COUNT = 50;
 
@@ -20,20 +20,20 @@ function ExportProblems({
   error,
   onClose,
 }: ExportResult & { readonly onClose: () => void }): ReactElement {
-  const unlistedCount = job.failures.size - MAX_LISTED_FAILURE_COUNT;
+  const unlistedCount = job.failures.length - MAX_LISTED_FAILURE_COUNT;
   const cause = error && !isInterruption(error) ? `${getErrorMessage(error)} ` : '';
   return (
     <View className="px-1.5">
       <Text variant="secondary" tone="secondary" className="px-4.5 pb-2">
-        {`${cause}${formatExportSummary(job)}.`}
+        {`${cause}${formatExportSummary(job.getSummary())}.`}
       </Text>
-      {[...job.failures].slice(0, MAX_LISTED_FAILURE_COUNT).map(([item, message]) => (
+      {job.failures.slice(0, MAX_LISTED_FAILURE_COUNT).map((item) => (
         <Row
           key={item.id}
           icon="alert-circle"
           iconTone="danger"
           label={item.name}
-          description={message}
+          description={EXPORT_FAILURE_MESSAGES[item.code]}
         />
       ))}
       {unlistedCount > 0 && (
@@ -55,12 +55,14 @@ export function useExportResults(): void {
     if (!result) return;
     resultStore.setState(null);
     const { job, error, destinationLabel } = result;
-    if (job.failures.size > 0 || (error && !isInterruption(error))) {
+    if (job.failures.length > 0 || (error && !isInterruption(error))) {
       void showSheet({ title: 'Export incomplete' }, (closeSheet) => (
         <ExportProblems {...result} onClose={() => closeSheet(null)} />
       ));
     } else {
-      showToast(`${error ? 'Cancelled. ' : ''}${formatExportSummary(job)} to ${destinationLabel}`);
+      showToast(
+        `${error ? 'Cancelled. ' : ''}${formatExportSummary(job.getSummary())} to ${destinationLabel}`,
+      );
     }
   }, [result, resultStore, showSheet, showToast]);
 }

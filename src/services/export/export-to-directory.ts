@@ -3,7 +3,8 @@ import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
 import { createStore } from '../store';
 import type { ExportTree } from './export-tree';
-import { createExportJob, runExport, type ExportJob } from './run-export';
+import { ExportJob } from './export-job';
+import { runExport } from './run-export';
 
 export interface ExportResult {
   readonly job: ExportJob;
@@ -19,21 +20,22 @@ export const getExportResultStore = defineSessionState(() =>
 
 /** Asks for a directory and exports to it. After a lock, the export continues at the next unlock. */
 export async function exportToDirectory(
-  { volumeMonitor }: Pick<Platform, 'volumeMonitor'>,
+  { volumeMonitor, sodium }: Pick<Platform, 'volumeMonitor' | 'sodium'>,
   firstSession: VaultSession,
   tree: ExportTree,
 ): Promise<void> {
   const location = await firstSession.runSystemUi(() => volumeMonitor.requestDirectory(null));
   if (!location) return;
-  const job = createExportJob(tree, volumeMonitor.openStorage(location));
+  let job = new ExportJob(tree, volumeMonitor.openStorage(location));
 
   let session = firstSession;
   let error: unknown;
   do {
     session = await session.waitForUnlockedSession();
     const { vault } = session;
+    job = new ExportJob(tree, job.output);
     error = await session
-      .runOperation({ title: 'exporting' }, (context) => runExport(vault, job, context))
+      .runOperation({ title: 'exporting' }, (context) => runExport({ vault, sodium }, job, context))
       .then(
         () => null,
         (cause: unknown) => cause,

@@ -1,8 +1,11 @@
 import type { Item, VaultIndex } from '../../lib/vault';
 
-/** The content of one output directory. */
+/** An item under the name that it had when the export started. */
+export type ExportEntry = Pick<Item, 'id' | 'name'>;
+
+/** The content of one output directory. Later renames and moves in the vault do not change it. */
 export interface ExportTree {
-  readonly items: readonly Item[];
+  readonly items: readonly ExportEntry[];
   readonly subfolders: readonly (ExportTree & { readonly name: string })[];
 }
 
@@ -29,6 +32,7 @@ export function createFolderExportTree(index: VaultIndex, folderId: string | nul
   return { items: [], subfolders: node ? [node] : [] };
 }
 
-export function listTreeItems({ items, subfolders }: ExportTree): Item[] {
+/** A directory's own items precede those of its subdirectories. Checkpoints rely on this order. */
+export function listTreeItems({ items, subfolders }: ExportTree): ExportEntry[] {
   return items.concat(subfolders.flatMap(listTreeItems));
 }

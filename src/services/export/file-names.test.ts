@@ -28,7 +28,7 @@ test("names are adjusted only where FAT or Android requires it, with the phone's
   );
 });
 
-test('allocated names are distinct, single path segments of at most 255 bytes', () => {
+test('allocated names are distinct, single path segments of at most 255 bytes, and keep their base name key', () => {
   const unit = fc.constantFrom(
     'a',
     'A',
@@ -57,6 +57,7 @@ test('allocated names are distinct, single path segments of at most 255 bytes', 
         expect(new Set(results.map((name) => name.normalize().toLowerCase())).size).toBe(
           names.length,
         );
+        expect(results.map(fileNames.getBaseNameKey)).toEqual(names.map(fileNames.getBaseNameKey));
         for (const name of results) {
           expect(name).not.toMatch(/^$|[/\\:\0\n]|[. ]$|^nul(\.|$)/i);
           expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);

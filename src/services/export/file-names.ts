@@ -5,6 +5,10 @@ import type { DirectoryEntry } from '../../ports/vault-storage';
 /** The limit of ext4 and of Android's providers. FAT's 255 UTF-16 units are never fewer. */
 const MAX_NAME_BYTES = 255;
 const EXTENSION_PATTERN = /^(.+)(\.\w{1,16})$/s;
+/** A copy number, or a character that `toSafeFileName` can replace or add. */
+const VARIABLE_PART_PATTERN = / \(\d+\)|[^!-~\u00a0-\uffff]|[/?<>\\:*|"._]/g;
+/** Well within what remains of a name that is shortened for its number. */
+const BASE_NAME_KEY_LENGTH = 56;
 
 /** One path segment that FAT, Windows and Android accept. `suffix` is ASCII. */
 export function toSafeFileName(name: string, suffix = ''): string {
@@ -24,6 +28,12 @@ export function toSafeFileName(name: string, suffix = ''): string {
 /** Names with equal keys collide on FAT, NTFS or APFS. */
 function getCollisionKey(name: string): string {
   return name.normalize('NFC').toLowerCase().toUpperCase();
+}
+
+/** Equal for `name` and for every file name that `NameAllocator` derives from it. */
+export function getBaseNameKey(name: string): string {
+  const baseName = name.replace(VARIABLE_PART_PATTERN, '');
+  return getCollisionKey(baseName.slice(0, BASE_NAME_KEY_LENGTH));
 }
 
 /** Assigns unused names within one directory. */
@@ -47,6 +57,11 @@ export class NameAllocator {
     if (this.usedKeys.has(key)) return null;
     this.usedKeys.add(key);
     return safeName;
+  }
+
+  /** Call after the existing file `fileName` was deleted. */
+  releaseName(fileName: string): void {
+    this.usedKeys.delete(getCollisionKey(fileName));
   }
 
   /** `name (1).jpg`, `name (2).jpg` and so on. */

@@ -1,26 +1,28 @@
 import { isStorageError, type StorageErrorCode } from '../../ports/storage-error';
-import { UserFacingError } from '../../messages/error-message';
 import { InsufficientSpaceError } from '../../lib/free-space';
+import { ServiceError } from '../service-error';
 
-const OUTPUT_ERROR_MESSAGES: Partial<Record<StorageErrorCode, string>> = {
-  accessRevoked: 'Keepstick is not allowed to write to the destination.',
-  driveFull: 'The destination is full.',
-  driveRemoved: 'The destination drive was removed.',
-  fileTooLarge: 'It is too large for the destination drive.',
-  readOnly: 'The destination is read-only.',
-};
-
-/** A failure of the export's destination. Unlike a `StorageError`, it does not lock the vault. */
-export class OutputError extends UserFacingError {
+export interface OutputErrorDetails {
   readonly code: StorageErrorCode;
+  /** Both are set if a full destination was predicted. */
+  readonly requiredBytes?: number;
+  readonly freeBytes?: number;
+}
+
+function getDetails(cause: unknown): OutputErrorDetails {
+  if (!(cause instanceof InsufficientSpaceError)) {
+    return { code: isStorageError(cause) ? cause.code : 'ioError' };
+  }
+  const { code, requiredBytes, freeBytes } = cause;
+  return { code, requiredBytes, freeBytes };
+}
+
+/** A failure of a destination. Unlike a `StorageError`, it does not lock the vault. */
+export class OutputError extends ServiceError<OutputErrorDetails> {
+  override readonly name = 'OutputError';
 
   constructor(cause: unknown) {
-    const code = isStorageError(cause) ? cause.code : 'ioError';
-    const message = OUTPUT_ERROR_MESSAGES[code] ?? 'The destination could not be written.';
-    super(cause instanceof InsufficientSpaceError ? `${message} ${cause.message}` : message, {
-      cause,
-    });
-    this.code = code;
+    super(getDetails(cause), { cause });
   }
 }
 

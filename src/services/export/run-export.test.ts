@@ -4,18 +4,24 @@ import {
   createTestBytes,
   createTestVault,
   SMALL_LIMITS,
+  testSodium,
 } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
+import { getErrorMessage } from '../../messages/error-message';
 import { isStorageError } from '../../ports/storage-error';
 import { updateItems } from '../catalog/item-operations';
+import { ExportJob } from './export-job';
 import { createFolderExportTree } from './export-tree';
-import { createExportJob, runExport } from './run-export';
+import { runExport } from './run-export';
 
 const encodeText = (text: string) => new TextEncoder().encode(text);
 const readTexts = (storage: FakeVaultStorage) =>
   Object.fromEntries(
     [...storage.getFiles()].map(([path, bytes]) => [path, Buffer.from(bytes).toString('latin1')]),
   );
+
+const runJob = (vault, job, context = createOperationContext()) =>
+  runExport({ vault, sodium: testSodium }, job, context);
 
 async function createExportFixture(sizes: number[]) {
   const { vault, storage } = await createTestVault({ limits: SMALL_LIMITS });
@@ -25,7 +31,7 @@ async function createExportFixture(sizes: number[]) {
   );
   await vault.waitUntilIdle();
   const output = new FakeVaultStorage();
-  return { vault, storage, items, output, job: createExportJob({ items, subfolders: [] }, output) };
+  return { vault, storage, items, output, job: new ExportJob({ items, subfolders: [] }, output) };
 }
 
 test('recreates folders, adjusts colliding names and overwrites nothing', async () => {
@@ -58,7 +64,7 @@ test('recreates folders, adjusts colliding names and overwrites nothing', async 
     vault.getIndex(),
     await vault.ensureFolderPath(null, ['Trip']),
   );
-  await runExport(vault, createExportJob(tree, output), createOperationContext());
+  await runJob(vault, new ExportJob(tree, output));
   expect(readTexts(output.createCrashCopy())).toEqual({
     'TRIP/A.jpg': 'existing',
     'TRIP/a (1).jpg': 'Trip/a (1).jpg',
@@ -74,7 +80,7 @@ test('a file that appears during the export is not overwritten', async () => {
   const { vault, output, job } = await createExportFixture([0]);
   output.onCall = ({ name }) =>
     void (name === 'syncFile' && output.setFile('0.bin', encodeText('existing')));
-  await runExport(vault, job, createOperationContext());
+  await runJob(vault, job);
   expect(readTexts(output)).toEqual({ '0.bin': 'existing', '0 (1).bin': '' });
 });
 
@@ -82,8 +88,8 @@ test('an item with a damaged last chunk is named and leaves nothing, and the res
   const { vault, storage, items, output, job } = await createExportFixture([1200, 1200]);
   const [, blob] = [...storage.getFiles()].find(([path]) => path.includes(items[0]!.blobId))!;
   blob[blob.length - 1]! ^= 1;
-  await runExport(vault, job, createOperationContext());
-  expect([...job.failures]).toEqual([[items[0], 'File damaged or wrong password']]);
+  await runJob(vault, job);
+  expect(job.failures).toEqual([{ id: items[0].id, name: '0.bin', code: 'blobDamaged' }]);
   expect([...output.getFiles()]).toEqual([['1.bin', createTestBytes(1200)]]);
 });
 
@@ -92,17 +98,17 @@ test("deletes a killed export's temporary file, and no other", async () => {
   for (const name of [`keepstick-${vault.createId()}.partial`, 'keepstick-notes.partial']) {
     await (await output.writeTempFile(name)).close();
   }
-  await runExport(vault, job, createOperationContext());
+  await runJob(vault, job);
   expect([...output.getFiles().keys()].sort()).toEqual(['0.bin', 'keepstick-notes.partial']);
 });
 
 test('keeps the temporary file of an export that is still running', async () => {
   const { vault, output, job } = await createExportFixture([10]);
   jest.spyOn(output, 'renameFile').mockImplementationOnce(async (path, newName) => {
-    await runExport(vault, createExportJob(job.tree, output), createOperationContext());
+    await runJob(vault, new ExportJob(job.tree, output));
     await output.renameFile(path, newName);
   });
-  await runExport(vault, job, createOperationContext());
+  await runJob(vault, job);
   expect([...output.getFiles().keys()].sort()).toEqual(['0 (1).bin', '0.bin']);
 });
 
@@ -110,11 +116,11 @@ test('a multi-part export cancelled halfway leaves no partial file, and can cont
   const { vault, storage, output, job } = await createExportFixture([10, 6000]);
   const vaultFiles = readTexts(storage);
   const context = createOperationContext(({ completedBytes }) => completedBytes > 3000);
-  await expect(runExport(vault, job, context)).rejects.toMatchObject({ name: 'AbortError' });
+  await expect(runJob(vault, job, context)).rejects.toMatchObject({ name: 'AbortError' });
   expect([...output.getFiles().keys()]).toEqual(['0.bin']);
   expect(readTexts(storage)).toEqual(vaultFiles);
 
-  await runExport(vault, job, createOperationContext());
+  await runJob(vault, new ExportJob(job.tree, output));
   expect([...output.getFiles()]).toEqual([
     ['0.bin', createTestBytes(10)],
     ['1.bin', createTestBytes(6000)],
@@ -124,8 +130,8 @@ test('a multi-part export cancelled halfway leaves no partial file, and can cont
 test('a file too large for the destination fails alone', async () => {
   const { vault, output, job } = await createExportFixture([6000, 10]);
   output.maxFileBytes = 4000;
-  await runExport(vault, job, createOperationContext());
-  expect([...job.failures.values()]).toEqual(['It is too large for the destination drive.']);
+  await runJob(vault, job);
+  expect(job.failures).toMatchObject([{ name: '0.bin', code: 'fileTooLarge' }]);
   expect([...output.getFiles().keys()]).toEqual(['1.bin']);
 });
 
@@ -134,8 +140,10 @@ test.each([true, false])(
   async (isFreeSpaceKnown) => {
     const { vault, output, job } = await createExportFixture([6000]);
     Object.assign(output, { capacityBytes: 3000, isFreeSpaceKnown });
-    const error = await runExport(vault, job, createOperationContext()).catch((cause) => cause);
-    expect(error.message).toMatch(/^The destination is full/);
+    const error = await runJob(vault, job).catch((cause) => cause);
+    expect(getErrorMessage(error)).toBe(
+      `The destination is full.${isFreeSpaceKnown ? ' 6 kB is needed and 3 kB is free.' : ''}`,
+    );
     expect(isStorageError(error)).toBe(false);
     expect([output.getFiles().size, output.writtenBytes]).toEqual([0, isFreeSpaceKnown ? 0 : 3000]);
   },
@@ -143,25 +151,25 @@ test.each([true, false])(
 
 test("a vault's directory never receives plaintext", async () => {
   const { vault, storage, items, output, job } = await createExportFixture([10]);
-  await expect(
-    runExport(vault, { ...job, output: storage }, createOperationContext()),
-  ).rejects.toThrow('holds a vault');
+  await expect(runJob(vault, new ExportJob(job.tree, storage))).rejects.toMatchObject({
+    code: 'destinationIsVault',
+  });
   const blobDirectory = new FakeVaultStorage();
   blobDirectory.setFile(`${items[0]!.blobId}.bin`, encodeText('blob'));
-  await expect(
-    runExport(vault, { ...job, output: blobDirectory }, createOperationContext()),
-  ).rejects.toThrow('holds a vault');
+  await expect(runJob(vault, new ExportJob(job.tree, blobDirectory))).rejects.toMatchObject({
+    code: 'destinationIsVault',
+  });
 
   await output.createDirectory('vault/blobs');
   output.setFile('vault/header', encodeText('header'));
   const tree = { items: [], subfolders: [{ name: 'Vault', items, subfolders: [] }] };
-  await runExport(vault, { ...job, tree }, createOperationContext());
+  await runJob(vault, new ExportJob(tree, output));
   expect([...output.getFiles().keys()].sort()).toEqual(['Vault (1)/0.bin', 'vault/header']);
 });
 
 test('exported files survive a power loss straight afterwards', async () => {
   const { vault, output, job } = await createExportFixture([10, 2000]);
-  await runExport(vault, job, createOperationContext());
+  await runJob(vault, job);
   expect(output.createCrashCopy().getFiles()).toEqual(output.getFiles());
 });
 
@@ -169,8 +177,8 @@ test('a file whose rename cannot be synced is removed, and counts as failed', as
   const { vault, output, job, items } = await createExportFixture([10, 20]);
   output.onCall = ({ name, path }) =>
     name === 'syncFile' && path === '0.bin' ? { code: 'ioError' } : undefined;
-  await runExport(vault, job, createOperationContext());
-  expect([...job.failures.keys()]).toEqual([items[0]]);
+  await runJob(vault, job);
+  expect(job.failures).toMatchObject([{ id: items[0].id, code: 'writeFailed' }]);
   expect([...output.getFiles().keys()]).toEqual(['1.bin']);
 });
 
@@ -184,8 +192,8 @@ test('a name that lost its extension gets it back, and imported names stay as th
   await updateItems(vault, [renamedItem!], { name: 'Booking.com' });
   const readDescriptor = jest.spyOn(vault, 'readDescriptor');
   const output = new FakeVaultStorage();
-  const job = createExportJob(createFolderExportTree(vault.getIndex(), null), output);
-  await runExport(vault, job, createOperationContext());
+  const job = new ExportJob(createFolderExportTree(vault.getIndex(), null), output);
+  await runJob(vault, job);
   expect([...output.getFiles().keys()].sort()).toEqual(['Booking.com.pdf', ...unchangedNames]);
   expect(readDescriptor).toHaveBeenCalledTimes(3);
 });

@@ -1,200 +1,138 @@
 import { throwIfAborted } from '../../lib/abort';
-import { runAndClose } from '../../lib/byte-io';
-import { renameFileDurably } from '../../lib/durable-rename';
 import { getTotalBytes } from '../../lib/numbers';
-import { joinPath } from '../../lib/storage-path';
-import { formatCount, formatNumber } from '../../lib/text/format';
-import {
-  isItemReadError,
-  isVaultListing,
-  parseBlobEntry,
-  type Item,
-  type TransferOptions,
-  type Vault,
-} from '../../lib/vault';
-import { isStorageError } from '../../ports/storage-error';
-import type { VaultStorage } from '../../ports/vault-storage';
-import { createFileNameReader } from '../catalog/file-name-reader';
-import { getErrorMessage, UserFacingError } from '../../messages/error-message';
+import { visitInSlices } from '../../lib/time-slices';
+import { isItemReadError, isVaultError, type Vault } from '../../lib/vault';
+import type { SodiumApi } from '../../ports/sodium-api';
 import { checkFreeSpace } from '../../lib/free-space';
 import { createFileTracker } from '../../lib/progress-tracker';
 import { runConcurrently } from '../../lib/run-concurrently';
 import type { OperationContext } from '../session/vault-session';
-import { listTreeItems, type ExportTree } from './export-tree';
-import { NameAllocator } from './file-names';
+import { createBaseline, deleteTornFiles, matchExistingFiles } from './existing-files';
+import type { ExportCheckpoint, ExportFailure, ExportJob } from './export-job';
 import { OutputError, throwOutputError } from './output-error';
+import { planDirectories, type PlannedDirectory, type PlannedFile } from './plan-directories';
+import { writeFile, type OutputFile } from './write-file';
 
 const FILE_CONCURRENCY = 3;
-/** Failures of the destination that the next file may not have. */
-const SINGLE_FILE_CODES = ['fileTooLarge', 'ioError'];
-const TEMP_NAME_PATTERN = /^keepstick-[\da-f-]{36}\.partial$/;
+/** A checkpoint is due after this fraction of the items or of the bytes, which bounds their number. */
+const CHECKPOINT_FRACTION = 1 / 500;
 
-/** Files that this process is writing; two exports can share a directory. */
-const activeTempNames = new Set<string>();
-
-/** `runExport` records its results here. Running the job again continues with the other items. */
-export interface ExportJob {
-  readonly tree: ExportTree;
-  readonly output: VaultStorage;
-  readonly exportedItems: Set<Item>;
-  /** Messages for the user. */
-  readonly failures: Map<Item, string>;
+interface ExportContext extends OperationContext {
+  readonly saveCheckpoint?: (checkpoint: ExportCheckpoint) => Promise<void>;
 }
 
-interface OutputFile {
-  readonly item: Item;
-  readonly directoryPath: string;
-  /** `fileName` before it was made safe and unique. */
-  readonly preferredName: string;
-  readonly fileName: string;
-  readonly names: NameAllocator;
-}
+type PendingFile = OutputFile & PlannedFile;
 
-export function createExportJob(tree: ExportTree, output: VaultStorage): ExportJob {
-  return { tree, output, exportedItems: new Set(), failures: new Map() };
-}
-
-/** "12 files exported, 1 failed" */
-export function formatExportSummary({ exportedItems, failures }: ExportJob): string {
-  const summary = `${formatCount(exportedItems.size, 'file')} exported`;
-  return failures.size > 0 ? `${summary}, ${formatNumber(failures.size)} failed` : summary;
-}
-
-/**
- * Deletes the temporary files of a killed export. Null for a vault's directory, which must never
- * receive plaintext.
- */
-async function openDirectory(output: VaultStorage, path: string): Promise<NameAllocator | null> {
-  await output.createDirectory(path).catch(throwOutputError);
-  const entries = await output.listFiles(path).catch(throwOutputError);
-  // A grant does not reach its parents, so a picked blob directory is recognized by its files.
-  const isBlobDirectory = path === '' && entries.filter(parseBlobEntry).length > entries.length / 2;
-  if (isVaultListing(entries) || isBlobDirectory) return null;
-  for (const { name, isDirectory } of entries) {
-    if (isDirectory || !TEMP_NAME_PATTERN.test(name) || activeTempNames.has(name)) continue;
-    await output.deleteFile(joinPath(path, name)).catch(() => undefined);
-  }
-  return new NameAllocator(entries);
-}
-
-/** Creates the directories of `job`, and names the files of the items that satisfy `isPending`. */
-async function planFiles(
-  vault: Vault,
-  { tree, output }: ExportJob,
-  isPending: (item: Item) => boolean,
+async function allocateFileNames(
+  { path, names, files }: PlannedDirectory,
   signal: AbortSignal,
-): Promise<{ files: OutputFile[]; directoryPaths: string[] }> {
-  const files: OutputFile[] = [];
-  const directoryPaths: string[] = [];
-  const readFileName = createFileNameReader(vault);
-
-  async function planDirectory(
-    { items, subfolders }: ExportTree,
-    directoryPath: string,
-    names: NameAllocator,
-  ): Promise<void> {
-    throwIfAborted(signal);
-    directoryPaths.push(directoryPath);
-    for (const subfolder of subfolders) {
-      for (let childNames = null; !childNames;) {
-        const childPath = joinPath(directoryPath, names.reserveDirectoryName(subfolder.name));
-        childNames = await openDirectory(output, childPath);
-        if (childNames) await planDirectory(subfolder, childPath, childNames);
-      }
-    }
-    const pendingItems = items.filter(isPending);
-    const preferredNames: string[] = [];
-    for (const item of pendingItems) {
-      throwIfAborted(signal);
-      preferredNames.push((await readFileName(item)).name);
-    }
-    // Numbered names come last, so that none takes the original name of another item.
-    const originalNames = preferredNames.map((name) => names.reserveName(name));
-    pendingItems.forEach((item, itemIndex) => {
-      const preferredName = preferredNames[itemIndex]!;
-      const fileName = originalNames[itemIndex] ?? names.reserveNumberedName(preferredName);
-      files.push({ item, directoryPath, preferredName, fileName, names });
-    });
-  }
-
-  const rootNames = await openDirectory(output, '');
-  if (!rootNames) throw new UserFacingError('This folder holds a vault. Choose another one.');
-  await planDirectory(tree, '', rootNames);
-  return { files, directoryPaths };
+): Promise<PendingFile[]> {
+  const originalNames: (string | null)[] = [];
+  await visitInSlices(files, signal, ({ name }) => originalNames.push(names.reserveName(name)));
+  // Numbered names come last, so that none takes the original name of another item.
+  const pendingFiles: PendingFile[] = [];
+  await visitInSlices(files, signal, (file, fileIndex) => {
+    const fileName = originalNames[fileIndex] ?? names.reserveNumberedName(file.name);
+    pendingFiles.push({ ...file, directoryPath: path, fileName, names });
+  });
+  return pendingFiles;
 }
 
-/** The file gets its name only after the whole blob has authenticated and the copy is synced. */
-async function writeFile(
-  vault: Vault,
-  output: VaultStorage,
-  { item, directoryPath, preferredName, fileName, names }: OutputFile,
-  options: TransferOptions,
-): Promise<void> {
-  const tempName = `keepstick-${vault.createId()}.partial`;
-  const tempPath = joinPath(directoryPath, tempName);
-  let currentPath = tempPath;
-  const renameFile = (newName: string): Promise<void> =>
-    renameFileDurably(output, tempPath, newName, (newPath) => (currentPath = newPath)).catch(
-      (error: unknown) =>
-        isStorageError(error, 'alreadyExists')
-          ? renameFile(names.reserveNumberedName(preferredName))
-          : throwOutputError(error),
-    );
-  activeTempNames.add(tempName);
-  try {
-    await runAndClose(
-      await output.writeTempFile(tempPath).catch(throwOutputError),
-      async (file) => {
-        let offset = 0;
-        const writeChunk = async (chunk: Uint8Array): Promise<void> => {
-          await file.writeRange(offset, chunk).catch(throwOutputError);
-          offset += chunk.length;
-        };
-        await vault.streamItem(item, writeChunk, options);
-        await file.syncFile().catch(throwOutputError);
-      },
-    );
-    await renameFile(fileName);
-  } catch (error) {
-    await output.deleteFile(currentPath).catch(() => undefined);
-    throw error;
-  } finally {
-    activeTempNames.delete(tempName);
+/** Checks the free space, creates the directories, and names the files that are still missing. */
+async function prepareOutput(
+  job: ExportJob,
+  directories: readonly PlannedDirectory[],
+  signal: AbortSignal,
+): Promise<PendingFile[]> {
+  const isPending = ({ entryIndex }: PlannedFile): boolean => !job.completionFlags[entryIndex];
+  const requiredBytes = getTotalBytes(directories.flatMap(({ files }) => files.filter(isPending)));
+  await checkFreeSpace(job.output, requiredBytes).catch(throwOutputError);
+  const pendingFiles: PendingFile[][] = [];
+  for (const directory of directories) {
+    await job.output.createDirectory(directory.path).catch(throwOutputError);
+    await deleteTornFiles(job, directory, signal);
+    const files = directory.files.filter(isPending);
+    pendingFiles.push(await allocateFileNames({ ...directory, files }, signal));
   }
+  return pendingFiles.flat();
 }
 
-/** Never overwrites a file. An item that is damaged or too large fails alone. */
-export async function runExport(
+/** Null for an error that the next file would have too. */
+function getFailureCode(error: unknown): ExportFailure['code'] | null {
+  if (isItemReadError(error)) return isVaultError(error) ? 'blobDamaged' : 'readFailed';
+  if (!(error instanceof OutputError)) return null;
+  if (error.code === 'fileTooLarge') return error.code;
+  return error.code === 'ioError' ? 'writeFailed' : null;
+}
+
+async function saveCompletedRanges(job: ExportJob, context: ExportContext): Promise<void> {
+  const completedRanges = job.takeCompletedRanges();
+  if (completedRanges.length > 0) await context.saveCheckpoint?.({ completedRanges });
+}
+
+async function writeFiles(
   vault: Vault,
   job: ExportJob,
-  context: OperationContext,
+  files: readonly PendingFile[],
+  context: ExportContext,
 ): Promise<void> {
-  const { output, exportedItems, failures } = job;
-  const { signal } = context;
-  const isPending = (item: Item): boolean => !exportedItems.has(item) && !failures.has(item);
-  const pendingItems = listTreeItems(job.tree).filter(isPending);
-  const requiredBytes = getTotalBytes(pendingItems);
-  await output.createDirectory('').catch(throwOutputError);
-  await checkFreeSpace(output, requiredBytes).catch(throwOutputError);
+  const { signal, reportProgress } = context;
+  const totalCount = job.completionFlags.length;
+  const trackFile = createFileTracker(files, {
+    signal,
+    reportProgress(progress) {
+      const completedCount = totalCount - files.length + progress.completedCount;
+      reportProgress({ ...progress, completedCount, totalCount });
+    },
+  });
+  const maxUnsavedCount = totalCount * CHECKPOINT_FRACTION;
+  const maxUnsavedBytes = getTotalBytes(files) * CHECKPOINT_FRACTION;
+  let unsavedCount = 0;
+  let unsavedBytes = 0;
 
-  const { files, directoryPaths } = await planFiles(vault, job, isPending, signal);
-  const trackFile = createFileTracker(pendingItems, context);
   await runConcurrently(files, FILE_CONCURRENCY, async (file) => {
     throwIfAborted(signal);
     try {
-      await trackFile(file.item, (onProgress) =>
-        writeFile(vault, output, file, { signal, onProgress }),
+      await trackFile(file, (onProgress) =>
+        writeFile(vault, job.output, file, { signal, onProgress }),
       );
-      exportedItems.add(file.item);
     } catch (error) {
       throwIfAborted(signal);
-      const isSingleFileError =
-        error instanceof OutputError
-          ? SINGLE_FILE_CODES.includes(error.code)
-          : isItemReadError(error);
-      if (!isSingleFileError) throw error;
-      failures.set(file.item, getErrorMessage(error));
+      const code = getFailureCode(error);
+      if (!vault.getItem(file.id)) job.skippedCount++;
+      else if (code) job.failures.push({ id: file.id, name: file.name, code });
+      else throw error;
+      return;
     }
+    job.markCompleted(file.entryIndex);
+    unsavedBytes += file.sizeBytes;
+    if (++unsavedCount < maxUnsavedCount && unsavedBytes <= maxUnsavedBytes) return;
+    unsavedCount = unsavedBytes = 0;
+    await saveCompletedRanges(job, context);
   });
-  for (const path of directoryPaths) await output.syncDirectory(path).catch(throwOutputError);
+}
+
+/**
+ * Writes the items of `job` that have no identical file at the destination, and records the results
+ * in `job`. Never overwrites a file. An item that is damaged or too large fails alone.
+ */
+export async function runExport(
+  { vault, sodium }: { readonly vault: Vault; readonly sodium: SodiumApi },
+  job: ExportJob,
+  context: ExportContext,
+): Promise<void> {
+  const { output } = job;
+  await output.createDirectory('').catch(throwOutputError);
+  const directories = await planDirectories(vault, job, context.signal);
+  try {
+    await matchExistingFiles(sodium, job, directories, context);
+    if (!job.baseline) {
+      const baseline = (job.baseline = createBaseline(job, directories));
+      await context.saveCheckpoint?.({ baseline, completedRanges: job.takeCompletedRanges() });
+    }
+    await writeFiles(vault, job, await prepareOutput(job, directories, context.signal), context);
+  } finally {
+    await saveCompletedRanges(job, context);
+  }
+  for (const { path } of directories) await output.syncDirectory(path).catch(throwOutputError);
 }

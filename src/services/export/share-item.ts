@@ -2,15 +2,13 @@ import { throwIfAborted } from '../../lib/abort';
 import type { Item } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { createFileNameReader } from '../catalog/file-name-reader';
-import { UserFacingError } from '../../messages/error-message';
 import { createFileTracker } from '../../lib/progress-tracker';
 import type { VaultSession } from '../session/vault-session';
+import { ExportError } from './export-job';
 import { toSafeFileName } from './file-names';
 
 function throwTempFileError(cause: unknown): never {
-  throw new UserFacingError('The file could not be prepared. Check the free space on this phone.', {
-    cause,
-  });
+  throw new ExportError({ code: 'tempFileFailed' }, { cause });
 }
 
 /**
