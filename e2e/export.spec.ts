@@ -76,6 +76,7 @@ test('a folder is saved with its subfolders, and a damaged item is named', async
   const { blobId } = (await readVaultIndex(page)).items.find(({ name }) => name === 'damaged.txt')!;
   await device.deleteFile('driveA', `vault/blobs/${blobId}.bin`);
   await exportPapersFolder(page);
+  await clickButton(page, 'Details');
   await expect(page.getByRole('dialog', { name: 'Export incomplete' })).toContainText(
     /1 file exported, 1 failed.*damaged.txtFile damaged or wrong password/,
   );
@@ -83,26 +84,29 @@ test('a folder is saved with its subfolders, and a damaged item is named', async
   expect(await readDocuments(page)).toEqual({ 'Papers/2023_24/what_.txt': files[1]!.buffer });
 });
 
-test('an export continues after a lock, and a full destination does not lock', async ({
+test('an export continues after a full destination, a lock and a killed process', async ({
   page,
   device,
 }) => {
   const files = Array.from({ length: 30 }, (_, index) => createNote(`${index}.txt`));
+  const progressCard = page.getByRole('group', { name: 'Exporting' });
   await openSeededVault(page, { files });
-  await device.updateDrive('documents', { latencyMs: 1000 });
-  await exportPapersFolder(page);
-  await expect(page.getByRole('group', { name: 'Exporting' })).toContainText(/[1-9] of 30/);
-  await device.updateDevice({ isInBackground: true });
-  await device.updateDevice({ isInBackground: false });
-  await device.updateDrive('documents', { latencyMs: 0 });
-  await unlockVault(page);
-  await expect(page.getByText('30 files exported')).toBeVisible();
-
   await device.updateDrive('documents', { freeBytes: 0 });
   await exportPapersFolder(page);
-  await expect(page.getByRole('dialog', { name: 'Export incomplete' })).toContainText(
-    'The destination is full.',
-  );
+  await expect(page.getByRole('alert')).toContainText(/Export incomplete.*destination is full\./);
+  await captureScreen(page, 'export-stopped');
+
+  await device.updateDrive('documents', { freeBytes: 1e9, latencyMs: 1000 });
+  await clickButton(page, 'Continue');
+  await expect(progressCard).toContainText(/[1-9] of 30/);
+  await device.updateDevice({ isInBackground: true });
+  await device.updateDevice({ isInBackground: false });
+  await unlockVault(page);
+  await expect(progressCard).toContainText(/[1-9] of 30/);
+
+  await openApp(page, () => device.updateDrive('documents', { latencyMs: 0 }));
+  await unlockVault(page);
+  await expect(page.getByText('30 files exported')).toBeVisible();
   expect(await readDocuments(page)).toEqual(
     Object.fromEntries(files.map(({ name, buffer }) => [`Papers/${name}`, buffer])),
   );

@@ -1,7 +1,10 @@
 import { formatBytes, formatCount, formatNumber } from '../lib/text/format';
 import type { StorageErrorCode } from '../ports/storage-error';
 import { ExportError, type ExportFailure, type ExportSummary } from '../services/export/export-job';
+import type { ExportOutcome } from '../services/export/export-to-directory';
 import { OutputError, type OutputErrorDetails } from '../services/export/output-error';
+import { describeStopCode } from './operation-messages';
+import type { OutcomeText } from './outcome-text';
 import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
 
 const WRITE_FAILURE_MESSAGE = 'The destination could not be written.';
@@ -55,4 +58,41 @@ export function formatExportSummary(summary: ExportSummary): string {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+function describeStop({ code, outputError }: NonNullable<ExportOutcome['stop']>): string {
+  return outputError ? describeOutputError(outputError) : describeStopCode(code);
+}
+
+function describeOtherItems({ existingCount, skippedCount, failedCount }: ExportSummary): string[] {
+  return [
+    existingCount > 0 && `${formatCount(existingCount, 'file was', 'files were')} already there.`,
+    skippedCount > 0 &&
+      `${formatCount(skippedCount, 'deleted item was', 'deleted items were')} skipped.`,
+    failedCount > 0 && `${formatCount(failedCount, 'file')} failed.`,
+  ].filter((sentence) => sentence !== false);
+}
+
+export function describeExportOutcome(outcome: ExportOutcome): OutcomeText {
+  const { stop, exportedCount, totalCount, destinationLabel } = outcome;
+  const sentences = describeOtherItems(outcome);
+  if (!stop && outcome.failedCount === 0) {
+    return {
+      tone: outcome.skippedCount > 0 ? 'notice' : 'success',
+      title: `${formatCount(exportedCount, 'file')} exported to ${destinationLabel}`,
+      message: sentences.join(' '),
+    };
+  }
+  const title = 'Export incomplete';
+  if (stop?.code === 'destinationIsVault') {
+    return { tone: 'failure', title, message: EXPORT_ERROR_MESSAGES[stop.code] };
+  }
+  sentences.unshift(
+    `${formatNumber(exportedCount)} of ${formatCount(totalCount, 'file')} exported to ${destinationLabel}.`,
+  );
+  if (stop?.code === 'cancelled') {
+    return { tone: 'notice', title: 'Export cancelled', message: sentences.join(' ') };
+  }
+  if (stop) sentences.unshift(describeStop(stop));
+  return { tone: 'failure', title, message: sentences.join(' ') };
 }

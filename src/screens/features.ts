@@ -1,6 +1,7 @@
 import { backupFeature } from './backup/backup-feature';
 import { checkFeature } from './check/check-feature';
 import { captureFeature } from './capture/capture-feature';
+import { exportFeature } from './export/export-feature';
 import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
 import type { OperationView } from './operation-view';
@@ -14,6 +15,7 @@ export const FEATURES: readonly Feature[] = [
   galleryFeature,
   settingsFeature,
   transferFeature,
+  exportFeature,
   viewerFeature,
   captureFeature,
   toolsFeature,

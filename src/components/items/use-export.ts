@@ -35,7 +35,7 @@ export function useExport(): ExportActions {
       const saveAction: SheetAction = {
         label: 'Save to a folder',
         icon: 'folder',
-        onPress: () => void exportToDirectory(platform, session, tree).catch(showError),
+        onPress: () => void exportToDirectory(session, tree).catch(showError),
       };
       const shareAction: SheetAction = {
         label: 'Send to another app',

@@ -5,7 +5,6 @@ import { startPreviewBackfill } from '../../services/preview/preview-backfill';
 import type { Feature } from '../feature';
 import { ImportScreen } from './ImportScreen';
 import { ShareReceiverScreen } from './ShareReceiverScreen';
-import { useExportResults } from './use-export-results';
 import { useImportTasks } from './use-import-tasks';
 import { useShareListener, useShareNavigation } from './use-share-tasks';
 
@@ -14,7 +13,6 @@ function SessionTasks(): null {
   const session = useSession();
   useImportTasks();
   useShareNavigation();
-  useExportResults();
   useEffect(() => startPreviewBackfill(platform, session), [platform, session]);
   return null;
 }

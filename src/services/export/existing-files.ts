@@ -109,7 +109,9 @@ export async function matchExistingFiles(
     });
   }
 
-  const trackFile = createFileTracker(candidates, context);
+  const trackFile = createFileTracker(candidates, {
+    reportProgress: (progress) => context.reportProgress({ ...progress, phase: 'checkingCopies' }),
+  });
   const buffer = new Uint8Array(READ_BUFFER_BYTES);
   for (const candidate of candidates) {
     const { path, filesByHash } = candidate;

@@ -1,45 +1,96 @@
-import type { Platform } from '../../ports/platform';
-import { defineSessionState } from '../session/session-state';
+import * as z from 'zod';
+import type { OperationDefinition, OperationState } from '../operations/operation-definition';
+import {
+  continueOperation,
+  getOperations,
+  runResumableOperation,
+} from '../operations/resumable-operations';
+import { locationSchema } from '../session/device-settings';
 import type { VaultSession } from '../session/vault-session';
-import { createStore } from '../store';
-import type { ExportTree } from './export-tree';
-import { ExportJob } from './export-job';
+import {
+  exportCheckpointSchema,
+  ExportJob,
+  exportSummarySchema,
+  type ExportCheckpoint,
+} from './export-job';
+import { exportTreeSchema, isSameTree, toStoredTree, type ExportTree } from './export-tree';
+import { OutputError, outputErrorSchema } from './output-error';
+import { planDirectories } from './plan-directories';
 import { runExport } from './run-export';
 
-export interface ExportResult {
-  readonly job: ExportJob;
-  readonly destinationLabel: string;
-  /** What stopped the export, or null if every item was attempted. */
-  readonly error: unknown;
+const MAX_LISTED_FAILURE_COUNT = 50;
+
+const inputSchema = z.object({ location: locationSchema, tree: exportTreeSchema });
+
+const outcomeSchema = exportSummarySchema.extend({
+  destinationLabel: z.string(),
+  /** Null if every item was attempted. */
+  stop: z.object({ code: z.string(), outputError: outputErrorSchema.nullable() }).nullable(),
+});
+
+type ExportInput = z.infer<typeof inputSchema>;
+export type ExportOutcome = z.infer<typeof outcomeSchema>;
+
+/** The job of each export's latest run, whose failures are in no checkpoint. */
+const jobsByInput = new WeakMap<ExportInput, ExportJob>();
+
+function createJob(state: OperationState<ExportInput, ExportCheckpoint>): ExportJob {
+  const { platform, input, checkpoints } = state;
+  return new ExportJob(input.tree, platform.volumeMonitor.openStorage(input.location), checkpoints);
 }
 
-/** The result that awaits display. The screen that started the export may be gone by then. */
-export const getExportResultStore = defineSessionState(() =>
-  createStore<ExportResult | null>(null),
-);
+function createOutcome(
+  { location }: ExportInput,
+  job: ExportJob,
+  stop: ExportOutcome['stop'],
+): ExportOutcome {
+  const failures = job.failures.slice(0, MAX_LISTED_FAILURE_COUNT);
+  return { ...job.getSummary(), failures, destinationLabel: location.label, stop };
+}
 
-/** Asks for a directory and exports to it. After a lock, the export continues at the next unlock. */
+export const exportOperation: OperationDefinition<ExportInput, ExportCheckpoint, ExportOutcome> = {
+  type: 'export',
+  inputSchema,
+  checkpointSchema: exportCheckpointSchema,
+  outcomeSchema,
+  getTitle: () => 'exporting',
+
+  async run(context) {
+    const { session, platform, input } = context;
+    const job = createJob(context);
+    jobsByInput.set(input, job);
+    await runExport({ vault: session.vault, sodium: platform.sodium }, job, context);
+    return createOutcome(input, job, null);
+  },
+
+  getStopOutcome({ code, error }, state) {
+    const job = jobsByInput.get(state.input) ?? createJob(state);
+    const outputError = error instanceof OutputError ? error.details : null;
+    const outcome = createOutcome(state.input, job, { code, outputError });
+    return { outcome, canContinue: code !== 'destinationIsVault' };
+  },
+
+  async discard(state) {
+    const job = createJob(state);
+    // Planning deletes the temporary files that a killed process or a pulled drive has left.
+    if (job.baseline) await planDirectories(state.session.vault, job, state.session.signal);
+  },
+};
+
+/** Asks for a directory and exports to it, or continues an unfinished export of `tree` to it. */
 export async function exportToDirectory(
-  { volumeMonitor, sodium }: Pick<Platform, 'volumeMonitor' | 'sodium'>,
-  firstSession: VaultSession,
+  pickerSession: VaultSession,
   tree: ExportTree,
 ): Promise<void> {
-  const location = await firstSession.runSystemUi(() => volumeMonitor.requestDirectory(null));
+  const { volumeMonitor } = pickerSession.platform;
+  const location = await pickerSession.runSystemUi(() => volumeMonitor.requestDirectory(null));
   if (!location) return;
-  let job = new ExportJob(tree, volumeMonitor.openStorage(location));
-
-  let session = firstSession;
-  let error: unknown;
-  do {
-    session = await session.waitForUnlockedSession();
-    const { vault } = session;
-    job = new ExportJob(tree, job.output);
-    error = await session
-      .runOperation({ title: 'exporting' }, (context) => runExport({ vault, sodium }, job, context))
-      .then(
-        () => null,
-        (cause: unknown) => cause,
-      );
-  } while (session.signal.aborted);
-  getExportResultStore(session).setState({ job, destinationLabel: location.label, error });
+  const session = await pickerSession.waitForUnlockedSession();
+  const unfinishedExport = getOperations(session, exportOperation).find(
+    ({ status, input }) =>
+      status !== 'finished' && input.location.uri === location.uri && isSameTree(input.tree, tree),
+  );
+  if (unfinishedExport) await continueOperation(session, unfinishedExport.id);
+  else
+    await runResumableOperation(session, exportOperation, { location, tree: toStoredTree(tree) });
 }

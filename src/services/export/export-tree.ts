@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type { Item, VaultIndex } from '../../lib/vault';
 
 /** An item under the name that it had when the export started. */
@@ -8,6 +9,16 @@ export interface ExportTree {
   readonly items: readonly ExportEntry[];
   readonly subfolders: readonly (ExportTree & { readonly name: string })[];
 }
+
+/** A stored tree is authenticated, and a schema for each of 100,000 entries would delay unlock. */
+const itemsSchema = z.custom<ExportTree['items']>(Array.isArray);
+const subfoldersSchema: z.ZodType<ExportTree['subfolders']> = z.lazy(() =>
+  z.array(z.object({ name: z.string(), items: itemsSchema, subfolders: subfoldersSchema })),
+);
+export const exportTreeSchema: z.ZodType<ExportTree> = z.object({
+  items: itemsSchema,
+  subfolders: subfoldersSchema,
+});
 
 interface FolderNode {
   readonly name: string;
@@ -35,4 +46,26 @@ export function createFolderExportTree(index: VaultIndex, folderId: string | nul
 /** A directory's own items precede those of its subdirectories. Checkpoints rely on this order. */
 export function listTreeItems({ items, subfolders }: ExportTree): ExportEntry[] {
   return items.concat(subfolders.flatMap(listTreeItems));
+}
+
+/** Reduces whole items to entries. */
+export function toStoredTree({ items, subfolders }: ExportTree): ExportTree {
+  return {
+    items: items.map(({ id, name }) => ({ id, name })),
+    subfolders: subfolders.map((folder) => ({ name: folder.name, ...toStoredTree(folder) })),
+  };
+}
+
+/** Whether both put the same items, in any order, in the same directories. */
+export function isSameTree(left: ExportTree, right: ExportTree): boolean {
+  const leftIds = new Set(left.items.map(({ id }) => id));
+  return (
+    left.items.length === right.items.length &&
+    left.subfolders.length === right.subfolders.length &&
+    right.items.every(({ id }) => leftIds.has(id)) &&
+    left.subfolders.every((folder, folderIndex) => {
+      const rightFolder = right.subfolders[folderIndex]!;
+      return folder.name === rightFolder.name && isSameTree(folder, rightFolder);
+    })
+  );
 }

@@ -1,13 +1,16 @@
-import { isStorageError, type StorageErrorCode } from '../../ports/storage-error';
+import * as z from 'zod';
+import { isStorageError, STORAGE_ERROR_CODES } from '../../ports/storage-error';
 import { InsufficientSpaceError } from '../../lib/free-space';
 import { ServiceError } from '../service-error';
 
-export interface OutputErrorDetails {
-  readonly code: StorageErrorCode;
+export const outputErrorSchema = z.object({
+  code: z.enum(STORAGE_ERROR_CODES),
   /** Both are set if a full destination was predicted. */
-  readonly requiredBytes?: number;
-  readonly freeBytes?: number;
-}
+  requiredBytes: z.number().optional(),
+  freeBytes: z.number().optional(),
+});
+
+export type OutputErrorDetails = z.infer<typeof outputErrorSchema>;
 
 function getDetails(cause: unknown): OutputErrorDetails {
   if (!(cause instanceof InsufficientSpaceError)) {

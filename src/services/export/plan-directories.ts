@@ -67,7 +67,7 @@ export async function planDirectories(
     entries: readonly DirectoryEntry[],
   ): Promise<void> {
     throwIfAborted(signal);
-    const existingFiles = await deleteStaleTempFiles(output, path, entries);
+    const existingFiles = await deleteStaleTempFiles(vault, output, path, entries);
     const names = new NameAllocator(entries);
     directories.push({ path, existingFiles, names, files: await planFiles(items) });
 

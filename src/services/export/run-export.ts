@@ -79,7 +79,6 @@ async function writeFiles(
   const { signal, reportProgress } = context;
   const totalCount = job.completionFlags.length;
   const trackFile = createFileTracker(files, {
-    signal,
     reportProgress(progress) {
       const completedCount = totalCount - files.length + progress.completedCount;
       reportProgress({ ...progress, completedCount, totalCount });

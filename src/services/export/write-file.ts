@@ -11,8 +11,8 @@ import { throwOutputError } from './output-error';
 
 const TEMP_NAME_PATTERN = /^keepstick-[\da-f-]{36}\.partial$/;
 
-/** Files that this process is writing; two exports can share a directory. */
-const activeTempNames = new Set<string>();
+/** Files that are being written, because two exports of a session can share a directory. */
+const activeTempNames = new WeakMap<Vault, Set<string>>();
 
 export interface OutputFile extends ExportEntry {
   readonly directoryPath: string;
@@ -29,13 +29,14 @@ async function deleteIncompleteFile(output: VaultStorage, path: string): Promise
 
 /** Deletes the temporary files of interrupted exports, and returns the ordinary files. */
 export async function deleteStaleTempFiles(
+  vault: Vault,
   output: VaultStorage,
   directoryPath: string,
   entries: readonly DirectoryEntry[],
 ): Promise<DirectoryEntry[]> {
   const otherFiles: DirectoryEntry[] = [];
   for (const entry of entries) {
-    if (entry.isDirectory || activeTempNames.has(entry.name)) continue;
+    if (entry.isDirectory || activeTempNames.get(vault)?.has(entry.name)) continue;
     if (!TEMP_NAME_PATTERN.test(entry.name)) otherFiles.push(entry);
     else await deleteIncompleteFile(output, joinPath(directoryPath, entry.name));
   }
@@ -69,7 +70,8 @@ export async function writeFile(
           ? renameFile(names.reserveNumberedName(name))
           : throwOutputError(error),
     );
-  activeTempNames.add(tempName);
+  const tempNames = activeTempNames.get(vault) ?? new Set<string>();
+  activeTempNames.set(vault, tempNames.add(tempName));
   try {
     await runAndClose(
       await output.writeTempFile(tempPath).catch(throwOutputError),
@@ -91,6 +93,6 @@ export async function writeFile(
     await deleteIncompleteFile(output, currentPath);
     throw error;
   } finally {
-    activeTempNames.delete(tempName);
+    tempNames.delete(tempName);
   }
 }
