@@ -161,6 +161,8 @@ test('changing the password replaces the old one and turns the fingerprint off',
   await submitPassword(page, PASSWORD);
   await expect(page.getByRole('alert')).toHaveText(WRONG_PASSWORD_MESSAGE);
   await expect(getFingerprintButton(page)).toBeHidden();
+  await expect(page.getByText('Your password was changed. Use the new one.')).toBeVisible();
+  await captureScreen(page, 'unlock-password-changed');
   await unlockVault(page, newPassword);
 });
 

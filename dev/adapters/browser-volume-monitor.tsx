@@ -109,9 +109,9 @@ export function createBrowserVolumeMonitor(): VolumeMonitor {
         if (choice === 'computer') return grantComputerDirectory();
         return choice && grantVolumeDirectory(choice.volumeId, choice.path);
       }),
-    getPhoneLocation: () => ({
+    getPhoneLocation: (label) => ({
       uri: `${URI_PREFIX}phone`,
-      label: 'Phone storage',
+      label,
       kind: 'phone',
       volumeId: null,
     }),

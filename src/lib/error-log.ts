@@ -15,6 +15,18 @@ export interface ErrorLogEntry {
 type Literal<Text extends string> = string extends Text ? never : Text;
 
 let entries: readonly ErrorLogEntry[] = [];
+let changeListener: (() => void) | undefined;
+
+/** Repeats share one entry, so that a frequent error does not evict the others. */
+function addEntry(entry: ErrorLogEntry): void {
+  const previousEntry = entries.find(
+    ({ operation, code }) => operation === entry.operation && code === entry.code,
+  );
+  entries = [
+    ...entries.filter((otherEntry) => otherEntry !== previousEntry),
+    { ...entry, count: entry.count + (previousEntry?.count ?? 0) },
+  ].slice(-MAX_ENTRY_COUNT);
+}
 
 /** The error's `code`, or else its class name. Never its message, which can hold names and paths. */
 export function getErrorCode(error: unknown): string {
@@ -23,19 +35,14 @@ export function getErrorCode(error: unknown): string {
   return CODE_PATTERN.test(code) ? code : 'unknown';
 }
 
-/** Records a failure that was handled without being shown. Repeats share one entry. */
+/** Records a failure that was handled without being shown. */
 export function recordError<Operation extends string>(
   operation: Literal<Operation>,
   code: string,
 ): void {
-  const previousEntry = entries.find(
-    (entry) => entry.operation === operation && entry.code === code,
-  );
-  const count = (previousEntry?.count ?? 0) + 1;
-  entries = [
-    ...entries.filter((entry) => entry !== previousEntry),
-    { operation, code, count, lastOccurredAt: new Date().toISOString() },
-  ].slice(-MAX_ENTRY_COUNT);
+  const safeCode = CODE_PATTERN.test(code) ? code : 'unknown';
+  addEntry({ operation, code: safeCode, count: 1, lastOccurredAt: new Date().toISOString() });
+  changeListener?.();
 }
 
 /** A rejection handler that records every error but a cancellation or a lock. */
@@ -51,4 +58,14 @@ export function createErrorRecorder<Operation extends string>(
 /** Oldest first. */
 export function getErrorLog(): readonly ErrorLogEntry[] {
   return entries;
+}
+
+/** Replaces the log, and the listener that is called after each recorded error. */
+export function resetErrorLog(
+  initialEntries: readonly ErrorLogEntry[] = [],
+  onChange?: () => void,
+): void {
+  entries = [];
+  initialEntries.forEach(addEntry);
+  changeListener = onChange;
 }

@@ -1,10 +1,12 @@
 import { isAbortError } from '../lib/abort';
 import { isVaultError } from '../lib/vault';
+import { BiometricError } from '../ports/biometric-key-store';
 import { isStorageError } from '../ports/storage-error';
 import { describeBackupError } from './backup-messages';
 import { describeEnhanceError } from './enhance-messages';
 import { describeExportError } from './export-messages';
 import { describeImportError } from './import-messages';
+import { BIOMETRIC_ERROR_MESSAGES } from './session-messages';
 import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
 
 /** An error whose `message` is written for the user and shown unchanged. */
@@ -17,6 +19,7 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (isStorageError(error)) return STORAGE_ERROR_MESSAGES[error.code];
   if (isVaultError(error)) return VAULT_ERROR_MESSAGES[error.code];
+  if (error instanceof BiometricError) return BIOMETRIC_ERROR_MESSAGES[error.code];
   if (isAbortError(error)) return 'Cancelled';
   return (
     describeBackupError(error) ??

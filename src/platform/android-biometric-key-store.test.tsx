@@ -26,7 +26,7 @@ test.each([
 test('a lockout or a hardware fault does not pass for an invalidated key', async () => {
   await keyStore.storeKey('a', key);
   phone.promptError = 'Lockout permanent. Too many attempts.';
-  await expect(keyStore.readKey('a')).rejects.toMatchObject({ name: 'UserFacingError' });
+  await expect(keyStore.readKey('a')).rejects.toMatchObject({ code: 'lockedOut' });
   phone.promptError = 'Hardware unavailable. Try later.';
   await expect(keyStore.readKey('a')).rejects.toThrow('Hardware unavailable');
 });

@@ -2,8 +2,7 @@ import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { SecurityLevel, getEnrolledLevelAsync, hasHardwareAsync } from 'expo-local-authentication';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { getVaultNative } from '../../modules/vault-native/src/vault-native-module';
-import type { BiometricKeyStore } from '../ports/biometric-key-store';
-import { UserFacingError } from '../messages/error-message';
+import { BiometricError, type BiometricKeyStore } from '../ports/biometric-key-store';
 
 // expo-secure-store has one code for every prompt error, and names the cause in the message.
 // Code 5 is BiometricPrompt.ERROR_CANCELED: the system closed the prompt.
@@ -15,9 +14,7 @@ function getEntryName(vaultId: string): string {
 }
 
 function throwUnlessCancelled(error: unknown): void {
-  if (LOCKOUT_PATTERN.test(String(error))) {
-    throw new UserFacingError('Too many fingerprint attempts. Use your password for now.');
-  }
+  if (LOCKOUT_PATTERN.test(String(error))) throw new BiometricError('lockedOut', { cause: error });
   if (!CANCELLED_PATTERN.test(String(error))) throw error;
 }
 
@@ -29,12 +26,12 @@ export const androidBiometricKeyStore: BiometricKeyStore = {
     const isEnrolled = (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG;
     return isEnrolled ? 'available' : 'notEnrolled';
   },
-  async storeKey(vaultId, key) {
+  async storeKey(vaultId, key, promptTitle) {
     await getVaultNative().deleteUnrecoverableKeys();
     try {
       await setItemAsync(getEntryName(vaultId), toHex(key), {
         requireAuthentication: true,
-        authenticationPrompt: 'Turn on fingerprint unlock',
+        authenticationPrompt: promptTitle,
       });
       return true;
     } catch (error) {
@@ -47,11 +44,11 @@ export const androidBiometricKeyStore: BiometricKeyStore = {
     // The app's only Keystore key is the one with which expo-secure-store encrypts every entry.
     return getVaultNative().hasValidKeystoreKey();
   },
-  async readKey(vaultId) {
+  async readKey(vaultId, promptTitle) {
     try {
       const keyHex = await getItemAsync(getEntryName(vaultId), {
         requireAuthentication: true,
-        authenticationPrompt: 'Unlock your vault',
+        authenticationPrompt: promptTitle,
       });
       return keyHex === null
         ? { status: 'invalidated' }

@@ -50,12 +50,7 @@ export function createAndroidVolumeMonitor(
         const volume = (await listVolumes()).find(({ id }) => id === volumeId);
         return { uri, label: volume?.label ?? name, kind: 'drive', volumeId };
       }),
-    getPhoneLocation: () => ({
-      uri: phoneStorageUri,
-      label: 'Phone storage',
-      kind: 'phone',
-      volumeId: null,
-    }),
+    getPhoneLocation: (label) => ({ uri: phoneStorageUri, label, kind: 'phone', volumeId: null }),
     getAccessState: ({ uri }) => runStorageTask(() => getAccessState(host, uri)),
     openStorage(location) {
       // The private path changes if Android moves the app to another volume.

@@ -31,7 +31,7 @@ export interface VolumeMonitor {
   subscribe(listener: (event: VolumeEvent) => void): Unsubscribe;
   /** Opens the system's directory prompt, at `volumeId` if given. Null if cancelled. */
   requestDirectory(volumeId: string | null): Promise<StorageLocation | null>;
-  getPhoneLocation(): StorageLocation;
+  getPhoneLocation(label: string): StorageLocation;
   getAccessState(location: StorageLocation): Promise<AccessState>;
   openStorage(location: StorageLocation): VaultStorage;
 }

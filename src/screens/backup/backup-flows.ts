@@ -1,5 +1,6 @@
 import { runAndClose } from '../../lib/byte-io';
 import { inspectVault, locateVault, type Vault } from '../../lib/vault';
+import { PHONE_STORAGE_LABEL } from '../../messages/session-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { backUpToDrive } from '../../services/backup/back-up-to-drive';
 import { FileBackup } from '../../services/backup/back-up-to-file';
@@ -176,7 +177,8 @@ export async function startPhoneRestore(host: SessionFlowHost): Promise<void> {
     confirmLabel: 'Restore',
     icon: 'smartphone',
   });
-  if (isConfirmed) await restoreTo(host, host.platform.volumeMonitor.getPhoneLocation());
+  if (isConfirmed)
+    await restoreTo(host, host.platform.volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL));
 }
 
 export async function confirmPromotion({ session, sheets }: SessionFlowHost): Promise<void> {

@@ -8,14 +8,19 @@ import { Section } from '../../components/layout/Section';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Text } from '../../components/primitives/Text';
 import { usePlatform } from '../../hooks/app/use-platform';
+import { PHONE_STORAGE_LABEL } from '../../messages/session-messages';
+import { STORAGE_ERROR_MESSAGES } from '../../messages/vault-messages';
+import type { StorageErrorCode } from '../../ports/storage-error';
 import type { LocationOption } from '../../services/session/list-locations';
 import { OpenBackupFileRow } from '../backup/OpenBackupFileRow';
 import { EntryLayout } from './EntryLayout';
+import { EraseNotices } from './EraseNotices';
+import { PurgeFailureNotice } from './PurgeFailureNotice';
 import { useChooseLocation } from './use-choose-location';
 import { useLocationOptions } from './use-location-options';
 import { WaitingFilesNotice } from './WaitingFilesNotice';
 
-const FACTS: readonly (readonly [IconName, string])[] = [
+const INTRO_ROWS: readonly (readonly [IconName, string])[] = [
   ['lock', 'Everything stays encrypted on your drive.'],
   ['wifi-off', 'No internet access and no account.'],
   ['key', 'A lost password cannot be recovered.'],
@@ -29,7 +34,12 @@ const STATE_LABELS: Readonly<Record<LocationOption['state'], string>> = {
   failed: 'Vault cannot be opened',
 };
 
-export function LocationPickerScreen({ notice }: { readonly notice: string | null }): ReactElement {
+interface LocationPickerScreenProps {
+  /** Why the previous location was closed. */
+  readonly errorCode: StorageErrorCode | null;
+}
+
+export function LocationPickerScreen({ errorCode }: LocationPickerScreenProps): ReactElement {
   const { volumeMonitor } = usePlatform();
   const options = useLocationOptions();
   const { isChoosing, chooseLocation } = useChooseLocation();
@@ -47,7 +57,7 @@ export function LocationPickerScreen({ notice }: { readonly notice: string | nul
           </Text>
         </View>
         <View className="gap-3">
-          {FACTS.map(([icon, sentence]) => (
+          {INTRO_ROWS.map(([icon, sentence]) => (
             <View key={icon} className="flex-row items-center gap-3">
               <Icon name={icon} size={18} tone="accent" />
               <Text variant="secondary" className="flex-1">
@@ -58,7 +68,9 @@ export function LocationPickerScreen({ notice }: { readonly notice: string | nul
         </View>
       </View>
       <View className="gap-4 px-4 pb-2">
-        {notice ? <Notice variant="danger" message={notice} /> : null}
+        {errorCode && <Notice variant="danger" message={STORAGE_ERROR_MESSAGES[errorCode]} />}
+        <EraseNotices />
+        <PurgeFailureNotice />
         <WaitingFilesNotice />
         <Section title="Choose a drive">
           {options === null && <Row leading={<Spinner />} label="Looking for drives" />}
@@ -92,7 +104,9 @@ export function LocationPickerScreen({ notice }: { readonly notice: string | nul
             icon="smartphone"
             label="Use phone storage"
             isDisabled={isChoosing}
-            onPress={() => chooseLocation(() => volumeMonitor.getPhoneLocation())}
+            onPress={() =>
+              chooseLocation(() => volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL))
+            }
           />
           <Row
             icon="folder"

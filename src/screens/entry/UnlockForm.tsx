@@ -13,6 +13,7 @@ import { useThemeColors } from '../../hooks/layout/use-theme-colors';
 import { formatCount } from '../../lib/text/format';
 import { isolateName } from '../../lib/text/format-name';
 import { UserFacingError } from '../../messages/error-message';
+import { PASSWORD_CHANGE_MESSAGES } from '../../messages/session-messages';
 import type { LockedStatus } from '../../services/session/session-controller';
 import type { ReadyStatus } from '../../services/session/source-status';
 import type { VaultSource } from '../../services/session/vault-source';
@@ -77,6 +78,12 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
     });
   }
 
+  function submitFingerprint(): void {
+    runAction(() =>
+      controller.openVault(source, { method: 'fingerprint', promptTitle: 'Unlock your vault' }),
+    );
+  }
+
   return (
     <View className="gap-3">
       {status?.isReadOnly && (
@@ -88,6 +95,9 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
               : BACKUP_FILE_MESSAGE
           }
         />
+      )}
+      {status?.passwordChangeOutcome && (
+        <Notice icon="key" message={PASSWORD_CHANGE_MESSAGES[status.passwordChangeOutcome]} />
       )}
       {status?.fingerprint === 'invalidated' && (
         <Notice message={FINGERPRINT_INVALIDATED_MESSAGE} />
@@ -111,7 +121,7 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
           <Touchable
             aria-label="Unlock with fingerprint"
             isDisabled={isRunning}
-            onPress={() => runAction(() => controller.openVault(source, { method: 'fingerprint' }))}
+            onPress={submitFingerprint}
             className="h-24 w-24 items-center justify-center rounded-card border-2 border-text-primary bg-surface"
             style={{ boxShadow: `0 0 24px 6px ${colors.accentTint}` }}
           >

@@ -12,6 +12,8 @@ import type { LockedStatus } from '../../services/session/session-controller';
 import type { VaultSource } from '../../services/session/vault-source';
 import { RepairKeysButton } from '../backup/RepairKeysButton';
 import { EntryLayout } from './EntryLayout';
+import { EraseNotices } from './EraseNotices';
+import { PurgeFailureNotice } from './PurgeFailureNotice';
 import { UnlockForm } from './UnlockForm';
 import { WaitingFilesNotice } from './WaitingFilesNotice';
 
@@ -66,6 +68,8 @@ export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElemen
             </Text>
           </View>
         </View>
+        <EraseNotices source={source} />
+        <PurgeFailureNotice />
         <WaitingFilesNotice />
         {status.state === 'driveRemoved' || status.state === 'failed' ? (
           <UnavailableVault source={source} status={status} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BackupReminderCard } from '../backup/BackupReminderCard';
 import { GalleryNotice } from '../backup/GalleryNotice';
+import { PurgeFailureNotice } from '../entry/PurgeFailureNotice';
 import { OnThisDayCard } from './OnThisDayCard';
 
 interface GalleryCardsProps {
@@ -13,6 +14,7 @@ interface GalleryCardsProps {
 export function GalleryCards({ isOverview }: GalleryCardsProps): ReactElement {
   return (
     <View className="gap-2 px-4 pt-1.5">
+      <PurgeFailureNotice />
       <GalleryNotice />
       {isOverview && <BackupReminderCard />}
       {isOverview && <OnThisDayCard />}

@@ -16,7 +16,7 @@ import { VaultNavigator } from './VaultNavigator';
 function EntryScreen({ phase }: { readonly phase: SessionPhase }): ReactElement | null {
   switch (phase.name) {
     case 'choosingLocation':
-      return <LocationPickerScreen notice={phase.notice} />;
+      return <LocationPickerScreen errorCode={phase.errorCode} />;
     case 'creating':
       return <CreateVaultScreen source={phase.source} />;
     case 'locked':

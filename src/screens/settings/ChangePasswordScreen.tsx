@@ -25,7 +25,7 @@ export function ChangePasswordScreen({
 }: VaultScreenProps<'ChangePassword'>): ReactElement {
   const { device } = usePlatform();
   const session = useSession();
-  const { fingerprint } = useSessionController();
+  const controller = useSessionController();
   const { showToast, showError } = useToast();
   const newPasswordRef = useRef<TextInput>(null);
   const [currentPassword, setCurrentPassword] = useState('');
@@ -46,7 +46,7 @@ export function ChangePasswordScreen({
     if (currentPassword === '' || !isNewPasswordValid(newPassword)) return;
     Keyboard.dismiss();
     runAction(async () => {
-      const isChanged = await changePassword(session, fingerprint, {
+      const isChanged = await changePassword(session, controller, {
         currentPassword,
         newPassword: newPassword.password,
         kdfLimits: getKdfLimits(device.isLowRam()),

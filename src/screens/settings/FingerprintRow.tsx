@@ -35,7 +35,7 @@ export function FingerprintRow(): ReactElement {
       'Turn on fingerprint unlock',
       'Every fingerprint saved on this phone will open the vault. You still need the password on other devices.',
     );
-    if (isConfirmed) await fingerprint.enableUnlock(session);
+    if (isConfirmed) await fingerprint.enableUnlock(session, 'Turn on fingerprint unlock');
   }
 
   const description = UNAVAILABLE_MESSAGES[availability];

@@ -1,7 +1,12 @@
 import { throwIfAborted } from '../../lib/abort';
+import { createErrorRecorder } from '../../lib/error-log';
 import type { KdfLimits } from '../../ports/sodium-api';
-import type { FingerprintUnlock } from './fingerprint-unlock';
+import { setPasswordChange } from './device-settings';
+import type { SessionController } from './session-controller';
+import { findPasswordChange } from './vault-outcomes';
 import type { VaultSession } from './vault-session';
+
+type DeviceServices = Pick<SessionController, 'settings' | 'fingerprint'>;
 
 interface PasswordChange {
   readonly currentPassword: string;
@@ -9,21 +14,52 @@ interface PasswordChange {
   readonly kdfLimits: KdfLimits;
 }
 
-/** Resolves to false, and changes nothing, if `currentPassword` is wrong. */
+/** Returns a function that restores the previous record. */
+async function recordChangeStart(
+  session: VaultSession,
+  { settings, fingerprint }: DeviceServices,
+  locationUri: string,
+): Promise<() => Promise<void>> {
+  const { vaultId } = session.vault;
+  const previousRecord = findPasswordChange(settings.getState(), locationUri);
+  const previousPasswordId = session.vault.getPasswordId();
+  // A full phone prevents the change only if the deletion of a key would depend on the record.
+  const saveChanges = fingerprint.isEnabled(session)
+    ? settings.updateSettings
+    : settings.updateOptimistically;
+  await saveChanges(
+    setPasswordChange(locationUri, { locationUri, vaultId, previousPasswordId, outcome: null }),
+  );
+  return () => settings.updateOptimistically(setPasswordChange(locationUri, previousRecord));
+}
+
+/**
+ * Resolves to false, and changes nothing, if `currentPassword` is wrong. The start is recorded
+ * before the first key derivation, so that after a lock, an unplug or a killed process Unlock can
+ * tell from the drive which password applies.
+ */
 export function changePassword(
   session: VaultSession,
-  fingerprint: FingerprintUnlock,
+  services: DeviceServices,
   { currentPassword, newPassword, kdfLimits }: PasswordChange,
 ): Promise<boolean> {
-  const { vault } = session;
+  const { vault, source } = session;
   const endActivity = session.beginActivity();
   return session
     .runOperation({ title: null }, async ({ signal }) => {
-      if (!(await vault.verifyPassword(currentPassword))) return false;
+      const restoreRecord =
+        source.location && (await recordChangeStart(session, services, source.location.uri));
+      if (!(await vault.verifyPassword(currentPassword))) {
+        // After a lock the form cannot show the error, so Unlock reports the outcome.
+        if (!signal.aborted) await restoreRecord?.();
+        return false;
+      }
       throwIfAborted(signal);
-      await fingerprint.runPasswordChange(session, () =>
-        vault.changePassword(newPassword, kdfLimits),
-      );
+      await vault.changePassword(newPassword, kdfLimits);
+      // The password did change, so this is no failure of the change. `checkState` retries it.
+      await services.fingerprint
+        .disableUnlock(vault.vaultId)
+        .catch(createErrorRecorder('deleteFingerprintKey'));
       return true;
     })
     .finally(endActivity);

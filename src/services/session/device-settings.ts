@@ -1,16 +1,15 @@
-import PQueue from 'p-queue';
 import { z } from 'zod';
 import { COLUMN_STEPS, DEFAULT_COLUMN_COUNT } from '../../lib/catalog/column-steps';
-import { createErrorRecorder, getErrorCode, recordError } from '../../lib/error-log';
 import type { SettingsStore } from '../../ports/settings-store';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { createStore, type ReadonlyStore } from '../store';
 import { LOCK_TIMEOUTS_SEC } from './lock-policy';
+import { createPersistentStore, type GetChanges, type PersistentStore } from './persistent-store';
 
 // Android cannot read a value above 2 MB, so every list that grows with use has a limit.
 const MAX_KNOWN_LOCATION_COUNT = 8;
 const MAX_BACKUP_LOCATION_COUNT = 32;
 const MAX_REMINDER_DISMISSAL_COUNT = 16;
+const MAX_OUTCOME_COUNT = 8;
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -25,11 +24,30 @@ export const locationSchema = z.object({
 const biometricRecordSchema = z.object({
   passwordId: z.string(),
   locationUri: z.string().optional(),
-  /** The location of a password change, from its start until its result has been read there. */
-  passwordChangeUri: z.string().optional(),
 });
 
 export type BiometricRecord = Readonly<z.infer<typeof biometricRecordSchema>>;
+
+/** A password change, from its start until the next unlock at its location. */
+const passwordChangeSchema = z.object({
+  locationUri: z.string(),
+  vaultId: z.string(),
+  previousPasswordId: z.string(),
+  /** Null until the location has been read again. */
+  outcome: z.enum(['changed', 'unchanged']).nullable(),
+});
+
+export type PasswordChangeRecord = Readonly<z.infer<typeof passwordChangeSchema>>;
+export type PasswordChangeOutcome = NonNullable<PasswordChangeRecord['outcome']>;
+
+/** An erase, from its start until the user acknowledges it. */
+const eraseRecordSchema = z.object({
+  locationUri: z.string(),
+  locationLabel: z.string(),
+  state: z.enum(['incomplete', 'complete']),
+});
+
+export type EraseRecord = Readonly<z.infer<typeof eraseRecordSchema>>;
 
 /** An invalid field takes its default without affecting the others. */
 const settingsSchema = z.object({
@@ -47,6 +65,10 @@ const settingsSchema = z.object({
   backupReminderDismissals: z
     .array(z.object({ vaultId: z.string(), dismissedAtMs: z.number() }))
     .catch([]),
+  passwordChanges: z.array(passwordChangeSchema).catch([]),
+  erases: z.array(eraseRecordSchema).catch([]),
+  /** Erased vaults whose recordings have yet to be deleted from the phone. */
+  purgePendingVaultIds: z.array(z.string()).catch([]),
 });
 
 /** Up to 1 MB, so it has its own key: a start does not parse it, and a setting does not rewrite it. */
@@ -56,55 +78,22 @@ const undecodableItemsSchema = z.object({
   idSuffixes: z.string().catch(''),
 });
 
-export type DeviceSettings = Readonly<z.infer<typeof settingsSchema>>;
-
-/** Must be pure: it can be called twice. */
-type GetChanges<State> = (state: State) => Partial<State>;
-
-interface PersistentStore<State> extends ReadonlyStore<State> {
-  /** Never rejects: unreadable settings must not keep the user from a vault. */
-  loadSettings(): Promise<void>;
-  /** The change takes effect once it is stored. */
-  updateSettings(getChanges: GetChanges<State>): Promise<void>;
-  /** The change takes effect at once. Never rejects: a failure to store it is recorded. */
-  updateOptimistically(getChanges: GetChanges<State>): Promise<void>;
-}
-
-export type DeviceSettingsStore = PersistentStore<DeviceSettings>;
-
-function createPersistentStore<State extends object>(
-  settingsStore: SettingsStore,
-  key: string,
-  schema: z.ZodType<State>,
-): PersistentStore<State> {
-  const { getState, setState, subscribe } = createStore(schema.parse({}));
-  const writeQueue = new PQueue({ concurrency: 1 });
-  const writeState = (state: State) => settingsStore.setItem(key, JSON.stringify(state));
-  return {
-    getState,
-    subscribe,
-    async loadSettings() {
-      try {
-        const json = await settingsStore.getItem(key);
-        if (json !== null) setState(schema.parse(JSON.parse(json)));
-      } catch (error) {
-        recordError('loadSettings', getErrorCode(error));
-      }
-    },
-    updateSettings: (getChanges) =>
-      writeQueue.add(async () => {
-        await writeState({ ...getState(), ...getChanges(getState()) });
-        // Applied again, because an optimistic update may have changed the state during the write.
-        setState({ ...getState(), ...getChanges(getState()) });
+const errorLogSchema = z.object({
+  entries: z
+    .array(
+      z.object({
+        operation: z.string(),
+        code: z.string(),
+        count: z.number(),
+        lastOccurredAt: z.string(),
       }),
-    updateOptimistically(getChanges) {
-      setState({ ...getState(), ...getChanges(getState()) });
-      return writeQueue
-        .add(() => writeState(getState()))
-        .catch(createErrorRecorder('saveSettings'));
-    },
-  };
-}
+    )
+    .readonly()
+    .catch([]),
+});
+
+export type DeviceSettings = Readonly<z.infer<typeof settingsSchema>>;
+export type DeviceSettingsStore = PersistentStore<DeviceSettings>;
 
 export function createDeviceSettings(settingsStore: SettingsStore): DeviceSettingsStore {
   return createPersistentStore(settingsStore, 'device-settings', settingsSchema);
@@ -116,15 +105,21 @@ export function createUndecodableItemStore(
   return createPersistentStore(settingsStore, 'undecodable-items', undecodableItemsSchema);
 }
 
-/** Puts `entry` first, replaces the entry with the same key, and drops those beyond `maxCount`. */
-function prependEntry<Entry>(
+export function createErrorLogStore(
+  settingsStore: SettingsStore,
+): PersistentStore<z.infer<typeof errorLogSchema>> {
+  return createPersistentStore(settingsStore, 'error-log', errorLogSchema);
+}
+
+/** Removes the entries that match `isReplaced`, puts `entry` first, and keeps `maxCount` entries. */
+function replaceEntry<Entry>(
   entries: readonly Entry[],
-  entry: Entry,
-  getKey: (entry: Entry) => string,
+  isReplaced: (entry: Entry) => boolean,
+  entry: Entry | undefined,
   maxCount: number,
 ): Entry[] {
-  const otherEntries = entries.filter((otherEntry) => getKey(otherEntry) !== getKey(entry));
-  return [entry, ...otherEntries].slice(0, maxCount);
+  const otherEntries = entries.filter((candidate) => !isReplaced(candidate));
+  return (entry ? [entry, ...otherEntries] : otherEntries).slice(0, maxCount);
 }
 
 export function saveVaultLocation(
@@ -133,10 +128,10 @@ export function saveVaultLocation(
 ): Promise<void> {
   return settings.updateOptimistically(({ knownLocations }) => ({
     lastVaultUri: location.uri,
-    knownLocations: prependEntry(
+    knownLocations: replaceEntry(
       knownLocations,
+      ({ uri }) => uri === location.uri,
       location,
-      ({ uri }) => uri,
       MAX_KNOWN_LOCATION_COUNT,
     ),
   }));
@@ -147,10 +142,10 @@ export function addBackupLocation(
   location: StorageLocation,
 ): GetChanges<DeviceSettings> {
   return ({ backupLocations }) => ({
-    backupLocations: prependEntry(
+    backupLocations: replaceEntry(
       backupLocations,
+      (entry) => entry.vaultId === vaultId && entry.location.volumeId === location.volumeId,
       { vaultId, location },
-      (entry) => `${entry.vaultId} ${entry.location.volumeId}`,
       MAX_BACKUP_LOCATION_COUNT,
     ),
   });
@@ -161,11 +156,31 @@ export function addReminderDismissal(
   dismissedAtMs: number,
 ): GetChanges<DeviceSettings> {
   return ({ backupReminderDismissals }) => ({
-    backupReminderDismissals: prependEntry(
+    backupReminderDismissals: replaceEntry(
       backupReminderDismissals,
+      (entry) => entry.vaultId === vaultId,
       { vaultId, dismissedAtMs },
-      (entry) => entry.vaultId,
       MAX_REMINDER_DISMISSAL_COUNT,
     ),
   });
+}
+
+/** An undefined `record` deletes that of `locationUri`. */
+export function setPasswordChange(
+  locationUri: string,
+  record: PasswordChangeRecord | undefined,
+): GetChanges<DeviceSettings> {
+  const isReplaced = (entry: PasswordChangeRecord): boolean => entry.locationUri === locationUri;
+  return ({ passwordChanges }) => ({
+    passwordChanges: replaceEntry(passwordChanges, isReplaced, record, MAX_OUTCOME_COUNT),
+  });
+}
+
+/** An undefined `record` deletes that of `locationUri`. */
+export function setEraseRecord(
+  locationUri: string,
+  record: EraseRecord | undefined,
+): GetChanges<DeviceSettings> {
+  const isReplaced = (entry: EraseRecord): boolean => entry.locationUri === locationUri;
+  return ({ erases }) => ({ erases: replaceEntry(erases, isReplaced, record, MAX_OUTCOME_COUNT) });
 }

@@ -149,14 +149,14 @@ describe('a password change', () => {
       kill.resolve();
       await new Promise(() => {});
     };
-    void changePassword(session, app.controller.fingerprint, PASSWORD_CHANGE);
+    void changePassword(session, app.controller, PASSWORD_CHANGE);
     await kill.promise;
     return startController(app.platform);
   }
 
   test('that succeeds deletes the key at once', async () => {
     const { controller, platform, source, unlockVault } = await startProtectedApp();
-    await changePassword(await unlockVault(), controller.fingerprint, PASSWORD_CHANGE);
+    await changePassword(await unlockVault(), controller, PASSWORD_CHANGE);
     expect(platform.biometricKeyStore.keys.size).toBe(0);
     expect(await readState(controller, source)).toBe('disabled');
   });
@@ -165,7 +165,7 @@ describe('a password change', () => {
     const { controller, platform, source, unlockVault } = await startProtectedApp();
     const session = await unlockVault();
     jest.spyOn(platform.biometricKeyStore, 'deleteKey').mockRejectedValueOnce(new Error('busy'));
-    expect(await changePassword(session, controller.fingerprint, PASSWORD_CHANGE)).toBe(true);
+    expect(await changePassword(session, controller, PASSWORD_CHANGE)).toBe(true);
     expect(await readState(controller, source)).toBe('invalidated');
     expect(platform.biometricKeyStore.keys.size).toBe(0);
   });
@@ -176,7 +176,7 @@ describe('a password change', () => {
       const app = await startProtectedApp();
       const session = await app.unlockVault();
       app.drive.onCall = ({ isWrite }) => (isWrite ? { code } : undefined);
-      const change = changePassword(session, app.controller.fingerprint, PASSWORD_CHANGE);
+      const change = changePassword(session, app.controller, PASSWORD_CHANGE);
       await expect(change).rejects.toMatchObject({ code });
       app.drive.onCall = null;
 
@@ -190,9 +190,7 @@ describe('a password change', () => {
     const { controller, drive, platform, source, unlockVault } = await startProtectedApp();
     const session = await unlockVault();
     drive.onCall = ({ path }) => void (path === 'vault/index-1' && drive.removeDrive());
-    await expect(
-      changePassword(session, controller.fingerprint, PASSWORD_CHANGE),
-    ).rejects.toThrow();
+    await expect(changePassword(session, controller, PASSWORD_CHANGE)).rejects.toThrow();
     drive.onCall = null;
     drive.reinsertDrive();
 

@@ -1,7 +1,8 @@
+import { createErrorRecorder } from '../../lib/error-log';
 import { isVaultError, type Vault } from '../../lib/vault';
+import { BiometricError } from '../../ports/biometric-key-store';
 import type { Platform } from '../../ports/platform';
-import { UserFacingError } from '../../messages/error-message';
-import type { BiometricRecord, DeviceSettingsStore } from './device-settings';
+import type { BiometricRecord, DeviceSettingsStore, PasswordChangeRecord } from './device-settings';
 import type { ReadyStatus } from './source-status';
 import type { VaultSession } from './vault-session';
 import type { VaultSource } from './vault-source';
@@ -28,8 +29,7 @@ export class FingerprintUnlock {
   /** Deletes the stored key if the enrolment, or the password on any device, has changed since. */
   async checkState(source: VaultSource, identity: VaultIdentity): Promise<FingerprintState> {
     await this.checkEnrolment();
-    // A full phone must not keep the user from the vault.
-    await this.checkPassword(source, identity).catch(() => undefined);
+    await this.checkPassword(source, identity);
     return this.getState(source, identity);
   }
 
@@ -37,46 +37,35 @@ export class FingerprintUnlock {
   async checkEnrolment(): Promise<void> {
     const vaultIds = Object.keys(this.settings.getState().biometricVaults);
     if (vaultIds.length === 0) return;
-    // A key store that fails to answer is no evidence of a change.
-    if (await this.platform.biometricKeyStore.hasValidKey().catch(() => true)) return;
+    const hasValidKey = await this.platform.biometricKeyStore
+      .hasValidKey()
+      .catch(createErrorRecorder('checkEnrolment'));
+    // A key store error is no evidence of an enrolment change.
+    if (hasValidKey ?? true) return;
     for (const vaultId of vaultIds) await this.invalidateKey(vaultId);
   }
 
   /** Resolves to false if the user cancels the prompt. */
-  async enableUnlock(session: VaultSession): Promise<boolean> {
+  async enableUnlock(session: VaultSession, promptTitle: string): Promise<boolean> {
     const { vault } = session;
     const record = { passwordId: vault.getPasswordId(), locationUri: session.source.location?.uri };
     // A new key would conceal that those of other vaults were destroyed.
     await this.checkEnrolment();
     const isStored = await vault.runWithMasterKey((masterKey) =>
-      session.runSystemUi(() => this.platform.biometricKeyStore.storeKey(vault.vaultId, masterKey)),
+      session.runSystemUi(() =>
+        this.platform.biometricKeyStore.storeKey(vault.vaultId, masterKey, promptTitle),
+      ),
     );
     if (!isStored) return false;
     this.invalidatedVaultIds.delete(vault.vaultId);
-    await this.updateRecord(vault.vaultId, () => record);
+    await this.saveRecord(vault.vaultId, record);
     return true;
   }
 
   /** The record goes last, so that a later check repeats a deletion that did not happen. */
   async disableUnlock(vaultId: string): Promise<void> {
     await this.platform.biometricKeyStore.deleteKey(vaultId);
-    await this.updateRecord(vaultId, () => undefined);
-  }
-
-  /**
-   * Deletes the key if `changePassword` succeeds. The change is recorded first, so that after any
-   * other end, a killed process included, `checkState` decides by the password on the drive.
-   */
-  async runPasswordChange(
-    session: VaultSession,
-    changePassword: () => Promise<void>,
-  ): Promise<void> {
-    const { vaultId } = session.vault;
-    if (this.isEnabled(session))
-      await this.setPasswordChangeUri(vaultId, session.source.location?.uri);
-    await changePassword();
-    // The password did change, so this must not be reported as a failure.
-    await this.disableUnlock(vaultId).catch(() => undefined);
+    await this.saveRecord(vaultId, null);
   }
 
   /** Ends the `invalidated` state, which Unlock announces, unless the record still needs it. */
@@ -87,15 +76,16 @@ export class FingerprintUnlock {
   /** Shows the prompt and passes the key to `openVault`. Null if cancelled or invalidated. */
   async unlockVault(
     vaultId: string,
+    promptTitle: string,
     monitor: Pick<VaultSession, 'runSystemUi'>,
     openVault: (masterKey: Uint8Array) => Promise<Vault>,
   ): Promise<Vault | null> {
     const result = await monitor
-      .runSystemUi(() => this.platform.biometricKeyStore.readKey(vaultId))
+      .runSystemUi(() => this.platform.biometricKeyStore.readKey(vaultId, promptTitle))
       .catch((cause: unknown) => {
-        if (cause instanceof UserFacingError) throw cause;
-        const message = 'The fingerprint could not be checked. Enter your password.';
-        throw new UserFacingError(message, { cause });
+        throw cause instanceof BiometricError
+          ? cause
+          : new BiometricError('promptFailed', { cause });
       });
     if (result.status === 'cancelled') return null;
     if (result.status === 'success') {
@@ -115,11 +105,24 @@ export class FingerprintUnlock {
     return this.settings.getState().biometricVaults[vaultId];
   }
 
-  private getState({ location }: VaultSource, identity: VaultIdentity): FingerprintState {
-    if (this.invalidatedVaultIds.has(identity.vaultId)) return 'invalidated';
-    const { passwordId, passwordChangeUri } = this.getRecord(identity.vaultId) ?? {};
-    if (passwordChangeUri && passwordChangeUri !== location?.uri) return 'disabled';
-    return passwordId === identity.passwordId ? 'enabled' : 'disabled';
+  /** A change away from the password of the stored key, unless the drive has shown that it failed. */
+  private findPasswordChange(vaultId: string): PasswordChangeRecord | undefined {
+    const passwordId = this.getRecord(vaultId)?.passwordId;
+    return this.settings
+      .getState()
+      .passwordChanges.find(
+        (change) => change.previousPasswordId === passwordId && change.outcome !== 'unchanged',
+      );
+  }
+
+  private getState(
+    { location }: VaultSource,
+    { vaultId, passwordId }: VaultIdentity,
+  ): FingerprintState {
+    if (this.invalidatedVaultIds.has(vaultId)) return 'invalidated';
+    const change = this.findPasswordChange(vaultId);
+    if (change && change.locationUri !== location?.uri) return 'disabled';
+    return this.getRecord(vaultId)?.passwordId === passwordId ? 'enabled' : 'disabled';
   }
 
   private async checkPassword(
@@ -127,33 +130,22 @@ export class FingerprintUnlock {
     { vaultId, passwordId }: VaultIdentity,
   ): Promise<void> {
     const record = this.getRecord(vaultId);
-    if (!record || !location) return;
-    if (record.passwordId !== passwordId) {
-      // A backup has the same `vaultId`, and its older password says nothing about the original.
-      if (record.passwordChangeUri || record.locationUri === location.uri)
-        await this.invalidateKey(vaultId);
-    } else if (record.passwordChangeUri === location.uri) {
-      await this.setPasswordChangeUri(vaultId, undefined);
+    if (!record || !location || record.passwordId === passwordId) return;
+    // A backup has the same `vaultId`, and its older password says nothing about the original.
+    if (record.locationUri === location.uri || this.findPasswordChange(vaultId)) {
+      await this.invalidateKey(vaultId);
     }
   }
 
   /** A failed deletion is repeated at the next check, and must not block the password. */
   private async invalidateKey(vaultId: string): Promise<void> {
     this.invalidatedVaultIds.add(vaultId);
-    await this.disableUnlock(vaultId).catch(() => undefined);
+    await this.disableUnlock(vaultId).catch(createErrorRecorder('deleteFingerprintKey'));
   }
 
-  private setPasswordChangeUri(vaultId: string, passwordChangeUri?: string): Promise<void> {
-    return this.updateRecord(vaultId, (record) => record && { ...record, passwordChangeUri });
-  }
-
-  private updateRecord(
-    vaultId: string,
-    getNextRecord: (record?: BiometricRecord) => BiometricRecord | undefined,
-  ): Promise<void> {
+  private saveRecord(vaultId: string, record: BiometricRecord | null): Promise<void> {
     return this.settings.updateSettings(({ biometricVaults }) => {
-      const { [vaultId]: previousRecord, ...otherRecords } = biometricVaults;
-      const record = getNextRecord(previousRecord);
+      const { [vaultId]: _previousRecord, ...otherRecords } = biometricVaults;
       return { biometricVaults: record ? { ...otherRecords, [vaultId]: record } : otherRecords };
     });
   }

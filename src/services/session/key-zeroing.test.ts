@@ -143,7 +143,7 @@ test.each([
     newPassword: 'a new password',
     kdfLimits: TEST_KDF_LIMITS,
   };
-  await Promise.allSettled([changePassword(session, app.controller.fingerprint, change)]);
+  await Promise.allSettled([changePassword(session, app.controller, change)]);
 
   await expectKeysZeroed(app);
   expect((await app.unlockVault(password)).vault.getItem(item.id)).toBeDefined();

@@ -1,34 +1,43 @@
 import PQueue from 'p-queue';
+import { createErrorRecorder } from '../../lib/error-log';
 import { isVaultError } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/unsubscribe';
-import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from '../../messages/vault-messages';
 import { createStore, type ReadonlyStore } from '../store';
 import {
   createDeviceSettings,
   saveVaultLocation,
   type DeviceSettingsStore,
+  type PasswordChangeOutcome,
 } from './device-settings';
 import { FingerprintUnlock, type FingerprintState } from './fingerprint-unlock';
 import { LockMonitor } from './lock-monitor';
 import type { LockReason } from './lock-policy';
 import { migrateSettings } from './migrate-settings';
 import type { DriveFault } from './observed-storage';
+import { persistErrorLog } from './persist-error-log';
+import { PlaintextPurger } from './plaintext-purger';
 import { SessionRegistry } from './session-registry';
 import type { ReadyStatus, SourceStatus } from './source-status';
 import type { UnlockedSession } from './unlocked-session';
 import { VaultOpener, type OpenObservers, type OpenRequest } from './vault-opener';
+import { acknowledgeOutcomes, resolvePasswordChange } from './vault-outcomes';
 import { createLocationSource, type VaultSource } from './vault-source';
 import { watchLocation } from './watch-location';
 
+type UnlockableStatus = ReadyStatus & {
+  readonly fingerprint: FingerprintState;
+  readonly passwordChangeOutcome: PasswordChangeOutcome | null;
+};
+
 export type LockedStatus =
   | { readonly state: 'checking' }
-  | (ReadyStatus & { readonly fingerprint: FingerprintState })
+  | UnlockableStatus
   | Extract<SourceStatus, { state: 'driveRemoved' | 'failed' }>;
 
 export type SessionPhase =
   | { readonly name: 'starting' }
-  | { readonly name: 'choosingLocation'; readonly notice: string | null }
+  | { readonly name: 'choosingLocation'; readonly errorCode: 'accessRevoked' | null }
   | { readonly name: 'creating' | 'unlocked'; readonly source: VaultSource }
   | { readonly name: 'locked'; readonly source: VaultSource; readonly status: LockedStatus };
 
@@ -39,9 +48,11 @@ export class SessionController {
   readonly settings: DeviceSettingsStore;
   readonly fingerprint: FingerprintUnlock;
   readonly mountedSession: ReadonlyStore<UnlockedSession | null>;
+  readonly hasPurgeFailed: ReadonlyStore<boolean>;
   private readonly phaseStore = createStore<SessionPhase>({ name: 'starting' });
   readonly phase: ReadonlyStore<SessionPhase> = this.phaseStore;
   private readonly opener: VaultOpener;
+  private readonly purger: PlaintextPurger;
   private readonly registry: SessionRegistry;
   /** Inspections and unlocks wait here for each other, and for a lock in progress. */
   private readonly queue = new PQueue({ concurrency: 1 });
@@ -52,8 +63,10 @@ export class SessionController {
   ) {
     this.settings = createDeviceSettings(platform.settingsStore);
     this.fingerprint = new FingerprintUnlock(platform, this.settings);
-    this.opener = new VaultOpener(platform, this.fingerprint);
-    this.registry = new SessionRegistry(platform, clearImageCache);
+    this.purger = new PlaintextPurger(platform.tempFileStore, this.settings);
+    this.hasPurgeFailed = this.purger.hasFailed;
+    this.opener = new VaultOpener(platform, this.settings, this.fingerprint, this.purger);
+    this.registry = new SessionRegistry(platform, this.purger, clearImageCache);
     this.mountedSession = this.registry.mountedSession;
   }
 
@@ -63,7 +76,11 @@ export class SessionController {
     void this.queue.add(() => this.restoreLastLocation());
     const subscriptions = [
       volumeMonitor.subscribe(() => void this.refreshStatus()),
-      appLifecycle.subscribe((event) => event === 'foreground' && void this.refreshStatus()),
+      appLifecycle.subscribe((event) => {
+        if (event !== 'foreground') return;
+        void this.refreshStatus();
+        void this.retryPurge();
+      }),
     ];
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -87,9 +104,9 @@ export class SessionController {
     this.setPhase({ name: 'creating', source });
   }
 
-  showLocationPicker(notice: string | null = null): void {
+  showLocationPicker(errorCode: 'accessRevoked' | null = null): void {
     this.lockVault();
-    this.setPhase({ name: 'choosingLocation', notice });
+    this.setPhase({ name: 'choosingLocation', errorCode });
   }
 
   lockVault(): void {
@@ -101,6 +118,13 @@ export class SessionController {
     return this.queue.add(async () => {
       const phase = this.phase.getState();
       if (phase.name === 'locked') await this.showStatus(phase.source);
+    });
+  }
+
+  /** Repeats a failed purge. During a session it does nothing, because the lock will purge. */
+  retryPurge(): Promise<void> {
+    return this.queue.add(async () => {
+      if (!this.mountedSession.getState()) await this.purger.retryFailedPurge();
     });
   }
 
@@ -119,7 +143,10 @@ export class SessionController {
         const vault = await this.opener.openVault(source, request, { monitor, onFault });
         if (!vault) return;
         await this.saveSourceLocation(source);
+        await this.purger.retryFailedPurge();
+        await this.purger.cancelRecordingPurge(vault.vaultId);
         if (isCurrent()) {
+          if (source.location) void acknowledgeOutcomes(this.settings, source.location.uri);
           this.registry.startSession({ vault, source, isDriveReadOnly, monitor });
           this.setPhase({ name: 'unlocked', source });
           return;
@@ -127,7 +154,7 @@ export class SessionController {
         await vault.close();
       } catch (error) {
         if (!isVaultError(error, 'erased')) throw error;
-        if (this.isShowing(source)) this.showLocationPicker(VAULT_ERROR_MESSAGES.erased);
+        if (this.isShowing(source)) this.showLocationPicker();
       } finally {
         endActivity();
         if (this.mountedSession.getState()?.monitor !== monitor) {
@@ -159,15 +186,20 @@ export class SessionController {
     this.setPhase({ name: 'locked', source, status: { state } });
     const sessionEnd = this.registry.endSession(session);
     void this.queue.add(() => sessionEnd, { priority: 1 });
-    if (reason === 'accessRevoked') this.showLocationPicker(STORAGE_ERROR_MESSAGES.accessRevoked);
+    if (reason === 'accessRevoked') this.showLocationPicker(reason);
     // After an I/O error the drive may read again at once; the message stays until a retry.
     else if (reason !== 'driveRemoved') void this.refreshStatus();
   }
 
   private async restoreLastLocation(): Promise<void> {
     if (this.phase.getState().name !== 'starting') return;
-    await Promise.allSettled([this.registry.purgeTempFiles(), this.settings.loadSettings()]);
-    await migrateSettings(this.platform.settingsStore, this.settings);
+    const { settingsStore } = this.platform;
+    await this.settings.loadSettings();
+    await Promise.all([
+      this.purger.purgeFiles(),
+      migrateSettings(settingsStore, this.settings),
+      persistErrorLog(settingsStore),
+    ]);
     const { lastVaultUri, knownLocations } = this.settings.getState();
     const location = knownLocations.find(({ uri }) => uri === lastVaultUri);
     if (location) void this.openSource(createLocationSource(this.platform.volumeMonitor, location));
@@ -178,14 +210,23 @@ export class SessionController {
     const status = await this.opener.inspectSource(source);
     if (status.state === 'ready') {
       const fingerprint = await this.fingerprint.checkState(source, status);
+      const passwordChangeOutcome = await resolvePasswordChange(
+        this.settings,
+        source.location,
+        status,
+      );
       if (!this.isShowing(source)) return;
-      this.setPhase({ name: 'locked', source, status: { ...status, fingerprint } });
+      this.setPhase({
+        name: 'locked',
+        source,
+        status: { ...status, fingerprint, passwordChangeOutcome },
+      });
       await this.saveSourceLocation(source);
       return;
     }
     if (!this.isShowing(source)) return;
     if (status.state === 'accessRevoked') {
-      this.showLocationPicker(STORAGE_ERROR_MESSAGES.accessRevoked);
+      this.showLocationPicker(status.state);
     } else if (this.phase.getState().name === 'locked') {
       if (status.state === 'absent') this.showLocationPicker();
       else this.setPhase({ name: 'locked', source, status });
@@ -209,6 +250,6 @@ export class SessionController {
     if (!('source' in previousPhase)) return;
     const { source } = previousPhase;
     if ('source' in phase && phase.source === source) return;
-    void this.queue.add(() => Promise.allSettled([Promise.resolve(source.close?.())]));
+    this.queue.add(async () => source.close?.()).catch(createErrorRecorder('closeVaultSource'));
   }
 }

@@ -1,5 +1,7 @@
+import { createErrorRecorder } from '../../lib/error-log';
 import type { Platform } from '../../ports/platform';
 import { createStore } from '../store';
+import type { PlaintextPurger } from './plaintext-purger';
 import { discardSessionState } from './session-state';
 import { createUnlockedSession, type UnlockedSession } from './unlocked-session';
 import type { VaultSession } from './vault-session';
@@ -15,11 +17,11 @@ export function getVaultKey({ vault, source }: Pick<VaultSession, 'vault' | 'sou
 export class SessionRegistry {
   /** The session whose screens are mounted. It stays set while its lock handlers run. */
   readonly mountedSession = createStore<UnlockedSession | null>(null);
-  private readonly exemptFiles = new Set<{ readonly uri: string }>();
   private readonly waitersByVault = new Map<string, ((session: VaultSession) => void)[]>();
 
   constructor(
     private readonly platform: Platform,
+    private readonly purger: PlaintextPurger,
     private readonly clearImageCache: () => Promise<void>,
   ) {}
 
@@ -29,11 +31,7 @@ export class SessionRegistry {
       {
         ...parts,
         waitForUnlockedSession: () => this.waitForSession(vaultKey),
-        exemptTempFile: (uri) => {
-          const exemption = { uri };
-          this.exemptFiles.add(exemption);
-          return () => void this.exemptFiles.delete(exemption);
-        },
+        exemptTempFile: (uri) => this.purger.exemptFile(uri),
       },
       this.platform,
     );
@@ -48,15 +46,13 @@ export class SessionRegistry {
     this.mountedSession.setState(null);
     await session.vault.close();
     discardSessionState(session);
-    await Promise.allSettled([
-      new Promise((resolve) => resolve(this.platform.mediaUriProvider.revokeAllUris())),
-      this.purgeTempFiles(),
-      this.clearImageCache(),
+    await Promise.all([
+      new Promise((resolve) => resolve(this.platform.mediaUriProvider.revokeAllUris())).catch(
+        createErrorRecorder('revokeMediaUris'),
+      ),
+      this.purger.purgeFiles(),
+      this.clearImageCache().catch(createErrorRecorder('clearImageCache')),
     ]);
-  }
-
-  async purgeTempFiles(): Promise<void> {
-    await this.platform.tempFileStore.purgeFiles([...this.exemptFiles].map(({ uri }) => uri));
   }
 
   private waitForSession(vaultKey: string): Promise<VaultSession> {

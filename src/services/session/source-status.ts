@@ -8,6 +8,7 @@ import {
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage } from '../../ports/vault-storage';
+import type { EraseRecord } from './device-settings';
 import type { VaultSource } from './vault-source';
 
 interface ReadableSource {
@@ -17,7 +18,11 @@ interface ReadableSource {
 }
 
 export type ReadyStatus = ReadableSource & Extract<VaultStatus, { state: 'ready' }>;
-type AbsentStatus = ReadableSource & { readonly state: 'absent' };
+type AbsentStatus = ReadableSource & {
+  readonly state: 'absent';
+  /** Null unless this inspection found an interrupted erase. */
+  readonly eraseState: EraseRecord['state'] | null;
+};
 
 export type SourceStatus =
   | ReadyStatus
@@ -41,8 +46,11 @@ export async function inspectSource(
     const storage = await locateVault(source.storage);
     const status = await inspectVault({ storage, sodium });
     if (status.state === 'ready') return { ...status, storage, isReadOnly };
-    if (status.state === 'erasing' && !isReadOnly) await resumeErase({ storage, sodium }, onErase);
-    return { state: 'absent', storage, isReadOnly };
+    const absentStatus = { state: 'absent', storage, isReadOnly } as const;
+    if (status.state !== 'erasing') return { ...absentStatus, eraseState: null };
+    if (isReadOnly) return { ...absentStatus, eraseState: 'incomplete' };
+    await resumeErase({ storage, sodium }, onErase);
+    return { ...absentStatus, eraseState: 'complete' };
   } catch (error) {
     if (isStorageError(error, 'driveRemoved', 'ioError')) return { state: 'driveRemoved' };
     if (isStorageError(error, 'accessRevoked')) return { state: 'accessRevoked' };

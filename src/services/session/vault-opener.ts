@@ -1,6 +1,8 @@
+import { createErrorRecorder } from '../../lib/error-log';
 import {
   createVault,
   getKdfLimits,
+  isVaultError,
   unlockVault,
   VaultError,
   type Credential,
@@ -8,11 +10,13 @@ import {
 } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError, StorageError } from '../../ports/storage-error';
-import { parseCapture } from '../capture/capture';
+import type { DeviceSettingsStore } from './device-settings';
 import type { FingerprintUnlock } from './fingerprint-unlock';
 import type { LockMonitor } from './lock-monitor';
 import { createObservedStorage, type DriveFault } from './observed-storage';
+import type { PlaintextPurger } from './plaintext-purger';
 import { inspectSource, type ReadyStatus, type SourceStatus } from './source-status';
+import { resolveErase, saveEraseState } from './vault-outcomes';
 import type { VaultSource } from './vault-source';
 
 /**
@@ -25,7 +29,7 @@ export type OpenRequest =
   | { readonly method: 'create'; readonly name: string; readonly password: string }
   /** `isUncounted` opens view-only, even if the drive has become writable since Unlock said so. */
   | { readonly method: 'password'; readonly password: string; readonly isUncounted?: boolean }
-  | { readonly method: 'fingerprint' };
+  | { readonly method: 'fingerprint'; readonly promptTitle: string };
 
 export interface OpenObservers {
   readonly monitor: LockMonitor;
@@ -41,12 +45,17 @@ export class VaultOpener {
 
   constructor(
     private readonly platform: Platform,
+    private readonly settings: DeviceSettingsStore,
     private readonly fingerprint: FingerprintUnlock,
+    private readonly purger: PlaintextPurger,
   ) {}
 
   /** `isReadOnly` tells how the next attempt will run, and so whether it is counted. */
   async inspectSource(source: VaultSource): Promise<SourceStatus> {
-    const status = await inspectSource(this.platform, source, this.deleteDeviceData);
+    const status = await inspectSource(this.platform, source, (vaultId) =>
+      this.handleErase(source, vaultId),
+    );
+    await resolveErase(this.settings, source.location, status);
     if (status.state === 'driveRemoved') this.writeProtectedSources.delete(source);
     const isUnwritable = this.writeProtectedSources.has(source) || this.isDriveFailing(source);
     return status.state === 'ready' && isUnwritable ? { ...status, isReadOnly: true } : status;
@@ -78,7 +87,7 @@ export class VaultOpener {
       return this.unlockSource(source, { ...status, isReadOnly }, { password }, onFault);
     }
     if ((await this.fingerprint.checkState(source, status)) !== 'enabled') return null;
-    return this.fingerprint.unlockVault(status.vaultId, monitor, (masterKey) =>
+    return this.fingerprint.unlockVault(status.vaultId, request.promptTitle, monitor, (masterKey) =>
       this.unlockSource(source, status, { masterKey }, onFault),
     );
   }
@@ -105,31 +114,27 @@ export class VaultOpener {
     const { isReadOnly, vaultId } = status;
     try {
       const environment = { storage, sodium: this.platform.sodium };
-      const options = { isReadOnly, onErase: this.deleteDeviceData };
+      const options = { isReadOnly, onErase: () => this.handleErase(source, vaultId) };
       const vault = await unlockVault(environment, credential, options);
       if (!hasIoErrorLocked) this.ioErrorLockCounts.delete(source);
       this.writeProtectedSources.delete(source);
       this.fingerprint.acknowledgeInvalidation(vaultId);
       return vault;
     } catch (error) {
+      if (isVaultError(error, 'erased'))
+        await saveEraseState(this.settings, source.location, 'complete');
       if (isReadOnly || !isStorageError(error, 'readOnly')) throw error;
       this.writeProtectedSources.add(source);
       return this.unlockSource(source, { ...status, isReadOnly: true }, credential, onFault);
     }
   }
 
-  /** Extends an erase to this phone. A failure here must not stop the erase of the drive. */
-  private readonly deleteDeviceData = async (vaultId: string): Promise<void> => {
-    await Promise.allSettled([
-      this.fingerprint.disableUnlock(vaultId),
-      this.deleteRecordings(vaultId),
+  /** Extends an erase to this phone. Never rejects, which would stop the erase of the drive. */
+  private async handleErase({ location }: VaultSource, vaultId: string): Promise<void> {
+    await Promise.all([
+      saveEraseState(this.settings, location, 'incomplete'),
+      this.fingerprint.disableUnlock(vaultId).catch(createErrorRecorder('deleteFingerprintKey')),
+      this.purger.purgeRecordings(vaultId),
     ]);
-  };
-
-  private async deleteRecordings(vaultId: string): Promise<void> {
-    const { tempFileStore } = this.platform;
-    for (const { uri, metadata } of await tempFileStore.listRecordings()) {
-      if (parseCapture(metadata)?.vaultId === vaultId) await tempFileStore.deleteRecording(uri);
-    }
   }
 }

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/feedback/Notice';
+import { useStore } from '../../hooks/app/use-store';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { UserFacingError } from '../../messages/error-message';
+import { PURGE_FAILED_MESSAGE } from '../../messages/session-messages';
+
+/** A purge runs only while the vault is locked, so inside the vault the retry is a lock. */
+export function PurgeFailureNotice(): ReactElement | null {
+  const controller = useSessionController();
+  const { showError } = useToast();
+  const isUnlocked = useStore(controller.phase).name === 'unlocked';
+  const hasPurgeFailed = useStore(controller.hasPurgeFailed);
+  if (!hasPurgeFailed) return null;
+
+  async function retryPurge(): Promise<void> {
+    await controller.retryPurge();
+    if (controller.hasPurgeFailed.getState()) {
+      showError(
+        new UserFacingError(
+          'They still cannot be deleted. Restart the phone, then open Keepstick.',
+        ),
+      );
+    }
+  }
+
+  const action = isUnlocked
+    ? { label: 'Lock and retry', onPress: () => controller.lockVault() }
+    : { label: 'Retry', onPress: () => void retryPurge() };
+  return <Notice variant="danger" message={PURGE_FAILED_MESSAGE} action={action} />;
+}

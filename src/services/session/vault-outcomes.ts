@@ -1,0 +1,90 @@
+// A password change and an erase must be reported while the vault is locked, so their records are
+// device settings rather than encrypted operation state. They hold ids and a location only.
+import type { StorageLocation } from '../../ports/volume-monitor';
+import {
+  setEraseRecord,
+  setPasswordChange,
+  type DeviceSettings,
+  type DeviceSettingsStore,
+  type EraseRecord,
+  type PasswordChangeOutcome,
+  type PasswordChangeRecord,
+} from './device-settings';
+import type { ReadyStatus, SourceStatus } from './source-status';
+
+export function findPasswordChange(
+  { passwordChanges }: DeviceSettings,
+  locationUri: string,
+): PasswordChangeRecord | undefined {
+  return passwordChanges.find((record) => record.locationUri === locationUri);
+}
+
+function findEraseRecord({ erases }: DeviceSettings, locationUri: string): EraseRecord | undefined {
+  return erases.find((record) => record.locationUri === locationUri);
+}
+
+/**
+ * Compares the password on the drive with the one from before the last change at `location`. Null
+ * if no change was started there since the last unlock.
+ */
+export async function resolvePasswordChange(
+  settings: DeviceSettingsStore,
+  location: StorageLocation | undefined,
+  { vaultId, passwordId }: Pick<ReadyStatus, 'vaultId' | 'passwordId'>,
+): Promise<PasswordChangeOutcome | null> {
+  const record = location && findPasswordChange(settings.getState(), location.uri);
+  if (record?.vaultId !== vaultId) return null;
+  const outcome = passwordId === record.previousPasswordId ? 'unchanged' : 'changed';
+  if (outcome !== record.outcome) {
+    await settings.updateOptimistically(
+      setPasswordChange(record.locationUri, { ...record, outcome }),
+    );
+  }
+  return outcome;
+}
+
+export async function saveEraseState(
+  settings: DeviceSettingsStore,
+  location: StorageLocation | undefined,
+  state: EraseRecord['state'],
+): Promise<void> {
+  if (!location || findEraseRecord(settings.getState(), location.uri)?.state === state) return;
+  const record = { locationUri: location.uri, locationLabel: location.label, state };
+  await settings.updateOptimistically(setEraseRecord(location.uri, record));
+}
+
+/** Updates the erase record of `location` from what was just read there. */
+export async function resolveErase(
+  settings: DeviceSettingsStore,
+  location: StorageLocation | undefined,
+  status: SourceStatus,
+): Promise<void> {
+  const record = location && findEraseRecord(settings.getState(), location.uri);
+  if (status.state === 'absent') {
+    // With a record and no erase state on the drive, the last deletion preceded the interruption.
+    const state = status.eraseState ?? (record && 'complete');
+    if (state) await saveEraseState(settings, location, state);
+  } else if (status.state === 'ready' && record) {
+    // The location holds a new or restored vault, which must not be reported as erased.
+    await acknowledgeErase(settings, record.locationUri);
+  }
+}
+
+export function acknowledgeErase(
+  settings: DeviceSettingsStore,
+  locationUri: string,
+): Promise<void> {
+  return settings.updateOptimistically(setEraseRecord(locationUri, undefined));
+}
+
+/** Call when a vault has opened at `locationUri`, which makes both outcomes obsolete. */
+export async function acknowledgeOutcomes(
+  settings: DeviceSettingsStore,
+  locationUri: string,
+): Promise<void> {
+  if (findPasswordChange(settings.getState(), locationUri)) {
+    await settings.updateOptimistically(setPasswordChange(locationUri, undefined));
+  }
+  if (findEraseRecord(settings.getState(), locationUri))
+    await acknowledgeErase(settings, locationUri);
+}
