@@ -18,6 +18,7 @@ export interface Descriptor extends ItemMetadata {
 export const MAX_DESCRIPTOR_BYTES = 64 * 1024;
 /** Keeps the longest possible descriptor within `MAX_DESCRIPTOR_BYTES`. */
 const MAX_FOLDER_DEPTH = 100;
+const DEFAULT_NAME = 'Untitled';
 
 const descriptorSchema = z.object({
   ...createRowShape(ITEM_METADATA_FIELDS),
@@ -40,7 +41,7 @@ export function createDescriptor(
   const { capturedAt } = metadata;
   const { data, error } = descriptorSchema.safeParse({
     ...metadata,
-    name: toStorableText(metadata.name, MAX_ITEM_NAME_LENGTH) || 'Untitled',
+    name: toStorableText(metadata.name, MAX_ITEM_NAME_LENGTH) || DEFAULT_NAME,
     capturedAt: capturedAt !== null && isValidCapturedAt(capturedAt) ? capturedAt : null,
     width: toUint32(metadata.width),
     height: toUint32(metadata.height),
@@ -53,10 +54,22 @@ export function createDescriptor(
   return data;
 }
 
+/**
+ * `json` has authenticated, so a value that this release does not know, such as a new `kind`, is no
+ * damage. It reads as its default, and the content stays available.
+ */
 export function decodeDescriptor(sodium: SodiumApi, json: Uint8Array): Descriptor {
-  try {
-    return descriptorSchema.parse(JSON.parse(sodium.decodeUtf8(json)));
-  } catch (cause) {
-    throw new VaultError('blobDamaged', 'blob descriptor is malformed', { cause });
-  }
+  const members = JSON.parse(sodium.decodeUtf8(json)) as Record<string, unknown>;
+  const { data, error } = descriptorSchema.safeParse(members);
+  if (data) return data;
+  const unknownNames = new Set(error.issues.map(({ path }) => path[0]));
+  const knownMembers = Object.entries(members).filter(([name]) => !unknownNames.has(name));
+  return descriptorSchema.parse({
+    kind: 'other',
+    name: DEFAULT_NAME,
+    mime: 'application/octet-stream',
+    addedAt: formatUtcDateTime(new Date()),
+    folderPath: [],
+    ...Object.fromEntries(knownMembers),
+  });
 }
