@@ -2,6 +2,7 @@ import type { Feature } from '../feature';
 import { CompareScreen } from './compare/CompareScreen';
 import { DuplicatesScreen } from './duplicates/DuplicatesScreen';
 import { EnhanceScreen } from './enhance/EnhanceScreen';
+import { enhanceView } from './enhance/enhance-view';
 import { FacesScreen } from './faces/FacesScreen';
 import { FindFacesScreen } from './faces/FindFacesScreen';
 import { PeopleScreen } from './faces/PeopleScreen';
@@ -17,4 +18,5 @@ export const toolsFeature: Feature = {
     People: PeopleScreen,
     PersonPhotos: PersonPhotosScreen,
   },
+  operations: [enhanceView],
 };

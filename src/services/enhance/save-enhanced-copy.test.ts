@@ -5,9 +5,11 @@ import { createTwoFacePhoto } from '../../../test/support/sample-photos';
 import { getPixelRectangle } from '../../lib/media/box-geometry';
 import { NEUTRAL_GAINS } from '../../lib/media/enhance/color-cast';
 import { getSourceCrop, ORIGINAL_FRAMING } from '../../lib/media/enhance/framing';
+import { getErrorMessage } from '../../messages/error-message';
 import { updateItems } from '../catalog/item-operations';
 import { keepCopies, listLosses } from '../duplicates/keep-copies';
-import { checkEnhanceLimit, saveEnhancedCopy } from './save-enhanced-copy';
+import { checkEnhanceLimit } from './enhance-error';
+import { saveEnhancedCopy } from './save-enhanced-copy';
 
 let skia;
 beforeAll(async () => {
@@ -162,7 +164,14 @@ test.each([
 });
 
 test('the limit admits a 50-megapixel camera, and is named when it is exceeded', () => {
-  expect(() => checkEnhanceLimit(8192 * 6144, false)).not.toThrow();
-  expect(() => checkEnhanceLimit(12_000 * 9000, false)).toThrow(/108 megapixels.* 52\./);
-  expect(() => checkEnhanceLimit(8192 * 6144, true)).toThrow(/ 17\./);
+  function getLimitMessage(pixelCount: number, isLowRam: boolean) {
+    try {
+      return checkEnhanceLimit(pixelCount, isLowRam);
+    } catch (error) {
+      return getErrorMessage(error);
+    }
+  }
+  expect(getLimitMessage(8192 * 6144, false)).toBeUndefined();
+  expect(getLimitMessage(12_000 * 9000, false)).toMatch(/108 megapixels.* 52\./);
+  expect(getLimitMessage(8192 * 6144, true)).toMatch(/ 17\./);
 });

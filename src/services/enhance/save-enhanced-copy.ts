@@ -19,26 +19,15 @@ import {
 } from '../../lib/vault';
 import type { RgbaImage } from '../../ports/media-decoder';
 import { createFileNameReader } from '../catalog/file-name-reader';
-import { UserFacingError } from '../../messages/error-message';
 import { checkFreeSpace } from '../../lib/free-space';
 import { decodePhoto, type PhotoSource } from '../media/decode-photo';
 import { createItemPreview } from '../preview/create-item-preview';
 import type { OperationContext } from '../session/vault-session';
+import { MAX_PIXEL_COUNT } from './enhance-error';
 
-/** Admits 50-megapixel cameras. Each full-size copy of the pixels takes 4 bytes per pixel. */
-const MAX_PIXEL_COUNT = 52_000_000;
-const MAX_LOW_RAM_PIXEL_COUNT = 17_000_000;
 const JPEG_QUALITY = 93;
 const NAME_SUFFIX = ' (enhanced).jpg';
 const REPLACED_SUFFIX = / \(enhanced\)$/i;
-
-export function checkEnhanceLimit(pixelCount: number, isLowRam: boolean): void {
-  const maxPixelCount = isLowRam ? MAX_LOW_RAM_PIXEL_COUNT : MAX_PIXEL_COUNT;
-  if (pixelCount <= maxPixelCount) return;
-  throw new UserFacingError(
-    `This photo has ${Math.ceil(pixelCount / 1e6)} megapixels. The limit on this phone is ${maxPixelCount / 1e6}.`,
-  );
-}
 
 interface EnhanceRequest {
   readonly item: Item;
@@ -48,6 +37,8 @@ interface EnhanceRequest {
   readonly framing: Framing;
   /** Gives the pixels of `framing`, if that rotates or crops the photo. */
   readonly renderFraming: () => Promise<RgbaImage>;
+  /** Awaited after rendering, before anything is written to the drive. */
+  readonly onBeforeWrite?: (copyId: string) => Promise<void>;
 }
 
 async function renderJpeg(
@@ -78,7 +69,7 @@ function createCopyEdits(
   vault: Vault,
   index: VaultIndex,
   copyId: string,
-  { item, framing }: EnhanceRequest,
+  { item, framing }: Pick<EnhanceRequest, 'item' | 'framing'>,
 ): IndexEdit[] {
   const { isDocument, isFaceScanned } = item;
   const faces = index.faces
@@ -91,6 +82,20 @@ function createCopyEdits(
     { type: 'updateItems', ids: [copyId], patch: { isDocument, isFaceScanned } },
     { type: 'putFaces', faces },
   ];
+}
+
+/** Recovery indexes the blob of an interrupted save without the edits of its commit. Adds them. */
+export async function completeStoredCopy(
+  vault: Vault,
+  copyId: string,
+  request: Pick<EnhanceRequest, 'item' | 'framing'>,
+): Promise<void> {
+  if (vault.getViewOnlyReason() !== null) return;
+  await vault.commitEdits((index) =>
+    index.faces.some(({ itemId }) => itemId === copyId)
+      ? []
+      : createCopyEdits(vault, index, copyId, request),
+  );
 }
 
 /** Adds an upright, full-resolution JPEG beside the original, and returns its id. */
@@ -122,6 +127,7 @@ export async function saveEnhancedCopy(
   const content = createReaderStream(createMemoryReader(bytes));
   const createEdits = (index: VaultIndex): IndexEdit[] =>
     createCopyEdits(vault, index, id, request);
+  await request.onBeforeWrite?.(id);
   const writer = vault.createItemWriter();
   try {
     await writer.addItem(

@@ -1,4 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
@@ -7,13 +6,9 @@ import { FloatingSurface } from '../../../components/layout/FloatingSurface';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
 import { MediaScreen } from '../../../components/layout/MediaScreen';
-import { useAsyncAction } from '../../../hooks/feedback/use-async-action';
 import { useBackButton } from '../../../hooks/navigation/use-back-button';
 import { useIsWritable } from '../../../hooks/vault/use-is-writable';
-import { usePlatform } from '../../../hooks/app/use-platform';
-import { useSession } from '../../../hooks/session/use-session';
 import { useSheets } from '../../../components/sheets/use-sheets';
-import { useToast } from '../../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../../hooks/navigation/use-vault-navigation';
 import { NEUTRAL_GAINS } from '../../../lib/media/enhance/color-cast';
 import type { Adjustments } from '../../../lib/media/enhance/enhance-shader';
@@ -23,12 +18,11 @@ import {
   ORIGINAL_FRAMING,
 } from '../../../lib/media/enhance/framing';
 import type { Item } from '../../../lib/vault';
-import { saveEnhancedCopy } from '../../../services/enhance/save-enhanced-copy';
 import { formatResolution } from '../item-facts';
 import { AdjustControls, CropControls, type EnhanceSettings } from './EnhanceControls';
 import { EnhancePreview } from './EnhancePreview';
-import { renderFramedPhoto } from './render-framing';
 import type { PreviewSource } from './use-preview-source';
+import { useSaveCopy } from './use-save-copy';
 
 const NEUTRAL_SETTINGS: EnhanceSettings = {
   light: 0,
@@ -51,13 +45,10 @@ interface PhotoEditorProps {
 }
 
 export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
-  const session = useSession();
-  const platform = usePlatform();
   const navigation = useVaultNavigation();
-  const { showToast, showError } = useToast();
   const { confirmAction } = useSheets();
   const isWritable = useIsWritable();
-  const { isRunning: isSaving, runAction } = useAsyncAction();
+  const { isSaving, saveCopy } = useSaveCopy();
   const [settings, setSettings] = useState(NEUTRAL_SETTINGS);
   const [isCropping, setIsCropping] = useState(false);
   const [isOriginalShown, setIsOriginalShown] = useState(false);
@@ -83,22 +74,9 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
   }
   useBackButton(() => void closeEditor());
 
-  async function saveCopy(): Promise<void> {
-    const { vault } = session;
-    const itemId = await session.runOperation({ title: 'savingCopy' }, (context) =>
-      saveEnhancedCopy({ ...context, vault, mediaDecoder: platform.mediaDecoder }, Skia, {
-        item,
-        adjustments: getAdjustments(settings, source),
-        photoSize: source.photoSize,
-        framing,
-        renderFraming: () => renderFramedPhoto(platform, { ...context, vault, item }, framing),
-      }),
-    );
-    showToast('Copy saved', {
-      label: 'View',
-      onPress: () => navigation.push('Viewer', { query: { type: 'ids', ids: [itemId] }, itemId }),
-    });
-    if (navigation.isFocused()) navigation.goBack();
+  function saveEditedCopy(): void {
+    const adjustments = getAdjustments(settings, source);
+    saveCopy({ itemId: item.id, adjustments, photoSize: source.photoSize, framing });
   }
 
   const Controls = isCropping ? CropControls : AdjustControls;
@@ -128,7 +106,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
           isDisabled={!isChanged || !isWritable}
           isBusy={isSaving}
           className="ml-auto"
-          onPress={() => runAction(() => saveCopy().catch(showError))}
+          onPress={saveEditedCopy}
         />
       </View>
     </>

@@ -7,7 +7,7 @@ import type { Size } from '../../../lib/geometry';
 import { estimateColorGains, type ChannelGains } from '../../../lib/media/enhance/color-cast';
 import { compileEnhanceEffect, createSkiaImage } from '../../../lib/media/enhance/enhance-shader';
 import type { Item } from '../../../lib/vault';
-import { checkEnhanceLimit } from '../../../services/enhance/save-enhanced-copy';
+import { checkEnhanceLimit } from '../../../services/enhance/enhance-error';
 import { decodePhoto, type PhotoSource } from '../../../services/media/decode-photo';
 
 const PREVIEW_PIXEL_COUNT = 3_000_000;
