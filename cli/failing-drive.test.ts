@@ -4,6 +4,7 @@ import { addTestItems, createTestVault, TEST_PASSWORD } from '../test/support/cr
 import { createTempDirectory, readDirectoryTree } from '../test/support/directories';
 import { runCli } from '../test/support/run-cli';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
+import { getVaultCore } from '../src/lib/vault/runtime/core-registry';
 
 const ALL_CALLS = ['lstat', 'lstatSync', 'open', 'openSync', 'read', 'readdir', 'write'];
 const DAMAGE_LINE = 'a.txt: File damaged or wrong password\n';
@@ -48,7 +49,7 @@ beforeEach(async () => {
   blobPaths = Object.fromEntries(
     items.map((item) => [
       item.name,
-      `drive/vault/${vault.core.getStoredBlob(item).directoryPath}/${item.blobId}.bin`,
+      `drive/vault/${getVaultCore(vault).getStoredBlob(item).directoryPath}/${item.blobId}.bin`,
     ]),
   );
   await vault.close();

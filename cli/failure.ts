@@ -1,5 +1,5 @@
 import { CommanderError } from 'commander';
-import { isVaultError } from '../src/lib/vault';
+import { BackupError, isVaultError } from '../src/lib/vault';
 import { isStorageError } from '../src/ports/storage-error';
 import { getErrorMessage } from '../src/messages/error-message';
 import { isInterruption, ServiceError } from '../src/services/service-error';
@@ -26,7 +26,10 @@ function describeError(error: unknown): string {
     !isStorageError(error) &&
     isStorageError(error.cause) &&
     !error.message.includes(error.cause.message);
-  const message = error instanceof ServiceError ? getErrorMessage(error) : error.message;
+  const message =
+    error instanceof ServiceError || error instanceof BackupError
+      ? getErrorMessage(error)
+      : error.message;
   return hasDetail ? `${message} (${describeError(error.cause)})` : message;
 }
 

@@ -1,16 +1,14 @@
 import {
-  findDamagedFiles,
+  findDamagedMetadataFiles,
   getFolderPath,
+  type BackupResult,
   type Folder,
   type Item,
   type Vault,
 } from '../src/lib/vault';
-import {
-  describeResult,
-  getVerifyError,
-  type BackupResult,
-} from '../src/services/backup/backup-result';
+import { describeBackupResult } from '../src/messages/backup-messages';
 import { VAULT_ERROR_MESSAGES } from '../src/messages/vault-messages';
+import { summarizeBackupResult } from '../src/services/backup/backup-summary';
 import { EXIT_FAILURE } from './failure';
 import { printError, printLines } from './terminal';
 
@@ -24,18 +22,18 @@ export function formatDamagedItems(items: readonly Item[], folders: readonly Fol
 /** Names what a backup or restore from a view-only `source` has to do without. */
 export async function printDamagedFiles(source: Vault): Promise<void> {
   if (!source.getViewOnlyReason()) return;
-  const { core } = source;
-  for (const name of await core.runExclusive(() => findDamagedFiles(core))) {
+  for (const name of await findDamagedMetadataFiles(source)) {
     printError(`The source's file "${name}" is damaged or cannot be read.`);
   }
 }
 
 export function printBackupResult(result: BackupResult): void {
-  const { title, summary } = describeResult(result);
+  const summary = summarizeBackupResult(result);
+  const { title, message, notes } = describeBackupResult(summary);
   printLines([
     ...formatDamagedItems(result.damagedItems, result.folders),
-    `${title}. ${summary}`,
-    ...result.notes,
+    `${title}. ${message}`,
+    ...notes,
   ]);
-  if (getVerifyError(result) !== null) process.exitCode = EXIT_FAILURE;
+  if (!summary.hasPassed) process.exitCode = EXIT_FAILURE;
 }

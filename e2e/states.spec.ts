@@ -1,4 +1,5 @@
 import { createPhoto, createTimeline, getTiles } from './gallery/gallery-page';
+import { getVaultCore } from '../src/lib/vault/runtime/core-registry';
 import { captureScreen } from './support/capture-screen';
 import { getButton, pressButtons } from './support/controls';
 import { expect, test } from './support/test';
@@ -10,7 +11,8 @@ test('screens show loading states, not empty ones, until the index has loaded', 
 }) => {
   await seedVault(page, {
     files: await createTimeline(80),
-    editVault({ core }) {
+    editVault(vault) {
+      const core = getVaultCore(vault);
       // With one item per segment, loading takes as many reads as in a very large vault.
       Object.assign(core.context.limits, { firstSegmentRowCount: 1, segmentRowCount: 1 });
       return core.runWrite(() => core.store.compactSlots());

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getVaultCore } from '../src/lib/vault/runtime/core-registry';
 import { writeStatus } from '../src/lib/vault/format/header/write-header';
 import { answerFingerprintPrompt, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
@@ -89,9 +90,14 @@ test('after more interrupted attempts than the threshold, one attempt remains', 
   page,
 }) => {
   await seedVault(page, {
-    async editVault({ core, vaultId, setEraseThreshold }) {
+    async editVault(vault) {
+      const { vaultId, setEraseThreshold } = vault;
       await setEraseThreshold(5);
-      await writeStatus(core.context, { state: 'ready', failedAttempts: 7, vaultId });
+      await writeStatus(getVaultCore(vault).context, {
+        state: 'ready',
+        failedAttempts: 7,
+        vaultId,
+      });
     },
   });
   await expect(page.getByText(/^Failed attempts/)).toHaveText('Failed attempts: 4 of 5');

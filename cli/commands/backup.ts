@@ -2,12 +2,14 @@ import { realpathSync } from 'node:fs';
 import { basename, dirname, resolve } from 'node:path';
 import { Command } from 'commander';
 import { runAndClose } from '../../src/lib/byte-io';
-import type { Vault } from '../../src/lib/vault';
+import {
+  BackupError,
+  backUpToDrive,
+  FileBackup,
+  type BackupResult,
+  type Vault,
+} from '../../src/lib/vault';
 import type { VaultStorage } from '../../src/ports/vault-storage';
-import { backUpToDrive } from '../../src/services/backup/back-up-to-drive';
-import { FileBackup } from '../../src/services/backup/back-up-to-file';
-import type { BackupResult } from '../../src/services/backup/backup-result';
-import { createDestinationError } from '../../src/services/backup/drive-destination';
 import { UserFacingError } from '../../src/messages/error-message';
 import type { OperationContext } from '../../src/services/session/vault-session';
 import { resolveDestination, runWithDestination } from '../destination';
@@ -44,7 +46,7 @@ async function getDriveTarget(vaultPath: string, path: string): Promise<BackupTa
   const directory = await resolveDestination(path);
   // Checked here too, because the directory's lock would otherwise refuse it without the reason.
   if (getStats(vaultPath) && directory === realpathSync(await locateVaultDirectory(vaultPath))) {
-    throw createDestinationError('source');
+    throw new BackupError('source');
   }
   return { directory, runBackup: backUpToDrive };
 }

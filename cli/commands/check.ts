@@ -1,24 +1,28 @@
 import { Command } from 'commander';
 import { runAndClose } from '../../src/lib/byte-io';
 import { formatCount } from '../../src/lib/text/format';
-import { restoreLostKeys } from '../../src/lib/vault/backup/restore-lost-keys';
-import { inspectVault, isVaultError, type Vault } from '../../src/lib/vault';
 import {
+  checkVault,
   findPossiblyDeletedItems,
+  inspectVault,
+  isVaultError,
   openBackupForRepair,
-  OTHER_VAULT_MESSAGE,
   repairFromBackup,
-} from '../../src/services/backup/repair-from-backup';
-import { checkVault, type CheckReport } from '../../src/services/check/check-vault';
+  repairVault,
+  restoreLostKeys,
+  type CheckReport,
+  type RepairOptions,
+  type RepairReport,
+  type Vault,
+} from '../../src/lib/vault';
+import { BACK_UP_AGAIN_MESSAGE } from '../../src/messages/backup-messages';
 import {
+  describeCheckResult,
   describeFindings,
-  describeOutcome,
   describeRepair,
-  hasDamage,
-  isRepairable,
-} from '../../src/services/check/describe-reports';
-import { repairVault, type RepairDependencies } from '../../src/services/check/repair-vault';
-import { UserFacingError } from '../../src/messages/error-message';
+} from '../../src/messages/check-messages';
+import { hasDamage, isRepairable } from '../../src/services/check/check-summary';
+import { createRepairOptions } from '../../src/services/check/repair-options';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
 import { EXIT_FAILURE, UsageError } from '../failure';
@@ -38,7 +42,7 @@ interface CheckOptions extends PasswordOptions {
 
 function describeNextStep(vault: Vault, { repair }: CheckOptions): string[] {
   const viewOnlyReason = vault.getViewOnlyReason();
-  if (viewOnlyReason === 'backup') return ['Back up again to replace what is damaged.'];
+  if (viewOnlyReason === 'backup') return [BACK_UP_AGAIN_MESSAGE];
   if (!repair) return ['Run check again with --repair.'];
   if (viewOnlyReason === null) return [];
   return [
@@ -50,7 +54,7 @@ function printReport(vault: Vault, report: CheckReport, options: CheckOptions): 
   const { folders } = vault.getIndex();
   printLines([
     ...formatDamagedItems(report.damagedItems, folders),
-    `${describeOutcome(report)}.${report.isIndexLost ? '' : ` ${formatCount(report.itemCount, 'item')} checked.`}`,
+    `${describeCheckResult(report)}.${report.isIndexLost ? '' : ` ${formatCount(report.itemCount, 'item')} checked.`}`,
     ...describeFindings(report),
     ...(isRepairable(report) ? describeNextStep(vault, options) : []),
   ]);
@@ -63,9 +67,19 @@ function runCheck(vault: Vault, { quick }: CheckOptions): Promise<CheckReport> {
   );
 }
 
-function createRepairDependencies(vault: Vault, path: string): RepairDependencies {
+async function runRepair(
+  path: string,
+  vault: Vault,
+  options: CheckOptions,
+  repairDamage: (repairOptions: RepairOptions) => Promise<RepairReport>,
+): Promise<void> {
+  const dependencies = { vault, mediaDecoder: createSharpMediaDecoder() };
   const parentDirectories = listParentDirectories(path).map(createNodeVaultStorage);
-  return { vault, mediaDecoder: createSharpMediaDecoder(), parentDirectories };
+  const repair = await runWithProgress('Repairing', (context) =>
+    repairDamage(createRepairOptions(dependencies, parentDirectories, context)),
+  );
+  printLines(describeRepair(repair));
+  printReport(vault, repair.remaining, options);
 }
 
 async function repairWithBackup(
@@ -76,23 +90,17 @@ async function repairWithBackup(
 ): Promise<void> {
   const report = await runCheck(vault, options);
   const omittedItems = options.includeDeleted ? [] : await findPossiblyDeletedItems(vault, backup);
-  const dependencies = createRepairDependencies(vault, path);
-  const repair = await runWithProgress('Repairing', (context) =>
-    repairFromBackup(dependencies, backup, report, omittedItems, context),
+  await runRepair(path, vault, options, (repairOptions) =>
+    repairFromBackup(vault, backup, report, omittedItems, repairOptions),
   );
-  printLines(repair.sentences);
-  printReport(vault, repair.remaining, options);
 }
 
 async function checkAndRepair(path: string, vault: Vault, options: CheckOptions): Promise<void> {
   const report = await runCheck(vault, options);
   if (!options.repair || !isRepairable(report)) return printReport(vault, report, options);
-  const dependencies = createRepairDependencies(vault, path);
-  const repair = await runWithProgress('Repairing', (context) =>
-    repairVault(dependencies, report, context),
+  await runRepair(path, vault, options, (repairOptions) =>
+    repairVault(vault, report, repairOptions),
   );
-  printLines(describeRepair(repair));
-  printReport(vault, repair.remaining, options);
 }
 
 /** If the vault has no key record left, gives it the backup's and returns the password. */
@@ -105,8 +113,7 @@ async function restoreKeys(
     const status = await inspectVault(environment).catch((error: unknown) => error);
     if (!isVaultError(status, 'keyRecordsLost')) return undefined;
     return runWithVault(backupPath, { ...options, access: 'read' }, async (backup, _, password) => {
-      if (!(await restoreLostKeys(backup.core, environment.storage)))
-        throw new UserFacingError(OTHER_VAULT_MESSAGE);
+      await restoreLostKeys(backup, environment.storage);
       printLines(['Restored the keys. The vault now has the password of the backup.']);
       return password;
     });

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { restoreVault } from '../../src/services/backup/restore-vault';
+import { restoreVault } from '../../src/lib/vault';
 import { resolveDestination, runWithDestination } from '../destination';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';

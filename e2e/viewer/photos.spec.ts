@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import sharp from 'sharp';
 import { createItemRecord } from '../../test/support/catalog-records';
 import { captureScreen } from '../support/capture-screen';
@@ -56,9 +57,11 @@ test('pages by swipe and button, holding only the neighbours', async ({ page, de
 test('pages in a list of 100,000 items with three pages mounted', async ({ page }) => {
   await openSeededVault(page, {
     files: [await createJpeg('Newest.jpg')],
-    editVault: ({ core }) =>
-      core.runWrite(() =>
-        core.store.commitChanges([{ type: 'addItems', items: createMissingItems(99_999) }]),
+    editVault: (vault) =>
+      getVaultCore(vault).runWrite(() =>
+        getVaultCore(vault).store.commitChanges([
+          { type: 'addItems', items: createMissingItems(99_999) },
+        ]),
       ),
   });
   await openItem(page, 'Newest.jpg');

@@ -1,12 +1,17 @@
 import assert from 'node:assert/strict';
-import type { Vault } from '../../src/lib/vault/runtime/vault';
-import { isVaultError } from '../../src/lib/vault/model/vault-error';
-import { getVerifyError, type BackupResult } from '../../src/services/backup/backup-result';
-import { listBackupFiles } from '../../src/services/backup/backup-sources';
-import { replaceDamagedItems } from '../../src/services/backup/replace-damaged-items';
-import { restoreVault } from '../../src/services/backup/restore-vault';
-import { backUpToDrive } from '../../src/services/backup/back-up-to-drive';
-import { findDamagedItems } from '../../src/services/check/check-vault';
+import {
+  backUpToDrive,
+  findDamagedItems,
+  getStoredParts,
+  getVerifyError,
+  groupParts,
+  isVaultError,
+  openBackupFile,
+  restoreVault,
+  type BackupResult,
+  type Vault,
+} from '../../src/lib/vault';
+import { replaceDamagedItems } from '../../src/lib/vault/backup/replace-damaged-items';
 import type { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import {
   corruptFile,
@@ -82,9 +87,13 @@ export const BACKUP_SCENARIOS: BackupScenario[] = [
     prepareDrives: async (_, destination) => (destination.maxFileBytes = 16_000),
     runOperation: (source, destination) => runFileBackup(source, destination).then(assertPassed),
     async openDestination(destination) {
-      for (const { label, openSource } of await listBackupFiles(testSodium, destination)) {
-        if (!destination.getFiles().has(`${label}.001`)) continue;
-        const { storage, isIncomplete } = await openSource();
+      for (const [fileName, parts] of groupParts(await destination.listFiles(''))) {
+        if (!destination.getFiles().has(`${fileName}.001`)) continue;
+        const names = parts.map(({ name }) => name);
+        const { storage, isIncomplete } = await openBackupFile(
+          testSodium,
+          getStoredParts(destination, names),
+        );
         if (!isIncomplete) return openSmallVault(storage);
       }
       return null;

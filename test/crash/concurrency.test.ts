@@ -11,6 +11,7 @@ import {
 import { commitEdit, createNumberedItem } from '../support/populate-vault';
 import { createSeededChooser, createSeededSodium } from '../support/seeded-random';
 import { assertVaultIntegrity } from './verify-recovery';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 // The crash matrix injects one fault into one operation, with the clock stopped. Here operations
 // overlap, faults repeat, and tombstones expire.
@@ -37,7 +38,7 @@ const OPERATIONS = [
     model.favoriteIds.add(id);
   },
   (vault, _, id) => vault.savePreviews(new Map([[id, createNumberedItem(0).preview]])),
-  (vault) => repairStructure(vault.core),
+  (vault) => repairStructure(getVaultCore(vault)),
 ];
 
 async function runFaultySession(environment, model, choose) {
@@ -93,7 +94,7 @@ async function runSessions(seed, driveSettings) {
     for (const id of storedIds) {
       expect(vault.getItem(id)).toMatchObject(favoriteIds.has(id) ? { isFavorite: true } : { id });
     }
-    await repairStructure(vault.core);
+    await repairStructure(getVaultCore(vault));
     expect([...deletedIds].filter((id) => vault.getItem(id))).toEqual([]);
     await assertVaultIntegrity(vault, crashCopy);
   }

@@ -17,6 +17,7 @@ import {
   TEST_DATE_TIME,
 } from '../support/populate-vault';
 import { getLogicalState, type Scenario, type ScenarioRun } from './scenario';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 export const NEW_PASSWORD = 'changed test password';
 
@@ -82,7 +83,7 @@ const EDITS: IndexEdit[] = [
 ];
 
 const compactIndex = ({ vault }: ScenarioRun) =>
-  vault!.core.runWrite(() => vault!.core.store.compactSlots());
+  getVaultCore(vault!).runWrite(() => getVaultCore(vault!).store.compactSlots());
 
 export const VAULT_SCENARIOS: Scenario[] = [
   { name: 'create', prepareRun: async () => {}, runOperation: createRunVault },
@@ -188,10 +189,10 @@ export const VAULT_SCENARIOS: Scenario[] = [
     },
     async runOperation(run) {
       await reopenRunVault(run);
-      await repairStructure(run.vault!.core);
+      await repairStructure(getVaultCore(run.vault!));
     },
     async resumeOperation({ vault }) {
-      if (vault?.getLoadState() === 'damaged') await repairStructure(vault.core);
+      if (vault?.getLoadState() === 'damaged') await repairStructure(getVaultCore(vault));
     },
   },
 ];

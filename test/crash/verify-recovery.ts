@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import { isDeepStrictEqual } from 'node:util';
 import { getPartIds } from '../../src/lib/vault/format/blob/blob-files';
 import { resumeErase } from '../../src/lib/vault/runtime/erase-vault';
@@ -8,11 +9,12 @@ import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
 import type { Vault } from '../../src/lib/vault/runtime/vault';
 import { isVaultError } from '../../src/lib/vault/model/vault-error';
 import { SLOT_FILES } from '../../src/lib/vault/format/vault-files';
-import { checkVault } from '../../src/services/check/check-vault';
-import { repairVault } from '../../src/services/check/repair-vault';
+import { checkVault } from '../../src/lib/vault/maintenance/check-vault';
+import { repairVault } from '../../src/lib/vault/maintenance/repair-vault';
 import { addTestItems, TEST_PASSWORD } from '../support/create-test-vault';
 import { createOperationContext } from '../support/operation-context';
 import { getLogicalState, type LogicalState, type Scenario, type ScenarioRun } from './scenario';
+import { createRepairOptions } from '../../src/services/check/repair-options';
 import { createRunVault, NEW_PASSWORD } from './vault-scenarios';
 
 /** Does what the app does after a crash: resumes an erase, unlocks, and recovers. */
@@ -39,12 +41,16 @@ export async function repairAfterFsck({ vault, storage }: ScenarioRun) {
   // The test items are not images.
   const mediaDecoder = { decodeImage: async () => null };
   const report = await checkVault(vault, 'quick', context);
-  await repairVault({ vault, mediaDecoder, parentDirectories }, report, context);
+  await repairVault(
+    vault,
+    report,
+    createRepairOptions({ vault, mediaDecoder }, parentDirectories, context),
+  );
 }
 
 /** Every item and thumbnail decrypts, all redundancy is restored, and no other file remains. */
 export async function assertVaultIntegrity(vault: Vault, storage: ScenarioRun['storage']) {
-  const { core } = vault;
+  const core = getVaultCore(vault);
   const { items, generation } = vault.getIndex();
   const expectedPaths = new Set(['header', ...SLOT_FILES]);
   const thumbnails = await vault.readThumbnails(items);

@@ -14,6 +14,7 @@ import {
   populateVault,
 } from '../support/populate-vault';
 import { extractVault } from './reference-reader';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 test.each([
   ['the real limits', undefined, 2_500_000],
@@ -66,7 +67,7 @@ test('no name, date, type or content occurs in any byte or file name on the driv
     persons: [{ id: PERSON_ID, name: 'MARKER person' }],
   });
   const filesWithDeltas = storage.createCopy().getFiles();
-  await vault.core.runWrite(() => vault.core.store.compactSlots());
+  await getVaultCore(vault).runWrite(() => getVaultCore(vault).store.compactSlots());
 
   const secrets = ['MARKER', '2019-03', 'image/jpeg', 'Test vault', item.contentHash]
     .flatMap((text) => [Buffer.from(text), Buffer.from(text, 'utf16le')])

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { unpackTar } from 'modern-tar';
 import { decodeEntryTable } from '../../src/lib/vault/backup-file/entry-table';
 import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
-import { restoreVault } from '../../src/services/backup/restore-vault';
+import { restoreVault } from '../../src/lib/vault/backup/restore-vault';
 import { assertVaultIntegrity } from '../crash/verify-recovery';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import { openOnlyFile } from '../support/backup-helpers';

@@ -8,6 +8,7 @@ import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import expectedContents from '../fixtures/vault-v1.json';
 import { addTestItems, testSodium } from '../support/create-test-vault';
 import { readDirectoryTree } from '../support/directories';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 // The fixture stands for users' vaults. If a test here fails, fix the code, never the fixture.
 
@@ -51,7 +52,7 @@ test('seek tables and the ids of continuation parts are unchanged', async () => 
   const video = vault.getIndex().items.find((item) => item.kind === 'video');
   const lastBytes = await readByteRange(await vault.openItem(video), video.sizeBytes - 9, 9);
   expect(lastBytes).toEqual((await vault.readItem(video)).slice(-9));
-  expect(getPartId(vault.core.context, expectedContents.items[0].id, 1)).toBe(
+  expect(getPartId(getVaultCore(vault).context, expectedContents.items[0].id, 1)).toBe(
     '9a1563d9-1bd4-4cc7-bbcf-ecfaf3e2d146',
   );
 });

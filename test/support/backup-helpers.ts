@@ -1,15 +1,22 @@
 import pMap from 'p-map';
-import { getStoredParts, openBackupFile } from '../../src/lib/vault/backup-file/open-backup-file';
 import { runAndClose } from '../../src/lib/byte-io';
-import type { Item } from '../../src/lib/vault/model/entities';
-import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
-import type { Vault } from '../../src/lib/vault/runtime/vault';
+import {
+  backUpToDrive,
+  FileBackup,
+  getStoredParts,
+  openBackupFile,
+  unlockVault,
+  type BackupResult,
+  type Item,
+  type Vault,
+} from '../../src/lib/vault';
 import type { VaultStorage } from '../../src/ports/vault-storage';
-import { backUpToDrive } from '../../src/services/backup/back-up-to-drive';
-import { FileBackup } from '../../src/services/backup/back-up-to-file';
+import { describeBackupResult } from '../../src/messages/backup-messages';
+import { summarizeBackupResult } from '../../src/services/backup/backup-summary';
 import type { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import { SMALL_LIMITS, TEST_PASSWORD, testSodium } from './create-test-vault';
 import { createOperationContext } from './operation-context';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 export async function openSmallVault(
   storage: VaultStorage,
@@ -42,13 +49,18 @@ export function runFileBackup(
   );
 }
 
+/** What the app and the CLI say about `result`. */
+export function describeResult(result: BackupResult) {
+  return describeBackupResult(summarizeBackupResult(result));
+}
+
 /** Opens the backup file that all files of `directory` form. */
 export function openOnlyFile(directory: FakeVaultStorage) {
   return openBackupFile(testSodium, getStoredParts(directory, [...directory.getFiles().keys()]));
 }
 
 export function getItemPath(vault: Vault, item: Item) {
-  return `${vault.core.getStoredBlob(item).directoryPath}/${item.blobId}.bin`;
+  return `${getVaultCore(vault).getStoredBlob(item).directoryPath}/${item.blobId}.bin`;
 }
 
 export function corruptFile(storage: FakeVaultStorage, path: string, offset = 60) {

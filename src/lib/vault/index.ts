@@ -1,5 +1,34 @@
+export { FileBackup } from './backup-file/back-up-to-file';
 export { getStoredParts, openBackupFile, type BackupFile } from './backup-file/open-backup-file';
 export { groupParts, parsePartName } from './backup-file/part-names';
+export type { BackupFilePart } from './backup-file/part-reader';
+export { backUpToDrive } from './backup/back-up-to-drive';
+export {
+  BackupError,
+  type BackupErrorCode,
+  type DestinationErrorCode,
+} from './backup/backup-error';
+export {
+  findLatestVerifiedRecord,
+  findOwnRecord,
+  isBackupFinished,
+  listBackupHistory,
+} from './backup/backup-history';
+export { getVerifyError, type BackupResult } from './backup/backup-result';
+export {
+  findDriveDestination,
+  listVaultDirectories,
+  openVaultDirectory,
+} from './backup/drive-destination';
+export { canPromoteBackup, promoteBackup } from './backup/promote-backup';
+export {
+  findPossiblyDeletedItems,
+  openBackupForRepair,
+  repairFromBackup,
+} from './backup/repair-from-backup';
+export { restoreLostKeys } from './backup/restore-lost-keys';
+export { restoreVault } from './backup/restore-vault';
+export { openBackup, verifyBackup } from './backup/verify-backup';
 export { estimateStoredBytes } from './format/blob/blob-layout';
 export type { Descriptor } from './format/blob/descriptor';
 export { createContentHasher } from './format/crypto/content-hasher';
@@ -13,13 +42,29 @@ export {
   KEY_RECORD_FILES,
   parseBlobEntry,
 } from './format/vault-files';
+export {
+  checkVault,
+  findDamagedItems,
+  findDamagedMetadataFiles,
+  LOST_INDEX_REPORT,
+  type CheckOptions,
+  type CheckReport,
+} from './maintenance/check-vault';
 export { isItemReadError, skipUnreadableItem } from './maintenance/item-read-error';
+export {
+  deleteUnrecognizedFiles,
+  repairVault,
+  type RepairOptions,
+  type RepairReport,
+} from './maintenance/repair-vault';
 export { formatUtcDateTime } from './model/date-time';
 export {
+  ITEM_KINDS,
   MAX_FOLDER_NAME_LENGTH,
   MAX_ITEM_NAME_LENGTH,
   MAX_PERSON_NAME_LENGTH,
   MAX_VAULT_NAME_LENGTH,
+  type BackupRecord,
   type Derivation,
   type FaceTag,
   type Folder,
@@ -29,6 +74,7 @@ export {
   type Person,
   type VaultIndex,
   type VaultProperties,
+  type VerifyErrorCode,
 } from './model/entities';
 export { createFolderPathResolver, getFolderPath } from './model/folder-path';
 export type { IndexEdit, ItemChange, ItemPatch } from './model/index-change';
@@ -41,7 +87,6 @@ export {
   type NewPasswordErrorCode,
 } from './model/password';
 export { isVaultError, VaultError, type VaultErrorCode } from './model/vault-error';
-export { findDamagedFiles } from './recovery/check-structure';
 export { createVault } from './runtime/create-vault';
 export { resumeErase, type EraseListener } from './runtime/erase-vault';
 export { inspectVault, type VaultStatus } from './runtime/inspect-vault';

@@ -1,45 +1,34 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardSummary } from '../../components/layout/CardSummary';
 import { Icon } from '../../components/primitives/Icon';
 import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useLoadState } from '../../hooks/vault/use-load-state';
-import { usePlatform } from '../../hooks/app/use-platform';
+import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
+import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
-import {
-  formatUnprotectedCount,
-  getUnprotectedCountStore,
-} from '../../services/backup/backup-coverage';
-import { getBackupStore } from '../../services/backup/backup-operation';
-import { dismissReminder, isReminderDismissed } from '../../services/backup/backup-preferences';
-import { defineSessionState } from '../../services/session/session-state';
-import { createStore } from '../../services/store';
+import { formatUnprotectedCount } from '../../messages/backup-messages';
+import { getUnprotectedCountStore } from '../../services/backup/backup-coverage';
+import { backupOperation } from '../../services/backup/backup-operation';
+import { isReminderDismissed } from '../../services/backup/backup-preferences';
+import { addReminderDismissal } from '../../services/session/device-settings';
 import { useIsBackup } from './use-is-backup';
 
-/** Null until it has been read. */
-const getDismissalStore = defineSessionState(() => createStore<boolean | null>(null));
-
 export function BackupReminderCard(): ReactElement | null {
-  const { settingsStore } = usePlatform();
+  const { settings } = useSessionController();
   const session = useSession();
   const navigation = useVaultNavigation();
   const { vaultId } = session.vault;
-  const dismissalStore = getDismissalStore(session);
-  const isDismissed = useStore(dismissalStore);
+  const isDismissed = isReminderDismissed(useStore(settings), vaultId);
   const unprotectedCount = useStore(getUnprotectedCountStore(session));
-  const { isRunning } = useStore(getBackupStore(session));
+  const isRunning = useOperations(backupOperation).some(({ status }) => status === 'running');
   const isBackup = useIsBackup();
   const isLoading = useLoadState() === 'loading';
 
-  useEffect(() => {
-    if (isDismissed === null)
-      void isReminderDismissed(settingsStore, vaultId).then(dismissalStore.setState);
-  }, [dismissalStore, isDismissed, settingsStore, vaultId]);
-
-  if (isDismissed !== false || isBackup || isRunning || !unprotectedCount) return null;
+  if (isDismissed || isBackup || isRunning || !unprotectedCount) return null;
   // Shown before the count is final, so that the grid does not move when loading ends.
   const message = isLoading
     ? 'Some items have no verified backup'
@@ -59,10 +48,9 @@ export function BackupReminderCard(): ReactElement | null {
         tone="secondary"
         icon="x"
         label="Dismiss backup reminder"
-        onPress={() => {
-          dismissalStore.setState(true);
-          void dismissReminder(settingsStore, vaultId);
-        }}
+        onPress={() =>
+          void settings.updateOptimistically(addReminderDismissal(vaultId, Date.now()))
+        }
       />
     </View>
   );

@@ -1,40 +1,42 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { usePlatform } from '../../hooks/app/use-platform';
+import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
-import { useStore } from '../../hooks/app/use-store';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
+import { describeBackupReference, describeBackupStop } from '../../messages/backup-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { getBackupStore, type BackupState } from '../../services/backup/backup-operation';
+import { backupOperation } from '../../services/backup/backup-operation';
+import { damagedBackupOutcome } from '../../services/backup/verify-past-backup';
+import { dismissOperation } from '../../services/operations/resumable-operations';
 import { createLocationSource } from '../../services/session/vault-source';
-import type { Store } from '../../services/store';
+import { StopNotice } from '../check/StopNotice';
+import { useLatestOperation } from '../check/use-latest-operation';
 import { BackupActions } from './BackupActions';
 import { OutcomeSection } from './OutcomeSection';
 import { RestoreActions } from './RestoreActions';
 import { StatusRow } from './StatusRow';
 import { useIsBackup } from './use-is-backup';
 
-function dismissOutcome(store: Store<BackupState>): void {
-  store.setState({ ...store.getState(), outcome: null });
-}
-
 export function BackupScreen(): ReactElement {
   const { volumeMonitor } = usePlatform();
   const controller = useSessionController();
-  const store = getBackupStore(useSession());
-  const { isRunning, outcome } = useStore(store);
+  const session = useSession();
+  const record = useLatestOperation(backupOperation);
+  const damagedBackup = useOperations(damagedBackupOutcome).at(-1)?.outcome;
+  const outcome = record?.outcome;
+  const summary = outcome && 'summary' in outcome ? outcome.summary : null;
+  const isRunning = record?.status === 'running';
   const isBackup = useIsBackup();
   const isReadOnly = useViewOnlyMessage() !== null && !isBackup;
-  const restoredLocation = outcome && 'result' in outcome ? outcome.restoredLocation : undefined;
-
-  useEffect(() => () => dismissOutcome(store), [store]);
+  const restoredLocation = summary && record?.input.kind === 'restore' && record.input.location;
 
   function openRestoredVault(location: StorageLocation): void {
-    dismissOutcome(store);
+    if (record) void dismissOperation(session, record.id);
     void controller.openSource(createLocationSource(volumeMonitor, location));
   }
 
@@ -63,7 +65,16 @@ export function BackupScreen(): ReactElement {
           message="This drive is read-only. You can back it up, but its history cannot record that."
         />
       )}
-      {outcome && <OutcomeSection outcome={outcome} />}
+      {outcome && 'stopCode' in outcome && (
+        <StopNotice record={record} {...describeBackupStop(record.input, outcome)} />
+      )}
+      {summary && <OutcomeSection summary={summary} />}
+      {damagedBackup && !summary && !isRunning && (
+        <OutcomeSection
+          title={describeBackupReference(damagedBackup.reference)}
+          summary={damagedBackup.summary}
+        />
+      )}
       {isBackup ? <RestoreActions isBusy={isRunning} /> : <BackupActions isBusy={isRunning} />}
     </Screen>
   );

@@ -1,14 +1,12 @@
-import type { NavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { playHaptic } from '../../hooks/feedback/haptics';
-import { usePlatform } from '../../hooks/app/use-platform';
-import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
-import { useStore } from '../../hooks/app/use-store';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { playHaptic } from '../../hooks/feedback/haptics';
 import { useToast } from '../../hooks/feedback/use-toast';
-import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
-import { getBackupStore } from '../../services/backup/backup-operation';
-import { describeResult, getVerifyError } from '../../services/backup/backup-result';
+import { useOperations } from '../../hooks/session/use-operations';
+import { useSession } from '../../hooks/session/use-session';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { backupOperation } from '../../services/backup/backup-operation';
 import type { BackupSource } from '../../services/backup/backup-sources';
 import { getSessionUi } from './flow-host';
 
@@ -25,28 +23,24 @@ function useBackupFileWatch(): void {
   }, [session, volumeMonitor]);
 }
 
-/** Hosts the flows that a lock interrupted, and reports a result that arrives on another screen. */
+/** Hosts the flows that a lock interrupted. */
 export function BackupTasks(): null {
   const session = useSession();
+  const { settings } = useSessionController();
   const sheets = useSheets();
-  const navigation = useVaultNavigation();
-  const { showError, showToast } = useToast();
-  const { outcome } = useStore(getBackupStore(session));
+  const { showError } = useToast();
+  const outcome = useOperations(backupOperation).at(-1)?.outcome;
   useBackupFileWatch();
 
-  useEffect(() => getSessionUi(session).setUi({ sheets, showError }), [session, sheets, showError]);
+  useEffect(
+    () => getSessionUi(session).setUi({ settings, sheets, showError }),
+    [session, settings, sheets, showError],
+  );
 
   useEffect(() => {
-    if (!outcome) return;
-    const hasPassed = 'result' in outcome && getVerifyError(outcome.result) === null;
-    playHaptic(hasPassed ? 'success' : 'error');
-    // Undefined before the first navigation, despite its type.
-    const state = navigation.getState() as NavigationState | undefined;
-    if (state?.routes[state.index]?.name === 'Backup') return;
-    const message =
-      'result' in outcome ? describeResult(outcome.result).title : outcome.errorMessage;
-    showToast(message, { label: 'Details', onPress: () => navigation.navigate('Backup') });
-  }, [navigation, outcome, showToast]);
+    if (outcome)
+      playHaptic('summary' in outcome && outcome.summary.hasPassed ? 'success' : 'error');
+  }, [outcome]);
 
   return null;
 }

@@ -3,8 +3,8 @@ import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { formatCount, formatDateTime } from '../../lib/text/format';
-import type { BackupRecord } from '../../lib/vault/model/entities';
-import { isFinished, listHistory } from '../../services/backup/backup-history';
+import { isBackupFinished, listBackupHistory, type BackupRecord } from '../../lib/vault';
+import { describeVerifyError } from '../../messages/backup-messages';
 
 const PAGE_ROW_COUNT = 10;
 const TARGET_LABELS = { drive: 'Drive', file: 'File' } as const;
@@ -16,7 +16,8 @@ function HistoryRow({ record }: { readonly record: BackupRecord }): ReactElement
     : verifyError === null
       ? ({ icon: 'pause-circle' } as const)
       : ({ icon: 'alert-triangle', iconTone: 'danger' } as const);
-  const resultText = verified ? 'Verified' : (verifyError ?? 'Not finished');
+  const errorText = verifyError === null ? 'Not finished' : describeVerifyError(record);
+  const resultText = verified ? 'Verified' : errorText;
   return (
     <Row
       {...appearance}
@@ -28,8 +29,8 @@ function HistoryRow({ record }: { readonly record: BackupRecord }): ReactElement
 
 export function HistorySection({ isBusy }: { readonly isBusy: boolean }): ReactElement {
   // A running backup is not a past one.
-  const records = listHistory(useVaultIndex((index) => index.backups)).filter(
-    (record) => !isBusy || isFinished(record),
+  const records = listBackupHistory(useVaultIndex((index) => index.backups)).filter(
+    (record) => !isBusy || isBackupFinished(record),
   );
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   return (

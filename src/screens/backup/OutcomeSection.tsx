@@ -1,28 +1,37 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/feedback/Notice';
-import type { BackupOutcome } from '../../services/backup/backup-operation';
-import { describeResult, getVerifyError } from '../../services/backup/backup-result';
+import { formatNumber } from '../../lib/text/format';
+import { describeBackupResult } from '../../messages/backup-messages';
+import type { BackupSummary } from '../../services/backup/backup-summary';
 import { DamagedItemsSection } from '../check/DamagedItemsSection';
 import { ResultSection } from '../check/ResultSection';
+import { useIsBackup } from './use-is-backup';
 
-export function OutcomeSection({ outcome }: { readonly outcome: BackupOutcome }): ReactElement {
-  if ('errorMessage' in outcome) return <Notice variant="danger" message={outcome.errorMessage} />;
-  const { result } = outcome;
-  const { title, summary } = describeResult(result);
-  const hasPassed = getVerifyError(result) === null;
+interface OutcomeSectionProps {
+  readonly title?: string;
+  readonly summary: BackupSummary;
+}
+
+export function OutcomeSection({ title, summary }: OutcomeSectionProps): ReactElement {
+  const { hasPassed, damagedItems, damagedCount, folders } = summary;
+  const { title: label, message, notes } = describeBackupResult(summary, useIsBackup());
   return (
     <>
       <ResultSection
+        title={title}
         hasPassed={hasPassed}
-        label={title}
-        description={summary}
-        notes={result.notes}
+        label={label}
+        description={message}
+        notes={notes}
       />
-      {result.damagedItems.length > 0 && (
+      {damagedCount > 0 && (
         <DamagedItemsSection
-          items={result.damagedItems}
-          folders={result.folders}
-          footer="Every other item is intact."
+          items={damagedItems}
+          folders={folders}
+          footer={
+            damagedCount > damagedItems.length
+              ? `These are the first ${formatNumber(damagedItems.length)} of ${formatNumber(damagedCount)}.`
+              : 'Every other item is intact.'
+          }
         />
       )}
     </>

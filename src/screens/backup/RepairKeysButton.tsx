@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { runAndClose } from '../../lib/byte-io';
-import { restoreLostKeys } from '../../lib/vault/backup/restore-lost-keys';
-import { isVaultError, locateVault, unlockVault } from '../../lib/vault';
-import { OTHER_VAULT_MESSAGE } from '../../services/backup/repair-from-backup';
-import { UserFacingError } from '../../messages/error-message';
+import { isVaultError } from '../../lib/vault';
+import { restoreKeysFromBackup } from '../../services/backup/backup-sources';
 import type { LockedStatus } from '../../services/session/session-controller';
 import type { VaultSource } from '../../services/session/vault-source';
 import { chooseBackup } from './choose-backup';
@@ -17,7 +15,7 @@ interface RepairKeysButtonProps {
   readonly status: LockedStatus;
 }
 
-/** Shown for a vault that has lost all three key records. */
+/** Shown for a vault that has lost all of its key records. */
 export function RepairKeysButton({ source, status }: RepairKeysButtonProps): ReactElement | null {
   const controller = useSessionController();
   const { isRunning, startFlow } = useEntryFlow();
@@ -26,15 +24,6 @@ export function RepairKeysButton({ source, status }: RepairKeysButtonProps): Rea
   async function repairKeys(host: FlowHost): Promise<void> {
     const backupSource = await chooseBackup(host, 'Repair from a backup');
     if (!backupSource) return;
-    const environment = { storage: backupSource.storage, sodium: host.platform.sodium };
-
-    async function copyKeys(password: string): Promise<void> {
-      const storage = await locateVault(source.storage);
-      const backup = await unlockVault(environment, { password }, { isReadOnly: true });
-      const isRestored = await runAndClose(backup, () => restoreLostKeys(backup.core, storage));
-      if (!isRestored) throw new UserFacingError(OTHER_VAULT_MESSAGE);
-    }
-
     await runAndClose(backupSource, () =>
       host.sheets.promptText({
         title: 'Repair from a backup',
@@ -43,7 +32,8 @@ export function RepairKeysButton({ source, status }: RepairKeysButtonProps): Rea
         label: 'Password',
         submitLabel: 'Repair',
         isPassword: true,
-        onSubmit: copyKeys,
+        onSubmit: (password) =>
+          restoreKeysFromBackup(host.platform, source, backupSource, password),
       }),
     );
     await controller.refreshStatus();

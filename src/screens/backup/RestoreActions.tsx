@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useSession } from '../../hooks/session/use-session';
-import {
-  confirmPromotion,
-  startDriveRestore,
-  startPhoneRestore,
-  verifyOpenBackup,
-} from './backup-flows';
+import { canPromoteBackup } from '../../lib/vault';
+import { backupOperation } from '../../services/backup/backup-operation';
+import { runExclusiveOperation } from '../../services/check/exclusive-operation';
+import { confirmPromotion, startDriveRestore, startPhoneRestore } from './backup-flows';
 import { DestinationSection } from './DestinationSection';
 import { useSessionFlow } from './use-session-flow';
 
 /** The Backup screen of a backup that is open view-only. */
 export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactElement {
   const { isRunning, startFlow } = useSessionFlow();
-  const { isReadOnly } = useSession().vault.core;
+  const session = useSession();
   const isDisabled = isBusy || isRunning;
   return (
     <>
@@ -36,9 +34,14 @@ export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactE
           icon="check-square"
           label="Verify this backup"
           isDisabled={isDisabled}
-          onPress={() => startFlow(verifyOpenBackup)}
+          onPress={() =>
+            void runExclusiveOperation(session, backupOperation, {
+              kind: 'verification',
+              backup: null,
+            })
+          }
         />
-        {!isReadOnly && (
+        {canPromoteBackup(session.vault) && (
           <Row
             icon="edit-3"
             label="Make this my vault"

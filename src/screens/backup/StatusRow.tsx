@@ -6,11 +6,9 @@ import { useSession } from '../../hooks/session/use-session';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { formatCount, formatDateTime } from '../../lib/text/format';
-import {
-  formatUnprotectedCount,
-  getUnprotectedCountStore,
-} from '../../services/backup/backup-coverage';
-import { findLatestVerifiedRecord, findOwnRecord } from '../../services/backup/backup-history';
+import { findLatestVerifiedRecord, findOwnRecord } from '../../lib/vault';
+import { formatUnprotectedCount } from '../../messages/backup-messages';
+import { getUnprotectedCountStore } from '../../services/backup/backup-coverage';
 
 export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactElement {
   const unprotectedCount = useStore(getUnprotectedCountStore(useSession()));

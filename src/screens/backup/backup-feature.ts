@@ -1,8 +1,26 @@
+import { describeBackupResult, describeBackupStop } from '../../messages/backup-messages';
+import { backupOperation } from '../../services/backup/backup-operation';
+import { damagedBackupOutcome } from '../../services/backup/verify-past-backup';
 import type { Feature } from '../feature';
+import { defineOperationView } from '../operation-view';
 import { BackupScreen } from './BackupScreen';
 import { BackupTasks } from './BackupTasks';
 
 export const backupFeature: Feature = {
   routes: { Backup: BackupScreen },
   SessionTasks: BackupTasks,
+  operations: [
+    defineOperationView(backupOperation, {
+      route: 'Backup',
+      describeOutcome(outcome, { record }) {
+        if ('stopCode' in outcome)
+          return { tone: 'failure', ...describeBackupStop(record.input, outcome) };
+        const { title, message } = describeBackupResult(outcome.summary);
+        // A restore's outcome waits, because it leads to the new vault.
+        const passedTone = record.input.kind === 'restore' ? 'notice' : 'success';
+        return { tone: outcome.summary.hasPassed ? passedTone : 'failure', title, message };
+      },
+    }),
+    defineOperationView(damagedBackupOutcome, { describeOutcome: () => null }),
+  ],
 };

@@ -1,22 +1,22 @@
 import { runAndClose } from '../../lib/byte-io';
-import { inspectVault, locateVault, type Vault } from '../../lib/vault';
+import { promoteBackup } from '../../lib/vault';
+import { DESTINATION_ERROR_MESSAGES } from '../../messages/backup-messages';
 import { PHONE_STORAGE_LABEL } from '../../messages/session-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { backUpToDrive } from '../../services/backup/back-up-to-drive';
-import { FileBackup } from '../../services/backup/back-up-to-file';
-import { promoteBackup } from '../../services/backup/promote-backup';
 import {
+  backupOperation,
+  findBackupDirectory,
   getBackupPasswordStore,
-  runBackupOperation,
-  toDestinationError,
-  type BackupOperation,
+  type BackupInput,
 } from '../../services/backup/backup-operation';
-import { readBackupLocation, saveBackupLocation } from '../../services/backup/backup-preferences';
-import { findDriveDestination, REFUSAL_MESSAGES } from '../../services/backup/drive-destination';
-import { OTHER_VAULT_MESSAGE } from '../../services/backup/repair-from-backup';
-import { restoreVault } from '../../services/backup/restore-vault';
-import { openBackup, verifyPastBackup } from '../../services/backup/verify-backup';
-import { UserFacingError } from '../../messages/error-message';
+import { findBackupLocation } from '../../services/backup/backup-preferences';
+import {
+  hasEarlierPassword,
+  unlockBackup,
+  type UnlockedBackup,
+} from '../../services/backup/verify-past-backup';
+import { runExclusiveOperation } from '../../services/check/exclusive-operation';
+import { addBackupLocation } from '../../services/session/device-settings';
 import { PHONE_STORAGE_WARNING } from '../entry/use-choose-location';
 import { WRONG_PASSWORD_MESSAGE } from '../settings/use-confirm-password';
 import { chooseBackup } from './choose-backup';
@@ -29,11 +29,16 @@ function requestDirectory(
   return host.runSystemUi(() => host.platform.volumeMonitor.requestDirectory(volumeId));
 }
 
-async function confirmAndBackUp(
+/** Not awaited: a suspended frame could keep a password in memory across a lock. */
+function startOperation({ session }: SessionFlowHost, input: BackupInput): void {
+  void runExclusiveOperation(session, backupOperation, input);
+}
+
+/** Keeps the password for the next backup. Resolves to false if the user cancels. */
+async function confirmBackup(
   { session, sheets }: SessionFlowHost,
   destination: StorageLocation,
-  job: Pick<BackupOperation, 'runAttempt' | 'close'>,
-): Promise<void> {
+): Promise<boolean> {
   const isSameDevice = destination.volumeId === session.source.location?.volumeId;
   const warning = isSameDevice ? ' A backup on the same device as the vault is lost with it.' : '';
   const passwordStore = getBackupPasswordStore(session);
@@ -48,117 +53,57 @@ async function confirmAndBackUp(
         (await session.vault.verifyPassword(text)) ? null : WRONG_PASSWORD_MESSAGE,
     }),
   );
-  if (passwordStore.getState() === null) return;
-  // Not awaited: a suspended frame could keep the password in memory across a lock.
-  void runBackupOperation(session, {
-    ...job,
-    destination,
-    title: 'backingUp',
-    failurePrefix: 'The backup did not finish.',
-  });
+  return passwordStore.getState() !== null;
 }
 
 export async function startDriveBackup(
   host: SessionFlowHost,
   volumeId: string | null,
 ): Promise<void> {
-  const { platform } = host;
+  const { platform, settings } = host;
   const { vaultId } = host.session.vault;
   const location =
-    (await readBackupLocation(platform, vaultId, volumeId)) ??
+    (await findBackupLocation(settings.getState(), platform.volumeMonitor, vaultId, volumeId)) ??
     (await requestDirectory(host, volumeId));
   if (!location) return;
-  const { refusal, directory } = await findDriveDestination(
-    host.session.vault,
-    platform.volumeMonitor.openStorage(location),
-  ).catch((error: unknown) => {
-    throw toDestinationError(error);
-  });
-  if (refusal !== null) {
+  const { errorCode, directory } = await findBackupDirectory(host.session, location);
+  if (errorCode !== null) {
     const isConfirmed = await host.sheets.confirmAction({
       title: 'Back up to a new folder?',
-      message: `${REFUSAL_MESSAGES[refusal]} The backup can go beside it, in the folder “${directory.name}”.`,
+      message: `${DESTINATION_ERROR_MESSAGES[errorCode]} The backup can go beside it, in the folder “${directory.name}”.`,
       confirmLabel: 'Use a new folder',
       icon: 'folder-plus',
     });
     if (!isConfirmed) return;
   }
-  await confirmAndBackUp(host, location, {
-    async runAttempt(vault, password, context) {
-      await saveBackupLocation(platform.settingsStore, vaultId, location);
-      return backUpToDrive(vault, directory.storage, password, context);
-    },
-  });
+  if (!(await confirmBackup(host, location))) return;
+  if (location.volumeId !== null)
+    void settings.updateOptimistically(addBackupLocation(vaultId, location));
+  startOperation(host, { kind: 'driveBackup', location, directoryName: directory.name });
 }
 
 export async function startFileBackup(host: SessionFlowHost): Promise<void> {
   const location = await requestDirectory(host, null);
-  if (!location) return;
-  const backup = new FileBackup(host.platform.volumeMonitor.openStorage(location));
-  await confirmAndBackUp(host, location, {
-    runAttempt: (vault, password, context) => backup.runBackup(vault, password, context),
-    close: () => backup.close(),
-  });
-}
-
-export function verifyOpenBackup(
-  { session }: SessionFlowHost,
-  backup = session.vault,
-): Promise<void> {
-  return runBackupOperation(session, {
-    title: 'verifyingBackup',
-    failurePrefix: 'The backup could not be verified.',
-    runAttempt: (vault, _, context) => verifyPastBackup(vault, backup, context),
-  });
+  if (location && (await confirmBackup(host, location)))
+    startOperation(host, { kind: 'fileBackup', location });
 }
 
 export async function startVerification(host: SessionFlowHost): Promise<void> {
   const source = await chooseBackup(host, 'Verify a backup');
   if (!source) return;
-  const { vault, signal } = host.session;
-  await runAndClose(source, async ({ storage }) => {
-    const status = await inspectVault({ storage, sodium: host.platform.sodium });
-    if (status.state === 'ready' && status.vaultId !== vault.vaultId)
-      throw new UserFacingError(OTHER_VAULT_MESSAGE);
-    const hasOtherPassword =
-      status.state === 'ready' && status.passwordId !== vault.getPasswordId();
-
-    let opening: Promise<Vault> | undefined;
-    try {
-      const password = await host.sheets.promptText({
-        title: 'Verify a backup',
-        message: hasOtherPassword
-          ? 'This backup has an earlier password. Enter the one that you used when you made it.'
-          : 'Keepstick opens the backup with your password, and decrypts every item.',
-        label: 'Password',
-        submitLabel: 'Verify',
-        isPassword: true,
-        onSubmit: (text) => (opening = openBackup(vault, storage, text)),
-      });
-      if (password !== null && !signal.aborted) await verifyOpenBackup(host, await opening);
-    } finally {
-      await opening?.then(
-        (backup) => backup.close(),
-        () => undefined,
-      );
-    }
-  });
-}
-
-function restoreTo(
-  { session, platform }: SessionFlowHost,
-  destination: StorageLocation,
-): Promise<void> {
-  return runBackupOperation(session, {
-    destination,
-    title: { code: 'copyingTo', label: destination.label },
-    failurePrefix: 'The vault was not copied.',
-    runAttempt: async (vault, _, context) =>
-      restoreVault(
-        vault,
-        await locateVault(platform.volumeMonitor.openStorage(destination)),
-        context,
-      ),
+  await runAndClose(source, async () => {
+    let backup: UnlockedBackup | undefined;
+    const password = await host.sheets.promptText({
+      title: 'Verify a backup',
+      message: (await hasEarlierPassword(host.session, source))
+        ? 'This backup has an earlier password. Enter the one that you used when you made it.'
+        : 'Keepstick opens the backup with your password, and decrypts every item.',
+      label: 'Password',
+      submitLabel: 'Verify',
+      isPassword: true,
+      onSubmit: async (text) => (backup = await unlockBackup(host.session, source, text)),
+    });
+    if (password !== null && backup) startOperation(host, { kind: 'verification', backup });
   });
 }
 
@@ -167,7 +112,7 @@ export async function startDriveRestore(
   volumeId: string | null,
 ): Promise<void> {
   const location = await requestDirectory(host, volumeId);
-  if (location) await restoreTo(host, location);
+  if (location) startOperation(host, { kind: 'restore', location });
 }
 
 export async function startPhoneRestore(host: SessionFlowHost): Promise<void> {
@@ -177,8 +122,9 @@ export async function startPhoneRestore(host: SessionFlowHost): Promise<void> {
     confirmLabel: 'Restore',
     icon: 'smartphone',
   });
-  if (isConfirmed)
-    await restoreTo(host, host.platform.volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL));
+  if (!isConfirmed) return;
+  const location = host.platform.volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL);
+  startOperation(host, { kind: 'restore', location });
 }
 
 export async function confirmPromotion({ session, sheets }: SessionFlowHost): Promise<void> {

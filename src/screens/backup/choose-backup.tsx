@@ -1,12 +1,12 @@
 import { ActionList, type SheetAction } from '../../components/sheets/ActionList';
 import {
-  listBackupDirectories,
-  listBackupFiles,
-  openPickedFiles,
-  type BackupCandidate,
+  BackupSourceError,
+  getBackupLabel,
+  listBackups,
+  openBackupSource,
+  type BackupReference,
   type BackupSource,
 } from '../../services/backup/backup-sources';
-import { UserFacingError } from '../../messages/error-message';
 import type { FlowHost } from './flow-host';
 
 // Each function resolves to null if the user cancels. The caller closes the source.
@@ -41,24 +41,24 @@ async function chooseSource(
 
 async function chooseInDirectory(
   host: FlowHost,
-  kinds: readonly BackupCandidate['kind'][],
+  kinds: readonly BackupReference['kind'][],
 ): Promise<BackupSource | null> {
-  const { volumeMonitor, sodium } = host.platform;
-  const location = await host.runSystemUi(() => volumeMonitor.requestDirectory(null));
+  const { platform } = host;
+  const location = await host.runSystemUi(() => platform.volumeMonitor.requestDirectory(null));
   if (!location) return null;
-  const storage = volumeMonitor.openStorage(location);
-  const options = [
-    ...(await listBackupDirectories(sodium, storage, location.label)),
-    ...(await listBackupFiles(sodium, storage)),
-  ]
+  const options = (await listBackups(platform, location))
     .filter(({ kind }) => kinds.includes(kind))
-    .map((candidate) => ({
-      ...candidate,
-      icon: TARGET_ICONS[candidate.kind],
-      description: `${TARGET_DESCRIPTIONS[candidate.kind]} in ${location.label}`,
-    }));
+    .map((reference) => {
+      const target = reference.kind === 'directory' ? 'drive' : 'file';
+      return {
+        label: getBackupLabel(reference),
+        icon: TARGET_ICONS[target],
+        description: `${TARGET_DESCRIPTIONS[target]} in ${location.label}`,
+        openSource: () => openBackupSource(platform, reference),
+      };
+    });
   const [firstOption] = options;
-  if (!firstOption) throw new UserFacingError('No backup was found in this folder.');
+  if (!firstOption) throw new BackupSourceError({ code: 'noBackupFound' });
   return options.length === 1
     ? firstOption.openSource()
     : chooseSource(host, 'Choose a backup', options);
@@ -67,7 +67,7 @@ async function chooseInDirectory(
 export async function chooseBackupFile(host: FlowHost): Promise<BackupSource | null> {
   const files = await host.runSystemUi(() => host.platform.filePicker.pickFiles());
   if (files.length === 0) return null;
-  const source = await openPickedFiles(host.platform, files);
+  const source = await openBackupSource(host.platform, { kind: 'pickedFile', parts: files });
   if (!source.isIncomplete) return source;
 
   // The source opens its files again if it is used after all.
@@ -92,7 +92,7 @@ export function chooseBackup(host: FlowHost, title: string): Promise<BackupSourc
     {
       icon: TARGET_ICONS.drive,
       label: 'Choose a backup drive or folder',
-      openSource: () => chooseInDirectory(host, ['drive', 'file']),
+      openSource: () => chooseInDirectory(host, ['directory', 'file']),
     },
     {
       icon: TARGET_ICONS.file,

@@ -1,5 +1,6 @@
 import type { Sheets } from '../../components/sheets/use-sheets';
 import type { Platform } from '../../ports/platform';
+import type { DeviceSettingsStore } from '../../services/session/device-settings';
 import { defineSessionState } from '../../services/session/session-state';
 import type { VaultSession } from '../../services/session/vault-session';
 
@@ -12,10 +13,10 @@ export interface FlowHost extends Pick<VaultSession, 'runSystemUi'> {
 /** If the vault locks behind a picker, `runSystemUi` waits for the unlock and then updates this. */
 export interface SessionFlowHost extends FlowHost {
   readonly session: VaultSession;
+  readonly settings: DeviceSettingsStore;
 }
 
-interface SessionUi {
-  readonly sheets: Sheets;
+interface SessionUi extends Pick<SessionFlowHost, 'settings' | 'sheets'> {
   readonly showError: (error: unknown) => void;
 }
 

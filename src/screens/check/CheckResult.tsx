@@ -1,37 +1,38 @@
 import type { ReactElement } from 'react';
-import { useSession } from '../../hooks/session/use-session';
-import { formatCount } from '../../lib/text/format';
-import type { CheckReport } from '../../services/check/check-vault';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import {
+  describeCheckResult,
+  describeCheckScope,
   describeFindings,
-  describeOutcome,
-  hasDamage,
-} from '../../services/check/describe-reports';
+  describeRepair,
+} from '../../messages/check-messages';
+import { hasDamage, type RepairSummary } from '../../services/check/check-summary';
+import type { Findings } from '../../services/check/findings';
 import { DamagedItemsSection } from './DamagedItemsSection';
 import { ResultSection } from './ResultSection';
 
-export const CHECK_MODE_LABELS = { quick: 'Quick check', full: 'Full check' } as const;
-
 interface CheckResultProps {
-  readonly report: CheckReport;
-  readonly repairSentences: readonly string[];
+  readonly findings: Findings;
+  readonly repair: RepairSummary | null;
 }
 
-export function CheckResult({ report, repairSentences }: CheckResultProps): ReactElement {
-  const { vault } = useSession();
-  const scope = `${CHECK_MODE_LABELS[report.mode]} of ${formatCount(report.itemCount, 'item')}`;
+export function CheckResult({ findings, repair }: CheckResultProps): ReactElement {
+  const folders = useVaultIndex((index) => index.folders);
+  const scope = findings.isFromEarlierCheck
+    ? 'Found earlier, and not repaired yet'
+    : describeCheckScope(findings);
   return (
     <>
       <ResultSection
-        hasPassed={!hasDamage(report)}
-        label={describeOutcome(report)}
-        description={report.isIndexLost ? undefined : scope}
-        notes={[...repairSentences, ...describeFindings(report)]}
+        hasPassed={!hasDamage(findings)}
+        label={describeCheckResult(findings)}
+        description={findings.isIndexLost ? undefined : scope}
+        notes={[...(repair ? describeRepair(repair) : []), ...describeFindings(findings)]}
       />
-      {report.damagedItems.length > 0 && (
+      {findings.damagedItems.length > 0 && (
         <DamagedItemsSection
-          items={report.damagedItems}
-          folders={vault.getIndex().folders}
+          items={findings.damagedItems}
+          folders={folders}
           footer="Repair looks for these elsewhere on the drive. A backup also replaces them, and so does importing the original again."
         />
       )}

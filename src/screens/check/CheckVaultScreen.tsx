@@ -4,34 +4,43 @@ import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
-import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSheets } from '../../components/sheets/use-sheets';
+import { useSession } from '../../hooks/session/use-session';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { formatCount } from '../../lib/text/format';
-import { LOST_INDEX_REPORT, type CheckReport } from '../../services/check/check-vault';
-import { isRepairable } from '../../services/check/describe-reports';
+import { CHECK_MODE_LABELS, describeCheckStop } from '../../messages/check-messages';
+import { checkOperation, type CheckInput } from '../../services/check/check-operation';
+import { isRepairable, type CheckSummary } from '../../services/check/check-summary';
+import { runExclusiveOperation } from '../../services/check/exclusive-operation';
 import { useSessionFlow } from '../backup/use-session-flow';
 import { startBackupRepair } from './backup-repair-flow';
-import { CHECK_MODE_LABELS, CheckResult } from './CheckResult';
+import { CheckResult } from './CheckResult';
+import { StopNotice } from './StopNotice';
 import { useVaultCheck } from './use-vault-check';
 
 export function CheckVaultScreen(): ReactElement {
-  const check = useVaultCheck();
+  const session = useSession();
+  const { record, findings } = useVaultCheck();
   const sheets = useSheets();
   const viewOnlyMessage = useViewOnlyMessage();
-  const report = useLoadState() === 'damaged' ? LOST_INDEX_REPORT : check.report;
   const backupFlow = useSessionFlow();
-  const isBackupUseful = report !== null && (report.isIndexLost || report.damagedItems.length > 0);
-  const isWriteDisabled = check.isRunning || viewOnlyMessage !== null;
+  const outcome = record?.outcome;
+  const isRunning = record?.status === 'running';
+  const isBackupUseful =
+    findings !== null && (findings.isIndexLost || findings.damagedItems.length > 0);
+  const isWriteDisabled = isRunning || viewOnlyMessage !== null;
+  const startOperation = (input: CheckInput): void =>
+    void runExclusiveOperation(session, checkOperation, input);
 
-  async function confirmDeletion(checkedReport: CheckReport): Promise<void> {
+  async function confirmDeletion({ mode, unrecognizedBlobs }: CheckSummary): Promise<void> {
+    const blobIds = unrecognizedBlobs.map(({ blobId }) => blobId);
     const isConfirmed = await sheets.confirmAction({
       title: 'Delete unreadable files?',
       message: 'They cannot be decrypted, and no item uses them. This cannot be undone.',
-      confirmLabel: `Delete ${formatCount(checkedReport.unrecognizedBlobs.length, 'file')}`,
+      confirmLabel: `Delete ${formatCount(blobIds.length, 'file')}`,
       isDestructive: true,
     });
-    if (isConfirmed) check.deleteUnreadableFiles(checkedReport);
+    if (isConfirmed) startOperation({ kind: 'deleteFiles', mode, blobIds });
   }
 
   return (
@@ -39,16 +48,18 @@ export function CheckVaultScreen(): ReactElement {
       title="Check vault"
       layout="grouped"
       footer={
-        report &&
-        isRepairable(report) && (
+        findings &&
+        isRepairable(findings) && (
           <>
             {isBackupUseful && (
               <Button
                 label="Repair from a backup"
                 icon="archive"
-                isBusy={backupFlow.isRunning && !check.isRunning}
+                isBusy={backupFlow.isRunning && !isRunning}
                 isDisabled={isWriteDisabled}
-                onPress={() => backupFlow.startFlow(startBackupRepair)}
+                onPress={() =>
+                  backupFlow.startFlow((host) => startBackupRepair(host, findings.mode))
+                }
               />
             )}
             <Button
@@ -56,23 +67,30 @@ export function CheckVaultScreen(): ReactElement {
               icon="tool"
               variant={isBackupUseful ? 'secondary' : 'primary'}
               isDisabled={isWriteDisabled}
-              onPress={() => check.startRepair(report)}
+              onPress={() => startOperation({ kind: 'repair', mode: findings.mode })}
             />
           </>
         )
       }
     >
       {viewOnlyMessage !== null && <Notice message={viewOnlyMessage} />}
-      {check.errorMessage !== null && <Notice variant="danger" message={check.errorMessage} />}
-      {report && <CheckResult report={report} repairSentences={check.repairSentences} />}
-      {report && report.unrecognizedBlobs.length > 0 && (
+      {outcome && 'stopCode' in outcome && (
+        <StopNotice record={record} {...describeCheckStop(record.input, outcome)} />
+      )}
+      {findings && (
+        <CheckResult
+          findings={findings}
+          repair={outcome && 'repair' in outcome ? outcome.repair : null}
+        />
+      )}
+      {findings && findings.unrecognizedBlobs.length > 0 && (
         <Section>
           <Row
             icon="trash-2"
             label="Delete unreadable files"
             isDestructive
             isDisabled={isWriteDisabled}
-            onPress={() => void confirmDeletion(report)}
+            onPress={() => void confirmDeletion(findings)}
           />
         </Section>
       )}
@@ -81,15 +99,15 @@ export function CheckVaultScreen(): ReactElement {
           icon="zap"
           label={CHECK_MODE_LABELS.quick}
           description="Confirms that every file is present and complete."
-          isDisabled={check.isRunning}
-          onPress={() => check.startCheck('quick')}
+          isDisabled={isRunning}
+          onPress={() => startOperation({ kind: 'check', mode: 'quick' })}
         />
         <Row
           icon="shield"
           label={CHECK_MODE_LABELS.full}
           description="Decrypts every item. Takes about as long as copying the vault."
-          isDisabled={check.isRunning}
-          onPress={() => check.startCheck('full')}
+          isDisabled={isRunning}
+          onPress={() => startOperation({ kind: 'check', mode: 'full' })}
         />
       </Section>
     </Screen>

@@ -10,7 +10,7 @@ import { getFolderPath, type Folder, type Item } from '../../lib/vault';
 const PAGE_ROW_COUNT = 50;
 
 interface DamagedItemsSectionProps {
-  readonly items: readonly Item[];
+  readonly items: readonly Pick<Item, 'id' | 'kind' | 'name' | 'folderId' | 'timelineMs'>[];
   readonly folders: readonly Folder[];
   readonly footer: string;
 }

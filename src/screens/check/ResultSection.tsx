@@ -4,6 +4,7 @@ import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/primitives/Text';
 
 interface ResultSectionProps {
+  readonly title?: string;
   readonly hasPassed: boolean;
   readonly label: string;
   readonly description?: string;
@@ -11,13 +12,14 @@ interface ResultSectionProps {
 }
 
 export function ResultSection({
+  title = 'Result',
   hasPassed,
   label,
   description,
   notes,
 }: ResultSectionProps): ReactElement {
   return (
-    <Section title="Result">
+    <Section title={title}>
       <Row
         icon={hasPassed ? 'check-circle' : 'alert-triangle'}
         iconTone={hasPassed ? 'success' : 'danger'}

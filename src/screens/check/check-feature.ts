@@ -1,4 +1,32 @@
+import {
+  describeCheckResult,
+  describeCheckScope,
+  describeCheckStop,
+} from '../../messages/check-messages';
+import { checkOperation } from '../../services/check/check-operation';
+import { hasDamage } from '../../services/check/check-summary';
+import { damageListOutcome } from '../../services/check/damage-list';
 import type { Feature } from '../feature';
+import { defineOperationView } from '../operation-view';
 import { CheckVaultScreen } from './CheckVaultScreen';
 
-export const checkFeature: Feature = { routes: { CheckVault: CheckVaultScreen } };
+export const checkFeature: Feature = {
+  routes: { CheckVault: CheckVaultScreen },
+  operations: [
+    defineOperationView(checkOperation, {
+      route: 'CheckVault',
+      describeOutcome(outcome, { record }) {
+        if ('stopCode' in outcome)
+          return { tone: 'failure', ...describeCheckStop(record.input, outcome) };
+        const report = 'report' in outcome ? outcome.report : outcome.repair.remaining;
+        const scope = report.isIndexLost ? undefined : describeCheckScope(report);
+        return {
+          tone: hasDamage(report) ? 'failure' : 'success',
+          title: describeCheckResult(report),
+          message: 'repair' in outcome ? 'Repair finished' : scope,
+        };
+      },
+    }),
+    defineOperationView(damageListOutcome, { describeOutcome: () => null }),
+  ],
+};

@@ -1,13 +1,13 @@
-import { formatCount } from '../../lib/text/format';
-import { formatUtcDateTime, type Item, type ItemChange, type Vault } from '../../lib/vault';
-import type { BackupRecord } from '../../lib/vault/model/entities';
+import {
+  findLatestVerifiedRecord,
+  formatUtcDateTime,
+  type BackupRecord,
+  type Item,
+  type ItemChange,
+  type Vault,
+} from '../../lib/vault';
 import { defineSessionState } from '../session/session-state';
 import { createStore, type ReadonlyStore } from '../store';
-import { findLatestVerifiedRecord } from './backup-history';
-
-export function formatUnprotectedCount(itemCount: number): string {
-  return `${formatCount(itemCount, 'item has', 'items have')} no verified backup`;
-}
 
 /** The number of items that have no verified backup. Too low while loading; null if loading failed. */
 function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null> {

@@ -1,125 +1,136 @@
-import type { Vault } from '../../lib/vault';
+import { z } from 'zod';
+import {
+  backUpToDrive,
+  FileBackup,
+  findDriveDestination,
+  locateVault,
+  openVaultDirectory,
+  restoreVault,
+  type BackupResult,
+} from '../../lib/vault';
+import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { getErrorMessage } from '../../messages/error-message';
-import { isInterruption } from '../service-error';
-import { OutputError } from '../export/output-error';
-import type { OperationTitle } from '../operations/operation-title';
+import { checkCheckpointSchema, type CheckCheckpoint } from '../check/check-progress';
+import { addDamagedItems } from '../check/damage-list';
+import { isTransientStop } from '../check/exclusive-operation';
+import { OutputError, outputErrorSchema } from '../export/output-error';
+import type {
+  OperationDefinition,
+  OperationState,
+  ResumableContext,
+} from '../operations/operation-definition';
+import { locationSchema } from '../session/device-settings';
 import { defineSessionState } from '../session/session-state';
-import type { OperationContext, VaultSession } from '../session/vault-session';
+import type { VaultSession } from '../session/vault-session';
 import { createStore } from '../store';
-import { getVerifyError, type BackupResult } from './backup-result';
+import { backupSummarySchema, summarizeBackupResult } from './backup-summary';
+import { unlockedBackupSchema, updateDamagedBackup, verifyPastBackup } from './verify-past-backup';
 
-/** A drive that fails every attempt would otherwise lock the vault again at every unlock. */
-const MAX_DRIVE_FAULT_COUNT = 2;
-/** Encoding more would delay the lock. */
-const MAX_RETAINED_ITEM_COUNT = 1000;
+const inputSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('driveBackup'),
+    location: locationSchema,
+    directoryName: z.string().nullable(),
+  }),
+  z.object({ kind: z.literal('fileBackup'), location: locationSchema }),
+  z.object({ kind: z.literal('restore'), location: locationSchema }),
+  z.object({ kind: z.literal('verification'), backup: unlockedBackupSchema.nullable() }),
+]);
 
-export type BackupOutcome =
-  | { readonly result: BackupResult; readonly restoredLocation?: StorageLocation }
-  | { readonly errorMessage: string };
+const outcomeSchema = z.union([
+  z.object({ summary: backupSummarySchema }),
+  z.object({ stopCode: z.string(), outputError: outputErrorSchema.nullable() }),
+]);
 
-export interface BackupState {
-  readonly isRunning: boolean;
-  readonly outcome: BackupOutcome | null;
-}
+export type BackupInput = z.infer<typeof inputSchema>;
+export type BackupOutcome = z.infer<typeof outcomeSchema>;
 
-export const getBackupStore = defineSessionState(() =>
-  createStore<BackupState>({ isRunning: false, outcome: null }),
-);
-
-/** The password that the next operation verifies with. It is kept here so that a lock discards it. */
+/** The password that the next backup verifies with. It is kept here so that a lock discards it. */
 export const getBackupPasswordStore = defineSessionState(() => createStore<string | null>(null));
 
-export interface BackupOperation {
-  readonly title: OperationTitle;
-  /** Precedes the reason in a failure message. */
-  readonly failurePrefix: string;
-  /** The location that is written, if any. */
-  readonly destination?: StorageLocation;
-  /** Called again after each lock, and then without the password. */
-  readonly runAttempt: (
-    vault: Vault,
-    password: string | null,
-    context: OperationContext,
-  ) => Promise<BackupResult>;
-  /** Called when no further attempt follows. Idempotent. */
-  readonly close?: () => Promise<void>;
-}
-
-/** A fault of the vault's own drive locks it, so any other storage error is the destination's. */
-export function toDestinationError(error: unknown): unknown {
-  return isStorageError(error) ? new OutputError(error) : error;
-}
-
-/** An outcome that is still shown or unseen at a lock returns after it, and is encrypted meanwhile. */
-function publishOutcome(session: VaultSession, outcome: BackupOutcome | null): void {
-  const store = getBackupStore(session);
-  store.setState({ isRunning: false, outcome });
-  if (!outcome || !shouldRetain(outcome)) return;
-  session.addLockHandler(() => {
-    if (store.getState().outcome !== outcome) return;
-    void publishAfterUnlock(session, session.vault.encryptText(JSON.stringify(outcome)));
+/** The directory in `location` that a drive backup would write. */
+export function findBackupDirectory(
+  { vault, platform }: VaultSession,
+  location: StorageLocation,
+): ReturnType<typeof findDriveDestination> {
+  const pickedStorage = platform.volumeMonitor.openStorage(location);
+  return findDriveDestination(vault, pickedStorage).catch((error: unknown) => {
+    throw isStorageError(error) ? new OutputError(error) : error;
   });
 }
 
-async function publishAfterUnlock(lockedSession: VaultSession, ciphertext: string): Promise<void> {
-  const session = await lockedSession.waitForUnlockedSession();
-  const json = session.vault.decryptText(ciphertext);
-  if (json !== null) publishOutcome(session, JSON.parse(json) as BackupOutcome);
+/** After a lock, a file continues at its last byte. A new process starts it again. */
+const fileBackups = new WeakMap<Platform, { operationId: string; backup: FileBackup }>();
+
+function getFileBackup({ id, platform }: OperationState, location: StorageLocation): FileBackup {
+  const entry = fileBackups.get(platform);
+  if (entry?.operationId === id) return entry.backup;
+  const backup = new FileBackup(platform.volumeMonitor.openStorage(location));
+  fileBackups.set(platform, { operationId: id, backup });
+  return backup;
 }
 
-/** The history already shows a backup that passed. */
-function shouldRetain(outcome: BackupOutcome): boolean {
-  if (!('result' in outcome)) return true;
-  const { result } = outcome;
-  const isRecorded = result.operation === 'backup' && getVerifyError(result) === null;
-  return !isRecorded && result.damagedItems.length <= MAX_RETAINED_ITEM_COUNT;
-}
+async function runTask(
+  context: ResumableContext<BackupInput, CheckCheckpoint>,
+): Promise<BackupResult> {
+  const { session, platform, input } = context;
+  if (input.kind === 'verification') return verifyPastBackup(context, input.backup);
 
-async function runAttempt(
-  session: VaultSession,
-  operation: BackupOperation,
-): Promise<'ended' | 'locked' | 'driveFault'> {
-  const { title, destination } = operation;
-  const store = getBackupStore(session);
-  const passwordStore = getBackupPasswordStore(session);
-  store.setState({ isRunning: true, outcome: null });
-  try {
-    const result = await session.runOperation({ title }, (context) =>
-      operation.runAttempt(session.vault, passwordStore.getState(), context),
-    );
-    const restoredLocation = result.operation === 'backup' ? undefined : destination;
-    publishOutcome(session, { result, restoredLocation });
-  } catch (error) {
-    if (session.signal.aborted) return isStorageError(error) ? 'driveFault' : 'locked';
-    // An unfinished file goes before the user can start the next one.
-    await operation.close?.();
-    const reason = getErrorMessage(destination ? toDestinationError(error) : error);
-    const errorMessage = `${operation.failurePrefix} ${reason}`;
-    publishOutcome(session, isInterruption(error) ? null : { errorMessage });
-  } finally {
-    passwordStore.setState(null);
-  }
-  return 'ended';
-}
-
-/** One operation runs at a time. One with a `destination` continues after each lock. */
-export async function runBackupOperation(
-  firstSession: VaultSession,
-  operation: BackupOperation,
-): Promise<void> {
-  let session = firstSession;
-  let faultCount = 0;
-  while (!getBackupStore(session).getState().isRunning) {
-    const ending = await runAttempt(session, operation);
-    if (ending === 'ended' || !operation.destination) break;
-    session = await session.waitForUnlockedSession();
-    if (ending === 'driveFault' && ++faultCount === MAX_DRIVE_FAULT_COUNT) {
-      const errorMessage = `${operation.failurePrefix} The vault’s drive was disconnected twice.`;
-      publishOutcome(session, { errorMessage });
-      break;
+  const { vault } = session;
+  const getPassword = getBackupPasswordStore(session).getState;
+  const pickedStorage = platform.volumeMonitor.openStorage(input.location);
+  switch (input.kind) {
+    case 'driveBackup': {
+      const storage = await openVaultDirectory(pickedStorage, input.directoryName);
+      return backUpToDrive(vault, storage, getPassword(), context);
     }
+    case 'fileBackup':
+      return getFileBackup(context, input.location).runBackup(vault, getPassword(), context);
+    case 'restore':
+      return restoreVault(vault, await locateVault(pickedStorage), context);
   }
-  await operation.close?.();
 }
+
+/**
+ * Everything that the Backup screen runs. A copy needs no checkpoint: each run compares the source
+ * with what the destination already holds.
+ */
+export const backupOperation: OperationDefinition<BackupInput, CheckCheckpoint, BackupOutcome> = {
+  type: 'backup',
+  isSingleton: true,
+  inputSchema,
+  checkpointSchema: checkCheckpointSchema,
+  outcomeSchema,
+  getTitle(input) {
+    if (input.kind === 'restore') return { code: 'copyingTo', label: input.location.label };
+    return input.kind === 'verification' ? 'verifyingBackup' : 'backingUp';
+  },
+  async run(context) {
+    const { session, platform, input } = context;
+    const passwordStore = getBackupPasswordStore(session);
+    const result = await runTask(context).finally(() => passwordStore.setState(null));
+    fileBackups.delete(platform);
+    const summary = summarizeBackupResult(result);
+    await addDamagedItems(session, result.damagedSourceItems);
+    if (result.operation === 'backup') await updateDamagedBackup(session, null, summary);
+    else if (input.kind === 'verification' && input.backup)
+      await updateDamagedBackup(session, input.backup.reference, summary);
+    return { summary };
+  },
+  getStopOutcome(stop, { input }) {
+    if (stop.code === 'cancelled') return null;
+    // A fault of the vault's own drive locks it, so any other storage error is the destination's.
+    const isOutputError = input.kind !== 'verification' && isStorageError(stop.error);
+    const outputError = isOutputError ? new OutputError(stop.error).details : null;
+    return { outcome: { stopCode: stop.code, outputError }, canContinue: isTransientStop(stop) };
+  },
+  async discard(state) {
+    const { session, platform, input } = state;
+    if (input.kind !== 'fileBackup') return;
+    const backup = getFileBackup(state, input.location);
+    fileBackups.delete(platform);
+    await backup.close();
+    await backup.deleteAbandonedFiles(session.vault, session.signal);
+  },
+};

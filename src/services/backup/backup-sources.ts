@@ -1,22 +1,56 @@
+import { z } from 'zod';
+import { runAndClose } from '../../lib/byte-io';
 import {
   getStoredParts,
   groupParts,
   inspectVault,
   isVaultError,
+  listVaultDirectories,
+  locateVault,
   openBackupFile,
+  openVaultDirectory,
   parsePartName,
+  restoreLostKeys,
+  unlockVault,
+  type BackupFilePart,
 } from '../../lib/vault';
-import type { BackupFilePart } from '../../lib/vault/backup-file/part-reader';
 import type { Platform } from '../../ports/platform';
-import type { SodiumApi } from '../../ports/sodium-api';
-import type { SourceFile } from '../../ports/source-files';
-import type { VaultStorage } from '../../ports/vault-storage';
-import { UserFacingError } from '../../messages/error-message';
+import type { StorageLocation } from '../../ports/volume-monitor';
+import { ServiceError } from '../service-error';
+import { locationSchema } from '../session/device-settings';
 import type { VaultSource } from '../session/vault-source';
-import { listVaultDirectories } from './drive-destination';
+
+type SourcePorts = Pick<Platform, 'sodium' | 'sourceReader' | 'volumeMonitor'>;
+
+export type BackupSourceErrorCode =
+  | 'firstPartMissing'
+  | 'noBackupFound'
+  | 'notBackupFile'
+  | 'notSeekable'
+  | 'passwordChanged'
+  | 'severalFiles';
+
+export class BackupSourceError extends ServiceError<{ readonly code: BackupSourceErrorCode }> {}
+
+/** Where a backup is, in a form that can be stored and opened again after a lock or a restart. */
+export const backupReferenceSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('directory'),
+    location: locationSchema,
+    directoryName: z.string().nullable(),
+  }),
+  z.object({ kind: z.literal('file'), location: locationSchema, partNames: z.array(z.string()) }),
+  z.object({
+    kind: z.literal('pickedFile'),
+    parts: z.array(z.object({ name: z.string(), uri: z.string() })),
+  }),
+]);
+
+export type BackupReference = z.infer<typeof backupReferenceSchema>;
 
 /** `storage` is rooted at the directory that holds `header`. */
 export interface BackupSource extends VaultSource {
+  readonly reference: BackupReference;
   /** A file that ends early or lacks a part. */
   readonly isIncomplete: boolean;
   /** For a file. Rejects if it can no longer be opened. */
@@ -24,99 +58,90 @@ export interface BackupSource extends VaultSource {
   readonly close: () => Promise<void>;
 }
 
-export interface BackupCandidate {
-  readonly label: string;
-  readonly kind: 'drive' | 'file';
-  readonly openSource: () => Promise<BackupSource>;
+export function getBackupLabel(reference: BackupReference): string {
+  if (reference.kind === 'directory') return reference.directoryName ?? reference.location.label;
+  const name = reference.kind === 'file' ? reference.partNames[0] : reference.parts[0]?.name;
+  return parsePartName(name ?? '').fileName;
 }
 
-async function openFileSource(
-  sodium: SodiumApi,
-  label: string,
-  parts: readonly BackupFilePart[],
-): Promise<BackupSource> {
-  if (!parts.some(({ name }) => parsePartName(name).partIndex === 0)) {
-    throw new UserFacingError(
-      'The first part of this backup is missing. Select all of its numbered parts.',
-    );
+function getFileParts(
+  { sourceReader, volumeMonitor }: SourcePorts,
+  reference: Exclude<BackupReference, { kind: 'directory' }>,
+): BackupFilePart[] {
+  if (reference.kind === 'file') {
+    return getStoredParts(volumeMonitor.openStorage(reference.location), reference.partNames);
   }
-  const file = await openBackupFile(sodium, parts).catch((error: unknown) => {
-    throw isVaultError(error, 'noVault')
-      ? new UserFacingError('This is not a Keepstick backup file.')
-      : error;
-  });
-  const checkAccess = async (): Promise<void> => (await parts[0]!.openPart()).close();
-  return { ...file, label, isReadOnly: true, checkAccess };
-}
-
-/** Opens picked files, which must be one backup file or the parts of one. */
-export async function openPickedFiles(
-  { sodium, sourceReader }: Pick<Platform, 'sodium' | 'sourceReader'>,
-  files: readonly SourceFile[],
-): Promise<BackupSource> {
-  const [fileName, ...otherNames] = groupParts(files).keys();
-  if (fileName === undefined || otherNames.length > 0) {
-    throw new UserFacingError('Select one backup file, or the numbered parts of one.');
-  }
-  const parts = files.map(({ name, uri }) => ({
+  return reference.parts.map(({ name, uri }) => ({
     name,
     async openPart() {
       const reader = await sourceReader.openRandomAccess(uri);
-      if (reader) return reader;
-      throw new UserFacingError(
-        'This file cannot be opened where it is. Copy it to the phone or a drive first.',
-      );
+      if (!reader) throw new BackupSourceError({ code: 'notSeekable' });
+      return reader;
     },
   }));
-  return openFileSource(sodium, fileName, parts);
 }
 
-/** The tar files in the root of `storage`, newest name first. */
-export async function listBackupFiles(
-  sodium: SodiumApi,
-  storage: VaultStorage,
-): Promise<BackupCandidate[]> {
-  const files = (await storage.listFiles('')).filter((entry) => !entry.isDirectory);
-  return [...groupParts(files)]
-    .filter(([fileName]) => /^[^.].*\.tar$/i.test(fileName))
-    .sort(([left], [right]) => (left < right ? 1 : -1))
-    .map(([label, parts]) => ({
-      label,
-      kind: 'file',
-      openSource: () =>
-        openFileSource(
-          sodium,
-          label,
-          getStoredParts(
-            storage,
-            parts.map(({ name }) => name),
-          ),
-        ),
-    }));
+/** The caller closes the source. */
+export async function openBackupSource(
+  ports: SourcePorts,
+  reference: BackupReference,
+): Promise<BackupSource> {
+  const source = { reference, label: getBackupLabel(reference), isReadOnly: true };
+  if (reference.kind === 'directory') {
+    const pickedStorage = ports.volumeMonitor.openStorage(reference.location);
+    const storage = await openVaultDirectory(pickedStorage, reference.directoryName);
+    return { ...source, storage, isIncomplete: false, close: () => Promise.resolve() };
+  }
+
+  const parts = getFileParts(ports, reference);
+  if (groupParts(parts).size !== 1) throw new BackupSourceError({ code: 'severalFiles' });
+  if (!parts.some(({ name }) => parsePartName(name).partIndex === 0)) {
+    throw new BackupSourceError({ code: 'firstPartMissing' });
+  }
+  const file = await openBackupFile(ports.sodium, parts).catch((error: unknown) => {
+    throw isVaultError(error, 'noVault') ? new BackupSourceError({ code: 'notBackupFile' }) : error;
+  });
+  const checkAccess = async (): Promise<void> => (await parts[0]!.openPart()).close();
+  return { ...source, ...file, checkAccess };
 }
 
-/** The vaults in `pickedStorage` that have a key record. Which are backups shows only once unlocked. */
-export async function listBackupDirectories(
-  sodium: SodiumApi,
-  pickedStorage: VaultStorage,
-  pickedLabel: string,
-): Promise<BackupCandidate[]> {
-  const candidates: BackupCandidate[] = [];
+/**
+ * The vaults in `location` that have a key record, and then its tar files, newest name first. Which
+ * of them are backups shows only once they are unlocked.
+ */
+export async function listBackups(
+  { sodium, volumeMonitor }: SourcePorts,
+  location: StorageLocation,
+): Promise<BackupReference[]> {
+  const pickedStorage = volumeMonitor.openStorage(location);
+  const references: BackupReference[] = [];
   for (const { name, storage } of await listVaultDirectories(pickedStorage)) {
     const status = await inspectVault({ storage, sodium }).catch((error: unknown) => {
       if (isVaultError(error, 'keyRecordsLost')) return null;
       throw error;
     });
-    if (status?.state !== 'ready') continue;
-    const label = name ?? pickedLabel;
-    const source = {
-      label,
-      storage,
-      isReadOnly: true,
-      isIncomplete: false,
-      close: () => Promise.resolve(),
-    };
-    candidates.push({ label, kind: 'drive', openSource: () => Promise.resolve(source) });
+    if (status?.state === 'ready')
+      references.push({ kind: 'directory', location, directoryName: name });
   }
-  return candidates;
+
+  const files = (await pickedStorage.listFiles('')).filter((entry) => !entry.isDirectory);
+  return references.concat(
+    [...groupParts(files)]
+      .filter(([fileName]) => /^[^.].*\.tar$/i.test(fileName))
+      .sort(([left], [right]) => (left < right ? 1 : -1))
+      .map(([, parts]) => ({ kind: 'file', location, partNames: parts.map(({ name }) => name) })),
+  );
+}
+
+/** Gives the vault at `source`, which has lost its key records, that of `backupSource`. */
+export async function restoreKeysFromBackup(
+  { sodium }: SourcePorts,
+  source: VaultSource,
+  backupSource: BackupSource,
+  password: string,
+): Promise<void> {
+  const storage = await locateVault(source.storage);
+  const environment = { storage: backupSource.storage, sodium };
+  const backup = await unlockVault(environment, { password }, { isReadOnly: true });
+  await runAndClose(backup, () => restoreLostKeys(backup, storage));
 }

@@ -14,6 +14,7 @@ import { EmptyRecordingError } from './describe-capture';
 import { recoverCaptures } from './recover-captures';
 import { capturePhoto, UnsavedCaptureError } from './save-capture';
 import { startRecording } from './start-recording';
+import { getVaultCore } from '../../lib/vault/runtime/core-registry';
 
 const contents = { photo: createTestBytes(3000), audio: new Uint8Array(createAdts(8)) };
 beforeAll(async () => void (contents.video = new Uint8Array(await createMp4())));
@@ -315,7 +316,7 @@ test('a photo is staged if the drive stays busy during a lock', async () => {
   const capture = await startCapture('photo');
   const { platform, session } = capture;
   const rebuild = createDeferred();
-  void session.vault.core.runExclusive(() => rebuild.promise);
+  void getVaultCore(session.vault).runExclusive(() => rebuild.promise);
   const result = capture.finishCapture().catch((error) => error);
 
   session.lockVault();

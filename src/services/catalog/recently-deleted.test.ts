@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
 import { getDaysLeft, sortByDeletedAt } from '../../lib/catalog/retention';
 import { deleteExpiredItems, moveToRecentlyDeleted } from './recently-deleted';
+import { getVaultCore } from '../../lib/vault/runtime/core-registry';
 
 let session;
 let items;
@@ -139,7 +140,7 @@ test('a selection of any size can be deleted on a full drive', async () => {
     .reverse()
     .map((id) => ({ ...items[0], id, blobId: id }));
   const index = { ...vault.getIndex(), items: manyItems };
-  await vault.core.runWrite(() => vault.core.store.replaceIndex(index));
+  await getVaultCore(vault).runWrite(() => getVaultCore(vault).store.replaceIndex(index));
   storage.isFull = true;
 
   await moveToRecentlyDeleted(session, manyItems);

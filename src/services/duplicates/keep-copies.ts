@@ -1,8 +1,7 @@
 import { createMetadataMergeEdits } from '../../lib/catalog/duplicates/metadata-merge';
 import type { KeepChoice, Loss } from '../../lib/catalog/duplicates/keep-choice';
 import { createDeletionEdits } from '../../lib/catalog/retention';
-import type { IndexEdit, Item, Vault } from '../../lib/vault';
-import { findDamagedItems } from '../check/check-vault';
+import { findDamagedItems, type IndexEdit, type Item, type Vault } from '../../lib/vault';
 import type { PhotoSource } from '../media/decode-photo';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 import { readMergeContext } from './read-merge-context';

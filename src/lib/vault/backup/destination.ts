@@ -5,11 +5,8 @@ import { recoverVault } from '../recovery/recover-vault';
 import { VaultCore } from '../runtime/vault-core';
 import { isVaultError } from '../model/vault-error';
 import { SLOT_FILES } from '../format/vault-files';
+import type { DestinationErrorCode } from './backup-error';
 import { toBackupKeyRecord } from './source-snapshot';
-
-/** Why a directory may not receive a backup. */
-export type DestinationErrorCode =
-  'source' | 'otherVault' | 'notBackup' | 'unreadable' | 'unknownHistory';
 
 export interface Destination {
   /** Shares the keys of the source, and so must never be closed. It keeps no file open. */
@@ -70,8 +67,8 @@ export function openDestination(
   storage: VaultStorage,
 ): Promise<Destination | DestinationErrorCode> {
   return loadDestination(source, storage).catch((error: unknown) => {
-    if (isVaultError(error, 'keyRecordsLost', 'indexDamaged', 'unsupportedVersion'))
-      return 'unreadable';
+    if (isVaultError(error, 'keyRecordsLost', 'indexDamaged')) return 'unreadable';
+    if (isVaultError(error, 'unsupportedVersion')) return 'newerVersion';
     throw error;
   });
 }

@@ -17,14 +17,13 @@ import {
   createTestId,
   TEST_DATE_TIME,
 } from '../../../../test/support/populate-vault';
-import { getVerifyError } from '../../../services/backup/backup-result';
-import {
-  findPossiblyDeletedItems,
-  repairFromBackup,
-} from '../../../services/backup/repair-from-backup';
-import { replaceDamagedItems } from '../../../services/backup/replace-damaged-items';
-import { LOST_INDEX_REPORT } from '../../../services/check/check-vault';
+import { getVerifyError } from '../backup/backup-result';
+import { findPossiblyDeletedItems, repairFromBackup } from '../backup/repair-from-backup';
+import { replaceDamagedItems } from '../backup/replace-damaged-items';
+import { LOST_INDEX_REPORT } from '../maintenance/check-vault';
+import { createRepairOptions } from '../../../services/check/repair-options';
 import { repairStructure } from '../recovery/repair-structure';
+import { getVaultCore } from '../runtime/core-registry';
 
 const ITEM_ID = createTestId(2);
 const CONTENT = createTestBytes(1500, 2);
@@ -105,7 +104,7 @@ test('a lost index is rebuilt with one item for a replaced blob', async () => {
   await addTestItems(vault, [REPLACEMENT]);
   for (const path of ['index-0', 'index-1']) storage.setFile(path, null);
   const reopenedVault = await openSmallVault(storage, { isReadOnly: false });
-  await repairStructure(reopenedVault.core);
+  await repairStructure(getVaultCore(reopenedVault));
   const getHashes = ({ items }) => items.map((item) => `${item.id} ${item.contentHash}`).sort();
   expect(getHashes(reopenedVault.getIndex())).toEqual(getHashes(vault.getIndex()));
 });
@@ -129,19 +128,10 @@ describe('with a backup from before the replacement', () => {
     for (const path of ['index-0', 'index-1']) storage.setFile(path, null);
     const lostVault = await openSmallVault(storage, { isReadOnly: false });
     const backup = await openSmallVault(drive);
-    const dependencies = {
-      vault: lostVault,
-      mediaDecoder: { decodeImage: async () => null },
-      parentDirectories: [],
-    };
+    const dependencies = { vault: lostVault, mediaDecoder: { decodeImage: async () => null } };
+    const options = createRepairOptions(dependencies, [], createOperationContext());
     const items = await findPossiblyDeletedItems(lostVault, backup);
-    await repairFromBackup(
-      dependencies,
-      backup,
-      LOST_INDEX_REPORT,
-      items,
-      createOperationContext(),
-    );
+    await repairFromBackup(lostVault, backup, LOST_INDEX_REPORT, items, options);
     const { name, blobId } = vault.getItem(ITEM_ID);
     expect(lostVault.getItem(ITEM_ID)).toMatchObject({ name, blobId });
     expect(lostVault.getIndex().faces).toEqual(vault.getIndex().faces);

@@ -12,10 +12,11 @@ import {
 import { createTestBytes } from '../../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../../test/support/operation-context';
 import { createPopulatedVault, createTestId } from '../../../../test/support/populate-vault';
-import { getVerifyError } from '../../../services/backup/backup-result';
-import { checkVault } from '../../../services/check/check-vault';
-import { hasDamage } from '../../../services/check/describe-reports';
-import { repairVault } from '../../../services/check/repair-vault';
+import { getVerifyError } from '../backup/backup-result';
+import { checkVault } from '../maintenance/check-vault';
+import { hasDamage } from '../../../services/check/check-summary';
+import { createRepairOptions } from '../../../services/check/repair-options';
+import { repairVault } from '../maintenance/repair-vault';
 
 const context = createOperationContext();
 let vault, storage, expected, blobFiles;
@@ -37,7 +38,11 @@ function tearRenames(getRemains) {
 async function runRepair(parentDirectories = []) {
   const mediaDecoder = { decodeImage: async () => null };
   const report = await checkVault(vault, 'full', context);
-  return repairVault({ vault, mediaDecoder, parentDirectories }, report, context);
+  return repairVault(
+    vault,
+    report,
+    createRepairOptions({ vault, mediaDecoder }, parentDirectories, context),
+  );
 }
 
 describe.each([0, 30])('with a .bin of %d bytes beside each intact .tmp', (sizeBytes) => {

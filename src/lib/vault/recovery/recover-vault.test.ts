@@ -7,6 +7,7 @@ import {
 } from '../../../../test/support/create-test-vault';
 import { createNumberedItem } from '../../../../test/support/populate-vault';
 import { repairStructure } from './repair-structure';
+import { getVaultCore } from '../runtime/core-registry';
 
 const passWriteBackDelay = () => jest.setSystemTime(Date.now() + SMALL_LIMITS.writeBackDelayMs);
 
@@ -35,7 +36,7 @@ test.each([
     storage.removeDrive();
     storage.reinsertDrive();
     const reopenedVault = await reopenTestVault(environment);
-    await repairStructure(reopenedVault.core);
+    await repairStructure(getVaultCore(reopenedVault));
     expect(reopenedVault.getItem(item.id)).toBeUndefined();
 
     passWriteBackDelay();

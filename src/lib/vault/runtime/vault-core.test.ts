@@ -5,6 +5,7 @@ import {
   reopenTestVault,
 } from '../../../../test/support/create-test-vault';
 import { flushPromises } from '../../../../test/support/start-test-app';
+import { getVaultCore } from './core-registry';
 
 const neverSettle = () => new Promise(() => {});
 const createStalledItem = (vault) => ({
@@ -25,7 +26,7 @@ test.each([
   void vault.close();
   await flushPromises();
 
-  expect(() => vault.core.context.keys.getMasterKey()).toThrow('zeroed');
+  expect(() => getVaultCore(vault).context.keys.getMasterKey()).toThrow('zeroed');
   expect(await errorCode).toBe('locked');
   expect(storage.openHandleCount).toBe(0);
   expect((await reopenTestVault(environment)).getIndex().items).toHaveLength(expectedItemCount);

@@ -33,16 +33,7 @@ export function createVaultFacade(core: VaultCore): Vault {
   const vault: Vault = {
     vaultId,
     storage: context.storage,
-    core,
     getViewOnlyReason: () => core.getViewOnlyReason(),
-    convertBackupToVault: () =>
-      core.runWrite(
-        async () => {
-          const patch = { isBackup: false, lastBackupId: null };
-          await store.commitChanges([{ type: 'updateProperties', patch }]);
-        },
-        { isBackupWrite: true },
-      ),
 
     getLoadState: () => store.loadState,
     waitUntilLoaded: () => core.waitUntilLoaded(),

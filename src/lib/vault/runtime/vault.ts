@@ -6,7 +6,6 @@ import type { Descriptor } from '../format/blob/descriptor';
 import type { Item, ItemMetadata, VaultIndex } from '../model/entities';
 import type { IndexEdit } from '../model/index-change';
 import type { IndexListener, LoadState } from '../format/index/index-store';
-import type { VaultCore } from './vault-core';
 
 export type { LoadState };
 
@@ -67,11 +66,8 @@ export interface Vault {
   readonly vaultId: string;
   /** Rooted at the directory that holds `header`. */
   readonly storage: VaultStorage;
-  /** Internals, for Check vault, Repair and backups. */
-  readonly core: VaultCore;
-  /** A backup accepts no write except `convertBackupToVault`. */
+  /** A backup accepts no write except `promoteBackup`. */
   getViewOnlyReason(): 'readOnly' | 'backup' | null;
-  convertBackupToVault(): Promise<void>;
 
   getLoadState(): LoadState;
   /** Rejects with `indexDamaged`, or with the storage error that interrupted loading. */

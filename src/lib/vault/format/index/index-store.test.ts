@@ -18,8 +18,10 @@ import {
 } from '../../../../../test/support/populate-vault';
 import { unlockVault } from '../../runtime/unlock-vault';
 import { readRemainingSegments, readSlotHead } from './slot-reader';
+import { getVaultCore } from '../../runtime/core-registry';
 
-const compactIndex = (vault) => vault.core.runWrite(() => vault.core.store.compactSlots());
+const compactIndex = (vault) =>
+  getVaultCore(vault).runWrite(() => getVaultCore(vault).store.compactSlots());
 const createNumberedItems = (count) =>
   Array.from({ length: count }, (_, number) => createNumberedItem(number));
 
@@ -107,9 +109,11 @@ test('permanent deletion leaves no name, face tag, thumbnail or old record', asy
     createTestBytes(60, 1),
   ]);
   for (const path of ['index-0', 'index-1']) {
-    const head = await readSlotHead(vault.core.context, path);
+    const head = await readSlotHead(getVaultCore(vault).context, path);
     const records = [head.firstSegment, ...head.deltas];
-    await readRemainingSegments(vault.core.context, head, (segment) => records.push(segment));
+    await readRemainingSegments(getVaultCore(vault).context, head, (segment) =>
+      records.push(segment),
+    );
     expect(
       Buffer.concat(records)
         .toString()
@@ -148,7 +152,7 @@ test('30,000 items import under the directory limit of FAT32', async () => {
 
   const listedPaths = [];
   storage.onCall = ({ name, path }) => void (name === 'listFiles' && listedPaths.push(path));
-  const { core } = await reopenTestVault(environment);
+  const core = getVaultCore(await reopenTestVault(environment));
   expect(listedPaths).toEqual([core.getDirectoryPath(7)]);
 }, 180_000);
 
@@ -199,7 +203,9 @@ test('edits on a full drive leave room in the slots for a deletion', async () =>
   const [item] = await addTestItems(vault, [{}]);
   const ids = Array.from({ length: 20_000 }, (_, number) => createTestId(20_000 - number));
   const items = ids.map((id) => ({ ...item, id, blobId: id }));
-  await vault.core.runWrite(() => vault.core.store.replaceIndex({ ...vault.getIndex(), items }));
+  await getVaultCore(vault).runWrite(() =>
+    getVaultCore(vault).store.replaceIndex({ ...vault.getIndex(), items }),
+  );
   storage.isFull = true;
 
   const renameItems = async () => {

@@ -1,0 +1,202 @@
+import { format } from 'date-fns/format';
+import type { VaultStorage } from '../../../ports/vault-storage';
+import { runAndClose } from '../../byte-io';
+import { checkFreeSpace } from '../../free-space';
+import { createFileTracker } from '../../progress-tracker';
+import { BackupError } from '../backup/backup-error';
+import { createBackupRecord, finishRecord, saveRecord } from '../backup/backup-history';
+import type { BackupResult } from '../backup/backup-result';
+import { encodeMetadataFiles } from '../backup/metadata-files';
+import { runWithSnapshot, toBackupIndex, toBackupKeyRecord } from '../backup/source-snapshot';
+import { findReferencedFiles, listSourceDirectories, type ItemFile } from '../backup/stored-files';
+import { createUnopenableResult, verifyNewBackup } from '../backup/verify-backup';
+import { ignoreStorageError } from '../format/vault-files';
+import { findDamagedItems } from '../maintenance/check-vault';
+import type { TaskContext } from '../maintenance/task-context';
+import type { BackupRecord, VaultIndex } from '../model/entities';
+import { isVaultError } from '../model/vault-error';
+import { createProgressHandler } from '../operations/read-items';
+import { getVaultCore } from '../runtime/core-registry';
+import type { Vault } from '../runtime/vault';
+import { getStoredParts, openBackupFile, type BackupFile } from './open-backup-file';
+import { groupParts, PARTIAL_SUFFIX } from './part-names';
+import { PartWriter } from './part-writer';
+import { planEntries, writeEntry, type PlannedEntry } from './write-backup-file';
+
+const GENERATED_NAME_PATTERN = /^keepstick-[\d-]+\.tar$/;
+
+interface FilePlan {
+  readonly record: BackupRecord;
+  readonly passwordId: string;
+  readonly entries: readonly PlannedEntry[];
+  readonly writer: PartWriter;
+}
+
+/**
+ * One backup to a file. Running it again after an interruption continues the same file. It retains
+ * no key and no name, so it may outlive a lock.
+ */
+export class FileBackup {
+  private plan: FilePlan | null = null;
+
+  /** `directory` receives the file. Without `fileName`, it is named by the current time. */
+  constructor(
+    private readonly directory: VaultStorage,
+    private readonly fileName: string | null = null,
+  ) {}
+
+  async runBackup(
+    vault: Vault,
+    password: string | null,
+    context: TaskContext,
+  ): Promise<BackupResult> {
+    await vault.waitUntilLoaded();
+    const { record, writer } = await runWithSnapshot(getVaultCore(vault), (index) =>
+      this.writeFile(vault, index, context),
+    );
+    const partNames = await writer.publishParts();
+
+    const file = await this.openFile(vault, partNames, context.signal);
+    const result = file
+      ? await runAndClose(file, () =>
+          verifyNewBackup(vault, file.storage, record, password, context),
+        )
+      : createUnopenableResult(record);
+    await saveRecord(vault, finishRecord(record, result));
+
+    const damagedSourceItems = await findDamagedItems(vault, result.damagedItems, context);
+    return { ...result, damagedSourceItems, fileNames: partNames };
+  }
+
+  /** Deletes the file if it is unfinished. */
+  async close(): Promise<void> {
+    await this.plan?.writer.discardParts();
+    this.plan = null;
+  }
+
+  private async writeFile(
+    vault: Vault,
+    index: VaultIndex,
+    context: TaskContext,
+  ): Promise<FilePlan> {
+    const core = getVaultCore(vault);
+    const { signal } = context;
+    const files = await findReferencedFiles(
+      core.context,
+      index,
+      await listSourceDirectories(core.context, index),
+      signal,
+    );
+    const filesById = new Map(files.map((file) => [file.blobId, file]));
+    if (!(await this.canResume(vault, filesById))) await this.close();
+    const plan = (this.plan ??= await this.planFile(vault, index, files, signal));
+
+    const { writer, record } = plan;
+    const entries = plan.entries.filter((entry) => entry.endOffset > writer.sizeBytes);
+    const trackFile = createFileTracker(entries, context);
+    const mtime = new Date(record.createdAt);
+    try {
+      for (const entry of entries) {
+        const { content, sizeBytes } = entry;
+        const name = ('blobId' in content && filesById.get(content.blobId)?.item?.name) || null;
+        await trackFile({ name, sizeBytes }, (onProgress) =>
+          writeEntry(
+            core.context,
+            writer,
+            entry,
+            mtime,
+            createProgressHandler(core, { signal, onProgress }),
+          ),
+        );
+      }
+    } catch (error) {
+      // After a failed write or sync, the size of a part is no evidence of its content.
+      const isSynced = (await ignoreStorageError(writer.closePart())) !== null;
+      if (!isSynced || !signal.aborted) await this.close();
+      throw error;
+    }
+    return plan;
+  }
+
+  private async canResume(
+    vault: Vault,
+    filesById: ReadonlyMap<string, ItemFile>,
+  ): Promise<boolean> {
+    if (this.plan?.passwordId !== vault.getPasswordId()) return false;
+    const { entries, writer } = this.plan;
+    const isAvailable = ({ content, endOffset }: PlannedEntry): boolean =>
+      endOffset <= writer.sizeBytes || !('blobId' in content) || filesById.has(content.blobId);
+    return entries.every(isAvailable) && writer.canResume();
+  }
+
+  private async planFile(
+    vault: Vault,
+    index: VaultIndex,
+    files: readonly ItemFile[],
+    signal: AbortSignal,
+  ): Promise<FilePlan> {
+    const { context, keyRecords } = getVaultCore(vault);
+    const keyRecord = keyRecords.getRecord();
+    const passwordId = vault.getPasswordId();
+    const record = createBackupRecord(vault, index, 'file');
+    await this.deleteAbandonedFiles(vault, signal);
+    const writer = new PartWriter(this.directory, await this.chooseFileName());
+    const metadataFiles = await encodeMetadataFiles(
+      context,
+      toBackupKeyRecord(keyRecord),
+      toBackupIndex(index, record),
+      signal,
+    );
+    const entries = planEntries(context.sodium, metadataFiles, files);
+    await checkFreeSpace(this.directory, entries[entries.length - 1]!.endOffset);
+    await saveRecord(vault, record);
+    return { record, passwordId, entries, writer };
+  }
+
+  private async chooseFileName(): Promise<string> {
+    const entries = await this.directory.listFiles('');
+    const usedNames = new Set(
+      [...groupParts(entries).keys(), ...entries.map(({ name }) => name)].map((name) =>
+        name.toLowerCase(),
+      ),
+    );
+    if (this.fileName !== null) {
+      if (!usedNames.has(this.fileName.toLowerCase())) return this.fileName;
+      throw new BackupError('fileExists', this.fileName);
+    }
+    const stem = `keepstick-${format(new Date(), 'yyyy-MM-dd-HHmm')}`;
+    let name = `${stem}.tar`;
+    for (let number = 2; usedNames.has(name); number++) name = `${stem}-${number}.tar`;
+    return name;
+  }
+
+  /** Deletes what an unplugged drive or a killed process left of earlier attempts. */
+  async deleteAbandonedFiles(vault: Vault, signal: AbortSignal): Promise<void> {
+    const entries = await this.directory.listFiles('');
+    for (const [fileName, parts] of groupParts(entries.filter((entry) => !entry.isDirectory))) {
+      const names = parts.map(({ name }) => name);
+      const isOwn = fileName === this.fileName || GENERATED_NAME_PATTERN.test(fileName);
+      if (!isOwn || !names.every((name) => name.endsWith(PARTIAL_SUFFIX))) continue;
+      // A crash can undo the rename of a finished backup.
+      const file = await this.openFile(vault, names, signal);
+      await file?.close();
+      if (file && !file.isIncomplete) continue;
+      for (const name of names) await this.directory.deleteFile(name);
+    }
+  }
+
+  private openFile(
+    vault: Vault,
+    partNames: readonly string[],
+    signal: AbortSignal,
+  ): Promise<BackupFile | null> {
+    return openBackupFile(
+      getVaultCore(vault).context.sodium,
+      getStoredParts(this.directory, partNames),
+      signal,
+    ).catch((error: unknown) => {
+      if (isVaultError(error, 'noVault')) return null;
+      throw error;
+    });
+  }
+}

@@ -1,0 +1,71 @@
+import { ignoreStorageError } from '../format/vault-files';
+import type { BackupRecord, VaultIndex } from '../model/entities';
+import type { Vault } from '../runtime/vault';
+import { getVerifyError, type BackupResult } from './backup-result';
+
+/** A record with neither result is a backup that is running or was interrupted. */
+export function isBackupFinished({ verified, verifyError }: BackupRecord): boolean {
+  return verified || verifyError !== null;
+}
+
+export function createBackupRecord(
+  vault: Vault,
+  index: VaultIndex,
+  target: BackupRecord['target'],
+): BackupRecord {
+  return {
+    id: vault.createId(),
+    target,
+    createdAt: new Date().toISOString(),
+    itemCount: index.items.length,
+    verified: false,
+    verifyError: null,
+  };
+}
+
+export function finishRecord(record: BackupRecord, result: BackupResult): BackupRecord {
+  const verifyError = getVerifyError(result);
+  return {
+    ...record,
+    verified: verifyError === null,
+    verifyError,
+    ...(verifyError === 'damagedItems' && { damagedItemCount: result.damagedItems.length }),
+    ...(verifyError === 'damagedFile' && { damagedFileName: result.damagedFiles[0] }),
+  };
+}
+
+/** The record of the backup that wrote `index`, if it is a backup's. */
+export function findOwnRecord({ backups, properties }: VaultIndex): BackupRecord | undefined {
+  return backups.find(({ id }) => id === properties.lastBackupId);
+}
+
+/** Returns false on a drive that refuses writes, which needs its backup all the more. */
+export async function saveRecord(vault: Vault, record: BackupRecord): Promise<boolean> {
+  if (vault.getViewOnlyReason()) return false;
+  const commit = vault.commitEdits(() => [{ type: 'putBackups', backups: [record] }]);
+  return (await ignoreStorageError(commit, 'readOnly', 'driveFull', 'ioError')) !== null;
+}
+
+/** Newest first, without the interrupted attempts that a later one continued. */
+export function listBackupHistory(records: readonly BackupRecord[]): BackupRecord[] {
+  const sortedRecords = [...records]
+    .sort(
+      (left, right) =>
+        Number(left.createdAt > right.createdAt) - Number(left.createdAt < right.createdAt),
+    )
+    .reverse();
+  return sortedRecords.filter(
+    (record, recordIndex) =>
+      isBackupFinished(record) || sortedRecords[recordIndex - 1]?.target !== record.target,
+  );
+}
+
+/** A drive backup is updated in place, so a failure also discredits its earlier results. */
+export function findLatestVerifiedRecord(records: readonly BackupRecord[]): BackupRecord | null {
+  let hasDriveFailure = false;
+  for (const record of listBackupHistory(records).filter(isBackupFinished)) {
+    if (record.verified && !(record.target === 'drive' && hasDriveFailure)) return record;
+    hasDriveFailure ||= record.target === 'drive';
+  }
+  return null;
+}

@@ -1,0 +1,40 @@
+import { formatUtcDateTime } from '../model/date-time';
+import type { VaultIndex } from '../model/entities';
+import type { IndexChange } from '../model/index-change';
+import { getVaultCore } from '../runtime/core-registry';
+import type { Vault } from '../runtime/vault';
+import { findOwnRecord } from './backup-history';
+
+/**
+ * Turns the index of a backup into that of a vault. The retention of Recently deleted starts again,
+ * since the items of an old backup would otherwise expire as soon as it is writable.
+ */
+export function createPromotionChanges({ items }: VaultIndex): IndexChange[] {
+  const ids = items.filter((item) => item.deletedAt !== null).map((item) => item.id);
+  return [
+    { type: 'updateItems', ids, patch: { deletedAt: formatUtcDateTime(new Date()) } },
+    { type: 'updateProperties', patch: { isBackup: false, lastBackupId: null, clockReadings: [] } },
+  ];
+}
+
+/** False for a backup file, and for a drive backup that was unlocked read-only. */
+export function canPromoteBackup(vault: Vault): boolean {
+  return !getVaultCore(vault).isReadOnly;
+}
+
+/** Makes a drive backup writable. From then on its history does not count it as a backup. */
+export function promoteBackup(vault: Vault): Promise<void> {
+  const core = getVaultCore(vault);
+  return core.runWrite(
+    () => {
+      const { index } = core.store;
+      const record = findOwnRecord(index);
+      const backups = record ? [{ ...record, verified: false, verifyError: 'promoted' }] : [];
+      return core.store.commitChanges([
+        ...createPromotionChanges(index),
+        { type: 'putBackups', backups },
+      ]);
+    },
+    { isBackupWrite: true },
+  );
+}

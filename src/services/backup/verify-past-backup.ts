@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { runAndClose } from '../../lib/byte-io';
+import {
+  BackupError,
+  inspectVault,
+  openBackup,
+  verifyBackup,
+  type BackupResult,
+} from '../../lib/vault';
+import { runWithCheckpoints, type CheckCheckpoint } from '../check/check-progress';
+import { addDamagedItems } from '../check/damage-list';
+import type { OutcomeDefinition, ResumableContext } from '../operations/operation-definition';
+import { dismissOperation, getOperations, reportOutcome } from '../operations/resumable-operations';
+import type { VaultSession } from '../session/vault-session';
+import {
+  backupReferenceSchema,
+  BackupSourceError,
+  openBackupSource,
+  type BackupReference,
+  type BackupSource,
+} from './backup-sources';
+import { backupSummarySchema, type BackupSummary } from './backup-summary';
+
+/** A backup whose password the user has entered. The key of the vault opens it from then on. */
+export const unlockedBackupSchema = z.object({
+  reference: backupReferenceSchema,
+  passwordId: z.string(),
+});
+
+export type UnlockedBackup = z.infer<typeof unlockedBackupSchema>;
+
+const damagedBackupSchema = z.object({
+  reference: backupReferenceSchema,
+  summary: backupSummarySchema,
+});
+
+/** The last failed verification. It stays until that backup verifies, or a new backup does. */
+export const damagedBackupOutcome: OutcomeDefinition<z.infer<typeof damagedBackupSchema>> = {
+  type: 'damagedBackup',
+  outcomeSchema: damagedBackupSchema,
+  isSingleton: true,
+};
+
+/** `reference` is null for the result of a new backup. */
+export async function updateDamagedBackup(
+  session: VaultSession,
+  reference: BackupReference | null,
+  summary: BackupSummary,
+): Promise<void> {
+  if (!summary.hasPassed) {
+    if (reference) await reportOutcome(session, damagedBackupOutcome, { reference, summary });
+    return;
+  }
+  const encodeReference = (value: unknown): string =>
+    JSON.stringify(backupReferenceSchema.parse(value));
+  for (const { id, outcome } of getOperations(session, damagedBackupOutcome)) {
+    if (!reference || encodeReference(outcome?.reference) === encodeReference(reference))
+      await dismissOperation(session, id);
+  }
+}
+
+/** Whether `source` was made before a password change. Rejects if it is of another vault. */
+export async function hasEarlierPassword(
+  { vault, platform }: VaultSession,
+  { storage }: BackupSource,
+): Promise<boolean> {
+  const status = await inspectVault({ storage, sodium: platform.sodium });
+  if (status.state !== 'ready') return false;
+  if (status.vaultId !== vault.vaultId) throw new BackupError('backupOfOtherVault');
+  return status.passwordId !== vault.getPasswordId();
+}
+
+/** Rejects unless `password` opens `source`. */
+export async function unlockBackup(
+  { vault }: VaultSession,
+  { storage, reference }: BackupSource,
+  password: string,
+): Promise<UnlockedBackup> {
+  const backup = await openBackup(vault, storage, password);
+  const passwordId = backup.getPasswordId();
+  await backup.close();
+  return { reference, passwordId };
+}
+
+/** Verifies `backup` or, without one, the backup that is open in this session. */
+export async function verifyPastBackup(
+  context: ResumableContext<unknown, CheckCheckpoint>,
+  backup: UnlockedBackup | null,
+): Promise<BackupResult> {
+  const { session, platform } = context;
+  const { vault } = session;
+  if (!backup) {
+    const result = await runWithCheckpoints(
+      context,
+      (options) => verifyBackup(vault, vault, options),
+      (damagedItems) => addDamagedItems(session, damagedItems),
+    );
+    await addDamagedItems(session, result.damagedItems);
+    return result;
+  }
+  return runAndClose(await openBackupSource(platform, backup.reference), async ({ storage }) =>
+    runAndClose(await openBackup(vault, storage, null), (backupVault) => {
+      if (backupVault.getPasswordId() !== backup.passwordId)
+        throw new BackupSourceError({ code: 'passwordChanged' });
+      return runWithCheckpoints(context, (options) => verifyBackup(vault, backupVault, options));
+    }),
+  );
+}
