@@ -1,6 +1,7 @@
 import { Command } from 'commander';
+import { describeImportCounts, SOURCE_ERROR_MESSAGES } from '../../src/messages/import-messages';
 import { ImportJob } from '../../src/services/import/import-job';
-import { formatImportSummary } from '../../src/services/import/import-summary';
+import { getImportCounts } from '../../src/services/import/import-outcome';
 import { runImport } from '../../src/services/import/run-import';
 import { createNodeSourceReader, resolveSourcePaths } from '../adapters/node-source-reader';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
@@ -11,10 +12,13 @@ import { runWithProgress } from '../progress';
 import { printError, printLines } from '../terminal';
 
 function printResult(job: ImportJob): void {
-  for (const { source, folderPath, failureMessage } of job.getEntries()) {
-    if (failureMessage) printError(`${[...folderPath, source.name].join('/')}: ${failureMessage}`);
+  for (const { source, folderPath, failureCode } of job.getEntries()) {
+    if (failureCode)
+      printError(
+        `${[...folderPath, source.name].join('/')}: ${SOURCE_ERROR_MESSAGES[failureCode]}`,
+      );
   }
-  printLines([formatImportSummary(job)]);
+  printLines([describeImportCounts(getImportCounts(job))]);
   if (job.countEntries('failed') > 0) process.exitCode = EXIT_FAILURE;
 }
 

@@ -26,6 +26,6 @@ const OPERATION_VIEWS = FEATURES.flatMap(({ operations = [] }) => operations);
 
 export const OPERATION_DEFINITIONS = OPERATION_VIEWS.map(({ definition }) => definition);
 
-export function findOperationView(type: string | undefined): OperationView | undefined {
+export function findOperationView(type: string): OperationView | undefined {
   return OPERATION_VIEWS.find(({ definition }) => definition.type === type);
 }

@@ -12,8 +12,12 @@ import type {
 } from '../services/operations/operation-definition';
 import type { VaultSession } from '../services/session/vault-session';
 
-type ParameterlessRoute = {
-  [Name in keyof VaultRouteParams]: VaultRouteParams[Name] extends undefined ? Name : never;
+/** The routes that need no parameter other than `operationId`. */
+type OperationRoute = {
+  [Name in keyof VaultRouteParams]: VaultRouteParams[Name] extends
+    { operationId: string } | undefined
+    ? Name
+    : never;
 }[keyof VaultRouteParams];
 
 /** What the actions of an outcome card can use. */
@@ -31,7 +35,7 @@ interface ViewOptions<Outcome, Input, Checkpoint> {
    * A screen that shows the operation itself, and dismisses its outcome. The cards open it, and the
    * outcome's card is hidden while it is on top.
    */
-  readonly route?: ParameterlessRoute;
+  readonly route?: OperationRoute;
   /** Null for no card. The card adds Continue, Details and Dismiss to `actions`. */
   readonly describeOutcome: (
     outcome: Outcome,

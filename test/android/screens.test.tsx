@@ -103,6 +103,7 @@ test('a photo shared through a pipe while locked is imported after unlock', asyn
   await screen.findByText(/^1 original stays in place/);
   // The item and its thumbnail pack.
   expect(phone.native.drive.findPath('vault/blobs')!.children!.size).toBe(2);
+  await pressButton('Done');
   await lockAndCheckCleanup();
 });
 

@@ -2,9 +2,11 @@ import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder'
 import { getFolderPath } from '../../src/lib/vault/model/folder-path';
 import type { Vault } from '../../src/lib/vault/runtime/vault';
 import type { MediaDecoder } from '../../src/ports/media-decoder';
+import { describeImportCounts } from '../../src/messages/import-messages';
 import { deleteOriginals, readBackCopies } from '../../src/services/import/delete-originals';
-import { ImportJob, type ImportRequest } from '../../src/services/import/import-job';
-import { formatImportSummary } from '../../src/services/import/import-summary';
+import type { ImportRequest } from '../../src/services/import/import-entry';
+import { ImportJob } from '../../src/services/import/import-job';
+import { getImportCounts } from '../../src/services/import/import-outcome';
 import { runImport } from '../../src/services/import/run-import';
 import type { OperationContext } from '../../src/services/session/vault-session';
 import { FakeSources } from '../fakes/fake-sources';
@@ -15,6 +17,10 @@ export function createImportJob(request: Partial<ImportRequest>): ImportJob {
   const job = new ImportJob();
   job.addRequest({ folderId: null, ...request });
   return job;
+}
+
+export function formatImportSummary(job: ImportJob): string {
+  return describeImportCounts(getImportCounts(job));
 }
 
 export function listItemPaths(vault: Vault): string[] {

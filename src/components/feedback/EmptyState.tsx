@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { CardsSpacer } from './CardsSpacer';
 
 interface EmptyStateProps {
   readonly icon: IconName;
@@ -39,6 +40,7 @@ export function EmptyState({ icon, title, message, actions = [] }: EmptyStatePro
           ))}
         </View>
       )}
+      <CardsSpacer />
     </ScrollView>
   );
 }

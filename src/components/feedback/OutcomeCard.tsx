@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import type { ToastAction } from '../../hooks/feedback/use-overlays';
+import { formatCount } from '../../lib/text/format';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { FloatingSurface } from '../layout/FloatingSurface';
@@ -22,6 +23,8 @@ export interface OutcomeDescription {
 }
 
 interface OutcomeCardProps extends OutcomeDescription {
+  /** The outcomes that follow this one. */
+  readonly queuedCount: number;
   readonly onDismiss: () => void;
 }
 
@@ -30,6 +33,7 @@ export function OutcomeCard({
   title,
   message,
   actions = [],
+  queuedCount,
   onDismiss,
 }: OutcomeCardProps): ReactElement {
   useEffect(
@@ -52,6 +56,11 @@ export function OutcomeCard({
               {message}
             </Text>
           ) : null}
+          {queuedCount > 0 && (
+            <Text variant="caption" tone="secondary" isMono className="pt-1">
+              {formatCount(queuedCount, 'more result')}
+            </Text>
+          )}
         </View>
         <IconButton icon="x" label="Dismiss" variant="plain" onPress={onDismiss} />
       </View>

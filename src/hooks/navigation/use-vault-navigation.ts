@@ -12,7 +12,7 @@ export type VaultRouteParams = {
   Search: undefined;
   OnThisDay: undefined;
   RecentlyDeleted: undefined;
-  Import: undefined;
+  Import: { operationId: string };
   ShareReceiver: undefined;
   Viewer: { query: ItemQuery; itemId: string };
   Camera: { folderId: string | null };

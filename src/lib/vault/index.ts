@@ -76,7 +76,7 @@ export {
   type VaultProperties,
   type VerifyErrorCode,
 } from './model/entities';
-export { createFolderPathResolver, getFolderPath } from './model/folder-path';
+export { createFolderPathResolver, getFolderPath, hasFolder } from './model/folder-path';
 export type { IndexEdit, ItemChange, ItemPatch } from './model/index-change';
 export { compareItems, findSortedIndex, updateSortedItems } from './model/item-order';
 export { getNameKey, getNameLength, normalizeName, toStorableText } from './model/names';

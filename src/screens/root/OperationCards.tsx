@@ -2,15 +2,18 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ProgressCard } from '../../components/feedback/ProgressCard';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useSession } from '../../hooks/session/use-session';
 import { formatBytes, formatDuration, formatNumber } from '../../lib/text/format';
 import { describeOperationTitle } from '../../messages/operation-messages';
+import { getOperationStore } from '../../services/operations/resumable-operations';
 import type { OperationStatus } from '../../services/session/operation-runner';
 import type { UnlockedSession } from '../../services/session/unlocked-session';
-import { findOperationView } from '../features';
-import { OutcomeCards } from './OutcomeCards';
+import { createDetailsHandler, OutcomeCards } from './OutcomeCards';
 
 /** A card for a shorter operation would only flicker. */
 const APPEARANCE_DELAY_MS = 250;
+/** More would fill a small screen. An older operation's card returns when a newer one ends. */
+const MAX_PROGRESS_CARD_COUNT = 2;
 
 function formatStatistics({ progress, bytesPerSecond, remainingMs }: OperationStatus): string {
   const parts: string[] = [];
@@ -24,7 +27,9 @@ function formatStatistics({ progress, bytesPerSecond, remainingMs }: OperationSt
 
 function OperationCard({ status }: { readonly status: OperationStatus }): ReactElement | null {
   const navigation = useVaultNavigation();
-  const route = findOperationView(status.type)?.route;
+  const record = useStore(getOperationStore(useSession())).find(
+    ({ id }) => id === status.operationId,
+  );
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
@@ -40,9 +45,7 @@ function OperationCard({ status }: { readonly status: OperationStatus }): ReactE
       statistics={formatStatistics(status)}
       isCancelling={status.isCancelling}
       onCancel={status.cancelOperation}
-      onOpenDetails={
-        route ? () => navigation.navigate(route, undefined, { pop: true }) : status.onOpenDetails
-      }
+      onOpenDetails={record && createDetailsHandler(navigation, record)}
     />
   );
 }
@@ -51,13 +54,15 @@ interface OperationCardsProps {
   readonly session: UnlockedSession;
   /** The screen on top. */
   readonly routeName: string;
+  readonly isMediaScreen: boolean;
 }
 
-export function OperationCards({ session, routeName }: OperationCardsProps): ReactElement {
+export function OperationCards({ session, ...screenProps }: OperationCardsProps): ReactElement {
+  const statuses = useStore(session.operations);
   return (
     <>
-      <OutcomeCards routeName={routeName} />
-      {useStore(session.operations).map((status) => (
+      <OutcomeCards {...screenProps} busyIds={statuses.map(({ operationId }) => operationId)} />
+      {statuses.slice(-MAX_PROGRESS_CARD_COUNT).map((status) => (
         <OperationCard key={status.id} status={status} />
       ))}
     </>

@@ -1,10 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import { CommonActions } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { OutcomeCard, type OutcomeDescription } from '../../components/feedback/OutcomeCard';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useStore } from '../../hooks/app/use-store';
 import { useOverlays } from '../../hooks/feedback/use-overlays';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
+import type { OperationRecord } from '../../services/operations/operation-definition';
 import {
   continueOperation,
   dismissOperation,
@@ -15,39 +17,63 @@ import type { OutcomeHost } from '../operation-view';
 
 const SUCCESS_DURATION_MS = 8000;
 
+/** Opens the screen of `record` above the current one, which may hold shared files or edits. */
+export function createDetailsHandler(
+  navigation: OutcomeHost['navigation'],
+  { id, type }: OperationRecord,
+): (() => void) | undefined {
+  const route = findOperationView(type)?.route;
+  return route && (() => navigation.dispatch(CommonActions.navigate(route, { operationId: id })));
+}
+
 function describeRecord(host: OutcomeHost, routeName: string): OutcomeDescription | null {
   const { record, session, navigation } = host;
   const view = findOperationView(record.type);
   if (!view || record.status === 'running' || view.route === routeName) return null;
   const description = view.describeOutcome(record.outcome, host);
   if (!description) return null;
-  const { route } = view;
   const actions = [...(description.actions ?? [])];
-  if (route) {
-    const onPress = (): void => navigation.navigate(route, undefined, { pop: true });
-    actions.unshift({ label: 'Details', onPress });
-  }
+  const openDetails = createDetailsHandler(navigation, record);
+  if (openDetails) actions.unshift({ label: 'Details', onPress: openDetails });
   if (record.status === 'stopped') {
     actions.push({ label: 'Continue', onPress: () => void continueOperation(session, record.id) });
   }
   return { ...description, actions };
 }
 
+/** A card would cover a photo or the camera, so there it shows only what has ended since. */
+function useVisibleRecords(isMediaScreen: boolean): readonly OperationRecord[] {
+  const records = useStore(getOperationStore(useSession()));
+  const [earlierRecords, setEarlierRecords] = useState(records);
+  if (!isMediaScreen && earlierRecords !== records) setEarlierRecords(records);
+  return isMediaScreen ? records.filter((record) => !earlierRecords.includes(record)) : records;
+}
+
+interface OutcomeCardsProps {
+  readonly routeName: string;
+  readonly isMediaScreen: boolean;
+  /** The operations that have a progress card. */
+  readonly busyIds: readonly (string | undefined)[];
+}
+
 /** Shows the newest outcome. The others follow, each when the one before it is dismissed. */
-export function OutcomeCards({ routeName }: { readonly routeName: string }): ReactElement | null {
+export function OutcomeCards({
+  routeName,
+  isMediaScreen,
+  busyIds,
+}: OutcomeCardsProps): ReactElement | null {
   const session = useSession();
   const navigation = useVaultNavigation();
   const sheets = useSheets();
   const isCovered = useStore(useOverlays().sheets).size > 0;
-  const card = useStore(getOperationStore(session))
-    .flatMap((record) => {
-      const dismissOutcome = (): void => void dismissOperation(session, record.id);
-      const { platform } = session;
-      const host = { record, session, platform, navigation, sheets, dismissOutcome };
-      const description = describeRecord(host, routeName);
-      return description ? { ...host, description } : [];
-    })
-    .at(-1);
+  const cards = useVisibleRecords(isMediaScreen).flatMap((record) => {
+    const dismissOutcome = (): void => void dismissOperation(session, record.id);
+    const { platform } = session;
+    const host = { record, session, platform, navigation, sheets, dismissOutcome };
+    const description = busyIds.includes(record.id) ? null : describeRecord(host, routeName);
+    return description ? { ...host, description } : [];
+  });
+  const card = cards.at(-1);
 
   const isSuccess = card?.description.tone === 'success' && card.record.status === 'finished';
   const expiringId = isSuccess && !isCovered ? card.record.id : null;
@@ -61,5 +87,12 @@ export function OutcomeCards({ routeName }: { readonly routeName: string }): Rea
   }, [expiringId, session]);
 
   if (!card) return null;
-  return <OutcomeCard key={card.record.id} {...card.description} onDismiss={card.dismissOutcome} />;
+  return (
+    <OutcomeCard
+      key={card.record.id}
+      {...card.description}
+      queuedCount={cards.length - 1}
+      onDismiss={card.dismissOutcome}
+    />
+  );
 }

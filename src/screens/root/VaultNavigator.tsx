@@ -121,7 +121,9 @@ export function VaultNavigator({ session }: { readonly session: UnlockedSession 
         onStateChange={handleStateChange}
       >
         <OverlayHost
-          cards={<OperationCards session={session} routeName={routeName} />}
+          cards={
+            <OperationCards session={session} routeName={routeName} isMediaScreen={isDarkRoute} />
+          }
           colorScheme={isDarkRoute ? 'dark' : undefined}
         >
           <VaultStack />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/primitives/Text';
+import { DELETE_ORIGINALS_QUESTION } from '../../messages/import-messages';
 
 /** The footer does not scroll, so its text must leave room for the list. */
 const MAX_FONT_SCALE = 1.4;
@@ -17,7 +18,7 @@ export function ImportFooter({ canDelete, onDelete, onClose }: ImportFooterProps
   return (
     <View className="gap-1 rounded-card border border-border bg-surface p-4.5">
       <Text role="heading" aria-level={2} isBold maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        Delete originals from phone?
+        {DELETE_ORIGINALS_QUESTION}
       </Text>
       <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         Each copy is read back and checked first.

@@ -15,19 +15,21 @@ import { Notice } from '../../components/feedback/Notice';
 import { useOverlays } from '../../hooks/feedback/use-overlays';
 import { useStore } from '../../hooks/app/use-store';
 import { formatNumber } from '../../lib/text/format';
+import { READ_BACK_FAILURE_MESSAGE } from '../../messages/import-messages';
 import type { ImportJob } from '../../services/import/import-job';
+import type { ImportRecord } from '../../services/import/import-operation';
 import { getJobResult, ImportNotices } from './ImportNotices';
 import { ImportRow } from './ImportRow';
 
 interface ImportListProps {
   readonly job: ImportJob;
-  readonly isImporting: boolean;
+  readonly status: ImportRecord['status'];
   /** Also true while the originals are checked or deleted. */
   readonly isBusy: boolean;
   readonly header: ReactNode;
 }
 
-export function ImportList({ job, isImporting, isBusy, header }: ImportListProps): ReactElement {
+export function ImportList({ job, status, isBusy, header }: ImportListProps): ReactElement {
   const entryCount = useSyncExternalStore(job.subscribe, () => job.getEntries().length);
   const allIndices = useMemo(
     () => Array.from({ length: entryCount }, (_, index) => index),
@@ -55,13 +57,8 @@ export function ImportList({ job, isImporting, isBusy, header }: ImportListProps
   const listHeader = (
     <View className="gap-2 px-4 pb-2">
       {header}
-      {job.hasFailedReadBack && (
-        <Notice
-          variant="danger"
-          message="The drive did not return what was written to it, and may be faulty. Keep your originals and run Check vault."
-        />
-      )}
-      {result && <ImportNotices result={result} />}
+      {job.hasFailedReadBack && <Notice variant="danger" message={READ_BACK_FAILURE_MESSAGE} />}
+      {result && <ImportNotices result={result} isFinished={status === 'finished'} />}
       {partialFilters.length > 0 && (
         <View className="flex-row flex-wrap gap-x-2">
           {[allFilter, ...partialFilters].map((filter) => (
@@ -83,7 +80,9 @@ export function ImportList({ job, isImporting, isBusy, header }: ImportListProps
       tabIndex={0}
       data={selectedFilter.entryIndices}
       keyExtractor={String}
-      renderItem={({ item }) => <ImportRow job={job} entryIndex={item} isRunning={isImporting} />}
+      renderItem={({ item }) => (
+        <ImportRow job={job} entryIndex={item} isRunning={status === 'running'} />
+      )}
       ListHeaderComponent={listHeader}
       contentContainerStyle={{ paddingBottom: cardsHeight + (isBusy ? insets.bottom : 0) }}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -7,13 +7,14 @@ import { Text } from '../../components/primitives/Text';
 import type { Tone } from '../../components/primitives/tone';
 import { formatBytes } from '../../lib/text/format';
 import { formatFolderPath } from '../../lib/text/format-name';
+import { SOURCE_ERROR_MESSAGES } from '../../messages/import-messages';
 import {
   hasSizeMismatch,
   type ImportEntry,
-  type ImportJob,
   type ImportStatus,
   type OriginalOutcome,
-} from '../../services/import/import-job';
+} from '../../services/import/import-entry';
+import type { ImportJob } from '../../services/import/import-job';
 
 const STATUS_STYLES: Readonly<
   Record<ImportStatus, { label: string; icon?: IconName; tone: Tone }>
@@ -37,9 +38,9 @@ const OUTCOME_LABELS: Readonly<Record<OriginalOutcome, string>> = {
 };
 
 function describeStatus(job: ImportJob, entry: ImportEntry): string {
-  const { status, failureMessage, source, itemId = '' } = entry;
+  const { status, failureCode, source, itemId = '' } = entry;
   const { label } = STATUS_STYLES[status];
-  if (failureMessage) return `${label}, but not updated from its original`;
+  if (failureCode) return `${label}, but not updated from its original`;
   if (hasSizeMismatch(entry) && source.sizeBytes)
     return `${label}, but its source reported another size (${formatBytes(source.sizeBytes)})`;
   if (entry.mayLackLocation) return `${label}, possibly without its location`;
@@ -47,10 +48,12 @@ function describeStatus(job: ImportJob, entry: ImportEntry): string {
 }
 
 function describeEntry(job: ImportJob, entry: ImportEntry, isRunning: boolean): string {
-  const { status, failureMessage, originalOutcome } = entry;
+  const { status, failureCode, originalOutcome } = entry;
   const isMissing = status === 'failed' || (status === 'waiting' && !isRunning);
   const label = isMissing ? 'Not imported' : describeStatus(job, entry);
-  const detail = failureMessage ?? (originalOutcome && OUTCOME_LABELS[originalOutcome]);
+  const detail = failureCode
+    ? SOURCE_ERROR_MESSAGES[failureCode]
+    : originalOutcome && OUTCOME_LABELS[originalOutcome];
   return detail ? `${label}. ${detail}` : label;
 }
 

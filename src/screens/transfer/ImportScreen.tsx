@@ -1,60 +1,73 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
-import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
+import {
+  useVaultNavigation,
+  type VaultScreenProps,
+} from '../../hooks/navigation/use-vault-navigation';
+import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
-import { useStore } from '../../hooks/app/use-store';
-import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
-import type { ImportState } from '../../services/import/import-controller';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import {
+  getImportJob,
+  importOperation,
+  type ImportRecord,
+} from '../../services/import/import-operation';
+import {
+  continueOperation,
+  dismissOperation,
+} from '../../services/operations/resumable-operations';
 import { ImportFooter } from './ImportFooter';
 import { ImportList } from './ImportList';
 import { ImportSummary } from './ImportSummary';
-import { useImportController } from './use-import-controller';
 import { useOriginalDeletion } from './use-original-deletion';
+import { useBackListener } from './use-back-listener';
 
-function ImportProgress({ state }: { readonly state: ImportState }): ReactElement {
-  const navigation = useVaultNavigation();
+function ImportProgress({ record }: { readonly record: ImportRecord }): ReactElement {
   const session = useSession();
-  const controller = useImportController();
-  const isImporting = state.phase === 'running' || state.phase === 'interrupted';
-  const { canDelete, isDeleting, startDeletion } = useOriginalDeletion(state.job, isImporting);
-  const retryImport = useIsWritable() && !isDeleting ? () => controller.retryImport(session) : null;
+  const [job] = useState(() => getImportJob(session, record));
+  const { canDelete, isDeleting, startDeletion } = useOriginalDeletion(record, job);
+  const canRetry = useIsWritable() && !isDeleting;
+  const retryImport = (): void => void continueOperation(session, record.id);
+  const dismissImport = (): void => void dismissOperation(session, record.id);
+
+  // An unanswered question, or an import that can continue, waits on the activity card.
+  useBackListener(() => {
+    if (record.status === 'finished' && canDelete === false) dismissImport();
+  });
 
   return (
     <Screen
       title="Import"
       footer={
         canDelete !== null && (
-          <ImportFooter
-            canDelete={canDelete}
-            onDelete={startDeletion}
-            onClose={() => navigation.goBack()}
-          />
+          <ImportFooter canDelete={canDelete} onDelete={startDeletion} onClose={dismissImport} />
         )
       }
     >
       <ImportList
-        job={state.job}
-        isImporting={isImporting}
-        isBusy={isImporting || isDeleting || canDelete === null}
-        header={<ImportSummary state={state} onRetry={retryImport} />}
+        job={job}
+        status={record.status}
+        isBusy={record.status === 'running' || isDeleting || canDelete === null}
+        header={<ImportSummary outcome={record.outcome} onRetry={canRetry ? retryImport : null} />}
       />
     </Screen>
   );
 }
 
-/** `useImportTasks` opens this screen, and only while there is an import to show. */
-export function ImportScreen(): ReactElement | null {
-  const { signal } = useSession();
-  const controller = useImportController();
-  const state = useStore(controller.state);
+/** Closes once its import has been dismissed. */
+export function ImportScreen({ route }: VaultScreenProps<'Import'>): ReactElement | null {
+  const navigation = useVaultNavigation();
+  const isActive = useIsScreenActive();
+  const record = useOperations(importOperation).find(({ id }) => id === route.params.operationId);
+  // Kept for the closing animation.
+  const [shownRecord, setShownRecord] = useState(record);
+  if (record && record !== shownRecord) setShownRecord(record);
 
-  useEffect(
-    () => () => {
-      // After a lock, the screen opens again.
-      if (!signal.aborted) controller.closeScreen();
-    },
-    [controller, signal],
-  );
+  const shouldClose = isActive && !record && shownRecord !== undefined;
+  useEffect(() => {
+    if (shouldClose && navigation.isFocused()) navigation.goBack();
+  }, [navigation, shouldClose]);
 
-  return state && <ImportProgress state={state} />;
+  return shownRecord ? <ImportProgress key={shownRecord.id} record={shownRecord} /> : null;
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -13,6 +13,7 @@ import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { formatCount } from '../../lib/text/format';
 import { formatNames } from '../../lib/text/format-name';
 import type { Folder } from '../../lib/vault';
+import { useBackListener } from './use-back-listener';
 import { useImport } from './use-import';
 
 const MAX_NAMED_FILE_COUNT = 2;
@@ -27,11 +28,8 @@ export function ShareReceiverScreen({
   const unwritableReason = useViewOnlyMessage() ?? 'The list of items could not be read.';
   const paddingBottom = useSafeAreaInsets().bottom;
 
-  // Leaving declines the files. A lock emits no such event, so they wait for the next unlock.
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => isWritable && waitingFiles.setState([])),
-    [isWritable, navigation, waitingFiles],
-  );
+  // Going back declines the files. After a lock, they wait for the next unlock.
+  useBackListener(() => isWritable && waitingFiles.setState([]));
 
   function importFiles(folder: Folder | null): void {
     const request = { folderId: folder?.id ?? null, files: waitingFiles.getState() };

@@ -3,6 +3,7 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { startPreviewBackfill } from '../../services/preview/preview-backfill';
 import type { Feature } from '../feature';
+import { importView } from './import-view';
 import { ImportScreen } from './ImportScreen';
 import { ShareReceiverScreen } from './ShareReceiverScreen';
 import { useImportTasks } from './use-import-tasks';
@@ -24,6 +25,7 @@ function AppTasks(): null {
 
 export const transferFeature: Feature = {
   routes: { Import: ImportScreen, ShareReceiver: ShareReceiverScreen },
+  operations: [importView],
   SessionTasks,
   AppTasks,
 };

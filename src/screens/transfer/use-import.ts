@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
-import type { ImportRequest } from '../../services/import/import-job';
+import { createErrorRecorder } from '../../lib/error-log';
+import type { ImportRequest } from '../../services/import/import-entry';
 import { mayHoldLocations } from '../../services/import/redaction';
 import { startImport } from '../../services/import/start-import';
 import { runSessionFlow, type SessionFlowHost } from '../backup/flow-host';
 import { requestLocationAccess } from './location-access';
+import { getStartedImportId } from './use-import-tasks';
 
 /** Each opens the Import screen. `importFiles` and `importDirectory` first open a picker. */
 interface ImportActions {
@@ -16,8 +18,10 @@ interface ImportActions {
 
 async function importSources(host: SessionFlowHost, request: ImportRequest): Promise<void> {
   // The files are imported whatever the answer, and the Import screen offers the access again.
-  if (mayHoldLocations(request)) await requestLocationAccess(host).catch(() => undefined);
-  await startImport(host.platform, host.session, request);
+  if (mayHoldLocations(request))
+    await requestLocationAccess(host).catch(createErrorRecorder('requestLocationAccess'));
+  const session = await host.session.waitForUnlockedSession();
+  getStartedImportId(session).setState(startImport(session, request));
 }
 
 async function importFiles(host: SessionFlowHost, folderId: string | null): Promise<void> {

@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
-import { usePlatform } from '../../hooks/app/use-platform';
-import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
+import { useStore } from '../../hooks/app/use-store';
 import { useToast } from '../../hooks/feedback/use-toast';
+import { useSession } from '../../hooks/session/use-session';
 import { formatCount } from '../../lib/text/format';
-import { UserFacingError } from '../../messages/error-message';
-import {
-  checkOriginals,
-  deleteOriginals,
-  readBackCopies,
-} from '../../services/import/delete-originals';
+import { checkOriginals, type ReadBackResult } from '../../services/import/delete-originals';
 import type { ImportJob } from '../../services/import/import-job';
+import type { ImportRecord } from '../../services/import/import-operation';
+import {
+  getDeletingImportIds,
+  runOriginalDeletion,
+} from '../../services/import/run-original-deletion';
 
 interface OriginalDeletion {
   /** Null while the import or the deletion runs, and until the originals have been checked. */
@@ -19,37 +19,32 @@ interface OriginalDeletion {
   readonly startDeletion: () => void;
 }
 
-export function useOriginalDeletion(job: ImportJob, isImporting: boolean): OriginalDeletion {
-  const platform = usePlatform();
+export function useOriginalDeletion(record: ImportRecord, job: ImportJob): OriginalDeletion {
   const session = useSession();
-  const { vault } = session;
   const { confirmAction } = useSheets();
   const { showError } = useToast();
   const [canDelete, setCanDelete] = useState<boolean | null>(null);
-  const [isDeleting, setIsDeleting] = useState(false);
+  const isDeleting = useStore(getDeletingImportIds(session)).includes(record.id);
+  const isBusy = record.status === 'running' || isDeleting;
 
+  // Checked again here, since Android may have ended the access to the originals after the import.
   useEffect(() => {
-    if (isImporting || isDeleting) return;
+    if (isBusy) return;
     const controller = new AbortController();
-    void checkOriginals({ ...platform, vault }, job, controller.signal).then((isOffered) => {
+    const dependencies = { ...session.platform, vault: session.vault };
+    checkOriginals(dependencies, job, controller.signal).then((isOffered) => {
       if (!controller.signal.aborted) setCanDelete(isOffered);
-    });
+    }, showError);
     return () => {
       controller.abort();
       setCanDelete(null);
     };
-  }, [isDeleting, isImporting, job, platform, vault]);
+  }, [isBusy, job, session, showError]);
 
-  async function runDeletion(): Promise<void> {
-    const dependencies = { ...platform, vault };
-    const readBack = await session.runOperation({ title: 'checkingCopies' }, (context) =>
-      readBackCopies(dependencies, job, context),
-    );
-    const originalCount = readBack.verifiedEntryIndices.length;
-    if (originalCount === 0) throw new UserFacingError('No original was deleted.');
-    // Always confirmed: the question's buttons appear where the progress card's Cancel was.
-    const confirmLabel = `Delete ${formatCount(originalCount, 'original')}`;
-    const isConfirmed = await confirmAction({
+  // Always confirmed: the question's buttons appear where the progress card's Cancel was.
+  function confirmDeletion(readBack: ReadBackResult): Promise<boolean> {
+    const confirmLabel = `Delete ${formatCount(readBack.verifiedEntryIndices.length, 'original')}`;
+    return confirmAction({
       title: `${confirmLabel}?`,
       message: readBack.isCacheBypassed
         ? 'The copies were read back from the drive and match. They will be your only copies unless you make a backup.'
@@ -58,21 +53,12 @@ export function useOriginalDeletion(job: ImportJob, isImporting: boolean): Origi
       confirmLabel,
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await session.runOperation({ title: 'deletingOriginals' }, (context) =>
-      deleteOriginals(dependencies, job, readBack, context),
-    );
   }
 
   return {
     canDelete,
     isDeleting,
-    startDeletion() {
-      if (isDeleting) return;
-      setIsDeleting(true);
-      void runDeletion()
-        .catch(showError)
-        .finally(() => setIsDeleting(false));
-    },
+    startDeletion: () =>
+      void runOriginalDeletion(session, record, confirmDeletion).catch(showError),
   };
 }

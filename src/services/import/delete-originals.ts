@@ -1,5 +1,6 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
+import { createErrorRecorder } from '../../lib/error-log';
 import {
   isItemReadError,
   KEY_RECORD_FILES,
@@ -12,13 +13,8 @@ import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import { createFileTracker } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
-import {
-  hasSizeMismatch,
-  isStored,
-  type ImportEntry,
-  type ImportJob,
-  type OriginalOutcome,
-} from './import-job';
+import { hasSizeMismatch, isStored, type ImportEntry, type OriginalOutcome } from './import-entry';
+import type { ImportJob } from './import-job';
 import { digestSource, openSource } from './open-source';
 import { SourceError } from './source-error';
 
@@ -56,7 +52,9 @@ async function checkEligibility(
 ): Promise<Item | OriginalOutcome> {
   if (hasSizeMismatch(entry)) return 'differs';
   if (isVaultFileName(entry.source.name)) return 'notAllowed';
-  const isAllowed = await sourceDeleter.canDeleteSource(entry.source.uri).catch(() => false);
+  const isAllowed = await sourceDeleter
+    .canDeleteSource(entry.source.uri)
+    .catch(createErrorRecorder('checkOriginal'));
   return isAllowed ? (getStoredItem(vault, entry) ?? 'notInVault') : 'notAllowed';
 }
 
@@ -72,9 +70,12 @@ export async function checkOriginals(
   const entryIndices = job.findEntryIndices((entry) => isStored(entry) && !entry.originalOutcome);
   for (const entryIndex of entryIndices) {
     const { uri } = job.getEntry(entryIndex).source;
-    const isOnPhone = await dependencies.sourceDeleter.isOnPhone(uri).catch(() => false);
+    const isOnPhone = await dependencies.sourceDeleter
+      .isOnPhone(uri)
+      .catch(createErrorRecorder('checkOriginal'));
     if (signal.aborted) return false;
-    if (!isOnPhone) job.updateEntry(entryIndex, { originalOutcome: 'notOnPhone' });
+    // An original that cannot be reached, its grant having ended, may well be on the phone.
+    if (isOnPhone === false) job.updateEntry(entryIndex, { originalOutcome: 'notOnPhone' });
   }
   if (job.hasFailedReadBack) return false;
   for (const entry of job.getEntries().filter(isDeletionCandidate)) {
@@ -164,5 +165,6 @@ export async function deleteOriginals(
     );
     if (originalOutcome === 'deleted') deletedUris.add(entry.source.uri);
     job.updateEntry(entryIndex, { originalOutcome });
+    await job.saveChanges();
   }
 }

@@ -1,9 +1,12 @@
 import PQueue from 'p-queue';
 import type { TransferOptions, Vault } from '../../lib/vault';
+import type { ByteStream } from '../../ports/byte-io';
 import type { MediaDecoder } from '../../ports/media-decoder';
 import { createItemPreview, isDecodableKind } from '../preview/create-item-preview';
 import { describeSource } from './describe-source';
-import { isStored, type EntryResult, type ImportEntry, type ImportJob } from './import-job';
+import { isStored, type EntryResult, type ImportEntry } from './import-entry';
+import { ensureFolders } from './import-folders';
+import type { ImportJob } from './import-job';
 import type { SourceMatch } from './match-source';
 import type { OpenSource } from './open-source';
 import { canHoldLocation } from './redaction';
@@ -32,6 +35,21 @@ function getReplacementResult(job: ImportJob, entry: ImportEntry, match: SourceM
   };
 }
 
+/**
+ * The next unlock re-indexes any complete blob, so its attempt has to be saved before it is
+ * complete. Otherwise a resumed import would store the source again.
+ */
+function delayEndOfStream(content: ByteStream, saving: Promise<void>): ByteStream {
+  return {
+    async readBytes(target) {
+      const byteCount = await content.readBytes(target);
+      if (byteCount === 0) await saving;
+      return byteCount;
+    },
+    close: () => content.close(),
+  };
+}
+
 /** Writes the entries of `job`, and records each commit in it. */
 export function createEntryWriter(
   { vault, mediaDecoder }: { readonly vault: Vault; readonly mediaDecoder: MediaDecoder },
@@ -46,22 +64,23 @@ export function createEntryWriter(
       if (entryIndex !== undefined) job.completeAttempt(entryIndex, item);
       entryIndicesByBlobId.delete(item.blobId);
     }
+    void job.saveChanges();
   });
 
   return {
     async writeEntry(entryIndex, source, match, options) {
       const entry = job.getEntry(entryIndex);
       const description = await describeSource(source, entry.source);
-      const { content, previewSource, hasPartialMetadata } = description;
+      const { previewSource, hasPartialMetadata } = description;
       const { name } = entry.source;
       // A replacement describes its item's link and folder: Duplicates and a rebuild read them.
       const { derivedFromId = null, derivation = null } = match?.item ?? {};
       const metadata = { ...description.metadata, name, derivedFromId, derivation };
       const id = vault.createId();
       const replacedItemId = match?.item.id;
-      const target = match
-        ? { folderId: match.item.folderId, replacedItemId }
-        : { folderId: entry.folderId, subfolderPath: entry.folderPath };
+      const [folderId = null] = match
+        ? [match.item.folderId]
+        : await ensureFolders(vault, job, [entry]);
 
       const pipeResult = source.reader ? null : { provisionalItemId: id, isRecheckDue: true };
       const result: EntryResult = {
@@ -75,6 +94,7 @@ export function createEntryWriter(
       job.updateEntry(entryIndex, {
         attempt: { blobId: id, itemId: replacedItemId ?? id, defect, result },
       });
+      const content = delayEndOfStream(description.content, job.saveChanges());
 
       // The URI of a provisional item's entry is a pipe that has been read.
       const preview =
@@ -85,9 +105,12 @@ export function createEntryWriter(
                 : createItemPreview(mediaDecoder, previewSource, metadata.kind),
             )
           : undefined;
-      await writer.addItem({ id, metadata, content, ...target, ...options }, preview);
+      await writer.addItem(
+        { id, metadata, content, folderId, replacedItemId, ...options },
+        preview,
+      );
       if (job.getEntry(entryIndex).status === 'importing')
-        job.updateEntry(entryIndex, { status: 'written' });
+        job.setTransientStatus(entryIndex, 'written');
     },
     finishWriting: () => writer.finishWriting(),
   };

@@ -1,5 +1,6 @@
 import {
   createImportFixture,
+  formatImportSummary,
   createImportJob,
   listItemPaths,
 } from '../../../test/support/create-import-fixture';
@@ -11,7 +12,6 @@ import {
 import { createOperationContext } from '../../../test/support/operation-context';
 import type { Item } from '../../lib/vault/model/entities';
 import type { Vault } from '../../lib/vault/runtime/vault';
-import { formatImportSummary } from './import-summary';
 import { runImport } from './run-import';
 
 const DAMAGES = {

@@ -1,17 +1,17 @@
 import { groupBy } from '../../lib/group-by';
 import { visitInSlices } from '../../lib/time-slices';
 import {
-  createFolderPathResolver,
   MAX_ITEM_NAME_LENGTH,
   toStorableText,
   type Item,
   type Vault,
   type VaultIndex,
 } from '../../lib/vault';
-import type { ImportEntry, ImportJob } from './import-job';
+import type { ImportEntry } from './import-entry';
+import { createFolderFinder } from './import-folders';
+import type { ImportJob } from './import-job';
 import type { ContentDigest } from './open-source';
 
-const NEW_FOLDER_ID = 'new';
 /** More items of one size are in a format of fixed size, and are compared only under one name. */
 const MAX_COMPARED_ITEM_COUNT = 4;
 
@@ -44,18 +44,12 @@ function findItemsByPath(
   job: ImportJob,
   entryIndices: readonly number[],
 ): Map<number, Item[]> {
-  const resolver = createFolderPathResolver(index.folders, () => NEW_FOLDER_ID);
-  // The entries of one directory share their `folderPath` array.
-  const folderIdsByPath = new Map<readonly string[], string | null>();
-
+  const findFolder = createFolderFinder(index.folders, job);
   const entryIndicesByKey = new Map<string, number[]>();
   for (const entryIndex of entryIndices) {
     const entry = job.getEntry(entryIndex);
-    const { folderId: parentId, folderPath } = entry;
-    if (folderPath.length === 0) continue;
-    const folderId = folderIdsByPath.get(folderPath) ?? resolver.resolvePath(parentId, folderPath);
-    folderIdsByPath.set(folderPath, folderId);
-    if (folderId === NEW_FOLDER_ID) continue;
+    const folderId = entry.folderPath.length > 0 && findFolder(entry);
+    if (!folderId) continue;
     const key = getChildKey(folderId, getItemName(entry));
     entryIndicesByKey.set(key, [...(entryIndicesByKey.get(key) ?? []), entryIndex]);
   }

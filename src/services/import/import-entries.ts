@@ -15,7 +15,8 @@ import { runConcurrently } from '../../lib/run-concurrently';
 import type { OperationContext } from '../session/vault-session';
 import { createEntryWriter } from './entry-writer';
 import { ExistingItems } from './existing-items';
-import { isPending, isStored, type ImportJob } from './import-job';
+import { isPending, isStored } from './import-entry';
+import type { ImportJob } from './import-job';
 import { matchSource, type SourceMatch } from './match-source';
 import { digestSource, type OpenSource } from './open-source';
 import { canHoldLocation } from './redaction';
@@ -81,7 +82,7 @@ export async function importEntries(
     const { source, provisionalItemId } = job.getEntry(entryIndex);
     if (!provisionalItemId) return openStableSource(dependencies, source, signal);
     const item = vault.getItem(provisionalItemId);
-    if (!item) throw new SourceError('Its copy is no longer in the vault.');
+    if (!item) throw new SourceError({ code: 'copyMissing' });
     const reader = await vault.openItem(item);
     return { ...createReaderStream(reader), reader };
   }
@@ -94,7 +95,7 @@ export async function importEntries(
     const entry = job.getEntry(entryIndex);
     if (!match && isStored(entry)) {
       if (entry.provisionalItemId) return job.updateEntry(entryIndex, { isRecheckDue: false });
-      throw new SourceError('It no longer matches its copy in the vault.');
+      throw new SourceError({ code: 'copyDiffers' });
     }
     if (match && !match.defect) {
       return job.updateEntry(entryIndex, {
@@ -134,7 +135,7 @@ export async function importEntries(
     throwIfAborted(signal);
     const entry = job.getEntry(entryIndex);
     const { source } = entry;
-    if (!isStored(entry)) job.updateEntry(entryIndex, { status: 'importing' });
+    if (!isStored(entry)) job.setTransientStatus(entryIndex, 'importing');
     if (entry.isSizeStale) {
       const sizeBytes = await getCurrentSize(sourceReader, source, signal);
       job.updateEntry(entryIndex, { source: { ...source, sizeBytes }, isSizeStale: false });
@@ -149,7 +150,7 @@ export async function importEntries(
       if (isVaultError(error, 'blobDamaged')) return job.markDamaged(entryIndex);
       if (!(error instanceof SourceError)) throw error;
       const status = isStored(entry) ? entry.status : 'failed';
-      job.updateEntry(entryIndex, { status, failureMessage: error.message, isRecheckDue: false });
+      job.updateEntry(entryIndex, { status, failureCode: error.code, isRecheckDue: false });
     }
   }
 

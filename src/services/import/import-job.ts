@@ -1,96 +1,28 @@
 import type { Item } from '../../lib/vault';
-import type { SourceDirectory, SourceFile } from '../../ports/source-files';
+import type { SourceDirectory } from '../../ports/source-files';
 import { createStore } from '../store';
+import {
+  isInFlight,
+  isPending,
+  isStored,
+  type DirectoryScan,
+  type ImportChange,
+  type ImportEntry,
+  type ImportRequest,
+  type ImportStatus,
+  type ImportTarget,
+  type ItemDefect,
+} from './import-entry';
 
-/** Where a source goes: the folders named by `folderPath`, below `folderId`. */
-export interface ImportTarget {
-  readonly folderId: string | null;
-  /** Empty for a source that was picked itself, rather than found in a directory. */
-  readonly folderPath: readonly string[];
-}
+/** Bounds the work that a killed process repeats, and the time to encode one batch. */
+const MAX_UNSAVED_CHANGE_COUNT = 200;
 
-export interface DirectoryRequest extends ImportTarget {
+interface PendingDirectory extends ImportTarget {
   readonly source: SourceDirectory;
+  readonly ancestorUris: readonly string[];
 }
 
-/**
- * `written`: the blob is on the drive and awaits its commit. `repaired`: it replaced the blob of a
- * damaged item. `skipped`: the vault already had its item.
- */
-export type ImportStatus =
-  'waiting' | 'importing' | 'written' | 'imported' | 'repaired' | 'skipped' | 'failed';
-
-export type OriginalOutcome =
-  'deleted' | 'notOnPhone' | 'notAllowed' | 'differs' | 'notInVault' | 'failed';
-
-/** Why an item's blob is replaced. `redacted`: Android zeroed its location as it was read. */
-export type ItemDefect = 'damaged' | 'redacted';
-
-/** The members of an entry that change when its source is stored. */
-export interface EntryResult {
-  readonly status: ImportStatus;
-  /** The item that holds the source's content. */
-  readonly itemId?: string;
-  /** The item's metadata came from only the start of an unseekable source. */
-  readonly hasPartialMetadata?: boolean;
-  /** A photo or video that was read without location access. */
-  readonly mayLackLocation?: boolean;
-  /** The source is stored, and is to be compared with the vault's items again. */
-  readonly isRecheckDue?: boolean;
-  /**
-   * A pipe may be readable only once, so it is stored first and this item is compared instead.
-   * The item is deleted if it repairs another.
-   */
-  readonly provisionalItemId?: string;
-}
-
-/** A blob that is being written, and what its commit will mean. */
-interface ImportAttempt {
-  readonly blobId: string;
-  readonly itemId: string;
-  /** Null for a new item. */
-  readonly defect: ItemDefect | null;
-  readonly result: EntryResult;
-}
-
-export interface ImportEntry extends ImportTarget, EntryResult {
-  readonly source: SourceFile;
-  /** True for a directory that could not be listed. */
-  readonly isDirectory?: boolean;
-  /** `source.sizeBytes` dates from before a failure. */
-  readonly isSizeStale?: boolean;
-  readonly attempt?: ImportAttempt;
-  /** Size of the item, which may differ from the size that the source reported. */
-  readonly storedBytes?: number;
-  /** For the user. An entry that is stored has one if its recheck failed. */
-  readonly failureMessage?: string;
-  readonly originalOutcome?: OriginalOutcome;
-}
-
-export interface DirectoryScan {
-  readonly entries: ImportEntry[];
-  readonly emptyFolders: ImportTarget[];
-}
-
-export interface ImportRequest {
-  readonly folderId: string | null;
-  readonly files?: readonly SourceFile[];
-  readonly directories?: readonly SourceDirectory[];
-}
-
-export function isStored({ status }: ImportEntry): boolean {
-  return status === 'imported' || status === 'repaired' || status === 'skipped';
-}
-
-export function isPending({ status, isRecheckDue = false }: ImportEntry): boolean {
-  return status === 'waiting' || isRecheckDue;
-}
-
-export function hasSizeMismatch({ source, storedBytes }: ImportEntry): boolean {
-  return source.sizeBytes !== null && storedBytes !== undefined && source.sizeBytes !== storedBytes;
-}
-
-/** The sources of one import and their status. It holds no key, and outlives a lock. */
+/** The sources of one import and their status. */
 export class ImportJob {
   hasFailedReadBack = false;
   readonly replacedItemIds: Readonly<Record<ItemDefect, Set<string>>> = {
@@ -98,15 +30,27 @@ export class ImportJob {
     redacted: new Set(),
   };
   /** Directories without files, whose folders have not been created yet. */
-  readonly pendingFolders = new Set<ImportTarget>();
-  /** Elements are replaced in place, since a copy per update would be quadratic. */
+  pendingFolders: ImportTarget[] = [];
+  /** The folder of each directory, by path key. */
+  readonly folderIds = new Map<string, string>();
+  /** Changed in place, since a copy per update would be quadratic. */
   private entries: ImportEntry[] = [];
-  private pendingDirectories: DirectoryRequest[] = [];
+  /** A stack, for a depth-first scan. */
+  private readonly pendingDirectories: PendingDirectory[] = [];
   private readonly statusCounts = new Map<ImportStatus, number>();
+  private readonly unsavedChanges: ImportChange[] = [];
+  private lastSave = Promise.resolve();
   private readonly revision = createStore(0);
   readonly subscribe = this.revision.subscribe;
 
-  /** The array's identity changes only when entries are added or removed. */
+  /** `onSave` receives the changes that a later job takes as `savedChanges`. It must not reject. */
+  constructor(
+    savedChanges: readonly ImportChange[] = [],
+    private readonly onSave?: (changes: ImportChange[]) => Promise<void>,
+  ) {
+    for (const change of savedChanges) this.applyChange(change);
+  }
+
   getEntries(): readonly ImportEntry[] {
     return this.entries;
   }
@@ -125,49 +69,60 @@ export class ImportJob {
     return statuses.reduce((sum, status) => sum + (this.statusCounts.get(status) ?? 0), 0);
   }
 
-  getPendingDirectory(): DirectoryRequest | undefined {
-    return this.pendingDirectories[0];
+  getPendingDirectory(): SourceDirectory | undefined {
+    return this.pendingDirectories.at(-1)?.source;
   }
 
   hasPendingWork(): boolean {
     return this.pendingDirectories.length > 0 || this.entries.some(isPending);
   }
 
-  addRequest({ folderId, files = [], directories = [] }: ImportRequest): void {
-    const target = { folderId, folderPath: [] };
-    for (const source of directories) this.pendingDirectories.push({ ...target, source });
-    this.addEntries(files.map((source) => ({ ...target, source, status: 'waiting' })));
+  addRequest(request: ImportRequest): void {
+    this.commitChange({ type: 'addRequest', request });
   }
 
   /** Replaces the result of `getPendingDirectory` with what was found in it. */
-  completeDirectory({ entries, emptyFolders }: DirectoryScan): void {
-    this.pendingDirectories.shift();
-    for (const folder of emptyFolders) this.pendingFolders.add(folder);
-    this.addEntries(entries);
+  completeDirectory(scan: DirectoryScan): void {
+    this.commitChange({ type: 'completeDirectory', scan });
   }
 
-  updateEntry(entryIndex: number, patch: Partial<ImportEntry>): void {
-    const entry = this.getEntry(entryIndex);
-    this.adjustCount(entry.status, -1);
-    this.adjustCount(patch.status ?? entry.status, 1);
-    this.entries[entryIndex] = { ...entry, ...patch };
+  setFolder(pathKey: string, folderId: string): void {
+    this.commitChange({ type: 'setFolder', pathKey, folderId });
+  }
+
+  clearPendingFolders(): void {
+    this.commitChange({ type: 'clearPendingFolders' });
+  }
+
+  /** Queues failed sources again. Entry indices change, so the job must not be running. */
+  retryFailures(): void {
+    this.commitChange({ type: 'retryFailures' });
+  }
+
+  /** Not saved: in a restored job, an entry that was in flight is waiting. */
+  setTransientStatus(entryIndex: number, status: 'waiting' | 'importing' | 'written'): void {
+    this.setEntry(entryIndex, { ...this.getEntry(entryIndex), status });
     this.notifyListeners();
   }
 
+  updateEntry(entryIndex: number, patch: Partial<ImportEntry>): void {
+    const { source, folderId, folderPath, ...state } = { ...this.getEntry(entryIndex), ...patch };
+    this.commitChange({ type: 'setEntry', entryIndex, sizeBytes: source.sizeBytes, state });
+  }
+
   /** Has no effect unless `item` holds the blob of the entry's attempt. */
-  completeAttempt(entryIndex: number, item: Item): void {
+  completeAttempt(entryIndex: number, { id: itemId, blobId, sizeBytes }: Item): void {
     const { attempt } = this.getEntry(entryIndex);
-    if (attempt?.blobId !== item.blobId) return;
-    if (attempt.defect) this.replacedItemIds[attempt.defect].add(item.id);
-    const patch = { ...attempt.result, itemId: item.id, storedBytes: item.sizeBytes };
-    this.updateEntry(entryIndex, { ...patch, attempt: undefined });
+    if (attempt?.blobId !== blobId) return;
+    const { defect, result } = attempt;
+    if (defect) this.commitChange({ type: 'addReplacement', defect, itemId });
+    this.updateEntry(entryIndex, { ...result, itemId, storedBytes: sizeBytes, attempt: undefined });
   }
 
   markDamaged(entryIndex: number): void {
-    this.hasFailedReadBack = true;
     this.updateEntry(entryIndex, {
       status: 'failed',
-      failureMessage: 'Its copy on the drive could not be read back.',
+      failureCode: 'copyUnreadable',
       mayLackLocation: false,
       isRecheckDue: false,
     });
@@ -175,35 +130,109 @@ export class ImportJob {
 
   /** Queues the entries whose copies may need replacing, now that locations can be read. */
   queueLocationRechecks(): void {
-    this.entries.forEach(({ mayLackLocation, failureMessage }, entryIndex) => {
-      if (mayLackLocation && !failureMessage) this.updateEntry(entryIndex, { isRecheckDue: true });
+    this.entries.forEach(({ mayLackLocation, failureCode }, entryIndex) => {
+      if (mayLackLocation && !failureCode) this.updateEntry(entryIndex, { isRecheckDue: true });
     });
   }
 
-  /** Queues failed sources again. Entry indices change, so the job must not be running. */
-  retryFailures(): void {
-    const entries = this.entries.flatMap((entry): ImportEntry[] => {
-      if (!entry.failureMessage) return [entry];
-      if (isStored(entry)) return [{ ...entry, failureMessage: undefined, isRecheckDue: true }];
-      const { source, folderId, folderPath, itemId } = entry;
-      if (!entry.isDirectory)
-        return [{ source, folderId, folderPath, itemId, status: 'waiting', isSizeStale: true }];
-      this.pendingDirectories.push({ source, folderId, folderPath });
-      return [];
-    });
-    this.entries = [];
-    this.statusCounts.clear();
-    this.addEntries(entries);
+  /** Call when a run has ended, however it did. */
+  resetInFlightEntries(): void {
+    for (const entryIndex of this.findEntryIndices(isInFlight)) {
+      this.setTransientStatus(entryIndex, 'waiting');
+    }
   }
 
-  private addEntries(entries: readonly ImportEntry[]): void {
-    for (const { status } of entries) this.adjustCount(status, 1);
-    this.entries = this.entries.concat(entries);
+  /** Resolves when every change so far is saved. */
+  saveChanges(): Promise<void> {
+    const changes = this.unsavedChanges.splice(0);
+    if (this.onSave && changes.length > 0) this.lastSave = this.onSave(changes);
+    return this.lastSave;
+  }
+
+  private commitChange(change: ImportChange): void {
+    this.applyChange(change);
+    if (this.unsavedChanges.push(change) >= MAX_UNSAVED_CHANGE_COUNT) void this.saveChanges();
     this.notifyListeners();
   }
 
+  private applyChange(change: ImportChange): void {
+    switch (change.type) {
+      case 'addRequest': {
+        const { folderId, files = [], directories = [] } = change.request;
+        const target = { folderId, folderPath: [] };
+        for (const source of files) this.addEntry({ ...target, source, status: 'waiting' });
+        for (const source of directories) this.queueDirectory(target, source);
+        return;
+      }
+      case 'completeDirectory':
+        return this.addScan(this.pendingDirectories.pop()!, change.scan);
+      case 'setEntry': {
+        const { entryIndex, sizeBytes, state } = change;
+        const { source, folderId, folderPath } = this.getEntry(entryIndex);
+        this.hasFailedReadBack ||= state.failureCode === 'copyUnreadable';
+        const entry = { ...state, folderId, folderPath, source: { ...source, sizeBytes } };
+        return this.setEntry(entryIndex, entry);
+      }
+      case 'setFolder':
+        return void this.folderIds.set(change.pathKey, change.folderId);
+      case 'addReplacement':
+        return void this.replacedItemIds[change.defect].add(change.itemId);
+      case 'clearPendingFolders':
+        return void (this.pendingFolders = []);
+      case 'retryFailures':
+        return this.requeueFailures();
+    }
+  }
+
+  private addScan({ ancestorUris, ...directory }: PendingDirectory, scan: DirectoryScan): void {
+    if (!scan) return;
+    const { uri, name } = directory.source;
+    if ('failureCode' in scan) {
+      const source = { uri, name, sizeBytes: null };
+      return this.addEntry({ ...directory, ...scan, source, isDirectory: true, status: 'failed' });
+    }
+    const target = { folderId: directory.folderId, folderPath: [...directory.folderPath, name] };
+    if (scan.files.length + scan.directories.length === 0) this.pendingFolders.push(target);
+    for (const source of scan.files) this.addEntry({ ...target, source, status: 'waiting' });
+    const child = { ...target, ancestorUris: [...ancestorUris, uri] };
+    for (const source of [...scan.directories].reverse()) {
+      const isLoop = child.ancestorUris.includes(source.uri);
+      if (!isLoop) this.pendingDirectories.push({ ...child, source });
+    }
+  }
+
+  private requeueFailures(): void {
+    const { entries } = this;
+    if (!entries.some(({ failureCode }) => failureCode)) return;
+    this.entries = [];
+    this.statusCounts.clear();
+    for (const { failureCode, ...entry } of entries) {
+      const { source, folderId, folderPath, itemId } = entry;
+      const target = { folderId, folderPath };
+      if (!failureCode) this.addEntry(entry);
+      else if (isStored(entry)) this.addEntry({ ...entry, isRecheckDue: true });
+      else if (entry.isDirectory) this.queueDirectory(target, source);
+      else this.addEntry({ ...target, source, itemId, status: 'waiting', isSizeStale: true });
+    }
+  }
+
+  private queueDirectory(target: ImportTarget, source: SourceDirectory): void {
+    this.pendingDirectories.unshift({ ...target, source, ancestorUris: [] });
+  }
+
+  private addEntry(entry: ImportEntry): void {
+    this.setEntry(this.entries.length, entry);
+  }
+
+  private setEntry(entryIndex: number, entry: ImportEntry): void {
+    const previousEntry = this.entries[entryIndex];
+    if (previousEntry) this.adjustCount(previousEntry.status, -1);
+    this.adjustCount(entry.status, 1);
+    this.entries[entryIndex] = entry;
+  }
+
   private adjustCount(status: ImportStatus, difference: number): void {
-    this.statusCounts.set(status, this.countEntries(status) + difference);
+    this.statusCounts.set(status, (this.statusCounts.get(status) ?? 0) + difference);
   }
 
   private notifyListeners(): void {

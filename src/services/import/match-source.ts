@@ -3,7 +3,7 @@ import { isItemReadError, type Item, type Vault } from '../../lib/vault';
 import type { ByteStream } from '../../ports/byte-io';
 import type { SodiumApi } from '../../ports/sodium-api';
 import type { Candidates } from './existing-items';
-import type { ItemDefect } from './import-job';
+import type { ItemDefect } from './import-entry';
 import { canHoldLocation, findRedactedSide } from './redaction';
 
 interface Dependencies {

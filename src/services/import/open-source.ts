@@ -1,5 +1,6 @@
 import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
 import { createReaderStream } from '../../lib/byte-io';
+import { createErrorRecorder } from '../../lib/error-log';
 import { createContentHasher, type Item, type TransferOptions } from '../../lib/vault';
 import type { ByteStream, RandomAccessReader } from '../../ports/byte-io';
 import type { SodiumApi } from '../../ports/sodium-api';
@@ -23,7 +24,7 @@ export async function runUntilAborted<Result>(
   throwIfAborted(signal);
   const promise = task();
   await waitUntilSettled(promise, signal);
-  if (signal?.aborted) promise.then(discardResult).catch(() => undefined);
+  if (signal?.aborted) promise.then(discardResult).catch(createErrorRecorder('closeSource'));
   throwIfAborted(signal);
   return promise.catch(throwSourceError);
 }
@@ -60,7 +61,7 @@ export async function openSource(
       return byteCount;
     },
     close() {
-      stream.close().catch(() => undefined);
+      stream.close().catch(createErrorRecorder('closeSource'));
       return Promise.resolve();
     },
   };

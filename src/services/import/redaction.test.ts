@@ -1,7 +1,10 @@
-import { createImportFixture, listItemPaths } from '../../../test/support/create-import-fixture';
+import {
+  createImportFixture,
+  formatImportSummary,
+  listItemPaths,
+} from '../../../test/support/create-import-fixture';
 import { createMp4, createRotatedPhoto } from '../../../test/support/create-media-files';
 import { createOperationContext } from '../../../test/support/operation-context';
-import { formatImportSummary } from './import-summary';
 import { runImport } from './run-import';
 
 const LOCATION = Buffer.from('+38.7223-009.1393/');
@@ -101,8 +104,8 @@ test('an original that is gone or edited leaves its copy unchanged, and is named
   sources.hasLocationAccess = true;
   expect(await retryImport(job)).toBe('4 files imported');
   expect(job.getEntries().filter((entry) => entry.mayLackLocation)).toMatchObject([
-    { status: 'imported', failureMessage: 'It no longer matches its copy in the vault.' },
-    { status: 'imported', failureMessage: 'It was not found.' },
+    { status: 'imported', failureCode: 'copyDiffers' },
+    { status: 'imported', failureCode: 'notFound' },
   ]);
 
   sources.files.set('trip/video', video);

@@ -1,7 +1,7 @@
 import { createContentHasher, type Item, type ItemMetadata, type Vault } from '../../lib/vault';
 import type { ByteStream } from '../../ports/byte-io';
 import type { SodiumApi } from '../../ports/sodium-api';
-import type { ImportRequest } from './import-job';
+import type { ImportRequest } from './import-entry';
 
 /** The GPS values of EXIF and XMP, and the location boxes of a video, take a few hundred bytes. */
 const MAX_REDACTED_BYTES = 4096;

@@ -121,11 +121,11 @@ test('an unreadable source is named with its cause, and the rest continue', asyn
     files,
     directories: [{ uri: 'denied', name: 'denied' }],
   });
-  expect(job.getEntries().map(({ failureMessage }) => failureMessage)).toEqual([
-    'It was not found.',
-    'Its drive was removed.',
+  expect(job.getEntries().map(({ failureCode }) => failureCode)).toEqual([
+    'notFound',
+    'driveRemoved',
     undefined,
-    'Keepstick is not allowed to read it.',
+    'accessRevoked',
   ]);
   expect(listBlobPaths()).toHaveLength(1);
 

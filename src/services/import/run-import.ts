@@ -1,18 +1,41 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
-import { createFolderPathResolver, isVaultError, type Vault } from '../../lib/vault';
+import { isVaultError, type Vault } from '../../lib/vault';
 import type { OperationContext } from '../session/vault-session';
 import { importEntries, type ImportDependencies } from './import-entries';
+import { ensureFolders, refileRecoveredItems, type RecoveredItem } from './import-folders';
 import type { ImportJob } from './import-job';
 import { scanDirectory } from './scan-directory';
 
 /** A blob that was complete when the drive was pulled is re-indexed at the next unlock. */
-function commitRecoveredItems(vault: Vault, job: ImportJob): void {
-  job.getEntries().forEach(({ attempt }, entryIndex) => {
+async function commitRecoveredItems(vault: Vault, job: ImportJob): Promise<void> {
+  const recoveredItems = job.getEntries().flatMap(({ attempt }, entryIndex): RecoveredItem[] => {
     const item = attempt && vault.getItem(attempt.itemId);
-    if (item) job.completeAttempt(entryIndex, item);
+    return item ? [{ entryIndex, item }] : [];
   });
+  await refileRecoveredItems(vault, job, recoveredItems);
+  for (const { entryIndex, item } of recoveredItems) job.completeAttempt(entryIndex, item);
+}
+
+async function scanDirectories(
+  dependencies: ImportDependencies,
+  job: ImportJob,
+  { signal, reportProgress }: OperationContext,
+): Promise<void> {
+  for (let directory; (directory = job.getPendingDirectory());) {
+    throwIfAborted(signal);
+    reportProgress({
+      phase: 'findingFiles',
+      currentName: directory.name,
+      completedCount: 0,
+      totalCount: job.getEntries().length,
+      completedBytes: 0,
+      totalBytes: 0,
+    });
+    job.completeDirectory(await scanDirectory(dependencies, directory.uri));
+    void job.saveChanges();
+  }
 }
 
 /** An unseekable source is seekable once stored, which reaches the metadata at its end. */
@@ -56,18 +79,10 @@ async function createEmptyFolders(
   job: ImportJob,
   signal: AbortSignal,
 ): Promise<void> {
-  if (job.pendingFolders.size === 0) return;
+  if (job.pendingFolders.length === 0) return;
   throwIfAborted(signal);
-  await vault.commitEdits(({ folders }) => {
-    const resolver = createFolderPathResolver(folders, () => vault.createId());
-    job.pendingFolders.forEach(({ folderId, folderPath }) =>
-      resolver.resolvePath(folderId, folderPath),
-    );
-    return resolver.newFolders.length > 0
-      ? [{ type: 'putFolders', folders: resolver.newFolders }]
-      : [];
-  });
-  job.pendingFolders.clear();
+  await ensureFolders(vault, job, job.pendingFolders);
+  job.clearPendingFolders();
 }
 
 /**
@@ -83,21 +98,16 @@ export async function runImport(
   const { vault } = dependencies;
   await vault.waitUntilLoaded();
   await vault.waitUntilIdle();
-  commitRecoveredItems(vault, job);
+  await commitRecoveredItems(vault, job);
   try {
     do {
-      for (let request; (request = job.getPendingDirectory());) {
-        job.completeDirectory(await scanDirectory(dependencies, request, context));
-      }
+      await scanDirectories(dependencies, job, context);
       await importEntries(dependencies, job, context);
       await completeMetadata(vault, job, context.signal);
       await resolveProvisionalItems(vault, job, context.signal);
       await createEmptyFolders(vault, job, context.signal);
     } while (job.hasPendingWork());
   } finally {
-    job.getEntries().forEach(({ status }, entryIndex) => {
-      const isUnfinished = status === 'importing' || status === 'written';
-      if (isUnfinished) job.updateEntry(entryIndex, { status: 'waiting' });
-    });
+    job.resetInFlightEntries();
   }
 }

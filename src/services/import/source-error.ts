@@ -1,21 +1,29 @@
 import { isAbortError } from '../../lib/abort';
-import { isStorageError, type StorageErrorCode } from '../../ports/storage-error';
-import { UserFacingError } from '../../messages/error-message';
+import { isStorageError } from '../../ports/storage-error';
+import { ServiceError } from '../service-error';
 
-const SOURCE_ERROR_MESSAGES: Partial<Record<StorageErrorCode, string>> = {
-  accessRevoked: 'Keepstick is not allowed to read it.',
-  driveRemoved: 'Its drive was removed.',
-  notFound: 'It was not found.',
-};
+const STORAGE_CODES = ['accessRevoked', 'driveRemoved', 'notFound'] as const;
+
+export const SOURCE_ERROR_CODES = [
+  ...STORAGE_CODES,
+  'unreadable',
+  'changed',
+  'copyMissing',
+  'copyDiffers',
+  'copyUnreadable',
+] as const;
+
+export type SourceErrorCode = (typeof SOURCE_ERROR_CODES)[number];
 
 /** A failure of one source. Unlike a `StorageError`, it neither stops the import nor locks. */
-export class SourceError extends UserFacingError {}
+export class SourceError extends ServiceError<{ readonly code: SourceErrorCode }> {}
 
-export function getSourceErrorMessage(cause: unknown): string {
-  const message = isStorageError(cause) ? SOURCE_ERROR_MESSAGES[cause.code] : undefined;
-  return message ?? 'It could not be read.';
+export function getSourceErrorCode(cause: unknown): SourceErrorCode {
+  return STORAGE_CODES.find((code) => isStorageError(cause, code)) ?? 'unreadable';
 }
 
 export function throwSourceError(cause: unknown): never {
-  throw isAbortError(cause) ? cause : new SourceError(getSourceErrorMessage(cause), { cause });
+  throw isAbortError(cause)
+    ? cause
+    : new SourceError({ code: getSourceErrorCode(cause) }, { cause });
 }

@@ -1,6 +1,9 @@
-import { createImportFixture, listItemPaths } from '../../../test/support/create-import-fixture';
+import {
+  createImportFixture,
+  formatImportSummary,
+  listItemPaths,
+} from '../../../test/support/create-import-fixture';
 import { createTestBytes } from '../../../test/support/create-test-vault';
-import { formatImportSummary } from './import-summary';
 
 const BYTES = createTestBytes(4_000_000);
 const SIZE_BYTES = 3_000_000;
@@ -30,7 +33,7 @@ test.each([
 
   const job = await importSources({ files: [video, sources.addFile('note')] });
   expect(formatImportSummary(job)).toBe('1 file imported, 1 failed');
-  expect(job.getEntry(0).failureMessage).toBe('It changed during the import.');
+  expect(job.getEntry(0).failureCode).toBe('changed');
   expect(listItemPaths(vault)).toEqual(['note']);
 
   expect(await retryImport(job)).toBe('2 files imported');

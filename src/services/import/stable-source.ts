@@ -1,4 +1,5 @@
 import { runAndClose } from '../../lib/byte-io';
+import { getErrorCode, recordError } from '../../lib/error-log';
 import { createContentHasher } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import type { SodiumApi } from '../../ports/sodium-api';
@@ -6,15 +7,18 @@ import type { SourceFile, SourceReader } from '../../ports/source-files';
 import { digestSource, openSource, runUntilAborted, type OpenSource } from './open-source';
 import { SourceError } from './source-error';
 
-const CHANGED_MESSAGE = 'It changed during the import.';
-
 /** The size that the provider reports now, or the earlier one if it does not answer. */
 export function getCurrentSize(
   sourceReader: SourceReader,
   { uri, sizeBytes }: SourceFile,
   signal: AbortSignal,
 ): Promise<number | null> {
-  return runUntilAborted(signal, () => sourceReader.getReportedSize(uri).catch(() => sizeBytes));
+  return runUntilAborted(signal, () =>
+    sourceReader.getReportedSize(uri).catch((error: unknown) => {
+      recordError('getSourceSize', getErrorCode(error));
+      return sizeBytes;
+    }),
+  );
 }
 
 /** Like `openSource`, but the read at the end rejects if the file has changed its size. */
@@ -51,7 +55,7 @@ export async function openStableSource(
       const byteCount = await source.readBytes(target);
       totalBytes += byteCount;
       if (byteCount > 0 || hasExpectedSize() || (await isMismatchRepeatable())) return byteCount;
-      throw new SourceError(CHANGED_MESSAGE);
+      throw new SourceError({ code: 'changed' });
     },
   };
 }
@@ -68,7 +72,7 @@ export function requireHash(
     async readBytes(target) {
       const byteCount = await source.readBytes(target);
       if (byteCount > 0) hasher.updateHash(target.subarray(0, byteCount));
-      else if (hasher.finalizeHash() !== expectedHash) throw new SourceError(CHANGED_MESSAGE);
+      else if (hasher.finalizeHash() !== expectedHash) throw new SourceError({ code: 'changed' });
       return byteCount;
     },
   };

@@ -1,13 +1,62 @@
+import * as z from 'zod';
+import {
+  continueOperation,
+  getOperations,
+  runResumableOperation,
+  saveCheckpoint,
+} from '../operations/resumable-operations';
+import { getVaultKey } from '../session/session-registry';
 import type { VaultSession } from '../session/vault-session';
-import { getImportController, type ImportPorts } from './import-controller';
-import type { ImportRequest } from './import-job';
+import type { ImportRequest } from './import-entry';
+import { getImportJob, importOperation } from './import-operation';
 
-/** Starts importing, after the next unlock if `session` has locked. */
-export async function startImport(
-  platform: ImportPorts,
-  session: VaultSession,
-  request: ImportRequest,
-): Promise<void> {
-  const unlockedSession = await session.waitForUnlockedSession();
-  getImportController(platform, unlockedSession).addSources(unlockedSession, request);
+/** The directory import that version 1 kept in the settings store, encrypted. */
+const legacyImportSchema = z.object({
+  directories: z.array(
+    z.object({ uri: z.string(), name: z.string(), folderId: z.string().nullable() }),
+  ),
+});
+
+/**
+ * Adds `requests` to the running import, or starts one; an import that has ended keeps its own
+ * result. `session` must be unlocked. Returns the operation's id.
+ */
+export function startImport(session: VaultSession, ...requests: ImportRequest[]): string {
+  const record = getOperations(session, importOperation).find(({ status }) => status === 'running');
+  if (!record) {
+    void runResumableOperation(session, importOperation, requests);
+    return getOperations(session, importOperation).at(-1)!.id;
+  }
+  const job = getImportJob(session, record);
+  for (const request of requests) job.addRequest(request);
+  void job.saveChanges();
+  return record.id;
+}
+
+/** Replaces the redacted copies of the finished imports, if location access has been granted. */
+export async function restoreLocations(session: VaultSession): Promise<void> {
+  if (!(await session.platform.device.hasPermission('mediaLocation'))) return;
+  for (const { id, status, outcome } of getOperations(session, importOperation)) {
+    if (session.signal.aborted || session.vault.getViewOnlyReason()) return;
+    if (status === 'finished' && outcome?.counts.redactedCount)
+      await continueOperation(session, id);
+  }
+}
+
+/** Resumes an import that version 1 left unfinished. Call once operations are restored. */
+export async function migrateLegacyImport(session: VaultSession): Promise<void> {
+  const { vault, signal, platform } = session;
+  const key = `pendingImport.${getVaultKey(session)}`;
+  const ciphertext = await platform.settingsStore.getItem(key);
+  if (ciphertext === null || signal.aborted || vault.getViewOnlyReason()) return;
+  const json = vault.decryptText(ciphertext);
+  // An existing import is this one, migrated by a process that was killed before the removal.
+  if (json !== null && getOperations(session, importOperation).length === 0) {
+    const requests = legacyImportSchema
+      .parse(JSON.parse(json))
+      .directories.map(({ folderId, ...directory }) => ({ folderId, directories: [directory] }));
+    // The journal is written in order, so an empty checkpoint waits for the input.
+    await saveCheckpoint(session, startImport(session, ...requests), []);
+  }
+  await platform.settingsStore.removeItem(key);
 }

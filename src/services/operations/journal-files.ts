@@ -5,6 +5,7 @@ import { createContentHasher, ignoreStorageError } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 
 const MAX_BATCH_LINE_COUNT = 256;
+const READ_BYTES = 256 * 1024;
 
 type JournalPorts = Pick<Platform, 'sodium' | 'stagingStorage'>;
 
@@ -29,16 +30,23 @@ export class JournalFiles {
     });
   }
 
-  /** A torn line is among the result, and fails authentication. */
-  readLines(id: string): Promise<string[]> {
+  /** For an id from `listIds` that is not being appended to. */
+  async readLines(id: string, onLines: (lines: string[]) => Promise<void>): Promise<void> {
     const { sodium, stagingStorage } = this.ports;
-    return this.queue.add(async () => {
-      const file = await ignoreStorageError(stagingStorage.readFile(this.getPath(id)), 'notFound');
-      const bytes = file && (await runAndClose(file, () => readByteRange(file, 0, file.sizeBytes)));
-      const writtenLines = bytes ? sodium.decodeUtf8(bytes).split('\n').slice(1) : [];
-      // A retried write can repeat a line. Random nonces make all other lines distinct.
-      return [...new Set([...writtenLines, ...(this.unwrittenLines.get(id) ?? [])])];
-    });
+    const file = await ignoreStorageError(stagingStorage.readFile(this.getPath(id)), 'notFound');
+    let lastLine = '';
+    try {
+      for (let offset = 0; file && offset < file.sizeBytes; offset += READ_BYTES) {
+        // Ciphertexts are ASCII, so a range never ends within a character.
+        const lines = sodium.decodeUtf8(await readByteRange(file, offset, READ_BYTES)).split('\n');
+        lines[0] = lastLine + lines[0]!;
+        lastLine = lines.pop()!;
+        await onLines(lines.filter(Boolean));
+      }
+    } finally {
+      await file?.close();
+    }
+    await onLines([lastLine, ...(this.unwrittenLines.get(id) ?? [])].filter(Boolean));
   }
 
   /** Lines that are appended during a write share the next one. */

@@ -54,6 +54,8 @@ export interface OperationDefinition<
   readonly checkpointSchema: ZodType<Checkpoint>;
   /** Null for no progress card. */
   getTitle(input: Input): OperationTitle | null;
+  /** False for a checkpoint that is saved before its step, which must not reset the guards. */
+  isProgress?(checkpoint: Checkpoint): boolean;
   /** Called again after each lock, killed process and Continue. Null leaves no outcome. */
   run(context: ResumableContext<Input, Checkpoint>): Promise<Outcome | null>;
   /** Called when `run` rejects without a lock, or a guard refuses it. Null leaves no outcome. */

@@ -3,6 +3,7 @@ import { isStorageError } from '../../ports/storage-error';
 import { isInterruption } from '../service-error';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 import { createStore } from '../store';
+import { applyEnding, type JournalEvent, type JournalReplay } from './journal-replay';
 import {
   isRunnable,
   type OperationDefinition,
@@ -12,12 +13,7 @@ import {
   type OperationStop,
   type OutcomeDefinition,
 } from './operation-definition';
-import {
-  applyEnding,
-  OperationJournal,
-  type JournalEvent,
-  type RestoredOperation,
-} from './operation-journal';
+import { OperationJournal } from './operation-journal';
 
 /** One session's view of its vault's operations. Every change is also appended to the journal. */
 export class OperationManager {
@@ -62,33 +58,41 @@ export class OperationManager {
     if (record) await this.deleteRecord(record, record.status === 'stopped');
   }
 
+  async saveCheckpoint(id: string, checkpoint: unknown): Promise<void> {
+    const record = this.records.getState().find((candidate) => candidate.id === id);
+    if (!record) return;
+    // Appended in place, since a copy per checkpoint would be quadratic.
+    (record.checkpoints as unknown[]).push(checkpoint);
+    try {
+      await this.journal.appendEvents(id, { kind: 'checkpoint', checkpoint });
+    } catch (error) {
+      recordError('saveOperation', getErrorCode(error));
+    }
+  }
+
+  async updateOutcome(id: string, outcome: unknown): Promise<void> {
+    const record = this.findEndedRecord(id);
+    if (record)
+      await this.saveEnding(record, { outcome, canContinue: record.status === 'stopped' });
+  }
+
   /** Only the first call has an effect, since Android can mount a session's screens twice. */
   restoreOperations(definitions: readonly OutcomeDefinition[]): Promise<void> {
-    this.restoration ??= this.readOperations(definitions).then(
-      (operations) => this.resumeOperations(operations),
-      createErrorRecorder('restoreOperation'),
-    );
+    this.restoration ??= this.journal
+      .readOperations(definitions, (id) => !this.definitions.has(id))
+      .then(
+        (operations) => this.resumeOperations(operations),
+        createErrorRecorder('restoreOperation'),
+      );
     return this.restoration;
   }
 
-  private async readOperations(
-    definitions: readonly OutcomeDefinition[],
-  ): Promise<RestoredOperation[]> {
-    const operations: RestoredOperation[] = [];
-    for (const id of await this.journal.listIds()) {
-      if (this.definitions.has(id)) continue;
-      const operation = await this.journal
-        .readOperation(id, definitions)
-        .catch(createErrorRecorder('restoreOperation'));
-      if (operation) operations.push(operation);
-    }
-    return operations.sort((left, right) => left.record.createdAtMs - right.record.createdAtMs);
-  }
-
-  private resumeOperations(operations: readonly RestoredOperation[]): void {
+  private resumeOperations(operations: readonly JournalReplay[]): void {
     if (this.session.signal.aborted) return;
     for (const { definition, record } of operations) this.addRecord(definition, record);
-    for (const { definition, record, guardCode } of operations) {
+    for (const operation of operations) {
+      const { definition, record } = operation;
+      const guardCode = operation.getGuardCode();
       if (record.status !== 'running' || !isRunnable(definition)) continue;
       const resumption = guardCode
         ? this.stopOperation(definition, record, { code: guardCode, error: null })
@@ -100,7 +104,7 @@ export class OperationManager {
   /** Resolves to the outcome, or to null without one. A lock awaits the journal's last event. */
   private runAttempt(definition: OperationDefinition, record: OperationRecord): Promise<unknown> {
     this.replaceRecord({ ...record, status: 'running', outcome: null });
-    const options = { title: definition.getTitle(record.input), type: definition.type };
+    const options = { title: definition.getTitle(record.input), operationId: record.id };
     return this.session
       .runOperation(options, (context) => this.callRun(definition, record, context))
       .catch((error: unknown) => createErrorRecorder('endOperation')(error) ?? null);
@@ -123,8 +127,7 @@ export class OperationManager {
       outcome = await definition.run({
         ...this.getState(record),
         ...context,
-        saveCheckpoint: (checkpoint) =>
-          this.saveCheckpoint(record, checkpoint).catch(createErrorRecorder('saveOperation')),
+        saveCheckpoint: (checkpoint) => this.saveCheckpoint(record.id, checkpoint),
       });
     } catch (error) {
       if (lockSignal.aborted && !cancellation.isRequested) {
@@ -138,12 +141,6 @@ export class OperationManager {
     if (outcome === null) await this.deleteRecord(record, false);
     else await this.saveEnding(record, { outcome, canContinue: false });
     return outcome;
-  }
-
-  private async saveCheckpoint(record: OperationRecord, checkpoint: unknown): Promise<void> {
-    // Appended in place, since a copy per checkpoint would be quadratic.
-    (record.checkpoints as unknown[]).push(checkpoint);
-    await this.journal.appendEvents(record.id, { kind: 'checkpoint', checkpoint });
   }
 
   private async stopOperation(

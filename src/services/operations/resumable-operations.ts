@@ -51,6 +51,24 @@ export async function reportOutcome<Outcome>(
   await writeWithKeys(session, (manager) => manager.addOutcome(definition, outcome));
 }
 
+/** As `ResumableContext.saveCheckpoint`, for a change outside a run. Ignores a dismissed record. */
+export function saveCheckpoint(
+  session: VaultSession,
+  id: string,
+  checkpoint: unknown,
+): Promise<void> {
+  return getManager(session).saveCheckpoint(id, checkpoint);
+}
+
+/** Replaces the outcome of a record that has ended, after work that followed from it. */
+export function updateOutcome<Outcome>(
+  session: VaultSession,
+  { id }: OperationRecord<Outcome>,
+  outcome: NoInfer<Outcome>,
+): Promise<void> {
+  return getManager(session).updateOutcome(id, outcome);
+}
+
 /** Runs an operation that has ended again, from its checkpoints. Resolves when that run ends. */
 export function continueOperation(session: VaultSession, id: string): Promise<void> {
   return getManager(session).continueOperation(id);

@@ -10,11 +10,10 @@ const PROGRESS_INTERVAL_MS = 200;
 export interface OperationStatus extends ProgressEstimate {
   readonly id: number;
   readonly title: OperationTitle;
-  readonly type?: string;
+  readonly operationId?: string;
   readonly progress: OperationProgress | null;
   readonly isCancelling: boolean;
   readonly cancelOperation: () => void;
-  readonly onOpenDetails?: () => void;
 }
 
 interface RunnerEnvironment {
@@ -36,7 +35,7 @@ export class OperationRunner {
   constructor(private readonly environment: RunnerEnvironment) {}
 
   async runOperation<Result>(
-    { title, ...details }: OperationOptions,
+    { title, operationId }: OperationOptions,
     task: (context: OperationContext) => Promise<Result>,
   ): Promise<Result> {
     const { signal } = this.environment;
@@ -44,7 +43,7 @@ export class OperationRunner {
     const abortOperation = (): void => controller.abort();
     if (signal.aborted) abortOperation();
     signal.addEventListener('abort', abortOperation);
-    const publisher = title === null ? null : this.addStatus(title, abortOperation, details);
+    const publisher = title === null ? null : this.addStatus(title, abortOperation, operationId);
     try {
       return await task({
         signal: controller.signal,
@@ -59,7 +58,7 @@ export class OperationRunner {
   private addStatus(
     title: OperationTitle,
     abortOperation: () => void,
-    details: Omit<OperationOptions, 'title'>,
+    operationId: string | undefined,
   ): StatusPublisher {
     const { getState, setState } = this.statuses;
     const id = this.nextId++;
@@ -88,7 +87,7 @@ export class OperationRunner {
     const noProgress = { progress: null, fraction: 0, bytesPerSecond: null, remainingMs: null };
     setState([
       ...getState(),
-      { ...noProgress, id, title, isCancelling: false, cancelOperation, ...details },
+      { ...noProgress, id, title, isCancelling: false, cancelOperation, operationId },
     ]);
     return {
       reportProgress(progress) {

@@ -27,10 +27,8 @@ export interface OperationContext {
 export interface OperationOptions {
   /** Shown on the progress card. Null for background work: no card, and not user activity. */
   readonly title: OperationTitle | null;
-  /** The `type` of a resumable operation, whose card can open its screen. */
-  readonly type?: string;
-  /** Called when the progress card is tapped. */
-  readonly onOpenDetails?: () => void;
+  /** The resumable operation that this work belongs to, whose screen the card opens. */
+  readonly operationId?: string;
 }
 
 /** One unlocked period of one vault. */

@@ -1,0 +1,37 @@
+import type { OutcomeDescription } from '../../components/feedback/OutcomeCard';
+import {
+  describeDeletion,
+  describeDeniedSources,
+  describeImportCounts,
+  describeImportStop,
+  describeRedactedCopies,
+} from '../../messages/import-messages';
+import { importOperation } from '../../services/import/import-operation';
+import type { ImportOutcome } from '../../services/import/import-outcome';
+import { defineOperationView } from '../operation-view';
+
+function getTone({ counts, deletion }: ImportOutcome): OutcomeDescription['tone'] {
+  if (counts.failedCount > 0 || deletion === 'interrupted') return 'failure';
+  const hasOpenQuestion = deletion === 'offered' || counts.redactedCount > 0;
+  return hasOpenQuestion || counts.keptOriginalCount > 0 ? 'notice' : 'success';
+}
+
+function describeOutcome(outcome: ImportOutcome): OutcomeDescription {
+  const { counts, stop } = outcome;
+  const message = [
+    stop && describeImportStop(stop, counts),
+    describeDeniedSources(counts),
+    describeDeletion(outcome) ?? describeRedactedCopies(counts),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  if (!stop) return { tone: getTone(outcome), title: describeImportCounts(counts), message };
+  return stop.code === 'cancelled'
+    ? { tone: 'notice', title: 'Import cancelled', message }
+    : { tone: 'failure', title: 'Import stopped', message };
+}
+
+export const importView = defineOperationView(importOperation, {
+  route: 'Import',
+  describeOutcome,
+});

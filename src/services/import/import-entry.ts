@@ -1,0 +1,117 @@
+import * as z from 'zod';
+import type { SourceFile } from '../../ports/source-files';
+import { SOURCE_ERROR_CODES } from './source-error';
+
+const directorySchema = z.object({ uri: z.string(), name: z.string() });
+const fileSchema = directorySchema.extend({ sizeBytes: z.number().nullable() });
+const listingSchema = z.object({
+  files: z.array(fileSchema).readonly(),
+  directories: z.array(directorySchema).readonly(),
+});
+const failureCodeSchema = z.enum(SOURCE_ERROR_CODES);
+
+export const importRequestSchema = listingSchema
+  .partial()
+  .extend({ folderId: z.string().nullable() });
+
+/** Null for a directory that is left out. */
+const scanSchema = z.union([listingSchema, z.object({ failureCode: failureCodeSchema }), z.null()]);
+
+/** Why an item's blob is replaced. `redacted`: Android zeroed its location as it was read. */
+const defectSchema = z.enum(['damaged', 'redacted']);
+
+/** The members of an entry that change when its source is stored. */
+const resultSchema = z.object({
+  /**
+   * `written`: the blob is on the drive and awaits its commit. `repaired`: it replaced the blob of
+   * a damaged item. `skipped`: the vault already had its item.
+   */
+  status: z.enum(['waiting', 'importing', 'written', 'imported', 'repaired', 'skipped', 'failed']),
+  /** The item that holds the source's content. */
+  itemId: z.string().optional(),
+  /** The item's metadata came from only the start of an unseekable source. */
+  hasPartialMetadata: z.boolean().optional(),
+  /** A photo or video that was read without location access. */
+  mayLackLocation: z.boolean().optional(),
+  /** The source is stored, and is to be compared with the vault's items again. */
+  isRecheckDue: z.boolean().optional(),
+  /**
+   * A pipe may be readable only once, so it is stored first and this item is compared instead.
+   * The item is deleted if it repairs another.
+   */
+  provisionalItemId: z.string().optional(),
+});
+
+const entryStateSchema = resultSchema.extend({
+  /** True for a directory that could not be listed. */
+  isDirectory: z.boolean().optional(),
+  /** `source.sizeBytes` dates from before a failure. */
+  isSizeStale: z.boolean().optional(),
+  /** A blob that is being written, and what its commit will mean. `defect` is null for a new item. */
+  attempt: z
+    .object({
+      blobId: z.string(),
+      itemId: z.string(),
+      defect: defectSchema.nullable(),
+      result: resultSchema,
+    })
+    .optional(),
+  /** Size of the item, which may differ from the size that the source reported. */
+  storedBytes: z.number().optional(),
+  /** An entry that is stored has one if its recheck failed. */
+  failureCode: failureCodeSchema.optional(),
+  originalOutcome: z
+    .enum(['deleted', 'notOnPhone', 'notAllowed', 'differs', 'notInVault', 'failed'])
+    .optional(),
+});
+
+/** Applying a job's changes in order to a new job restores it. */
+export const importChangeSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('addRequest'), request: importRequestSchema }),
+  z.object({ type: z.literal('completeDirectory'), scan: scanSchema }),
+  z.object({
+    type: z.literal('setEntry'),
+    entryIndex: z.number(),
+    sizeBytes: fileSchema.shape.sizeBytes,
+    state: entryStateSchema,
+  }),
+  z.object({ type: z.literal('setFolder'), pathKey: z.string(), folderId: z.string() }),
+  z.object({ type: z.literal('addReplacement'), defect: defectSchema, itemId: z.string() }),
+  z.object({ type: z.literal('clearPendingFolders') }),
+  z.object({ type: z.literal('retryFailures') }),
+]);
+
+export type ImportChange = z.infer<typeof importChangeSchema>;
+export type ImportRequest = Readonly<z.infer<typeof importRequestSchema>>;
+export type DirectoryScan = z.infer<typeof scanSchema>;
+export type ItemDefect = z.infer<typeof defectSchema>;
+export type EntryResult = Readonly<z.infer<typeof resultSchema>>;
+export type ImportStatus = EntryResult['status'];
+export type OriginalOutcome = NonNullable<ImportEntry['originalOutcome']>;
+
+/** Where a source goes: the folders named by `folderPath`, below `folderId`. */
+export interface ImportTarget {
+  readonly folderId: string | null;
+  /** Empty for a source that was picked itself, rather than found in a directory. */
+  readonly folderPath: readonly string[];
+}
+
+export interface ImportEntry extends ImportTarget, Readonly<z.infer<typeof entryStateSchema>> {
+  readonly source: SourceFile;
+}
+
+export function isStored({ status }: EntryResult): boolean {
+  return status === 'imported' || status === 'repaired' || status === 'skipped';
+}
+
+export function isInFlight({ status }: EntryResult): boolean {
+  return status === 'importing' || status === 'written';
+}
+
+export function isPending({ status, isRecheckDue = false }: ImportEntry): boolean {
+  return status === 'waiting' || isRecheckDue;
+}
+
+export function hasSizeMismatch({ source, storedBytes }: ImportEntry): boolean {
+  return source.sizeBytes !== null && storedBytes !== undefined && source.sizeBytes !== storedBytes;
+}

@@ -1,0 +1,96 @@
+import * as z from 'zod';
+import { throwIfAborted } from '../../lib/abort';
+import { InsufficientSpaceError } from '../../lib/free-space';
+import { VaultError } from '../../lib/vault';
+import type {
+  OperationDefinition,
+  OperationRecord,
+  OperationStop,
+} from '../operations/operation-definition';
+import { saveCheckpoint } from '../operations/resumable-operations';
+import { pausePreviewBackfill } from '../preview/preview-backfill';
+import { defineSessionState } from '../session/session-state';
+import type { VaultSession } from '../session/vault-session';
+import { checkOriginals } from './delete-originals';
+import {
+  importChangeSchema,
+  importRequestSchema,
+  isStored,
+  type ImportChange,
+  type ImportRequest,
+} from './import-entry';
+import { ImportJob } from './import-job';
+import { getImportCounts, importOutcomeSchema, type ImportOutcome } from './import-outcome';
+import { runImport } from './run-import';
+
+export type ImportRecord = OperationRecord<ImportOutcome, ImportRequest[], ImportChange[]>;
+
+/** By the `checkpoints` array, which lives exactly as long as its record. */
+const getJobs = defineSessionState(() => new WeakMap<object, ImportJob>());
+
+/** The job of an import, whose changes are saved as that operation's checkpoints. */
+export function getImportJob(
+  session: VaultSession,
+  { id, input, checkpoints }: Pick<ImportRecord, 'id' | 'input' | 'checkpoints'>,
+): ImportJob {
+  const jobs = getJobs(session);
+  const existingJob = jobs.get(checkpoints);
+  if (existingJob) return existingJob;
+  const requests = input.map((request): ImportChange => ({ type: 'addRequest', request }));
+  const job = new ImportJob([requests, ...checkpoints].flat(), (changes) =>
+    saveCheckpoint(session, id, changes),
+  );
+  job.resetInFlightEntries();
+  jobs.set(checkpoints, job);
+  return job;
+}
+
+function toImportStop({ code, error }: OperationStop): ImportOutcome['stop'] {
+  if (!(error instanceof InsufficientSpaceError)) return { code };
+  return { code, shortage: { requiredBytes: error.requiredBytes, freeBytes: error.freeBytes } };
+}
+
+export const importOperation: OperationDefinition<ImportRequest[], ImportChange[], ImportOutcome> =
+  {
+    type: 'import',
+    inputSchema: z.array(importRequestSchema),
+    checkpointSchema: z.array(importChangeSchema),
+    outcomeSchema: importOutcomeSchema,
+    getTitle: () => 'importing',
+    isProgress: (changes) =>
+      changes.some(
+        (change) =>
+          change.type === 'setEntry' && isStored(change.state) && !change.state.isRecheckDue,
+      ),
+
+    async run(context) {
+      const { session, platform, signal } = context;
+      const { vault } = session;
+      // A drive can come back read-only after an unplug.
+      if (vault.getViewOnlyReason()) throw new VaultError('viewOnly', 'vault is not writable');
+      const dependencies = { ...platform, vault };
+      const job = getImportJob(session, context);
+      // Also after an unlock: sources on the same drive or hub failed when it was pulled.
+      job.retryFailures();
+      const resumeBackfill = pausePreviewBackfill(session);
+      try {
+        let isDeletionOffered: boolean;
+        do {
+          await runImport(dependencies, job, context);
+          isDeletionOffered = await checkOriginals(dependencies, job, signal);
+          throwIfAborted(signal);
+        } while (job.hasPendingWork());
+        const deletion = isDeletionOffered ? 'offered' : null;
+        return { counts: getImportCounts(job), stop: null, deletion };
+      } finally {
+        resumeBackfill();
+        // Not awaited, so that no source can join between the last check and the end of the run.
+        void job.saveChanges();
+      }
+    },
+
+    getStopOutcome(stop, state) {
+      const counts = getImportCounts(getImportJob(state.session, state));
+      return { outcome: { counts, stop: toImportStop(stop), deletion: null }, canContinue: true };
+    },
+  };
