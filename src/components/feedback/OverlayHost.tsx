@@ -8,10 +8,11 @@ import type { ColorScheme } from '../../theme';
 import { PassThroughView } from '../primitives/PassThroughView';
 import { SheetStack } from '../sheets/SheetStack';
 import { ThemeScope } from '../primitives/ThemeScope';
+import { CardsHeightContext } from './CardsSpacer';
 import { Toast } from './Toast';
 
 interface OverlayHostProps {
-  /** Progress cards, stacked below the toast. */
+  /** Activity cards, stacked below the toast. */
   readonly cards?: ReactNode;
   /** Overrides the scheme of the overlays, over an always-dark screen. */
   readonly colorScheme?: ColorScheme;
@@ -21,6 +22,7 @@ interface OverlayHostProps {
 /** Draws sheets, toasts and cards above `children`. Unmounting it discards them all. */
 export function OverlayHost({ cards, colorScheme, children }: OverlayHostProps): ReactElement {
   const [overlays] = useState(createOverlays);
+  const [cardsHeight, setCardsHeight] = useState(0);
   const inheritedScheme = useContext(ColorSchemeContext);
   const sheets = useStore(overlays.sheets);
   const insets = useStore(overlays.bottomInsets).values();
@@ -38,7 +40,7 @@ export function OverlayHost({ cards, colorScheme, children }: OverlayHostProps):
     <OverlaysContext value={overlays}>
       <View className="flex-1 overflow-hidden web:overflow-clip">
         <View collapsable={false} aria-hidden={sheets.size > 0} className="flex-1">
-          {children}
+          <CardsHeightContext value={cardsHeight}>{children}</CardsHeightContext>
         </View>
         <ThemeScope
           colorScheme={colorScheme ?? inheritedScheme}
@@ -51,9 +53,7 @@ export function OverlayHost({ cards, colorScheme, children }: OverlayHostProps):
             style={{ bottom }}
           >
             <Toast />
-            <View
-              onLayout={(event) => overlays.cardsHeight.setState(event.nativeEvent.layout.height)}
-            >
+            <View onLayout={(event) => setCardsHeight(event.nativeEvent.layout.height)}>
               {cards}
             </View>
           </PassThroughView>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { CardsSpacer } from '../feedback/CardsSpacer';
 import { useFolderTotals, useFolderTree } from '../../hooks/vault/use-folder-tree';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { selectVisibleNodes, type FolderNode } from '../../lib/catalog/folder-tree';
@@ -99,6 +100,7 @@ export function FolderList(props: FolderListProps): ReactElement {
       keyExtractor={({ folder }) => folder.id}
       renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={header}
+      ListFooterComponent={CardsSpacer}
       contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -1,11 +1,17 @@
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumnCount } from '../../hooks/layout/use-column-count';
 import { useLayoutSize } from '../../hooks/layout/use-layout-size';
-import { useOverlays } from '../../hooks/feedback/use-overlays';
-import { useStore } from '../../hooks/app/use-store';
+import { CardsHeightContext } from '../feedback/CardsSpacer';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { GridLayout } from '../../lib/catalog/grid-layout';
 import type { Item } from '../../lib/vault';
@@ -50,7 +56,7 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
 
   const { width, height: viewportHeight } = viewportSize ?? { width: 0, height: 0 };
   const topInset = Math.round(headerSize?.height ?? 0);
-  const cardsHeight = useStore(useOverlays().cardsHeight);
+  const cardsHeight = useContext(CardsHeightContext);
   const bottomInset = useSafeAreaInsets().bottom + BOTTOM_INSET + cardsHeight;
   const properties = useVaultIndex((index) => index.properties);
   const layout = useMemo(

@@ -3,8 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/layout/use-bottom-inset';
-import { useOverlays } from '../../hooks/feedback/use-overlays';
-import { useStore } from '../../hooks/app/use-store';
+import { CardsHeightContext } from '../feedback/CardsSpacer';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 
@@ -38,7 +37,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const cardsHeight = useStore(useOverlays().cardsHeight);
+  const cardsHeight = useContext(CardsHeightContext);
   const navigation = useContext(NavigationContext);
   const handleBack = onBack === undefined && navigation ? () => navigation.goBack() : onBack;
 

@@ -28,8 +28,6 @@ export interface Overlays {
   readonly toast: Store<ToastEntry | null>;
   /** Heights, from the bottom edge, of the controls that toasts and cards stay above. */
   readonly bottomInsets: Store<ReadonlyMap<string, number>>;
-  /** Scrolling content adds this much padding, so that its end can pass the progress cards. */
-  readonly cardsHeight: Store<number>;
   readonly isDiscarded: Store<boolean>;
 }
 
@@ -38,7 +36,6 @@ export function createOverlays(): Overlays {
     sheets: createStore<ReadonlyMap<string, SheetEntry>>(new Map()),
     toast: createStore<ToastEntry | null>(null),
     bottomInsets: createStore<ReadonlyMap<string, number>>(new Map()),
-    cardsHeight: createStore(0),
     isDiscarded: createStore(false),
   };
 }

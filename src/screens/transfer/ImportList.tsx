@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  useContext,
   useEffect,
   useMemo,
   useRef,
@@ -12,8 +13,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '../../components/controls/Chip';
 import { Notice } from '../../components/feedback/Notice';
-import { useOverlays } from '../../hooks/feedback/use-overlays';
-import { useStore } from '../../hooks/app/use-store';
+import { CardsHeightContext } from '../../components/feedback/CardsSpacer';
 import { formatNumber } from '../../lib/text/format';
 import { READ_BACK_FAILURE_MESSAGE } from '../../messages/import-messages';
 import type { ImportJob } from '../../services/import/import-job';
@@ -37,7 +37,7 @@ export function ImportList({ job, status, isBusy, header }: ImportListProps): Re
   );
   const result = useMemo(() => (isBusy ? null : getJobResult(job)), [isBusy, job]);
   const [selectedLabel, setSelectedLabel] = useState('All');
-  const cardsHeight = useStore(useOverlays().cardsHeight);
+  const cardsHeight = useContext(CardsHeightContext);
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<number>>(null);
 

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardsSpacer } from '../../../components/feedback/CardsSpacer';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ViewOnlyNotice } from '../../../components/items/ViewOnlyNotice';
@@ -192,6 +193,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
           renderItem={({ item }) => renderRow(item)}
           viewabilityConfig={VIEWABILITY_CONFIG}
           onViewableItemsChanged={onViewableItemsChanged}
+          ListFooterComponent={CardsSpacer}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
           maintainVisibleContentPosition={{ disabled: true }}
         />

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardsSpacer } from '../../../components/feedback/CardsSpacer';
 import { SelectionBadge } from '../../../components/grid/SelectionBadge';
 import { Touchable } from '../../../components/primitives/Touchable';
 import { useItem } from '../../../hooks/vault/use-item';
@@ -88,6 +89,7 @@ export function FaceGrid({ faces, selectedIds, header, onToggle }: FaceGridProps
           keyExtractor={String}
           renderItem={({ item }) => renderRow(item)}
           ListHeaderComponent={header}
+          ListFooterComponent={CardsSpacer}
           contentContainerStyle={{ paddingBottom }}
           maintainVisibleContentPosition={{ disabled: true }}
         />

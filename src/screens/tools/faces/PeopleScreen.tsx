@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardsSpacer } from '../../../components/feedback/CardsSpacer';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { IconButton } from '../../../components/controls/IconButton';
 import { LoadStateGate } from '../../../components/items/LoadStateGate';
@@ -72,6 +73,7 @@ export function PeopleScreen({ navigation }: VaultScreenProps<'People'>): ReactE
             keyExtractor={({ person }) => person.id}
             renderItem={({ item, index }) => renderRow(item, index)}
             ListHeaderComponent={header}
+            ListFooterComponent={CardsSpacer}
             contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
             maintainVisibleContentPosition={{ disabled: true }}
           />
