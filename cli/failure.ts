@@ -1,8 +1,8 @@
 import { CommanderError } from 'commander';
-import { BackupError, isVaultError } from '../src/lib/vault';
+import { isVaultError } from '../src/lib/vault';
 import { isStorageError } from '../src/ports/storage-error';
-import { getErrorMessage } from '../src/messages/error-message';
-import { isInterruption, ServiceError } from '../src/services/service-error';
+import { findErrorMessage, getErrorMessage } from '../src/messages/error-message';
+import { isInterruption } from '../src/services/service-error';
 import { printError } from './terminal';
 
 export const EXIT_FAILURE = 1;
@@ -22,14 +22,9 @@ function describeError(error: unknown): string {
     return `${getErrorMessage(error)} (${error.message})`;
   }
   if (!(error instanceof Error)) return String(error);
-  const hasDetail =
-    !isStorageError(error) &&
-    isStorageError(error.cause) &&
-    !error.message.includes(error.cause.message);
-  const message =
-    error instanceof ServiceError || error instanceof BackupError
-      ? getErrorMessage(error)
-      : error.message;
+  if (isStorageError(error)) return error.message;
+  const message = findErrorMessage(error) ?? error.message;
+  const hasDetail = isStorageError(error.cause) && !message.includes(error.cause.message);
   return hasDetail ? `${message} (${describeError(error.cause)})` : message;
 }
 

@@ -1,6 +1,12 @@
 import { constants } from 'node:fs';
 import { open, type FileHandle } from 'node:fs/promises';
 import sodium from 'sodium-native';
+import {
+  createErrorRecorder,
+  getErrorCode,
+  ignoreExpectedError,
+  recordError,
+} from '../../src/lib/error-log';
 import type { ReadableFile } from '../../src/ports/vault-storage';
 import type { FileOperationRunner } from './node-file';
 
@@ -41,9 +47,11 @@ export async function openDirectFile(
   runOperation: FileOperationRunner,
 ): Promise<ReadableFile | null> {
   if (!constants.O_DIRECT) return null;
-  const handle = await open(path, constants.O_RDONLY | constants.O_DIRECT).catch(() => null);
+  const handle = await open(path, constants.O_RDONLY | constants.O_DIRECT).catch(
+    ignoreExpectedError,
+  );
   if (!handle) return null;
-  const close = (): Promise<void> => handle.close().catch(() => undefined);
+  const close = (): Promise<void> => handle.close().catch(createErrorRecorder('closeFile'));
   try {
     // Some file systems accept the flag and then reject every read.
     await readAligned(handle, 0, new Uint8Array(1));
@@ -53,7 +61,8 @@ export async function openDirectFile(
       readRange: (offset, target) => runOperation(() => readAligned(handle, offset, target)),
       close,
     };
-  } catch {
+  } catch (error) {
+    recordError('probeDirectRead', getErrorCode(error));
     await close();
     return null;
   }

@@ -9,6 +9,7 @@ import {
   type PathLike,
 } from 'node:fs';
 import { promisify } from 'node:util';
+import { createErrorRecorder } from '../../src/lib/error-log';
 import { StorageError, type StorageErrorCode } from '../../src/ports/storage-error';
 import type { WritableFile } from '../../src/ports/vault-storage';
 
@@ -97,7 +98,7 @@ function wrapDescriptor(
     close: () =>
       (closing ??= Promise.allSettled([...runningCalls])
         .then(() => closeSync(descriptor))
-        .catch(() => undefined)),
+        .catch(createErrorRecorder('closeFile'))),
   };
 }
 

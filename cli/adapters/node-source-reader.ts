@@ -2,6 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { realpathSync, statSync, type Stats } from 'node:fs';
 import { open, readdir } from 'node:fs/promises';
 import { basename, resolve, sep } from 'node:path';
+import { createErrorRecorder, getErrorCode, recordError } from '../../src/lib/error-log';
 import type { SourceListing, SourceReader } from '../../src/ports/source-files';
 import { openNodeFile, toStorageError, type FileOperationRunner } from './node-file';
 
@@ -26,7 +27,8 @@ function appendSeparator(path: Buffer): Buffer {
 function getStats(path: Buffer): Stats | null {
   try {
     return statSync(path);
-  } catch {
+  } catch (error) {
+    recordError('statSource', getErrorCode(error));
     return null;
   }
 }
@@ -80,7 +82,7 @@ export function createNodeSourceReader(): SourceReader {
         return {
           readBytes: (target) =>
             runOperation(async () => (await handle.read(target, 0, target.length)).bytesRead),
-          close: () => handle.close().catch(() => undefined),
+          close: () => handle.close().catch(createErrorRecorder('closeFile')),
         };
       }),
     openRandomAccess: (uri) =>

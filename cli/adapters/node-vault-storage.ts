@@ -1,6 +1,7 @@
 import { existsSync, lstatSync, renameSync, statSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
+import { ignoreExpectedError } from '../../src/lib/error-log';
 import { StorageError } from '../../src/ports/storage-error';
 import type { DirectoryEntry, VaultStorage, WritableFile } from '../../src/ports/vault-storage';
 import { openDirectFile } from './node-direct-file';
@@ -49,7 +50,7 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
   /** An unmounted drive leaves either no root, or a mount point on another device. */
   async function throwIfRemoved(): Promise<void> {
     if (deviceId === null) return;
-    const stats = await fs.stat(root).catch(() => null);
+    const stats = await fs.stat(root).catch(ignoreExpectedError);
     if (stats?.dev !== deviceId) throw new StorageError('driveRemoved', `${root} is not mounted`);
   }
 
@@ -99,7 +100,7 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
       }),
     async getFreeSpace() {
       await throwIfRemoved();
-      const stats = await fs.statfs(root).catch(() => null);
+      const stats = await fs.statfs(root).catch(ignoreExpectedError);
       // A file system that does not implement statfs reports zero blocks.
       return stats?.blocks ? stats.bavail * stats.bsize : null;
     },

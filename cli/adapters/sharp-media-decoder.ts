@@ -1,3 +1,4 @@
+import { getErrorCode, recordError } from '../../src/lib/error-log';
 import { getDownscaledSize } from '../../src/lib/geometry';
 import type {
   DecodedImage,
@@ -29,7 +30,8 @@ async function decodeImage(
       .raw()
       .toBuffer();
     return { width, height, pixels, sourceWidth, sourceHeight };
-  } catch {
+  } catch (error) {
+    recordError('decodeImage', getErrorCode(error));
     return null;
   }
 }

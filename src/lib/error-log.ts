@@ -55,6 +55,9 @@ export function createErrorRecorder<Operation extends string>(
   };
 }
 
+/** A rejection handler for a probe, whose failure is an expected result and not a fault. */
+export function ignoreExpectedError(): undefined {}
+
 /** Oldest first. */
 export function getErrorLog(): readonly ErrorLogEntry[] {
   return entries;

@@ -3,9 +3,11 @@ import { isVaultError } from '../lib/vault';
 import { BiometricError } from '../ports/biometric-key-store';
 import { isStorageError } from '../ports/storage-error';
 import { describeBackupError } from './backup-messages';
+import { describeCatalogError } from './catalog-messages';
 import { describeEnhanceError } from './enhance-messages';
 import { describeExportError } from './export-messages';
 import { describeImportError } from './import-messages';
+import { describeMediaError } from './media-messages';
 import { BIOMETRIC_ERROR_MESSAGES } from './session-messages';
 import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
 
@@ -14,8 +16,8 @@ export class UserFacingError extends Error {
   override readonly name = 'UserFacingError';
 }
 
-/** Technical messages can contain paths and names, so they are never shown. */
-export function getErrorMessage(error: unknown): string {
+/** Null for an error of an unexpected type. */
+export function findErrorMessage(error: unknown): string | null {
   if (error instanceof UserFacingError) return error.message;
   if (isStorageError(error)) return STORAGE_ERROR_MESSAGES[error.code];
   if (isVaultError(error)) return VAULT_ERROR_MESSAGES[error.code];
@@ -23,9 +25,15 @@ export function getErrorMessage(error: unknown): string {
   if (isAbortError(error)) return 'Cancelled';
   return (
     describeBackupError(error) ??
+    describeCatalogError(error) ??
     describeEnhanceError(error) ??
     describeExportError(error) ??
     describeImportError(error) ??
-    'Something went wrong. Try again.'
+    describeMediaError(error)
   );
+}
+
+/** Technical messages can contain paths and names, so they are never shown. */
+export function getErrorMessage(error: unknown): string {
+  return findErrorMessage(error) ?? 'Something went wrong. Try again.';
 }

@@ -3,6 +3,7 @@ import type {
   VaultNative,
 } from '../../modules/vault-native/src/vault-native-types';
 import { readByteRange } from '../lib/byte-io';
+import { createErrorRecorder } from '../lib/error-log';
 import type { MediaContent, MediaUriProvider } from '../ports/media-uri-provider';
 
 export function createAndroidMediaUriProvider(native: VaultNative): MediaUriProvider {
@@ -10,7 +11,9 @@ export function createAndroidMediaUriProvider(native: VaultNative): MediaUriProv
 
   async function answerRead({ requestId, uri, offset, length }: MediaReadRequest): Promise<void> {
     const content = contentsByUri.get(uri);
-    const bytes = content && (await readByteRange(content, offset, length).catch(() => undefined));
+    const bytes =
+      content &&
+      (await readByteRange(content, offset, length).catch(createErrorRecorder('readMediaRange')));
     if (bytes && contentsByUri.has(uri)) native.completeMediaRead(requestId, bytes);
     else native.failMediaRead(requestId);
   }

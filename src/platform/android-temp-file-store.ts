@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 import type { DocumentEntry, VaultNative } from '../../modules/vault-native/src/vault-native-types';
 import { readByteRange, runAndClose } from '../lib/byte-io';
+import { createErrorRecorder } from '../lib/error-log';
 import type { SodiumApi } from '../ports/sodium-api';
 import type {
   EndRecording,
@@ -120,9 +121,10 @@ export function createAndroidTempFileStore(
     const extension = /\.\w+$/.exec(uri)?.[0] ?? '';
     const recording = await native.movePrivateFile(uri, directory.uri, `recording${extension}`);
     // `uri` is gone, so the caller needs the new URI even if one of these fails.
-    await Promise.allSettled([
-      native.syncPrivatePath(directory.uri).then(() => deleteRecording(uri)),
-    ]);
+    await native
+      .syncPrivatePath(directory.uri)
+      .then(() => deleteRecording(uri))
+      .catch(createErrorRecorder('retainRecording'));
     return { uri: recording.uri, sizeBytes: recording.sizeBytes ?? 0, metadata };
   }
 

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { createErrorRecorder } from '../../lib/error-log';
 import { MIN_PASSWORD_LENGTH } from '../../lib/vault';
 import { estimatePasswordScore } from '../../services/password-strength';
 import { FieldError } from './FieldError';
@@ -29,8 +30,8 @@ export function StrengthMeter({ password, errorMessage }: StrengthMeterProps): R
     let isCurrent = true;
     const timer = setTimeout(() => {
       void estimatePasswordScore(password)
-        .catch(() => -1)
-        .then((score) => isCurrent && setLastScore(score));
+        .catch(createErrorRecorder('estimatePasswordScore'))
+        .then((score) => isCurrent && setLastScore(score ?? -1));
     }, DEBOUNCE_MS);
     return () => {
       isCurrent = false;

@@ -1,5 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
+import { createErrorRecorder } from '../../lib/error-log';
 
 const VIEW_RELEASE_DELAY_MS = 1000;
 
@@ -29,6 +30,9 @@ export function PrivateImage({ uri, label = '', ...imageProps }: PrivateImagePro
 export async function clearImageCache(): Promise<void> {
   // A bitmap enters the cache when its native view is dropped: a frame after the unmount, or on
   // return from the background, where Android pauses both view updates and this timer.
-  setTimeout(() => void Image.clearMemoryCache(), VIEW_RELEASE_DELAY_MS);
+  setTimeout(
+    () => void Image.clearMemoryCache().catch(createErrorRecorder('clearImageCache')),
+    VIEW_RELEASE_DELAY_MS,
+  );
   await Image.clearMemoryCache();
 }

@@ -1,4 +1,5 @@
 import { AndroidHaptics, performAndroidHapticsAsync } from 'expo-haptics';
+import { ignoreExpectedError } from '../../lib/error-log';
 
 const HAPTICS = {
   selection: AndroidHaptics.Clock_Tick,
@@ -9,5 +10,5 @@ const HAPTICS = {
 
 export function playHaptic(name: keyof typeof HAPTICS): void {
   // Feedback is optional, and a phone without this effect rejects.
-  performAndroidHapticsAsync(HAPTICS[name]).catch(() => undefined);
+  performAndroidHapticsAsync(HAPTICS[name]).catch(ignoreExpectedError);
 }

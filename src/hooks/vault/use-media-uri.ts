@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { createErrorRecorder } from '../../lib/error-log';
 import type { Item } from '../../lib/vault';
 import { isInterruption } from '../../services/service-error';
 import { openItemUri } from '../../services/media/media-uri';
@@ -39,7 +40,9 @@ export function useMediaUri(item: Item | null | undefined): MediaUriState {
       controller.abort();
       setState(PENDING_STATE);
       // A file that cannot be deleted now is purged on lock.
-      pendingHandle.then((handle) => handle.close()).catch(() => undefined);
+      pendingHandle
+        .then((handle) => handle.close(), createErrorRecorder('openMediaUri'))
+        .catch(createErrorRecorder('closeMediaUri'));
     };
   }, [platform, vault, blobId]);
 

@@ -1,4 +1,5 @@
 import { runAndClose } from '../../lib/byte-io';
+import { ignoreExpectedError } from '../../lib/error-log';
 import { getPathSegments, splitPath } from '../../lib/storage-path';
 import { StorageError, isStorageError } from '../../ports/storage-error';
 import type { ReadFileOptions, VaultStorage } from '../../ports/vault-storage';
@@ -103,11 +104,11 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
     const isLocal = isPrivateUri(rootUri) || isVolumeUri(rootUri);
     for (const uri of isLocal ? [root.findKnownFile()?.uri, lastOpenedUri, rootUri] : []) {
       if (uri === undefined) continue;
-      try {
-        return await runAndClose(await openNativeFile(native, uri), (file) => file.getFreeSpace());
-      } catch {
-        // A file can be gone, and a provider need not open a directory.
-      }
+      // A file can be gone, and a provider need not open a directory.
+      const freeBytes = await openNativeFile(native, uri)
+        .then((file) => runAndClose(file, () => file.getFreeSpace()))
+        .catch(ignoreExpectedError);
+      if (freeBytes !== undefined) return freeBytes;
     }
     await assertAccessible(host, rootUri);
     return null;

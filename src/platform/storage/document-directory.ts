@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 import type { DocumentEntry } from '../../../modules/vault-native/src/vault-native-types';
+import { ignoreExpectedError } from '../../lib/error-log';
 import { StorageError } from '../../ports/storage-error';
 import { listDocuments, type StorageHost } from './document-access';
 import { isPrivateUri, isVolumeUri, predictDocumentUri } from './document-uri';
@@ -117,7 +118,7 @@ export class DocumentDirectory {
     if (this.isListed || this.entries.has(key)) return this.entries.get(key);
     const uri = predictDocumentUri(this.uri, name);
     if (uri === null || ++this.lookupCount > MAX_LOOKUP_COUNT) return this.findListedEntry(key);
-    const entry = await this.host.native.getDocument(uri).catch(() => undefined);
+    const entry = await this.host.native.getDocument(uri).catch(ignoreExpectedError);
     if (!entry || this.getKey(entry.name) !== key) return undefined;
     this.entries.set(key, entry);
     return entry;

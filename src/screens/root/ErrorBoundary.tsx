@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { getErrorCode, recordError } from '../../lib/error-log';
 
 interface ErrorBoundaryProps {
   readonly onError: () => void;
@@ -19,7 +20,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     return { hasFailed: true };
   }
 
-  override componentDidCatch(): void {
+  override componentDidCatch(error: Error): void {
+    recordError('render', getErrorCode(error));
     this.props.onError();
   }
 

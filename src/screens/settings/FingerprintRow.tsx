@@ -5,6 +5,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
+import { createErrorRecorder } from '../../lib/error-log';
 import type { BiometricAvailability } from '../../ports/biometric-key-store';
 import { useConfirmPassword } from './use-confirm-password';
 
@@ -25,7 +26,10 @@ export function FingerprintRow(): ReactElement {
   const isOn = useSyncExternalStore(settings.subscribe, () => fingerprint.isEnabled(session));
 
   useEffect(() => {
-    biometricKeyStore.getAvailability().then(setAvailability, () => setAvailability('unsupported'));
+    void biometricKeyStore
+      .getAvailability()
+      .catch(createErrorRecorder('getBiometricAvailability'))
+      .then((result) => setAvailability(result ?? 'unsupported'));
     void fingerprint.checkEnrolment();
   }, [biometricKeyStore, fingerprint]);
 

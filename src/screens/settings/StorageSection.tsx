@@ -5,6 +5,7 @@ import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
+import { createErrorRecorder } from '../../lib/error-log';
 import { formatBytes } from '../../lib/text/format';
 import type { Item } from '../../lib/vault';
 
@@ -27,8 +28,8 @@ export function StorageSection(): ReactElement {
     let isCurrent = true;
     void vault.storage
       .getFreeSpace()
-      .catch(() => null)
-      .then((freeBytes) => {
+      .catch(createErrorRecorder('getFreeSpace'))
+      .then((freeBytes = null) => {
         if (!isCurrent) return;
         setUsage({
           usedText:

@@ -12,8 +12,10 @@ function listPaths() {
 }
 
 test('a name has 1 to 80 characters, counted in code points, and is never a path', async () => {
-  await expect(createFolder(vault, null, '  ')).rejects.toThrow('Enter a name.');
-  await expect(createFolder(vault, null, 'a'.repeat(81))).rejects.toThrow('80 characters or fewer');
+  await expect(createFolder(vault, null, '  ')).rejects.toMatchObject({ code: 'nameEmpty' });
+  await expect(createFolder(vault, null, 'a'.repeat(81))).rejects.toMatchObject({
+    details: { code: 'nameTooLong', maxLength: 80 },
+  });
   await createFolder(vault, null, '𠮷'.repeat(80));
   await createFolder(vault, null, ' ../2023/24 ');
   expect(listPaths()).toEqual(['../2023/24', '𠮷'.repeat(80)]);
@@ -23,10 +25,10 @@ test('siblings cannot share a name, whatever its case or Unicode form', async ()
   const cafe = await createFolder(vault, null, 'Caf\u00e9');
   const child = await createFolder(vault, cafe.id, 'caf\u00e9');
   const other = await createFolder(vault, null, 'Other');
-  const message = 'A folder named “Café” already exists.';
-  await expect(createFolder(vault, null, 'CAFE\u0301')).rejects.toThrow(message);
-  await expect(renameFolder(vault, other.id, 'café')).rejects.toThrow(message);
-  await expect(moveFolder(vault, child.id, null)).rejects.toThrow(message);
+  const error = { details: { code: 'folderNameConflict', name: 'Café', parentName: null } };
+  await expect(createFolder(vault, null, 'CAFE\u0301')).rejects.toMatchObject(error);
+  await expect(renameFolder(vault, other.id, 'café')).rejects.toMatchObject(error);
+  await expect(moveFolder(vault, child.id, null)).rejects.toMatchObject(error);
   await renameFolder(vault, other.id, 'OTHER');
   expect(listPaths()).toEqual(['Café', 'Café > café', 'OTHER']);
 });
@@ -35,7 +37,7 @@ test('concurrent moves cannot make a cycle', async () => {
   const left = await createFolder(vault, null, 'Left');
   const right = await createFolder(vault, null, 'Right');
   const firstMove = moveFolder(vault, left.id, right.id);
-  await expect(moveFolder(vault, right.id, left.id)).rejects.toThrow('into itself');
+  await expect(moveFolder(vault, right.id, left.id)).rejects.toMatchObject({ code: 'folderCycle' });
   await firstMove;
   expect(listPaths()).toEqual(['Right', 'Right > Left']);
 });

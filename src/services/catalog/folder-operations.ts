@@ -1,5 +1,4 @@
 import { getSubtreeIds } from '../../lib/catalog/folder-tree';
-import { quoteName } from '../../lib/text/format-name';
 import {
   formatUtcDateTime,
   getNameKey,
@@ -8,12 +7,12 @@ import {
   type Folder,
   type Vault,
 } from '../../lib/vault';
-import { UserFacingError } from '../../messages/error-message';
+import { CatalogError } from './catalog-error';
 import { parseName } from './parse-name';
 
 function getFolder(folders: readonly Folder[], folderId: string): Folder {
   const folder = folders.find(({ id }) => id === folderId);
-  if (!folder) throw new UserFacingError('This folder no longer exists.');
+  if (!folder) throw new CatalogError({ code: 'folderNotFound' });
   return folder;
 }
 
@@ -23,7 +22,7 @@ function saveFolder(vault: Vault, getValue: (folders: readonly Folder[]) => Fold
     const folder = getValue(folders);
     const parent = folder.parentId === null ? null : getFolder(folders, folder.parentId);
     if (parent && getSubtreeIds(folders, folder.id).has(parent.id)) {
-      throw new UserFacingError('A folder cannot be moved into itself.');
+      throw new CatalogError({ code: 'folderCycle' });
     }
     const nameKey = getNameKey(folder.name);
     const duplicate = folders.find(
@@ -31,10 +30,8 @@ function saveFolder(vault: Vault, getValue: (folders: readonly Folder[]) => Fold
         id !== folder.id && parentId === folder.parentId && getNameKey(name) === nameKey,
     );
     if (duplicate) {
-      const location = parent ? ` in ${quoteName(parent.name)}` : '';
-      throw new UserFacingError(
-        `A folder named ${quoteName(duplicate.name)} already exists${location}.`,
-      );
+      const parentName = parent?.name ?? null;
+      throw new CatalogError({ code: 'folderNameConflict', name: duplicate.name, parentName });
     }
     return [{ type: 'putFolders', folders: [folder] }];
   });

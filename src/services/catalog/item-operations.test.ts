@@ -49,9 +49,11 @@ test('a damaged item can be renamed', async () => {
   expect(vault.getItem(item.id).name).toBe('Booking.com.kdbx');
 });
 
-test('a name that leaves no room for the extension is refused', async () => {
+test('a name that exceeds the limit with its extension is rejected', async () => {
   const [item] = await addTestItems(vault, [{ name: 'a.jpg' }]);
-  await expect(renameItem(vault, item, 'b'.repeat(252))).rejects.toThrow('251 characters or fewer');
+  await expect(renameItem(vault, item, 'b'.repeat(252))).rejects.toMatchObject({
+    details: { code: 'nameTooLong', maxLength: 251 },
+  });
 });
 
 test("a new date keeps each item's time, and Undo restores the original values", async () => {

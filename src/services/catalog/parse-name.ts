@@ -1,12 +1,12 @@
 import { getNameLength, normalizeName } from '../../lib/vault';
-import { UserFacingError } from '../../messages/error-message';
+import { CatalogError } from './catalog-error';
 
-/** The stored form of a typed name. A name that is too long is refused, not shortened. */
+/** The stored form of a typed name. A name that is too long is rejected, not truncated. */
 export function parseName(text: string, maxLength: number): string {
   const name = normalizeName(text, text.length);
-  if (name === '') throw new UserFacingError('Enter a name.');
+  if (name === '') throw new CatalogError({ code: 'nameEmpty' });
   if (getNameLength(name) > maxLength) {
-    throw new UserFacingError(`Use ${maxLength} characters or fewer.`);
+    throw new CatalogError({ code: 'nameTooLong', maxLength });
   }
   return name;
 }

@@ -4,8 +4,8 @@ import { throwIfAborted } from '../../lib/abort';
 import type { Item, Vault } from '../../lib/vault';
 import type { FaceBox } from '../../ports/face-detector';
 import type { Platform } from '../../ports/platform';
-import { UserFacingError } from '../../messages/error-message';
 import { decodePhoto, isUnreadablePhotoError } from '../media/decode-photo';
+import { MediaProcessingError } from '../media/media-error';
 import { runWithMediaUri } from '../media/media-uri';
 import type { OperationContext } from '../session/vault-session';
 
@@ -36,7 +36,7 @@ async function detectBoxes(
     return boxes.flatMap((box) => clipBox(box) ?? []).sort((left, right) => left.x - right.x);
   } catch (error) {
     throwIfAborted(signal);
-    throw new UserFacingError('Face detection failed.', { cause: error });
+    throw new MediaProcessingError({ code: 'faceDetectionFailed' }, { cause: error });
   }
 }
 

@@ -7,8 +7,8 @@ import {
   type Vault,
 } from '../../lib/vault';
 import type { FaceBox } from '../../ports/face-detector';
+import { CatalogError } from '../catalog/catalog-error';
 import { parseName } from '../catalog/parse-name';
-import { UserFacingError } from '../../messages/error-message';
 
 function findPerson(persons: readonly Person[], name: string): Person | undefined {
   const nameKey = getNameKey(name);
@@ -61,7 +61,7 @@ export async function renamePerson(vault: Vault, personId: string, text: string)
   const name = parseName(text, MAX_PERSON_NAME_LENGTH);
   await vault.commitEdits(({ persons }) => {
     if ((findPerson(persons, name)?.id ?? personId) !== personId) {
-      throw new UserFacingError('Another person has this name. Use Merge to combine them.');
+      throw new CatalogError({ code: 'personNameConflict' });
     }
     const renamedPersons = persons.filter((person) => person.id === personId);
     return [{ type: 'putPersons', persons: renamedPersons.map((person) => ({ ...person, name })) }];

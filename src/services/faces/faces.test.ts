@@ -65,8 +65,8 @@ describe('detection', () => {
   test('a detector failure is an error, and the photo stays unscanned', async () => {
     const { vault, detectFaces, detectFirstPhoto, scanPhotos } = await createFixture();
     detectFaces.mockRejectedValue(new Error('model not loaded'));
-    await expect(detectFirstPhoto()).rejects.toThrow('Face detection failed.');
-    await expect(scanPhotos()).rejects.toThrow('Face detection failed.');
+    await expect(detectFirstPhoto()).rejects.toMatchObject({ code: 'faceDetectionFailed' });
+    await expect(scanPhotos()).rejects.toMatchObject({ code: 'faceDetectionFailed' });
     expect(vault.getIndex().items[0].isFaceScanned).toBe(false);
   });
 
@@ -104,11 +104,11 @@ describe('people', () => {
   });
 
   test.each([
-    ['  ', 'Enter a name.'],
-    ['x'.repeat(61), 'Use 60 characters or fewer.'],
-  ])('the name %j is refused', async (name, message) => {
+    ['  ', { code: 'nameEmpty' }],
+    ['x'.repeat(61), { code: 'nameTooLong', maxLength: 60 }],
+  ])('the name %j is rejected', async (name, details) => {
     const { vault } = await createFixture();
-    await expect(nameFaces(vault, [], name)).rejects.toThrow(message);
+    await expect(nameFaces(vault, [], name)).rejects.toMatchObject({ details });
     expect(vault.getIndex().persons).toEqual([]);
   });
 
@@ -119,7 +119,9 @@ describe('people', () => {
     await nameFaces(vault, [faceIds[0]], 'anna');
     await nameFaces(vault, [faceIds[2]], 'Annie');
     const [anna, annie] = vault.getIndex().persons;
-    await expect(renamePerson(vault, annie.id, 'ANNA')).rejects.toThrow('Use Merge');
+    await expect(renamePerson(vault, annie.id, 'ANNA')).rejects.toMatchObject({
+      code: 'personNameConflict',
+    });
     await renamePerson(vault, anna.id, 'Anna');
     await deletePerson(vault, annie.id, anna.id);
     expect(getPhotoCounts()).toEqual([['Anna', 2]]);

@@ -1,7 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import { isItemReadError, type Item, type Vault } from '../../lib/vault';
 import type { DecodedImage, MediaDecoder } from '../../ports/media-decoder';
-import { UserFacingError } from '../../messages/error-message';
+import { MediaProcessingError } from './media-error';
 import { MAX_PHOTO_BYTES } from './media-uri';
 
 export interface PhotoSource {
@@ -10,7 +10,7 @@ export interface PhotoSource {
   readonly signal: AbortSignal;
 }
 
-class UndecodablePhotoError extends UserFacingError {}
+class UndecodablePhotoError extends MediaProcessingError {}
 
 /** Whether `error` from `decodePhoto` concerns that one photo, so that a scan can continue. */
 export function isUnreadablePhotoError(error: unknown): boolean {
@@ -25,11 +25,11 @@ export async function decodePhoto(
 ): Promise<DecodedImage> {
   throwIfAborted(signal);
   if (item.sizeBytes > MAX_PHOTO_BYTES) {
-    throw new UndecodablePhotoError('This photo is too large to open.');
+    throw new UndecodablePhotoError({ code: 'photoTooLargeToDecode' });
   }
   const bytes = await vault.readItem(item, { signal });
   const image = await mediaDecoder.decodeImage({ bytes }, { kind: 'photo', maxPixelCount });
   throwIfAborted(signal);
-  if (!image) throw new UndecodablePhotoError('This photo format cannot be opened on this device.');
+  if (!image) throw new UndecodablePhotoError({ code: 'photoUndecodable' });
   return image;
 }

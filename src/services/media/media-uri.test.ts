@@ -5,12 +5,10 @@ import {
   createTestVault,
 } from '../../../test/support/create-test-vault';
 import { readByteRange } from '../../lib/byte-io';
-import { getErrorMessage } from '../../messages/error-message';
 import { MAX_PHOTO_BYTES, openItemUri, runWithMediaUri } from './media-uri';
 
 const CHUNK_BYTES = 4096;
 const CONTENT = createTestBytes(100 * CHUNK_BYTES);
-const DAMAGED_MESSAGE = 'File damaged or wrong password';
 
 async function createFixture(kind) {
   const { vault, storage } = await createTestVault({ limits: { chunkBytes: CHUNK_BYTES } });
@@ -54,7 +52,7 @@ test.each(['photo', 'pdf'])('releases no part of a %s with a bad late chunk', as
 
   const error = await openItemUri(platform, { vault, item }, () => {}).catch((reason) => reason);
 
-  expect(getErrorMessage(error)).toBe(DAMAGED_MESSAGE);
+  expect(error).toMatchObject({ code: 'blobDamaged' });
   expect(platform.mediaUriProvider.contents.size).toBe(0);
   expect(platform.tempFileStore.files.size).toBe(0);
 });
@@ -70,7 +68,7 @@ test('reports a bad chunk during playback, even if the consumer swallows the err
   }).catch((reason) => reason);
 
   expect(firstBytes).toEqual(CONTENT.subarray(0, 100));
-  expect(getErrorMessage(error)).toBe(DAMAGED_MESSAGE);
+  expect(error).toMatchObject({ code: 'blobDamaged' });
 });
 
 test('reads at most two chunks for a seek to 90% of a video', async () => {
@@ -86,14 +84,14 @@ test('reads at most two chunks for a seek to 90% of a video', async () => {
   expect(storage.readBytes).toBeLessThan(2 * CHUNK_BYTES + item.seekTableLength + 256);
 });
 
-test('refuses a photo over the size limit without reading it', async () => {
+test('rejects a photo over the size limit without reading it', async () => {
   const { vault, item, storage, platform } = await createFixture('photo');
   const largeItem = { ...item, sizeBytes: MAX_PHOTO_BYTES + 1 };
   storage.readBytes = 0;
 
-  await expect(openItemUri(platform, { vault, item: largeItem }, () => {})).rejects.toThrow(
-    'Photos over 128 MB cannot be shown',
-  );
+  await expect(openItemUri(platform, { vault, item: largeItem }, () => {})).rejects.toMatchObject({
+    details: { code: 'photoTooLargeToShow', maxBytes: 128_000_000 },
+  });
   expect(storage.readBytes).toBe(0);
 });
 

@@ -1,4 +1,3 @@
-import prettyBytes from 'pretty-bytes';
 import { throwIfAborted } from '../../lib/abort';
 import { createMemoryReader, runAndClose } from '../../lib/byte-io';
 import type { Item, Vault } from '../../lib/vault';
@@ -7,7 +6,7 @@ import type { MediaUriProvider } from '../../ports/media-uri-provider';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import type { TempFileStore } from '../../ports/temp-file-store';
-import { UserFacingError } from '../../messages/error-message';
+import { MediaProcessingError } from './media-error';
 
 /** A photo is held in memory while it is shown, because it must authenticate as a whole first. */
 export const MAX_PHOTO_BYTES = 128_000_000;
@@ -65,7 +64,7 @@ function openReaderUri(
 /** The drive is only read here, so `driveFull` concerns the phone. */
 function throwTempFileError(error: unknown): never {
   if (!isStorageError(error, 'driveFull')) throw error;
-  throw new UserFacingError('This phone has no room to open the PDF');
+  throw new MediaProcessingError({ code: 'pdfCacheFull' });
 }
 
 async function openPdfUri(
@@ -101,7 +100,7 @@ export async function openItemUri(
     return openReaderUri(mediaUriProvider, await vault.openItem(item), item.mime, onReadError);
   }
   if (item.sizeBytes > MAX_PHOTO_BYTES) {
-    throw new UserFacingError(`Photos over ${prettyBytes(MAX_PHOTO_BYTES)} cannot be shown`);
+    throw new MediaProcessingError({ code: 'photoTooLargeToShow', maxBytes: MAX_PHOTO_BYTES });
   }
   const bytes = await vault.readItem(item, { signal });
   return openReaderUri(mediaUriProvider, createMemoryReader(bytes), item.mime);

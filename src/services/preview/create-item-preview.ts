@@ -1,3 +1,4 @@
+import { getErrorCode, recordError } from '../../lib/error-log';
 import { computePerceptualHash } from '../../lib/media/perceptual-hash';
 import type { ItemKind, ItemPreview } from '../../lib/vault';
 import type { DecodeOptions, MediaDecoder, MediaSource } from '../../ports/media-decoder';
@@ -29,7 +30,8 @@ export async function createItemPreview(
       width: kind === 'pdf' ? null : image.sourceWidth,
       height: kind === 'pdf' ? null : image.sourceHeight,
     };
-  } catch {
+  } catch (error) {
+    recordError('createPreview', getErrorCode(error));
     return null;
   }
 }

@@ -1,3 +1,4 @@
+import { createErrorRecorder } from '../../lib/error-log';
 import { visitInSlices } from '../../lib/time-slices';
 import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/unsubscribe';
@@ -31,10 +32,7 @@ class PreviewBackfill {
       // In slices, because the task that ends loading also rebuilds the grid. A lock rejects.
       visitInSlices(vault.getIndex().items, signal, (item) => {
         if (isPreviewMissing(item)) itemIds.push(item.id);
-      }).then(
-        () => this.enqueueItems(itemIds),
-        () => undefined,
-      );
+      }).then(() => this.enqueueItems(itemIds), createErrorRecorder('findMissingPreviews'));
     };
     const unsubscribe = vault.subscribe((itemChanges) => {
       if (!itemChanges) return scanIndex();
@@ -65,7 +63,7 @@ class PreviewBackfill {
     // A failure, such as a full drive, leaves `isRunning` set, which ends this session's attempts.
     session
       .runOperation({ title: null }, (context) => this.drainQueue(ports, context))
-      .catch(() => undefined);
+      .catch(createErrorRecorder('backfillPreviews'));
   }
 
   private hasWork(): boolean {

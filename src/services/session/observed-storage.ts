@@ -1,4 +1,5 @@
 import { readByteRange, runAndClose } from '../../lib/byte-io';
+import { getErrorCode, recordError } from '../../lib/error-log';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import { isStorageError } from '../../ports/storage-error';
 import type { VaultStorage, WritableFile } from '../../ports/vault-storage';
@@ -11,7 +12,8 @@ async function canReadHeader(storage: VaultStorage): Promise<boolean> {
     const header = await storage.readFile('header', { bypassCache: true });
     await runAndClose(header, (file) => readByteRange(file, 0, 1));
     return true;
-  } catch {
+  } catch (error) {
+    recordError('probeHeader', getErrorCode(error));
     return false;
   }
 }

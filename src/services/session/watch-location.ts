@@ -1,3 +1,4 @@
+import { getErrorCode, recordError } from '../../lib/error-log';
 import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import type { StorageLocation } from '../../ports/volume-monitor';
@@ -12,7 +13,10 @@ export function watchLocation(
   function checkAccess(): void {
     volumeMonitor.getAccessState(location).then(
       (accessState) => accessState === 'writable' || onFault(accessState),
-      () => onFault('driveRemoved'),
+      (error: unknown) => {
+        recordError('getAccessState', getErrorCode(error));
+        onFault('driveRemoved');
+      },
     );
   }
 

@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { LRUCache } from 'lru-cache';
+import { createErrorRecorder } from '../../lib/error-log';
 import type { Item, Vault } from '../../lib/vault';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 
@@ -94,7 +95,9 @@ export class ThumbnailLoader {
     this.readCount++;
     items.forEach(({ id }) => this.loadingIds.add(id));
     // The session handles storage errors. The tile is requested again when it next appears.
-    const thumbnails = await vault.readThumbnails(items).catch(() => null);
+    const thumbnails = await vault
+      .readThumbnails(items)
+      .catch(createErrorRecorder('readThumbnails'));
     this.readCount--;
     items.forEach((item, index) => {
       this.loadingIds.delete(item.id);

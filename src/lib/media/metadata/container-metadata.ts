@@ -73,7 +73,7 @@ export async function readContainerMetadata(
     prefetchProfile: 'fileSystem',
     maxCacheSize: 2 * 1024 * 1024,
     // A failed prefetch is of no consequence until its range is requested.
-    handleUnhandledError: () => undefined,
+    handleUnhandledError: createErrorRecorder('prefetchContainer'),
   });
   const input = new Input({ source, formats: FORMATS });
   try {

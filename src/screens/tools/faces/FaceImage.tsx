@@ -6,6 +6,7 @@ import { useItem } from '../../../hooks/vault/use-item';
 import { usePlatform } from '../../../hooks/app/use-platform';
 import { useSession } from '../../../hooks/session/use-session';
 import { useThumbnailUri } from '../../../hooks/vault/use-thumbnail-uri';
+import { createErrorRecorder } from '../../../lib/error-log';
 import type { FaceTag, Item } from '../../../lib/vault';
 import { getFaceCropBox, loadFaceCrop } from '../../../services/faces/face-crops';
 
@@ -25,7 +26,7 @@ function useFaceCropUri(face: FaceTag, item: Item | undefined): string | null {
       loadFaceCrop(session, mediaDecoder, { face, item }, controller.signal).then(
         (cropUri) => controller.signal.aborted || setCrop({ faceId: face.id, uri: cropUri }),
         // The crop from the thumbnail stays; opening the photo reports the cause.
-        () => undefined,
+        createErrorRecorder('loadFaceCrop'),
       );
     }, LOAD_DELAY_MS);
     return () => {

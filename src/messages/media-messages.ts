@@ -1,0 +1,19 @@
+import { formatBytes } from '../lib/text/format';
+import { MediaProcessingError } from '../services/media/media-error';
+
+export function describeMediaError(error: unknown): string | null {
+  if (!(error instanceof MediaProcessingError)) return null;
+  const { details } = error;
+  switch (details.code) {
+    case 'photoTooLargeToShow':
+      return `Photos over ${formatBytes(details.maxBytes)} cannot be shown`;
+    case 'photoTooLargeToDecode':
+      return 'This photo is too large to open.';
+    case 'photoUndecodable':
+      return 'This photo format cannot be opened on this device.';
+    case 'pdfCacheFull':
+      return 'This phone has no room to open the PDF';
+    case 'faceDetectionFailed':
+      return 'Face detection failed.';
+  }
+}
