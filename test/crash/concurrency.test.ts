@@ -1,5 +1,6 @@
 import { repairStructure } from '../../src/lib/vault/recovery/repair-structure';
 import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import {
   addTestItems,
@@ -11,7 +12,6 @@ import {
 import { commitEdit, createNumberedItem } from '../support/populate-vault';
 import { createSeededChooser, createSeededSodium } from '../support/seeded-random';
 import { assertVaultIntegrity } from './verify-recovery';
-import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 // The crash matrix injects one fault into one operation, with the clock stopped. Here operations
 // overlap, faults repeat, and tombstones expire.

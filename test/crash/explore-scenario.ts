@@ -40,6 +40,8 @@ const FAULTS: Fault[] = [
   },
 ];
 
+/** A populated vault has a key replica, and the `import` scenario creates one. */
+const CRASH_LIMITS = { ...SMALL_LIMITS, replicaDistanceBytes: 1000 };
 const RANDOM_CRASH_COUNT = 4;
 /** Power losses per recovery, at seeded points. */
 const NESTED_CRASH_COUNT = 2;
@@ -87,7 +89,7 @@ export async function exploreScenario(
   const createRun = (storage: FakeVaultStorage, seed = 1 + choose(2 ** 30)): ScenarioRun => ({
     storage,
     sodium: createSeededSodium(seed),
-    limits: SMALL_LIMITS,
+    limits: CRASH_LIMITS,
     vault: null,
     password: TEST_PASSWORD,
   });

@@ -20,6 +20,8 @@ export interface Scenario {
   runOperation(run: ScenarioRun): Promise<unknown>;
   /** Set if the operation may be partly applied, one entity at a time. */
   isPartialAllowed?: boolean;
+  /** Set if recovery must leave no name of a deleted item decryptable. */
+  isDeletion?: boolean;
   /** What the user must do after an interruption, such as running Repair again. */
   resumeOperation?(run: ScenarioRun): Promise<unknown>;
 }

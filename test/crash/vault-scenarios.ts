@@ -4,7 +4,9 @@ import type { IndexEdit } from '../../src/lib/vault/model/index-change';
 import { repairStructure } from '../../src/lib/vault/recovery/repair-structure';
 import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
 import { isVaultError } from '../../src/lib/vault/model/vault-error';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import { addTestItems, createTestBytes, TEST_KDF_LIMITS } from '../support/create-test-vault';
+import { loadFixture } from '../support/load-fixture';
 import {
   commitEdit,
   createNumberedItem,
@@ -17,7 +19,6 @@ import {
   TEST_DATE_TIME,
 } from '../support/populate-vault';
 import { getLogicalState, type Scenario, type ScenarioRun } from './scenario';
-import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 export const NEW_PASSWORD = 'changed test password';
 
@@ -85,6 +86,53 @@ const EDITS: IndexEdit[] = [
 const compactIndex = ({ vault }: ScenarioRun) =>
   getVaultCore(vault!).runWrite(() => getVaultCore(vault!).store.compactSlots());
 
+/** Enough rows for a compaction to keep most segments. */
+async function prepareSegmentedVault(run: ScenarioRun) {
+  await createRunVault(run);
+  const numbers = [1, 2, 3, 4, 5, 6, 7, 8];
+  const box = { x: 0, y: 0, w: 1, h: 1 };
+  await addTestItems(
+    run.vault!,
+    numbers.map((n) => createNumberedItem(n, 9, { preview: undefined })),
+  );
+  await commitEdit(run.vault!, {
+    type: 'putFaces',
+    faces: numbers.map((n) => ({
+      id: createTestId(300 + n),
+      itemId: createTestId(n),
+      box,
+      personId: null,
+    })),
+  });
+  await compactIndex(run);
+}
+
+export const INCREMENTAL_SCENARIOS: Scenario[] = [
+  {
+    name: 'incremental compaction',
+    async prepareRun(run) {
+      await prepareSegmentedVault(run);
+      // The item enters the segment of the newest items, and displaces another.
+      const patch = { capturedAt: '2030-01-01T00:00:00' };
+      await commitEdit(run.vault!, { type: 'updateItems', ids: [ids[0]], patch });
+    },
+    runOperation: compactIndex,
+  },
+  {
+    name: 'incremental permanent deletion',
+    isDeletion: true,
+    prepareRun: prepareSegmentedVault,
+    runOperation: ({ vault }) => vault!.deleteItemsPermanently([createTestId(4)]),
+  },
+];
+
+async function prepareFormat1Vault(run: ScenarioRun) {
+  loadFixture('vault-v1-segments', run.storage);
+  run.vault = await unlockVault(run, run, { isReadOnly: true });
+  await run.vault.waitUntilLoaded();
+  await closeRunVault(run);
+}
+
 export const VAULT_SCENARIOS: Scenario[] = [
   { name: 'create', prepareRun: async () => {}, runOperation: createRunVault },
   { name: 'unlock', prepareRun: preparePopulatedVault, runOperation: reopenRunVault },
@@ -139,6 +187,7 @@ export const VAULT_SCENARIOS: Scenario[] = [
   },
   {
     name: 'permanent deletion',
+    isDeletion: true,
     prepareRun: preparePopulatedVault,
     runOperation: ({ vault }) => vault!.deleteItemsPermanently([ids[1]]),
   },
@@ -149,6 +198,16 @@ export const VAULT_SCENARIOS: Scenario[] = [
       await commitEdit(run.vault!, EDITS[0]);
     },
     runOperation: compactIndex,
+  },
+  ...INCREMENTAL_SCENARIOS,
+  { name: 'upgrade', prepareRun: prepareFormat1Vault, runOperation: reopenRunVault },
+  {
+    name: 'upgrade on a full drive',
+    async prepareRun(run) {
+      await prepareFormat1Vault(run);
+      run.storage.isFull = true;
+    },
+    runOperation: reopenRunVault,
   },
   {
     name: 'password change',

@@ -3,6 +3,7 @@ import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import { isDeepStrictEqual } from 'node:util';
 import { getPartIds } from '../../src/lib/vault/format/blob/blob-files';
 import { resumeErase } from '../../src/lib/vault/runtime/erase-vault';
+import { getReplicaPaths } from '../../src/lib/vault/format/header/key-replica';
 import { verifySlot } from '../../src/lib/vault/format/index/slot-reader';
 import { findDamagedHeaderFiles } from '../../src/lib/vault/recovery/check-structure';
 import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
@@ -12,6 +13,7 @@ import { SLOT_FILES } from '../../src/lib/vault/format/vault-files';
 import { checkVault } from '../../src/lib/vault/maintenance/check-vault';
 import { repairVault } from '../../src/lib/vault/maintenance/repair-vault';
 import { addTestItems, TEST_PASSWORD } from '../support/create-test-vault';
+import { decryptSlots } from '../support/index-stores';
 import { createOperationContext } from '../support/operation-context';
 import { getLogicalState, type LogicalState, type Scenario, type ScenarioRun } from './scenario';
 import { createRepairOptions } from '../../src/services/check/repair-options';
@@ -67,14 +69,34 @@ export async function assertVaultIntegrity(vault: Vault, storage: ScenarioRun['s
       );
     }
   }
+  const files = storage.getFiles();
+  for (const path of getReplicaPaths(core.context.vaultId)) {
+    const replica = files.get(path);
+    if (replica) expectedPaths.add(path);
+    if (replica?.length) {
+      assert(
+        Buffer.compare(replica, files.get('header')!.subarray(0, 4096)) === 0,
+        `${path} is outdated`,
+      );
+    }
+  }
   // The old name of a torn rename stays, since it may share its clusters with the new one.
-  const actualPaths = [...storage.getFiles().keys()].filter(
+  const actualPaths = [...files.keys()].filter(
     (path) => !path.endsWith('.tmp') || !expectedPaths.has(path.replace(/tmp$/, 'bin')),
   );
   assert.deepEqual(actualPaths.sort(), [...expectedPaths].sort());
   assert.deepEqual(await findDamagedHeaderFiles(core), []);
   for (const path of SLOT_FILES) {
     assert(await verifySlot(core.context, path, generation), `${path} was not repaired`);
+  }
+  const [firstRoot, secondRoot] = SLOT_FILES.map((path) => files.get(path)!.subarray(4096, 4140));
+  assert(Buffer.compare(firstRoot, secondRoot) === 0, 'the slots have different roots');
+}
+
+async function assertNoDeletedName({ vault, storage }: ScenarioRun) {
+  const expectedNames = new Set(vault!.getIndex().items.map(({ name }) => name));
+  for (const { plaintexts } of await decryptSlots(storage)) {
+    assert.deepEqual(new Set(plaintexts.join().match(/写真 \d+\.jpg/g)), expectedNames);
   }
 }
 
@@ -96,6 +118,7 @@ export async function assertRecovered(
 
   if (run.vault) await assertVaultIntegrity(run.vault, run.storage);
   else if (allowedStates.at(-1) === null) assert.deepEqual([...run.storage.getFiles().keys()], []);
+  if (run.vault && scenario.isDeletion) await assertNoDeletedName(run);
   if (!run.vault) await createRunVault(run);
   await addTestItems(run.vault!, [{}]);
   await run.vault!.close();

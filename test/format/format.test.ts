@@ -1,3 +1,4 @@
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import {
   addTestItems,
   createTestBytes,
@@ -14,7 +15,6 @@ import {
   populateVault,
 } from '../support/populate-vault';
 import { extractVault } from './reference-reader';
-import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 test.each([
   ['the real limits', undefined, 2_500_000],

@@ -1,27 +1,18 @@
 import { createHash } from 'node:crypto';
-import path from 'node:path';
 import { readByteRange } from '../../src/lib/byte-io';
 import { getPartId } from '../../src/lib/vault/format/blob/blob-files';
 import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
+import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import { assertVaultIntegrity } from '../crash/verify-recovery';
-import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import expectedContents from '../fixtures/vault-v1.json';
 import { addTestItems, testSodium } from '../support/create-test-vault';
-import { readDirectoryTree } from '../support/directories';
-import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
+import { loadFixture } from '../support/load-fixture';
 
 // The fixture stands for users' vaults. If a test here fails, fix the code, never the fixture.
 
 const computeSha256 = (bytes) => bytes && createHash('sha256').update(bytes).digest('hex');
 const unlockFixture = (storage) =>
   unlockVault({ storage, sodium: testSodium }, { password: 'Grüße 写真 🔑 пароль' });
-
-function loadFixture() {
-  const storage = new FakeVaultStorage();
-  const files = readDirectoryTree(path.join(__dirname, '../fixtures/vault-v1'));
-  Object.entries(files).forEach(([filePath, bytes]) => storage.setFile(filePath, bytes));
-  return storage;
-}
 
 async function readContents(vault) {
   await vault.waitUntilIdle();
@@ -35,7 +26,7 @@ async function readContents(vault) {
 }
 
 test('the frozen version 1 vault opens whole, also after being written to and compacted', async () => {
-  const storage = loadFixture();
+  const storage = loadFixture('vault-v1');
   const vault = await unlockFixture(storage);
   expect(await readContents(vault)).toMatchObject(expectedContents);
   expect(vault.getEraseThreshold()).toBe(10);
@@ -47,7 +38,7 @@ test('the frozen version 1 vault opens whole, also after being written to and co
 });
 
 test('seek tables and the ids of continuation parts are unchanged', async () => {
-  const vault = await unlockFixture(loadFixture());
+  const vault = await unlockFixture(loadFixture('vault-v1'));
   await vault.waitUntilLoaded();
   const video = vault.getIndex().items.find((item) => item.kind === 'video');
   const lastBytes = await readByteRange(await vault.openItem(video), video.sizeBytes - 9, 9);

@@ -10,10 +10,10 @@ export const DEFAULT_LIMITS = {
   directoryFileCount: 4096,
   /** Content that a vault holds before its key replica is allocated: twice a common erase block. */
   replicaDistanceBytes: 8 * 1024 * 1024,
-  /** Small, so that the first grid needs little decoding. */
+  /** The newest items. Few, so that the first grid needs little decoding. */
   firstSegmentRowCount: 256,
-  /** Encoding or decoding a segment is one task, which must not cost the grid a frame. */
-  segmentRowCount: 1024,
+  /** A permanent deletion rewrites a segment of this size; smaller ones would slow loading. */
+  segmentRowCount: 512,
   /** Extent of delta records above which the index is compacted. */
   deltaBytes: 256 * 1024,
   /** Space in each slot that only a deletion may use when the drive is full. */

@@ -3,6 +3,7 @@ import type { Compatibility, VaultIndex } from './entities';
 import type { Fields } from './field';
 import { ITEM_FIELDS } from './item-fields';
 import { TABLES, type Table, type TableRows } from './tables';
+import { VaultError } from './vault-error';
 
 /** What one release knows about the contents of the index. It preserves everything else. */
 export interface IndexSchema {
@@ -45,4 +46,24 @@ export function createEmptyIndex(name: string, schema = INDEX_SCHEMA): VaultInde
     unknownTables: {},
     unknownColumns: {},
   };
+}
+
+/** The strictest of the requirements. */
+export function mergeCompatibility(...requirements: readonly Compatibility[]): Compatibility {
+  return {
+    minReaderVersion: Math.max(...requirements.map(({ minReaderVersion }) => minReaderVersion)),
+    minWriterVersion: Math.max(...requirements.map(({ minWriterVersion }) => minWriterVersion)),
+  };
+}
+
+export function canWriteIndex(schema: IndexSchema, { minWriterVersion }: Compatibility): boolean {
+  return minWriterVersion <= schema.version;
+}
+
+export function throwIfUnwritable(schema: IndexSchema, compatibility: Compatibility): void {
+  if (canWriteIndex(schema, compatibility)) return;
+  throw new VaultError(
+    'unsupportedVersion',
+    `minWriterVersion is ${compatibility.minWriterVersion}`,
+  );
 }

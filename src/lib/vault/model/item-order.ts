@@ -63,3 +63,64 @@ export function updateSortedItems(
   }
   return ([] as Item[]).concat(...slices, sortedItems.slice(startIndex));
 }
+
+export function mergeSortedItems(left: readonly Item[], right: readonly Item[]): Item[] {
+  if (!right[0]) return left.slice();
+  let leftIndex = findSortedIndex(left, right[0]);
+  let rightIndex = 0;
+  const items = left.slice(0, leftIndex);
+  let leftItem = left[leftIndex];
+  let rightItem: Item | undefined = right[0];
+  while (leftItem && rightItem) {
+    // Without a JIT, a call costs more than the comparison that decides most cases.
+    if (
+      leftItem.timelineMs > rightItem.timelineMs ||
+      (leftItem.timelineMs === rightItem.timelineMs && compareItems(leftItem, rightItem) <= 0)
+    ) {
+      items.push(leftItem);
+      leftItem = left[++leftIndex];
+    } else {
+      items.push(rightItem);
+      rightItem = right[++rightIndex];
+    }
+  }
+  return items.concat(left.slice(leftIndex), right.slice(rightIndex));
+}
+
+function isSorted(items: readonly Item[]): boolean {
+  for (let index = 1; index < items.length; index++) {
+    const previousItem = items[index - 1]!;
+    const item = items[index]!;
+    if (previousItem.timelineMs <= item.timelineMs && compareItems(previousItem, item) > 0) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** A merge sort that spreads its work over the calls. Batches that arrive in order are only copied. */
+export class ItemRunMerger {
+  /** Each is sorted, and more than twice as long as the next. */
+  private readonly runs: Item[][] = [];
+
+  addItems(items: readonly Item[]): void {
+    // UTC-only dates move relative to wall-clock dates when the time zone changes.
+    const run = isSorted(items) ? items.slice() : items.slice().sort(compareItems);
+    if (!run[0]) return;
+    const { runs } = this;
+    const lastRun = runs.at(-1);
+    if (lastRun && compareItems(lastRun.at(-1)!, run[0]) <= 0) lastRun.push(...run);
+    else runs.push(run);
+    while (runs.length > 1 && 2 * runs.at(-1)!.length >= runs.at(-2)!.length) this.mergeLastRuns();
+  }
+
+  finishMerging(): Item[] {
+    while (this.runs.length > 1) this.mergeLastRuns();
+    return this.runs[0] ?? [];
+  }
+
+  private mergeLastRuns(): void {
+    const [left, right] = this.runs.splice(-2);
+    this.runs.push(mergeSortedItems(left!, right!));
+  }
+}

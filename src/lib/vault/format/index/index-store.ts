@@ -1,60 +1,57 @@
 import { isStorageError } from '../../../../ports/storage-error';
 import type { Unsubscribe } from '../../../../ports/unsubscribe';
-import { encodeJson } from '../bytes';
-import type { Item, VaultIndex } from '../../model/entities';
-import type { VaultContext } from '../vault-context';
-import { isVaultError, VaultError } from '../../model/vault-error';
-import { SLOT_FILES, type SlotFile } from '../vault-files';
 import { applyChanges, updateItemMap } from '../../model/apply-changes';
-import type { AppliedChanges } from '../../model/index-draft';
-import { createEmptyIndex } from '../../model/index-schema';
+import type { Item, StoredChange, VaultIndex } from '../../model/entities';
 import type { IndexChange, ItemChange } from '../../model/index-change';
+import type { AppliedChanges } from '../../model/index-draft';
+import { canWriteIndex, createEmptyIndex, throwIfUnwritable } from '../../model/index-schema';
+import { isVaultError, VaultError } from '../../model/vault-error';
+import { encodeJson } from '../bytes';
+import type { VaultContext } from '../vault-context';
 import { loadIndex, type LoadOptions } from './load-index';
+import { canUseReserve, getExpansionBytes, getReserveBytes } from './reserve-space';
 import { decodeDelta, type DecodedIndex } from './slot-decoder';
 import { SlotPair } from './slot-pair';
-import { verifySlot } from './slot-reader';
-import { createSnapshot, getReserveBytes, type Snapshot } from './snapshot';
 
 /**
- * `loading`: the index holds only the newest items and no face tags. `damaged`: neither slot is
- * valid, and only Repair may write. `failed`: a storage error interrupted loading.
+ * `loading`: the index holds only the newest items, and no other table. `damaged`: neither slot is
+ * valid, and only Repair may write. `failed`: a storage error interrupted loading, or the index
+ * needs a later release.
  */
 export type LoadState = 'loading' | 'loaded' | 'damaged' | 'failed';
 
 export type IndexListener = (itemChanges: readonly ItemChange[] | null) => void;
 
-/** Changes that enlarge the snapshot, and so may not use the space reserved for deletions. */
-const GROWING_CHANGE_TYPES = new Set<IndexChange['type']>([
-  'addItems',
-  'putFolders',
-  'putPersons',
-  'putFaces',
-]);
-
-function isGrowingChange(change: IndexChange): boolean {
-  if (change.type === 'updateItems')
-    return Object.keys(change.patch).some((key) => key !== 'deletedAt');
-  return GROWING_CHANGE_TYPES.has(change.type);
-}
-
 /** The index in memory, kept equal to the slots. The caller serializes the writing methods. */
 export class IndexStore {
-  loadState: LoadState = 'loading';
-  index: VaultIndex = createEmptyIndex('Recovered vault');
-  private itemsById = new Map<string, Item>();
+  private state: DecodedIndex & { readonly loadState: LoadState };
+  private slots: SlotPair;
+  /** Whether a slot may still hold the name of a permanently deleted item. */
   private hasRemovedItems = false;
+  /** How much more space the deltas will need in the snapshot than they have now. */
+  private expansionBytes = 0;
   private readonly listeners = new Set<IndexListener>();
-  private readonly context: VaultContext;
-  private readonly slots: SlotPair;
-  private unverifiedSlots: readonly SlotFile[] = [];
 
-  constructor(context: VaultContext) {
-    this.context = context;
+  constructor(private readonly context: VaultContext) {
+    this.state = { ...this.createEmptyState('Recovered vault'), loadState: 'loading' };
     this.slots = new SlotPair(context);
   }
 
+  get index(): VaultIndex {
+    return this.state.index;
+  }
+
+  get loadState(): LoadState {
+    return this.state.loadState;
+  }
+
+  /** False if `minWriterVersion` asks for a later release. Every writing method then rejects. */
+  get isWritable(): boolean {
+    return canWriteIndex(this.context.indexSchema, this.index.compatibility);
+  }
+
   getItem(itemId: string): Item | undefined {
-    return this.itemsById.get(itemId);
+    return this.state.itemsById.get(itemId);
   }
 
   subscribe(listener: IndexListener): Unsubscribe {
@@ -64,18 +61,16 @@ export class IndexStore {
 
   async loadSlots(options: Omit<LoadOptions, 'onProvisionalIndex'>): Promise<void> {
     try {
-      const { head, otherHead, hasRemovedItems, ...decodedIndex } = await loadIndex(this.context, {
+      const loadedIndex = await loadIndex(this.context, {
         ...options,
         onProvisionalIndex: (provisionalIndex) => this.setIndex(provisionalIndex, 'loading'),
       });
-      this.slots.setCursor(head.path, head);
-      if (otherHead) this.slots.setCursor(otherHead.path, otherHead);
-      this.unverifiedSlots = otherHead && otherHead.segmentCount > 1 ? [otherHead.path] : [];
-      this.hasRemovedItems = hasRemovedItems;
-      this.setIndex(decodedIndex, 'loaded');
+      this.slots = new SlotPair(this.context, loadedIndex);
+      this.trackChanges(loadedIndex.changes);
+      this.setIndex(loadedIndex, 'loaded');
     } catch (error) {
       this.setIndex(
-        { index: createEmptyIndex(this.index.properties.name), itemsById: new Map() },
+        this.createEmptyState(this.index.properties.name),
         isVaultError(error, 'indexDamaged') ? 'damaged' : 'failed',
       );
       throw error;
@@ -84,30 +79,28 @@ export class IndexStore {
 
   /** Makes the next `repairSlots` authenticate both slots again. */
   requestSlotVerification(): void {
-    this.unverifiedSlots = SLOT_FILES;
+    this.slots.requestVerification();
   }
 
-  /** Rewrites each slot that is damaged or behind. */
+  /** Rewrites the slots if one is damaged, behind, or of format 1. Every write begins with this. */
   async repairSlots(): Promise<void> {
-    for (const path of this.unverifiedSlots) {
-      if (await verifySlot(this.context, path, this.index.generation)) continue;
-      this.slots.invalidateSlot(path);
-    }
-    this.unverifiedSlots = [];
-    if (this.slots.getInvalidSlots().length > 0) await this.slots.repairSlots(this.takeSnapshot());
+    this.checkWritable();
+    await this.slots.repairSlots(this.index);
+    if (this.slots.getDeltaBytes() === 0) this.resetTracking();
   }
 
   /** Resolves when both slots hold `changes`. */
   async commitChanges(changes: readonly IndexChange[]): Promise<void> {
     if (changes.length === 0) return;
+    const { indexSchema, limits } = this.context;
     const delta = encodeJson(changes);
     const { index, itemChanges } = this.applyDelta(delta);
-    const isGrowing = changes.some(isGrowingChange);
-    const reserveBytes = isGrowing ? getReserveBytes(index, this.context.limits) : 0;
     let isDurable = false;
     const appendChanges = async (): Promise<void> => {
       await this.repairSlots();
-      await this.slots.appendToSlots(delta, index.generation, reserveBytes, () => {
+      const expansionBytes = this.expansionBytes + getExpansionBytes(indexSchema, changes);
+      const reserveBytes = changes.every(canUseReserve) ? 0 : getReserveBytes(index, limits);
+      await this.slots.appendToSlots(delta, reserveBytes + expansionBytes, () => {
         isDurable = true;
       });
     };
@@ -115,77 +108,86 @@ export class IndexStore {
     try {
       await appendChanges();
     } catch (error) {
-      const canFreeSpace = !isDurable && this.slots.getSizes().deltaBytes > 0;
-      if (!canFreeSpace || !isStorageError(error, 'driveFull')) throw error;
-      await this.compactSlots();
+      if (isDurable || !isStorageError(error, 'driveFull') || !this.slots.canFreeSpace())
+        throw error;
+      await this.slots.packSlots(this.index);
       await appendChanges();
     } finally {
       if (isDurable) {
-        this.hasRemovedItems ||= changes.some((change) => change.type === 'removeItems');
-        this.index = index;
-        updateItemMap(this.itemsById, itemChanges);
+        this.trackChanges(changes);
+        this.state = { ...this.state, index };
+        updateItemMap(this.state.itemsById, itemChanges);
         this.listeners.forEach((listener) => listener(itemChanges));
       }
     }
   }
 
-  /**
-   * In the middle of an operation the limit grows with the snapshot, which keeps the total cost
-   * of a long import linear and still bounds the deltas that an unlock has to parse.
-   */
+  /** A running operation may delete more, so the removal of deleted names waits for its end. */
   isCompactionDue(isOperationRunning: boolean): boolean {
-    const { snapshotBytes, deltaBytes } = this.slots.getSizes();
-    const limitBytes = this.context.limits.deltaBytes;
-    if (isOperationRunning) return deltaBytes > Math.max(4 * limitBytes, snapshotBytes / 8);
-    return deltaBytes > limitBytes || this.hasRemovedItems;
+    if (this.slots.getDeltaBytes() > this.context.limits.deltaBytes) return true;
+    return this.hasRemovedItems && !isOperationRunning;
   }
 
+  /** Moves the deltas into the snapshot, and leaves nothing of a deleted row decryptable. */
   async compactSlots(): Promise<void> {
-    await this.slots.rewriteSlots(this.takeSnapshot(), this.index.generation);
-    this.hasRemovedItems = false;
+    await this.repairSlots();
+    await this.slots.compactSlots(this.index, this.hasRemovedItems);
+    this.resetTracking();
   }
 
   /** Writes `newIndex` as the next generation, whatever the slots hold. */
   async replaceIndex(newIndex: VaultIndex): Promise<void> {
+    this.checkWritable();
     const index = { ...newIndex, generation: this.index.generation + 1 };
-    const snapshot = createSnapshot(index, this.context.limits);
-    await this.slots.rewriteSlots(snapshot, this.index.generation, () => {
+    await this.slots.rewriteSlots(index, () => {
       const itemsById = new Map(index.items.map((item) => [item.id, item]));
       this.setIndex({ index, itemsById }, 'loaded');
     });
+    this.resetTracking();
   }
 
   /** Releases the names of a locked vault that something may still reference. */
   discardIndex(): void {
     this.listeners.clear();
-    this.setIndex({ index: createEmptyIndex(''), itemsById: new Map() }, 'failed');
+    this.slots = new SlotPair(this.context);
+    this.setIndex(this.createEmptyState(''), 'failed');
   }
 
-  private takeSnapshot(): Snapshot {
-    return createSnapshot(this.index, this.context.limits);
+  private checkWritable(): void {
+    throwIfUnwritable(this.context.indexSchema, this.index.compatibility);
+    if (this.loadState === 'failed') throw new VaultError('locked', 'loadState is failed');
+  }
+
+  private createEmptyState(name: string): DecodedIndex {
+    return { index: createEmptyIndex(name, this.context.indexSchema), itemsById: new Map() };
+  }
+
+  private trackChanges(changes: readonly StoredChange[]): void {
+    this.hasRemovedItems ||= changes.some((change) => change.type === 'removeItems');
+    this.expansionBytes += getExpansionBytes(this.context.indexSchema, changes);
+  }
+
+  private resetTracking(): void {
+    this.hasRemovedItems = false;
+    this.expansionBytes = 0;
   }
 
   /** Decodes the bytes that will be written, so that an unloadable delta never is. */
   private applyDelta(delta: Uint8Array): AppliedChanges {
+    const { indexSchema } = this.context;
+    const { index, itemsById } = this.state;
     try {
-      const { sodium, indexSchema } = this.context;
-      const changes = decodeDelta(sodium, delta);
-      return applyChanges(
-        this.index,
-        this.itemsById,
-        changes,
-        this.index.generation + 1,
-        indexSchema,
-      );
+      const changes = decodeDelta(this.context, delta);
+      const unknownChange = changes.find(({ type }) => !indexSchema.changeTypes[type]);
+      if (unknownChange) throw new RangeError(`type ${unknownChange.type} is unknown`);
+      return applyChanges(index, itemsById, changes, index.generation + 1, indexSchema);
     } catch (cause) {
       throw new VaultError('invalidChange', `index change is invalid: ${String(cause)}`, { cause });
     }
   }
 
   private setIndex({ index, itemsById }: DecodedIndex, loadState: LoadState): void {
-    this.index = index;
-    this.itemsById = itemsById;
-    this.loadState = loadState;
+    this.state = { index, itemsById, loadState };
     this.listeners.forEach((listener) => listener(null));
   }
 }

@@ -1,17 +1,24 @@
 import { isStorageError, type StorageError } from '../../../../ports/storage-error';
 import { throwIfAborted } from '../../../abort';
-import type { VaultContext } from '../vault-context';
+import { runAndClose } from '../../../byte-io';
+import type { Compatibility, StoredChange } from '../../model/entities';
+import { mergeCompatibility, throwIfUnwritable } from '../../model/index-schema';
 import { isVaultError, VaultError } from '../../model/vault-error';
+import type { VaultContext } from '../vault-context';
 import { SLOT_FILES } from '../vault-files';
-import { createSlotDecoder, type DecodedIndex } from './slot-decoder';
-import { readRemainingSegments, readSlotHead, type SlotHead } from './slot-reader';
+import { SlotDecoder, type DecodedIndex } from './slot-decoder';
+import type { SlotHead } from './slot-head';
+import type { SlotLayout } from './slot-layout';
+import { readSlotHead } from './slot-reader';
+import { decodeAuthenticData } from './slot-record';
 
 export interface LoadedIndex extends DecodedIndex {
   readonly head: SlotHead;
-  /** The other slot, if it claims the same generation. Its later segments are unverified. */
-  readonly otherHead: SlotHead | undefined;
-  /** Whether a slot still holds the name of a permanently deleted item. */
-  readonly hasRemovedItems: boolean;
+  readonly layout: SlotLayout;
+  /** The changes in the slot's deltas. */
+  readonly changes: readonly StoredChange[];
+  /** Whether the other slot has the same root and deltas. Its segments are unverified. */
+  readonly isMirrored: boolean;
 }
 
 export interface LoadOptions {
@@ -21,14 +28,38 @@ export interface LoadOptions {
   readonly onProvisionalIndex: (index: DecodedIndex) => void;
 }
 
-/** Loads the highest valid generation. */
-export async function loadIndex(
+/** Each delta is bound to its snapshot and its predecessor, so the last one identifies them all. */
+function getHeadIdentity({ nextDelta }: SlotHead): string {
+  return `${nextDelta.snapshotId.join()} ${nextDelta.previousHeader?.join() ?? ''}`;
+}
+
+async function decodeSlot(
   context: VaultContext,
-  { signal, isReadOnly, onProvisionalIndex }: LoadOptions,
-): Promise<LoadedIndex> {
+  head: SlotHead,
+  compatibility: Compatibility,
+  { signal, onProvisionalIndex }: LoadOptions,
+): Promise<Omit<LoadedIndex, 'isMirrored'>> {
+  let decoder!: SlotDecoder;
+  await runAndClose(await context.storage.readFile(head.path), (file) =>
+    head.snapshot.readSegments(file, (start) => {
+      decoder = decodeAuthenticData(() => new SlotDecoder(context, head, start, compatibility));
+      if (start.hasMoreTables) {
+        onProvisionalIndex(decodeAuthenticData(() => decoder.createProvisionalIndex()));
+      }
+      return (table) => {
+        throwIfAborted(signal);
+        decodeAuthenticData(() => decoder.addTable(table));
+      };
+    }),
+  );
+  return { ...decodeAuthenticData(() => decoder.finishDecoding()), head, changes: decoder.changes };
+}
+
+/** Loads the highest valid generation. It never falls back from data that it does not understand. */
+export async function loadIndex(context: VaultContext, options: LoadOptions): Promise<LoadedIndex> {
   let ioError: StorageError | undefined;
   function skipSlot(error: unknown): null {
-    if (isReadOnly && isStorageError(error, 'ioError')) ioError = error;
+    if (options.isReadOnly && isStorageError(error, 'ioError')) ioError = error;
     else if (!isVaultError(error, 'indexDamaged')) throw error;
     return null;
   }
@@ -38,30 +69,20 @@ export async function loadIndex(
     const head = await readSlotHead(context, path).catch(skipSlot);
     if (head) heads.push(head);
   }
-  // After an interrupted compaction, only the slot with more deltas shows that one is due.
-  heads.sort(
-    (left, right) => right.generation - left.generation || right.deltas.length - left.deltas.length,
+  heads.sort((left, right) => right.generation - left.generation);
+  const compatibility = mergeCompatibility(
+    context.indexSchema.compatibility,
+    ...heads.map((head) => head.snapshot.compatibility),
   );
 
-  async function loadSlot(head: SlotHead, otherHead?: SlotHead): Promise<LoadedIndex | null> {
-    const decoder = createSlotDecoder(context.sodium, head);
-    if (head.segmentCount > 1) onProvisionalIndex(decoder.provisionalIndex);
-    const isComplete = await readRemainingSegments(context, head, (segment) => {
-      throwIfAborted(signal);
-      decoder.addSegment(segment);
-    });
-    if (!isComplete) return null;
-    return {
-      ...decoder.finishDecoding(),
-      head,
-      otherHead: otherHead?.generation === head.generation ? otherHead : undefined,
-      hasRemovedItems: decoder.changes.some((change) => change.type === 'removeItems'),
-    };
-  }
-
   for (const [headIndex, head] of heads.entries()) {
-    const loadedIndex = await loadSlot(head, heads[headIndex + 1]).catch(skipSlot);
-    if (loadedIndex) return loadedIndex;
+    const decodedSlot = await decodeSlot(context, head, compatibility, options).catch(skipSlot);
+    if (!decodedSlot) continue;
+    const otherHead = heads[headIndex + 1];
+    const isMirrored = !!otherHead && getHeadIdentity(otherHead) === getHeadIdentity(head);
+    return { ...decodedSlot, isMirrored };
   }
+  // Damage would invite a rebuild, which is for a release that may write.
+  throwIfUnwritable(context.indexSchema, compatibility);
   throw ioError ?? new VaultError('indexDamaged', 'neither index-0 nor index-1 is valid');
 }

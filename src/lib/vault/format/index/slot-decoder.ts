@@ -1,94 +1,121 @@
-import type { SodiumApi } from '../../../../ports/sodium-api';
-import { splitLengthPrefixed } from '../bytes';
-import type { FaceTag, Item, StoredChange, VaultIndex } from '../../model/entities';
-import { compareItems } from '../../model/item-order';
-import { VaultError } from '../../model/vault-error';
 import { applyChanges, parseChanges, updateItemMap } from '../../model/apply-changes';
-import { decodeTable } from './column-table';
-import { createEmptyIndex, INDEX_SCHEMA } from '../../model/index-schema';
 import { documentSchema } from '../../model/document-schema';
-import type { SlotHead } from './slot-reader';
+import type { Compatibility, Item, StoredChange, VaultIndex } from '../../model/entities';
+import { replaceTableRows } from '../../model/index-draft';
+import { createEmptyIndex } from '../../model/index-schema';
+import { ItemRunMerger } from '../../model/item-order';
+import type { Row } from '../../model/tables';
+import type { VaultContext } from '../vault-context';
+import { decodeTable } from './column-table';
+import type { EncodedTable, SlotHead, SnapshotStart } from './slot-head';
+import type { SlotLayout, TableSegment } from './slot-layout';
 
 export interface DecodedIndex {
   readonly index: VaultIndex;
   readonly itemsById: Map<string, Item>;
 }
 
-/** Every function throws `indexDamaged` if authentic bytes are malformed. */
-export interface SlotDecoder {
+export function decodeDelta(
+  { sodium, indexSchema }: VaultContext,
+  delta: Uint8Array,
+): StoredChange[] {
+  return parseChanges(indexSchema, JSON.parse(sodium.decodeUtf8(delta)));
+}
+
+/** Builds the index of one slot, a table at a time. Every method throws on malformed data. */
+export class SlotDecoder {
+  /** The changes in the slot's deltas. */
   readonly changes: readonly StoredChange[];
-  /** The first segment with the deltas applied. */
-  readonly provisionalIndex: DecodedIndex;
-  readonly addSegment: (segment: Uint8Array) => void;
-  readonly finishDecoding: () => DecodedIndex;
-}
+  private readonly unknownColumns: Record<string, VaultIndex['unknownColumns'][string]> = {};
+  private readonly documentIndex: VaultIndex;
+  private readonly newestItems: TableSegment;
+  private readonly tableSegments: TableSegment[] = [];
+  private readonly itemsById = new Map<string, Item>();
+  private readonly rowsByTable = new Map<string, Map<string, Row>>();
+  private readonly replacedRows = new Set<Row>();
+  private readonly itemMerger = new ItemRunMerger();
 
-export function decodeDelta(sodium: SodiumApi, delta: Uint8Array): StoredChange[] {
-  return parseChanges(INDEX_SCHEMA, JSON.parse(sodium.decodeUtf8(delta)));
-}
-
-export function createSlotDecoder(sodium: SodiumApi, head: SlotHead): SlotDecoder {
-  const items: Item[] = [];
-  const faces: FaceTag[] = [];
-  const snapshotItemsById = new Map<string, Item>();
-  let isSorted = true;
-
-  function runDecodingStep<Result>(step: () => Result): Result {
-    try {
-      return step();
-    } catch (cause) {
-      throw new VaultError('indexDamaged', `${head.path} has a malformed record`, { cause });
-    }
-  }
-
-  function addTable(bytes: Uint8Array): void {
-    const table = decodeTable({ sodium, indexSchema: INDEX_SCHEMA }, bytes);
-    if (table.table === 'faces') {
-      (table.rows as FaceTag[]).forEach((face) => faces.push(face));
-      return;
-    }
-    let previousItem = items[items.length - 1];
-    for (const item of table.rows as Item[]) {
-      // UTC-only dates move relative to wall-clock dates when the time zone changes.
-      if (previousItem && previousItem.timelineMs <= item.timelineMs) {
-        isSorted &&= compareItems(previousItem, item) < 0;
-      }
-      previousItem = item;
-      items.push(item);
-      snapshotItemsById.set(item.id, item);
-    }
-  }
-
-  return runDecodingStep(() => {
-    const [json, firstTable] = splitLengthPrefixed(head.firstSegment);
-    const snapshotDocument = documentSchema.parse(JSON.parse(sodium.decodeUtf8(json)));
-    const changes = head.deltas.flatMap((delta) => decodeDelta(sodium, delta));
-    addTable(firstTable);
-
-    function buildIndex(itemsById: Map<string, Item>): DecodedIndex {
-      if (itemsById.size !== items.length) throw new RangeError('item ids are not unique');
-      const sortedItems = isSorted ? items.slice() : items.slice().sort(compareItems);
-      const snapshot = {
-        ...createEmptyIndex(''),
-        ...snapshotDocument,
-        generation: 0,
-        items: sortedItems,
-        faces: faces.slice(),
-      };
-      const { index, itemChanges } = applyChanges(snapshot, itemsById, changes, head.generation);
-      updateItemMap(itemsById, itemChanges);
-      return { index, itemsById };
-    }
-
-    const provisionalIndex = buildIndex(new Map(snapshotItemsById));
-    return {
-      changes,
-      provisionalIndex,
-      addSegment: (segment) => runDecodingStep(() => addTable(segment)),
-      finishDecoding: () =>
-        head.segmentCount === 1
-          ? provisionalIndex
-          : runDecodingStep(() => buildIndex(snapshotItemsById)),
+  constructor(
+    private readonly context: VaultContext,
+    private readonly head: SlotHead,
+    private readonly start: SnapshotStart,
+    compatibility: Compatibility,
+  ) {
+    this.documentIndex = {
+      ...createEmptyIndex('', context.indexSchema),
+      ...documentSchema.parse(start.document),
+      compatibility,
     };
-  });
+    this.newestItems = this.decodeSegment(start.newestItems);
+    this.changes = head.deltas.flatMap((delta) => decodeDelta(context, delta));
+  }
+
+  /** The newest items, with the deltas applied. */
+  createProvisionalIndex(): DecodedIndex {
+    const merger = new ItemRunMerger();
+    merger.addItems(this.newestItems.rows as Item[]);
+    const items = merger.finishMerging();
+    const itemsById = new Map(items.map((item) => [item.id, item]));
+    return this.applyDeltas({ ...this.documentIndex, items }, itemsById);
+  }
+
+  addTable(table: EncodedTable): void {
+    const segment = this.decodeSegment(table);
+    this.tableSegments.push(segment);
+    this.addRows(segment);
+  }
+
+  finishDecoding(): DecodedIndex & { readonly layout: SlotLayout } {
+    const { newestItems, tableSegments, replacedRows, unknownColumns } = this;
+    this.addRows(newestItems);
+    let items = this.itemMerger.finishMerging();
+    if (items.length > this.itemsById.size) items = items.filter((item) => !replacedRows.has(item));
+    let index: VaultIndex = { ...this.documentIndex, items, unknownColumns };
+    for (const [table, rowsById] of this.rowsByTable) {
+      index = replaceTableRows(this.context.indexSchema, index, table, [...rowsById.values()]);
+    }
+    const { arraySegments } = this.start;
+    return {
+      ...this.applyDeltas(index, this.itemsById),
+      layout: { index, newestItems, tableSegments, arraySegments, replacedRows },
+    };
+  }
+
+  private decodeSegment({ bytes, extent }: EncodedTable): TableSegment {
+    const { table, rows, unknownColumns } = decodeTable(this.context, bytes);
+    for (const [name, encoding] of Object.entries(unknownColumns)) {
+      // A writer that saw the column only in changes used a dictionary.
+      if ((this.unknownColumns[table]?.[name] ?? 'dictionary') !== 'dictionary') continue;
+      this.unknownColumns[table] = { ...this.unknownColumns[table], [name]: encoding };
+    }
+    return { table, rows, extent };
+  }
+
+  private addRows({ table, rows }: TableSegment): void {
+    let rowsById: Map<string, Row> = this.itemsById;
+    if (table === 'items') {
+      this.itemMerger.addItems(rows as Item[]);
+    } else {
+      rowsById = this.rowsByTable.get(table) ?? new Map<string, Row>();
+      this.rowsByTable.set(table, rowsById);
+    }
+    rows.forEach((row) => {
+      const previousRow = rowsById.get(row.id);
+      if (previousRow) this.replacedRows.add(previousRow);
+      rowsById.set(row.id, row);
+    });
+  }
+
+  private applyDeltas(snapshot: VaultIndex, itemsById: Map<string, Item>): DecodedIndex {
+    const { indexSchema } = this.context;
+    const { index, itemChanges } = applyChanges(
+      { ...snapshot, deferredChanges: [] },
+      itemsById,
+      [...parseChanges(indexSchema, snapshot.deferredChanges), ...this.changes],
+      this.head.generation,
+      indexSchema,
+    );
+    updateItemMap(itemsById, itemChanges);
+    return { index, itemsById };
+  }
 }

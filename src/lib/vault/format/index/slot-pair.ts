@@ -1,118 +1,203 @@
 import { StorageError } from '../../../../ports/storage-error';
-import { runAndClose } from '../../../byte-io';
+import type { VaultIndex } from '../../model/entities';
 import type { VaultContext } from '../vault-context';
-import { SLOT_FILES, type SlotFile } from '../vault-files';
-import { verifySlot, type SlotCursor } from './slot-reader';
-import { appendDelta, reserveDeltaSpace, writeSnapshot } from './slot-writer';
-import type { Snapshot } from './snapshot';
+import { ignoreStorageError, SLOT_FILES, writeZeros, type SlotFile } from '../vault-files';
+import type { LoadedIndex } from './load-index';
+import { planCompaction } from './plan-compaction';
+import { getReserveBytes } from './reserve-space';
+import {
+  planPackedLayout,
+  planSortedLayout,
+  type LayoutPlan,
+  type SlotLayout,
+} from './slot-layout';
+import { verifySlot } from './slot-reader';
+import { encryptRecord, getNextDeltaPosition, type RecordPosition } from './slot-record';
+import { prepareSnapshot, runWithSlotFiles, writeSnapshot } from './slot-writer';
+
+/** What every current slot holds. */
+interface SlotContents {
+  readonly layout: SlotLayout;
+  readonly generation: number;
+  readonly deltaOffset: number;
+  readonly nextDelta: RecordPosition;
+  /** Set for format 1, and for a root with lower versions than this release writes. */
+  readonly isUpgradeDue?: boolean;
+  /** Set if a rewrite is known to free no space but that of the deltas. */
+  readonly isPacked?: boolean;
+}
+
+interface ReplaceOptions {
+  readonly shouldResize: boolean;
+  /** Called once the first slot holds the snapshot. */
+  readonly onDurable?: () => void;
+}
 
 function getOtherSlot(path: SlotFile): SlotFile {
   return path === SLOT_FILES[0] ? SLOT_FILES[1] : SLOT_FILES[0];
 }
 
-/** Orders the writes to the two slots, so that one of them is valid at every moment. */
+/** Gives both slots the same writes, in an order that leaves one of them valid at every moment. */
 export class SlotPair {
-  private readonly context: VaultContext;
-  /** A slot has a cursor only while it is known to hold the index that is in memory. */
-  private readonly cursors = new Map<SlotFile, SlotCursor>();
+  private contents: SlotContents | undefined;
+  /** The slots that hold `contents`, each with the key ids of its authenticated tables. */
+  private readonly currentSlots = new Map<SlotFile, Set<string>>();
+  private unverifiedSlots: readonly SlotFile[] = [];
 
-  constructor(context: VaultContext) {
-    this.context = context;
+  constructor(
+    private readonly context: VaultContext,
+    loadedIndex?: LoadedIndex,
+  ) {
+    if (!loadedIndex) return;
+    const { layout, isMirrored, index } = loadedIndex;
+    const { path, snapshot, generation, nextDelta } = loadedIndex.head;
+    const isUpgradeDue =
+      snapshot.compatibility.minReaderVersion < index.compatibility.minReaderVersion ||
+      snapshot.compatibility.minWriterVersion < index.compatibility.minWriterVersion;
+    const deltaOffset = snapshot.firstDelta.offset;
+    this.contents = { layout, generation, deltaOffset, nextDelta, isUpgradeDue };
+    const keyIds = layout.tableSegments.flatMap(({ extent }) => extent?.keyId ?? []);
+    this.currentSlots.set(path, new Set(keyIds));
+    if (!isMirrored || isUpgradeDue) return;
+    this.currentSlots.set(getOtherSlot(path), new Set());
+    this.unverifiedSlots = [getOtherSlot(path)];
   }
 
-  setCursor(path: SlotFile, { deltaOffset, nextDelta }: SlotCursor): void {
-    this.cursors.set(path, { deltaOffset, nextDelta });
+  getDeltaBytes(): number {
+    return this.contents ? this.contents.nextDelta.offset - this.contents.deltaOffset : 0;
   }
 
-  invalidateSlot(path: SlotFile): void {
-    this.cursors.delete(path);
+  canFreeSpace(): boolean {
+    return this.isMirrored() && (this.getDeltaBytes() > 0 || !this.contents?.isPacked);
   }
 
-  getInvalidSlots(): SlotFile[] {
-    return SLOT_FILES.filter((path) => !this.cursors.has(path));
+  requestVerification(): void {
+    this.unverifiedSlots = SLOT_FILES;
+    this.currentSlots.forEach((keyIds) => keyIds.clear());
   }
 
-  getSizes(): { snapshotBytes: number; deltaBytes: number } {
-    const cursors = [...this.cursors.values()];
-    return {
-      snapshotBytes: Math.max(0, ...cursors.map((cursor) => cursor.deltaOffset)),
-      deltaBytes: Math.max(
-        0,
-        ...cursors.map((cursor) => cursor.nextDelta.offset - cursor.deltaOffset),
-      ),
-    };
+  /** Rewrites the slots if they differ, one is damaged, or an upgrade is due. */
+  async repairSlots(index: VaultIndex): Promise<void> {
+    for (const path of this.unverifiedSlots) await this.verifyCurrentSlot(path);
+    this.unverifiedSlots = [];
+    if (this.isMirrored()) return;
+    // It avoids allocating, because orphan cleanup has yet to run.
+    const plan = this.contents?.isUpgradeDue ? planSortedLayout(this.context, index) : null;
+    await this.replaceSnapshot(index, plan, { shouldResize: false });
   }
 
-  /** Rewrites the invalid slots. It avoids allocating, because orphan cleanup has yet to run. */
-  async repairSlots(snapshot: Snapshot): Promise<void> {
-    for (const path of this.getInvalidSlots()) await this.rewriteSlot(path, snapshot, false);
+  /** Moves the deltas into the snapshot. Call `repairSlots` first. */
+  async compactSlots(index: VaultIndex, isAfterDeletion: boolean): Promise<void> {
+    const plan = planCompaction(this.context, index, this.contents!.layout, isAfterDeletion);
+    await this.replaceSnapshot(index, plan, { shouldResize: true });
   }
 
-  /** `onDurable` is called once the first slot holds `snapshot`. */
-  async rewriteSlots(
-    snapshot: Snapshot,
-    currentGeneration: number,
-    onDurable?: () => void,
-  ): Promise<void> {
-    let firstPath = this.getInvalidSlots()[0] ?? SLOT_FILES[0];
-    if (!(await verifySlot(this.context, getOtherSlot(firstPath), currentGeneration))) {
-      firstPath = getOtherSlot(firstPath);
-    }
-    await this.rewriteSlot(firstPath, snapshot, true, async () => {
-      if (await verifySlot(this.context, firstPath, snapshot.generation)) return;
-      throw new StorageError('ioError', `${firstPath} does not read back as written`);
-    });
-    this.invalidateSlot(getOtherSlot(firstPath));
-    onDurable?.();
-    await this.rewriteSlot(getOtherSlot(firstPath), snapshot, true);
+  /** Leaves as much room for deltas as the files allow. */
+  async packSlots(index: VaultIndex): Promise<void> {
+    await this.replaceSnapshot(index, null, { shouldResize: true });
+  }
+
+  async rewriteSlots(index: VaultIndex, onDurable: () => void): Promise<void> {
+    const plan = planSortedLayout(this.context, index);
+    await this.replaceSnapshot(index, plan, { shouldResize: true, onDurable });
   }
 
   /**
-   * Both slots must be valid. `onDurable` is called once the first slot holds `delta`: from then
+   * Call `repairSlots` first. `onDurable` is called once the first slot holds `delta`: from then
    * on the next unlock loads it, even if this rejects.
    */
   async appendToSlots(
     delta: Uint8Array,
-    generation: number,
     reserveBytes: number,
     onDurable: () => void,
   ): Promise<void> {
-    const { storage } = this.context;
+    const contents = this.contents!;
+    const generation = contents.generation + 1;
+    const record = encryptRecord(this.context, contents.nextDelta, delta);
+    const nextDelta = getNextDeltaPosition(contents.nextDelta, record);
     const firstPath = SLOT_FILES[generation % 2]!;
-    const secondPath = getOtherSlot(firstPath);
-    await runAndClose(await storage.openFile(firstPath), async (firstFile) =>
-      runAndClose(await storage.openFile(secondPath), async (secondFile) => {
-        const slots = [
-          { path: firstPath, file: firstFile, cursor: this.cursors.get(firstPath)! },
-          { path: secondPath, file: secondFile, cursor: this.cursors.get(secondPath)! },
-        ];
-        // A full drive must reject the commit before either slot has it.
-        for (const { file, cursor } of slots) {
-          await reserveDeltaSpace(file, cursor, delta, reserveBytes);
-        }
-        for (const { path, file, cursor } of slots) {
-          this.invalidateSlot(path);
-          this.setCursor(path, await appendDelta(this.context, file, cursor, delta));
-          if (path === firstPath) onDurable();
-        }
-      }),
-    );
+    await runWithSlotFiles(this.context, async (files) => {
+      // A full drive must reject the commit before either slot has it.
+      for (const file of Object.values(files)) {
+        await writeZeros(file, file.sizeBytes, nextDelta.offset + reserveBytes);
+      }
+      for (const path of [firstPath, getOtherSlot(firstPath)]) {
+        const keyIds = this.currentSlots.get(path)!;
+        this.currentSlots.delete(path);
+        await files[path].writeRange(contents.nextDelta.offset, record);
+        await files[path].syncFile();
+        this.currentSlots.set(path, keyIds);
+        if (path !== firstPath) continue;
+        this.contents = { ...contents, generation, nextDelta };
+        onDurable();
+      }
+    });
   }
 
-  private async rewriteSlot(
-    path: SlotFile,
-    snapshot: Snapshot,
-    shouldResize: boolean,
-    verifyWrite?: () => Promise<void>,
+  private isMirrored(): boolean {
+    return this.currentSlots.size === SLOT_FILES.length;
+  }
+
+  /** Reads from the device what has not been authenticated yet. A slot that fails is not current. */
+  private async verifyCurrentSlot(path: SlotFile): Promise<boolean> {
+    const keyIds = this.currentSlots.get(path);
+    const isValid =
+      keyIds !== undefined &&
+      (await verifySlot(this.context, path, this.contents!.generation, keyIds));
+    if (!isValid) this.currentSlots.delete(path);
+    return isValid;
+  }
+
+  /** The slot to overwrite first: the other one authenticates completely, if either does. */
+  private async chooseFirstSlot(isIncremental: boolean): Promise<SlotFile> {
+    // A whole rewrite depends on the other slot for long, so all of that is read again.
+    if (!isIncremental) this.currentSlots.forEach((keyIds) => keyIds.clear());
+    const paths = [...this.currentSlots.keys()];
+    for (const path of paths) {
+      if ((await this.verifyCurrentSlot(path)) && !isIncremental) break;
+    }
+    const [validPath] = this.currentSlots.keys();
+    return validPath ? getOtherSlot(validPath) : (paths[0] ?? SLOT_FILES[0]);
+  }
+
+  /** Without `preferredPlan`, or without room for it and the reserve, the slots are packed. */
+  private async replaceSnapshot(
+    index: VaultIndex,
+    preferredPlan: LayoutPlan | null,
+    { shouldResize, onDurable }: ReplaceOptions,
   ): Promise<void> {
-    // A killed process may have left the other slot's last record in the page cache only.
-    const otherFile = await this.context.storage.openFile(getOtherSlot(path));
-    await runAndClose(otherFile, () => otherFile.syncFile());
-    this.invalidateSlot(path);
-    const cursor = await runAndClose(await this.context.storage.openFile(path), (file) =>
-      writeSnapshot(this.context, file, snapshot, shouldResize),
-    );
-    await verifyWrite?.();
-    this.setCursor(path, cursor);
+    const { context, currentSlots } = this;
+    const isIncremental = preferredPlan?.baseLayout !== undefined;
+    const firstPath = await this.chooseFirstSlot(isIncremental);
+    const secondPath = getOtherSlot(firstPath);
+    const options = { shouldResize, shouldZeroRest: !this.isMirrored() };
+
+    const plan = isIncremental && !this.isMirrored() ? null : preferredPlan;
+    const reserveBytes = getReserveBytes(index, context.limits);
+    const preferredSnapshot =
+      plan && (await ignoreStorageError(prepareSnapshot(context, plan, reserveBytes), 'driveFull'));
+    const snapshot =
+      preferredSnapshot ??
+      (await prepareSnapshot(context, planPackedLayout(context, index, this.contents?.layout), 0));
+
+    const firstKeyIds = currentSlots.get(firstPath) ?? new Set<string>();
+    const secondKeyIds = currentSlots.get(secondPath) ?? new Set<string>();
+    currentSlots.delete(firstPath);
+    await writeSnapshot(context, firstPath, snapshot, options);
+    if (!(await verifySlot(context, firstPath, index.generation, firstKeyIds))) {
+      throw new StorageError('ioError', `${firstPath} does not read back as written`);
+    }
+    currentSlots.delete(secondPath);
+    currentSlots.set(firstPath, firstKeyIds);
+    this.contents = {
+      layout: snapshot.layout,
+      generation: index.generation,
+      deltaOffset: snapshot.firstDelta.offset,
+      nextDelta: snapshot.firstDelta,
+      isPacked: !preferredSnapshot || !plan.baseLayout,
+    };
+    onDurable?.();
+    await writeSnapshot(context, secondPath, snapshot, options);
+    currentSlots.set(secondPath, secondKeyIds);
   }
 }

@@ -1,32 +1,95 @@
+import * as z from 'zod';
 import type { RandomAccessReader } from '../../../../ports/byte-io';
 import { readByteRange, runAndClose } from '../../../byte-io';
-import { readUint32 } from '../bytes';
+import { isVaultError, VaultError } from '../../model/vault-error';
 import type { VaultContext } from '../vault-context';
 import { ignoreStorageError, type SlotFile } from '../vault-files';
+import { openFormat1Snapshot } from './format-1-snapshot';
 import {
-  FIRST_SEGMENT_OFFSET,
+  compatibilitySchema,
+  manifestSchema,
+  rootSchema,
+  type SlotHead,
+  type StoredSnapshot,
+} from './slot-head';
+import {
+  decodeAuthenticData,
+  FIRST_RECORD_OFFSET,
   getNextDeltaPosition,
   readRecord,
-  SEGMENT_PREFIX_BYTES,
+  readSegment,
+  ROOT_KEY_ID,
   SNAPSHOT_ID_BYTES,
   SNAPSHOT_ID_OFFSET,
-  type RecordPosition,
 } from './slot-record';
 
-/** What appending to a valid slot requires. */
-export interface SlotCursor {
-  readonly deltaOffset: number;
-  readonly nextDelta: RecordPosition;
+const arraySchema = z.array(z.unknown());
+
+/** Null if the slot has no authentic root. */
+async function openSnapshot(
+  context: VaultContext,
+  headFile: RandomAccessReader,
+  snapshotId: Uint8Array,
+): Promise<StoredSnapshot | null> {
+  const parseJson = <Value>(schema: z.ZodType<Value>, bytes: Uint8Array): Value =>
+    decodeAuthenticData(() => schema.parse(JSON.parse(context.sodium.decodeUtf8(bytes))));
+
+  const position = { keyId: ROOT_KEY_ID, snapshotId, offset: FIRST_RECORD_OFFSET };
+  const record = await readRecord(context, headFile, position);
+  if (!record) return null;
+  const compatibility = parseJson(compatibilitySchema, record.plaintext);
+  const { minReaderVersion } = compatibility;
+  if (minReaderVersion > context.indexSchema.version) {
+    throw new VaultError('unsupportedVersion', `minReaderVersion is ${minReaderVersion}`);
+  }
+  const root = parseJson(rootSchema, record.plaintext);
+
+  return {
+    compatibility,
+    generation: root.generation,
+    firstDelta: { keyId: root.deltaKeyId, snapshotId, offset: root.deltaOffset },
+    async readSegments(file, visitor, skippedKeyIds) {
+      const manifest = parseJson(manifestSchema, await readSegment(context, file, root.manifest));
+      const { arraySegments, tableSegments, newestItems } = manifest;
+      for (const [member, extents] of Object.entries(arraySegments)) {
+        const parts: unknown[] = [];
+        for (const extent of extents) {
+          parts.push(parseJson(arraySchema, await readSegment(context, file, extent)));
+        }
+        manifest.document[member] = [...parts, manifest.document[member]].flat();
+      }
+      const visitTable = visitor({
+        document: manifest.document,
+        arraySegments,
+        newestItems: { bytes: await readSegment(context, file, newestItems), extent: newestItems },
+        hasMoreTables: tableSegments.length > 0,
+      });
+      for (const extent of tableSegments) {
+        if (skippedKeyIds?.has(extent.keyId)) continue;
+        visitTable({ bytes: await readSegment(context, file, extent), extent });
+      }
+    },
+  };
 }
 
-/** The first segment and the deltas. The slot is valid only if the other segments are too. */
-export interface SlotHead extends SlotCursor {
-  readonly path: SlotFile;
-  readonly generation: number;
-  readonly segmentCount: number;
-  readonly firstSegment: Uint8Array;
-  readonly secondSegmentOffset: number;
-  readonly deltas: readonly Uint8Array[];
+async function readHead(
+  context: VaultContext,
+  path: SlotFile,
+  file: RandomAccessReader,
+): Promise<SlotHead | null> {
+  const snapshotId = await readByteRange(file, SNAPSHOT_ID_OFFSET, SNAPSHOT_ID_BYTES);
+  const snapshot =
+    (await openSnapshot(context, file, snapshotId)) ??
+    (await openFormat1Snapshot(context, file, snapshotId));
+  if (!snapshot) return null;
+
+  const deltas: Uint8Array[] = [];
+  let nextDelta = snapshot.firstDelta;
+  for (let delta; (delta = await readRecord(context, file, nextDelta));) {
+    deltas.push(delta.plaintext);
+    nextDelta = getNextDeltaPosition(nextDelta, delta.bytes);
+  }
+  return { path, snapshot, generation: snapshot.generation + deltas.length, deltas, nextDelta };
 }
 
 async function runWithSlot<Result>(
@@ -39,72 +102,35 @@ async function runWithSlot<Result>(
   return file && runAndClose(file, task);
 }
 
-/** Returns null if the slot is missing or its first segment is not authentic. */
-export function readSlotHead(
-  context: VaultContext,
-  path: SlotFile,
-  bypassCache = false,
-): Promise<SlotHead | null> {
-  return runWithSlot(context, path, bypassCache, async (file) => {
-    const snapshotId = await readByteRange(file, SNAPSHOT_ID_OFFSET, SNAPSHOT_ID_BYTES);
-    const segment = await readRecord(context, file, { snapshotId, offset: FIRST_SEGMENT_OFFSET });
-    if (!segment || segment.plaintext.length < SEGMENT_PREFIX_BYTES) return null;
-
-    const deltaOffset = readUint32(segment.plaintext, 8);
-    const deltas: Uint8Array[] = [];
-    let nextDelta: RecordPosition = { snapshotId, offset: deltaOffset };
-    for (let delta; (delta = await readRecord(context, file, nextDelta));) {
-      deltas.push(delta.plaintext);
-      nextDelta = getNextDeltaPosition(nextDelta, delta.bytes);
-    }
-    return {
-      path,
-      generation: readUint32(segment.plaintext, 12) + deltas.length,
-      segmentCount: readUint32(segment.plaintext, 4),
-      firstSegment: segment.plaintext.subarray(SEGMENT_PREFIX_BYTES),
-      secondSegmentOffset: FIRST_SEGMENT_OFFSET + segment.bytes.length,
-      deltaOffset,
-      deltas,
-      nextDelta,
-    };
-  });
+/** Returns null if the slot is missing or its first record is not authentic. */
+export function readSlotHead(context: VaultContext, path: SlotFile): Promise<SlotHead | null> {
+  return runWithSlot(context, path, false, (file) => readHead(context, path, file));
 }
 
-/** Passes every segment after the first to `onSegment`. Returns whether all are authentic. */
-export async function readRemainingSegments(
-  context: VaultContext,
-  head: SlotHead,
-  onSegment: (segment: Uint8Array) => void,
-  bypassCache = false,
-): Promise<boolean> {
-  if (head.segmentCount === 1) return true;
-  const isComplete = await runWithSlot(context, head.path, bypassCache, async (file) => {
-    const { snapshotId } = head.nextDelta;
-    let offset = head.secondSegmentOffset;
-    for (let segmentIndex = 1; segmentIndex < head.segmentCount; segmentIndex++) {
-      const record = await readRecord(context, file, { snapshotId, offset });
-      if (
-        !record ||
-        record.plaintext.length < SEGMENT_PREFIX_BYTES ||
-        readUint32(record.plaintext, 0) !== segmentIndex ||
-        readUint32(record.plaintext, 4) !== head.segmentCount
-      ) {
-        return false;
-      }
-      onSegment(record.plaintext.subarray(SEGMENT_PREFIX_BYTES));
-      offset += record.bytes.length;
-    }
-    return true;
-  });
-  return isComplete === true;
-}
-
-/** Authenticates a whole slot as the device has it, and checks that it holds `generation`. */
+/**
+ * Authenticates a slot as the device has it, and checks that it holds `generation`. Skips the
+ * tables in `verifiedKeyIds`, and adds those that it authenticates.
+ */
 export async function verifySlot(
   context: VaultContext,
   path: SlotFile,
   generation: number,
+  verifiedKeyIds = new Set<string>(),
 ): Promise<boolean> {
-  const head = await readSlotHead(context, path, true);
-  return head?.generation === generation && readRemainingSegments(context, head, () => {}, true);
+  try {
+    const isValid = await runWithSlot(context, path, true, async (file) => {
+      const head = await readHead(context, path, file);
+      if (head?.generation !== generation) return false;
+      await head.snapshot.readSegments(
+        file,
+        () => (table) => table.extent && verifiedKeyIds.add(table.extent.keyId),
+        verifiedKeyIds,
+      );
+      return true;
+    });
+    return isValid === true;
+  } catch (error) {
+    if (isVaultError(error, 'indexDamaged')) return false;
+    throw error;
+  }
 }

@@ -1,6 +1,7 @@
 import type { RandomAccessReader } from '../../../../ports/byte-io';
 import { STREAM_HEADER_BYTES } from '../../../../ports/sodium-api';
 import { readByteRange } from '../../../byte-io';
+import { VaultError } from '../../model/vault-error';
 import {
   addLengthPrefix,
   concatBytes,
@@ -9,22 +10,24 @@ import {
   readUint32,
 } from '../bytes';
 import { MESSAGE_OVERHEAD_BYTES } from '../crypto/key-ring';
-import { parseUuid } from '../crypto/uuid';
+import { createRandomBytes, parseUuid } from '../crypto/uuid';
 import type { VaultContext } from '../vault-context';
 import { BLOCK_BYTES } from '../vault-files';
 
 export const SNAPSHOT_ID_OFFSET = BLOCK_BYTES;
 export const SNAPSHOT_ID_BYTES = 16;
-export const FIRST_SEGMENT_OFFSET = SNAPSHOT_ID_OFFSET + SNAPSHOT_ID_BYTES;
-export const RECORD_OVERHEAD_BYTES = LENGTH_PREFIX_BYTES + MESSAGE_OVERHEAD_BYTES;
-/** Segment index, segment count, delta offset and generation. */
-export const SEGMENT_PREFIX_BYTES = 16;
+/** The root record, or the first segment of format 1. */
+export const FIRST_RECORD_OFFSET = SNAPSHOT_ID_OFFSET + SNAPSHOT_ID_BYTES;
+export const ROOT_KEY_ID = 'root';
 
+const KEY_ID_BYTES = 16;
+const RECORD_OVERHEAD_BYTES = LENGTH_PREFIX_BYTES + MESSAGE_OVERHEAD_BYTES;
 /** Bounds what a damaged length can allocate. A record of two million tombstones is smaller. */
 const MAX_RECORD_BYTES = 256 * 1024 * 1024;
 
 /** Everything that a record is bound to. */
 export interface RecordPosition {
+  readonly keyId: string;
   readonly snapshotId: Uint8Array;
   readonly offset: number;
   /**
@@ -40,13 +43,25 @@ export interface SlotRecord {
   readonly bytes: Uint8Array;
 }
 
+/** Where a segment is stored, and the secret that its key is derived from. */
+export interface Extent {
+  readonly offset: number;
+  readonly byteLength: number;
+  readonly keyId: string;
+}
+
+/** A key id is stored only under the root, so whatever a new root omits becomes undecryptable. */
+export function createKeyId({ sodium }: VaultContext): string {
+  return sodium.encodeHex(createRandomBytes(sodium, KEY_ID_BYTES));
+}
+
 export function alignToBlock(offset: number): number {
   return Math.ceil(offset / BLOCK_BYTES) * BLOCK_BYTES;
 }
 
 export function getNextDeltaPosition(position: RecordPosition, record: Uint8Array): RecordPosition {
   return {
-    snapshotId: position.snapshotId,
+    ...position,
     offset: alignToBlock(position.offset + record.length),
     previousHeader: record.slice(LENGTH_PREFIX_BYTES, LENGTH_PREFIX_BYTES + STREAM_HEADER_BYTES),
   };
@@ -68,7 +83,7 @@ export function encryptRecord(
 ): Uint8Array {
   const additionalData = encodeAdditionalData(vaultId, position);
   return addLengthPrefix(
-    keys.encryptMessage({ purpose: 'index', id: vaultId }, plaintext, additionalData),
+    keys.encryptMessage({ purpose: 'index', id: position.keyId }, plaintext, additionalData),
   );
 }
 
@@ -78,16 +93,52 @@ export async function readRecord(
   file: RandomAccessReader,
   position: RecordPosition,
 ): Promise<SlotRecord | null> {
-  const prefix = await readByteRange(file, position.offset, LENGTH_PREFIX_BYTES);
-  if (prefix.length < LENGTH_PREFIX_BYTES) return null;
-  const recordBytes = LENGTH_PREFIX_BYTES + readUint32(prefix, 0);
+  const block = await readByteRange(file, position.offset, BLOCK_BYTES);
+  if (block.length < LENGTH_PREFIX_BYTES) return null;
+  const recordBytes = LENGTH_PREFIX_BYTES + readUint32(block, 0);
   const maxBytes = Math.min(MAX_RECORD_BYTES, file.sizeBytes - position.offset);
   if (recordBytes < RECORD_OVERHEAD_BYTES || recordBytes > maxBytes) return null;
-  const bytes = await readByteRange(file, position.offset, recordBytes);
+  const bytes =
+    recordBytes <= block.length
+      ? block.subarray(0, recordBytes)
+      : await readByteRange(file, position.offset, recordBytes);
   const plaintext = keys.decryptMessage(
-    { purpose: 'index', id: vaultId },
+    { purpose: 'index', id: position.keyId },
     bytes.subarray(LENGTH_PREFIX_BYTES),
     encodeAdditionalData(vaultId, position),
   );
   return plaintext && { plaintext, bytes };
+}
+
+export function encryptSegment(
+  { keys, vaultId }: VaultContext,
+  keyId: string,
+  plaintext: Uint8Array,
+): Uint8Array {
+  return keys.encryptMessage({ purpose: 'index', id: keyId }, plaintext, parseUuid(vaultId));
+}
+
+/** Throws `indexDamaged` if the segment is not authentic. */
+export async function readSegment(
+  { keys, vaultId }: VaultContext,
+  file: RandomAccessReader,
+  { offset, byteLength, keyId }: Extent,
+): Promise<Uint8Array> {
+  const message = await readByteRange(file, offset, byteLength);
+  const plaintext = keys.decryptMessage(
+    { purpose: 'index', id: keyId },
+    message,
+    parseUuid(vaultId),
+  );
+  if (!plaintext) throw new VaultError('indexDamaged', `segment at ${offset} is not authentic`);
+  return plaintext;
+}
+
+/** For authentic bytes, which are never damage: what cannot be decoded is from a later release. */
+export function decodeAuthenticData<Result>(decodeData: () => Result): Result {
+  try {
+    return decodeData();
+  } catch (cause) {
+    throw new VaultError('unsupportedVersion', 'authentic index data is not understood', { cause });
+  }
 }

@@ -1,91 +1,74 @@
 import type { WritableFile } from '../../../../ports/vault-storage';
-import { concatBytes, encodeUint32s } from '../bytes';
-import { createRandomBytes } from '../crypto/uuid';
+import { readByteRange, runAndClose } from '../../../byte-io';
 import type { VaultContext } from '../vault-context';
-import { ignoreStorageError, writeZeros } from '../vault-files';
-import type { SlotCursor } from './slot-reader';
-import {
-  alignToBlock,
-  encryptRecord,
-  FIRST_SEGMENT_OFFSET,
-  getNextDeltaPosition,
-  RECORD_OVERHEAD_BYTES,
-  SEGMENT_PREFIX_BYTES,
-  SNAPSHOT_ID_BYTES,
-  SNAPSHOT_ID_OFFSET,
-} from './slot-record';
-import type { Snapshot } from './snapshot';
+import { ignoreStorageError, SLOT_FILES, writeZeros, type SlotFile } from '../vault-files';
+import { getReserveBytes } from './reserve-space';
+import { encodeSnapshot, type EncodedSnapshot } from './slot-encoder';
+import type { LayoutPlan } from './slot-layout';
+
+export interface SnapshotWriteOptions {
+  /** Gives the file room for the deltas and the reserve, and releases any excess. */
+  readonly shouldResize: boolean;
+  /** For a slot that may hold format 1 records, which a new root does not make undecryptable. */
+  readonly shouldZeroRest: boolean;
+}
+
+export async function runWithSlotFiles<Result>(
+  { storage }: VaultContext,
+  task: (files: Readonly<Record<SlotFile, WritableFile>>) => Promise<Result>,
+): Promise<Result> {
+  const [firstPath, secondPath] = SLOT_FILES;
+  return runAndClose(await storage.openFile(firstPath), async (firstFile) =>
+    runAndClose(await storage.openFile(secondPath), (secondFile) =>
+      task({ [firstPath]: firstFile, [secondPath]: secondFile }),
+    ),
+  );
+}
 
 /**
- * Replaces everything after the key record replica, which must exist. Unless `shouldResize` is
- * set, the file changes size only if the snapshot does not fit.
+ * Encodes `plan`, and extends both slots to hold it and `reserveBytes`. A full drive thus rejects
+ * the snapshot before either slot is overwritten.
  */
-export async function writeSnapshot(
+export function prepareSnapshot(
   context: VaultContext,
-  file: WritableFile,
-  snapshot: Snapshot,
-  shouldResize: boolean,
-): Promise<SlotCursor> {
-  const { segmentCount, generation } = snapshot;
-  const snapshotId = createRandomBytes(context.sodium, SNAPSHOT_ID_BYTES);
-  const encryptSegment = (segmentIndex: number, offset: number, deltaOffset: number): Uint8Array =>
-    encryptRecord(
-      context,
-      { snapshotId, offset },
-      concatBytes([
-        encodeUint32s(segmentIndex, segmentCount, deltaOffset, generation),
-        snapshot.getSegment(segmentIndex),
-      ]),
-    );
-
-  // The first segment records where the others end, so it is written last.
-  let offset =
-    FIRST_SEGMENT_OFFSET +
-    RECORD_OVERHEAD_BYTES +
-    SEGMENT_PREFIX_BYTES +
-    snapshot.getSegment(0).length;
-  await writeZeros(file, SNAPSHOT_ID_OFFSET, offset);
-  for (let segmentIndex = 1; segmentIndex < segmentCount; segmentIndex++) {
-    const record = encryptSegment(segmentIndex, offset, 0);
-    await file.writeRange(offset, record);
-    offset += record.length;
-  }
-  const deltaOffset = alignToBlock(offset);
-  const preferredBytes = deltaOffset + context.limits.deltaBytes + snapshot.reserveBytes;
-  await writeZeros(file, offset, file.sizeBytes);
-  if (shouldResize) {
-    const extension = writeZeros(file, Math.max(offset, file.sizeBytes), preferredBytes);
-    await ignoreStorageError(extension, 'driveFull');
-  }
-  // Once the new snapshot is valid nothing would zero the old records again, so they go first.
-  await file.syncFile();
-
-  if (shouldResize && file.sizeBytes > preferredBytes) await file.truncateFile(preferredBytes);
-  const firstRecord = encryptSegment(0, FIRST_SEGMENT_OFFSET, deltaOffset);
-  await file.writeRange(SNAPSHOT_ID_OFFSET, concatBytes([snapshotId, firstRecord]));
-  await file.syncFile();
-  return { deltaOffset, nextDelta: { snapshotId, offset: deltaOffset } };
-}
-
-/** Extends the slot so that `delta` fits with `reserveBytes` to spare. */
-export function reserveDeltaSpace(
-  file: WritableFile,
-  cursor: SlotCursor,
-  delta: Uint8Array,
+  plan: LayoutPlan,
   reserveBytes: number,
-): Promise<void> {
-  const endOffset = alignToBlock(cursor.nextDelta.offset + RECORD_OVERHEAD_BYTES + delta.length);
-  return writeZeros(file, file.sizeBytes, endOffset + reserveBytes);
+): Promise<EncodedSnapshot> {
+  return runWithSlotFiles(context, async (files) => {
+    // A read ends the task as a timer would, and also completes in the background.
+    const endTask = (): Promise<unknown> => readByteRange(files[SLOT_FILES[0]], 0, 1);
+    const snapshot = await encodeSnapshot(context, plan, endTask);
+    for (const file of Object.values(files)) {
+      await writeZeros(file, file.sizeBytes, snapshot.firstDelta.offset + reserveBytes);
+      // Also because a killed process may have left the last record in the page cache only.
+      await file.syncFile();
+    }
+    return snapshot;
+  });
 }
 
-export async function appendDelta(
-  context: VaultContext,
-  file: WritableFile,
-  { deltaOffset, nextDelta }: SlotCursor,
-  delta: Uint8Array,
-): Promise<SlotCursor> {
-  const record = encryptRecord(context, nextDelta, delta);
-  await file.writeRange(nextDelta.offset, record);
-  await file.syncFile();
-  return { deltaOffset, nextDelta: getNextDeltaPosition(nextDelta, record) };
+/** The slot may be invalid until this resolves. */
+export async function writeSnapshot(
+  { storage, limits }: VaultContext,
+  path: SlotFile,
+  { layout, segmentWrites, rootWrite, endOffset, firstDelta }: EncodedSnapshot,
+  { shouldResize, shouldZeroRest }: SnapshotWriteOptions,
+): Promise<void> {
+  await runAndClose(await storage.openFile(path), async (file) => {
+    for (const { offset, bytes } of segmentWrites) await file.writeRange(offset, bytes);
+    if (shouldZeroRest) {
+      await writeZeros(file, endOffset, file.sizeBytes);
+      // Once the new snapshot is valid nothing would zero the old records again, so they go first.
+      await file.syncFile();
+    }
+    if (shouldResize) {
+      const sizeBytes =
+        firstDelta.offset + limits.deltaBytes + getReserveBytes(layout.index, limits);
+      await ignoreStorageError(writeZeros(file, file.sizeBytes, sizeBytes), 'driveFull');
+      // The margin keeps an import from releasing and allocating the same space again and again.
+      if (file.sizeBytes > sizeBytes + limits.deltaBytes) await file.truncateFile(sizeBytes);
+    }
+    await file.writeRange(rootWrite.offset, rootWrite.bytes);
+    await file.syncFile();
+  });
 }
