@@ -108,7 +108,7 @@ test.each([
   expect(await runCommand('list', 'vault')).toMatchObject({ exitCode });
 });
 
-test('a wrong password with a stray space says so', async () => {
+test('a wrong password with surrounding whitespace gets a hint', async () => {
   await seedVault();
   writeFile('password', `${PASSWORD} \r\n`);
   expect(await runCommand('list', 'vault')).toMatchObject({

@@ -50,7 +50,7 @@ test('a handle opened before an unplug stays invalid after the replug', async ({
   });
 });
 
-test('a drive refuses what its state forbids, and nothing else', async ({ page }) => {
+test('a drive rejects the calls that its state forbids, and nothing else', async ({ page }) => {
   const bundle = await loadAdapters(page);
   const result = await bundle.evaluate(async (adapters) => {
     const { getOutcome, updateDrive } = adapters;

@@ -43,7 +43,7 @@ test('a password created with U+00E9 unlocks with U+0065 U+0301', async ({ page 
   await waitForGallery(page);
 });
 
-test('the Location picker follows the drives, and refuses to create on a read-only one', async ({
+test('the Location picker follows the drives, and rejects creation on a read-only one', async ({
   page,
   device,
 }) => {

@@ -3,8 +3,8 @@ import { getDeviceState } from '../device/device-state';
 import { runSystemActivity } from '../device/system-ui';
 import { showAppSettings, showMediaPrompt } from './permission-dialogs';
 
-/** Android stops asking after this many refusals. */
-const MAX_REFUSAL_COUNT = 2;
+/** Android stops asking after this many denials. */
+const MAX_DENIAL_COUNT = 2;
 
 function isDenied(name: PermissionName): boolean {
   return getDeviceState().deniedPermissions.includes(name);
@@ -23,15 +23,15 @@ async function requestMediaAccess(constraints: MediaStreamConstraints): Promise<
     for (const track of stream.getTracks()) track.stop();
     return true;
   } catch (error) {
-    // Missing hardware is not a refusal; the capture screen reports it.
+    // Missing hardware is not a denial; the capture screen reports it.
     return !(error instanceof DOMException && error.name === 'NotAllowedError');
   }
 }
 
 export function createBrowserDevice(): Device {
-  let mediaRefusalCount = 0;
+  let mediaDenialCount = 0;
   const isPermissionBlocked = (name: PermissionName): boolean =>
-    isDenied(name) && (name !== 'mediaLocation' || mediaRefusalCount >= MAX_REFUSAL_COUNT);
+    isDenied(name) && (name !== 'mediaLocation' || mediaDenialCount >= MAX_DENIAL_COUNT);
 
   return {
     isLowRam: () => getDeviceState().isLowRam,
@@ -42,7 +42,7 @@ export function createBrowserDevice(): Device {
       if (await hasPermission(name)) return true;
       if (name === 'mediaLocation') {
         await runSystemActivity(showMediaPrompt);
-        if (isDenied(name)) mediaRefusalCount++;
+        if (isDenied(name)) mediaDenialCount++;
         return !isDenied(name);
       }
       return runSystemActivity(() =>

@@ -28,12 +28,12 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 async function assertAccessible(page: Page, name: string): Promise<void> {
   // Polled, because text that is fading in has too little contrast.
   await expect
-    .poll(() => listSeriousViolations(page), { message: `axe-core findings on ${name}` })
+    .poll(() => listSeriousViolations(page), { message: `axe-core violations on ${name}` })
     .toEqual([]);
 }
 
 /**
- * Asserts that axe-core has no serious or critical finding. With `SCREENSHOT_DIR` set, it does so
+ * Asserts that axe-core has no serious or critical violation. With `SCREENSHOT_DIR` set, it does so
  * in both themes, and saves `<name>-<theme>-<width>.png` at both phone sizes.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {

@@ -63,7 +63,7 @@ export async function submitPassword(page: Page, password = PASSWORD): Promise<v
   await page.getByRole('button', { name: 'Unlock', exact: true }).click();
 }
 
-/** Submits the Unlock screen, and waits until it has gone. */
+/** Submits the Unlock screen, and waits until it is unmounted. */
 export async function unlockVault(page: Page, password = PASSWORD): Promise<void> {
   await submitPassword(page, password);
   await expect(page.getByRole('heading', { name: 'Vault locked' })).toBeHidden();

@@ -1,4 +1,4 @@
-import { openPhotograph } from '../../test/support/sample-photos';
+import { openSamplePhoto } from '../../test/support/sample-photos';
 import { selectTiles } from '../gallery/gallery-page';
 import { captureScreen } from '../support/capture-screen';
 import { getButton, pressButtons } from '../support/controls';
@@ -8,7 +8,7 @@ import { openSeededVault, readVaultIndex } from '../support/vault';
 import { dragFrom } from './tools-page';
 
 test.beforeEach(async ({ page }) => {
-  const buffer = await openPhotograph(3).resize(1200, 800).toBuffer();
+  const buffer = await openSamplePhoto(3).resize(1200, 800).toBuffer();
   const files = [
     { name: 'Wide.jpg', buffer },
     { name: 'Twin.jpg', buffer },
@@ -19,7 +19,7 @@ test.beforeEach(async ({ page }) => {
     },
     {
       name: 'Tall.jpg',
-      buffer: await openPhotograph(3).resize(600, 800).toBuffer(),
+      buffer: await openSamplePhoto(3).resize(600, 800).toBuffer(),
       metadata: { capturedAt: '2024-08-17T19:05:00' },
     },
   ];
@@ -40,7 +40,9 @@ async function getZoom(page, side) {
   };
 }
 
-test('a twin is not offered, and nothing passes from an unrelated photo', async ({ page }) => {
+test('an exact duplicate is not offered, and no field is merged from an unrelated photo', async ({
+  page,
+}) => {
   await pressButtons(page, 'Keep both', 'More', 'Compare');
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByTestId('grid-tile')).toHaveCount(2);
@@ -58,7 +60,7 @@ test('a twin is not offered, and nothing passes from an unrelated photo', async 
   ]);
 });
 
-test('a selection of identical twins cannot be compared', async ({ page }) => {
+test('a selection of exact duplicates cannot be compared', async ({ page }) => {
   await pressButtons(page, 'Keep both', 'Close');
   await selectTiles(page, 'Wide.jpg', 'Twin.jpg');
   await pressButtons(page, 'More');

@@ -1,7 +1,7 @@
 import {
   createHalfSizeCopy,
   createNumberedPhoto,
-  openPhotograph,
+  openSamplePhoto,
 } from '../../test/support/sample-photos';
 import { captureScreen } from '../support/capture-screen';
 import { getButton, pressButtons } from '../support/controls';
@@ -28,7 +28,7 @@ async function scrollUntilVisible(locator) {
 }
 
 async function createFiles() {
-  const party = await openPhotograph(3).resize(1200).toBuffer();
+  const party = await openSamplePhoto(3).resize(1200).toBuffer();
   const { buffer } = await createJpeg('Sky.jpg');
   const notes = Buffer.from('Policy number');
   return [

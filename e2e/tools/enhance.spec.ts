@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { openPhotograph } from '../../test/support/sample-photos';
+import { openSamplePhoto } from '../../test/support/sample-photos';
 import { captureScreen } from '../support/capture-screen';
 import { getButton, pressButtons } from '../support/controls';
 import { expect, test } from '../support/test';
@@ -7,7 +7,7 @@ import { openSeededVault, readVault, readVaultIndex } from '../support/vault';
 import { dragFrom } from './tools-page';
 
 const CAPTURED_AT = '2024-08-17T19:05:00';
-const readPhoto = () => openPhotograph(3).resize(1200, 800).toBuffer();
+const readPhoto = () => openSamplePhoto(3).resize(1200, 800).toBuffer();
 
 async function openEnhance(page, patch?) {
   const file = {
@@ -147,7 +147,7 @@ test('a failed save is shown, and the settings are kept for another attempt', as
   await saveCopy(page);
 });
 
-test('a photo over the limit is refused, with the limit', async ({ page }) => {
+test('a photo over the limit is rejected, with the limit', async ({ page }) => {
   await openEnhance(page, { width: 12_000, height: 9000 });
   await expect(page.getByText(/This photo has 108 megapixels/)).toBeVisible();
   await captureScreen(page, 'enhance-too-large');

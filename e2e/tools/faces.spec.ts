@@ -1,6 +1,6 @@
 import {
   createTwoFacePhoto,
-  openPhotograph,
+  openSamplePhoto,
   TWO_FACE_CENTERS,
 } from '../../test/support/sample-photos';
 import { expectTiles } from '../gallery/gallery-page';
@@ -150,7 +150,7 @@ test('Find faces gives the same boxes for all eight EXIF orientations', async ({
 test('a folder is scanned, faces are named together, and people are managed', async ({ page }) => {
   const files = [
     { name: 'Friends.jpg', buffer: await createTwoFacePhoto(), folderPath: ['Party'] },
-    { name: 'Sofa.jpg', buffer: await openPhotograph(3).toBuffer(), folderPath: ['Party'] },
+    { name: 'Sofa.jpg', buffer: await openSamplePhoto(3).toBuffer(), folderPath: ['Party'] },
     await createJpeg('Sky.jpg'),
   ];
   await openSeededVault(page, { files });

@@ -115,7 +115,7 @@ test('auto-lock saves a paused recording', async ({ page, device }) => {
 });
 
 test('an unfinished video is kept as a file that can be exported', async ({ page, device }) => {
-  // Chromium's own videos play when they are cut off, so its recorder emits a phone's instead.
+  // Chromium's own videos play when they are truncated, so its recorder emits a phone's instead.
   await page.addInitScript(
     (bytes) => {
       Object.defineProperty(BlobEvent.prototype, 'data', {

@@ -2,7 +2,7 @@ import { isStorageError } from '../ports/storage-error';
 import type { VaultStorage } from '../ports/vault-storage';
 import { joinPath, splitPath } from './storage-path';
 
-/** A view of `storage` in which every name is in lower case. Of two such names, an exact one wins. */
+/** A view of `storage` with lower-case names. On a collision, the exact match has priority. */
 export function createLowerCaseStorage(storage: VaultStorage): VaultStorage {
   /** Per directory, the stored name of each lower-case one, as first listed. */
   const storedNames = new Map<string, Map<string, string>>();

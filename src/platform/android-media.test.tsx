@@ -84,7 +84,7 @@ test('the camera gives a JPEG without a file, and a video as a cache file', asyn
   expect(await recording).toMatch(/\/files\/Camera\//);
 });
 
-test('the PDF view tells a password error from any other', () => {
+test('the PDF view distinguishes a password error from any other', () => {
   const { PdfView } = createAndroidPlatform();
   const onError = jest.fn();
   render(

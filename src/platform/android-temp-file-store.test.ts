@@ -90,7 +90,7 @@ test.each([
   expect(files.listFilePaths()).toHaveLength(2);
 });
 
-/** Whether `task` was cut off, at its native call of index `callIndex` that changes a file. */
+/** Whether `task` was interrupted, at its native call of index `callIndex` that changes a file. */
 function killAtCall(native: FakeVaultNative, callIndex: number, task: () => Promise<unknown>) {
   let callCount = 0;
   return new Promise<boolean>((resolve, reject) => {

@@ -29,7 +29,7 @@ export function createAndroidTempFileStore(
 ): TempFileStore {
   const { cacheUri, recorderUris, recordingsUri } = directories;
   let recordingCount = 0;
-  // Serial, so that a purge or a listing never meets a directory that is half created.
+  // Serial, so that a purge or a listing never reads a partially created directory.
   const queue = new PQueue({ concurrency: 1 });
   const enqueueTask = <Result>(task: () => Promise<Result>): Promise<Result> =>
     queue.add(() => runStorageTask(task));
@@ -45,7 +45,7 @@ export function createAndroidTempFileStore(
     return (await native.listDirectory(uri).catch(ignoreNotFound)) ?? [];
   }
 
-  /** One file that cannot be deleted does not spare the others. */
+  /** Attempts every deletion, and then rejects with the first error. */
   async function deleteEntries(
     entries: Pick<DocumentEntry, 'uri' | 'isDirectory'>[],
     exemptPaths: string[],
@@ -114,13 +114,13 @@ export function createAndroidTempFileStore(
     return directory;
   }
 
-  /** The move is atomic and comes last, so a recording always lies beside complete metadata. */
+  /** The move is atomic and comes last, so a recording always has complete metadata. */
   async function retainRecording(uri: string, metadata: string): Promise<RetainedRecording> {
     const directory = await createRecordingDirectory(createRandomName(), metadata);
     await native.syncPrivatePath(uri);
     const extension = /\.\w+$/.exec(uri)?.[0] ?? '';
     const recording = await native.movePrivateFile(uri, directory.uri, `recording${extension}`);
-    // `uri` is gone, so the caller needs the new URI even if one of these fails.
+    // `uri` no longer exists, so the caller needs the new URI even if one of these fails.
     await native
       .syncPrivatePath(directory.uri)
       .then(() => deleteRecording(uri))
@@ -171,7 +171,7 @@ export function createAndroidTempFileStore(
     await endRecording();
     await createRecordingDirectory(ACTIVE_DIRECTORY_NAME, metadata);
     const recordingNumber = ++recordingCount;
-    // A recorder that answers after a lock gave up on it must not end a later recording.
+    // A recorder that stops after the lock's timeout must not end a later recording.
     return () =>
       enqueueTask(async () => (recordingNumber === recordingCount ? endRecording() : null));
   }

@@ -2,7 +2,7 @@
 import 'expo';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-// Expo's TextDecoder knows only UTF-8, and media tags also use UTF-16 and Latin-1.
+// Expo's TextDecoder supports only UTF-8, and media tags also use UTF-16 and Latin-1.
 Object.defineProperty(globalThis, 'TextDecoder', {
   value: TextDecoder,
   configurable: true,

@@ -48,7 +48,7 @@ export interface VaultStorage {
   renameFile(path: string, newName: string): Promise<void>;
   /** Deletes a file or an empty directory. A non-empty directory rejects with `ioError`. */
   deleteFile(path: string): Promise<void>;
-  /** Free bytes, or null when the platform cannot tell. */
+  /** Free bytes, or null when the platform does not report them. */
   getFreeSpace(): Promise<number | null>;
   /** Creates the directory and any missing parents. Succeeds if it exists. */
   createDirectory(directoryPath: string): Promise<void>;

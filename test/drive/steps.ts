@@ -21,7 +21,7 @@ export interface Step {
   readonly filePaths: readonly string[];
   /** Changes the vault before the command, without power cuts. */
   readonly setup?: 'reduceKdfLimits' | 'damageIndex' | 'damageItem';
-  /** The command refuses to replace its own complete output. */
+  /** The command fails if its complete output already exists. */
   readonly isExclusive?: boolean;
 }
 

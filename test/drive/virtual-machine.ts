@@ -80,7 +80,7 @@ export async function startVirtualMachine(
   );
   const exit = once(qemu, 'exit');
   process.once('exit', () => qemu.kill('SIGKILL'));
-  // `waitForReply` reports that the guest is gone.
+  // `waitForReply` reports that the guest has exited.
   qemu.stdin.on('error', () => {});
   const replies = createInterface(qemu.stdout)[Symbol.asyncIterator]();
 

@@ -24,7 +24,7 @@ export class FakeVaultStorage implements VaultStorage {
   /** Calls never settle. */
   isUnresponsive = false;
   isReadOnly = false;
-  /** Refuses growth; overwriting and deleting still work. */
+  /** Rejects growth; overwriting and deleting still work. */
   isFull = false;
   capacityBytes = Infinity;
   isFreeSpaceKnown = true;
@@ -70,7 +70,7 @@ export class FakeVaultStorage implements VaultStorage {
     return parent;
   }
 
-  /** Replaces a file, or with null removes a file or directory, behind the vault's back. */
+  /** Replaces a file, or with null removes a file or directory, bypassing the vault. */
   setFile(path: string, bytes: Uint8Array | null) {
     if (bytes) this.tree.setNode(path, new FakeFile(new Uint8Array(bytes)));
     else this.tree.deleteNode(path);
@@ -91,7 +91,7 @@ export class FakeVaultStorage implements VaultStorage {
     return this.createCrashCopy((count) => count - 1);
   }
 
-  /** Unplugs the drive. Open handles stay dead after `reinsertDrive`. */
+  /** Unplugs the drive. Open handles stay invalid after `reinsertDrive`. */
   removeDrive(choose: Chooser = () => 0) {
     this.isRemoved = true;
     this.tree = this.tree.createCrashCopy(choose, false);

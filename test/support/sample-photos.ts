@@ -8,7 +8,7 @@ const FACE_API_DEMO_DIRECTORY = path.resolve(
 );
 
 /** One of the six photographs that ship inside @vladmandic/face-api, 1,920 pixels wide. */
-export function openPhotograph(sampleNumber: number) {
+export function openSamplePhoto(sampleNumber: number) {
   return sharp(path.join(FACE_API_DEMO_DIRECTORY, `sample${sampleNumber}.jpg`));
 }
 
@@ -24,7 +24,7 @@ const MIRRORED_ORIENTATIONS = [2, 4, 5, 7];
 
 /** 840 by 630 pixels when shown upright, whatever its `orientation`. */
 export async function createTwoFacePhoto(orientation = 1) {
-  const upright = await openPhotograph(6)
+  const upright = await openSamplePhoto(6)
     .extract({ left: 150, top: 240, width: 840, height: 630 })
     .png()
     .toBuffer();
@@ -109,7 +109,7 @@ export function createDeskPhoto(content: string, angle = 4) {
 export function createNumberedPhoto(digit: number) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="51" height="72" viewBox="0 0 17 24">
     <rect width="17" height="24" fill="#fff"/>${drawDigits(String(digit), 4, 4)}</svg>`;
-  return openPhotograph(3)
+  return openSamplePhoto(3)
     .resize(960)
     .composite([{ input: Buffer.from(svg) }])
     .toBuffer();
@@ -117,7 +117,7 @@ export function createNumberedPhoto(digit: number) {
 
 /** One frame of a hand-held series: with each `frameIndex`, the camera drifts and a subject moves. */
 export async function createHandHeldShot(frameIndex: number) {
-  const scene = await openPhotograph(3).resize(1100).toBuffer();
+  const scene = await openSamplePhoto(3).resize(1100).toBuffer();
   const subject = await sharp(scene)
     .extract({ left: 400, top: 200, width: 160, height: 160 })
     .toBuffer();

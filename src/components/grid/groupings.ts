@@ -1,5 +1,5 @@
 import type { ItemQuery } from '../../lib/catalog/item-query';
-import { getDaysLeft } from '../../lib/catalog/retention';
+import { getRemainingDayCount } from '../../lib/catalog/retention';
 import {
   createMonthSections,
   createSections,
@@ -37,7 +37,9 @@ export const GROUPINGS: Readonly<Record<GridQuery['type'], Grouping>> = {
   recentlyDeleted: {
     isTimelineOrder: false,
     createSections: (items, properties) =>
-      createSections(items, (item) => getDaysLeft(item.deletedAt!, properties, new Date())),
+      createSections(items, (item) =>
+        getRemainingDayCount(item.deletedAt!, properties, new Date()),
+      ),
     getTitle: ({ key }) => (key === 0 ? 'Last day' : `${formatCount(key, 'day')} left`),
   },
 };

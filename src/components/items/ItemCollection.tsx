@@ -31,7 +31,7 @@ export function ItemCollection({
 }: ItemCollectionProps): ReactElement {
   const navigation = useVaultNavigation();
   const items = useItems(query);
-  const loadProblem = useIndexLoadError();
+  const loadError = useIndexLoadError();
   const queryKey = JSON.stringify(query);
   const [selectedIds, selection] = useItemSelection(queryKey);
 
@@ -45,11 +45,11 @@ export function ItemCollection({
 
   return (
     <>
-      {loadProblem && items.length > 0 && (
+      {loadError && items.length > 0 && (
         <Notice
           variant="danger"
-          message={loadProblem.message}
-          action={loadProblem.action}
+          message={loadError.message}
+          action={loadError.action}
           className="mx-4 mb-2"
         />
       )}

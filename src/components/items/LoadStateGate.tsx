@@ -11,7 +11,8 @@ interface LoadStateGateProps {
 /** Withholds an empty state until the whole index confirms it. */
 export function LoadStateGate({ placeholder, children }: LoadStateGateProps): ReactNode {
   const loadState = useLoadState();
-  const problem = useIndexLoadError();
-  if (problem) return <EmptyState {...problem} icon="alert-triangle" actions={[problem.action]} />;
+  const loadError = useIndexLoadError();
+  if (loadError)
+    return <EmptyState {...loadError} icon="alert-triangle" actions={[loadError.action]} />;
   return loadState === 'loaded' ? children : placeholder;
 }

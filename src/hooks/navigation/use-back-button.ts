@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useIsScreenActive } from './use-is-screen-active';
 
-/** Takes over Android's back button while `onBack` is set and the screen is not covered. */
+/** Intercepts Android's back button while `onBack` is set and the screen is not covered. */
 export function useBackButton(onBack: (() => void) | null | undefined): void {
   const isEnabled = useIsScreenActive() && Boolean(onBack);
   const onBackRef = useRef(onBack);

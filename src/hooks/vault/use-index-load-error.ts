@@ -8,7 +8,7 @@ interface IndexLoadError {
   readonly action: { readonly label: string; readonly onPress: () => void };
 }
 
-/** Why the list of items is incomplete and what to do about it; null while it loads or is whole. */
+/** The error and recovery action for a damaged or unreadable index; null in any other state. */
 export function useIndexLoadError(): IndexLoadError | null {
   const loadState = useLoadState();
   const navigation = useVaultNavigation();

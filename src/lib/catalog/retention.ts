@@ -60,7 +60,11 @@ export function createClockReadingEdits(
 }
 
 /** 0 once the retention period that started at `deletedAt` has ended. */
-export function getDaysLeft(deletedAt: string, properties: VaultProperties, now: Date): number {
+export function getRemainingDayCount(
+  deletedAt: string,
+  properties: VaultProperties,
+  now: Date,
+): number {
   const startMs = Date.parse(deletedAt);
   const timesMs = [...getReadings(properties, startMs, now).map(Date.parse), now.getTime()];
   const intervalsMs = timesMs.map((timeMs, index) =>

@@ -1,7 +1,7 @@
 /** Starts with a letter, or with one digit as in ".3gp". "14.03.2023" and "10.30am" have none. */
 const NAME_PATTERN = /^(.+)(\.\d?[a-z][a-z\d]{0,14})$/is;
 
-/** The extensions of a type, besides its subtype. Content does not tell text formats apart. */
+/** The extensions of a type, besides its subtype. Content does not distinguish text formats. */
 const EXTENSIONS_BY_MIME: Readonly<Partial<Record<string, readonly string[]>>> = {
   'audio/mp4': ['m4a', 'm4b'],
   'audio/mpeg': ['mp3'],
@@ -37,7 +37,7 @@ export function hasExtensionOfType(name: string, mime: string): boolean {
 
 /**
  * What to append to `name` so that a file keeps its `extension`. Renaming converts nothing, so only
- * another extension of `mime` takes its place.
+ * another extension of `mime` replaces it.
  */
 export function getMissingExtension(name: string, extension: string, mime: string): string {
   if (name.toLowerCase().endsWith(extension.toLowerCase()) || hasExtensionOfType(name, mime)) {

@@ -1,7 +1,7 @@
 import { decodeTestPhoto } from '../../../test/support/create-photo-vault';
 import { createTestBytes } from '../../../test/support/create-test-vault';
 import { getHashDistance } from '../../../test/support/perceptual-hashes';
-import { createHalfSizeCopy, openPhotograph } from '../../../test/support/sample-photos';
+import { createHalfSizeCopy, openSamplePhoto } from '../../../test/support/sample-photos';
 import { computePerceptualHash } from './perceptual-hash';
 
 const THUMBNAIL_PIXEL_COUNT = 384 * 288;
@@ -48,12 +48,12 @@ test.each([
 });
 
 test('a reduced copy is near, and another photo is far', async () => {
-  const photo = await openPhotograph(2).toBuffer();
+  const photo = await openSamplePhoto(2).toBuffer();
   const hash = await hashPhoto(photo);
   expect(
     getHashDistance(hash, await hashPhoto(await createHalfSizeCopy(photo))),
   ).toBeLessThanOrEqual(2);
   expect(
-    getHashDistance(hash, await hashPhoto(await openPhotograph(4).toBuffer())),
+    getHashDistance(hash, await hashPhoto(await openSamplePhoto(4).toBuffer())),
   ).toBeGreaterThan(16);
 });

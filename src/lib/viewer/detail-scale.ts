@@ -1,6 +1,6 @@
 import type { Size } from '../geometry';
 
-/** 64 MB as a bitmap. Android refuses to draw one of more than 100 MB. */
+/** 64 MB as a bitmap. Android throws when it draws one of more than 100 MB. */
 export const MAX_DETAIL_PIXEL_COUNT = 16_000_000;
 export const MAX_DETAIL_EDGE = 8192;
 

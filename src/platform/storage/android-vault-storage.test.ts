@@ -273,7 +273,7 @@ test('free space is known after a picker, also if the provider opens no director
 test.each([
   [0, 'StorageError driveFull'],
   [8e9, 'StorageError ioError'],
-])('a refused rename or directory with %d bytes free is a %s', async (freeBytes, expected) => {
+])('a rejected rename or directory with %d bytes free is a %s', async (freeBytes, expected) => {
   const { storage, fileSystem, native } = createFixture('drive');
   fileSystem.writeFile('a.tmp', '');
   fileSystem.freeBytes = freeBytes;

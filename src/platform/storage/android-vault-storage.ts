@@ -61,7 +61,7 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
     return directory;
   }
 
-  /** A provider's errors do not tell a missing file from an unreadable one; a new listing does. */
+  /** Only a new listing, not a provider's error, distinguishes a missing from an unreadable file. */
   async function runOnEntry<Result>(
     path: string,
     task: (directory: DocumentDirectory, name: string, uri: string) => Promise<Result>,
@@ -104,7 +104,7 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
     const isLocal = isPrivateUri(rootUri) || isVolumeUri(rootUri);
     for (const uri of isLocal ? [root.findKnownFile()?.uri, lastOpenedUri, rootUri] : []) {
       if (uri === undefined) continue;
-      // A file can be gone, and a provider need not open a directory.
+      // A file may have been deleted, and a provider need not open a directory.
       const freeBytes = await openNativeFile(native, uri)
         .then((file) => runAndClose(file, () => file.getFreeSpace()))
         .catch(ignoreExpectedError);

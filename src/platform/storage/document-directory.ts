@@ -140,7 +140,7 @@ export class DocumentDirectory {
     return entry;
   }
 
-  /** A collision that this misses is refused by the native call, or undone after it. */
+  /** A collision that this misses is rejected by the native call, or undone after it. */
   private async assertNameUnused(name: string): Promise<void> {
     if (await this.lookUpEntry(name)) throw new StorageError('alreadyExists', `${name} exists`);
   }

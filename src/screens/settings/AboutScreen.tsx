@@ -8,9 +8,9 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/primitives/Text';
 
-type Fact = readonly [icon: IconName, label: string, description: string];
+type AboutRow = readonly [icon: IconName, label: string, description: string];
 
-const FACTS_BY_SECTION: Readonly<Record<string, readonly Fact[]>> = {
+const ROWS_BY_SECTION: Readonly<Record<string, readonly AboutRow[]>> = {
   Permissions: [
     [
       'wifi-off',
@@ -85,9 +85,9 @@ export function AboutScreen(): ReactElement {
           ) : null}
         </View>
       </View>
-      {Object.entries(FACTS_BY_SECTION).map(([title, facts]) => (
+      {Object.entries(ROWS_BY_SECTION).map(([title, rows]) => (
         <Section key={title} title={title}>
-          {facts.map(([icon, label, description]) => (
+          {rows.map(([icon, label, description]) => (
             <Row key={label} icon={icon} label={label} description={description} />
           ))}
         </Section>

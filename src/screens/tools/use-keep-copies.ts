@@ -6,10 +6,14 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import type { KeepChoice } from '../../lib/catalog/duplicates/keep-choice';
 import { formatCount } from '../../lib/text/format';
 import { quoteName } from '../../lib/text/format-name';
-import { keepCopies, listLosses, type KeepResult } from '../../services/duplicates/keep-copies';
+import {
+  keepCopies,
+  listUnmergedFields,
+  type KeepResult,
+} from '../../services/duplicates/keep-copies';
 import { UserFacingError } from '../../messages/error-message';
 import type { OperationContext } from '../../services/session/vault-session';
-import { describeLosses } from './describe-losses';
+import { describeUnmergedFields } from '../../messages/duplicate-messages';
 
 interface KeepRequest {
   readonly getChoices: (context: OperationContext) => KeepChoice[] | Promise<KeepChoice[]>;
@@ -52,23 +56,28 @@ export function useKeepCopies(): KeepCopies {
     const { vault } = session;
     setIsKeeping(true);
     try {
-      const { choices, losses } = await session.runOperation(
+      const { choices, unmergedFields } = await session.runOperation(
         { title: 'findingEdits' },
         async (context) => {
           const choices = await getChoices(context);
           return {
             choices,
-            losses: await listLosses(session, choices, { ...context, vault, mediaDecoder }),
+            unmergedFields: await listUnmergedFields(session, choices, {
+              ...context,
+              vault,
+              mediaDecoder,
+            }),
           };
         },
       );
       const removedCount = choices.reduce((sum, choice) => sum + choice.removedItems.length, 0);
-      const consequence = `${message} ${describeLosses(losses, vault.getIndex())}`.trim();
+      const confirmationMessage =
+        `${message} ${describeUnmergedFields(unmergedFields, vault.getIndex())}`.trim();
       const isConfirmed =
-        consequence === '' ||
+        confirmationMessage === '' ||
         (await confirmAction({
           title: `Remove ${formatCount(removedCount, 'item')}?`,
-          message: consequence,
+          message: confirmationMessage,
           confirmLabel: 'Move to Recently deleted',
           isDestructive: true,
         }));

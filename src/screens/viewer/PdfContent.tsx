@@ -11,7 +11,7 @@ import { ZoomControls } from './ZoomControls';
 
 const BUTTON_SCALE = 2;
 const MIN_ZOOMED_SCALE = 1.05;
-/** Keeps the top of the first page clear of the title, where there is height to spare. */
+/** Keeps the top of the first page clear of the title, if the window is high enough. */
 const HEADER_HEIGHT = 64;
 
 export function PdfContent(props: OpenPageProps): ReactElement {

@@ -24,7 +24,7 @@ export function VideoContent(props: OpenPageProps): ReactElement {
   const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
   const [positionSec, setPositionSec] = useState(0);
   const [isMuted, setIsMuted] = useState(false);
-  const [hasPicture, setHasPicture] = useState(true);
+  const [hasVideoFrame, setHasVideoFrame] = useState(true);
   /** Null until the player has been ready once. */
   const [durationSec, setDurationSec] = useState<number | null>(null);
 
@@ -42,7 +42,7 @@ export function VideoContent(props: OpenPageProps): ReactElement {
   }, [player]);
 
   // Without a decoder for the picture, a player plays the sound alone and reports no error.
-  async function canDecodePicture(): Promise<boolean> {
+  async function canDecodeVideoFrame(): Promise<boolean> {
     const tracks = player.availableVideoTracks;
     if (tracks.length > 0 ? tracks.some((track) => track.isSupported) : item.thumbLength > 0) {
       return true;
@@ -51,15 +51,15 @@ export function VideoContent(props: OpenPageProps): ReactElement {
   }
 
   const handleStatus = useEffectEvent(() => {
-    if (status === 'error' || !hasPicture) onUnsupported();
+    if (status === 'error' || !hasVideoFrame) onUnsupported();
     if (status !== 'readyToPlay' || durationSec !== null) return;
     const { duration } = player;
     const isDurationKnown = Number.isFinite(duration) && duration > 0;
     setDurationSec(isDurationKnown ? duration : (item.durationMs ?? 0) / 1000);
     if (shouldAutoplay) player.play();
-    void canDecodePicture().then(setHasPicture);
+    void canDecodeVideoFrame().then(setHasVideoFrame);
   });
-  useEffect(() => handleStatus(), [status, hasPicture]);
+  useEffect(() => handleStatus(), [status, hasVideoFrame]);
 
   const isLoading = durationSec === null || status === 'loading';
   return (

@@ -16,7 +16,7 @@ import {
   type VaultScreenProps,
 } from '../../hooks/navigation/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { getDaysLeft } from '../../lib/catalog/retention';
+import { getRemainingDayCount } from '../../lib/catalog/retention';
 import { formatCount, formatDateTime } from '../../lib/text/format';
 import type { Item, VaultProperties } from '../../lib/vault';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
@@ -32,7 +32,7 @@ import { ViewerPager } from './ViewerPager';
 function getSubtitle(item: Item, properties: VaultProperties): string {
   return item.deletedAt === null
     ? formatDateTime(item.timelineMs)
-    : `Deleted · ${formatCount(getDaysLeft(item.deletedAt, properties, new Date()), 'day')} left`;
+    : `Deleted · ${formatCount(getRemainingDayCount(item.deletedAt, properties, new Date()), 'day')} left`;
 }
 
 function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): ReactElement {
@@ -50,7 +50,7 @@ function Viewer(props: ViewerPaging & { readonly position: ViewerPosition }): Re
   const [areControlsHidden, toggleControls] = useHiddenControls(item, pageControlsStore);
 
   const { toolbarActions, menuActions } = useViewerActions(item, () => setIsInfoOpen(true));
-  // A landscape window has no height to spare for the toolbar.
+  // A landscape window is too low for the toolbar.
   const sheetActions = isLandscape
     ? [
         ...toolbarActions.filter(({ isDestructive }) => !isDestructive),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
-import { getDaysLeft, sortByDeletedAt } from '../../lib/catalog/retention';
+import { getRemainingDayCount, sortByDeletedAt } from '../../lib/catalog/retention';
 import { deleteExpiredItems, moveToRecentlyDeleted } from './recently-deleted';
 import { getVaultCore } from '../../lib/vault/runtime/core-registry';
 
@@ -124,7 +124,7 @@ test('the latest deletion is listed first, with the most days left', async () =>
   expect(
     sortByDeletedAt(index.items).map(({ name, deletedAt }) => [
       name,
-      getDaysLeft(deletedAt, index.properties, new Date()),
+      getRemainingDayCount(deletedAt, index.properties, new Date()),
     ]),
   ).toEqual([
     ['first', 30],

@@ -1,7 +1,7 @@
 import {
   createClockReadingEdits,
   createDeletionEdits,
-  getDaysLeft,
+  getRemainingDayCount,
 } from '../../lib/catalog/retention';
 import { groupBy } from '../../lib/group-by';
 import type { Item } from '../../lib/vault';
@@ -31,7 +31,9 @@ export async function deleteExpiredItems(
   const selectItems = (isSelected: (deletedAt: string) => boolean): Item[] =>
     batches.flatMap(([deletedAt, items]) => (isSelected(deletedAt) ? items : []));
 
-  const expiredItems = selectItems((deletedAt) => getDaysLeft(deletedAt, properties, now) === 0);
+  const expiredItems = selectItems(
+    (deletedAt) => getRemainingDayCount(deletedAt, properties, now) === 0,
+  );
   const expiredIds = expiredItems.map((item) => item.id);
   if (expiredIds.length > 0) await vault.deleteItemsPermanently(expiredIds, signal);
 

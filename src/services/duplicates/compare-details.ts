@@ -17,7 +17,7 @@ import { readThumbnailLuminance, skipUnreadablePhoto } from './read-luminance';
 /** An A4 page at 100 dots per inch, where a single changed digit of 10-point print shows. */
 const DETAIL_PIXEL_COUNT = 1_000_000;
 
-/** Compares the thumbnails, then the photos, since a thumbnail cannot tell two forms apart. */
+/** Compares the thumbnails, then the photos, since a thumbnail cannot distinguish two forms. */
 function createComparer(source: PhotoSource, reference: Item): (photo: Item) => Promise<boolean> {
   const { signal } = source;
   const readSignature = async (item: Item): Promise<SceneSignature | null> =>

@@ -7,7 +7,7 @@ import {
   drawForm,
   drawTextPage,
   generateDigits,
-  openPhotograph,
+  openSamplePhoto,
   createDeskPhoto,
   scanPage,
 } from '../../../test/support/sample-photos';
@@ -17,7 +17,8 @@ import { findDuplicates, refreshDuplicates } from './find-duplicates';
 
 const generateEntries = (seed) =>
   Array.from({ length: 14 }, (_, index) => generateDigits(`${seed} ${index}`, 12));
-const readPhotograph = (sampleNumber) => openPhotograph(sampleNumber).resize(960).jpeg().toBuffer();
+const readPhotograph = (sampleNumber) =>
+  openSamplePhoto(sampleNumber).resize(960).jpeg().toBuffer();
 const compareDetails = ({ context, getItem }, names, cache = new Map()) =>
   haveSameDetails(context, names.map(getItem), cache);
 

@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 import { createPhotoVault } from '../../../test/support/create-photo-vault';
 import { addTestItems } from '../../../test/support/create-test-vault';
-import { openPhotograph } from '../../../test/support/sample-photos';
+import { openSamplePhoto } from '../../../test/support/sample-photos';
 import { updateItems } from '../catalog/item-operations';
 import { addFace } from '../faces/face-operations';
-import { findOrganizedCopy } from './find-organized-copy';
-import { keepCopies, listLosses } from './keep-copies';
+import { findMostEditedCopy } from './find-most-edited-copy';
+import { keepCopies, listUnmergedFields } from './keep-copies';
 
 const LEFT_BOX = { x: 0, y: 0, w: 0.25, h: 0.25 };
 const RIGHT_BOX = { ...LEFT_BOX, x: 0.5 };
@@ -14,7 +14,7 @@ const TYPED_DATE = '1975-06-01T12:00:00';
 /** Items are addressed by their names at import, without the extension. */
 async function createFixture() {
   const [buffer, ...otherBuffers] = await Promise.all(
-    [3, 2, 5].map((sampleNumber) => openPhotograph(sampleNumber).resize(320).toBuffer()),
+    [3, 2, 5].map((sampleNumber) => openSamplePhoto(sampleNumber).resize(320).toBuffer()),
   );
   const fixture = await createPhotoVault([
     { name: 'first.jpg', buffer, folderPath: ['Phone'] },
@@ -44,8 +44,10 @@ async function createFixture() {
     getFaceNames: (key) => Object.keys(fixture.getNamedBoxes(getItem(key))).sort(),
     keepItems: (...keyLists) => keepCopies(session, createChoices(keyLists), context),
     listLossTypes: async (...keyLists) =>
-      (await listLosses(session, createChoices(keyLists), context)).map(({ type }) => type).sort(),
-    findPreselected: (keys) => findOrganizedCopy(session, keys.map(getItem), context.signal),
+      (await listUnmergedFields(session, createChoices(keyLists), context))
+        .map(({ type }) => type)
+        .sort(),
+    findPreselected: (keys) => findMostEditedCopy(session, keys.map(getItem), context.signal),
   };
 }
 
@@ -122,7 +124,7 @@ test('conflicting edits are listed, and those of the kept copy stay', async () =
   expect(fixture.getFaceNames('first')).toEqual(['José', 'Priya']);
 });
 
-test('nothing passes between unrelated photos, and every edit is listed', async () => {
+test('no field is merged between unrelated photos, and every edit is listed', async () => {
   const { getItem, linkItem, keepItems, listLossTypes, getFaceNames } = fixture;
   await organizeItem('later', 'Passport.jpg');
   await linkItem('similar', 'later');
@@ -174,7 +176,7 @@ test.each([
   expect(getItem('first').name).toBe('Wedding.jpg');
 });
 
-test('nothing passes from a photo to its Trace photo, however alike they are', async () => {
+test('no field is merged from a photo into its Trace photo, however similar they are', async () => {
   const { getItem, linkItem, keepItems, listLossTypes } = fixture;
   await fixture.editItem('unfiled', { capturedAt: TYPED_DATE });
   await linkItem('similar', 'unfiled');
@@ -197,7 +199,7 @@ test.each([
   expect(getSourceIds()).toEqual(expectedIds);
 });
 
-test("an enhanced copy takes over its original's Trace link", async () => {
+test("an enhanced copy receives its original's Trace link", async () => {
   const { getItem, linkItem, keepItems } = fixture;
   await linkItem('first', 'earlier');
   await linkItem('later', 'first', 'enhance');

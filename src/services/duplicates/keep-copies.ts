@@ -1,5 +1,5 @@
 import { createMetadataMergeEdits } from '../../lib/catalog/duplicates/metadata-merge';
-import type { KeepChoice, Loss } from '../../lib/catalog/duplicates/keep-choice';
+import type { KeepChoice, UnmergedField } from '../../lib/catalog/duplicates/keep-choice';
 import { createDeletionEdits } from '../../lib/catalog/retention';
 import { findDamagedItems, type IndexEdit, type Item, type Vault } from '../../lib/vault';
 import type { PhotoSource } from '../media/decode-photo';
@@ -26,18 +26,18 @@ function refreshChoices(vault: Vault, choices: readonly KeepChoice[]): KeepChoic
 }
 
 /** What `keepCopies` could not pass on to the kept items. Writes nothing. */
-export async function listLosses(
+export async function listUnmergedFields(
   session: VaultSession,
   choices: readonly KeepChoice[],
   context: PhotoSource & OperationContext,
-): Promise<readonly Loss[]> {
+): Promise<readonly UnmergedField[]> {
   const { vault } = session;
   const currentChoices = refreshChoices(vault, choices);
   const mergeContext = await readMergeContext(session, currentChoices, context);
-  return createMetadataMergeEdits(currentChoices, vault.getIndex(), mergeContext).losses;
+  return createMetadataMergeEdits(currentChoices, vault.getIndex(), mergeContext).unmergedFields;
 }
 
-/** Moves the removed items to Recently deleted, in one commit with what the kept ones inherit. */
+/** Moves the removed items to Recently deleted, in one commit with the metadata merge. */
 export async function keepCopies(
   session: VaultSession,
   choices: readonly KeepChoice[],
@@ -60,13 +60,10 @@ export async function keepCopies(
     const currentChoices = refreshChoices(vault, intactChoices);
     const ids = currentChoices.flatMap((choice) => choice.removedItems.map(({ id }) => id));
     if (ids.length === 0) return [];
-    const inheritance = createMetadataMergeEdits(currentChoices, index, mergeContext);
+    const merge = createMetadataMergeEdits(currentChoices, index, mergeContext);
     removedCount = ids.length;
-    undoEdits = [
-      ...inheritance.undoEdits,
-      { type: 'updateItems', ids, patch: { deletedAt: null } },
-    ];
-    return [...inheritance.edits, ...createDeletionEdits(index, ids, new Date())];
+    undoEdits = [...merge.undoEdits, { type: 'updateItems', ids, patch: { deletedAt: null } }];
+    return [...merge.edits, ...createDeletionEdits(index, ids, new Date())];
   });
   return {
     removedCount,

@@ -38,7 +38,7 @@ async function findBoxTransform(
   return framing && ((box) => toSourceBox(box, framing));
 }
 
-/** Reads from the drive what the index cannot tell about `choices`. */
+/** Reads the edit flags and box transforms of `choices`, which are not in the index. */
 export async function readMergeContext(
   session: VaultSession,
   choices: readonly KeepChoice[],

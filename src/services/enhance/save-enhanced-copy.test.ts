@@ -7,7 +7,7 @@ import { NEUTRAL_GAINS } from '../../lib/media/enhance/color-cast';
 import { getSourceCrop, ORIGINAL_FRAMING } from '../../lib/media/enhance/framing';
 import { getErrorMessage } from '../../messages/error-message';
 import { updateItems } from '../catalog/item-operations';
-import { keepCopies, listLosses } from '../duplicates/keep-copies';
+import { keepCopies, listUnmergedFields } from '../duplicates/keep-copies';
 import { checkEnhanceLimit } from './enhance-error';
 import { saveEnhancedCopy } from './save-enhanced-copy';
 
@@ -120,7 +120,7 @@ describe.each([
     const copy = vault.getItem(await saveCopy(framing));
     await addFaces(item, FACE_BOXES);
     const choices = [{ keptItem: copy, removedItems: [item] }];
-    expect(await listLosses({ vault }, choices, context)).toMatchObject(
+    expect(await listUnmergedFields({ vault }, choices, context)).toMatchObject(
       'Anna' in copyBoxes ? [] : [{ type: 'person', personId: vault.getIndex().persons[0].id }],
     );
     await keepCopies({ vault }, choices, context);

@@ -66,7 +66,7 @@ export async function detectPhotoFaces(
   await commitBoxes(vault, new Map([[item.id, await detectBoxes(ports, vault, item, signal)]]));
 }
 
-export function isAwaitingFaceScan(item: Item): boolean {
+export function isFaceScanPending(item: Item): boolean {
   return item.kind === 'photo' && !item.isFaceScanned && item.deletedAt === null;
 }
 
@@ -97,7 +97,7 @@ export async function scanFaces(
   try {
     for (const [completedCount, { id }] of photos.entries()) {
       const photo = vault.getItem(id);
-      if (!photo || !isAwaitingFaceScan(photo)) continue;
+      if (!photo || !isFaceScanPending(photo)) continue;
       reportProgress({
         currentName: photo.name,
         completedCount,

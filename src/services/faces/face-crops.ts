@@ -50,8 +50,8 @@ export async function loadFaceCrop(
   async function createCrop(context: OperationContext): Promise<string> {
     throwIfAborted(signal);
     throwIfAborted(context.signal);
-    const cropShare = face.box.w * face.box.h * CROP_MARGIN_FACTOR ** 2;
-    const pixelCount = Math.min(SOURCE_PIXEL_COUNT, Math.ceil(CROP_EDGE ** 2 / cropShare));
+    const cropAreaFraction = face.box.w * face.box.h * CROP_MARGIN_FACTOR ** 2;
+    const pixelCount = Math.min(SOURCE_PIXEL_COUNT, Math.ceil(CROP_EDGE ** 2 / cropAreaFraction));
     let image = images.get(item.id);
     if (
       !image ||

@@ -68,7 +68,7 @@ export async function renamePerson(vault: Vault, personId: string, text: string)
   });
 }
 
-/** The person's faces pass to `replacementId`, which merges two people, or become unnamed. */
+/** The person's faces move to `replacementId`, which merges two people, or become unnamed. */
 export function deletePerson(
   vault: Vault,
   id: string,

@@ -1,8 +1,8 @@
 import { createFakePlatform } from '../../../test/fakes/fake-platform';
 import { createPhotoVault } from '../../../test/support/create-photo-vault';
-import { openPhotograph } from '../../../test/support/sample-photos';
+import { openSamplePhoto } from '../../../test/support/sample-photos';
 import { summarizePeople } from '../../lib/catalog/people/people';
-import { detectPhotoFaces, isAwaitingFaceScan, scanFaces } from './detect-faces';
+import { detectPhotoFaces, isFaceScanPending, scanFaces } from './detect-faces';
 import { loadFaceCrop } from './face-crops';
 import { addFace, deletePerson, nameFaces, renamePerson } from './face-operations';
 
@@ -10,7 +10,7 @@ const LEFT_BOX = { x: 0.125, y: 0.25, w: 0.25, h: 0.25 };
 const RIGHT_BOX = { ...LEFT_BOX, x: 0.625 };
 
 async function createFixture(photoCount = 1) {
-  const buffer = await openPhotograph(1).resize(48).toBuffer();
+  const buffer = await openSamplePhoto(1).resize(48).toBuffer();
   const names = Array.from({ length: photoCount }, (_, index) => `${index}.jpg`);
   const fixture = await createPhotoVault(names.map((name) => ({ name, buffer })));
   const { vault, context } = fixture;
@@ -83,7 +83,7 @@ describe('detection', () => {
     const { vault, controller, detectFaces, scanPhotos } = await createFixture(5);
     const reportProgress = ({ completedCount }) => completedCount === 3 && controller.abort();
     await expect(scanPhotos({ reportProgress })).rejects.toMatchObject({ name: 'AbortError' });
-    expect(vault.getIndex().items.filter(isAwaitingFaceScan)).toHaveLength(2);
+    expect(vault.getIndex().items.filter(isFaceScanPending)).toHaveLength(2);
     await scanPhotos({ signal: new AbortController().signal });
     expect(detectFaces).toHaveBeenCalledTimes(5);
   });

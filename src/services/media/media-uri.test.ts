@@ -46,7 +46,7 @@ test('serves a PDF from an anonymous temporary file, until closed', async () => 
   expect(platform.tempFileStore.files.size).toBe(0);
 });
 
-test.each(['photo', 'pdf'])('releases no part of a %s with a bad late chunk', async (kind) => {
+test.each(['photo', 'pdf'])('releases no part of a %s with a corrupt late chunk', async (kind) => {
   const { vault, item, platform, damageChunk } = await createFixture(kind);
   damageChunk(90);
 
@@ -57,7 +57,7 @@ test.each(['photo', 'pdf'])('releases no part of a %s with a bad late chunk', as
   expect(platform.tempFileStore.files.size).toBe(0);
 });
 
-test('reports a bad chunk during playback, even if the consumer swallows the error', async () => {
+test('reports a corrupt chunk during playback, even if the consumer discards the error', async () => {
   const { vault, item, platform, readUri, damageChunk } = await createFixture('video');
   damageChunk(90);
   let firstBytes;

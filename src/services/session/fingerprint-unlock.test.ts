@@ -105,7 +105,7 @@ describe('a new enrolment', () => {
     expect(await readState(controller, otherSession.source)).toBe('invalidated');
   });
 
-  test('is not concealed by turning it on for another vault', async () => {
+  test('is still detected after it is enabled for another vault', async () => {
     const { controller, platform, source } = await startProtectedApp();
     const otherSession = await unlockOtherVault(controller);
     platform.biometricKeyStore.keys.clear();
@@ -131,7 +131,7 @@ describe('a new enrolment', () => {
     expect(await readState(controller, source)).toBe('enabled');
   });
 
-  test('is not inferred from a key store that fails to answer', async () => {
+  test('is not inferred from a key store error', async () => {
     const { controller, platform, source } = await startProtectedApp();
     platform.biometricKeyStore.hasValidKey = () => Promise.reject(new Error('key store is busy'));
     expect(await readState(controller, source)).toBe('enabled');

@@ -49,7 +49,7 @@ export class FingerprintUnlock {
   async enableUnlock(session: VaultSession, promptTitle: string): Promise<boolean> {
     const { vault } = session;
     const record = { passwordId: vault.getPasswordId(), locationUri: session.source.location?.uri };
-    // A new key would conceal that those of other vaults were destroyed.
+    // After `storeKey`, `hasValidKey` is true even if the keys of other vaults were destroyed.
     await this.checkEnrolment();
     const isStored = await vault.runWithMasterKey((masterKey) =>
       session.runSystemUi(() =>
@@ -131,7 +131,7 @@ export class FingerprintUnlock {
   ): Promise<void> {
     const record = this.getRecord(vaultId);
     if (!record || !location || record.passwordId === passwordId) return;
-    // A backup has the same `vaultId`, and its older password says nothing about the original.
+    // A backup has the same `vaultId`, and its older password is no evidence about the original.
     if (record.locationUri === location.uri || this.findPasswordChange(vaultId)) {
       await this.invalidateKey(vaultId);
     }

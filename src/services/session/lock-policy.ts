@@ -66,7 +66,7 @@ export function getLockDeadlineMs(state: LockState): number {
 export function reduceLockState(state: LockState, event: LockEvent, nowMs: number): LockState {
   if (state.lockReason !== null) return state;
   const nextState = applyEvent(state, event, nowMs);
-  // A timer can be late, so every event first has to meet the deadline that preceded it.
+  // A timer can be late, so every event first checks whether the deadline has expired.
   if (nextState.lockReason !== null || nowMs < getLockDeadlineMs(state)) return nextState;
   return { ...state, lockReason: state.backgroundSinceMs === null ? 'inactivity' : 'background' };
 }

@@ -8,7 +8,7 @@ import { createStore, type ReadonlyStore } from '../store';
 export type GetChanges<State> = (state: State) => Partial<State>;
 
 export interface PersistentStore<State> extends ReadonlyStore<State> {
-  /** Never rejects: unreadable settings must not keep the user from a vault. */
+  /** Never rejects: unreadable settings must not prevent an unlock. */
   readonly loadSettings: () => Promise<void>;
   /** The change takes effect once it is stored. */
   readonly updateSettings: (getChanges: GetChanges<State>) => Promise<void>;

@@ -70,7 +70,7 @@ test('leaving the app during creation ends on Unlock, even if settings cannot be
   expect(controller.phase.getState().name).toBe('unlocked');
 });
 
-test('a source without a location is not remembered, resumes nothing, and is closed', async () => {
+test('a source without a location is not stored, resumes nothing, and is closed', async () => {
   const { controller, drive, unlockVault } = await startTestApp();
   const originalSession = await unlockVault();
   const source = { label: 'Copy', storage: drive.createCopy(), isReadOnly: true, close: jest.fn() };

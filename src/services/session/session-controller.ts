@@ -41,7 +41,7 @@ export type SessionPhase =
   | { readonly name: 'creating' | 'unlocked'; readonly source: VaultSource }
   | { readonly name: 'locked'; readonly source: VaultSource; readonly status: LockedStatus };
 
-type Monitoring = OpenObservers & Pick<UnlockedSession, 'isDriveReadOnly'>;
+type SessionMonitors = OpenObservers & Pick<UnlockedSession, 'isDriveReadOnly'>;
 
 /** Decides which of the Location picker, Create Vault, Unlock and the vault the app shows. */
 export class SessionController {
@@ -166,7 +166,7 @@ export class SessionController {
   }
 
   /** Separate from `openVault`, whose scope holds the password: these closures last a session. */
-  private startMonitoring(source: VaultSource): Monitoring {
+  private startMonitoring(source: VaultSource): SessionMonitors {
     const isDriveReadOnly = createStore(false);
     const monitor = new LockMonitor(this.platform.appLifecycle, this.settings, (reason) => {
       stopWatching?.();

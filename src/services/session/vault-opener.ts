@@ -38,7 +38,7 @@ export interface OpenObservers {
 
 /** Inspects, creates and unlocks vaults, and keeps this phone's data about them consistent. */
 export class VaultOpener {
-  /** Reported as writable, but refused a write. Forgotten at the next unlock or removal. */
+  /** Reported as writable, but rejected a write. Cleared at the next unlock or removal. */
   private readonly writeProtectedSources = new WeakSet<VaultSource>();
   /** Consecutive unlocks and sessions that an `ioError` ended. */
   private readonly ioErrorLockCounts = new WeakMap<VaultSource, number>();

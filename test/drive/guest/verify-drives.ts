@@ -12,7 +12,7 @@ import { repeatCommand } from './run-command';
 
 const readSource = (filePath: string) => readFileSync(path.join('/input', filePath));
 
-async function assertVaultHolds(
+async function assertVaultContains(
   vaultPath: string,
   expectedPaths: readonly string[],
   isRestIgnored: boolean,
@@ -33,7 +33,7 @@ async function assertVaultHolds(
 }
 
 /** An export that runs again numbers the names that are taken. */
-async function assertExportHolds(exportPath: string, expectedPaths: readonly string[]) {
+async function assertExportContains(exportPath: string, expectedPaths: readonly string[]) {
   for (const filePath of expectedPaths) {
     const { dir, name } = path.parse(path.join(exportPath, filePath));
     const copies = readdirSync(dir)
@@ -55,9 +55,10 @@ async function assertOutputs(
   { addedPaths = [] as string[], isRestIgnored = false } = {},
 ) {
   for (const step of new Map(steps.map((step) => [step.outputPath, step])).values()) {
-    const assertHolds = step.cliArguments[0] === 'export' ? assertExportHolds : assertVaultHolds;
+    const assertContains =
+      step.cliArguments[0] === 'export' ? assertExportContains : assertVaultContains;
     const filePaths = step.filePaths.concat(step.outputPath === VAULT_PATH ? addedPaths : []);
-    await assertHolds(step.outputPath, filePaths, isRestIgnored).catch((error) =>
+    await assertContains(step.outputPath, filePaths, isRestIgnored).catch((error) =>
       assert.fail(`${step.outputPath}: ${error}`),
     );
   }
@@ -77,7 +78,7 @@ function listEarlierSteps({ stepIndex }: CutPoint) {
   return STEPS.slice(0, stepIndex).filter((step) => step.outputPath !== damagedPath);
 }
 
-/** Only reads, as `list` and `export` do, so that no recovery can hide a loss. */
+/** Only reads, as `list` and `export` do, so that no recovery can mask data loss. */
 export async function verifyAcknowledged(cutPoint: CutPoint) {
   const steps = listEarlierSteps(cutPoint);
   if (await isStepComplete(cutPoint)) steps.push(STEPS[cutPoint.stepIndex]);

@@ -79,7 +79,7 @@ test('among exact copies, the one in a folder is first, and then the first added
   ]);
 });
 
-test('a photo is compared with a neighbour, never with its identical twin', () => {
+test('a photo is compared with a neighbour, never with its exact duplicate', () => {
   const items = [
     createPhoto('a', 300),
     createPhoto('twin', 300, { contentHash: 'a' }),

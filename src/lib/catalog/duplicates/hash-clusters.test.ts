@@ -42,13 +42,13 @@ test('the clusters of hashes that share buckets equal those of the all-pairs com
 });
 
 test('a hash whose only neighbour is one of 20,000 near-equal hashes joins their cluster', async () => {
-  const crowd = Array.from({ length: 20_000 }, (_, index) =>
+  const denseCluster = Array.from({ length: 20_000 }, (_, index) =>
     createHash([12 + (index % 26), 38 + (index % 25)]),
   );
   const neighborBits = [0, 1, 2, 3];
   const hashes = [
     createHash([...neighborBits, 4, 5, 6, 7, 8, 9]),
-    ...crowd,
+    ...denseCluster,
     createHash(neighborBits),
   ];
   expect((await searchClusters(hashes)).map(({ length }) => length)).toEqual([hashes.length]);

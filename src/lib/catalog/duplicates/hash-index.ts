@@ -36,7 +36,7 @@ function createKeyTable(capacity: number): KeyTable {
 
 /**
  * Splits a hash into four disjoint keys. Each key takes bits from every row of the DCT block,
- * because the low frequencies of real photos are biased and would crowd one table.
+ * because the low frequencies of real photos are biased and would overload one table.
  */
 function splitHash(hash: string): number[] {
   const high = parseInt(hash.slice(0, 8), 16);
@@ -63,7 +63,7 @@ export function areHashesClose(left: string, right: string): boolean {
 /**
  * Multi-index hashing. If two hashes differ by 2 bits or more in each of three keys and by 1 or
  * more in the other, their distance is at least 7. Probing three tables at radius 1 and any one,
- * here the most crowded, at radius 0 therefore finds every hash within `MAX_HASH_DISTANCE`.
+ * here the densest, at radius 0 therefore finds every hash within `MAX_HASH_DISTANCE`.
  */
 export class HashIndex {
   private readonly tables: readonly KeyTable[];
@@ -111,9 +111,9 @@ export class HashIndex {
   extractMatches(position: number, matches: number[]): void {
     const hashKeys = this.tables.map(({ keys }) => keys[position]!);
     const sizes = this.tables.map((table, tableIndex) => table.bucketSizes[hashKeys[tableIndex]!]!);
-    const crowdedTableIndex = sizes.indexOf(Math.max(...sizes));
+    const densestTableIndex = sizes.indexOf(Math.max(...sizes));
     for (let tableIndex = 0; tableIndex < sizes.length; tableIndex++) {
-      this.searchTable(tableIndex, tableIndex === crowdedTableIndex ? 0 : 1, hashKeys, matches);
+      this.searchTable(tableIndex, tableIndex === densestTableIndex ? 0 : 1, hashKeys, matches);
     }
   }
 

@@ -16,22 +16,22 @@ export function areDuplicates(left: Item, right: Item): boolean {
 }
 
 /** `item`, its source, and so on, for as long as `isFollowed` holds for the derived item. */
-export function listLineage(
+export function listDerivationChain(
   item: Item,
   lookup: ItemLookup,
   isFollowed: (derivedItem: Item) => boolean = () => true,
 ): Item[] {
-  const lineage = new Set([item]);
-  lineage.forEach((derivedItem) => {
+  const chain = new Set([item]);
+  chain.forEach((derivedItem) => {
     const source = derivedItem.derivedFromId && lookup.getItem(derivedItem.derivedFromId);
-    if (source && isFollowed(derivedItem)) lineage.add(source);
+    if (source && isFollowed(derivedItem)) chain.add(source);
   });
-  return [...lineage];
+  return [...chain];
 }
 
 /** The photos of which `item` is an enhanced copy, directly or through other copies. */
 export function listOriginals(item: Item, lookup: ItemLookup): Item[] {
-  return listLineage(item, lookup, ({ derivation }) => derivation === 'enhance').slice(1);
+  return listDerivationChain(item, lookup, ({ derivation }) => derivation === 'enhance').slice(1);
 }
 
 export function isEnhancedCopy(item: Item, original: Item, lookup: ItemLookup): boolean {
@@ -48,6 +48,7 @@ export function isEnhancementPair(left: Item, right: Item, lookup: ItemLookup): 
 export function areRelated(left: Item, right: Item, lookup: ItemLookup): boolean {
   if (left.contentHash === right.contentHash || isEnhancementPair(left, right, lookup)) return true;
   const isTracePair =
-    listLineage(left, lookup).includes(right) || listLineage(right, lookup).includes(left);
+    listDerivationChain(left, lookup).includes(right) ||
+    listDerivationChain(right, lookup).includes(left);
   return !isTracePair && areDuplicates(left, right);
 }

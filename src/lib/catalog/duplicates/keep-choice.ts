@@ -26,8 +26,8 @@ export interface MergeContext extends ItemLookup {
   readonly boxTransforms: ReadonlyMap<string, BoxTransform>;
 }
 
-/** Something of `item` that does not pass to the kept item. */
-export interface Loss {
+/** A field of `item` whose value is not merged into the kept item. */
+export interface UnmergedField {
   readonly type: 'name' | 'date' | 'person' | 'link' | 'favorite' | 'document' | 'folder';
   readonly item: Item;
   readonly personId?: string | null;

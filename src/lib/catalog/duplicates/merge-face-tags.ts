@@ -1,9 +1,11 @@
 import type { FaceTag } from '../../vault';
 import { isSameFace, mergeFaces } from '../people/face-tags';
 import { areDuplicates } from './item-relations';
-import type { KeepChoice, Loss, MergeContext } from './keep-choice';
+import type { KeepChoice, UnmergedField, MergeContext } from './keep-choice';
 
-type FaceTagMerge = ReturnType<typeof mergeFaces> & { readonly losses: readonly Loss[] };
+type FaceTagMerge = ReturnType<typeof mergeFaces> & {
+  readonly unmergedFields: readonly UnmergedField[];
+};
 
 /** The named ones among `faces` whose person is in none of `otherFaces`. */
 export function selectAbsentPersons(
@@ -40,7 +42,7 @@ export function mergeFaceTags(
 
   const merge = mergeFaces(keptItem.id, keptFaces, incomingFaces, () => context.createId());
   const mergedFaces = [...keptFaces, ...merge.addedFaces, ...merge.namedFaces];
-  const losses = taggedItems.flatMap((item) => {
+  const unmergedFields = taggedItems.flatMap((item) => {
     const isPassedOn = ({ box, personId }: FaceTag): boolean =>
       mergedFaces.some(
         (face) =>
@@ -50,7 +52,7 @@ export function mergeFaceTags(
     return facesByItem
       .get(item.id)!
       .filter((face) => face.personId !== null && !isPassedOn(face))
-      .map(({ personId }): Loss => ({ type: 'person', item, personId }));
+      .map(({ personId }): UnmergedField => ({ type: 'person', item, personId }));
   });
-  return { ...merge, losses };
+  return { ...merge, unmergedFields };
 }

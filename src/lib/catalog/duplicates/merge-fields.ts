@@ -1,10 +1,10 @@
 import { splitFileName } from '../../media/file-extension';
 import { MAX_ITEM_NAME_LENGTH, toStorableText, type Item, type ItemPatch } from '../../vault';
-import { listLineage } from './item-relations';
-import type { EditFlags, KeepChoice, Loss, MergeContext } from './keep-choice';
+import { listDerivationChain } from './item-relations';
+import type { EditFlags, KeepChoice, UnmergedField, MergeContext } from './keep-choice';
 
 interface FieldRule {
-  readonly type: Loss['type'];
+  readonly type: UnmergedField['type'];
   /** Whether the user gave `item` its value. */
   readonly hasEdit: (item: Item) => boolean;
   readonly getValue: (item: Item) => unknown;
@@ -13,7 +13,7 @@ interface FieldRule {
 }
 
 function createRules({ keptItem, removedItems }: KeepChoice, context: MergeContext): FieldRule[] {
-  // The values of an unreadable item count as edits, since passing one on loses nothing.
+  // The values of an unreadable item count as edits, since merging one discards no data.
   const hasFlag = (item: Item, flag: keyof EditFlags): boolean => {
     const flags = context.editFlags.get(item.id);
     return flags === null || flags?.[flag] === true;
@@ -29,7 +29,7 @@ function createRules({ keptItem, removedItems }: KeepChoice, context: MergeConte
       item.derivation === 'trace' ||
       item.contentHash === keptItem.contentHash ||
       (keptItem.derivation === 'enhance' && keptItem.derivedFromId === item.id);
-    const isCyclic = listLineage(source, context).some(
+    const isCyclic = listDerivationChain(source, context).some(
       (ancestor) => ancestor === keptItem || removedItems.includes(ancestor),
     );
     return isTransferable && !isCyclic;
@@ -68,13 +68,13 @@ function createRules({ keptItem, removedItems }: KeepChoice, context: MergeConte
   ];
 }
 
-function createFlagRule(type: Loss['type'], flag: 'isFavorite' | 'isDocument'): FieldRule {
+function createFlagRule(type: UnmergedField['type'], flag: 'isFavorite' | 'isDocument'): FieldRule {
   const isSet = (item: Item): boolean => item[flag];
   return { type, hasEdit: isSet, getValue: isSet, createPatch: () => ({ [flag]: true }) };
 }
 
 /** Fills in what `keptItem` lacks. A second face scan would bring back boxes that were removed. */
-function createCompletionPatch(keptItem: Item, relatedItems: readonly Item[]): ItemPatch {
+function createMissingFieldPatch(keptItem: Item, relatedItems: readonly Item[]): ItemPatch {
   const datedItem = relatedItems.find(
     ({ capturedAt, timelineMs }) => capturedAt !== null && timelineMs !== keptItem.timelineMs,
   );
@@ -89,18 +89,18 @@ function createCompletionPatch(keptItem: Item, relatedItems: readonly Item[]): I
 
 /**
  * Per field, the kept item's own edit stays, or else it takes that of the first of `relatedItems`
- * to have one. Every other edit of a removed item is a loss.
+ * to have one. Every other edit of a removed item is unmerged.
  */
 export function mergeFields(
   choice: KeepChoice,
   relatedItems: readonly Item[],
   context: MergeContext,
-): { patch: ItemPatch; losses: Loss[] } {
+): { patch: ItemPatch; unmergedFields: UnmergedField[] } {
   const { keptItem, removedItems } = choice;
-  const losses = removedItems
+  const unmergedFields = removedItems
     .filter(({ folderId }) => folderId !== null && folderId !== keptItem.folderId)
-    .map((item): Loss => ({ type: 'folder', item }));
-  let patch = createCompletionPatch(keptItem, relatedItems);
+    .map((item): UnmergedField => ({ type: 'folder', item }));
+  let patch = createMissingFieldPatch(keptItem, relatedItems);
 
   for (const { type, hasEdit, getValue, createPatch } of createRules(choice, context)) {
     const editedItems = removedItems.filter(hasEdit);
@@ -109,8 +109,8 @@ export function mergeFields(
     const value = getValue(sourceItem);
     if (value !== getValue(keptItem)) patch = { ...patch, ...createPatch(sourceItem) };
     for (const item of editedItems) {
-      if (getValue(item) !== value) losses.push({ type, item });
+      if (getValue(item) !== value) unmergedFields.push({ type, item });
     }
   }
-  return { patch, losses };
+  return { patch, unmergedFields };
 }

@@ -1,15 +1,15 @@
 import { groupBy } from '../../group-by';
 import type { FaceTag, IndexEdit, Item, ItemPatch, VaultIndex } from '../../vault';
 import { groupFacesByItem } from '../people/face-tags';
-import { areRelated, listLineage } from './item-relations';
-import type { KeepChoice, Loss, MergeContext } from './keep-choice';
+import { areRelated, listDerivationChain } from './item-relations';
+import type { KeepChoice, UnmergedField, MergeContext } from './keep-choice';
 import { mergeFaceTags } from './merge-face-tags';
 import { mergeFields } from './merge-fields';
 
 interface MetadataMerge {
   readonly edits: readonly IndexEdit[];
   readonly undoEdits: readonly IndexEdit[];
-  readonly losses: readonly Loss[];
+  readonly unmergedFields: readonly UnmergedField[];
 }
 
 export function groupChoiceFaces(
@@ -38,8 +38,8 @@ function invertPatch([item, patch]: readonly [Item, ItemPatch]): [Item, ItemPatc
 }
 
 /**
- * Each kept item takes the place of the removed items that are related to it: its duplicates, its
- * originals and its enhanced copies. Nothing passes from any other item.
+ * Each kept item receives the fields of the removed items related to it: its duplicates, its
+ * originals and its enhanced copies. No other item is merged.
  */
 export function createMetadataMergeEdits(
   choices: readonly KeepChoice[],
@@ -50,7 +50,7 @@ export function createMetadataMergeEdits(
   const faceMerges = choices
     .filter(({ removedItems }) => removedItems.some(({ id }) => facesByItem.has(id)))
     .map((choice) => mergeFaceTags(choice, facesByItem, context));
-  const losses = faceMerges.flatMap((merge) => merge.losses);
+  const unmergedFields = faceMerges.flatMap((merge) => merge.unmergedFields);
   const patches = new Map<Item, ItemPatch>();
   /** By the id of a removed item. Null if it is unrelated to the kept one. */
   const replacements = new Map<string | null, Item | null>();
@@ -63,7 +63,7 @@ export function createMetadataMergeEdits(
     const relatedItems = removedItems.filter(({ id }) => replacements.get(id));
     const merge = mergeFields(choice, relatedItems, context);
     if (Object.keys(merge.patch).length > 0) patches.set(keptItem, merge.patch);
-    merge.losses.forEach((loss) => losses.push(loss));
+    merge.unmergedFields.forEach((field) => unmergedFields.push(field));
   }
 
   const derivedItems = index.items.filter((item) => item.derivedFromId !== null);
@@ -74,8 +74,8 @@ export function createMetadataMergeEdits(
     if (replacement === null) {
       const isKept = choices.some(({ keptItem }) => keptItem === item);
       if (item.derivation === 'trace' && !item.deletedAt && !isKept)
-        losses.push({ type: 'link', item });
-    } else if (!listLineage(replacement, context).includes(item)) {
+        unmergedFields.push({ type: 'link', item });
+    } else if (!listDerivationChain(replacement, context).includes(item)) {
       patches.set(item, { ...patch, derivedFromId: replacement.id });
     }
   }
@@ -92,6 +92,6 @@ export function createMetadataMergeEdits(
       { type: 'deleteFaces', ids: addedFaces.map(({ id }) => id) },
       { type: 'putFaces', faces: namedFaces.map((face) => ({ ...face, personId: null })) },
     ],
-    losses,
+    unmergedFields,
   };
 }

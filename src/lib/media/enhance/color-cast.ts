@@ -6,10 +6,10 @@ export type ChannelGains = readonly [red: number, green: number, blue: number];
 export const NEUTRAL_GAINS: ChannelGains = [1, 1, 1];
 
 const MAX_SAMPLE_COUNT = 16_000;
-const HIGHLIGHT_SHARE = 0.002;
+const HIGHLIGHT_FRACTION = 0.002;
 /** Ordinary photos measure below the first value; from the second, a cast is removed in full. */
 const CAST_STRENGTH_RANGE = [0.07, 0.14] as const;
-const AGREEMENT_RANGE = [0, 0.2] as const;
+const SIMILARITY_RANGE = [0, 0.2] as const;
 const MAX_LOG_GAIN = Math.log(1.8);
 
 /** Natural logarithms of the light's red and blue, relative to its green. */
@@ -61,8 +61,8 @@ function estimateCasts(image: RgbaImage): Cast[] {
   const [reds, greens, blues] = channels.map(({ histogram, sampleCount, edgeNorm }) =>
     [
       edgeNorm,
-      getLevelAtRank(histogram, HIGHLIGHT_SHARE * sampleCount),
-      getLevelAtRank(histogram, HIGHLIGHT_SHARE * sampleCount + clippedCount),
+      getLevelAtRank(histogram, HIGHLIGHT_FRACTION * sampleCount),
+      getLevelAtRank(histogram, HIGHLIGHT_FRACTION * sampleCount + clippedCount),
     ].map(Math.log1p),
   );
   return greens!.map((green, index) => ({
@@ -86,10 +86,11 @@ export function estimateColorGains(image: RgbaImage): ChannelGains {
   const strength = Math.hypot(red, blue);
   if (strength <= CAST_STRENGTH_RANGE[0]) return NEUTRAL_GAINS;
 
-  const agreement =
+  const similarity =
     Math.min(...casts.map((cast) => cast.red * red + cast.blue * blue)) / strength ** 2;
   const weight =
-    getRangeFraction(strength, CAST_STRENGTH_RANGE) * getRangeFraction(agreement, AGREEMENT_RANGE);
+    getRangeFraction(strength, CAST_STRENGTH_RANGE) *
+    getRangeFraction(similarity, SIMILARITY_RANGE);
   const getGain = (cast: number): number =>
     Math.exp(clampNumber(-cast * weight, -MAX_LOG_GAIN, MAX_LOG_GAIN));
   const luminance = 0.299 * getGain(red) + 0.587 + 0.114 * getGain(blue);

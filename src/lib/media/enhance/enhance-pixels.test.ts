@@ -1,7 +1,7 @@
 import { decodeTestPhoto } from '../../../../test/support/create-photo-vault';
 import { createTestBytes } from '../../../../test/support/create-test-vault';
 import { loadSkia, measureCastRemoval } from '../../../../test/support/enhancement';
-import { openPhotograph } from '../../../../test/support/sample-photos';
+import { openSamplePhoto } from '../../../../test/support/sample-photos';
 import { estimateColorGains, NEUTRAL_GAINS } from './color-cast';
 import { enhancePixels } from './enhance-pixels';
 import { createUniforms } from './enhance-shader';
@@ -12,7 +12,7 @@ let photo;
 
 beforeAll(async () => {
   skia = await loadSkia();
-  photo = await decodeTestPhoto(await openPhotograph(2).toBuffer(), 40_000);
+  photo = await decodeTestPhoto(await openSamplePhoto(2).toBuffer(), 40_000);
 });
 
 async function enhanceCopy(image, adjustments, { tileEdge = undefined, photoSize = image } = {}) {

@@ -24,7 +24,7 @@ const NON_PHOTO_MIMES = [
   'image/x-xcf',
 ];
 
-/** The names under which Android and browsers know these formats. */
+/** The names under which Android and browsers identify these formats. */
 const MIME_ALIASES: Readonly<Record<string, string>> = {
   'application/ogg': 'audio/ogg',
   'audio/ogg; codecs=opus': 'audio/ogg',

@@ -36,7 +36,7 @@ export async function readMediaMetadata(
   const { sizeBytes } = reader;
   const head = await readByteRange(reader, 0, Math.min(sizeBytes, HEAD_BYTES));
   const headReader = createMemoryReader(head);
-  // The parsers cannot tell a failed read from malformed content, so failures are recorded here.
+  // The parsers report a failed read as malformed content, so failures are recorded here.
   const readErrors: unknown[] = [];
 
   async function readRange(offset: number, target: Uint8Array): Promise<number> {

@@ -14,13 +14,13 @@ import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import { formatBytes, formatDateTime } from '../../../lib/text/format';
 import type { Item } from '../../../lib/vault';
-import { DERIVATION_LABELS, formatResolution } from '../item-facts';
+import { DERIVATION_LABELS, formatResolution } from '../item-labels';
 import { MissingPhotoScreen } from '../MissingPhotoScreen';
 import { Tag } from '../Tag';
 import { useKeepCopies } from '../use-keep-copies';
 import { ZoomButton } from '../ZoomButton';
 
-const FACT_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.4 } as const;
+const CAPTION_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.4 } as const;
 
 interface PhotoMetadataProps {
   readonly item: Item;
@@ -33,17 +33,17 @@ function PhotoMetadata({ item, otherItem }: PhotoMetadataProps): ReactElement {
     getValue(item) > getValue(otherItem) ? 'accent' : 'secondary';
   return (
     <View className="flex-1 gap-0.5 px-1">
-      <Text {...FACT_PROPS} variant="footnote" isBold numberOfLines={1} ellipsizeMode="middle">
+      <Text {...CAPTION_PROPS} variant="footnote" isBold numberOfLines={1} ellipsizeMode="middle">
         {item.name}
       </Text>
-      <Text {...FACT_PROPS} tone="secondary">
+      <Text {...CAPTION_PROPS} tone="secondary">
         {formatDateTime(item.timelineMs)}
       </Text>
       <View className="flex-row flex-wrap gap-x-2">
-        <Text {...FACT_PROPS} isMono tone={getTone(getPixelCount)}>
+        <Text {...CAPTION_PROPS} isMono tone={getTone(getPixelCount)}>
           {formatResolution(item)}
         </Text>
-        <Text {...FACT_PROPS} isMono tone={getTone((photo) => photo.sizeBytes)}>
+        <Text {...CAPTION_PROPS} isMono tone={getTone((photo) => photo.sizeBytes)}>
           {formatBytes(item.sizeBytes)}
         </Text>
       </View>

@@ -8,7 +8,7 @@ import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import { formatBytes, formatDate } from '../../../lib/text/format';
 import { formatFolderPath } from '../../../lib/text/format-name';
 import { getFolderPath, type Item } from '../../../lib/vault';
-import { DERIVATION_LABELS, formatResolution } from '../item-facts';
+import { DERIVATION_LABELS, formatResolution } from '../item-labels';
 import { Tag } from '../Tag';
 
 const THUMBNAIL_SIZE = 72;

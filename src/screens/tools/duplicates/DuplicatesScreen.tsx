@@ -21,7 +21,7 @@ import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
 import { getTotalBytes } from '../../../lib/numbers';
 import { formatBytes, formatCount, formatNumber } from '../../../lib/text/format';
 import type { Item } from '../../../lib/vault';
-import { findOrganizedCopy } from '../../../services/duplicates/find-organized-copy';
+import { findMostEditedCopy } from '../../../services/duplicates/find-most-edited-copy';
 import { visitWithProgress } from '../../../services/duplicates/visit-with-progress';
 import { getErrorMessage } from '../../../messages/error-message';
 import { isInterruption } from '../../../services/service-error';
@@ -32,7 +32,7 @@ import { createDuplicateRows, getGroupKey, type DuplicateRow } from './duplicate
 import { GroupActions } from './GroupActions';
 import { GroupHeader } from './GroupHeader';
 import { useDuplicateScan } from './use-duplicate-scan';
-import { useGroupFindings } from './use-group-findings';
+import { useGroupAnalysis } from './use-group-analysis';
 
 const VIEWABILITY_CONFIG = { minimumViewTime: 50, itemVisiblePercentThreshold: 1 };
 
@@ -58,21 +58,21 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
   const [selectedIds, setSelectedIds] = useState(new Map<string, string>());
   const [shownCounts, setShownCounts] = useState(new Map<string, number>());
   const rows = useMemo(() => createDuplicateRows(groups, shownCounts), [groups, shownCounts]);
-  const { findings, onViewableItemsChanged } = useGroupFindings(rows);
+  const { analyses, onViewableItemsChanged } = useGroupAnalysis(rows);
   const exactGroups = useMemo(() => groups.filter(({ type }) => type === 'exact'), [groups]);
   const extraCopies = useMemo(() => describeExtraCopies(exactGroups), [exactGroups]);
 
   function getKeptItem(group: DuplicateGroup): Item | undefined {
     const selectedId = selectedIds.get(getGroupKey(group));
     const selectedItem = selectedId && group.items.find(({ id }) => id === selectedId);
-    return selectedItem || findings.get(group)?.organizedItem;
+    return selectedItem || analyses.get(group)?.mostEditedItem;
   }
 
   async function getExactChoices(context: OperationContext): Promise<KeepChoice[]> {
     const choices: KeepChoice[] = [];
     await visitWithProgress(exactGroups, context, async (group) => {
       const keptItem =
-        getKeptItem(group) ?? (await findOrganizedCopy(session, group.items, context.signal));
+        getKeptItem(group) ?? (await findMostEditedCopy(session, group.items, context.signal));
       choices.push(createChoice(group, keptItem));
     });
     return choices;
@@ -86,7 +86,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
   }
 
   function resolveGroup(group: DuplicateGroup, choice: KeepChoice): void {
-    const areCopies = group.type === 'exact' || findings.get(group)?.hasSameDetails === true;
+    const areCopies = group.type === 'exact' || analyses.get(group)?.hasSameDetails === true;
     void applyChoices({
       getChoices: () => [choice],
       message: areCopies
@@ -122,7 +122,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
       return (
         <GroupHeader
           group={group}
-          hasDifferentDetails={findings.get(group)?.hasSameDetails === false}
+          hasDifferentDetails={analyses.get(group)?.hasSameDetails === false}
         />
       );
     }

@@ -10,7 +10,7 @@ interface GroupHeaderProps {
   readonly hasDifferentDetails: boolean;
 }
 
-/** Its height leaves room for the tag, so that the rows stay still when that arrives. */
+/** Its height reserves space for the tag, so that the rows do not shift when it appears. */
 export function GroupHeader({ group, hasDifferentDetails }: GroupHeaderProps): ReactElement {
   return (
     <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-2 px-4.5 py-1.5">

@@ -18,7 +18,7 @@ import {
   ORIGINAL_FRAMING,
 } from '../../../lib/media/enhance/framing';
 import type { Item } from '../../../lib/vault';
-import { formatResolution } from '../item-facts';
+import { formatResolution } from '../item-labels';
 import { AdjustControls, CropControls, type EnhanceSettings } from './EnhanceControls';
 import { EnhancePreview } from './EnhancePreview';
 import type { PreviewSource } from './use-preview-source';

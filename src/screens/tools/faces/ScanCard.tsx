@@ -14,7 +14,7 @@ import { useToast } from '../../../hooks/feedback/use-toast';
 import { formatCount } from '../../../lib/text/format';
 import type { Folder } from '../../../lib/vault';
 import {
-  isAwaitingFaceScan,
+  isFaceScanPending,
   scanFaces,
   type FaceScanResult,
 } from '../../../services/faces/detect-faces';
@@ -27,8 +27,8 @@ const getIsScanningStore = defineSessionState(() => createStore(false));
 function describeResult({ faceCount, unreadableCount }: FaceScanResult): string {
   const message = faceCount > 0 ? `${formatCount(faceCount, 'face')} found` : 'No faces found';
   if (unreadableCount === 0) return message;
-  const problem = `${formatCount(unreadableCount, 'photo')} could not be opened`;
-  return faceCount > 0 ? `${message}. ${problem}` : problem;
+  const errorMessage = `${formatCount(unreadableCount, 'photo')} could not be opened`;
+  return faceCount > 0 ? `${message}. ${errorMessage}` : errorMessage;
 }
 
 interface ScanCardProps {
@@ -46,7 +46,7 @@ export function ScanCard({ folder, onChangeFolder }: ScanCardProps): ReactElemen
   const isScanningStore = getIsScanningStore(session);
   const isScanning = useStore(isScanningStore);
   const items = useItems({ type: 'timeline', folderId: folder?.id ?? null });
-  const photos = useMemo(() => items.filter(isAwaitingFaceScan), [items]);
+  const photos = useMemo(() => items.filter(isFaceScanPending), [items]);
 
   function startScan(): void {
     if (isScanningStore.getState()) return;

@@ -26,7 +26,7 @@ export function useFaceActions(): FaceActions {
   const isDisabled = !useIsWritable();
   const { showToast, showError } = useToast();
 
-  function offerUndo(message: string, faces: readonly FaceTag[]): void {
+  function showUndoToast(message: string, faces: readonly FaceTag[]): void {
     showToast(message, {
       label: 'Undo',
       onPress: () => void restoreFaces(vault, faces).catch(showError),
@@ -38,7 +38,7 @@ export function useFaceActions(): FaceActions {
     removeFaces(
       vault,
       faces.map(({ id }) => id),
-    ).then(() => offerUndo(message, faces), showError);
+    ).then(() => showUndoToast(message, faces), showError);
   }
 
   function showNameForm(
@@ -99,7 +99,7 @@ export function useFaceActions(): FaceActions {
   function promptName(faces: readonly FaceTag[]): void {
     void showNameForm('Who is this?', faces, []).then((name) => {
       if (name !== null)
-        offerUndo(`${formatCount(faces.length, 'face')} named ${isolateName(name)}`, faces);
+        showUndoToast(`${formatCount(faces.length, 'face')} named ${isolateName(name)}`, faces);
     });
   }
 

@@ -17,7 +17,7 @@ function getReferenceCounts(index: VaultIndex): Map<string, number> {
 }
 
 /** The one of the exact `copies` that has the most edits; among equals, the first. */
-export async function findOrganizedCopy(
+export async function findMostEditedCopy(
   session: VaultSession,
   copies: readonly Item[],
   signal: AbortSignal,

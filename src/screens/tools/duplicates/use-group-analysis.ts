@@ -7,47 +7,47 @@ import { useToast } from '../../../hooks/feedback/use-toast';
 import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { Item } from '../../../lib/vault';
 import { haveSameDetails } from '../../../services/duplicates/compare-details';
-import { findOrganizedCopy } from '../../../services/duplicates/find-organized-copy';
+import { findMostEditedCopy } from '../../../services/duplicates/find-most-edited-copy';
 import type { PhotoSource } from '../../../services/media/decode-photo';
 import { defineSessionState } from '../../../services/session/session-state';
 import type { VaultSession } from '../../../services/session/vault-session';
 import type { DuplicateRow } from './duplicate-rows';
 import { startEffectOperation } from './start-effect-operation';
 
-/** What only the blobs of a group can tell. */
-interface GroupFindings {
+/** The properties of a group that require reading its blobs. */
+interface GroupAnalysis {
   /** Of an exact group. */
-  readonly organizedItem?: Item;
+  readonly mostEditedItem?: Item;
   /** Of a similar group. */
   readonly hasSameDetails?: boolean | null;
 }
 
 const getComparisonCache = defineSessionState(() => new Map<string, boolean | null>());
 
-async function inspectGroup(
+async function analyzeGroup(
   session: VaultSession,
   source: PhotoSource,
   { type, items }: DuplicateGroup,
-): Promise<GroupFindings> {
+): Promise<GroupAnalysis> {
   return type === 'exact'
-    ? { organizedItem: await findOrganizedCopy(session, items, source.signal) }
+    ? { mostEditedItem: await findMostEditedCopy(session, items, source.signal) }
     : { hasSameDetails: await haveSameDetails(source, items, getComparisonCache(session)) };
 }
 
-interface GroupInspection {
-  readonly findings: ReadonlyMap<DuplicateGroup, GroupFindings>;
+interface GroupAnalysisState {
+  readonly analyses: ReadonlyMap<DuplicateGroup, GroupAnalysis>;
   readonly onViewableItemsChanged: (event: { viewableItems: ViewToken<DuplicateRow>[] }) => void;
 }
 
 /** Inspects the groups that have a row on screen. */
-export function useGroupFindings(rows: readonly DuplicateRow[]): GroupInspection {
+export function useGroupAnalysis(rows: readonly DuplicateRow[]): GroupAnalysisState {
   const session = useSession();
   const { mediaDecoder } = usePlatform();
   const { showError } = useToast();
   const isScreenActive = useIsScreenActive();
-  const [findings, setFindings] = useState(new Map<DuplicateGroup, GroupFindings>());
+  const [analyses, setAnalyses] = useState(new Map<DuplicateGroup, GroupAnalysis>());
   const [visibleIndices, setVisibleIndices] = useState<readonly number[]>([]);
-  const onViewableItemsChanged = useCallback<GroupInspection['onViewableItemsChanged']>(
+  const onViewableItemsChanged = useCallback<GroupAnalysisState['onViewableItemsChanged']>(
     ({ viewableItems }) => setVisibleIndices(viewableItems.flatMap(({ index }) => index ?? [])),
     [],
   );
@@ -60,13 +60,13 @@ export function useGroupFindings(rows: readonly DuplicateRow[]): GroupInspection
       async ({ signal }) => {
         const source = { vault: session.vault, mediaDecoder, signal };
         for (const group of new Set(visibleIndices.flatMap((index) => rows[index]?.group ?? []))) {
-          const groupFindings = await inspectGroup(session, source, group);
-          setFindings((current) => new Map(current).set(group, groupFindings));
+          const analysis = await analyzeGroup(session, source, group);
+          setAnalyses((current) => new Map(current).set(group, analysis));
         }
       },
       showError,
     );
   }, [isScreenActive, mediaDecoder, rows, session, showError, visibleIndices]);
 
-  return { findings, onViewableItemsChanged };
+  return { analyses, onViewableItemsChanged };
 }
