@@ -3,7 +3,8 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { formatBytes } from '../../lib/text/format';
 import { isolateName } from '../../lib/text/format-name';
 import type { Item } from '../../lib/vault';
-import { getErrorMessage, UserFacingError } from '../../messages/error-message';
+import { getErrorMessage } from '../../messages/error-message';
+import { MediaProcessingError } from '../../services/media/media-error';
 import { EmptyState } from '../feedback/EmptyState';
 import { KIND_ICONS } from '../items/item-kinds';
 
@@ -20,7 +21,7 @@ export function UnavailableItem({ item, error, onExport }: UnavailableItemProps)
     title: error === null ? 'This format cannot be shown' : getErrorMessage(error),
     message: `${isolateName(item.name)}\n${formatBytes(item.sizeBytes)}`,
   };
-  const isReadable = error === null || error instanceof UserFacingError;
+  const isReadable = error === null || error instanceof MediaProcessingError;
   return isReadable ? (
     <EmptyState
       {...text}
