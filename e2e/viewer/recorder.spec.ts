@@ -36,13 +36,22 @@ async function lockAndUnlock(page: Page, device: Device) {
   await unlockVault(page);
 }
 
+async function dismissSavedCard(page: Page) {
+  await expect(page.getByText(/^(Recording|Video) saved$/)).toBeVisible();
+  await pressButtons(page, 'Dismiss');
+}
+
+async function listStagedBlobs(device: Device) {
+  return (await device.listFiles('staging')).filter(({ path }) => !path.startsWith('operations/'));
+}
+
 async function expectOnePlayableItem(page: Page, device: Device, kind: string) {
   await expect(page.getByTestId('grid-tile')).toHaveCount(1);
   await openItem(page, /^(Recording|Video) /);
   await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9] /);
   expect((await readVaultIndex(page)).items).toMatchObject([{ kind }]);
   expect(await device.listRecordings()).toEqual([]);
-  expect(await device.listFiles('staging')).toEqual([]);
+  expect(await listStagedBlobs(device)).toEqual([]);
 }
 
 test('records, pauses, names and plays back audio', async ({ page }) => {
@@ -77,12 +86,18 @@ test('records, pauses, names and plays back audio', async ({ page }) => {
   await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9] \/ 0:(?!00)/);
 });
 
-test('keeps a typed name through a lock', async ({ page, device }) => {
+test('keeps a typed name when the drive is removed', async ({ page, device }) => {
   await startAudio(page);
   await pressButtons(page, 'Stop');
   await page.getByRole('textbox', { name: 'Name' }).fill('Lullaby');
-  await lockAndUnlock(page, device);
-  await expect(getTile(page, 'Lullaby.webm')).toBeVisible();
+  await device.updateDrive('driveA', { isPlugged: false });
+  await expect(page.getByText('Drive removed. Plug it back in to continue.')).toBeVisible();
+  await device.updateDrive('driveA', { isPlugged: true });
+  await unlockVault(page);
+  await expect(page.getByText('Recording saved')).toBeVisible();
+  await captureScreen(page, 'recording-saved-on-lock');
+  await pressButtons(page, 'Open');
+  await expect(getHeading(page, 'Lullaby.webm')).toBeVisible();
 });
 
 test('keeps a typed name when the screen is left', async ({ page }) => {
@@ -161,17 +176,19 @@ for (const { kind, startRecording, stopLabel, leaveLabel } of [
 
     test('when the vault locks', async ({ page, device }) => {
       await lockAndUnlock(page, device);
+      await dismissSavedCard(page);
       await expectOnePlayableItem(page, device, kind);
     });
 
     test('when the drive is removed', async ({ page, device }) => {
       await device.updateDrive('driveA', { isPlugged: false });
       await expect(page.getByText('Drive removed. Plug it back in to continue.')).toBeVisible();
-      await expect.poll(() => device.listFiles('staging')).toHaveLength(1);
+      await expect.poll(() => listStagedBlobs(device)).toHaveLength(1);
       await expect.poll(() => device.findMarker('A_OPUS')).toEqual([]);
 
       await device.updateDrive('driveA', { isPlugged: true });
       await unlockVault(page);
+      await dismissSavedCard(page);
       await expect(page.getByText(RECOVERY_MESSAGE)).toBeVisible();
       await expectOnePlayableItem(page, device, kind);
     });

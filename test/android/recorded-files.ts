@@ -1,9 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { phone } from './fake-phone';
 
+/** These are encrypted. */
+const isJournalPath = (path: string) => path.includes('/staging/operations/');
+
+export const listJournalFiles = () =>
+  phone.native.privateStorage.listFilePaths().filter(isJournalPath);
+
 export function listPlaintextFiles() {
   const files = phone.native.privateStorage;
-  const paths = files.listFilePaths().filter((path) => !path.includes('ExponentAsset'));
+  const paths = files
+    .listFilePaths()
+    .filter((path) => !path.includes('ExponentAsset') && !isJournalPath(path));
   return paths.map((path) => ({ path, sizeBytes: files.findPath(path)!.bytes.length }));
 }
 

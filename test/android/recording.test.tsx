@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createAndroidPlatform } from '../../src/platform/create-android-platform';
+import { pendingRecording } from '../../src/services/capture/capture-outcomes';
+import { getOperations } from '../../src/services/operations/resumable-operations';
 import {
   ADTS_FRAME_MS,
   createMp4,
@@ -11,9 +13,9 @@ import { createNativeError } from './fake-file-system';
 import { phone, resetPhone } from './fake-phone';
 import { FakeRecorder } from './fake-players';
 import { CameraView } from './FakeCameraView';
-import { listPlaintextFiles, waitForSamples } from './recorded-files';
+import { listJournalFiles, listPlaintextFiles, waitForSamples } from './recorded-files';
 import { getSession, renderUnlockedApp } from './render-android-app';
-import { pressButton, unlockThroughScreen, waitForContent } from './screen-actions';
+import { fillField, pressButton, unlockThroughScreen, waitForContent } from './screen-actions';
 
 const LOCK_TIMEOUT_MS = 300_000;
 const VIDEO_PATH = 'files/Camera/video.mp4';
@@ -63,6 +65,13 @@ async function killAndUnlock() {
   await unlockThroughScreen();
 }
 
+async function lockAndUnlock() {
+  const session = getSession();
+  act(() => session.lockVault());
+  await unlockThroughScreen();
+  await session.waitForUnlockedSession();
+}
+
 /** Returns whether the vault has locked. */
 function advanceTime(durationMs: number) {
   const { monitor, signal } = getSession();
@@ -87,6 +96,17 @@ describe('after the process is killed while recording', () => {
       },
     ]);
     expect(listPlaintextFiles()).toEqual([]);
+  });
+
+  test('the sheet returns after a lock, until it is answered', async () => {
+    await startRecording('audio');
+    await killAndUnlock();
+    await screen.findByText('Recording recovered');
+
+    await lockAndUnlock();
+    await screen.findByText('Recording recovered');
+    await pressButton('Not now');
+    await waitFor(() => expect(listJournalFiles()).toEqual([]));
   });
 
   test('a video without an index is stored as a file, which the Viewer exports', async () => {
@@ -194,6 +214,35 @@ test('what a failing camera has written is stored as a file', async () => {
   await screen.findByText(/^The video was not finished/);
   expect(getItems()).toMatchObject([{ kind: 'other', mime: 'video/mp4' }]);
   expect(listPlaintextFiles()).toEqual([]);
+});
+
+describe('a typed name', () => {
+  async function typeName() {
+    fireEvent.press(await startRecording('audio'));
+    await fillField('Name', 'Lullaby');
+    await waitFor(() =>
+      expect(getOperations(getSession(), pendingRecording)).toMatchObject([
+        { outcome: { draft: { typedName: 'Lullaby' } } },
+      ]),
+    );
+  }
+
+  test.each([lockAndUnlock, killAndUnlock])(
+    'is applied and shown after %p',
+    async (interruptApp) => {
+      await typeName();
+      await interruptApp();
+      await screen.findByText(/What you recorded is in it as .*Lullaby\.aac/);
+      expect(getItems()).toMatchObject([{ name: 'Lullaby.aac' }]);
+    },
+  );
+
+  test.each(['Save', 'Back'])('leaves nothing on the phone after %s', async (label) => {
+    await typeName();
+    await pressButton(label);
+    await waitFor(() => expect(listJournalFiles()).toEqual([]));
+    expect(getItems()).toMatchObject([{ name: 'Lullaby.aac' }]);
+  });
 });
 
 describe('auto-lock', () => {

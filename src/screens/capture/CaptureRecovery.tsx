@@ -1,21 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { ConfirmationOptions } from '../../components/sheets/Confirmation';
-import { usePlatform } from '../../hooks/app/use-platform';
-import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
+import { useOverlays } from '../../hooks/feedback/use-overlays';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
-import { formatCount } from '../../lib/text/format';
-import { quoteName } from '../../lib/text/format-name';
-import type { Item } from '../../lib/vault';
-import { isStorageError } from '../../ports/storage-error';
-import { isUnfinishedVideo } from '../../services/capture/describe-capture';
-import {
-  listVaultRecordings,
-  recoverCaptures,
-  type RecoveryResult,
-} from '../../services/capture/recover-captures';
+import { useSession } from '../../hooks/session/use-session';
+import { describeInterruptedItem, describeRecoveryFailure } from '../../messages/capture-messages';
 import { UserFacingError } from '../../messages/error-message';
+import { captureOutcome } from '../../services/capture/capture-outcomes';
+import { startCaptureRecovery } from '../../services/capture/capture-recovery';
+import { dismissOperation, getOperations } from '../../services/operations/resumable-operations';
 
 const SHEET_ACTIONS: ConfirmationOptions = {
   icon: 'eye',
@@ -23,60 +17,39 @@ const SHEET_ACTIONS: ConfirmationOptions = {
   cancelLabel: 'Not now',
 };
 
-function describeInterruptedItem(item: Item): { title: string; message: string } {
-  const name = quoteName(item.name);
-  if (item.kind === 'other') {
-    return {
-      title: `Unfinished ${isUnfinishedVideo(item) ? 'video' : 'recording'} kept`,
-      message: `Recording was interrupted, and the file cannot be played. It is in your vault as ${name}; export it to try a repair tool.`,
-    };
-  }
-  return {
-    title: `${item.kind === 'video' ? 'Video' : 'Recording'} recovered`,
-    message: `Recording was interrupted, so its last moments may be missing. It is in your vault as ${name}.`,
-  };
-}
-
-/** After unlock, moves the captures that were kept on the phone into the vault. */
+/** After unlock, recovers the captures that were kept on the phone, and offers the cut-off ones. */
 export function CaptureRecovery(): null {
-  const platform = usePlatform();
   const session = useSession();
   const navigation = useVaultNavigation();
   const { confirmAction } = useSheets();
-  const { showError, showToast } = useToast();
+  const { isDiscarded } = useOverlays();
+  const { showError } = useToast();
 
-  const reportResult = useEffectEvent(async (result: RecoveryResult) => {
-    const { recoveredCount, interruptedItemIds: ids, emptyCount, errors } = result;
-    if (session.signal.aborted) return;
-    if (errors.length > 0) {
-      const reason = isStorageError(errors[0], 'driveFull') ? 'Drive full. ' : '';
-      const outcome = 'Some captures are still on this phone, waiting for the next unlock.';
-      showError(new UserFacingError(reason + outcome));
-    } else if (emptyCount > 0) {
-      showError(new UserFacingError('Recording was interrupted before anything was recorded.'));
-    } else if (recoveredCount > 0) {
-      showToast(`${formatCount(recoveredCount, 'capture')} moved from this phone to the vault`);
-    }
-    for (const item of ids.flatMap((id) => session.vault.getItem(id) ?? [])) {
-      if (await confirmAction({ ...SHEET_ACTIONS, ...describeInterruptedItem(item) })) {
-        navigation.navigate('Viewer', { query: { type: 'ids', ids }, itemId: item.id });
-        return;
-      }
+  const reportRecovery = useEffectEvent(async (errors: readonly unknown[]) => {
+    const { vault, signal } = session;
+    const isHidden = (): boolean => signal.aborted || isDiscarded.getState();
+    if (isHidden()) return;
+    if (errors.length > 0) showError(new UserFacingError(describeRecoveryFailure(errors[0])));
+    if (vault.getLoadState() !== 'loaded') return;
+    for (const { id, outcome } of getOperations(session, captureOutcome)) {
+      if (outcome?.code !== 'interrupted') continue;
+      const { itemId } = outcome;
+      const item = vault.getItem(itemId);
+      const shouldOpen =
+        item && (await confirmAction({ ...SHEET_ACTIONS, ...describeInterruptedItem(item) }));
+      // A lock or a new activity also closes the sheet, which is no answer.
+      if (isHidden()) return;
+      if (shouldOpen)
+        navigation.navigate('Viewer', { query: { type: 'ids', ids: [itemId] }, itemId });
+      await dismissOperation(session, id);
     }
   });
 
   useEffect(() => {
-    const { vault } = session;
-    listVaultRecordings(platform.tempFileStore, vault.vaultId)
-      .then((recordings) => {
-        // With a title it also suspends auto-lock, which a long video's recovery would outlast.
-        const title = recordings.length > 0 ? 'recovering' : null;
-        return session.runOperation({ title }, (context) =>
-          recoverCaptures(platform, vault, context),
-        );
-      })
-      .then((result) => reportResult(result), showError);
-  }, [platform, session, showError]);
+    startCaptureRecovery(session)
+      .then((errors) => reportRecovery(errors))
+      .catch(showError);
+  }, [session, showError]);
 
   return null;
 }

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { FloatingSurface } from '../../components/layout/FloatingSurface';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
-import { CAPTURE_LABELS } from '../../services/capture/capture';
 import type { CameraMode } from './use-shutter';
+
+const MODE_LABELS: Readonly<Record<CameraMode, string>> = { photo: 'Photo', video: 'Video' };
 
 const MODES = ['photo', 'video'] as const;
 
@@ -22,7 +23,7 @@ export function ModeSwitch({ selectedMode, onChange }: ModeSwitchProps): ReactEl
           <Touchable
             key={mode}
             role="radio"
-            aria-label={CAPTURE_LABELS[mode]}
+            aria-label={MODE_LABELS[mode]}
             aria-checked={isSelected}
             onPress={() => isSelected || onChange(mode)}
             className="min-h-11 justify-center py-1"
@@ -34,7 +35,7 @@ export function ModeSwitch({ selectedMode, onChange }: ModeSwitchProps): ReactEl
                 tone={isSelected ? 'inverse' : 'primary'}
                 maxFontSizeMultiplier={1.4}
               >
-                {CAPTURE_LABELS[mode]}
+                {MODE_LABELS[mode]}
               </Text>
             </View>
           </Touchable>

@@ -8,8 +8,10 @@ import { useItemActions } from '../../components/items/use-item-actions';
 import { useSession } from '../../hooks/session/use-session';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { createErrorRecorder } from '../../lib/error-log';
 import { formatBytes, formatDuration } from '../../lib/text/format';
 import type { Item } from '../../lib/vault';
+import { clearPendingRecording, saveNameDraft } from '../../services/capture/capture-outcomes';
 import { renameItem } from '../../services/catalog/item-operations';
 
 /** `item` is already in the vault under its default name, so no plaintext waits for the user. */
@@ -22,16 +24,39 @@ export function RecordingNameForm({ item }: { readonly item: Item }): ReactEleme
   const [defaultName] = useState(item.name.replace(/\.[a-z]\w*$/, ''));
   const [name, setName] = useState(defaultName);
 
-  const saveTypedName = useEffectEvent(async () => {
-    if (isRunning || name === defaultName || name.trim() === '') return;
-    await renameItem(session.vault, item, name).catch(showError);
+  const typedName = name === defaultName || name.trim() === '' ? null : name;
+
+  async function clearDraft(): Promise<void> {
+    if (!session.signal.aborted) await clearPendingRecording(session, item.id);
+  }
+
+  const saveDraft = useEffectEvent((text: string | null) => saveNameDraft(session, item, text));
+  useEffect(() => void saveDraft(typedName).catch(showError), [typedName, showError]);
+
+  /** After a lock or a failed write, the draft stays for the next unlock. */
+  const applyTypedName = useEffectEvent(async () => {
+    if (isRunning) return;
+    if (typedName !== null) await renameItem(session.vault, item, typedName);
+    await clearDraft();
   });
-  useEffect(() => session.addLockHandler(() => saveTypedName()), [session]);
-  useEffect(() => navigation.addListener('beforeRemove', () => void saveTypedName()), [navigation]);
+  useEffect(
+    () =>
+      session.addLockHandler(() => applyTypedName().catch(createErrorRecorder('renameRecording'))),
+    [session],
+  );
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void applyTypedName().catch(showError)),
+    [navigation, showError],
+  );
+
+  async function discardRecording(): Promise<void> {
+    if (await deleteItemsPermanently([item])) await clearDraft();
+  }
 
   function submitName(): void {
     runAction(async () => {
       if (name !== defaultName) await renameItem(session.vault, item, name);
+      await clearDraft();
       showToast('Recording saved');
       if (navigation.isFocused()) navigation.goBack();
     });
@@ -56,11 +81,7 @@ export function RecordingNameForm({ item }: { readonly item: Item }): ReactEleme
       />
       <View className="gap-2">
         <Button label="Save" isBusy={isRunning} onPress={submitName} />
-        <Button
-          variant="secondary"
-          label="Discard"
-          onPress={() => void deleteItemsPermanently([item])}
-        />
+        <Button variant="secondary" label="Discard" onPress={() => void discardRecording()} />
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { useToast } from '../../hooks/feedback/use-toast';
+import { createErrorRecorder } from '../../lib/error-log';
 import { visitAppSettings } from '../../services/app-settings';
 
 export type CapturePermissionName = 'camera' | 'microphone';
@@ -22,10 +23,11 @@ export function usePermission(name: CapturePermissionName, isNeeded = true): Per
 
   useEffect(() => {
     if (!isNeeded) return;
-    device
+    void device
       .hasPermission(name)
       .then((hasGrant) => hasGrant || session.runSystemUi(() => device.requestPermission(name)))
-      .then(setIsGranted, () => setIsGranted(false));
+      .catch(createErrorRecorder('requestPermission'))
+      .then((hasGrant) => setIsGranted(hasGrant === true));
   }, [device, session, name, isNeeded]);
 
   async function visitSettings(): Promise<boolean> {

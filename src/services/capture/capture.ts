@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
-import { z } from 'zod';
+import * as z from 'zod';
+import { getErrorCode, recordError } from '../../lib/error-log';
 import type { Vault } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 
@@ -8,10 +9,13 @@ export type CapturePorts = Pick<
   'appLifecycle' | 'mediaDecoder' | 'sourceReader' | 'stagingStorage' | 'tempFileStore'
 >;
 
+export const captureKindSchema = z.enum(['photo', 'video', 'audio']);
+export type CaptureKind = z.infer<typeof captureKindSchema>;
+
 const captureSchema = z.object({
   vaultId: z.string(),
   itemId: z.string(),
-  kind: z.enum(['photo', 'video', 'audio']),
+  kind: captureKindSchema,
   folderId: z.string().nullable(),
   tracedItemId: z.string().nullable(),
   capturedAt: z.string(),
@@ -29,13 +33,14 @@ export type CaptureResult =
   /** Kept on the phone because of `cause`; `recoverCaptures` moves it to the drive. */
   | { readonly status: 'deferred'; readonly cause: unknown };
 
-export const CAPTURE_LABELS: Record<Capture['kind'], string> = {
+/** Stored in item names, so they are data rather than messages. */
+const NAME_PREFIXES: Record<CaptureKind, string> = {
   photo: 'Photo',
   video: 'Video',
   audio: 'Recording',
 };
 
-export function createCapture(vault: Vault, kind: Capture['kind'], target: CaptureTarget): Capture {
+export function createCapture(vault: Vault, kind: CaptureKind, target: CaptureTarget): Capture {
   return {
     ...target,
     vaultId: vault.vaultId,
@@ -48,14 +53,15 @@ export function createCapture(vault: Vault, kind: Capture['kind'], target: Captu
 /** For example `Photo 2026-03-14 09.26.53`, without an extension. */
 export function getCaptureName({ kind, capturedAt }: Capture): string {
   const time = capturedAt.slice(11, 19).replaceAll(':', '.');
-  return `${CAPTURE_LABELS[kind]} ${capturedAt.slice(0, 10)} ${time}`;
+  return `${NAME_PREFIXES[kind]} ${capturedAt.slice(0, 10)} ${time}`;
 }
 
 /** Null if `metadata` is not a serialized `Capture`. */
 export function parseCapture(metadata: string): Capture | null {
   try {
     return captureSchema.parse(JSON.parse(metadata));
-  } catch {
+  } catch (error) {
+    recordError('parseCapture', getErrorCode(error));
     return null;
   }
 }

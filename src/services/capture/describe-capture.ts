@@ -2,7 +2,7 @@ import { readByteRange } from '../../lib/byte-io';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
 import type { ItemMetadata } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
-import { getCaptureName, type Capture } from './capture';
+import { getCaptureName, type Capture, type CaptureKind } from './capture';
 
 const EXTENSIONS: Readonly<Record<string, string>> = {
   'image/jpeg': '.jpg',
@@ -14,7 +14,7 @@ const EXTENSIONS: Readonly<Record<string, string>> = {
 };
 
 /** Android's player recognizes ADTS by four frames, which last 93 ms. */
-const MIN_DURATIONS_MS: Record<Capture['kind'], number> = { photo: 0, video: 1, audio: 100 };
+const MIN_DURATIONS_MS: Record<CaptureKind, number> = { photo: 0, video: 1, audio: 100 };
 
 /** A muxer pads its header with zeros, 400 kB in CameraX, to reserve space for the index. */
 const MAX_PADDED_HEADER_BYTES = 1024 * 1024;

@@ -1,4 +1,5 @@
 import { throwIfAborted } from '../../lib/abort';
+import { createErrorRecorder } from '../../lib/error-log';
 import { VaultError, type TransferOptions, type Vault } from '../../lib/vault';
 import type { RetainedRecording, TempFileStore } from '../../ports/temp-file-store';
 import { createFileTracker } from '../../lib/progress-tracker';
@@ -12,15 +13,18 @@ interface VaultRecording extends RetainedRecording {
   readonly name: string;
 }
 
-export interface RecoveryResult {
+interface RecoveryResult {
   /** Finished captures that were moved to the drive. */
   recoveredCount: number;
-  /** Recordings that were cut off, and are now items. */
-  readonly interruptedItemIds: string[];
   /** Recordings that were cut off before their first sample, and are now deleted. */
   emptyCount: number;
   /** Why captures remain on the phone until the next unlock. */
   readonly errors: unknown[];
+}
+
+interface RecoveryListener {
+  /** For a recording that was cut off and is now an item. Awaited before its file is deleted. */
+  readonly onInterruptedItem?: (itemId: string) => Promise<void>;
 }
 
 export async function listVaultRecordings(
@@ -39,7 +43,7 @@ async function recoverRecording(
   ports: CapturePorts,
   vault: Vault,
   { uri, capture }: VaultRecording,
-  options: TransferOptions,
+  options: TransferOptions & RecoveryListener,
   result: RecoveryResult,
 ): Promise<void> {
   const { tempFileStore } = ports;
@@ -49,11 +53,11 @@ async function recoverRecording(
       capture = { ...capture, itemId: vault.createId() };
       // This fails if the recording has filled the phone. Going on risks only a duplicate.
       const retention = tempFileStore.retainRecording(uri, JSON.stringify(capture));
-      uri = (await retention.catch(() => null))?.uri ?? uri;
+      uri = (await retention.catch(createErrorRecorder('retainRecording')))?.uri ?? uri;
       await storeCapture(ports, vault, { capture, source: { uri } }, options);
       if (!capture.isInterrupted) result.recoveredCount++;
     }
-    if (capture.isInterrupted) result.interruptedItemIds.push(capture.itemId);
+    if (capture.isInterrupted) await options.onInterruptedItem?.(capture.itemId);
   } catch (error) {
     if (!(error instanceof EmptyRecordingError)) throw error;
     result.emptyCount++;
@@ -61,11 +65,15 @@ async function recoverRecording(
   await tempFileStore.deleteRecording(uri);
 }
 
+export function canRecoverCaptures(vault: Vault): boolean {
+  return vault.getLoadState() === 'loaded' && vault.getViewOnlyReason() === null;
+}
+
 /** Moves this vault's staged captures and retained recordings to the drive. Call it at unlock. */
 export async function recoverCaptures(
   ports: CapturePorts,
   vault: Vault,
-  context: OperationContext,
+  context: OperationContext & RecoveryListener,
 ): Promise<RecoveryResult> {
   const { signal } = context;
   // Listed before any wait, so that a recording that this session is saving is not among them.
@@ -74,7 +82,7 @@ export async function recoverCaptures(
 
   const errors: unknown[] = [];
   const result = { recoveredCount: 0, interruptedItemIds: [], emptyCount: 0, errors };
-  if (vault.getLoadState() !== 'loaded' || vault.getViewOnlyReason() !== null) {
+  if (!canRecoverCaptures(vault)) {
     if (recordings.length > 0) errors.push(new VaultError('viewOnly', 'vault is not writable'));
     return result;
   }
@@ -89,7 +97,7 @@ export async function recoverCaptures(
     try {
       throwIfAborted(signal);
       await trackFile(recording, (onProgress) =>
-        recoverRecording(ports, vault, recording, { signal, onProgress }, result),
+        recoverRecording(ports, vault, recording, { ...context, onProgress }, result),
       );
     } catch (error) {
       errors.push(error);

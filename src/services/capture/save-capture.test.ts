@@ -1,74 +1,28 @@
-import { createFakePlatform } from '../../../test/fakes/fake-platform';
-import { RECORDER_FILE_URI } from '../../../test/fakes/fake-temp-file-store';
-import { createAdts, createMp4, createMp4Header } from '../../../test/support/create-media-files';
-import {
-  createTestBytes,
-  createTestVault,
-  reopenTestVault,
-} from '../../../test/support/create-test-vault';
+import { createAdts, createMp4Header } from '../../../test/support/create-media-files';
+import { createTestVault, reopenTestVault } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
-import { createDeferred, flushPromises, startTestApp } from '../../../test/support/start-test-app';
-import { createMemoryReader } from '../../lib/byte-io';
+import {
+  captureContents,
+  createCapturePlatform,
+  startCapture,
+} from '../../../test/support/start-capture';
+import { createDeferred, flushPromises } from '../../../test/support/start-test-app';
 import { createScopedStorage } from '../../lib/scoped-storage';
+import { getVaultCore } from '../../lib/vault/runtime/core-registry';
 import { EmptyRecordingError } from './describe-capture';
 import { recoverCaptures } from './recover-captures';
-import { capturePhoto, UnsavedCaptureError } from './save-capture';
-import { startRecording } from './start-recording';
-import { getVaultCore } from '../../lib/vault/runtime/core-registry';
-
-const contents = { photo: createTestBytes(3000), audio: new Uint8Array(createAdts(8)) };
-beforeAll(async () => void (contents.video = new Uint8Array(await createMp4())));
+import { UnsavedCaptureError } from './save-capture';
 
 const keepNothingUnsynced = () => 0;
 const keepEverythingUnsynced = (choiceCount) => choiceCount - 1;
 
-function createPlatform() {
-  const platform = createFakePlatform({
-    sourceReader: {
-      openRandomAccess: async (uri) => createMemoryReader(platform.tempFileStore.files.get(uri)),
-    },
-    mediaDecoder: {
-      decodeImage: async () => {
-        const size = { width: 8, height: 8, sourceWidth: 80, sourceHeight: 80 };
-        return { ...size, pixels: createTestBytes(8 * 8 * 4) };
-      },
-      encodeJpeg: async () => createTestBytes(100),
-    },
-  });
-  return platform;
-}
-
-/** A capture in progress: the camera or microphone has not delivered its content yet. */
-async function startCapture(kind, { isDeviceStuck = false, content = contents[kind] } = {}) {
-  const app = await startTestApp(createPlatform());
-  const { platform } = app;
-  const session = await app.unlockVault();
-  const folderId = await session.vault.ensureFolderPath(null, ['Secret folder']);
-  const target = { kind, folderId, tracedItemId: null };
-  const delivery = createDeferred();
-  const deliverContent = () => delivery.resolve(kind === 'photo' ? content : RECORDER_FILE_URI);
-  const recordFile = (stopSignal) => {
-    platform.tempFileStore.files.set(RECORDER_FILE_URI, content);
-    if (!isDeviceStuck) stopSignal.addEventListener('abort', deliverContent);
-    return delivery.promise;
-  };
-  const result =
-    kind === 'photo'
-      ? capturePhoto(platform, session, target, () => delivery.promise)
-      : startRecording(platform, session, target, recordFile).result;
-  await flushPromises();
-  const finishCapture = () => {
-    deliverContent();
-    return result;
-  };
-  return { ...app, session, folderId, result, finishCapture };
-}
-
 async function expectOneIntactItem(platform, vault, kind, folderId) {
   const { items } = vault.getIndex();
   expect(items).toMatchObject([{ kind, folderId }]);
-  expect(await vault.readItem(items[0])).toEqual(contents[kind]);
-  expect(platform.stagingStorage.getFiles().size).toBe(0);
+  expect(await vault.readItem(items[0])).toEqual(captureContents[kind]);
+  expect(
+    [...platform.stagingStorage.getFiles().keys()].filter((path) => path.startsWith(vault.vaultId)),
+  ).toEqual([]);
   expect(platform.tempFileStore.files.size).toBe(0);
 }
 
@@ -96,7 +50,7 @@ function watchCalls(storages, callIndex, onReached) {
 
 /** What a new process finds: files on the drive and the phone, and retained recordings. */
 function copyPersistentState(platform, drive) {
-  const copy = { ...createPlatform(), stagingStorage: platform.stagingStorage.createCopy() };
+  const copy = { ...createCapturePlatform(), stagingStorage: platform.stagingStorage.createCopy() };
   const driveCopy = drive.createCopy();
   const files = new Map(platform.tempFileStore.files);
   return platform.tempFileStore.listRecordings().then(async (recordings) => {
@@ -170,7 +124,7 @@ describe.each(['photo', 'video', 'audio'])('%s capture', (kind) => {
       cause: { code: 'driveFull' },
     });
     const [stagedBytes] = platform.stagingStorage.getFiles().values();
-    expect(Buffer.from(stagedBytes).includes(contents[kind].subarray(0, 16))).toBe(false);
+    expect(Buffer.from(stagedBytes).includes(captureContents[kind].subarray(0, 16))).toBe(false);
     expect(await unlockAndRecover(capture)).toMatchObject({ errors: [{ code: 'driveFull' }] });
 
     drive.isFull = false;
@@ -261,9 +215,10 @@ test('an interrupted recording waits on the phone until a recovery succeeds', as
     capture.drive[fault] = false;
   }
 
-  const { vault, interruptedItemIds } = await unlockAndRecover(capture);
+  const context = { ...createOperationContext(), onInterruptedItem: jest.fn() };
+  const { vault } = await unlockAndRecover(capture, context);
   await expectOneIntactItem(capture.platform, vault, 'audio', capture.folderId);
-  expect(interruptedItemIds).toEqual([vault.getIndex().items[0].id]);
+  expect(context.onInterruptedItem.mock.calls).toEqual([[vault.getIndex().items[0].id]]);
 });
 
 test('a kill while recording, and another at any call of the recovery, leave one item', async () => {
@@ -280,8 +235,9 @@ test('a kill while recording, and another at any call of the recovery, leave one
     if (!watch.isReached) break;
 
     const third = await restart;
-    const result = await recoverCaptures(third.platform, third.vault, createOperationContext());
-    expect(result.interruptedItemIds).toHaveLength(1);
+    const context = { ...createOperationContext(), onInterruptedItem: jest.fn() };
+    await recoverCaptures(third.platform, third.vault, context);
+    expect(context.onInterruptedItem).toHaveBeenCalledTimes(1);
     await expectOneIntactItem(third.platform, third.vault, 'video', folderId);
   }
   expect(callIndex).toBeGreaterThan(8);

@@ -1,6 +1,8 @@
 import { throwIfAborted } from '../../lib/abort';
+import { createErrorRecorder, getErrorCode, recordError } from '../../lib/error-log';
 import type { AppLifecycle } from '../../ports/app-lifecycle';
 import type { Unsubscribe } from '../../ports/unsubscribe';
+import { reportOutcome } from '../operations/resumable-operations';
 import type { VaultSession } from '../session/vault-session';
 import {
   createCapture,
@@ -9,6 +11,7 @@ import {
   type CaptureResult,
   type CaptureTarget,
 } from './capture';
+import { captureOutcome, reportResultOnLock } from './capture-outcomes';
 import { isCaptureStored, stageCapture, storeCapture, type CaptureContent } from './store-capture';
 
 /** A camera or microphone that never answers must not keep the keys in memory. */
@@ -43,27 +46,33 @@ function waitForDelivery(lifecycle: AppLifecycle, delivery: Promise<unknown>): P
 export function saveBeforeLock<Content>(
   { appLifecycle }: CapturePorts,
   session: VaultSession,
+  capture: Capture,
   delivery: Promise<Content>,
   saveContent: (content: Content) => Promise<CaptureResult>,
 ): Promise<CaptureResult> {
   const result = delivery.then((content) => saveContent(content).finally(session.beginActivity()));
   const removeLockHandler = session.addLockHandler(async () => {
-    if (await waitForDelivery(appLifecycle, delivery)) await result;
+    if (await waitForDelivery(appLifecycle, delivery)) {
+      await reportResultOnLock(session, capture, result);
+    } else if (capture.kind === 'photo') {
+      // A recording's file is recovered and reported at the next unlock.
+      await reportOutcome(session, captureOutcome, { code: 'failedOnLock', kind: 'photo' });
+    }
   });
   return result.finally(removeLockHandler);
 }
 
 /** Runs `saveContent`, and keeps it available for a retry if it fails. */
-async function saveOrHold(
+async function saveWithRetry(
   session: VaultSession,
   capture: Capture,
   saveContent: (capture: Capture) => Promise<CaptureResult>,
 ): Promise<CaptureResult> {
   const { vault, signal } = session;
   const saveAgain = async (): Promise<CaptureResult> =>
-    (await isCaptureStored(vault, capture).catch(() => false))
+    (await isCaptureStored(vault, capture).catch(createErrorRecorder('verifyCapture')))
       ? { status: 'stored', itemId: capture.itemId }
-      : saveOrHold(session, { ...capture, itemId: vault.createId() }, saveContent);
+      : saveWithRetry(session, { ...capture, itemId: vault.createId() }, saveContent);
   try {
     return await saveContent(capture);
   } catch (cause) {
@@ -71,13 +80,15 @@ async function saveOrHold(
     let retry: Promise<CaptureResult> | undefined;
     const retrySave = (): Promise<CaptureResult> =>
       (retry ??= saveAgain().finally(removeLockHandler));
-    const removeLockHandler = session.addLockHandler(async () => void (await retrySave()));
+    const removeLockHandler = session.addLockHandler(() =>
+      reportResultOnLock(session, capture, retrySave()),
+    );
     throw new UnsavedCaptureError(cause, retrySave);
   }
 }
 
 /** Rejects if `storing` is still pending `STORE_TIMEOUT_MS` into a lock. */
-function limitWaitOnLock(
+function applyLockTimeout(
   lifecycle: AppLifecycle,
   session: VaultSession,
   storing: Promise<void>,
@@ -98,7 +109,7 @@ function limitWaitOnLock(
   });
 }
 
-export async function storeOrStage(
+export async function storeOrStageCapture(
   ports: CapturePorts,
   session: VaultSession,
   content: CaptureContent,
@@ -108,9 +119,10 @@ export async function storeOrStage(
     const storing = storeCapture(ports, vault, content);
     // A photo exists only in memory, and the writer queue can be busy for longer than a lock waits.
     const isInMemory = 'bytes' in content.source;
-    await (isInMemory ? limitWaitOnLock(ports.appLifecycle, session, storing) : storing);
+    await (isInMemory ? applyLockTimeout(ports.appLifecycle, session, storing) : storing);
     return { status: 'stored', itemId: content.capture.itemId };
   } catch (cause) {
+    recordError('storeCapture', getErrorCode(cause));
     await stageCapture(ports, vault, content);
     return { status: 'deferred', cause };
   }
@@ -125,9 +137,9 @@ export async function capturePhoto(
 ): Promise<CaptureResult> {
   throwIfAborted(session.signal);
   const firstAttempt = createCapture(session.vault, 'photo', target);
-  return saveBeforeLock(ports, session, takePhoto(), (bytes) =>
-    saveOrHold(session, firstAttempt, (capture) =>
-      storeOrStage(ports, session, { capture, source: { bytes } }),
+  return saveBeforeLock(ports, session, firstAttempt, takePhoto(), (bytes) =>
+    saveWithRetry(session, firstAttempt, (capture) =>
+      storeOrStageCapture(ports, session, { capture, source: { bytes } }),
     ),
   );
 }

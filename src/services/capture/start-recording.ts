@@ -1,3 +1,4 @@
+import { createErrorRecorder, getErrorCode, recordError } from '../../lib/error-log';
 import type { TempFileStore } from '../../ports/temp-file-store';
 import type { VaultSession } from '../session/vault-session';
 import {
@@ -8,7 +9,7 @@ import {
   type CaptureTarget,
 } from './capture';
 import { EmptyRecordingError } from './describe-capture';
-import { saveBeforeLock, storeOrStage } from './save-capture';
+import { saveBeforeLock, storeOrStageCapture } from './save-capture';
 
 export interface ActiveRecording {
   /** Can be called at any time, and more than once. */
@@ -19,7 +20,7 @@ export interface ActiveRecording {
 }
 
 /** Resolves to the URI of what was recorded, even if the recorder fails or the phone is full. */
-async function recordAndRetain(
+async function recordAndRetainFile(
   store: TempFileStore,
   capture: Capture,
   recordFile: () => Promise<string>,
@@ -33,9 +34,10 @@ async function recordAndRetain(
     uri = (await store.retainRecording(uri, JSON.stringify(capture))).uri;
   } catch (error) {
     failure = error;
+    recordError('recordCapture', getErrorCode(error));
   }
   // If this fails, the next purge retains the file.
-  uri = (await endRecording().catch(() => null))?.uri ?? uri;
+  uri = (await endRecording().catch(createErrorRecorder('endRecording')))?.uri ?? uri;
   if (uri === undefined) throw failure;
   return uri;
 }
@@ -48,15 +50,18 @@ async function saveRecording(
 ): Promise<CaptureResult> {
   // If this fails, `recoverCaptures` deletes the file.
   const deleteFile = (): Promise<void> =>
-    ports.tempFileStore.deleteRecording(uri).catch(() => undefined);
+    ports.tempFileStore.deleteRecording(uri).catch(createErrorRecorder('deleteRecording'));
   try {
-    const result = await storeOrStage(ports, session, { capture, source: { uri } });
+    const result = await storeOrStageCapture(ports, session, { capture, source: { uri } });
     await deleteFile();
     return result;
   } catch (cause) {
-    if (!(cause instanceof EmptyRecordingError)) return { status: 'deferred', cause };
-    await deleteFile();
-    throw cause;
+    if (cause instanceof EmptyRecordingError) {
+      await deleteFile();
+      throw cause;
+    }
+    recordError('stageCapture', getErrorCode(cause));
+    return { status: 'deferred', cause };
   }
 }
 
@@ -73,11 +78,11 @@ export function startRecording(
   const capture = createCapture(session.vault, target.kind, target);
   const controller = new AbortController();
   const stopRecording = (): void => controller.abort();
-  const delivery = recordAndRetain(ports.tempFileStore, capture, () => {
+  const delivery = recordAndRetainFile(ports.tempFileStore, capture, () => {
     if (controller.signal.aborted) throw new EmptyRecordingError('stopped before recordFile');
     return recordFile(controller.signal);
   }).finally(session.addLockHandler(stopRecording));
-  const result = saveBeforeLock(ports, session, delivery, (uri) =>
+  const result = saveBeforeLock(ports, session, capture, delivery, (uri) =>
     saveRecording(ports, session, capture, uri),
   );
   return { stopRecording, delivery, result };
