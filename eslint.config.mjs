@@ -9,19 +9,22 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 // Lowest layer first. A layer imports only itself and the layers before it.
-const LAYERS = [
-  ['ports'],
-  ['lib'],
-  ['services', 'messages'],
-  ['hooks'],
-  ['components'],
-  ['screens'],
-];
-const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+const LAYERS = ['ports', 'lib', 'services', 'messages', 'hooks', 'components', 'screens'];
 const layerZones = LAYERS.map((layer, layerIndex) => ({
-  target: toSourcePaths(layer),
-  from: toSourcePaths([...LAYERS.slice(layerIndex + 1).flat(), 'platform']),
+  target: `./src/${layer}`,
+  from: [...LAYERS.slice(layerIndex + 1), 'platform'].map((directory) => `./src/${directory}`),
 }));
+const vaultZone = {
+  target: [
+    './{cli,dev}/**',
+    './src/*',
+    './src/!(lib)/**',
+    './src/lib/*.ts',
+    './src/lib/!(vault)/**',
+  ],
+  from: './src/lib/vault/*/**/*.ts',
+  message: 'Import from lib/vault, the public module.',
+};
 
 const expoImageRestriction = {
   name: 'expo-image',
@@ -72,6 +75,8 @@ export default defineConfig(
         {
           zones: [
             ...layerZones,
+            vaultZone,
+            { target: './src/platform', from: './src/messages' },
             { target: ['./src', './index.ts'], from: ['./dev', './cli', './test', './bench'] },
             { target: ['./src/App.tsx', './dev', './cli'], from: './src/platform' },
           ],
@@ -103,6 +108,12 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
+        { selector: 'CatchClause[param=null]', message: 'Show the error, or use recordError.' },
+        {
+          selector:
+            'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]:matches([body.type=/^(Literal|Identifier)$/], [body.body.length=0], [body.elements.length=0])',
+          message: 'Use createErrorRecorder, or ignoreExpectedError for a probe.',
+        },
         { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no `v` flag.' },
         {
           selector:

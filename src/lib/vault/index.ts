@@ -1,3 +1,12 @@
+/**
+ * The vault library's only public module.
+ *
+ * - Without a password: `locateVault` and `inspectVault`.
+ * - `createVault` and `unlockVault` return a `Vault`, which reads and changes one vault.
+ * - Work on a whole vault takes a `Vault`: `backUpToDrive`, `FileBackup`, `verifyBackup`,
+ *   `restoreVault`, `promoteBackup`, `checkVault`, `repairVault` and `repairFromBackup`.
+ * - The rest are the types, limits and pure functions of the data model.
+ */
 export { FileBackup } from './backup-file/back-up-to-file';
 export { getStoredParts, openBackupFile, type BackupFile } from './backup-file/open-backup-file';
 export { groupParts, parsePartName } from './backup-file/part-names';
@@ -97,4 +106,11 @@ export {
   normalizeVaultNames,
 } from './runtime/locate-vault';
 export { unlockVault } from './runtime/unlock-vault';
-export type { ItemPreview, LoadState, NewItem, TransferOptions, Vault } from './runtime/vault';
+export type {
+  ItemPreview,
+  LoadState,
+  NewItem,
+  TransferOptions,
+  Vault,
+  ViewOnlyReason,
+} from './runtime/vault';

@@ -3,37 +3,22 @@ import { createDescriptor, type Descriptor } from '../format/blob/descriptor';
 import { getPackEntryBytes, PACK_CAPACITY_BYTES } from '../format/blob/pack';
 import { writeBlob } from '../format/blob/write-blob';
 import type { Item } from '../model/entities';
-import {
-  createFolderPathResolver,
-  getFolderPath,
-  hasFolder,
-  toFolderName,
-} from '../model/folder-path';
+import { getFolderPath } from '../model/folder-path';
 import type { ItemPreview, ItemWriter, NewItem } from '../runtime/vault';
 import type { VaultCore } from '../runtime/vault-core';
 import { isVaultError } from '../model/vault-error';
-import {
-  commitBlobs,
-  findReplacedItem,
-  toPackEntry,
-  toStoredItem,
-  type UncommittedBlob,
-} from './commit-blobs';
+import { commitBlobs, toPackEntry, toStoredItem, type UncommittedBlob } from './commit-blobs';
 import { createTombstone, deleteTombstonedBlob } from './delete-items';
 import { createProgressHandler, verifyItem } from './read-items';
 import { MAX_BATCH_COUNT } from './store-packs';
 
 const MAX_BATCH_DELAY_MS = 5000;
 
-type BatchEntry = UncommittedBlob & Required<Pick<NewItem, 'subfolderPath'>>;
-
 export function describeNewItem(core: VaultCore, item: NewItem): Descriptor {
-  const { metadata, folderId, subfolderPath = [] } = item;
-  const parentPath = getFolderPath(core.store.index.folders, folderId);
   const replacedItem = core.store.getItem(item.replacedItemId ?? '');
   return createDescriptor(
-    metadata,
-    parentPath.concat(subfolderPath.map(toFolderName)),
+    item.metadata,
+    getFolderPath(core.store.index.folders, item.folderId),
     replacedItem && { itemId: replacedItem.id, blobId: replacedItem.blobId },
   );
 }
@@ -63,34 +48,18 @@ export function createItemWriter(
   core: VaultCore,
   onCommit?: (items: readonly Item[]) => void,
 ): ItemWriter {
-  const batch: BatchEntry[] = [];
-  /** Keeps a directory's items together if the user renames or moves its folder meanwhile. */
-  const folderIdsByPath = new Map<string, string | null>();
+  const batch: UncommittedBlob[] = [];
   let batchPackBytes = 0;
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
   let lastCommit = Promise.resolve();
   let commitFailure: { error: unknown } | undefined;
 
-  function commitWithFolders(entries: readonly BatchEntry[]): Promise<void> {
-    const { folders } = core.store.index;
-    const resolver = createFolderPathResolver(folders, () => core.createId());
-    const blobs = entries.map(({ subfolderPath, ...blob }) => {
-      if (findReplacedItem(core, blob)) return blob;
-      const pathKey = JSON.stringify([blob.folderId, subfolderPath]);
-      if (!hasFolder(folders, folderIdsByPath.get(pathKey))) {
-        folderIdsByPath.set(pathKey, resolver.resolvePath(blob.folderId, subfolderPath));
-      }
-      return { ...blob, folderId: folderIdsByPath.get(pathKey) ?? null };
-    });
-    return commitBlobs(core, blobs, resolver.newFolders, onCommit);
-  }
-
   async function commitBatch(
-    blobs: readonly BatchEntry[],
+    blobs: readonly UncommittedBlob[],
     isOperationRunning: boolean,
   ): Promise<void> {
     try {
-      await core.runWrite(() => commitWithFolders(blobs), { isOperationRunning });
+      await core.runWrite(() => commitBlobs(core, blobs, [], onCommit), { isOperationRunning });
     } catch (error) {
       core.requestRecovery();
       commitFailure ??= { error };
@@ -105,7 +74,7 @@ export function createItemWriter(
     if (batch.length > 0) lastCommit = commitBatch(batch.splice(0), isOperationRunning);
   }
 
-  function appendToBatch(blob: BatchEntry): void {
+  function appendToBatch(blob: UncommittedBlob): void {
     const entryBytes = getPackEntryBytes(toPackEntry(blob));
     if (batch.length === MAX_BATCH_COUNT || batchPackBytes + entryBytes > PACK_CAPACITY_BYTES) {
       flushBatch();
@@ -118,7 +87,7 @@ export function createItemWriter(
   async function addItem(item: NewItem, preview?: Promise<ItemPreview | null>): Promise<void> {
     if (commitFailure) throw commitFailure.error;
     core.throwIfCancelled(item.signal);
-    const { id, folderId, subfolderPath = [], createEdits } = item;
+    const { id, folderId, createEdits } = item;
     const allocation = await core.runWrite(() => core.allocator.allocatePendingBlob(id), {
       isOperationRunning: true,
     });
@@ -135,7 +104,7 @@ export function createItemWriter(
       const itemPreview = (await core.waitForCaller(preview)) ?? null;
       const blob = { ...allocation, ...summary, folderId, createEdits, preview: itemPreview };
       if (descriptor.replaces) await verifyReplacement(core, blob, item.signal);
-      appendToBatch({ ...blob, subfolderPath });
+      appendToBatch(blob);
     } catch (error) {
       core.allocator.releasePendingBlob(id);
       if (isStorageError(error)) core.requestRecovery();

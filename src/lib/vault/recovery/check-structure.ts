@@ -129,6 +129,8 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
       if (!scan) continue;
       const { listing, orphans, unknownDirectoryIds } = scan;
       listings[directoryIndex] = listing;
+      // A later release may reference files in ways that this one does not know.
+      if (!store.isWritable) continue;
       for (const id of unknownDirectoryIds) {
         unindexedCount += await countItemBlobs(core, `${BLOBS_DIRECTORY}/${id}`, checkCancellation);
       }

@@ -14,12 +14,15 @@ import { getDirectoryPath, ignoreStorageError } from '../format/vault-files';
 import { BlobAllocator } from './blob-allocator';
 import { KeyRecordStore } from './key-record-store';
 
+/** `newerVersion`: a later release has set a `minWriterVersion` above this one's. */
+export type ViewOnlyReason = 'backup' | 'newerVersion' | 'readOnly';
+
 interface OpenReader {
   close(): Promise<void>;
 }
 
 export interface WriteOptions {
-  /** The operation makes further commits, so only a large backlog of deltas is compacted. */
+  /** The operation makes further commits, so the removal of deleted names waits for its end. */
   readonly isOperationRunning?: boolean;
   /** Permits writing to a backup, and skips orphan cleanup, which the backup writer does itself. */
   readonly isBackupWrite?: boolean;
@@ -85,8 +88,9 @@ export class VaultCore {
     await this.writerQueue.onIdle();
   }
 
-  getViewOnlyReason(): 'readOnly' | 'backup' | null {
+  getViewOnlyReason(): ViewOnlyReason | null {
     if (this.store.index.properties.isBackup) return 'backup';
+    if (!this.store.isWritable) return 'newerVersion';
     return this.isReadOnly ? 'readOnly' : null;
   }
 
@@ -144,7 +148,8 @@ export class VaultCore {
   runWrite<Result>(task: () => Promise<Result>, options: WriteOptions = {}): Promise<Result> {
     return this.runExclusive(async () => {
       await this.waitUntilLoaded();
-      if (this.isReadOnly || !options.isBackupWrite) this.throwIfViewOnly();
+      const isPermitted = options.isBackupWrite && !this.isReadOnly && this.store.isWritable;
+      if (!isPermitted) this.throwIfViewOnly();
       if (options.isBackupWrite) await this.keyRecords.restoreRecords();
       else if (!this.isRecovered) {
         // A full drive must still accept the deletion that frees it.

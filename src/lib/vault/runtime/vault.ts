@@ -6,8 +6,9 @@ import type { Descriptor } from '../format/blob/descriptor';
 import type { Item, ItemMetadata, VaultIndex } from '../model/entities';
 import type { IndexEdit } from '../model/index-change';
 import type { IndexListener, LoadState } from '../format/index/index-store';
+import type { ViewOnlyReason } from './vault-core';
 
-export type { LoadState };
+export type { LoadState, ViewOnlyReason };
 
 export interface TransferOptions {
   readonly signal?: AbortSignal;
@@ -34,8 +35,6 @@ export interface NewItem extends TransferOptions {
   /** Out-of-range values are normalized: a long name is shortened, a bad date becomes null. */
   readonly metadata: ItemMetadata;
   readonly folderId: string | null;
-  /** Nested folders below `folderId`, which the item's commit finds or creates. */
-  readonly subfolderPath?: readonly string[];
   /** Read to its end. The caller closes it. */
   readonly content: ByteStream;
   /**
@@ -67,7 +66,7 @@ export interface Vault {
   /** Rooted at the directory that holds `header`. */
   readonly storage: VaultStorage;
   /** A backup accepts no write except `promoteBackup`. */
-  getViewOnlyReason(): 'readOnly' | 'backup' | null;
+  getViewOnlyReason(): ViewOnlyReason | null;
 
   getLoadState(): LoadState;
   /** Rejects with `indexDamaged`, or with the storage error that interrupted loading. */
