@@ -1,7 +1,7 @@
-import { formatBytes, formatCount, formatNumber } from '../lib/text/format';
+import { formatCount, formatNumber } from '../lib/text/format';
 import type { ImportCounts, ImportOutcome } from '../services/import/import-outcome';
 import { SourceError, type SourceErrorCode } from '../services/import/source-error';
-import { describeStopCode } from './operation-messages';
+import { describeShortage, describeStopCode } from './operation-messages';
 
 export const SOURCE_ERROR_MESSAGES: Readonly<Record<SourceErrorCode, string>> = {
   accessRevoked: 'Keepstick is not allowed to read it.',
@@ -44,9 +44,7 @@ export function describeImportStop(
 ): string {
   const summary = `${describeImportCounts(counts)}.`;
   if (code === 'cancelled') return summary;
-  const detail = shortage
-    ? `${formatBytes(shortage.requiredBytes)} is needed and ${formatBytes(shortage.freeBytes)} is free. `
-    : '';
+  const detail = shortage ? `${describeShortage(shortage.requiredBytes, shortage.freeBytes)} ` : '';
   return `${describeStopCode(code)}\n${detail}${summary}`;
 }
 

@@ -1,4 +1,4 @@
-import { formatCount } from '../lib/text/format';
+import { formatBytes, formatCount } from '../lib/text/format';
 import type { GuardCode } from '../services/operations/operation-definition';
 import type { OperationPhase, OperationTitle } from '../services/operations/operation-title';
 import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
@@ -47,6 +47,10 @@ export function describeOperationTitle(title: OperationTitle): string {
     case 'deletingItems':
       return `Deleting ${formatCount(title.itemCount, 'item')}`;
   }
+}
+
+export function describeShortage(requiredBytes: number, freeBytes: number): string {
+  return `${formatBytes(requiredBytes)} is needed and ${formatBytes(freeBytes)} is free.`;
 }
 
 /** Words the `code` of an `OperationStop`. An area words the codes of its own errors. */

@@ -1,5 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { getOperationStore } from '../../src/services/operations/resumable-operations';
+import { ImportJob } from '../../src/services/import/import-job';
+import { importOperation } from '../../src/services/import/import-operation';
+import { getImportCounts } from '../../src/services/import/import-outcome';
+import {
+  getOperationStore,
+  reportOutcome,
+} from '../../src/services/operations/resumable-operations';
 import { listItemPaths } from '../support/create-import-fixture';
 import { createDeferred } from '../support/start-test-app';
 import { createNativeError, FakeFileSystem } from './fake-file-system';
@@ -125,4 +131,18 @@ test('an outcome that was already shown leaves the camera uncovered, and then re
   await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull());
   await pressButton('Close');
   await findCard();
+});
+
+test('a plain success needs no tap, and the question behind it still waits', async () => {
+  const { session } = await renderUnlockedApp();
+  const counts = getImportCounts(new ImportJob());
+  for (const deletion of ['offered', null] as const) {
+    await reportOutcome(session, importOperation, { counts, stop: null, deletion });
+  }
+  await waitFor(() =>
+    expect(getOperationStore(session).getState()).toMatchObject([
+      { outcome: { deletion: 'offered' } },
+    ]),
+  );
+  await screen.findByText(QUESTION);
 });

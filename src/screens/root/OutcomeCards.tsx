@@ -6,6 +6,7 @@ import { useStore } from '../../hooks/app/use-store';
 import { useOverlays } from '../../hooks/feedback/use-overlays';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
+import { getErrorCode, recordError } from '../../lib/error-log';
 import type { OperationRecord } from '../../services/operations/operation-definition';
 import {
   continueOperation,
@@ -13,7 +14,7 @@ import {
   getOperationStore,
 } from '../../services/operations/resumable-operations';
 import { findOperationView } from '../features';
-import type { OutcomeHost } from '../operation-view';
+import type { OperationView, OutcomeHost } from '../operation-view';
 
 const SUCCESS_DURATION_MS = 8000;
 
@@ -26,11 +27,21 @@ export function createDetailsHandler(
   return route && (() => navigation.dispatch(CommonActions.navigate(route, { operationId: id })));
 }
 
+/** An outcome is stored, so an error in rendering it would lock the vault at every unlock. */
+function describeOutcome(view: OperationView, host: OutcomeHost): OutcomeDescription | null {
+  try {
+    return view.describeOutcome(host.record.outcome, host);
+  } catch (error) {
+    recordError('describeOutcome', getErrorCode(error));
+    return { tone: 'failure', title: 'A result could not be shown' };
+  }
+}
+
 function describeRecord(host: OutcomeHost, routeName: string): OutcomeDescription | null {
   const { record, session, navigation } = host;
   const view = findOperationView(record.type);
   if (!view || record.status === 'running' || view.route === routeName) return null;
-  const description = view.describeOutcome(record.outcome, host);
+  const description = describeOutcome(view, host);
   if (!description) return null;
   const actions = [...(description.actions ?? [])];
   const openDetails = createDetailsHandler(navigation, record);

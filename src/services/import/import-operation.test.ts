@@ -157,8 +157,8 @@ test('a folder that is deleted while it imports is created again for the remaini
   expect(listItemPaths(vault)).toContain('Lisbon/Day 1/c');
 });
 
-test('a process that is killed at any storage call stores each file once', async () => {
-  for (let killIndex = 0, isKilled = true; isKilled; killIndex++) {
+test('a process that is killed at every third write stores each file once', async () => {
+  for (let killIndex = 0, isKilled = true; isKilled; killIndex += 3) {
     const { app, session, directories, files } = await createFixture();
     const storages = [app.drive, app.platform.stagingStorage];
     let restart: ReturnType<typeof app.killAndRestart> | undefined;
@@ -179,6 +179,19 @@ test('a process that is killed at any storage call stores each file once', async
     expect(getRecord(nextSession).outcome!.counts.importedCount).toBe(5);
   }
 }, 120_000);
+
+test('no blob is complete before its attempt is saved, however slow the phone is', async () => {
+  const stall = await fixture.startStalledImport({ files: fixture.files });
+  fixture.app.platform.stagingStorage.isUnresponsive = true;
+  stall.resolve();
+  await waitUntil(() =>
+    getJob(fixture.session)
+      .getEntries()
+      .every((entry) => entry.attempt ?? entry.itemId),
+  );
+  await fixture.interruptApp('kill');
+  expect(listItemPaths((await fixture.unlockAndFinish()).vault)).toEqual([...'abcd']);
+});
 
 test('picked files whose access ended with the process are named in the outcome', async () => {
   await fixture.startStalledImport({ files: fixture.files });

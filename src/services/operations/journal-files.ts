@@ -3,6 +3,7 @@ import { readByteRange, runAndClose } from '../../lib/byte-io';
 import { joinPath } from '../../lib/storage-path';
 import { createContentHasher, ignoreStorageError } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
+import type { VaultStorage } from '../../ports/vault-storage';
 
 const MAX_BATCH_LINE_COUNT = 256;
 const READ_BYTES = 256 * 1024;
@@ -91,12 +92,40 @@ export class JournalFiles {
 
 const filesByPlatform = new WeakMap<JournalPorts, Map<string, JournalFiles>>();
 
-export function getJournalFiles(ports: JournalPorts, vaultKey: string): JournalFiles {
+function getVaultDirectory(vaultId: string): string {
+  return joinPath('operations', vaultId);
+}
+
+/** `vaultKey` separates a vault from its backups, which have the same `vaultId`. */
+export function getJournalFiles(
+  ports: JournalPorts,
+  vaultId: string,
+  vaultKey: string,
+): JournalFiles {
   const hasher = createContentHasher(ports.sodium);
   hasher.updateHash(new TextEncoder().encode(vaultKey));
-  const directoryPath = joinPath('operations', hasher.finalizeHash());
+  const directoryPath = joinPath(getVaultDirectory(vaultId), hasher.finalizeHash());
   const filesByPath = filesByPlatform.get(ports) ?? new Map<string, JournalFiles>();
   const files = filesByPath.get(directoryPath) ?? new JournalFiles(ports, directoryPath);
   filesByPlatform.set(ports, filesByPath.set(directoryPath, files));
   return files;
+}
+
+async function deleteDirectory(storage: VaultStorage, directoryPath: string): Promise<void> {
+  const entries = await ignoreStorageError(storage.listFiles(directoryPath), 'notFound');
+  if (!entries) return;
+  for (const { name, isDirectory } of entries) {
+    const path = joinPath(directoryPath, name);
+    await (isDirectory ? deleteDirectory(storage, path) : storage.deleteFile(path));
+  }
+  await storage.deleteFile(directoryPath);
+}
+
+/** For an erased vault: its journals hold names, and the key of any backup decrypts them. */
+export function deleteJournals(ports: JournalPorts, vaultId: string): Promise<void> {
+  const directoryPath = getVaultDirectory(vaultId);
+  filesByPlatform.get(ports)?.forEach((_files, path, filesByPath) => {
+    if (path.startsWith(directoryPath)) filesByPath.delete(path);
+  });
+  return deleteDirectory(ports.stagingStorage, directoryPath);
 }

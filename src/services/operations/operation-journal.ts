@@ -15,7 +15,7 @@ export class OperationJournal {
   private readonly files: JournalFiles;
 
   constructor(private readonly session: VaultSession) {
-    this.files = getJournalFiles(session.platform, getVaultKey(session));
+    this.files = getJournalFiles(session.platform, session.vault.vaultId, getVaultKey(session));
   }
 
   /**

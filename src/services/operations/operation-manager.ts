@@ -149,7 +149,13 @@ export class OperationManager {
     stop: OperationStop,
   ): Promise<unknown> {
     if (stop.code !== 'cancelled') recordError('runOperation', stop.code);
-    const ending = definition.getStopOutcome(stop, this.getState(record));
+    let ending: OperationEnding | null = null;
+    try {
+      ending = definition.getStopOutcome(stop, this.getState(record));
+    } catch (error) {
+      // State that its own definition cannot read would otherwise stay `running` forever.
+      recordError('endOperation', getErrorCode(error));
+    }
     if (!ending?.canContinue) await this.discardWork(record);
     if (ending) await this.saveEnding(record, ending);
     else await this.deleteRecord(record, false);

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { TEST_PASSWORD } from '../../../test/support/create-test-vault';
 import {
   flushPromises,
+  startProtectedApp,
   startTestApp,
   waitForOperations,
 } from '../../../test/support/start-test-app';
@@ -269,6 +270,37 @@ test('a copy of the vault at another location has its own operations', async () 
   await reportOutcome(copySession, NOTE, 'copy');
   expect(getOperations(copySession, NOTE)).toMatchObject([{ outcome: 'copy' }]);
   expect(app.platform.stagingStorage.getFiles().size).toBe(2);
+});
+
+test('erasing the vault deletes its journals', async () => {
+  const app = await startProtectedApp();
+  await reportOutcome(await app.unlockVault(), NOTE, 'passport.jpg');
+  await app.lockVault();
+  expect(app.platform.stagingStorage.getFiles().size).toBe(1);
+  for (let index = 0; index < 5; index++) await Promise.allSettled([app.unlockVault('wrong')]);
+  expect(await app.platform.stagingStorage.listFiles('operations')).toEqual([]);
+});
+
+test('a journal that spans several reads is restored whole', async () => {
+  const { app, session } = await startFixture();
+  const outcome = 'é'.repeat(400_000);
+  await reportOutcome(session, NOTE, outcome);
+  await app.lockVault();
+  expect(getOperations(await app.unlockVault(), NOTE)[0]!.outcome === outcome).toBe(true);
+});
+
+test('an operation whose definition cannot describe its stop is removed', async () => {
+  const { session, definition } = await startFixture();
+  const throwError = () => {
+    throw new RangeError('invalid state');
+  };
+  await runResumableOperation(
+    session,
+    { ...definition, run: throwError, getStopOutcome: throwError },
+    [],
+  );
+  expect(getOperations(session, definition)).toEqual([]);
+  expect(getErrorLog().at(-1)).toMatchObject({ operation: 'endOperation', code: 'RangeError' });
 });
 
 test('a singleton replaces the earlier outcome of its type', async () => {

@@ -10,6 +10,7 @@ import {
 } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError, StorageError } from '../../ports/storage-error';
+import { deleteJournals } from '../operations/journal-files';
 import type { DeviceSettingsStore } from './device-settings';
 import type { FingerprintUnlock } from './fingerprint-unlock';
 import type { LockMonitor } from './lock-monitor';
@@ -135,6 +136,7 @@ export class VaultOpener {
       saveEraseState(this.settings, location, 'incomplete'),
       this.fingerprint.disableUnlock(vaultId).catch(createErrorRecorder('deleteFingerprintKey')),
       this.purger.purgeRecordings(vaultId),
+      deleteJournals(this.platform, vaultId).catch(createErrorRecorder('deleteJournals')),
     ]);
   }
 }
