@@ -27,6 +27,7 @@ export interface OutcomeHost<Outcome = unknown, Input = unknown, Checkpoint = un
   readonly platform: Platform;
   readonly navigation: ReturnType<typeof useVaultNavigation>;
   readonly sheets: Sheets;
+  readonly showError: (error: unknown) => void;
   readonly dismissOutcome: () => void;
 }
 

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { ImportJob } from '../../src/services/import/import-job';
 import { importOperation } from '../../src/services/import/import-operation';
 import { getImportCounts } from '../../src/services/import/import-outcome';
@@ -69,6 +70,7 @@ test('"Delete originals?" waits through a share, Back and a lock, and so does a 
   await pressButton('No, keep them');
   await screen.findByText('2 files imported');
   await pressButton('Details');
+  await screen.findByRole('button', { name: 'No, keep them' });
   await pressButton('Delete originals');
   const deletion = createDeferred();
   jest.spyOn(phone.native, 'deleteDocument').mockImplementationOnce(async () => {
@@ -121,7 +123,7 @@ test('an import whose grant has ended says which files to choose again', async (
   expect(screen.getByText(/no longer allowed to read 2 files/)).toBeOnTheScreen();
 });
 
-test('an outcome that was already shown leaves the camera uncovered, and then returns', async () => {
+test('the question gives way to the camera and the keyboard, and can be answered on its card', async () => {
   const { navigation } = await renderUnlockedApp();
   await importFiles('a.txt');
   await screen.findByText(QUESTION);
@@ -131,6 +133,14 @@ test('an outcome that was already shown leaves the camera uncovered, and then re
   await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull());
   await pressButton('Close');
   await findCard();
+  const endCoordinates = { screenX: 0, screenY: 500, width: 400, height: 300 };
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+  await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull());
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates }));
+
+  await pressButton('Delete originals');
+  await pressButton('Delete 1 original');
+  await waitFor(() => expect(gallery.listFilePaths()).toEqual([]));
 });
 
 test('a plain success needs no tap, and the question behind it still waits', async () => {

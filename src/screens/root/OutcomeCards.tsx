@@ -1,9 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { OutcomeCard, type OutcomeDescription } from '../../components/feedback/OutcomeCard';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useStore } from '../../hooks/app/use-store';
 import { useOverlays } from '../../hooks/feedback/use-overlays';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
 import { getErrorCode, recordError } from '../../lib/error-log';
@@ -60,6 +62,14 @@ function useVisibleRecords(isMediaScreen: boolean): readonly OperationRecord[] {
   return isMediaScreen ? records.filter((record) => !earlierRecords.includes(record)) : records;
 }
 
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
 interface OutcomeCardsProps {
   readonly routeName: string;
   readonly isMediaScreen: boolean;
@@ -76,11 +86,14 @@ export function OutcomeCards({
   const session = useSession();
   const navigation = useVaultNavigation();
   const sheets = useSheets();
-  const isCovered = useStore(useOverlays().sheets).size > 0;
+  const { showError } = useToast();
+  // The keyboard leaves too little of a form for a card.
+  const isTyping = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isCovered = useStore(useOverlays().sheets).size > 0 || isTyping;
   const cards = useVisibleRecords(isMediaScreen).flatMap((record) => {
     const dismissOutcome = (): void => void dismissOperation(session, record.id);
     const { platform } = session;
-    const host = { record, session, platform, navigation, sheets, dismissOutcome };
+    const host = { record, session, platform, navigation, sheets, showError, dismissOutcome };
     const description = busyIds.includes(record.id) ? null : describeRecord(host, routeName);
     return description ? { ...host, description } : [];
   });
@@ -97,7 +110,7 @@ export function OutcomeCards({
     return () => clearTimeout(timer);
   }, [expiringId, session]);
 
-  if (!card) return null;
+  if (!card || isTyping) return null;
   return (
     <OutcomeCard
       key={card.record.id}

@@ -9,6 +9,7 @@ import {
 import { importOperation } from '../../services/import/import-operation';
 import type { ImportOutcome } from '../../services/import/import-outcome';
 import { defineOperationView } from '../operation-view';
+import { confirmAndDeleteOriginals } from './use-original-deletion';
 
 function getTone({ counts, deletion }: ImportOutcome): OutcomeDescription['tone'] {
   if (counts.failedCount > 0 || deletion === 'interrupted') return 'failure';
@@ -16,7 +17,7 @@ function getTone({ counts, deletion }: ImportOutcome): OutcomeDescription['tone'
   return hasOpenQuestion || counts.keptOriginalCount > 0 ? 'notice' : 'success';
 }
 
-function describeOutcome(outcome: ImportOutcome): OutcomeDescription {
+function describeImport(outcome: ImportOutcome): OutcomeDescription {
   const { counts, stop } = outcome;
   const message = [
     stop && describeImportStop(stop, counts),
@@ -33,5 +34,10 @@ function describeOutcome(outcome: ImportOutcome): OutcomeDescription {
 
 export const importView = defineOperationView(importOperation, {
   route: 'Import',
-  describeOutcome,
+  describeOutcome(outcome, { session, record, sheets, showError }) {
+    const onPress = (): void =>
+      void confirmAndDeleteOriginals(session, record, sheets).catch(showError);
+    const actions = outcome.deletion === 'offered' ? [{ label: 'Delete originals', onPress }] : [];
+    return { ...describeImport(outcome), actions };
+  },
 });
