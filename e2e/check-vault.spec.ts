@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
+import { getButton } from './support/controls';
 import { createJpeg } from './support/files';
 import { openSettings } from './support/settings';
 import { expect, test } from './support/test';
@@ -42,6 +44,39 @@ test('the full check names a damaged item, and offers to delete an unreadable fi
   await expect(page.getByText(/belong to no item/)).toBeHidden();
   await expect(device.readFile('driveA', orphanPath)).rejects.toThrow();
   expect(await device.readFile('driveA', blobPath)).toEqual(damagedBytes);
+});
+
+test('a full check that a restart interrupts announces its damage, which stays listed', async ({
+  page,
+  device,
+}) => {
+  await seedPhotos(page);
+  const { blobId } = (await readVaultIndex(page)).items.find(({ name }) => name === 'Garden.jpg');
+  const bytes = await device.readFile('driveA', `vault/blobs/${blobId}.bin`);
+  bytes[99] ^= 1;
+  await device.writeFile('driveA', `vault/blobs/${blobId}.bin`, bytes);
+  await unlockVault(page);
+  await openSettings(page);
+  await getButton(page, /^Check vault/).click();
+  await device.updateDrive('driveA', { latencyMs: 2000 });
+  await getButton(page, /^Full check/).click();
+  await expect(page.getByRole('group', { name: 'Checking vault' })).toBeVisible();
+
+  await openApp(page, () => device.updateDrive('driveA', { latencyMs: 0 }));
+  await unlockVault(page);
+  await expect(page.getByText('1 damaged item')).toBeVisible();
+  await captureScreen(page, 'check-vault-card');
+  await getButton(page, 'Details').click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('1 damaged item')).toBeHidden();
+
+  await openSettings(page);
+  await getButton(page, /^Check vault/).click();
+  await expect(page.getByText('Found earlier, and not repaired yet')).toBeVisible();
+  await captureScreen(page, 'check-vault-earlier-damage');
+  await getButton(page, /^Quick check/).click();
+  await expect(page.getByText('Quick check of 3 items')).toBeVisible();
+  await expect(page.getByText('Garden.jpg')).toBeVisible();
 });
 
 test('Repair restores every item after both index slots are deleted', async ({ page, device }) => {

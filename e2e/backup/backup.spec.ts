@@ -121,6 +121,11 @@ test('verifying again names a damaged item, and the next backup copies it again'
   await expect(getText(page, 'Verification failed')).toBeVisible();
   await expect(getText(page, 'Garden.jpg')).toBeVisible();
   await captureScreen(page, 'backup-failed');
+  await getButton(page, 'Back').click();
+  await openBackupScreen(page);
+  await expect(getText(page, 'Backup in USB drive B')).toBeVisible();
+  await expect(getText(page, 'Garden.jpg')).toBeVisible();
+  await captureScreen(page, 'backup-failed-earlier');
 
   await getButton(page, 'USB drive B').click();
   await submitPrompt(page, 'Start backup');
