@@ -1,7 +1,9 @@
 import { CommanderError } from 'commander';
+import { InsufficientSpaceError } from '../src/lib/free-space';
 import { isVaultError } from '../src/lib/vault';
 import { isStorageError } from '../src/ports/storage-error';
 import { findErrorMessage, getErrorMessage } from '../src/messages/error-message';
+import { describeShortage } from '../src/messages/operation-messages';
 import { isInterruption } from '../src/services/service-error';
 import { printError } from './terminal';
 
@@ -18,13 +20,15 @@ function describeError(error: unknown): string {
   if (isVaultError(error, 'keyRecordsLost'))
     return 'The keys are damaged. Run "check --repair --from BACKUP".';
   if (isVaultError(error)) return getErrorMessage(error);
+  if (error instanceof InsufficientSpaceError)
+    return `${getErrorMessage(error)} (${describeShortage(error.requiredBytes, error.freeBytes)})`;
   if (isStorageError(error, 'alreadyExists', 'driveFull', 'driveRemoved', 'readOnly')) {
     return `${getErrorMessage(error)} (${error.message})`;
   }
   if (!(error instanceof Error)) return String(error);
   if (isStorageError(error)) return error.message;
   const message = findErrorMessage(error) ?? error.message;
-  const hasDetail = isStorageError(error.cause) && !message.includes(error.cause.message);
+  const hasDetail = isStorageError(error.cause) && !(error.cause instanceof InsufficientSpaceError);
   return hasDetail ? `${message} (${describeError(error.cause)})` : message;
 }
 

@@ -43,6 +43,7 @@ interface CheckOptions extends PasswordOptions {
 function describeNextStep(vault: Vault, { repair }: CheckOptions): string[] {
   const viewOnlyReason = vault.getViewOnlyReason();
   if (viewOnlyReason === 'backup') return [BACK_UP_AGAIN_MESSAGE];
+  if (viewOnlyReason === 'newerVersion') return ['Update Keepstick to repair this vault.'];
   if (!repair) return ['Run check again with --repair.'];
   if (viewOnlyReason === null) return [];
   return [
@@ -97,7 +98,8 @@ async function repairWithBackup(
 
 async function checkAndRepair(path: string, vault: Vault, options: CheckOptions): Promise<void> {
   const report = await runCheck(vault, options);
-  if (!options.repair || !isRepairable(report)) return printReport(vault, report, options);
+  const canRepair = isRepairable(report) && vault.getViewOnlyReason() !== 'newerVersion';
+  if (!options.repair || !canRepair) return printReport(vault, report, options);
   await runRepair(path, vault, options, (repairOptions) =>
     repairVault(vault, report, repairOptions),
   );

@@ -1,17 +1,13 @@
-import { formatBytes } from './text/format';
 import { StorageError } from '../ports/storage-error';
 import type { VaultStorage } from '../ports/vault-storage';
 
-/** A `driveFull` that was predicted before anything was written. `message` is for the user. */
+/** A `driveFull` that was predicted before anything was written. */
 export class InsufficientSpaceError extends StorageError {
   constructor(
     readonly requiredBytes: number,
     readonly freeBytes: number,
   ) {
-    super(
-      'driveFull',
-      `${formatBytes(requiredBytes)} is needed and ${formatBytes(freeBytes)} is free.`,
-    );
+    super('driveFull', `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`);
   }
 }
 

@@ -19,6 +19,8 @@ import { describeOutputError } from './export-messages';
 import { describeStopCode } from './operation-messages';
 
 export const BACK_UP_AGAIN_MESSAGE = 'Back up again to replace what is damaged.';
+export const NEWER_SOURCE_MESSAGE =
+  'This vault was changed by a newer version. Update Keepstick to back it up or restore it.';
 
 export const DESTINATION_ERROR_MESSAGES: Readonly<Record<DestinationErrorCode, string>> = {
   source: 'The destination is the vault that you are backing up.',
@@ -45,6 +47,7 @@ const ERROR_MESSAGES: Readonly<Record<string, string>> = {
     'The destination already holds a vault, which a restore never replaces. Choose another drive or folder.',
   fileExists: 'A backup never overwrites a file.',
   firstPartMissing: 'The first part of this backup is missing. Select all of its numbered parts.',
+  newerSource: NEWER_SOURCE_MESSAGE,
   noBackupFound: 'No backup was found in this folder.',
   notBackupFile: 'This is not a Keepstick backup file.',
   notSeekable: 'This file cannot be opened where it is. Copy it to the phone or a drive first.',

@@ -5,6 +5,8 @@ import { isStorageError } from '../../src/ports/storage-error';
 import { promoteBackup } from '../../src/lib/vault/backup/promote-backup';
 import { findDamagedItems } from '../../src/lib/vault/maintenance/check-vault';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
+import { SMALL_LIMITS } from '../support/create-test-vault';
+import { loadFixture } from '../support/load-fixture';
 import { createOperationContext } from '../support/operation-context';
 import { createPopulatedVault } from '../support/populate-vault';
 import { createSeededChooser } from '../support/seeded-random';
@@ -32,10 +34,15 @@ export async function exploreBackupScenario(
   scenario: BackupScenario,
   driveSettings: Partial<FakeVaultStorage>,
 ) {
-  const { openDestination = openWithEitherPassword } = scenario;
+  const limits = { ...SMALL_LIMITS, replicaDistanceBytes: 1000, ...scenario.limits };
+  const openVault = (storage: FakeVaultStorage, isReadOnly = true) =>
+    openWithEitherPassword(storage, { isReadOnly, limits });
+  const { openDestination = openVault, fixtureName } = scenario;
   const choose = createSeededChooser(1);
-  const { vault, storage } = await createPopulatedVault();
-  const initialDrives = [storage, new FakeVaultStorage()];
+  const initialDrives = fixtureName
+    ? ['source', 'backup'].map((name) => loadFixture(`${fixtureName}/${name}`))
+    : [(await createPopulatedVault()).storage, new FakeVaultStorage()];
+  const vault = (await openVault(initialDrives[0], false))!;
   await scenario.prepareDrives?.(vault, initialDrives[1]);
   await vault.waitUntilIdle();
   const stateBefore = await readState(await openDestination(initialDrives[1]));
@@ -43,7 +50,7 @@ export async function exploreBackupScenario(
   const stateHashes = new Set<string>();
 
   async function checkRecovery([source, destination]: FakeVaultStorage[], isAcknowledged: boolean) {
-    const sourceVault = (await openWithEitherPassword(source, false))!;
+    const sourceVault = (await openVault(source, false))!;
     assert.deepEqual(await readState(sourceVault), stateAfter);
     const { records, damagedIds } = await readState(await openDestination(destination));
     if (isAcknowledged || !isDeepStrictEqual(records, stateBefore.records))
@@ -56,7 +63,7 @@ export async function exploreBackupScenario(
     if (!scenario.isSingleUse || !records) await scenario.runOperation(sourceVault, destination);
     assert.deepEqual(await readState(await openDestination(destination)), stateAfter);
     if (scenario.openDestination) return;
-    const promotedVault = (await openWithEitherPassword(destination, false))!;
+    const promotedVault = (await openVault(destination, false))!;
     await promoteBackup(promotedVault);
     await assertVaultIntegrity(promotedVault, destination);
     assert.deepEqual(await readState(promotedVault), stateAfter);
@@ -66,7 +73,7 @@ export async function exploreBackupScenario(
     for (let pointIndex = 0, isLastPoint = false; !isLastPoint; pointIndex++) {
       const drives = initialDrives.map((drive) => Object.assign(drive.createCopy(), driveSettings));
       const drive = drives[driveIndex];
-      const sourceVault = (await openWithEitherPassword(drives[0], false))!;
+      const sourceVault = (await openVault(drives[0], false))!;
       let label = 'after the acknowledgement';
       let [pointCount, readCount] = [0, 0];
       drive.onCall = ({ name, path, isWrite }) => {

@@ -12,6 +12,7 @@ import {
   type Vault,
 } from '../../src/lib/vault';
 import { replaceDamagedItems } from '../../src/lib/vault/backup/replace-damaged-items';
+import { DEFAULT_LIMITS, type VaultLimits } from '../../src/lib/vault/format/vault-environment';
 import type { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import {
   corruptFile,
@@ -28,6 +29,9 @@ import { NEW_PASSWORD } from './vault-scenarios';
 /** An operation from a vault on one drive to a second drive. */
 export interface BackupScenario {
   name: string;
+  /** A directory of `test/fixtures` with both drives. By default the destination is empty. */
+  fixtureName?: string;
+  limits?: Partial<VaultLimits>;
   /** Runs without faults. */
   prepareDrives?(source: Vault, destination: FakeVaultStorage): Promise<unknown>;
   runOperation(source: Vault, destination: FakeVaultStorage): Promise<unknown>;
@@ -38,11 +42,14 @@ export interface BackupScenario {
 }
 
 /** Null if `storage` holds no vault. */
-export function openWithEitherPassword(storage: FakeVaultStorage, isReadOnly = true) {
-  return openSmallVault(storage, { isReadOnly }).catch((error) => {
+export function openWithEitherPassword(
+  storage: FakeVaultStorage,
+  options: { isReadOnly: boolean; limits: VaultLimits },
+) {
+  return openSmallVault(storage, options).catch((error) => {
     if (isVaultError(error, 'noVault')) return null;
     if (!isVaultError(error, 'wrongPassword')) throw error;
-    return openSmallVault(storage, { isReadOnly, password: NEW_PASSWORD });
+    return openSmallVault(storage, { ...options, password: NEW_PASSWORD });
   });
 }
 
@@ -80,6 +87,13 @@ export const BACKUP_SCENARIOS: BackupScenario[] = [
       await runDriveBackup(source, destination);
       await addTestItems(source, [createNumberedItem(4, 100, { replacedItemId: createTestId(2) })]);
     },
+    runOperation: backUp,
+  },
+  {
+    name: 'backup onto a format 1 backup',
+    fixtureName: 'drive-backup-v1',
+    limits: { chunkBytes: DEFAULT_LIMITS.chunkBytes },
+    prepareDrives: (source) => addTestItems(source, [createNumberedItem(4)]),
     runOperation: backUp,
   },
   {

@@ -20,10 +20,10 @@ import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 
 export async function openSmallVault(
   storage: VaultStorage,
-  { password = TEST_PASSWORD, isReadOnly = true } = {},
+  { password = TEST_PASSWORD, isReadOnly = true, limits = SMALL_LIMITS } = {},
 ) {
   const vault = await unlockVault(
-    { storage, sodium: testSodium, limits: SMALL_LIMITS },
+    { storage, sodium: testSodium, limits },
     { password },
     { isReadOnly },
   );

@@ -13,12 +13,17 @@ import { DestinationSection } from './DestinationSection';
 import { HistorySection } from './HistorySection';
 import { useSessionFlow } from './use-session-flow';
 
+interface BackupActionsProps {
+  readonly isBusy: boolean;
+  readonly canCopy: boolean;
+}
+
 /** The Backup screen of an ordinary vault. */
-export function BackupActions({ isBusy }: { readonly isBusy: boolean }): ReactElement {
+export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactElement {
   const { isRunning, startFlow } = useSessionFlow();
   const isOnPhone = useSession().source.location?.kind === 'phone';
   const isDisabled = isBusy || isRunning;
-  const isCopyDisabled = useLoadState() !== 'loaded' || isDisabled;
+  const isCopyDisabled = useLoadState() !== 'loaded' || isDisabled || !canCopy;
   return (
     <>
       <DestinationSection

@@ -7,8 +7,13 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
+import { useVaultState } from '../../hooks/vault/use-vault-state';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { describeBackupReference, describeBackupStop } from '../../messages/backup-messages';
+import {
+  describeBackupReference,
+  describeBackupStop,
+  NEWER_SOURCE_MESSAGE,
+} from '../../messages/backup-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { backupOperation } from '../../services/backup/backup-operation';
 import { damagedBackupOutcome } from '../../services/backup/verify-past-backup';
@@ -32,7 +37,8 @@ export function BackupScreen(): ReactElement {
   const summary = outcome && 'summary' in outcome ? outcome.summary : null;
   const isRunning = record?.status === 'running';
   const isBackup = useIsBackup();
-  const isReadOnly = useViewOnlyMessage() !== null && !isBackup;
+  const isNewerVersion = useVaultState((vault) => vault.getViewOnlyReason() === 'newerVersion');
+  const isReadOnly = useViewOnlyMessage() !== null && !isBackup && !isNewerVersion;
   const restoredLocation = summary && record?.input.kind === 'restore' && record.input.location;
 
   function openRestoredVault(location: StorageLocation): void {
@@ -59,6 +65,7 @@ export function BackupScreen(): ReactElement {
       <Section title="Status">
         <StatusRow isBackup={isBackup} />
       </Section>
+      {isNewerVersion && <Notice icon="eye" message={NEWER_SOURCE_MESSAGE} />}
       {isReadOnly && (
         <Notice
           icon="eye"
@@ -75,7 +82,11 @@ export function BackupScreen(): ReactElement {
           summary={damagedBackup.summary}
         />
       )}
-      {isBackup ? <RestoreActions isBusy={isRunning} /> : <BackupActions isBusy={isRunning} />}
+      {isBackup ? (
+        <RestoreActions isBusy={isRunning} />
+      ) : (
+        <BackupActions isBusy={isRunning} canCopy={!isNewerVersion} />
+      )}
     </Screen>
   );
 }

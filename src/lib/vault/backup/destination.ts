@@ -53,6 +53,7 @@ async function loadDestination(
     (await getSlotIdentity(core)) === (await getSlotIdentity(source));
   if (isSource) return 'source';
   if (!properties.isBackup) return 'notBackup';
+  if (!core.store.isWritable) return 'newerVersion';
   // Every attempt is recorded on both sides before it copies. A source that lacks one of them does
   // not descend from what was copied, so a blob that it lacks may never have been deleted.
   const knownIds = new Set<string | null>(source.store.index.backups.map(({ id }) => id));

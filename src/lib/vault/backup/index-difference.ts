@@ -44,6 +44,8 @@ export async function findIndexChanges(
   newIndex: VaultIndex,
   signal: AbortSignal,
 ): Promise<IndexChange[] | null> {
+  // A later release applies these before any new delta, whose values would then undo them.
+  if (newIndex.deferredChanges.length > 0) return null;
   const { index } = store;
   const addedItems: Item[] = [];
   const editedItems: Item[] = [];

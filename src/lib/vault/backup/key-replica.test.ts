@@ -1,24 +1,30 @@
 import { FakeVaultStorage } from '../../../../test/fakes/fake-vault-storage';
-import {
-  openSmallVault,
-  readContents,
-  runDriveBackup,
-} from '../../../../test/support/backup-helpers';
+import { readContents, runDriveBackup } from '../../../../test/support/backup-helpers';
 import {
   addTestItems,
   createTestBytes,
   createTestVault,
-  SMALL_LIMITS,
   TEST_KDF_LIMITS,
+  TEST_PASSWORD,
+  testSodium,
 } from '../../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../../test/support/operation-context';
 import { BLOCK_BYTES, KEY_RECORD_FILES } from '../format/vault-files';
+import { unlockVault } from '../runtime/unlock-vault';
 import { backUpToDrive } from './back-up-to-drive';
 import { getVerifyError } from './backup-result';
 import { restoreVault } from './restore-vault';
 
 const NEW_PASSWORD = 'a changed password';
-const LARGE_ITEM = { content: createTestBytes(SMALL_LIMITS.replicaDistanceBytes) };
+const LIMITS = { deltaBytes: 8192, reserveBytes: 4096, replicaDistanceBytes: 1000 };
+const LARGE_ITEM = { content: createTestBytes(LIMITS.replicaDistanceBytes) };
+
+async function openVault(storage: FakeVaultStorage, password = TEST_PASSWORD) {
+  const environment = { storage, sodium: testSodium, limits: LIMITS };
+  const vault = await unlockVault(environment, { password }, { isReadOnly: true });
+  await vault.waitUntilLoaded();
+  return vault;
+}
 
 /** A copy of `storage` in which only the replica holds a key record. */
 function copyWithoutKeyRecords(storage: FakeVaultStorage) {
@@ -29,7 +35,7 @@ function copyWithoutKeyRecords(storage: FakeVaultStorage) {
 }
 
 async function createBackedUpVault(items = [LARGE_ITEM]) {
-  const { vault } = await createTestVault({ limits: SMALL_LIMITS });
+  const { vault } = await createTestVault({ limits: LIMITS });
   await addTestItems(vault, items);
   await vault.setEraseThreshold(5);
   const drive = new FakeVaultStorage();
@@ -39,19 +45,19 @@ async function createBackedUpVault(items = [LARGE_ITEM]) {
 
 test('a new backup has its own replica, which never erases it', async () => {
   const { vault, drive } = await createBackedUpVault();
-  const backup = await openSmallVault(copyWithoutKeyRecords(drive));
+  const backup = await openVault(copyWithoutKeyRecords(drive));
   expect(await readContents(backup)).toEqual(await readContents(vault));
   expect(backup.getEraseThreshold()).toBeNull();
 });
 
 test('a backup gets its replica once it has grown', async () => {
   const { vault, drive } = await createBackedUpVault([]);
-  await expect(openSmallVault(copyWithoutKeyRecords(drive))).rejects.toMatchObject({
+  await expect(openVault(copyWithoutKeyRecords(drive))).rejects.toMatchObject({
     code: 'keyRecordsLost',
   });
   await addTestItems(vault, [LARGE_ITEM]);
   await runDriveBackup(vault, drive);
-  expect((await openSmallVault(copyWithoutKeyRecords(drive))).getIndex().items).toHaveLength(1);
+  expect((await openVault(copyWithoutKeyRecords(drive))).getIndex().items).toHaveLength(1);
 });
 
 test('the backup after a password change leaves no record that the old password opens', async () => {
@@ -59,15 +65,15 @@ test('the backup after a password change leaves no record that the old password 
   await vault.changePassword(NEW_PASSWORD, TEST_KDF_LIMITS);
   await backUpToDrive(vault, drive, NEW_PASSWORD, createOperationContext());
   const copy = copyWithoutKeyRecords(drive);
-  await expect(openSmallVault(copy)).rejects.toMatchObject({ code: 'wrongPassword' });
-  expect((await openSmallVault(copy, { password: NEW_PASSWORD })).vaultId).toBe(vault.vaultId);
+  await expect(openVault(copy)).rejects.toMatchObject({ code: 'wrongPassword' });
+  expect((await openVault(copy, NEW_PASSWORD)).vaultId).toBe(vault.vaultId);
 });
 
 test('a backup that has only its replica is restored with one, and repaired by the next backup', async () => {
   const { vault, drive: intactDrive } = await createBackedUpVault();
   const [drive, target] = [copyWithoutKeyRecords(intactDrive), new FakeVaultStorage()];
-  await restoreVault(await openSmallVault(drive), target, createOperationContext());
-  const restoredVault = await openSmallVault(copyWithoutKeyRecords(target));
+  await restoreVault(await openVault(drive), target, createOperationContext());
+  const restoredVault = await openVault(copyWithoutKeyRecords(target));
   expect(await readContents(restoredVault)).toEqual(await readContents(vault));
   expect(getVerifyError(await runDriveBackup(vault, drive))).toBeNull();
 });

@@ -17,9 +17,10 @@ export function createPromotionChanges({ items }: VaultIndex): IndexChange[] {
   ];
 }
 
-/** False for a backup file, and for a drive backup that was unlocked read-only. */
+/** False for a backup file, a read-only drive, and a backup that needs a later release. */
 export function canPromoteBackup(vault: Vault): boolean {
-  return !getVaultCore(vault).isReadOnly;
+  const { isReadOnly, store } = getVaultCore(vault);
+  return !isReadOnly && store.isWritable;
 }
 
 /** Makes a drive backup writable. From then on its history does not count it as a backup. */

@@ -11,6 +11,7 @@ import { BackupError } from './backup-error';
 import { findOwnRecord } from './backup-history';
 import { createPromotionChanges } from './promote-backup';
 import { replaceDamagedItems } from './replace-damaged-items';
+import { throwIfNewerSource } from './source-snapshot';
 import { listBlobDirectories } from './stored-files';
 import { openBackup } from './verify-backup';
 
@@ -54,9 +55,18 @@ export async function findPossiblyDeletedItems(vault: Vault, backup: Vault): Pro
   );
 }
 
-function createBaseIndex(backupIndex: VaultIndex, omittedItems: readonly Item[]): VaultIndex {
+function createBaseIndex(backup: Vault, omittedItems: readonly Item[]): VaultIndex {
+  const core = getVaultCore(backup);
+  throwIfNewerSource(core);
+  const backupIndex = backup.getIndex();
   const itemsById = new Map(backupIndex.items.map((item) => [item.id, item]));
-  const { index } = applyChanges(backupIndex, itemsById, createPromotionChanges(backupIndex), 0);
+  const { index } = applyChanges(
+    backupIndex,
+    itemsById,
+    createPromotionChanges(backupIndex),
+    0,
+    core.context.indexSchema,
+  );
   // The history permits deleting from backups, so it keeps only those that this index covers.
   const coveredUntil = omittedItems.length > 0 ? '' : (findOwnRecord(backupIndex)?.createdAt ?? '');
   return { ...index, backups: index.backups.filter(({ createdAt }) => createdAt <= coveredUntil) };
@@ -81,7 +91,7 @@ export async function repairFromBackup(
   let rebuild = null;
   let omittedItems: Item[] = [];
   if (report.isIndexLost) {
-    const baseIndex = createBaseIndex(backupIndex, possiblyDeletedItems);
+    const baseIndex = createBaseIndex(backup, possiblyDeletedItems);
     const repair = await repairVault(vault, report, options, baseIndex);
     if (!repair.wasIndexRebuilt) {
       return {
@@ -90,6 +100,7 @@ export async function repairFromBackup(
       };
     }
   }
+  // With an index, `possiblyDeletedItems` is from a run that was interrupted after its rebuild.
   if (report.isIndexLost || possiblyDeletedItems.length > 0) {
     const missingItems = await vault.findIncompleteItems(
       possiblyDeletedItems.flatMap(({ id, blobId }) => {

@@ -1,6 +1,12 @@
 import type { BackupRecord, VaultIndex } from '../model/entities';
 import type { KeyRecord } from '../format/header/key-record';
 import type { VaultCore } from '../runtime/vault-core';
+import { BackupError } from './backup-error';
+
+/** A copy encodes the index again, which only a release that may write it does without loss. */
+export function throwIfNewerSource({ store }: VaultCore): void {
+  if (!store.isWritable) throw new BackupError('newerSource');
+}
 
 /**
  * Passes `task` the current index. The vault stays editable, but the files of that index are not
@@ -11,6 +17,7 @@ export async function runWithSnapshot<Result>(
   task: (index: VaultIndex) => Promise<Result>,
 ): Promise<Result> {
   await core.waitUntilIdle();
+  throwIfNewerSource(core);
   const { index } = core.store;
   const releaseFiles = core.retainFiles();
   try {

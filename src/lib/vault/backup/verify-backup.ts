@@ -38,9 +38,9 @@ export function openBackup(
   storage: VaultStorage,
   password: string | null,
 ): Promise<Vault> {
-  const { sodium, limits } = getVaultCore(vault).context;
+  const { sodium, limits, indexSchema } = getVaultCore(vault).context;
   const unlockBackup = (credential: Credential): Promise<Vault> =>
-    unlockVault({ storage, sodium, limits }, credential, { isReadOnly: true });
+    unlockVault({ storage, sodium, limits, indexSchema }, credential, { isReadOnly: true });
   if (password !== null) return unlockBackup({ password });
   return vault
     .runWithMasterKey((masterKey) => unlockBackup({ masterKey }))
