@@ -65,6 +65,7 @@ export async function exploreBackupScenario(
     if (scenario.openDestination) return;
     const promotedVault = (await openVault(destination, false))!;
     await promoteBackup(promotedVault);
+    await promotedVault.waitUntilIdle();
     await assertVaultIntegrity(promotedVault, destination);
     assert.deepEqual(await readState(promotedVault), stateAfter);
   }

@@ -4,9 +4,15 @@ import type { IndexChange } from '../model/index-change';
 import type { IndexStore } from '../format/index/index-store';
 import { MAX_BATCH_COUNT } from '../operations/store-packs';
 
+/** An unknown column's value is null in a row that lacks it. */
 function hasEqualFields<Entity extends object>(left: Entity, right: Entity): boolean {
-  for (const key in right) if (left[key] !== right[key]) return false;
-  return true;
+  for (const key in right) if ((left[key] ?? null) !== (right[key] ?? null)) return false;
+  return !hasRemovedField(left, right);
+}
+
+function hasRemovedField<Entity extends object>(record: Entity, newRecord: Entity): boolean {
+  for (const key in record) if (newRecord[key] === undefined && record[key] !== null) return true;
+  return false;
 }
 
 function isEqualFace(left: FaceTag, right: FaceTag): boolean {
@@ -57,6 +63,7 @@ export async function findIndexChanges(
   if (
     index.items.length + addedItems.length !== newIndex.items.length ||
     addedItems.length + editedItems.length > MAX_BATCH_COUNT ||
+    editedItems.some((item) => hasRemovedField(store.getItem(item.id)!, item)) ||
     encodeOtherMembers(index) !== encodeOtherMembers(newIndex)
   ) {
     return null;
