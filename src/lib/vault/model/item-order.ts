@@ -5,7 +5,8 @@ const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 /** A stated offset is dropped, so that the calendar date is the same in every time zone. */
 export function getTimelineMs(capturedAt: string | null, addedAt: string): number {
   const dateTime = capturedAt ?? addedAt;
-  return Date.parse(dateTime.endsWith('Z') ? dateTime : dateTime.slice(0, WALL_CLOCK_LENGTH));
+  const hasOffset = dateTime.length > WALL_CLOCK_LENGTH && !dateTime.endsWith('Z');
+  return Date.parse(hasOffset ? dateTime.slice(0, WALL_CLOCK_LENGTH) : dateTime);
 }
 
 /** A total order, newest first. Names order the frames of a burst within one second. */

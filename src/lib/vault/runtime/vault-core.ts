@@ -220,7 +220,8 @@ export class VaultCore {
     // A failed compaction loses nothing and stays due.
     this.runExclusive(async () => {
       this.throwIfCancelled();
-      if (this.store.isCompactionDue(isOperationRunning)) await this.store.compactSlots();
+      if (!this.store.isCompactionDue(isOperationRunning)) return;
+      await this.store.compactSlots(isOperationRunning);
     }).catch(createErrorRecorder('compactIndex'));
   }
 }

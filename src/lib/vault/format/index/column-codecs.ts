@@ -76,13 +76,7 @@ export const COLUMN_CODECS: Readonly<Record<Encoding, ColumnCodec>> = {
   float64: {
     canEncode: (values) => values.every(Number.isFinite),
     encodeValues: (values) => encodeNumbers(Float64Array, values, NaN),
-    decodeValues(bytes) {
-      const numbers = new Float64Array(bytes.slice().buffer);
-      const column = replaceWithNull(numbers, NaN);
-      if (column.hasNull) return column;
-      const sortedNumbers = numbers.slice().sort();
-      return { ...column, samples: [sortedNumbers[0], sortedNumbers[numbers.length - 1]] };
-    },
+    decodeValues: (bytes) => replaceWithNull(new Float64Array(bytes.slice().buffer), NaN),
   },
 
   hex: {
@@ -130,7 +124,8 @@ export const COLUMN_CODECS: Readonly<Record<Encoding, ColumnCodec>> = {
       if (dictionary.length !== 1) {
         const indices = new (getIndexArrayType(dictionary.length))(indexBytes.slice().buffer);
         for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-          values[rowIndex] = dictionary[indices[rowIndex]!];
+          const valueIndex = indices[rowIndex]!;
+          if (valueIndex !== 0) values[rowIndex] = dictionary[valueIndex];
         }
         if (values.includes(undefined)) {
           throw new RangeError(`dictionary index exceeds size ${dictionary.length}`);

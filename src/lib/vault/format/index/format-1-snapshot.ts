@@ -25,6 +25,7 @@ export async function openFormat1Snapshot(
     return {
       document: JSON.parse(context.sodium.decodeUtf8(json)),
       arraySegments: {},
+      sortedItemCount: 0,
       newestItems: { bytes },
       hasMoreTables: segmentCount > 1,
     };

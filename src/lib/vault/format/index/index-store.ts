@@ -122,16 +122,19 @@ export class IndexStore {
     }
   }
 
-  /** A running operation may delete more, so the removal of deleted names waits for its end. */
+  /** A running operation may delete or add more, so only the extent of the deltas counts. */
   isCompactionDue(isOperationRunning: boolean): boolean {
     if (this.slots.getDeltaBytes() > this.context.limits.deltaBytes) return true;
-    return this.hasRemovedItems && !isOperationRunning;
+    return !isOperationRunning && (this.hasRemovedItems || this.slots.isSortDue(this.index));
   }
 
   /** Moves the deltas into the snapshot, and leaves nothing of a deleted row decryptable. */
-  async compactSlots(): Promise<void> {
+  async compactSlots(isOperationRunning = false): Promise<void> {
     await this.repairSlots();
-    await this.slots.compactSlots(this.index, this.hasRemovedItems);
+    const { index, slots } = this;
+    const canSort = !isOperationRunning && !this.hasRemovedItems;
+    if (canSort && slots.isSortDue(index)) await slots.rewriteSlots(index);
+    else await slots.compactSlots(index, this.hasRemovedItems);
     this.resetTracking();
   }
 

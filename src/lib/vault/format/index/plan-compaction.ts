@@ -109,6 +109,15 @@ function countRows(batches: Iterable<readonly Row[]>): number {
   return [...batches].reduce((rowCount, rows) => rowCount + rows.length, 0);
 }
 
+/** Loading has to merge the segments that imports append. Sorting at each doubling stays linear. */
+export function isSortDue(
+  { limits }: LayoutContext,
+  { items }: VaultIndex,
+  layout: SlotLayout,
+): boolean {
+  return items.length > Math.max(limits.segmentRowCount, 2 * layout.sortedItemCount);
+}
+
 /** Keeps the segments of `baseLayout` that the changes since then allow. */
 export function planCompaction(
   context: LayoutContext,
@@ -152,5 +161,6 @@ export function planCompaction(
 
   const storedRowCount = countRows([newestItems, ...tableSegments].map(({ rows }) => rows));
   if (storedRowCount - rowCount > maxObsoleteCount) return planSortedLayout(context, index);
-  return { index, newestItems, tableSegments, replacedRows, baseLayout };
+  const { sortedItemCount } = baseLayout;
+  return { index, newestItems, tableSegments, replacedRows, sortedItemCount, baseLayout };
 }

@@ -32,44 +32,46 @@ const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
 
   // One object literal per row is several times faster than assigning by column name.
   createRows(columns, rowCount) {
-    const items: Partial<Item>[] = [];
+    const { id, blobId, kind, name, mime, capturedAt, width, height, durationMs } = columns;
+    const { derivedFromId, derivation, thumbBlobId, packDirectoryIndex, thumbOffset } = columns;
+    const { thumbLength, seekTableOffset, seekTableLength, folderId, addedAt, sizeBytes } = columns;
+    const { contentHash, perceptualHash, isFavorite, isDocument, isFaceScanned } = columns;
+    const { deletedAt, blobDirectoryIndex, contentOffset } = columns;
+    const items = new Array<Partial<Item>>(rowCount);
     for (let row = 0; row < rowCount; row++) {
-      const id = columns.id[row]!;
-      const capturedAt = columns.capturedAt[row] as string | null;
-      const addedAt = columns.addedAt[row]!;
-      const timelineMs = getTimelineMs(capturedAt, addedAt);
-      if (Number.isNaN(timelineMs)) throw new RangeError(`item ${id} has an invalid date`);
-      items.push({
-        id,
-        blobId: columns.blobId[row] ?? id,
-        kind: columns.kind[row],
-        name: columns.name[row],
-        mime: columns.mime[row],
-        capturedAt,
-        width: columns.width[row],
-        height: columns.height[row],
-        durationMs: columns.durationMs[row],
-        derivedFromId: columns.derivedFromId[row],
-        derivation: columns.derivation[row],
-        thumbBlobId: columns.thumbBlobId[row],
-        packDirectoryIndex: columns.packDirectoryIndex[row],
-        thumbOffset: columns.thumbOffset[row],
-        thumbLength: columns.thumbLength[row],
-        seekTableOffset: columns.seekTableOffset[row],
-        seekTableLength: columns.seekTableLength[row],
-        folderId: columns.folderId[row],
-        addedAt,
-        sizeBytes: columns.sizeBytes[row],
-        contentHash: columns.contentHash[row],
-        perceptualHash: columns.perceptualHash[row],
-        isFavorite: columns.isFavorite[row],
-        isDocument: columns.isDocument[row],
-        isFaceScanned: columns.isFaceScanned[row],
-        deletedAt: columns.deletedAt[row],
-        blobDirectoryIndex: columns.blobDirectoryIndex[row],
-        contentOffset: columns.contentOffset[row],
+      const timelineMs = getTimelineMs(capturedAt[row] as string | null, addedAt[row]!);
+      if (Number.isNaN(timelineMs)) throw new RangeError(`item ${id[row]} has an invalid date`);
+      items[row] = {
+        id: id[row],
+        blobId: blobId[row] ?? id[row],
+        kind: kind[row],
+        name: name[row],
+        mime: mime[row],
+        capturedAt: capturedAt[row],
+        width: width[row],
+        height: height[row],
+        durationMs: durationMs[row],
+        derivedFromId: derivedFromId[row],
+        derivation: derivation[row],
+        thumbBlobId: thumbBlobId[row],
+        packDirectoryIndex: packDirectoryIndex[row],
+        thumbOffset: thumbOffset[row],
+        thumbLength: thumbLength[row],
+        seekTableOffset: seekTableOffset[row],
+        seekTableLength: seekTableLength[row],
+        folderId: folderId[row],
+        addedAt: addedAt[row],
+        sizeBytes: sizeBytes[row],
+        contentHash: contentHash[row],
+        perceptualHash: perceptualHash[row],
+        isFavorite: isFavorite[row],
+        isDocument: isDocument[row],
+        isFaceScanned: isFaceScanned[row],
+        deletedAt: deletedAt[row],
+        blobDirectoryIndex: blobDirectoryIndex[row],
+        contentOffset: contentOffset[row],
         timelineMs,
-      });
+      };
     }
     return items;
   },

@@ -74,10 +74,10 @@ export class SlotDecoder {
     for (const [table, rowsById] of this.rowsByTable) {
       index = replaceTableRows(this.context.indexSchema, index, table, [...rowsById.values()]);
     }
-    const { arraySegments } = this.start;
+    const { arraySegments, sortedItemCount } = this.start;
     return {
       ...this.applyDeltas(index, this.itemsById),
-      layout: { index, newestItems, tableSegments, arraySegments, replacedRows },
+      layout: { index, newestItems, tableSegments, arraySegments, replacedRows, sortedItemCount },
     };
   }
 
@@ -99,11 +99,12 @@ export class SlotDecoder {
       rowsById = this.rowsByTable.get(table) ?? new Map<string, Row>();
       this.rowsByTable.set(table, rowsById);
     }
-    rows.forEach((row) => {
+    for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+      const row = rows[rowIndex]!;
       const previousRow = rowsById.get(row.id);
       if (previousRow) this.replacedRows.add(previousRow);
       rowsById.set(row.id, row);
-    });
+    }
   }
 
   private applyDeltas(snapshot: VaultIndex, itemsById: Map<string, Item>): DecodedIndex {

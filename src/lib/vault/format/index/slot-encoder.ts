@@ -137,7 +137,7 @@ export async function encodeSnapshot(
   plan: LayoutPlan,
   endTask: () => Promise<unknown>,
 ): Promise<EncodedSnapshot> {
-  const { index, replacedRows } = plan;
+  const { index, replacedRows, sortedItemCount } = plan;
   throwIfUnwritable(context.indexSchema, index.compatibility);
   const [members, plannedArraySegments] = splitDocument(context, plan);
   const keptExtents = [plan.newestItems, ...plan.tableSegments, ...plannedArraySegments].flatMap(
@@ -168,6 +168,7 @@ export async function encodeSnapshot(
       arraySegments,
       tableSegments: tableSegments.map(({ extent }) => extent),
       newestItems: newestItems.extent,
+      sortedItemCount,
     } satisfies Manifest),
   );
 
@@ -175,7 +176,7 @@ export async function encodeSnapshot(
   const snapshotId = createRandomBytes(context.sodium, SNAPSHOT_ID_BYTES);
   const firstDelta = { keyId: createKeyId(context), snapshotId, offset: alignToBlock(endOffset) };
   return {
-    layout: { index, newestItems, tableSegments, arraySegments, replacedRows },
+    layout: { index, newestItems, tableSegments, arraySegments, replacedRows, sortedItemCount },
     segmentWrites: allocator.writes,
     rootWrite: encodeRoot(context, snapshotId, {
       ...index.compatibility,

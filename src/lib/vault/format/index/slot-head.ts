@@ -32,6 +32,8 @@ export const manifestSchema = z.object({
   tableSegments: z.array(extentSchema),
   /** Counts as the last of `tableSegments`. */
   newestItems: extentSchema,
+  /** The item count when all segments were last sorted. */
+  sortedItemCount: uint32Schema.default(0),
 });
 
 export type Root = z.infer<typeof rootSchema>;
@@ -44,7 +46,7 @@ export interface EncodedTable {
 }
 
 /** With the deltas, this is enough for the first screen. */
-export interface SnapshotStart extends Pick<Manifest, 'arraySegments'> {
+export interface SnapshotStart extends Pick<Manifest, 'arraySegments' | 'sortedItemCount'> {
   readonly document: unknown;
   readonly newestItems: EncodedTable;
   readonly hasMoreTables: boolean;

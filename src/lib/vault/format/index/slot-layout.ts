@@ -14,14 +14,13 @@ export interface TableSegment extends RowBatch {
 }
 
 /** Which rows each segment of a snapshot holds. Rows are immutable, and compared by identity. */
-export interface SlotLayout {
+export interface SlotLayout extends Pick<Manifest, 'arraySegments' | 'sortedItemCount'> {
   /** What the segments amount to, without the deltas. */
   readonly index: VaultIndex;
   readonly newestItems: TableSegment;
   readonly tableSegments: readonly TableSegment[];
   /** Rows in `tableSegments` that a later segment replaces. */
   readonly replacedRows: ReadonlySet<Row>;
-  readonly arraySegments: Manifest['arraySegments'];
 }
 
 /** A layout to be written. */
@@ -65,7 +64,8 @@ export function planSortedLayout(context: LayoutContext, index: VaultIndex): Lay
       : splitIntoSegments({ table, rows }, getSmallRowCount(context)),
   );
   const newestItems = getNewestItems(context, index);
-  return { index, newestItems, tableSegments, replacedRows: new Set() };
+  const sortedItemCount = index.items.length;
+  return { index, newestItems, tableSegments, replacedRows: new Set(), sortedItemCount };
 }
 
 /**
@@ -76,6 +76,7 @@ export function planPackedLayout(
   context: LayoutContext,
   index: VaultIndex,
   layout: SlotLayout | undefined,
+  sortedItemCount = layout?.sortedItemCount ?? 0,
 ): LayoutPlan {
   const newestItems = getNewestItems(context, index);
   const tableSegments = [...getRowsByTable(context, index)].flatMap(([table, allRows]) => {
@@ -96,5 +97,5 @@ export function planPackedLayout(
     const rows = [...remainingRows.values()];
     return segments.concat(splitIntoSegments({ table, rows }, context.limits.segmentRowCount));
   });
-  return { index, newestItems, tableSegments, replacedRows: new Set() };
+  return { index, newestItems, tableSegments, replacedRows: new Set(), sortedItemCount };
 }

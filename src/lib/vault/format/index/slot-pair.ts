@@ -3,7 +3,7 @@ import type { VaultIndex } from '../../model/entities';
 import type { VaultContext } from '../vault-context';
 import { ignoreStorageError, SLOT_FILES, writeZeros, type SlotFile } from '../vault-files';
 import type { LoadedIndex } from './load-index';
-import { planCompaction } from './plan-compaction';
+import { isSortDue, planCompaction } from './plan-compaction';
 import { getReserveBytes } from './reserve-space';
 import {
   planPackedLayout,
@@ -67,6 +67,10 @@ export class SlotPair {
     return this.contents ? this.contents.nextDelta.offset - this.contents.deltaOffset : 0;
   }
 
+  isSortDue(index: VaultIndex): boolean {
+    return this.contents !== undefined && isSortDue(this.context, index, this.contents.layout);
+  }
+
   canFreeSpace(): boolean {
     return this.isMirrored() && (this.getDeltaBytes() > 0 || !this.contents?.isPacked);
   }
@@ -97,7 +101,7 @@ export class SlotPair {
     await this.replaceSnapshot(index, null, { shouldResize: true });
   }
 
-  async rewriteSlots(index: VaultIndex, onDurable: () => void): Promise<void> {
+  async rewriteSlots(index: VaultIndex, onDurable?: () => void): Promise<void> {
     const plan = planSortedLayout(this.context, index);
     await this.replaceSnapshot(index, plan, { shouldResize: true, onDurable });
   }
@@ -176,9 +180,10 @@ export class SlotPair {
     const reserveBytes = getReserveBytes(index, context.limits);
     const preferredSnapshot =
       plan && (await ignoreStorageError(prepareSnapshot(context, plan, reserveBytes), 'driveFull'));
-    const snapshot =
-      preferredSnapshot ??
-      (await prepareSnapshot(context, planPackedLayout(context, index, this.contents?.layout), 0));
+    // A sort that does not fit counts as done, or it would stay due.
+    const planPacking = (): LayoutPlan =>
+      planPackedLayout(context, index, this.contents?.layout, plan?.sortedItemCount);
+    const snapshot = preferredSnapshot ?? (await prepareSnapshot(context, planPacking(), 0));
 
     const firstKeyIds = currentSlots.get(firstPath) ?? new Set<string>();
     const secondKeyIds = currentSlots.get(secondPath) ?? new Set<string>();

@@ -61,6 +61,7 @@ async function openSnapshot(
       const visitTable = visitor({
         document: manifest.document,
         arraySegments,
+        sortedItemCount: manifest.sortedItemCount,
         newestItems: { bytes: await readSegment(context, file, newestItems), extent: newestItems },
         hasMoreTables: tableSegments.length > 0,
       });
