@@ -57,9 +57,7 @@ export function CheckVaultScreen(): ReactElement {
                 icon="archive"
                 isBusy={backupFlow.isRunning && !isRunning}
                 isDisabled={isWriteDisabled}
-                onPress={() =>
-                  backupFlow.startFlow((host) => startBackupRepair(host, findings.mode))
-                }
+                onPress={() => backupFlow.startFlow((host) => startBackupRepair(host, findings))}
               />
             )}
             <Button

@@ -1,11 +1,8 @@
 import { formatCount } from '../../lib/text/format';
 import { formatNames } from '../../lib/text/format-name';
 import type { Item } from '../../lib/vault';
-import {
-  checkOperation,
-  findItemsOnlyInBackup,
-  type CheckInput,
-} from '../../services/check/check-operation';
+import { checkOperation, findItemsOnlyInBackup } from '../../services/check/check-operation';
+import type { CheckSummary } from '../../services/check/check-summary';
 import { runExclusiveOperation } from '../../services/check/exclusive-operation';
 import { chooseBackup, chooseOption } from '../backup/choose-backup';
 import type { SessionFlowHost } from '../backup/flow-host';
@@ -30,7 +27,7 @@ async function chooseOmittedItems(
 
 export async function startBackupRepair(
   host: SessionFlowHost,
-  mode: CheckInput['mode'],
+  { mode, isIndexLost }: CheckSummary,
 ): Promise<void> {
   const source = await chooseBackup(host, 'Repair from a backup');
   if (!source) return;
@@ -44,6 +41,7 @@ export async function startBackupRepair(
   await runExclusiveOperation(host.session, checkOperation, {
     kind: 'repairFromBackup',
     mode,
+    isIndexLost,
     backup,
     omittedItemIds: omittedItems.map((item) => item.id),
   });

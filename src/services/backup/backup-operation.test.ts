@@ -54,7 +54,7 @@ async function startApp(itemCount = 4) {
 
 afterEach(() => jest.useRealTimers());
 
-describe.each(INTERRUPTIONS)('after a %s', (interruption) => {
+describe.each(INTERRUPTIONS)('interrupted by: %s', (interruption) => {
   test.each([DRIVE_BACKUP, FILE_BACKUP, RESTORE])('a $kind ends verified', async (input) => {
     const app = await startApp();
     const interrupted = app.interruptAtCall(interruption, app.getDrive(), isReadOf(app.items[3]));

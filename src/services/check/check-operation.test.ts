@@ -32,7 +32,7 @@ async function startCheckApp(itemCount = 3) {
 }
 
 test.each(INTERRUPTIONS)(
-  'a Full check resumes from its checkpoint after a %s, and reports the damage on both sides of it',
+  'a Full check resumes from its checkpoint (%s), and reports the damage on both sides of it',
   async (interruption) => {
     const app = await startCheckApp(80);
     const { items } = app;
@@ -103,6 +103,7 @@ describe('damage that only a Full check finds', () => {
           kind: 'repairFromBackup',
           mode: 'full',
           backup: BACKUP,
+          isIndexLost: false,
           omittedItemIds: [],
         }),
     ],
@@ -138,13 +139,14 @@ test('damage that a backup finds in the vault is listed', async () => {
   expect(app.listDamagedIds()).toEqual([app.items[1].id]);
 });
 
-test('a rebuild from a backup that is killed at any write leaves out the deleted item', async () => {
+test('a rebuild from a backup that is killed while writing omits the deleted item and replaces the damaged one', async () => {
   for (let writeIndex = 0, isKilled = true; isKilled; writeIndex += 3) {
     const app = await startCheckApp();
     await app.runBackup();
     await app.getSession().vault.deleteItemsPermanently([app.items[1].id]);
     await app.interruptSession('lock');
     for (const path of ['vault/index-0', 'vault/index-1']) app.getDrive().setFile(path, null);
+    corruptFile(app.getDrive(), getBlobPath(app.items[2]));
     await app.unlockVault();
     const omittedItemIds = (await findItemsOnlyInBackup(app.getSession(), BACKUP)).map(
       ({ id }) => id,
@@ -160,7 +162,13 @@ test('a rebuild from a backup that is killed at any write leaves out the deleted
         )
         .then(() => true),
       app
-        .runCheck({ kind: 'repairFromBackup', mode: 'quick', backup: BACKUP, omittedItemIds })
+        .runCheck({
+          kind: 'repairFromBackup',
+          mode: 'quick',
+          backup: BACKUP,
+          isIndexLost: true,
+          omittedItemIds,
+        })
         .then(() => false),
     ]);
     if (isKilled) await app.unlockVault();

@@ -39,6 +39,7 @@ const inputSchema = z.discriminatedUnion('kind', [
     kind: z.literal('repairFromBackup'),
     mode: modeSchema,
     backup: backupReferenceSchema,
+    isIndexLost: z.boolean(),
     omittedItemIds: z.array(z.string()),
   }),
   z.object({ kind: z.literal('deleteFiles'), mode: modeSchema, blobIds: z.array(z.string()) }),
@@ -81,14 +82,19 @@ export function findItemsOnlyInBackup(
   );
 }
 
+function getCheckMode(input: CheckInput): CheckReport['mode'] {
+  if (input.kind === 'check') return input.mode;
+  // An earlier run may have rebuilt the index, with items that nothing has decrypted yet.
+  return input.kind === 'repairFromBackup' && input.isIndexLost ? 'full' : 'quick';
+}
+
 /** A repair also starts with a check, since the drive may have changed since the one shown. */
 async function runCheck(context: CheckContext): Promise<CheckReport> {
   const { session, input } = context;
-  const mode = input.kind === 'check' ? input.mode : 'quick';
   const damagedBlobIds = getDamagedBlobIds(session);
   const report = await runWithCheckpoints(
     context,
-    (options) => checkVault(session.vault, mode, { ...options, damagedBlobIds }),
+    (options) => checkVault(session.vault, getCheckMode(input), { ...options, damagedBlobIds }),
     (damagedItems) => addDamagedItems(session, damagedItems),
   );
   if (!report.isIndexLost) await saveDamageList(session, report);

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { Item } from '../../lib/vault';
 import type { OutcomeDefinition } from '../operations/operation-definition';
-import { getOperations, reportOutcome } from '../operations/resumable-operations';
+import { dismissOperation, getOperations, reportOutcome } from '../operations/resumable-operations';
 import type { VaultSession } from '../session/vault-session';
 import { checkSummarySchema } from './check-summary';
 
@@ -36,8 +36,11 @@ export function getDamagedBlobIds(session: VaultSession): Set<string> {
   ]);
 }
 
-export function saveDamageList(session: VaultSession, list: DamageList): Promise<void> {
-  return reportOutcome(session, damageListOutcome, damageListSchema.parse(list));
+export async function saveDamageList(session: VaultSession, list: DamageList): Promise<void> {
+  if (list.damagedItems.length + list.damagedThumbnailItems.length > 0)
+    return reportOutcome(session, damageListOutcome, damageListSchema.parse(list));
+  for (const { id } of getOperations(session, damageListOutcome))
+    await dismissOperation(session, id);
 }
 
 export async function addDamagedItems(

@@ -2,7 +2,7 @@ import { isStorageError } from '../../../ports/storage-error';
 import type { VaultStorage, WritableFile } from '../../../ports/vault-storage';
 import { runAndClose } from '../../byte-io';
 import { renameFileDurably, syncClosedFile } from '../../durable-rename';
-import { ignoreStorageError } from '../format/vault-files';
+import { createErrorRecorder } from '../../error-log';
 import { getPartName, PARTIAL_SUFFIX } from './part-names';
 
 const FAT32_MAX_FILE_BYTES = 2 ** 32 - 1;
@@ -99,6 +99,7 @@ export class PartWriter {
   async discardParts(): Promise<void> {
     await this.file?.close();
     if (!this.parts[0]?.name.endsWith(PARTIAL_SUFFIX)) return;
-    for (const { name } of this.parts) await ignoreStorageError(this.storage.deleteFile(name));
+    for (const { name } of this.parts)
+      await this.storage.deleteFile(name).catch(createErrorRecorder('deleteBackupPart'));
   }
 }

@@ -1,4 +1,5 @@
-import { ignoreStorageError } from '../format/vault-files';
+import { isStorageError } from '../../../ports/storage-error';
+import { recordError } from '../../error-log';
 import type { BackupRecord, VaultIndex } from '../model/entities';
 import type { Vault } from '../runtime/vault';
 import { getVerifyError, type BackupResult } from './backup-result';
@@ -42,8 +43,14 @@ export function findOwnRecord({ backups, properties }: VaultIndex): BackupRecord
 /** Returns false on a drive that refuses writes, which needs its backup all the more. */
 export async function saveRecord(vault: Vault, record: BackupRecord): Promise<boolean> {
   if (vault.getViewOnlyReason()) return false;
-  const commit = vault.commitEdits(() => [{ type: 'putBackups', backups: [record] }]);
-  return (await ignoreStorageError(commit, 'readOnly', 'driveFull', 'ioError')) !== null;
+  try {
+    await vault.commitEdits(() => [{ type: 'putBackups', backups: [record] }]);
+    return true;
+  } catch (error) {
+    if (!isStorageError(error, 'readOnly', 'driveFull', 'ioError')) throw error;
+    recordError('saveBackupRecord', error.code);
+    return false;
+  }
 }
 
 /** Newest first, without the interrupted attempts that a later one continued. */

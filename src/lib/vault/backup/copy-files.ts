@@ -1,4 +1,5 @@
 import { runAndClose } from '../../byte-io';
+import { createErrorRecorder } from '../../error-log';
 import { getPartIds, openBlobFile, publishBlobFiles } from '../format/blob/blob-files';
 import { getPartBytes } from '../format/blob/blob-layout';
 import { createContentHasher } from '../format/crypto/content-hasher';
@@ -64,7 +65,8 @@ export async function writeTemporaryCopy(
       isComplete = isRead;
     });
   } finally {
-    if (!isComplete) await ignoreStorageError(storage.deleteFile(tempPath));
+    if (!isComplete)
+      await storage.deleteFile(tempPath).catch(createErrorRecorder('deletePartialCopy'));
   }
   return isComplete;
 }

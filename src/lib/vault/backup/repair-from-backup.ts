@@ -72,6 +72,19 @@ function createBaseIndex(backup: Vault, omittedItems: readonly Item[]): VaultInd
   return { ...index, backups: index.backups.filter(({ createdAt }) => createdAt <= coveredUntil) };
 }
 
+/** Deletes those of `items` whose blob is not on the drive. Returns those that the index now lacks. */
+async function deleteMissingItems(vault: Vault, items: readonly Item[]): Promise<Item[]> {
+  const missingItems = await vault.findIncompleteItems(
+    items.flatMap(({ id, blobId }) => {
+      const item = vault.getItem(id);
+      return item?.blobId === blobId ? item : [];
+    }),
+  );
+  if (missingItems.length > 0)
+    await vault.deleteItemsPermanently(missingItems.map((item) => item.id));
+  return items.filter(({ id }) => !vault.getItem(id));
+}
+
 /**
  * Replaces the damaged items of `report` with verified copies. A lost index is first rebuilt from
  * the backup's, and from the newer blobs, without those of `possiblyDeletedItems` that no newer blob
@@ -85,40 +98,28 @@ export async function repairFromBackup(
   possiblyDeletedItems: readonly Item[],
   options: RepairOptions,
 ): Promise<BackupRepairReport> {
-  const backupIndex = backup.getIndex();
   if (vault.getViewOnlyReason() !== 'readOnly') getVaultCore(vault).throwIfViewOnly();
-  let report = firstReport;
-  let rebuild = null;
-  let omittedItems: Item[] = [];
-  if (report.isIndexLost) {
+  const { isIndexLost } = firstReport;
+  if (isIndexLost) {
     const baseIndex = createBaseIndex(backup, possiblyDeletedItems);
-    const repair = await repairVault(vault, report, options, baseIndex);
-    if (!repair.wasIndexRebuilt) {
-      return {
-        ...repair,
-        fromBackup: { rebuild, omittedItems, replacedItems: [], unavailableCount: 0 },
-      };
-    }
+    const repair = await repairVault(vault, firstReport, options, baseIndex);
+    const fromBackup = { rebuild: null, omittedItems: [], replacedItems: [], unavailableCount: 0 };
+    if (!repair.wasIndexRebuilt) return { ...repair, fromBackup };
   }
-  // With an index, `possiblyDeletedItems` is from a run that was interrupted after its rebuild.
-  if (report.isIndexLost || possiblyDeletedItems.length > 0) {
-    const missingItems = await vault.findIncompleteItems(
-      possiblyDeletedItems.flatMap(({ id, blobId }) => {
-        const item = vault.getItem(id);
-        return item?.blobId === blobId ? item : [];
-      }),
-    );
-    await vault.deleteItemsPermanently(missingItems.map((item) => item.id));
-    report = await checkVault(vault, 'full', createPhaseContext(options, 'checkingVault'));
-    const backupItemCount = backupIndex.items.filter(({ id }) => vault.getItem(id)).length;
-    rebuild = { backupItemCount, newerItemCount: report.itemCount - backupItemCount };
-    omittedItems = possiblyDeletedItems.filter(({ id }) => !vault.getItem(id));
-  }
+  // Also with an index, in case an earlier run was interrupted after its rebuild.
+  const omittedItems = await deleteMissingItems(vault, possiblyDeletedItems);
+  const report = isIndexLost
+    ? await checkVault(vault, 'full', createPhaseContext(options, 'checkingVault'))
+    : firstReport;
+  const backupItemCount = backup.getIndex().items.length - omittedItems.length;
+  const newerItemCount = vault.getIndex().items.length - backupItemCount;
+  const rebuild =
+    isIndexLost || omittedItems.length > 0 ? { backupItemCount, newerItemCount } : null;
 
   const { replacedItems, damagedItems, unavailableItems } = await replaceDamagedItems(
     backup,
     vault,
-    report.damagedItems,
+    report.damagedItems.filter(({ id }) => vault.getItem(id)),
     options,
   );
   return {

@@ -1,4 +1,6 @@
+import { isStorageError } from '../../../ports/storage-error';
 import type { VaultStorage } from '../../../ports/vault-storage';
+import { recordError } from '../../error-log';
 import { createFileTracker } from '../../progress-tracker';
 import { ignoreStorageError } from '../format/vault-files';
 import type { Item, VaultIndex } from '../model/entities';
@@ -98,6 +100,19 @@ async function repairThumbnails(
   return items.length - failedItems.size;
 }
 
+/** Null if the drive refuses `step`, which then shows in the report of what remains. */
+async function runCommits<Result>(
+  vault: Vault,
+  step: () => Promise<Result>,
+): Promise<Result | null> {
+  if (vault.getViewOnlyReason() === 'readOnly') return null;
+  return step().catch((error: unknown) => {
+    if (!isStorageError(error, 'ioError')) throw error;
+    recordError('repairVault', error.code);
+    return null;
+  });
+}
+
 /**
  * Repairs what `report` found, as far as the files on the drive allow. Deletes no content. After a
  * read-only unlock, which an unreadable header or slot forces, it repairs only the items' files.
@@ -108,12 +123,9 @@ export async function repairVault(
   options: RepairOptions,
   baseIndex?: VaultIndex,
 ): Promise<RepairReport> {
-  // What a failing drive refuses shows in the report of what remains.
-  const runCommits = async <Result>(step: () => Promise<Result>): Promise<Result | null> =>
-    vault.getViewOnlyReason() === 'readOnly' ? null : ignoreStorageError(step(), 'ioError');
-  const recoveredItems = await runCommits(() => repairIndex(vault, options, baseIndex));
+  const recoveredItems = await runCommits(vault, () => repairIndex(vault, options, baseIndex));
   const repairedItems = await repairFromLostFiles(vault, report.damagedItems, options);
-  const thumbnailCount = await runCommits(() =>
+  const thumbnailCount = await runCommits(vault, () =>
     repairThumbnails(vault, report, [...(recoveredItems ?? []), ...repairedItems], options),
   );
 
