@@ -73,7 +73,7 @@ export async function assertVaultIntegrity(vault: Vault, storage: ScenarioRun['s
   for (const path of getReplicaPaths(core.context.vaultId)) {
     const replica = files.get(path);
     if (replica) expectedPaths.add(path);
-    if (replica?.length) {
+    if (replica?.length && (path.endsWith('.key') || replica.some(Boolean))) {
       assert(
         Buffer.compare(replica, files.get('header')!.subarray(0, 4096)) === 0,
         `${path} is outdated`,

@@ -7,6 +7,8 @@ import {
   TEST_KDF_LIMITS,
   TEST_PASSWORD,
 } from '../../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../../test/support/operation-context';
+import { restoreVault } from '../backup/restore-vault';
 import { getReplicaPaths } from '../format/header/key-replica';
 import { KEY_RECORD_FILES } from '../format/vault-files';
 import { repairStructure } from '../recovery/repair-structure';
@@ -81,6 +83,7 @@ test('a replica that cannot be written is deleted by a password change, and allo
     name === 'writeRange' && path === replicaPath ? { code: 'ioError' } : undefined;
   await vault.changePassword(NEW_PASSWORD, TEST_KDF_LIMITS);
   expect(storage.getFiles().has(replicaPath)).toBe(false);
+  storage.onCall = null;
   await addTestItems(vault, [{}]);
   expect(readKeyBlock(storage, replicaPath)).toEqual(readKeyBlock(storage, 'header'));
 });
@@ -126,4 +129,33 @@ test('an unreadable replica blocks no write', async () => {
   const reopenedVault = await reopenTestVault(environment);
   await addTestItems(reopenedVault, [{}]);
   expect(reopenedVault.getIndex().items).toHaveLength(2);
+});
+
+test('a file that is renamed or deleted holds no key, since fsck or an undeletion could expose it', async () => {
+  const { vault, storage } = await createTestVault({ limits: { replicaDistanceBytes: 1 } });
+  const paths = getReplicaPaths(vault.vaultId);
+  const exposures = [];
+  storage.onCall = ({ name, path }) => {
+    if (!paths.includes(path) || !storage.getFiles().has(path)) return;
+    if (name === 'readRange') return { code: 'ioError' };
+    if (/^(rename|delete)File$/.test(name))
+      exposures.push([name, readKeyBlock(storage, path).some(Boolean)]);
+  };
+  await addTestItems(vault, [{}]);
+  await vault.changePassword(NEW_PASSWORD, TEST_KDF_LIMITS);
+  expect(exposures).toEqual([
+    ['renameFile', false],
+    ['deleteFile', false],
+  ]);
+});
+
+test('with the header and both slots unreadable, the blobs are restored to another drive', async () => {
+  const { storage, environment } = await createGrownVault();
+  storage.onCall = ({ path }) =>
+    KEY_RECORD_FILES.includes(path) ? { code: 'ioError' } : undefined;
+  const source = await reopenTestVault(environment, { isReadOnly: true });
+  const destination = new FakeVaultStorage();
+  await restoreVault(source, destination, createOperationContext());
+  const vault = await reopenTestVault({ ...environment, storage: destination });
+  expect(await vault.readItem(vault.getIndex().items[0])).toEqual(CONTENT);
 });

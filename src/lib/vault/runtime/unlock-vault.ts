@@ -11,7 +11,7 @@ import { VaultCore } from './vault-core';
 import type { VaultEnvironment } from '../format/vault-environment';
 import { VaultError } from '../model/vault-error';
 import { createVaultFacade } from './vault-facade';
-import { ignoreStorageError } from '../format/vault-files';
+import { ignoreStorageError, KEY_RECORD_FILES } from '../format/vault-files';
 
 export interface UnlockOptions {
   /** Writes nothing, not even the attempt counter. */
@@ -75,7 +75,10 @@ export async function unlockVault(
   const context = createVaultContext(environment, header.keyRecord.vaultId, keys);
   const core = new VaultCore(context, { ...header, isReadOnly, recoverVault });
   try {
-    await core.startLoading();
+    // If only the replica was valid, the flash block that starts both slots is lost.
+    await core.startLoading({
+      isIoErrorDamage: header.outdatedFiles.length === KEY_RECORD_FILES.length,
+    });
   } catch (error) {
     await core.close();
     throw error;

@@ -61,13 +61,17 @@ export class VaultCore {
   }
 
   /** Resolves at the first, possibly provisional, state of the index. Loading continues. */
-  async startLoading(): Promise<void> {
+  async startLoading({ isIoErrorDamage = false } = {}): Promise<void> {
     await new Promise<void>((resolve) => {
       const unsubscribe = this.store.subscribe(() => {
         unsubscribe();
         resolve();
       });
-      const options = { signal: this.closeController.signal, isReadOnly: this.isReadOnly };
+      const options = {
+        signal: this.closeController.signal,
+        isReadOnly: this.isReadOnly,
+        isIoErrorDamage,
+      };
       this.loading = this.runExclusive(() => this.store.loadSlots(options));
       this.loading.catch(createErrorRecorder('loadIndex'));
     });

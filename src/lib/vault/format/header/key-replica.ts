@@ -1,6 +1,6 @@
 // A fourth copy of the key record, among the blobs. The other three lie close together, around the
 // status block that every unlock writes, so one lost flash block can take them all.
-import type { DirectoryEntry, VaultStorage } from '../../../../ports/vault-storage';
+import type { DirectoryEntry, VaultStorage, WritableFile } from '../../../../ports/vault-storage';
 import { runAndClose } from '../../../byte-io';
 import { renameFileDurably } from '../../../durable-rename';
 import { splitPath } from '../../../storage-path';
@@ -10,11 +10,12 @@ import {
   BLOBS_DIRECTORY,
   BLOCK_BYTES,
   deleteOptionalFile,
+  ignoreStorageError,
   listOptionalDirectory,
   readFileStart,
 } from '../vault-files';
 import { decodeKeyRecord, encodeKeyRecord, type KeyRecord } from './key-record';
-import { writeBlock } from './write-header';
+import { writeBlock, writeKeyRecord } from './write-header';
 
 /** Orphan cleanup must not see the temporary name: after a torn rename, both share a cluster. */
 export function getReplicaPaths(vaultId: string): readonly [path: string, temporaryPath: string] {
@@ -25,23 +26,31 @@ export function isReplicaEntry({ name, isDirectory }: DirectoryEntry): boolean {
   return !isDirectory && UUID_PATTERN.test(/^(.*)\.(?:key|new)$/.exec(name)?.[1] ?? '');
 }
 
+async function zeroBlock(file: WritableFile): Promise<void> {
+  await file.writeRange(0, new Uint8Array(BLOCK_BYTES));
+  await file.syncFile();
+}
+
 /** Neither name may exist. */
 export async function createReplica(
-  { storage, sodium }: VaultEnvironment,
+  environment: VaultEnvironment,
   record: KeyRecord,
 ): Promise<void> {
+  const { storage } = environment;
   const [path, temporaryPath] = getReplicaPaths(record.vaultId);
-  // Later writes are in place, which is safe only if the file has its cluster before its name.
-  await runAndClose(await storage.writeTempFile(temporaryPath), async (file) => {
-    await file.writeRange(0, encodeKeyRecord(sodium, record));
-    await file.syncFile();
-  });
+  // Writing in place is safe only if the file has its cluster before its name. The key follows the
+  // rename, because fsck moves a torn file to where no password change reaches it.
+  await runAndClose(await storage.writeTempFile(temporaryPath), zeroBlock);
   await renameFileDurably(storage, temporaryPath, splitPath(path).name);
   await storage.syncDirectory(BLOBS_DIRECTORY);
+  await writeKeyRecord(environment, record, [path]);
 }
 
 export async function deleteReplica(storage: VaultStorage, vaultId: string): Promise<void> {
   for (const path of getReplicaPaths(vaultId)) {
+    // A deleted file keeps its content.
+    const overwrite = storage.openFile(path).then((file) => runAndClose(file, zeroBlock));
+    await ignoreStorageError(overwrite, 'notFound', 'ioError', 'driveFull');
     if (await deleteOptionalFile(storage, path)) await storage.syncDirectory(BLOBS_DIRECTORY);
   }
 }

@@ -25,6 +25,8 @@ export interface LoadOptions {
   readonly signal: AbortSignal;
   /** Nothing will be overwritten, so a slot that gives `ioError` may be skipped. */
   readonly isReadOnly: boolean;
+  /** With `isReadOnly`: two unreadable slots count as damaged, so that the blobs can be restored. */
+  readonly isIoErrorDamage?: boolean;
   readonly onProvisionalIndex: (index: DecodedIndex) => void;
 }
 
@@ -84,5 +86,6 @@ export async function loadIndex(context: VaultContext, options: LoadOptions): Pr
   }
   // Damage would invite a rebuild, which is for a release that may write.
   throwIfUnwritable(context.indexSchema, compatibility);
-  throw ioError ?? new VaultError('indexDamaged', 'neither index-0 nor index-1 is valid');
+  if (ioError && !options.isIoErrorDamage) throw ioError;
+  throw new VaultError('indexDamaged', 'neither index-0 nor index-1 is valid');
 }
