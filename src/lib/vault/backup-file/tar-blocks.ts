@@ -1,4 +1,5 @@
 import { createTarPacker, unpackTar, type TarHeader } from 'modern-tar';
+import { ignoreExpectedError } from '../../error-log';
 
 // modern-tar's streams can neither seek nor resume, so they are used for one header at a time.
 
@@ -37,6 +38,6 @@ export async function decodeEntryHeader(block: Uint8Array): Promise<TarHeader | 
     return false;
   };
   // One block is never a whole archive, so this rejects also after a valid header.
-  await unpackTar(block, { strict: true, filter: captureHeader }).catch(() => undefined);
+  await unpackTar(block, { strict: true, filter: captureHeader }).catch(ignoreExpectedError);
   return header;
 }
