@@ -75,7 +75,7 @@ export async function assertVaultIntegrity(vault: Vault, storage: ScenarioRun['s
     if (replica) expectedPaths.add(path);
     if (replica?.length && (path.endsWith('.key') || replica.some(Boolean))) {
       assert(
-        Buffer.compare(replica, files.get('header')!.subarray(0, 4096)) === 0,
+        Buffer.compare(replica.subarray(0, 512), files.get('header')!.subarray(0, 512)) === 0,
         `${path} is outdated`,
       );
     }

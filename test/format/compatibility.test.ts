@@ -43,7 +43,11 @@ describe('data of a later release', () => {
     const testStore = await createStoreWithItems();
     const laterStore = await testStore.openStore(LATER);
     await laterStore.commitChanges([
-      { type: 'updateItems', ids: [ID_1], patch: LATER_VALUES },
+      {
+        type: 'updateItems',
+        ids: [ID_1],
+        patch: { ...LATER_VALUES, keywords: ['first'], derivation: 'scan' },
+      },
       { type: 'putRows', table: 'notes', rows: [NOTE] },
     ]);
     await laterStore.replaceIndex({ ...laterStore.index, reminders: [{ days: 7 }] });
@@ -76,11 +80,26 @@ describe('data of a later release', () => {
       items: [{ ...newItem, ...LATER_DEFAULTS, timelineMs: items[0].timelineMs }, ...items],
     });
     const [{ tables }] = await decryptSlots(storage);
-    for (const { table, columns } of tables) {
-      const fields = table === 'items' ? LATER_FIELDS : LATER_SCHEMA.tables[table].fields;
-      expect(Object.fromEntries(columns)).toMatchObject(
-        Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.encoding])),
+    const columns = tables.flatMap((table) => table.columns);
+    for (const [name, field] of Object.entries({
+      ...LATER_FIELDS,
+      ...LATER_SCHEMA.tables.notes.fields,
+    })) {
+      const encodings = columns.filter((column) => column[0] === name).map((column) => column[1]);
+      expect([name, ...new Set(encodings)]).toEqual([name, field.encoding]);
+    }
+  });
+
+  test('takes no space in the segments that do not use it, whichever release writes', async () => {
+    const { storage, openStore } = await createLaterVault();
+    for (const overrides of [{}, LATER]) {
+      const store = await openStore(overrides);
+      await store.replaceIndex(store.index);
+      const [{ tables }] = await decryptSlots(storage);
+      const laterTables = tables.filter(({ columns }) =>
+        columns.some(([name]) => name in LATER_FIELDS),
       );
+      expect(laterTables).toHaveLength(1);
     }
   });
 

@@ -2,6 +2,9 @@
 import assert from 'node:assert/strict';
 import sodium from 'libsodium-wrappers-sumo';
 
+/** Of the columns that extraction uses. */
+const ITEM_DEFAULTS = { folderId: null, packDirectoryIndex: 0, thumbOffset: 0, thumbLength: 0 };
+
 const alignToBlock = (offset: number) => Math.ceil(offset / 4096) * 4096;
 export const formatUuid = (bytes: Uint8Array) =>
   sodium.to_hex(bytes).replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
@@ -132,7 +135,9 @@ export function readSlot(slot: Buffer, vaultId: Buffer, deriveKey: (id: string) 
     generation: snapshot.generation,
     properties: document.properties,
     folders: new Map(document.folders.map((folder) => [folder.id, folder])),
-    items: new Map(itemRows.map((row) => [row.id, { ...row, blobId: row.blobId ?? row.id }])),
+    items: new Map(
+      itemRows.map((row) => [row.id, { ...ITEM_DEFAULTS, ...row, blobId: row.blobId ?? row.id }]),
+    ),
   };
   offset = snapshot.deltaOffset;
   for (let delta = readRecord(deltaKeyId); delta; delta = readRecord(deltaKeyId, delta.header)) {

@@ -189,6 +189,27 @@ test.each(['index-0', 'index-1'])(
   },
 );
 
+test('repairing a damaged slot does not write to the valid one', async () => {
+  const { store, storage, openStore } = await importItems(200, SMALL_LIMITS);
+  storage.getFiles().get('index-0')[20_000] ^= 1;
+  const writtenPaths = new Set();
+  storage.onCall = ({ name, path }) => void (name === 'writeRange' && writtenPaths.add(path));
+  await (await openStore()).repairSlots();
+  expect([...writtenPaths]).toEqual(['index-0']);
+  storage.setFile('index-1', null);
+  expect((await openStore()).index).toEqual(store.index);
+});
+
+test('damage to a different segment in each slot loses nothing, and is repaired', async () => {
+  const { store, storage, openStore } = await importItems(200, SMALL_LIMITS);
+  storage.getFiles().get('index-0')[20_000] ^= 1;
+  storage.getFiles().get('index-1')[30_000] ^= 1;
+  const reopenedStore = await openStore();
+  expect(reopenedStore.index).toEqual(store.index);
+  await reopenedStore.repairSlots();
+  expect((await decryptSlots(storage)).map(({ items }) => items.size)).toEqual([200, 200]);
+});
+
 test.each(INCREMENTAL_SCENARIOS)('the crash scenario "$name" keeps segments', async (scenario) => {
   const storage = new FakeVaultStorage();
   const run = { storage, sodium: testSodium, limits: SMALL_LIMITS, password: TEST_PASSWORD };

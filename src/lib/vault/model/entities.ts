@@ -5,8 +5,8 @@ import type { Row, TableRows } from './tables';
 export const ITEM_KINDS = ['photo', 'video', 'pdf', 'audio', 'other'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
-export const DERIVATIONS = ['enhance', 'trace'] as const;
-export type Derivation = (typeof DERIVATIONS)[number];
+/** A later release may have stored a value that this one does not know. */
+export type Derivation = 'enhance' | 'trace' | (string & {});
 
 /** Name limits, in code points. */
 export const MAX_ITEM_NAME_LENGTH = 255;

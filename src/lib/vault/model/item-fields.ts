@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { isValidCapturedAt } from './date-time';
-import { DERIVATIONS, ITEM_KINDS, MAX_ITEM_NAME_LENGTH } from './entities';
+import { ITEM_KINDS, MAX_ITEM_NAME_LENGTH, type Derivation } from './entities';
 import {
   createTextSchema,
   defineField,
@@ -14,6 +14,7 @@ import {
 
 // The one declaration of each item field. A new field needs a `defaultValue`.
 
+const derivationSchema: z.ZodType<Derivation> = z.string().regex(/^\w{1,40}$/);
 const EDITABLE = { isEditable: true } as const;
 const OPTIONAL_EDITABLE = { ...EDITABLE, defaultValue: null } as const;
 const FLAG_FIELD = defineField('dictionary', z.boolean(), { ...EDITABLE, defaultValue: false });
@@ -37,7 +38,7 @@ export const ITEM_METADATA_FIELDS = {
   durationMs: MEASUREMENT_FIELD,
   /** May refer to an item that has since been deleted. */
   derivedFromId: { ...REFERENCE_FIELD, ...EDITABLE },
-  derivation: defineField('dictionary', z.enum(DERIVATIONS).nullable(), OPTIONAL_EDITABLE),
+  derivation: defineField('dictionary', derivationSchema.nullable(), OPTIONAL_EDITABLE),
 };
 
 /** Byte ranges of an item's derived data within one pack. A length of 0 means absent. */

@@ -118,7 +118,7 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
             <ZoomablePhoto item={item} zoomState={zoomState} />
             {item.derivation && (
               <View className="absolute bottom-2 self-center" style={{ pointerEvents: 'none' }}>
-                <Tag label={DERIVATION_LABELS[item.derivation]} />
+                <Tag label={DERIVATION_LABELS[item.derivation] ?? 'Copy'} />
               </View>
             )}
           </View>

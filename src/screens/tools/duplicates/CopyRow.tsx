@@ -28,7 +28,7 @@ export function CopyRow({ item, isKept, isBest, onOpen, onSelect }: CopyRowProps
     formatFolderPath(getFolderPath(folders, item.folderId).slice(-1)),
   ];
   const sizes = [formatResolution(item), formatBytes(item.sizeBytes)];
-  const derivationLabel = item.derivation && DERIVATION_LABELS[item.derivation];
+  const derivationLabel = DERIVATION_LABELS[item.derivation ?? ''] ?? null;
   const bestLabel = isBest ? 'Best quality' : null;
 
   return (

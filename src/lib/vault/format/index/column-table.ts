@@ -38,6 +38,13 @@ function chooseEncoding(values: readonly unknown[], storedEncoding?: Encoding): 
     : 'dictionary';
 }
 
+function hasOnlyValue(values: readonly unknown[], expectedValue: unknown): boolean {
+  const json = expectedValue && typeof expectedValue === 'object' && JSON.stringify(expectedValue);
+  return values.every(
+    (value) => value === expectedValue || (json && JSON.stringify(value) === json),
+  );
+}
+
 export function encodeTable(
   schema: IndexSchema,
   { table, rows }: RowBatch,
@@ -51,14 +58,17 @@ export function encodeTable(
   );
 
   const columns: ColumnLayout[] = [];
-  const columnBytes = [...fields.keys(), ...unknownNames].map((name) => {
+  const columnBytes = [...fields.keys(), ...unknownNames].flatMap((name) => {
     const values = rows.map(
       getters[name] ?? ((row): unknown => (row as Row & Members)[name] ?? null),
     );
-    const encoding = fields.get(name)?.encoding ?? chooseEncoding(values, unknownColumns[name]);
+    const field = fields.get(name);
+    // A new column thus costs nothing in the segments that do not use it.
+    if (hasOnlyValue(values, field ? field.defaultValue : null)) return [];
+    const encoding = field?.encoding ?? chooseEncoding(values, unknownColumns[name]);
     const bytes = COLUMN_CODECS[encoding].encodeValues(values);
     columns.push([name, encoding, bytes.length]);
-    return bytes;
+    return [bytes];
   });
   const layout = encodeJson({ table, rowCount: rows.length, columns });
   return concatBytes([addLengthPrefix(layout), ...columnBytes]);
@@ -72,7 +82,6 @@ function decodeColumn(
   field: Field | undefined,
 ): ArrayLike<unknown> {
   if (!ENCODINGS.includes(encoding)) throw new RangeError(`encoding ${encoding} is unknown`);
-  if (rowCount === 0) return [];
   const { values, hasNull, samples } = COLUMN_CODECS[encoding].decodeValues(
     bytes,
     rowCount,
@@ -101,6 +110,7 @@ export function decodeTable(
   const [json, columnBytes] = splitLengthPrefixed(bytes);
   const layout = layoutSchema.parse(JSON.parse(context.sodium.decodeUtf8(json)));
   const { table, rowCount } = layout;
+  if (rowCount === 0) return { table, rows: [], unknownColumns: {} };
   const fields = getStoredFields(context.indexSchema, table);
   const columns = new Map<string, ArrayLike<unknown>>();
   const unknownColumns: Record<string, Encoding> = {};
@@ -119,12 +129,12 @@ export function decodeTable(
 
   const mapping = getRowMapping(table);
   const rows = mapping.createRows(Object.fromEntries(columns), rowCount) as (Row & Members)[];
-  const createdNames = new Set([...Object.keys(rows[0] ?? {}), ...Object.keys(mapping.getters)]);
+  const createdNames = new Set([...Object.keys(rows[0]!), ...Object.keys(mapping.getters)]);
   for (const [name, values] of columns) {
     if (createdNames.has(name)) continue;
     for (let rowIndex = 0; rowIndex < rowCount; rowIndex++)
       rows[rowIndex]![name] = values[rowIndex];
   }
-  if (rows[0] && typeof rows[0].id !== 'string') throw new RangeError(`table ${table} has no id`);
+  if (typeof rows[0]!.id !== 'string') throw new RangeError(`table ${table} has no id`);
   return { table, rows, unknownColumns };
 }

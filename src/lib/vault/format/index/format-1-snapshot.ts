@@ -35,11 +35,11 @@ export async function openFormat1Snapshot(
     compatibility: { minReaderVersion: 1, minWriterVersion: 1 },
     generation: readUint32(plaintext, 12),
     firstDelta: { ...position, offset: readUint32(plaintext, 8) },
-    async readSegments(file, visitor) {
+    async readSegments([file], visitor) {
       const visitTable = visitor(decodeAuthenticData(decodeStart));
       let offset = position.offset + firstRecord.bytes.length;
       for (let segmentIndex = 1; segmentIndex < segmentCount; segmentIndex++) {
-        const record = await readRecord(context, file, { ...position, offset });
+        const record = await readRecord(context, file!, { ...position, offset });
         if (!record) throw new VaultError('indexDamaged', `segment at ${offset} is not authentic`);
         visitTable({ bytes: record.plaintext.subarray(SEGMENT_PREFIX_BYTES) });
         offset += record.bytes.length;

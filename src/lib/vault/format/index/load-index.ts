@@ -1,3 +1,4 @@
+import type { RandomAccessReader } from '../../../../ports/byte-io';
 import { isStorageError, type StorageError } from '../../../../ports/storage-error';
 import { throwIfAborted } from '../../../abort';
 import { runAndClose } from '../../../byte-io';
@@ -5,9 +6,9 @@ import type { Compatibility, StoredChange } from '../../model/entities';
 import { mergeCompatibility, throwIfUnwritable } from '../../model/index-schema';
 import { isVaultError, VaultError } from '../../model/vault-error';
 import type { VaultContext } from '../vault-context';
-import { SLOT_FILES } from '../vault-files';
+import { ignoreStorageError, SLOT_FILES } from '../vault-files';
 import { SlotDecoder, type DecodedIndex } from './slot-decoder';
-import type { SlotHead } from './slot-head';
+import { getOtherSlot, type SlotHead } from './slot-head';
 import type { SlotLayout } from './slot-layout';
 import { readSlotHead } from './slot-reader';
 import { decodeAuthenticData } from './slot-record';
@@ -20,6 +21,8 @@ export interface LoadedIndex extends DecodedIndex {
   /** Whether the other slot has the same root and deltas. Its segments are unverified. */
   readonly isMirrored: boolean;
 }
+
+type DecodedSlot = Omit<LoadedIndex, 'isMirrored'>;
 
 export interface LoadOptions {
   readonly signal: AbortSignal;
@@ -38,22 +41,21 @@ function getHeadIdentity({ nextDelta }: SlotHead): string {
 async function decodeSlot(
   context: VaultContext,
   head: SlotHead,
+  files: readonly RandomAccessReader[],
   compatibility: Compatibility,
   { signal, onProvisionalIndex }: LoadOptions,
-): Promise<Omit<LoadedIndex, 'isMirrored'>> {
+): Promise<DecodedSlot> {
   let decoder!: SlotDecoder;
-  await runAndClose(await context.storage.readFile(head.path), (file) =>
-    head.snapshot.readSegments(file, (start) => {
-      decoder = decodeAuthenticData(() => new SlotDecoder(context, head, start, compatibility));
-      if (start.hasMoreTables) {
-        onProvisionalIndex(decodeAuthenticData(() => decoder.createProvisionalIndex()));
-      }
-      return (table) => {
-        throwIfAborted(signal);
-        decodeAuthenticData(() => decoder.addTable(table));
-      };
-    }),
-  );
+  await head.snapshot.readSegments(files, (start) => {
+    decoder = decodeAuthenticData(() => new SlotDecoder(context, head, start, compatibility));
+    if (start.hasMoreTables) {
+      onProvisionalIndex(decodeAuthenticData(() => decoder.createProvisionalIndex()));
+    }
+    return (table) => {
+      throwIfAborted(signal);
+      decodeAuthenticData(() => decoder.addTable(table));
+    };
+  });
   return { ...decodeAuthenticData(() => decoder.finishDecoding()), head, changes: decoder.changes };
 }
 
@@ -71,18 +73,39 @@ export async function loadIndex(context: VaultContext, options: LoadOptions): Pr
     const head = await readSlotHead(context, path).catch(skipSlot);
     if (head) heads.push(head);
   }
-  heads.sort((left, right) => right.generation - left.generation);
+  // After an interrupted compaction, the slot with fewer deltas has finished it.
+  heads.sort(
+    (left, right) => right.generation - left.generation || left.deltas.length - right.deltas.length,
+  );
   const compatibility = mergeCompatibility(
     context.indexSchema.compatibility,
     ...heads.map((head) => head.snapshot.compatibility),
   );
 
+  const loadSlot = async (
+    head: SlotHead,
+    ...otherFiles: RandomAccessReader[]
+  ): Promise<DecodedSlot> =>
+    runAndClose(await context.storage.readFile(head.path), (file) =>
+      decodeSlot(context, head, [file, ...otherFiles], compatibility, options),
+    );
+  const loadFromBothSlots = async (head: SlotHead): Promise<DecodedSlot | null> => {
+    const opening = context.storage.readFile(getOtherSlot(head.path));
+    const otherFile = await ignoreStorageError(opening, 'notFound');
+    return otherFile && runAndClose(otherFile, () => loadSlot(head, otherFile));
+  };
+
   for (const [headIndex, head] of heads.entries()) {
-    const decodedSlot = await decodeSlot(context, head, compatibility, options).catch(skipSlot);
+    const decodedSlot = await loadSlot(head).catch(skipSlot);
     if (!decodedSlot) continue;
     const otherHead = heads[headIndex + 1];
     const isMirrored = !!otherHead && getHeadIdentity(otherHead) === getHeadIdentity(head);
     return { ...decodedSlot, isMirrored };
+  }
+  // Both slots are damaged, but perhaps not in the same segment.
+  for (const head of heads) {
+    const decodedSlot = await loadFromBothSlots(head).catch(skipSlot);
+    if (decodedSlot) return { ...decodedSlot, isMirrored: false };
   }
   // Damage would invite a rebuild, which is for a release that may write.
   throwIfUnwritable(context.indexSchema, compatibility);

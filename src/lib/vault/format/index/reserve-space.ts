@@ -4,7 +4,7 @@ import type { IndexSchema } from '../../model/index-schema';
 import { encodeJson } from '../bytes';
 import type { VaultLimits } from '../vault-environment';
 
-/** Editing one row can widen a dictionary column for every row of its segment. */
+/** An edit can widen a dictionary column, or repeat its values in another segment. */
 const COLUMN_GROWTH_BYTES_PER_ITEM = 8;
 
 /** With `updateItems` of `deletedAt`, the changes that a deletion or recovery makes. */
@@ -38,13 +38,14 @@ export function canUseReserve(change: StoredChange): boolean {
     : RESERVE_CHANGE_TYPES.has(change.type);
 }
 
-/** A delta holds a patch once, but a `text` column holds its value once per row. */
+/** A delta holds a patch once, but only a dictionary column does so too. */
 export function getExpansionBytes(schema: IndexSchema, changes: readonly StoredChange[]): number {
   let expansionBytes = 0;
   for (const { ids, patch } of changes.filter(isItemUpdate)) {
     for (const [name, value] of ids.length > 1 ? Object.entries(patch) : []) {
-      if (schema.itemFields[name]?.encoding !== 'text') continue;
-      expansionBytes += ids.length * encodeJson(value).length;
+      if (schema.itemFields[name]?.encoding === 'dictionary') continue;
+      const valueBytes = Math.max(encodeJson(value).length, Float64Array.BYTES_PER_ELEMENT);
+      expansionBytes += ids.length * valueBytes;
     }
   }
   return expansionBytes;

@@ -19,14 +19,13 @@ import {
   encryptSegment,
   FIRST_RECORD_OFFSET,
   ROOT_KEY_ID,
+  ROOT_SECTOR_BYTES,
   SNAPSHOT_ID_BYTES,
   SNAPSHOT_ID_OFFSET,
   type Extent,
   type RecordPosition,
 } from './slot-record';
 
-/** The snapshot id and the root record. */
-const ROOT_SECTOR_BYTES = 512;
 /** Fixed by the format, so that a writer can tell which elements a stored segment holds. */
 const ARRAY_SEGMENT_LENGTH = 128;
 /** Encoding this much takes a few milliseconds without a JIT. */

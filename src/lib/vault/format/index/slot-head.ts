@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { RandomAccessReader } from '../../../../ports/byte-io';
 import type { Compatibility } from '../../model/entities';
 import { uint32Schema } from '../../model/field';
-import type { SlotFile } from '../vault-files';
+import { SLOT_FILES, type SlotFile } from '../vault-files';
 import type { Extent, RecordPosition } from './slot-record';
 
 const extentSchema = z.object({
@@ -60,9 +60,12 @@ export interface StoredSnapshot {
   readonly compatibility: Compatibility;
   readonly generation: number;
   readonly firstDelta: RecordPosition;
-  /** Skips the tables in `skippedKeyIds`. Throws `indexDamaged` if a segment is not authentic. */
+  /**
+   * `files` are the slot's own, and optionally its mirror. Skips the tables in `skippedKeyIds`.
+   * Throws `indexDamaged` if a segment is authentic in none of them.
+   */
   readSegments(
-    file: RandomAccessReader,
+    files: readonly RandomAccessReader[],
     visitor: SnapshotVisitor,
     skippedKeyIds?: ReadonlySet<string>,
   ): Promise<void>;
@@ -76,4 +79,8 @@ export interface SlotHead {
   readonly generation: number;
   readonly deltas: readonly Uint8Array[];
   readonly nextDelta: RecordPosition;
+}
+
+export function getOtherSlot(path: SlotFile): SlotFile {
+  return path === SLOT_FILES[0] ? SLOT_FILES[1] : SLOT_FILES[0];
 }

@@ -85,16 +85,22 @@ export function planPackedLayout(
       .slice(table === 'items' ? newestItems.rows.length : 0)
       .forEach((row) => remainingRows.set(row.id, row));
     const segments: TableSegment[] = [];
+    const editedGroups: Row[][] = [];
     const storedSegments = layout?.tableSegments.filter((segment) => segment.table === table) ?? [];
     for (const storedSegment of storedSegments.reverse()) {
-      const rows: Row[] = [];
-      storedSegment.rows.forEach(({ id }) => {
-        const row = remainingRows.get(id);
-        if (row && remainingRows.delete(id)) rows.push(row);
+      const keptRows: Row[] = [];
+      const editedRows: Row[] = [];
+      storedSegment.rows.forEach((storedRow) => {
+        const row = remainingRows.get(storedRow.id);
+        if (!row) return;
+        remainingRows.delete(row.id);
+        // An edit can add a column, which would then take space in every row of the segment.
+        (row === storedRow ? keptRows : editedRows).push(row);
       });
-      if (rows.length > 0) segments.unshift({ table, rows });
+      if (keptRows.length > 0) segments.unshift({ table, rows: keptRows });
+      editedGroups.unshift(editedRows);
     }
-    const rows = [...remainingRows.values()];
+    const rows = editedGroups.flat().concat([...remainingRows.values()]);
     return segments.concat(splitIntoSegments({ table, rows }, context.limits.segmentRowCount));
   });
   return { index, newestItems, tableSegments, replacedRows: new Set(), sortedItemCount };

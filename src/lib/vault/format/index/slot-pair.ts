@@ -11,9 +11,10 @@ import {
   type LayoutPlan,
   type SlotLayout,
 } from './slot-layout';
+import { getOtherSlot } from './slot-head';
 import { verifySlot } from './slot-reader';
 import { encryptRecord, getNextDeltaPosition, type RecordPosition } from './slot-record';
-import { prepareSnapshot, runWithSlotFiles, writeSnapshot } from './slot-writer';
+import { copySlot, prepareSnapshot, runWithSlotFiles, writeSnapshot } from './slot-writer';
 
 /** What every current slot holds. */
 interface SlotContents {
@@ -31,10 +32,6 @@ interface ReplaceOptions {
   readonly shouldResize: boolean;
   /** Called once the first slot holds the snapshot. */
   readonly onDurable?: () => void;
-}
-
-function getOtherSlot(path: SlotFile): SlotFile {
-  return path === SLOT_FILES[0] ? SLOT_FILES[1] : SLOT_FILES[0];
 }
 
 /** Gives both slots the same writes, in an order that leaves one of them valid at every moment. */
@@ -80,13 +77,24 @@ export class SlotPair {
     this.currentSlots.forEach((keyIds) => keyIds.clear());
   }
 
-  /** Rewrites the slots if they differ, one is damaged, or an upgrade is due. */
+  /**
+   * Copies a valid slot over one that is damaged or behind. Without a valid slot, or for an
+   * upgrade, it rewrites both. It avoids allocating, because orphan cleanup has yet to run.
+   */
   async repairSlots(index: VaultIndex): Promise<void> {
     for (const path of this.unverifiedSlots) await this.verifyCurrentSlot(path);
     this.unverifiedSlots = [];
     if (this.isMirrored()) return;
-    // It avoids allocating, because orphan cleanup has yet to run.
-    const plan = this.contents?.isUpgradeDue ? planSortedLayout(this.context, index) : null;
+    const { context, contents } = this;
+    if (contents && !contents.isUpgradeDue) {
+      const targetPath = await this.chooseFirstSlot(false);
+      if (this.currentSlots.size > 0) {
+        await copySlot(context, getOtherSlot(targetPath), targetPath, contents.nextDelta.offset);
+        this.currentSlots.set(targetPath, new Set());
+        return;
+      }
+    }
+    const plan = contents?.isUpgradeDue ? planSortedLayout(context, index) : null;
     await this.replaceSnapshot(index, plan, { shouldResize: false });
   }
 

@@ -48,13 +48,13 @@ async function openSnapshot(
     compatibility,
     generation: root.generation,
     firstDelta: { keyId: root.deltaKeyId, snapshotId, offset: root.deltaOffset },
-    async readSegments(file, visitor, skippedKeyIds) {
-      const manifest = parseJson(manifestSchema, await readSegment(context, file, root.manifest));
+    async readSegments(files, visitor, skippedKeyIds) {
+      const manifest = parseJson(manifestSchema, await readSegment(context, files, root.manifest));
       const { arraySegments, tableSegments, newestItems } = manifest;
       for (const [member, extents] of Object.entries(arraySegments)) {
         const parts: unknown[] = [];
         for (const extent of extents) {
-          parts.push(parseJson(arraySchema, await readSegment(context, file, extent)));
+          parts.push(parseJson(arraySchema, await readSegment(context, files, extent)));
         }
         manifest.document[member] = [...parts, manifest.document[member]].flat();
       }
@@ -62,12 +62,12 @@ async function openSnapshot(
         document: manifest.document,
         arraySegments,
         sortedItemCount: manifest.sortedItemCount,
-        newestItems: { bytes: await readSegment(context, file, newestItems), extent: newestItems },
+        newestItems: { bytes: await readSegment(context, files, newestItems), extent: newestItems },
         hasMoreTables: tableSegments.length > 0,
       });
       for (const extent of tableSegments) {
         if (skippedKeyIds?.has(extent.keyId)) continue;
-        visitTable({ bytes: await readSegment(context, file, extent), extent });
+        visitTable({ bytes: await readSegment(context, files, extent), extent });
       }
     },
   };
@@ -123,7 +123,7 @@ export async function verifySlot(
       const head = await readHead(context, path, file);
       if (head?.generation !== generation) return false;
       await head.snapshot.readSegments(
-        file,
+        [file],
         () => (table) => table.extent && verifiedKeyIds.add(table.extent.keyId),
         verifiedKeyIds,
       );

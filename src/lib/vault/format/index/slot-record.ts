@@ -19,6 +19,8 @@ export const SNAPSHOT_ID_BYTES = 16;
 /** The root record, or the first segment of format 1. */
 export const FIRST_RECORD_OFFSET = SNAPSHOT_ID_OFFSET + SNAPSHOT_ID_BYTES;
 export const ROOT_KEY_ID = 'root';
+/** The snapshot id and the root record. */
+export const ROOT_SECTOR_BYTES = 512;
 
 const KEY_ID_BYTES = 16;
 const RECORD_OVERHEAD_BYTES = LENGTH_PREFIX_BYTES + MESSAGE_OVERHEAD_BYTES;
@@ -118,20 +120,19 @@ export function encryptSegment(
   return keys.encryptMessage({ purpose: 'index', id: keyId }, plaintext, parseUuid(vaultId));
 }
 
-/** Throws `indexDamaged` if the segment is not authentic. */
+/** Throws `indexDamaged` if the segment is authentic in none of `files`. */
 export async function readSegment(
   { keys, vaultId }: VaultContext,
-  file: RandomAccessReader,
+  files: readonly RandomAccessReader[],
   { offset, byteLength, keyId }: Extent,
 ): Promise<Uint8Array> {
-  const message = await readByteRange(file, offset, byteLength);
-  const plaintext = keys.decryptMessage(
-    { purpose: 'index', id: keyId },
-    message,
-    parseUuid(vaultId),
-  );
-  if (!plaintext) throw new VaultError('indexDamaged', `segment at ${offset} is not authentic`);
-  return plaintext;
+  const label = { purpose: 'index', id: keyId } as const;
+  for (const file of files) {
+    const message = await readByteRange(file, offset, byteLength);
+    const plaintext = keys.decryptMessage(label, message, parseUuid(vaultId));
+    if (plaintext) return plaintext;
+  }
+  throw new VaultError('indexDamaged', `segment at ${offset} is not authentic`);
 }
 
 /** For authentic bytes, which are never damage: what cannot be decoded is from a later release. */

@@ -5,6 +5,9 @@ import { ignoreStorageError, SLOT_FILES, writeZeros, type SlotFile } from '../va
 import { getReserveBytes } from './reserve-space';
 import { encodeSnapshot, type EncodedSnapshot } from './slot-encoder';
 import type { LayoutPlan } from './slot-layout';
+import { ROOT_SECTOR_BYTES, SNAPSHOT_ID_OFFSET } from './slot-record';
+
+const COPY_CHUNK_BYTES = 1024 * 1024;
 
 export interface SnapshotWriteOptions {
   /** Gives the file room for the deltas and the reserve, and releases any excess. */
@@ -47,6 +50,12 @@ export function prepareSnapshot(
   });
 }
 
+/** Call before writing the root: once the slot is valid, nothing would zero old records again. */
+async function zeroRest(file: WritableFile, offset: number): Promise<void> {
+  await writeZeros(file, offset, file.sizeBytes);
+  await file.syncFile();
+}
+
 /** The slot may be invalid until this resolves. */
 export async function writeSnapshot(
   { storage, limits }: VaultContext,
@@ -56,11 +65,7 @@ export async function writeSnapshot(
 ): Promise<void> {
   await runAndClose(await storage.openFile(path), async (file) => {
     for (const { offset, bytes } of segmentWrites) await file.writeRange(offset, bytes);
-    if (shouldZeroRest) {
-      await writeZeros(file, endOffset, file.sizeBytes);
-      // Once the new snapshot is valid nothing would zero the old records again, so they go first.
-      await file.syncFile();
-    }
+    if (shouldZeroRest) await zeroRest(file, endOffset);
     if (shouldResize) {
       const sizeBytes =
         firstDelta.offset + limits.deltaBytes + getReserveBytes(layout.index, limits);
@@ -70,5 +75,29 @@ export async function writeSnapshot(
     }
     await file.writeRange(rootWrite.offset, rootWrite.bytes);
     await file.syncFile();
+  });
+}
+
+/** Makes `targetPath` a mirror of the valid slot `sourcePath`, whose records end by `endOffset`. */
+export function copySlot(
+  context: VaultContext,
+  sourcePath: SlotFile,
+  targetPath: SlotFile,
+  endOffset: number,
+): Promise<void> {
+  return runWithSlotFiles(context, async ({ [sourcePath]: source, [targetPath]: target }) => {
+    const copyRange = async (offset: number, length: number): Promise<void> =>
+      target.writeRange(offset, await readByteRange(source, offset, length));
+    const sizeBytes = Math.min(endOffset, source.sizeBytes);
+    // A killed process may have left the last record in the page cache only.
+    await source.syncFile();
+    await writeZeros(target, target.sizeBytes, sizeBytes);
+    const startOffset = SNAPSHOT_ID_OFFSET + ROOT_SECTOR_BYTES;
+    for (let offset = startOffset; offset < sizeBytes; offset += COPY_CHUNK_BYTES) {
+      await copyRange(offset, Math.min(COPY_CHUNK_BYTES, sizeBytes - offset));
+    }
+    await zeroRest(target, sizeBytes);
+    await copyRange(SNAPSHOT_ID_OFFSET, ROOT_SECTOR_BYTES);
+    await target.syncFile();
   });
 }
