@@ -4,15 +4,19 @@ import { getPartId } from '../../src/lib/vault/format/blob/blob-files';
 import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
 import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import { assertVaultIntegrity } from '../crash/verify-recovery';
-import expectedContents from '../fixtures/vault-v1.json';
+import format1Contents from '../fixtures/vault-v1.json';
+import format2Contents from '../fixtures/vault-v2.json';
 import { addTestItems, testSodium } from '../support/create-test-vault';
+import { decryptSlots } from '../support/index-stores';
 import { loadFixture } from '../support/load-fixture';
+import { extractVault } from './reference-reader';
 
-// The fixture stands for users' vaults. If a test here fails, fix the code, never the fixture.
+// The fixtures stand for users' vaults. If a test here fails, fix the code, never a fixture.
 
+const FORMAT_1_PASSWORD = 'Grüße 写真 🔑 пароль';
 const computeSha256 = (bytes) => bytes && createHash('sha256').update(bytes).digest('hex');
-const unlockFixture = (storage) =>
-  unlockVault({ storage, sodium: testSodium }, { password: 'Grüße 写真 🔑 пароль' });
+const unlockFixture = (storage, password = FORMAT_1_PASSWORD) =>
+  unlockVault({ storage, sodium: testSodium }, { password });
 
 async function readContents(vault) {
   await vault.waitUntilIdle();
@@ -25,16 +29,39 @@ async function readContents(vault) {
   return { ...index, name: index.properties.name, items: await Promise.all(items) };
 }
 
-test('the frozen version 1 vault opens whole, also after being written to and compacted', async () => {
-  const storage = loadFixture('vault-v1');
-  const vault = await unlockFixture(storage);
-  expect(await readContents(vault)).toMatchObject(expectedContents);
-  expect(vault.getEraseThreshold()).toBe(10);
-  const [item] = await addTestItems(vault, [{}]);
-  await vault.deleteItemsPermanently([item.id]);
-  await assertVaultIntegrity(vault, storage);
-  await vault.close();
-  expect(await readContents(await unlockFixture(storage))).toMatchObject(expectedContents);
+describe.each([
+  ['vault-v1', FORMAT_1_PASSWORD, format1Contents],
+  ['vault-v2', 'unit test password', format2Contents],
+])('the frozen %s', (name, password, expectedContents) => {
+  test('opens whole, also after being written to and compacted', async () => {
+    const storage = loadFixture(name);
+    const vault = await unlockFixture(storage, password);
+    expect(await readContents(vault)).toMatchObject(expectedContents);
+    expect(vault.getEraseThreshold()).toBe(10);
+    expect(await decryptSlots(storage, password)).toMatchObject(
+      Array(2).fill({ formatVersion: 2 }),
+    );
+    const [item] = await addTestItems(vault, [{}]);
+    await vault.deleteItemsPermanently([item.id]);
+    await assertVaultIntegrity(vault, storage);
+    await vault.close();
+    expect(await readContents(await unlockFixture(storage, password))).toMatchObject(
+      expectedContents,
+    );
+  });
+
+  test('is extracted by the reference reader', async () => {
+    const files = loadFixture(name).getFiles();
+    const readFile = (path) => (files.has(path) ? Buffer.from(files.get(path)) : undefined);
+    const extractedItems = [...(await extractVault(readFile, password)).values()];
+    expect(
+      extractedItems
+        .map(({ content, thumbnail }) => [content, thumbnail].map(computeSha256))
+        .sort(),
+    ).toEqual(
+      expectedContents.items.map((item) => [item.contentSha256, item.thumbnailSha256]).sort(),
+    );
+  });
 });
 
 test('seek tables and the ids of continuation parts are unchanged', async () => {
@@ -43,7 +70,7 @@ test('seek tables and the ids of continuation parts are unchanged', async () => 
   const video = vault.getIndex().items.find((item) => item.kind === 'video');
   const lastBytes = await readByteRange(await vault.openItem(video), video.sizeBytes - 9, 9);
   expect(lastBytes).toEqual((await vault.readItem(video)).slice(-9));
-  expect(getPartId(getVaultCore(vault).context, expectedContents.items[0].id, 1)).toBe(
+  expect(getPartId(getVaultCore(vault).context, format1Contents.items[0].id, 1)).toBe(
     '9a1563d9-1bd4-4cc7-bbcf-ecfaf3e2d146',
   );
 });

@@ -31,7 +31,7 @@ const ARRAY_SEGMENT_LENGTH = 128;
 /** Encoding this much takes a few milliseconds without a JIT. */
 const BYTES_PER_TASK = 64 * 1024;
 
-export interface SlotWrite {
+interface SlotWrite {
   readonly offset: number;
   readonly bytes: Uint8Array;
 }
