@@ -33,6 +33,7 @@ module.exports = {
     '<rootDir>/test/android/load-text-decoder.js',
   ],
   setupFilesAfterEnv: [
+    '<rootDir>/test/android/unref-timers.js',
     '<rootDir>/test/android/mock-platform-libraries.ts',
     '<rootDir>/test/android/mock-view-libraries.ts',
   ],
