@@ -56,7 +56,7 @@ export function describeCaptureOutcome(outcome: CaptureOutcome): OutcomeText | n
       return {
         tone: 'notice',
         title: outcome.isVideo ? 'Video saved' : 'Recording saved',
-        message: `The vault locked. What you recorded is in it as ${quoteName(outcome.name)}.`,
+        message: `The vault locked. What you recorded was kept as ${quoteName(outcome.name)}.`,
       };
     case 'failedOnLock':
       return {

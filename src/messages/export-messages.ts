@@ -1,9 +1,9 @@
-import { formatBytes, formatCount, formatNumber } from '../lib/text/format';
+import { formatCount, formatNumber } from '../lib/text/format';
 import type { StorageErrorCode } from '../ports/storage-error';
 import { ExportError, type ExportFailure, type ExportSummary } from '../services/export/export-job';
 import type { ExportOutcome } from '../services/export/export-to-directory';
 import { OutputError, type OutputErrorDetails } from '../services/export/output-error';
-import { describeStopCode } from './operation-messages';
+import { describeShortage, describeStopCode } from './operation-messages';
 import type { OutcomeText } from './outcome-text';
 import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
 
@@ -39,7 +39,7 @@ export function describeOutputError({
 }: OutputErrorDetails): string {
   const message = OUTPUT_ERROR_MESSAGES[code];
   if (requiredBytes === undefined || freeBytes === undefined) return message;
-  return `${message} ${formatBytes(requiredBytes)} is needed and ${formatBytes(freeBytes)} is free.`;
+  return `${message} ${describeShortage(requiredBytes, freeBytes)}`;
 }
 
 export function describeExportError(error: unknown): string | null {

@@ -232,7 +232,7 @@ describe('a typed name', () => {
     async (interruptApp) => {
       await typeName();
       await interruptApp();
-      await screen.findByText(/What you recorded is in it as .*Lullaby\.aac/);
+      await screen.findByText(/What you recorded was kept as .*Lullaby\.aac/);
       expect(getItems()).toMatchObject([{ name: 'Lullaby.aac' }]);
     },
   );

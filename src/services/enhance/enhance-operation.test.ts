@@ -118,6 +118,19 @@ test('saving again after a failure at any call of the drive leaves one copy', as
   expect(callIndex).toBeGreaterThan(8);
 });
 
+test('a drive that fails every write stops the save, instead of locking at every unlock', async () => {
+  const { app, saveCopy } = await createFixture();
+  app.drive.onCall = ({ name }) =>
+    name === 'writeTempFile' ? { code: 'driveRemoved' } : undefined;
+  await saveCopy();
+  await waitForOperations(await app.unlockVault());
+  const session = await app.unlockVault();
+  await waitForOperations(session);
+  expect(getOperations(session, operation)).toMatchObject([
+    { status: 'stopped', outcome: { code: 'repeatedDriveFault' } },
+  ]);
+});
+
 describe('after a save has failed on a full drive', () => {
   async function failSave(edits = EDITS) {
     const fixture = await createFixture();

@@ -70,6 +70,7 @@ export function defineEnhanceOperation(renderer: EnhanceRenderer): EnhanceOperat
     checkpointSchema: z.string(),
     outcomeSchema,
     getTitle: () => 'savingCopy',
+    isProgress: () => false,
 
     async run(context) {
       const { session, platform, input, checkpoints, signal } = context;

@@ -25,6 +25,12 @@ interface MatchGroup {
   readonly existingPaths: string[];
 }
 
+/** An existing file to hash, with the unmatched planned files of its group. */
+interface Candidate extends Pick<PlannedFile, 'name' | 'sizeBytes'> {
+  readonly path: string;
+  readonly filesByHash: ReadonlyMap<string, PlannedFile[]>;
+}
+
 /** Also clears the flag of each item that has no candidate: a pulled drive can lose a file. */
 async function groupCandidates(
   { completionFlags }: ExportJob,
@@ -64,17 +70,13 @@ async function hashFile(
   const hasher = createContentHasher(sodium);
   try {
     return await runAndClose(await output.readFile(path), async (file) => {
-      for (
-        let offset = 0, byteCount = buffer.length;
-        byteCount === buffer.length;
-        offset += byteCount
-      ) {
+      for (let offset = 0; ; offset += buffer.length) {
         throwIfAborted(signal);
-        byteCount = await file.readRange(offset, buffer);
+        const byteCount = await file.readRange(offset, buffer);
         hasher.updateHash(buffer.subarray(0, byteCount));
         onProgress?.(byteCount);
+        if (byteCount < buffer.length) return hasher.finalizeHash();
       }
-      return hasher.finalizeHash();
     });
   } catch (error) {
     if (!isStorageError(error)) throw error;
@@ -96,8 +98,7 @@ export async function matchExistingFiles(
 ): Promise<void> {
   const { completionFlags, output } = job;
   const { signal } = context;
-  const candidates: (PlannedFile & { path: string; filesByHash: Map<string, PlannedFile[]> })[] =
-    [];
+  const candidates: Candidate[] = [];
   for (const directory of directories) {
     const groups = await groupCandidates(job, directory, signal);
     await visitInSlices(groups, signal, ({ files, existingPaths }) => {

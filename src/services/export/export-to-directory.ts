@@ -54,6 +54,7 @@ export const exportOperation: OperationDefinition<ExportInput, ExportCheckpoint,
   checkpointSchema: exportCheckpointSchema,
   outcomeSchema,
   getTitle: () => 'exporting',
+  isProgress: ({ completedRanges }) => completedRanges.length > 0,
 
   async run(context) {
     const { session, platform, input } = context;
