@@ -14,6 +14,7 @@ import {
 } from '../src/lib/vault';
 import { runAndClose } from '../src/lib/byte-io';
 import { UserFacingError } from '../src/messages/error-message';
+import { VIEW_ONLY_MESSAGES } from '../src/messages/vault-messages';
 import { createNodeSodium } from './adapters/node-sodium';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 import { runWithDirectoryLock } from './directory-lock';
@@ -62,7 +63,11 @@ async function unlockAndRun<Result>(
     },
   );
   return runAndClose(vault, async () => {
-    const result = await task(vault, environment, password);
+    const result = await task(vault, environment, password).catch((error: unknown) => {
+      const isUpdateRequired =
+        isVaultError(error, 'viewOnly') && vault.getViewOnlyReason() === 'newerVersion';
+      throw isUpdateRequired ? new UserFacingError(VIEW_ONLY_MESSAGES.newerVersion) : error;
+    });
     // Closing would abort the compaction that ends a large write.
     await vault.waitUntilIdle();
     return result;

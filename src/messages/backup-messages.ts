@@ -1,5 +1,4 @@
 import { formatCount, formatNumber } from '../lib/text/format';
-import { formatNames } from '../lib/text/format-name';
 import {
   BackupError,
   type BackupErrorCode,
@@ -16,6 +15,7 @@ import {
 } from '../services/backup/backup-sources';
 import type { BackupSummary } from '../services/backup/backup-summary';
 import { describeOutputError } from './export-messages';
+import { formatNames } from './list-messages';
 import { describeStopCode } from './operation-messages';
 
 export const BACK_UP_AGAIN_MESSAGE = 'Back up again to replace what is damaged.';

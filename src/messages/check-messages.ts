@@ -1,8 +1,8 @@
 import { formatCount, formatNumber } from '../lib/text/format';
-import { formatNames } from '../lib/text/format-name';
 import type { CheckInput, CheckOutcome } from '../services/check/check-operation';
 import { hasDamage, type CheckSummary, type RepairSummary } from '../services/check/check-summary';
 import { describeBackupStopCode } from './backup-messages';
+import { formatNames } from './list-messages';
 
 export const CHECK_MODE_LABELS = { quick: 'Quick check', full: 'Full check' } as const;
 

@@ -1,25 +1,9 @@
 import type { UnmergedField } from '../lib/catalog/duplicates/keep-choice';
 import { groupBy } from '../lib/group-by';
-import { formatCount, formatDate, formatNumber } from '../lib/text/format';
+import { formatCount, formatDate } from '../lib/text/format';
 import { formatFolderPath, quoteName } from '../lib/text/format-name';
 import { getFolderPath, type VaultIndex } from '../lib/vault';
-
-const MAX_LIST_LENGTH = 3;
-
-/** "a, b and c" */
-function joinPhrases(phrases: readonly string[]): string {
-  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
-}
-
-/** "a, b and c", or "a, b and 12 more" */
-function formatList<Value>(
-  values: readonly Value[],
-  formatValue: (value: Value) => string,
-): string {
-  if (values.length <= MAX_LIST_LENGTH) return joinPhrases(values.map(formatValue));
-  const phrases = values.slice(0, MAX_LIST_LENGTH - 1).map(formatValue);
-  return joinPhrases([...phrases, `${formatNumber(values.length - phrases.length)} more`]);
-}
+import { formatList } from './list-messages';
 
 function describeEdits(fields: readonly UnmergedField[], { persons }: VaultIndex): string | null {
   const fieldsByType = groupBy(fields, ({ type }) => type);

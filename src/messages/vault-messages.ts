@@ -1,4 +1,9 @@
-import { MIN_PASSWORD_LENGTH, type NewPasswordErrorCode, type VaultErrorCode } from '../lib/vault';
+import {
+  MIN_PASSWORD_LENGTH,
+  type NewPasswordErrorCode,
+  type VaultErrorCode,
+  type ViewOnlyReason,
+} from '../lib/vault';
 import type { StorageErrorCode } from '../ports/storage-error';
 
 export const STORAGE_ERROR_MESSAGES: Readonly<Record<StorageErrorCode, string>> = {
@@ -25,6 +30,13 @@ export const VAULT_ERROR_MESSAGES: Readonly<Record<VaultErrorCode, string>> = {
   invalidChange: 'This change is no longer possible.',
   viewOnly: 'This vault is view-only.',
   locked: 'The vault is locked.',
+};
+
+export const VIEW_ONLY_MESSAGES: Readonly<Record<ViewOnlyReason, string>> = {
+  backup: 'This is a backup, so it is view-only.',
+  newerVersion:
+    'This vault was saved by a newer version, so it is view-only. Update Keepstick to change it.',
+  readOnly: 'This drive is read-only, so the vault is view-only.',
 };
 
 export const NEW_PASSWORD_ERROR_MESSAGES: Readonly<Record<NewPasswordErrorCode, string>> = {

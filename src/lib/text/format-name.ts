@@ -1,5 +1,3 @@
-import { formatNumber } from './format';
-
 /** Right-to-left scripts, including the astral ones by their high surrogate, and bidi controls. */
 const DIRECTIONAL_CHARACTER =
   /[\u0590-\u08ff\u200f\u202a-\u202e\u2066-\u2069\ud802\ud803\ud83a\ud83b\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -22,11 +20,4 @@ export function quoteName(name: string): string {
 /** "Holidays / Lisbon" */
 export function formatFolderPath(folderNames: readonly string[]): string {
   return folderNames.map(isolateName).join(' / ');
-}
-
-/** "a.jpg, b.jpg and 3 more" */
-export function formatNames(entries: readonly { name: string }[], maxNameCount = 10): string {
-  const names = entries.slice(0, maxNameCount).map(({ name }) => isolateName(name));
-  const omittedCount = entries.length - names.length;
-  return names.join(', ') + (omittedCount > 0 ? ` and ${formatNumber(omittedCount)} more` : '');
 }

@@ -1,6 +1,6 @@
 import { formatCount } from '../../lib/text/format';
-import { formatNames } from '../../lib/text/format-name';
 import type { Item } from '../../lib/vault';
+import { formatNames } from '../../messages/list-messages';
 import { checkOperation, findItemsOnlyInBackup } from '../../services/check/check-operation';
 import type { CheckSummary } from '../../services/check/check-summary';
 import { runExclusiveOperation } from '../../services/check/exclusive-operation';

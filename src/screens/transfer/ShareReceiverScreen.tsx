@@ -11,8 +11,8 @@ import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigati
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { formatCount } from '../../lib/text/format';
-import { formatNames } from '../../lib/text/format-name';
 import type { Folder } from '../../lib/vault';
+import { formatNames } from '../../messages/list-messages';
 import { useBackListener } from './use-back-listener';
 import { useImport } from './use-import';
 

@@ -9,7 +9,7 @@ import {
 } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
 import { formatNumber } from '../../../lib/text/format';
-import { formatNames } from '../../../lib/text/format-name';
+import { formatNames } from '../../../messages/list-messages';
 
 interface GroupActionsProps {
   readonly group: DuplicateGroup;
