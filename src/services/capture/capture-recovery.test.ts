@@ -10,6 +10,8 @@ import { updateItems } from '../catalog/item-operations';
 import { captureOutcome, pendingRecording, saveNameDraft } from './capture-outcomes';
 import { startCaptureRecovery } from './capture-recovery';
 
+const FORMAT_VERSION_OFFSET = 8;
+
 async function unlockAndRecover(app, password?) {
   app.operations.push(captureOutcome, pendingRecording);
   const session = await app.unlockVault(password);
@@ -146,6 +148,7 @@ test('captures that the format 1 release left on the phone are imported after th
 
   const { session, errors, outcomes, items } = await unlockAndRecover(app, 'Grüße 写真 🔑 пароль');
 
+  expect(app.drive.getFiles().get('vault/header')[FORMAT_VERSION_OFFSET]).toBe(2);
   expect([errors, outcomes]).toEqual([[], [{ code: 'moved', captureCount: 3 }]]);
   for (const { contentSha256, ...expectedItem } of expectedCaptures) {
     const matches = items.filter(({ name }) => name === expectedItem.name);
