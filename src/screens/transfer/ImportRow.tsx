@@ -30,6 +30,7 @@ const STATUS_STYLES: Readonly<
 
 const OUTCOME_LABELS: Readonly<Record<OriginalOutcome, string>> = {
   deleted: 'Original deleted.',
+  unconfirmed: 'The app closed while its original was being deleted.',
   notOnPhone: 'Original kept: it may be stored outside this phone.',
   notAllowed: 'Original kept: Keepstick is not allowed to delete it.',
   differs: 'Original kept: it differs from the copy in the vault.',

@@ -1,6 +1,6 @@
 import { throwIfAborted } from '../../lib/abort';
 import { runAndClose } from '../../lib/byte-io';
-import { createErrorRecorder } from '../../lib/error-log';
+import { createErrorRecorder, ignoreExpectedError } from '../../lib/error-log';
 import {
   isItemReadError,
   KEY_RECORD_FILES,
@@ -59,6 +59,23 @@ async function checkEligibility(
 }
 
 /**
+ * An `unconfirmed` original that can still be deleted is a candidate again. Any other stays
+ * unconfirmed, because a deleted document and an ended grant both deny access.
+ */
+async function resolveUnconfirmedOriginals(
+  { sourceDeleter }: Dependencies,
+  job: ImportJob,
+): Promise<void> {
+  for (const entryIndex of job.findEntryIndices(
+    (entry) => entry.originalOutcome === 'unconfirmed',
+  )) {
+    const check = sourceDeleter.canDeleteSource(job.getEntry(entryIndex).source.uri);
+    if (await check.catch(ignoreExpectedError))
+      job.updateEntry(entryIndex, { originalOutcome: undefined });
+  }
+}
+
+/**
  * Marks the originals that are `notOnPhone`, and returns whether "Delete originals from phone?"
  * applies to any other.
  */
@@ -67,6 +84,7 @@ export async function checkOriginals(
   job: ImportJob,
   signal: AbortSignal,
 ): Promise<boolean> {
+  await resolveUnconfirmedOriginals(dependencies, job);
   const entryIndices = job.findEntryIndices((entry) => isStored(entry) && !entry.originalOutcome);
   for (const entryIndex of entryIndices) {
     const { uri } = job.getEntry(entryIndex).source;
@@ -92,6 +110,7 @@ export async function readBackCopies(
   context: OperationContext,
 ): Promise<ReadBackResult> {
   const { signal } = context;
+  await resolveUnconfirmedOriginals(dependencies, job);
   const sources = job
     .getEntries()
     .filter(isDeletionCandidate)
@@ -124,15 +143,19 @@ export async function readBackCopies(
 
 async function deleteOriginal(
   dependencies: Dependencies,
-  entry: ImportEntry,
+  job: ImportJob,
+  entryIndex: number,
   options: TransferOptions,
 ): Promise<OriginalOutcome> {
+  const entry = job.getEntry(entryIndex);
   try {
     // The question can be answered long after the import, when the original has been edited.
     const { contentHash } = await runAndClose(
       await openSource(dependencies.sourceReader, entry.source.uri, options.signal),
       (source) => digestSource(dependencies.sodium, source, options),
     );
+    job.updateEntry(entryIndex, { originalOutcome: 'unconfirmed' });
+    await job.saveChanges();
     const item = getStoredItem(dependencies.vault, entry);
     if (!item) return 'notInVault';
     if (item.contentHash !== contentHash) return 'differs';
@@ -161,10 +184,10 @@ export async function deleteOriginals(
     const originalOutcome = await trackFile(entry.source, async (onProgress) =>
       deletedUris.has(entry.source.uri)
         ? 'deleted'
-        : deleteOriginal(dependencies, entry, { signal: context.signal, onProgress }),
+        : deleteOriginal(dependencies, job, entryIndex, { signal: context.signal, onProgress }),
     );
     if (originalOutcome === 'deleted') deletedUris.add(entry.source.uri);
     job.updateEntry(entryIndex, { originalOutcome });
-    await job.saveChanges();
+    void job.saveChanges();
   }
 }

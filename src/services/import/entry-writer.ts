@@ -5,7 +5,7 @@ import type { MediaDecoder } from '../../ports/media-decoder';
 import { createItemPreview, isDecodableKind } from '../preview/create-item-preview';
 import { describeSource } from './describe-source';
 import { isStored, type EntryResult, type ImportEntry } from './import-entry';
-import { ensureFolders } from './import-folders';
+import { createFolderProvider } from './import-folders';
 import type { ImportJob } from './import-job';
 import type { SourceMatch } from './match-source';
 import type { OpenSource } from './open-source';
@@ -57,6 +57,7 @@ export function createEntryWriter(
   hasLocationAccess: boolean,
 ): EntryWriter {
   const decodeQueue = new PQueue({ concurrency: DECODE_CONCURRENCY });
+  const getFolderId = createFolderProvider(vault, job);
   const entryIndicesByBlobId = new Map<string, number>();
   const writer = vault.createItemWriter((items) => {
     for (const item of items) {
@@ -78,9 +79,7 @@ export function createEntryWriter(
       const metadata = { ...description.metadata, name, derivedFromId, derivation };
       const id = vault.createId();
       const replacedItemId = match?.item.id;
-      const [folderId = null] = match
-        ? [match.item.folderId]
-        : await ensureFolders(vault, job, [entry]);
+      const folderId = match ? match.item.folderId : await getFolderId(entryIndex);
 
       const pipeResult = source.reader ? null : { provisionalItemId: id, isRecheckDue: true };
       const result: EntryResult = {

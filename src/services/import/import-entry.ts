@@ -60,8 +60,9 @@ const entryStateSchema = resultSchema.extend({
   storedBytes: z.number().optional(),
   /** An entry that is stored has one if its recheck failed. */
   failureCode: failureCodeSchema.optional(),
+  /** `unconfirmed`: its deletion was about to run when the process ended. */
   originalOutcome: z
-    .enum(['deleted', 'notOnPhone', 'notAllowed', 'differs', 'notInVault', 'failed'])
+    .enum(['deleted', 'unconfirmed', 'notOnPhone', 'notAllowed', 'differs', 'notInVault', 'failed'])
     .optional(),
 });
 

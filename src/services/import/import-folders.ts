@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import {
   createFolderPathResolver,
   getFolderPath,
@@ -16,6 +17,7 @@ import type { ImportJob } from './import-job';
 // move it during the import.
 
 const MISSING_FOLDER_ID = 'missing';
+const MAX_WINDOW_ENTRY_COUNT = 256;
 
 export interface RecoveredItem {
   readonly entryIndex: number;
@@ -44,13 +46,22 @@ function createTargetResolver(
   createId: () => string,
 ): { newFolders: readonly Folder[]; resolveTarget: (target: ImportTarget) => string | null } {
   const resolver = createFolderPathResolver(folders, createId);
-  function resolveTarget(target: ImportTarget): string | null {
-    const knownId = getKnownFolderId(folders, job, target);
-    if (knownId !== undefined) return knownId;
-    const { folderPath } = target;
-    const parentId = resolveTarget({ ...target, folderPath: folderPath.slice(0, -1) });
-    const folderId = resolver.resolvePath(parentId, folderPath.slice(-1))!;
-    if (folderId !== MISSING_FOLDER_ID) job.setFolder(getPathKey(target), folderId);
+  function resolveTarget({ folderId: rootId, folderPath }: ImportTarget): string | null {
+    const getAncestor = (depth: number): ImportTarget => ({
+      folderId: rootId,
+      folderPath: folderPath.slice(0, depth),
+    });
+    let knownDepth = folderPath.length;
+    let knownId: string | null | undefined;
+    while ((knownId = getKnownFolderId(folders, job, getAncestor(knownDepth))) === undefined)
+      knownDepth--;
+    let folderId = knownId;
+    for (let depth = knownDepth + 1; depth <= folderPath.length; depth++) {
+      // Always from `knownId`: `resolvePath` takes a parent that is not in `folders` as the top level.
+      folderId = resolver.resolvePath(knownId, folderPath.slice(knownDepth, depth))!;
+      if (folderId === MISSING_FOLDER_ID) break;
+      job.setFolder(getPathKey(getAncestor(depth)), folderId);
+    }
     return folderId;
   }
   return { newFolders: resolver.newFolders, resolveTarget };
@@ -89,6 +100,30 @@ export async function ensureFolders(
       : [];
   });
   return folderIds;
+}
+
+/**
+ * Returns a function that gives an entry's folder id. A missing folder shares its commit with those
+ * of the next entries. That window doubles, so an early Cancel leaves few empty folders.
+ */
+export function createFolderProvider(
+  vault: Vault,
+  job: ImportJob,
+): (entryIndex: number) => Promise<string | null> {
+  const queue = new PQueue({ concurrency: 1 });
+  let windowEntryCount = 1;
+  return (entryIndex) =>
+    queue.add(async () => {
+      const entry = job.getEntry(entryIndex);
+      const knownId = getKnownFolderId(vault.getIndex().folders, job, entry);
+      if (knownId !== undefined) return knownId;
+      const nextEntries = job
+        .getEntries()
+        .slice(entryIndex + 1, entryIndex + windowEntryCount)
+        .filter((nextEntry) => nextEntry.status === 'waiting' || nextEntry.status === 'importing');
+      windowEntryCount = Math.min(windowEntryCount * 2, MAX_WINDOW_ENTRY_COUNT);
+      return (await ensureFolders(vault, job, [entry, ...nextEntries]))[0] ?? null;
+    });
 }
 
 /** Deletes the folders that were created for `items`, and that hold nothing else. */

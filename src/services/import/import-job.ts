@@ -87,6 +87,7 @@ export class ImportJob {
   }
 
   setFolder(pathKey: string, folderId: string): void {
+    if (this.folderIds.get(pathKey) === folderId) return;
     this.commitChange({ type: 'setFolder', pathKey, folderId });
   }
 

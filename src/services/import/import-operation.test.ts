@@ -350,6 +350,28 @@ describe('deleting originals', () => {
     },
   );
 
+  test.each([true, false])(
+    'a kill within the deletion call reports no original as kept (isDeleted: %s)',
+    async (isDeleted) => {
+      const { sources } = fixture;
+      await fixture.importFiles();
+      const deleteSource = jest.spyOn(sources, 'deleteSource').mockImplementationOnce((uri) => {
+        if (isDeleted) sources.files.delete(uri);
+        return new Promise(() => {});
+      });
+      void deleteOriginals();
+      await waitUntil(() => deleteSource.mock.calls.length > 0);
+      await fixture.interruptApp('kill');
+      await fixture.unlockAndFinish();
+      await deleteOriginals();
+      expect(sources.files.size).toBe(0);
+      expect(getRecord(fixture.session).outcome!.counts.keptOriginalCount).toBe(0);
+      expect(getJob(fixture.session).getEntry(0).originalOutcome).toBe(
+        isDeleted ? 'unconfirmed' : 'deleted',
+      );
+    },
+  );
+
   test('a failed read-back still protects every original after a restart', async () => {
     await fixture.importFiles();
     const { blobId } = fixture.session.vault.getIndex().items[0]!;

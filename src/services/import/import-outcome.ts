@@ -39,7 +39,8 @@ export function findKeptOriginals(job: ImportJob): number[] {
     .some(({ originalOutcome }) => originalOutcome && originalOutcome !== 'notOnPhone');
   if (!hasDeletionRun) return [];
   return job.findEntryIndices(
-    ({ originalOutcome }) => originalOutcome !== 'deleted' && originalOutcome !== 'notOnPhone',
+    ({ originalOutcome }) =>
+      !['deleted', 'unconfirmed', 'notOnPhone'].includes(originalOutcome ?? ''),
   );
 }
 

@@ -231,6 +231,27 @@ test('a directory becomes folders, without system files, loops or the vault itse
   ).toEqual(['.hidden', '2023', 'day 1', 'empty', 'trip']);
 });
 
+test('a subdirectory of a new folder does not join a top-level folder of its name', async () => {
+  const { sources, vault } = fixture;
+  for (const path of ['day/a', 'trip/week/day/a']) sources.addFile(path, 'same content');
+  sources.addDirectory('trip/unused/empty');
+  for (const uri of ['day', 'trip'])
+    await fixture.importSources({ directories: [sources.addDirectory(uri)] });
+  expect(listItemPaths(vault)).toEqual(['day/a', 'trip/week/day/a']);
+  const topFolders = vault.getIndex().folders.filter(({ parentId }) => parentId === null);
+  expect(topFolders.map(({ name }) => name).sort()).toEqual(['day', 'trip']);
+});
+
+test('the folders of many directories share few commits', async () => {
+  const { sources, vault } = fixture;
+  const paths = Array.from({ length: 100 }, (_, index) => `trip/${100 + index}/a`);
+  paths.forEach((path) => sources.addFile(path));
+  const commitEdits = jest.spyOn(vault, 'commitEdits');
+  await fixture.importSources({ directories: [sources.addDirectory('trip')] });
+  expect(listItemPaths(vault)).toEqual(paths);
+  expect(commitEdits.mock.calls.length).toBeLessThan(10);
+});
+
 test('a repeated directory import skips only files whose content is already in their folder', async () => {
   const { sources, vault } = fixture;
   const longPath = `trip/${'d'.repeat(100)}/ ${'f'.repeat(300)}.jpg`;
