@@ -21,12 +21,15 @@ const unlockFixture = (storage, password = FORMAT_1_PASSWORD) =>
 async function readContents(vault) {
   await vault.waitUntilIdle();
   const index = vault.getIndex();
-  const items = index.items.map(async (item) => ({
-    ...item,
-    contentSha256: computeSha256(await vault.readItem(item)),
-    thumbnailSha256: computeSha256((await vault.readThumbnails([item]))[0]),
-  }));
-  return { ...index, name: index.properties.name, items: await Promise.all(items) };
+  const items = [];
+  for (const item of index.items) {
+    items.push({
+      ...item,
+      contentSha256: computeSha256(await vault.readItem(item)),
+      thumbnailSha256: computeSha256((await vault.readThumbnails([item]))[0]),
+    });
+  }
+  return { ...index, name: index.properties.name, items };
 }
 
 describe.each([

@@ -115,6 +115,26 @@ export class ItemRunMerger {
     while (runs.length > 1 && 2 * runs.at(-1)!.length >= runs.at(-2)!.length) this.mergeLastRuns();
   }
 
+  /** Each key of `replacements` must have been added. */
+  replaceItems(replacements: ReadonlyMap<Item, Item>): void {
+    const remainingItems = new Map(replacements);
+    this.runs.forEach((run, runIndex) => {
+      const movedItems = new Map<Item, Item>();
+      for (const [item, replacement] of remainingItems) {
+        const itemIndex = findSortedIndex(run, item);
+        if (run[itemIndex] !== item) continue;
+        remainingItems.delete(item);
+        if (compareItems(item, replacement) === 0) run[itemIndex] = replacement;
+        else movedItems.set(item, replacement);
+      }
+      this.runs[runIndex] = updateSortedItems(
+        run,
+        [...movedItems.keys()],
+        [...movedItems.values()],
+      ) as Item[];
+    });
+  }
+
   finishMerging(): Item[] {
     while (this.runs.length > 1) this.mergeLastRuns();
     return this.runs[0] ?? [];

@@ -22,6 +22,18 @@ export function decodeDelta(
   return parseChanges(indexSchema, JSON.parse(sodium.decodeUtf8(delta)));
 }
 
+/** Returns each replaced row with its replacement. */
+function storeRows(rowsById: Map<string, Row>, rows: readonly Row[]): Map<Row, Row> {
+  const replacements = new Map<Row, Row>();
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    const row = rows[rowIndex]!;
+    const previousRow = rowsById.get(row.id);
+    if (previousRow) replacements.set(previousRow, row);
+    rowsById.set(row.id, row);
+  }
+  return replacements;
+}
+
 /** Builds the index of one slot, a table at a time. Every method throws on malformed data. */
 export class SlotDecoder {
   /** The changes in the slot's deltas. */
@@ -68,8 +80,7 @@ export class SlotDecoder {
   finishDecoding(): DecodedIndex & { readonly layout: SlotLayout } {
     const { newestItems, tableSegments, replacedRows, unknownColumns } = this;
     this.addRows(newestItems);
-    let items = this.itemMerger.finishMerging();
-    if (items.length > this.itemsById.size) items = items.filter((item) => !replacedRows.has(item));
+    const items = this.itemMerger.finishMerging();
     let index: VaultIndex = { ...this.documentIndex, items, unknownColumns };
     for (const [table, rowsById] of this.rowsByTable) {
       index = replaceTableRows(this.context.indexSchema, index, table, [...rowsById.values()]);
@@ -92,19 +103,18 @@ export class SlotDecoder {
   }
 
   private addRows({ table, rows }: TableSegment): void {
-    let rowsById: Map<string, Row> = this.itemsById;
-    if (table === 'items') {
-      this.itemMerger.addItems(rows as Item[]);
-    } else {
-      rowsById = this.rowsByTable.get(table) ?? new Map<string, Row>();
+    const rowsById =
+      table === 'items' ? this.itemsById : (this.rowsByTable.get(table) ?? new Map<string, Row>());
+    const replacements = storeRows(rowsById, rows);
+    replacements.forEach((_, row) => this.replacedRows.add(row));
+    if (table !== 'items') {
       this.rowsByTable.set(table, rowsById);
+      return;
     }
-    for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
-      const row = rows[rowIndex]!;
-      const previousRow = rowsById.get(row.id);
-      if (previousRow) this.replacedRows.add(previousRow);
-      rowsById.set(row.id, row);
-    }
+    const replacingRows = new Set(replacements.values());
+    const newRows = replacements.size > 0 ? rows.filter((row) => !replacingRows.has(row)) : rows;
+    this.itemMerger.addItems(newRows as Item[]);
+    this.itemMerger.replaceItems(replacements as Map<Item, Item>);
   }
 
   private applyDeltas(snapshot: VaultIndex, itemsById: Map<string, Item>): DecodedIndex {
