@@ -13,6 +13,8 @@ export function describeMediaError(error: unknown): string | null {
       return 'This photo format cannot be opened on this device.';
     case 'pdfCacheFull':
       return 'This phone has no room to open the PDF';
+    case 'videoUnfinished':
+      return 'This unfinished video cannot be played';
     case 'faceDetectionFailed':
       return 'Face detection failed.';
   }

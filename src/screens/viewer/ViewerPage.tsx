@@ -12,7 +12,7 @@ import { useThumbnailUri } from '../../hooks/vault/use-thumbnail-uri';
 import { formatBytes } from '../../lib/text/format';
 import type { Item } from '../../lib/vault';
 import { isUnfinishedVideo } from '../../services/capture/describe-capture';
-import { UserFacingError } from '../../messages/error-message';
+import { MediaProcessingError } from '../../services/media/media-error';
 import { typeTileColors } from '../../theme';
 import { AudioContent } from './AudioContent';
 import type { OpenPageProps, PageProps } from './page-props';
@@ -20,7 +20,7 @@ import { PdfContent } from './PdfContent';
 import { PhotoPage } from './PhotoPage';
 import { VideoContent } from './VideoContent';
 
-const UNFINISHED_VIDEO_ERROR = new UserFacingError('This unfinished video cannot be played');
+const UNFINISHED_VIDEO_ERROR = new MediaProcessingError({ code: 'videoUnfinished' });
 
 function Poster({ item }: { readonly item: Item }): ReactElement {
   const thumbnailUri = useThumbnailUri(item.kind === 'video' ? item : undefined);

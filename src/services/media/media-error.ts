@@ -4,7 +4,11 @@ type MediaErrorDetails =
   | { readonly code: 'photoTooLargeToShow'; readonly maxBytes: number }
   | {
       readonly code:
-        'photoTooLargeToDecode' | 'photoUndecodable' | 'pdfCacheFull' | 'faceDetectionFailed';
+        | 'photoTooLargeToDecode'
+        | 'photoUndecodable'
+        | 'pdfCacheFull'
+        | 'videoUnfinished'
+        | 'faceDetectionFailed';
     };
 
 /** This phone cannot show or analyse an item that is not damaged. */
