@@ -7,12 +7,7 @@ import {
   type VerifyErrorCode,
 } from '../lib/vault';
 import type { BackupInput, BackupOutcome } from '../services/backup/backup-operation';
-import {
-  BackupSourceError,
-  getBackupLabel,
-  type BackupReference,
-  type BackupSourceErrorCode,
-} from '../services/backup/backup-sources';
+import { BackupSourceError, type BackupSourceErrorCode } from '../services/backup/backup-sources';
 import type { BackupSummary } from '../services/backup/backup-summary';
 import { describeOutputError } from './export-messages';
 import { formatNames } from './list-messages';
@@ -52,6 +47,8 @@ const ERROR_MESSAGES: Readonly<Record<string, string>> = {
   notBackupFile: 'This is not a Keepstick backup file.',
   notSeekable: 'This file cannot be opened where it is. Copy it to the phone or a drive first.',
   passwordChanged: 'Its password has changed since you entered it. Verify it again.',
+  removalRequired:
+    'The destination has room only if the items that you deleted permanently are removed from it first.',
   severalFiles: 'Select one backup file, or the numbered parts of one.',
   vaultIsNotBackup: 'This is a vault, not a backup.',
 } satisfies Record<Exclude<BackupErrorCode, DestinationErrorCode> | BackupSourceErrorCode, string>;
@@ -102,6 +99,7 @@ export function describeVerifyError({
     rebuiltIndex:
       'The list of items was damaged. It was rebuilt from the readable files, with the names, folders and dates they had at import.',
     unopenable: 'The backup does not open with your password. The destination may be faulty.',
+    missing: 'The backup is no longer there.',
     promoted: 'This backup became the vault.',
   } satisfies Record<VerifyErrorCode, string>;
   return messages[verifyError ?? ''] ?? 'Verification failed';
@@ -162,12 +160,6 @@ export function describeBackupResult(
     }),
     notes,
   };
-}
-
-export function describeBackupReference(reference: BackupReference): string {
-  return reference.kind === 'directory'
-    ? `Backup in ${reference.location.label}`
-    : getBackupLabel(reference);
 }
 
 export function formatUnprotectedCount(itemCount: number): string {

@@ -6,6 +6,7 @@ import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
 const PHASE_TITLES: Readonly<Record<OperationPhase, string>> = {
   backingUp: 'Backing up',
   checkingCopies: 'Checking copies',
+  checkingOlderFiles: 'Checking older files',
   checkingThumbnails: 'Checking thumbnails',
   checkingVault: 'Checking vault',
   comparingPhotos: 'Comparing photos',

@@ -1,6 +1,5 @@
 import type { Item } from '../../src/lib/vault';
 import { backupOperation } from '../../src/services/backup/backup-operation';
-import { damagedBackupOutcome } from '../../src/services/backup/verify-past-backup';
 import { checkOperation } from '../../src/services/check/check-operation';
 import { damageListOutcome } from '../../src/services/check/damage-list';
 import type { FakeVaultStorage, StorageCall } from '../fakes/fake-vault-storage';
@@ -22,7 +21,7 @@ export const getBlobPath = ({ blobId }: Item) => `vault/blobs/${blobId}.bin`;
 /** An unlocked app with the backup and check operations, which follows itself across restarts. */
 export async function startBackupApp(itemCount: number) {
   let app = await startTestApp();
-  app.operations.push(backupOperation, damagedBackupOutcome, checkOperation, damageListOutcome);
+  app.operations.push(backupOperation, checkOperation, damageListOutcome);
   let session = await app.unlockVault();
   await addTestItems(
     session.vault,

@@ -17,13 +17,15 @@ export {
   type BackupErrorCode,
   type DestinationErrorCode,
 } from './backup/backup-error';
-export {
-  findLatestVerifiedRecord,
-  findOwnRecord,
-  isBackupFinished,
-  listBackupHistory,
-} from './backup/backup-history';
+export { findOwnRecord, isBackupFinished, listBackupHistory } from './backup/backup-history';
 export { getVerifyError, type BackupResult } from './backup/backup-result';
+export {
+  forgetDestination,
+  isItemHeld,
+  isSecondCopy,
+  listDestinations,
+  recordFailure,
+} from './backup/destination-records';
 export {
   findDriveDestination,
   listVaultDirectories,
@@ -75,6 +77,9 @@ export {
   MAX_VAULT_NAME_LENGTH,
   type BackupRecord,
   type Derivation,
+  type DestinationAddress,
+  type DestinationLocation,
+  type DestinationRecord,
   type FaceTag,
   type Folder,
   type Item,

@@ -4,19 +4,13 @@ import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { usePlatform } from '../../hooks/app/use-platform';
-import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import {
-  describeBackupReference,
-  describeBackupStop,
-  NEWER_SOURCE_MESSAGE,
-} from '../../messages/backup-messages';
+import { describeBackupStop, NEWER_SOURCE_MESSAGE } from '../../messages/backup-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { backupOperation } from '../../services/backup/backup-operation';
-import { damagedBackupOutcome } from '../../services/backup/verify-past-backup';
 import { dismissOperation } from '../../services/operations/resumable-operations';
 import { createLocationSource } from '../../services/session/vault-source';
 import { StopNotice } from '../check/StopNotice';
@@ -32,7 +26,6 @@ export function BackupScreen(): ReactElement {
   const controller = useSessionController();
   const session = useSession();
   const record = useLatestOperation(backupOperation);
-  const damagedBackup = useOperations(damagedBackupOutcome).at(-1)?.outcome;
   const outcome = record?.outcome;
   const summary = outcome && 'summary' in outcome ? outcome.summary : null;
   const isRunning = record?.status === 'running';
@@ -76,12 +69,6 @@ export function BackupScreen(): ReactElement {
         <StopNotice record={record} {...describeBackupStop(record.input, outcome)} />
       )}
       {summary && <OutcomeSection summary={summary} />}
-      {damagedBackup && !summary && !isRunning && (
-        <OutcomeSection
-          title={describeBackupReference(damagedBackup.reference)}
-          summary={damagedBackup.summary}
-        />
-      )}
       {isBackup ? (
         <RestoreActions isBusy={isRunning} />
       ) : (

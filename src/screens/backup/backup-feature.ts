@@ -1,6 +1,5 @@
 import { describeBackupResult, describeBackupStop } from '../../messages/backup-messages';
 import { backupOperation } from '../../services/backup/backup-operation';
-import { damagedBackupOutcome } from '../../services/backup/verify-past-backup';
 import type { Feature } from '../feature';
 import { defineOperationView } from '../operation-view';
 import { BackupScreen } from './BackupScreen';
@@ -21,6 +20,5 @@ export const backupFeature: Feature = {
         return { tone: outcome.summary.hasPassed ? passedTone : 'failure', title, message };
       },
     }),
-    defineOperationView(damagedBackupOutcome, { describeOutcome: () => null }),
   ],
 };

@@ -1,53 +1,80 @@
 import {
-  findLatestVerifiedRecord,
-  formatUtcDateTime,
-  type BackupRecord,
+  isItemHeld,
+  isSecondCopy,
+  listDestinations,
+  type DestinationRecord,
   type Item,
   type ItemChange,
-  type Vault,
 } from '../../lib/vault';
 import { defineSessionState } from '../session/session-state';
+import type { VaultSession } from '../session/vault-session';
 import { createStore, type ReadonlyStore } from '../store';
 
-/** The number of items that have no verified backup. Too low while loading; null if loading failed. */
-function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null> {
-  const store = createStore<number | null>(null);
-  let record: BackupRecord | null | undefined;
-  let backupTime = '';
-  let olderCount = 0;
-  let newerCount = 0;
+/**
+ * Those of `items` that none of `destinations` held at its last verification. Indexed and without a
+ * call for most items, since it passes over the whole index without a JIT.
+ */
+export function findUnprotectedItems(
+  items: readonly Item[],
+  destinations: readonly DestinationRecord[],
+): Item[] {
+  const getEndSequence = (records: readonly DestinationRecord[]): number =>
+    Math.max(0, ...records.map((record) => record.endSequence));
+  const endSequence = getEndSequence(destinations);
+  const completeEndSequence = getEndSequence(
+    destinations.filter((record) => record.missingItemIds.length === 0),
+  );
+  const missingIds = new Set(destinations.flatMap((record) => record.missingItemIds));
+  const isHeld = (item: Item): boolean => destinations.some((record) => isItemHeld(record, item));
 
-  /** Indexed and on local variables, since it passes over the whole index without a JIT. */
-  function countItems(items: readonly Item[], increment: number): void {
-    const time = backupTime;
-    let olderItemCount = 0;
-    let newerItemCount = 0;
-    for (let index = 0; index < items.length; index++) {
-      const item = items[index]!;
-      if (item.addedAt <= time) olderItemCount++;
-      else if (item.deletedAt === null) newerItemCount++;
+  const unprotectedItems: Item[] = [];
+  for (let index = 0; index < items.length; index++) {
+    const item = items[index]!;
+    if (item.blobSequence < completeEndSequence) continue;
+    if (item.blobSequence >= endSequence || (missingIds.has(item.id) && !isHeld(item)))
+      unprotectedItems.push(item);
+  }
+  return unprotectedItems;
+}
+
+/** The destinations that would survive the loss of the vault's device. */
+export function listSecondCopies({ vault, source }: VaultSession): DestinationRecord[] {
+  return listDestinations(vault.getIndex()).filter((record) =>
+    isSecondCopy(record, source.location),
+  );
+}
+
+/**
+ * The number of items outside Recently deleted that have no verified backup. Too low while loading;
+ * null if loading failed.
+ */
+function trackUnprotectedCount(session: VaultSession): ReadonlyStore<number | null> {
+  const { vault } = session;
+  const store = createStore<number | null>(null);
+  let destinations: readonly DestinationRecord[] | undefined;
+  let unprotectedCount = 0;
+
+  function countItems(items: readonly Item[]): number {
+    const unprotectedItems = findUnprotectedItems(items, listSecondCopies(session));
+    let itemCount = 0;
+    for (let index = 0; index < unprotectedItems.length; index++) {
+      if (unprotectedItems[index]!.deletedAt === null) itemCount++;
     }
-    olderCount += increment * olderItemCount;
-    newerCount += increment * newerItemCount;
+    return itemCount;
   }
 
   function updateCount(itemChanges: readonly ItemChange[] | null): void {
     if (['damaged', 'failed'].includes(vault.getLoadState())) return store.setState(null);
-    const { items, backups } = vault.getIndex();
-    const latestRecord = findLatestVerifiedRecord(backups);
-    if (itemChanges && latestRecord === record) {
-      for (const { before, after } of itemChanges) {
-        if (before) countItems([before], -1);
-        if (after) countItems([after], 1);
-      }
+    const index = vault.getIndex();
+    if (itemChanges && listDestinations(index) === destinations) {
+      unprotectedCount +=
+        countItems(itemChanges.flatMap(({ after }) => after ?? [])) -
+        countItems(itemChanges.flatMap(({ before }) => before ?? []));
     } else {
-      record = latestRecord;
-      backupTime = record ? formatUtcDateTime(new Date(record.createdAt)) : '';
-      olderCount = newerCount = 0;
-      countItems(items, 1);
+      destinations = listDestinations(index);
+      unprotectedCount = countItems(index.items);
     }
-    // An item can be committed after a backup that started later than its `addedAt`.
-    store.setState(newerCount + Math.max(0, olderCount - (record?.itemCount ?? 0)));
+    store.setState(unprotectedCount);
   }
 
   vault.subscribe(updateCount);
@@ -55,6 +82,4 @@ function trackUnprotectedCount(vault: Vault): ReadonlyStore<number | null> {
   return store;
 }
 
-export const getUnprotectedCountStore = defineSessionState(({ vault }) =>
-  trackUnprotectedCount(vault),
-);
+export const getUnprotectedCountStore = defineSessionState(trackUnprotectedCount);

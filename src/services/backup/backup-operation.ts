@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { waitUntilSettled } from '../../lib/abort';
 import {
   backUpToDrive,
   FileBackup,
@@ -10,8 +11,13 @@ import {
 } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
+import type { Unsubscribe } from '../../ports/unsubscribe';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { checkCheckpointSchema, type CheckCheckpoint } from '../check/check-progress';
+import {
+  checkCheckpointSchema,
+  runWithCheckpoints,
+  type CheckCheckpoint,
+} from '../check/check-progress';
 import { addDamagedItems } from '../check/damage-list';
 import { isTransientStop } from '../check/exclusive-operation';
 import { OutputError, outputErrorSchema } from '../export/output-error';
@@ -20,18 +26,21 @@ import type {
   OperationState,
   ResumableContext,
 } from '../operations/operation-definition';
+import { getOperationStore } from '../operations/resumable-operations';
 import { locationSchema } from '../session/device-settings';
 import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
 import { createStore } from '../store';
+import { getOwnAddress } from './backup-copies';
 import { backupSummarySchema, summarizeBackupResult } from './backup-summary';
-import { unlockedBackupSchema, updateDamagedBackup, verifyPastBackup } from './verify-past-backup';
+import { unlockedBackupSchema, verifyPastBackup } from './verify-past-backup';
 
 const inputSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('driveBackup'),
     location: locationSchema,
     directoryName: z.string().nullable(),
+    isRemovalFirst: z.boolean().optional(),
   }),
   z.object({ kind: z.literal('fileBackup'), location: locationSchema }),
   z.object({ kind: z.literal('restore'), location: locationSchema }),
@@ -66,9 +75,29 @@ const fileBackups = new WeakMap<Platform, { operationId: string; backup: FileBac
 function getFileBackup({ id, platform }: OperationState, location: StorageLocation): FileBackup {
   const entry = fileBackups.get(platform);
   if (entry?.operationId === id) return entry.backup;
-  const backup = new FileBackup(platform.volumeMonitor.openStorage(location));
+  const backup = new FileBackup(platform.volumeMonitor.openStorage(location), null, location);
   fileBackups.set(platform, { operationId: id, backup });
   return backup;
+}
+
+/** Resolves when no other operation is running, or at an abort. */
+async function waitForOtherOperations({
+  id,
+  session,
+  signal,
+}: ResumableContext<BackupInput, CheckCheckpoint>): Promise<void> {
+  const store = getOperationStore(session);
+  let unsubscribe: Unsubscribe | undefined;
+  const idle = new Promise<void>((resolve) => {
+    const resolveIfIdle = (): void => {
+      if (store.getState().every((record) => record.id === id || record.status !== 'running'))
+        resolve();
+    };
+    unsubscribe = store.subscribe(resolveIfIdle);
+    resolveIfIdle();
+  });
+  await waitUntilSettled(idle, signal);
+  unsubscribe?.();
 }
 
 async function runTask(
@@ -82,19 +111,26 @@ async function runTask(
   const pickedStorage = platform.volumeMonitor.openStorage(input.location);
   switch (input.kind) {
     case 'driveBackup': {
-      const storage = await openVaultDirectory(pickedStorage, input.directoryName);
-      return backUpToDrive(vault, storage, getPassword(), context);
+      const { location, directoryName: name, isRemovalFirst } = input;
+      const storage = await openVaultDirectory(pickedStorage, name);
+      const address = { target: 'drive', location, name } as const;
+      return runWithCheckpoints(context, (options) =>
+        backUpToDrive(vault, storage, getPassword(), options, { address, isRemovalFirst }),
+      );
     }
     case 'fileBackup':
       return getFileBackup(context, input.location).runBackup(vault, getPassword(), context);
     case 'restore':
-      return restoreVault(vault, await locateVault(pickedStorage), context);
+      return restoreVault(vault, await locateVault(pickedStorage), context, {
+        address: await getOwnAddress(session),
+        waitForWriters: () => waitForOtherOperations(context),
+      });
   }
 }
 
 /**
- * Everything that the Backup screen runs. A copy needs no checkpoint: each run compares the source
- * with what the destination already holds.
+ * Everything that the Backup screen runs. Only verification has checkpoints: each run of a copy
+ * compares the source with what the destination already holds.
  */
 export const backupOperation: OperationDefinition<BackupInput, CheckCheckpoint, BackupOutcome> = {
   type: 'backup',
@@ -107,15 +143,12 @@ export const backupOperation: OperationDefinition<BackupInput, CheckCheckpoint, 
     return input.kind === 'verification' ? 'verifyingBackup' : 'backingUp';
   },
   async run(context) {
-    const { session, platform, input } = context;
+    const { session, platform } = context;
     const passwordStore = getBackupPasswordStore(session);
     const result = await runTask(context).finally(() => passwordStore.setState(null));
     fileBackups.delete(platform);
     const summary = summarizeBackupResult(result);
     await addDamagedItems(session, result.damagedSourceItems);
-    if (result.operation === 'backup') await updateDamagedBackup(session, null, summary);
-    else if (input.kind === 'verification' && input.backup)
-      await updateDamagedBackup(session, input.backup.reference, summary);
     return { summary };
   },
   getStopOutcome(stop, { input }) {

@@ -13,6 +13,7 @@ import {
   restoreLostKeys,
   unlockVault,
   type BackupFilePart,
+  type DestinationAddress,
 } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import type { StorageLocation } from '../../ports/volume-monitor';
@@ -62,6 +63,24 @@ export function getBackupLabel(reference: BackupReference): string {
   if (reference.kind === 'directory') return reference.directoryName ?? reference.location.label;
   const name = reference.kind === 'file' ? reference.partNames[0] : reference.parts[0]?.name;
   return parsePartName(name ?? '').fileName;
+}
+
+/**
+ * Where the backup at `reference` is. The system's file picker does not name a drive, so a picked
+ * file has an address only if one of `destinations` has its name.
+ */
+export function getBackupAddress(
+  reference: BackupReference,
+  destinations: readonly DestinationAddress[],
+): DestinationAddress | undefined {
+  if (reference.kind === 'directory')
+    return { target: 'drive', location: reference.location, name: reference.directoryName };
+  const name = getBackupLabel(reference);
+  const { location } =
+    reference.kind === 'file'
+      ? reference
+      : (destinations.find((record) => record.target === 'file' && record.name === name) ?? {});
+  return location && { target: 'file', location, name };
 }
 
 function getFileParts(

@@ -34,6 +34,7 @@ export const backupSummarySchema = z.object({
   replacedItems: z.array(z.object({ name: z.string() })),
   fileNames: z.array(z.string()),
   isCacheBypassed: z.boolean(),
+  sourceGeneration: z.number().optional(),
 });
 
 export type BackupSummary = z.infer<typeof backupSummarySchema>;

@@ -3,23 +3,22 @@ import { runAndClose } from '../../lib/byte-io';
 import {
   BackupError,
   inspectVault,
+  listDestinations,
   openBackup,
   verifyBackup,
   type BackupResult,
 } from '../../lib/vault';
 import { runWithCheckpoints, type CheckCheckpoint } from '../check/check-progress';
 import { addDamagedItems } from '../check/damage-list';
-import type { OutcomeDefinition, ResumableContext } from '../operations/operation-definition';
-import { dismissOperation, getOperations, reportOutcome } from '../operations/resumable-operations';
+import type { ResumableContext } from '../operations/operation-definition';
 import type { VaultSession } from '../session/vault-session';
 import {
   backupReferenceSchema,
   BackupSourceError,
+  getBackupAddress,
   openBackupSource,
-  type BackupReference,
   type BackupSource,
 } from './backup-sources';
-import { backupSummarySchema, type BackupSummary } from './backup-summary';
 
 /** A backup whose password the user has entered. The key of the vault opens it from then on. */
 export const unlockedBackupSchema = z.object({
@@ -28,36 +27,6 @@ export const unlockedBackupSchema = z.object({
 });
 
 export type UnlockedBackup = z.infer<typeof unlockedBackupSchema>;
-
-const damagedBackupSchema = z.object({
-  reference: backupReferenceSchema,
-  summary: backupSummarySchema,
-});
-
-/** The last failed verification. It stays until that backup verifies, or a new backup does. */
-export const damagedBackupOutcome: OutcomeDefinition<z.infer<typeof damagedBackupSchema>> = {
-  type: 'damagedBackup',
-  outcomeSchema: damagedBackupSchema,
-  isSingleton: true,
-};
-
-/** `reference` is null for the result of a new backup. */
-export async function updateDamagedBackup(
-  session: VaultSession,
-  reference: BackupReference | null,
-  summary: BackupSummary,
-): Promise<void> {
-  if (!summary.hasPassed) {
-    if (reference) await reportOutcome(session, damagedBackupOutcome, { reference, summary });
-    return;
-  }
-  const encodeReference = (value: unknown): string =>
-    JSON.stringify(backupReferenceSchema.parse(value));
-  for (const { id, outcome } of getOperations(session, damagedBackupOutcome)) {
-    if (!reference || encodeReference(outcome?.reference) === encodeReference(reference))
-      await dismissOperation(session, id);
-  }
-}
 
 /** Whether `source` was made before a password change. Rejects if it is of another vault. */
 export async function hasEarlierPassword(
@@ -102,7 +71,10 @@ export async function verifyPastBackup(
     runAndClose(await openBackup(vault, storage, null), (backupVault) => {
       if (backupVault.getPasswordId() !== backup.passwordId)
         throw new BackupSourceError({ code: 'passwordChanged' });
-      return runWithCheckpoints(context, (options) => verifyBackup(vault, backupVault, options));
+      const address = getBackupAddress(backup.reference, listDestinations(vault.getIndex()));
+      return runWithCheckpoints(context, (options) =>
+        verifyBackup(vault, backupVault, options, address),
+      );
     }),
   );
 }

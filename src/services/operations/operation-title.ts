@@ -2,6 +2,7 @@
 export type OperationPhase =
   | 'backingUp'
   | 'checkingCopies'
+  | 'checkingOlderFiles'
   | 'checkingThumbnails'
   | 'checkingVault'
   | 'comparingPhotos'

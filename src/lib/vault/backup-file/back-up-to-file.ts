@@ -4,16 +4,17 @@ import { runAndClose } from '../../byte-io';
 import { checkFreeSpace } from '../../free-space';
 import { createFileTracker } from '../../progress-tracker';
 import { BackupError } from '../backup/backup-error';
-import { createBackupRecord, finishRecord, saveRecord } from '../backup/backup-history';
+import { createBackupRecord, saveRecord } from '../backup/backup-history';
 import type { BackupResult } from '../backup/backup-result';
+import { recordAttempt } from '../backup/destination-records';
 import { encodeMetadataFiles } from '../backup/metadata-files';
 import { runWithSnapshot, toBackupIndex, toBackupKeyRecord } from '../backup/source-snapshot';
 import { findReferencedFiles, listSourceDirectories, type ItemFile } from '../backup/stored-files';
-import { createUnopenableResult, verifyNewBackup } from '../backup/verify-backup';
+import { recordNewBackup, verifyNewBackup } from '../backup/verify-backup';
 import { ignoreStorageError } from '../format/vault-files';
 import { findDamagedItems } from '../maintenance/check-vault';
 import type { TaskContext } from '../maintenance/task-context';
-import type { BackupRecord, VaultIndex } from '../model/entities';
+import type { BackupRecord, DestinationLocation, VaultIndex } from '../model/entities';
 import { isVaultError } from '../model/vault-error';
 import { createProgressHandler } from '../operations/read-items';
 import { getVaultCore } from '../runtime/core-registry';
@@ -39,10 +40,14 @@ interface FilePlan {
 export class FileBackup {
   private plan: FilePlan | null = null;
 
-  /** `directory` receives the file. Without `fileName`, it is named by the current time. */
+  /**
+   * `directory`, which is at `location`, receives the file. Without `fileName`, it is named by the
+   * current time.
+   */
   constructor(
     private readonly directory: VaultStorage,
     private readonly fileName: string | null = null,
+    private readonly location?: DestinationLocation,
   ) {}
 
   async runBackup(
@@ -56,13 +61,24 @@ export class FileBackup {
     );
     const partNames = await writer.publishParts();
 
+    const { location } = this;
+    const address = location && { target: 'file' as const, location, name: writer.fileName };
+    const newBackup = { record, password, address, previousBackupId: null };
+    // The file has a row from now on, also if its verification is interrupted.
+    await recordAttempt(vault, newBackup, record);
+
     const file = await this.openFile(vault, partNames, context.signal);
-    const result = file
-      ? await runAndClose(file, () =>
-          verifyNewBackup(vault, file.storage, record, password, context),
-        )
-      : createUnopenableResult(record);
-    await saveRecord(vault, finishRecord(record, result));
+    const result = await verifyNewBackup(
+      vault,
+      file?.storage ?? null,
+      newBackup,
+      'full',
+      context,
+      async (backup, fullResult) => {
+        await recordNewBackup(vault, newBackup, backup, fullResult);
+        return fullResult;
+      },
+    ).finally(() => file?.close());
 
     const damagedSourceItems = await findDamagedItems(vault, result.damagedItems, context);
     return { ...result, damagedSourceItems, fileNames: partNames };

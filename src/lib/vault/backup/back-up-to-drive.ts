@@ -1,27 +1,37 @@
+import { isStorageError } from '../../../ports/storage-error';
 import type { VaultStorage } from '../../../ports/vault-storage';
 import { checkFreeSpace } from '../../free-space';
 import { NO_PACK_REFERENCE } from '../format/blob/pack';
-import { findDamagedItems } from '../maintenance/check-vault';
+import { findDamagedItems, type CheckOptions } from '../maintenance/check-vault';
 import type { TaskContext } from '../maintenance/task-context';
-import type { BackupRecord, VaultIndex } from '../model/entities';
+import type { DestinationAddress, VaultIndex } from '../model/entities';
 import { getVaultCore } from '../runtime/core-registry';
 import { finishCreation } from '../runtime/create-vault';
 import type { Vault } from '../runtime/vault';
-import { createVaultFacade } from '../runtime/vault-facade';
+import type { VaultCore } from '../runtime/vault-core';
 import { BackupError } from './backup-error';
-import { createBackupRecord, finishRecord, saveRecord } from './backup-history';
+import { createBackupRecord } from './backup-history';
 import type { BackupResult } from './backup-result';
 import { copyMissingFiles } from './copy-missing-files';
-import { estimateRequiredBytes, planCopy, type CopyPlan } from './copy-plan';
-import { openDestination, type Destination } from './destination';
-import { replaceDamagedItems, replaceDamagedPacks } from './replace-damaged-items';
+import { estimateRequiredBytes, planCopy, sumSizes, type CopyPlan } from './copy-plan';
+import { findRemovedItems, openDestination, type Destination } from './destination';
+import { recordAttempt } from './destination-records';
+import { findUnneededFiles, removeBackupItems } from './remove-obsolete-files';
 import { runWithSnapshot, toBackupIndex, toBackupKeyRecord } from './source-snapshot';
 import { findReferencedFiles, listSourceDirectories } from './stored-files';
-import { verifyNewBackup, type Verification } from './verify-backup';
+import type { NewBackup } from './verify-backup';
+import { verifyDriveBackup, type DriveCopy } from './verify-drive-backup';
 import { commitPlannedIndex, deleteStoredFiles, prepareDestination } from './write-destination';
 
+interface DriveBackupOptions {
+  /** Where `storage` is. A backup without one is in the history, but counts for no item. */
+  readonly address?: DestinationAddress;
+  /** Permits removing the deleted items before copying, if the destination is otherwise full. */
+  readonly isRemovalFirst?: boolean;
+}
+
 /** Where an item's new blob is damaged, the backup keeps the blob that it already has. */
-async function retainPreviousBlobs(
+export async function retainPreviousBlobs(
   vault: Vault,
   index: VaultIndex,
   { core: { store } }: Destination,
@@ -40,51 +50,65 @@ async function retainPreviousBlobs(
   return { ...index, items };
 }
 
+/** Rejects with `removalRequired` or `driveFull` before it writes anything. */
+async function ensureFreeSpace(
+  source: VaultCore,
+  destination: Destination,
+  plan: CopyPlan,
+  isRemovalFirst: boolean,
+  signal: AbortSignal,
+): Promise<void> {
+  const { core, header } = destination;
+  const requiredBytes = estimateRequiredBytes(plan, core, !header);
+  try {
+    return await checkFreeSpace(core.context.storage, requiredBytes);
+  } catch (error) {
+    if (!header || !isStorageError(error, 'driveFull')) throw error;
+  }
+  const keptItems = core.store.index.items.filter(({ id }) => source.store.getItem(id));
+  const files = await findUnneededFiles(core, plan, keptItems, signal);
+  await checkFreeSpace(core.context.storage, requiredBytes - sumSizes(files));
+  if (!isRemovalFirst) throw new BackupError('removalRequired');
+  await deleteStoredFiles(core, plan.partialFiles, signal);
+  await removeBackupItems(core, findRemovedItems(source, destination), signal);
+  await deleteStoredFiles(core, files, signal);
+}
+
 /** Until its last step, the destination opens as the previous backup, or as no vault. */
 async function copyToDrive(
   vault: Vault,
   index: VaultIndex,
-  record: BackupRecord,
+  newBackup: NewBackup,
   destination: Destination,
+  isRemovalFirst: boolean,
   context: TaskContext,
-): Promise<CopyPlan> {
+): Promise<DriveCopy> {
   const { signal } = context;
   const { core, header } = destination;
+  const { record } = newBackup;
   const source = getVaultCore(vault);
-  const keyRecord = toBackupKeyRecord(source.keyRecords.getRecord());
   const files = await findReferencedFiles(
     source.context,
     index,
     await listSourceDirectories(source.context, index),
     signal,
   );
-  const plan = await planCopy(toBackupIndex(index, record), files, core, signal);
-  await checkFreeSpace(core.context.storage, estimateRequiredBytes(plan, core, !header));
+  let plan = await planCopy(toBackupIndex(index, record), files, core, signal);
+  await ensureFreeSpace(source, destination, plan, isRemovalFirst, signal);
+  const leftoverFiles = await findUnneededFiles(core, plan, core.store.index.items, signal);
 
-  const isRecorded = await saveRecord(vault, record);
-  await prepareDestination(destination, keyRecord, plan, signal);
+  const isRecorded = await recordAttempt(vault, newBackup, record);
+  if (!isRecorded) {
+    const { backups } = toBackupIndex(index, { ...record, isUnrecorded: true });
+    plan = { ...plan, index: { ...plan.index, backups } };
+  }
+  await prepareDestination(destination, plan, signal);
   if (header && isRecorded)
     await core.store.commitChanges([{ type: 'putBackups', backups: [record] }]);
   await copyMissingFiles(source, core, plan, context);
   await commitPlannedIndex(destination, plan, signal);
   await (header ? core.keyRecords.createReplicaIfDue(plan.index.items) : finishCreation(core));
-  return plan;
-}
-
-async function copyDamageAgain(
-  vault: Vault,
-  backup: Vault,
-  { damagedThumbnailItems, ...result }: Verification,
-  context: TaskContext,
-): Promise<BackupResult> {
-  await replaceDamagedPacks(vault, backup, damagedThumbnailItems, context.signal);
-  const { replacedItems, damagedItems, unavailableItems } = await replaceDamagedItems(
-    vault,
-    backup,
-    result.damagedItems,
-    context,
-  );
-  return { ...result, replacedItems, damagedItems, damagedSourceItems: unavailableItems };
+  return { plan, leftoverFiles };
 }
 
 /**
@@ -96,24 +120,32 @@ export async function backUpToDrive(
   vault: Vault,
   storage: VaultStorage,
   password: string | null,
-  context: TaskContext,
+  options: CheckOptions,
+  { address, isRemovalFirst = false }: DriveBackupOptions = {},
 ): Promise<BackupResult> {
   await vault.waitUntilLoaded();
   const source = getVaultCore(vault);
+  // The other options describe the blobs of the backup, not those of the source.
+  const context = { signal: options.signal, reportProgress: options.reportProgress };
   return runWithSnapshot(source, async (index) => {
     const destination = await openDestination(source, storage);
     if (typeof destination === 'string') throw new BackupError(destination);
-    const record = createBackupRecord(vault, index, 'drive');
+    const keyRecord = toBackupKeyRecord(source.keyRecords.getRecord());
+    const newBackup = {
+      record: createBackupRecord(vault, index, 'drive'),
+      password,
+      address,
+      previousBackupId: destination.core.store.index.properties.lastBackupId,
+    };
     const copiedIndex = await retainPreviousBlobs(vault, index, destination, context);
-    const { obsoleteFiles } = await copyToDrive(vault, copiedIndex, record, destination, context);
-
-    const { core, header } = destination;
-    const verification = await verifyNewBackup(vault, storage, record, password, context);
-    const result = await copyDamageAgain(vault, createVaultFacade(core), verification, context);
-    const finishedRecord = finishRecord(record, result);
-    await saveRecord(vault, finishedRecord);
-    if (finishedRecord.verified && header)
-      await deleteStoredFiles(core, obsoleteFiles, context.signal);
-    return result;
+    const copy = await copyToDrive(
+      vault,
+      copiedIndex,
+      newBackup,
+      destination,
+      isRemovalFirst,
+      context,
+    );
+    return verifyDriveBackup(vault, destination, newBackup, copy, keyRecord, options);
   });
 }

@@ -9,6 +9,8 @@ export type BackupErrorCode =
   /** A restored item does not verify, although its source does. */
   | 'destinationFaulty'
   | 'fileExists'
+  /** The destination has room only once the deleted items are removed from it. */
+  | 'removalRequired'
   /** The index to copy has a `minWriterVersion` above this release's. */
   | 'newerSource'
   /** What was opened for a verification or a repair is not a backup of this vault. */

@@ -1,6 +1,7 @@
 import { isStorageError } from '../../../ports/storage-error';
 import { recordError } from '../../error-log';
 import type { BackupRecord, VaultIndex } from '../model/entities';
+import type { IndexEdit } from '../model/index-change';
 import type { Vault } from '../runtime/vault';
 import { getVerifyError, type BackupResult } from './backup-result';
 
@@ -41,16 +42,23 @@ export function findOwnRecord({ backups, properties }: VaultIndex): BackupRecord
 }
 
 /** Returns false on a drive that refuses writes, which needs its backup all the more. */
-export async function saveRecord(vault: Vault, record: BackupRecord): Promise<boolean> {
+export async function commitIfWritable(
+  vault: Vault,
+  createEdits: (index: VaultIndex) => readonly IndexEdit[],
+): Promise<boolean> {
   if (vault.getViewOnlyReason()) return false;
   try {
-    await vault.commitEdits(() => [{ type: 'putBackups', backups: [record] }]);
+    await vault.commitEdits(createEdits);
     return true;
   } catch (error) {
     if (!isStorageError(error, 'readOnly', 'driveFull', 'ioError')) throw error;
     recordError('saveBackupRecord', error.code);
     return false;
   }
+}
+
+export function saveRecord(vault: Vault, record: BackupRecord): Promise<boolean> {
+  return commitIfWritable(vault, () => [{ type: 'putBackups', backups: [record] }]);
 }
 
 /** Newest first, without the interrupted attempts that a later one continued. */
@@ -65,14 +73,4 @@ export function listBackupHistory(records: readonly BackupRecord[]): BackupRecor
     (record, recordIndex) =>
       isBackupFinished(record) || sortedRecords[recordIndex - 1]?.target !== record.target,
   );
-}
-
-/** A drive backup is updated in place, so a failure also discredits its earlier results. */
-export function findLatestVerifiedRecord(records: readonly BackupRecord[]): BackupRecord | null {
-  let hasDriveFailure = false;
-  for (const record of listBackupHistory(records).filter(isBackupFinished)) {
-    if (record.verified && !(record.target === 'drive' && hasDriveFailure)) return record;
-    hasDriveFailure ||= record.target === 'drive';
-  }
-  return null;
 }

@@ -7,7 +7,7 @@ export interface BackupResult {
   readonly itemCount: number;
   readonly folders: readonly Folder[];
   /** A failure of the header or the index. */
-  readonly structureError: Exclude<VerifyErrorCode, 'damagedItems' | 'promoted'> | null;
+  readonly structureError: Exclude<VerifyErrorCode, 'damagedItems' | 'missing' | 'promoted'> | null;
   /** Those of `header` and the index slots that are damaged. */
   readonly damagedFiles: readonly string[];
   readonly damagedItems: readonly Item[];
@@ -19,6 +19,8 @@ export interface BackupResult {
   readonly fileNames: readonly string[];
   /** False if a new backup may have been verified from the page cache. */
   readonly isCacheBypassed: boolean;
+  /** For a restore or a copy, the generation of the source that it holds. */
+  readonly sourceGeneration?: number;
 }
 
 export const NO_FINDINGS = {

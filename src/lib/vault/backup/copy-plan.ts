@@ -136,7 +136,7 @@ export async function planCopy(
 const FILE_OVERHEAD_BYTES = 16 * 1024;
 const INDEX_BYTES_PER_ITEM = 250;
 
-function sumSizes(files: readonly StoredFile[]): number {
+export function sumSizes(files: readonly StoredFile[]): number {
   return files.reduce((sum, file) => sum + file.sizeBytes + FILE_OVERHEAD_BYTES, 0);
 }
 

@@ -1,6 +1,7 @@
 import type { VaultStorage } from '../../../ports/vault-storage';
 import { readHeader, type KeyRecordState, type ReadyHeader } from '../format/header/read-header';
 import { readSlotHead } from '../format/index/slot-reader';
+import type { Item, VaultIndex } from '../model/entities';
 import { recoverVault } from '../recovery/recover-vault';
 import { VaultCore } from '../runtime/vault-core';
 import { isVaultError } from '../model/vault-error';
@@ -32,6 +33,29 @@ async function getSlotIdentity({ context }: VaultCore): Promise<string> {
   return head ? `${head.generation} ${context.sodium.encodeHex(head.nextDelta.snapshotId)}` : '';
 }
 
+/**
+ * Every attempt is recorded on both sides before it copies. A source that lacks one of them does
+ * not descend from what was copied, so a blob that it lacks may never have been deleted.
+ */
+function isAncestor({ properties, backups, items }: VaultIndex, { store }: VaultCore): boolean {
+  const knownIds = new Set<string | null>(store.index.backups.map(({ id }) => id));
+  const unknownRecords = backups.filter(({ id }) => !knownIds.has(id));
+  if (unknownRecords.length === 0) return knownIds.has(properties.lastBackupId);
+  if (!unknownRecords.every((record) => record.isUnrecorded)) return false;
+  // A read-only source could not record its attempt.
+  const { lineageId, lastBlobSequence = 0 } = store.index.properties;
+  const isSameLineage =
+    lineageId !== undefined &&
+    lineageId === properties.lineageId &&
+    lastBlobSequence >= (properties.lastBlobSequence ?? 0);
+  return isSameLineage || items.every(({ id }) => store.getItem(id));
+}
+
+/** The items of the backup that have since been deleted permanently from `source`. */
+export function findRemovedItems(source: VaultCore, { core }: Destination): Item[] {
+  return core.store.index.items.filter(({ id }) => !source.store.getItem(id));
+}
+
 async function loadDestination(
   source: VaultCore,
   storage: VaultStorage,
@@ -47,19 +71,14 @@ async function loadDestination(
   const core = createDestinationCore(source, storage, header);
   await core.startLoading();
   await core.waitUntilLoaded();
-  const { properties, backups } = core.store.index;
+  const { properties } = core.store.index;
   const isSource =
     properties.isBackup === source.store.index.properties.isBackup &&
     (await getSlotIdentity(core)) === (await getSlotIdentity(source));
   if (isSource) return 'source';
   if (!properties.isBackup) return 'notBackup';
   if (!core.store.isWritable) return 'newerVersion';
-  // Every attempt is recorded on both sides before it copies. A source that lacks one of them does
-  // not descend from what was copied, so a blob that it lacks may never have been deleted.
-  const knownIds = new Set<string | null>(source.store.index.backups.map(({ id }) => id));
-  const isAncestor =
-    knownIds.has(properties.lastBackupId) && backups.every(({ id }) => knownIds.has(id));
-  return isAncestor ? { core, header } : 'unknownHistory';
+  return isAncestor(core.store.index, source) ? { core, header } : 'unknownHistory';
 }
 
 /** Writes nothing. The index of `source` must be loaded. */

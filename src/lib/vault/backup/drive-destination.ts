@@ -9,7 +9,7 @@ import {
 } from '../runtime/locate-vault';
 import type { Vault } from '../runtime/vault';
 import { BackupError, type DestinationErrorCode } from './backup-error';
-import { openDestination } from './destination';
+import { findRemovedItems, openDestination } from './destination';
 
 const BACKUP_DIRECTORY = `${VAULT_DIRECTORY}-backup`;
 const BACKUP_DIRECTORY_PATTERN = /^vault-backup(?:-\d+)?$/i;
@@ -50,21 +50,31 @@ interface DriveDestination {
   /** Why the default directory cannot be used. If not null, `directory` is a free one beside it. */
   readonly errorCode: DestinationErrorCode | null;
   readonly directory: VaultDirectory;
+  /** For an existing backup, how many of its items the next backup removes. */
+  readonly removedItemCount?: number;
 }
 
-/** Prefers a backup that this vault can continue, wherever in `pickedStorage`. Writes nothing. */
+/**
+ * Prefers a backup that this vault can continue: in `preferredName`, or else anywhere in
+ * `pickedStorage`. Writes nothing.
+ */
 export async function findDriveDestination(
   vault: Vault,
   pickedStorage: VaultStorage,
+  preferredName?: string | null,
 ): Promise<DriveDestination> {
   await vault.waitUntilLoaded();
   const directories = await listVaultDirectories(pickedStorage);
   let errorCode: DestinationErrorCode | null = null;
   let freeDirectory: VaultDirectory | null = null;
-  for (const directory of directories) {
+  const getRank = ({ name }: VaultDirectory): number => Number(name !== preferredName);
+  for (const directory of [...directories].sort((left, right) => getRank(left) - getRank(right))) {
     const destination = await openDestination(getVaultCore(vault), directory.storage);
     if (typeof destination !== 'string') {
-      if (destination.header) return { errorCode: null, directory };
+      if (destination.header) {
+        const removedItemCount = findRemovedItems(getVaultCore(vault), destination).length;
+        return { errorCode: null, directory, removedItemCount };
+      }
       freeDirectory ??= directory;
     } else if (directory === directories[0]) {
       errorCode = destination;

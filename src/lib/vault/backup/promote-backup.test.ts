@@ -8,7 +8,6 @@ import {
   createTestId,
 } from '../../../../test/support/populate-vault';
 import { promoteBackup } from './promote-backup';
-import { findLatestVerifiedRecord } from './backup-history';
 
 test('a promoted backup is writable, no longer counts as a backup, and revives no deleted item', async () => {
   const { vault } = await createPopulatedVault();
@@ -26,7 +25,7 @@ test('a promoted backup is writable, no longer counts as a backup, and revives n
   await promoteBackup(backup);
   await addTestItems(backup, [createNumberedItem(4)]);
   expect(backup.getIndex().items.map((item) => item.id)).toEqual([4, 3, 1].map(createTestId));
-  expect(findLatestVerifiedRecord(backup.getIndex().backups)?.target).toBe('file');
+  expect(backup.getIndex().backups.at(-1)).toMatchObject({ verifyError: 'promoted' });
 });
 
 test.each(['header', 'index-0', 'index-1'])('a backup without %s can be promoted', async (path) => {

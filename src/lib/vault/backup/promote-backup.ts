@@ -4,16 +4,21 @@ import type { IndexChange } from '../model/index-change';
 import { getVaultCore } from '../runtime/core-registry';
 import type { Vault } from '../runtime/vault';
 import { findOwnRecord } from './backup-history';
+import { listUnverifiedDestinations } from './destination-records';
 
 /**
  * Turns the index of a backup into that of a vault. The retention of Recently deleted starts again,
  * since the items of an old backup would otherwise expire as soon as it is writable.
  */
-export function createPromotionChanges({ items }: VaultIndex): IndexChange[] {
-  const ids = items.filter((item) => item.deletedAt !== null).map((item) => item.id);
+export function createPromotionChanges(index: VaultIndex, lineageId: string): IndexChange[] {
+  const destinations = listUnverifiedDestinations(index);
+  const ids = index.items.filter((item) => item.deletedAt !== null).map((item) => item.id);
   return [
     { type: 'updateItems', ids, patch: { deletedAt: formatUtcDateTime(new Date()) } },
-    { type: 'updateProperties', patch: { isBackup: false, lastBackupId: null, clockReadings: [] } },
+    {
+      type: 'updateProperties',
+      patch: { isBackup: false, lastBackupId: null, clockReadings: [], lineageId, destinations },
+    },
   ];
 }
 
@@ -32,7 +37,7 @@ export function promoteBackup(vault: Vault): Promise<void> {
       const record = findOwnRecord(index);
       const backups = record ? [{ ...record, verified: false, verifyError: 'promoted' }] : [];
       return core.store.commitChanges([
-        ...createPromotionChanges(index),
+        ...createPromotionChanges(index, core.createId()),
         { type: 'putBackups', backups },
       ]);
     },

@@ -63,7 +63,7 @@ function createBaseIndex(backup: Vault, omittedItems: readonly Item[]): VaultInd
   const { index } = applyChanges(
     backupIndex,
     itemsById,
-    createPromotionChanges(backupIndex),
+    createPromotionChanges(backupIndex, core.createId()),
     0,
     core.context.indexSchema,
   );

@@ -3,7 +3,7 @@ import { checkFreeSpace } from '../../free-space';
 import { readHeader } from '../format/header/read-header';
 import { findDamagedItems } from '../maintenance/check-vault';
 import { createPhaseContext, type TaskContext } from '../maintenance/task-context';
-import type { VaultIndex } from '../model/entities';
+import type { DestinationAddress, VaultIndex } from '../model/entities';
 import { isVaultError } from '../model/vault-error';
 import { recoverVault } from '../recovery/recover-vault';
 import { getVaultCore } from '../runtime/core-registry';
@@ -17,11 +17,20 @@ import { NO_FINDINGS, type BackupResult } from './backup-result';
 import { copyMissingFiles } from './copy-missing-files';
 import { estimateRequiredBytes, planCopy } from './copy-plan';
 import { createDestinationCore } from './destination';
+import { recordVerification } from './destination-records';
 import { createPromotionChanges } from './promote-backup';
 import { replaceDamagedItems } from './replace-damaged-items';
 import { runWithSnapshot } from './source-snapshot';
 import { findReferencedFiles, findUnindexedFiles, listSourceDirectories } from './stored-files';
+import { toEvidence } from './verify-backup';
 import { commitPlannedIndex, prepareDestination } from './write-destination';
+
+interface RestoreOptions {
+  /** Where `source` is. If it is a backup, the new vault records it as a verified destination. */
+  readonly address?: DestinationAddress;
+  /** Resolves when nothing is about to change `source`, such as a running import. */
+  readonly waitForWriters?: () => Promise<void>;
+}
 
 async function throwIfOccupied({ context }: VaultCore): Promise<void> {
   const header = await readHeader(context).catch((error: unknown) => {
@@ -50,11 +59,12 @@ async function copySnapshot(
     isBackup: false,
     lastBackupId: null,
     cleanDirectoryCount: 0,
+    lineageId: core.createId(),
   };
   const plan = await planCopy({ ...index, properties }, files, core, signal);
   await checkFreeSpace(core.context.storage, estimateRequiredBytes(plan, core, true));
   const destination = { core, header: null };
-  await prepareDestination(destination, core.keyRecords.getRecord(), plan, signal);
+  await prepareDestination(destination, plan, signal);
   await copyMissingFiles(sourceCore, core, plan, context);
   await commitPlannedIndex(destination, plan, signal);
   // The renames are recent, so the first unlock must list every directory again.
@@ -62,57 +72,87 @@ async function copySnapshot(
   await recoverVault(core, 0, { signal });
 }
 
+function hasUserChanges(index: VaultIndex, laterIndex: VaultIndex): boolean {
+  return (
+    index.properties.name !== laterIndex.properties.name ||
+    (['items', 'folders', 'persons', 'faces'] as const).some(
+      (member) => index[member] !== laterIndex[member],
+    )
+  );
+}
+
+/** Adds the blobs that verify to `verifiedBlobIds`, and skips those that it already has. */
+async function verifyCopy(
+  source: Vault,
+  vault: Vault,
+  verifiedBlobIds: Set<string>,
+  context: TaskContext,
+): Promise<BackupResult> {
+  const { items, folders } = vault.getIndex();
+  const failedItems = await findDamagedItems(vault, items, {
+    ...createPhaseContext(context, 'verifyingCopy'),
+    verifiedBlobIds,
+    onItemChecked: ({ blobId }, isIntact) => void (isIntact && verifiedBlobIds.add(blobId)),
+  });
+  const { damagedItems, unavailableItems } = await replaceDamagedItems(
+    source,
+    vault,
+    failedItems,
+    context,
+  );
+  if (damagedItems.length > unavailableItems.length) throw new BackupError('destinationFaulty');
+  return {
+    ...NO_FINDINGS,
+    operation: source.getIndex().properties.isBackup ? 'restore' : 'copy',
+    itemCount: items.length,
+    folders,
+    structureError: source.getLoadState() === 'damaged' ? 'rebuiltIndex' : null,
+    damagedItems,
+    damagedSourceItems: unavailableItems,
+  };
+}
+
 /**
- * Copies a backup, or any vault, into `storage`. The destination becomes a vault only once the copy
- * is verified; until then, running this again continues it.
+ * Copies a backup, or any vault, into `storage`, with the changes that `source` receives meanwhile.
+ * The destination becomes a vault only once the copy is verified; until then, running this again
+ * continues it.
  */
 export async function restoreVault(
   source: Vault,
   storage: VaultStorage,
   context: TaskContext,
+  { address, waitForWriters }: RestoreOptions = {},
 ): Promise<BackupResult> {
   const sourceCore = getVaultCore(source);
-  const core = createDestinationCore(sourceCore, storage, {
-    keyRecord: sourceCore.keyRecords.getRecord(),
-  });
-  await throwIfOccupied(core);
-  return runWithSnapshot(sourceCore, async (index) => {
-    const isIndexLost = source.getLoadState() === 'damaged';
-    if (!isIndexLost) await source.waitUntilLoaded();
-    await copySnapshot(sourceCore, index, core, context);
-
+  const createCore = (): VaultCore =>
+    createDestinationCore(sourceCore, storage, { keyRecord: sourceCore.keyRecords.getRecord() });
+  await throwIfOccupied(createCore());
+  const verifiedBlobIds = new Set<string>();
+  for (;;) {
+    const core = createCore();
     const vault = createVaultFacade(core);
-    const { items, folders } = vault.getIndex();
-    const failedItems = await findDamagedItems(
-      vault,
-      items,
-      createPhaseContext(context, 'verifyingCopy'),
-    );
-    const { damagedItems, unavailableItems } = await replaceDamagedItems(
-      source,
-      vault,
-      failedItems,
-      context,
-    );
-    if (damagedItems.length > unavailableItems.length) throw new BackupError('destinationFaulty');
-    const result: BackupResult = {
-      ...NO_FINDINGS,
-      operation: index.properties.isBackup ? 'restore' : 'copy',
-      itemCount: items.length,
-      folders,
-      structureError: isIndexLost ? 'rebuiltIndex' : null,
-      damagedItems,
-      damagedSourceItems: unavailableItems,
-    };
+    const { index, result } = await runWithSnapshot(sourceCore, async (snapshot) => {
+      if (source.getLoadState() !== 'damaged') await source.waitUntilLoaded();
+      await copySnapshot(sourceCore, snapshot, core, context);
+      return { index: snapshot, result: await verifyCopy(source, vault, verifiedBlobIds, context) };
+    });
+    await waitForWriters?.();
+    sourceCore.throwIfCancelled(context.signal);
+    if (hasUserChanges(index, source.getIndex())) continue;
+    const sourceGeneration = source.getIndex().generation;
+
     // A backup holds its own record without a result, which this restore has now established.
     const record = findOwnRecord(index);
     if (record) {
       await core.store.commitChanges([
-        ...createPromotionChanges(index),
+        ...createPromotionChanges(index, core.createId()),
         { type: 'putBackups', backups: [finishRecord(record, result)] },
       ]);
+      const key = { address, backupId: record.id, previousBackupId: record.id };
+      if (address) await recordVerification(vault, { ...toEvidence(result, source), ...key });
+      await vault.waitUntilIdle();
     }
     await finishCreation(core);
-    return result;
-  });
+    return { ...result, sourceGeneration };
+  }
 }

@@ -3,21 +3,22 @@ import { runAndClose } from '../../byte-io';
 import { encodeKeyRecord } from '../format/header/key-record';
 import type { Credential } from '../format/header/key-wrapping';
 import { HEADER_FILE, ignoreStorageError } from '../format/vault-files';
-import { checkVault, type CheckOptions } from '../maintenance/check-vault';
+import { checkVault, type CheckMode, type CheckOptions } from '../maintenance/check-vault';
 import { createPhaseContext, type TaskContext } from '../maintenance/task-context';
-import type { BackupRecord, Item } from '../model/entities';
+import type { BackupRecord, DestinationAddress, DestinationRecord, Item } from '../model/entities';
 import { isVaultError } from '../model/vault-error';
 import { getVaultCore } from '../runtime/core-registry';
 import { unlockVault } from '../runtime/unlock-vault';
 import type { Vault } from '../runtime/vault';
 import { BackupError } from './backup-error';
-import { findOwnRecord, finishRecord, saveRecord } from './backup-history';
-import { NO_FINDINGS, type BackupResult } from './backup-result';
-
-export interface Verification extends BackupResult {
-  /** Thumbnails can be made again, so they do not fail a backup. */
-  readonly damagedThumbnailItems: readonly Item[];
-}
+import { finishRecord } from './backup-history';
+import { getVerifyError, NO_FINDINGS, type BackupResult } from './backup-result';
+import {
+  recordFailure,
+  recordVerification,
+  type DestinationKey,
+  type VerificationEvidence,
+} from './destination-records';
 
 async function isCacheBypassed(storage: VaultStorage): Promise<boolean> {
   const header = await ignoreStorageError(
@@ -49,10 +50,17 @@ export function openBackup(
     });
 }
 
-async function checkBackup(backup: Vault, options: CheckOptions): Promise<Verification> {
+async function checkBackup(
+  backup: Vault,
+  mode: CheckMode,
+  options: CheckOptions,
+): Promise<BackupResult> {
   await backup.waitUntilIdle();
-  const { itemCount, isIndexLost, damagedFiles, damagedItems, damagedThumbnailItems } =
-    await checkVault(backup, 'full', options);
+  const { itemCount, isIndexLost, damagedFiles, damagedItems } = await checkVault(
+    backup,
+    mode,
+    options,
+  );
   const fileError = damagedFiles.length > 0 ? 'damagedFile' : null;
   return {
     ...NO_FINDINGS,
@@ -62,18 +70,34 @@ async function checkBackup(backup: Vault, options: CheckOptions): Promise<Verifi
     structureError: isIndexLost ? 'damagedIndex' : fileError,
     damagedFiles,
     damagedItems,
-    damagedThumbnailItems,
+  };
+}
+
+/** What `result` proves about the backup whose items `getItem` returns. */
+export function toEvidence(
+  result: BackupResult,
+  { getItem }: { readonly getItem: (itemId: string) => Item | undefined },
+): Pick<VerificationEvidence, 'itemCount' | 'verifyError' | 'holdsItem'> {
+  const damagedIds = new Set(result.damagedItems.map(({ id }) => id));
+  return {
+    itemCount: result.itemCount,
+    verifyError: getVerifyError(result),
+    holdsItem: ({ id, contentHash }) =>
+      result.structureError === null &&
+      getItem(id)?.contentHash === contentHash &&
+      !damagedIds.has(id),
   };
 }
 
 /**
- * Decrypts all of an earlier backup, and updates its result in the history of `vault`. `backup` is
- * from `openBackup`, or is `vault` itself. Writes nothing to the backup.
+ * Decrypts all of an earlier backup, and records the result in `vault`. `backup` is from
+ * `openBackup`, or is `vault` itself. Writes nothing to the backup.
  */
 export async function verifyBackup(
   vault: Vault,
   backup: Vault,
   options: CheckOptions,
+  address?: DestinationAddress,
 ): Promise<BackupResult> {
   if (
     backup !== vault &&
@@ -82,12 +106,22 @@ export async function verifyBackup(
   ) {
     throw new BackupError('vaultIsNotBackup');
   }
-  const result = await checkBackup(backup, options);
-  const backupId = findOwnRecord(backup.getIndex())?.id;
+  const result = await checkBackup(backup, 'full', options);
+  const backupId = backup.getIndex().properties.lastBackupId;
   await vault.waitUntilIdle();
-  // A record that the history lacks must stay absent: it would allow overwriting that backup.
-  const record = vault.getIndex().backups.find(({ id }) => id === backupId);
-  if (record) await saveRecord(vault, finishRecord(record, result));
+  if (backupId === null) {
+    if (address) await recordFailure(vault, address, 'damagedIndex');
+  } else if (vault.getLoadState() === 'loaded') {
+    // A record that the history lacks must stay absent: it would allow overwriting that backup.
+    const record = vault.getIndex().backups.find(({ id }) => id === backupId);
+    await recordVerification(vault, {
+      ...toEvidence(result, backup),
+      address,
+      backupId,
+      previousBackupId: backupId,
+      historyRecord: record && finishRecord(record, result),
+    });
+  }
   return { ...result, operation: 'verification' };
 }
 
@@ -97,47 +131,76 @@ function encodeWrappedKey(vault: Vault): string {
   return context.sodium.encodeHex(encodeKeyRecord(context.sodium, record));
 }
 
+/** A backup that `record` has just written. */
+export interface NewBackup extends DestinationKey {
+  readonly record: BackupRecord;
+  /** Null after a lock, which discards it. */
+  readonly password: string | null;
+}
+
+/** `backup` is null if it did not open. */
+export async function recordNewBackup(
+  vault: Vault,
+  { record, address, previousBackupId }: NewBackup,
+  backup: Vault | null,
+  result: BackupResult,
+  pendingCheck: DestinationRecord['pendingCheck'] = null,
+): Promise<void> {
+  await recordVerification(vault, {
+    ...toEvidence(result, backup ?? { getItem: () => undefined }),
+    address,
+    backupId: record.id,
+    previousBackupId,
+    historyRecord: finishRecord(record, result),
+    pendingCheck,
+  });
+}
+
 /**
- * Reopens the backup that `record` has just written, and decrypts all of it. Writes nothing.
- * `password` is null after a lock, which discards it. The backup is then opened with the session's
- * key, and must hold the very key record that the password was checked against.
+ * Reopens a new backup in `storage`, checks it, and passes it to `completeVerification`, which
+ * records the result. Without a password it is opened with the session's key, and must hold the very
+ * key record that the password was checked against. `storage` is null for a file that is no archive.
  */
 export async function verifyNewBackup(
   vault: Vault,
-  storage: VaultStorage,
-  record: BackupRecord,
-  password: string | null,
+  storage: VaultStorage | null,
+  newBackup: NewBackup,
+  mode: CheckMode,
   context: TaskContext,
-): Promise<Verification> {
+  completeVerification: (backup: Vault, result: BackupResult) => Promise<BackupResult>,
+): Promise<BackupResult> {
+  const { record, password } = newBackup;
+  async function recordUnopenable(): Promise<BackupResult> {
+    const result: BackupResult = {
+      ...NO_FINDINGS,
+      operation: 'backup',
+      itemCount: record.itemCount,
+      folders: [],
+      structureError: 'unopenable',
+    };
+    await recordNewBackup(vault, newBackup, null, result);
+    return result;
+  }
+
+  if (!storage) return recordUnopenable();
   const backup = await openBackup(vault, storage, password).catch((error: unknown) => {
     if (error instanceof BackupError) return null;
     if (isVaultError(error, 'wrongPassword', 'keyRecordsLost', 'noVault')) return null;
     throw error;
   });
-  if (!backup) return createUnopenableResult(record);
+  if (!backup) return recordUnopenable();
 
   return runAndClose(backup, async () => {
     if (password === null && encodeWrappedKey(backup) !== encodeWrappedKey(vault))
-      return createUnopenableResult(record);
-    const result = await checkBackup(backup, createPhaseContext(context, 'verifyingBackup'));
+      return recordUnopenable();
+    const result = await checkBackup(backup, mode, createPhaseContext(context, 'verifyingBackup'));
     const isCurrent =
       backup.getIndex().properties.lastBackupId === record.id &&
       result.itemCount === record.itemCount;
-    return {
+    return completeVerification(backup, {
       ...result,
       structureError: isCurrent ? result.structureError : 'damagedIndex',
       isCacheBypassed: await isCacheBypassed(storage),
-    };
+    });
   });
-}
-
-export function createUnopenableResult({ itemCount }: BackupRecord): Verification {
-  return {
-    ...NO_FINDINGS,
-    operation: 'backup',
-    itemCount,
-    folders: [],
-    structureError: 'unopenable',
-    damagedThumbnailItems: [],
-  };
 }

@@ -26,10 +26,9 @@ export async function deleteStoredFiles(
   for (const path of getDirectoryPaths(files)) await core.context.storage.syncDirectory(path);
 }
 
-/** Recovers from an earlier interruption, and gives the destination the password of `keyRecord`. */
+/** Recovers from an earlier interruption. */
 export async function prepareDestination(
   { core, header }: Destination,
-  keyRecord: KeyRecord,
   plan: CopyPlan,
   signal: AbortSignal,
 ): Promise<void> {
@@ -52,12 +51,6 @@ export async function prepareDestination(
     }
     store.requestSlotVerification();
     await store.repairSlots();
-    if (
-      getPasswordId(context.sodium, core.keyRecords.getRecord()) !==
-      getPasswordId(context.sodium, keyRecord)
-    ) {
-      await core.keyRecords.updateRecord(keyRecord);
-    }
   } else {
     await deleteStoredFiles(core, plan.obsoleteFiles, signal);
     await beginCreation(context);
@@ -82,4 +75,14 @@ export async function commitPlannedIndex(
   const changes = canAppend ? await findIndexChanges(store, plan.index, signal) : null;
   core.throwIfCancelled(signal);
   await (changes ? store.commitChanges(changes) : store.replaceIndex(plan.index));
+}
+
+/** The last write of a backup, so that an unfinished one still opens with its previous password. */
+export async function updateDestinationPassword(
+  { core: { context, keyRecords } }: Destination,
+  keyRecord: KeyRecord,
+): Promise<void> {
+  const { sodium } = context;
+  if (getPasswordId(sodium, keyRecords.getRecord()) !== getPasswordId(sodium, keyRecord))
+    await keyRecords.updateRecord(keyRecord);
 }

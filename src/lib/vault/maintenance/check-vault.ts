@@ -93,7 +93,7 @@ export async function findDamagedItems(
   return damagedItems.filter((item) => vault.getItem(item.id)?.blobId === item.blobId);
 }
 
-async function findDamagedThumbnails(
+export async function findDamagedThumbnails(
   vault: Vault,
   items: readonly Item[],
   { signal, reportProgress }: TaskContext,
@@ -151,7 +151,7 @@ async function addKnownDamage(
   };
 }
 
-function hasThumbnail(item: Item): boolean {
+export function hasThumbnail(item: Item): boolean {
   return item.thumbLength > 0;
 }
 

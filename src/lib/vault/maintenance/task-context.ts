@@ -1,6 +1,7 @@
 import type { FileProgress } from '../../progress-tracker';
 
 type TaskPhase =
+  | 'checkingOlderFiles'
   | 'checkingThumbnails'
   | 'checkingVault'
   | 'replacingDamagedItems'

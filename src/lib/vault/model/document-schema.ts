@@ -37,6 +37,26 @@ function convertVerifyError(record: BackupRecord): BackupRecord {
 const ids = z.array(idSchema);
 const blobAddress = z.looseObject({ blobId: idSchema, directoryIndex: uint32Schema });
 
+const destinationSchema = z.looseObject({
+  id: idSchema,
+  target: z.enum(['drive', 'file']),
+  location: z.looseObject({
+    uri: z.string(),
+    label: z.string(),
+    kind: z.string(),
+    volumeId: z.string().nullable(),
+    isVaultDevice: z.boolean().optional(),
+  }),
+  name: z.string().nullable(),
+  backupId: idSchema.nullable(),
+  itemCount: uint32Schema,
+  verifiedAt: utcDateTimeSchema.nullable(),
+  verifyError: z.string().nullable(),
+  endSequence: uint32Schema,
+  missingItemIds: ids,
+  pendingCheck: z.looseObject({ endSequence: uint32Schema, itemCount: uint32Schema }).nullable(),
+});
+
 export const storedChangesSchema = z.array(z.looseObject({ type: z.string() }));
 
 /** The members of the index that are stored as JSON. The first screen waits for all of them. */
@@ -49,6 +69,9 @@ export const documentSchema = z.looseObject({
     cleanDirectoryCount: uint32Schema,
     retainedBlobIds: ids.optional(),
     clockReadings: z.array(utcDateTimeSchema).optional(),
+    lastBlobSequence: uint32Schema.optional(),
+    lineageId: idSchema.optional(),
+    destinations: z.array(destinationSchema).optional(),
   }),
   folders: z.array(
     z.looseObject({
@@ -70,6 +93,7 @@ export const documentSchema = z.looseObject({
         verifyError: z.string().nullable(),
         damagedItemCount: uint32Schema.optional(),
         damagedFileName: z.string().optional(),
+        isUnrecorded: z.boolean().optional(),
       })
       .transform(convertVerifyError),
   ),

@@ -50,6 +50,8 @@ export type VerifyErrorCode =
   | 'rebuiltIndex'
   /** The backup does not open with the password. */
   | 'unopenable'
+  /** The backup's directory or file is gone. */
+  | 'missing'
   /** The backup became the vault. */
   | 'promoted';
 
@@ -65,6 +67,41 @@ export interface BackupRecord {
   readonly damagedItemCount?: number;
   /** Meaningful only with `damagedFile`. */
   readonly damagedFileName?: string;
+  /** The vault's drive refused this record, so only the backup has it. */
+  readonly isUnrecorded?: boolean;
+}
+
+/** A `StorageLocation`, or a directory that the CLI wrote, whose `kind` is `computer`. */
+export interface DestinationLocation {
+  readonly uri: string;
+  readonly label: string;
+  readonly kind: 'drive' | 'phone' | 'computer' | (string & {});
+  readonly volumeId: string | null;
+  /** For `computer`, which has no `volumeId`: the directory was on the vault's file system. */
+  readonly isVaultDevice?: boolean;
+}
+
+export interface DestinationAddress {
+  readonly target: BackupRecord['target'];
+  readonly location: DestinationLocation;
+  /** The directory or file in `location`. Null for `location` itself. */
+  readonly name: string | null;
+}
+
+/** Where a backup is, and what its last verification found. */
+export interface DestinationRecord extends DestinationAddress {
+  readonly id: string;
+  /** The `lastBackupId` of the backup, when it was last read. */
+  readonly backupId: string | null;
+  readonly itemCount: number;
+  /** Null if this vault has never verified it. Shown only: no decision depends on it. */
+  readonly verifiedAt: string | null;
+  readonly verifyError: BackupRecord['verifyError'];
+  /** It held each item with a lower `blobSequence`, except those in `missingItemIds`. */
+  readonly endSequence: number;
+  readonly missingItemIds: readonly string[];
+  /** A stopped verification has yet to read the last `itemCount` items below this `endSequence`. */
+  readonly pendingCheck: { readonly endSequence: number; readonly itemCount: number } | null;
 }
 
 export interface BlobAddress {
@@ -90,6 +127,12 @@ export interface VaultProperties {
   readonly retainedBlobIds?: readonly string[];
   /** Ascending UTC times of unlocks, which measure the retention of Recently deleted. */
   readonly clockReadings?: readonly string[];
+  /** Counts the commits that stored content. */
+  readonly lastBlobSequence?: number;
+  /** Replaced by a restore, a promotion and a rebuild, after which two histories can diverge. */
+  readonly lineageId?: string;
+  /** Least recently written first. */
+  readonly destinations?: readonly DestinationRecord[];
 }
 
 /** The lowest `IndexSchema.version` that may open the vault, and that may write to it. */

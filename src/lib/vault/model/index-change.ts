@@ -38,7 +38,10 @@ export type IndexEdit =
   | { readonly type: 'putFaces'; readonly faces: readonly FaceTag[] }
   | { readonly type: 'deleteFaces'; readonly ids: readonly string[] }
   | { readonly type: 'putBackups'; readonly backups: readonly BackupRecord[] }
-  | { readonly type: 'updateProperties'; readonly patch: Pick<VaultProperties, 'clockReadings'> };
+  | {
+      readonly type: 'updateProperties';
+      readonly patch: Pick<VaultProperties, 'clockReadings' | 'destinations'>;
+    };
 
 export type IndexChange =
   | IndexEdit

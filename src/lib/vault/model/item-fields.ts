@@ -76,6 +76,8 @@ export const ITEM_FIELDS = {
   blobDirectoryIndex: defineField('dictionary', uint32Schema),
   /** Offset of the content in the blob's plaintext, after the descriptor. */
   contentOffset: defineField('uint32', uint32Schema),
+  /** `lastBlobSequence` of the commit that stored this content. Unlike `addedAt`, it needs no clock. */
+  blobSequence: defineField('dictionary', uint32Schema, { defaultValue: 0 }),
 };
 
 export const ITEM_DEFAULTS = getDefaults(ITEM_FIELDS);

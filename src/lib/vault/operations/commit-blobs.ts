@@ -52,9 +52,10 @@ function createReplacementChanges(
   item: Item,
   blob: UncommittedBlob,
   reference: PackReference,
+  blobSequence: number,
 ): IndexChange[] {
   const { blobId, contentOffset, sizeBytes, contentHash } = blob;
-  // Backups cover items by `addedAt`, and hold the previous content.
+  // Backups cover items by `blobSequence`, and hold the previous content.
   const isNewContent = contentHash !== item.contentHash;
   const patch = {
     blobId,
@@ -63,6 +64,7 @@ function createReplacementChanges(
     sizeBytes,
     contentHash,
     addedAt: isNewContent ? blob.descriptor.addedAt : item.addedAt,
+    blobSequence: isNewContent ? blobSequence : item.blobSequence,
     perceptualHash: blob.preview?.perceptualHash ?? item.perceptualHash,
   };
   return [
@@ -117,11 +119,17 @@ export async function commitBlobs(
   const getReference = ({ blobId }: UncommittedBlob): PackReference =>
     references?.get(blobId) ?? NO_PACK_REFERENCE;
   const newBlobs = blobs.filter((blob) => !replacedItems.has(blob));
+  const { lastBlobSequence = 0, lineageId = core.createId() } = store.index.properties;
+  const blobSequence = lastBlobSequence + 1;
   await store.commitChanges([
+    { type: 'updateProperties', patch: { lastBlobSequence: blobSequence, lineageId } },
     { type: 'putFolders', folders: newFolders },
-    { type: 'addItems', items: newBlobs.map((blob) => toStoredItem(blob, getReference(blob))) },
+    {
+      type: 'addItems',
+      items: newBlobs.map((blob) => ({ ...toStoredItem(blob, getReference(blob)), blobSequence })),
+    },
     ...[...replacedItems].flatMap(([blob, item]) =>
-      createReplacementChanges(core, item, blob, getReference(blob)),
+      createReplacementChanges(core, item, blob, getReference(blob), blobSequence),
     ),
     ...blobs.flatMap((blob) => blob.createEdits?.(store.index) ?? []),
   ]);

@@ -36,7 +36,7 @@ const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
     const { derivedFromId, derivation, thumbBlobId, packDirectoryIndex, thumbOffset } = columns;
     const { thumbLength, seekTableOffset, seekTableLength, folderId, addedAt, sizeBytes } = columns;
     const { contentHash, perceptualHash, isFavorite, isDocument, isFaceScanned } = columns;
-    const { deletedAt, blobDirectoryIndex, contentOffset } = columns;
+    const { deletedAt, blobDirectoryIndex, contentOffset, blobSequence } = columns;
     const items = new Array<Partial<Item>>(rowCount);
     for (let row = 0; row < rowCount; row++) {
       const timelineMs = getTimelineMs(capturedAt[row] as string | null, addedAt[row]!);
@@ -70,6 +70,7 @@ const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
         deletedAt: deletedAt[row],
         blobDirectoryIndex: blobDirectoryIndex[row],
         contentOffset: contentOffset[row],
+        blobSequence: blobSequence[row],
         timelineMs,
       };
     }
