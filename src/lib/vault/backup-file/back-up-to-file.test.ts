@@ -10,7 +10,11 @@ import {
   readContents,
   runFileBackup,
 } from '../../../../test/support/backup-helpers';
-import { TEST_PASSWORD } from '../../../../test/support/create-test-vault';
+import {
+  addTestItems,
+  createTestBytes,
+  TEST_PASSWORD,
+} from '../../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../../test/support/operation-context';
 import { createPopulatedVault, createTestId } from '../../../../test/support/populate-vault';
 import { concatBytes } from '../format/bytes';
@@ -98,6 +102,49 @@ test('a backup that is interrupted at every report continues without writing a b
   expect(directory.writtenBytes).toBe(joinFiles(directory).length);
   expect(await readContents(await openFileVault(directory))).toEqual(await readContents(vault));
 });
+
+describe.each([Infinity, 90_000])(
+  'in a new process, with files of at most %d bytes',
+  (maxFileBytes) => {
+    /** Leaves 150 kB of a 200 kB file, whose unsynced end did not reach the drive. */
+    async function interruptBackup() {
+      const { vault } = await createPopulatedVault();
+      await addTestItems(
+        vault,
+        Array.from({ length: 80 }, () => ({ content: createTestBytes(1000) })),
+      );
+      const drive = new FakeVaultStorage({ maxFileBytes });
+      let directory: FakeVaultStorage | undefined;
+      drive.onCall = () =>
+        void (drive.writtenBytes > 150_000 && (directory ??= drive.createCopy()));
+      await runFileBackup(vault, drive);
+      const name = listNames(directory!).at(-1)!;
+      directory!.setFile(name, directory!.getFiles().get(name)!.slice().fill(0, -10_000));
+      Object.assign(directory!, { maxFileBytes, writtenBytes: 0 });
+      const record = { ...vault.getIndex().backups.at(-1)!, verified: false };
+      await vault.commitEdits(() => [{ type: 'putBackups', backups: [record] }]);
+      return { vault, directory: directory!, expectedBytes: Buffer.from(joinFiles(drive)) };
+    }
+
+    test('an interrupted file continues, and rewrites only what may not have been synced', async () => {
+      const { vault, directory, expectedBytes } = await interruptBackup();
+      expect(getVerifyError(await runFileBackup(vault, directory))).toBeNull();
+      expect(expectedBytes.equals(joinFiles(directory))).toBe(true);
+      expect(directory.writtenBytes).toBeLessThan(expectedBytes.length - 150_000 + 64 * 512);
+      expect(directory.openHandleCount).toBe(0);
+    });
+
+    test('an interrupted file is replaced if the vault has changed', async () => {
+      const { vault, directory } = await interruptBackup();
+      await addTestItems(vault, [{}]);
+      expect(await runFileBackup(vault, directory)).toMatchObject({
+        itemCount: 84,
+        damagedItems: [],
+      });
+      expect(listNames(directory).filter((name) => name.endsWith('.partial'))).toEqual([]);
+    });
+  },
+);
 
 test('an interrupted backup starts again if a file that it needs was deleted', async () => {
   const { vault } = await createPopulatedVault();

@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
-import type { VaultStorage } from '../../../ports/vault-storage';
-import { runAndClose } from '../../byte-io';
+import type { DirectoryEntry, VaultStorage } from '../../../ports/vault-storage';
 import { checkFreeSpace } from '../../free-space';
 import { createFileTracker } from '../../progress-tracker';
 import { BackupError } from '../backup/backup-error';
-import { createBackupRecord, saveRecord } from '../backup/backup-history';
+import { createBackupRecord, isBackupFinished, saveRecord } from '../backup/backup-history';
 import type { BackupResult } from '../backup/backup-result';
 import { recordAttempt } from '../backup/destination-records';
 import { encodeMetadataFiles } from '../backup/metadata-files';
@@ -14,28 +13,21 @@ import { recordNewBackup, verifyNewBackup } from '../backup/verify-backup';
 import { ignoreStorageError } from '../format/vault-files';
 import { findDamagedItems } from '../maintenance/check-vault';
 import type { TaskContext } from '../maintenance/task-context';
-import type { BackupRecord, DestinationLocation, VaultIndex } from '../model/entities';
+import type { DestinationLocation, VaultIndex } from '../model/entities';
 import { isVaultError } from '../model/vault-error';
 import { createProgressHandler } from '../operations/read-items';
 import { getVaultCore } from '../runtime/core-registry';
 import type { Vault } from '../runtime/vault';
+import { createPartWriter, recoverFilePlan, type FilePlan, type FileSource } from './file-plan';
 import { getStoredParts, openBackupFile, type BackupFile } from './open-backup-file';
 import { groupParts, PARTIAL_SUFFIX } from './part-names';
-import { PartWriter } from './part-writer';
-import { planEntries, writeEntry, type PlannedEntry } from './write-backup-file';
+import { planEntries, writeEntry } from './write-backup-file';
 
 const GENERATED_NAME_PATTERN = /^keepstick-[\d-]+\.tar$/;
 
-interface FilePlan {
-  readonly record: BackupRecord;
-  readonly passwordId: string;
-  readonly entries: readonly PlannedEntry[];
-  readonly writer: PartWriter;
-}
-
 /**
- * One backup to a file. Running it again after an interruption continues the same file. It retains
- * no key and no name, so it may outlive a lock.
+ * One backup to a file. Running it again after an interruption continues the same file, and so does
+ * a new instance if the vault is unchanged. It retains no key and no name, so it may outlive a lock.
  */
 export class FileBackup {
   private plan: FilePlan | null = null;
@@ -105,7 +97,8 @@ export class FileBackup {
     );
     const filesById = new Map(files.map((file) => [file.blobId, file]));
     if (!(await this.canResume(vault, filesById))) await this.close();
-    const plan = (this.plan ??= await this.planFile(vault, index, files, signal));
+    const source = { vault, index, files, signal };
+    const plan = (this.plan ??= (await this.recoverPlan(source)) ?? (await this.planFile(source)));
 
     const { writer, record } = plan;
     const entries = plan.entries.filter((entry) => entry.endOffset > writer.sizeBytes);
@@ -145,18 +138,35 @@ export class FileBackup {
     return entries.every(isAvailable) && writer.canResume();
   }
 
-  private async planFile(
-    vault: Vault,
-    index: VaultIndex,
-    files: readonly ItemFile[],
-    signal: AbortSignal,
-  ): Promise<FilePlan> {
+  private async recoverPlan(source: FileSource): Promise<FilePlan | null> {
+    const record = source.index.backups.findLast(({ target }) => target === 'file');
+    if (!record || isBackupFinished(record)) return null;
+    for (const [fileName, parts] of await this.listOwnFiles()) {
+      if (fileName !== (this.fileName ?? fileName)) continue;
+      const plan = await ignoreStorageError(
+        recoverFilePlan(source, record, this.directory, parts),
+        'ioError',
+      );
+      if (plan) return plan;
+    }
+    return null;
+  }
+
+  /** The parts of each file that a backup may have written, by its name. */
+  private async listOwnFiles(): Promise<[string, DirectoryEntry[]][]> {
+    const entries = await this.directory.listFiles('');
+    return [...groupParts(entries.filter((entry) => !entry.isDirectory))].filter(
+      ([fileName]) => fileName === this.fileName || GENERATED_NAME_PATTERN.test(fileName),
+    );
+  }
+
+  private async planFile({ vault, index, files, signal }: FileSource): Promise<FilePlan> {
     const { context, keyRecords } = getVaultCore(vault);
     const keyRecord = keyRecords.getRecord();
     const passwordId = vault.getPasswordId();
     const record = createBackupRecord(vault, index, 'file');
     await this.deleteAbandonedFiles(vault, signal);
-    const writer = new PartWriter(this.directory, await this.chooseFileName());
+    const writer = createPartWriter(vault, this.directory, await this.chooseFileName());
     const metadataFiles = await encodeMetadataFiles(
       context,
       toBackupKeyRecord(keyRecord),
@@ -188,15 +198,13 @@ export class FileBackup {
 
   /** Deletes what an unplugged drive or a killed process left of earlier attempts. */
   async deleteAbandonedFiles(vault: Vault, signal: AbortSignal): Promise<void> {
-    const entries = await this.directory.listFiles('');
-    for (const [fileName, parts] of groupParts(entries.filter((entry) => !entry.isDirectory))) {
+    for (const [, parts] of await this.listOwnFiles()) {
       const names = parts.map(({ name }) => name);
-      const isOwn = fileName === this.fileName || GENERATED_NAME_PATTERN.test(fileName);
-      if (!isOwn || !names.every((name) => name.endsWith(PARTIAL_SUFFIX))) continue;
+      if (!names.every((name) => name.endsWith(PARTIAL_SUFFIX))) continue;
       // A crash can undo the rename of a finished backup.
       const file = await this.openFile(vault, names, signal);
       await file?.close();
-      if (file && !file.isIncomplete) continue;
+      if (file && !file.isIncomplete && !file.hasTrailingBytes) continue;
       for (const name of names) await this.directory.deleteFile(name);
     }
   }

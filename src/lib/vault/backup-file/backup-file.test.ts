@@ -183,7 +183,7 @@ test.each(['fileTooLarge', 'driveFull', 'ioError'] as const)(
       }
       return { ...(await writeTempFile(path)), writeRange, truncateFile: async () => {} };
     };
-    const writer = new PartWriter(directory, 'a.tar');
+    const writer = new PartWriter(directory, 'a.tar', Infinity);
     const chunk = new Uint8Array(2 ** 20);
     for (let chunkIndex = 0; chunkIndex < 9000; chunkIndex++) await writer.appendBytes(chunk);
     expect(await writer.publishParts()).toEqual(['a.tar.001', 'a.tar.002', 'a.tar.003']);

@@ -16,6 +16,8 @@ export interface BackupFile {
   readonly storage: VaultStorage;
   /** The file ends early, or lacks a part. */
   readonly isIncomplete: boolean;
+  /** More follows the end of the archive, such as the zeros of writes that were never synced. */
+  readonly hasTrailingBytes: boolean;
   readonly close: () => Promise<void>;
 }
 
@@ -112,6 +114,7 @@ export async function openBackupFile(
     return {
       storage,
       isIncomplete: archive.hasGap || archive.sizeBytes < expectedBytes,
+      hasTrailingBytes: archive.sizeBytes > expectedBytes,
       close: () => archive.close(),
     };
   } catch (error) {

@@ -3,7 +3,8 @@ import type { VaultStorage, WritableFile } from '../../../ports/vault-storage';
 import { runAndClose } from '../../byte-io';
 import { renameFileDurably, syncClosedFile } from '../../durable-rename';
 import { createErrorRecorder } from '../../error-log';
-import { getPartName, PARTIAL_SUFFIX } from './part-names';
+import { getTotalBytes } from '../../numbers';
+import { getPartName, parsePartName, PARTIAL_SUFFIX } from './part-names';
 
 const FAT32_MAX_FILE_BYTES = 2 ** 32 - 1;
 
@@ -28,10 +29,39 @@ export class PartWriter {
   private readonly parts: { name: string; sizeBytes: number }[] = [];
   private maxPartBytes = Infinity;
   private file: WritableFile | null = null;
+  private readonly syncIntervalBytes: number;
+  private unsyncedBytes = 0;
 
-  constructor(storage: VaultStorage, fileName: string) {
+  /** At most the last `syncIntervalBytes` are unsynced at any time. */
+  constructor(storage: VaultStorage, fileName: string, syncIntervalBytes: number) {
+    this.syncIntervalBytes = syncIntervalBytes;
     this.storage = storage;
     this.fileName = fileName;
+  }
+
+  /**
+   * Adopts the parts that another writer left, without the bytes that it may not have synced.
+   * Returns false if they are not consecutive. Writes nothing.
+   */
+  adoptParts(files: readonly { name: string; sizeBytes: number }[]): boolean {
+    const getPartIndex = ({ name }: { name: string }): number => parsePartName(name).partIndex;
+    const parts = files
+      .map(({ name, sizeBytes }) => ({ name, sizeBytes }))
+      .sort((left, right) => getPartIndex(left) - getPartIndex(right));
+    const lastPart = parts[parts.length - 1]!;
+    const partBytes = parts[0]!.sizeBytes;
+    const isConsecutive = parts.every(
+      (part, partIndex) =>
+        getPartIndex(part) === partIndex &&
+        (part === lastPart ? part.sizeBytes <= partBytes : part.sizeBytes === partBytes),
+    );
+    if (!isConsecutive) return false;
+    if (parts.length > 1) this.maxPartBytes = partBytes;
+    if (lastPart.name.endsWith(PARTIAL_SUFFIX))
+      lastPart.sizeBytes = Math.max(0, lastPart.sizeBytes - this.syncIntervalBytes);
+    this.parts.push(...parts);
+    this.sizeBytes = getTotalBytes(parts);
+    return true;
   }
 
   async appendBytes(bytes: Uint8Array): Promise<void> {
@@ -49,6 +79,11 @@ export class PartWriter {
       this.file ??= await this.storage.openFile(part.name);
       const offset = part.sizeBytes;
       const range = remaining.subarray(0, this.maxPartBytes - offset);
+      this.unsyncedBytes += range.length;
+      if (this.unsyncedBytes > this.syncIntervalBytes) {
+        await this.file.syncFile();
+        this.unsyncedBytes = range.length;
+      }
       try {
         await this.file.writeRange(offset, range);
       } catch (error) {

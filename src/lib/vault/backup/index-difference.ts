@@ -90,3 +90,24 @@ export async function findIndexChanges(
     { type: 'addTombstones', tombstones: newIndex.tombstones },
   ];
 }
+
+/** Whether the store has the items, folders, people and face tags of `index`, and no others. */
+export async function hasSameContent(
+  store: IndexStore,
+  index: VaultIndex,
+  signal: AbortSignal,
+): Promise<boolean> {
+  let hasSameItems = store.index.items.length === index.items.length;
+  await visitInSlices(index.items, signal, (item) => {
+    const storedItem = store.getItem(item.id);
+    hasSameItems &&= !!storedItem && hasEqualFields(storedItem, item);
+  });
+  return (
+    hasSameItems &&
+    [
+      findPutRecords(store.index.folders, index.folders),
+      findPutRecords(store.index.persons, index.persons),
+      findPutRecords(store.index.faces, index.faces, isEqualFace),
+    ].every((records) => records?.length === 0)
+  );
+}
