@@ -115,6 +115,11 @@ export function createBrowserVolumeMonitor(): VolumeMonitor {
       kind: 'phone',
       volumeId: null,
     }),
+    getVolumePath(location) {
+      const { root, path } = parseLocation(location);
+      if (root === 'phone' || root === 'computer') return null;
+      return { volumeLabel: VOLUME_LABELS[root], directoryPath: path };
+    },
     async getAccessState(location) {
       const { root, path } = parseLocation(location);
       if (root === 'phone') return 'writable';

@@ -3,7 +3,7 @@ import type { Volume, VolumeMonitor } from '../ports/volume-monitor';
 import { createAndroidVaultStorage } from './storage/android-vault-storage';
 import { pickTreeUri } from './storage/directories';
 import { getAccessState, type StorageHost } from './storage/document-access';
-import { getVolumeId, getVolumeRootUri } from './storage/document-uri';
+import { getDocumentPath, getVolumeId, getVolumeRootUri } from './storage/document-uri';
 import { runStorageTask } from './storage/native-errors';
 
 /** A USB device is reported as detached before its volume is unmounted. */
@@ -51,6 +51,11 @@ export function createAndroidVolumeMonitor(
         return { uri, label: volume?.label ?? name, kind: 'drive', volumeId };
       }),
     getPhoneLocation: (label) => ({ uri: phoneStorageUri, label, kind: 'phone', volumeId: null }),
+    getVolumePath({ uri, label, volumeId }) {
+      const directoryPath = getDocumentPath(uri);
+      const volumeLabel = volumeId === null ? null : label;
+      return directoryPath === null ? null : { volumeLabel, directoryPath };
+    },
     getAccessState: ({ uri }) => runStorageTask(() => getAccessState(host, uri)),
     openStorage(location) {
       // The private path changes if Android moves the app to another volume.

@@ -18,6 +18,13 @@ export interface StorageLocation {
   readonly volumeId: string | null;
 }
 
+export interface VolumePath {
+  /** Null for the phone's shared storage. */
+  readonly volumeLabel: string | null;
+  /** From the volume's root, which is `''`. */
+  readonly directoryPath: string;
+}
+
 export type AccessState = 'writable' | 'readOnly' | 'driveRemoved' | 'accessRevoked';
 
 export interface VolumeEvent {
@@ -32,6 +39,8 @@ export interface VolumeMonitor {
   /** Opens the system's directory prompt, at `volumeId` if given. Null if cancelled. */
   requestDirectory(volumeId: string | null): Promise<StorageLocation | null>;
   getPhoneLocation(label: string): StorageLocation;
+  /** Needs neither the drive nor the grant. Null for private storage and for an unknown provider. */
+  getVolumePath(location: StorageLocation): VolumePath | null;
   getAccessState(location: StorageLocation): Promise<AccessState>;
   openStorage(location: StorageLocation): VaultStorage;
 }

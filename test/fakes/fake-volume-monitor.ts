@@ -49,6 +49,11 @@ export class FakeVolumeMonitor implements VolumeMonitor {
     return { uri: 'fake://phone', label: 'Phone storage', kind: 'phone', volumeId: null };
   }
 
+  getVolumePath({ kind, label, uri }: StorageLocation) {
+    const directoryPath = uri.split('/').slice(3).join('/');
+    return kind === 'phone' ? null : { volumeLabel: label, directoryPath };
+  }
+
   async getAccessState({ kind }: StorageLocation): Promise<AccessState> {
     if (kind === 'phone') return 'writable';
     if (this.drive.isRemoved) return 'driveRemoved';

@@ -16,6 +16,12 @@ export function getVolumeId(uri: string): string | null {
   return volumeId === undefined || BUILT_IN_VOLUME_IDS.includes(volumeId) ? null : volumeId;
 }
 
+/** The path from the volume's root, or null for another provider. */
+export function getDocumentPath(uri: string): string | null {
+  const path = isVolumeUri(uri) ? /\/document\/[^/%]+%3A([^/]*)$/.exec(uri)?.[1] : undefined;
+  return path === undefined ? null : decodeURIComponent(path);
+}
+
 /** True also for an unknown provider, which may be serving a drive. */
 export function isRemovableUri(uri: string): boolean {
   return isVolumeUri(uri) ? getVolumeId(uri) !== null : !isPrivateUri(uri);
