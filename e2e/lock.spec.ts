@@ -105,7 +105,7 @@ test('revoked access leads to the Location picker, where it is granted again', a
   page,
   device,
 }) => {
-  const message = page.getByText(/no longer has access to this location/);
+  const message = page.getByText('Keepstick no longer has access to USB drive A.');
   await openSeededVault(page);
   await page.getByRole('button', { name: 'Menu', exact: true }).click();
   await page.getByRole('button', { name: 'Settings' }).hover();

@@ -18,8 +18,8 @@ test('Settings shows the defaults, storage and About, and switches the vault', a
   await openSeededVault(page, { files: [await createJpeg('photo.jpg')] });
   await device.updateDrive('driveA', { freeBytes: 58_400_000_000 });
   await openSettings(page);
-  await expect(page.getByText('58.4 GB')).toBeVisible();
-  await expect(page.getByText(/^\d+(\.\d)? kB$/)).toBeVisible();
+  await expect(page.getByText('58.4 GB free')).toBeVisible();
+  await expect(page.getByText(/^\d+(\.\d)? kB used$/)).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Erase after failed attempts' })).not.toBeChecked();
   await expect(page.getByText('Add a fingerprint to this phone first.')).toBeVisible();
   await captureScreen(page, 'settings');

@@ -136,8 +136,7 @@ test('verifying again names a damaged item, and the next backup copies it again'
 test('a drive backup opens view-only until it is made the vault', async ({ page, device }) => {
   await openAndBackUp(page, device, 'USB drive B');
   await openSettingsRow(page, 'Switch vault');
-  await getButton(page, /^USB drive B/).click();
-  await grantDirectory(page);
+  await getButton(page, 'USB drive B, Backup').click();
   await getButton(page, 'Open vault').click();
   await unlockVault(page);
   await expect(getText(page, VIEW_ONLY_MESSAGE)).toBeVisible();

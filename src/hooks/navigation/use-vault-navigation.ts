@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ItemQuery } from '../../lib/catalog/item-query';
+import type { StorageLocation } from '../../ports/volume-monitor';
 
 /** Routes of an unlocked vault. */
 export type VaultRouteParams = {
@@ -29,6 +30,7 @@ export type VaultRouteParams = {
   CheckVault: undefined;
   Settings: undefined;
   ChangePassword: undefined;
+  DeleteVault: { nextLocation: StorageLocation } | undefined;
   About: undefined;
 };
 

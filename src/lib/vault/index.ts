@@ -102,7 +102,14 @@ export {
 } from './model/password';
 export { isVaultError, VaultError, type VaultErrorCode } from './model/vault-error';
 export { createVault } from './runtime/create-vault';
-export { resumeErase, type EraseListener } from './runtime/erase-vault';
+export {
+  deleteStagedItems,
+  deleteVault,
+  ERASE_REASONS,
+  resumeErase,
+  type EraseListener,
+  type EraseReason,
+} from './runtime/erase-vault';
 export { inspectVault, type VaultStatus } from './runtime/inspect-vault';
 export {
   findVaultPath,

@@ -4,7 +4,7 @@ import { useSessionController } from '../../hooks/session/use-session-controller
 import { runAndClose } from '../../lib/byte-io';
 import { isVaultError } from '../../lib/vault';
 import { restoreKeysFromBackup } from '../../services/backup/backup-sources';
-import type { LockedStatus } from '../../services/session/session-controller';
+import type { LockedStatus } from '../../services/session/session-phase';
 import type { VaultSource } from '../../services/session/vault-source';
 import { chooseBackup } from './choose-backup';
 import type { FlowHost } from './flow-host';

@@ -11,21 +11,16 @@ import {
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { TextField } from '../../components/forms/TextField';
+import { usePlatform } from '../../hooks/app/use-platform';
 import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useSessionController } from '../../hooks/session/use-session-controller';
-import { getNameLength, MAX_VAULT_NAME_LENGTH, normalizeName } from '../../lib/vault';
+import { formatSourceName, getVaultNameError } from '../../messages/session-messages';
 import type { VaultSource } from '../../services/session/vault-source';
 import { PHONE_STORAGE_WARNING } from './use-choose-location';
 
-function getNameError(text: string): string | null {
-  const nameLength = getNameLength(text.trim());
-  if (nameLength === 0) return 'Enter a name for the vault.';
-  if (nameLength > MAX_VAULT_NAME_LENGTH) return `Use at most ${MAX_VAULT_NAME_LENGTH} characters.`;
-  return null;
-}
-
 export function CreateVaultScreen({ source }: { readonly source: VaultSource }): ReactElement {
+  const { volumeMonitor } = usePlatform();
   const controller = useSessionController();
   const nameRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
@@ -34,7 +29,7 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
   const [isAcknowledged, setIsAcknowledged] = useState(false);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const { isRunning, errorMessage, runAction } = useAsyncAction();
-  const nameError = getNameError(nameText);
+  const nameError = getVaultNameError(nameText);
 
   function goBack(): void {
     if (!isRunning) controller.showLocationPicker();
@@ -47,13 +42,17 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
     if (nameError) nameRef.current?.focus();
     if (nameError || !isNewPasswordValid(newPassword) || !isAcknowledged) return;
     Keyboard.dismiss();
-    const name = normalizeName(nameText, MAX_VAULT_NAME_LENGTH);
     const { password } = newPassword;
-    runAction(() => controller.openVault(source, { method: 'create', name, password }));
+    runAction(() => controller.openVault(source, { method: 'create', name: nameText, password }));
   }
 
   return (
-    <Screen title="Create vault" subtitle={source.label} layout="form" onBack={goBack}>
+    <Screen
+      title="Create vault"
+      subtitle={formatSourceName(volumeMonitor, source)}
+      layout="form"
+      onBack={goBack}
+    >
       {source.location?.kind === 'phone' && (
         <Notice icon="smartphone" message={PHONE_STORAGE_WARNING} />
       )}

@@ -6,17 +6,20 @@ import { describeErase } from '../../messages/session-messages';
 import { acknowledgeErase } from '../../services/session/vault-outcomes';
 import type { VaultSource } from '../../services/session/vault-source';
 
-/** Each erase that the user has not acknowledged: that of `source`, or else all. */
+/** Each unacknowledged deletion, and each such erase: that of `source`, or else all. */
 export function EraseNotices({ source }: { readonly source?: VaultSource }): ReactElement[] {
   const { settings } = useSessionController();
   const { erases, lastVaultUri } = useStore(settings);
+  const currentUri = source ? source.location?.uri : lastVaultUri;
   return erases
-    .filter(({ locationUri }) => !source || locationUri === source.location?.uri)
+    .filter(
+      ({ locationUri, reason }) => !source || reason === 'deletion' || locationUri === currentUri,
+    )
     .map((record) => (
       <Notice
         key={record.locationUri}
-        variant="danger"
-        message={describeErase(record, record.locationUri === lastVaultUri)}
+        variant={record.reason === 'deletion' && record.state === 'complete' ? 'success' : 'danger'}
+        message={describeErase(record, record.locationUri === currentUri)}
         action={{ label: 'OK', onPress: () => void acknowledgeErase(settings, record.locationUri) }}
       />
     ));

@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../components/controls/Button';
 import { Icon, type IconName } from '../../components/primitives/Icon';
 import { Mark } from '../../components/primitives/Mark';
 import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
-import { Spinner } from '../../components/feedback/Spinner';
 import { Text } from '../../components/primitives/Text';
 import { usePlatform } from '../../hooks/app/use-platform';
-import { PHONE_STORAGE_LABEL } from '../../messages/session-messages';
-import { STORAGE_ERROR_MESSAGES } from '../../messages/vault-messages';
-import type { StorageErrorCode } from '../../ports/storage-error';
-import type { LocationOption } from '../../services/session/list-locations';
+import { useBackButton } from '../../hooks/navigation/use-back-button';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import {
+  describeLocationStatus,
+  describeRevokedAccess,
+  formatSourceName,
+  PHONE_STORAGE_LABEL,
+} from '../../messages/session-messages';
+import { dismissRevokedAccess } from '../../services/session/revoked-access';
+import type { PickerPhase } from '../../services/session/session-phase';
 import { OpenBackupFileRow } from '../backup/OpenBackupFileRow';
+import { DriveSection } from './DriveSection';
 import { EntryLayout } from './EntryLayout';
 import { EraseNotices } from './EraseNotices';
 import { PurgeFailureNotice } from './PurgeFailureNotice';
@@ -26,26 +33,29 @@ const INTRO_ROWS: readonly (readonly [IconName, string])[] = [
   ['key', 'A lost password cannot be recovered.'],
 ];
 
-const STATE_LABELS: Readonly<Record<LocationOption['state'], string>> = {
-  ready: 'Has a vault',
-  absent: 'No vault',
-  accessRevoked: 'Tap to allow access',
-  driveRemoved: 'Cannot be read',
-  failed: 'Vault cannot be opened',
-};
-
-interface LocationPickerScreenProps {
-  /** Why the previous location was closed. */
-  readonly errorCode: StorageErrorCode | null;
-}
-
-export function LocationPickerScreen({ errorCode }: LocationPickerScreenProps): ReactElement {
+export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase }): ReactElement {
+  const { revokedSource, previousSource } = phase;
   const { volumeMonitor } = usePlatform();
+  const controller = useSessionController();
   const options = useLocationOptions();
-  const { isChoosing, chooseLocation } = useChooseLocation();
+  const chooser = useChooseLocation();
+  const { isChoosing, chooseLocation } = chooser;
+  const phoneStatus = options?.phone?.state === 'absent' ? undefined : options?.phone;
+  const cancelSwitch = previousSource && (() => void controller.openSource(previousSource));
+  // While a location is being chosen, Back belongs to its confirmation sheet.
+  useBackButton(isChoosing ? null : cancelSwitch);
 
   return (
     <EntryLayout backgroundClass="bg-background-grouped">
+      {cancelSwitch && (
+        <Button
+          variant="plain"
+          label="Cancel"
+          className="ml-1.5 self-start"
+          isDisabled={isChoosing}
+          onPress={cancelSwitch}
+        />
+      )}
       <View className="grow justify-center gap-6 px-6 py-6">
         <View className="gap-1">
           <Mark size={56} />
@@ -68,41 +78,22 @@ export function LocationPickerScreen({ errorCode }: LocationPickerScreenProps): 
         </View>
       </View>
       <View className="gap-4 px-4 pb-2">
-        {errorCode && <Notice variant="danger" message={STORAGE_ERROR_MESSAGES[errorCode]} />}
+        {revokedSource && (
+          <Notice
+            variant="danger"
+            message={describeRevokedAccess(formatSourceName(volumeMonitor, revokedSource))}
+            action={{ label: 'OK', onPress: () => void dismissRevokedAccess(controller) }}
+          />
+        )}
         <EraseNotices />
         <PurgeFailureNotice />
         <WaitingFilesNotice />
-        <Section title="Choose a drive">
-          {options === null && <Row leading={<Spinner />} label="Looking for drives" />}
-          {options?.length === 0 && (
-            <View className="flex-row items-center gap-3 px-4.5 py-3.5">
-              <Icon name="hard-drive" tone="secondary" />
-              <Text aria-live="polite" variant="secondary" tone="secondary" className="flex-1">
-                No USB drive detected. Plug one in or use phone storage.
-              </Text>
-            </View>
-          )}
-          {options?.map(({ key, label, volumeId, vaultLocation, state, isReadOnly }) => (
-            <Row
-              key={key}
-              label={label}
-              description={`${STATE_LABELS[state]}${isReadOnly ? ' · Read-only' : ''}`}
-              isDisabled={isChoosing}
-              onPress={() =>
-                chooseLocation(() => vaultLocation ?? volumeMonitor.requestDirectory(volumeId))
-              }
-              leading={
-                <View className="my-0.5 h-10 w-10 items-center justify-center rounded-tile bg-accent">
-                  <Icon name={volumeId === null ? 'folder' : 'hard-drive'} tone="onAccent" />
-                </View>
-              }
-            />
-          ))}
-        </Section>
+        <DriveSection options={options} chooser={chooser} />
         <Section>
           <Row
             icon="smartphone"
             label="Use phone storage"
+            description={phoneStatus && describeLocationStatus(phoneStatus)}
             isDisabled={isChoosing}
             onPress={() =>
               chooseLocation(() => volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL))

@@ -12,9 +12,10 @@ import { useStore } from '../../hooks/app/use-store';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
 import { formatCount } from '../../lib/text/format';
 import { isolateName } from '../../lib/text/format-name';
+import { isVaultError } from '../../lib/vault';
 import { UserFacingError } from '../../messages/error-message';
-import { PASSWORD_CHANGE_MESSAGES } from '../../messages/session-messages';
-import type { LockedStatus } from '../../services/session/session-controller';
+import { OLDER_PASSWORD_HINTS, PASSWORD_CHANGE_MESSAGES } from '../../messages/session-messages';
+import type { UnlockableStatus } from '../../services/session/session-phase';
 import type { ReadyStatus } from '../../services/session/source-status';
 import type { VaultSource } from '../../services/session/vault-source';
 
@@ -55,10 +56,18 @@ function AttemptCounter({ status }: { readonly status: ReadyStatus }): ReactElem
   );
 }
 
+function OlderPasswordHint({ status }: { readonly status: UnlockableStatus }): ReactElement | null {
+  // A backup never has an erase threshold.
+  if (status.isBackup === false || status.eraseThreshold !== null) return null;
+  return (
+    <Notice icon="key" message={OLDER_PASSWORD_HINTS[status.isBackup ? 'backup' : 'unknown']} />
+  );
+}
+
 interface UnlockFormProps {
   readonly source: VaultSource;
   /** Null while the header is being read; the password can be typed meanwhile. */
-  readonly status: Extract<LockedStatus, { state: 'ready' }> | null;
+  readonly status: UnlockableStatus | null;
 }
 
 export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
@@ -66,6 +75,7 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
   const isLocking = useStore(controller.mountedSession) !== null;
   const colors = useThemeColors();
   const [password, setPassword] = useState('');
+  const [hasPasswordFailed, setHasPasswordFailed] = useState(false);
   const { isRunning, errorMessage, runAction, clearError } = useAsyncAction();
 
   function submitPassword(): void {
@@ -74,6 +84,10 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
       if (password === '') throw new UserFacingError('Enter your password.');
       await controller
         .openVault(source, { method: 'password', password, isUncounted })
+        .catch((error: unknown) => {
+          setHasPasswordFailed(isVaultError(error, 'wrongPassword'));
+          throw error;
+        })
         .finally(() => setPassword(''));
     });
   }
@@ -113,6 +127,7 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
           clearError();
         }}
       />
+      {hasPasswordFailed && status && source.location && <OlderPasswordHint status={status} />}
       {status && <AttemptCounter status={status} />}
       <Button label="Unlock" isBusy={isRunning} onPress={submitPassword} />
       {isRunning && isLocking && <Notice message="Saving your last changes first." />}

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { Spinner } from '../../components/feedback/Spinner';
 import { Icon } from '../../components/primitives/Icon';
 import { Mark } from '../../components/primitives/Mark';
 import { Text } from '../../components/primitives/Text';
+import { usePlatform } from '../../hooks/app/use-platform';
 import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { getErrorMessage } from '../../messages/error-message';
+import { formatSourceName } from '../../messages/session-messages';
 import { STORAGE_ERROR_MESSAGES } from '../../messages/vault-messages';
-import type { LockedStatus } from '../../services/session/session-controller';
+import type { LockedStatus } from '../../services/session/session-phase';
 import type { VaultSource } from '../../services/session/vault-source';
 import { RepairKeysButton } from '../backup/RepairKeysButton';
 import { EntryLayout } from './EntryLayout';
@@ -51,24 +54,54 @@ interface UnlockScreenProps {
   readonly status: LockedStatus;
 }
 
+function VaultHeading({ source, status }: UnlockScreenProps): ReactElement {
+  const { volumeMonitor } = usePlatform();
+  const isBackup = !source.location || (status.state === 'ready' && status.isBackup === true);
+  return (
+    <View className="items-center gap-1.5">
+      <Mark size={64} />
+      <Text role="heading" variant="title" className="mt-3 text-center">
+        {status.state === 'deleting' ? 'Deleting vault' : 'Vault locked'}
+      </Text>
+      <View className="max-w-full flex-row items-center gap-1.5">
+        <Icon name={SOURCE_ICONS[source.location?.kind ?? 'file']} size={15} tone="secondary" />
+        <Text variant="secondary" tone="secondary" className="shrink">
+          {formatSourceName(volumeMonitor, source)}
+        </Text>
+      </View>
+      {isBackup && (
+        <View className="mt-1 rounded-full border border-border bg-surface px-3 py-1">
+          <Text variant="footnote" isBold>
+            Backup
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function DeletionProgress(props: UnlockScreenProps): ReactElement {
+  return (
+    <EntryLayout backgroundClass="bg-accent-surface">
+      <View className="grow items-center justify-center gap-6 p-6">
+        <VaultHeading {...props} />
+        <Spinner />
+        <Text aria-live="polite" variant="secondary" tone="secondary" className="text-center">
+          A large vault can take several minutes.
+        </Text>
+      </View>
+    </EntryLayout>
+  );
+}
+
 export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElement {
   const controller = useSessionController();
+  if (status.state === 'deleting') return <DeletionProgress source={source} status={status} />;
   return (
     <EntryLayout backgroundClass="bg-accent-surface">
       <View className="grow justify-center gap-6 p-6">
-        <View className="items-center gap-1.5">
-          <Mark size={64} />
-          <Text role="heading" variant="title" className="mt-3 text-center">
-            Vault locked
-          </Text>
-          <View className="max-w-full flex-row items-center gap-1.5">
-            <Icon name={SOURCE_ICONS[source.location?.kind ?? 'file']} size={15} tone="secondary" />
-            <Text variant="secondary" tone="secondary" numberOfLines={2} className="shrink">
-              {source.label}
-            </Text>
-          </View>
-        </View>
-        <EraseNotices source={source} />
+        <VaultHeading source={source} status={status} />
+        {status.state !== 'checking' && <EraseNotices source={source} />}
         <PurgeFailureNotice />
         <WaitingFilesNotice />
         {status.state === 'driveRemoved' || status.state === 'failed' ? (
@@ -82,7 +115,7 @@ export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElemen
         variant="plain"
         label="Switch vault"
         className="self-center"
-        onPress={() => controller.showLocationPicker()}
+        onPress={() => controller.switchVault()}
       />
     </EntryLayout>
   );

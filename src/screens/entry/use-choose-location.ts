@@ -3,16 +3,18 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
-import { isolateName } from '../../lib/text/format-name';
 import { StorageError } from '../../ports/storage-error';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { UserFacingError } from '../../messages/error-message';
+import { formatSourceName } from '../../messages/session-messages';
+import { inspectLocation } from '../../services/session/list-locations';
+import { resolveRevokedAccess } from '../../services/session/revoked-access';
 import { createLocationSource } from '../../services/session/vault-source';
 
 export const PHONE_STORAGE_WARNING =
   'Uninstalling Keepstick or clearing its data deletes a vault in phone storage.';
 
-interface LocationChooser {
+export interface LocationChooser {
   readonly isChoosing: boolean;
   /** `getLocation` resolves to null if the user cancels the system's prompt. */
   readonly chooseLocation: (
@@ -30,7 +32,9 @@ export function useChooseLocation(): LocationChooser {
 
   async function reportLocation(location: StorageLocation): Promise<void> {
     const source = createLocationSource(volumeMonitor, location);
-    const status = await controller.inspectSource(source);
+    const sourceName = formatSourceName(volumeMonitor, source);
+    const status = await inspectLocation(volumeMonitor, controller, location);
+    if (status.state !== 'accessRevoked') resolveRevokedAccess(volumeMonitor, controller, location);
     const warning = location.kind === 'phone' ? ` ${PHONE_STORAGE_WARNING}` : '';
     if (status.state === 'failed') {
       // Unlock explains the failure, and offers a repair where one exists.
@@ -38,7 +42,7 @@ export function useChooseLocation(): LocationChooser {
     } else if (status.state === 'ready') {
       const isConfirmed = await confirmAction({
         title: 'Vault found',
-        message: `${isolateName(source.label)} holds a vault.${warning}`,
+        message: `${sourceName} holds a ${status.isBackup ? 'backup' : 'vault'}.${warning}`,
         confirmLabel: 'Open vault',
         icon: 'unlock',
       });
@@ -51,7 +55,7 @@ export function useChooseLocation(): LocationChooser {
       }
       const isConfirmed = await confirmAction({
         title: 'No vault found',
-        message: `${isolateName(source.label)} has no vault yet.${warning || ' Creating one leaves its other files as they are.'}`,
+        message: `${sourceName} has no vault yet.${warning || ' Creating one leaves its other files as they are.'}`,
         confirmLabel: 'Create a vault',
         icon: 'plus',
       });

@@ -2,23 +2,27 @@ import { useEffect, useState } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useToast } from '../../hooks/feedback/use-toast';
-import { listLocations, type LocationOption } from '../../services/session/list-locations';
+import { PHONE_STORAGE_LABEL } from '../../messages/session-messages';
+import { listLocations, type LocationOptions } from '../../services/session/list-locations';
 
-/** Follows drives as they are plugged in and removed. Null until the first listing. */
-export function useLocationOptions(): readonly LocationOption[] | null {
+/** Follows drives as they are plugged in and removed. Null until the first listing; empty if it fails. */
+export function useLocationOptions(): Partial<LocationOptions> | null {
   const { volumeMonitor, appLifecycle } = usePlatform();
   const controller = useSessionController();
   const { showError } = useToast();
-  const [options, setOptions] = useState<readonly LocationOption[] | null>(null);
+  const [options, setOptions] = useState<Partial<LocationOptions> | null>(null);
 
   useEffect(() => {
     let latestRequestId = 0;
     async function loadOptions(): Promise<void> {
       const requestId = ++latestRequestId;
-      const nextOptions = await listLocations(volumeMonitor, controller).catch((error: unknown) => {
-        showError(error);
-        return [];
-      });
+      const phoneLocation = volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL);
+      const nextOptions = await listLocations(volumeMonitor, controller, phoneLocation).catch(
+        (error: unknown) => {
+          showError(error);
+          return {};
+        },
+      );
       if (requestId === latestRequestId) setOptions(nextOptions);
     }
 

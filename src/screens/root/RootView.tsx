@@ -6,7 +6,7 @@ import { InteractionContext } from '../../hooks/session/use-report-interaction';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useStore } from '../../hooks/app/use-store';
 import { ColorSchemeContext } from '../../hooks/layout/use-theme-colors';
-import type { SessionPhase } from '../../services/session/session-controller';
+import type { SessionPhase } from '../../services/session/session-phase';
 import { CreateVaultScreen } from '../entry/CreateVaultScreen';
 import { LocationPickerScreen } from '../entry/LocationPickerScreen';
 import { UnlockScreen } from '../entry/UnlockScreen';
@@ -16,7 +16,7 @@ import { VaultNavigator } from './VaultNavigator';
 function EntryScreen({ phase }: { readonly phase: SessionPhase }): ReactElement | null {
   switch (phase.name) {
     case 'choosingLocation':
-      return <LocationPickerScreen errorCode={phase.errorCode} />;
+      return <LocationPickerScreen phase={phase} />;
     case 'creating':
       return <CreateVaultScreen source={phase.source} />;
     case 'locked':

@@ -40,6 +40,13 @@ const ROWS_BY_SECTION: Readonly<Record<string, readonly AboutRow[]>> = {
       'The number of files, their approximate sizes and when they were written.',
     ],
   ],
+  'Other devices': [
+    [
+      'monitor',
+      'Not tied to this phone',
+      'A vault on a drive also opens on another phone with Keepstick, or on a computer with Keepstick’s command-line tool. You need only the drive and your password.',
+    ],
+  ],
   Limits: [
     [
       'key',

@@ -13,6 +13,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { EraseRows } from './EraseRows';
 import { FingerprintRow } from './FingerprintRow';
 import { StorageSection } from './StorageSection';
+import { VaultNameRow } from './VaultNameRow';
 
 const TIMEOUT_LABELS = { 0: 'Immediately', 60: '1 minute', 300: '5 minutes', 900: '15 minutes' };
 const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
@@ -49,6 +50,7 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
         />
       </Section>
       <Section title="Vault">
+        <VaultNameRow />
         <Row icon="archive" label="Backup" onPress={() => navigation.navigate('Backup')} />
         <Row icon="shield" label="Check vault" onPress={() => navigation.navigate('CheckVault')} />
       </Section>
@@ -63,6 +65,15 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
           onChange={(value) => settings.updateSettings(() => ({ appearance: value }))}
         />
         <Row icon="info" label="About" onPress={() => navigation.navigate('About')} />
+      </Section>
+      <Section>
+        <Row
+          icon="trash-2"
+          label="Delete vault"
+          isDestructive
+          isDisabled={isViewOnly}
+          onPress={() => navigation.navigate('DeleteVault')}
+        />
       </Section>
     </Screen>
   );

@@ -6,8 +6,9 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { createErrorRecorder } from '../../lib/error-log';
-import { formatBytes } from '../../lib/text/format';
 import type { Item } from '../../lib/vault';
+import { formatSourceName } from '../../messages/session-messages';
+import { CapacityBar, type StorageUsage } from './CapacityBar';
 
 function getUsedBytes(items: readonly Item[]): number {
   let usedBytes = 0;
@@ -16,11 +17,11 @@ function getUsedBytes(items: readonly Item[]): number {
 }
 
 export function StorageSection(): ReactElement {
-  const { vault, source } = useSession();
+  const { vault, source, platform } = useSession();
   const controller = useSessionController();
   const loadState = useLoadState();
   const isScreenActive = useIsScreenActive();
-  const [usage, setUsage] = useState({ usedText: '…', freeText: '…' });
+  const [usage, setUsage] = useState<StorageUsage | null>(null);
 
   // Measured when the screen is shown, since a pass over every item is too slow for each commit.
   useEffect(() => {
@@ -31,23 +32,24 @@ export function StorageSection(): ReactElement {
       .catch(createErrorRecorder('getFreeSpace'))
       .then((freeBytes = null) => {
         if (!isCurrent) return;
-        setUsage({
-          usedText:
-            loadState === 'loaded' ? formatBytes(getUsedBytes(vault.getIndex().items)) : 'Unknown',
-          freeText: freeBytes === null ? 'Unknown' : formatBytes(freeBytes),
-        });
+        const usedBytes = loadState === 'loaded' ? getUsedBytes(vault.getIndex().items) : null;
+        // A backup file has no drive of its own to measure.
+        setUsage({ usedBytes, freeBytes: source.location ? freeBytes : null });
       });
     return () => {
       isCurrent = false;
     };
-  }, [isScreenActive, loadState, vault]);
+  }, [isScreenActive, loadState, source, vault]);
 
   return (
     <Section title="Storage" footer="Used space includes items in Recently deleted.">
-      <Row icon="hard-drive" label="Location" value={source.label} />
-      <Row icon="pie-chart" label="Used" value={usage.usedText} isValueMono />
-      <Row icon="circle" label="Free" value={usage.freeText} isValueMono />
-      <Row icon="repeat" label="Switch vault" onPress={() => controller.showLocationPicker()} />
+      <CapacityBar usage={usage} />
+      <Row
+        icon="hard-drive"
+        label="Location"
+        value={formatSourceName(platform.volumeMonitor, source)}
+      />
+      <Row icon="repeat" label="Switch vault" onPress={() => controller.switchVault()} />
     </Section>
   );
 }

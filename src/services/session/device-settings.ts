@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { COLUMN_STEPS, DEFAULT_COLUMN_COUNT } from '../../lib/catalog/column-steps';
+import { ERASE_REASONS } from '../../lib/vault';
 import type { SettingsStore } from '../../ports/settings-store';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { LOCK_TIMEOUTS_SEC } from './lock-policy';
@@ -8,6 +9,7 @@ import { createPersistentStore, type GetChanges, type PersistentStore } from './
 // Android cannot read a value above 2 MB, so every list that grows with use has a limit.
 const MAX_KNOWN_LOCATION_COUNT = 8;
 const MAX_BACKUP_LOCATION_COUNT = 32;
+const MAX_KNOWN_VAULT_COUNT = 64;
 const MAX_REMINDER_DISMISSAL_COUNT = 16;
 const MAX_OUTCOME_COUNT = 8;
 
@@ -40,11 +42,24 @@ const passwordChangeSchema = z.object({
 export type PasswordChangeRecord = Readonly<z.infer<typeof passwordChangeSchema>>;
 export type PasswordChangeOutcome = NonNullable<PasswordChangeRecord['outcome']>;
 
-/** An erase, from its start until the user acknowledges it. */
+/** What was last read at a location. */
+const knownVaultSchema = z.object({
+  location: locationSchema,
+  /** Null if it held no vault. */
+  vaultId: z.string().nullable(),
+  /** Null until the vault has been unlocked there. */
+  isBackup: z.boolean().nullable(),
+});
+
+export type KnownVault = Readonly<z.infer<typeof knownVaultSchema>>;
+
+/** An erase or a deletion, from its start until the user acknowledges it. */
 const eraseRecordSchema = z.object({
   locationUri: z.string(),
   locationLabel: z.string(),
-  state: z.enum(['incomplete', 'complete']),
+  /** A deletion is `requested` until its keys are known to be gone, and `aborted` if they are not. */
+  state: z.enum(['requested', 'aborted', 'incomplete', 'complete']),
+  reason: z.enum(ERASE_REASONS).default('failedAttempts'),
 });
 
 export type EraseRecord = Readonly<z.infer<typeof eraseRecordSchema>>;
@@ -57,6 +72,7 @@ const settingsSchema = z.object({
   lastVaultUri: z.string().nullable().catch(null),
   /** Most recently opened first. */
   knownLocations: z.array(locationSchema).catch([]),
+  knownVaults: z.array(knownVaultSchema).catch([]),
   /** By `vaultId`. */
   biometricVaults: z.record(z.string(), biometricRecordSchema).catch({}),
   /** The directory that each vault was last backed up to on each volume, most recent first. */
@@ -135,6 +151,14 @@ export function saveVaultLocation(
       MAX_KNOWN_LOCATION_COUNT,
     ),
   }));
+}
+
+export function setKnownVault(knownVault: KnownVault): GetChanges<DeviceSettings> {
+  const isReplaced = ({ location }: KnownVault): boolean =>
+    location.uri === knownVault.location.uri;
+  return ({ knownVaults }) => ({
+    knownVaults: replaceEntry(knownVaults, isReplaced, knownVault, MAX_KNOWN_VAULT_COUNT),
+  });
 }
 
 export function addBackupLocation(

@@ -68,6 +68,15 @@ export class FingerprintUnlock {
     await this.saveRecord(vaultId, null);
   }
 
+  /** Makes a password change at `newUri` delete a key that was enabled at `oldUri`. Never rejects. */
+  async moveRecord(vaultId: string, oldUri: string, newUri: string): Promise<void> {
+    const record = this.getRecord(vaultId);
+    if (record?.locationUri !== oldUri) return;
+    await this.saveRecord(vaultId, { ...record, locationUri: newUri }).catch(
+      createErrorRecorder('moveFingerprintRecord'),
+    );
+  }
+
   /** Ends the `invalidated` state, which Unlock announces, unless the record still needs it. */
   acknowledgeInvalidation(vaultId: string): void {
     if (!this.getRecord(vaultId)) this.invalidatedVaultIds.delete(vaultId);

@@ -22,7 +22,7 @@ describe('start-up', () => {
     const platform = createFakePlatform();
     await platform.tempFileStore.createFile('left.pdf');
     const controller = await startController(platform);
-    expect(controller.phase.getState()).toEqual({ name: 'choosingLocation', errorCode: null });
+    expect(controller.phase.getState()).toEqual({ name: 'choosingLocation' });
     expect(platform.tempFileStore.files.size).toBe(0);
   });
 
@@ -109,7 +109,11 @@ describe('erase', () => {
     expect(await tempFileStore.listRecordings()).toMatchObject([
       { metadata: expect.stringMatching('other') },
     ]);
-    expect(await listLocations(volumeMonitor, app.controller)).toMatchObject([{ state: 'absent' }]);
+    const phoneLocation = volumeMonitor.getPhoneLocation();
+    expect(await listLocations(volumeMonitor, app.controller, phoneLocation)).toMatchObject({
+      vaults: [],
+      volumes: [{ state: 'absent' }],
+    });
   });
 
   test('is not prevented by a failing key store or settings store', async () => {

@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { throwIfAborted } from '../../lib/abort';
 import { createErrorRecorder } from '../../lib/error-log';
 import { isVaultError } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
@@ -8,38 +9,31 @@ import {
   createDeviceSettings,
   saveVaultLocation,
   type DeviceSettingsStore,
-  type PasswordChangeOutcome,
 } from './device-settings';
-import { FingerprintUnlock, type FingerprintState } from './fingerprint-unlock';
+import { FingerprintUnlock } from './fingerprint-unlock';
+import { KnownVaults } from './known-vaults';
 import { LockMonitor } from './lock-monitor';
 import type { LockReason } from './lock-policy';
 import { migrateSettings } from './migrate-settings';
 import type { DriveFault } from './observed-storage';
 import { persistErrorLog } from './persist-error-log';
 import { PlaintextPurger } from './plaintext-purger';
+import {
+  getCurrentSource,
+  getPreviousSource,
+  isAwaitingCredential,
+  listReleasedSources,
+  type SessionPhase,
+} from './session-phase';
 import { SessionRegistry } from './session-registry';
-import type { ReadyStatus, SourceStatus } from './source-status';
+import type { SourceStatus } from './source-status';
 import type { UnlockedSession } from './unlocked-session';
+import { VaultEraser, type DeletionRequest } from './vault-eraser';
 import { VaultOpener, type OpenObservers, type OpenRequest } from './vault-opener';
-import { acknowledgeOutcomes, resolvePasswordChange } from './vault-outcomes';
+import { acknowledgeOutcomes } from './vault-outcomes';
+import type { VaultSession } from './vault-session';
 import { createLocationSource, type VaultSource } from './vault-source';
 import { watchLocation } from './watch-location';
-
-type UnlockableStatus = ReadyStatus & {
-  readonly fingerprint: FingerprintState;
-  readonly passwordChangeOutcome: PasswordChangeOutcome | null;
-};
-
-export type LockedStatus =
-  | { readonly state: 'checking' }
-  | UnlockableStatus
-  | Extract<SourceStatus, { state: 'driveRemoved' | 'failed' }>;
-
-export type SessionPhase =
-  | { readonly name: 'starting' }
-  | { readonly name: 'choosingLocation'; readonly errorCode: 'accessRevoked' | null }
-  | { readonly name: 'creating' | 'unlocked'; readonly source: VaultSource }
-  | { readonly name: 'locked'; readonly source: VaultSource; readonly status: LockedStatus };
 
 type SessionMonitors = OpenObservers & Pick<UnlockedSession, 'isDriveReadOnly'>;
 
@@ -47,10 +41,12 @@ type SessionMonitors = OpenObservers & Pick<UnlockedSession, 'isDriveReadOnly'>;
 export class SessionController {
   readonly settings: DeviceSettingsStore;
   readonly fingerprint: FingerprintUnlock;
+  readonly knownVaults: KnownVaults;
   readonly mountedSession: ReadonlyStore<UnlockedSession | null>;
   readonly hasPurgeFailed: ReadonlyStore<boolean>;
   private readonly phaseStore = createStore<SessionPhase>({ name: 'starting' });
   readonly phase: ReadonlyStore<SessionPhase> = this.phaseStore;
+  private readonly eraser: VaultEraser;
   private readonly opener: VaultOpener;
   private readonly purger: PlaintextPurger;
   private readonly registry: SessionRegistry;
@@ -65,7 +61,10 @@ export class SessionController {
     this.fingerprint = new FingerprintUnlock(platform, this.settings);
     this.purger = new PlaintextPurger(platform.tempFileStore, this.settings);
     this.hasPurgeFailed = this.purger.hasFailed;
-    this.opener = new VaultOpener(platform, this.settings, this.fingerprint, this.purger);
+    this.knownVaults = new KnownVaults(platform.volumeMonitor, this.settings);
+    const { settings, fingerprint, knownVaults } = this;
+    this.eraser = new VaultEraser(platform, settings, fingerprint, this.purger, knownVaults);
+    this.opener = new VaultOpener(platform, settings, fingerprint, this.eraser, knownVaults);
     this.registry = new SessionRegistry(platform, this.purger, clearImageCache);
     this.mountedSession = this.registry.mountedSession;
   }
@@ -101,12 +100,21 @@ export class SessionController {
 
   showCreateVault(source: VaultSource): void {
     this.lockVault();
-    this.setPhase({ name: 'creating', source });
+    const previousSource = getPreviousSource(this.phase.getState());
+    this.setPhase({ name: 'creating', source, previousSource });
   }
 
-  showLocationPicker(errorCode: 'accessRevoked' | null = null): void {
+  showLocationPicker(revokedSource?: VaultSource): void {
     this.lockVault();
-    this.setPhase({ name: 'choosingLocation', errorCode });
+    const previousSource = getPreviousSource(this.phase.getState());
+    this.setPhase({ name: 'choosingLocation', revokedSource, previousSource });
+  }
+
+  /** Locks and shows the Location picker, which can return to the current source. */
+  switchVault(): void {
+    this.lockVault();
+    const previousSource = getCurrentSource(this.phase.getState());
+    this.setPhase({ name: 'choosingLocation', previousSource });
   }
 
   lockVault(): void {
@@ -117,7 +125,8 @@ export class SessionController {
   refreshStatus(): Promise<void> {
     return this.queue.add(async () => {
       const phase = this.phase.getState();
-      if (phase.name === 'locked') await this.showStatus(phase.source);
+      if (phase.name === 'locked' && this.isShowing(phase.source))
+        await this.showStatus(phase.source);
     });
   }
 
@@ -165,6 +174,27 @@ export class SessionController {
     });
   }
 
+  /**
+   * Resolves to false, and changes nothing, if `request.password` is wrong. Otherwise it locks and
+   * deletes the copy that `session` has open, and leaves the outcome in `settings.erases`. Do not
+   * call it inside an operation, which the lock would wait for.
+   */
+  async deleteVault(session: VaultSession, request: DeletionRequest): Promise<boolean> {
+    const { source } = session;
+    const endActivity = session.beginActivity();
+    if (!(await this.eraser.authorizeDeletion(session, request).finally(endActivity))) return false;
+    throwIfAborted(session.signal);
+    session.lockVault();
+    this.setPhase({ name: 'locked', source, status: { state: 'deleting' } });
+    const isDeleted = await this.queue.add(() => this.eraser.deleteVault(session));
+    const nextLocation = isDeleted && request.nextLocation;
+    const { volumeMonitor } = this.platform;
+    await this.openSource(
+      nextLocation ? createLocationSource(volumeMonitor, nextLocation) : source,
+    );
+    return true;
+  }
+
   /** Separate from `openVault`, whose scope holds the password: these closures last a session. */
   private startMonitoring(source: VaultSource): SessionMonitors {
     const isDriveReadOnly = createStore(false);
@@ -186,7 +216,7 @@ export class SessionController {
     this.setPhase({ name: 'locked', source, status: { state } });
     const sessionEnd = this.registry.endSession(session);
     void this.queue.add(() => sessionEnd, { priority: 1 });
-    if (reason === 'accessRevoked') this.showLocationPicker(reason);
+    if (reason === 'accessRevoked') this.showLocationPicker(source);
     // After an I/O error the drive may read again at once; the message stays until a retry.
     else if (reason !== 'driveRemoved') void this.refreshStatus();
   }
@@ -209,34 +239,23 @@ export class SessionController {
   private async showStatus(source: VaultSource): Promise<void> {
     const status = await this.opener.inspectSource(source);
     if (status.state === 'ready') {
-      const fingerprint = await this.fingerprint.checkState(source, status);
-      const passwordChangeOutcome = await resolvePasswordChange(
-        this.settings,
-        source.location,
-        status,
-      );
+      const unlockableStatus = await this.opener.resolveStatus(source, status);
       if (!this.isShowing(source)) return;
-      this.setPhase({
-        name: 'locked',
-        source,
-        status: { ...status, fingerprint, passwordChangeOutcome },
-      });
+      this.setPhase({ name: 'locked', source, status: unlockableStatus });
       await this.saveSourceLocation(source);
       return;
     }
     if (!this.isShowing(source)) return;
     if (status.state === 'accessRevoked') {
-      this.showLocationPicker(status.state);
+      this.showLocationPicker(source);
     } else if (this.phase.getState().name === 'locked') {
       if (status.state === 'absent') this.showLocationPicker();
       else this.setPhase({ name: 'locked', source, status });
     }
   }
 
-  /** Whether Create Vault or Unlock is showing for `source`. */
   private isShowing(source: VaultSource): boolean {
-    const phase = this.phase.getState();
-    return (phase.name === 'creating' || phase.name === 'locked') && phase.source === source;
+    return isAwaitingCredential(this.phase.getState(), source);
   }
 
   private async saveSourceLocation({ location }: VaultSource): Promise<void> {
@@ -247,9 +266,8 @@ export class SessionController {
   private setPhase(phase: SessionPhase): void {
     const previousPhase = this.phase.getState();
     this.phaseStore.setState(phase);
-    if (!('source' in previousPhase)) return;
-    const { source } = previousPhase;
-    if ('source' in phase && phase.source === source) return;
-    this.queue.add(async () => source.close?.()).catch(createErrorRecorder('closeVaultSource'));
+    for (const source of listReleasedSources(previousPhase, phase)) {
+      this.queue.add(async () => source.close?.()).catch(createErrorRecorder('closeVaultSource'));
+    }
   }
 }

@@ -151,7 +151,7 @@ test.each([
   ['ioError', /\.bin$|header/, DRIVE_REMOVED_PHASE],
   ['ioError', /index-/, DRIVE_REMOVED_PHASE],
   ['driveRemoved', /\.bin$/, DRIVE_REMOVED_PHASE],
-  ['accessRevoked', /\.bin$/, { name: 'choosingLocation', errorCode: 'accessRevoked' }],
+  ['accessRevoked', /\.bin$/, { name: 'choosingLocation', revokedSource: { label: 'USB drive' } }],
   ['driveFull', /\.tmp$/, { name: 'unlocked' }],
   ['readOnly', /\.tmp$/, { name: 'unlocked' }],
 ])('%s on %s gives phase %j', async (code, pathPattern, expectedPhase) => {

@@ -8,8 +8,13 @@ import type { VaultSession } from './vault-session';
 
 type SessionParts = Pick<UnlockedSession, 'vault' | 'source' | 'isDriveReadOnly' | 'monitor'>;
 
+interface VaultCopy {
+  readonly vault: Pick<VaultSession['vault'], 'vaultId'>;
+  readonly source: Pick<VaultSession['source'], 'label' | 'location'>;
+}
+
 /** A backup has the `vaultId` of its original, so the location is part of a vault's identity. */
-export function getVaultKey({ vault, source }: Pick<VaultSession, 'vault' | 'source'>): string {
+export function getVaultKey({ vault, source }: VaultCopy): string {
   return `${vault.vaultId} ${source.location?.uri ?? source.label}`;
 }
 
@@ -25,7 +30,7 @@ export class SessionRegistry {
     private readonly clearImageCache: () => Promise<void>,
   ) {}
 
-  startSession(parts: SessionParts): void {
+  startSession(parts: SessionParts): VaultSession {
     const vaultKey = getVaultKey(parts);
     const session = createUnlockedSession(
       {
@@ -38,6 +43,7 @@ export class SessionRegistry {
     this.mountedSession.setState(session);
     this.waitersByVault.get(vaultKey)?.forEach((resolve) => resolve(session));
     this.waitersByVault.delete(vaultKey);
+    return session;
   }
 
   /** Never rejects: a step that fails does not prevent the others. */

@@ -21,7 +21,7 @@ export type ReadyStatus = ReadableSource & Extract<VaultStatus, { state: 'ready'
 type AbsentStatus = ReadableSource & {
   readonly state: 'absent';
   /** Null unless this inspection found an interrupted erase. */
-  readonly eraseState: EraseRecord['state'] | null;
+  readonly erase: Pick<EraseRecord, 'state' | 'reason'> | null;
 };
 
 export type SourceStatus =
@@ -47,10 +47,11 @@ export async function inspectSource(
     const status = await inspectVault({ storage, sodium });
     if (status.state === 'ready') return { ...status, storage, isReadOnly };
     const absentStatus = { state: 'absent', storage, isReadOnly } as const;
-    if (status.state !== 'erasing') return { ...absentStatus, eraseState: null };
-    if (isReadOnly) return { ...absentStatus, eraseState: 'incomplete' };
+    if (status.state !== 'erasing') return { ...absentStatus, erase: null };
+    const { reason } = status;
+    if (isReadOnly) return { ...absentStatus, erase: { state: 'incomplete', reason } };
     await resumeErase({ storage, sodium }, onErase);
-    return { ...absentStatus, eraseState: 'complete' };
+    return { ...absentStatus, erase: { state: 'complete', reason } };
   } catch (error) {
     if (isStorageError(error, 'driveRemoved', 'ioError')) return { state: 'driveRemoved' };
     if (isStorageError(error, 'accessRevoked')) return { state: 'accessRevoked' };

@@ -1,4 +1,3 @@
-import { createErrorRecorder } from '../../lib/error-log';
 import {
   createVault,
   getKdfLimits,
@@ -6,18 +5,20 @@ import {
   unlockVault,
   VaultError,
   type Credential,
+  type EraseListener,
   type Vault,
 } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError, StorageError } from '../../ports/storage-error';
-import { deleteJournals } from '../operations/journal-files';
 import type { DeviceSettingsStore } from './device-settings';
 import type { FingerprintUnlock } from './fingerprint-unlock';
+import type { KnownVaults } from './known-vaults';
 import type { LockMonitor } from './lock-monitor';
 import { createObservedStorage, type DriveFault } from './observed-storage';
-import type { PlaintextPurger } from './plaintext-purger';
+import type { UnlockableStatus } from './session-phase';
 import { inspectSource, type ReadyStatus, type SourceStatus } from './source-status';
-import { resolveErase, saveEraseState } from './vault-outcomes';
+import type { VaultEraser } from './vault-eraser';
+import { resolveErase, resolvePasswordChange, saveEraseState } from './vault-outcomes';
 import type { VaultSource } from './vault-source';
 
 /**
@@ -48,18 +49,28 @@ export class VaultOpener {
     private readonly platform: Platform,
     private readonly settings: DeviceSettingsStore,
     private readonly fingerprint: FingerprintUnlock,
-    private readonly purger: PlaintextPurger,
+    private readonly eraser: VaultEraser,
+    private readonly knownVaults: KnownVaults,
   ) {}
 
   /** `isReadOnly` tells how the next attempt will run, and so whether it is counted. */
   async inspectSource(source: VaultSource): Promise<SourceStatus> {
-    const status = await inspectSource(this.platform, source, (vaultId) =>
-      this.handleErase(source, vaultId),
-    );
+    const status = await inspectSource(this.platform, source, this.createEraseListener(source));
+    await this.knownVaults.recordInspection(source, status);
     await resolveErase(this.settings, source.location, status);
     if (status.state === 'driveRemoved') this.writeProtectedSources.delete(source);
     const isUnwritable = this.writeProtectedSources.has(source) || this.isDriveFailing(source);
     return status.state === 'ready' && isUnwritable ? { ...status, isReadOnly: true } : status;
+  }
+
+  /** Adds what this phone knows about the vault, for Unlock. */
+  async resolveStatus(source: VaultSource, status: ReadyStatus): Promise<UnlockableStatus> {
+    return {
+      ...status,
+      fingerprint: await this.fingerprint.checkState(source, status),
+      passwordChangeOutcome: await resolvePasswordChange(this.settings, source.location, status),
+      isBackup: await this.knownVaults.isBackup(source),
+    };
   }
 
   /** Null if the fingerprint prompt is cancelled, or fingerprint unlock turns out to be off. */
@@ -93,6 +104,10 @@ export class VaultOpener {
     );
   }
 
+  private createEraseListener(source: VaultSource): EraseListener {
+    return (vaultId, reason) => this.eraser.handleErase(source, vaultId, reason);
+  }
+
   private isDriveFailing(source: VaultSource): boolean {
     return (this.ioErrorLockCounts.get(source) ?? 0) >= MAX_IO_ERROR_LOCK_COUNT;
   }
@@ -115,7 +130,7 @@ export class VaultOpener {
     const { isReadOnly, vaultId } = status;
     try {
       const environment = { storage, sodium: this.platform.sodium };
-      const options = { isReadOnly, onErase: () => this.handleErase(source, vaultId) };
+      const options = { isReadOnly, onErase: this.createEraseListener(source) };
       const vault = await unlockVault(environment, credential, options);
       if (!hasIoErrorLocked) this.ioErrorLockCounts.delete(source);
       this.writeProtectedSources.delete(source);
@@ -123,20 +138,10 @@ export class VaultOpener {
       return vault;
     } catch (error) {
       if (isVaultError(error, 'erased'))
-        await saveEraseState(this.settings, source.location, 'complete');
+        await saveEraseState(this.settings, source.location, 'complete', 'failedAttempts');
       if (isReadOnly || !isStorageError(error, 'readOnly')) throw error;
       this.writeProtectedSources.add(source);
       return this.unlockSource(source, { ...status, isReadOnly: true }, credential, onFault);
     }
-  }
-
-  /** Extends an erase to this phone. Never rejects, which would stop the erase of the drive. */
-  private async handleErase({ location }: VaultSource, vaultId: string): Promise<void> {
-    await Promise.all([
-      saveEraseState(this.settings, location, 'incomplete'),
-      this.fingerprint.disableUnlock(vaultId).catch(createErrorRecorder('deleteFingerprintKey')),
-      this.purger.purgeRecordings(vaultId),
-      deleteJournals(this.platform, vaultId).catch(createErrorRecorder('deleteJournals')),
-    ]);
   }
 }

@@ -47,9 +47,12 @@ export async function saveEraseState(
   settings: DeviceSettingsStore,
   location: StorageLocation | undefined,
   state: EraseRecord['state'],
+  reason: EraseRecord['reason'],
 ): Promise<void> {
-  if (!location || findEraseRecord(settings.getState(), location.uri)?.state === state) return;
-  const record = { locationUri: location.uri, locationLabel: location.label, state };
+  if (!location) return;
+  const previousRecord = findEraseRecord(settings.getState(), location.uri);
+  if (previousRecord?.state === state && previousRecord.reason === reason) return;
+  const record = { locationUri: location.uri, locationLabel: location.label, state, reason };
   await settings.updateOptimistically(setEraseRecord(location.uri, record));
 }
 
@@ -62,9 +65,12 @@ export async function resolveErase(
   const record = location && findEraseRecord(settings.getState(), location.uri);
   if (status.state === 'absent') {
     // With a record and no erase state on the drive, the last deletion preceded the interruption.
-    const state = status.eraseState ?? (record && 'complete');
-    if (state) await saveEraseState(settings, location, state);
-  } else if (status.state === 'ready' && record) {
+    const erase = status.erase ?? (record && ({ ...record, state: 'complete' } as const));
+    if (erase) await saveEraseState(settings, location, erase.state, erase.reason);
+  } else if (status.state === 'ready' && record?.state === 'requested') {
+    // Never continued without the password: the vault may have been used elsewhere since.
+    await saveEraseState(settings, location, 'aborted', record.reason);
+  } else if (status.state === 'ready' && record && record.state !== 'aborted') {
     // The location holds a new or restored vault, which must not be reported as erased.
     await acknowledgeErase(settings, record.locationUri);
   }

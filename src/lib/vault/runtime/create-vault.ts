@@ -1,20 +1,18 @@
 import { KEY_BYTES, type KdfLimits } from '../../../ports/sodium-api';
 import { KeyRing } from '../format/crypto/key-ring';
 import { createRandomBytes, createUuid } from '../format/crypto/uuid';
-import { MAX_VAULT_NAME_LENGTH } from '../model/entities';
 import { deleteBlobDirectory } from './erase-vault';
 import { wrapMasterKey } from '../format/header/key-wrapping';
 import { readHeader } from '../format/header/read-header';
 import { writeBlock, writeKeyRecord, writeStatus } from '../format/header/write-header';
 import { createEmptyIndex } from '../model/index-schema';
-import { normalizeName } from '../model/names';
 import { recoverVault } from '../recovery/recover-vault';
 import type { Vault } from './vault';
 import { createVaultContext, type VaultContext } from '../format/vault-context';
 import { VaultCore } from './vault-core';
 import type { VaultEnvironment } from '../format/vault-environment';
 import { VaultError } from '../model/vault-error';
-import { createVaultFacade } from './vault-facade';
+import { createVaultFacade, parseVaultName } from './vault-facade';
 import { BLOBS_DIRECTORY, BLOCK_BYTES, KEY_RECORD_FILES } from '../format/vault-files';
 
 export interface CreateVaultOptions {
@@ -47,8 +45,7 @@ export async function createVault(
   { name, password, kdfLimits }: CreateVaultOptions,
 ): Promise<Vault> {
   const { storage, sodium } = environment;
-  const vaultName = normalizeName(name, MAX_VAULT_NAME_LENGTH);
-  if (!vaultName) throw new VaultError('invalidChange', 'vault name is blank');
+  const vaultName = parseVaultName(name);
   const { state } = await readHeader(environment);
   if (state !== 'absent') throw new VaultError('vaultExists', `directory holds a ${state} vault`);
 

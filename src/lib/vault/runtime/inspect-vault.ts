@@ -1,9 +1,11 @@
 import { getPasswordId } from '../format/header/key-wrapping';
-import { readHeader, type HeaderState, type ReadyHeader } from '../format/header/read-header';
+import { readHeader } from '../format/header/read-header';
 import type { VaultEnvironment } from '../format/vault-environment';
+import { readEraseReason, type EraseReason } from './erase-vault';
 
 export type VaultStatus =
-  | Exclude<HeaderState, ReadyHeader>
+  | { readonly state: 'absent' }
+  | { readonly state: 'erasing'; readonly vaultId: string; readonly reason: EraseReason }
   | {
       readonly state: 'ready';
       readonly vaultId: string;
@@ -15,7 +17,8 @@ export type VaultStatus =
 /** Reads what can be known without the password. Writes nothing. */
 export async function inspectVault(environment: VaultEnvironment): Promise<VaultStatus> {
   const header = await readHeader(environment, true);
-  if (header.state !== 'ready') return header;
+  if (header.state === 'absent') return header;
+  if (header.state === 'erasing') return { ...header, reason: await readEraseReason(environment) };
   return {
     state: 'ready',
     vaultId: header.keyRecord.vaultId,

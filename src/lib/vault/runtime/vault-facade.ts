@@ -19,7 +19,15 @@ import { findIncompleteItems } from '../recovery/check-structure';
 import type { Vault } from './vault';
 import { registerVaultCore } from './core-registry';
 import type { VaultCore } from './vault-core';
-import { isVaultError } from '../model/vault-error';
+import { MAX_VAULT_NAME_LENGTH } from '../model/entities';
+import { normalizeName } from '../model/names';
+import { isVaultError, VaultError } from '../model/vault-error';
+
+export function parseVaultName(text: string): string {
+  const name = normalizeName(text, MAX_VAULT_NAME_LENGTH);
+  if (!name) throw new VaultError('invalidChange', 'vault name is blank');
+  return name;
+}
 
 /** Binds each method of `Vault` to its operation, and to the queue that it runs in. */
 export function createVaultFacade(core: VaultCore): Vault {
@@ -45,6 +53,10 @@ export function createVaultFacade(core: VaultCore): Vault {
     createId: () => core.createId(),
     commitEdits: (createEdits) =>
       core.runWrite(() => store.commitChanges(createEdits(store.index))),
+    renameVault: (name) =>
+      core.runWrite(() =>
+        store.commitChanges([{ type: 'updateProperties', patch: { name: parseVaultName(name) } }]),
+      ),
     ensureFolderPath: (parentId, names) =>
       core.runWrite(async () => {
         const resolver = createFolderPathResolver(store.index.folders, () => core.createId());

@@ -88,6 +88,8 @@ export interface Vault {
    * index, so its checks cannot race; what it throws is passed to the caller.
    */
   commitEdits(createEdits: (index: VaultIndex) => readonly IndexEdit[]): Promise<void>;
+  /** `name` is trimmed and shortened to the limit. A blank one rejects with `invalidChange`. */
+  renameVault(name: string): Promise<void>;
   /** Finds or creates nested folders, with names adjusted to the limits; returns the last id. */
   ensureFolderPath(parentId: string | null, names: readonly string[]): Promise<string | null>;
   createItemWriter(onCommit?: (items: readonly Item[]) => void): ItemWriter;

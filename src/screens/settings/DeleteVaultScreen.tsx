@@ -1,0 +1,121 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { TextField } from '../../components/forms/TextField';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/primitives/Text';
+import { useStore } from '../../hooks/app/use-store';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
+import { useSession } from '../../hooks/session/use-session';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import {
+  describeDeletion,
+  describeUnprotectedItems,
+  formatSourceName,
+} from '../../messages/session-messages';
+import { getUnprotectedCountStore } from '../../services/backup/backup-coverage';
+import { WRONG_PASSWORD_MESSAGE } from './use-confirm-password';
+
+const CONFIRMATION_TEXT = 'DELETE';
+
+function BackupNotice(): ReactElement | null {
+  const unprotectedCount = useStore(getUnprotectedCountStore(useSession()));
+  const isEmpty = useVaultIndex(({ items }) => items.length === 0);
+  if (useLoadState() === 'loading') return <Notice message="Checking which items are backed up." />;
+  if (isEmpty && unprotectedCount === 0) return null;
+  return (
+    <Notice
+      variant={unprotectedCount === 0 ? 'info' : 'danger'}
+      message={describeUnprotectedItems(unprotectedCount)}
+    />
+  );
+}
+
+export function DeleteVaultScreen({
+  navigation,
+  route,
+}: VaultScreenProps<'DeleteVault'>): ReactElement {
+  const nextLocation = route.params?.nextLocation;
+  const session = useSession();
+  const { volumeMonitor } = session.platform;
+  const controller = useSessionController();
+  const vaultName = useVaultIndex(({ properties }) => properties.name);
+  const isLoading = useLoadState() === 'loading';
+  const confirmationRef = useRef<TextInput>(null);
+  const abortControllerRef = useRef<AbortController>(null);
+  const [password, setPassword] = useState('');
+  const [passwordError, setPasswordError] = useState<string | null>(null);
+  const [confirmation, setConfirmation] = useState('');
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const { isRunning, errorMessage, runAction } = useAsyncAction();
+  const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_TEXT;
+
+  // Back while the password is being verified cancels the deletion.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => abortControllerRef.current?.abort()),
+    [navigation],
+  );
+
+  function submitForm(): void {
+    setAreErrorsShown(true);
+    setPasswordError(password === '' ? 'Enter your password.' : null);
+    if (password === '' || !isConfirmed) return;
+    Keyboard.dismiss();
+    runAction(async () => {
+      abortControllerRef.current = new AbortController();
+      const request = { password, nextLocation, signal: abortControllerRef.current.signal };
+      if (!(await controller.deleteVault(session, request)))
+        setPasswordError(WRONG_PASSWORD_MESSAGE);
+    });
+  }
+
+  return (
+    <Screen
+      title="Delete vault"
+      subtitle={formatSourceName(volumeMonitor, session.source)}
+      layout="form"
+    >
+      <Text>{describeDeletion(vaultName)}</Text>
+      <BackupNotice />
+      {nextLocation && (
+        <Notice
+          icon="hard-drive"
+          message={`The copy on ${formatSourceName(volumeMonitor, { label: nextLocation.label, location: nextLocation })} stays, and opens next.`}
+        />
+      )}
+      <PasswordField
+        label="Password"
+        value={password}
+        errorMessage={passwordError}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => confirmationRef.current?.focus()}
+        onChangeText={(text) => {
+          setPassword(text);
+          setPasswordError(null);
+        }}
+      />
+      <TextField
+        ref={confirmationRef}
+        label={`Type ${CONFIRMATION_TEXT} to confirm`}
+        value={confirmation}
+        errorMessage={areErrorsShown && !isConfirmed ? `Type the word ${CONFIRMATION_TEXT}.` : null}
+        autoCapitalize="characters"
+        onChangeText={setConfirmation}
+      />
+      {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
+      <Button
+        variant="danger"
+        label="Delete vault for good"
+        isDisabled={isLoading}
+        isBusy={isRunning}
+        onPress={submitForm}
+      />
+    </Screen>
+  );
+}
