@@ -6,7 +6,7 @@ import type { BiometricErrorCode } from '../ports/biometric-key-store';
 import type { VolumeMonitor } from '../ports/volume-monitor';
 import type { EraseRecord, PasswordChangeOutcome } from '../services/session/device-settings';
 import type { LocationStatus } from '../services/session/list-locations';
-import type { VaultSource } from '../services/session/vault-source';
+import type { VaultLocation, VaultSource } from '../services/session/vault-source';
 
 export const PHONE_STORAGE_LABEL = 'Phone storage';
 
@@ -50,16 +50,18 @@ export function describeLocationStatus({ state, isBackup, isReadOnly }: Location
 }
 
 /** The drive and the folder: "SanDisk USB drive / Papers / Private". */
-export function formatSourceName(
-  volumeMonitor: VolumeMonitor,
-  { label, location }: Pick<VaultSource, 'label' | 'location'>,
-): string {
-  const path = location && volumeMonitor.getVolumePath(location);
-  if (!path) return isolateName(label);
-  return formatFolderPath([
-    path.volumeLabel ?? 'This phone',
-    ...getPathSegments(path.directoryPath),
-  ]);
+export function formatLocationName(volumeMonitor: VolumeMonitor, location: VaultLocation): string {
+  const path = volumeMonitor.getVolumePath(location);
+  const names = path
+    ? [path.volumeLabel ?? 'This phone', ...getPathSegments(path.directoryPath)]
+    : [location.label];
+  return formatFolderPath(location.directoryName ? [...names, location.directoryName] : names);
+}
+
+export function formatSourceName(volumeMonitor: VolumeMonitor, source: VaultSource): string {
+  return source.location
+    ? formatLocationName(volumeMonitor, source.location)
+    : isolateName(source.label);
 }
 
 export function describeRevokedAccess(sourceName: string): string {

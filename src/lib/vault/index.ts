@@ -116,6 +116,7 @@ export {
   isVaultListing,
   locateVault,
   normalizeVaultNames,
+  VAULT_DIRECTORY,
 } from './runtime/locate-vault';
 export { unlockVault } from './runtime/unlock-vault';
 export type {

@@ -6,8 +6,9 @@ import { Section } from '../../components/layout/Section';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { usePlatform } from '../../hooks/app/use-platform';
-import { describeLocationStatus, formatSourceName } from '../../messages/session-messages';
+import { describeLocationStatus, formatLocationName } from '../../messages/session-messages';
 import type { LocationOptions } from '../../services/session/list-locations';
+import { getVaultUri } from '../../services/session/vault-source';
 import type { LocationChooser } from './use-choose-location';
 
 interface DriveSectionProps {
@@ -20,7 +21,7 @@ export function DriveSection({ options, chooser }: DriveSectionProps): ReactElem
   const { volumeMonitor } = usePlatform();
   const rows = [
     ...(options?.vaults ?? []).map(({ location, ...status }) => ({
-      name: formatSourceName(volumeMonitor, { label: location.label, location }),
+      name: formatLocationName(volumeMonitor, location),
       volumeId: location.volumeId,
       location,
       status,
@@ -52,12 +53,14 @@ export function DriveSection({ options, chooser }: DriveSectionProps): ReactElem
       )}
       {rows.map(({ name, volumeId, location, status }) => (
         <Row
-          key={location?.uri ?? volumeId}
+          key={location ? getVaultUri(location) : volumeId}
           label={getRowLabel(name, volumeId)}
           description={describeLocationStatus(status)}
           isDisabled={chooser.isChoosing}
           onPress={() =>
-            chooser.chooseLocation(() => location ?? volumeMonitor.requestDirectory(volumeId))
+            location
+              ? chooser.chooseVault(location)
+              : chooser.chooseLocation(() => volumeMonitor.requestDirectory(volumeId))
           }
           leading={
             <View

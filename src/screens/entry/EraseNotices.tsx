@@ -4,13 +4,13 @@ import { useStore } from '../../hooks/app/use-store';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { describeErase } from '../../messages/session-messages';
 import { acknowledgeErase } from '../../services/session/vault-outcomes';
-import type { VaultSource } from '../../services/session/vault-source';
+import { getVaultUri, type VaultSource } from '../../services/session/vault-source';
 
 /** Each unacknowledged deletion, and each such erase: that of `source`, or else all. */
 export function EraseNotices({ source }: { readonly source?: VaultSource }): ReactElement[] {
   const { settings } = useSessionController();
   const { erases, lastVaultUri } = useStore(settings);
-  const currentUri = source ? source.location?.uri : lastVaultUri;
+  const currentUri = source ? source.location && getVaultUri(source.location) : lastVaultUri;
   return erases
     .filter(
       ({ locationUri, reason }) => !source || reason === 'deletion' || locationUri === currentUri,

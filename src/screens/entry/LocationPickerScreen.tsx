@@ -40,7 +40,6 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
   const options = useLocationOptions();
   const chooser = useChooseLocation();
   const { isChoosing, chooseLocation } = chooser;
-  const phoneStatus = options?.phone?.state === 'absent' ? undefined : options?.phone;
   const cancelSwitch = previousSource && (() => void controller.openSource(previousSource));
   // While a location is being chosen, Back belongs to its confirmation sheet.
   useBackButton(isChoosing ? null : cancelSwitch);
@@ -93,7 +92,7 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
           <Row
             icon="smartphone"
             label="Use phone storage"
-            description={phoneStatus && describeLocationStatus(phoneStatus)}
+            description={options?.phone && describeLocationStatus(options.phone)}
             isDisabled={isChoosing}
             onPress={() =>
               chooseLocation(() => volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL))

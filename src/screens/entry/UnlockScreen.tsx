@@ -101,7 +101,7 @@ export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElemen
     <EntryLayout backgroundClass="bg-accent-surface">
       <View className="grow justify-center gap-6 p-6">
         <VaultHeading source={source} status={status} />
-        {status.state !== 'checking' && <EraseNotices source={source} />}
+        <EraseNotices source={source} />
         <PurgeFailureNotice />
         <WaitingFilesNotice />
         {status.state === 'driveRemoved' || status.state === 'failed' ? (

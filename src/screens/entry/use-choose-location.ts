@@ -6,10 +6,14 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import { StorageError } from '../../ports/storage-error';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { UserFacingError } from '../../messages/error-message';
-import { formatSourceName } from '../../messages/session-messages';
-import { inspectLocation } from '../../services/session/list-locations';
+import { describeLocationStatus, formatLocationName } from '../../messages/session-messages';
+import {
+  inspectGrant,
+  inspectLocation,
+  type VaultOption,
+} from '../../services/session/list-locations';
 import { resolveRevokedAccess } from '../../services/session/revoked-access';
-import { createLocationSource } from '../../services/session/vault-source';
+import { createLocationSource, type VaultLocation } from '../../services/session/vault-source';
 
 export const PHONE_STORAGE_WARNING =
   'Uninstalling Keepstick or clearing its data deletes a vault in phone storage.';
@@ -20,21 +24,21 @@ export interface LocationChooser {
   readonly chooseLocation: (
     getLocation: () => Promise<StorageLocation | null> | StorageLocation,
   ) => void;
+  /** Unlike `chooseLocation`, this does not offer the other copies beside `location`. */
+  readonly chooseVault: (location: VaultLocation) => void;
 }
 
 /** Reports whether a location holds a vault, and leads to Unlock or Create Vault. */
 export function useChooseLocation(): LocationChooser {
   const { volumeMonitor } = usePlatform();
   const controller = useSessionController();
-  const { confirmAction } = useSheets();
+  const { confirmAction, showActions } = useSheets();
   const { showError } = useToast();
   const [isChoosing, setIsChoosing] = useState(false);
 
-  async function reportLocation(location: StorageLocation): Promise<void> {
+  async function reportVault({ location, ...status }: VaultOption): Promise<void> {
     const source = createLocationSource(volumeMonitor, location);
-    const sourceName = formatSourceName(volumeMonitor, source);
-    const status = await inspectLocation(volumeMonitor, controller, location);
-    if (status.state !== 'accessRevoked') resolveRevokedAccess(volumeMonitor, controller, location);
+    const sourceName = formatLocationName(volumeMonitor, location);
     const warning = location.kind === 'phone' ? ` ${PHONE_STORAGE_WARNING}` : '';
     if (status.state === 'failed') {
       // Unlock explains the failure, and offers a repair where one exists.
@@ -65,14 +69,35 @@ export function useChooseLocation(): LocationChooser {
     }
   }
 
+  async function reportGrant(location: StorageLocation | null): Promise<void> {
+    if (!location) return;
+    const options = await inspectGrant(volumeMonitor, controller, location);
+    for (const option of options.filter(({ state }) => state !== 'accessRevoked')) {
+      resolveRevokedAccess(volumeMonitor, controller, option.location);
+    }
+    if (options.length === 1) return reportVault(options[0]);
+    showActions({
+      title: 'Choose a vault',
+      actions: options.map((option) => ({
+        label: formatLocationName(volumeMonitor, option.location),
+        description: describeLocationStatus(option),
+        icon: option.isBackup ? 'archive' : 'folder',
+        onPress: () => runChoice(() => reportVault(option)),
+      })),
+    });
+  }
+
+  function runChoice(task: () => Promise<void>): void {
+    setIsChoosing(true);
+    task()
+      .catch(showError)
+      .finally(() => setIsChoosing(false));
+  }
+
   return {
     isChoosing,
-    chooseLocation(getLocation) {
-      setIsChoosing(true);
-      Promise.resolve(getLocation())
-        .then((location) => (location ? reportLocation(location) : undefined))
-        .catch(showError)
-        .finally(() => setIsChoosing(false));
-    },
+    chooseLocation: (getLocation) => runChoice(async () => reportGrant(await getLocation())),
+    chooseVault: (location) =>
+      runChoice(() => inspectLocation(volumeMonitor, controller, location).then(reportVault)),
   };
 }

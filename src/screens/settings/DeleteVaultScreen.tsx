@@ -16,9 +16,11 @@ import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import {
   describeDeletion,
   describeUnprotectedItems,
+  formatLocationName,
   formatSourceName,
 } from '../../messages/session-messages';
 import { getUnprotectedCountStore } from '../../services/backup/backup-coverage';
+import { getOperationStore } from '../../services/operations/resumable-operations';
 import { WRONG_PASSWORD_MESSAGE } from './use-confirm-password';
 
 const CONFIRMATION_TEXT = 'DELETE';
@@ -26,14 +28,28 @@ const CONFIRMATION_TEXT = 'DELETE';
 function BackupNotice(): ReactElement | null {
   const unprotectedCount = useStore(getUnprotectedCountStore(useSession()));
   const isEmpty = useVaultIndex(({ items }) => items.length === 0);
-  if (useLoadState() === 'loading') return <Notice message="Checking which items are backed up." />;
-  if (isEmpty && unprotectedCount === 0) return null;
+  if (useLoadState() === 'loading' || (isEmpty && unprotectedCount === 0)) return null;
   return (
     <Notice
       variant={unprotectedCount === 0 ? 'info' : 'danger'}
       message={describeUnprotectedItems(unprotectedCount)}
     />
   );
+}
+
+/** Why a deletion could now lose more than the screen says. Null if it could not. */
+function useBlockingMessage(isMoved: boolean): string | null {
+  const isLoading = useLoadState() === 'loading';
+  const operations = useStore(getOperationStore(useSession()));
+  const itemCount = useVaultIndex(({ items }) => items.length);
+  const [initialItemCount] = useState(itemCount);
+  if (isLoading) return 'Checking which items are backed up.';
+  if (operations.some(({ status }) => status === 'running')) {
+    return 'A task is still running. Wait until it has finished, or cancel it.';
+  }
+  return isMoved && itemCount > initialItemCount
+    ? 'Items were added after the move. Move the vault again first.'
+    : null;
 }
 
 export function DeleteVaultScreen({
@@ -45,7 +61,7 @@ export function DeleteVaultScreen({
   const { volumeMonitor } = session.platform;
   const controller = useSessionController();
   const vaultName = useVaultIndex(({ properties }) => properties.name);
-  const isLoading = useLoadState() === 'loading';
+  const blockingMessage = useBlockingMessage(nextLocation !== undefined);
   const confirmationRef = useRef<TextInput>(null);
   const abortControllerRef = useRef<AbortController>(null);
   const [password, setPassword] = useState('');
@@ -85,7 +101,7 @@ export function DeleteVaultScreen({
       {nextLocation && (
         <Notice
           icon="hard-drive"
-          message={`The copy on ${formatSourceName(volumeMonitor, { label: nextLocation.label, location: nextLocation })} stays, and opens next.`}
+          message={`The copy on ${formatLocationName(volumeMonitor, nextLocation)} stays, and opens next.`}
         />
       )}
       <PasswordField
@@ -108,11 +124,12 @@ export function DeleteVaultScreen({
         autoCapitalize="characters"
         onChangeText={setConfirmation}
       />
+      {blockingMessage ? <Notice icon="clock" message={blockingMessage} /> : null}
       {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
       <Button
         variant="danger"
         label="Delete vault for good"
-        isDisabled={isLoading}
+        isDisabled={blockingMessage !== null}
         isBusy={isRunning}
         onPress={submitForm}
       />

@@ -5,6 +5,7 @@ import { setPasswordChange } from './device-settings';
 import type { SessionController } from './session-controller';
 import { findPasswordChange } from './vault-outcomes';
 import type { VaultSession } from './vault-session';
+import { getVaultUri } from './vault-source';
 
 type DeviceServices = Pick<SessionController, 'settings' | 'fingerprint'>;
 
@@ -48,7 +49,8 @@ export function changePassword(
   return session
     .runOperation({ title: null }, async ({ signal }) => {
       const restoreRecord =
-        source.location && (await recordChangeStart(session, services, source.location.uri));
+        source.location &&
+        (await recordChangeStart(session, services, getVaultUri(source.location)));
       if (!(await vault.verifyPassword(currentPassword))) {
         // After a lock the form cannot show the error, so Unlock reports the outcome.
         if (!signal.aborted) await restoreRecord?.();

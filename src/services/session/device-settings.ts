@@ -5,6 +5,7 @@ import type { SettingsStore } from '../../ports/settings-store';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { LOCK_TIMEOUTS_SEC } from './lock-policy';
 import { createPersistentStore, type GetChanges, type PersistentStore } from './persistent-store';
+import { getVaultUri, type VaultLocation } from './vault-source';
 
 // Android cannot read a value above 2 MB, so every list that grows with use has a limit.
 const MAX_KNOWN_LOCATION_COUNT = 8;
@@ -21,6 +22,8 @@ export const locationSchema = z.object({
   kind: z.enum(['drive', 'phone']),
   volumeId: z.string().nullable(),
 });
+
+const vaultLocationSchema = locationSchema.extend({ directoryName: z.string().optional() });
 
 /** The password and location with which fingerprint unlock was enabled. */
 const biometricRecordSchema = z.object({
@@ -44,7 +47,7 @@ export type PasswordChangeOutcome = NonNullable<PasswordChangeRecord['outcome']>
 
 /** What was last read at a location. */
 const knownVaultSchema = z.object({
-  location: locationSchema,
+  location: vaultLocationSchema,
   /** Null if it held no vault. */
   vaultId: z.string().nullable(),
   /** Null until the vault has been unlocked there. */
@@ -71,7 +74,7 @@ const settingsSchema = z.object({
   gridColumnCount: z.literal(COLUMN_STEPS).catch(DEFAULT_COLUMN_COUNT),
   lastVaultUri: z.string().nullable().catch(null),
   /** Most recently opened first. */
-  knownLocations: z.array(locationSchema).catch([]),
+  knownLocations: z.array(vaultLocationSchema).catch([]),
   knownVaults: z.array(knownVaultSchema).catch([]),
   /** By `vaultId`. */
   biometricVaults: z.record(z.string(), biometricRecordSchema).catch({}),
@@ -140,13 +143,14 @@ function replaceEntry<Entry>(
 
 export function saveVaultLocation(
   settings: DeviceSettingsStore,
-  location: StorageLocation,
+  location: VaultLocation,
 ): Promise<void> {
+  const vaultUri = getVaultUri(location);
   return settings.updateOptimistically(({ knownLocations }) => ({
-    lastVaultUri: location.uri,
+    lastVaultUri: vaultUri,
     knownLocations: replaceEntry(
       knownLocations,
-      ({ uri }) => uri === location.uri,
+      (entry) => getVaultUri(entry) === vaultUri,
       location,
       MAX_KNOWN_LOCATION_COUNT,
     ),
@@ -155,7 +159,7 @@ export function saveVaultLocation(
 
 export function setKnownVault(knownVault: KnownVault): GetChanges<DeviceSettings> {
   const isReplaced = ({ location }: KnownVault): boolean =>
-    location.uri === knownVault.location.uri;
+    getVaultUri(location) === getVaultUri(knownVault.location);
   return ({ knownVaults }) => ({
     knownVaults: replaceEntry(knownVaults, isReplaced, knownVault, MAX_KNOWN_VAULT_COUNT),
   });

@@ -5,7 +5,7 @@ import type { Platform } from '../../ports/platform';
 import type { BiometricRecord, DeviceSettingsStore, PasswordChangeRecord } from './device-settings';
 import type { ReadyStatus } from './source-status';
 import type { VaultSession } from './vault-session';
-import type { VaultSource } from './vault-source';
+import { getVaultUri, type VaultSource } from './vault-source';
 
 export type FingerprintState = 'enabled' | 'disabled' | 'invalidated';
 
@@ -47,8 +47,9 @@ export class FingerprintUnlock {
 
   /** Resolves to false if the user cancels the prompt. */
   async enableUnlock(session: VaultSession, promptTitle: string): Promise<boolean> {
-    const { vault } = session;
-    const record = { passwordId: vault.getPasswordId(), locationUri: session.source.location?.uri };
+    const { vault, source } = session;
+    const locationUri = source.location && getVaultUri(source.location);
+    const record = { passwordId: vault.getPasswordId(), locationUri };
     // After `storeKey`, `hasValidKey` is true even if the keys of other vaults were destroyed.
     await this.checkEnrolment();
     const isStored = await vault.runWithMasterKey((masterKey) =>
@@ -130,7 +131,7 @@ export class FingerprintUnlock {
   ): FingerprintState {
     if (this.invalidatedVaultIds.has(vaultId)) return 'invalidated';
     const change = this.findPasswordChange(vaultId);
-    if (change && change.locationUri !== location?.uri) return 'disabled';
+    if (change && change.locationUri !== (location && getVaultUri(location))) return 'disabled';
     return this.getRecord(vaultId)?.passwordId === passwordId ? 'enabled' : 'disabled';
   }
 
@@ -141,7 +142,7 @@ export class FingerprintUnlock {
     const record = this.getRecord(vaultId);
     if (!record || !location || record.passwordId === passwordId) return;
     // A backup has the same `vaultId`, and its older password is no evidence about the original.
-    if (record.locationUri === location.uri || this.findPasswordChange(vaultId)) {
+    if (record.locationUri === getVaultUri(location) || this.findPasswordChange(vaultId)) {
       await this.invalidateKey(vaultId);
     }
   }

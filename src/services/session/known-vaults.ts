@@ -1,24 +1,30 @@
 // What this phone has seen at each location. It is stored unencrypted, so it holds no vault's name.
 import { createErrorRecorder } from '../../lib/error-log';
+import { joinPath } from '../../lib/storage-path';
 import { listVaultDirectories } from '../../lib/vault';
-import type { StorageLocation, VolumeMonitor } from '../../ports/volume-monitor';
+import type { VolumeMonitor } from '../../ports/volume-monitor';
 import { setKnownVault, type DeviceSettingsStore, type KnownVault } from './device-settings';
 import type { SourceStatus } from './source-status';
 import type { VaultSession } from './vault-session';
-import type { VaultSource } from './vault-source';
+import { getVaultUri, type VaultLocation, type VaultSource } from './vault-source';
 
 /** A vault opens through a grant for its own directory, and through one for its parent. */
+function getDirectoryKey(volumeMonitor: VolumeMonitor, location: VaultLocation): string {
+  const { kind, volumeId, directoryName = '' } = location;
+  // The URI of private storage changes if Android moves the app.
+  if (kind === 'phone') return `${kind} ${directoryName}`;
+  const volumePath = volumeMonitor.getVolumePath(location);
+  if (!volumePath) return getVaultUri(location);
+  const path = joinPath(volumePath.directoryPath, directoryName);
+  return `${volumeId} ${path.replace(/(?:(?:^|\/)vault)+$/i, '')}`;
+}
+
 export function isSameVaultDirectory(
   volumeMonitor: VolumeMonitor,
-  left: StorageLocation,
-  right: StorageLocation,
+  left: VaultLocation,
+  right: VaultLocation,
 ): boolean {
-  if (left.kind !== right.kind || left.volumeId !== right.volumeId) return false;
-  if (left.kind === 'phone' || left.uri === right.uri) return true;
-  const [leftPath, rightPath] = [left, right].map((location) =>
-    volumeMonitor.getVolumePath(location)?.directoryPath.replace(/(?:(?:^|\/)vault)+$/i, ''),
-  );
-  return leftPath !== undefined && leftPath === rightPath;
+  return getDirectoryKey(volumeMonitor, left) === getDirectoryKey(volumeMonitor, right);
 }
 
 export class KnownVaults {
@@ -55,6 +61,7 @@ export class KnownVaults {
   async isBackup({ location, storage }: VaultSource): Promise<boolean | null> {
     const entry = location && this.findEntry(location);
     if (!entry || entry.isBackup !== null) return entry?.isBackup ?? null;
+    if (location.directoryName !== undefined) return true;
     const isDestination = this.settings
       .getState()
       .backupLocations.some(
@@ -70,7 +77,7 @@ export class KnownVaults {
     return directories?.length === 1 ? true : null;
   }
 
-  listOtherCopies(vaultId: string, location: StorageLocation): KnownVault[] {
+  listOtherCopies(vaultId: string, location: VaultLocation): KnownVault[] {
     return this.settings
       .getState()
       .knownVaults.filter(
@@ -81,7 +88,7 @@ export class KnownVaults {
   }
 
   /** True also if a location that version 1.0 opened has not been inspected since. */
-  canHaveOtherCopy(vaultId: string, location: StorageLocation): boolean {
+  canHaveOtherCopy(vaultId: string, location: VaultLocation): boolean {
     const { backupLocations, knownLocations } = this.settings.getState();
     return (
       this.listOtherCopies(vaultId, location).length > 0 ||
@@ -93,7 +100,10 @@ export class KnownVaults {
     );
   }
 
-  private findEntry({ uri }: StorageLocation): KnownVault | undefined {
-    return this.settings.getState().knownVaults.find(({ location }) => location.uri === uri);
+  private findEntry(location: VaultLocation): KnownVault | undefined {
+    const vaultUri = getVaultUri(location);
+    return this.settings
+      .getState()
+      .knownVaults.find((entry) => getVaultUri(entry.location) === vaultUri);
   }
 }

@@ -1,8 +1,9 @@
-import type { StorageLocation, VolumeMonitor } from '../../ports/volume-monitor';
+import type { VolumeMonitor } from '../../ports/volume-monitor';
 import { isSameVaultDirectory } from './known-vaults';
 import type { SessionController } from './session-controller';
+import { getVaultUri, type VaultLocation } from './vault-source';
 
-function getRevokedLocation(controller: SessionController): StorageLocation | undefined {
+function getRevokedLocation(controller: SessionController): VaultLocation | undefined {
   const phase = controller.phase.getState();
   return phase.name === 'choosingLocation' ? phase.revokedSource?.location : undefined;
 }
@@ -11,7 +12,7 @@ function getRevokedLocation(controller: SessionController): StorageLocation | un
 export function resolveRevokedAccess(
   volumeMonitor: VolumeMonitor,
   controller: SessionController,
-  grantedLocation: StorageLocation,
+  grantedLocation: VaultLocation,
 ): void {
   const location = getRevokedLocation(controller);
   if (location && isSameVaultDirectory(volumeMonitor, location, grantedLocation)) {
@@ -24,6 +25,6 @@ export async function dismissRevokedAccess(controller: SessionController): Promi
   const { settings } = controller;
   const location = getRevokedLocation(controller);
   controller.showLocationPicker();
-  if (location?.uri !== settings.getState().lastVaultUri) return;
+  if (!location || getVaultUri(location) !== settings.getState().lastVaultUri) return;
   await settings.updateOptimistically(() => ({ lastVaultUri: null }));
 }

@@ -32,7 +32,7 @@ import { VaultEraser, type DeletionRequest } from './vault-eraser';
 import { VaultOpener, type OpenObservers, type OpenRequest } from './vault-opener';
 import { acknowledgeOutcomes } from './vault-outcomes';
 import type { VaultSession } from './vault-session';
-import { createLocationSource, type VaultSource } from './vault-source';
+import { createLocationSource, getVaultUri, type VaultSource } from './vault-source';
 import { watchLocation } from './watch-location';
 
 type SessionMonitors = OpenObservers & Pick<UnlockedSession, 'isDriveReadOnly'>;
@@ -155,7 +155,8 @@ export class SessionController {
         await this.purger.retryFailedPurge();
         await this.purger.cancelRecordingPurge(vault.vaultId);
         if (isCurrent()) {
-          if (source.location) void acknowledgeOutcomes(this.settings, source.location.uri);
+          if (source.location)
+            void acknowledgeOutcomes(this.settings, getVaultUri(source.location));
           this.registry.startSession({ vault, source, isDriveReadOnly, monitor });
           this.setPhase({ name: 'unlocked', source });
           return;
@@ -231,7 +232,7 @@ export class SessionController {
       persistErrorLog(settingsStore),
     ]);
     const { lastVaultUri, knownLocations } = this.settings.getState();
-    const location = knownLocations.find(({ uri }) => uri === lastVaultUri);
+    const location = knownLocations.find((known) => getVaultUri(known) === lastVaultUri);
     if (location) void this.openSource(createLocationSource(this.platform.volumeMonitor, location));
     else this.showLocationPicker();
   }
@@ -259,7 +260,7 @@ export class SessionController {
   }
 
   private async saveSourceLocation({ location }: VaultSource): Promise<void> {
-    if (!location || location.uri === this.settings.getState().lastVaultUri) return;
+    if (!location || getVaultUri(location) === this.settings.getState().lastVaultUri) return;
     await saveVaultLocation(this.settings, location);
   }
 

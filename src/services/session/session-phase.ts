@@ -18,7 +18,7 @@ export type LockedStatus =
 export interface PickerPhase {
   readonly name: 'choosingLocation';
   /** The source that was closed because its grant ended. */
-  readonly revokedSource?: Pick<VaultSource, 'label' | 'location'>;
+  readonly revokedSource?: VaultSource;
   /** The source that cancelling Switch vault returns to. */
   readonly previousSource?: VaultSource;
 }

@@ -5,6 +5,7 @@ import type { PlaintextPurger } from './plaintext-purger';
 import { discardSessionState } from './session-state';
 import { createUnlockedSession, type UnlockedSession } from './unlocked-session';
 import type { VaultSession } from './vault-session';
+import { getVaultUri } from './vault-source';
 
 type SessionParts = Pick<UnlockedSession, 'vault' | 'source' | 'isDriveReadOnly' | 'monitor'>;
 
@@ -15,7 +16,7 @@ interface VaultCopy {
 
 /** A backup has the `vaultId` of its original, so the location is part of a vault's identity. */
 export function getVaultKey({ vault, source }: VaultCopy): string {
-  return `${vault.vaultId} ${source.location?.uri ?? source.label}`;
+  return `${vault.vaultId} ${source.location ? getVaultUri(source.location) : source.label}`;
 }
 
 /** Starts and ends sessions, and holds what has to outlive one. */

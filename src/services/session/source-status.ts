@@ -55,6 +55,9 @@ export async function inspectSource(
   } catch (error) {
     if (isStorageError(error, 'driveRemoved', 'ioError')) return { state: 'driveRemoved' };
     if (isStorageError(error, 'accessRevoked')) return { state: 'accessRevoked' };
+    if (source.location?.directoryName && isStorageError(error, 'notFound')) {
+      return { state: 'absent', storage: source.storage, isReadOnly: false, erase: null };
+    }
     return { state: 'failed', error };
   }
 }

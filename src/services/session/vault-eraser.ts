@@ -2,7 +2,6 @@ import { throwIfAborted } from '../../lib/abort';
 import { createErrorRecorder, getErrorCode, recordError } from '../../lib/error-log';
 import { deleteStagedItems, deleteVault, VaultError, type EraseReason } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
-import type { StorageLocation } from '../../ports/volume-monitor';
 import { deleteJournals, getJournalFiles } from '../operations/journal-files';
 import { setPasswordChange, type DeviceSettingsStore } from './device-settings';
 import type { FingerprintUnlock } from './fingerprint-unlock';
@@ -11,12 +10,12 @@ import type { PlaintextPurger } from './plaintext-purger';
 import { getVaultKey } from './session-registry';
 import { acknowledgeErase, saveEraseState } from './vault-outcomes';
 import type { VaultSession } from './vault-session';
-import type { VaultSource } from './vault-source';
+import { getVaultUri, type VaultLocation, type VaultSource } from './vault-source';
 
 export interface DeletionRequest {
   readonly password: string;
   /** Another copy of the vault that replaces this one, as after Move this vault to a drive. */
-  readonly nextLocation?: StorageLocation;
+  readonly nextLocation?: VaultLocation;
   /** Cancels the request until the password has been verified. */
   readonly signal?: AbortSignal;
 }
@@ -54,7 +53,7 @@ export class VaultEraser {
     } finally {
       // Without a lock, the form shows the failure.
       if (!isAuthorized && !signal.aborted)
-        await acknowledgeErase(this.settings, source.location.uri);
+        await acknowledgeErase(this.settings, getVaultUri(source.location));
     }
     if (isAuthorized && nextLocation) {
       const { vaultId } = vault;
@@ -110,7 +109,7 @@ export class VaultEraser {
   }
 
   /** The fingerprint key, staged captures and recordings belong to every copy, and so remain. */
-  private async deleteCopyData(vaultId: string, location: StorageLocation): Promise<void> {
+  private async deleteCopyData(vaultId: string, location: VaultLocation): Promise<void> {
     const vaultKey = getVaultKey({
       vault: { vaultId },
       source: { label: location.label, location },
@@ -120,10 +119,12 @@ export class VaultEraser {
       .listIds()
       .then((ids) => Promise.all(ids.map((id) => journals.deleteLines(id))))
       .catch(createErrorRecorder('deleteJournals'));
-    await this.settings.updateOptimistically(setPasswordChange(location.uri, undefined));
+    const vaultUri = getVaultUri(location);
+    await this.settings.updateOptimistically(setPasswordChange(vaultUri, undefined));
     const nextCopy = this.knownVaults
       .listOtherCopies(vaultId, location)
       .find(({ isBackup }) => isBackup === false);
-    if (nextCopy) await this.fingerprint.moveRecord(vaultId, location.uri, nextCopy.location.uri);
+    if (nextCopy)
+      await this.fingerprint.moveRecord(vaultId, vaultUri, getVaultUri(nextCopy.location));
   }
 }

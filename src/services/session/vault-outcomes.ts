@@ -1,6 +1,5 @@
 // A password change and an erase must be reported while the vault is locked, so their records are
 // device settings rather than encrypted operation state. They hold ids and a location only.
-import type { StorageLocation } from '../../ports/volume-monitor';
 import {
   setEraseRecord,
   setPasswordChange,
@@ -11,6 +10,7 @@ import {
   type PasswordChangeRecord,
 } from './device-settings';
 import type { ReadyStatus, SourceStatus } from './source-status';
+import { getVaultUri, type VaultLocation } from './vault-source';
 
 export function findPasswordChange(
   { passwordChanges }: DeviceSettings,
@@ -29,10 +29,10 @@ function findEraseRecord({ erases }: DeviceSettings, locationUri: string): Erase
  */
 export async function resolvePasswordChange(
   settings: DeviceSettingsStore,
-  location: StorageLocation | undefined,
+  location: VaultLocation | undefined,
   { vaultId, passwordId }: Pick<ReadyStatus, 'vaultId' | 'passwordId'>,
 ): Promise<PasswordChangeOutcome | null> {
-  const record = location && findPasswordChange(settings.getState(), location.uri);
+  const record = location && findPasswordChange(settings.getState(), getVaultUri(location));
   if (record?.vaultId !== vaultId) return null;
   const outcome = passwordId === record.previousPasswordId ? 'unchanged' : 'changed';
   if (outcome !== record.outcome) {
@@ -45,24 +45,29 @@ export async function resolvePasswordChange(
 
 export async function saveEraseState(
   settings: DeviceSettingsStore,
-  location: StorageLocation | undefined,
+  location: VaultLocation | undefined,
   state: EraseRecord['state'],
   reason: EraseRecord['reason'],
 ): Promise<void> {
   if (!location) return;
-  const previousRecord = findEraseRecord(settings.getState(), location.uri);
+  const previousRecord = findEraseRecord(settings.getState(), getVaultUri(location));
   if (previousRecord?.state === state && previousRecord.reason === reason) return;
-  const record = { locationUri: location.uri, locationLabel: location.label, state, reason };
-  await settings.updateOptimistically(setEraseRecord(location.uri, record));
+  const record = {
+    locationUri: getVaultUri(location),
+    locationLabel: location.label,
+    state,
+    reason,
+  };
+  await settings.updateOptimistically(setEraseRecord(getVaultUri(location), record));
 }
 
 /** Updates the erase record of `location` from what was just read there. */
 export async function resolveErase(
   settings: DeviceSettingsStore,
-  location: StorageLocation | undefined,
+  location: VaultLocation | undefined,
   status: SourceStatus,
 ): Promise<void> {
-  const record = location && findEraseRecord(settings.getState(), location.uri);
+  const record = location && findEraseRecord(settings.getState(), getVaultUri(location));
   if (status.state === 'absent') {
     // With a record and no erase state on the drive, the last deletion preceded the interruption.
     const erase = status.erase ?? (record && ({ ...record, state: 'complete' } as const));
