@@ -137,6 +137,12 @@ export const runCheck: NativeCheck = async ({ runTest }) => {
     assert.equal(findLibrary('expo-camera')?.isPrebuilt, false, 'expo-camera is prebuilt');
   });
 
+  await runTest('Gradle has 4 GB of heap and 1.5 GB of Metaspace', () => {
+    assert.deepEqual(readText('gradle.properties').match(/^org\.gradle\.jvmargs=.*$/gm), [
+      'org.gradle.jvmargs=-Xmx4096m -XX:MaxMetaspaceSize=1536m',
+    ]);
+  });
+
   await runTest(
     'autolinking includes the native modules, and no test engine or updates client',
     () => {
