@@ -57,6 +57,11 @@ test('the Location picker follows the drives, and rejects creation on a read-onl
   await expect(page.getByText(NO_DRIVE_MESSAGE)).toBeVisible();
   await captureScreen(page, 'location-picker-no-drive');
 
+  await device.updateDevice({ hasUnmountableDrive: true });
+  await expect(page.getByText(/^Never format a drive/)).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'location-picker-unmountable-drive');
+  await device.updateDevice({ hasUnmountableDrive: false });
+
   await device.updateDrive('driveB', { isPlugged: true, isReadOnly: true });
   await page.getByRole('button', { name: /^USB drive B.*Read-only/ }).click();
   await grantDirectory(page);

@@ -90,8 +90,12 @@ export function createBrowserVolumeMonitor(): VolumeMonitor {
           isReadOnly: getDeviceState().drives[id].isReadOnly,
         })),
       ),
+    hasUnmountedDrive: () => Promise.resolve(getDeviceState().hasUnmountableDrive),
     subscribe: (listener) =>
-      subscribeToDevice(({ drives }, previousState) => {
+      subscribeToDevice(({ drives, hasUnmountableDrive }, previousState) => {
+        if (hasUnmountableDrive !== previousState.hasUnmountableDrive) {
+          listener({ type: hasUnmountableDrive ? 'mounted' : 'removed', volumeId: null });
+        }
         for (const volumeId of DRIVE_IDS) {
           if (drives[volumeId].isPlugged === previousState.drives[volumeId].isPlugged) continue;
           listener({ type: drives[volumeId].isPlugged ? 'mounted' : 'removed', volumeId });

@@ -29,6 +29,8 @@ export interface DriveState {
 
 export interface DeviceState {
   readonly drives: Readonly<Record<VolumeId, DriveState>>;
+  /** A further drive, which has failed its file system check. */
+  readonly hasUnmountableDrive: boolean;
   readonly fingerprintCount: number;
   readonly isLowRam: boolean;
   readonly deniedPermissions: readonly PermissionName[];
@@ -63,6 +65,7 @@ let state: DeviceState = {
     driveB: { ...INITIAL_DRIVE, isPlugged: false },
     documents: INITIAL_DRIVE,
   },
+  hasUnmountableDrive: false,
   fingerprintCount: 0,
   isLowRam: false,
   deniedPermissions: [],

@@ -64,6 +64,11 @@ export function ControlPanel({ controls, state }: ControlPanelProps): ReactNode 
           isOn={state.isSourceInCloud}
           onChange={(isSourceInCloud) => controls.updateDevice({ isSourceInCloud })}
         />
+        <Toggle
+          label="Unreadable drive attached"
+          isOn={state.hasUnmountableDrive}
+          onChange={(hasUnmountableDrive) => controls.updateDevice({ hasUnmountableDrive })}
+        />
         <button onClick={() => void chooseFiles('files').then(controls.shareFiles)}>
           Share files to the app
         </button>

@@ -1,10 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { VaultNative } from '../../modules/vault-native/src/vault-native-types';
 import type { FilePicker } from '../ports/source-files';
-import { pickTreeUri } from './storage/directories';
-import { runStorageTask } from './storage/native-errors';
+import type { AndroidDirectoryGrants } from './android-directory-grants';
 
-export function createAndroidFilePicker(native: VaultNative): FilePicker {
+export function createAndroidFilePicker(grants: AndroidDirectoryGrants): FilePicker {
   return {
     async pickFiles() {
       // By default, the library leaves a plaintext copy of each file in the cache.
@@ -12,10 +10,8 @@ export function createAndroidFilePicker(native: VaultNative): FilePicker {
       return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, sizeBytes: size ?? null }));
     },
     async pickDirectory() {
-      const treeUri = await pickTreeUri();
-      if (treeUri === null) return null;
-      const { uri, name } = await runStorageTask(() => native.getTreeRoot(treeUri));
-      return { uri, name };
+      const root = await grants.requestGrant(true);
+      return root && { uri: root.uri, name: root.name };
     },
   };
 }

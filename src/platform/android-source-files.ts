@@ -1,9 +1,13 @@
 import type { VaultNative } from '../../modules/vault-native/src/vault-native-types';
 import { createReaderStream } from '../lib/byte-io';
 import type { SourceDeleter, SourceListing, SourceReader } from '../ports/source-files';
+import { StorageError } from '../ports/storage-error';
+import type { ReadableFile } from '../ports/vault-storage';
 import { listDocuments, type StorageHost } from './storage/document-access';
+import { getVolumeId } from './storage/document-uri';
 import { runStorageTask } from './storage/native-errors';
 import { openNativeFile } from './storage/native-file';
+import { ReopeningFile } from './storage/reopening-file';
 
 /** A document id of this provider starts with its volume. */
 const BUILT_IN_DOCUMENT_PATTERN =
@@ -16,14 +20,27 @@ const BUILT_IN_PATH_PATTERN =
   /^\/(?:(?:storage|mnt\/(?:user|pass_through)\/\d+)\/emulated|data\/media)\/\d+\//;
 
 export function createAndroidSourceReader(host: StorageHost): SourceReader {
+  function createReader(uri: string, file: ReadableFile): ReadableFile {
+    if (getVolumeId(uri) === null) return file;
+    return new ReopeningFile(host.lifecycle, file, async () => {
+      const nextFile = await openNativeFile(host.native, uri);
+      if (nextFile.sizeBytes === file.sizeBytes) return nextFile;
+      await nextFile.close();
+      throw new StorageError(
+        'ioError',
+        `sizeBytes is ${nextFile.sizeBytes}, expected ${file.sizeBytes}`,
+      );
+    });
+  }
+
   return {
     async openStream(uri) {
       const file = await openNativeFile(host.native, uri);
-      return file.isSeekable ? createReaderStream(file) : file;
+      return file.isSeekable ? createReaderStream(createReader(uri, file)) : file;
     },
     async openRandomAccess(uri) {
       const file = await openNativeFile(host.native, uri);
-      if (file.isSeekable) return file;
+      if (file.isSeekable) return createReader(uri, file);
       await file.close();
       return null;
     },

@@ -1,35 +1,44 @@
 import type { VaultStorage } from '../ports/vault-storage';
 import type { Volume, VolumeMonitor } from '../ports/volume-monitor';
+import type { AndroidDirectoryGrants } from './android-directory-grants';
 import { createAndroidVaultStorage } from './storage/android-vault-storage';
-import { pickTreeUri } from './storage/directories';
 import { getAccessState, type StorageHost } from './storage/document-access';
 import { getDocumentPath, getVolumeId, getVolumeRootUri } from './storage/document-uri';
 import { runStorageTask } from './storage/native-errors';
 
-/** A USB device is reported as detached before its volume is unmounted. */
-const UNMOUNT_DELAY_MS = 1500;
+/** A USB device is reported before its volume is mounted or unmounted. */
+const VOLUME_EVENT_DELAY_MS = 1500;
 
 export function createAndroidVolumeMonitor(
   host: StorageHost,
+  grants: AndroidDirectoryGrants,
   phoneStorageUri: string,
 ): VolumeMonitor {
   const { native, lifecycle } = host;
   const storagesByUri = new Map<string, VaultStorage>();
 
   async function listVolumes(): Promise<Volume[]> {
-    return (await native.listVolumes()).flatMap(({ isMounted, ...volume }) =>
-      isMounted ? [volume] : [],
+    return (await native.listVolumes()).flatMap(({ id, label, isMounted, isReadOnly }) =>
+      isMounted ? [{ id, label, isReadOnly }] : [],
     );
   }
 
   return {
     listVolumes,
+    async hasUnmountedDrive() {
+      const [volumes, driveCount] = await Promise.all([
+        native.listVolumes(),
+        native.countUsbDrives(),
+      ]);
+      // vold gives a USB volume a path only after fsck, and an app sees no volume without one.
+      return driveCount > volumes.length || volumes.some(({ isUnmountable }) => isUnmountable);
+    },
     subscribe(listener) {
       let cancelRepeat: (() => void) | undefined;
       const subscription = native.addListener('onVolumeChange', (event) => {
         if (event.volumeId === null) {
           cancelRepeat?.();
-          cancelRepeat = lifecycle.startTimer(UNMOUNT_DELAY_MS, () => listener(event));
+          cancelRepeat = lifecycle.startTimer(VOLUME_EVENT_DELAY_MS, () => listener(event));
         }
         listener(event);
       });
@@ -38,13 +47,14 @@ export function createAndroidVolumeMonitor(
         subscription.remove();
       };
     },
-    requestDirectory: (initialVolumeId) =>
+    requestDirectory: (initialVolumeId, { isTemporary = false } = {}) =>
       runStorageTask(async () => {
-        const treeUri = await pickTreeUri(
+        const root = await grants.requestGrant(
+          isTemporary,
           initialVolumeId === null ? undefined : getVolumeRootUri(initialVolumeId),
         );
-        if (treeUri === null) return null;
-        const { uri, name } = await native.getTreeRoot(treeUri);
+        if (root === null) return null;
+        const { uri, name } = root;
         // The user can go to any volume in the prompt.
         const volumeId = getVolumeId(uri);
         const volume = (await listVolumes()).find(({ id }) => id === volumeId);

@@ -5,6 +5,7 @@ import type { Platform } from '../ports/platform';
 import { createAndroidAppLifecycle } from './android-app-lifecycle';
 import { androidBiometricKeyStore } from './android-biometric-key-store';
 import { createAndroidDevice } from './android-device';
+import { AndroidDirectoryGrants } from './android-directory-grants';
 import { createAndroidFaceDetector } from './android-face-detector';
 import { createAndroidFilePicker } from './android-file-picker';
 import {
@@ -29,11 +30,13 @@ export function createAndroidPlatform(): Platform {
   const host = { native, lifecycle };
   const sodium = createAndroidSodium(lifecycle);
   const directories = createPrivateDirectories();
+  const grants = new AndroidDirectoryGrants(native, sodium, AsyncStorage);
   return {
     sodium,
-    volumeMonitor: createAndroidVolumeMonitor(host, directories.phoneStorageUri),
+    volumeMonitor: createAndroidVolumeMonitor(host, grants, directories.phoneStorageUri),
+    temporaryGrants: grants,
     stagingStorage: createAndroidVaultStorage(host, directories.stagingUri),
-    filePicker: createAndroidFilePicker(native),
+    filePicker: createAndroidFilePicker(grants),
     sourceReader: createAndroidSourceReader(host),
     sourceDeleter: createAndroidSourceDeleter(native),
     shareReceiver: createAndroidShareReceiver(),

@@ -11,6 +11,7 @@ import type { SettingsStore } from './settings-store';
 import type { SodiumApi } from './sodium-api';
 import type { FilePicker, ShareReceiver, SourceDeleter, SourceReader } from './source-files';
 import type { FileExporter, TempFileStore } from './temp-file-store';
+import type { TemporaryGrants } from './temporary-grants';
 import type { VaultStorage } from './vault-storage';
 import type { VolumeMonitor } from './volume-monitor';
 
@@ -18,6 +19,8 @@ import type { VolumeMonitor } from './volume-monitor';
 export interface Platform {
   readonly sodium: SodiumApi;
   readonly volumeMonitor: VolumeMonitor;
+  /** Absent on a platform that does not limit the number of grants. */
+  readonly temporaryGrants?: TemporaryGrants;
   /** App-private directory for encrypted captures that could not be written to the drive. */
   readonly stagingStorage: VaultStorage;
   readonly filePicker: FilePicker;

@@ -9,7 +9,7 @@ export interface SourceFile {
   readonly sizeBytes: number | null;
 }
 
-/** A directory outside the vault. Its `uri` stays readable after a restart. */
+/** A directory outside the vault. Its grant is one of `TemporaryGrants`, and survives a restart. */
 export interface SourceDirectory {
   readonly uri: string;
   readonly name: string;

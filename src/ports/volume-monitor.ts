@@ -35,9 +35,17 @@ export interface VolumeEvent {
 
 export interface VolumeMonitor {
   listVolumes(): Promise<Volume[]>;
+  /** Whether a drive is attached that the system has refused, or is still checking. */
+  hasUnmountedDrive(): Promise<boolean>;
   subscribe(listener: (event: VolumeEvent) => void): Unsubscribe;
-  /** Opens the system's directory prompt, at `volumeId` if given. Null if cancelled. */
-  requestDirectory(volumeId: string | null): Promise<StorageLocation | null>;
+  /**
+   * Opens the system's directory prompt, at `volumeId` if given. Null if cancelled. With
+   * `isTemporary`, the location lasts only as long as `TemporaryGrants` keeps it.
+   */
+  requestDirectory(
+    volumeId: string | null,
+    options?: { readonly isTemporary?: boolean },
+  ): Promise<StorageLocation | null>;
   getPhoneLocation(label: string): StorageLocation;
   /** Needs neither the drive nor the grant. Null for private storage and for an unknown provider. */
   getVolumePath(location: StorageLocation): VolumePath | null;

@@ -10,6 +10,10 @@ export function createNativeError(code: StorageErrorCode | `ERR_${string}`): Err
 export class FakeNode {
   readonly children: Map<string, FakeNode> | null;
   bytes: Uint8Array = new Uint8Array(0);
+  /** What an unplug leaves. Null if `bytes` is synced. */
+  syncedBytes: Uint8Array | null = null;
+  /** A read that includes this offset fails with EIO. */
+  badOffset = -1;
 
   constructor(
     public parent: FakeNode | null,
@@ -40,6 +44,8 @@ export class FakeFileSystem {
   isMounted = true;
   /** What StorageManager reports, which lags behind `isMounted`. */
   isListed: boolean;
+  /** Plugged in, but refused by vold, so that only UsbManager reports it. */
+  isUnmountable = false;
   isGranted = true;
   isReadOnly = false;
   /** Listings come back empty, as they do when readdir fails. */

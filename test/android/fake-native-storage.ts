@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { FakeFileSystem, FakeNode, createNativeError } from './fake-file-system';
 
+const MAX_GRANT_COUNT = 512;
+
 interface FakeHandle {
   readonly fileSystem: FakeFileSystem;
   readonly node: FakeNode;
@@ -8,7 +10,6 @@ interface FakeHandle {
   readonly volumeId: string | null;
   /** Null for a seekable file. */
   pipeOffset: number | null;
-  isEjected: boolean;
 }
 
 /** The document and file functions of vault-native. Each call yields, as a thread switch does. */
@@ -19,6 +20,9 @@ export class FakeNativeStorage {
   readonly fileSystems = [this.privateStorage, this.drive, this.otherProvider];
   readonly pipeUris = new Set<string>();
   readonly handles = new Map<number, FakeHandle>();
+  readonly ejectedHandles = new Set<number>();
+  /** Oldest first. */
+  readonly persistedUris = new Set<string>();
   protected nextHandle = 1;
 
   async listVolumes() {
@@ -28,8 +32,32 @@ export class FakeNativeStorage {
         id: volumeId,
         label: 'SanDisk USB drive',
         isMounted: true,
+        isUnmountable: false,
         isReadOnly,
       }));
+  }
+
+  async countUsbDrives() {
+    return this.fileSystems.filter(({ isListed, isUnmountable }) => isListed || isUnmountable)
+      .length;
+  }
+
+  /** As takePersistableUriPermission, which prunes the oldest grants. */
+  persistGrant(treeUri: string) {
+    this.setGranted(treeUri, true);
+    for (const uri of [...this.persistedUris].slice(0, -MAX_GRANT_COUNT))
+      this.setGranted(uri, false);
+  }
+
+  async listGrants() {
+    await setImmediate();
+    return [...this.persistedUris];
+  }
+
+  async releaseGrant(treeUri: string) {
+    await setImmediate();
+    if (!this.persistedUris.has(treeUri)) throw createNativeError('accessRevoked');
+    this.setGranted(treeUri, false);
   }
 
   async getTreeRoot(treeUri: string) {
@@ -109,7 +137,6 @@ export class FakeNativeStorage {
       isWritable,
       volumeId,
       pipeOffset,
-      isEjected: false,
     });
     return this.nextHandle++;
   }
@@ -130,6 +157,7 @@ export class FakeNativeStorage {
   async readRange(handle: number, offset: number, length: number) {
     const { node, pipeOffset } = await this.getHandle(handle);
     if (pipeOffset !== null) throw createNativeError('ioError');
+    if (node.badOffset >= offset && node.badOffset < offset + length) this.throwDeviceError(handle);
     return node.bytes.slice(offset, offset + length);
   }
 
@@ -146,6 +174,7 @@ export class FakeNativeStorage {
     if (!isWritable) throw createNativeError('ioError');
     const addedBytes = offset + bytes.length - node.bytes.length;
     if (addedBytes > fileSystem.freeBytes) throw createNativeError('driveFull');
+    node.syncedBytes ??= node.bytes.slice();
     if (addedBytes > 0) {
       fileSystem.freeBytes -= addedBytes;
       node.bytes = new Uint8Array(Buffer.concat([node.bytes], offset + bytes.length));
@@ -155,11 +184,12 @@ export class FakeNativeStorage {
 
   async truncateFile(handle: number, sizeBytes: number) {
     const { node } = await this.getHandle(handle);
+    node.syncedBytes ??= node.bytes;
     node.bytes = node.bytes.slice(0, sizeBytes);
   }
 
   async syncFile(handle: number) {
-    await this.getHandle(handle);
+    (await this.getHandle(handle)).node.syncedBytes = null;
   }
 
   async closeFile(handle: number) {
@@ -177,8 +207,21 @@ export class FakeNativeStorage {
   private async getHandle(handle: number) {
     await setImmediate();
     const file = this.handles.get(handle);
-    if (file?.isEjected) throw createNativeError('driveRemoved');
-    if (!file?.fileSystem.isMounted) throw createNativeError('ioError');
+    if (this.ejectedHandles.has(handle)) throw createNativeError('driveRemoved');
+    if (!file?.fileSystem.isMounted) this.throwDeviceError(handle);
     return file;
+  }
+
+  private throwDeviceError(handle: number): never {
+    if (this.handles.get(handle)?.volumeId) this.handles.delete(handle);
+    throw createNativeError('ioError');
+  }
+
+  private setGranted(treeUri: string, isGranted: boolean) {
+    this.persistedUris.delete(treeUri);
+    if (isGranted) this.persistedUris.add(treeUri);
+    for (const fileSystem of this.fileSystems) {
+      if (fileSystem.treeUri === treeUri) fileSystem.isGranted = isGranted;
+    }
   }
 }

@@ -40,8 +40,32 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
 
   setDriveMounted(isMounted: boolean) {
     const { volumeId } = Object.assign(this.drive, { isMounted, isListed: isMounted });
-    for (const file of this.handles.values()) file.isEjected ||= file.volumeId === volumeId;
+    for (const [handle, file] of this.handles) {
+      if (isMounted || file.volumeId !== volumeId) continue;
+      this.handles.delete(handle);
+      this.ejectedHandles.add(handle);
+    }
     this.emitEvent('onVolumeChange', { type: isMounted ? 'mounted' : 'removed', volumeId });
+  }
+
+  /**
+   * An unplug at its worst: unsynced bytes are lost, and vold looks for open files before any event
+   * reaches the app. Returns whether vold kills the process.
+   */
+  pullDrive() {
+    const isKilled = [...this.handles.values()].some(({ fileSystem }) => fileSystem === this.drive);
+    for (const path of this.drive.listFilePaths()) {
+      const node = this.drive.findPath(path)!;
+      Object.assign(node, { bytes: node.syncedBytes ?? node.bytes, syncedBytes: null });
+    }
+    this.setDriveMounted(false);
+    return isKilled;
+  }
+
+  /** No volume event follows the USB device's. */
+  setUnmountableDriveAttached(isAttached: boolean) {
+    Object.assign(this.drive, { isMounted: false, isListed: false, isUnmountable: isAttached });
+    this.emitEvent('onVolumeChange', { type: isAttached ? 'mounted' : 'removed', volumeId: null });
   }
 
   async getReportedSize(uri: string) {

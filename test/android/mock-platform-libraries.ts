@@ -28,6 +28,7 @@ jest.mock('expo-file-system', () => {
 
     static pickDirectoryAsync = jest.fn(async () => {
       if (mockPhone.pickedTreeUri === null) throw mockNativeError('ERR_PICKER_CANCELLED');
+      mockPhone.native.persistGrant(mockPhone.pickedTreeUri);
       return { uri: `${mockPhone.pickedTreeUri}/` };
     });
 

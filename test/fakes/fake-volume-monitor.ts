@@ -40,6 +40,10 @@ export class FakeVolumeMonitor implements VolumeMonitor {
     return this.drive.isRemoved ? [] : [{ id, label, isReadOnly: this.drive.isReadOnly }];
   }
 
+  async hasUnmountedDrive() {
+    return false;
+  }
+
   async requestDirectory() {
     this.isGranted = true;
     return DRIVE_LOCATION;

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { SheetAction } from '../sheets/ActionList';
 import { formatCount } from '../../lib/text/format';
 import type { Item } from '../../lib/vault';
+import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import { exportToDirectory } from '../../services/export/export-to-directory';
 import {
   createFolderExportTree,
@@ -34,6 +35,7 @@ export function useExport(): ExportActions {
       if (!firstItem) return showToast('There is nothing to export.');
       const saveAction: SheetAction = {
         label: 'Save to a folder',
+        description: REFUSED_DIRECTORY_MESSAGE,
         icon: 'folder',
         onPress: () => void exportToDirectory(session, tree).catch(showError),
       };

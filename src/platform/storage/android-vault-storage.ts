@@ -2,12 +2,13 @@ import { runAndClose } from '../../lib/byte-io';
 import { ignoreExpectedError } from '../../lib/error-log';
 import { getPathSegments, splitPath } from '../../lib/storage-path';
 import { StorageError, isStorageError } from '../../ports/storage-error';
-import type { ReadFileOptions, VaultStorage } from '../../ports/vault-storage';
+import type { ReadableFile, ReadFileOptions, VaultStorage } from '../../ports/vault-storage';
 import { assertAccessible, type StorageHost } from './document-access';
 import { DocumentDirectory } from './document-directory';
-import { isPrivateUri, isVolumeUri, predictDocumentUri } from './document-uri';
+import { getVolumeId, isPrivateUri, isVolumeUri, predictDocumentUri } from './document-uri';
 import { runStorageTask, toStorageError } from './native-errors';
 import { openNativeFile, type NativeFile, type NativeFileOptions } from './native-file';
+import { ReopeningFile } from './reopening-file';
 
 /** A new directory entry can need two clusters, each usually 512 KiB at most. */
 const FULL_DRIVE_BYTES = 1024 * 1024;
@@ -19,6 +20,7 @@ const FULL_DRIVE_BYTES = 1024 * 1024;
 export function createAndroidVaultStorage(host: StorageHost, rootUri: string): VaultStorage {
   const { native, lifecycle } = host;
   const root = new DocumentDirectory(host, rootUri);
+  const pathsByReader = new Map<ReopeningFile, string>();
   let lastOpenedUri: string | undefined;
   // The files may have been changed by a computer or by another app meanwhile.
   native.addListener('onVolumeChange', () => root.discardListings());
@@ -99,6 +101,24 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
     return openSeekableFile(uri, options).catch(() => openListedFile(path, options));
   }
 
+  async function readFile(path: string, options: ReadFileOptions = {}): Promise<ReadableFile> {
+    const openFile = (): Promise<NativeFile> => runTask(() => openReadableFile(path, options));
+    const file = await openFile();
+    if (getVolumeId(rootUri) === null) return file;
+    const reader = new ReopeningFile(lifecycle, file, openFile, (): void => {
+      pathsByReader.delete(reader);
+    });
+    pathsByReader.set(reader, path);
+    return reader;
+  }
+
+  /** Call before `path` is renamed or deleted, after which its readers could not reopen it. */
+  async function pinReaders(path: string): Promise<void> {
+    for (const [reader, readerPath] of pathsByReader) {
+      if (readerPath === path) await reader.pinDescriptor();
+    }
+  }
+
   async function queryFreeSpace(): Promise<number | null> {
     // Another provider's descriptors can belong to its cache, on a different file system.
     const isLocal = isPrivateUri(rootUri) || isVolumeUri(rootUri);
@@ -128,7 +148,7 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
           sizeBytes: isDirectory ? 0 : (sizeBytes ?? 0),
         }));
       }),
-    readFile: (path, options = {}) => runTask(() => openReadableFile(path, options)),
+    readFile,
     writeTempFile: (path) =>
       runWrite(async () => {
         const { parentPath, name } = splitPath(path);
@@ -137,11 +157,15 @@ export function createAndroidVaultStorage(host: StorageHost, rootUri: string): V
       }),
     openFile: (path) => runWrite(() => openListedFile(path, { isWritable: true })),
     renameFile: (path, newName) =>
-      runAllocation(() =>
-        runOnEntry(path, (directory, name) => directory.renameEntry(name, newName)),
-      ),
+      runAllocation(async () => {
+        await pinReaders(path);
+        await runOnEntry(path, (directory, name) => directory.renameEntry(name, newName));
+      }),
     deleteFile: (path) =>
-      runWrite(() => runOnEntry(path, (directory, name) => directory.deleteEntry(name))),
+      runWrite(async () => {
+        await pinReaders(path);
+        await runOnEntry(path, (directory, name) => directory.deleteEntry(name));
+      }),
     getFreeSpace,
     createDirectory: (path) =>
       runAllocation(async () => {

@@ -5,10 +5,12 @@ import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
+import { useHasUnmountableDrive } from '../../hooks/app/use-has-unmountable-drive';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { describeLocationStatus, formatLocationName } from '../../messages/session-messages';
 import type { LocationOptions } from '../../services/session/list-locations';
 import { getVaultUri } from '../../services/session/vault-source';
+import { UnmountableDriveRow } from './UnmountableDriveNotice';
 import type { LocationChooser } from './use-choose-location';
 
 interface DriveSectionProps {
@@ -18,6 +20,7 @@ interface DriveSectionProps {
 
 /** One row for each known vault, and for each other drive. */
 export function DriveSection({ options, chooser }: DriveSectionProps): ReactElement {
+  const hasUnmountableDrive = useHasUnmountableDrive();
   const { volumeMonitor } = usePlatform();
   const rows = [
     ...(options?.vaults ?? []).map(({ location, ...status }) => ({
@@ -43,7 +46,8 @@ export function DriveSection({ options, chooser }: DriveSectionProps): ReactElem
   return (
     <Section title="Choose a drive">
       {options === null && <Row leading={<Spinner />} label="Looking for drives" />}
-      {options !== null && rows.length === 0 && (
+      {hasUnmountableDrive && <UnmountableDriveRow />}
+      {options !== null && rows.length === 0 && !hasUnmountableDrive && (
         <View className="flex-row items-center gap-3 px-4.5 py-3.5">
           <Icon name="hard-drive" tone="secondary" />
           <Text aria-live="polite" variant="secondary" tone="secondary" className="flex-1">

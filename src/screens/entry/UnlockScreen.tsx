@@ -18,6 +18,7 @@ import { EntryLayout } from './EntryLayout';
 import { EraseNotices } from './EraseNotices';
 import { PurgeFailureNotice } from './PurgeFailureNotice';
 import { UnlockForm } from './UnlockForm';
+import { UnmountableDriveNotice } from './UnmountableDriveNotice';
 import { WaitingFilesNotice } from './WaitingFilesNotice';
 
 const SOURCE_ICONS = { drive: 'hard-drive', phone: 'smartphone', file: 'archive' } as const;
@@ -104,6 +105,7 @@ export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElemen
         <EraseNotices source={source} />
         <PurgeFailureNotice />
         <WaitingFilesNotice />
+        {status.state === 'driveRemoved' && <UnmountableDriveNotice />}
         {status.state === 'driveRemoved' || status.state === 'failed' ? (
           <UnavailableVault source={source} status={status} />
         ) : (

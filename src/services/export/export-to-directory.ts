@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { OperationDefinition, OperationState } from '../operations/operation-definition';
+import { assignGrant } from '../operations/operation-grants';
 import {
   continueOperation,
   getOperations,
@@ -84,14 +85,21 @@ export async function exportToDirectory(
   tree: ExportTree,
 ): Promise<void> {
   const { volumeMonitor } = pickerSession.platform;
-  const location = await pickerSession.runSystemUi(() => volumeMonitor.requestDirectory(null));
+  const location = await pickerSession.runSystemUi(() =>
+    volumeMonitor.requestDirectory(null, { isTemporary: true }),
+  );
   if (!location) return;
   const session = await pickerSession.waitForUnlockedSession();
   const unfinishedExport = getOperations(session, exportOperation).find(
     ({ status, input }) =>
       status !== 'finished' && input.location.uri === location.uri && isSameTree(input.tree, tree),
   );
-  if (unfinishedExport) await continueOperation(session, unfinishedExport.id);
-  else
-    await runResumableOperation(session, exportOperation, { location, tree: toStoredTree(tree) });
+  const run = unfinishedExport
+    ? continueOperation(session, unfinishedExport.id)
+    : runResumableOperation(session, exportOperation, { location, tree: toStoredTree(tree) });
+  const record =
+    unfinishedExport ??
+    getOperations(session, exportOperation).find(({ input }) => input.location === location);
+  if (record) assignGrant(session.platform, location.uri, record.id);
+  await run;
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assignGrant } from '../operations/operation-grants';
 import {
   continueOperation,
   getOperations,
@@ -17,11 +18,7 @@ const legacyImportSchema = z.object({
   ),
 });
 
-/**
- * Adds `requests` to the running import, or starts one; an import that has ended keeps its own
- * result. `session` must be unlocked. Returns the operation's id.
- */
-export function startImport(session: VaultSession, ...requests: ImportRequest[]): string {
+function addRequests(session: VaultSession, requests: ImportRequest[]): string {
   const record = getOperations(session, importOperation).find(({ status }) => status === 'running');
   if (!record) {
     void runResumableOperation(session, importOperation, requests);
@@ -31,6 +28,18 @@ export function startImport(session: VaultSession, ...requests: ImportRequest[])
   for (const request of requests) job.addRequest(request);
   void job.saveChanges();
   return record.id;
+}
+
+/**
+ * Adds `requests` to the running import, or starts one; an import that has ended keeps its own
+ * result. `session` must be unlocked. Returns the operation's id.
+ */
+export function startImport(session: VaultSession, ...requests: ImportRequest[]): string {
+  const operationId = addRequests(session, requests);
+  for (const { uri } of requests.flatMap(({ directories = [] }) => directories)) {
+    assignGrant(session.platform, uri, operationId);
+  }
+  return operationId;
 }
 
 /** Replaces the redacted copies of the finished imports, if location access has been granted. */

@@ -5,6 +5,7 @@ import { createContentHasher, ignoreStorageError } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import type { VaultStorage } from '../../ports/vault-storage';
 
+const ROOT_DIRECTORY = 'operations';
 const MAX_BATCH_LINE_COUNT = 256;
 const READ_BYTES = 256 * 1024;
 
@@ -93,7 +94,7 @@ export class JournalFiles {
 const filesByPlatform = new WeakMap<JournalPorts, Map<string, JournalFiles>>();
 
 function getVaultDirectory(vaultId: string): string {
-  return joinPath('operations', vaultId);
+  return joinPath(ROOT_DIRECTORY, vaultId);
 }
 
 /** `vaultKey` separates a vault from its backups, which have the same `vaultId`. */
@@ -109,6 +110,24 @@ export function getJournalFiles(
   const files = filesByPath.get(directoryPath) ?? new JournalFiles(ports, directoryPath);
   filesByPlatform.set(ports, filesByPath.set(directoryPath, files));
   return files;
+}
+
+async function listFileNames(storage: VaultStorage, directoryPath: string): Promise<string[]> {
+  const entries = (await ignoreStorageError(storage.listFiles(directoryPath), 'notFound')) ?? [];
+  const listings = entries.map(async ({ name, isDirectory }) =>
+    isDirectory ? listFileNames(storage, joinPath(directoryPath, name)) : [name],
+  );
+  return (await Promise.all(listings)).flat();
+}
+
+/** The undismissed operations of every vault. An id is a file's name, so this needs no key. */
+export async function listJournalIds(ports: JournalPorts): Promise<string[]> {
+  const openFiles = [...(filesByPlatform.get(ports)?.values() ?? [])];
+  const listings = await Promise.all([
+    listFileNames(ports.stagingStorage, ROOT_DIRECTORY),
+    ...openFiles.map((files) => files.listIds()),
+  ]);
+  return [...new Set(listings.flat())];
 }
 
 async function deleteDirectory(storage: VaultStorage, directoryPath: string): Promise<void> {

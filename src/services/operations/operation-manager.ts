@@ -13,6 +13,7 @@ import {
   type OperationStop,
   type OutcomeDefinition,
 } from './operation-definition';
+import { releaseUnusedGrants } from './operation-grants';
 import { OperationJournal } from './operation-journal';
 
 /** One session's view of its vault's operations. Every change is also appended to the journal. */
@@ -89,6 +90,7 @@ export class OperationManager {
 
   private resumeOperations(operations: readonly JournalReplay[]): void {
     if (this.session.signal.aborted) return;
+    void releaseUnusedGrants(this.session.platform);
     for (const { definition, record } of operations) this.addRecord(definition, record);
     for (const operation of operations) {
       const { definition, record } = operation;
@@ -172,6 +174,7 @@ export class OperationManager {
     this.records.setState(this.records.getState().filter(({ id }) => id !== record.id));
     if (isUnfinished) await this.discardWork(record);
     await this.journal.deleteEvents(record.id);
+    void releaseUnusedGrants(this.session.platform);
   }
 
   private async discardWork(record: OperationRecord): Promise<void> {

@@ -43,6 +43,35 @@ fun testHandleTable() {
     assertEquals(listOf(1, 1, 1), resources.map { it.closeCount.get() })
   }
 
+  runTest("HandleTable closes the resources of every volume on a detach") {
+    val table = HandleTable<FakeResource>()
+    val resources = List(3) { FakeResource() }
+    val handles = resources.zip(listOf("AB12-CD34", "0000-1111", null), table::addResource)
+    val onDetach: () -> Unit = table::closeAllVolumes
+    onDetach()
+    assertEquals(listOf(1, 1, 0), resources.map { it.closeCount.get() })
+    assertEquals("driveRemoved", getErrorCode(table, handles[1]))
+  }
+
+  runTest("HandleTable closes a volume's resource on EIO and ENODEV only") {
+    val cases = listOf(
+      Triple("AB12-CD34", "EIO (I/O error)", 1),
+      Triple("AB12-CD34", "ENODEV (No such device)", 1),
+      Triple("AB12-CD34", "ENOSPC (No space left on device)", 0),
+      Triple("AB12-CD34", "EINVAL (Invalid argument)", 0),
+      Triple(null, "EIO (I/O error)", 0),
+    )
+    for ((volumeId, errno, expectedCount) in cases) {
+      val table = HandleTable<FakeResource>()
+      val resource = FakeResource()
+      val handle = table.addResource(resource, volumeId)
+      assertFailsWith<IOException> {
+        table.useResource(handle) { throw IOException("pwrite failed: $errno") }
+      }
+      assertEquals(expectedCount, resource.closeCount.get(), "$volumeId $errno")
+    }
+  }
+
   runTest("HandleTable defers a close until the running call returns, without blocking") {
     val table = HandleTable<FakeResource>()
     val resource = FakeResource()

@@ -1,0 +1,120 @@
+import PQueue from 'p-queue';
+import * as z from 'zod';
+import type { DocumentEntry, VaultNative } from '../../modules/vault-native/src/vault-native-types';
+import { createErrorRecorder } from '../lib/error-log';
+import { createContentHasher } from '../lib/vault';
+import type { SettingsStore } from '../ports/settings-store';
+import type { SodiumApi } from '../ports/sodium-api';
+import type { TemporaryGrants } from '../ports/temporary-grants';
+import { pickTreeUri } from './storage/directories';
+import { runStorageTask } from './storage/native-errors';
+
+const SETTINGS_KEY = 'directory-grants';
+const TREE_URI_PATTERN = /^content:\/\/[^/]+\/tree\/[^/]+/;
+
+const grantSchema = z.object({
+  isPermanent: z.boolean(),
+  operationIds: z.array(z.string()),
+  /** Prompts whose operation has not been assigned. */
+  unassignedCount: z.number(),
+});
+
+/** By grant id. A grant without a record is never released. */
+const grantsSchema = z.record(z.string(), grantSchema).catch({});
+type GrantRecords = z.infer<typeof grantsSchema>;
+
+/**
+ * Opens every directory prompt, and records what each grant is for. The records are not encrypted,
+ * because one vault's session cannot read another's operations; they hold hashes and random ids.
+ */
+export class AndroidDirectoryGrants implements TemporaryGrants {
+  private readonly queue = new PQueue({ concurrency: 1 });
+  /** These two protect this process's grants even if a record cannot be stored. */
+  private readonly permanentIds = new Set<string>();
+  private readonly unassignedCounts = new Map<string, number>();
+  private openPromptCount = 0;
+
+  constructor(
+    private readonly native: VaultNative,
+    private readonly sodium: SodiumApi,
+    private readonly settingsStore: SettingsStore,
+  ) {}
+
+  /** Resolves to the root of the granted tree, or to null if the user cancels. */
+  requestGrant(isTemporary: boolean, initialUri?: string): Promise<DocumentEntry | null> {
+    this.openPromptCount++;
+    return runStorageTask(async () => {
+      const earlierUris = await this.queue.add(() => this.native.listGrants());
+      const treeUri = await pickTreeUri(initialUri);
+      if (treeUri === null) return null;
+      const root = await this.native.getTreeRoot(treeUri);
+      const id = this.getGrantId(root.uri);
+      if (isTemporary) this.unassignedCounts.set(id, this.getUnassignedCount(id) + 1);
+      else this.permanentIds.add(id);
+      await this.updateRecords((records) => {
+        const record = (records[id] ??= {
+          isPermanent: earlierUris.some((uri) => this.getGrantId(uri) === id),
+          operationIds: [],
+          unassignedCount: 0,
+        });
+        if (isTemporary) record.unassignedCount++;
+        else record.isPermanent = true;
+      }).catch(createErrorRecorder('saveGrant'));
+      return root;
+    }).finally(() => this.openPromptCount--);
+  }
+
+  async assignGrant(uri: string, operationId: string): Promise<void> {
+    const id = this.getGrantId(uri);
+    await this.updateRecords(({ [id]: record }) => {
+      if (!record) return;
+      record.operationIds.push(operationId);
+      record.unassignedCount = Math.max(0, record.unassignedCount - 1);
+    });
+    this.unassignedCounts.set(id, Math.max(0, this.getUnassignedCount(id) - 1));
+  }
+
+  releaseUnusedGrants(listOperationIds: () => Promise<readonly string[]>): Promise<void> {
+    return this.updateRecords(async (records) => {
+      // A prompt takes its grant before its result arrives. The next call releases the others.
+      if (this.openPromptCount > 0) return;
+      const operationIds = await listOperationIds();
+      for (const [id, record] of Object.entries(records)) {
+        // A process was killed before the assignment, so any operation may be the one.
+        const isOwnerUnknown = record.unassignedCount > this.getUnassignedCount(id);
+        record.operationIds = operationIds.filter(
+          (operationId) => isOwnerUnknown || record.operationIds.includes(operationId),
+        );
+        record.unassignedCount = this.getUnassignedCount(id);
+        record.isPermanent ||= this.permanentIds.has(id);
+        if (record.isPermanent || record.unassignedCount + record.operationIds.length > 0) continue;
+        for (const uri of await this.native.listGrants()) {
+          if (this.getGrantId(uri) === id) await this.native.releaseGrant(uri);
+        }
+        delete records[id];
+      }
+    });
+  }
+
+  private updateRecords(update: (records: GrantRecords) => void | Promise<void>): Promise<void> {
+    return this.queue.add(async () => {
+      const json = (await this.settingsStore.getItem(SETTINGS_KEY)) ?? '{}';
+      const records = grantsSchema.parse(JSON.parse(json));
+      await update(records);
+      const nextJson = JSON.stringify(records);
+      if (nextJson !== json) await this.settingsStore.setItem(SETTINGS_KEY, nextJson);
+    });
+  }
+
+  private getUnassignedCount(id: string): number {
+    return this.unassignedCounts.get(id) ?? 0;
+  }
+
+  /** The same for a tree and its documents. A hash, since a directory names a vault's folder. */
+  private getGrantId(uri: string): string {
+    const treeUri = TREE_URI_PATTERN.exec(uri)?.[0] ?? uri;
+    const hasher = createContentHasher(this.sodium);
+    hasher.updateHash(new TextEncoder().encode(treeUri));
+    return hasher.finalizeHash();
+  }
+}

@@ -1,0 +1,15 @@
+import { createErrorRecorder } from '../../lib/error-log';
+import type { Platform } from '../../ports/platform';
+import { listJournalIds } from './journal-files';
+
+/** Keeps the temporary grant of the directory `uri` until the operation is dismissed. */
+export function assignGrant(platform: Platform, uri: string, operationId: string): void {
+  platform.temporaryGrants?.assignGrant(uri, operationId).catch(createErrorRecorder('saveGrant'));
+}
+
+/** Never rejects. A grant that is left, also by a killed process, is released by a later call. */
+export async function releaseUnusedGrants(platform: Platform): Promise<void> {
+  await platform.temporaryGrants
+    ?.releaseUnusedGrants(() => listJournalIds(platform))
+    .catch(createErrorRecorder('releaseGrants'));
+}
