@@ -5,6 +5,7 @@ import { confirmPassword, openSettings } from './support/settings';
 import { expect, test } from './support/test';
 import {
   openSeededVault,
+  PASSWORD,
   readVaultStatus,
   seedVault,
   submitPassword,
@@ -34,10 +35,29 @@ test('Settings shows the defaults, storage and About, and switches the vault', a
   await captureScreen(page, 'about');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
+  await page.getByRole('button', { name: 'Delete vault' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-storage');
   await page.getByRole('button', { name: 'Switch vault' }).click();
   await page.getByRole('button', { name: 'USB drive A, Has a vault' }).click();
   await page.getByRole('button', { name: 'Open vault' }).click();
   await expect(page.getByRole('heading', { name: 'Vault locked' })).toBeVisible();
+});
+
+test('a vault is deleted with its password and a typed confirmation', async ({ page }) => {
+  await openSeededVault(page, { files: [await createJpeg('photo.jpg')] });
+  await openSettings(page);
+  await page.getByRole('button', { name: 'Delete vault' }).click();
+  await expect(
+    page.getByText('1 item has no verified backup.', { exact: true }).last(),
+  ).toBeVisible();
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await captureScreen(page, 'delete-vault');
+  await page.getByRole('button', { name: 'Delete vault for good' }).click();
+  await expect(page.getByRole('button', { name: 'USB drive A, No vault' })).toBeVisible();
+  await expect(page.getByText('The vault was deleted.')).toBeVisible();
+  await captureScreen(page, 'delete-vault-complete');
+  expect(await readVaultStatus(page)).toEqual({ state: 'absent' });
 });
 
 test('the appearance setting overrides the system and survives a restart', async ({ page }) => {

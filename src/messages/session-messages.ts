@@ -78,7 +78,7 @@ export function describeUnprotectedItems(unprotectedCount: number | null): strin
     return 'The list of items cannot be read, so some items may have no verified backup.';
   }
   return unprotectedCount === 0
-    ? 'Every item has a verified backup. It opens with the password that you had when you made it.'
+    ? 'Every item outside Recently deleted has a verified backup. A backup opens with the password that you had when it was last updated.'
     : `${formatCount(unprotectedCount, 'item has', 'items have')} no verified backup.`;
 }
 

@@ -67,7 +67,9 @@ test('the picker and Unlock show the drive and the folder, and list each vault o
   pickDirectory('Ben/Private/vault');
   await pressButton('Choose a folder');
   await pressButton('Open vault');
-  await pressButton('Switch vault');
+  await unlockThroughScreen();
+  await findButton('Lock vault');
+  await switchVault();
 
   const rows = await screen.findAllByRole('button', { name: /Has a vault/ });
   expect(rows.map(({ props }) => props.accessibilityLabel)).toEqual([

@@ -27,7 +27,7 @@ const CONFIRMATION_TEXT = 'DELETE';
 
 function BackupNotice(): ReactElement | null {
   const unprotectedCount = useStore(getUnprotectedCountStore(useSession()));
-  const isEmpty = useVaultIndex(({ items }) => items.length === 0);
+  const isEmpty = useVaultIndex(({ items }) => items.every(({ deletedAt }) => deletedAt !== null));
   if (useLoadState() === 'loading' || (isEmpty && unprotectedCount === 0)) return null;
   return (
     <Notice

@@ -181,3 +181,15 @@ describe('attempts that cannot be recorded', () => {
     expect(app.getPhase().status.failedAttempts).toBe(0);
   });
 });
+
+test('Switch vault keeps the source open until another one is chosen', async () => {
+  const { controller, source } = await startTestApp();
+  const fileSource = { ...source, location: undefined, close: jest.fn() };
+  await controller.openSource(fileSource);
+  controller.switchVault();
+  await controller.openSource(controller.phase.getState().previousSource);
+  expect(fileSource.close).not.toHaveBeenCalled();
+  controller.switchVault();
+  await controller.openSource(source);
+  expect(fileSource.close).toHaveBeenCalledTimes(1);
+});

@@ -157,7 +157,8 @@ export class SessionController {
         if (isCurrent()) {
           if (source.location)
             void acknowledgeOutcomes(this.settings, getVaultUri(source.location));
-          this.registry.startSession({ vault, source, isDriveReadOnly, monitor });
+          const session = this.registry.startSession({ vault, source, isDriveReadOnly, monitor });
+          this.knownVaults.trackSession(session);
           this.setPhase({ name: 'unlocked', source });
           return;
         }
