@@ -81,7 +81,7 @@ export async function recoverCaptures(
   await vault.waitUntilIdle();
 
   const errors: unknown[] = [];
-  const result = { recoveredCount: 0, interruptedItemIds: [], emptyCount: 0, errors };
+  const result = { recoveredCount: 0, emptyCount: 0, errors };
   if (!canRecoverCaptures(vault)) {
     if (recordings.length > 0) errors.push(new VaultError('viewOnly', 'vault is not writable'));
     return result;

@@ -17,7 +17,7 @@ export function hasFolder(folders: readonly Folder[], folderId?: string | null):
 }
 
 /** Adjusts a directory's name to the limits. */
-export function toFolderName(name: string): string {
+function toFolderName(name: string): string {
   return normalizeName(name, MAX_FOLDER_NAME_LENGTH) || 'Untitled';
 }
 
