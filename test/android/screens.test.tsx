@@ -4,7 +4,7 @@ import type { VaultRouteParams } from '../../src/hooks/navigation/use-vault-navi
 import { FEATURES } from '../../src/screens/features';
 import { addTestItems } from '../support/create-test-vault';
 import { phone } from './fake-phone';
-import { waitForSamples } from './recorded-files';
+import { listJournalFiles, waitForSamples } from './recorded-files';
 import { renderUnlockedApp } from './render-android-app';
 import { pressButton, unlockThroughScreen, waitForContent } from './screen-actions';
 
@@ -45,7 +45,10 @@ async function lockAndCheckCleanup() {
   await waitFor(() => {
     expect(findNativeViews('RNSScreenStack').length).toBe(0);
     expect([handles.size, bitmaps.size, mediaSizesByUri.size]).toEqual([0, 0, 0]);
-    expect(privateStorage.listFilePaths()).toEqual(['cache/ExponentAsset-font.ttf']);
+    expect(privateStorage.listFilePaths()).toEqual([
+      'cache/ExponentAsset-font.ttf',
+      ...listJournalFiles(),
+    ]);
   });
   expect(consoleError).not.toHaveBeenCalled();
 }
