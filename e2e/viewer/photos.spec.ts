@@ -110,9 +110,24 @@ test('zooms by double tap, button and pinch, and pans instead of paging', async 
       touchPoints: [206 - distance, 206 + distance].map((x, id) => ({ id, x, y: 457 })),
     });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(getButton(page, 'Zoom out')).toBeVisible();
-  expect((await photo.boundingBox())!.width).toBeGreaterThan(2 * 412);
+  await expect.poll(async () => (await photo.boundingBox())!.width).toBeGreaterThan(2 * 412);
+
+  // The pinch was centred. The finger that stays down after it pans the photo to the right.
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [{ id: 1, x: 386, y: 457 }],
+  });
+  for (let x = 26; x <= 266; x += 20) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ id: 0, x, y: 457 }],
+    });
+  }
+  await expect
+    .poll(() => getBounds().then(({ left, right }) => (left + right) / 2 - 206))
+    .toBeGreaterThan(100);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 
   await pressButtons(page, 'Next item', 'Previous item');
   await expect.poll(getBounds).toEqual({ left: 0, right: 412 });

@@ -47,9 +47,11 @@ export function useZoomGesture(
         setTransform(scaleTransform(getTransform(), layout, scale.get() * scaleChange, focalPoint));
       });
 
-    // Disabled while the content fits, so that a parent's swipe gestures receive the drag.
+    // While the content fits, a parent's swipe gestures receive one-finger drags. The pan stays
+    // enabled, because a handler that is enabled during a pinch does not receive its pointers.
     const pan = Gesture.Pan()
-      .enabled(isEnabled && isZoomed)
+      .enabled(isEnabled)
+      .minPointers(isZoomed ? 1 : 2)
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
         'worklet';
