@@ -8,7 +8,7 @@ import { describeEnhanceError } from './enhance-messages';
 import { describeExportError } from './export-messages';
 import { describeImportError } from './import-messages';
 import { describeMediaError } from './media-messages';
-import { BIOMETRIC_ERROR_MESSAGES } from './session-messages';
+import { BIOMETRIC_ERROR_MESSAGES, describeDeletionError } from './session-messages';
 import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
 
 /** An error whose `message` is written for the user and shown unchanged. */
@@ -26,6 +26,7 @@ export function findErrorMessage(error: unknown): string | null {
   return (
     describeBackupError(error) ??
     describeCatalogError(error) ??
+    describeDeletionError(error) ??
     describeEnhanceError(error) ??
     describeExportError(error) ??
     describeImportError(error) ??

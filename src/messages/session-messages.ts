@@ -6,6 +6,7 @@ import type { BiometricErrorCode } from '../ports/biometric-key-store';
 import type { VolumeMonitor } from '../ports/volume-monitor';
 import type { EraseRecord, PasswordChangeOutcome } from '../services/session/device-settings';
 import type { LocationStatus } from '../services/session/list-locations';
+import { DeletionError } from '../services/session/recovered-captures';
 import type { VaultLocation, VaultSource } from '../services/session/vault-source';
 
 export const PHONE_STORAGE_LABEL = 'Phone storage';
@@ -71,6 +72,11 @@ export function describeRevokedAccess(sourceName: string): string {
 /** `vaultName` is empty if the index is damaged. */
 export function describeDeletion(vaultName: string): string {
   return `This deletes ${vaultName ? quoteName(vaultName) : 'the vault'} and everything in it, including Recently deleted. It cannot be undone. Backups, other copies and your other files stay as they are.`;
+}
+
+export function describeDeletionError(error: unknown): string | null {
+  if (!(error instanceof DeletionError)) return null;
+  return `Nothing was deleted. ${quoteName(error.details.itemName)} may be missing from your other copy, and could not be kept on this phone. Free some space, or delete that item first.`;
 }
 
 export function describeUnprotectedItems(unprotectedCount: number | null): string {

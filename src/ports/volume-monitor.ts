@@ -18,7 +18,7 @@ export interface StorageLocation {
   readonly volumeId: string | null;
 }
 
-export interface VolumePath {
+interface VolumePath {
   /** Null for the phone's shared storage. */
   readonly volumeLabel: string | null;
   /** From the volume's root, which is `''`. */

@@ -13,6 +13,7 @@ const MAX_BACKUP_LOCATION_COUNT = 32;
 const MAX_KNOWN_VAULT_COUNT = 64;
 const MAX_REMINDER_DISMISSAL_COUNT = 16;
 const MAX_OUTCOME_COUNT = 8;
+const MAX_RECOVERED_CAPTURE_COUNT = 500;
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -83,6 +84,10 @@ const settingsSchema = z.object({
   /** Most recent first. */
   backupReminderDismissals: z
     .array(z.object({ vaultId: z.string(), dismissedAtMs: z.number() }))
+    .catch([]),
+  /** Captures that moved from the phone into one of several copies of a vault, most recent first. */
+  recoveredCaptures: z
+    .array(z.object({ locationUri: z.string(), itemIds: z.array(z.string()) }))
     .catch([]),
   passwordChanges: z.array(passwordChangeSchema).catch([]),
   erases: z.array(eraseRecordSchema).catch([]),
@@ -177,6 +182,20 @@ export function addBackupLocation(
       MAX_BACKUP_LOCATION_COUNT,
     ),
   });
+}
+
+export function addRecoveredCaptures(
+  locationUri: string,
+  newIds: readonly string[],
+): GetChanges<DeviceSettings> {
+  const isReplaced = (entry: { locationUri: string }): boolean => entry.locationUri === locationUri;
+  return ({ recoveredCaptures: entries }) => {
+    const allIds = new Set([...newIds, ...(entries.find(isReplaced)?.itemIds ?? [])]);
+    const entry = { locationUri, itemIds: [...allIds].slice(0, MAX_RECOVERED_CAPTURE_COUNT) };
+    return {
+      recoveredCaptures: replaceEntry(entries, isReplaced, entry, MAX_KNOWN_LOCATION_COUNT),
+    };
+  };
 }
 
 export function addReminderDismissal(

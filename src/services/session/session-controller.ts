@@ -154,6 +154,7 @@ export class SessionController {
         await this.saveSourceLocation(source);
         await this.purger.retryFailedPurge();
         await this.purger.cancelRecordingPurge(vault.vaultId);
+        await this.eraser.prepareSession(source, vault.vaultId);
         if (isCurrent()) {
           if (source.location)
             void acknowledgeOutcomes(this.settings, getVaultUri(source.location));

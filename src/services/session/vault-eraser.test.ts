@@ -7,11 +7,13 @@ import {
 } from '../../../test/support/create-test-vault';
 import { startController, startTestApp } from '../../../test/support/start-test-app';
 import { createCapture } from '../capture/capture';
+import { startCaptureRecovery } from '../capture/capture-recovery';
 import { getJournalFiles } from '../operations/journal-files';
 import { addBackupLocation } from './device-settings';
 import { getVaultKey } from './session-registry';
 import { createLocationSource } from './vault-source';
 
+const CAPTURE_BYTES = new Uint8Array([1, 2, 3]);
 const REQUEST = { password: TEST_PASSWORD };
 
 const getOutcomes = ({ settings }) =>
@@ -113,10 +115,10 @@ describe('another copy keeps its files and what the phone holds for it', () => {
     const app = await startAppWithPhoneData();
     const { controller, drive } = app;
     const copySource = await app.createCopy(DRIVE_LOCATION, 'vault-backup');
-    await controller.inspectSource(copySource);
     const source = deletedName === 'vault' ? app.source : copySource;
     await controller.openSource(source);
     await controller.openVault(source, { method: 'password', ...REQUEST });
+    await controller.inspectSource(copySource);
     const otherFiles = [...drive.createCopy().getFiles()].filter(
       ([path]) => !path.startsWith(`${deletedName}/`),
     );
@@ -139,6 +141,43 @@ describe('another copy keeps its files and what the phone holds for it', () => {
     await controller.settings.updateSettings(createChanges(session.vault.vaultId));
     await controller.deleteVault(session, REQUEST);
     expect(getPhoneData()).toEqual({ ...SHARED_DATA, journalIds: [] });
+  });
+});
+
+describe('a staged capture that moved into the copy that is then deleted', () => {
+  /** The phone's copy is unlocked, and has recovered the capture that awaited the drive. */
+  async function recoverIntoPhoneCopy() {
+    const app = await startUnlockedApp();
+    const { controller, platform, session } = app;
+    const { volumeMonitor, stagingStorage } = platform;
+    for (const [path, bytes] of app.drive.getFiles()) volumeMonitor.phone.setFile(path, bytes);
+    const capture = createNewItem(session.vault, { name: 'Photo.jpg', content: CAPTURE_BYTES });
+    await session.vault.stageItem(stagingStorage, capture);
+    const source = createLocationSource(volumeMonitor, volumeMonitor.getPhoneLocation());
+    await controller.openSource(source);
+    await controller.openVault(source, { method: 'password', ...REQUEST });
+    const phoneSession = controller.mountedSession.getState();
+    await startCaptureRecovery(phoneSession);
+    expect(await stagingStorage.listFiles(session.vault.vaultId)).toEqual([]);
+    return { ...app, phoneSession, itemId: capture.id };
+  }
+
+  test('still reaches the other copy', async () => {
+    const { controller, phoneSession, source, unlockVault, itemId } = await recoverIntoPhoneCopy();
+    await controller.deleteVault(phoneSession, REQUEST);
+    await controller.openSource(source);
+    const session = await unlockVault();
+    await startCaptureRecovery(session);
+    expect(await session.vault.readItem(session.vault.getItem(itemId))).toEqual(CAPTURE_BYTES);
+  });
+
+  test('prevents the deletion if the phone cannot hold it', async () => {
+    const { controller, phoneSession, platform, getPhase } = await recoverIntoPhoneCopy();
+    platform.stagingStorage.isFull = true;
+    await expect(controller.deleteVault(phoneSession, REQUEST)).rejects.toMatchObject({
+      details: { code: 'stagingFailed', itemName: 'Photo.jpg' },
+    });
+    expect([getPhase().name, ...getOutcomes(controller)]).toEqual(['unlocked']);
   });
 });
 

@@ -7,6 +7,7 @@ import { setPasswordChange, type DeviceSettingsStore } from './device-settings';
 import type { FingerprintUnlock } from './fingerprint-unlock';
 import type { KnownVaults } from './known-vaults';
 import type { PlaintextPurger } from './plaintext-purger';
+import { recordPendingCaptures, stageRecoveredCaptures } from './recovered-captures';
 import { getVaultKey } from './session-registry';
 import { acknowledgeErase, saveEraseState } from './vault-outcomes';
 import type { VaultSession } from './vault-session';
@@ -30,6 +31,14 @@ export class VaultEraser {
     private readonly knownVaults: KnownVaults,
   ) {}
 
+  /** Call after an unlock, before the session starts. Never rejects. */
+  async prepareSession({ location }: VaultSource, vaultId: string): Promise<void> {
+    if (!location || this.knownVaults.listOtherCopies(vaultId, location).length === 0) return;
+    await recordPendingCaptures(this.platform, this.settings, vaultId, getVaultUri(location)).catch(
+      createErrorRecorder('recordPendingCaptures'),
+    );
+  }
+
   /**
    * Resolves to whether `password` is correct. The request is recorded before the key derivation,
    * so that Unlock can report that a lock or a killed process has ended it.
@@ -45,15 +54,16 @@ export class VaultEraser {
     }
     throwIfAborted(signal);
     await saveEraseState(this.settings, source.location, 'requested', 'deletion');
+    const vaultUri = getVaultUri(source.location);
     let isAuthorized = false;
     try {
       const isCorrect = await vault.verifyPassword(password);
+      if (isCorrect) await stageRecoveredCaptures(session, this.settings, vaultUri);
       throwIfAborted(cancelSignal);
       isAuthorized = isCorrect;
     } finally {
       // Without a lock, the form shows the failure.
-      if (!isAuthorized && !signal.aborted)
-        await acknowledgeErase(this.settings, getVaultUri(source.location));
+      if (!isAuthorized && !signal.aborted) await acknowledgeErase(this.settings, vaultUri);
     }
     if (isAuthorized && nextLocation) {
       const { vaultId } = vault;
