@@ -169,7 +169,7 @@ test('an existing vault is found on its drive, and through its own directory', a
   await page.getByRole('button', { name: 'Switch vault' }).click();
   await page.getByRole('button', { name: 'USB drive A, Has a vault' }).click();
   await expect(page.getByRole('dialog', { name: 'Vault found' })).toBeVisible();
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('button', { name: 'Choose a folder' }).click();
   await grantDirectory(page, { path: 'vault' });
