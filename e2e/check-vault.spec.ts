@@ -88,7 +88,16 @@ test('Repair restores every item after both index slots are deleted', async ({ p
   await page.getByRole('button', { name: /^Check vault|^Repair/ }).click();
   await expect(page.getByText(/Your files are still on the drive. Repair/)).toBeVisible();
   await captureScreen(page, 'check-vault-index-lost');
+  await getButton(page, 'Restore everything readable').click();
+  await expect(page.getByRole('heading', { name: 'Restore to' })).toBeVisible();
+  await getButton(page, 'Back').click();
   await page.getByRole('button', { name: 'Repair', exact: true }).click();
+  await expect(page.getByRole('dialog').getByRole('button', { name: /backup/ })).toHaveText([
+    /Repair from a backup/,
+    /Rebuild without a backup/,
+  ]);
+  await captureScreen(page, 'check-vault-rebuild');
+  await getButton(page, 'Rebuild without a backup').click();
   await expect(page.getByText(/^Rebuilt the list with 3 items/)).toBeVisible();
   await captureScreen(page, 'check-vault-repaired');
   await page.getByRole('button', { name: 'Back', exact: true }).click();

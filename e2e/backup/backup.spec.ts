@@ -83,6 +83,7 @@ test('a backup file in parts restores on a fresh install, and the vault then mov
   await expect(getText(page, 'Vault copied')).toBeVisible();
   await captureScreen(page, 'backup-moved');
   expect((await readVaultIndex(page)).items.map(({ name }) => name).sort()).toEqual(NAMES);
+  await expect(getButton(page, 'Delete the phone’s copy')).toBeVisible();
 });
 
 test('a truncated backup file restores four items and names the fifth', async ({
@@ -127,7 +128,7 @@ test('verifying again names a damaged item, and the next backup copies it again'
   await expect(getText(page, '1 item has no verified backup')).toBeVisible();
   await captureScreen(page, 'backup-failed-earlier');
 
-  await getButton(page, 'USB drive B').click();
+  await getButton(page, /USB drive B.*, Update, 1 item damaged/).click();
   await submitPrompt(page, 'Start backup');
   await expect(getText(page, 'Verification passed')).toBeVisible();
   await expect(getText(page, /copied again: Garden.jpg/)).toBeVisible();
@@ -157,7 +158,7 @@ test('a drive backup opens view-only until it is made the vault', async ({ page,
   await expect(getButton(page, /^Back up now/)).toBeHidden();
 });
 
-test('the vault itself is refused as a destination, and a new folder is offered', async ({
+test('a backup beside the vault does not count, and a damaged item holds up no other', async ({
   page,
   device,
 }) => {
@@ -172,6 +173,29 @@ test('the vault itself is refused as a destination, and a new folder is offered'
   await submitPrompt(page, 'Start backup');
   await expect(getText(page, 'Verification passed')).toBeVisible();
   expect(await device.readFile('driveA', 'vault-backup/header')).toHaveLength(8192);
+  await expect(getText(page, '5 items have no verified backup')).toBeVisible();
+
+  await truncateBlob(page, device, 'driveA');
+  await startBackup(page, 'USB drive B');
+  await expect(getText(page, 'Backed up 4 of 5 items')).toBeVisible();
+  await captureScreen(page, 'backup-damaged-source');
+  await getButton(page, /^Garden.jpg/).click();
+  await getButton(page, 'Delete permanently').click();
+  await getButton(page, /^Delete 1/).click();
+  await expect(getText(page, 'Every item is backed up')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openBackupScreen(page);
+  await captureScreen(page, 'backup-destinations');
+  await getButton(page, 'Back up now').click();
+  await expect(getText(page, /^This removes 1 item/)).toBeVisible();
+  await submitPrompt(page, 'Start backup');
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+
+  await getButton(page, 'Restore a backup').click();
+  await getButton(page, 'Choose a backup drive or folder').click();
+  await grantDirectory(page, { volume: 'USB drive B' });
+  await unlockVault(page);
+  await expect(getText(page, VIEW_ONLY_MESSAGE)).toBeVisible();
 });
 
 test('a full or removed destination fails the backup, and a lock only pauses it', async ({
@@ -193,7 +217,8 @@ test('a full or removed destination fails the backup, and a lock only pauses it'
   await captureScreen(page, 'backup-destination-removed');
 
   await device.updateDrive('driveB', { isPlugged: true, bytesUntilUnplug: null });
-  await getButton(page, 'USB drive B').click();
+  await getButton(page, /USB drive B.*, Update, Not verified/).waitFor();
+  await getButton(page, 'Back up now').click();
   await getButton(page, 'Start backup').waitFor();
   await device.updateDrive('driveB', { latencyMs: 300 });
   await submitPrompt(page, 'Start backup');

@@ -1,19 +1,27 @@
-import { formatCount, formatNumber } from '../lib/text/format';
+import { formatCount, formatDateTime, formatNumber } from '../lib/text/format';
+import { formatFolderPath } from '../lib/text/format-name';
 import {
   BackupError,
   type BackupErrorCode,
   type BackupRecord,
+  type DestinationAddress,
   type DestinationErrorCode,
+  type DestinationRecord,
   type VerifyErrorCode,
 } from '../lib/vault';
+import type { VolumeMonitor } from '../ports/volume-monitor';
 import type { BackupInput, BackupOutcome } from '../services/backup/backup-operation';
 import { BackupSourceError, type BackupSourceErrorCode } from '../services/backup/backup-sources';
 import type { BackupSummary } from '../services/backup/backup-summary';
+import { locationSchema } from '../services/session/device-settings';
+import { getVaultLocation } from '../services/session/vault-source';
 import { describeOutputError } from './export-messages';
 import { formatNames } from './list-messages';
 import { describeStopCode } from './operation-messages';
+import { formatLocationName } from './session-messages';
 
 export const BACK_UP_AGAIN_MESSAGE = 'Back up again to replace what is damaged.';
+export const NEWER_COPY_MESSAGE = 'This drive has a newer backup of this vault.';
 export const NEWER_SOURCE_MESSAGE =
   'This vault was changed by a newer version. Update Keepstick to back it up or restore it.';
 
@@ -36,6 +44,7 @@ const ERROR_MESSAGES: Readonly<Record<string, string>> = {
   ),
   backupIndexDamaged:
     'The list of items in this backup is damaged. Restore it to another folder, and repair from there.',
+  backupKeysLost: 'The keys of this backup are damaged, so it cannot be restored. Back up again.',
   backupOfOtherVault: 'This is a backup of a different vault.',
   destinationFaulty: 'The destination did not keep what was written. Use another drive.',
   destinationOccupied:
@@ -99,7 +108,7 @@ export function describeVerifyError({
     rebuiltIndex:
       'The list of items was damaged. It was rebuilt from the readable files, with the names, folders and dates they had at import.',
     unopenable: 'The backup does not open with your password. The destination may be faulty.',
-    missing: 'The backup is no longer there.',
+    missing: 'The backup is gone, replaced or unreadable.',
     promoted: 'This backup became the vault.',
   } satisfies Record<VerifyErrorCode, string>;
   return messages[verifyError ?? ''] ?? 'Verification failed';
@@ -149,10 +158,12 @@ export function describeBackupResult(
     };
   }
   const isRestore = operation === 'restore' || operation === 'copy';
+  const intactText = `${formatNumber(itemCount - damagedCount)} of ${itemsText}`;
+  const isSourceDamage =
+    summary.structureError === null && summary.damagedSourceCount === damagedCount;
+  const backupTitle = isSourceDamage ? `Backed up ${intactText}` : 'Verification failed';
   return {
-    title: isRestore
-      ? `Restored ${formatNumber(itemCount - damagedCount)} of ${itemsText}`
-      : 'Verification failed',
+    title: isRestore ? `Restored ${intactText}` : backupTitle,
     message: describeVerifyError({
       verifyError: damagedCount > 0 ? 'damagedItems' : summary.structureError,
       damagedItemCount: damagedCount,
@@ -164,4 +175,50 @@ export function describeBackupResult(
 
 export function formatUnprotectedCount(itemCount: number): string {
   return `${formatCount(itemCount, 'item has', 'items have')} no verified backup`;
+}
+
+/** The drive, the folder and, unless it is the default directory, the name. */
+export function formatDestination(
+  volumeMonitor: VolumeMonitor,
+  { location, name }: DestinationAddress,
+): string {
+  const grantedLocation = locationSchema.safeParse(location).data;
+  return grantedLocation
+    ? formatLocationName(volumeMonitor, getVaultLocation(grantedLocation, name))
+    : formatFolderPath(name === null ? [location.label] : [location.label, name]);
+}
+
+export function describeBackupRecord({ createdAt, itemCount }: BackupRecord): string {
+  return `${formatDateTime(new Date(createdAt))} · ${formatCount(itemCount, 'item')}`;
+}
+
+export function describeRemoval(itemCount: number): string {
+  return `This removes ${formatCount(itemCount, 'item')} from the backup: what you have deleted permanently since.`;
+}
+
+/** `absentCount` is the number of the vault's items that `destination` does not hold. */
+export function describeDestinationState(
+  destination: DestinationRecord,
+  absentCount: number,
+): string {
+  const { verifiedAt, verifyError, pendingCheck } = destination;
+  if (verifiedAt === null) return 'Not verified, so it does not count';
+  if (verifyError !== null && verifyError !== 'damagedItems') {
+    const reason =
+      verifyError === 'damagedFile'
+        ? 'A file in the backup is damaged.'
+        : describeVerifyError(destination);
+    return `Failed. ${reason}`;
+  }
+  const absentText =
+    verifyError === null
+      ? `Lacks ${formatCount(absentCount, 'item')}`
+      : `${formatCount(absentCount, 'item')} damaged or absent`;
+  return [
+    absentCount > 0 ? absentText : 'Has every item',
+    `Verified ${formatDateTime(new Date(verifiedAt))}`,
+    pendingCheck && `${formatCount(pendingCheck.itemCount, 'older item')} to check again`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

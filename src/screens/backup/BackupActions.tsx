@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { createLocationSource } from '../../services/session/vault-source';
 import {
   startDriveBackup,
   startDriveRestore,
   startFileBackup,
   startVerification,
 } from './backup-flows';
+import { chooseBackup } from './choose-backup';
+import { startDefaultBackup, startDestinationAction } from './destination-flows';
 import { DestinationSection } from './DestinationSection';
+import type { SessionFlowHost } from './flow-host';
 import { HistorySection } from './HistorySection';
+import { RecordedDestinations } from './RecordedDestinations';
+import { useDestinations } from './use-destinations';
 import { useSessionFlow } from './use-session-flow';
 
 interface BackupActionsProps {
@@ -23,11 +31,43 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
   const { isRunning, startFlow } = useSessionFlow();
   const isOnPhone = useSession().source.location?.kind === 'phone';
   const isDisabled = isBusy || isRunning;
-  const isCopyDisabled = useLoadState() !== 'loaded' || isDisabled || !canCopy;
+  const isLoaded = useLoadState() === 'loaded';
+  const isCopyDisabled = !isLoaded || isDisabled || !canCopy;
+  const destinations = useDestinations();
+  const controller = useSessionController();
+
+  async function openBackupToRestore(host: SessionFlowHost): Promise<void> {
+    const source = await chooseBackup(host, 'Restore a backup');
+    if (!source) return;
+    const { reference } = source;
+    await controller.openSource(
+      reference.kind === 'directory'
+        ? createLocationSource(
+            host.platform.volumeMonitor,
+            reference.location,
+            reference.directoryName,
+          )
+        : source,
+    );
+  }
+
   return (
     <>
+      <Button
+        label="Back up now"
+        icon="shield"
+        isDisabled={isCopyDisabled}
+        onPress={() => startFlow((host) => startDefaultBackup(host, destinations))}
+      />
+      {isLoaded && (
+        <RecordedDestinations
+          destinations={destinations}
+          isDisabled={isCopyDisabled}
+          onPress={(access) => startFlow((host) => startDestinationAction(host, access))}
+        />
+      )}
       <DestinationSection
-        title="Back up to"
+        title={destinations.length > 0 ? 'Add a destination' : 'Back up to'}
         footer="A drive backup copies only what is new. Every backup is encrypted and verified."
         isDisabled={isCopyDisabled}
         onChooseDrive={(volumeId) => startFlow((host) => startDriveBackup(host, volumeId))}
@@ -40,7 +80,7 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
         />
       </DestinationSection>
       {isOnPhone && (
-        <Section footer="The vault also stays in phone storage until you clear Keepstick’s data.">
+        <Section footer="Once the copy is verified, you can delete the one in phone storage.">
           <Row
             icon="log-out"
             label="Move this vault to a drive"
@@ -49,12 +89,18 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
           />
         </Section>
       )}
-      <Section footer="To restore a backup, choose Switch vault in Settings and open it.">
+      <Section footer="Restoring locks this vault and opens the backup. Unlock it, then tap Restore.">
         <Row
           icon="check-square"
           label="Verify a backup"
           isDisabled={isDisabled}
           onPress={() => startFlow(startVerification)}
+        />
+        <Row
+          icon="rotate-ccw"
+          label="Restore a backup"
+          isDisabled={isDisabled}
+          onPress={() => startFlow(openBackupToRestore)}
         />
       </Section>
       <HistorySection isBusy={isBusy} />

@@ -6,17 +6,20 @@ import { Section } from '../../components/layout/Section';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
+import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { describeBackupStop, NEWER_SOURCE_MESSAGE } from '../../messages/backup-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { backupOperation } from '../../services/backup/backup-operation';
+import { runExclusiveOperation } from '../../services/check/exclusive-operation';
 import { dismissOperation } from '../../services/operations/resumable-operations';
 import { createLocationSource } from '../../services/session/vault-source';
 import { StopNotice } from '../check/StopNotice';
 import { useLatestOperation } from '../check/use-latest-operation';
 import { BackupActions } from './BackupActions';
 import { OutcomeSection } from './OutcomeSection';
+import { PhoneCopySection } from './PhoneCopySection';
 import { RestoreActions } from './RestoreActions';
 import { StatusRow } from './StatusRow';
 import { useIsBackup } from './use-is-backup';
@@ -29,10 +32,18 @@ export function BackupScreen(): ReactElement {
   const outcome = record?.outcome;
   const summary = outcome && 'summary' in outcome ? outcome.summary : null;
   const isRunning = record?.status === 'running';
-  const isBackup = useIsBackup();
+  // Without an index, nothing tells a backup from a vault, and both can be restored.
+  const isIndexLost = useLoadState() === 'damaged';
+  const isBackup = useIsBackup() || isIndexLost;
   const isNewerVersion = useVaultState((vault) => vault.getViewOnlyReason() === 'newerVersion');
   const isReadOnly = useViewOnlyMessage() !== null && !isBackup && !isNewerVersion;
   const restoredLocation = summary && record?.input.kind === 'restore' && record.input.location;
+  const isRemovalRequired =
+    outcome && 'stopCode' in outcome && outcome.stopCode === 'removalRequired';
+  const removalInput =
+    isRemovalRequired && record.input.kind === 'driveBackup'
+      ? { ...record.input, isRemovalFirst: true }
+      : null;
 
   function openRestoredVault(location: StorageLocation): void {
     if (record) void dismissOperation(session, record.id);
@@ -68,7 +79,18 @@ export function BackupScreen(): ReactElement {
       {outcome && 'stopCode' in outcome && (
         <StopNotice record={record} {...describeBackupStop(record.input, outcome)} />
       )}
+      {removalInput && (
+        <Button
+          label="Remove deleted items first"
+          icon="trash-2"
+          variant="secondary"
+          onPress={() => void runExclusiveOperation(session, backupOperation, removalInput)}
+        />
+      )}
       {summary && <OutcomeSection summary={summary} />}
+      {restoredLocation && summary.hasPassed && session.source.location?.kind === 'phone' && (
+        <PhoneCopySection summary={summary} nextLocation={restoredLocation} />
+      )}
       {isBackup ? (
         <RestoreActions isBusy={isRunning} />
       ) : (

@@ -7,6 +7,7 @@ import { backupOperation } from '../../services/backup/backup-operation';
 import { runExclusiveOperation } from '../../services/check/exclusive-operation';
 import { confirmPromotion, startDriveRestore, startPhoneRestore } from './backup-flows';
 import { DestinationSection } from './DestinationSection';
+import { OtherCopiesSection } from './OtherCopiesSection';
 import { useSessionFlow } from './use-session-flow';
 
 /** The Backup screen of a backup that is open view-only. */
@@ -16,6 +17,7 @@ export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactE
   const isDisabled = isBusy || isRunning;
   return (
     <>
+      <OtherCopiesSection isDisabled={isDisabled} />
       <DestinationSection
         title="Restore to"
         footer="A restore makes a new vault with the same password. The backup does not change."

@@ -7,7 +7,7 @@ import { useStore } from '../../hooks/app/use-store';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { formatCount, formatDateTime } from '../../lib/text/format';
 import { findOwnRecord, listDestinations } from '../../lib/vault';
-import { formatUnprotectedCount } from '../../messages/backup-messages';
+import { describeBackupRecord, formatUnprotectedCount } from '../../messages/backup-messages';
 import {
   findUnprotectedItems,
   getUnprotectedCountStore,
@@ -51,9 +51,7 @@ export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactEl
   }
   if (isBackup) {
     const record = findOwnRecord(index);
-    const description = record
-      ? `${formatDateTime(new Date(record.createdAt))} · ${formatCount(record.itemCount, 'item')}`
-      : undefined;
+    const description = record && describeBackupRecord(record);
     return <Row icon="eye" label="You are viewing a backup" description={description} />;
   }
   const description = describeProtection(session);

@@ -1,17 +1,24 @@
 import { runAndClose } from '../../lib/byte-io';
-import { promoteBackup } from '../../lib/vault';
-import { DESTINATION_ERROR_MESSAGES } from '../../messages/backup-messages';
+import { isSecondCopy, promoteBackup, type DestinationAddress } from '../../lib/vault';
+import {
+  describeRemoval,
+  DESTINATION_ERROR_MESSAGES,
+  formatDestination,
+  NEWER_COPY_MESSAGE,
+} from '../../messages/backup-messages';
 import { PHONE_STORAGE_LABEL } from '../../messages/session-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
+import { getOtherCopiesStore } from '../../services/backup/backup-copies';
 import {
   backupOperation,
   findBackupDirectory,
   getBackupPasswordStore,
   type BackupInput,
 } from '../../services/backup/backup-operation';
-import { findBackupLocation } from '../../services/backup/backup-preferences';
+import type { BackupSource } from '../../services/backup/backup-sources';
 import {
   hasEarlierPassword,
+  recordAbsentBackups,
   unlockBackup,
   type UnlockedBackup,
 } from '../../services/backup/verify-past-backup';
@@ -22,7 +29,7 @@ import { WRONG_PASSWORD_MESSAGE } from '../settings/use-confirm-password';
 import { chooseBackup } from './choose-backup';
 import type { SessionFlowHost } from './flow-host';
 
-function requestDirectory(
+export function requestDirectory(
   host: SessionFlowHost,
   volumeId: string | null,
 ): Promise<StorageLocation | null> {
@@ -37,15 +44,20 @@ function startOperation({ session }: SessionFlowHost, input: BackupInput): void 
 /** Keeps the password for the next backup. Resolves to false if the user cancels. */
 async function confirmBackup(
   { session, sheets }: SessionFlowHost,
-  destination: StorageLocation,
+  address: DestinationAddress,
+  removedItemCount = 0,
 ): Promise<boolean> {
-  const isSameDevice = destination.volumeId === session.source.location?.volumeId;
-  const warning = isSameDevice ? ' A backup on the same device as the vault is lost with it.' : '';
+  const sentences = [
+    removedItemCount > 0 && describeRemoval(removedItemCount),
+    'Keepstick opens the finished backup with your password, to prove that it can be restored.',
+    !isSecondCopy(address, session.source.location) &&
+      'A backup on the same device as the vault is lost with it.',
+  ];
   const passwordStore = getBackupPasswordStore(session);
   passwordStore.setState(
     await sheets.promptText({
-      title: `Back up to ${destination.label}`,
-      message: `Keepstick opens the finished backup with your password, to prove that it can be restored.${warning}`,
+      title: `Back up to ${formatDestination(session.platform.volumeMonitor, address)}`,
+      message: sentences.filter(Boolean).join(' '),
       label: 'Password',
       submitLabel: 'Start backup',
       isPassword: true,
@@ -56,17 +68,18 @@ async function confirmBackup(
   return passwordStore.getState() !== null;
 }
 
-export async function startDriveBackup(
+export async function backUpToLocation(
   host: SessionFlowHost,
-  volumeId: string | null,
+  location: StorageLocation,
+  preferredName?: string | null,
 ): Promise<void> {
-  const { platform, settings } = host;
-  const { vaultId } = host.session.vault;
-  const location =
-    (await findBackupLocation(settings.getState(), platform.volumeMonitor, vaultId, volumeId)) ??
-    (await requestDirectory(host, volumeId));
-  if (!location) return;
-  const { errorCode, directory } = await findBackupDirectory(host.session, location);
+  const { session, settings } = host;
+  const { vaultId } = session.vault;
+  const { errorCode, directory, removedItemCount } = await findBackupDirectory(
+    session,
+    location,
+    preferredName,
+  );
   if (errorCode !== null) {
     const isConfirmed = await host.sheets.confirmAction({
       title: 'Back up to a new folder?',
@@ -76,21 +89,37 @@ export async function startDriveBackup(
     });
     if (!isConfirmed) return;
   }
-  if (!(await confirmBackup(host, location))) return;
+  const address = { target: 'drive', location, name: directory.name } as const;
+  if (!(await confirmBackup(host, address, removedItemCount))) return;
   if (location.volumeId !== null)
     void settings.updateOptimistically(addBackupLocation(vaultId, location));
   startOperation(host, { kind: 'driveBackup', location, directoryName: directory.name });
 }
 
+/** Always asks for the directory: a known one is updated from its own row. */
+export async function startDriveBackup(
+  host: SessionFlowHost,
+  volumeId: string | null,
+): Promise<void> {
+  const location = await requestDirectory(host, volumeId);
+  if (location) await backUpToLocation(host, location);
+}
+
 export async function startFileBackup(host: SessionFlowHost): Promise<void> {
   const location = await requestDirectory(host, null);
-  if (location && (await confirmBackup(host, location)))
+  if (location && (await confirmBackup(host, { target: 'file', location, name: null })))
     startOperation(host, { kind: 'fileBackup', location });
 }
 
 export async function startVerification(host: SessionFlowHost): Promise<void> {
-  const source = await chooseBackup(host, 'Verify a backup');
-  if (!source) return;
+  const source = await chooseBackup(host, 'Verify a backup', (location, references) =>
+    recordAbsentBackups(host.session, location, references),
+  );
+  if (source) await verifySource(host, source);
+}
+
+/** Closes `source`. */
+export async function verifySource(host: SessionFlowHost, source: BackupSource): Promise<void> {
   await runAndClose(source, async () => {
     let backup: UnlockedBackup | undefined;
     const password = await host.sheets.promptText({
@@ -128,10 +157,12 @@ export async function startPhoneRestore(host: SessionFlowHost): Promise<void> {
 }
 
 export async function confirmPromotion({ session, sheets }: SessionFlowHost): Promise<void> {
+  const hasNewerCopy = getOtherCopiesStore(session)
+    .getState()
+    .some((copy) => copy.isNewer);
   const isConfirmed = await sheets.confirmAction({
     title: 'Make this my vault?',
-    message:
-      'Do this if the original is lost. You can then add and change items here, and it is no longer a backup.',
+    message: `${hasNewerCopy ? `${NEWER_COPY_MESSAGE} ` : ''}Do this if the original is lost. You can then add and change items here, and it is no longer a backup.`,
     confirmLabel: 'Use as my vault',
     icon: 'edit-3',
   });

@@ -1,4 +1,5 @@
 import { ActionList, type SheetAction } from '../../components/sheets/ActionList';
+import type { StorageLocation } from '../../ports/volume-monitor';
 import {
   BackupSourceError,
   getBackupLabel,
@@ -11,8 +12,13 @@ import type { FlowHost } from './flow-host';
 
 // Each function resolves to null if the user cancels. The caller closes the source.
 
-const TARGET_ICONS = { drive: 'hard-drive', file: 'archive' } as const;
+export const TARGET_ICONS = { drive: 'hard-drive', file: 'archive' } as const;
 const TARGET_DESCRIPTIONS = { drive: 'Folder', file: 'Backup file' } as const;
+
+type ListingHandler = (
+  location: StorageLocation,
+  references: readonly BackupReference[],
+) => Promise<void>;
 
 interface SourceOption extends Omit<SheetAction, 'onPress'> {
   readonly openSource: () => Promise<BackupSource | null>;
@@ -42,11 +48,14 @@ async function chooseSource(
 async function chooseInDirectory(
   host: FlowHost,
   kinds: readonly BackupReference['kind'][],
+  onListed?: ListingHandler,
 ): Promise<BackupSource | null> {
   const { platform } = host;
   const location = await host.runSystemUi(() => platform.volumeMonitor.requestDirectory(null));
   if (!location) return null;
-  const options = (await listBackups(platform, location))
+  const references = await listBackups(platform, location);
+  await onListed?.(location, references);
+  const options = references
     .filter(({ kind }) => kinds.includes(kind))
     .map((reference) => {
       const target = reference.kind === 'directory' ? 'drive' : 'file';
@@ -87,12 +96,16 @@ export async function chooseBackupFile(host: FlowHost): Promise<BackupSource | n
   );
 }
 
-export function chooseBackup(host: FlowHost, title: string): Promise<BackupSource | null> {
+export function chooseBackup(
+  host: FlowHost,
+  title: string,
+  onListed?: ListingHandler,
+): Promise<BackupSource | null> {
   return chooseSource(host, title, [
     {
       icon: TARGET_ICONS.drive,
       label: 'Choose a backup drive or folder',
-      openSource: () => chooseInDirectory(host, ['directory', 'file']),
+      openSource: () => chooseInDirectory(host, ['directory', 'file'], onListed),
     },
     {
       icon: TARGET_ICONS.file,

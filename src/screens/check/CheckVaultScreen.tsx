@@ -5,6 +5,7 @@ import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { useSheets } from '../../components/sheets/use-sheets';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { formatCount } from '../../lib/text/format';
@@ -13,7 +14,7 @@ import { checkOperation, type CheckInput } from '../../services/check/check-oper
 import { isRepairable, type CheckSummary } from '../../services/check/check-summary';
 import { runExclusiveOperation } from '../../services/check/exclusive-operation';
 import { useSessionFlow } from '../backup/use-session-flow';
-import { startBackupRepair } from './backup-repair-flow';
+import { startBackupRepair, startRepair } from './backup-repair-flow';
 import { CheckResult } from './CheckResult';
 import { StopNotice } from './StopNotice';
 import { useVaultCheck } from './use-vault-check';
@@ -21,6 +22,7 @@ import { useVaultCheck } from './use-vault-check';
 export function CheckVaultScreen(): ReactElement {
   const session = useSession();
   const { record, findings } = useVaultCheck();
+  const navigation = useVaultNavigation();
   const sheets = useSheets();
   const viewOnlyMessage = useViewOnlyMessage();
   const backupFlow = useSessionFlow();
@@ -65,7 +67,7 @@ export function CheckVaultScreen(): ReactElement {
               icon="tool"
               variant={isBackupUseful ? 'secondary' : 'primary'}
               isDisabled={isWriteDisabled}
-              onPress={() => startOperation({ kind: 'repair', mode: findings.mode })}
+              onPress={() => backupFlow.startFlow((host) => startRepair(host, findings))}
             />
           </>
         )
@@ -80,6 +82,16 @@ export function CheckVaultScreen(): ReactElement {
           findings={findings}
           repair={outcome && 'repair' in outcome ? outcome.repair : null}
         />
+      )}
+      {findings?.isIndexLost && (
+        <Section footer="For a backup: this makes a new vault elsewhere, and changes nothing here.">
+          <Row
+            icon="rotate-ccw"
+            label="Restore everything readable"
+            isDisabled={isRunning}
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </Section>
       )}
       {findings && findings.unrecognizedBlobs.length > 0 && (
         <Section>

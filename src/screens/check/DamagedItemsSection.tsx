@@ -5,6 +5,7 @@ import { Section } from '../../components/layout/Section';
 import { formatDate, formatNumber } from '../../lib/text/format';
 import { formatFolderPath } from '../../lib/text/format-name';
 import { getFolderPath, type Folder, type Item } from '../../lib/vault';
+import { useDamagedItemActions } from './use-damaged-item-actions';
 
 /** A failing drive can damage thousands of items, and these rows are not virtualized. */
 const PAGE_ROW_COUNT = 50;
@@ -21,6 +22,7 @@ export function DamagedItemsSection({
   footer,
 }: DamagedItemsSectionProps): ReactElement {
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  const getPressHandler = useDamagedItemActions();
   return (
     <Section title="Damaged items" footer={footer}>
       {items.slice(0, rowCount).map((item) => (
@@ -35,6 +37,7 @@ export function DamagedItemsSection({
           ]
             .filter(Boolean)
             .join(' · ')}
+          onPress={getPressHandler(item.id)}
         />
       ))}
       {items.length > rowCount && (

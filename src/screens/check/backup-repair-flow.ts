@@ -27,7 +27,7 @@ async function chooseOmittedItems(
 
 export async function startBackupRepair(
   host: SessionFlowHost,
-  { mode, isIndexLost }: CheckSummary,
+  { mode, isIndexLost }: Pick<CheckSummary, 'mode' | 'isIndexLost'>,
 ): Promise<void> {
   const source = await chooseBackup(host, 'Repair from a backup');
   if (!source) return;
@@ -45,4 +45,25 @@ export async function startBackupRepair(
     backup,
     omittedItemIds: omittedItems.map((item) => item.id),
   });
+}
+
+/** A rebuild loses what only the index held, so it is confirmed, and a backup is offered first. */
+export async function startRepair(host: SessionFlowHost, findings: CheckSummary): Promise<void> {
+  const repairInPlace = (): Promise<void> =>
+    runExclusiveOperation(host.session, checkOperation, { kind: 'repair', mode: findings.mode });
+  if (!findings.isIndexLost) return repairInPlace();
+  const option = await chooseOption(
+    host,
+    'Rebuild the list of items?',
+    [
+      {
+        icon: 'archive',
+        label: 'Repair from a backup',
+        runRepair: () => startBackupRepair(host, findings),
+      },
+      { icon: 'tool', label: 'Rebuild without a backup', runRepair: repairInPlace },
+    ],
+    'Without a backup, your items come back, but favourites, people, and later renames and moves are lost.',
+  );
+  await option?.runRepair();
 }

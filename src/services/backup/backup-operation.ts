@@ -6,8 +6,10 @@ import {
   findDriveDestination,
   locateVault,
   openVaultDirectory,
+  recordFailure,
   restoreVault,
   type BackupResult,
+  type DestinationErrorCode,
 } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
@@ -58,15 +60,22 @@ export type BackupOutcome = z.infer<typeof outcomeSchema>;
 /** The password that the next backup verifies with. It is kept here so that a lock discards it. */
 export const getBackupPasswordStore = defineSessionState(() => createStore<string | null>(null));
 
-/** The directory in `location` that a drive backup would write. */
+/** The directory in `location` that a drive backup would write. A refused one stops counting. */
 export function findBackupDirectory(
   { vault, platform }: VaultSession,
   location: StorageLocation,
+  preferredName?: string | null,
 ): ReturnType<typeof findDriveDestination> {
   const pickedStorage = platform.volumeMonitor.openStorage(location);
-  return findDriveDestination(vault, pickedStorage).catch((error: unknown) => {
-    throw isStorageError(error) ? new OutputError(error) : error;
-  });
+  async function onRefused(name: string | null, errorCode: DestinationErrorCode): Promise<void> {
+    if (errorCode !== 'newerVersion')
+      await recordFailure(vault, { target: 'drive', location, name }, 'missing');
+  }
+  return findDriveDestination(vault, pickedStorage, { preferredName, onRefused }).catch(
+    (error: unknown) => {
+      throw isStorageError(error) ? new OutputError(error) : error;
+    },
+  );
 }
 
 /** After a lock, a file continues at its last byte. A new process starts it again. */

@@ -24,6 +24,7 @@ import type { VaultSource } from '../session/vault-source';
 type SourcePorts = Pick<Platform, 'sodium' | 'sourceReader' | 'volumeMonitor'>;
 
 export type BackupSourceErrorCode =
+  | 'backupKeysLost'
   | 'firstPartMissing'
   | 'noBackupFound'
   | 'notBackupFile'

@@ -3,11 +3,14 @@ import { runAndClose } from '../../lib/byte-io';
 import {
   BackupError,
   inspectVault,
+  isVaultError,
   listDestinations,
   openBackup,
+  recordFailure,
   verifyBackup,
   type BackupResult,
 } from '../../lib/vault';
+import type { StorageLocation } from '../../ports/volume-monitor';
 import { runWithCheckpoints, type CheckCheckpoint } from '../check/check-progress';
 import { addDamagedItems } from '../check/damage-list';
 import type { ResumableContext } from '../operations/operation-definition';
@@ -17,6 +20,7 @@ import {
   BackupSourceError,
   getBackupAddress,
   openBackupSource,
+  type BackupReference,
   type BackupSource,
 } from './backup-sources';
 
@@ -28,15 +32,41 @@ export const unlockedBackupSchema = z.object({
 
 export type UnlockedBackup = z.infer<typeof unlockedBackupSchema>;
 
-/** Whether `source` was made before a password change. Rejects if it is of another vault. */
+/** Marks the destinations in `location` that are not among its `references` as failed. */
+export async function recordAbsentBackups(
+  { vault }: VaultSession,
+  location: StorageLocation,
+  references: readonly BackupReference[],
+): Promise<void> {
+  const names = references.map((reference) => getBackupAddress(reference, [])?.name);
+  for (const destination of listDestinations(vault.getIndex())) {
+    if (destination.location.uri === location.uri && !names.includes(destination.name))
+      await recordFailure(vault, destination, 'missing');
+  }
+}
+
+/**
+ * Whether `source` was made before a password change. If it is of another vault or has lost its
+ * keys, this marks its destination as failed, and rejects.
+ */
 export async function hasEarlierPassword(
   { vault, platform }: VaultSession,
-  { storage }: BackupSource,
+  { storage, reference }: BackupSource,
 ): Promise<boolean> {
-  const status = await inspectVault({ storage, sodium: platform.sodium });
-  if (status.state !== 'ready') return false;
-  if (status.vaultId !== vault.vaultId) throw new BackupError('backupOfOtherVault');
-  return status.passwordId !== vault.getPasswordId();
+  const status = await inspectVault({ storage, sodium: platform.sodium }).catch(
+    (error: unknown) => {
+      if (isVaultError(error, 'keyRecordsLost')) return null;
+      throw error;
+    },
+  );
+  const isReady = status?.state === 'ready';
+  if (isReady && status.vaultId === vault.vaultId)
+    return status.passwordId !== vault.getPasswordId();
+  const address = getBackupAddress(reference, listDestinations(vault.getIndex()));
+  if (address) await recordFailure(vault, address, 'missing');
+  throw isReady
+    ? new BackupError('backupOfOtherVault')
+    : new BackupSourceError({ code: 'backupKeysLost' });
 }
 
 /** Rejects unless `password` opens `source`. */

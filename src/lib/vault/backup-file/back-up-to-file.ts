@@ -21,7 +21,7 @@ import type { Vault } from '../runtime/vault';
 import { createPartWriter, recoverFilePlan, type FilePlan, type FileSource } from './file-plan';
 import { getStoredParts, openBackupFile, type BackupFile } from './open-backup-file';
 import { groupParts, PARTIAL_SUFFIX } from './part-names';
-import { planEntries, writeEntry } from './write-backup-file';
+import { planEntries, writeEntry, type PlannedEntry } from './write-backup-file';
 
 const GENERATED_NAME_PATTERN = /^keepstick-[\d-]+\.tar$/;
 

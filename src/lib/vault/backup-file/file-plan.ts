@@ -81,7 +81,7 @@ export async function recoverFilePlan(
   const { vault, files, signal } = source;
   const { sodium } = getVaultCore(vault).context;
   const writer = createPartWriter(vault, directory, parsePartName(parts[0]!.name).fileName);
-  if (!writer.adoptParts(parts)) return null;
+  if (!writer.resumeParts(parts)) return null;
   const storedParts = getStoredParts(
     directory,
     parts.map(({ name }) => name),

@@ -40,10 +40,10 @@ export class PartWriter {
   }
 
   /**
-   * Adopts the parts that another writer left, without the bytes that it may not have synced.
+   * Continues the parts that another writer left, without the bytes that it may not have synced.
    * Returns false if they are not consecutive. Writes nothing.
    */
-  adoptParts(files: readonly { name: string; sizeBytes: number }[]): boolean {
+  resumeParts(files: readonly { name: string; sizeBytes: number }[]): boolean {
     const getPartIndex = ({ name }: { name: string }): number => parsePartName(name).partIndex;
     const parts = files
       .map(({ name, sizeBytes }) => ({ name, sizeBytes }))

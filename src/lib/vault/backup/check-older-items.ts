@@ -40,7 +40,8 @@ export async function checkOlderItems(
   function getPendingCheck(): PendingCheck {
     if (pendingCheck && remainingCount > otherItems.length)
       return { ...pendingCheck, itemCount: remainingCount - otherItems.length };
-    return remainingCount > 0 ? { endSequence, itemCount: remainingCount } : null;
+    const nextItem = queue[queue.length - remainingCount];
+    return nextItem ? { endSequence, itemCount: items.length - items.indexOf(nextItem) } : null;
   }
 
   function scheduleSave(): void {

@@ -5,6 +5,7 @@ import type {
   DestinationRecord,
   Item,
   VaultIndex,
+  VerifyErrorCode,
 } from '../model/entities';
 import type { IndexEdit } from '../model/index-change';
 import type { Vault } from '../runtime/vault';
@@ -166,7 +167,7 @@ export function recordVerification(vault: Vault, evidence: VerificationEvidence)
 export async function recordFailure(
   vault: Vault,
   address: DestinationAddress,
-  verifyError: 'damagedIndex' | 'missing' | 'unopenable',
+  verifyError: VerifyErrorCode,
 ): Promise<void> {
   const key = { address, previousBackupId: null };
   const destination = findDestination(vault.getIndex(), key);

@@ -54,6 +54,11 @@ interface DriveDestination {
   readonly removedItemCount?: number;
 }
 
+interface SearchOptions {
+  readonly preferredName?: string | null;
+  readonly onRefused?: (name: string | null, errorCode: DestinationErrorCode) => Promise<void>;
+}
+
 /**
  * Prefers a backup that this vault can continue: in `preferredName`, or else anywhere in
  * `pickedStorage`. Writes nothing.
@@ -61,7 +66,7 @@ interface DriveDestination {
 export async function findDriveDestination(
   vault: Vault,
   pickedStorage: VaultStorage,
-  preferredName?: string | null,
+  { preferredName, onRefused }: SearchOptions = {},
 ): Promise<DriveDestination> {
   await vault.waitUntilLoaded();
   const directories = await listVaultDirectories(pickedStorage);
@@ -76,8 +81,9 @@ export async function findDriveDestination(
         return { errorCode: null, directory, removedItemCount };
       }
       freeDirectory ??= directory;
-    } else if (directory === directories[0]) {
-      errorCode = destination;
+    } else {
+      await onRefused?.(directory.name, destination);
+      if (directory === directories[0]) errorCode = destination;
     }
   }
   if (errorCode === null) return { errorCode, directory: directories[0]! };

@@ -22,10 +22,10 @@ export function createPromotionChanges(index: VaultIndex, lineageId: string): In
   ];
 }
 
-/** False for a backup file, a read-only drive, and a backup that needs a later release. */
+/** False for a backup file, a read-only drive, a lost index, and a backup that needs a later release. */
 export function canPromoteBackup(vault: Vault): boolean {
   const { isReadOnly, store } = getVaultCore(vault);
-  return !isReadOnly && store.isWritable;
+  return !isReadOnly && store.isWritable && store.index.properties.isBackup;
 }
 
 /** Makes a drive backup writable. From then on its history does not count it as a backup. */

@@ -104,6 +104,7 @@ export async function verifyBackup(
     backup.getLoadState() !== 'damaged' &&
     !backup.getIndex().properties.isBackup
   ) {
+    if (address) await recordFailure(vault, address, 'promoted');
     throw new BackupError('vaultIsNotBackup');
   }
   const result = await checkBackup(backup, 'full', options);

@@ -50,7 +50,7 @@ export type VerifyErrorCode =
   | 'rebuiltIndex'
   /** The backup does not open with the password. */
   | 'unopenable'
-  /** The backup's directory or file is gone. */
+  /** The backup's directory or file is gone, has lost its keys, or holds something else. */
   | 'missing'
   /** The backup became the vault. */
   | 'promoted';

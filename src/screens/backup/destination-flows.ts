@@ -1,0 +1,91 @@
+import type { SheetAction } from '../../components/sheets/ActionList';
+import { forgetDestination, isSecondCopy } from '../../lib/vault';
+import { formatDestination } from '../../messages/backup-messages';
+import {
+  BackupSourceError,
+  getBackupAddress,
+  listBackups,
+  openBackupSource,
+} from '../../services/backup/backup-sources';
+import type { DestinationAccess } from '../../services/backup/destination-access';
+import { recordAbsentBackups } from '../../services/backup/verify-past-backup';
+import {
+  backUpToLocation,
+  requestDirectory,
+  startDriveBackup,
+  startFileBackup,
+  verifySource,
+} from './backup-flows';
+import { chooseOption, TARGET_ICONS } from './choose-backup';
+import type { SessionFlowHost } from './flow-host';
+
+async function confirmForgetting(
+  { session, sheets }: SessionFlowHost,
+  { destination, isConnected }: DestinationAccess,
+): Promise<void> {
+  const isConfirmed = await sheets.confirmAction({
+    title: `Forget ${formatDestination(session.platform.volumeMonitor, destination)}?`,
+    message: `${isConnected ? '' : 'To use it, plug its drive in instead. '}A forgotten backup no longer counts. Nothing in it is deleted.`,
+    confirmLabel: 'Forget this backup',
+    icon: 'minus-circle',
+  });
+  if (isConfirmed) await forgetDestination(session.vault, destination.id);
+}
+
+export async function startDestinationAction(
+  host: SessionFlowHost,
+  access: DestinationAccess,
+): Promise<void> {
+  const { destination, action } = access;
+  if (action === 'forget') return confirmForgetting(host, access);
+  const location = access.location ?? (await requestDirectory(host, destination.location.volumeId));
+  if (!location) return;
+  if (action === 'backUp') return backUpToLocation(host, location, destination.name);
+
+  const references = await listBackups(host.platform, location);
+  await recordAbsentBackups(host.session, location, references);
+  const reference = references.find(
+    (candidate) => getBackupAddress(candidate, [])?.name === destination.name,
+  );
+  if (!reference) throw new BackupSourceError({ code: 'noBackupFound' });
+  await verifySource(host, await openBackupSource(host.platform, reference));
+}
+
+/** Updates the only connected drive backup that is a second copy, or else asks where to back up. */
+export async function startDefaultBackup(
+  host: SessionFlowHost,
+  destinations: readonly DestinationAccess[],
+): Promise<void> {
+  const { location } = host.session.source;
+  const updates = destinations
+    .filter(({ action, destination }) => action === 'backUp' && isSecondCopy(destination, location))
+    .map((access) => ({
+      icon: TARGET_ICONS.drive,
+      label: formatDestination(host.platform.volumeMonitor, access.destination),
+      volumeId: access.destination.location.volumeId,
+      startBackup: () => startDestinationAction(host, access),
+    }));
+  if (updates.length === 1) return updates[0]!.startBackup();
+
+  const usedVolumeIds = [location?.volumeId, ...updates.map(({ volumeId }) => volumeId)];
+  const volumes = await host.platform.volumeMonitor.listVolumes();
+  const option = await chooseOption<
+    Omit<SheetAction, 'onPress'> & { startBackup: () => Promise<void> }
+  >(host, 'Back up to', [
+    ...updates,
+    ...volumes
+      .filter(({ id, isReadOnly }) => !isReadOnly && !usedVolumeIds.includes(id))
+      .map(({ id, label }) => ({
+        icon: TARGET_ICONS.drive,
+        label,
+        startBackup: () => startDriveBackup(host, id),
+      })),
+    {
+      icon: 'folder',
+      label: 'Another drive or folder',
+      startBackup: () => startDriveBackup(host, null),
+    },
+    { icon: TARGET_ICONS.file, label: 'A file', startBackup: () => startFileBackup(host) },
+  ]);
+  await option?.startBackup();
+}
