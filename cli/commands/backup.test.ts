@@ -4,6 +4,7 @@ import { createVault } from '../../src/lib/vault/runtime/create-vault';
 import {
   addTestItems,
   createTestBytes,
+  reopenTestVault,
   TEST_KDF_LIMITS,
   TEST_PASSWORD,
   testSodium,
@@ -115,4 +116,17 @@ test('check --repair --from restores lost keys, a lost index and a damaged item'
     'Replaced from the backup: deed.bin',
   );
   await expectContents('source');
+});
+
+test('a backup is recorded with its device, and says how many items it removes', async () => {
+  await expectCommand('backup source copy', 0);
+  const storage = createNodeVaultStorage(resolvePath('source'));
+  const vault = await reopenTestVault({ storage, sodium: testSodium });
+  const { properties, items } = vault.getIndex();
+  await vault.deleteItemsPermanently([items[0].id]);
+  await vault.close();
+  expect(properties.destinations).toMatchObject([
+    { location: { kind: 'computer', isVaultDevice: true }, itemCount: 2 },
+  ]);
+  await expectCommand('backup source copy', 0, 'This removes 1 item');
 });

@@ -12,7 +12,7 @@ import {
   type Vault,
 } from '../../src/lib/vault';
 import type { VaultStorage } from '../../src/ports/vault-storage';
-import { describeBackupStopCode } from '../../src/messages/backup-messages';
+import { describeBackupStopCode, describeRemoval } from '../../src/messages/backup-messages';
 import { UserFacingError } from '../../src/messages/error-message';
 import type { OperationContext } from '../../src/services/session/vault-session';
 import { resolveDestination, runWithDestination } from '../destination';
@@ -20,6 +20,7 @@ import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
 import { printBackupResult, printDamagedFiles } from '../reports';
+import { printLines } from '../terminal';
 import { getStats, isInsideVault, locateVaultDirectory } from '../vault-paths';
 
 interface BackupTarget {
@@ -63,6 +64,7 @@ async function getDriveTarget(
       backUpToDrive(vault, storage, password, context, {
         address: { target: 'drive', location, name: null },
         isRemovalFirst,
+        onRemovalPlanned: (itemCount) => printLines([describeRemoval(itemCount)]),
       }).catch((error: unknown) => {
         if (!(error instanceof BackupError) || error.code !== 'removalRequired') throw error;
         throw new UserFacingError(`${describeBackupStopCode(error.code)} Use --remove-first.`);

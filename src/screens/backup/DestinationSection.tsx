@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useSession } from '../../hooks/session/use-session';
+import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import { useVolumes } from './use-volumes';
 
 interface DestinationSectionProps {
@@ -25,7 +26,7 @@ export function DestinationSection({
   const ownVolumeId = useSession().source.location?.volumeId;
   const volumes = useVolumes().filter(({ id }) => id !== ownVolumeId);
   return (
-    <Section title={title} footer={footer}>
+    <Section title={title} footer={`${footer} ${REFUSED_DIRECTORY_MESSAGE}`}>
       {volumes.map(({ id, label, isReadOnly }) => (
         <Row
           key={id}

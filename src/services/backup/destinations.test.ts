@@ -1,18 +1,20 @@
 import { DRIVE_LOCATION } from '../../../test/fakes/fake-volume-monitor';
-import { copyFiles, corruptFile } from '../../../test/support/backup-helpers';
+import { copyFiles, corruptFile, runDriveBackup } from '../../../test/support/backup-helpers';
 import { addTestItems, createTestBytes } from '../../../test/support/create-test-vault';
 import { commitEdit } from '../../../test/support/populate-vault';
 import {
   createDriveLocation,
   startAppWithDrives,
 } from '../../../test/support/start-app-with-drives';
-import { getBlobPath } from '../../../test/support/start-backup-app';
-import { createDeferred } from '../../../test/support/start-test-app';
+import { getBlobPath, isReadOf } from '../../../test/support/start-backup-app';
+import { createDeferred, flushPromises } from '../../../test/support/start-test-app';
+import { createScopedStorage } from '../../lib/scoped-storage';
 import { canPromoteBackup, promoteBackup } from '../../lib/vault';
 import { describeBackupResult } from '../../messages/backup-messages';
 import { resolveDamageList } from '../check/damage-list';
+import { runExclusiveOperation } from '../check/exclusive-operation';
 import { getOtherCopiesStore } from './backup-copies';
-import { findBackupDirectory } from './backup-operation';
+import { backupOperation, findBackupDirectory } from './backup-operation';
 
 const [B, C, D] = ['b', 'c', 'd'].map((volumeId) => createDriveLocation(volumeId));
 const PASSED = { summary: { hasPassed: true } };
@@ -145,6 +147,38 @@ test('a move includes what is imported and deleted while it runs', async () => {
   const expectedIds = app.getItems().map(({ id }) => id);
   await app.openVault(B);
   expect(app.getItems().map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('a move waits for an operation that adds an item after the copy has verified', async () => {
+  const app = await startAppWithDrives(1);
+  const copyRead = createDeferred();
+  app.getDrive(B).onCall = (call) => void (isReadOf(app.getItems()[0])(call) && copyRead.resolve());
+  const lateImport = {
+    ...backupOperation,
+    type: 'lateImport',
+    async run() {
+      await copyRead.promise;
+      await flushPromises();
+      await app.addItems(1);
+      return null;
+    },
+  };
+  void runExclusiveOperation(app.getSession(), lateImport, { kind: 'verification', backup: null });
+  expect(await app.runOperation({ kind: 'restore', location: B })).toMatchObject({
+    summary: { itemCount: 2 },
+  });
+});
+
+test('a backup that only the history lists, as in format 1, counts once it is verified', async () => {
+  const app = await startAppWithDrives(3);
+  const { vault } = app.getSession();
+  await runDriveBackup(vault, createScopedStorage(app.getDrive(B), 'vault'));
+  await app.addItems(1);
+  const ids = app.getItems().map(({ id }) => id);
+  await commitEdit(vault, { type: 'updateItems', ids, patch: { blobSequence: 0 } as never });
+  expect(app.getUnprotectedCount()).toBe(4);
+  await app.verifyBackups(B);
+  expect(app.getUnprotectedCount()).toBe(1);
 });
 
 test('a nearly full destination asks before it removes the deleted items first', async () => {

@@ -28,6 +28,8 @@ interface DriveBackupOptions {
   readonly address?: DestinationAddress;
   /** Permits removing the deleted items before copying, if the destination is otherwise full. */
   readonly isRemovalFirst?: boolean;
+  /** Called before any write, if the backup will remove items from the destination. */
+  readonly onRemovalPlanned?: (itemCount: number) => void;
 }
 
 /** Where an item's new blob is damaged, the backup keeps the blob that it already has. */
@@ -121,7 +123,7 @@ export async function backUpToDrive(
   storage: VaultStorage,
   password: string | null,
   options: CheckOptions,
-  { address, isRemovalFirst = false }: DriveBackupOptions = {},
+  { address, isRemovalFirst = false, onRemovalPlanned }: DriveBackupOptions = {},
 ): Promise<BackupResult> {
   await vault.waitUntilLoaded();
   const source = getVaultCore(vault);
@@ -130,6 +132,8 @@ export async function backUpToDrive(
   return runWithSnapshot(source, async (index) => {
     const destination = await openDestination(source, storage);
     if (typeof destination === 'string') throw new BackupError(destination);
+    const removedItemCount = findRemovedItems(source, destination).length;
+    if (removedItemCount > 0) onRemovalPlanned?.(removedItemCount);
     const keyRecord = toBackupKeyRecord(source.keyRecords.getRecord());
     const newBackup = {
       record: createBackupRecord(vault, index, 'drive'),

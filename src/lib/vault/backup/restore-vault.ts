@@ -138,7 +138,8 @@ export async function restoreVault(
     });
     await waitForWriters?.();
     sourceCore.throwIfCancelled(context.signal);
-    if (hasUserChanges(index, source.getIndex())) continue;
+    const hasNewPassword = vault.getPasswordId() !== source.getPasswordId();
+    if (hasNewPassword || hasUserChanges(index, source.getIndex())) continue;
     const sourceGeneration = source.getIndex().generation;
 
     // A backup holds its own record without a result, which this restore has now established.
