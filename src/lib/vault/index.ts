@@ -127,3 +127,18 @@ export type {
   Vault,
   ViewOnlyReason,
 } from './runtime/vault';
+export { proposeSwap, type SwapProposal, type SwapRequest } from './swap/propose-swap';
+export { recheckFiles } from './swap/recheck-files';
+export { recordSwapBackup } from './swap/record-swap-backup';
+export { StagingSpaceError } from './swap/split-batches';
+export { stageBatch } from './swap/stage-batch';
+export { findSwapDirectory } from './swap/swap-destination';
+export {
+  countSwaps,
+  type KnownDestination,
+  type SwapJob,
+  type SwapKind,
+  type SwapState,
+} from './swap/swap-state';
+export { SwapStore } from './swap/swap-store';
+export { writeBatch } from './swap/write-batch';

@@ -133,7 +133,7 @@ export function recordAttempt(
 }
 
 /** With too many missing items to list, it claims only the items that precede the rest of them. */
-function measureCoverage(
+export function measureCoverage(
   items: readonly Item[],
   holdsItem: (item: Item) => boolean,
 ): Pick<DestinationRecord, 'endSequence' | 'missingItemIds'> {

@@ -20,7 +20,7 @@ import {
   type VerificationEvidence,
 } from './destination-records';
 
-async function isCacheBypassed(storage: VaultStorage): Promise<boolean> {
+export async function isCacheBypassed(storage: VaultStorage): Promise<boolean> {
   const header = await ignoreStorageError(
     storage.readFile(HEADER_FILE, { bypassCache: true }),
     'notFound',

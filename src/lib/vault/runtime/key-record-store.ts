@@ -51,7 +51,7 @@ export class KeyRecordStore {
    * Creates the replica once `items` fill enough of the drive to allocate it far from the header.
    * A failure loses nothing, and the next call tries again.
    */
-  async createReplicaIfDue(items: readonly Item[]): Promise<void> {
+  async createReplicaIfDue(items: readonly Pick<Item, 'sizeBytes'>[]): Promise<void> {
     if (this.isReplicaCurrent) return;
     const { context, record } = this;
     let remainingBytes = context.limits.replicaDistanceBytes;
