@@ -1,44 +1,13 @@
 import { createHash } from 'node:crypto';
 import { isVaultError } from '../../src/lib/vault/model/vault-error';
 import { isStorageError } from '../../src/ports/storage-error';
-import {
-  FakeVaultStorage,
-  type InjectedFault,
-  type StorageCall,
-} from '../fakes/fake-vault-storage';
+import { FakeVaultStorage, type StorageCall } from '../fakes/fake-vault-storage';
 import { SMALL_LIMITS, TEST_PASSWORD } from '../support/create-test-vault';
 import { commitEdit } from '../support/populate-vault';
 import { createSeededChooser, createSeededSodium } from '../support/seeded-random';
+import { clearFaults, FAULTS, type Fault } from './faults';
 import { getLogicalState, type LogicalState, type Scenario, type ScenarioRun } from './scenario';
 import { assertRecovered, recoverRun, repairAfterFsck } from './verify-recovery';
-
-interface Fault {
-  name: string;
-  isWriteOnly: boolean;
-  /** Called at the chosen storage call. */
-  injectFault(storage: FakeVaultStorage): InjectedFault | void;
-}
-
-const FAULTS: Fault[] = [
-  // The page cache survives, so recovery starts from writes that are visible but not durable.
-  {
-    name: 'killed process',
-    isWriteOnly: true,
-    injectFault: (storage) => void (storage.isRemoved = true),
-  },
-  { name: 'full drive', isWriteOnly: true, injectFault: (storage) => void (storage.isFull = true) },
-  {
-    name: 'read-only drive',
-    isWriteOnly: true,
-    injectFault: (storage) => void (storage.isReadOnly = true),
-  },
-  { name: 'failed call', isWriteOnly: false, injectFault: () => ({ code: 'ioError' }) },
-  {
-    name: 'short write',
-    isWriteOnly: true,
-    injectFault: () => ({ code: 'ioError', isApplied: true }),
-  },
-];
 
 /** A populated vault has a key replica, and the `import` scenario creates one. */
 const CRASH_LIMITS = { ...SMALL_LIMITS, replicaDistanceBytes: 1000 };
@@ -70,9 +39,6 @@ async function runWithFault(storage: FakeVaultStorage, task: () => Promise<unkno
     storage.onCall = null;
   }
 }
-
-const clearFaults = (storage: FakeVaultStorage) =>
-  Object.assign(storage, { isRemoved: false, isFull: false, isReadOnly: false });
 
 /** Fails every storage call of `scenario` in every way. Returns the hashes of the drive states checked. */
 export async function exploreScenario(

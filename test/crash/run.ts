@@ -9,7 +9,7 @@ import { VAULT_SCENARIOS } from './vault-scenarios';
 
 const MIN_STATE_COUNT = 10_000;
 
-// An optional argument selects the scenarios whose name starts with it.
+// An optional argument selects the scenarios whose name starts with it, and skips no fault point.
 const [namePrefix = ''] = process.argv.slice(2);
 const jobs = [
   ...VAULT_SCENARIOS.flatMap((scenario) =>
@@ -21,7 +21,8 @@ const jobs = [
   // Without directory syncs a removal can undo the most, so one setting covers both.
   ...BACKUP_SCENARIOS.map((scenario) => ({
     name: scenario.name,
-    exploreStates: () => exploreBackupScenario(scenario, { canSyncDirectories: false }),
+    exploreStates: () =>
+      exploreBackupScenario(scenario, { canSyncDirectories: false }, namePrefix ? 1 : 2),
   })),
 ].filter(({ name }) => name.startsWith(namePrefix));
 
