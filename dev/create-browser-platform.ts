@@ -21,7 +21,7 @@ import { createBrowserTempFileStore } from './adapters/browser-temp-file-store';
 import { createBrowserVolumeMonitor } from './adapters/browser-volume-monitor';
 import { BrowserCameraPreview } from './adapters/BrowserCameraPreview';
 import { BrowserPdfView } from './adapters/BrowserPdfView';
-import { createOpfsStorage } from './adapters/storage/opfs-storage';
+import { createStagingStorage } from './adapters/storage/staging-storage';
 import { loadPhoneGallery } from './device/phone-gallery';
 
 export async function createBrowserPlatform(): Promise<Platform> {
@@ -34,7 +34,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
   return {
     sodium,
     volumeMonitor: createBrowserVolumeMonitor(),
-    stagingStorage: createOpfsStorage('staging'),
+    stagingStorage: createStagingStorage(),
     filePicker: createBrowserFilePicker(),
     sourceReader: createBrowserSourceReader(),
     sourceDeleter: createBrowserSourceDeleter(),

@@ -33,6 +33,8 @@ export interface DeviceState {
   readonly hasUnmountableDrive: boolean;
   readonly fingerprintCount: number;
   readonly isLowRam: boolean;
+  /** The phone's free space while nothing is staged. Null leaves only the browser's quota. */
+  readonly stagingCapacityBytes: number | null;
   readonly deniedPermissions: readonly PermissionName[];
   /** Files that are picked or shared now belong to a cloud provider. */
   readonly isSourceInCloud: boolean;
@@ -68,6 +70,7 @@ let state: DeviceState = {
   hasUnmountableDrive: false,
   fingerprintCount: 0,
   isLowRam: false,
+  stagingCapacityBytes: null,
   deniedPermissions: [],
   isSourceInCloud: false,
   ...(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<DeviceState>),

@@ -10,6 +10,7 @@ const PHASE_TITLES: Readonly<Record<OperationPhase, string>> = {
   checkingThumbnails: 'Checking thumbnails',
   checkingVault: 'Checking vault',
   comparingPhotos: 'Comparing photos',
+  copyingToPhone: 'Copying to this phone',
   deletingFiles: 'Deleting files',
   deletingOriginals: 'Deleting originals',
   exporting: 'Exporting',

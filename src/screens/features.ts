@@ -6,6 +6,7 @@ import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
 import type { OperationView } from './operation-view';
 import { settingsFeature } from './settings/settings-feature';
+import { swapFeature } from './swap/swap-feature';
 import { toolsFeature } from './tools/tools-feature';
 import { transferFeature } from './transfer/transfer-feature';
 import { viewerFeature } from './viewer/viewer-feature';
@@ -20,6 +21,7 @@ export const FEATURES: readonly Feature[] = [
   captureFeature,
   toolsFeature,
   backupFeature,
+  swapFeature,
 ];
 
 const OPERATION_VIEWS = FEATURES.flatMap(({ operations = [] }) => operations);

@@ -27,6 +27,7 @@ export type VaultRouteParams = {
   Compare: { leftItemId: string; rightItemId: string };
   Duplicates: undefined;
   Backup: undefined;
+  Swap: undefined;
   CheckVault: undefined;
   Settings: undefined;
   ChangePassword: undefined;

@@ -6,6 +6,7 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { createLocationSource } from '../../services/session/vault-source';
+import { SwapSection } from '../swap/SwapSection';
 import {
   startDriveBackup,
   startDriveRestore,
@@ -79,6 +80,7 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
           onPress={() => startFlow(startFileBackup)}
         />
       </DestinationSection>
+      <SwapSection kind="backup" isDisabled={isCopyDisabled} />
       {isOnPhone && (
         <Section footer="Once the copy is verified, you can delete the one in phone storage.">
           <Row

@@ -5,6 +5,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { canPromoteBackup } from '../../lib/vault';
 import { backupOperation } from '../../services/backup/backup-operation';
 import { runExclusiveOperation } from '../../services/check/exclusive-operation';
+import { SwapSection } from '../swap/SwapSection';
 import { confirmPromotion, startDriveRestore, startPhoneRestore } from './backup-flows';
 import { DestinationSection } from './DestinationSection';
 import { OtherCopiesSection } from './OtherCopiesSection';
@@ -31,6 +32,7 @@ export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactE
           onPress={() => startFlow(startPhoneRestore)}
         />
       </DestinationSection>
+      <SwapSection kind="restore" isDisabled={isDisabled} />
       <Section>
         <Row
           icon="check-square"

@@ -14,6 +14,7 @@ import { STORAGE_ERROR_MESSAGES } from '../../messages/vault-messages';
 import type { LockedStatus } from '../../services/session/session-phase';
 import type { VaultSource } from '../../services/session/vault-source';
 import { RepairKeysButton } from '../backup/RepairKeysButton';
+import { SwapNotice } from '../swap/SwapGate';
 import { EntryLayout } from './EntryLayout';
 import { EraseNotices } from './EraseNotices';
 import { PurgeFailureNotice } from './PurgeFailureNotice';
@@ -106,6 +107,7 @@ export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElemen
         <PurgeFailureNotice />
         <WaitingFilesNotice />
         {status.state === 'driveRemoved' && <UnmountableDriveNotice />}
+        <SwapNotice source={source} />
         {status.state === 'driveRemoved' || status.state === 'failed' ? (
           <UnavailableVault source={source} status={status} />
         ) : (

@@ -10,6 +10,7 @@ import type { SessionPhase } from '../../services/session/session-phase';
 import { CreateVaultScreen } from '../entry/CreateVaultScreen';
 import { LocationPickerScreen } from '../entry/LocationPickerScreen';
 import { UnlockScreen } from '../entry/UnlockScreen';
+import { SwapGate } from '../swap/SwapGate';
 import { BackgroundCover } from './BackgroundCover';
 import { VaultNavigator } from './VaultNavigator';
 
@@ -20,7 +21,11 @@ function EntryScreen({ phase }: { readonly phase: SessionPhase }): ReactElement 
     case 'creating':
       return <CreateVaultScreen source={phase.source} />;
     case 'locked':
-      return <UnlockScreen source={phase.source} status={phase.status} />;
+      return (
+        <SwapGate source={phase.source} status={phase.status}>
+          <UnlockScreen source={phase.source} status={phase.status} />
+        </SwapGate>
+      );
     default:
       return null;
   }

@@ -6,6 +6,7 @@ export type OperationPhase =
   | 'checkingThumbnails'
   | 'checkingVault'
   | 'comparingPhotos'
+  | 'copyingToPhone'
   | 'deletingFiles'
   | 'deletingOriginals'
   | 'exporting'

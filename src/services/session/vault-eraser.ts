@@ -3,6 +3,7 @@ import { createErrorRecorder, getErrorCode, recordError } from '../../lib/error-
 import { deleteStagedItems, deleteVault, VaultError, type EraseReason } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { deleteJournals, getJournalFiles } from '../operations/journal-files';
+import { getSwapController } from '../swap/swap-controller';
 import { setPasswordChange, type DeviceSettingsStore } from './device-settings';
 import type { FingerprintUnlock } from './fingerprint-unlock';
 import type { KnownVaults } from './known-vaults';
@@ -115,6 +116,9 @@ export class VaultEraser {
       this.fingerprint.disableUnlock(vaultId).catch(createErrorRecorder('deleteFingerprintKey')),
       this.purger.purgeRecordings(vaultId),
       deleteJournals(this.platform, vaultId).catch(createErrorRecorder('deleteJournals')),
+      getSwapController(this.platform)
+        .deleteVaultData(vaultId)
+        .catch(createErrorRecorder('deleteSwapData')),
     ]);
   }
 
@@ -129,6 +133,9 @@ export class VaultEraser {
       .listIds()
       .then((ids) => Promise.all(ids.map((id) => journals.deleteLines(id))))
       .catch(createErrorRecorder('deleteJournals'));
+    await getSwapController(this.platform)
+      .endSwapFrom(location)
+      .catch(createErrorRecorder('deleteSwapData'));
     const vaultUri = getVaultUri(location);
     await this.settings.updateOptimistically(setPasswordChange(vaultUri, undefined));
     const nextCopy = this.knownVaults

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/controls/IconButton';
+import { Notice } from '../../components/feedback/Notice';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { useSession } from '../../hooks/session/use-session';
+import type { KnownDestination, SwapProposal, SwapRequest } from '../../lib/vault';
+import { UserFacingError } from '../../messages/error-message';
+import { describeSwapFailure, describeSwapProposal } from '../../messages/swap-messages';
+import { isInterruption } from '../../services/service-error';
+import { useIsBackup } from '../backup/use-is-backup';
+import { WRONG_PASSWORD_MESSAGE } from '../settings/use-confirm-password';
+import { useSwapController, useSwapStatus } from './use-swap';
+
+/** The destination is not attached, so the user says which it will be. */
+export function SwapStartScreen(): ReactElement {
+  const session = useSession();
+  const swap = useSwapController();
+  const sheets = useSheets();
+  const { isRunning, errorMessage, runAction } = useAsyncAction();
+  const kind = useIsBackup() ? 'restore' : 'backup';
+  const knownDestinations = useSwapStatus().destinations.filter(
+    ({ vaultId, target }) =>
+      kind === 'backup' &&
+      vaultId === session.vault.vaultId &&
+      target.location.volumeId !== session.source.location?.volumeId,
+  );
+
+  async function confirmProposal(proposal: SwapProposal): Promise<boolean> {
+    const { title, message } = describeSwapProposal(proposal);
+    if (kind === 'restore')
+      return sheets.confirmAction({
+        title,
+        message,
+        confirmLabel: 'Start restore',
+        icon: 'repeat',
+      });
+    const password = await sheets.promptText({
+      title,
+      message: `${message} Restoring the backup will need your password.`,
+      label: 'Password',
+      submitLabel: 'Start backup',
+      isPassword: true,
+      validate: async (text) =>
+        (await session.vault.verifyPassword(text)) ? null : WRONG_PASSWORD_MESSAGE,
+    });
+    return password !== null;
+  }
+
+  async function confirmForgetting(destination: KnownDestination): Promise<void> {
+    const isConfirmed = await sheets.confirmAction({
+      title: `Forget ${destination.target.location.label}?`,
+      message:
+        'This phone deletes its encrypted list of what is on that drive. The backup stays as it is, and its next update takes two more swaps.',
+      confirmLabel: 'Forget the drive',
+      isDestructive: true,
+    });
+    if (isConfirmed) await swap.forgetDestination(destination);
+  }
+
+  const startSwap = (destination: SwapRequest['destination']): void =>
+    runAction(async () => {
+      const request = { kind, destination } as const;
+      const proposal = await swap.proposeSwap(session, request).catch((error: unknown) => {
+        if (isInterruption(error)) throw error;
+        throw new UserFacingError(describeSwapFailure({ side: 'source', error }));
+      });
+      if (await confirmProposal(proposal)) await swap.startSwap(session, proposal.job);
+    });
+
+  return (
+    <Screen title="Swap drives" layout="grouped">
+      {errorMessage && <Notice variant="danger" message={errorMessage} />}
+      <Section
+        title={kind === 'backup' ? 'Back up to' : 'Restore to'}
+        footer="Leave this drive in for now. Keepstick copies as much as fits to this phone, still encrypted, and then asks for the other drive. It tells you first how many swaps that takes."
+      >
+        {knownDestinations.map((destination) => (
+          <Row
+            key={destination.target.location.uri}
+            icon="hard-drive"
+            iconTone="accent"
+            label={destination.target.location.label}
+            description="Copies only what is new"
+            isDisabled={isRunning}
+            onPress={() => startSwap(destination)}
+            trailing={
+              <IconButton
+                icon="x"
+                variant="plain"
+                label={`Forget ${destination.target.location.label}`}
+                onPress={() => runAction(() => confirmForgetting(destination))}
+              />
+            }
+          />
+        ))}
+        <Row
+          icon="plus-circle"
+          label="A new drive"
+          isDisabled={isRunning}
+          onPress={() => startSwap('empty')}
+        />
+        {kind === 'backup' && (
+          <Row
+            icon="refresh-cw"
+            label="A drive with an earlier backup"
+            isDisabled={isRunning}
+            onPress={() => startSwap('unseenBackup')}
+          />
+        )}
+      </Section>
+    </Screen>
+  );
+}

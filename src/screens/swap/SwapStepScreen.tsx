@@ -1,0 +1,193 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Screen } from '../../components/layout/Screen';
+import { Icon, type IconName } from '../../components/primitives/Icon';
+import { Text } from '../../components/primitives/Text';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { usePlatform } from '../../hooks/app/use-platform';
+import { useStore } from '../../hooks/app/use-store';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { formatBytes, formatDuration } from '../../lib/text/format';
+import type { SwapJob } from '../../lib/vault';
+import { describeOperationTitle } from '../../messages/operation-messages';
+import {
+  describeSwapFailure,
+  describeSwapInstruction,
+  describeSwapPosition,
+  EXTRA_VISIT_MESSAGES,
+} from '../../messages/swap-messages';
+import type { Volume } from '../../ports/volume-monitor';
+import type { VaultSession } from '../../services/session/vault-session';
+import { createLocationSource } from '../../services/session/vault-source';
+import { isSwapSource } from '../../services/swap/swap-source';
+import { getSwapInstruction, type SwapInstruction } from '../../services/swap/swap-instruction';
+import { useVolumes } from '../backup/use-volumes';
+import { UnmountableDriveNotice } from '../entry/UnmountableDriveNotice';
+import { useSwapController, useSwapStatus } from './use-swap';
+
+const INSTRUCTION_ICONS: Readonly<Record<SwapInstruction['code'], IconName>> = {
+  waitForSource: 'smartphone',
+  continueAtSource: 'pause',
+  attachDestination: 'repeat',
+  chooseDestination: 'hard-drive',
+  replaceWrongDrive: 'alert-triangle',
+  waitForDestination: 'hard-drive',
+  continueAtDestination: 'pause',
+  waitForRecheck: 'check-square',
+  attachSource: 'repeat',
+  openRestoredVault: 'check-circle',
+};
+
+function DestinationProgress(): ReactElement | null {
+  const [operation] = useStore(useSwapController().destinationOperations);
+  if (!operation) return null;
+  const { progress, remainingMs } = operation;
+  const title = describeOperationTitle(operation.title);
+  const statistics = [
+    progress && `${formatBytes(progress.completedBytes)} of ${formatBytes(progress.totalBytes)}`,
+    remainingMs !== null && `${formatDuration(remainingMs + 999)} left`,
+  ];
+  return (
+    <View className="gap-2.5 rounded-card bg-surface p-4.5">
+      <Text isBold variant="secondary">
+        {title}
+      </Text>
+      <ProgressBar label={title} fraction={operation.fraction} />
+      <Text isMono variant="caption" tone="secondary">
+        {statistics.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
+
+interface SwapStepScreenProps {
+  readonly job: SwapJob;
+  /** Null while the vault is locked. */
+  readonly session: VaultSession | null;
+  readonly onCancelled?: () => void;
+  /** A further button below the others. */
+  readonly children?: ReactNode;
+}
+
+/** One instruction for the current step of `job`. It shows nothing from the vault. */
+export function SwapStepScreen({
+  job,
+  session,
+  onCancelled,
+  children,
+}: SwapStepScreenProps): ReactElement {
+  const { volumeMonitor } = usePlatform();
+  const sessionController = useSessionController();
+  const swap = useSwapController();
+  const status = useSwapStatus();
+  const sheets = useSheets();
+  const { errorMessage, runAction } = useAsyncAction();
+  const isSourceUnlocked = session !== null && isSwapSource(job, session);
+  const instruction = getSwapInstruction(job, status, useVolumes(), isSourceUnlocked);
+  const { title, message } = describeSwapInstruction(instruction, job);
+  const failureMessage = errorMessage ?? (status.failure && describeSwapFailure(status.failure));
+
+  async function chooseDestination({ id }: Volume): Promise<void> {
+    const location = await (session
+      ? session.runSystemUi(() => volumeMonitor.requestDirectory(id))
+      : volumeMonitor.requestDirectory(id));
+    if (location) void swap.chooseDestination(location);
+  }
+
+  async function openRestoredVault(): Promise<void> {
+    await sessionController.openSource(createLocationSource(volumeMonitor, job.target!.location));
+    await swap.endSwap();
+  }
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await sheets.confirmAction({
+      title: `Cancel this ${job.kind}?`,
+      message:
+        'The encrypted files on this phone are deleted. Your vault and your earlier backups stay whole.',
+      confirmLabel: `Yes, cancel the ${job.kind}`,
+      cancelLabel: 'Keep going',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await swap.endSwap();
+    onCancelled?.();
+  }
+
+  function getMainAction(): ButtonProps | null {
+    switch (instruction.code) {
+      case 'continueAtSource':
+        return { label: 'Continue', onPress: () => void swap.continueAtSource(session!) };
+      case 'continueAtDestination':
+        return { label: 'Continue', onPress: () => void swap.continueAtDestination() };
+      case 'chooseDestination':
+        return {
+          label: 'Use this drive',
+          onPress: () => runAction(() => chooseDestination(instruction.volume)),
+        };
+      case 'waitForRecheck':
+        return { label: 'Skip the rest', variant: 'secondary', onPress: () => swap.stopStep() };
+      case 'openRestoredVault':
+        return {
+          label: 'Open the new vault',
+          icon: 'unlock',
+          onPress: () => runAction(openRestoredVault),
+        };
+      default:
+        return null;
+    }
+  }
+
+  const mainAction = getMainAction();
+  return (
+    <Screen
+      title={job.kind === 'backup' ? 'Backup' : 'Restore'}
+      subtitle={describeSwapPosition(job)}
+      layout="grouped"
+      footer={
+        <>
+          {mainAction && <Button {...mainAction} />}
+          <View className="flex-row flex-wrap justify-center">
+            {job.step.name !== 'restored' && (
+              <Button
+                variant="plain"
+                label={`Cancel ${job.kind}`}
+                onPress={() => runAction(confirmCancellation)}
+              />
+            )}
+            {children}
+          </View>
+        </>
+      }
+    >
+      <View className="grow justify-center gap-4">
+        <View className="items-center gap-2 px-5 pb-2">
+          <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-accent-surface">
+            <Icon name={INSTRUCTION_ICONS[instruction.code]} size={40} tone="accent" />
+          </View>
+          <Text
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            variant="heading"
+            className="text-center"
+          >
+            {title}
+          </Text>
+          <Text variant="secondary" tone="secondary" className="max-w-80 text-center">
+            {message}
+          </Text>
+        </View>
+        <DestinationProgress />
+        <UnmountableDriveNotice />
+        {failureMessage && <Notice variant="danger" message={failureMessage} />}
+        {job.extraVisitReason && !failureMessage && status.runningSide !== 'destination' && (
+          <Notice message={EXTRA_VISIT_MESSAGES[job.extraVisitReason]} />
+        )}
+      </View>
+    </Screen>
+  );
+}
