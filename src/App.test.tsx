@@ -44,7 +44,7 @@ test('classes resolve to the tokens of the system, always-dark and chosen scheme
 
   await act(async () => navigation.navigate('Settings'));
   expect(getButton('Back')).toHaveStyle({ backgroundColor: colors.light.surface, width: 44 });
-  expect(await screen.findByText('0 B')).toHaveStyle({ fontFamily: MONO_FONT_FAMILY });
+  expect(await screen.findByText('0 B used')).toHaveStyle({ fontFamily: MONO_FONT_FAMILY });
   await pressButton('Appearance, System');
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
   expect(getButton('Back')).toHaveStyle({ backgroundColor: colors.dark.surface });
@@ -70,9 +70,9 @@ test('the back button closes a sheet before it leaves the screen', async () => {
   await pressBack();
   expect(screen.queryByText('Immediately')).toBeNull();
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
-  expect(screen.queryByText('Family')).toBeNull();
+  expect(screen.queryByText('Your vault is empty')).toBeNull();
   await pressBack();
-  expect(screen.getByText('Family')).toBeOnTheScreen();
+  expect(screen.getByText('Your vault is empty')).toBeOnTheScreen();
 });
 
 test('an opaque Unlock screen covers the vault while a lock handler runs', async () => {
