@@ -10,7 +10,9 @@ export async function startImport(
   sources: Parameters<typeof pickFiles>[1],
 ): Promise<void> {
   await page.getByRole('button', { name: 'Add', exact: true }).click();
-  const name = typeof sources === 'string' ? 'Import a folder' : 'Import files';
+  const isDirectory = typeof sources === 'string';
+  if (isDirectory) await page.getByRole('button', { name: 'Import a folder' }).click();
+  const name = isDirectory ? 'Choose a folder' : 'Import files';
   await pickFiles(page.getByRole('button', { name }), sources);
 }
 

@@ -42,8 +42,9 @@ test('an import keeps its grant through a restart and "Delete originals?", and a
   const directory = addDirectory();
   directory.writeFile('a.txt', 'a');
   await pressButton('Add');
-  await screen.findByText(REFUSED_DIRECTORY_MESSAGE);
   await pressButton('Import a folder');
+  await screen.findByText(REFUSED_DIRECTORY_MESSAGE, { exact: false });
+  await pressButton('Choose a folder');
   await screen.findByText('Delete originals from phone?');
   await act(async () => getSession().lockVault());
   await screen.findByText('Vault locked');

@@ -35,7 +35,6 @@ export function useExport(): ExportActions {
       if (!firstItem) return showToast('There is nothing to export.');
       const saveAction: SheetAction = {
         label: 'Save to a folder',
-        description: REFUSED_DIRECTORY_MESSAGE,
         icon: 'folder',
         onPress: () => void exportToDirectory(session, tree).catch(showError),
       };
@@ -46,7 +45,7 @@ export function useExport(): ExportActions {
       };
       showActions({
         title: `Export ${formatCount(items.length, 'item')}`,
-        message: 'Exported copies are not encrypted.',
+        message: `Exported copies are not encrypted. ${REFUSED_DIRECTORY_MESSAGE}`,
         actions: items.length === 1 ? [shareAction, saveAction] : [saveAction],
       });
     }

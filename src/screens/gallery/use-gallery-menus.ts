@@ -5,7 +5,6 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { COLUMN_STEPS } from '../../lib/catalog/column-steps';
-import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import type { ButtonProps } from '../../components/controls/Button';
 import { useImport } from '../transfer/use-import';
 
@@ -73,7 +72,6 @@ export function useGalleryMenus(folderId: string | null): GalleryMenus {
           {
             icon: 'folder',
             label: 'Import a folder',
-            description: REFUSED_DIRECTORY_MESSAGE,
             onPress: () => void importDirectory(folderId),
           },
           {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { createErrorRecorder } from '../../lib/error-log';
+import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import type { ImportRequest } from '../../services/import/import-entry';
 import { mayHoldLocations } from '../../services/import/redaction';
 import { startImport } from '../../services/import/start-import';
@@ -30,6 +31,13 @@ async function importFiles(host: SessionFlowHost, folderId: string | null): Prom
 }
 
 async function importDirectory(host: SessionFlowHost, folderId: string | null): Promise<void> {
+  const isConfirmed = await host.sheets.confirmAction({
+    title: 'Import a folder',
+    message: `${REFUSED_DIRECTORY_MESSAGE} For files in Download, use Import files.`,
+    icon: 'folder',
+    confirmLabel: 'Choose a folder',
+  });
+  if (!isConfirmed) return;
   const directory = await host.runSystemUi(() => host.platform.filePicker.pickDirectory());
   if (directory) await importSources(host, { folderId, directories: [directory] });
 }
