@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
@@ -36,6 +37,8 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
   const isCopyDisabled = !isLoaded || isDisabled || !canCopy;
   const destinations = useDestinations();
   const controller = useSessionController();
+  const navigation = useVaultNavigation();
+  const openSwapScreen = (): void => navigation.navigate('Swap');
 
   async function openBackupToRestore(host: SessionFlowHost): Promise<void> {
     const source = await chooseBackup(host, 'Restore a backup');
@@ -58,13 +61,15 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
         label="Back up now"
         icon="shield"
         isDisabled={isCopyDisabled}
-        onPress={() => startFlow((host) => startDefaultBackup(host, destinations))}
+        onPress={() => startFlow((host) => startDefaultBackup(host, destinations, openSwapScreen))}
       />
       {isLoaded && (
         <RecordedDestinations
           destinations={destinations}
           isDisabled={isCopyDisabled}
-          onPress={(access) => startFlow((host) => startDestinationAction(host, access))}
+          onPress={(access) =>
+            startFlow((host) => startDestinationAction(host, access, openSwapScreen))
+          }
         />
       )}
       <DestinationSection

@@ -61,6 +61,7 @@ export function BackupScreen(): ReactElement {
           <Button
             label="Open the new vault"
             icon="unlock"
+            variant={isBackup ? 'primary' : 'secondary'}
             onPress={() => openRestoredVault(restoredLocation)}
           />
         )

@@ -9,7 +9,12 @@ import { findUnprotectedItems } from '../../services/backup/backup-coverage';
 import type { DestinationAccess } from '../../services/backup/destination-access';
 import { TARGET_ICONS } from './choose-backup';
 
-const ACTION_LABELS = { backUp: 'Update', verify: 'Verify', forget: 'Forget' } as const;
+const ACTION_LABELS = {
+  backUp: 'Update',
+  reconnect: 'Update',
+  verify: 'Verify',
+  forget: 'Forget',
+} as const;
 
 interface DestinationRowProps {
   readonly access: DestinationAccess;

@@ -19,6 +19,17 @@ import {
 import { chooseOption, TARGET_ICONS } from './choose-backup';
 import type { SessionFlowHost } from './flow-host';
 
+interface FlowOption extends Omit<SheetAction, 'onPress'> {
+  readonly startFlow: () => Promise<void> | void;
+}
+
+/** A vault in phone storage leaves the port free. */
+function listSwapOptions({ session }: SessionFlowHost, openSwapScreen: () => void): FlowOption[] {
+  return session.source.location?.volumeId
+    ? [{ icon: 'repeat', label: 'Back up by swapping drives', startFlow: openSwapScreen }]
+    : [];
+}
+
 async function confirmForgetting(
   { session, sheets }: SessionFlowHost,
   { destination, isConnected }: DestinationAccess,
@@ -35,9 +46,22 @@ async function confirmForgetting(
 export async function startDestinationAction(
   host: SessionFlowHost,
   access: DestinationAccess,
+  openSwapScreen: () => void,
 ): Promise<void> {
   const { destination, action } = access;
   if (action === 'forget') return confirmForgetting(host, access);
+  if (action === 'reconnect') {
+    const option = await chooseOption<FlowOption>(
+      host,
+      formatDestination(host.platform.volumeMonitor, destination),
+      [
+        ...listSwapOptions(host, openSwapScreen),
+        { icon: 'minus-circle', label: 'Forget', startFlow: () => confirmForgetting(host, access) },
+      ],
+      'This drive is not connected. To update it directly, plug it in while the vault is open.',
+    );
+    return option?.startFlow();
+  }
   const location = access.location ?? (await requestDirectory(host, destination.location.volumeId));
   if (!location) return;
   if (action === 'backUp') return backUpToLocation(host, location, destination.name);
@@ -55,6 +79,7 @@ export async function startDestinationAction(
 export async function startDefaultBackup(
   host: SessionFlowHost,
   destinations: readonly DestinationAccess[],
+  openSwapScreen: () => void,
 ): Promise<void> {
   const { location } = host.session.source;
   const updates = destinations
@@ -63,29 +88,28 @@ export async function startDefaultBackup(
       icon: TARGET_ICONS.drive,
       label: formatDestination(host.platform.volumeMonitor, access.destination),
       volumeId: access.destination.location.volumeId,
-      startBackup: () => startDestinationAction(host, access),
+      startFlow: () => startDestinationAction(host, access, openSwapScreen),
     }));
-  if (updates.length === 1) return updates[0]!.startBackup();
+  if (updates.length === 1) return updates[0]!.startFlow();
 
   const usedVolumeIds = [location?.volumeId, ...updates.map(({ volumeId }) => volumeId)];
   const volumes = await host.platform.volumeMonitor.listVolumes();
-  const option = await chooseOption<
-    Omit<SheetAction, 'onPress'> & { startBackup: () => Promise<void> }
-  >(host, 'Back up to', [
+  const option = await chooseOption<FlowOption>(host, 'Back up to', [
     ...updates,
     ...volumes
       .filter(({ id, isReadOnly }) => !isReadOnly && !usedVolumeIds.includes(id))
       .map(({ id, label }) => ({
         icon: TARGET_ICONS.drive,
         label,
-        startBackup: () => startDriveBackup(host, id),
+        startFlow: () => startDriveBackup(host, id),
       })),
+    ...listSwapOptions(host, openSwapScreen),
     {
       icon: 'folder',
       label: 'Another drive or folder',
-      startBackup: () => startDriveBackup(host, null),
+      startFlow: () => startDriveBackup(host, null),
     },
-    { icon: TARGET_ICONS.file, label: 'A file', startBackup: () => startFileBackup(host) },
+    { icon: TARGET_ICONS.file, label: 'A file', startFlow: () => startFileBackup(host) },
   ]);
-  await option?.startBackup();
+  await option?.startFlow();
 }

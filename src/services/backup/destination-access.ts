@@ -8,14 +8,16 @@ export interface DestinationAccess {
   readonly destination: DestinationRecord;
   readonly isConnected: boolean;
   readonly location: StorageLocation | null;
-  readonly action: 'backUp' | 'verify' | 'forget';
+  /** `reconnect` is for a directory on a drive that is not plugged in. */
+  readonly action: 'backUp' | 'reconnect' | 'verify' | 'forget';
 }
 
 function getAction(
-  { target, verifyError }: DestinationRecord,
+  { target, location, verifyError }: DestinationRecord,
   accessState: AccessState,
 ): DestinationAccess['action'] {
-  if (accessState === 'driveRemoved') return 'forget';
+  if (accessState === 'driveRemoved')
+    return target === 'drive' && location.volumeId !== null ? 'reconnect' : 'forget';
   if (target === 'file') return verifyError === null ? 'verify' : 'forget';
   return accessState === 'readOnly' ? 'verify' : 'backUp';
 }
