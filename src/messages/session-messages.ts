@@ -6,7 +6,7 @@ import type { BiometricErrorCode } from '../ports/biometric-key-store';
 import type { VolumeMonitor } from '../ports/volume-monitor';
 import type { EraseRecord, PasswordChangeOutcome } from '../services/session/device-settings';
 import type { LocationStatus } from '../services/session/list-locations';
-import { DeletionError } from '../services/session/recovered-captures';
+import { DeletionError } from '../services/session/deletion-checks';
 import type { VaultLocation, VaultSource } from '../services/session/vault-source';
 
 export const PHONE_STORAGE_LABEL = 'Phone storage';
@@ -76,7 +76,11 @@ export function describeDeletion(vaultName: string): string {
 
 export function describeDeletionError(error: unknown): string | null {
   if (!(error instanceof DeletionError)) return null;
-  return `Nothing was deleted. ${quoteName(error.details.itemName)} may be missing from your other copy, and could not be kept on this phone. Free some space, or delete that item first.`;
+  const { details } = error;
+  if (details.code === 'copyIncomplete') {
+    return `Nothing was deleted. ${isolateName(details.locationLabel)} must be plugged in, and still hold every item of this vault.`;
+  }
+  return `Nothing was deleted. ${quoteName(details.itemName)} may be missing from your other copy, and could not be kept on this phone. Free some space, or delete that item first.`;
 }
 
 export function describeUnprotectedItems(unprotectedCount: number | null): string {

@@ -5,14 +5,10 @@ import { ignoreStorageError, parseBlobEntry } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { startCaptureRecovery } from '../capture/capture-recovery';
 import { listVaultRecordings } from '../capture/recover-captures';
-import { isInterruption, ServiceError } from '../service-error';
+import { isInterruption } from '../service-error';
+import { DeletionError } from './deletion-checks';
 import { addRecoveredCaptures, type DeviceSettingsStore } from './device-settings';
 import type { VaultSession } from './vault-session';
-
-export class DeletionError extends ServiceError<{
-  readonly code: 'stagingFailed';
-  readonly itemName: string;
-}> {}
 
 async function listPendingItemIds(platform: Platform, vaultId: string): Promise<string[]> {
   const entries = await ignoreStorageError(platform.stagingStorage.listFiles(vaultId), 'notFound');

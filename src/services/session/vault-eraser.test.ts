@@ -94,6 +94,23 @@ test('deleting the only copy also deletes what the phone holds for it', async ()
   });
 });
 
+test.each(['is absent', 'lacks an item'])(
+  'nothing is deleted if the moved copy %s',
+  async (defect) => {
+    const app = await startAppWithPhoneData();
+    const { controller, session, drive } = app;
+    const nextLocation = app.platform.volumeMonitor.getPhoneLocation();
+    if (defect === 'lacks an item') await app.createCopy(nextLocation, 'vault');
+    await addTestItems(session.vault, [{}]);
+    const expectedPaths = [...drive.getFiles().keys()];
+    await expect(
+      controller.deleteVault(session, { ...REQUEST, nextLocation }),
+    ).rejects.toMatchObject({ code: 'copyIncomplete' });
+    expect([...drive.getFiles().keys()]).toEqual(expectedPaths);
+    expect([app.getPhase().name, getOutcomes(controller)]).toEqual(['unlocked', []]);
+  },
+);
+
 describe('another copy keeps its files and what the phone holds for it', () => {
   test('the copy that the vault was moved to, which opens next', async () => {
     const app = await startAppWithPhoneData();

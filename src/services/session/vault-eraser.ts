@@ -4,6 +4,7 @@ import { deleteStagedItems, deleteVault, VaultError, type EraseReason } from '..
 import type { Platform } from '../../ports/platform';
 import { deleteJournals, getJournalFiles } from '../operations/journal-files';
 import { getSwapController } from '../swap/swap-controller';
+import { requireCompleteCopy } from './deletion-checks';
 import { setPasswordChange, type DeviceSettingsStore } from './device-settings';
 import type { FingerprintUnlock } from './fingerprint-unlock';
 import type { KnownVaults } from './known-vaults';
@@ -59,6 +60,7 @@ export class VaultEraser {
     let isAuthorized = false;
     try {
       const isCorrect = await vault.verifyPassword(password);
+      if (isCorrect && nextLocation) await requireCompleteCopy(session, nextLocation);
       if (isCorrect) await stageRecoveredCaptures(session, this.settings, vaultUri);
       throwIfAborted(cancelSignal);
       isAuthorized = isCorrect;
