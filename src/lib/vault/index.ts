@@ -129,7 +129,7 @@ export type {
 } from './runtime/vault';
 export { proposeSwap, type SwapProposal, type SwapRequest } from './swap/propose-swap';
 export { recheckFiles } from './swap/recheck-files';
-export { recordSwapBackup } from './swap/record-swap-backup';
+export { recordLostDestinations, recordSwapBackup } from './swap/record-swap-backup';
 export { StagingSpaceError } from './swap/split-batches';
 export { stageBatch } from './swap/stage-batch';
 export { findSwapDirectory } from './swap/swap-destination';

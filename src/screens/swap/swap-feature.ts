@@ -3,11 +3,14 @@ import { playHaptic } from '../../hooks/feedback/haptics';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
+import { useSessionController } from '../../hooks/session/use-session-controller';
+import { createErrorRecorder } from '../../lib/error-log';
 import {
   describeSwapFailure,
   describeSwapOutcome,
   describeWaitingSwap,
 } from '../../messages/swap-messages';
+import { addBackupLocation } from '../../services/session/device-settings';
 import { isSwapSource } from '../../services/swap/swap-source';
 import { swapOutcome } from '../../services/swap/swap-outcome';
 import type { Feature } from '../feature';
@@ -25,16 +28,26 @@ function SwapAppTasks(): null {
 function SwapSessionTasks(): null {
   const swap = useSwapController();
   const session = useSession();
+  const { settings } = useSessionController();
   const navigation = useVaultNavigation();
   const { showToast } = useToast();
 
   useEffect(() => {
-    const { job } = swap.status.getState();
-    if (!job || !isSwapSource(job, session) || job.step.name === 'write') return;
-    navigation.navigate('Swap');
-    // Whatever interrupted a started step could end every session, so it waits for Continue.
-    if (job.step.name !== 'stage' || !job.step.hasStarted) void swap.continueAtSource(session);
-  }, [swap, session, navigation]);
+    async function resumeSwap(): Promise<void> {
+      const job = await swap.enterSession(session);
+      if (job?.vaultId !== session.vault.vaultId || session.signal.aborted) return;
+      const { step, target } = job;
+      // The restored vault was opened from the Location picker.
+      if (step.name === 'restored') return swap.endSwap();
+      if (!isSwapSource(job, session) || step.name === 'write') return;
+      if ('backup' in step)
+        void settings.updateOptimistically(addBackupLocation(job.vaultId, target!.location));
+      navigation.navigate('Swap');
+      // Whatever interrupted a started step could end every session, so it waits for Continue.
+      if (step.name !== 'stage' || !step.hasStarted) await swap.continueAtSource(session);
+    }
+    resumeSwap().catch(createErrorRecorder('resumeSwap'));
+  }, [swap, session, settings, navigation]);
 
   useEffect(() => {
     let wasRunning = swap.status.getState().runningSide === 'source';

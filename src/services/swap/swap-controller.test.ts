@@ -4,6 +4,7 @@ import { DRIVE_LOCATION } from '../../../test/fakes/fake-volume-monitor';
 import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
 import { flushPromises, startTestApp } from '../../../test/support/start-test-app';
 import { SECOND_DRIVE_LOCATION } from '../../../test/support/swap-helpers';
+import { KEY_RECORD_FILES, listDestinations } from '../../lib/vault';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { getOperations } from '../operations/resumable-operations';
 import { getSwapController } from './swap-controller';
@@ -127,6 +128,20 @@ it('continues by itself when a drive that was pulled during the write returns', 
   secondDrive.onCall = null;
   await app.swapTo(SECOND_DRIVE_LOCATION);
   expect(app.swap.status.getState().job!.step.name).toBe('record');
+});
+
+it('stops counting a known drive that has lost its keys, also if the swap is cancelled', async () => {
+  const app = await startStagedBackup();
+  await app.startBackup(await app.finishBackup());
+  for (const name of KEY_RECORD_FILES)
+    app.secondDrive.setFile(`vault/${name}`, new Uint8Array(9000));
+  await app.swapTo(SECOND_DRIVE_LOCATION);
+  expect(app.swap.status.getState().failure?.error).toMatchObject({ code: 'unreadable' });
+  await app.swap.endSwap();
+  await app.swapTo(DRIVE_LOCATION);
+  const session = await app.unlockVault();
+  await app.swap.enterSession(session);
+  expect(listDestinations(session.vault.getIndex())).toMatchObject([{ verifyError: 'missing' }]);
 });
 
 it('frees the phone when the swap is cancelled', async () => {

@@ -6,6 +6,7 @@ import {
   openVaultDirectory,
   proposeSwap,
   recheckFiles,
+  recordLostDestinations,
   recordSwapBackup,
   stageBatch,
   SwapStore,
@@ -82,6 +83,14 @@ export class SwapController {
     void this.continueAtDestination();
     return this.ports.volumeMonitor.subscribe(({ type }) => {
       if (type === 'mounted') void this.continueAtDestination();
+    });
+  }
+
+  /** Call after an unlock. Resolves to the stored job. */
+  enterSession(session: VaultSession): Promise<SwapJob | null> {
+    return this.runExclusive(async () => {
+      await recordLostDestinations(this.store, session.vault);
+      return this.store.getState().job;
     });
   }
 

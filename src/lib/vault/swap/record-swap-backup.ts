@@ -1,7 +1,7 @@
 import { visitInSlices } from '../../time-slices';
 import { finishRecord } from '../backup/backup-history';
 import { getVerifyError, NO_FINDINGS, type BackupResult } from '../backup/backup-result';
-import { recordVerification } from '../backup/destination-records';
+import { recordFailure, recordVerification } from '../backup/destination-records';
 import { getPartIds } from '../format/blob/blob-files';
 import { getBlobLayout } from '../format/blob/blob-layout';
 import type { Item } from '../model/entities';
@@ -10,6 +10,17 @@ import type { Vault } from '../runtime/vault';
 import { readInventory } from './inventory';
 import { toAddress, toStageStep, type SwapJob } from './swap-state';
 import type { SwapStore } from './swap-store';
+
+/** Stops counting the backups that a visit has found to be gone. */
+export async function recordLostDestinations(store: SwapStore, vault: Vault): Promise<void> {
+  for (const destination of store.getState().destinations) {
+    if (!destination.isLost || destination.vaultId !== vault.vaultId) continue;
+    await vault.waitUntilLoaded();
+    if (vault.getViewOnlyReason()) return;
+    await recordFailure(vault, toAddress(destination.target), 'missing');
+    await store.forgetDestination(destination);
+  }
+}
 
 /**
  * The `record` step: tells the vault which items the destination verifiably holds. It passes the

@@ -166,9 +166,9 @@ export async function stageBatch(
       damagedBlobIds,
     });
   }).catch(async (error: unknown) => {
-    if (!(error instanceof BackupError)) throw error;
-    if (job.target && error.code === 'unreadable')
-      await recordFailure(vault, toAddress(job.target), 'damagedIndex');
+    if (!(error instanceof BackupError) || error.code === 'newerSource') throw error;
+    if (job.target && error.code !== 'newerVersion')
+      await recordFailure(vault, toAddress(job.target), 'missing');
     await store.rejectTarget(job);
     throw error;
   });

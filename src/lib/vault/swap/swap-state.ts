@@ -101,6 +101,8 @@ export interface KnownDestination {
   readonly snapshot: DestinationSnapshot;
   /** Of the last job. */
   readonly sequence: number;
+  /** It was found without the backup while the vault was locked, which has yet to record that. */
+  readonly isLost?: boolean;
 }
 
 export interface SwapState {

@@ -19,6 +19,10 @@ function listObjectIds({ job, destinations }: SwapState): (string | null)[] {
   ];
 }
 
+function isJobTarget({ vaultId, target }: KnownDestination, job: SwapJob): boolean {
+  return vaultId === job.vaultId && target.location.uri === job.target?.location.uri;
+}
+
 /**
  * A directory on the phone: one state file, immutable objects that are named by their hash, and
  * the staged files in `blobs/`. Writing a new state file commits a step, and whatever that state
@@ -55,9 +59,7 @@ export class SwapStore {
     if (!job?.target) return this.saveState({ ...this.state, job });
     const { kind, vaultId, target, snapshot, sequence } = job;
     const destinations = this.state.destinations
-      .filter(
-        (known) => known.vaultId !== vaultId || known.target.location.uri !== target.location.uri,
-      )
+      .filter((known) => !isJobTarget(known, job))
       .concat(kind === 'backup' && snapshot?.vault ? { vaultId, target, snapshot, sequence } : []);
     return this.saveState({ job, destinations });
   }
@@ -67,6 +69,13 @@ export class SwapStore {
     const step = { name: 'stage', hasStarted: true } as const;
     await this.saveJob({ ...job, step, snapshot: null });
     await this.saveJob({ ...job, step, snapshot: null, target: null, extraVisitReason: null });
+  }
+
+  markTargetLost(job: SwapJob): Promise<void> {
+    const destinations = this.state.destinations.map((known) =>
+      isJobTarget(known, job) ? { ...known, isLost: true } : known,
+    );
+    return this.saveState({ ...this.state, destinations });
   }
 
   forgetDestination(destination: KnownDestination): Promise<void> {

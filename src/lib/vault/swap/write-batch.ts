@@ -83,7 +83,11 @@ export async function writeBatch(
   const { step, snapshot } = job;
   if (step.name !== 'write') throw new RangeError(`job.step is ${step.name}, not write`);
   const context = createLockedContext({ ...store.environment, storage }, job.vaultId);
-  const header = await readDestinationHeader(context, job);
+  const header = await readDestinationHeader(context, job).catch(async (error: unknown) => {
+    if (error instanceof BackupError && error.code !== 'newerVersion')
+      await store.markTargetLost(job);
+    throw error;
+  });
   const vault = await readVaultSnapshot(context, header, (body) => hashBytes(context.sodium, body));
   const plannedInventory = snapshot
     ? await readInventory(store, snapshot.inventoryObjectId)
