@@ -191,11 +191,28 @@ test('a backup beside the vault does not count, and a damaged item holds up no o
   await submitPrompt(page, 'Start backup');
   await expect(getText(page, 'Verification passed')).toBeVisible();
 
+  await device.updateDrive('driveB', { isPlugged: false });
+  await getButton(page, /^USB drive B, Update.*Not connected/).click();
+  await captureScreen(page, 'backup-not-connected');
+  await page.getByRole('dialog').getByText('Back up by swapping drives').click();
+  await getButton(page, 'Back').click();
+  await device.updateDrive('driveB', { isPlugged: true });
+
+  for (const name of ['header', 'index-0', 'index-1']) {
+    const path = `vault-backup/${name}`;
+    await device.writeFile('driveB', path, await device.readFile('driveA', path));
+  }
   await getButton(page, 'Restore a backup').click();
   await getButton(page, 'Choose a backup drive or folder').click();
   await grantDirectory(page, { volume: 'USB drive B' });
+  await getButton(page, 'vault-backup').click();
   await unlockVault(page);
-  await expect(getText(page, VIEW_ONLY_MESSAGE)).toBeVisible();
+  await expect(getText(page, 'This drive has a newer backup of this vault.')).toBeVisible();
+  await getButton(page, 'Restore').click();
+  await captureScreen(page, 'backup-newer-copy');
+  await getButton(page, /^vault, Newer/).click();
+  await unlockVault(page);
+  await expect(page.getByTestId('grid-tile')).toHaveCount(4);
 });
 
 test('a full or removed destination fails the backup, and a lock only pauses it', async ({
