@@ -106,6 +106,20 @@ test.each(['before', 'after', 'by an earlier release'])(
   },
 );
 
+test("a stored location that regains access through an import's prompt keeps it", async () => {
+  const directory = addDirectory('0001');
+  await startOperation(createAndroidPlatform(), 'a');
+  const uri = directory.getUri(directory.root);
+  await createAndroidPlatform().volumeMonitor.getAccessState({
+    uri,
+    label: 'Backup',
+    kind: 'drive',
+    volumeId: '0001',
+  });
+  await endOperation(createAndroidPlatform(), 'a');
+  expect(directory.isGranted).toBe(true);
+});
+
 test('a grant waits for its operation, also if the process is killed before the assignment', async () => {
   const directory = addDirectory();
   const platform = createAndroidPlatform();

@@ -64,6 +64,16 @@ export class AndroidDirectoryGrants implements TemporaryGrants {
     }).finally(() => this.openPromptCount--);
   }
 
+  /** For a stored location that has become accessible through another purpose's prompt. */
+  async keepGrant(uri: string): Promise<void> {
+    const id = this.getGrantId(uri);
+    if (this.permanentIds.has(id)) return;
+    this.permanentIds.add(id);
+    await this.updateRecords(({ [id]: record }) => {
+      if (record) record.isPermanent = true;
+    }).catch(createErrorRecorder('saveGrant'));
+  }
+
   async assignGrant(uri: string, operationId: string): Promise<void> {
     const id = this.getGrantId(uri);
     await this.updateRecords(({ [id]: record }) => {

@@ -66,7 +66,11 @@ export function createAndroidVolumeMonitor(
       const volumeLabel = volumeId === null ? null : label;
       return directoryPath === null ? null : { volumeLabel, directoryPath };
     },
-    getAccessState: ({ uri }) => runStorageTask(() => getAccessState(host, uri)),
+    async getAccessState({ uri }) {
+      const state = await runStorageTask(() => getAccessState(host, uri));
+      if (state === 'writable' || state === 'readOnly') await grants.keepGrant(uri);
+      return state;
+    },
     openStorage(location) {
       // The private path changes if Android moves the app to another volume.
       const uri = location.kind === 'phone' ? phoneStorageUri : location.uri;

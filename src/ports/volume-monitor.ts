@@ -49,6 +49,7 @@ export interface VolumeMonitor {
   getPhoneLocation(label: string): StorageLocation;
   /** Needs neither the drive nor the grant. Null for private storage and for an unknown provider. */
   getVolumePath(location: StorageLocation): VolumePath | null;
+  /** For a vault's or a backup's location: if it is accessible, its grant is kept from then on. */
   getAccessState(location: StorageLocation): Promise<AccessState>;
   openStorage(location: StorageLocation): VaultStorage;
 }
