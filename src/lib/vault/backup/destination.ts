@@ -1,7 +1,7 @@
 import type { VaultStorage } from '../../../ports/vault-storage';
 import { readHeader, type KeyRecordState, type ReadyHeader } from '../format/header/read-header';
 import { readSlotHead } from '../format/index/slot-reader';
-import type { Item, VaultIndex } from '../model/entities';
+import type { Item } from '../model/entities';
 import { recoverVault } from '../recovery/recover-vault';
 import { VaultCore } from '../runtime/vault-core';
 import { isVaultError } from '../model/vault-error';
@@ -37,17 +37,23 @@ async function getSlotIdentity({ context }: VaultCore): Promise<string> {
  * Every attempt is recorded on both sides before it copies. A source that lacks one of them does
  * not descend from what was copied, so a blob that it lacks may never have been deleted.
  */
-function isAncestor({ properties, backups, items }: VaultIndex, { store }: VaultCore): boolean {
+function isAncestor({ store: backupStore }: VaultCore, { store }: VaultCore): boolean {
+  const { properties, backups, items } = backupStore.index;
   const knownIds = new Set<string | null>(store.index.backups.map(({ id }) => id));
   const unknownRecords = backups.filter(({ id }) => !knownIds.has(id));
   if (unknownRecords.length === 0) return knownIds.has(properties.lastBackupId);
   if (!unknownRecords.every((record) => record.isUnrecorded)) return false;
   // A read-only source could not record its attempt.
   const { lineageId, lastBlobSequence = 0 } = store.index.properties;
+  const backupSequence = properties.lastBlobSequence ?? 0;
   const isSameLineage =
     lineageId !== undefined &&
     lineageId === properties.lineageId &&
-    lastBlobSequence >= (properties.lastBlobSequence ?? 0);
+    lastBlobSequence >= backupSequence &&
+    // A file manager's copy shares `lineageId`, but gives its own items the same sequence numbers.
+    store.index.items.every(
+      (item) => item.blobSequence > backupSequence || backupStore.getItem(item.id),
+    );
   return isSameLineage || items.every(({ id }) => store.getItem(id));
 }
 
@@ -78,7 +84,7 @@ async function loadDestination(
   if (isSource) return 'source';
   if (!properties.isBackup) return 'notBackup';
   if (!core.store.isWritable) return 'newerVersion';
-  return isAncestor(core.store.index, source) ? { core, header } : 'unknownHistory';
+  return isAncestor(core, source) ? { core, header } : 'unknownHistory';
 }
 
 /** Writes nothing. The index of `source` must be loaded. */

@@ -123,3 +123,12 @@ test('a backup is not backed up onto itself', async () => {
   await runDriveBackup((await createPopulatedVault()).vault, drive);
   await expectRejectedUnchanged(await openSmallVault(drive), drive, 'source');
 });
+
+test('a diverged copy of the files may not update the backup of a read-only vault', async () => {
+  const { vault, storage } = await createPopulatedVault();
+  const fork = await openSmallVault(storage.createCopy(), { isReadOnly: false });
+  for (const copy of [vault, fork]) await addTestItems(copy, [{}]);
+  const drive = new FakeVaultStorage();
+  await runDriveBackup(await openSmallVault(storage), drive);
+  await expectRejectedUnchanged(fork, drive, 'unknownHistory');
+});
