@@ -131,7 +131,7 @@ export { proposeSwap, type SwapProposal, type SwapRequest } from './swap/propose
 export { recheckFiles } from './swap/recheck-files';
 export { recordLostDestinations, recordSwapBackup } from './swap/record-swap-backup';
 export { StagingSpaceError } from './swap/split-batches';
-export { stageBatch } from './swap/stage-batch';
+export { discardOutdatedCommit, stageBatch } from './swap/stage-batch';
 export { findSwapDirectory } from './swap/swap-destination';
 export {
   countSwaps,

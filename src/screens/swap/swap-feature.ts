@@ -34,7 +34,7 @@ function SwapSessionTasks(): null {
 
   useEffect(() => {
     async function resumeSwap(): Promise<void> {
-      const job = await swap.enterSession(session);
+      const job = await swap.reconcileWithVault(session);
       if (job?.vaultId !== session.vault.vaultId || session.signal.aborted) return;
       const { step, target } = job;
       // The restored vault was opened from the Location picker.

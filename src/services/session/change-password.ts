@@ -1,6 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import { createErrorRecorder } from '../../lib/error-log';
 import type { KdfLimits } from '../../ports/sodium-api';
+import { getSwapController } from '../swap/swap-controller';
 import { setPasswordChange } from './device-settings';
 import type { SessionController } from './session-controller';
 import { findPasswordChange } from './vault-outcomes';
@@ -62,6 +63,9 @@ export function changePassword(
       await services.fingerprint
         .disableUnlock(vault.vaultId)
         .catch(createErrorRecorder('deleteFingerprintKey'));
+      getSwapController(session.platform)
+        .handlePasswordChange(session)
+        .catch(createErrorRecorder('restageSwap'));
       return true;
     })
     .finally(endActivity);

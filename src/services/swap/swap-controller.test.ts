@@ -1,10 +1,14 @@
 import { createFakePlatform } from '../../../test/fakes/fake-platform';
 import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
 import { DRIVE_LOCATION } from '../../../test/fakes/fake-volume-monitor';
-import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
+import {
+  addTestItems,
+  createTestVault,
+  TEST_KDF_LIMITS,
+} from '../../../test/support/create-test-vault';
 import { flushPromises, startTestApp } from '../../../test/support/start-test-app';
 import { SECOND_DRIVE_LOCATION } from '../../../test/support/swap-helpers';
-import { KEY_RECORD_FILES, listDestinations } from '../../lib/vault';
+import { inspectVault, KEY_RECORD_FILES, listDestinations, locateVault } from '../../lib/vault';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { getOperations } from '../operations/resumable-operations';
 import { getSwapController } from './swap-controller';
@@ -140,8 +144,20 @@ it('stops counting a known drive that has lost its keys, also if the swap is can
   await app.swap.endSwap();
   await app.swapTo(DRIVE_LOCATION);
   const session = await app.unlockVault();
-  await app.swap.enterSession(session);
+  await app.swap.reconcileWithVault(session);
   expect(listDestinations(session.vault.getIndex())).toMatchObject([{ verifyError: 'missing' }]);
+});
+
+it('gives the backup a password that was set after the last batch was staged', async () => {
+  const app = await startStagedBackup();
+  const session = app.controller.mountedSession.getState()!;
+  await session.vault.changePassword('a later password', TEST_KDF_LIMITS);
+  const passwordId = session.vault.getPasswordId();
+  await app.swap.handlePasswordChange(session);
+  await app.swapTo(SECOND_DRIVE_LOCATION);
+  await app.swap.chooseDestination(SECOND_DRIVE_LOCATION);
+  const storage = await locateVault(app.secondDrive);
+  expect(await inspectVault({ ...app.environment, storage })).toMatchObject({ passwordId });
 });
 
 it('frees the phone when the swap is cancelled', async () => {

@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import { createErrorRecorder } from '../../lib/error-log';
 import { createScopedStorage } from '../../lib/scoped-storage';
 import {
+  discardOutdatedCommit,
   findSwapDirectory,
   openVaultDirectory,
   proposeSwap,
@@ -87,11 +88,20 @@ export class SwapController {
   }
 
   /** Call after an unlock. Resolves to the stored job. */
-  enterSession(session: VaultSession): Promise<SwapJob | null> {
+  reconcileWithVault(session: VaultSession): Promise<SwapJob | null> {
     return this.runExclusive(async () => {
       await recordLostDestinations(this.store, session.vault);
+      const { job } = this.store.getState();
+      if (job && isSwapSource(job, session))
+        await discardOutdatedCommit(this.store, job, session.vault);
       return this.store.getState().job;
     });
+  }
+
+  /** Stages the last batch again, with the new key record. */
+  async handlePasswordChange(session: VaultSession): Promise<void> {
+    const job = await this.reconcileWithVault(session);
+    if (job?.step.name === 'stage') await this.continueAtSource(session);
   }
 
   /** The vault of `session` must be on a drive. */

@@ -16,11 +16,13 @@ import { getBlobLayout } from '../format/blob/blob-layout';
 import { getDirectoryPath } from '../format/vault-files';
 import type { TaskContext } from '../maintenance/task-context';
 import type { BackupRecord, Item, VaultIndex } from '../model/entities';
+import { VaultError } from '../model/vault-error';
 import { getVaultCore } from '../runtime/core-registry';
 import type { Vault } from '../runtime/vault';
 import type { VaultCore } from '../runtime/vault-core';
 import { createEmptyMirror, openMirror } from './destination-mirror';
 import { getFileKey, isDamagedFile, type Inventory, type InventoryFile } from './inventory';
+import { createEvidenceCheck, type EvidenceCheck } from './swap-evidence';
 import type { SwapJob } from './swap-state';
 import type { SwapStore } from './swap-store';
 
@@ -49,7 +51,20 @@ export interface SwapPlan {
   readonly damagedBlobIds: readonly string[];
 }
 
-type PlanInput = Pick<SwapJob, 'kind' | 'snapshot' | 'damagedBlobIds'>;
+/** `retainPreviousBlobs`, for which a blob that has failed once in this job stays damaged. */
+function retainIntactBlobs(
+  vault: Vault,
+  index: VaultIndex,
+  destination: Destination,
+  damagedIds: ReadonlySet<string>,
+  context: TaskContext,
+): Promise<VaultIndex> {
+  const verifyItem: Vault['verifyItem'] = (item, options) =>
+    damagedIds.has(item.blobId)
+      ? Promise.reject(new VaultError('blobDamaged', `blob ${item.blobId} is in damagedIds`))
+      : vault.verifyItem(item, options);
+  return retainPreviousBlobs({ ...vault, verifyItem }, index, destination, context);
+}
 
 async function listTransfers(
   { context }: VaultCore,
@@ -57,6 +72,7 @@ async function listTransfers(
   files: readonly ItemFile[],
   inventory: Inventory,
   knownDamagedIds: ReadonlySet<string>,
+  isVerified: EvidenceCheck,
   signal: AbortSignal,
 ): Promise<Pick<SwapPlan, 'transfers' | 'retainedFileIds' | 'damagedBlobIds'>> {
   const filesById = new Map(files.map((file) => [file.blobId, file]));
@@ -77,7 +93,7 @@ async function listTransfers(
     partIds.forEach((partId) => retainedIds.add(partId));
     if (item.thumbBlobId) retainedIds.add(item.thumbBlobId);
     const copies = partIds.map((blobId) => inventory.get(getFileKey({ directoryPath, blobId })));
-    if (copies.every((copy) => copy?.ciphertextHash)) return;
+    if (isVerified(item, copies)) return;
     const sourceFiles = partIds.flatMap((partId) => filesById.get(partId) ?? []);
     if (sourceFiles.length < partIds.length || knownDamagedIds.has(item.blobId))
       damagedBlobIds.push(item.blobId);
@@ -92,12 +108,14 @@ async function listTransfers(
  */
 export async function planSwap(
   store: SwapStore,
-  { kind, snapshot, damagedBlobIds }: PlanInput,
+  job: SwapJob,
   vault: Vault,
   index: VaultIndex,
   context: TaskContext,
 ): Promise<SwapPlan> {
   const { signal } = context;
+  const { kind, snapshot } = job;
+  const damagedIds = new Set(job.damagedBlobIds);
   const source = getVaultCore(vault);
   const mirror = snapshot && (await openMirror(store, snapshot, source.keyRecords.getRecord()));
   const { storage, inventory } = mirror ?? createEmptyMirror();
@@ -106,17 +124,25 @@ export async function planSwap(
 
   const record = kind === 'backup' ? createBackupRecord(vault, index, 'drive') : null;
   const copiedIndex = record
-    ? toBackupIndex(await retainPreviousBlobs(vault, index, destination, context), record)
+    ? toBackupIndex(await retainIntactBlobs(vault, index, destination, damagedIds, context), record)
     : { ...index, properties: { ...index.properties, cleanDirectoryCount: 0 } };
   const listings = await listSourceDirectories(source.context, copiedIndex);
   let files = await findReferencedFiles(source.context, copiedIndex, listings, signal);
   if (!record) files = files.concat(findUnindexedFiles(source.context, index, listings, files));
   const copyPlan = await planCopy(copiedIndex, files, destination.core, signal);
-  return {
-    destination,
-    snapshot: mirror && snapshot,
-    record,
+  const isVerified = createEvidenceCheck(job, index);
+  const lists = await listTransfers(
+    source,
     copyPlan,
-    ...(await listTransfers(source, copyPlan, files, inventory, new Set(damagedBlobIds), signal)),
-  };
+    files,
+    inventory,
+    damagedIds,
+    isVerified,
+    signal,
+  );
+  const damagedReplacementIds = index.items
+    .filter(({ blobId }, itemIndex) => blobId !== copiedIndex.items[itemIndex]!.blobId)
+    .map(({ blobId }) => blobId);
+  const damagedBlobIds = [...lists.damagedBlobIds, ...damagedReplacementIds];
+  return { ...lists, destination, snapshot: mirror && snapshot, record, copyPlan, damagedBlobIds };
 }

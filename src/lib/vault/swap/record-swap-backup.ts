@@ -7,7 +7,8 @@ import { getBlobLayout } from '../format/blob/blob-layout';
 import type { Item } from '../model/entities';
 import { getVaultCore } from '../runtime/core-registry';
 import type { Vault } from '../runtime/vault';
-import { readInventory } from './inventory';
+import { readInventory, type InventoryFile } from './inventory';
+import { createEvidenceCheck } from './swap-evidence';
 import { toAddress, toStageStep, type SwapJob } from './swap-state';
 import type { SwapStore } from './swap-store';
 
@@ -42,13 +43,17 @@ export async function recordSwapBackup(
   await vault.waitUntilLoaded();
   const { context } = getVaultCore(vault);
   const { items, folders, backups } = vault.getIndex();
-  const verifiedIds = new Set<string>();
-  inventory.forEach(({ blobId, ciphertextHash }) => ciphertextHash && verifiedIds.add(blobId));
+  const filesById = new Map<string, InventoryFile>();
+  inventory.forEach((file) => file.ciphertextHash && filesById.set(file.blobId, file));
+  const hasEvidence = createEvidenceCheck(job, vault.getIndex());
   const isListed = (item: Item): boolean => item.blobSequence <= lastBlobSequence;
-  const isVerified = (item: Item): boolean =>
-    getPartIds(context, item.blobId, getBlobLayout(context.limits, item).partCount).every(
-      (partId) => verifiedIds.has(partId),
+  function isVerified(item: Item): boolean {
+    const partIds = getPartIds(context, item.blobId, getBlobLayout(context.limits, item).partCount);
+    return hasEvidence(
+      item,
+      partIds.map((partId) => filesById.get(partId)),
     );
+  }
   const damagedItems: Item[] = [];
   await visitInSlices(items, signal, (item) => {
     if (isListed(item) && !isVerified(item)) damagedItems.push(item);

@@ -138,7 +138,8 @@ export async function stageBatch(
   await store.saveJob({ ...job, step: { name: 'stage', hasStarted: true } });
   await vault.waitUntilLoaded();
   const source = getVaultCore(vault);
-  await runWithSnapshot(source, async (index) => {
+  const passwordId = vault.getPasswordId();
+  const repeatedJob = await runWithSnapshot(source, async (index) => {
     const plan = await planSwap(store, job, vault, index, context);
     if (job.target && plan.snapshot?.vault === null)
       await recordFailure(vault, toAddress(job.target), 'missing');
@@ -146,11 +147,20 @@ export async function stageBatch(
     const { files, ...failures } = await stageFiles(store, source, batches[0]!, context);
     source.throwIfCancelled(context.signal);
     const damagedBlobIds = [...plan.damagedBlobIds, ...failures.damagedBlobIds];
+    const { core, header } = plan.destination;
+    const failedIds = new Set(failures.damagedBlobIds);
+    const hasFailedReplacement = batches[0]!.some(
+      ({ item }) =>
+        item &&
+        failedIds.has(item.blobId) &&
+        (core.store.getItem(item.id) ?? item).blobId !== item.blobId,
+    );
+    // Planned again, the backup keeps the blob that it already has.
+    if (hasFailedReplacement) return { ...job, damagedBlobIds };
     const { commit = null, slotObjectId = null } =
       batches.length === 1
         ? await stageCommit(store, vault, plan, { ...job, damagedBlobIds }, context.signal)
         : {};
-    const { core, header } = plan.destination;
     const batch: Batch = {
       files,
       partialFileIds: plan.copyPlan.partialFiles.map(({ blobId }) => blobId),
@@ -161,10 +171,17 @@ export async function stageBatch(
     await store.saveJob({
       ...job,
       snapshot: plan.snapshot,
-      step: { name: 'write', batchObjectId, slotObjectId, isCommitting: false },
+      step: {
+        name: 'write',
+        batchObjectId,
+        slotObjectId,
+        isCommitting: false,
+        passwordId: commit ? passwordId : undefined,
+      },
       totalVisitCount: job.completedVisitCount + batches.length,
       damagedBlobIds,
     });
+    return null;
   }).catch(async (error: unknown) => {
     if (!(error instanceof BackupError) || error.code === 'newerSource') throw error;
     if (job.target && error.code !== 'newerVersion')
@@ -172,4 +189,20 @@ export async function stageBatch(
     await store.rejectTarget(job);
     throw error;
   });
+  if (repeatedJob) await stageBatch(store, repeatedJob, vault, context);
+}
+
+/**
+ * Returns a job of `vault` to `stage` if its commit is for an earlier password, which deletes that
+ * key record from the phone and keeps the staged files.
+ */
+export async function discardOutdatedCommit(
+  store: SwapStore,
+  job: SwapJob,
+  vault: Vault,
+): Promise<void> {
+  const { step } = job;
+  if (step.name !== 'write' || !step.passwordId || step.passwordId === vault.getPasswordId())
+    return;
+  await store.saveJob({ ...job, step: { name: 'stage', hasStarted: true } });
 }

@@ -67,6 +67,8 @@ export type SwapStep =
       readonly batchObjectId: string | null;
       /** The new encrypted index, if the batch has a commit. */
       readonly slotObjectId: string | null;
+      /** The password that the commit leaves the destination with. */
+      readonly passwordId?: string;
       readonly isCommitting: boolean;
     }
   /** The backup is committed. `recheck` needs the destination and is optional; `record` the source. */

@@ -29,6 +29,7 @@ import {
   promoteBackup,
   restoreVault,
   StagingSpaceError,
+  verifyBackup,
   type Vault,
 } from '..';
 import { DEFAULT_LIMITS } from '../format/vault-environment';
@@ -231,11 +232,12 @@ describe('backup by swapping', () => {
   });
 
   it('refuses a known backup that has since become a vault', async () => {
-    const { destination, runBackup } = await createFixture();
+    const { vault, destination, runBackup } = await createFixture();
     await runBackup();
     await promoteBackup(await openSmallVault(destination, { isReadOnly: false }));
     const counter = countWrites(destination);
     await expect(runBackup()).rejects.toMatchObject({ code: 'notBackup' });
+    expect(listUnheldIds(vault)).toHaveLength(3);
     expect(counter.writeCount).toBe(0);
   });
 
@@ -281,6 +283,45 @@ describe('backup by swapping', () => {
     await expectSameContents(destination, vault);
     expect(listUnheldIds(vault)).toEqual([]);
   });
+
+  it('does not trust its hashes against a later verification that failed', async () => {
+    const { vault, destination, store, getJob, startJob, runStep, runBackup } =
+      await createFixture();
+    destination.canSyncDirectories = true;
+    await runBackup();
+    corruptFile(destination, getPath(vault, 1));
+    await verifyBackup(vault, await openSmallVault(destination), createOperationContext());
+    await startJob('backup');
+    for (let job = getJob(); job; job = getJob()) {
+      // The user skips the check of the older files.
+      if (job.step.name === 'recheck')
+        await store.saveJob({ ...job, step: { ...job.step, name: 'record' } });
+      await runStep();
+    }
+    await expectSameContents(destination, vault);
+  });
+
+  it.each(['before', 'during'])(
+    'keeps the previous blob of an item whose new one fails %s staging',
+    async (time) => {
+      const { vault, source, destination, phone, startJob, finishJob, runBackup } =
+        await createFixture();
+      await runBackup();
+      const itemId = createTestId(1);
+      const previousContent = await vault.readItem(vault.getItem(itemId)!);
+      await addTestItems(vault, [createNumberedItem(4, 100, { replacedItemId: itemId })]);
+      await startJob('backup');
+      phone.onCall = ({ name, path }) => {
+        if (time === 'during' && !(name === 'createDirectory' && path.startsWith('blobs'))) return;
+        phone.onCall = null;
+        corruptFile(source, getPath(vault, 1));
+      };
+      expect(await finishJob()).toBe(1);
+      const backup = await openSmallVault(destination);
+      expect(await backup.readItem(backup.getItem(itemId)!)).toEqual(previousContent);
+      expect(listUnheldIds(vault)).toEqual([itemId]);
+    },
+  );
 
   it('backs up the rest when an item is damaged in the vault', async () => {
     const { vault, source, results, runBackup } = await createFixture(3);
