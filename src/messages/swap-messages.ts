@@ -145,9 +145,10 @@ export function describeSwapFailure({ side, error }: NonNullable<SwapStatus['fai
   if (error instanceof StagingSpaceError) {
     return `The largest item does not fit on this phone. ${describeShortage(error.requiredBytes, error.freeBytes)}`;
   }
-  const refusals: Readonly<Partial<Record<string, string>>> = DESTINATION_ERROR_MESSAGES;
-  const refusal = error instanceof BackupError && refusals[error.code];
-  if (refusal) return `${refusal} It was not changed. Use another drive, or a new folder on it.`;
+  const destinationMessages: Readonly<Partial<Record<string, string>>> = DESTINATION_ERROR_MESSAGES;
+  const destinationMessage = error instanceof BackupError && destinationMessages[error.code];
+  if (destinationMessage)
+    return `${destinationMessage} It was not changed. Use another drive, or a new folder on it.`;
   if (side === 'destination' && isStorageError(error))
     return getErrorMessage(new OutputError(error));
   if (isStorageError(error, 'driveFull')) return 'This phone is full. Free some space to continue.';

@@ -9,7 +9,7 @@ import {
 } from '../../src/services/backup/backup-operation';
 import { listBackups, openBackupSource } from '../../src/services/backup/backup-sources';
 import { recordAbsentBackups, unlockBackup } from '../../src/services/backup/verify-past-backup';
-import { runExclusiveOperation } from '../../src/services/check/exclusive-operation';
+import { runExclusiveOperation } from '../../src/services/operations/exclusive-operation';
 import { getOperations } from '../../src/services/operations/resumable-operations';
 import { createLocationSource } from '../../src/services/session/vault-source';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';

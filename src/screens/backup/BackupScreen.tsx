@@ -12,7 +12,7 @@ import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { describeBackupStop, NEWER_SOURCE_MESSAGE } from '../../messages/backup-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { backupOperation } from '../../services/backup/backup-operation';
-import { runExclusiveOperation } from '../../services/check/exclusive-operation';
+import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import { dismissOperation } from '../../services/operations/resumable-operations';
 import { createLocationSource } from '../../services/session/vault-source';
 import { StopNotice } from '../check/StopNotice';

@@ -4,7 +4,7 @@ import { Section } from '../../components/layout/Section';
 import { useSession } from '../../hooks/session/use-session';
 import { canPromoteBackup } from '../../lib/vault';
 import { backupOperation } from '../../services/backup/backup-operation';
-import { runExclusiveOperation } from '../../services/check/exclusive-operation';
+import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import { SwapSection } from '../swap/SwapSection';
 import { confirmPromotion, startDriveRestore, startPhoneRestore } from './backup-flows';
 import { DestinationSection } from './DestinationSection';

@@ -22,7 +22,7 @@ import {
   unlockBackup,
   type UnlockedBackup,
 } from '../../services/backup/verify-past-backup';
-import { runExclusiveOperation } from '../../services/check/exclusive-operation';
+import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import { addBackupLocation } from '../../services/session/device-settings';
 import { PHONE_STORAGE_WARNING } from '../entry/use-choose-location';
 import { WRONG_PASSWORD_MESSAGE } from '../settings/use-confirm-password';

@@ -12,7 +12,7 @@ import { formatCount } from '../../lib/text/format';
 import { CHECK_MODE_LABELS, describeCheckStop } from '../../messages/check-messages';
 import { checkOperation, type CheckInput } from '../../services/check/check-operation';
 import { isRepairable, type CheckSummary } from '../../services/check/check-summary';
-import { runExclusiveOperation } from '../../services/check/exclusive-operation';
+import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import { useSessionFlow } from '../backup/use-session-flow';
 import { startBackupRepair, startRepair } from './backup-repair-flow';
 import { CheckResult } from './CheckResult';

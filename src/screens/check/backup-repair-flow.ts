@@ -3,7 +3,7 @@ import type { Item } from '../../lib/vault';
 import { formatNames } from '../../messages/list-messages';
 import { checkOperation, findItemsOnlyInBackup } from '../../services/check/check-operation';
 import type { CheckSummary } from '../../services/check/check-summary';
-import { runExclusiveOperation } from '../../services/check/exclusive-operation';
+import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import { chooseBackup, chooseOption } from '../backup/choose-backup';
 import type { SessionFlowHost } from '../backup/flow-host';
 

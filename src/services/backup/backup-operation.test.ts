@@ -11,7 +11,7 @@ import {
 } from '../../../test/support/start-backup-app';
 import { listBackupHistory, listDestinations, recordFailure } from '../../lib/vault';
 import { describeBackupStop } from '../../messages/backup-messages';
-import { runExclusiveOperation } from '../check/exclusive-operation';
+import { runExclusiveOperation } from '../operations/exclusive-operation';
 import {
   continueOperation,
   dismissOperation,

@@ -21,7 +21,7 @@ import {
   type CheckCheckpoint,
 } from '../check/check-progress';
 import { addDamagedItems } from '../check/damage-list';
-import { isTransientStop } from '../check/exclusive-operation';
+import { isTransientStop } from '../operations/exclusive-operation';
 import { OutputError, outputErrorSchema } from '../export/output-error';
 import type {
   OperationDefinition,

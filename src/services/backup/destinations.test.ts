@@ -12,7 +12,7 @@ import { createScopedStorage } from '../../lib/scoped-storage';
 import { canPromoteBackup, promoteBackup } from '../../lib/vault';
 import { describeBackupResult } from '../../messages/backup-messages';
 import { resolveDamageList } from '../check/damage-list';
-import { runExclusiveOperation } from '../check/exclusive-operation';
+import { runExclusiveOperation } from '../operations/exclusive-operation';
 import { getOtherCopiesStore } from './backup-copies';
 import { backupOperation, findBackupDirectory } from './backup-operation';
 

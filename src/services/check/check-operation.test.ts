@@ -12,7 +12,7 @@ import { describeCheckResult } from '../../messages/check-messages';
 import { backupOperation } from '../backup/backup-operation';
 import { dismissOperation, getOperations } from '../operations/resumable-operations';
 import { checkOperation, findItemsOnlyInBackup, type CheckInput } from './check-operation';
-import { runExclusiveOperation } from './exclusive-operation';
+import { runExclusiveOperation } from '../operations/exclusive-operation';
 import { getFindings } from './findings';
 
 const FULL_CHECK = { kind: 'check', mode: 'full' } as const;

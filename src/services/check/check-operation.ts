@@ -27,7 +27,7 @@ import {
   resolveDamageList,
   saveDamageList,
 } from './damage-list';
-import { isTransientStop } from './exclusive-operation';
+import { isTransientStop } from '../operations/exclusive-operation';
 import { createRepairOptions } from './repair-options';
 
 /** For a repair or a deletion, that of the check whose findings it acts on. */

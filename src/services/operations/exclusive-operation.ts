@@ -1,6 +1,6 @@
 import { isStorageError } from '../../ports/storage-error';
-import type { OperationDefinition, OperationStop } from '../operations/operation-definition';
-import { getOperations, runResumableOperation } from '../operations/resumable-operations';
+import type { OperationDefinition, OperationStop } from './operation-definition';
+import { getOperations, runResumableOperation } from './resumable-operations';
 import type { VaultSession } from '../session/vault-session';
 
 /** Like `runResumableOperation`, but ignored while another operation of `definition` runs. */
