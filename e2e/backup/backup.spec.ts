@@ -1,9 +1,18 @@
+import { createTestBytes } from '../../test/support/create-test-vault';
 import { grantDirectory, openApp } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { getButton } from '../support/controls';
+import { getButton, pressButtons } from '../support/controls';
 import { createJpeg, pickFiles } from '../support/files';
+import { startImport } from '../support/import';
 import { expect, test } from '../support/test';
-import { readVault, readVaultIndex, readVaultStatus, unlockVault } from '../support/vault';
+import {
+  openSeededVault,
+  PASSWORD,
+  readVault,
+  readVaultIndex,
+  readVaultStatus,
+  unlockVault,
+} from '../support/vault';
 import {
   getText,
   NAMES,
@@ -83,7 +92,54 @@ test('a backup file in parts restores on a fresh install, and the vault then mov
   await expect(getText(page, 'Vault copied')).toBeVisible();
   await captureScreen(page, 'backup-moved');
   expect((await readVaultIndex(page)).items.map(({ name }) => name).sort()).toEqual(NAMES);
-  await expect(getButton(page, 'Delete the phone’s copy')).toBeVisible();
+
+  await getButton(page, 'Delete the phone’s copy').click();
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await getButton(page, 'Delete vault for good').click();
+  await expect(page.getByRole('heading', { name: 'Vault locked' })).toBeVisible();
+  await expect(getText(page, /Phone storage.* was deleted/)).toBeVisible();
+  expect(await device.listFiles('phone')).toEqual([]);
+  expect((await readVaultIndex(page)).items).toHaveLength(NAMES.length);
+});
+
+test('a nearly full destination offers to remove the deleted items first', async ({
+  page,
+  device,
+}) => {
+  const createFile = (name: string, sizeBytes: number) => ({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(createTestBytes(sizeBytes)),
+  });
+  await openSeededVault(page, {
+    files: [createFile('Old.bin', 1_000_000)],
+    editVault: (vault) =>
+      vault.commitEdits(({ items }) => [
+        { type: 'updateItems', ids: [items[0].id], patch: { deletedAt: new Date().toISOString() } },
+      ]),
+  });
+  await device.updateDrive('driveB', { isPlugged: true });
+  await openBackupScreen(page);
+  await startBackup(page, 'USB drive B');
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+  await pressButtons(page, 'Back', 'Menu', 'Recently deleted', 'Empty', 'Delete 1 item');
+  await expect(getText(page, '1 item deleted permanently')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await startImport(page, [createFile('New.bin', 300_000)]);
+  await expect(getText(page, '1 file imported')).toBeVisible();
+  await getButton(page, /^No\b/).click();
+
+  await device.updateDrive('driveB', { freeBytes: 50_000 });
+  await openBackupScreen(page);
+  await getButton(page, /^USB drive B, Update/).click();
+  await submitPrompt(page, 'Start backup');
+  await expect(getButton(page, 'Remove deleted items first')).toBeVisible();
+  await captureScreen(page, 'backup-removal-required');
+  await getButton(page, 'Remove deleted items first').click();
+  await expect(getText(page, 'Verification passed')).toBeVisible();
+  const { items } = await readVault(page, (vault) => vault.getIndex(), { area: 'driveB' });
+  expect(items.map(({ name }) => name)).toEqual(['New.bin']);
 });
 
 test('a truncated backup file restores four items and names the fifth', async ({
