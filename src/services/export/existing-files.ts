@@ -44,7 +44,7 @@ async function groupCandidates(
   const existingSizes = new Set(existingFiles.map(({ sizeBytes }) => sizeBytes));
   const sharedSizes = new Set<number>();
   await visitInSlices(files, signal, (file) => {
-    if (!existingSizes.has(file.sizeBytes)) {
+    if (file.mayBeTorn || !existingSizes.has(file.sizeBytes)) {
       completionFlags[file.entryIndex] = 0;
       return;
     }

@@ -8,13 +8,15 @@ import { ExportError, type ExportJob } from './export-job';
 import type { ExportEntry, ExportTree } from './export-tree';
 import { NameAllocator } from './file-names';
 import { throwOutputError } from './output-error';
-import { deleteStaleTempFiles } from './write-file';
+import { createTornRenameCheck, deleteStaleTempFiles } from './write-file';
 
 export interface PlannedFile extends Pick<Item, 'id' | 'sizeBytes' | 'contentHash'> {
   /** Index in `ExportJob.completionFlags`. */
   readonly entryIndex: number;
   /** The file's name before it is made safe and unique. */
   readonly name: string;
+  /** No existing file counts as this one. */
+  readonly mayBeTorn: boolean;
 }
 
 export interface PlannedDirectory {
@@ -44,7 +46,10 @@ export async function planDirectories(
     return vault.getItem(itemId);
   }
 
-  async function planFiles(entries: readonly ExportEntry[]): Promise<PlannedFile[]> {
+  async function planFiles(
+    entries: readonly ExportEntry[],
+    mayBeTorn: (item: Item) => boolean,
+  ): Promise<PlannedFile[]> {
     const files: PlannedFile[] = [];
     for (const { id, name } of entries) {
       if (hasSliceEnded()) await yieldToEventLoop(signal);
@@ -53,7 +58,14 @@ export async function planDirectories(
       if (item) {
         const { sizeBytes, contentHash } = item;
         const fileName = await readFileName(item.name === name ? item : { ...item, name });
-        files.push({ id, sizeBytes, contentHash, entryIndex, name: fileName.name });
+        files.push({
+          id,
+          sizeBytes,
+          contentHash,
+          entryIndex,
+          name: fileName.name,
+          mayBeTorn: mayBeTorn(item),
+        });
       } else if (!job.completionFlags[entryIndex]) {
         job.skippedCount++;
       }
@@ -69,7 +81,12 @@ export async function planDirectories(
     throwIfAborted(signal);
     const existingFiles = await deleteStaleTempFiles(vault, output, path, entries);
     const names = new NameAllocator(entries);
-    directories.push({ path, existingFiles, names, files: await planFiles(items) });
+    directories.push({
+      path,
+      existingFiles,
+      names,
+      files: await planFiles(items, createTornRenameCheck(entries)),
+    });
 
     const directoryNames = new Set(
       entries.flatMap((entry) => (entry.isDirectory ? entry.name : [])),

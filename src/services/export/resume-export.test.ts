@@ -101,6 +101,18 @@ test('a file that a killed process renamed, but did not sync, is synced', async 
   expect([...output.createCrashCopy().getFiles()]).toEqual([['0.bin', testItems[0].content]]);
 });
 
+test('a file that may share its clusters with a temporary file is written again', async () => {
+  const { startRun } = await createFixture(createNumberedItems(1));
+  const output = new FakeVaultStorage();
+  let tornOutput;
+  output.onCall = ({ name }) => void (name === 'renameFile' && (tornOutput = output.createCopy()));
+  await startRun(output).summary;
+  tornOutput.setFile('0.bin', output.getFiles().get('0.bin'));
+
+  expect(await startRun(tornOutput).summary).toMatchObject({ exportedCount: 1, existingCount: 0 });
+  expect([...tornOutput.getFiles().keys()]).toEqual(['0.bin', '0 (1).bin']);
+});
+
 test.each([
   ['keeps every change', () => 1],
   ['loses every unsynced change', () => 0],

@@ -9,7 +9,9 @@ import type { ExportEntry } from './export-tree';
 import type { NameAllocator } from './file-names';
 import { throwOutputError } from './output-error';
 
-const TEMP_NAME_PATTERN = /^keepstick-[\da-f-]{36}\.partial$/;
+/** A random UUID whose last group is that of the item's id. */
+const TEMP_NAME_PATTERN = /^keepstick-[\da-f-]{24}([\da-f]{12})\.partial$/;
+const LAST_GROUP_OFFSET = 24;
 
 /** Files that are being written, because two exports of a session can share a directory. */
 const activeTempNames = new WeakMap<Vault, Set<string>>();
@@ -43,6 +45,18 @@ export async function deleteStaleTempFiles(
   return otherFiles;
 }
 
+/**
+ * Returns whether an item has a complete temporary file among `entries`. Its rename may then be
+ * torn, and on FAT deleting that name frees the clusters of the other, which still reads as intact.
+ */
+export function createTornRenameCheck(entries: readonly DirectoryEntry[]): (item: Item) => boolean {
+  const sizesByIdSuffix = new Map(
+    entries.map(({ name, sizeBytes }) => [TEMP_NAME_PATTERN.exec(name)?.[1], sizeBytes]),
+  );
+  return ({ id, sizeBytes }) =>
+    sizeBytes > 0 && sizesByIdSuffix.get(id.slice(LAST_GROUP_OFFSET)) === sizeBytes;
+}
+
 function requireItem(vault: Vault, itemId: string): Item {
   const item = vault.getItem(itemId);
   if (!item) throw new Error(`item ${itemId} is no longer in the index`);
@@ -60,7 +74,7 @@ export async function writeFile(
   options: TransferOptions,
 ): Promise<void> {
   const item = requireItem(vault, id);
-  const tempName = `keepstick-${vault.createId()}.partial`;
+  const tempName = `keepstick-${vault.createId().slice(0, LAST_GROUP_OFFSET)}${id.slice(LAST_GROUP_OFFSET)}.partial`;
   const tempPath = joinPath(directoryPath, tempName);
   let currentPath = tempPath;
   const renameFile = (newName: string): Promise<void> =>

@@ -5,7 +5,6 @@ import { VaultError } from '../../model/vault-error';
 import {
   BLOBS_DIRECTORY,
   BLOCK_BYTES,
-  ignoreStorageError,
   isOverflowDirectory,
   KEY_RECORD_FILES,
   listOptionalDirectory,
