@@ -15,6 +15,7 @@ import type { ExportJob } from './export-job';
 import { getBaseNameKey } from './file-names';
 import { throwOutputError } from './output-error';
 import type { PlannedDirectory, PlannedFile } from './plan-directories';
+import { deleteIncompleteFile } from './temp-files';
 
 const READ_BUFFER_BYTES = 1024 * 1024;
 const MAX_EMPTY_FILE_COUNT = 100;
@@ -44,7 +45,7 @@ async function groupCandidates(
   const existingSizes = new Set(existingFiles.map(({ sizeBytes }) => sizeBytes));
   const sharedSizes = new Set<number>();
   await visitInSlices(files, signal, (file) => {
-    if (file.mayBeTorn || !existingSizes.has(file.sizeBytes)) {
+    if (file.retainedTempName || !existingSizes.has(file.sizeBytes)) {
       completionFlags[file.entryIndex] = 0;
       return;
     }
@@ -99,7 +100,14 @@ export async function matchExistingFiles(
   const { completionFlags, output } = job;
   const { signal } = context;
   const candidates: Candidate[] = [];
+  const buffer = new Uint8Array(READ_BUFFER_BYTES);
   for (const directory of directories) {
+    for (const file of directory.files.filter(({ retainedTempName }) => retainedTempName)) {
+      const path = joinPath(directory.path, file.retainedTempName!);
+      if ((await hashFile(sodium, output, path, { buffer, signal })) === file.contentHash) continue;
+      await deleteIncompleteFile(output, path);
+      file.retainedTempName = null;
+    }
     const groups = await groupCandidates(job, directory, signal);
     await visitInSlices(groups, signal, ({ files, existingPaths }) => {
       const isCheckpointed = files.every(({ entryIndex }) => completionFlags[entryIndex]);
@@ -113,7 +121,6 @@ export async function matchExistingFiles(
   const trackFile = createFileTracker(candidates, {
     reportProgress: (progress) => context.reportProgress({ ...progress, phase: 'checkingCopies' }),
   });
-  const buffer = new Uint8Array(READ_BUFFER_BYTES);
   for (const candidate of candidates) {
     const { path, filesByHash } = candidate;
     const contentHash = await trackFile(candidate, (onProgress) =>

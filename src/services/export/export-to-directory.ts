@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { joinPath } from '../../lib/storage-path';
 import type { OperationDefinition, OperationState } from '../operations/operation-definition';
 import { assignGrant } from '../operations/operation-grants';
 import {
@@ -18,6 +19,7 @@ import { exportTreeSchema, isSameTree, toStoredTree, type ExportTree } from './e
 import { OutputError, outputErrorSchema } from './output-error';
 import { planDirectories } from './plan-directories';
 import { runExport } from './run-export';
+import { deleteIncompleteFile } from './temp-files';
 
 const MAX_LISTED_FAILURE_COUNT = 50;
 
@@ -75,7 +77,12 @@ export const exportOperation: OperationDefinition<ExportInput, ExportCheckpoint,
   async discard(state) {
     const job = createJob(state);
     // Planning deletes the temporary files that a killed process or a pulled drive has left.
-    if (job.baseline) await planDirectories(state.session.vault, job, state.session.signal);
+    const { vault, signal } = state.session;
+    for (const { path, files } of job.baseline ? await planDirectories(vault, job, signal) : []) {
+      for (const name of files.flatMap(({ retainedTempName }) => retainedTempName ?? [])) {
+        await deleteIncompleteFile(job.output, joinPath(path, name));
+      }
+    }
   },
 };
 

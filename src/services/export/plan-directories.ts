@@ -8,15 +8,15 @@ import { ExportError, type ExportJob } from './export-job';
 import type { ExportEntry, ExportTree } from './export-tree';
 import { NameAllocator } from './file-names';
 import { throwOutputError } from './output-error';
-import { createTornRenameCheck, deleteStaleTempFiles } from './write-file';
+import { StaleTempFiles } from './temp-files';
 
 export interface PlannedFile extends Pick<Item, 'id' | 'sizeBytes' | 'contentHash'> {
   /** Index in `ExportJob.completionFlags`. */
   readonly entryIndex: number;
   /** The file's name before it is made safe and unique. */
   readonly name: string;
-  /** No existing file counts as this one. */
-  readonly mayBeTorn: boolean;
+  /** See `retainTornFile`. `matchExistingFiles` resets it unless the file has the content. */
+  retainedTempName: string | null;
 }
 
 export interface PlannedDirectory {
@@ -48,7 +48,7 @@ export async function planDirectories(
 
   async function planFiles(
     entries: readonly ExportEntry[],
-    mayBeTorn: (item: Item) => boolean,
+    tempFiles: StaleTempFiles,
   ): Promise<PlannedFile[]> {
     const files: PlannedFile[] = [];
     for (const { id, name } of entries) {
@@ -64,7 +64,7 @@ export async function planDirectories(
           contentHash,
           entryIndex,
           name: fileName.name,
-          mayBeTorn: mayBeTorn(item),
+          retainedTempName: tempFiles.retainTornFile(item),
         });
       } else if (!job.completionFlags[entryIndex]) {
         job.skippedCount++;
@@ -79,14 +79,11 @@ export async function planDirectories(
     entries: readonly DirectoryEntry[],
   ): Promise<void> {
     throwIfAborted(signal);
-    const existingFiles = await deleteStaleTempFiles(vault, output, path, entries);
+    const tempFiles = new StaleTempFiles(vault, entries);
+    const files = await planFiles(items, tempFiles);
+    await tempFiles.deleteFiles(output, path);
     const names = new NameAllocator(entries);
-    directories.push({
-      path,
-      existingFiles,
-      names,
-      files: await planFiles(items, createTornRenameCheck(entries)),
-    });
+    directories.push({ path, existingFiles: tempFiles.ordinaryFiles, names, files });
 
     const directoryNames = new Set(
       entries.flatMap((entry) => (entry.isDirectory ? entry.name : [])),

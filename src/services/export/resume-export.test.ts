@@ -101,7 +101,7 @@ test('a file that a killed process renamed, but did not sync, is synced', async 
   expect([...output.createCrashCopy().getFiles()]).toEqual([['0.bin', testItems[0].content]]);
 });
 
-test('a file that may share its clusters with a temporary file is written again', async () => {
+test('a temporary file that may share its clusters with an exported one is renamed, not deleted', async () => {
   const { startRun } = await createFixture(createNumberedItems(1));
   const output = new FakeVaultStorage();
   let tornOutput;
@@ -109,8 +109,11 @@ test('a file that may share its clusters with a temporary file is written again'
   await startRun(output).summary;
   tornOutput.setFile('0.bin', output.getFiles().get('0.bin'));
 
+  const callNames = [];
+  tornOutput.onCall = ({ name }) => void callNames.push(name);
   expect(await startRun(tornOutput).summary).toMatchObject({ exportedCount: 1, existingCount: 0 });
   expect([...tornOutput.getFiles().keys()]).toEqual(['0.bin', '0 (1).bin']);
+  expect(callNames).not.toContain('deleteFile');
 });
 
 test.each([

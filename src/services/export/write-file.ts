@@ -1,66 +1,47 @@
 import { runAndClose } from '../../lib/byte-io';
-import { renameFileDurably } from '../../lib/durable-rename';
-import { createErrorRecorder } from '../../lib/error-log';
+import { renameFileDurably, syncClosedFile } from '../../lib/durable-rename';
 import { joinPath } from '../../lib/storage-path';
-import { ignoreStorageError, type Item, type TransferOptions, type Vault } from '../../lib/vault';
+import type { Item, TransferOptions, Vault } from '../../lib/vault';
 import { isStorageError } from '../../ports/storage-error';
-import type { DirectoryEntry, VaultStorage } from '../../ports/vault-storage';
+import type { VaultStorage } from '../../ports/vault-storage';
 import type { ExportEntry } from './export-tree';
 import type { NameAllocator } from './file-names';
 import { throwOutputError } from './output-error';
-
-/** A random UUID whose last group is that of the item's id. */
-const TEMP_NAME_PATTERN = /^keepstick-[\da-f-]{24}([\da-f]{12})\.partial$/;
-const LAST_GROUP_OFFSET = 24;
-
-/** Files that are being written, because two exports of a session can share a directory. */
-const activeTempNames = new WeakMap<Vault, Set<string>>();
+import { createTempName, deleteIncompleteFile, getActiveTempNames } from './temp-files';
 
 export interface OutputFile extends ExportEntry {
   readonly directoryPath: string;
   /** The safe and unique form of `name`. */
   readonly fileName: string;
   readonly names: NameAllocator;
-}
-
-async function deleteIncompleteFile(output: VaultStorage, path: string): Promise<void> {
-  await ignoreStorageError(output.deleteFile(path), 'notFound').catch(
-    createErrorRecorder('deleteIncompleteExportFile'),
-  );
-}
-
-/** Deletes the temporary files of interrupted exports, and returns the ordinary files. */
-export async function deleteStaleTempFiles(
-  vault: Vault,
-  output: VaultStorage,
-  directoryPath: string,
-  entries: readonly DirectoryEntry[],
-): Promise<DirectoryEntry[]> {
-  const otherFiles: DirectoryEntry[] = [];
-  for (const entry of entries) {
-    if (entry.isDirectory || activeTempNames.get(vault)?.has(entry.name)) continue;
-    if (!TEMP_NAME_PATTERN.test(entry.name)) otherFiles.push(entry);
-    else await deleteIncompleteFile(output, joinPath(directoryPath, entry.name));
-  }
-  return otherFiles;
-}
-
-/**
- * Returns whether an item has a complete temporary file among `entries`. Its rename may then be
- * torn, and on FAT deleting that name frees the clusters of the other, which still reads as intact.
- */
-export function createTornRenameCheck(entries: readonly DirectoryEntry[]): (item: Item) => boolean {
-  const sizesByIdSuffix = new Map(
-    entries.map(({ name, sizeBytes }) => [TEMP_NAME_PATTERN.exec(name)?.[1], sizeBytes]),
-  );
-  return ({ id, sizeBytes }) =>
-    sizeBytes > 0 && sizesByIdSuffix.get(id.slice(LAST_GROUP_OFFSET)) === sizeBytes;
+  /** A temporary file that already has the content, and only needs its name. */
+  readonly retainedTempName: string | null;
 }
 
 function requireItem(vault: Vault, itemId: string): Item {
   const item = vault.getItem(itemId);
   if (!item) throw new Error(`item ${itemId} is no longer in the index`);
   return item;
+}
+
+async function writeContent(
+  vault: Vault,
+  item: Item,
+  output: VaultStorage,
+  path: string,
+  options: TransferOptions,
+): Promise<void> {
+  await runAndClose(await output.writeTempFile(path).catch(throwOutputError), async (file) => {
+    let offset = 0;
+    const writeChunk = async (chunk: Uint8Array): Promise<void> => {
+      // An open blob stays readable after its deletion.
+      requireItem(vault, item.id);
+      await file.writeRange(offset, chunk).catch(throwOutputError);
+      offset += chunk.length;
+    };
+    await vault.streamItem(item, writeChunk, options);
+    await file.syncFile().catch(throwOutputError);
+  });
 }
 
 /**
@@ -70,11 +51,11 @@ function requireItem(vault: Vault, itemId: string): Item {
 export async function writeFile(
   vault: Vault,
   output: VaultStorage,
-  { id, name, directoryPath, fileName, names }: OutputFile,
+  { id, name, directoryPath, fileName, names, retainedTempName }: OutputFile,
   options: TransferOptions,
 ): Promise<void> {
   const item = requireItem(vault, id);
-  const tempName = `keepstick-${vault.createId().slice(0, LAST_GROUP_OFFSET)}${id.slice(LAST_GROUP_OFFSET)}.partial`;
+  const tempName = retainedTempName ?? createTempName(vault, id);
   const tempPath = joinPath(directoryPath, tempName);
   let currentPath = tempPath;
   const renameFile = (newName: string): Promise<void> =>
@@ -84,23 +65,10 @@ export async function writeFile(
           ? renameFile(names.reserveNumberedName(name))
           : throwOutputError(error),
     );
-  const tempNames = activeTempNames.get(vault) ?? new Set<string>();
-  activeTempNames.set(vault, tempNames.add(tempName));
+  const tempNames = getActiveTempNames(vault).add(tempName);
   try {
-    await runAndClose(
-      await output.writeTempFile(tempPath).catch(throwOutputError),
-      async (file) => {
-        let offset = 0;
-        const writeChunk = async (chunk: Uint8Array): Promise<void> => {
-          // An open blob stays readable after its deletion.
-          requireItem(vault, id);
-          await file.writeRange(offset, chunk).catch(throwOutputError);
-          offset += chunk.length;
-        };
-        await vault.streamItem(item, writeChunk, options);
-        await file.syncFile().catch(throwOutputError);
-      },
-    );
+    if (retainedTempName) await syncClosedFile(output, tempPath).catch(throwOutputError);
+    else await writeContent(vault, item, output, tempPath, options);
     requireItem(vault, id);
     await renameFile(fileName);
   } catch (error) {
