@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createTestBytes } from '../test/support/create-test-vault';
-import { openApp } from './support/app';
+import { getDriveRemovedMessage, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { getButton } from './support/controls';
 import { createJpeg } from './support/files';
@@ -160,7 +160,7 @@ test('acceptance 06: a drive pulled during an import holds only complete items',
   await openSeededVault(page);
   await device.updateDrive('driveA', { bytesUntilUnplug: 9_000_000 });
   await startImport(page, photos);
-  await expect(page.getByText('Drive removed. Plug it back in to continue.').first()).toBeVisible();
+  await expect(getDriveRemovedMessage(page)).toBeVisible();
 
   // A restart ends the access to picked files, so the Gallery shows what the pulled drive held.
   await openApp(page, () => device.updateDrive('driveA', { isPlugged: true }));
@@ -189,7 +189,7 @@ test('an import resumes after a replug, without duplicates', async ({ page, devi
   await openSeededVault(page);
   await device.updateDrive('driveA', { bytesUntilUnplug: 2_000_000 });
   await startImport(page, photos);
-  await expect(page.getByText('Drive removed.').first()).toBeVisible();
+  await expect(getDriveRemovedMessage(page)).toBeVisible();
   await device.updateDrive('driveA', { isPlugged: true });
   await unlockVault(page);
   await expect(page.getByText('10 files imported')).toBeVisible();

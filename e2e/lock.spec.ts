@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { grantDirectory, openApp } from './support/app';
+import { getDriveRemovedMessage, grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { createJpeg } from './support/files';
 import { openSettings, setAutoLock } from './support/settings';
@@ -87,7 +87,7 @@ test('screen off locks behind the picker, whose files import after the unlock', 
 });
 
 test('removing the drive locks the vault until it is plugged back in', async ({ page, device }) => {
-  const message = page.getByText('Drive removed. Plug it back in to continue.');
+  const message = getDriveRemovedMessage(page);
   await openSeededVault(page);
   await device.updateDrive('driveA', { isPlugged: false });
   await expect(message).toBeVisible();

@@ -1,4 +1,4 @@
-import { openApp } from './support/app';
+import { getDriveRemovedMessage, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { getButton } from './support/controls';
 import { createJpeg, shareFiles } from './support/files';
@@ -36,7 +36,7 @@ test('shared files survive a missing drive, and go into a new folder', async ({ 
   await openSeededVault(page);
   await shareFiles(page, [NOTE]);
   await device.updateDrive('driveA', { isPlugged: false });
-  await expect(page.getByText('Drive removed.').first()).toBeVisible();
+  await expect(getDriveRemovedMessage(page)).toBeVisible();
   await shareFiles(page, [await createJpeg('scan.jpg')]);
   await device.updateDrive('driveA', { isPlugged: true });
   await unlockVault(page);

@@ -1,4 +1,4 @@
-import { openApp } from './support/app';
+import { getDriveRemovedMessage, openApp } from './support/app';
 import { expect, test } from './support/test';
 import { seedVault, unlockVault } from './support/vault';
 import { createJpeg } from './support/files';
@@ -47,7 +47,7 @@ test('the panel loads the sample vault and operates the phone, with no outside r
 
   await test.step('unplugging locks the vault, and a reset erases the drive', async () => {
     await driveControls.getByLabel('Plugged in').uncheck();
-    await expect(app.getByText('Drive removed. Plug it back in to continue.')).toBeVisible();
+    await expect(getDriveRemovedMessage(app)).toBeVisible();
     page.once('dialog', (dialog) => dialog.accept());
     await panel.getByRole('button', { name: 'Reset everything' }).click();
     await expect(driveControls.getByLabel('Plugged in')).toBeChecked();

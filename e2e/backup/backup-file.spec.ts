@@ -1,4 +1,4 @@
-import { grantDirectory } from '../support/app';
+import { getDriveRemovedMessage, grantDirectory } from '../support/app';
 import { getButton } from '../support/controls';
 import { pickFiles } from '../support/files';
 import { expect, test } from '../support/test';
@@ -32,7 +32,7 @@ test('parts open from their directory, and removing that drive locks the backup'
   await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
 
   await device.updateDrive('driveB', { isPlugged: false });
-  await expect(getText(page, 'Drive removed. Plug it back in to continue.')).toBeVisible();
+  await expect(getDriveRemovedMessage(page)).toBeVisible();
   await device.updateDrive('driveB', { isPlugged: true });
   await unlockVault(page);
   await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);

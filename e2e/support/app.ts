@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FrameLocator, Page } from '@playwright/test';
 
 const startHandlers = new WeakMap<Page, () => Promise<void>>();
 
@@ -43,4 +43,9 @@ export async function answerFingerprintPrompt(
   answer: 'Touch sensor' | 'Cancel' = 'Touch sensor',
 ): Promise<void> {
   await page.locator('dialog[aria-label=Fingerprint]').getByText(answer).click();
+}
+
+/** Until the session unmounts, a toast behind the lock cover can have the same text. */
+export function getDriveRemovedMessage(app: Page | FrameLocator) {
+  return app.getByTestId('lock-cover').getByText('Drive removed. Plug it back in to continue.');
 }

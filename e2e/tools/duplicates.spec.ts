@@ -3,6 +3,7 @@ import {
   createNumberedPhoto,
   openSamplePhoto,
 } from '../../test/support/sample-photos';
+import { getDriveRemovedMessage } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { getButton, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
@@ -174,7 +175,7 @@ test('an unplug discards the confirmation, and removes nothing', async ({ page, 
   await pressButtons(page, 'Menu', 'Duplicates', /^Remove 2/);
   await expect(getButton(page, 'Move to Recently deleted')).toBeVisible();
   await device.updateDrive('driveA', { isPlugged: false });
-  await expect(page.getByText('Drive removed. Plug it back in to continue.')).toBeVisible();
+  await expect(getDriveRemovedMessage(page)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await device.updateDrive('driveA', { isPlugged: true });
   expect(await readGalleryNames(page)).toHaveLength(6);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createUnfinishedMp4 } from '../../test/support/create-media-files';
-import { openApp } from '../support/app';
+import { getDriveRemovedMessage, openApp } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { getButton } from '../support/controls';
 import type { Device } from '../support/device';
@@ -91,7 +91,7 @@ test('keeps a typed name when the drive is removed', async ({ page, device }) =>
   await pressButtons(page, 'Stop');
   await page.getByRole('textbox', { name: 'Name' }).fill('Lullaby');
   await device.updateDrive('driveA', { isPlugged: false });
-  await expect(page.getByText('Drive removed. Plug it back in to continue.')).toBeVisible();
+  await expect(getDriveRemovedMessage(page)).toBeVisible();
   await device.updateDrive('driveA', { isPlugged: true });
   await unlockVault(page);
   await expect(page.getByText('Recording saved')).toBeVisible();
@@ -182,7 +182,7 @@ for (const { kind, startRecording, stopLabel, leaveLabel } of [
 
     test('when the drive is removed', async ({ page, device }) => {
       await device.updateDrive('driveA', { isPlugged: false });
-      await expect(page.getByText('Drive removed. Plug it back in to continue.')).toBeVisible();
+      await expect(getDriveRemovedMessage(page)).toBeVisible();
       await expect.poll(() => listStagedBlobs(device)).toHaveLength(1);
       await expect.poll(() => device.findMarker('A_OPUS')).toEqual([]);
 
