@@ -17,7 +17,7 @@ import { LATER_FIELDS, LATER_SCHEMA } from './later-schema';
 
 const LATER = { indexSchema: LATER_SCHEMA };
 const LATER_DEFAULTS = getDefaults(LATER_FIELDS);
-const LATER_VALUES = { caption: 'Été', rotation: 90, latitude: -1.5, sourceHash: '00ff00ff' };
+const LATER_VALUES = { subtitle: 'Été', skewDegrees: 90, altitude: -1.5, sourceHash: '00ff00ff' };
 const [ID_1, ID_2, ID_3, NOTE_ID] = [1, 2, 3, 501].map(createTestId);
 
 async function createStoreWithItems() {
@@ -46,7 +46,7 @@ describe('data of a later release', () => {
       {
         type: 'updateItems',
         ids: [ID_1],
-        patch: { ...LATER_VALUES, keywords: ['first'], derivation: 'scan' },
+        patch: { ...LATER_VALUES, topics: ['first'], derivation: 'scan' },
       },
       { type: 'putRows', table: 'notes', rows: [NOTE] },
     ]);
@@ -122,7 +122,7 @@ describe('data of a later release', () => {
     expect(laterStore.index.notes).toEqual([
       { id: ID_2, itemId: ID_2, text: 'other', pageNumber: 1 },
     ]);
-    expect(laterStore.getItem(ID_2)).toMatchObject({ ...LATER_VALUES, keywords: ['shared'] });
+    expect(laterStore.getItem(ID_2)).toMatchObject({ ...LATER_VALUES, topics: ['shared'] });
   });
 });
 
@@ -148,7 +148,7 @@ test.each([1, 2])('two releases that take turns match a model, with seed %d', as
     () => createUpdate({ width: choose(99) }),
     () => ({ type: 'removeItems', ids: [chooseItemId()] }),
     // Only the later release makes these.
-    () => createUpdate(choose(3) ? LATER_VALUES : { caption: null, rotation: 0 }),
+    () => createUpdate(choose(3) ? LATER_VALUES : { subtitle: null, skewDegrees: 0 }),
     () => ({ type: 'appendKeyword', itemIds: [chooseItemId()], keyword: `${choose(99)}` }),
     () => ({ type: 'deleteRows', table: 'notes', ids: [createTestId(9000 + choose(12))] }),
     () => ({

@@ -7,11 +7,11 @@ import { defineTable, TABLES } from '../../src/lib/vault/model/tables';
 
 /** One new column per encoding. */
 export const LATER_FIELDS = {
-  caption: defineField('text', createTextSchema(99).nullable(), { defaultValue: null }),
-  rotation: defineField('uint32', z.int(), { defaultValue: 0 }),
-  latitude: defineField('float64', z.number().nullable(), { defaultValue: null }),
+  subtitle: defineField('text', createTextSchema(99).nullable(), { defaultValue: null }),
+  skewDegrees: defineField('uint32', z.int(), { defaultValue: 0 }),
+  altitude: defineField('float64', z.number().nullable(), { defaultValue: null }),
   sourceHash: defineField('hex', z.hex().length(8).nullable(), { defaultValue: null }),
-  keywords: defineField('dictionary', z.array(z.string()), { defaultValue: [] }),
+  topics: defineField('dictionary', z.array(z.string()), { defaultValue: [] }),
 };
 
 const itemFields = { ...ITEM_FIELDS, ...LATER_FIELDS };
@@ -38,7 +38,7 @@ export const LATER_SCHEMA: IndexSchema = {
       { itemIds: z.array(z.string()), keyword: z.string() },
       (draft, { itemIds, keyword }) => {
         for (const item of itemIds.flatMap((id) => draft.getItem(id) ?? [])) {
-          draft.updateItem(item.id, { keywords: [...item.keywords, keyword] });
+          draft.updateItem(item.id, { topics: [...item.topics, keyword] });
         }
       },
     ),

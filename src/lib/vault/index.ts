@@ -71,10 +71,13 @@ export {
 export { formatUtcDateTime } from './model/date-time';
 export {
   ITEM_KINDS,
+  MAX_ALBUM_NAME_LENGTH,
+  MAX_CAPTION_LENGTH,
   MAX_FOLDER_NAME_LENGTH,
   MAX_ITEM_NAME_LENGTH,
   MAX_PERSON_NAME_LENGTH,
   MAX_VAULT_NAME_LENGTH,
+  type Album,
   type BackupRecord,
   type Derivation,
   type DestinationAddress,

@@ -151,7 +151,7 @@ describe('data of a later release', () => {
     const vault = await openLaterVault(storage, indexSchema);
     const [{ id }] = await addTestItems(vault, [{}]);
     await vault.commitEdits(() => [
-      { type: 'updateItems', ids: [id], patch: { caption: 'Été', rotation: 90 } },
+      { type: 'updateItems', ids: [id], patch: { subtitle: 'Été', skewDegrees: 90 } },
       { type: 'putRows', table: 'notes', rows: [{ id, itemId: id, text: 'note' }] },
     ]);
     const core = getVaultCore(vault);
@@ -165,7 +165,7 @@ describe('data of a later release', () => {
     const { storage } = await createLaterVault();
     const expectedData = await readLaterData(storage);
     expect(expectedData).toMatchObject({
-      items: [{ caption: 'Été', keywords: ['sea'] }],
+      items: [{ subtitle: 'Été', topics: ['sea'] }],
       notes: [{ text: 'note' }],
     });
     const [destination, restored] = [new FakeVaultStorage(), new FakeVaultStorage()];
@@ -191,12 +191,12 @@ describe('data of a later release', () => {
       const updateItem = (vault: Vault, patch: object, itemId = id) =>
         vault.commitEdits(() => [{ type: 'updateItems', ids: [itemId], patch }]);
       const edits: ((vault: Vault) => Promise<unknown>)[] = [
-        (vault) => updateItem(vault, { latitude: -1.5 }),
-        (vault) => updateItem(vault, { caption: 'Hiver' }),
-        (vault) => updateItem(vault, { caption: null, isFavorite: true }),
+        (vault) => updateItem(vault, { altitude: -1.5 }),
+        (vault) => updateItem(vault, { subtitle: 'Hiver' }),
+        (vault) => updateItem(vault, { subtitle: null, isFavorite: true }),
         (vault) => addTestItems(vault, [{}]),
         async (vault) =>
-          updateItem(vault, { rotation: 180 }, (await addTestItems(vault, [{}]))[0].id),
+          updateItem(vault, { skewDegrees: 180 }, (await addTestItems(vault, [{}]))[0].id),
         (vault) =>
           vault.commitEdits(() => [{ type: 'appendKeyword', itemIds: [id], keyword: 'sun' }]),
         (vault) =>

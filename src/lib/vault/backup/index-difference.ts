@@ -4,9 +4,15 @@ import type { IndexChange } from '../model/index-change';
 import type { IndexStore } from '../format/index/index-store';
 import { MAX_BATCH_COUNT } from '../operations/store-packs';
 
+function isEqualValue(left: unknown, right: unknown): boolean {
+  return (
+    left === right || (typeof left === 'object' && JSON.stringify(left) === JSON.stringify(right))
+  );
+}
+
 /** An unknown column's value is null in a row that lacks it. */
 function hasEqualFields<Entity extends object>(left: Entity, right: Entity): boolean {
-  for (const key in right) if ((left[key] ?? null) !== (right[key] ?? null)) return false;
+  for (const key in right) if (!isEqualValue(left[key] ?? null, right[key] ?? null)) return false;
   return !hasRemovedField(left, right);
 }
 

@@ -13,6 +13,10 @@ export const MAX_ITEM_NAME_LENGTH = 255;
 export const MAX_FOLDER_NAME_LENGTH = 80;
 export const MAX_PERSON_NAME_LENGTH = 60;
 export const MAX_VAULT_NAME_LENGTH = 80;
+export const MAX_ALBUM_NAME_LENGTH = 80;
+export const MAX_CAPTION_LENGTH = 2000;
+export const MAX_KEYWORD_LENGTH = 60;
+export const MAX_KEYWORD_COUNT = 50;
 
 export type ItemMetadata = RowOf<typeof ITEM_METADATA_FIELDS>;
 export type PackReference = RowOf<typeof PACK_REFERENCE_FIELDS>;
@@ -40,6 +44,7 @@ export interface Person {
 }
 
 export type FaceTag = TableRows['faces'][number];
+export type Album = TableRows['albums'][number];
 
 export type VerifyErrorCode =
   | 'damagedItems'

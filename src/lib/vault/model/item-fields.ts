@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import { isValidCapturedAt } from './date-time';
-import { ITEM_KINDS, MAX_ITEM_NAME_LENGTH, type Derivation } from './entities';
+import {
+  ITEM_KINDS,
+  MAX_CAPTION_LENGTH,
+  MAX_ITEM_NAME_LENGTH,
+  MAX_KEYWORD_COUNT,
+  MAX_KEYWORD_LENGTH,
+  type Derivation,
+} from './entities';
 import {
   createTextSchema,
   defineField,
@@ -15,6 +22,10 @@ import {
 // The one declaration of each item field. A new field needs a `defaultValue`.
 
 const derivationSchema: z.ZodType<Derivation> = z.string().regex(/^\w{1,40}$/);
+const keywordsSchema: z.ZodType<readonly string[]> = z
+  .array(createTextSchema(MAX_KEYWORD_LENGTH))
+  .max(MAX_KEYWORD_COUNT);
+const albumIdsSchema: z.ZodType<readonly string[]> = z.array(idSchema);
 const EDITABLE = { isEditable: true } as const;
 const OPTIONAL_EDITABLE = { ...EDITABLE, defaultValue: null } as const;
 const FLAG_FIELD = defineField('dictionary', z.boolean(), { ...EDITABLE, defaultValue: false });
@@ -41,6 +52,27 @@ export const ITEM_METADATA_FIELDS = {
   derivation: defineField('dictionary', derivationSchema.nullable(), OPTIONAL_EDITABLE),
 };
 
+/** What a file or its sidecar says about the content. */
+const DETAIL_FIELDS = {
+  /** UTC modification time of the imported file. */
+  fileModifiedAt: defineField('text', utcDateTimeSchema.nullable(), OPTIONAL_EDITABLE),
+  /** A paper's note is its caption. */
+  caption: defineField('text', createTextSchema(MAX_CAPTION_LENGTH).nullable(), OPTIONAL_EDITABLE),
+  keywords: defineField('dictionary', keywordsSchema, { ...EDITABLE, defaultValue: [] }),
+  latitude: defineField('float64', z.number().min(-90).max(90).nullable(), OPTIONAL_EDITABLE),
+  longitude: defineField('float64', z.number().min(-180).max(180).nullable(), OPTIONAL_EDITABLE),
+};
+
+const PAPER_FIELDS = {
+  isDocument: FLAG_FIELD,
+  isPinned: FLAG_FIELD,
+  /** `YYYY-MM-DD` */
+  expiresOn: defineField('dictionary', z.iso.date().nullable(), OPTIONAL_EDITABLE),
+  pageCount: defineField('dictionary', uint32Schema.nullable(), OPTIONAL_EDITABLE),
+  /** The page that was last shown. */
+  lastPageIndex: defineField('dictionary', uint32Schema, { ...EDITABLE, defaultValue: 0 }),
+};
+
 /** Byte ranges of an item's derived data within one pack. A length of 0 means absent. */
 export const PACK_REFERENCE_FIELDS = {
   /** Id of the pack. */
@@ -56,8 +88,17 @@ export const ITEM_FIELDS = {
   id: ID_FIELD,
   blobId: defineField('dictionary', idSchema),
   ...ITEM_METADATA_FIELDS,
+  ...DETAIL_FIELDS,
+  ...PAPER_FIELDS,
   ...PACK_REFERENCE_FIELDS,
   folderId: { ...REFERENCE_FIELD, ...EDITABLE },
+  /** An id that names no album is ignored. */
+  albumIds: defineField('dictionary', albumIdsSchema, { ...EDITABLE, defaultValue: [] }),
+  /** Clockwise degrees by which the upright content is turned for display. */
+  rotation: defineField('dictionary', z.literal([0, 90, 180, 270]), {
+    ...EDITABLE,
+    defaultValue: 0,
+  }),
   /** `YYYY-MM-DDTHH:mm:ssZ` */
   addedAt: defineField('text', utcDateTimeSchema),
   sizeBytes: defineField('float64', z.int().min(0)),
@@ -69,7 +110,6 @@ export const ITEM_FIELDS = {
     OPTIONAL_EDITABLE,
   ),
   isFavorite: FLAG_FIELD,
-  isDocument: FLAG_FIELD,
   isFaceScanned: FLAG_FIELD,
   /** UTC time at which the item moved to Recently deleted. */
   deletedAt: defineField('dictionary', utcDateTimeSchema.nullable(), OPTIONAL_EDITABLE),

@@ -1,9 +1,12 @@
 import * as z from 'zod';
+import { MAX_ALBUM_NAME_LENGTH } from './entities';
 import {
+  createTextSchema,
   createUpdateShape,
   defineField,
   ID_FIELD,
   REFERENCE_FIELD,
+  utcDateTimeSchema,
   type Field,
   type Fields,
   type RowOf,
@@ -46,6 +49,13 @@ export const TABLES = {
       box: z.object(createUpdateShape(BOX_FIELDS)),
     }),
   } as Table<RowOf<typeof FACE_FIELDS> & { readonly box: RowOf<typeof BOX_FIELDS> }>,
+  albums: defineTable({
+    id: ID_FIELD,
+    name: defineField('text', createTextSchema(MAX_ALBUM_NAME_LENGTH)),
+    createdAt: defineField('text', utcDateTimeSchema),
+    /** May name an item that is no longer a member. */
+    coverItemId: REFERENCE_FIELD,
+  }),
 };
 
 export type TableRows = {

@@ -56,6 +56,17 @@ function getIndexArrayType(dictionarySize: number): Uint8ArrayConstructor | Uint
   return dictionarySize <= 256 ? Uint8Array : Uint16Array;
 }
 
+/** Makes equal arrays and objects identical, so that a dictionary holds each once. */
+function internObjects(values: readonly unknown[]): unknown[] {
+  const objectsByJson = new Map<string, unknown>();
+  return values.map((value) => {
+    if (value === null || typeof value !== 'object') return value;
+    const json = JSON.stringify(value);
+    if (!objectsByJson.has(json)) objectsByJson.set(json, value);
+    return objectsByJson.get(json);
+  });
+}
+
 export const COLUMN_CODECS: Readonly<Record<Encoding, ColumnCodec>> = {
   text: {
     canEncode: (values) =>
@@ -107,7 +118,8 @@ export const COLUMN_CODECS: Readonly<Record<Encoding, ColumnCodec>> = {
   /** Distinct values as a JSON array, then one index per row: 0, 1 or 2 bytes wide. */
   dictionary: {
     canEncode: () => true,
-    encodeValues(values) {
+    encodeValues(rowValues) {
+      const values = internObjects(rowValues);
       const dictionary = [...new Set(values)];
       const encodedDictionary = addLengthPrefix(encodeJson(dictionary));
       if (dictionary.length === 1) return encodedDictionary;
