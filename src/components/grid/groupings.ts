@@ -23,7 +23,7 @@ const BY_MONTH: Grouping = {
 };
 
 /** The queries whose order has headers. */
-export type GridQuery = Exclude<ItemQuery, { type: 'ids' }>;
+export type GridQuery = Exclude<ItemQuery, { type: 'ids' | 'papers' }>;
 
 export const GROUPINGS: Readonly<Record<GridQuery['type'], Grouping>> = {
   timeline: BY_MONTH,

@@ -15,7 +15,14 @@ export type VaultRouteParams = {
   RecentlyDeleted: undefined;
   Import: { operationId: string };
   ShareReceiver: undefined;
-  Viewer: { query: ItemQuery; itemId: string };
+  Viewer: {
+    query: ItemQuery;
+    itemId: string;
+    /** Opens the PDF `itemId` at this page, instead of the one that was last shown. */
+    pageIndex?: number;
+    /** Opens the text document `itemId` at the first of these words. */
+    findText?: string;
+  };
   Camera: { folderId: string | null };
   Trace: { itemId: string };
   Recorder: { folderId: string | null };

@@ -4,6 +4,8 @@ import { updateSortedItems, type Item, type ItemChange } from '../vault';
 import type { CatalogSource } from './catalog-source';
 import type { FolderCounts } from './folder-tree';
 import { createFolderView, updateFolderView, type FolderView } from './folder-view';
+import { PAPER_COMPARATORS, type PaperSort } from './papers/paper-order';
+import { isPaper } from './papers/paper-type';
 import { SearchIndex } from './search/search-index';
 
 const MAX_FOLDER_VIEW_COUNT = 4;
@@ -31,6 +33,7 @@ export class Catalog {
   private searchIndex: SearchIndex | null = null;
   private version = 0;
   private readonly folderViews = new LRUCache<string, FolderView>({ max: MAX_FOLDER_VIEW_COUNT });
+  private readonly papersBySort = new Map<PaperSort, readonly Item[]>();
   private readonly listeners = new Set<() => void>();
 
   constructor(source: CatalogSource) {
@@ -64,6 +67,17 @@ export class Catalog {
     return view.items;
   }
 
+  /** The papers, except deleted ones. The array changes only when one of them does. */
+  getPapers(sort: PaperSort): readonly Item[] {
+    const papers =
+      this.papersBySort.get(sort) ??
+      (sort === 'date'
+        ? this.activeItems.filter(isPaper)
+        : this.getPapers('date').slice().sort(PAPER_COMPARATORS[sort]));
+    this.papersBySort.set(sort, papers);
+    return papers;
+  }
+
   getDeletedItems(): readonly Item[] {
     return this.deletedItems;
   }
@@ -88,6 +102,7 @@ export class Catalog {
     this.folderCounts = null;
     this.searchIndex = null;
     this.folderViews.clear();
+    this.papersBySort.clear();
   }
 
   private applyChanges(itemChanges: readonly ItemChange[]): void {
@@ -113,6 +128,15 @@ export class Catalog {
       this.deletedItems.length === 0
         ? items
         : updateSortedItems(this.activeItems, removedItems, addedItems);
+    const removedPapers = removedItems.filter(isPaper);
+    const addedPapers = addedItems.filter(isPaper);
+    for (const [sort, papers] of this.papersBySort) {
+      const comparator = PAPER_COMPARATORS[sort];
+      this.papersBySort.set(
+        sort,
+        updateSortedItems(papers, removedPapers, addedPapers, comparator),
+      );
+    }
     this.searchIndex?.updateItems(this.activeItems, removedItems.concat(addedItems));
     if (this.folderCounts) {
       const counts = new Map(this.folderCounts);

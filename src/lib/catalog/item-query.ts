@@ -1,3 +1,5 @@
+import type { PaperSort } from './papers/paper-order';
+
 export type SearchFilter = 'photos' | 'videos' | 'documents' | 'audio' | 'favorites';
 
 /** Inclusive calendar dates, `YYYY-MM-DD`. */
@@ -16,6 +18,7 @@ export type ItemQuery =
       readonly filters: readonly SearchFilter[];
       readonly dateRange: DateRange | null;
     }
+  | { readonly type: 'papers'; readonly sort: PaperSort }
   | { readonly type: 'onThisDay' }
   | { readonly type: 'person'; readonly personId: string }
   | { readonly type: 'recentlyDeleted' }

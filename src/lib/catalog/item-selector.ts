@@ -58,6 +58,8 @@ function createUncachedSelector(catalog: Catalog, query: ItemQuery, now: Date): 
       return () => catalog.getTimeline(query.folderId);
     case 'search':
       return () => catalog.getSearchIndex().findItems(query);
+    case 'papers':
+      return () => catalog.getPapers(query.sort);
     case 'onThisDay':
       return reuseEqualResult(() => selectOnThisDay(catalog.getTimeline(null), now));
     case 'person':

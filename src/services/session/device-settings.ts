@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { COLUMN_STEPS, DEFAULT_COLUMN_COUNT } from '../../lib/catalog/column-steps';
+import { PAPER_SORTS } from '../../lib/catalog/papers/paper-order';
 import { ERASE_REASONS } from '../../lib/vault';
 import type { SettingsStore } from '../../ports/settings-store';
 import type { StorageLocation } from '../../ports/volume-monitor';
@@ -73,6 +74,8 @@ const settingsSchema = z.object({
   lockTimeoutSec: z.literal(LOCK_TIMEOUTS_SEC).catch(300),
   appearance: z.enum(APPEARANCES).catch('system'),
   gridColumnCount: z.literal(COLUMN_STEPS).catch(DEFAULT_COLUMN_COUNT),
+  paperSort: z.enum(PAPER_SORTS).catch('date'),
+  opensOnPapers: z.boolean().catch(false),
   lastVaultUri: z.string().nullable().catch(null),
   /** Most recently opened first. */
   knownLocations: z.array(vaultLocationSchema).catch([]),

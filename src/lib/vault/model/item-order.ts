@@ -18,12 +18,16 @@ export function compareItems(left: Item, right: Item): number {
 }
 
 /** Binary search: the index of `item` in `sortedItems`, or the index at which it belongs. */
-export function findSortedIndex(sortedItems: readonly Item[], item: Item): number {
+export function findSortedIndex(
+  sortedItems: readonly Item[],
+  item: Item,
+  comparator = compareItems,
+): number {
   let low = 0;
   let high = sortedItems.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (compareItems(sortedItems[middle]!, item) < 0) low = middle + 1;
+    if (comparator(sortedItems[middle]!, item) < 0) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -40,24 +44,25 @@ export function updateSortedItems(
   sortedItems: readonly Item[],
   removedItems: readonly Item[],
   addedItems: readonly Item[],
+  comparator = compareItems,
 ): readonly Item[] {
   if (removedItems.length + addedItems.length > MAX_INCREMENTAL_COUNT) {
     const removedSet = new Set(removedItems);
     return sortedItems
       .filter((item) => !removedSet.has(item))
       .concat(addedItems)
-      .sort(compareItems);
+      .sort(comparator);
   }
   const edits = [
     ...addedItems.map((item) => ({ item, isAdded: true })),
     ...removedItems.map((item) => ({ item, isAdded: false })),
-  ].sort((left, right) => compareItems(left.item, right.item));
+  ].sort((left, right) => comparator(left.item, right.item));
   if (edits.length === 0) return sortedItems;
 
   const slices: (readonly Item[])[] = [];
   let startIndex = 0;
   for (const { item, isAdded } of edits) {
-    const itemIndex = Math.max(startIndex, findSortedIndex(sortedItems, item));
+    const itemIndex = Math.max(startIndex, findSortedIndex(sortedItems, item, comparator));
     slices.push(sortedItems.slice(startIndex, itemIndex));
     if (isAdded) slices.push([item]);
     startIndex = isAdded ? itemIndex : itemIndex + 1;

@@ -1,0 +1,35 @@
+import { compareItems, type Item } from '../../vault';
+import { foldText } from '../search/fold-text';
+
+export const PAPER_SORTS = ['date', 'name', 'size', 'expiry'] as const;
+export type PaperSort = (typeof PAPER_SORTS)[number];
+
+const PADDED_NUMBER_LENGTH = 16;
+
+/** `Intl.Collator` would cross into Java for each comparison on the phone. */
+const nameKeys = new WeakMap<Item, string>();
+
+/** Orders "Scan 2" before "scan 10", and "Émile" before "Eva". */
+function getNameKey(item: Item): string {
+  const key =
+    nameKeys.get(item) ??
+    foldText(item.name).replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0'));
+  nameKeys.set(item, key);
+  return key;
+}
+
+/** Null sorts last. */
+function compareText(left: string | null, right: string | null): number {
+  if (left === right) return 0;
+  return right === null || (left !== null && left < right) ? -1 : 1;
+}
+
+/** Total orders: newest, A to Z, largest, and earliest expiry first. */
+export const PAPER_COMPARATORS: Readonly<Record<PaperSort, typeof compareItems>> = {
+  date: compareItems,
+  name: (left, right) =>
+    compareText(getNameKey(left), getNameKey(right)) || compareItems(left, right),
+  size: (left, right) => right.sizeBytes - left.sizeBytes || compareItems(left, right),
+  expiry: (left, right) =>
+    compareText(left.expiresOn, right.expiresOn) || compareItems(left, right),
+};
