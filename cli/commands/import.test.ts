@@ -54,3 +54,13 @@ test('a file that shrinks during the import is named, and not stored', async () 
   });
   expect(await listItems()).toEqual([]);
 });
+
+test('a directory skips content that the vault holds, unless duplicates are allowed', async () => {
+  await runCommand('import', 'Papers/a.txt');
+  expect((await runCommand('import', 'Papers')).stdout).toBe(
+    '2 files imported, 1 already in the vault\n',
+  );
+  expect((await runCommand('import', 'Papers', '--allow-duplicates')).stdout).toBe(
+    '3 files imported\n',
+  );
+});

@@ -25,10 +25,11 @@ function printResult(job: ImportJob): void {
 async function runCommand(
   directory: string,
   paths: string[],
-  options: PasswordOptions,
+  options: PasswordOptions & { readonly allowDuplicates?: boolean },
 ): Promise<void> {
   const job = new ImportJob();
-  job.addRequest({ folderId: null, ...resolveSourcePaths(paths) });
+  const duplicatePolicy = options.allowDuplicates ? 'allow' : undefined;
+  job.addRequest({ folderId: null, duplicatePolicy, ...resolveSourcePaths(paths) });
   const adapters = {
     sourceReader: createNodeSourceReader(),
     mediaDecoder: createSharpMediaDecoder(),
@@ -43,8 +44,9 @@ async function runCommand(
 export const command = new Command('import')
   .summary('add files and directories')
   .description(
-    'Add files and directories. Directories become folders; importing one again skips the files that are already intact in its folder. The original of a missing or damaged item repairs that item. Originals are never deleted.',
+    'Add files and directories. Directories become folders, without the files whose content is already intact anywhere in the vault. The original of a missing or damaged item repairs that item. Originals are never deleted.',
   )
   .argument('<VAULT_DIR>', 'vault directory')
   .argument('<PATH...>', 'files and directories to add')
+  .option('--allow-duplicates', 'also add the files that the vault already holds')
   .action(runCommand);

@@ -28,6 +28,18 @@ export interface Candidates {
   readonly identicalItems: Item[];
   /** Other items with another hash, which may be redacted copies. */
   readonly differingItems: readonly Item[];
+  /** Every item with its hash, including those that other entries check. */
+  readonly sameHashItems: readonly Item[];
+  /** Whether the source is skipped as a duplicate if `item` holds it. */
+  readonly isDuplicateOf: (item: Item) => boolean;
+  /** Reads the blob back, once for all entries. */
+  readonly verifyItem: (item: Item, signal: AbortSignal) => Promise<unknown>;
+}
+
+function addBySize(itemsBySize: Map<number, Item[]>, item: Item): void {
+  const items = itemsBySize.get(item.sizeBytes);
+  if (items) items.push(item);
+  else itemsBySize.set(item.sizeBytes, [item]);
 }
 
 function getChildKey(parentId: string | null, name: string): string {
@@ -74,6 +86,12 @@ export class ExistingItems {
   private readonly itemsBySize = new Map<number, Item[]>();
   private readonly excludedIds = new Set<string>();
   private readonly sizeGroups = new Map<number, SizeGroup>();
+  /** The items that this job has added, in any of its runs. */
+  private readonly addedIds = new Set<string | undefined>();
+  /** The other items, whether or not an entry owns them. */
+  private readonly earlierItemsBySize = new Map<number, Item[]>();
+  private readonly earlierItemsByHash = new Map<number, Map<string, Item[]>>();
+  private readonly verifications = new Map<string, Promise<unknown>>();
 
   static async create(
     vault: Vault,
@@ -82,23 +100,27 @@ export class ExistingItems {
     signal: AbortSignal,
   ): Promise<ExistingItems> {
     const existingItems = new ExistingItems(vault, job, entryIndices);
-    const { itemsBySize, excludedIds } = existingItems;
+    const { itemsBySize, earlierItemsBySize, excludedIds, addedIds } = existingItems;
     await visitInSlices(vault.getIndex().items, signal, (item) => {
-      if (item.deletedAt || excludedIds.has(item.id)) return;
-      const items = itemsBySize.get(item.sizeBytes);
-      if (items) items.push(item);
-      else itemsBySize.set(item.sizeBytes, [item]);
+      if (item.deletedAt) return;
+      if (!excludedIds.has(item.id)) addBySize(itemsBySize, item);
+      if (!addedIds.has(item.id)) addBySize(earlierItemsBySize, item);
     });
     return existingItems;
   }
 
   private constructor(
-    vault: Vault,
+    private readonly vault: Vault,
     private readonly job: ImportJob,
     entryIndices: readonly number[],
   ) {
     const index = vault.getIndex();
-    const newIndices = entryIndices.filter((entryIndex) => !job.getEntry(entryIndex).itemId);
+    const newIndices = entryIndices.filter((entryIndex) => {
+      return !job.getEntry(entryIndex).itemId && this.skipsDuplicate(entryIndex);
+    });
+    for (const { status, itemId, provisionalItemId } of job.getEntries()) {
+      this.addedIds.add(status === 'imported' ? itemId : provisionalItemId);
+    }
     this.ownItems = findItemsByPath(index, job, newIndices);
     const { excludedIds } = this;
     for (const entryIndex of entryIndices) {
@@ -117,7 +139,21 @@ export class ExistingItems {
   /** `sizeBytes` is undefined for a pipe. */
   hasCandidates(entryIndex: number, sizeBytes: number | undefined): boolean {
     if (this.ownItems.has(entryIndex)) return true;
-    return sizeBytes !== undefined && this.itemsBySize.has(sizeBytes);
+    if (sizeBytes === undefined) return false;
+    if (this.itemsBySize.has(sizeBytes)) return true;
+    return this.skipsDuplicate(entryIndex) && this.earlierItemsBySize.has(sizeBytes);
+  }
+
+  /** Those of `entryIndices` that are left when each earlier item accounts for one of its size. */
+  omitProbableDuplicates(entryIndices: readonly number[]): number[] {
+    const matchCounts = new Map<number, number>();
+    return entryIndices.filter((entryIndex) => {
+      const sizeBytes = this.job.getEntry(entryIndex).source.sizeBytes ?? 0;
+      if (!this.skipsDuplicate(entryIndex) || this.ownItems.has(entryIndex)) return true;
+      const matchCount = (matchCounts.get(sizeBytes) ?? 0) + 1;
+      matchCounts.set(sizeBytes, matchCount);
+      return matchCount > (this.earlierItemsBySize.get(sizeBytes)?.length ?? 0);
+    });
   }
 
   getCandidates(entryIndex: number, { sizeBytes, contentHash }: ContentDigest): Candidates {
@@ -130,11 +166,32 @@ export class ExistingItems {
     const name = getItemName(this.job.getEntry(entryIndex));
     const sameNameItems = group.itemsByName.get(name) ?? [];
     const comparedItems = items.length > MAX_COMPARED_ITEM_COUNT ? sameNameItems : items;
+    const earlierItemsByHash =
+      this.earlierItemsByHash.get(sizeBytes) ??
+      groupBy(this.earlierItemsBySize.get(sizeBytes) ?? [], (item) => item.contentHash);
+    this.earlierItemsByHash.set(sizeBytes, earlierItemsByHash);
     return {
       ownItems: this.getOwnItems(entryIndex).filter((item) => item.sizeBytes === sizeBytes),
       // All empty files have one hash, so only the name identifies an original.
       identicalItems: sizeBytes === 0 ? sameNameItems : (group.itemsByHash.get(contentHash) ?? []),
       differingItems: comparedItems.filter((item) => item.contentHash !== contentHash),
+      sameHashItems: earlierItemsByHash.get(contentHash) ?? [],
+      isDuplicateOf: (item) =>
+        this.skipsDuplicate(entryIndex) &&
+        !this.addedIds.has(item.id) &&
+        (sizeBytes > 0 || item.name === name),
+      verifyItem: (item, signal) => this.verifyItem(item, signal),
     };
+  }
+
+  private skipsDuplicate(entryIndex: number): boolean {
+    return this.job.getEntry(entryIndex).duplicatePolicy !== 'allow';
+  }
+
+  private verifyItem(item: Item, signal: AbortSignal): Promise<unknown> {
+    const verification =
+      this.verifications.get(item.blobId) ?? this.vault.verifyItem(item, { signal });
+    this.verifications.set(item.blobId, verification);
+    return verification;
   }
 }

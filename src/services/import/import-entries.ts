@@ -37,7 +37,7 @@ export interface ImportDependencies extends Pick<
   readonly device?: Pick<Device, 'hasPermission'>;
 }
 
-/** An entry needs no space if the blob of one of its own items is complete. */
+/** An entry needs no space if it is a probable duplicate, or has an own item that is complete. */
 async function getRequiredBytes(
   vault: Vault,
   job: ImportJob,
@@ -48,7 +48,8 @@ async function getRequiredBytes(
   const ownItems = entryIndices.flatMap((entryIndex) => existingItems.getOwnItems(entryIndex));
   const incompleteItems = await vault.findIncompleteItems(ownItems, signal);
   const incompleteIds = new Set(incompleteItems.map(({ id }) => id));
-  return entryIndices
+  return existingItems
+    .omitProbableDuplicates(entryIndices)
     .filter((entryIndex) =>
       existingItems.getOwnItems(entryIndex).every(({ id }) => incompleteIds.has(id)),
     )
@@ -98,8 +99,11 @@ export async function importEntries(
       throw new SourceError({ code: 'copyDiffers' });
     }
     if (match && !match.defect) {
+      const isKept = isStored(entry) && entry.itemId !== entry.provisionalItemId;
       return job.updateEntry(entryIndex, {
-        status: isStored(entry) ? entry.status : 'skipped',
+        status: isKept ? entry.status : 'skipped',
+        // Completing the metadata of another item would overwrite a date that the user has set.
+        hasPartialMetadata: isKept && entry.hasPartialMetadata,
         itemId: match.item.id,
         storedBytes: match.item.sizeBytes,
         mayLackLocation: !hasLocationAccess && canHoldLocation(match.item),

@@ -10,9 +10,17 @@ const listingSchema = z.object({
 });
 const failureCodeSchema = z.enum(SOURCE_ERROR_CODES);
 
-export const importRequestSchema = listingSchema
-  .partial()
-  .extend({ folderId: z.string().nullable() });
+/**
+ * For a source whose content the vault held before the import. `ask` skips it too, and leaves a
+ * question for the user.
+ */
+const duplicatePolicySchema = z.enum(['skip', 'ask', 'allow']);
+
+export const importRequestSchema = listingSchema.partial().extend({
+  folderId: z.string().nullable(),
+  /** By default `allow` for `files`, and otherwise `skip`. */
+  duplicatePolicy: duplicatePolicySchema.optional(),
+});
 
 /** Null for a directory that is left out. */
 const scanSchema = z.union([listingSchema, z.object({ failureCode: failureCodeSchema }), z.null()]);
@@ -43,6 +51,7 @@ const resultSchema = z.object({
 });
 
 const entryStateSchema = resultSchema.extend({
+  duplicatePolicy: duplicatePolicySchema.optional(),
   /** True for a directory that could not be listed. */
   isDirectory: z.boolean().optional(),
   /** `source.sizeBytes` dates from before a failure. */
@@ -95,6 +104,8 @@ export interface ImportTarget {
   readonly folderId: string | null;
   /** Empty for a source that was picked itself, rather than found in a directory. */
   readonly folderPath: readonly string[];
+  /** Absent means `skip`. */
+  readonly duplicatePolicy?: z.infer<typeof duplicatePolicySchema>;
 }
 
 export interface ImportEntry extends ImportTarget, Readonly<z.infer<typeof entryStateSchema>> {

@@ -159,9 +159,10 @@ export class ImportJob {
   private applyChange(change: ImportChange): void {
     switch (change.type) {
       case 'addRequest': {
-        const { folderId, files = [], directories = [] } = change.request;
-        const target = { folderId, folderPath: [] };
-        for (const source of files) this.addEntry({ ...target, source, status: 'waiting' });
+        const { folderId, duplicatePolicy, files = [], directories = [] } = change.request;
+        const target = { folderId, folderPath: [], duplicatePolicy };
+        const fileTarget = { ...target, duplicatePolicy: duplicatePolicy ?? 'allow' };
+        for (const source of files) this.addEntry({ ...fileTarget, source, status: 'waiting' });
         for (const source of directories) this.queueDirectory(target, source);
         return;
       }
@@ -192,7 +193,8 @@ export class ImportJob {
       const source = { uri, name, sizeBytes: null };
       return this.addEntry({ ...directory, ...scan, source, isDirectory: true, status: 'failed' });
     }
-    const target = { folderId: directory.folderId, folderPath: [...directory.folderPath, name] };
+    const { folderId, duplicatePolicy } = directory;
+    const target = { folderId, folderPath: [...directory.folderPath, name], duplicatePolicy };
     if (scan.files.length + scan.directories.length === 0) this.pendingFolders.push(target);
     for (const source of scan.files) this.addEntry({ ...target, source, status: 'waiting' });
     const child = { ...target, ancestorUris: [...ancestorUris, uri] };
@@ -208,8 +210,8 @@ export class ImportJob {
     this.entries = [];
     this.statusCounts.clear();
     for (const { failureCode, ...entry } of entries) {
-      const { source, folderId, folderPath, itemId } = entry;
-      const target = { folderId, folderPath };
+      const { source, folderId, folderPath, duplicatePolicy, itemId } = entry;
+      const target = { folderId, folderPath, duplicatePolicy };
       if (!failureCode) this.addEntry(entry);
       else if (isStored(entry)) this.addEntry({ ...entry, isRecheckDue: true });
       else if (entry.isDirectory) this.queueDirectory(target, source);

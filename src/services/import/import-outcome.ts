@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isSkippedDuplicate, isUndecidedDuplicate } from './duplicate-entries';
 import type { ImportEntry } from './import-entry';
 import type { ImportJob } from './import-job';
 
@@ -6,6 +7,9 @@ const countsSchema = z.object({
   importedCount: z.number(),
   repairedCount: z.number(),
   skippedCount: z.number(),
+  /** Of the skipped, those that "Import anyway" applies to, and of these, those that ask. */
+  duplicateCount: z.number().default(0),
+  undecidedCount: z.number().default(0),
   failedCount: z.number(),
   /** Of the failed, those that Android does not let the app read, or no longer. */
   deniedCount: z.number(),
@@ -51,6 +55,8 @@ export function getImportCounts(job: ImportJob): ImportCounts {
     importedCount: job.countEntries('imported'),
     repairedCount: job.replacedItemIds.damaged.size,
     skippedCount: job.countEntries('skipped'),
+    duplicateCount: countEntries((entry) => isSkippedDuplicate(job, entry)),
+    undecidedCount: countEntries((entry) => isUndecidedDuplicate(job, entry)),
     failedCount: job.countEntries('failed'),
     deniedCount: countEntries(
       ({ status, failureCode }) => status === 'failed' && failureCode === 'accessRevoked',

@@ -32,13 +32,14 @@ export interface SourceMatch {
 /** Null if the source is not the original of `item`. */
 async function assessItem(
   dependencies: Dependencies,
+  { verifyItem }: Candidates,
   item: Item,
   { contentHash, openContent, itemId, hasLocationAccess, signal }: MatchRequest,
 ): Promise<ItemDefect | 'intact' | null> {
   const isIdentical = item.contentHash === contentHash;
   try {
     if (isIdentical) {
-      await dependencies.vault.verifyItem(item, { signal });
+      await verifyItem(item, signal);
       return 'intact';
     }
     if (!canHoldLocation(item)) return null;
@@ -53,22 +54,37 @@ async function assessItem(
   }
 }
 
-/** The first candidate whose blob the source should replace; otherwise an intact own item. */
+/**
+ * The first candidate whose blob the source should replace; otherwise an intact own item; otherwise
+ * an intact item that it duplicates.
+ */
 export async function matchSource(
   dependencies: Dependencies,
-  { ownItems, identicalItems, differingItems }: Candidates,
+  candidates: Candidates,
   request: MatchRequest,
 ): Promise<SourceMatch | null> {
+  const { ownItems, identicalItems, differingItems, sameHashItems, isDuplicateOf } = candidates;
   const items = [...ownItems, ...differingItems];
+
+  async function matchItem(item: Item): Promise<SourceMatch | null> {
+    const condition = await assessItem(dependencies, candidates, item, request);
+    // The user may have deleted the item since the import started.
+    if (!condition || dependencies.vault.getItem(item.id)?.deletedAt !== null) return null;
+    const hasUncheckedItems = items.length + identicalItems.length > 0;
+    const defect = condition === 'intact' ? null : condition;
+    return { item, contentHash: request.contentHash, defect, hasUncheckedItems };
+  }
+
   let intactMatch: SourceMatch | null = null;
   for (let item; (item = items.shift() ?? identicalItems.pop());) {
-    const condition = await assessItem(dependencies, item, request);
-    // The user may have deleted the item since the import started.
-    if (!condition || dependencies.vault.getItem(item.id)?.deletedAt !== null) continue;
-    const hasUncheckedItems = items.length + identicalItems.length > 0;
-    const match = { item, contentHash: request.contentHash, hasUncheckedItems };
-    if (condition !== 'intact') return { ...match, defect: condition };
-    if (ownItems.includes(item)) intactMatch = { ...match, defect: null };
+    const match = await matchItem(item);
+    if (match?.defect) return match;
+    if (ownItems.includes(item)) intactMatch = match ?? intactMatch;
+    else if (isDuplicateOf(item)) intactMatch ??= match;
+  }
+  for (const item of sameHashItems) {
+    if (intactMatch) break;
+    if (isDuplicateOf(item)) intactMatch = await matchItem(item);
   }
   return intactMatch;
 }

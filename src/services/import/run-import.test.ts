@@ -233,7 +233,7 @@ test('a directory becomes folders, without system files, loops or the vault itse
 
 test('a subdirectory of a new folder does not join a top-level folder of its name', async () => {
   const { sources, vault } = fixture;
-  for (const path of ['day/a', 'trip/week/day/a']) sources.addFile(path, 'same content');
+  for (const path of ['day/a', 'trip/week/day/a']) sources.addFile(path);
   sources.addDirectory('trip/unused/empty');
   for (const uri of ['day', 'trip'])
     await fixture.importSources({ directories: [sources.addDirectory(uri)] });
@@ -252,17 +252,17 @@ test('the folders of many directories share few commits', async () => {
   expect(commitEdits.mock.calls.length).toBeLessThan(10);
 });
 
-test('a repeated directory import skips only files whose content is already in their folder', async () => {
+test('a repeated directory import skips only files whose content is already in the vault', async () => {
   const { sources, vault } = fixture;
   const longPath = `trip/${'d'.repeat(100)}/ ${'f'.repeat(300)}.jpg`;
   for (const path of ['trip/deleted', 'trip/edited', 'trip/same', longPath])
-    sources.addFile(path, 'version 1');
+    sources.addFile(path, `${path} 1`);
   const request = { directories: [sources.addDirectory('trip')] };
   const [deletedEntry] = (await fixture.importSources(request)).getEntries();
   const patch = { deletedAt: '2024-01-01T00:00:00Z' };
   await vault.commitEdits(() => [{ type: 'updateItems', ids: [deletedEntry!.itemId!], patch }]);
-  sources.addFile('trip/edited', 'version 2');
-  sources.addFile('trip/new', 'version 1');
+  sources.addFile('trip/edited', 'trip/edited 2');
+  sources.addFile('trip/new');
 
   const job = await fixture.importSources(request);
   expect(
