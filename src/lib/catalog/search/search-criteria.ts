@@ -4,7 +4,7 @@ import type { Item, ItemKind } from '../../vault';
 import type { ItemQuery, SearchFilter } from '../item-query';
 import type { TimeInterval } from '../time-interval';
 import { foldText } from './fold-text';
-import { getTypedDateInterval, parseTypedDates } from './typed-date';
+import { parseTypedIntervals } from './typed-date';
 
 export type SearchQuery = Extract<ItemQuery, { type: 'search' }>;
 
@@ -21,7 +21,8 @@ export interface SearchCriteria {
   readonly matchesFilters: ((item: Item) => boolean) | null;
 }
 
-const MAX_DATE_WORD_COUNT = 3;
+/** "From 7 January 2020 to 8 March 2023" */
+const MAX_DATE_WORD_COUNT = 8;
 
 const FILTER_BY_KIND: Readonly<Record<ItemKind, SearchFilter>> = {
   photo: 'photos',
@@ -31,18 +32,12 @@ const FILTER_BY_KIND: Readonly<Record<ItemKind, SearchFilter>> = {
   other: 'documents',
 };
 
-/** The longest date at the start of `words`, or else the first word. */
+/** The longest date or range of dates at the start of `words`, or else the first word. */
 function parseTerm(words: readonly string[], getYears: () => readonly number[]): SearchTerm {
-  for (let wordCount = MAX_DATE_WORD_COUNT; wordCount > 0; wordCount--) {
+  for (let wordCount = Math.min(words.length, MAX_DATE_WORD_COUNT); wordCount > 0; wordCount--) {
     const dateWords = words.slice(0, wordCount);
-    const dates = parseTypedDates(dateWords.join(' '));
-    if (dates.length === 0) continue;
-    const intervals = dates.flatMap((date) =>
-      (date.year === undefined ? getYears() : [date.year]).flatMap(
-        (year) => getTypedDateInterval(date, year) ?? [],
-      ),
-    );
-    return { words: dateWords, intervals };
+    const intervals = parseTypedIntervals(dateWords.join(' '), getYears);
+    if (intervals) return { words: dateWords, intervals };
   }
   return { words: words.slice(0, 1), intervals: [] };
 }

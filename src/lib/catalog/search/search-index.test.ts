@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { FakeCatalogSource } from '../../../../test/fakes/fake-catalog-source';
-import { createItemRecord } from '../../../../test/support/catalog-records';
+import { createFolderRecord, createItemRecord } from '../../../../test/support/catalog-records';
 import { Catalog } from '../catalog';
 import { foldText } from './fold-text';
 
@@ -76,6 +76,67 @@ test('folding a block at once equals folding each name', () => {
   );
 });
 
+describe('details', () => {
+  const createAlbum = (id, name) => ({ id, name, createdAt: '', coverItemId: null });
+  const lisbon = { latitude: 38.7139, longitude: -9.1335 };
+  const changes = [
+    {
+      type: 'putFolders',
+      folders: [
+        createFolderRecord('Trip'),
+        createFolderRecord('trip-papers', 'Trip', 'Papers'),
+        createFolderRecord('Papers'),
+        createFolderRecord('papers-trip', 'Papers', 'Trip'),
+      ],
+    },
+    { type: 'putRows', table: 'albums', rows: [createAlbum('album', 'Best of Noël')] },
+    {
+      type: 'addItems',
+      items: [
+        createItemRecord('a', { ...lisbon, capturedAt: '2019-05-01T10:00:00' }),
+        createItemRecord('b', { ...lisbon, capturedAt: '2022-05-01T10:00:00' }),
+        createItemRecord('c', { folderId: 'trip-papers', caption: 'Tram 28\nat dusk' }),
+        createItemRecord('d', { folderId: 'papers-trip', keywords: ['Grandma', 'Picnic'] }),
+        createItemRecord('e', { albumIds: ['album'], latitude: 40.7829, longitude: -73.9654 }),
+      ],
+    },
+  ];
+  const findIds = (catalog, text) =>
+    catalog
+      .getSearchIndex()
+      .findItems({ type: 'search', text, filters: [], dateRange: null })
+      .map(({ id }) => id)
+      .sort()
+      .join('');
+
+  test.each([
+    ['Lisbon 2019', 'a'],
+    ['portugal', 'ab'],
+    ['New York', 'e'],
+    ['manhattan usa', 'e'],
+    ['dusk tram', 'c'],
+    ['picnic', 'd'],
+    ['best of noel', 'e'],
+    ['Trip/Papers', 'c'],
+    ['/papers/trip/', 'd'],
+    ['trip papers', 'cd'],
+  ])('%j', (text, expectedIds) => {
+    expect(findIds(new Catalog(new FakeCatalogSource(changes)), text)).toBe(expectedIds);
+  });
+
+  test('a renamed or deleted album is not found by its old name', () => {
+    const source = new FakeCatalogSource(changes);
+    const catalog = new Catalog(source);
+    expect(findIds(catalog, 'noel')).toBe('e');
+    source.commitChanges([
+      { type: 'putRows', table: 'albums', rows: [createAlbum('album', 'Winter')] },
+    ]);
+    expect([findIds(catalog, 'noel'), findIds(catalog, 'winter')]).toEqual(['', 'e']);
+    source.commitChanges([{ type: 'deleteRows', table: 'albums', ids: ['album'] }]);
+    expect(findIds(catalog, 'winter')).toBe('');
+  });
+});
+
 describe('dates', () => {
   const items = [
     createItemRecord('a', { name: 'Picnic', capturedAt: '2023-03-14T23:59:59' }),
@@ -104,6 +165,20 @@ describe('dates', () => {
     ['2021-2023', 'abce'],
     ['2024 – 2022', 'abcd'],
     ['zoo 2019 to 2022', 'e'],
+    ['January 2020 to March 2023', 'abe'],
+    ['from 1 April 2023 until 29 February 2024', 'cd'],
+    ['between 2020 and 2022 zoo', 'e'],
+    ['Jan 2023-Mar 2023', 'ab'],
+    ['zoo Mar to Apr 2023', 'bc'],
+    ['2023-03-04 - 2023-03-14', 'ab'],
+    ['2023-03-05..2023-04-03', 'ac'],
+    ['2023-03-04-2023-03-13', 'b'],
+    ['4-13 March 2023', 'b'],
+    ['13/03/2023 - 02/04/2023', 'a'],
+    ['November to February', 'd'],
+    ['December to March 2023', 'ab'],
+    ['1 Feb to 29 Feb', 'd'],
+    ['1024-2048', ''],
     ['mar', ''],
     ['2023-02-32', ''],
   ])('%j', (text, expectedIds) => {

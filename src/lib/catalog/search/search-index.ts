@@ -1,3 +1,4 @@
+import { createCachedPlaceFinder, type Place } from '../../places/find-place';
 import { repeatInSlices } from '../../time-slices';
 import {
   compareItems,
@@ -12,8 +13,19 @@ import { getYears } from '../sections';
 import { MAX_BLOCK_SIZE, SearchBlock } from './search-block';
 import { createSearchCriteria, type SearchQuery } from './search-criteria';
 
-function getFolderTexts({ folders }: VaultIndex): Map<string | null, string> {
-  return new Map(folders.map(({ id }) => [id, ` ${getFolderPath(folders, id).join(' ')}`]));
+const COUNTRY_ABBREVIATIONS: Readonly<Record<string, string>> = { AE: 'UAE', GB: 'UK', US: 'USA' };
+
+/** Folder paths and album names, keyed by their ids. */
+function getCollectionTexts({ folders, albums }: VaultIndex): Map<string | null, string> {
+  return new Map([
+    ...folders.map(({ id }) => [id, ` /${getFolderPath(folders, id).join('/')}/`] as const),
+    ...albums.map(({ id, name }) => [id, ` ${name}`] as const),
+  ]);
+}
+
+function getPlaceText({ town, city, country, countryCode }: Place): string {
+  const abbreviation = COUNTRY_ABBREVIATIONS[countryCode] ?? '';
+  return ` ${town} ${city === town ? '' : city} ${country} ${abbreviation}`;
 }
 
 /** Person names, keyed by item id. */
@@ -27,13 +39,14 @@ function getPersonTexts({ persons, faces }: VaultIndex): Map<string, string> {
   return personTexts;
 }
 
-/** Finds items by their own, their folders' and their persons' names, and by date. */
+/** Finds items by name, caption, keywords, folder, albums, persons, place and date. */
 export class SearchIndex {
   private readonly source: CatalogSource;
   private items: readonly Item[];
   private blocks: SearchBlock[];
   private vaultIndex: VaultIndex;
-  private folderTexts: Map<string | null, string>;
+  private readonly findPlace = createCachedPlaceFinder();
+  private collectionTexts: Map<string | null, string>;
   private personTexts: Map<string, string>;
   /** After an edit, the latest query runs on the replaced blocks only. */
   private latestResults = { queryKey: '', byBlock: new WeakMap<SearchBlock, readonly Item[]>() };
@@ -43,7 +56,7 @@ export class SearchIndex {
     this.items = sortedItems;
     this.blocks = this.createBlocks(sortedItems);
     this.vaultIndex = source.getIndex();
-    this.folderTexts = getFolderTexts(this.vaultIndex);
+    this.collectionTexts = getCollectionTexts(this.vaultIndex);
     this.personTexts = getPersonTexts(this.vaultIndex);
   }
 
@@ -94,17 +107,17 @@ export class SearchIndex {
     return ([] as Item[]).concat(...results);
   }
 
-  /** Replaces the blocks whose folder or person names have changed. */
+  /** Replaces the blocks whose folder, album or person names have changed. */
   private updateNames(): void {
-    const { vaultIndex: previousIndex, folderTexts, personTexts } = this;
+    const { vaultIndex: previousIndex, collectionTexts, personTexts } = this;
     const index = this.source.getIndex();
     this.vaultIndex = index;
-    if (index.folders !== previousIndex.folders) {
-      this.folderTexts = getFolderTexts(index);
-      const hasNewPath = [...this.folderTexts].some(
-        ([folderId, text]) => (folderTexts.get(folderId) ?? text) !== text,
+    if (index.folders !== previousIndex.folders || index.albums !== previousIndex.albums) {
+      this.collectionTexts = getCollectionTexts(index);
+      const hasOutdatedText = [...collectionTexts].some(
+        ([id, text]) => this.collectionTexts.get(id) !== text,
       );
-      if (hasNewPath) this.blocks = this.createBlocks(this.items);
+      if (hasOutdatedText) this.blocks = this.createBlocks(this.items);
     }
     if (index.faces !== previousIndex.faces || index.persons !== previousIndex.persons) {
       this.personTexts = getPersonTexts(index);
@@ -115,14 +128,25 @@ export class SearchIndex {
     }
   }
 
+  private readonly getItemText = (item: Item): string => {
+    const { collectionTexts } = this;
+    let text = item.name + (collectionTexts.get(item.folderId) ?? '');
+    if (item.caption !== null) text += ` ${item.caption}`;
+    if (item.keywords.length > 0) text += ` ${item.keywords.join(' ')}`;
+    if (item.albumIds.length > 0)
+      text += item.albumIds.map((albumId) => collectionTexts.get(albumId) ?? '').join('');
+    const place = this.findPlace(item);
+    return text + (place ? getPlaceText(place) : '') + (this.personTexts.get(item.id) ?? '');
+  };
+
   /** Splits evenly, so that repeated insertions do not leave many tiny blocks. */
   private createBlocks(items: readonly Item[]): SearchBlock[] {
-    const getItemText = ({ id, name, folderId }: Item): string =>
-      name + (this.folderTexts.get(folderId) ?? '') + (this.personTexts.get(id) ?? '');
     const blockSize = Math.ceil(items.length / Math.ceil(items.length / MAX_BLOCK_SIZE));
     const blocks: SearchBlock[] = [];
     for (let startIndex = 0; startIndex < items.length; startIndex += blockSize) {
-      blocks.push(new SearchBlock(items.slice(startIndex, startIndex + blockSize), getItemText));
+      blocks.push(
+        new SearchBlock(items.slice(startIndex, startIndex + blockSize), this.getItemText),
+      );
     }
     return blocks;
   }

@@ -2,11 +2,19 @@ import { isExists } from 'date-fns/isExists';
 import { getDayInterval, getMonthInterval, type TimeInterval } from '../time-interval';
 
 /** An absent field matches any value. `month` starts at 1. */
-interface TypedDate {
+interface DateFields {
   readonly year?: number;
   readonly month?: number;
   readonly day?: number;
 }
+
+interface TypedDate extends DateFields {
+  /** Set if day and month are both numbers before the year, which people write in either order. */
+  readonly isDayFirst?: boolean;
+}
+
+/** From the start of one date to the end of another. A single date is both. */
+type TypedRange = readonly [first: TypedDate, last: TypedDate];
 
 interface DateToken {
   readonly type: 'year' | 'name' | 'number';
@@ -19,11 +27,16 @@ const MONTH_NAMES =
   );
 const MIN_MONTH_PREFIX_LENGTH = 3;
 const LEAP_YEAR = 2000;
-const YEAR_RANGE_PATTERN = /^((?:18|19|20)\d\d) ?(?:-|\u2013|to) ?((?:18|19|20)\d\d)$/;
+const RANGE_PREFIX_PATTERN = /^(from|between) /;
+const RANGE_SEPARATOR_PATTERN = / (to|until|till|through) | ?(-|\u2014|\.\.) ?/g;
+/** Keeps a number such as 1024-2048 from reading as a range of years. */
+const MIN_RANGE_YEAR = 1800;
+const MAX_RANGE_YEAR = 2099;
 
 /** The readings of each sequence of token types. `03/04/2023` has two. */
-const FIELD_ORDERS: Readonly<Record<string, (keyof TypedDate)[][]>> = {
+const FIELD_ORDERS: Readonly<Record<string, (keyof DateFields)[][]>> = {
   year: [['year']],
+  name: [['month']],
   'year number': [['year', 'month']],
   'year name': [['year', 'month']],
   'name year': [['month', 'year']],
@@ -48,34 +61,89 @@ function parseToken(text: string): DateToken | null {
   return monthIndex < 0 ? null : { type: 'name', value: monthIndex + 1 };
 }
 
-/** Every valid reading of the whole of `foldedText` as a date, or each year of a range of years. */
-export function parseTypedDates(foldedText: string): TypedDate[] {
-  const rangeYears = YEAR_RANGE_PATTERN.exec(foldedText)?.slice(1).map(Number);
-  if (rangeYears) {
-    const firstYear = Math.min(...rangeYears);
-    const length = Math.max(...rangeYears) - firstYear + 1;
-    return Array.from({ length }, (_, index) => ({ year: firstYear + index }));
-  }
-  // Alone, an abbreviation is more probably the start of another word.
-  if (MONTH_NAMES.includes(foldedText)) return [{ month: MONTH_NAMES.indexOf(foldedText) + 1 }];
-  const tokens = foldedText
+/** Every valid reading of the whole of `text` as a date. */
+function parseDates(text: string): TypedDate[] {
+  const tokens = text
     .split(/[ ,./-]+/)
     .filter(Boolean)
     .map(parseToken);
   if (!tokens.every((token) => token !== null)) return [];
   const fieldOrders = FIELD_ORDERS[tokens.map((token) => token.type).join(' ')] ?? [];
   return fieldOrders
-    .map((fields): TypedDate =>
-      Object.fromEntries(fields.map((field, index) => [field, tokens[index]!.value])),
-    )
+    .map((fields): TypedDate => ({
+      ...Object.fromEntries(fields.map((field, index) => [field, tokens[index]!.value])),
+      isDayFirst: fieldOrders.length > 1 ? fields[0] === 'day' : undefined,
+    }))
     .filter(({ year = LEAP_YEAR, month = 1, day = 1 }) => isExists(year, month - 1, day));
 }
 
-/** The part of `year` that `date` denotes, or null if there is none. */
-export function getTypedDateInterval(date: TypedDate, year: number): TimeInterval | null {
-  if (date.year !== undefined && date.year !== year) return null;
-  if (date.month === undefined) return getMonthInterval(year, 0, 12);
-  const monthIndex = date.month - 1;
-  if (date.day === undefined) return getMonthInterval(year, monthIndex);
-  return isExists(year, monthIndex, date.day) ? getDayInterval(year, monthIndex, date.day) : null;
+function isRangeYear({ year = LEAP_YEAR }: TypedDate): boolean {
+  return year >= MIN_RANGE_YEAR && year <= MAX_RANGE_YEAR;
+}
+
+function parseRange(firstText: string, lastText: string): TypedRange[] {
+  const firstToken = parseToken(firstText);
+  return parseDates(lastText).flatMap((last) => {
+    // "7 to 9 January"
+    const sharesMonth = firstToken?.type === 'number' && last.day !== undefined;
+    const firstDates = sharesMonth ? [{ ...last, day: firstToken.value }] : parseDates(firstText);
+    return firstDates
+      .filter(({ isDayFirst }) => isDayFirst === undefined || last.isDayFirst !== !isDayFirst)
+      .map((first): TypedRange => [first, last])
+      .filter((range) => range.every(isRangeYear));
+  });
+}
+
+function parseRanges(foldedText: string): TypedRange[] {
+  // Alone, an abbreviation is more probably the start of another word.
+  if (parseToken(foldedText)?.type === 'name' && !MONTH_NAMES.includes(foldedText)) return [];
+  const dates = parseDates(foldedText);
+  if (dates.length > 0) return dates.map((date) => [date, date]);
+  const text = foldedText.replace(/^(between .+) and /, '$1 to ').replace(RANGE_PREFIX_PATTERN, '');
+  return [...text.matchAll(RANGE_SEPARATOR_PATTERN)].flatMap(({ index, 0: separator }) =>
+    parseRange(text.slice(0, index), text.slice(index + separator.length)),
+  );
+}
+
+/** The part of `year` that `date` denotes. It is empty for 29 February of a common year. */
+function getDateInterval({ month, day }: TypedDate, year: number): TimeInterval {
+  if (month === undefined) return getMonthInterval(year, 0, 12);
+  if (day === undefined) return getMonthInterval(year, month - 1);
+  return getDayInterval(year, month - 1, day, isExists(year, month - 1, day) ? 1 : 0);
+}
+
+function getRangeIntervals(
+  [first, last]: TypedRange,
+  getYears: () => readonly number[],
+): TimeInterval[] {
+  // "December to January" ends in the following year.
+  const yearStep = Number(
+    getDateInterval(last, LEAP_YEAR).endMs <= getDateInterval(first, LEAP_YEAR).startMs,
+  );
+  const typedYear = first.year ?? (last.year === undefined ? null : last.year - yearStep);
+  const firstYears =
+    typedYear === null
+      ? [...new Set(getYears().flatMap((year) => [year, year - yearStep]))]
+      : [typedYear];
+  return firstYears.map((firstYear) => {
+    const firstInterval = getDateInterval(first, firstYear);
+    const lastInterval = getDateInterval(last, last.year ?? firstYear + yearStep);
+    return {
+      startMs: Math.min(firstInterval.startMs, lastInterval.startMs),
+      endMs: Math.max(firstInterval.endMs, lastInterval.endMs),
+    };
+  });
+}
+
+/**
+ * The times that the whole of `foldedText` denotes as a date or a range of dates, in any reading.
+ * Null if it is neither. `getYears` gives the years to which a date without a year applies.
+ */
+export function parseTypedIntervals(
+  foldedText: string,
+  getYears: () => readonly number[],
+): TimeInterval[] | null {
+  const ranges = parseRanges(foldedText);
+  if (ranges.length === 0) return null;
+  return ranges.flatMap((range) => getRangeIntervals(range, getYears));
 }
