@@ -77,7 +77,9 @@ test('folding a block at once equals folding each name', () => {
 });
 
 describe('details', () => {
-  const createAlbum = (id, name) => ({ id, name, createdAt: '', coverItemId: null });
+  const albumId = '00000000-0000-4000-8000-000000000001';
+  const createdAt = '2026-06-01T12:00:00Z';
+  const createAlbum = (name) => ({ id: albumId, name, createdAt, coverItemId: null });
   const lisbon = { latitude: 38.7139, longitude: -9.1335 };
   const changes = [
     {
@@ -89,7 +91,7 @@ describe('details', () => {
         createFolderRecord('papers-trip', 'Papers', 'Trip'),
       ],
     },
-    { type: 'putRows', table: 'albums', rows: [createAlbum('album', 'Best of Noël')] },
+    { type: 'putRows', table: 'albums', rows: [createAlbum('Best of Noël')] },
     {
       type: 'addItems',
       items: [
@@ -97,7 +99,7 @@ describe('details', () => {
         createItemRecord('b', { ...lisbon, capturedAt: '2022-05-01T10:00:00' }),
         createItemRecord('c', { folderId: 'trip-papers', caption: 'Tram 28\nat dusk' }),
         createItemRecord('d', { folderId: 'papers-trip', keywords: ['Grandma', 'Picnic'] }),
-        createItemRecord('e', { albumIds: ['album'], latitude: 40.7829, longitude: -73.9654 }),
+        createItemRecord('e', { albumIds: [albumId], latitude: 40.7829, longitude: -73.9654 }),
       ],
     },
   ];
@@ -128,11 +130,9 @@ describe('details', () => {
     const source = new FakeCatalogSource(changes);
     const catalog = new Catalog(source);
     expect(findIds(catalog, 'noel')).toBe('e');
-    source.commitChanges([
-      { type: 'putRows', table: 'albums', rows: [createAlbum('album', 'Winter')] },
-    ]);
+    source.commitChanges([{ type: 'putRows', table: 'albums', rows: [createAlbum('Winter')] }]);
     expect([findIds(catalog, 'noel'), findIds(catalog, 'winter')]).toEqual(['', 'e']);
-    source.commitChanges([{ type: 'deleteRows', table: 'albums', ids: ['album'] }]);
+    source.commitChanges([{ type: 'deleteRows', table: 'albums', ids: [albumId] }]);
     expect(findIds(catalog, 'winter')).toBe('');
   });
 });
