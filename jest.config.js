@@ -1,4 +1,4 @@
-const { ESM_ONLY_PACKAGES } = require('./test/support/esm-only-packages');
+const { ESM_ONLY_MODULE_PATHS, ESM_ONLY_PACKAGES } = require('./test/support/esm-only-packages');
 
 module.exports = {
   testTimeout: 60_000,
@@ -9,6 +9,7 @@ module.exports = {
       setupFiles: ['<rootDir>/test/support/define-dispose-symbol.js'],
       testMatch: ['<rootDir>/{src,cli,dev,plugins,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/native/'],
+      moduleNameMapper: ESM_ONLY_MODULE_PATHS,
       transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
     },

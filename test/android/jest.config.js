@@ -1,5 +1,5 @@
 const preset = require('jest-expo/android/jest-preset');
-const { ESM_ONLY_PACKAGES } = require('../support/esm-only-packages');
+const { ESM_ONLY_MODULE_PATHS, ESM_ONLY_PACKAGES } = require('../support/esm-only-packages');
 
 const UNCOMPILED_PACKAGES = [
   ...ESM_ONLY_PACKAGES,
@@ -18,12 +18,13 @@ module.exports = {
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
   resolver: '<rootDir>/test/android/resolver.js',
   moduleNameMapper: {
+    ...ESM_ONLY_MODULE_PATHS,
     '\\.css$': '<rootDir>/test/android/style-sheet.js',
     // As in Metro. The worklets of the CommonJS build capture all of React Native.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
-  // Expo's Babel preset leaves `import()` to Metro, and the sharp adapter uses it.
-  transform: { '/cli/adapters/.+\\.ts$': '@swc/jest' },
+  // Expo's Babel preset leaves `import()` to Metro, and these modules use it.
+  transform: { '/(cli/adapters/.+|lib/archive/list-entries)\\.ts$': '@swc/jest' },
   transformIgnorePatterns: [
     packagePattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES.join('|')}|`),
     ...otherPatterns,

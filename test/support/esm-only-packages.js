@@ -3,6 +3,7 @@ const ESM_ONLY_PACKAGES = [
   '@borewit',
   '@exodus',
   '@tokenizer',
+  '@zip.js',
   'file-type',
   'modern-tar',
   'p-map',
@@ -14,4 +15,9 @@ const ESM_ONLY_PACKAGES = [
   'uint8array-extras',
 ];
 
-module.exports = { ESM_ONLY_PACKAGES };
+/** Entry points that a package exports only to `import`. */
+const ESM_ONLY_MODULE_PATHS = {
+  '^@zip\\.js/zip\\.js/(.+)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
+};
+
+module.exports = { ESM_ONLY_MODULE_PATHS, ESM_ONLY_PACKAGES };
