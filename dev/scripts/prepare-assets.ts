@@ -16,6 +16,8 @@ const VENDOR_ASSETS = [
   ['pdfjs-dist/wasm', 'pdfjs'],
   ['@vladmandic/face-api/model/tiny_face_detector_model-weights_manifest.json', 'face-api'],
   ['@vladmandic/face-api/model/tiny_face_detector_model.bin', 'face-api'],
+  // Its version must be that of the TensorFlow.js inside face-api.
+  ['@tensorflow/tfjs-backend-wasm/dist/tfjs-backend-wasm-simd.wasm', 'face-api'],
 ] as const;
 
 /** Writes the files that the page loads by URL instead of through Metro. */

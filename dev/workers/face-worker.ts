@@ -1,4 +1,3 @@
-// Detection takes about a second on the CPU, so it runs off the main thread.
 import * as faceApi from '@vladmandic/face-api';
 import { expose } from 'comlink';
 import type { FaceBox } from '../../src/ports/face-detector';
@@ -7,12 +6,16 @@ import type { RgbaImage } from '../../src/ports/media-decoder';
 const DETECTOR_OPTIONS = { inputSize: 416, scoreThreshold: 0.5 };
 
 // The package's type declarations omit this part of the TensorFlow.js that it exports.
-const tf = faceApi.tf as typeof faceApi.tf & { setBackend(name: string): Promise<boolean> };
+const tf = faceApi.tf as typeof faceApi.tf & {
+  setWasmPaths(prefix: string): void;
+  setBackend(name: string): Promise<boolean>;
+};
 
 async function loadModel(): Promise<void> {
   // face-api does not recognize a worker. Its Node environment is the one that needs no DOM.
   faceApi.env.setEnv({ ...faceApi.env.createNodejsEnv(), fetch: (url) => fetch(url) });
-  await tf.setBackend('cpu');
+  tf.setWasmPaths('/vendor/face-api/');
+  await tf.setBackend('wasm');
   await faceApi.nets.tinyFaceDetector.loadFromUri('/vendor/face-api');
 }
 
