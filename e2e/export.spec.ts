@@ -4,6 +4,7 @@ import { readDirectoryTree } from '../test/support/directories';
 import { runCli } from '../test/support/run-cli';
 import { grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
+import { getTile } from './support/controls';
 import { copyFromDrive, createJpeg } from './support/files';
 import { finishImport, startImport } from './support/import';
 import { expect, test } from './support/test';
@@ -55,8 +56,8 @@ test('a selection is saved under its original names, without overwriting', async
   const photos = await Promise.all(['a.jpg', 'b.jpg', 'c.jpg'].map((name) => createJpeg(name)));
   await openSeededVault(page, { files: photos });
   await device.writeFile('documents', 'A.JPG', Uint8Array.of(1));
-  await page.getByLabel('a.jpg').click({ delay: 800 });
-  await page.getByLabel('b.jpg').click();
+  await getTile(page, 'a.jpg').click({ delay: 800 });
+  await getTile(page, 'b.jpg').click();
   await clickButton(page, 'Export');
   await saveToDocuments(page);
   await expect(page.getByText('2 files exported to Phone documents')).toBeVisible();

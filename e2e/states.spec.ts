@@ -22,7 +22,7 @@ test('screens show loading states, not empty ones, until the index has loaded', 
   await unlockVault(page);
   await device.updateDrive('driveA', { latencyMs: 3000 });
   await expect(getTiles(page)).toHaveCount(1);
-  await expect(getButton(page, 'On this day, Loading')).toBeVisible();
+  await expect(page.getByText('Some items have no verified backup')).toBeVisible();
   await captureScreen(page, 'gallery-loading');
 
   for (const [screenName, label] of [
@@ -48,12 +48,12 @@ test('an empty folder and a person without photos say so', async ({ page }) => {
   await openSeededVault(page, {
     files: [await createPhoto('a.jpg', '2023-03-14T09:00:00')],
     async editVault(vault) {
-      await vault.ensureFolderPath(null, ['Papers']);
+      await vault.ensureFolderPath(null, ['Tax']);
       const persons = [{ id: vault.createId(), name: 'Anna' }];
       await vault.commitEdits(() => [{ type: 'putPersons', persons }]);
     },
   });
-  await pressButtons(page, 'Papers');
+  await pressButtons(page, 'Tax');
   await expect(page.getByRole('heading', { name: 'This folder is empty' })).toBeVisible();
   await captureScreen(page, 'gallery-folder-empty');
   await pressButtons(page, 'Menu', 'People');

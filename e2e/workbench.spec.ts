@@ -1,6 +1,7 @@
 import { getDriveRemovedMessage, openApp } from './support/app';
 import { expect, test } from './support/test';
 import { seedVault, unlockVault } from './support/vault';
+import { getTile } from './support/controls';
 import { createJpeg } from './support/files';
 
 test('the panel loads the sample vault and operates the phone, with no outside request', async ({
@@ -20,7 +21,7 @@ test('the panel loads the sample vault and operates the phone, with no outside r
     const password = await panel.getByRole('code').innerText();
     await app.getByLabel('Password', { exact: true }).fill(password, { timeout: 0 });
     await app.getByRole('button', { name: 'Unlock', exact: true }).click();
-    await expect(app.getByRole('button', { name: /^Mirror lake\.jpg/ })).toBeVisible();
+    await expect(getTile(app, 'Mirror lake.jpg')).toBeVisible();
     await expect(app.getByRole('button', { name: /^On this day/ })).toContainText('3 years');
   });
 
@@ -35,7 +36,7 @@ test('the panel loads the sample vault and operates the phone, with no outside r
   });
 
   await test.step('a photo opens through its media URI', async () => {
-    await app.getByRole('button', { name: /^Mirror lake\.jpg/ }).click();
+    await getTile(app, 'Mirror lake.jpg').click();
     await expect
       .poll(() =>
         app
@@ -79,7 +80,7 @@ test('a directory from showDirectoryPicker opens as a vault, also after a restar
 
   await openApp(page);
   await unlockVault(page);
-  await expect(page.getByRole('button', { name: 'photo.jpg' })).toBeVisible();
+  await expect(getTile(page, 'photo.jpg')).toBeVisible();
 });
 
 test('opening a second tab stops the app in the first', async ({ page, context }) => {

@@ -60,7 +60,7 @@ export function listSampleFiles(): SampleFile[] {
     },
     {
       name: 'Home insurance.pdf',
-      folderPath: ['Papers'],
+      folderPath: ['Home'],
       metadata: { capturedAt: getCaptureTime(3, 9) },
       createContent: (worker) => worker.createSampleDocument(),
     },

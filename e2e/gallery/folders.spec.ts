@@ -53,7 +53,9 @@ test('a folder counts and shows its subfolders, and deleting it keeps its items'
   ];
   await openSeededVault(page, { files });
   await pressButtons(page, 'Menu', 'Folders');
-  await expect(getButton(page, 'Trips, 2 items')).toBeVisible();
+  await expect(getButton(page, 'Trips, 2 items').getByTestId('map.jpg')).toBeVisible();
+  await expect(getButton(page, 'Lisbon, 1 item')).toBeHidden();
+  await pressButtons(page, 'Expand Trips');
   await captureScreen(page, 'folders');
   await pressButtons(page, 'Lisbon, 1 item');
   await expectTiles(page, ['tram.jpg']);

@@ -1,7 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { VaultFile } from '../../dev/sample-vault/add-files';
-import { getButton, pressButtons } from '../support/controls';
+import { getButton, getTiles, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
+
+export { getTiles };
 
 export async function createPhoto(
   name: string,
@@ -21,15 +23,25 @@ export function createTimeline(itemCount: number) {
   );
 }
 
-/** The mounted tiles of the screen in front. */
-export function getTiles(page: Page): Locator {
-  return page.getByRole('button').and(page.getByTestId('grid-tile'));
+/** Each is a file name, with `, favourite` for a favourite. */
+export async function expectTiles(page: Page, expectedNames: string[]): Promise<void> {
+  const getNames = () =>
+    getTiles(page).evaluateAll((tiles) =>
+      tiles.map(
+        (tile) =>
+          tile.querySelector('[data-testid]')!.getAttribute('data-testid') +
+          (tile.ariaLabel!.endsWith(', favourite') ? ', favourite' : ''),
+      ),
+    );
+  await expect.poll(getNames).toEqual(expectedNames);
 }
 
-export async function expectTiles(page: Page, expectedLabels: string[]): Promise<void> {
-  const getLabels = () =>
-    getTiles(page).evaluateAll((tiles) => tiles.map((tile) => tile.ariaLabel));
-  await expect.poll(getLabels).toEqual(expectedLabels);
+/** Presses a notice's button on the status line or, if a more urgent one is there, in the list. */
+export async function pressNotice(page: Page, name: string | RegExp): Promise<void> {
+  const listButton = getButton(page, 'All notices');
+  await expect(getButton(page, name).or(listButton).first()).toBeVisible();
+  if (await listButton.isVisible()) await listButton.click();
+  await getButton(page, name).click();
 }
 
 export async function startLongPress(page: Page, name: string): Promise<void> {

@@ -97,12 +97,12 @@ test('view-only mode disables every action that writes, and says why', async ({ 
   await expect(getButton(page, 'Add')).toBeDisabled();
 
   await selectTiles(page, 'a.jpg');
-  for (const name of ['Move', 'Favourite', 'Delete'])
+  for (const name of ['Add to album', 'Move', 'Delete'])
     await expect(getButton(page, name)).toBeDisabled();
   await expect(getButton(page, 'Export')).toBeEnabled();
   await captureScreen(page, 'gallery-view-only');
 
-  await pressButtons(page, 'Menu', 'Folders');
+  await pressButtons(page, 'Clear selection', 'Menu', 'Folders');
   await expect(getButton(page, 'New folder')).toBeDisabled();
   await pressButtons(page, 'Options for Trips');
   for (const name of ['Rename', 'Move', 'Delete'])

@@ -25,8 +25,8 @@ test('items move to a folder, with Undo, or to a new folder', async ({ page }) =
   await pressButtons(page, 'All');
   await selectTiles(page, NAMES[1]);
   await pressButtons(page, 'Move', 'New folder');
-  await page.getByLabel('Folder name').fill('Papers');
-  await pressButtons(page, 'Create', 'Papers');
+  await page.getByLabel('Folder name').fill('Tax');
+  await pressButtons(page, 'Create', 'Tax');
   await expectTiles(page, [NAMES[1]]);
 });
 
@@ -42,7 +42,7 @@ test('an item is renamed, marked as a document and made a favourite', async ({ p
   await pressButtons(page, 'More', 'Mark as document');
   await expect(getButton(page, 'Booking.com.jpg')).toContainText('Booking.com.jpg');
   await selectTiles(page, 'Booking.com.jpg', NAMES[1]);
-  await pressButtons(page, 'Favourite');
+  await pressButtons(page, 'More', 'Favourite');
 
   await expectTiles(page, ['Booking.com.jpg, favourite', 'photo-1.jpg, favourite', NAMES[2]]);
   expect((await readVaultIndex(page)).items[0]).toMatchObject({

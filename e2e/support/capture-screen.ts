@@ -4,12 +4,25 @@ import type axeCore from 'axe-core';
 
 declare const axe: typeof axeCore;
 
-const SCREEN_SIZES = [
-  { width: 360, height: 640 },
-  { width: 412, height: 915 },
-];
+const SCREEN_SIZES = {
+  small: { width: 360, height: 640 },
+  phone: { width: 412, height: 915 },
+  'small-landscape': { width: 700, height: 360 },
+  landscape: { width: 915, height: 412 },
+  tablet: { width: 800, height: 1280 },
+};
 /** Layout and animation after a resize or theme change give no signal when they end. */
 const RELAYOUT_DELAY_MS = 500;
+
+/** `SCREENSHOT_SIZES` is `all`, or keys of `SCREEN_SIZES` separated by commas. */
+function getSelectedSizes() {
+  const names = process.env.SCREENSHOT_SIZES ?? 'small,phone';
+  if (names === 'all') return Object.values(SCREEN_SIZES);
+  return names.split(',').map((name) => {
+    if (!(name in SCREEN_SIZES)) throw new RangeError(`SCREENSHOT_SIZES has unknown size ${name}`);
+    return SCREEN_SIZES[name as keyof typeof SCREEN_SIZES];
+  });
+}
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
   if (await page.evaluate(() => typeof axe === 'undefined')) {
@@ -34,7 +47,7 @@ async function assertAccessible(page: Page, name: string): Promise<void> {
 
 /**
  * Asserts that axe-core has no serious or critical violation. With `SCREENSHOT_DIR` set, it does so
- * in both themes, and saves `<name>-<theme>-<width>.png` at both phone sizes.
+ * in both themes, and saves `<name>-<theme>-<width>.png` at each selected size.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const outputDirectory = process.env.SCREENSHOT_DIR;
@@ -44,7 +57,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
-    for (const size of SCREEN_SIZES) {
+    for (const size of getSelectedSizes()) {
       await page.setViewportSize(size);
       await page.waitForTimeout(RELAYOUT_DELAY_MS);
       const fileName = `${name}-${colorScheme}-${size.width}.png`;

@@ -25,7 +25,7 @@ test.beforeEach(async ({ page }) => {
   ];
   await openSeededVault(page, { files });
   await pressButtons(page, 'Wide.jpg', 'More', 'Compare');
-  await page.getByRole('dialog').getByRole('button', { name: 'Tall.jpg' }).click();
+  await pressButtons(page, 'Tall.jpg');
   await expect(getButton(page, 'Keep both')).toBeVisible();
 });
 
@@ -46,7 +46,7 @@ test('an exact duplicate is not offered, and no field is merged from an unrelate
   await pressButtons(page, 'Keep both', 'More', 'Compare');
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByTestId('grid-tile')).toHaveCount(2);
-  await sheet.getByRole('button', { name: 'Passport.jpg' }).click();
+  await pressButtons(page, 'Passport.jpg');
   await pressButtons(page, 'Keep left');
   await expect(sheet).toContainText(
     'The folder “Papers” loses 1 item. Not carried over: the name “Passport.jpg”; a document mark.',

@@ -239,7 +239,7 @@ test('offers Restore and Delete permanently in Recently deleted', async ({ page 
   await expect(getHeading(page, 'Lisbon 2.jpg')).toBeVisible();
   await pressButtons(page, 'Delete permanently', 'Delete 1 item', 'Back');
 
-  await expect(page.getByTestId('grid-tile')).toHaveAccessibleName(/Lisbon 1.jpg/);
+  await expect(getTile(page, 'Lisbon 1.jpg')).toBeVisible();
 });
 
 test('disables edits on a read-only drive and says why', async ({ page, device }) => {

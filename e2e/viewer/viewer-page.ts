@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from '../support/controls';
+import { getButton, getTile } from '../support/controls';
 import { expect } from '../support/test';
 
 /** Where a sheet repeats the name of a button behind it, presses the one in the sheet. */
@@ -11,9 +11,7 @@ export function getHeading(page: Page, name: string | RegExp) {
   return page.getByRole('heading', { name, exact: true });
 }
 
-export function getTile(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).and(page.getByTestId('grid-tile'));
-}
+export { getTile };
 
 export async function openItem(page: Page, name: string | RegExp) {
   await getTile(page, name).click();

@@ -17,6 +17,10 @@ export function describeCatalogError(error: unknown): string | null {
       return details.parentName === null
         ? `A folder named ${quoteName(details.name)} already exists.`
         : `A folder named ${quoteName(details.name)} already exists in ${quoteName(details.parentName)}.`;
+    case 'albumNotFound':
+      return 'This album no longer exists.';
+    case 'albumNameConflict':
+      return `An album named ${quoteName(details.name)} already exists.`;
     case 'personNameConflict':
       return 'Another person has this name. Use Merge to combine them.';
   }

@@ -13,6 +13,8 @@ export interface Feature {
   readonly operations?: readonly OperationView[];
   /** Mounted while the vault is unlocked, once the navigator is ready and operations are restored. */
   readonly SessionTasks?: ComponentType;
+  /** Draws nothing, and calls `useStatusNotice`. Mounted with the first screen. */
+  readonly StatusNotices?: ComponentType;
   /** Mounted for as long as the app runs. It has a platform, but no session or navigator. */
   readonly AppTasks?: ComponentType;
 }

@@ -1,3 +1,4 @@
+import { albumsFeature } from './albums/albums-feature';
 import { backupFeature } from './backup/backup-feature';
 import { checkFeature } from './check/check-feature';
 import { captureFeature } from './capture/capture-feature';
@@ -14,6 +15,7 @@ import { viewerFeature } from './viewer/viewer-feature';
 export const FEATURES: readonly Feature[] = [
   checkFeature,
   galleryFeature,
+  albumsFeature,
   settingsFeature,
   transferFeature,
   exportFeature,

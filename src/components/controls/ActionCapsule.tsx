@@ -31,7 +31,7 @@ export function ActionCapsule({ actions }: ActionCapsuleProps): ReactElement {
               aria-label={label}
               isDisabled={isDisabled}
               onPress={() => onPress()}
-              className="min-h-[60px] min-w-[60px] items-center justify-center gap-1 px-1.5 py-2"
+              className="min-h-[60px] min-w-14 items-center justify-center gap-1 px-1.5 py-2"
             >
               <Icon name={icon} tone={tone} />
               <Text variant="caption" tone={tone} numberOfLines={1}>

@@ -1,21 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { CardsSpacer } from '../feedback/CardsSpacer';
-import { useFolderTotals, useFolderTree } from '../../hooks/vault/use-folder-tree';
+import { useFolderSummaries, useFolderTree } from '../../hooks/vault/use-folder-tree';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { selectVisibleNodes, type FolderNode } from '../../lib/catalog/folder-tree';
 import { formatCount } from '../../lib/text/format';
 import type { Folder } from '../../lib/vault';
-import { Icon } from '../primitives/Icon';
+import { Cover } from '../items/Cover';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Row';
 import { Separator } from '../layout/Section';
+import { useExpandedFolders } from './use-expanded-folders';
 
 const INDENT_WIDTH = 20;
 const MAX_INDENT_DEPTH = 4;
-/** A larger tree starts collapsed. */
-const MAX_EXPANDED_FOLDER_COUNT = 40;
 
 interface FolderListProps {
   readonly onSelect: (folder: Folder) => void;
@@ -28,29 +27,26 @@ interface FolderListProps {
   readonly contentStyle?: ViewStyle;
 }
 
-/** The collapsible folder tree with item counts. It fills its parent. */
+/** The collapsible folder tree with covers and item counts. It fills its parent. */
 export function FolderList(props: FolderListProps): ReactElement {
   const { onSelect, onOpenMenu, excludedFolderId, isCard, header, contentStyle } = props;
   const tree = useFolderTree();
-  const totals = useFolderTotals(tree);
+  const { totals, covers } = useFolderSummaries(tree);
   const hasCounts = useLoadState() === 'loaded';
-  const [collapsedIds, setCollapsedIds] = useState<ReadonlySet<string>>(
-    () =>
-      new Set(tree.length > MAX_EXPANDED_FOLDER_COUNT ? tree.map(({ folder }) => folder.id) : []),
-  );
+  const [expandedIds, setExpandedIds] = useExpandedFolders();
   const nodes = useMemo(
-    () => selectVisibleNodes(tree, collapsedIds, excludedFolderId),
-    [collapsedIds, excludedFolderId, tree],
+    () => selectVisibleNodes(tree, expandedIds, excludedFolderId),
+    [expandedIds, excludedFolderId, tree],
   );
 
   function toggleFolder(folderId: string): void {
-    const folderIds = new Set(collapsedIds);
+    const folderIds = new Set(expandedIds);
     if (!folderIds.delete(folderId)) folderIds.add(folderId);
-    setCollapsedIds(folderIds);
+    setExpandedIds(folderIds);
   }
 
   function renderRow({ folder, depth, hasChildren }: FolderNode, index: number): ReactElement {
-    const isCollapsed = collapsedIds.has(folder.id);
+    const isCollapsed = !expandedIds.has(folder.id);
     const topClass = isCard && index === 0 ? 'rounded-t-card' : '';
     const bottomClass = isCard && index === nodes.length - 1 ? 'rounded-b-card' : '';
     const controls = (
@@ -83,7 +79,7 @@ export function FolderList(props: FolderListProps): ReactElement {
           description={hasCounts ? formatCount(totals.get(folder.id) ?? 0, 'item') : undefined}
           leading={
             <View style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
-              <Icon name="folder" tone="secondary" />
+              <Cover item={covers.get(folder.id)} icon="folder" />
             </View>
           }
           hasChevron={false}

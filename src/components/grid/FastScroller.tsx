@@ -10,7 +10,7 @@ import type { Grouping } from './groupings';
 import type { GridScroll } from './use-grid-scroll';
 
 const HANDLE_HEIGHT = 52;
-const TRACK_TOP = 8;
+const TRACK_MARGIN = 8;
 const HIDE_DELAY_MS = 2000;
 
 interface FastScrollerProps {
@@ -25,9 +25,11 @@ interface FastScrollerProps {
 /** A handle that appears while the grid scrolls, and shows the month while it is dragged. */
 export function FastScroller(props: FastScrollerProps): ReactElement {
   const { layout, grouping, scroll, viewportHeight, isDragging, onChangeIsDragging } = props;
+  // The track starts below the header, so that the handle covers none of its controls.
+  const trackTop = layout.metrics.topInset + TRACK_MARGIN;
   const trackHeight = Math.max(
     HANDLE_HEIGHT,
-    viewportHeight - TRACK_TOP - HANDLE_HEIGHT - layout.metrics.bottomInset,
+    viewportHeight - trackTop - HANDLE_HEIGHT - layout.metrics.bottomInset,
   );
   const maxOffset = layout.height - viewportHeight;
   const offset = useSharedValue(scroll.offset.getState());
@@ -79,7 +81,7 @@ export function FastScroller(props: FastScrollerProps): ReactElement {
       style={[
         {
           position: 'absolute',
-          top: TRACK_TOP,
+          top: trackTop,
           right: 0,
           pointerEvents: isShown ? 'auto' : 'none',
         },

@@ -20,6 +20,7 @@ interface GridRowsProps {
   readonly grouping: Grouping;
   readonly scroll: GridScroll;
   readonly selection: ItemSelection | undefined;
+  readonly isAlwaysSelecting: boolean;
   readonly viewportHeight: number;
   /** False while the fast scroller replaces every row in each frame. */
   readonly hasOverscan: boolean;
@@ -32,6 +33,7 @@ export function GridRows(props: GridRowsProps): ReactElement {
   const { items, layout, grouping, scroll, selection, viewportHeight, hasOverscan } = props;
   const { rowHeight, metrics } = layout;
   const selectedIds = useStore(selection ?? EMPTY_SELECTION);
+  const isSelecting = props.isAlwaysSelecting || selectedIds.size > 0;
   const isJumping = useStore(scroll.isJumping);
   // Rounded to whole rows, so that scrolling within a row renders nothing.
   const startOffset = useSyncExternalStore(scroll.offset.subscribe, () => {
@@ -72,7 +74,7 @@ export function GridRows(props: GridRowsProps): ReactElement {
           width={layout.tileWidth}
           height={rowHeight - GRID_GAP}
           priority={isVisible ? 'visible' : 'prefetch'}
-          isSelected={selectedIds.size > 0 ? selectedIds.has(item.id) : undefined}
+          isSelected={isSelecting ? selectedIds.has(item.id) : undefined}
           onPress={props.onPressItem}
           onLongPress={props.onLongPressItem}
         />

@@ -9,7 +9,7 @@ import {
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColumnCount } from '../../hooks/layout/use-column-count';
+import { useGridColumns } from '../../hooks/layout/use-grid-columns';
 import { useLayoutSize } from '../../hooks/layout/use-layout-size';
 import { CardsHeightContext } from '../feedback/CardsSpacer';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
@@ -25,7 +25,7 @@ import { useGridScroll } from './use-grid-scroll';
 import type { ItemSelection } from './use-item-selection';
 
 /** Lets the last row scroll above the selection controls. */
-const BOTTOM_INSET = 144;
+const BOTTOM_INSET = 96;
 const MIN_PAGE_COUNT_FOR_FAST_SCROLLER = 3;
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, content: { flexGrow: 1 } });
@@ -35,6 +35,8 @@ interface ItemGridProps {
   readonly grouping: Grouping;
   /** Without it, items can only be opened. */
   readonly selection?: ItemSelection;
+  /** Shows the empty check marks before anything is selected. */
+  readonly isAlwaysSelecting?: boolean;
   /** The grid returns to the top when this changes. */
   readonly resetKey: string;
   readonly header: ReactNode;
@@ -50,7 +52,7 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
   const { items, grouping, selection, resetKey, onOpenItem } = props;
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
-  const [columnCount, setColumnCount] = useColumnCount();
+  const { columnCount, columnSteps, setColumnCount } = useGridColumns();
   const [isPinching, setIsPinching] = useState(false);
   const [isScrubbing, setIsScrubbing] = useState(false);
 
@@ -77,10 +79,11 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
       createGridGestures({
         scroll,
         selection,
+        columnSteps,
         onChangeColumnCount: setColumnCount,
         onChangeIsPinching: setIsPinching,
       }),
-    [scroll, selection, setColumnCount],
+    [columnSteps, scroll, selection, setColumnCount],
   );
 
   const handlePressItem = useCallback(
@@ -125,6 +128,7 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
                   {...sharedProps}
                   items={items}
                   selection={selection}
+                  isAlwaysSelecting={props.isAlwaysSelecting ?? false}
                   hasOverscan={!isScrubbing}
                   onPressItem={handlePressItem}
                   onLongPressItem={selection && handleLongPressItem}

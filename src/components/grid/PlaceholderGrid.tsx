@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useColumnCount } from '../../hooks/layout/use-column-count';
+import { useGridColumns } from '../../hooks/layout/use-grid-columns';
 
 export function PlaceholderGrid(): ReactElement {
-  const [columnCount] = useColumnCount();
+  const { columnCount } = useGridColumns();
   const indexes = Array.from({ length: columnCount }, (_, index) => index);
   return (
     <View accessible role="progressbar" aria-label="Loading items" className="gap-0.5">

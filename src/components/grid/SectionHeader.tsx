@@ -10,7 +10,7 @@ import type { Grouping } from './groupings';
 import { SelectionBadge } from './SelectionBadge';
 
 /** Holds one line of the title at `MAX_FONT_SCALE`. */
-export const SECTION_HEADER_HEIGHT = 54;
+export const SECTION_HEADER_HEIGHT = 46;
 const MAX_FONT_SCALE = 1.4;
 
 interface SectionHeaderProps {
@@ -31,7 +31,7 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
     selectedIds.size >= itemCount && getItems().every(({ id }) => selectedIds.has(id));
   return (
     <View
-      className="absolute inset-x-0 flex-row items-center pl-4 pr-12 pt-2.5"
+      className="absolute inset-x-0 flex-row items-center pl-4 pr-12 pt-1.5"
       style={{ top, height: SECTION_HEADER_HEIGHT }}
     >
       <View className="flex-1 flex-row items-baseline gap-2">
@@ -64,7 +64,7 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
             playHaptic('selection');
             onToggleItems(getItems());
           }}
-          className="absolute inset-0 items-end justify-center px-4 pt-2.5"
+          className="absolute inset-0 items-end justify-center px-4 pt-1.5"
         >
           <SelectionBadge isSelected={isSelected} />
         </Touchable>

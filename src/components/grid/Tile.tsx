@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatDuration } from '../../lib/text/format';
+import { useItemLabel } from '../../hooks/vault/use-item-label';
 import type { Item } from '../../lib/vault';
 import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-loader';
 import { ItemThumbnail } from '../items/ItemThumbnail';
@@ -9,11 +9,6 @@ import { SelectionBadge } from './SelectionBadge';
 
 const MIN_WIDTH_FOR_EMPTY_BADGE = 76;
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Select' }];
-
-function getTileLabel({ name, durationMs, isFavorite }: Item): string {
-  const duration = durationMs === null ? '' : `, ${formatDuration(durationMs)}`;
-  return name + duration + (isFavorite ? ', favourite' : '');
-}
 
 interface TileProps {
   readonly item: Item;
@@ -30,6 +25,7 @@ interface TileProps {
 
 export const Tile = memo(function Tile(props: TileProps): ReactElement {
   const { item, priority, isSelected, onPress, onLongPress, ...frame } = props;
+  const label = useItemLabel(item);
   const selectItem = onLongPress && (() => onLongPress(item));
   const hasBadge = isSelected || (isSelected === false && frame.width >= MIN_WIDTH_FOR_EMPTY_BADGE);
   return (
@@ -39,7 +35,7 @@ export const Tile = memo(function Tile(props: TileProps): ReactElement {
       style={({ pressed }) => ({ position: 'absolute', opacity: pressed ? 0.6 : 1, ...frame })}
       testID="grid-tile"
       role="button"
-      aria-label={getTileLabel(item)}
+      aria-label={label}
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
       accessibilityActions={selectItem && LONG_PRESS_ACTIONS}
@@ -51,7 +47,7 @@ export const Tile = memo(function Tile(props: TileProps): ReactElement {
       <ItemThumbnail item={item} size={frame.width} height={frame.height} priority={priority} />
       {hasBadge && (
         <View
-          className={`absolute inset-0 border-2 p-0.5 ${isSelected ? 'border-accent bg-accent-tint' : 'border-transparent'}`}
+          className={`absolute inset-0 border-[3px] p-0.5 ${isSelected ? 'border-accent' : 'border-transparent'}`}
         >
           <SelectionBadge isOverMedia isSelected={isSelected} />
         </View>

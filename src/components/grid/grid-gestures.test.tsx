@@ -5,6 +5,7 @@ test('a scroll continues when the finger leaves the grid', () => {
   const { scrollGesture } = createGridGestures({
     scroll: {} as GridScroll,
     selection: undefined,
+    columnSteps: [4],
     onChangeColumnCount: jest.fn(),
     onChangeIsPinching: jest.fn(),
   });

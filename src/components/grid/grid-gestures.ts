@@ -12,6 +12,7 @@ const DRAG_DELAY_MS = LONG_PRESS_MS + 80;
 interface GridGestureOptions {
   readonly scroll: GridScroll;
   readonly selection: ItemSelection | undefined;
+  readonly columnSteps: readonly number[];
   readonly onChangeColumnCount: (columnCount: number) => void;
   readonly onChangeIsPinching: (isPinching: boolean) => void;
 }
@@ -20,6 +21,7 @@ interface GridGestureOptions {
 export function createGridGestures({
   scroll,
   selection,
+  columnSteps,
   onChangeColumnCount,
   onChangeIsPinching,
 }: GridGestureOptions): { scrollGesture: GestureType; containerGesture: ComposedGesture } {
@@ -53,7 +55,7 @@ export function createGridGestures({
       onChangeIsPinching(true);
     })
     .onUpdate(({ scale }) => {
-      const columnCount = getPinchedColumnCount(pinch.startColumnCount, scale);
+      const columnCount = getPinchedColumnCount(columnSteps, pinch.startColumnCount, scale);
       if (columnCount === pinch.columnCount) return;
       if (pinch.columnCount === pinch.startColumnCount)
         scroll.setAnchor(pinch.center.x, pinch.center.y);

@@ -27,6 +27,8 @@ export type GridQuery = Exclude<ItemQuery, { type: 'ids' | 'papers' }>;
 
 export const GROUPINGS: Readonly<Record<GridQuery['type'], Grouping>> = {
   timeline: BY_MONTH,
+  favorites: BY_MONTH,
+  album: BY_MONTH,
   search: BY_MONTH,
   person: BY_MONTH,
   onThisDay: {

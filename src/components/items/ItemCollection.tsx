@@ -18,6 +18,8 @@ interface ItemCollectionProps {
   readonly emptyState: ReactNode;
   /** Scrolls with the grid. */
   readonly header?: ReactNode;
+  /** Whether `header` reports an index that could not be loaded. */
+  readonly hasStatusLine?: boolean;
   /** A floating control, which the selection's actions replace. */
   readonly floatingAction?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function ItemCollection({
   query,
   emptyState,
   header,
+  hasStatusLine = false,
   floatingAction,
 }: ItemCollectionProps): ReactElement {
   const navigation = useVaultNavigation();
@@ -45,7 +48,7 @@ export function ItemCollection({
 
   return (
     <>
-      {loadError && items.length > 0 && (
+      {loadError && !hasStatusLine && items.length > 0 && (
         <Notice
           variant="danger"
           message={loadError.message}
@@ -67,6 +70,7 @@ export function ItemCollection({
           items={items}
           selection={selection}
           isDeleted={query.type === 'recentlyDeleted'}
+          albumId={query.type === 'album' ? query.albumId : undefined}
         />
       ) : (
         floatingAction

@@ -101,7 +101,11 @@ export const ItemThumbnail = memo(function ItemThumbnail({
   const backgroundColor = uri === null ? typeTileColors[item.kind] : colors.fill;
   const isDocument = item.isDocument || item.kind === 'pdf';
   return (
-    <View aria-hidden style={{ width: size, height, backgroundColor, pointerEvents: 'none' }}>
+    <View
+      aria-hidden
+      testID={item.name}
+      style={{ width: size, height, backgroundColor, pointerEvents: 'none' }}
+    >
       {uri ? (
         <PrivateImage uri={uri} recyclingKey={item.id} style={StyleSheet.absoluteFill} />
       ) : null}

@@ -1,58 +1,70 @@
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useStore } from '../../hooks/app/use-store';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { formatNumber } from '../../lib/text/format';
 import type { Item } from '../../lib/vault';
+import { VAULT_ERROR_MESSAGES } from '../../messages/vault-messages';
 import { ActionCapsule } from '../controls/ActionCapsule';
 import { BottomBar } from '../layout/BottomBar';
 import { Button } from '../controls/Button';
-import { FloatingSurface } from '../layout/FloatingSurface';
+import { HeaderOverlay } from '../layout/HeaderOverlay';
 import type { ItemSelection } from '../grid/use-item-selection';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
-import { useSelectionActions } from './use-selection-actions';
-import { ViewOnlyNotice } from './ViewOnlyNotice';
+import { useSelectionActions, type SelectionScope } from './use-selection-actions';
 
-interface SelectionBarProps {
-  /** Every item of the grid. */
+/** Keeps the count within the header that it covers. */
+const MAX_FONT_SCALE = 1.3;
+
+interface SelectionBarProps extends SelectionScope {
+  /** Every item of the list. */
   readonly items: readonly Item[];
   readonly selection: ItemSelection;
-  /** Whether the items are in Recently deleted. */
-  readonly isDeleted: boolean;
 }
 
-export function SelectionBar({ items, selection, isDeleted }: SelectionBarProps): ReactElement {
+/** One capsule of actions. The count, Close and Select all replace the screen's header. */
+export function SelectionBar({ items, selection, ...scope }: SelectionBarProps): ReactElement {
   const selectedCount = useStore(selection).size;
-  const actions = useSelectionActions(selection, isDeleted);
+  const actions = useSelectionActions(selection, scope);
+  const isViewOnly = useViewOnlyMessage() !== null;
   useBackButton(selection.clearItems);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <BottomBar>
-      <ViewOnlyNotice />
-      <FloatingSurface
-        shape="capsule"
-        className="-mb-1 min-h-12 max-w-full flex-row items-center self-center pl-1"
-      >
-        <IconButton
-          icon="x"
-          label="Clear selection"
-          variant="plain"
-          onPress={selection.clearItems}
-        />
-        <Text isBold aria-live="polite" variant="secondary" className="shrink pr-4.5">
-          {formatNumber(selectedCount)} selected
-        </Text>
+      <HeaderOverlay>
+        <IconButton icon="x" label="Clear selection" onPress={selection.clearItems} />
+        <View className="flex-1">
+          <Text
+            aria-live="polite"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {formatNumber(selectedCount)} selected
+          </Text>
+          {isViewOnly && (
+            <Text
+              variant="caption"
+              tone="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {VAULT_ERROR_MESSAGES.viewOnly}
+            </Text>
+          )}
+        </View>
         {selectedCount < items.length && (
           <Button
             variant="plain"
             label="Select all"
-            className="-ml-4.5 shrink"
+            className="-mx-3"
             onPress={() => selection.addItems(items)}
           />
         )}
-      </FloatingSurface>
+      </HeaderOverlay>
       <ActionCapsule actions={actions} />
     </BottomBar>
   );

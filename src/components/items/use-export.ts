@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import type { SheetAction } from '../sheets/ActionList';
 import { formatCount } from '../../lib/text/format';
-import type { Item } from '../../lib/vault';
+import type { Album, Item } from '../../lib/vault';
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
+import { getCatalog } from '../../services/catalog/session-catalog';
 import { exportToDirectory } from '../../services/export/export-to-directory';
 import {
   createFolderExportTree,
@@ -20,6 +21,7 @@ interface ExportActions {
   readonly exportItems: (items: readonly Item[]) => void;
   /** Null exports the whole vault. */
   readonly exportFolder: (folderId: string | null) => void;
+  readonly exportAlbum: (album: Album) => void;
 }
 
 export function useExport(): ExportActions {
@@ -55,9 +57,16 @@ export function useExport(): ExportActions {
       showDestinations(createFolderExportTree(session.vault.getIndex(), folderId));
     }
 
+    async function exportAlbum({ id, name }: Album): Promise<void> {
+      await session.vault.waitUntilLoaded();
+      const items = getCatalog(session).getAlbumItems(id);
+      showDestinations({ items: [], subfolders: [{ name, items, subfolders: [] }] });
+    }
+
     return {
       exportItems: (items) => showDestinations({ items, subfolders: [] }),
       exportFolder: (folderId) => void exportFolder(folderId).catch(showError),
+      exportAlbum: (album) => void exportAlbum(album).catch(showError),
     };
   }, [platform, session, showActions, showError, showToast]);
 }

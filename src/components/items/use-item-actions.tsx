@@ -1,10 +1,16 @@
 import { playHaptic } from '../../hooks/feedback/haptics';
+import { AlbumPicker } from '../albums/AlbumPicker';
 import { CaptureDateForm } from './CaptureDateForm';
 import { ActionList } from '../sheets/ActionList';
 import { RETENTION_DAYS } from '../../lib/catalog/retention';
 import { formatCount } from '../../lib/text/format';
 import { quoteName } from '../../lib/text/format-name';
-import type { Item } from '../../lib/vault';
+import type { Album, Item } from '../../lib/vault';
+import {
+  addToAlbum,
+  removeFromAlbum,
+  setAlbumCover,
+} from '../../services/catalog/album-operations';
 import {
   renameItem,
   revertField,
@@ -29,6 +35,10 @@ interface ItemActions {
   readonly deleteItemsPermanently: ItemsAction;
   readonly restoreItems: ItemsAction;
   readonly moveItems: ItemsAction;
+  /** Asks for the album, which may be a new one. */
+  readonly addToAlbum: ItemsAction;
+  readonly removeFromAlbum: (items: readonly Item[], albumId: string) => Promise<boolean>;
+  readonly setAlbumCover: (item: Item, albumId: string) => Promise<boolean>;
   readonly toggleFavorite: ItemsAction;
   /** Applies to the photos among the items. */
   readonly toggleDocument: ItemsAction;
@@ -46,9 +56,9 @@ export function useItemActions(): ItemActions {
   const pickFolder = useFolderPicker();
 
   async function reportEdit(
-    edit: Promise<void>,
+    edit: Promise<unknown>,
     message: string | null,
-    undoEdit?: () => Promise<void>,
+    undoEdit?: () => Promise<unknown>,
   ): Promise<boolean> {
     try {
       await edit;
@@ -134,6 +144,38 @@ export function useItemActions(): ItemActions {
         () => revertField(vault, items, 'folderId'),
       );
     },
+
+    async addToAlbum(items) {
+      const album = await showSheet<Album>(
+        { title: 'Add to album', heightFraction: 0.7 },
+        (closeSheet) => <AlbumPicker onSelect={closeSheet} />,
+      );
+      if (!album) return false;
+      // Undo must leave the earlier members in the album.
+      const newItems = items.filter(({ albumIds }) => !albumIds.includes(album.id));
+      if (newItems.length === 0) {
+        showToast(`Already in ${quoteName(album.name)}`);
+        return false;
+      }
+      const itemIds = newItems.map(({ id }) => id);
+      return reportEdit(
+        addToAlbum(vault, album.id, itemIds),
+        `${formatItemCount(newItems)} added to ${quoteName(album.name)}`,
+        () => removeFromAlbum(vault, album.id, itemIds),
+      );
+    },
+
+    removeFromAlbum(items, albumId) {
+      const itemIds = items.map(({ id }) => id);
+      return reportEdit(
+        removeFromAlbum(vault, albumId, itemIds),
+        `${formatItemCount(items)} removed from the album`,
+        () => addToAlbum(vault, albumId, itemIds),
+      );
+    },
+
+    setAlbumCover: (item, albumId) =>
+      reportEdit(setAlbumCover(vault, albumId, item.id), 'Cover changed'),
 
     toggleFavorite(items) {
       const isFavorite = items.some((item) => !item.isFavorite);

@@ -1,110 +1,90 @@
-import { useExport } from './use-export';
-import { useIsWritable } from '../../hooks/vault/use-is-writable';
-import { useItemActions } from './use-item-actions';
 import { useSession } from '../../hooks/session/use-session';
-import { useSheets } from '../sheets/use-sheets';
-import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
-import { formatCount } from '../../lib/text/format';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import type { Item } from '../../lib/vault';
 import type { CapsuleAction } from '../controls/ActionCapsule';
 import type { ItemSelection } from '../grid/use-item-selection';
+import { useExport } from './use-export';
+import { useItemActions } from './use-item-actions';
+import { useMoreActions } from './use-more-actions';
 
-export function useSelectionActions(selection: ItemSelection, isDeleted: boolean): CapsuleAction[] {
+/** The list in which the items are selected. */
+export interface SelectionScope {
+  /** Whether it is Recently deleted. */
+  readonly isDeleted?: boolean;
+  readonly albumId?: string;
+}
+
+/** The capsule's actions. Five fit a small phone; `useMoreActions` has the rest. */
+export function useSelectionActions(
+  selection: ItemSelection,
+  { isDeleted, albumId }: SelectionScope,
+): CapsuleAction[] {
   const { vault } = useSession();
-  const navigation = useVaultNavigation();
   const actions = useItemActions();
   const { exportItems } = useExport();
-  const { showActions } = useSheets();
+  const showMoreActions = useMoreActions(selection);
   const isDisabled = !useIsWritable();
 
   const getItems = (): Item[] => [...selection.getState()].flatMap((id) => vault.getItem(id) ?? []);
 
-  /** The selection survives a cancelled or failed action. */
-  const createHandler = (action: (items: readonly Item[]) => Promise<boolean>) => (): void =>
-    void action(getItems()).then((isDone) => isDone && selection.clearItems());
-
-  function areAllFavorites(): boolean {
-    for (const id of selection.getState()) if (!vault.getItem(id)?.isFavorite) return false;
-    return true;
-  }
-
-  function showMoreActions(): void {
-    const items = getItems();
-    const photos = items.filter(({ kind }) => kind === 'photo');
-    const isPair = items.length === 2 && photos.length === 2;
-    const canCompare = isPair && photos[0]!.contentHash !== photos[1]!.contentHash;
-    const compareHint = isPair
-      ? 'These two photos are identical.'
-      : 'To compare, select two photos.';
-    const areDocuments = photos.length > 0 && photos.every(({ isDocument }) => isDocument);
-    showActions({
-      title: items.length === 1 ? items[0]!.name : formatCount(items.length, 'item'),
-      message: canCompare ? undefined : compareHint,
-      actions: [
-        {
-          icon: 'columns',
-          label: 'Compare',
-          isDisabled: !canCompare,
-          onPress: () => {
-            selection.clearItems();
-            navigation.navigate('Compare', { leftItemId: items[0]!.id, rightItemId: items[1]!.id });
-          },
-        },
-        {
-          icon: 'edit-2',
-          label: 'Rename',
-          isDisabled: isDisabled || items.length !== 1,
-          onPress: createHandler(() => actions.renameItem(items[0]!)),
-        },
-        {
-          icon: 'calendar',
-          label: 'Change date',
-          isDisabled,
-          onPress: createHandler(actions.changeDate),
-        },
-        {
-          icon: 'file-text',
-          label: areDocuments ? 'Unmark as document' : 'Mark as document',
-          isDisabled: isDisabled || photos.length === 0,
-          onPress: createHandler(actions.toggleDocument),
-        },
-      ],
-    });
-  }
+  /** The selection survives a cancelled or failed edit. */
+  const createEdit = (
+    editItems: (items: readonly Item[]) => Promise<boolean>,
+  ): Pick<CapsuleAction, 'isDisabled' | 'onPress'> => ({
+    isDisabled,
+    onPress: () => void editItems(getItems()).then((isDone) => isDone && selection.clearItems()),
+  });
 
   if (isDeleted) {
     return [
-      {
-        icon: 'rotate-ccw',
-        label: 'Restore',
-        isDisabled,
-        onPress: createHandler(actions.restoreItems),
-      },
+      { icon: 'rotate-ccw', label: 'Restore', ...createEdit(actions.restoreItems) },
       {
         icon: 'trash-2',
         label: 'Delete permanently',
-        isDisabled,
         isDestructive: true,
-        onPress: createHandler(actions.deleteItemsPermanently),
+        ...createEdit(actions.deleteItemsPermanently),
       },
     ];
   }
-  return [
-    { icon: 'folder', label: 'Move', isDisabled, onPress: createHandler(actions.moveItems) },
-    { icon: 'share-2', label: 'Export', onPress: () => void exportItems(getItems()) },
-    {
-      icon: 'heart',
-      label: areAllFavorites() ? 'Unfavourite' : 'Favourite',
-      isDisabled,
-      onPress: createHandler(actions.toggleFavorite),
-    },
-    {
-      icon: 'trash-2',
-      label: 'Delete',
-      isDisabled,
-      isDestructive: true,
-      onPress: createHandler(actions.deleteItems),
-    },
-    { icon: 'more-horizontal', label: 'More', onPress: showMoreActions },
-  ];
+
+  const addAction: CapsuleAction = {
+    icon: 'book-open',
+    label: 'Add to album',
+    ...createEdit(actions.addToAlbum),
+  };
+  const moveAction: CapsuleAction = {
+    icon: 'folder',
+    label: 'Move',
+    ...createEdit(actions.moveItems),
+  };
+
+  function createCapsule(
+    organizeActions: readonly CapsuleAction[],
+    overflowActions: readonly CapsuleAction[],
+  ): CapsuleAction[] {
+    return [
+      { icon: 'share-2', label: 'Export', onPress: () => exportItems(getItems()) },
+      ...organizeActions,
+      { icon: 'trash-2', label: 'Delete', isDestructive: true, ...createEdit(actions.deleteItems) },
+      {
+        icon: 'more-horizontal',
+        label: 'More',
+        onPress: () => showMoreActions(getItems(), overflowActions),
+      },
+    ];
+  }
+
+  if (albumId === undefined) return createCapsule([addAction, moveAction], []);
+  const removeAction: CapsuleAction = {
+    icon: 'minus-circle',
+    label: 'Remove from album',
+    ...createEdit((items) => actions.removeFromAlbum(items, albumId)),
+  };
+  const coverAction: CapsuleAction = {
+    icon: 'image',
+    label: 'Use as cover',
+    ...createEdit((items) => actions.setAlbumCover(items[0]!, albumId)),
+  };
+  const isSingle = selection.getState().size === 1;
+  return createCapsule([removeAction], [...(isSingle ? [coverAction] : []), addAction, moveAction]);
 }

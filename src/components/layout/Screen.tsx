@@ -1,11 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/layout/use-bottom-inset';
 import { CardsHeightContext } from '../feedback/CardsSpacer';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
+import { HeaderOverlayContext } from './HeaderOverlay';
+
+const HEADER_ROW_CLASS = 'flex-row items-center gap-3 px-4';
 
 interface ScreenProps {
   readonly title: string;
@@ -21,6 +24,8 @@ interface ScreenProps {
   readonly layout?: 'grouped' | 'form' | 'fixed';
   /** Gives a `fixed` list of cards the background of the `grouped` layout. */
   readonly isGrouped?: boolean;
+  /** A lower header with a one-line title, which leaves the room to a grid. */
+  readonly isCompact?: boolean;
   /** Buttons that stay below the content. */
   readonly footer?: ReactNode;
   readonly children: ReactNode;
@@ -33,35 +38,56 @@ export function Screen({
   actions,
   layout = 'fixed',
   isGrouped = layout === 'grouped',
+  isCompact = false,
   footer,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const cardsHeight = useContext(CardsHeightContext);
   const navigation = useContext(NavigationContext);
+  const [headerOverlay, setHeaderOverlay] = useState<ReactNode>(null);
   const handleBack = onBack === undefined && navigation ? () => navigation.goBack() : onBack;
+  const backgroundClass = isGrouped ? 'bg-background-grouped' : 'bg-background';
 
   return (
     <View
-      className={`flex-1 ${isGrouped ? 'bg-background-grouped' : 'bg-background'}`}
+      className={`flex-1 ${backgroundClass}`}
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View className="min-h-16 flex-row items-center gap-3 px-4 py-1.5">
-        {handleBack && <IconButton icon="arrow-left" label="Back" onPress={handleBack} />}
-        <View className="flex-1">
-          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="footnote" tone="secondary" numberOfLines={2}>
-              {subtitle}
+      <View>
+        <View
+          collapsable={false}
+          aria-hidden={headerOverlay !== null}
+          className={`${HEADER_ROW_CLASS} py-1.5 ${isCompact ? 'min-h-14' : 'min-h-16'} ${headerOverlay ? 'web:invisible' : ''}`}
+        >
+          {handleBack && <IconButton icon="arrow-left" label="Back" onPress={handleBack} />}
+          <View className="flex-1">
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={isCompact ? 1 : 2}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="footnote" tone="secondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions ? <View className="flex-row items-center gap-2">{actions}</View> : null}
         </View>
-        {actions ? <View className="flex-row items-center gap-2">{actions}</View> : null}
+        {headerOverlay ? (
+          <View className={`absolute inset-0 ${HEADER_ROW_CLASS} ${backgroundClass}`}>
+            {headerOverlay}
+          </View>
+        ) : null}
       </View>
       {layout === 'fixed' ? (
-        <View className="flex-1">{children}</View>
+        <View className="flex-1">
+          <HeaderOverlayContext value={setHeaderOverlay}>{children}</HeaderOverlayContext>
+        </View>
       ) : (
         <ScrollView
           tabIndex={0}

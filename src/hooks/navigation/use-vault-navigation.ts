@@ -6,9 +6,19 @@ import type {
 import type { ItemQuery } from '../../lib/catalog/item-query';
 import type { StorageLocation } from '../../ports/volume-monitor';
 
+/** The Gallery's selected chip. */
+export type GalleryView =
+  | { readonly type: 'all' }
+  | { readonly type: 'favorites' }
+  | { readonly type: 'papers' }
+  | { readonly type: 'folder'; readonly folderId: string };
+
 /** Routes of an unlocked vault. */
 export type VaultRouteParams = {
-  Gallery: { folderId: string | null } | undefined;
+  Gallery: { view: GalleryView } | undefined;
+  Albums: undefined;
+  Album: { albumId: string };
+  AddToAlbum: { albumId: string };
   Folders: undefined;
   Search: undefined;
   OnThisDay: undefined;

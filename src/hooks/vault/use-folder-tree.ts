@@ -1,10 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import {
-  createFolderTree,
-  sumFolderCounts,
-  type FolderCounts,
-  type FolderNode,
-} from '../../lib/catalog/folder-tree';
+import { getFolderCovers } from '../../lib/catalog/covers';
+import { createFolderTree, sumFolderCounts, type FolderNode } from '../../lib/catalog/folder-tree';
+import type { Item } from '../../lib/vault';
 import { getCatalog } from '../../services/catalog/session-catalog';
 import { useSession } from '../session/use-session';
 import { useVaultIndex } from './use-vault-index';
@@ -14,9 +11,17 @@ export function useFolderTree(): readonly FolderNode[] {
   return useMemo(() => createFolderTree(folders), [folders]);
 }
 
-/** Number of items in each folder of `tree` and its descendants. */
-export function useFolderTotals(tree: readonly FolderNode[]): FolderCounts {
+/** By folder id, for the folder and its descendants. */
+interface FolderSummaries {
+  readonly totals: ReadonlyMap<string, number>;
+  readonly covers: ReadonlyMap<string, Item>;
+}
+
+export function useFolderSummaries(tree: readonly FolderNode[]): FolderSummaries {
   const catalog = getCatalog(useSession());
-  const counts = useSyncExternalStore(catalog.subscribe, () => catalog.getFolderCounts());
-  return useMemo(() => sumFolderCounts(tree, counts), [counts, tree]);
+  const groups = useSyncExternalStore(catalog.subscribe, () => catalog.getItemsByFolder());
+  return useMemo(
+    () => ({ totals: sumFolderCounts(tree, groups), covers: getFolderCovers(tree, groups) }),
+    [groups, tree],
+  );
 }

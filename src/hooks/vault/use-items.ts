@@ -8,11 +8,10 @@ import { useSession } from '../session/use-session';
 /** The current items of `query`, which is compared by value. */
 export function useItems(query: ItemQuery): readonly Item[] {
   const catalog = getCatalog(useSession());
-  // The date is in the key because On this day changes at midnight.
-  const selectorKey = JSON.stringify([query, new Date().toDateString()]);
-  const selectItems = useMemo(() => {
-    const [stableQuery] = JSON.parse(selectorKey) as [ItemQuery];
-    return createItemSelector(catalog, stableQuery, new Date());
-  }, [catalog, selectorKey]);
+  const queryKey = JSON.stringify(query);
+  const selectItems = useMemo(
+    () => createItemSelector(catalog, JSON.parse(queryKey) as ItemQuery),
+    [catalog, queryKey],
+  );
   return useSyncExternalStore(catalog.subscribe, selectItems);
 }

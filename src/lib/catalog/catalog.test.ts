@@ -13,14 +13,17 @@ import { createItemSelector } from './item-selector';
 import { foldText } from './search/fold-text';
 import { createMonthSections } from './sections';
 
-const NOW = new Date(2027, 2, 14, 12);
+const ON_THIS_DAY = { type: 'onThisDay', date: '2027-03-14' };
+const ALBUM_IDS = ['Best', 'Print'];
 const FOLDER_IDS = ['Lisbon', 'School', 'House', 'Annex'];
 const createSearch = (text, filters = []) => ({ type: 'search', text, filters, dateRange: null });
 const QUERIES = [
   ...[null, ...FOLDER_IDS].map((folderId) => ({ type: 'timeline', folderId })),
   ...['ann', 'lisbon img', '2019', 'renamed'].map((text) => createSearch(text)),
   createSearch('', ['favorites']),
-  { type: 'onThisDay' },
+  ON_THIS_DAY,
+  { type: 'favorites' },
+  ...ALBUM_IDS.map((albumId) => ({ type: 'album', albumId })),
   { type: 'person', personId: 'Anna' },
   { type: 'recentlyDeleted' },
 ];
@@ -35,6 +38,8 @@ function selectNaively({ items, folders, faces, persons }, query) {
     const personIds = faces.filter((face) => face.itemId === item.id).map((face) => face.personId);
     if (item.deletedAt !== null) return false;
     if (query.type === 'timeline') return isWithin(item.folderId);
+    if (query.type === 'favorites') return item.isFavorite;
+    if (query.type === 'album') return item.albumIds.includes(query.albumId);
     if (query.type === 'person') return personIds.includes(query.personId);
     if (query.type === 'onThisDay') {
       return date.getMonth() === 2 && date.getDate() === 14 && date.getFullYear() < 2027;
@@ -64,6 +69,7 @@ const changeArbitrary = fc.oneof(
     ids: itemIdsArbitrary,
     patch: fc.oneof(
       fc.record({ isFavorite: fc.boolean() }),
+      fc.record({ albumIds: fc.array(fc.constantFrom(...ALBUM_IDS), { maxLength: 3 }) }),
       fc.record({ folderId: fc.option(folderIdArbitrary) }),
       fc.record({ capturedAt: dateArbitrary }),
       fc.record({ deletedAt: fc.constantFrom(null, '2027-03-01T00:00:00Z') }),
@@ -107,7 +113,7 @@ test('every view equals a full scan after any sequence of changes', () => {
         const source = new FakeCatalogSource(generateLibrary(1, itemCount));
         const catalog = new Catalog(source);
         const selectors = new Map(
-          QUERIES.map((query) => [query, createItemSelector(catalog, query, NOW)]),
+          QUERIES.map((query) => [query, createItemSelector(catalog, query)]),
         );
         for (const { change, isReload, queries } of steps) {
           const [folder] = change.folders ?? [];
@@ -117,15 +123,14 @@ test('every view equals a full scan after any sequence of changes', () => {
           const index = source.getIndex();
           const totals = sumFolderCounts(
             createFolderTree(index.folders),
-            catalog.getFolderCounts(),
+            catalog.getItemsByFolder(),
           );
           for (const query of queries) {
             const items = selectors.get(query)();
             expect(getIds(items)).toEqual(getIds(selectNaively(index, query)));
             expect(items.every((item) => item === source.getItem(item.id))).toBe(true);
             expect(selectors.get(query)()).toBe(items);
-            if (query.type === 'timeline')
-              expect(totals.get(query.folderId) ?? 0).toBe(items.length);
+            if (query.folderId) expect(totals.get(query.folderId) ?? 0).toBe(items.length);
           }
         }
       },
@@ -136,13 +141,14 @@ test('every view equals a full scan after any sequence of changes', () => {
 
 test.each([
   ['favourite', { type: 'updateItems', ids: ['item-7'], patch: { isFavorite: true } }],
+  ['album edit', { type: 'updateItems', ids: ['item-7'], patch: { albumIds: ['Best'] } }],
   ['move', { type: 'updateItems', ids: ['item-7'], patch: { folderId: 'Lisbon' } }],
   ['import', { type: 'addItems', items: [createItemRecord('new', { folderId: 'Lisbon' })] }],
 ])('one %s reads a small fraction of 30,000 items', (_label, change) => {
   const source = new FakeCatalogSource(generateLibrary(2, 30_000));
   const accessedItems = new Set();
   for (const item of source.getIndex().items) {
-    for (const field of ['timelineMs', 'folderId', 'deletedAt', 'isFavorite']) {
+    for (const field of ['timelineMs', 'folderId', 'deletedAt', 'isFavorite', 'albumIds']) {
       const value = item[field];
       Object.defineProperty(item, field, { get: () => (accessedItems.add(item), value) });
     }
@@ -151,11 +157,13 @@ test.each([
   const selectors = [
     QUERIES[0],
     QUERIES[1],
-    { type: 'onThisDay' },
+    { type: 'favorites' },
+    { type: 'album', albumId: 'Best' },
+    ON_THIS_DAY,
     createSearch('', ['favorites']),
-  ].map((query) => createItemSelector(catalog, query, NOW));
+  ].map((query) => createItemSelector(catalog, query));
   const readViews = () => [
-    catalog.getFolderCounts(),
+    catalog.getItemsByFolder(),
     selectors.map((select) => createMonthSections(select())),
   ];
   readViews();
@@ -174,6 +182,6 @@ test('an ids query keeps its order and omits deleted and unknown items', () => {
     createItemRecord('c', { deletedAt: '2027-01-01T00:00:00Z' }),
   ];
   const catalog = new Catalog(new FakeCatalogSource([{ type: 'addItems', items }]));
-  const selectItems = createItemSelector(catalog, { type: 'ids', ids: ['a', 'c', 'x', 'b'] }, NOW);
+  const selectItems = createItemSelector(catalog, { type: 'ids', ids: ['a', 'c', 'x', 'b'] });
   expect(getIds(selectItems())).toEqual(['a', 'b']);
 });

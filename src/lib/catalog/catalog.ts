@@ -2,24 +2,20 @@ import { LRUCache } from 'lru-cache';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import { updateSortedItems, type Item, type ItemChange } from '../vault';
 import type { CatalogSource } from './catalog-source';
-import type { FolderCounts } from './folder-tree';
 import { createFolderView, updateFolderView, type FolderView } from './folder-view';
+import { createItemGroups, updateItemGroups, type ItemGroups } from './item-groups';
 import { PAPER_COMPARATORS, type PaperSort } from './papers/paper-order';
 import { isPaper } from './papers/paper-type';
 import { SearchIndex } from './search/search-index';
 
 const MAX_FOLDER_VIEW_COUNT = 4;
+const NO_ITEMS: readonly Item[] = [];
 
 const isActive = (item: Item): boolean => item.deletedAt === null;
 const isDeleted = (item: Item): boolean => item.deletedAt !== null;
-
-function addToCounts(
-  counts: Map<string | null, number>,
-  items: readonly Item[],
-  step: number,
-): void {
-  items.forEach(({ folderId }) => counts.set(folderId, (counts.get(folderId) ?? 0) + step));
-}
+const isFavorite = (item: Item): boolean => item.isFavorite;
+const getAlbumIds = (item: Item): readonly string[] => item.albumIds;
+const getFolderIds = ({ folderId }: Item): string[] => (folderId === null ? [] : [folderId]);
 
 /**
  * Sorted lists and counts derived from a vault. A commit updates them from its item changes, with
@@ -29,7 +25,9 @@ export class Catalog {
   readonly source: CatalogSource;
   private activeItems: readonly Item[] = [];
   private deletedItems: readonly Item[] = [];
-  private folderCounts: FolderCounts | null = null;
+  private favorites: readonly Item[] = [];
+  private itemsByAlbum: ItemGroups = new Map();
+  private itemsByFolder: ItemGroups | null = null;
   private searchIndex: SearchIndex | null = null;
   private version = 0;
   private readonly folderViews = new LRUCache<string, FolderView>({ max: MAX_FOLDER_VIEW_COUNT });
@@ -82,12 +80,19 @@ export class Catalog {
     return this.deletedItems;
   }
 
-  getFolderCounts(): FolderCounts {
-    if (this.folderCounts) return this.folderCounts;
-    const counts = new Map<string | null, number>();
-    addToCounts(counts, this.activeItems, 1);
-    this.folderCounts = counts;
-    return counts;
+  getFavorites(): readonly Item[] {
+    return this.favorites;
+  }
+
+  /** The album's items, except deleted ones. */
+  getAlbumItems(albumId: string): readonly Item[] {
+    return this.itemsByAlbum.get(albumId) ?? NO_ITEMS;
+  }
+
+  /** The items directly in each folder, except deleted ones. */
+  getItemsByFolder(): ItemGroups {
+    this.itemsByFolder ??= createItemGroups(this.activeItems, getFolderIds);
+    return this.itemsByFolder;
   }
 
   getSearchIndex(): SearchIndex {
@@ -97,9 +102,16 @@ export class Catalog {
 
   private resetLists(): void {
     const { items } = this.source.getIndex();
-    this.deletedItems = items.filter(isDeleted);
+    // One pass serves three lists, so that opening an album or Favourites needs none.
+    const markedItems = items.filter(
+      (item) => item.deletedAt !== null || item.isFavorite || item.albumIds.length > 0,
+    );
+    const activeMarkedItems = markedItems.filter(isActive);
+    this.deletedItems = markedItems.filter(isDeleted);
     this.activeItems = updateSortedItems(items, this.deletedItems, []);
-    this.folderCounts = null;
+    this.favorites = activeMarkedItems.filter(isFavorite);
+    this.itemsByAlbum = createItemGroups(activeMarkedItems, getAlbumIds);
+    this.itemsByFolder = null;
     this.searchIndex = null;
     this.folderViews.clear();
     this.papersBySort.clear();
@@ -138,11 +150,17 @@ export class Catalog {
       );
     }
     this.searchIndex?.updateItems(this.activeItems, removedItems.concat(addedItems));
-    if (this.folderCounts) {
-      const counts = new Map(this.folderCounts);
-      addToCounts(counts, removedItems, -1);
-      addToCounts(counts, addedItems, 1);
-      this.folderCounts = counts;
-    }
+    this.favorites = updateSortedItems(
+      this.favorites,
+      removedItems.filter(isFavorite),
+      addedItems.filter(isFavorite),
+    );
+    this.itemsByAlbum = updateItemGroups(this.itemsByAlbum, getAlbumIds, removedItems, addedItems);
+    this.itemsByFolder &&= updateItemGroups(
+      this.itemsByFolder,
+      getFolderIds,
+      removedItems,
+      addedItems,
+    );
   }
 }

@@ -1,5 +1,10 @@
 import { createFolderRecord } from '../../../test/support/catalog-records';
-import { createFolderTree, getFolderLevel, selectVisibleNodes } from './folder-tree';
+import {
+  createFolderTree,
+  getAncestorsOfChanges,
+  getFolderLevel,
+  selectVisibleNodes,
+} from './folder-tree';
 
 const tree = createFolderTree([
   createFolderRecord('Day 10', 'Trips'),
@@ -16,12 +21,12 @@ test('sorts siblings by number and ignores case and accents', () => {
 });
 
 test('hides the descendants of collapsed and excluded folders', () => {
-  expect(formatNodes(selectVisibleNodes(tree, new Set(['Trips'])))).toEqual([
+  expect(formatNodes(selectVisibleNodes(tree, new Set(['Day 2'])))).toEqual([
     'école',
     'Trips',
     'Zoo',
   ]);
-  expect(formatNodes(selectVisibleNodes(tree, new Set(), 'Day 2'))).toEqual([
+  expect(formatNodes(selectVisibleNodes(tree, new Set(['Day 2', 'Trips']), 'Day 2'))).toEqual([
     'école',
     'Trips',
     '-Day 10',
@@ -38,4 +43,12 @@ test.each([
   const { path, choices } = getFolderLevel(tree, folderId);
   expect(path.map(({ id }) => id)).toEqual(expectedPath);
   expect(choices.map(({ id }) => id)).toEqual(expectedChoices);
+});
+
+test('a new or moved folder names all its ancestors', () => {
+  const folders = tree.map(({ folder }) => folder);
+  const withNewFolder = [...folders, createFolderRecord('Shells', 'Beach')];
+  const withMovedFolder = [...folders.slice(0, -1), createFolderRecord('Zoo', 'école')];
+  expect(getAncestorsOfChanges(folders, withNewFolder)).toEqual(['Beach', 'Day 2', 'Trips']);
+  expect(getAncestorsOfChanges(folders, withMovedFolder)).toEqual(['école']);
 });

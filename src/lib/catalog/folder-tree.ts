@@ -1,9 +1,7 @@
 import type { Folder } from '../vault';
 import { groupBy } from '../group-by';
-import { foldText } from './search/fold-text';
-
-/** Number of items directly in each folder. */
-export type FolderCounts = ReadonlyMap<string | null, number>;
+import type { ItemGroups } from './item-groups';
+import { sortByName } from './sort-by-name';
 
 export interface FolderNode {
   readonly folder: Folder;
@@ -11,23 +9,8 @@ export interface FolderNode {
   readonly hasChildren: boolean;
 }
 
-const NUMBER_SORT_WIDTH = 12;
-
 function groupByParent(folders: readonly Folder[]): Map<string | null, Folder[]> {
   return groupBy(folders, (folder) => folder.parentId);
-}
-
-/** "Day 2" precedes "Day 10". `Intl.Collator` would call into Java for each comparison. */
-function sortByName(folders: readonly Folder[]): Folder[] {
-  return folders
-    .map((folder) => ({
-      folder,
-      key: foldText(folder.name).replace(/\d+/g, (digits) =>
-        digits.padStart(NUMBER_SORT_WIDTH, '0'),
-      ),
-    }))
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
-    .map(({ folder }) => folder);
 }
 
 /** The tree in depth-first order, with siblings sorted by name. */
@@ -49,26 +32,29 @@ export function createFolderTree(folders: readonly Folder[]): FolderNode[] {
   return nodes;
 }
 
-/** Omits the descendants of collapsed folders, and `excludedId` with its descendants. */
+/** Omits the descendants of folders that are not expanded, and `excludedId` with its descendants. */
 export function selectVisibleNodes(
   tree: readonly FolderNode[],
-  collapsedIds: ReadonlySet<string>,
+  expandedIds: ReadonlySet<string>,
   excludedId?: string,
 ): FolderNode[] {
   let maxDepth = Infinity;
   return tree.filter(({ folder, depth }) => {
     if (depth > maxDepth) return false;
-    maxDepth = folder.id === excludedId || collapsedIds.has(folder.id) ? depth : Infinity;
+    maxDepth = folder.id === excludedId || !expandedIds.has(folder.id) ? depth : Infinity;
     return folder.id !== excludedId;
   });
 }
 
-/** Number of items in each folder and its descendants. The null key has the vault's total. */
-export function sumFolderCounts(tree: readonly FolderNode[], counts: FolderCounts): FolderCounts {
-  const totals = new Map(counts);
+/** Number of items in each folder and its descendants. */
+export function sumFolderCounts(
+  tree: readonly FolderNode[],
+  itemsByFolder: ItemGroups,
+): ReadonlyMap<string, number> {
+  const totals = new Map(Array.from(itemsByFolder, ([id, items]) => [id, items.length]));
   for (let index = tree.length - 1; index >= 0; index--) {
     const { id, parentId } = tree[index]!.folder;
-    totals.set(parentId, (totals.get(parentId) ?? 0) + (totals.get(id) ?? 0));
+    if (parentId) totals.set(parentId, (totals.get(parentId) ?? 0) + (totals.get(id) ?? 0));
   }
   return totals;
 }
@@ -99,4 +85,21 @@ export function getFolderLevel(
   }
   const choices = tree.map(({ folder }) => folder).filter((folder) => folder.parentId === parentId);
   return { path, choices };
+}
+
+/** The ids of the ancestors of each folder that is new, or has a new parent. */
+export function getAncestorsOfChanges(
+  previousFolders: readonly Folder[],
+  folders: readonly Folder[],
+): string[] {
+  const previousParentIds = new Map(previousFolders.map(({ id, parentId }) => [id, parentId]));
+  const parentIds = new Map(folders.map(({ id, parentId }) => [id, parentId]));
+  const ancestorIds = new Set<string>();
+  function addParent(folderId: string): void {
+    const parentId = parentIds.get(folderId);
+    if (parentId) ancestorIds.add(parentId);
+  }
+  for (const { id, parentId } of folders) if (previousParentIds.get(id) !== parentId) addParent(id);
+  ancestorIds.forEach(addParent);
+  return [...ancestorIds];
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createItemRecord } from '../../../test/support/catalog-records';
 import { compareItems } from '../vault/model/item-order';
-import { COLUMN_STEPS, getPinchedColumnCount } from './column-steps';
+import { COLUMN_STEPS, getColumnSteps, getPinchedColumnCount } from './column-steps';
 import { GRID_GAP, GridLayout } from './grid-layout';
 import { createMonthSections } from './sections';
 
@@ -75,5 +75,14 @@ test.each([
   [12, 0.1, 12],
   [7, 0, 7],
 ])('a pinch from %d columns by %d gives %d', (columnCount, scale, expectedCount) => {
-  expect(getPinchedColumnCount(columnCount, scale)).toBe(expectedCount);
+  expect(getPinchedColumnCount(COLUMN_STEPS, columnCount, scale)).toBe(expectedCount);
+});
+
+test.each([
+  [360, [2, 4, 7, 12]],
+  [412, [2, 4, 7, 12]],
+  [800, [3, 7, 12, 20]],
+  [915, [4, 8, 13, 23]],
+])('a width of %i has the column steps %j', (width, expectedSteps) => {
+  expect(getColumnSteps(width)).toEqual(expectedSteps);
 });

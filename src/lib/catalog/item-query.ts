@@ -19,7 +19,10 @@ export type ItemQuery =
       readonly dateRange: DateRange | null;
     }
   | { readonly type: 'papers'; readonly sort: PaperSort }
-  | { readonly type: 'onThisDay' }
+  | { readonly type: 'favorites' }
+  | { readonly type: 'album'; readonly albumId: string }
+  /** `date` is `YYYY-MM-DD`. */
+  | { readonly type: 'onThisDay'; readonly date: string }
   | { readonly type: 'person'; readonly personId: string }
   | { readonly type: 'recentlyDeleted' }
   | { readonly type: 'ids'; readonly ids: readonly string[] };

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { compareItems, type Item } from '../vault';
 import type { Catalog } from './catalog';
 import type { ItemQuery } from './item-query';
@@ -52,7 +53,7 @@ function createPersonSelector(catalog: Catalog, personId: string): ItemSelector 
   return () => getActiveItems(catalog, getItemIds()).sort(compareItems);
 }
 
-function createUncachedSelector(catalog: Catalog, query: ItemQuery, now: Date): ItemSelector {
+function createUncachedSelector(catalog: Catalog, query: ItemQuery): ItemSelector {
   switch (query.type) {
     case 'timeline':
       return () => catalog.getTimeline(query.folderId);
@@ -60,8 +61,14 @@ function createUncachedSelector(catalog: Catalog, query: ItemQuery, now: Date): 
       return () => catalog.getSearchIndex().findItems(query);
     case 'papers':
       return () => catalog.getPapers(query.sort);
+    case 'favorites':
+      return () => catalog.getFavorites();
+    case 'album':
+      return () => catalog.getAlbumItems(query.albumId);
     case 'onThisDay':
-      return reuseEqualResult(() => selectOnThisDay(catalog.getTimeline(null), now));
+      return reuseEqualResult(() =>
+        selectOnThisDay(catalog.getTimeline(null), parseISO(query.date)),
+      );
     case 'person':
       return reuseEqualResult(createPersonSelector(catalog, query.personId));
     case 'ids':
@@ -72,6 +79,6 @@ function createUncachedSelector(catalog: Catalog, query: ItemQuery, now: Date): 
 }
 
 /** The selector returns the same array until the vault changes. */
-export function createItemSelector(catalog: Catalog, query: ItemQuery, now: Date): ItemSelector {
-  return memoizeByInput(() => catalog.getVersion(), createUncachedSelector(catalog, query, now));
+export function createItemSelector(catalog: Catalog, query: ItemQuery): ItemSelector {
+  return memoizeByInput(() => catalog.getVersion(), createUncachedSelector(catalog, query));
 }

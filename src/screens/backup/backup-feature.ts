@@ -2,12 +2,14 @@ import { describeBackupResult, describeBackupStop } from '../../messages/backup-
 import { backupOperation } from '../../services/backup/backup-operation';
 import type { Feature } from '../feature';
 import { defineOperationView } from '../operation-view';
+import { BackupNotices } from './BackupNotices';
 import { BackupScreen } from './BackupScreen';
 import { BackupTasks } from './BackupTasks';
 
 export const backupFeature: Feature = {
   routes: { Backup: BackupScreen },
   SessionTasks: BackupTasks,
+  StatusNotices: BackupNotices,
   operations: [
     defineOperationView(backupOperation, {
       route: 'Backup',

@@ -9,9 +9,11 @@ import { damageListOutcome } from '../../services/check/damage-list';
 import type { Feature } from '../feature';
 import { defineOperationView } from '../operation-view';
 import { CheckVaultScreen } from './CheckVaultScreen';
+import { DamageNotice } from './DamageNotice';
 
 export const checkFeature: Feature = {
   routes: { CheckVault: CheckVaultScreen },
+  StatusNotices: DamageNotice,
   operations: [
     defineOperationView(checkOperation, {
       route: 'CheckVault',

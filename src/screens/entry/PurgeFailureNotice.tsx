@@ -6,11 +6,9 @@ import { useSessionController } from '../../hooks/session/use-session-controller
 import { UserFacingError } from '../../messages/error-message';
 import { PURGE_FAILED_MESSAGE } from '../../messages/session-messages';
 
-/** A purge runs only while the vault is locked, so inside the vault the retry is a lock. */
 export function PurgeFailureNotice(): ReactElement | null {
   const controller = useSessionController();
   const { showError } = useToast();
-  const isUnlocked = useStore(controller.phase).name === 'unlocked';
   const hasPurgeFailed = useStore(controller.hasPurgeFailed);
   if (!hasPurgeFailed) return null;
 
@@ -25,8 +23,6 @@ export function PurgeFailureNotice(): ReactElement | null {
     }
   }
 
-  const action = isUnlocked
-    ? { label: 'Lock and retry', onPress: () => controller.lockVault() }
-    : { label: 'Retry', onPress: () => void retryPurge() };
+  const action = { label: 'Retry', onPress: () => void retryPurge() };
   return <Notice variant="danger" message={PURGE_FAILED_MESSAGE} action={action} />;
 }

@@ -35,7 +35,9 @@ export function FoldersScreen({ navigation }: VaultScreenProps<'Folders'>): Reac
         <FolderList
           isCard
           contentStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom }}
-          onSelect={({ id }) => navigation.popTo('Gallery', { folderId: id })}
+          onSelect={({ id }) =>
+            navigation.popTo('Gallery', { view: { type: 'folder', folderId: id } })
+          }
           onOpenMenu={showFolderMenu}
         />
       ) : (

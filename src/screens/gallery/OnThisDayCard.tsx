@@ -1,41 +1,44 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CardSummary } from '../../components/layout/CardSummary';
-import { Icon } from '../../components/primitives/Icon';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
+import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
+import { useToday } from '../../hooks/app/use-today';
 import { useItems } from '../../hooks/vault/use-items';
-import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { selectCover } from '../../lib/catalog/covers';
 import { getYears } from '../../lib/catalog/sections';
 import { formatCount } from '../../lib/text/format';
 
-const PREVIEW_COUNT = 2;
-const PREVIEW_SIZE = 44;
+const COVER_SIZE = 36;
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
-/** Has the same height with and without items, so that the grid stays still as the index loads. */
-export function OnThisDayCard(): ReactElement {
+/** Sits beside the search field, so that the grid stays still when it appears. */
+export function OnThisDayCard(): ReactElement | null {
   const navigation = useVaultNavigation();
-  const items = useItems({ type: 'onThisDay' });
+  const items = useItems({ type: 'onThisDay', date: useToday() });
+  const cover = selectCover(items);
+  if (!cover) return null;
+
   const years = getYears(items);
-  const period = years.length === 1 ? years[0] : formatCount(years.length, 'year');
-  const emptySummary = useLoadState() === 'loading' ? 'Loading' : 'Nothing today';
-  const summary =
-    items.length === 0 ? emptySummary : `${formatCount(items.length, 'item')} from ${period}`;
+  const period = years.length === 1 ? String(years[0]) : formatCount(years.length, 'year');
   return (
     <Touchable
-      aria-label={`On this day, ${summary}`}
+      aria-label={`On this day, ${formatCount(items.length, 'item')} from ${period}`}
       onPress={() => navigation.navigate('OnThisDay')}
-      className="min-h-[58px] flex-row items-center gap-2.5 rounded-tile border border-border bg-surface px-3 py-1.5"
+      className="min-h-11 flex-row items-center gap-2 rounded-full border border-border bg-surface pl-[3px] pr-4"
     >
-      <Icon name="calendar" size={18} tone="secondary" />
-      <CardSummary title="On this day" message={summary} />
-      <View className="flex-row gap-0.5 overflow-hidden rounded-control">
-        {items.slice(0, PREVIEW_COUNT).map((item) => (
-          <ItemThumbnail key={item.id} item={item} size={PREVIEW_SIZE} hasBadges={false} />
-        ))}
+      <View className="overflow-hidden rounded-full">
+        <ItemThumbnail item={cover} size={COVER_SIZE} hasBadges={false} />
       </View>
-      <Icon name="chevron-right" size={18} tone="secondary" />
+      <View>
+        <Text {...TEXT_PROPS} isBold variant="footnote">
+          On this day
+        </Text>
+        <Text {...TEXT_PROPS} variant="caption" tone="secondary">
+          {period}
+        </Text>
+      </View>
     </Touchable>
   );
 }

@@ -1,14 +1,17 @@
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ItemCollection } from '../../components/items/ItemCollection';
 import { Screen } from '../../components/layout/Screen';
+import { useToday } from '../../hooks/app/use-today';
 
 export function OnThisDayScreen(): ReactElement {
+  const date = useToday();
   return (
-    <Screen title="On this day" subtitle={format(new Date(), 'd MMMM')}>
+    <Screen title="On this day" subtitle={format(parseISO(date), 'd MMMM')}>
       <ItemCollection
-        query={{ type: 'onThisDay' }}
+        query={{ type: 'onThisDay', date }}
         emptyState={
           <EmptyState
             icon="calendar"

@@ -4,8 +4,8 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 
-export const SEARCH_FIELD_CLASS =
-  'mx-4 min-h-11 flex-row items-center gap-2 rounded-full bg-fill pl-4';
+const FIELD_CLASS = 'min-h-11 flex-row items-center gap-2 rounded-full bg-fill pl-4';
+export const SEARCH_FIELD_CLASS = `mx-4 ${FIELD_CLASS}`;
 
 /** Looks like the field of the Search screen, which it opens. */
 export function SearchButton(): ReactElement {
@@ -14,7 +14,7 @@ export function SearchButton(): ReactElement {
     <Touchable
       aria-label="Search"
       onPress={() => navigation.navigate('Search')}
-      className={SEARCH_FIELD_CLASS}
+      className={`flex-1 ${FIELD_CLASS}`}
     >
       <Icon name="search" size={18} tone="secondary" />
       <Text tone="secondary" numberOfLines={1} className="flex-1 pr-4">

@@ -10,6 +10,7 @@ import { GalleryScreen } from './GalleryScreen';
 import { OnThisDayScreen } from './OnThisDayScreen';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 import { SearchScreen } from './SearchScreen';
+import { VaultNotices } from './VaultNotices';
 
 function ExpiryTask(): null {
   const session = useSession();
@@ -34,4 +35,5 @@ export const galleryFeature: Feature = {
     RecentlyDeleted: RecentlyDeletedScreen,
   },
   SessionTasks: ExpiryTask,
+  StatusNotices: VaultNotices,
 };

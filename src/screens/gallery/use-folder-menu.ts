@@ -47,7 +47,7 @@ export function useFolderMenu(): (folder: Folder) => void {
     await vault.waitUntilLoaded();
     const { folders } = vault.getIndex();
     const isEmpty =
-      !getCatalog(session).getFolderCounts().get(id) &&
+      !getCatalog(session).getItemsByFolder().has(id) &&
       !folders.some((folder) => folder.parentId === id);
     const parentName = getFolderPath(folders, parentId).pop();
     const destination = parentName === undefined ? 'the top level' : quoteName(parentName);

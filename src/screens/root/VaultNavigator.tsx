@@ -127,6 +127,10 @@ export function VaultNavigator({ session }: { readonly session: UnlockedSession 
           colorScheme={isDarkRoute ? 'dark' : undefined}
         >
           <VaultStack />
+          {FEATURES.map(
+            ({ StatusNotices }, featureIndex) =>
+              StatusNotices && <StatusNotices key={featureIndex} />,
+          )}
           {isReady &&
             FEATURES.map(
               ({ SessionTasks }, featureIndex) =>

@@ -2,6 +2,8 @@ import { ServiceError } from '../service-error';
 
 type CatalogErrorDetails =
   | { readonly code: 'nameEmpty' | 'folderNotFound' | 'folderCycle' | 'personNameConflict' }
+  | { readonly code: 'albumNotFound' }
+  | { readonly code: 'albumNameConflict'; readonly name: string }
   | { readonly code: 'nameTooLong'; readonly maxLength: number }
   | {
       readonly code: 'folderNameConflict';
@@ -9,7 +11,7 @@ type CatalogErrorDetails =
       readonly parentName: string | null;
     };
 
-/** An edit of an item, a folder or a person failed validation. */
+/** An edit of an item, a folder, an album or a person failed validation. */
 export class CatalogError extends ServiceError<CatalogErrorDetails> {
   override readonly name = 'CatalogError';
 }

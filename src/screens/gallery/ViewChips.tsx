@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
 import { Icon } from '../../components/primitives/Icon';
 import { useFolderTree } from '../../hooks/vault/use-folder-tree';
-import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useVaultNavigation, type GalleryView } from '../../hooks/navigation/use-vault-navigation';
 import { getFolderLevel } from '../../lib/catalog/folder-tree';
 import type { Folder } from '../../lib/vault';
 
@@ -11,18 +11,26 @@ import type { Folder } from '../../lib/vault';
 const MAX_CHIP_COUNT = 20;
 const SELECTED_CHIP_MAX_X = 180;
 
-interface FolderChipsProps {
-  readonly folderId: string | null;
-  readonly onSelect: (folderId: string | null) => void;
+const FIXED_CHIPS = [
+  ['all', 'All'],
+  ['favorites', 'Favourites'],
+  ['papers', 'Papers'],
+] as const;
+
+interface ViewChipsProps {
+  readonly view: GalleryView;
+  readonly hasItems: boolean;
+  readonly onSelect: (view: GalleryView) => void;
 }
 
-/** "All", the path to the selected folder, then its subfolders or, without any, its siblings. */
-export function FolderChips({ folderId, onSelect }: FolderChipsProps): ReactElement | null {
+/** The fixed views, the path to the selected folder, then its subfolders or else its siblings. */
+export function ViewChips({ view, hasItems, onSelect }: ViewChipsProps): ReactElement | null {
+  const folderId = view.type === 'folder' ? view.folderId : null;
   const navigation = useVaultNavigation();
   const scrollViewRef = useRef<ScrollView>(null);
   const tree = useFolderTree();
   const { path, choices } = useMemo(() => getFolderLevel(tree, folderId), [folderId, tree]);
-  if (tree.length === 0) return null;
+  if (tree.length === 0 && !hasItems && view.type === 'all') return null;
 
   function renderChip({ id, name }: Folder): ReactElement {
     const isSelected = id === folderId;
@@ -35,7 +43,12 @@ export function FolderChips({ folderId, onSelect }: FolderChipsProps): ReactElem
           if (isSelected) scrollViewRef.current?.scrollTo({ x });
         }}
       >
-        <Chip label={name} isSelected={isSelected} onPress={() => onSelect(id)} />
+        <Chip
+          icon="folder"
+          label={name}
+          isSelected={isSelected}
+          onPress={() => onSelect({ type: 'folder', folderId: id })}
+        />
       </View>
     );
   }
@@ -45,9 +58,16 @@ export function FolderChips({ folderId, onSelect }: FolderChipsProps): ReactElem
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="items-center gap-2 px-4 pt-1"
+      contentContainerClassName="items-center gap-2 px-4"
     >
-      <Chip label="All" isSelected={folderId === null} onPress={() => onSelect(null)} />
+      {FIXED_CHIPS.map(([type, label]) => (
+        <Chip
+          key={type}
+          label={label}
+          isSelected={view.type === type}
+          onPress={() => onSelect({ type })}
+        />
+      ))}
       {path.flatMap((folder) => [
         renderChip(folder),
         <View key={folder.id} className="-mx-1">
@@ -56,7 +76,7 @@ export function FolderChips({ folderId, onSelect }: FolderChipsProps): ReactElem
       ])}
       {choices.filter(({ id }, index) => index < MAX_CHIP_COUNT || id === folderId).map(renderChip)}
       {choices.length > MAX_CHIP_COUNT && (
-        <Chip icon="folder" label="More folders" onPress={() => navigation.navigate('Folders')} />
+        <Chip label="More folders" onPress={() => navigation.navigate('Folders')} />
       )}
     </ScrollView>
   );

@@ -1,27 +1,23 @@
-import { useColumnCount } from '../../hooks/layout/use-column-count';
+import type { ButtonProps } from '../../components/controls/Button';
 import { useFolderPrompt } from '../../components/folders/use-folder-prompt';
-import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
-import { COLUMN_STEPS } from '../../lib/catalog/column-steps';
-import type { ButtonProps } from '../../components/controls/Button';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useImport } from '../transfer/use-import';
 
-interface GalleryMenus {
-  readonly showMainMenu: () => void;
+interface AddMenu {
   readonly showAddMenu: () => void;
   readonly emptyStateActions: readonly ButtonProps[];
 }
 
-/** New items and folders go into `folderId`. */
-export function useGalleryMenus(folderId: string | null): GalleryMenus {
+/** The entries of the Gallery's action button. New items and folders go into `folderId`. */
+export function useAddMenu(folderId: string | null): AddMenu {
   const navigation = useVaultNavigation();
   const { showActions } = useSheets();
   const { showToast } = useToast();
   const { importFiles, importDirectory } = useImport();
   const promptNewFolder = useFolderPrompt();
-  const [columnCount, setColumnCount] = useColumnCount();
   const isDisabled = !useIsWritable();
 
   const openCamera = (): void => navigation.navigate('Camera', { folderId });
@@ -30,39 +26,12 @@ export function useGalleryMenus(folderId: string | null): GalleryMenus {
   async function createFolder(): Promise<void> {
     const folder = await promptNewFolder(folderId);
     if (!folder) return;
-    const openFolder = (): void => navigation.popTo('Gallery', { folderId: folder.id });
+    const openFolder = (): void =>
+      navigation.popTo('Gallery', { view: { type: 'folder', folderId: folder.id } });
     showToast('Folder created', { label: 'Open', onPress: openFolder });
   }
 
-  function showGridSizes(): void {
-    showActions({
-      title: 'Grid size',
-      actions: COLUMN_STEPS.map((count) => ({
-        label: `${count} columns`,
-        isSelected: count === columnCount,
-        onPress: () => setColumnCount(count),
-      })),
-    });
-  }
-
   return {
-    showMainMenu: () =>
-      showActions({
-        title: 'Menu',
-        actions: [
-          { icon: 'folder', label: 'Folders', onPress: () => navigation.navigate('Folders') },
-          { icon: 'users', label: 'People', onPress: () => navigation.navigate('People') },
-          { icon: 'copy', label: 'Duplicates', onPress: () => navigation.navigate('Duplicates') },
-          {
-            icon: 'trash',
-            label: 'Recently deleted',
-            onPress: () => navigation.navigate('RecentlyDeleted'),
-          },
-          { icon: 'archive', label: 'Backup', onPress: () => navigation.navigate('Backup') },
-          { icon: 'grid', label: 'Grid size', onPress: showGridSizes },
-          { icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') },
-        ],
-      }),
     showAddMenu: () =>
       showActions({
         title: 'Add',

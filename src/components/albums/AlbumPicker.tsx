@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAlbums, useAlbumSummary } from '../../hooks/vault/use-albums';
+import { formatCount } from '../../lib/text/format';
+import type { Album } from '../../lib/vault';
+import { Cover } from '../items/Cover';
+import { Row } from '../layout/Row';
+import { useAlbumPrompt } from './use-album-prompt';
+
+interface AlbumPickerProps {
+  readonly onSelect: (album: Album) => void;
+}
+
+function AlbumRow({ album, onSelect }: AlbumPickerProps & { readonly album: Album }): ReactElement {
+  const { cover, itemCount } = useAlbumSummary(album);
+  return (
+    <Row
+      label={album.name}
+      description={itemCount === null ? undefined : formatCount(itemCount, 'item')}
+      leading={<Cover item={cover} icon="book-open" />}
+      hasChevron={false}
+      onPress={() => onSelect(album)}
+    />
+  );
+}
+
+/** Chooses an album, which may be a new one. It fills its parent. */
+export function AlbumPicker({ onSelect }: AlbumPickerProps): ReactElement {
+  const albums = useAlbums();
+  const promptNewAlbum = useAlbumPrompt();
+  return (
+    <View className="flex-1 px-1.5">
+      <FlashList
+        data={albums}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <AlbumRow album={item} onSelect={onSelect} />}
+        ListHeaderComponent={
+          <Row
+            label="New album"
+            leading={<Cover icon="plus" />}
+            hasChevron={false}
+            onPress={() => void promptNewAlbum().then((album) => album && onSelect(album))}
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
+import { formatCount } from '../../lib/text/format';
+import type { Item } from '../../lib/vault';
+import type { ItemSelection } from '../grid/use-item-selection';
+import type { SheetAction } from '../sheets/ActionList';
+import { useSheets } from '../sheets/use-sheets';
+import { useItemActions } from './use-item-actions';
+
+type ShowMoreActions = (items: readonly Item[], overflowActions: readonly SheetAction[]) => void;
+
+/** The function shows a selection's More menu, which starts with what the capsule left out. */
+export function useMoreActions(selection: ItemSelection): ShowMoreActions {
+  const navigation = useVaultNavigation();
+  const itemActions = useItemActions();
+  const { showActions } = useSheets();
+  const viewOnlyMessage = useViewOnlyMessage();
+  const isDisabled = !useIsWritable();
+
+  function createCompareAction(items: readonly Item[]): SheetAction {
+    const isPair = items.length === 2 && items.every(({ kind }) => kind === 'photo');
+    const canCompare = isPair && items[0]!.contentHash !== items[1]!.contentHash;
+    const hint = isPair ? 'These two photos are identical.' : 'To compare, select two photos.';
+    return {
+      icon: 'columns',
+      label: 'Compare',
+      description: canCompare ? undefined : hint,
+      isDisabled: !canCompare,
+      onPress: () => {
+        selection.clearItems();
+        navigation.navigate('Compare', { leftItemId: items[0]!.id, rightItemId: items[1]!.id });
+      },
+    };
+  }
+
+  return (items, overflowActions) => {
+    /** The selection survives a cancelled or failed edit. */
+    const createEdit = (
+      editItems: (items: readonly Item[]) => Promise<boolean>,
+    ): Pick<SheetAction, 'isDisabled' | 'onPress'> => ({
+      isDisabled,
+      onPress: () => void editItems(items).then((isDone) => isDone && selection.clearItems()),
+    });
+
+    const photos = items.filter(({ kind }) => kind === 'photo');
+    const actions: (SheetAction | false)[] = [
+      ...overflowActions,
+      {
+        icon: 'heart',
+        label: items.every(({ isFavorite }) => isFavorite) ? 'Unfavourite' : 'Favourite',
+        ...createEdit(itemActions.toggleFavorite),
+      },
+      photos.length > 0 && createCompareAction(items),
+      items.length === 1 && {
+        icon: 'edit-2',
+        label: 'Rename',
+        ...createEdit(() => itemActions.renameItem(items[0]!)),
+      },
+      { icon: 'calendar', label: 'Change date', ...createEdit(itemActions.changeDate) },
+      photos.length > 0 && {
+        icon: 'file-text',
+        label: photos.every(({ isDocument }) => isDocument)
+          ? 'Unmark as document'
+          : 'Mark as document',
+        ...createEdit(itemActions.toggleDocument),
+      },
+    ];
+    showActions({
+      title: items.length === 1 ? items[0]!.name : formatCount(items.length, 'item'),
+      message: viewOnlyMessage ?? undefined,
+      actions: actions.filter((action) => action !== false),
+    });
+  };
+}

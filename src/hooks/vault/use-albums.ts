@@ -1,0 +1,27 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { getAlbumCover } from '../../lib/catalog/covers';
+import { sortByName } from '../../lib/catalog/sort-by-name';
+import type { Album, Item } from '../../lib/vault';
+import { getCatalog } from '../../services/catalog/session-catalog';
+import { useSession } from '../session/use-session';
+import { useLoadState } from './use-load-state';
+import { useVaultIndex } from './use-vault-index';
+
+/** Sorted by name. */
+export function useAlbums(): readonly Album[] {
+  const albums = useVaultIndex((index) => index.albums);
+  return useMemo(() => sortByName(albums), [albums]);
+}
+
+interface AlbumSummary {
+  readonly cover: Item | undefined;
+  /** Null until the whole index has loaded. */
+  readonly itemCount: number | null;
+}
+
+export function useAlbumSummary(album: Album): AlbumSummary {
+  const catalog = getCatalog(useSession());
+  const cover = useSyncExternalStore(catalog.subscribe, () => getAlbumCover(catalog, album));
+  const items = useSyncExternalStore(catalog.subscribe, () => catalog.getAlbumItems(album.id));
+  return { cover, itemCount: useLoadState() === 'loaded' ? items.length : null };
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { FloatingActionButton } from '../../components/controls/FloatingActionButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ItemCollection } from '../../components/items/ItemCollection';
+import { Screen } from '../../components/layout/Screen';
+import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useItems } from '../../hooks/vault/use-items';
+import { useLoadState } from '../../hooks/vault/use-load-state';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { formatCount } from '../../lib/text/format';
+import { useAlbumMenu } from './use-album-menu';
+
+export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): ReactElement {
+  const { albumId } = route.params;
+  const album = useVaultIndex(({ albums }) => albums.find(({ id }) => id === albumId));
+  const query = { type: 'album', albumId } as const;
+  const itemCount = useItems(query).length;
+  const isLoaded = useLoadState() === 'loaded';
+  const showAlbumMenu = useAlbumMenu(() => navigation.isFocused() && navigation.goBack());
+  const addAction = {
+    icon: 'plus',
+    isDisabled: !useIsWritable(),
+    onPress: () => navigation.navigate('AddToAlbum', { albumId }),
+  } as const;
+
+  if (!album) {
+    return (
+      <Screen title="Album">
+        <EmptyState icon="book-open" title="This album was deleted" />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={album.name}
+      subtitle={isLoaded ? formatCount(itemCount, 'item') : 'Loading'}
+      actions={
+        <IconButton
+          icon="more-horizontal"
+          label="Album options"
+          onPress={() => showAlbumMenu(album)}
+        />
+      }
+    >
+      <ItemCollection
+        query={query}
+        emptyState={
+          <EmptyState
+            icon="book-open"
+            title="This album is empty"
+            message="Photos that you add stay in their folders."
+            actions={[{ ...addAction, label: 'Add photos' }]}
+          />
+        }
+        floatingAction={itemCount > 0 && <FloatingActionButton {...addAction} label="Add photos" />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { GalleryView } from '../../hooks/navigation/use-vault-navigation';
+import { OnThisDayCard } from './OnThisDayCard';
+import { SearchButton } from './SearchButton';
+import { StatusLine } from './StatusLine';
+import { ViewChips } from './ViewChips';
+
+interface SearchRowProps {
+  readonly view: GalleryView;
+  readonly className: string;
+}
+
+export function SearchRow({ view, className }: SearchRowProps): ReactElement {
+  return (
+    <View className={`flex-row items-center gap-2 ${className}`}>
+      <SearchButton />
+      {/* Papers is shown at counters, so it has no photo. */}
+      {view.type !== 'papers' && <OnThisDayCard />}
+    </View>
+  );
+}
+
+interface GalleryHeaderProps {
+  readonly view: GalleryView;
+  readonly hasItems: boolean;
+  /** The search row is beside the title, and the chips share a row with the status line. */
+  readonly isWide: boolean;
+  readonly onSelectView: (view: GalleryView) => void;
+}
+
+/** What scrolls with the Gallery's items, above them. */
+export function GalleryHeader(props: GalleryHeaderProps): ReactElement {
+  const { view, hasItems, isWide, onSelectView } = props;
+  return (
+    <View className={isWide ? 'flex-row items-center' : 'gap-0.5'}>
+      {hasItems && !isWide && <SearchRow view={view} className="px-4 pt-0.5" />}
+      <View className={isWide ? 'flex-1' : ''}>
+        <ViewChips view={view} hasItems={hasItems} onSelect={onSelectView} />
+      </View>
+      <StatusLine className={isWide ? 'ml-2 mr-4 w-1/2 max-w-[400px]' : '-mt-0.5 px-4'} />
+    </View>
+  );
+}

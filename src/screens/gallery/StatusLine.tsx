@@ -1,0 +1,111 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/primitives/Icon';
+import { Text } from '../../components/primitives/Text';
+import { Touchable } from '../../components/primitives/Touchable';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useStatusNotices, type StatusNotice } from '../status-notice';
+
+const CONTENT_CLASS = 'min-h-11 flex-1 flex-row items-center gap-2 py-2 pl-3';
+const END_BUTTON_CLASS = 'min-h-11 min-w-11 items-center justify-center';
+
+interface NoticeRowProps {
+  readonly notice: StatusNotice;
+  /** Replaces the notice's dismiss button. */
+  readonly endButton?: ReactNode;
+  readonly onBeforeAction?: () => void;
+}
+
+/** 36 high, inside touch targets of 44. */
+function NoticeRow({ notice, endButton, onBeforeAction }: NoticeRowProps): ReactElement {
+  const { icon, message, action, dismissal } = notice;
+  const isDamage = notice.urgency === 'damage';
+  const surfaceClass = isDamage ? 'border-danger bg-danger-surface' : 'border-border bg-surface';
+  const contentClass = `${CONTENT_CLASS} ${endButton || dismissal ? '' : 'pr-3'}`;
+  const content = (
+    <>
+      <Icon name={icon} size={15} tone={isDamage ? 'danger' : 'secondary'} />
+      <Text aria-live="polite" variant="footnote" className="flex-1">
+        {message}
+      </Text>
+    </>
+  );
+  return (
+    <View className="flex-row items-center">
+      <View className={`absolute inset-x-0 inset-y-1 rounded-tile border ${surfaceClass}`} />
+      {action ? (
+        <Touchable
+          aria-label={`${action.label}, ${message}`}
+          onPress={() => {
+            onBeforeAction?.();
+            action.onPress();
+          }}
+          className={contentClass}
+        >
+          {content}
+          <Text
+            isBold
+            variant="footnote"
+            tone={isDamage ? 'danger' : 'accent'}
+            className="max-w-[40%] text-right"
+          >
+            {action.label}
+          </Text>
+        </Touchable>
+      ) : (
+        <View className={contentClass}>{content}</View>
+      )}
+      {endButton ||
+        (dismissal && (
+          <Touchable
+            aria-label={dismissal.label}
+            onPress={() => dismissal.onPress()}
+            className={END_BUTTON_CLASS}
+          >
+            <Icon name="x" size={16} tone="secondary" />
+          </Touchable>
+        ))}
+    </View>
+  );
+}
+
+function NoticeList({ onClose }: { readonly onClose: () => void }): ReactElement {
+  const notices = useStatusNotices();
+  const isEmpty = notices.length === 0;
+  useEffect(() => {
+    if (isEmpty) onClose();
+  }, [isEmpty, onClose]);
+  return (
+    <View className="gap-1 px-4 pb-2">
+      {notices.map((notice) => (
+        <NoticeRow key={notice.message} notice={notice} onBeforeAction={onClose} />
+      ))}
+    </View>
+  );
+}
+
+/** The most urgent notice. A button at its end lists them all. */
+export function StatusLine({ className }: { readonly className: string }): ReactElement | null {
+  const { showSheet } = useSheets();
+  const [notice, ...otherNotices] = useStatusNotices();
+  if (!notice) return null;
+
+  const showNotices = (): void =>
+    void showSheet({ title: 'Notices' }, (closeSheet) => (
+      <NoticeList onClose={() => closeSheet(null)} />
+    ));
+  const listButton = otherNotices.length > 0 && (
+    <Touchable aria-label="All notices" onPress={showNotices} className={END_BUTTON_CLASS}>
+      <View className="rounded-full bg-fill px-1.5 py-0.5">
+        <Text isMono variant="caption">
+          +{otherNotices.length}
+        </Text>
+      </View>
+    </Touchable>
+  );
+  return (
+    <View testID="status-line" className={className}>
+      <NoticeRow notice={notice} endButton={listButton} />
+    </View>
+  );
+}

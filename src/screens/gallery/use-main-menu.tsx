@@ -1,0 +1,76 @@
+import { CommonActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/primitives/Icon';
+import { Text } from '../../components/primitives/Text';
+import { Touchable } from '../../components/primitives/Touchable';
+import { ActionList, type SheetAction } from '../../components/sheets/ActionList';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useGridColumns } from '../../hooks/layout/use-grid-columns';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { BROWSING_ENTRIES, UPKEEP_ENTRIES, type MenuEntry } from './menu-entries';
+
+interface MenuTileProps {
+  readonly entry: MenuEntry;
+  readonly onPress: () => void;
+}
+
+function MenuTile({ entry, onPress }: MenuTileProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={entry.label}
+      onPress={onPress}
+      className="min-h-[72px] flex-1 items-center justify-center gap-1.5 rounded-tile bg-fill py-2"
+    >
+      <Icon name={entry.icon} size={22} />
+      <Text variant="caption" maxFontSizeMultiplier={1.6} className="text-center font-medium">
+        {entry.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The function shows the Gallery's menu: tiles for browsing, then rows for upkeep. */
+export function useMainMenu(): () => void {
+  const navigation = useVaultNavigation();
+  const { showActions, showSheet } = useSheets();
+  const { columnCount, columnSteps, setColumnCount } = useGridColumns();
+  const openEntry = ({ route }: MenuEntry): void =>
+    navigation.dispatch(CommonActions.navigate(route));
+
+  function showGridSizes(): void {
+    showActions({
+      title: 'Grid size',
+      actions: columnSteps.map((stepCount) => ({
+        label: `${stepCount} columns`,
+        isSelected: stepCount === columnCount,
+        onPress: () => setColumnCount(stepCount),
+      })),
+    });
+  }
+
+  const actions: SheetAction[] = [
+    ...UPKEEP_ENTRIES.map((entry) => ({ ...entry, onPress: () => openEntry(entry) })),
+    { icon: 'grid', label: 'Grid size', onPress: showGridSizes },
+    { icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') },
+  ];
+
+  return () =>
+    void showSheet({ title: 'Menu' }, (closeSheet) => (
+      <>
+        <View className="flex-row gap-2 px-4 pb-2 pt-1">
+          {BROWSING_ENTRIES.map((entry) => (
+            <MenuTile
+              key={entry.route}
+              entry={entry}
+              onPress={() => {
+                closeSheet(null);
+                openEntry(entry);
+              }}
+            />
+          ))}
+        </View>
+        <ActionList actions={actions} onClose={() => closeSheet(null)} />
+      </>
+    ));
+}
