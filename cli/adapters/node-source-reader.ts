@@ -3,7 +3,7 @@ import { realpathSync, statSync, type Stats } from 'node:fs';
 import { open, readdir } from 'node:fs/promises';
 import { basename, resolve, sep } from 'node:path';
 import { createErrorRecorder, getErrorCode, recordError } from '../../src/lib/error-log';
-import type { SourceListing, SourceReader } from '../../src/ports/source-files';
+import type { SourceFile, SourceListing, SourceReader } from '../../src/ports/source-files';
 import { openNodeFile, toStorageError, type FileOperationRunner } from './node-file';
 
 /** A URI is an absolute path or, for a path that is not valid UTF-8, this prefix and its bytes. */
@@ -33,8 +33,10 @@ function getStats(path: Buffer): Stats | null {
   }
 }
 
-function getFileSize(stats: Stats | null): number | null {
-  return stats?.isFile() ? stats.size : null;
+function describeFile(stats: Stats | null): Required<Omit<SourceFile, 'uri' | 'name'>> {
+  return stats?.isFile()
+    ? { sizeBytes: stats.size, modifiedAtMs: Math.round(stats.mtimeMs) }
+    : { sizeBytes: null, modifiedAtMs: null };
 }
 
 const runOperation: FileOperationRunner = (operation) =>
@@ -55,7 +57,7 @@ async function listDirectory(uri: string): Promise<SourceListing> {
       const isAncestor = directoryPath.indexOf(appendSeparator(realPath)) === 0;
       if (!isAncestor) listing.directories.push({ uri: encodeUri(realPath), name });
     } else if (!stats || stats.isFile()) {
-      listing.files.push({ uri: encodeUri(path), name, sizeBytes: getFileSize(stats) });
+      listing.files.push({ uri: encodeUri(path), name, ...describeFile(stats) });
     }
   }
   return listing;
@@ -68,7 +70,7 @@ export function resolveSourcePaths(paths: readonly string[]): SourceListing {
     const name = basename(path);
     const stats = getStats(Buffer.from(path));
     if (stats?.isDirectory()) listing.directories.push({ uri: realpathSync.native(path), name });
-    else listing.files.push({ uri: path, name, sizeBytes: getFileSize(stats) });
+    else listing.files.push({ uri: path, name, ...describeFile(stats) });
   }
   return listing;
 }
@@ -91,6 +93,8 @@ export function createNodeSourceReader(): SourceReader {
         return statSync(path).isFile() ? openNodeFile(path, 'r', runOperation) : null;
       }),
     listDirectory: (uri) => runOperation(() => listDirectory(uri)),
-    getReportedSize: (uri) => runOperation(() => getFileSize(statSync(decodeUri(uri)))),
+    getReportedSize: (uri) => runOperation(() => describeFile(statSync(decodeUri(uri))).sizeBytes),
+    getModifiedTime: (uri) =>
+      runOperation(() => describeFile(statSync(decodeUri(uri))).modifiedAtMs),
   };
 }

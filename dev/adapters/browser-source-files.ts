@@ -27,6 +27,7 @@ export function createBrowserSourceReader(): SourceReader {
     openRandomAccess: async (uri) => createBlobReader(await readBlob(uri)),
     listDirectory: (uri) => runWithStorageErrors(() => listGalleryDirectory(uri)),
     getReportedSize: async (uri) => (await readBlob(uri)).size,
+    getModifiedTime: (uri) => Promise.resolve(findOriginal(uri)?.file.lastModified ?? null),
   };
 }
 

@@ -27,7 +27,7 @@ function createOriginal(file: File, hasWriteGrant: boolean): Original {
 }
 
 function toSourceFile(uri: string, file: File): SourceFile {
-  return { uri, name: file.name, sizeBytes: file.size };
+  return { uri, name: file.name, sizeBytes: file.size, modifiedAtMs: file.lastModified };
 }
 
 /** Restores what outlives the process: the last picked directory, and a launching share. */

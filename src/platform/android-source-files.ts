@@ -1,5 +1,6 @@
 import type { VaultNative } from '../../modules/vault-native/src/vault-native-types';
 import { createReaderStream } from '../lib/byte-io';
+import { createErrorRecorder } from '../lib/error-log';
 import type { SourceDeleter, SourceListing, SourceReader } from '../ports/source-files';
 import { StorageError } from '../ports/storage-error';
 import type { ReadableFile } from '../ports/vault-storage';
@@ -18,6 +19,20 @@ const MEDIA_STORE_PATTERN =
 /** The mount points of built-in shared storage. Those of a drive or a card end in its UUID. */
 const BUILT_IN_PATH_PATTERN =
   /^\/(?:(?:storage|mnt\/(?:user|pass_through)\/\d+)\/emulated|data\/media)\/\d+\//;
+
+/** A FileProvider, through which most apps share, reports no time, but opens the file itself. */
+async function getModifiedTime(
+  native: VaultNative,
+  uri: string,
+  isSeekable: boolean,
+): Promise<number | null> {
+  const reportedMs = await native
+    .getReportedModifiedTime(uri)
+    .catch(createErrorRecorder('querySourceTime'));
+  if (reportedMs || !isSeekable) return reportedMs ?? null;
+  const handle = await native.openFile(uri, false, getVolumeId(uri));
+  return native.getFileModifiedTime(handle).finally(() => native.closeFile(handle));
+}
 
 export function createAndroidSourceReader(host: StorageHost): SourceReader {
   function createReader(uri: string, file: ReadableFile): ReadableFile {
@@ -45,15 +60,19 @@ export function createAndroidSourceReader(host: StorageHost): SourceReader {
       return null;
     },
     async listDirectory(directoryUri) {
-      const entries = await runStorageTask(() => listDocuments(host, directoryUri));
+      const entries = await runStorageTask(() =>
+        listDocuments(host, directoryUri, 'listDirectoryWithTimes'),
+      );
       const listing: SourceListing = { files: [], directories: [] };
-      for (const { uri, name, sizeBytes, isDirectory } of entries) {
+      for (const { uri, name, sizeBytes, modifiedAtMs = null, isDirectory } of entries) {
         if (isDirectory) listing.directories.push({ uri, name });
-        else listing.files.push({ uri, name, sizeBytes });
+        else listing.files.push({ uri, name, sizeBytes, modifiedAtMs });
       }
       return listing;
     },
     getReportedSize: (uri) => runStorageTask(() => host.native.getReportedSize(uri)),
+    getModifiedTime: (uri, isSeekable) =>
+      runStorageTask(() => getModifiedTime(host.native, uri, isSeekable)),
   };
 }
 

@@ -7,6 +7,8 @@ export interface SourceFile {
   readonly name: string;
   /** As reported by the provider: null if unknown, and possibly wrong. */
   readonly sizeBytes: number | null;
+  /** Unix time, or null if unknown. Every listing has it; a picked or shared file may lack it. */
+  readonly modifiedAtMs?: number | null;
 }
 
 /** A directory outside the vault. Its grant is one of `TemporaryGrants`, and survives a restart. */
@@ -28,6 +30,8 @@ export interface SourceReader {
   listDirectory(uri: string): Promise<SourceListing>;
   /** The `sizeBytes` that the file would have if it were picked now. */
   getReportedSize(uri: string): Promise<number | null>;
+  /** The `modifiedAtMs` of a file that lacks it. Unless it `isSeekable`, it is not opened. */
+  getModifiedTime(uri: string, isSeekable: boolean): Promise<number | null>;
 }
 
 export interface SourceDeleter {

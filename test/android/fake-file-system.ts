@@ -14,6 +14,7 @@ export class FakeNode {
   syncedBytes: Uint8Array | null = null;
   /** A read that includes this offset fails with EIO. */
   badOffset = -1;
+  modifiedAtMs = Date.now();
 
   constructor(
     public parent: FakeNode | null,

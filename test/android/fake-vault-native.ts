@@ -72,6 +72,24 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
     return (await this.getDocument(uri)).sizeBytes;
   }
 
+  /** An `opaque` provider reports none, like a FileProvider. */
+  async getReportedModifiedTime(uri: string) {
+    const fileSystem = await this.getFileSystem(uri);
+    return fileSystem.kind === 'opaque' ? null : fileSystem.getNode(uri).modifiedAtMs;
+  }
+
+  async listDirectoryWithTimes(uri: string) {
+    const fileSystem = await this.getFileSystem(uri);
+    return (await this.listDirectory(uri)).map((entry) => ({
+      ...entry,
+      modifiedAtMs: fileSystem.getNode(entry.uri).modifiedAtMs,
+    }));
+  }
+
+  async getFileModifiedTime(handle: number) {
+    return this.handles.get(handle)!.node.modifiedAtMs;
+  }
+
   async getFilePath(handle: number) {
     const { fileSystem, node } = this.handles.get(handle)!;
     return this.filePathsByUri.get(fileSystem.getUri(node)) ?? `pipe:[${handle}]`;

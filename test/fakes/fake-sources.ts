@@ -14,6 +14,7 @@ interface FakeSourceOptions {
   /** Unseekable, with short reads, and of unknown size unless `reportedBytes` is set. */
   isPipe?: boolean;
   reportedBytes?: number;
+  modifiedAtMs?: number;
   isProtected?: boolean;
   /** In a cloud provider or on another drive. */
   isRemote?: boolean;
@@ -49,7 +50,10 @@ export class FakeSources implements SourceReader, SourceDeleter {
     const source = { uri, name: uri.split('/').at(-1)!, sizeBytes };
     const siblings = this.getParentListing(uri)?.files ?? [];
     const siblingIndex = siblings.findIndex((sibling) => sibling.uri === uri);
-    siblings[siblingIndex < 0 ? siblings.length : siblingIndex] = source;
+    siblings[siblingIndex < 0 ? siblings.length : siblingIndex] = {
+      ...source,
+      modifiedAtMs: options.modifiedAtMs ?? null,
+    };
     this.files.set(uri, { ...options, bytes, source });
     return source;
   }
@@ -74,6 +78,10 @@ export class FakeSources implements SourceReader, SourceDeleter {
 
   async getReportedSize(uri: string) {
     return this.getFile(uri).source.sizeBytes;
+  }
+
+  async getModifiedTime(uri: string) {
+    return this.getFile(uri).modifiedAtMs ?? null;
   }
 
   async isOnPhone(uri: string) {

@@ -63,7 +63,8 @@ function decodeTable(bytes: Buffer) {
 /** Applies the changes that affect extraction. */
 function applyChange(index, change) {
   const { items, folders } = index;
-  if (change.type === 'addItems') change.items.forEach((item) => items.set(item.id, item));
+  if (change.type === 'addItems')
+    change.items.forEach((item) => items.set(item.id, { ...ITEM_DEFAULTS, ...item }));
   if (change.type === 'updateItems')
     change.ids.forEach((id) => Object.assign(items.get(id) ?? {}, change.patch));
   if (change.type === 'setPackReference')

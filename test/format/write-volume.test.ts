@@ -58,15 +58,16 @@ async function importItems(
 test.each([1, 100])(
   'importing 10 times the items writes at most 12 times the bytes, with %d folders per batch',
   async (foldersPerBatch) => {
-    const small = await importItems(1000, undefined, foldersPerBatch);
-    const large = await importItems(10_000, undefined, foldersPerBatch);
+    // The small run ends with a compaction, so that it includes the full cost of its items.
+    const small = await importItems(1200, undefined, foldersPerBatch);
+    const large = await importItems(12_000, undefined, foldersPerBatch);
     expect(large.storage.writtenBytes / small.storage.writtenBytes).toBeLessThan(12);
 
     const { items, folders } = (await large.openStore()).index;
     const listIds = (rows) => rows.map(({ id }) => id).join();
     expect(listIds(items)).toBe(listIds(large.store.index.items));
     expect(listIds(folders)).toBe(listIds(large.store.index.folders));
-    expect((await decryptSlots(small.storage))[0].folders.size).toBe(5 * foldersPerBatch);
+    expect((await decryptSlots(small.storage))[0].folders.size).toBe(6 * foldersPerBatch);
   },
   60_000,
 );

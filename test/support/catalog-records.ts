@@ -1,7 +1,7 @@
 import { createRandom } from '../../dev/sample-vault/random';
 import type { FaceTag, Folder, Item, StoredItem } from '../../src/lib/vault/model/entities';
 import type { IndexChange } from '../../src/lib/vault/model/index-change';
-import { ITEM_DEFAULTS } from '../../src/lib/vault/model/item-fields';
+import { ITEM_DEFAULTS, METADATA_VERSION } from '../../src/lib/vault/model/item-fields';
 import { getTimelineMs } from '../../src/lib/vault/model/item-order';
 
 const ADDED_AT = '2026-06-01T12:00:00Z';
@@ -20,6 +20,7 @@ export function createItemRecord(id: string, fields: Partial<StoredItem> = {}): 
     contentHash: '0'.repeat(64),
     blobDirectoryIndex: 0,
     contentOffset: 0,
+    metadataVersion: METADATA_VERSION,
     ...fields,
     timelineMs: getTimelineMs(fields.capturedAt ?? null, fields.addedAt ?? ADDED_AT),
   };

@@ -1,7 +1,6 @@
 import { createNodeSodium } from '../../cli/adapters/node-sodium';
 import { createMemoryReader, createReaderStream } from '../../src/lib/byte-io';
 import { createVault } from '../../src/lib/vault/runtime/create-vault';
-import type { ItemMetadata } from '../../src/lib/vault/model/entities';
 import { unlockVault, type UnlockOptions } from '../../src/lib/vault/runtime/unlock-vault';
 import type { ItemPreview, NewItem, Vault } from '../../src/lib/vault/runtime/vault';
 import type { VaultEnvironment, VaultLimits } from '../../src/lib/vault/format/vault-environment';
@@ -47,7 +46,7 @@ export async function reopenTestVault(environment: VaultEnvironment, options?: U
 }
 
 export interface TestItem
-  extends Partial<ItemMetadata>, Pick<NewItem, 'replacedItemId' | 'createEdits'> {
+  extends Partial<NewItem['metadata']>, Pick<NewItem, 'patch' | 'replacedItemId' | 'createEdits'> {
   id?: string;
   /** Defaults to a short text that is unique to the item. */
   content?: Uint8Array;
@@ -61,6 +60,7 @@ export function createNewItem(vault: Vault, testItem: TestItem = {}): NewItem {
     content,
     folderId = null,
     preview,
+    patch,
     replacedItemId,
     createEdits,
     ...metadata
@@ -68,6 +68,7 @@ export function createNewItem(vault: Vault, testItem: TestItem = {}): NewItem {
   return {
     id,
     folderId,
+    patch,
     replacedItemId,
     createEdits,
     content: createReaderStream(

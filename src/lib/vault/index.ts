@@ -86,6 +86,7 @@ export {
   type FaceTag,
   type Folder,
   type Item,
+  type ItemDetails,
   type ItemKind,
   type ItemMetadata,
   type Person,
@@ -95,6 +96,7 @@ export {
 } from './model/entities';
 export { createFolderPathResolver, getFolderPath, hasFolder } from './model/folder-path';
 export type { IndexEdit, ItemChange, ItemPatch } from './model/index-change';
+export { normalizeDetails } from './model/item-details';
 export { compareItems, findSortedIndex, updateSortedItems } from './model/item-order';
 export { getNameKey, getNameLength, normalizeName, toStorableText } from './model/names';
 export {

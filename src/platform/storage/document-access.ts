@@ -53,11 +53,15 @@ export async function assertAccessible(
  * While a drive is being pulled, Android's provider lists no files, or files of size 0. So a
  * listing counts only if the drive is present after it, and an empty one only if it repeats.
  */
-export async function listDocuments(host: StorageHost, uri: string): Promise<DocumentEntry[]> {
-  let entries = await host.native.listDirectory(uri);
+export async function listDocuments(
+  host: StorageHost,
+  uri: string,
+  query: 'listDirectory' | 'listDirectoryWithTimes' = 'listDirectory',
+): Promise<DocumentEntry[]> {
+  let entries = await host.native[query](uri);
   if (entries.length === 0 && isRemovableUri(uri)) {
     await waitForVolumeState(host);
-    entries = await host.native.listDirectory(uri);
+    entries = await host.native[query](uri);
   }
   await assertAccessible(host, uri);
   return entries;

@@ -1,10 +1,12 @@
 import { createMemoryReader, createReaderStream } from '../../lib/byte-io';
-import type { MediaMetadata } from '../../lib/media/metadata/media-metadata';
+import { createErrorRecorder } from '../../lib/error-log';
+import { formatFileTime } from '../../lib/media/metadata/capture-date';
+import type { MediaMetadata, SourceDetails } from '../../lib/media/metadata/media-metadata';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
 import type { ByteStream } from '../../ports/byte-io';
 import type { MediaSource } from '../../ports/media-decoder';
-import type { SourceFile } from '../../ports/source-files';
-import type { OpenSource } from './open-source';
+import type { SourceFile, SourceReader } from '../../ports/source-files';
+import { runUntilAborted, type OpenSource } from './open-source';
 
 const INITIAL_PREFIX_BYTES = 512 * 1024;
 /** Holds most photos whole. */
@@ -35,19 +37,35 @@ async function readPrefix(stream: ByteStream): Promise<Uint8Array> {
   return buffer.subarray(0, length);
 }
 
+/** A file whose time cannot be read is imported without it. */
+export async function getFileModifiedAt(
+  sourceReader: SourceReader,
+  { uri, modifiedAtMs }: SourceFile,
+  isSeekable: boolean,
+  signal: AbortSignal | undefined,
+): Promise<string | null> {
+  if (modifiedAtMs !== undefined) return formatFileTime(modifiedAtMs);
+  return formatFileTime(
+    await runUntilAborted(signal, () =>
+      sourceReader.getModifiedTime(uri, isSeekable).catch(createErrorRecorder('getSourceTime')),
+    ),
+  );
+}
+
 export async function describeSource(
   source: OpenSource,
   { uri, name }: SourceFile,
+  details: SourceDetails,
 ): Promise<SourceDescription> {
   if (source.reader) {
-    const metadata = await readMediaMetadata(source.reader, name);
+    const metadata = await readMediaMetadata(source.reader, name, details);
     return { metadata, hasPartialMetadata: false, content: source, previewSource: { uri } };
   }
 
   // A pipe may be readable only once.
   const prefix = await readPrefix(source);
   const isComplete = prefix.length < MAX_PREFIX_BYTES;
-  const metadata = await readMediaMetadata(createMemoryReader(prefix), name);
+  const metadata = await readMediaMetadata(createMemoryReader(prefix), name, details);
   const prefixStream = createReaderStream(createMemoryReader(prefix));
   return {
     metadata,

@@ -1,9 +1,16 @@
 import PQueue from 'p-queue';
-import type { TransferOptions, Vault } from '../../lib/vault';
+import {
+  formatUtcDateTime,
+  type Item,
+  type ItemPatch,
+  type NewItem,
+  type TransferOptions,
+  type Vault,
+} from '../../lib/vault';
 import type { ByteStream } from '../../ports/byte-io';
-import type { MediaDecoder } from '../../ports/media-decoder';
+import type { Platform } from '../../ports/platform';
 import { createItemPreview, isDecodableKind } from '../preview/create-item-preview';
-import { describeSource } from './describe-source';
+import { describeSource, getFileModifiedAt } from './describe-source';
 import { isStored, type EntryResult, type ImportEntry } from './import-entry';
 import { createFolderProvider } from './import-folders';
 import type { ImportJob } from './import-job';
@@ -12,6 +19,10 @@ import type { OpenSource } from './open-source';
 import { canHoldLocation } from './redaction';
 
 const DECODE_CONCURRENCY = 2;
+
+interface WriterDependencies extends Pick<Platform, 'mediaDecoder' | 'sourceReader'> {
+  readonly vault: Vault;
+}
 
 interface EntryWriter {
   /** Stores `source` as a new item or, given a `match`, as the new blob of its item. */
@@ -35,6 +46,31 @@ function getReplacementResult(job: ImportJob, entry: ImportEntry, match: SourceM
   };
 }
 
+/** A replacement describes what its file does not say: Duplicates and a rebuild read that. */
+function getInheritedFields(
+  item: Item | undefined,
+): Pick<
+  NewItem['metadata'],
+  'derivedFromId' | 'derivation' | 'caption' | 'keywords' | 'latitude' | 'longitude'
+> {
+  if (!item) return { derivedFromId: null, derivation: null };
+  const { derivedFromId, derivation, caption, keywords, latitude, longitude } = item;
+  return {
+    derivedFromId,
+    derivation,
+    ...(caption !== null && { caption }),
+    ...(keywords.length > 0 && { keywords }),
+    ...(latitude !== null && { latitude, longitude }),
+  };
+}
+
+function getSidecarPatch({ sidecar }: ImportEntry): ItemPatch {
+  return {
+    albumIds: sidecar?.albumIds ?? [],
+    deletedAt: sidecar?.isDeleted ? formatUtcDateTime(new Date()) : null,
+  };
+}
+
 /**
  * The next unlock re-indexes any complete blob, so its attempt has to be saved before it is
  * complete. Otherwise a resumed import would store the source again.
@@ -52,7 +88,7 @@ function delayEndOfStream(content: ByteStream, saving: Promise<void>): ByteStrea
 
 /** Writes the entries of `job`, and records each commit in it. */
 export function createEntryWriter(
-  { vault, mediaDecoder }: { readonly vault: Vault; readonly mediaDecoder: MediaDecoder },
+  { vault, mediaDecoder, sourceReader }: WriterDependencies,
   job: ImportJob,
   hasLocationAccess: boolean,
 ): EntryWriter {
@@ -71,12 +107,15 @@ export function createEntryWriter(
   return {
     async writeEntry(entryIndex, source, match, options) {
       const entry = job.getEntry(entryIndex);
-      const description = await describeSource(source, entry.source);
+      const { sidecar } = entry;
+      const isSeekable = source.reader !== null && !entry.provisionalItemId;
+      const fileModifiedAt =
+        match?.item.fileModifiedAt ??
+        (await getFileModifiedAt(sourceReader, entry.source, isSeekable, options.signal));
+      const description = await describeSource(source, entry.source, { fileModifiedAt, sidecar });
       const { previewSource, hasPartialMetadata } = description;
       const { name } = entry.source;
-      // A replacement describes its item's link and folder: Duplicates and a rebuild read them.
-      const { derivedFromId = null, derivation = null } = match?.item ?? {};
-      const metadata = { ...description.metadata, name, derivedFromId, derivation };
+      const metadata = { ...description.metadata, name, ...getInheritedFields(match?.item) };
       const id = vault.createId();
       const replacedItemId = match?.item.id;
       const folderId = match ? match.item.folderId : await getFolderId(entryIndex);
@@ -105,7 +144,15 @@ export function createEntryWriter(
             )
           : undefined;
       await writer.addItem(
-        { id, metadata, content, folderId, replacedItemId, ...options },
+        {
+          id,
+          metadata,
+          patch: getSidecarPatch(entry),
+          content,
+          folderId,
+          replacedItemId,
+          ...options,
+        },
         preview,
       );
       if (job.getEntry(entryIndex).status === 'importing')

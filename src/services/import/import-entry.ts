@@ -3,7 +3,10 @@ import type { SourceFile } from '../../ports/source-files';
 import { SOURCE_ERROR_CODES } from './source-error';
 
 const directorySchema = z.object({ uri: z.string(), name: z.string() });
-const fileSchema = directorySchema.extend({ sizeBytes: z.number().nullable() });
+const fileSchema = directorySchema.extend({
+  sizeBytes: z.number().nullable(),
+  modifiedAtMs: z.number().nullish(),
+});
 const listingSchema = z.object({
   files: z.array(fileSchema).readonly(),
   directories: z.array(directorySchema).readonly(),
@@ -50,7 +53,24 @@ const resultSchema = z.object({
   provisionalItemId: z.string().optional(),
 });
 
+/** What another file says about a source. Values that are out of range are normalized. */
+const sidecarSchema = z
+  .object({
+    /** UTC */
+    capturedAt: z.string().nullable(),
+    caption: z.string().nullable(),
+    keywords: z.array(z.string()).readonly(),
+    latitude: z.number().nullable(),
+    longitude: z.number().nullable(),
+    isFavorite: z.boolean(),
+    albumIds: z.array(z.string()).readonly(),
+    isDeleted: z.boolean(),
+  })
+  .partial();
+
 const entryStateSchema = resultSchema.extend({
+  /** Applies to the item that the entry writes. */
+  sidecar: sidecarSchema.optional(),
   duplicatePolicy: duplicatePolicySchema.optional(),
   /** True for a directory that could not be listed. */
   isDirectory: z.boolean().optional(),

@@ -210,12 +210,13 @@ export class ImportJob {
     this.entries = [];
     this.statusCounts.clear();
     for (const { failureCode, ...entry } of entries) {
-      const { source, folderId, folderPath, duplicatePolicy, itemId } = entry;
+      const { source, folderId, folderPath, duplicatePolicy, itemId, sidecar } = entry;
       const target = { folderId, folderPath, duplicatePolicy };
       if (!failureCode) this.addEntry(entry);
       else if (isStored(entry)) this.addEntry({ ...entry, isRecheckDue: true });
       else if (entry.isDirectory) this.queueDirectory(target, source);
-      else this.addEntry({ ...target, source, itemId, status: 'waiting', isSizeStale: true });
+      else
+        this.addEntry({ ...target, source, itemId, sidecar, status: 'waiting', isSizeStale: true });
     }
   }
 

@@ -42,12 +42,14 @@ async function scanDirectories(
 async function completeMetadata(vault: Vault, job: ImportJob, signal: AbortSignal): Promise<void> {
   for (const entryIndex of job.findEntryIndices((entry) => entry.hasPartialMetadata)) {
     throwIfAborted(signal);
-    const { itemId, source } = job.getEntry(entryIndex);
+    const { itemId, source, sidecar } = job.getEntry(entryIndex);
     const item = itemId && vault.getItem(itemId);
     if (!item) continue;
     try {
       const reader = await vault.openItem(item);
-      const patch = await runAndClose(reader, () => readMediaMetadata(reader, source.name));
+      const patch = await runAndClose(reader, () =>
+        readMediaMetadata(reader, source.name, { fileModifiedAt: item.fileModifiedAt, sidecar }),
+      );
       await vault.commitEdits(() => [{ type: 'updateItems', ids: [item.id], patch }]);
     } catch (error) {
       if (!isVaultError(error, 'blobDamaged')) throw error;

@@ -16,6 +16,35 @@ test.each([
   ['PXL_20230314_101500123.MP.jpg', '2023-03-14T10:15:00Z'],
   ['FB_IMG_1552392000000.jpg', '2019-03-12T12:00:00Z'],
   ['1998-07-04 Picnic.tif', '1998-07-04T00:00:00'],
+  ['IMG_٢٠٢٣٠٣١٤_١٠١٥٠٠.jpg', '2023-03-14T10:15:00'],
+  ['IMG_۲۰۲۳۰۳۱۴_۱۰۱۵۰۹.jpg', '2023-03-14T10:15:09'],
+  ['Screenshot_২০২৩-০৩-১৪-১০-১৫-০০.png', '2023-03-14T10:15:00'],
+  ['ＩＭＧ＿２０２３０３１４.jpg', '2023-03-14T00:00:00'],
+  ['لقطة 2023\u200f-03\u200f-14 في 9.15.00 م.png', '2023-03-14T21:15:00'],
+  ['스크린샷 2023-03-14 오후 9.15.00.png'.normalize('NFD'), '2023-03-14T21:15:00'],
+  ['スクリーンショット 2023-03-14 午前12.15.00.png', '2023-03-14T00:15:00'],
+  ['截屏2023-03-14 下午9.15.00.png', '2023-03-14T21:15:00'],
+  ['2023年3月4日 21時15分07秒.jpg', '2023-03-04T21:15:07'],
+  ['Captura de pantalla 2023-03-14 a la(s) 9.15.00 p.\u00a0m..png', '2023-03-14T21:15:00'],
+  ['photo_2023-03-14_09-15-00 christmas.jpg', '2023-03-14T09:15:00'],
+  ['photo_12@14-03-2023_10-15-00.jpg', '2023-03-14T10:15:00'],
+  ['14-03-2023-10-15-00.jpg', '2023-03-14T10:15:00'],
+  ['IMG_14032023_101500.jpg', '2023-03-14T10:15:00'],
+  ['CamScanner 03-14-2023 10.15.pdf', '2023-03-14T10:15:00'],
+  ['Image Mar 14, 2023, 09_15_00 PM.png', '2023-03-14T21:15:00'],
+  ['Scan 03.03.2023.pdf', '2023-03-03T00:00:00'],
+  ['Receipt 2023-03-14 total 12.50.pdf', '2023-03-14T00:00:00'],
+  ['Adobe Scan 14 Mar 2023.pdf', '2023-03-14T00:00:00'],
+  ['Scan 4. März 2023.pdf', '2023-03-04T00:00:00'],
+  ['Boda 4 de agosto de 1998.jpg', '1998-08-04T00:00:00'],
+  ['1er aout 2019.jpg', '2019-08-01T00:00:00'],
+  ['Скан 14 марта 2023.jpg', '2023-03-14T00:00:00'],
+  ['Scan 03-04-2023.jpg', null],
+  ['Scan 03-04-2023-10-11-12.jpg', null],
+  ['Skan 4 listopada 2023.jpg', null],
+  ['Top 10 beaches 2023.jpg', null],
+  ['Holiday March 2023.jpg', null],
+  ['Order 2019-0312.pdf', null],
   ['IMG_6007.jpg', null],
   ['Invoice 20190312.pdf', null],
   ['Passport valid until 2024-03-14.jpg', null],
@@ -24,5 +53,10 @@ test.each([
   ['received_1552392000000123.jpeg', null],
   ['12345678_20190312101500999123_n.jpg', null],
 ])('parseFileNameDate(%j) is %j', (fileName, expected) => {
-  expect(parseFileNameDate(fileName)).toBe(expected);
+  expect(parseFileNameDate(fileName)?.dateTime ?? null).toBe(expected);
+});
+
+test('a time of midnight is told from no time', () => {
+  expect(parseFileNameDate('IMG_20230314_000000.jpg')?.hasTime).toBe(true);
+  expect(parseFileNameDate('IMG-20230314-WA0001.jpg')?.hasTime).toBe(false);
 });

@@ -1,69 +1,42 @@
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
-import { load, type ExpandedTags } from 'exifreader';
-import { readByteRange } from '../../byte-io';
+import type { ExpandedTags } from 'exifreader';
+import type { Size } from '../../geometry';
 import { parseCaptureDate } from './capture-date';
-import type { ContentReader, MediaMetadata } from './media-metadata';
-import { unwrapRawContainer } from './raw-container';
-import { trimErasedContent } from './trim-erased-content';
+import { findEmbeddedVideo } from './embedded-video';
+import type { ContentReader, EmbeddedMetadata } from './media-metadata';
+import { getCaption, getKeywords, getLocation, readContentIdentifier } from './photo-details';
+import { readPhotoTags } from './photo-tags';
+import { GENERIC_RAW_MIME, isRawMime, readRawLayout } from './raw-container';
 
-const MIB = 1024 * 1024;
-/** JPEG segments and PNG chunks are found only by walking them from the start. */
-const SEQUENTIAL_MIMES = ['image/jpeg', 'image/png'];
-const MAX_SEQUENTIAL_BYTES = 16 * MIB;
-/** Address space only: pages outside the ranges that are read are never touched. */
-const MAX_SPARSE_BYTES = 256 * MIB;
-const MAX_RANGE_BYTES = MIB / 2;
-const MAX_BLOCK_COUNT = 8;
+/** A camera driver of many Android phones writes this into every photo. */
+const CONSTANT_DIGITIZED_DATE = '2002:12:08 12:00:00';
 
-function parseTags(bytes: Uint8Array, group: 'exif' | 'xmp'): ExpandedTags {
-  return load(trimErasedContent(bytes), {
-    expanded: true,
-    includeOffsets: true,
-    includeTags: { [group]: true, file: true, png: true, riff: true, gif: true },
-    domParser: new DOMParser({ onError: onErrorStopParsing }),
-  });
+function getDates({ exif, xmp }: ExpandedTags): EmbeddedMetadata {
+  const digitizedText = exif?.DateTimeDigitized?.description;
+  return {
+    originalDate:
+      parseCaptureDate(
+        exif?.DateTimeOriginal?.description,
+        exif?.OffsetTimeOriginal?.description,
+      ) ?? parseCaptureDate(xmp?.DateTimeOriginal?.description),
+    creationDate:
+      parseCaptureDate(
+        digitizedText === CONSTANT_DIGITIZED_DATE ? undefined : digitizedText,
+        exif?.OffsetTimeDigitized?.description,
+      ) ??
+      parseCaptureDate(xmp?.DateCreated?.description) ??
+      parseCaptureDate(xmp?.CreateDate?.description),
+  };
 }
 
-/** An image of the file that has only its ends and the metadata blocks that `tags` locates. */
-async function readSparseFile(reader: ContentReader, tags: ExpandedTags): Promise<Uint8Array> {
-  if (reader.sizeBytes > MAX_SPARSE_BYTES) return readByteRange(reader, 0, MAX_RANGE_BYTES);
-  const bytes = new Uint8Array(reader.sizeBytes);
-  const ranges = [
-    { start: 0, end: bytes.length },
-    { start: Math.max(MAX_RANGE_BYTES, bytes.length - MAX_RANGE_BYTES), end: bytes.length },
-    ...(tags.metadataRange?.blocks.slice(0, MAX_BLOCK_COUNT) ?? []),
-  ];
-  for (const { start, end } of ranges) {
-    await reader.readRange(start, bytes.subarray(start, Math.min(end, start + MAX_RANGE_BYTES)));
-  }
-  return bytes;
-}
-
-function getCaptureDate({ exif }: ExpandedTags, bytes: Uint8Array): string | null {
-  const originalDate = parseCaptureDate(
-    exif?.DateTimeOriginal?.description,
-    exif?.OffsetTimeOriginal?.description,
-  );
-  if (originalDate) return originalDate;
-  // Parsing XML costs more than all other tags together, so camera photos skip it.
-  const { xmp } = parseTags(bytes, 'xmp');
-  return (
-    parseCaptureDate(xmp?.DateTimeOriginal?.description) ??
-    parseCaptureDate(
-      exif?.DateTimeDigitized?.description,
-      exif?.OffsetTimeDigitized?.description,
-    ) ??
-    parseCaptureDate(xmp?.DateCreated?.description) ??
-    parseCaptureDate(xmp?.CreateDate?.description)
-  );
-}
-
-function getDisplayedSize({ file, png, gif, riff, exif }: ExpandedTags): Partial<MediaMetadata> {
+function getStoredSize({ file, png, gif, riff, exif }: ExpandedTags): Size {
   const header = [file, png, gif].find((group) => group?.['Image Width']);
-  const width = Number((header?.['Image Width'] ?? riff?.ImageWidth ?? exif?.ImageWidth)?.value);
-  const height = Number(
-    (header?.['Image Height'] ?? riff?.ImageHeight ?? exif?.ImageLength)?.value,
-  );
+  return {
+    width: Number((header?.['Image Width'] ?? riff?.ImageWidth ?? exif?.ImageWidth)?.value),
+    height: Number((header?.['Image Height'] ?? riff?.ImageHeight ?? exif?.ImageLength)?.value),
+  };
+}
+
+function getDisplayedSize({ file, exif }: ExpandedTags, { width, height }: Size): Partial<Size> {
   if (!(width > 0 && height > 0)) return {};
   // HEIF's own rotation takes precedence over the EXIF orientation.
   const isTransposed = file?.Rotation
@@ -72,22 +45,21 @@ function getDisplayedSize({ file, png, gif, riff, exif }: ExpandedTags): Partial
   return isTransposed ? { width: height, height: width } : { width, height };
 }
 
-/** `head` is the start of the content, which holds all the metadata of most photos. */
 export async function readPhotoMetadata(
   reader: ContentReader,
   head: Uint8Array,
   mime: string,
-): Promise<Partial<MediaMetadata>> {
-  const rawExif = unwrapRawContainer(mime, head);
-  if (rawExif) return { capturedAt: getCaptureDate(parseTags(rawExif, 'exif'), rawExif) };
-
-  let bytes = head;
-  let tags = parseTags(bytes, 'exif');
-  if (head.length < reader.sizeBytes && !tags.metadataRange?.complete) {
-    bytes = SEQUENTIAL_MIMES.includes(mime)
-      ? await readByteRange(reader, 0, Math.min(reader.sizeBytes, MAX_SEQUENTIAL_BYTES))
-      : await readSparseFile(reader, tags);
-    tags = parseTags(bytes, 'exif');
-  }
-  return { capturedAt: getCaptureDate(tags, bytes), ...getDisplayedSize(tags) };
+): Promise<EmbeddedMetadata> {
+  const tags = await readPhotoTags(reader, head, mime);
+  const rawLayout = await readRawLayout(reader, mime);
+  return {
+    mime: rawLayout && !isRawMime(mime) ? GENERIC_RAW_MIME : mime,
+    ...getDates(tags),
+    ...getDisplayedSize(tags, rawLayout?.size ?? getStoredSize(tags)),
+    ...getLocation(tags),
+    caption: getCaption(tags),
+    keywords: getKeywords(tags),
+    contentIdentifier: await readContentIdentifier(tags),
+    hasEmbeddedVideo: (await findEmbeddedVideo(reader, tags)) !== null,
+  };
 }

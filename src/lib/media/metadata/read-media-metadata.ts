@@ -1,56 +1,64 @@
-import { createMemoryReader, readByteRange } from '../../byte-io';
 import { createErrorRecorder } from '../../error-log';
+import { normalizeDetails } from '../../vault';
+import { chooseCaptureDate } from './choose-capture-date';
 import { readContainerMetadata } from './container-metadata';
 import { detectMediaType } from './detect-media-type';
-import { parseFileNameDate } from './file-name-date';
-import type { ContentReader, MediaMetadata } from './media-metadata';
+import type {
+  ContentReader,
+  EmbeddedMetadata,
+  MediaMetadata,
+  SourceDetails,
+} from './media-metadata';
+import { parseContent } from './parse-content';
 import { readPhotoMetadata } from './photo-metadata';
 
-const HEAD_BYTES = 128 * 1024;
+const UNKNOWN_CONTENT = {
+  kind: 'other',
+  mime: 'application/octet-stream',
+  width: null,
+  height: null,
+  durationMs: null,
+} as const;
 
-async function parseContent(reader: ContentReader, head: Uint8Array): Promise<MediaMetadata> {
+async function readEmbeddedMetadata(
+  reader: ContentReader,
+  head: Uint8Array,
+): Promise<EmbeddedMetadata> {
   const { kind, mime } = await detectMediaType(reader, head);
-  const metadata = { kind, mime, capturedAt: null, width: null, height: null, durationMs: null };
   if (kind === 'photo') {
-    return {
-      ...metadata,
-      ...(await readPhotoMetadata(reader, head, mime).catch(
-        createErrorRecorder('readPhotoMetadata'),
-      )),
-    };
+    const reading = readPhotoMetadata(reader, head, mime);
+    return { kind, mime, ...(await reading.catch(createErrorRecorder('readPhotoMetadata'))) };
   }
   if (kind === 'video' || kind === 'audio') {
-    return { ...metadata, ...(await readContainerMetadata(reader, mime)) };
+    return { kind, mime, ...(await readContainerMetadata(reader, mime)) };
   }
-  return metadata;
+  return { kind, mime };
 }
 
 /**
- * Describes content with ranged reads. `fileName` only supplies a date that the content lacks.
- * Malformed content gives null fields; the promise rejects only if `reader` does.
+ * Describes content with ranged reads. `fileName` only supplies a date. Malformed content gives
+ * null fields; the promise rejects only if `reader` does.
  */
 export async function readMediaMetadata(
   reader: ContentReader,
   fileName: string,
+  source: SourceDetails = {},
 ): Promise<MediaMetadata> {
-  const { sizeBytes } = reader;
-  const head = await readByteRange(reader, 0, Math.min(sizeBytes, HEAD_BYTES));
-  const headReader = createMemoryReader(head);
-  // The parsers report a failed read as malformed content, so failures are recorded here.
-  const readErrors: unknown[] = [];
-
-  async function readRange(offset: number, target: Uint8Array): Promise<number> {
-    if (!(offset >= 0 && offset < sizeBytes)) return 0;
-    const isInHead = Math.min(offset + target.length, sizeBytes) <= head.length;
-    try {
-      return await (isInHead ? headReader : reader).readRange(offset, target);
-    } catch (error) {
-      readErrors.push(error);
-      throw error;
-    }
-  }
-
-  const metadata = await parseContent({ sizeBytes, readRange }, head);
-  if (readErrors.length > 0) throw readErrors[0];
-  return { ...metadata, capturedAt: metadata.capturedAt ?? parseFileNameDate(fileName) };
+  const embedded = (await parseContent(reader, readEmbeddedMetadata)) ?? {};
+  const { originalDate, creationDate, ...metadata } = embedded;
+  // A sidecar holds what the user has since corrected in the service that wrote it.
+  const { caption, keywords, latitude, longitude } = normalizeDetails(source.sidecar ?? {});
+  return {
+    ...UNKNOWN_CONTENT,
+    ...metadata,
+    ...normalizeDetails({
+      ...metadata,
+      ...(latitude !== null && { latitude, longitude }),
+      fileModifiedAt: source.fileModifiedAt,
+      caption: caption ?? metadata.caption,
+      keywords: keywords.concat(metadata.keywords ?? []),
+    }),
+    ...(source.sidecar?.isFavorite && { isFavorite: true }),
+    capturedAt: chooseCaptureDate(embedded, fileName, source),
+  };
 }

@@ -1,5 +1,10 @@
 import type { Encoding, RowOf } from './field';
-import type { ITEM_FIELDS, ITEM_METADATA_FIELDS, PACK_REFERENCE_FIELDS } from './item-fields';
+import type {
+  ITEM_DETAIL_FIELDS,
+  ITEM_FIELDS,
+  ITEM_METADATA_FIELDS,
+  PACK_REFERENCE_FIELDS,
+} from './item-fields';
 import type { Row, TableRows } from './tables';
 
 export const ITEM_KINDS = ['photo', 'video', 'pdf', 'audio', 'other'] as const;
@@ -17,8 +22,10 @@ export const MAX_ALBUM_NAME_LENGTH = 80;
 export const MAX_CAPTION_LENGTH = 2000;
 export const MAX_KEYWORD_LENGTH = 60;
 export const MAX_KEYWORD_COUNT = 50;
+export const MAX_IDENTIFIER_LENGTH = 64;
 
 export type ItemMetadata = RowOf<typeof ITEM_METADATA_FIELDS>;
+export type ItemDetails = RowOf<typeof ITEM_DETAIL_FIELDS>;
 export type PackReference = RowOf<typeof PACK_REFERENCE_FIELDS>;
 export type StoredItem = RowOf<typeof ITEM_FIELDS>;
 

@@ -55,6 +55,19 @@ export function getDefaults<Declared extends Fields>(fields: Declared): Defaults
   return Object.fromEntries(entries) as DefaultsOf<Declared>;
 }
 
+/** A reader restores the omitted members. */
+export function omitDefaults(fields: Fields, row: object): object {
+  const members: Record<string, unknown> = {};
+  for (const [name, value] of Object.entries(row) as [string, unknown][]) {
+    const defaultValue = fields[name]?.defaultValue;
+    const isDefault = Array.isArray(defaultValue)
+      ? JSON.stringify(value) === JSON.stringify(defaultValue)
+      : value === defaultValue;
+    if (!isDefault) members[name] = value;
+  }
+  return members;
+}
+
 type ShapeOf<Declared extends Fields> = { [Name in keyof Declared]: Declared[Name]['schema'] };
 
 function mapFields<Declared extends Fields>(

@@ -3,6 +3,7 @@ import { isValidCapturedAt } from './date-time';
 import {
   ITEM_KINDS,
   MAX_CAPTION_LENGTH,
+  MAX_IDENTIFIER_LENGTH,
   MAX_ITEM_NAME_LENGTH,
   MAX_KEYWORD_COUNT,
   MAX_KEYWORD_LENGTH,
@@ -28,6 +29,16 @@ const keywordsSchema: z.ZodType<readonly string[]> = z
 const albumIdsSchema: z.ZodType<readonly string[]> = z.array(idSchema);
 const EDITABLE = { isEditable: true } as const;
 const OPTIONAL_EDITABLE = { ...EDITABLE, defaultValue: null } as const;
+const EDITABLE_LIST = {
+  ...EDITABLE,
+  defaultValue: [],
+  columnSchema: z.custom<readonly string[]>(Array.isArray),
+} as const;
+const CAPTURE_DATE_FIELD = defineField(
+  'text',
+  z.string().refine(isValidCapturedAt, 'capturedAt is not a valid date').nullable(),
+  OPTIONAL_EDITABLE,
+);
 const FLAG_FIELD = defineField('dictionary', z.boolean(), { ...EDITABLE, defaultValue: false });
 const MEASUREMENT_FIELD = defineField('uint32', uint32Schema.nullable(), OPTIONAL_EDITABLE);
 const PACK_RANGE_FIELD = defineField('uint32', uint32Schema, { defaultValue: 0 });
@@ -38,11 +49,7 @@ export const ITEM_METADATA_FIELDS = {
   name: defineField('text', createTextSchema(MAX_ITEM_NAME_LENGTH), EDITABLE),
   mime: defineField('dictionary', z.string().min(1).max(255), EDITABLE),
   /** `YYYY-MM-DDTHH:mm:ss`, then `±HH:mm` if the offset is known, or `Z` if only UTC is. */
-  capturedAt: defineField(
-    'text',
-    z.string().refine(isValidCapturedAt, 'capturedAt is not a valid date').nullable(),
-    OPTIONAL_EDITABLE,
-  ),
+  capturedAt: CAPTURE_DATE_FIELD,
   /** Displayed size, after orientation. */
   width: MEASUREMENT_FIELD,
   height: MEASUREMENT_FIELD,
@@ -52,23 +59,37 @@ export const ITEM_METADATA_FIELDS = {
   derivation: defineField('dictionary', derivationSchema.nullable(), OPTIONAL_EDITABLE),
 };
 
-/** What a file or its sidecar says about the content. */
-const DETAIL_FIELDS = {
+/** Raise it when files yield more metadata: stored items are then read again. */
+export const METADATA_VERSION = 1;
+
+/** What a file or its source says about the content. A descriptor holds those that are set. */
+export const ITEM_DETAIL_FIELDS = {
   /** UTC modification time of the imported file. */
   fileModifiedAt: defineField('text', utcDateTimeSchema.nullable(), OPTIONAL_EDITABLE),
   /** A paper's note is its caption. */
   caption: defineField('text', createTextSchema(MAX_CAPTION_LENGTH).nullable(), OPTIONAL_EDITABLE),
-  keywords: defineField('dictionary', keywordsSchema, { ...EDITABLE, defaultValue: [] }),
+  keywords: defineField('dictionary', keywordsSchema, EDITABLE_LIST),
   latitude: defineField('float64', z.number().min(-90).max(90).nullable(), OPTIONAL_EDITABLE),
   longitude: defineField('float64', z.number().min(-180).max(180).nullable(), OPTIONAL_EDITABLE),
+  isFavorite: FLAG_FIELD,
+  isDocument: FLAG_FIELD,
+  pageCount: defineField('dictionary', uint32Schema.nullable(), OPTIONAL_EDITABLE),
+  /** The photo's own file ends with a video. */
+  hasEmbeddedVideo: FLAG_FIELD,
+  /** Apple's identifier, which the photo and the video of a live pair share. */
+  contentIdentifier: defineField(
+    'text',
+    createTextSchema(MAX_IDENTIFIER_LENGTH).nullable(),
+    OPTIONAL_EDITABLE,
+  ),
+  /** The `METADATA_VERSION` with which the content was last read. */
+  metadataVersion: defineField('dictionary', uint32Schema, { ...EDITABLE, defaultValue: 0 }),
 };
 
 const PAPER_FIELDS = {
-  isDocument: FLAG_FIELD,
   isPinned: FLAG_FIELD,
   /** `YYYY-MM-DD` */
   expiresOn: defineField('dictionary', z.iso.date().nullable(), OPTIONAL_EDITABLE),
-  pageCount: defineField('dictionary', uint32Schema.nullable(), OPTIONAL_EDITABLE),
   /** The page that was last shown. */
   lastPageIndex: defineField('dictionary', uint32Schema, { ...EDITABLE, defaultValue: 0 }),
 };
@@ -88,12 +109,16 @@ export const ITEM_FIELDS = {
   id: ID_FIELD,
   blobId: defineField('dictionary', idSchema),
   ...ITEM_METADATA_FIELDS,
-  ...DETAIL_FIELDS,
+  ...ITEM_DETAIL_FIELDS,
   ...PAPER_FIELDS,
   ...PACK_REFERENCE_FIELDS,
   folderId: { ...REFERENCE_FIELD, ...EDITABLE },
   /** An id that names no album is ignored. */
-  albumIds: defineField('dictionary', albumIdsSchema, { ...EDITABLE, defaultValue: [] }),
+  albumIds: defineField('dictionary', albumIdsSchema, EDITABLE_LIST),
+  /** The video of a live photo. See `getMotionVideo`. */
+  motionVideoId: { ...REFERENCE_FIELD, ...EDITABLE },
+  /** A `capturedAt` that was worked out after the import, and so is not the user's edit. */
+  detectedCapturedAt: CAPTURE_DATE_FIELD,
   /** Clockwise degrees by which the upright content is turned for display. */
   rotation: defineField('dictionary', z.literal([0, 90, 180, 270]), {
     ...EDITABLE,
@@ -109,7 +134,6 @@ export const ITEM_FIELDS = {
     z.nullable(z.string().regex(/^[0-9a-f]{16}$/)),
     OPTIONAL_EDITABLE,
   ),
-  isFavorite: FLAG_FIELD,
   isFaceScanned: FLAG_FIELD,
   /** UTC time at which the item moved to Recently deleted. */
   deletedAt: defineField('dictionary', utcDateTimeSchema.nullable(), OPTIONAL_EDITABLE),

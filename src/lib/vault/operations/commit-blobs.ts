@@ -11,7 +11,8 @@ import { readPackFields } from './read-items';
 import { rewriteStalePacks, storePackEntries, syncBlobDirectories } from './store-packs';
 
 /** An item blob that is on the drive and not yet in the index. */
-export interface UncommittedBlob extends BlobAddress, BlobSummary, Pick<NewItem, 'createEdits'> {
+export interface UncommittedBlob
+  extends BlobAddress, BlobSummary, Pick<NewItem, 'patch' | 'createEdits'> {
   /** The id of a new item. `blobId` by default, which makes re-indexing a blob idempotent. */
   readonly itemId?: string;
   readonly folderId: string | null;
@@ -27,6 +28,7 @@ export function toStoredItem(blob: UncommittedBlob, reference = NO_PACK_REFERENC
   return {
     ...ITEM_DEFAULTS,
     ...metadata,
+    ...blob.patch,
     ...reference,
     id: blob.itemId ?? blob.blobId,
     blobId: blob.blobId,
@@ -66,6 +68,9 @@ function createReplacementChanges(
     addedAt: isNewContent ? blob.descriptor.addedAt : item.addedAt,
     blobSequence: isNewContent ? blobSequence : item.blobSequence,
     perceptualHash: blob.preview?.perceptualHash ?? item.perceptualHash,
+    // The previous content may be a copy whose location Android had zeroed.
+    latitude: item.latitude ?? blob.descriptor.latitude,
+    longitude: item.longitude ?? blob.descriptor.longitude,
   };
   return [
     { type: 'setPackReference', id: item.id, reference },

@@ -87,7 +87,7 @@ export function createItemWriter(
   async function addItem(item: NewItem, preview?: Promise<ItemPreview | null>): Promise<void> {
     if (commitFailure) throw commitFailure.error;
     core.throwIfCancelled(item.signal);
-    const { id, folderId, createEdits } = item;
+    const { id, folderId, patch, createEdits } = item;
     const allocation = await core.runWrite(() => core.allocator.allocatePendingBlob(id), {
       isOperationRunning: true,
     });
@@ -102,7 +102,14 @@ export function createItemWriter(
         handleProgress,
       );
       const itemPreview = (await core.waitForCaller(preview)) ?? null;
-      const blob = { ...allocation, ...summary, folderId, createEdits, preview: itemPreview };
+      const blob = {
+        ...allocation,
+        ...summary,
+        folderId,
+        patch,
+        createEdits,
+        preview: itemPreview,
+      };
       if (descriptor.replaces) await verifyReplacement(core, blob, item.signal);
       appendToBatch(blob);
     } catch (error) {

@@ -3,8 +3,8 @@ import type { KdfLimits } from '../../../ports/sodium-api';
 import type { Unsubscribe } from '../../../ports/unsubscribe';
 import type { VaultStorage } from '../../../ports/vault-storage';
 import type { Descriptor } from '../format/blob/descriptor';
-import type { Item, ItemMetadata, VaultIndex } from '../model/entities';
-import type { IndexEdit } from '../model/index-change';
+import type { Item, ItemDetails, ItemMetadata, VaultIndex } from '../model/entities';
+import type { IndexEdit, ItemPatch } from '../model/index-change';
 import type { IndexListener, LoadState } from '../format/index/index-store';
 import type { ViewOnlyReason } from './vault-core';
 
@@ -33,7 +33,9 @@ export interface NewItem extends TransferOptions {
    */
   readonly id: string;
   /** Out-of-range values are normalized: a long name is shortened, a bad date becomes null. */
-  readonly metadata: ItemMetadata;
+  readonly metadata: ItemMetadata & Partial<ItemDetails>;
+  /** Further members of a new item. Unlike `metadata`, they are lost with an interrupted commit. */
+  readonly patch?: ItemPatch;
   readonly folderId: string | null;
   /** Read to its end. The caller closes it. */
   readonly content: ByteStream;

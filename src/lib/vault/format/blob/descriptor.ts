@@ -1,14 +1,20 @@
 import * as z from 'zod';
 import type { SodiumApi } from '../../../../ports/sodium-api';
 import { formatUtcDateTime, isValidCapturedAt } from '../../model/date-time';
-import { MAX_ITEM_NAME_LENGTH, type ItemMetadata } from '../../model/entities';
-import { createRowShape, NULL_UINT32 } from '../../model/field';
-import { ITEM_METADATA_FIELDS } from '../../model/item-fields';
+import { MAX_ITEM_NAME_LENGTH, type ItemDetails, type ItemMetadata } from '../../model/entities';
+import { createRowShape, NULL_UINT32, omitDefaults } from '../../model/field';
+import { normalizeDetails } from '../../model/item-details';
+import {
+  ITEM_DETAIL_FIELDS,
+  ITEM_METADATA_FIELDS,
+  METADATA_VERSION,
+} from '../../model/item-fields';
 import { toStorableText } from '../../model/names';
 import { VaultError } from '../../model/vault-error';
+import { encodeJson } from '../bytes';
 
 /** What a blob says about itself, so that an index can be rebuilt without either slot. */
-export interface Descriptor extends ItemMetadata {
+export interface Descriptor extends ItemMetadata, ItemDetails {
   readonly addedAt: string;
   readonly folderPath: readonly string[];
   /** Set if the blob was written to take the place of `blobId` in an existing item. */
@@ -16,12 +22,12 @@ export interface Descriptor extends ItemMetadata {
 }
 
 export const MAX_DESCRIPTOR_BYTES = 64 * 1024;
-/** Keeps the longest possible descriptor within `MAX_DESCRIPTOR_BYTES`. */
 const MAX_FOLDER_DEPTH = 100;
 const DEFAULT_NAME = 'Untitled';
 
 const descriptorSchema = z.object({
   ...createRowShape(ITEM_METADATA_FIELDS),
+  ...createRowShape(ITEM_DETAIL_FIELDS),
   addedAt: z.iso.datetime(),
   folderPath: z.array(z.string()),
   replaces: z.object({ itemId: z.string(), blobId: z.string() }).optional(),
@@ -32,15 +38,21 @@ function toUint32(value: number | null): number | null {
   return integer >= 0 && integer < NULL_UINT32 ? integer : null;
 }
 
+export function encodeDescriptor(descriptor: Descriptor): Uint8Array {
+  return encodeJson(omitDefaults(ITEM_DETAIL_FIELDS, descriptor));
+}
+
 /** Odd metadata in a user's file must not prevent storing it, so values are brought into range. */
 export function createDescriptor(
-  metadata: ItemMetadata,
+  metadata: ItemMetadata & Partial<ItemDetails>,
   folderPath: readonly string[],
   replaces?: Descriptor['replaces'],
 ): Descriptor {
   const { capturedAt } = metadata;
   const { data, error } = descriptorSchema.safeParse({
+    metadataVersion: METADATA_VERSION,
     ...metadata,
+    ...normalizeDetails(metadata),
     name: toStorableText(metadata.name, MAX_ITEM_NAME_LENGTH) || DEFAULT_NAME,
     capturedAt: capturedAt !== null && isValidCapturedAt(capturedAt) ? capturedAt : null,
     width: toUint32(metadata.width),
@@ -51,6 +63,10 @@ export function createDescriptor(
     replaces,
   });
   if (error) throw new VaultError('invalidChange', z.prettifyError(error));
+  // Only a path of over 50 levels, beside the longest caption and keywords, exceeds the limit.
+  while (data.folderPath.length > 0 && encodeDescriptor(data).length > MAX_DESCRIPTOR_BYTES) {
+    data.folderPath.pop();
+  }
   return data;
 }
 

@@ -1,12 +1,12 @@
 import type { ByteStream } from '../../../../ports/byte-io';
 import { runAndClose } from '../../../byte-io';
-import { addLengthPrefix, encodeJson, encodeUint32s } from '../bytes';
+import { addLengthPrefix, encodeUint32s } from '../bytes';
 import { createContentHasher } from '../crypto/content-hasher';
 import type { VaultContext } from '../vault-context';
 import type { BlobLocation } from './blob-files';
 import { getBlobLayout, TRAILER_BYTES } from './blob-layout';
 import { ChunkWriter } from './chunk-writer';
-import type { Descriptor } from './descriptor';
+import { encodeDescriptor, type Descriptor } from './descriptor';
 
 /** Everything that the index records about a blob's plaintext. */
 export interface BlobSummary {
@@ -50,7 +50,7 @@ export function writeBlob(
       }
     }
 
-    const descriptorBytes = addLengthPrefix(encodeJson(descriptor));
+    const descriptorBytes = addLengthPrefix(encodeDescriptor(descriptor));
     await appendBytes(descriptorBytes);
 
     const hasher = createContentHasher(context.sodium);

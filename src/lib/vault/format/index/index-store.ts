@@ -2,9 +2,15 @@ import { isStorageError } from '../../../../ports/storage-error';
 import type { Unsubscribe } from '../../../../ports/unsubscribe';
 import { applyChanges, updateItemMap } from '../../model/apply-changes';
 import type { Item, StoredChange, VaultIndex } from '../../model/entities';
+import { omitDefaults } from '../../model/field';
 import type { IndexChange, ItemChange } from '../../model/index-change';
 import type { AppliedChanges } from '../../model/index-draft';
-import { canWriteIndex, createEmptyIndex, throwIfUnwritable } from '../../model/index-schema';
+import {
+  canWriteIndex,
+  createEmptyIndex,
+  throwIfUnwritable,
+  type IndexSchema,
+} from '../../model/index-schema';
 import { isVaultError, VaultError } from '../../model/vault-error';
 import { encodeJson } from '../bytes';
 import type { VaultContext } from '../vault-context';
@@ -21,6 +27,12 @@ import { SlotPair } from './slot-pair';
 export type LoadState = 'loading' | 'loaded' | 'damaged' | 'failed';
 
 export type IndexListener = (itemChanges: readonly ItemChange[] | null) => void;
+
+/** Most members of a new item have their default. */
+function toStoredChange({ itemFields }: IndexSchema, change: IndexChange): object {
+  if (change.type !== 'addItems') return change;
+  return { ...change, items: change.items.map((item) => omitDefaults(itemFields, item)) };
+}
 
 /** The index in memory, kept equal to the slots. The caller serializes the writing methods. */
 export class IndexStore {
@@ -93,7 +105,7 @@ export class IndexStore {
   async commitChanges(changes: readonly IndexChange[]): Promise<void> {
     if (changes.length === 0) return;
     const { indexSchema, limits } = this.context;
-    const delta = encodeJson(changes);
+    const delta = encodeJson(changes.map((change) => toStoredChange(indexSchema, change)));
     const { index, itemChanges } = this.applyDelta(delta);
     let isDurable = false;
     const appendChanges = async (): Promise<void> => {

@@ -37,6 +37,9 @@ const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
     const { thumbLength, seekTableOffset, seekTableLength, folderId, addedAt, sizeBytes } = columns;
     const { contentHash, perceptualHash, isFavorite, isDocument, isFaceScanned } = columns;
     const { deletedAt, blobDirectoryIndex, contentOffset, blobSequence } = columns;
+    const { fileModifiedAt, caption, keywords, latitude, longitude, pageCount } = columns;
+    const { hasEmbeddedVideo, contentIdentifier, metadataVersion, isPinned, expiresOn } = columns;
+    const { lastPageIndex, albumIds, motionVideoId, detectedCapturedAt, rotation } = columns;
     const items = new Array<Partial<Item>>(rowCount);
     for (let row = 0; row < rowCount; row++) {
       const timelineMs = getTimelineMs(capturedAt[row] as string | null, addedAt[row]!);
@@ -71,6 +74,22 @@ const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
         blobDirectoryIndex: blobDirectoryIndex[row],
         contentOffset: contentOffset[row],
         blobSequence: blobSequence[row],
+        fileModifiedAt: fileModifiedAt[row],
+        caption: caption[row],
+        keywords: keywords[row],
+        latitude: latitude[row],
+        longitude: longitude[row],
+        pageCount: pageCount[row],
+        hasEmbeddedVideo: hasEmbeddedVideo[row],
+        contentIdentifier: contentIdentifier[row],
+        metadataVersion: metadataVersion[row],
+        isPinned: isPinned[row],
+        expiresOn: expiresOn[row],
+        lastPageIndex: lastPageIndex[row],
+        albumIds: albumIds[row],
+        motionVideoId: motionVideoId[row],
+        detectedCapturedAt: detectedCapturedAt[row],
+        rotation: rotation[row],
         timelineMs,
       };
     }
