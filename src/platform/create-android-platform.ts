@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { shareAsync } from 'expo-sharing';
 import { getVaultNative } from '../../modules/vault-native/src/vault-native-module';
 import type { Platform } from '../ports/platform';
 import { createAndroidAppLifecycle } from './android-app-lifecycle';
@@ -7,6 +6,7 @@ import { androidBiometricKeyStore } from './android-biometric-key-store';
 import { createAndroidDevice } from './android-device';
 import { AndroidDirectoryGrants } from './android-directory-grants';
 import { createAndroidFaceDetector } from './android-face-detector';
+import { createAndroidFileExporter } from './android-file-exporter';
 import { createAndroidFilePicker } from './android-file-picker';
 import {
   createAndroidImageReferenceReader,
@@ -40,7 +40,7 @@ export function createAndroidPlatform(): Platform {
     sourceReader: createAndroidSourceReader(host),
     sourceDeleter: createAndroidSourceDeleter(native),
     shareReceiver: createAndroidShareReceiver(),
-    fileExporter: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
+    fileExporter: createAndroidFileExporter(),
     tempFileStore: createAndroidTempFileStore(native, sodium, directories),
     mediaDecoder: createAndroidMediaDecoder(native),
     imageReferenceReader: createAndroidImageReferenceReader(native),

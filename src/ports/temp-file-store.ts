@@ -38,7 +38,11 @@ export interface TempFileStore {
   deleteRecording(uri: string): Promise<void>;
 }
 
+/**
+ * Offers closed `TempFile`s to other apps, and resolves when the chooser returns. A null `mime` is
+ * taken from the file's extension.
+ */
 export interface FileExporter {
-  /** Offers a closed `TempFile` to other apps. Resolves when the share sheet returns. */
-  shareFile(uri: string, mime: string): Promise<void>;
+  shareFiles(uris: readonly string[], mime: string | null): Promise<void>;
+  viewFile(uri: string, mime: string | null): Promise<void>;
 }

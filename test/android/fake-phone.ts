@@ -1,10 +1,12 @@
 import { EventEmitter } from 'node:events';
 import type { SourceFile } from '../../src/ports/source-files';
+import { FakeFileIntents } from './fake-file-intents';
 import { FakeVaultNative } from './fake-vault-native';
 
 /** The state behind the mocked native libraries. */
 class FakePhone {
   readonly native = new FakeVaultNative();
+  readonly fileIntents = new FakeFileIntents();
   /** `appState` and `share`. */
   readonly events = new EventEmitter().setMaxListeners(0);
   /** The next answers of the system's pickers. Null and empty mean cancelled. */

@@ -59,6 +59,10 @@ jest.mock('expo-share-intent', () => ({
   },
 }));
 
+jest.mock('../../modules/vault-native/src/file-intents-module', () => ({
+  getFileIntents: () => mockPhone.fileIntents,
+}));
+
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 jest.mock('expo-secure-store', () => {

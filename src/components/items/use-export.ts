@@ -10,27 +10,34 @@ import {
   listTreeItems,
   type ExportTree,
 } from '../../services/export/export-tree';
-import { shareItem } from '../../services/export/share-item';
-import { usePlatform } from '../../hooks/app/use-platform';
+import {
+  MAX_SHARED_ITEM_COUNT,
+  openItemExternally,
+  shareItems,
+} from '../../services/export/share-items';
 import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 
-/** Each opens a sheet of destinations. */
 interface ExportActions {
+  /** Opens a sheet of destinations. */
   readonly exportItems: (items: readonly Item[]) => void;
   /** Null exports the whole vault. */
   readonly exportFolder: (folderId: string | null) => void;
+  readonly openExternally: (item: Item) => void;
   readonly exportAlbum: (album: Album) => void;
 }
 
 export function useExport(): ExportActions {
-  const platform = usePlatform();
   const session = useSession();
   const { showActions } = useSheets();
   const { showError, showToast } = useToast();
 
   return useMemo(() => {
+    function openExternally(item: Item): void {
+      openItemExternally(session, item).catch(showError);
+    }
+
     function showDestinations(tree: ExportTree): void {
       const items = listTreeItems(tree);
       const firstItem = items[0] && session.vault.getItem(items[0].id);
@@ -40,15 +47,25 @@ export function useExport(): ExportActions {
         icon: 'folder',
         onPress: () => void exportToDirectory(session, tree).catch(showError),
       };
+      const isTooMany = items.length > MAX_SHARED_ITEM_COUNT;
+      const getStoredItems = (): Item[] =>
+        items.flatMap(({ id }) => session.vault.getItem(id) ?? []);
       const shareAction: SheetAction = {
         label: 'Send to another app',
         icon: 'share-2',
-        onPress: () => void shareItem(platform, session, firstItem).catch(showError),
+        isDisabled: isTooMany,
+        description: isTooMany ? `Up to ${MAX_SHARED_ITEM_COUNT} items at a time` : undefined,
+        onPress: () => void shareItems(session, getStoredItems()).catch(showError),
+      };
+      const openAction: SheetAction = {
+        label: 'Open with',
+        icon: 'external-link',
+        onPress: () => openExternally(firstItem),
       };
       showActions({
         title: `Export ${formatCount(items.length, 'item')}`,
         message: `Exported copies are not encrypted. ${REFUSED_DIRECTORY_MESSAGE}`,
-        actions: items.length === 1 ? [shareAction, saveAction] : [saveAction],
+        actions: [shareAction, ...(items.length === 1 ? [openAction] : []), saveAction],
       });
     }
 
@@ -64,9 +81,10 @@ export function useExport(): ExportActions {
     }
 
     return {
+      openExternally,
       exportItems: (items) => showDestinations({ items, subfolders: [] }),
       exportFolder: (folderId) => void exportFolder(folderId).catch(showError),
       exportAlbum: (album) => void exportAlbum(album).catch(showError),
     };
-  }, [platform, session, showActions, showError, showToast]);
+  }, [session, showActions, showError, showToast]);
 }
