@@ -1,6 +1,7 @@
+import { createAlbum } from '../../src/services/catalog/album-operations';
 import { createFaceRecord } from '../../test/support/catalog-records';
 import { captureScreen } from '../support/capture-screen';
-import { pressButtons } from '../support/controls';
+import { getButton, pressButtons } from '../support/controls';
 import { expect, test } from '../support/test';
 import { openSeededVault } from '../support/vault';
 import { createPhoto, expectTiles, selectTiles } from './gallery-page';
@@ -13,11 +14,12 @@ test.beforeEach(async ({ page }) => {
     await createPhoto(CAFE, '2030-04-02T09:00:00', { folderPath: ['Zürich'] }),
     await createPhoto('Tram.jpg', '2030-03-14T09:00:00', {
       folderPath: ['Zürich'],
-      patch: { isFavorite: true },
+      patch: { isFavorite: true, latitude: 38.71, longitude: -9.13, caption: 'Up to the castle' },
     }),
     await createPhoto(PASSPORT, '2021-03-14T09:00:00', { patch: { isDocument: true } }),
   ];
-  const editVault = (vault) => {
+  const editVault = async (vault) => {
+    await createAlbum(vault, 'Breakfasts', [vault.getIndex().items[0].id]);
     const personId = vault.createId();
     return vault.commitEdits(({ items }) => [
       { type: 'putPersons', persons: [{ id: personId, name: 'José' }] },
@@ -28,9 +30,21 @@ test.beforeEach(async ({ page }) => {
   await pressButtons(page, 'Search');
 });
 
-test('typing finds items by name, folder, person and date', async ({ page }) => {
+test('typing finds items by name, caption, folder, album, person, place and date', async ({
+  page,
+}) => {
   await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect(getButton(page, 'Lisbon')).toBeVisible();
   await captureScreen(page, 'search-start');
+  for (const [suggestion, expectedLabel, exit] of [
+    ['José', TRAM, 'Back'],
+    ['Breakfasts', CAFE, 'Back'],
+    ['Lisbon', TRAM, 'Clear search'],
+  ]) {
+    await pressButtons(page, suggestion);
+    await expectTiles(page, [expectedLabel]);
+    await pressButtons(page, exit);
+  }
   for (const [text, expectedLabels] of [
     ['CAFE (', [CAFE]],
     ['zurich', [CAFE, TRAM]],
@@ -38,6 +52,10 @@ test('typing finds items by name, folder, person and date', async ({ page }) => 
     ['пасп', [PASSPORT]],
     ['March 2030', [TRAM]],
     ['2021-03-14', [PASSPORT]],
+    ['Lisbon 2030', [TRAM]],
+    ['breakfast', [CAFE]],
+    ['castle', [TRAM]],
+    ['January 2020 to March 2030', [TRAM, PASSPORT]],
     ['2030', [CAFE, TRAM]],
   ]) {
     await page.getByRole('searchbox').fill(text);
@@ -53,7 +71,7 @@ test('typing finds items by name, folder, person and date', async ({ page }) => 
 });
 
 test('filter chips and the date picker narrow the results', async ({ page }) => {
-  await pressButtons(page, 'Documents');
+  await pressButtons(page, 'Papers');
   await expectTiles(page, [PASSPORT]);
   await pressButtons(page, 'Photos', 'Favourites');
   await expectTiles(page, [TRAM]);

@@ -21,16 +21,21 @@ import { MAX_ITEM_NAME_LENGTH } from '../../lib/vault';
 import { getCatalog } from '../../services/catalog/session-catalog';
 import { DateRangeForm } from './DateRangeForm';
 import { SEARCH_FIELD_CLASS } from './SearchButton';
+import { SearchSuggestions } from './SearchSuggestions';
 
 const EMPTY_QUERY: SearchQuery = { type: 'search', text: '', filters: [], dateRange: null };
 
 const FILTER_LABELS: readonly (readonly [SearchFilter, string])[] = [
   ['photos', 'Photos'],
   ['videos', 'Videos'],
-  ['documents', 'Documents'],
+  ['documents', 'Papers'],
   ['audio', 'Audio'],
   ['favorites', 'Favourites'],
 ];
+
+function isEmptyQuery({ text, filters, dateRange }: SearchQuery): boolean {
+  return text.trim() === '' && filters.length === 0 && !dateRange;
+}
 
 function ResultCount({ query }: { readonly query: SearchQuery }): ReactElement | null {
   const itemCount = useItems(query).length;
@@ -43,15 +48,6 @@ function ResultCount({ query }: { readonly query: SearchQuery }): ReactElement |
 }
 
 function SearchResults({ query }: { readonly query: SearchQuery }): ReactElement {
-  if (query.text.trim() === '' && query.filters.length === 0 && !query.dateRange) {
-    return (
-      <EmptyState
-        icon="search"
-        title="Search your vault"
-        message="Type a name, a folder, a person or a date such as March 2023."
-      />
-    );
-  }
   return (
     <ItemCollection
       query={query}
@@ -108,7 +104,7 @@ export function SearchScreen(): ReactElement {
           autoCapitalize="none"
           enterKeyHint="search"
           maxLength={MAX_ITEM_NAME_LENGTH}
-          placeholder="Name, folder, person or date"
+          placeholder="Name, person, place or date"
           value={text}
           onChangeText={(nextText) => updateQuery({ text: nextText })}
           className="flex-1 p-0"
@@ -146,7 +142,11 @@ export function SearchScreen(): ReactElement {
           ))}
         </ScrollView>
       </View>
-      <SearchResults query={deferredQuery} />
+      {isEmptyQuery(deferredQuery) ? (
+        <SearchSuggestions onSearch={(name) => updateQuery({ text: `${name} ` })} />
+      ) : (
+        <SearchResults query={deferredQuery} />
+      )}
     </Screen>
   );
 }

@@ -74,6 +74,13 @@ const ROWS_BY_SECTION: Readonly<Record<string, readonly AboutRow[]>> = {
       'Someone who copies the drive can keep trying. A strong password is what protects it.',
     ],
   ],
+  Credits: [
+    [
+      'map-pin',
+      'Place names',
+      'From GeoNames, under the CC BY 4.0 licence. The list is part of the app, so no location is sent anywhere.',
+    ],
+  ],
 };
 
 export function AboutScreen(): ReactElement {

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { Item, ItemKind } from '../../vault';
 import type { ItemQuery, SearchFilter } from '../item-query';
+import { isPaper } from '../papers/paper-type';
 import type { TimeInterval } from '../time-interval';
 import { foldText } from './fold-text';
 import { parseTypedIntervals } from './typed-date';
@@ -24,12 +25,10 @@ export interface SearchCriteria {
 /** "From 7 January 2020 to 8 March 2023" */
 const MAX_DATE_WORD_COUNT = 8;
 
-const FILTER_BY_KIND: Readonly<Record<ItemKind, SearchFilter>> = {
+const FILTER_BY_KIND: Readonly<Partial<Record<ItemKind, SearchFilter>>> = {
   photo: 'photos',
   video: 'videos',
   audio: 'audio',
-  pdf: 'documents',
-  other: 'documents',
 };
 
 /** The longest date or range of dates at the start of `words`, or else the first word. */
@@ -47,10 +46,11 @@ function createFilterPredicate(filters: readonly SearchFilter[]): SearchCriteria
   if (filters.length === 0) return null;
   const requiresFavorite = filters.includes('favorites');
   const allowsEveryKind = filters.every((filter) => filter === 'favorites');
+  const allowedFilters = new Set<SearchFilter | undefined>(filters);
   return (item) =>
     (!requiresFavorite || item.isFavorite) &&
     (allowsEveryKind ||
-      filters.includes(item.isDocument ? 'documents' : FILTER_BY_KIND[item.kind]));
+      allowedFilters.has(isPaper(item) ? 'documents' : FILTER_BY_KIND[item.kind]));
 }
 
 /** `getYears` gives the years to which a date without a year applies. */

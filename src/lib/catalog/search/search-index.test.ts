@@ -194,7 +194,7 @@ describe('dates', () => {
 
 test.each([
   [['photos'], ['photo']],
-  [['documents'], ['other', 'pdf', 'scan']],
+  [['documents'], ['pdf', 'scan']],
   [
     ['videos', 'audio'],
     ['audio', 'video'],

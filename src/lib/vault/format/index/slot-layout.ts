@@ -36,7 +36,7 @@ export function getRowsByTable(
   const tables = getTableNames(indexSchema, index).map(
     (table) => [table, getTableRows(indexSchema, index, table)] as const,
   );
-  return new Map([['items', index.items], ...tables]);
+  return new Map<string, readonly Row[]>([['items', index.items], ...tables]);
 }
 
 /** For the segments that a deletion can meet several of: all but the sorted items. */
