@@ -9,6 +9,8 @@ const MAX_PIXEL_COUNT = 416 * 416;
 export function createBrowserFaceDetector(mediaDecoder: MediaDecoder): FaceDetector {
   let worker: Remote<FaceWorkerApi> | undefined;
   return {
+    // One cell of the model's 13 by 13 grid.
+    minFaceShare: 0.08,
     async detectFaces({ uri }) {
       worker ??= wrap<FaceWorkerApi>(new Worker('/vendor/workers/face-worker.js'));
       const image = await mediaDecoder.decodeImage(

@@ -14,6 +14,8 @@ interface FaceDetectorInput {
 }
 
 export interface FaceDetector {
+  /** The smallest face that it finds reliably, as a share of the input's longer edge. */
+  readonly minFaceShare: number;
   /** Rejects if detection fails. A box may extend past the edges of the image. */
   detectFaces(input: FaceDetectorInput): Promise<FaceBox[]>;
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
+import { captureScreen } from '../../e2e/support/capture-screen';
 import { pressButtons } from '../../e2e/support/controls';
 import { finishImport, startImport } from '../../e2e/support/import';
 import { expect, test } from '../../e2e/support/test';
@@ -13,13 +14,21 @@ import { loadCorpus } from './corpus';
 const BROWSER_MIMES = /^image\/(jpeg|png|gif|webp|avif)$/;
 const photos = loadCorpus().files.filter((file) => BROWSER_MIMES.test(file.mime));
 
-test('two_people.jpg gives two boxes', async ({ page }) => {
-  const name = 'two_people.jpg';
-  const buffer = readFileSync(photos.find((file) => file.path.endsWith(name))!.absolutePath);
-  await openSeededVault(page, { files: [{ name, buffer }] });
-  await pressButtons(page, name, 'More', 'Faces');
-  await expect(page.getByTestId('face-box')).toHaveCount(2);
-});
+for (const [name, minCount, maxCount] of [
+  ['two_people.jpg', 2, 2],
+  ['solvay.jpg', 24, 29],
+] as const) {
+  test(`${name} gives ${minCount} to ${maxCount} boxes`, async ({ page }) => {
+    const buffer = readFileSync(photos.find((file) => file.path.endsWith(name))!.absolutePath);
+    await openSeededVault(page, { files: [{ name, buffer }] });
+    await pressButtons(page, name, 'More', 'Faces');
+    const boxes = page.getByTestId('face-box');
+    await expect(boxes.first()).toBeVisible({ timeout: 60_000 });
+    await captureScreen(page, `faces-${name}`);
+    expect(await boxes.count()).toBeGreaterThanOrEqual(minCount);
+    expect(await boxes.count()).toBeLessThanOrEqual(maxCount);
+  });
+}
 
 test('the hashes of the browser and of the CLI are within distance 4', async ({ page }) => {
   test.slow();

@@ -1,15 +1,18 @@
-import { groupFacesByItem, mergeFaces } from '../../lib/catalog/people/face-tags';
+import { groupFacesByItem, isSameFace, mergeFaces } from '../../lib/catalog/people/face-tags';
 import { clipBox } from '../../lib/media/box-geometry';
+import { addTileBoxes, planFaceTiles } from '../../lib/media/face-tiles';
+import { cropImage } from '../../lib/media/rgba-image';
 import { throwIfAborted } from '../../lib/abort';
 import type { Item, Vault } from '../../lib/vault';
 import type { FaceBox } from '../../ports/face-detector';
+import type { RgbaImage } from '../../ports/media-decoder';
 import type { Platform } from '../../ports/platform';
 import { decodePhoto, isUnreadablePhotoError } from '../media/decode-photo';
 import { MediaProcessingError } from '../media/media-error';
 import { runWithMediaUri } from '../media/media-uri';
 import type { OperationContext } from '../session/vault-session';
 
-const DETECTION_PIXEL_COUNT = 2_000_000;
+const DETECTION_PIXEL_COUNT = 6_000_000;
 const DETECTION_QUALITY = 88;
 const MAX_BATCH_SIZE = 32;
 const MAX_BATCH_AGE_MS = 4000;
@@ -20,6 +23,24 @@ type DetectionPorts = Pick<
 >;
 
 /** The detector gets an upright JPEG, so orientation and format are handled once, by the decoder. */
+async function runDetector(
+  ports: DetectionPorts,
+  image: RgbaImage,
+  signal: AbortSignal,
+): Promise<FaceBox[]> {
+  throwIfAborted(signal);
+  const bytes = await ports.mediaDecoder.encodeJpeg(image, DETECTION_QUALITY);
+  try {
+    return await runWithMediaUri(ports, { bytes, mime: 'image/jpeg' }, (uri) =>
+      ports.faceDetector.detectFaces({ uri, width: image.width, height: image.height }),
+    );
+  } catch (error) {
+    throwIfAborted(signal);
+    throw new MediaProcessingError({ code: 'faceDetectionFailed' }, { cause: error });
+  }
+}
+
+/** Looks at the whole photo for large faces, and at tiles of it for the small ones of a group. */
 async function detectBoxes(
   ports: DetectionPorts,
   vault: Vault,
@@ -28,16 +49,12 @@ async function detectBoxes(
 ): Promise<FaceBox[]> {
   const { faceDetector, mediaDecoder } = ports;
   const image = await decodePhoto({ vault, mediaDecoder, signal }, item, DETECTION_PIXEL_COUNT);
-  const bytes = await mediaDecoder.encodeJpeg(image, DETECTION_QUALITY);
-  try {
-    const boxes = await runWithMediaUri(ports, { bytes, mime: 'image/jpeg' }, (uri) =>
-      faceDetector.detectFaces({ uri, width: image.width, height: image.height }),
-    );
-    return boxes.flatMap((box) => clipBox(box) ?? []).sort((left, right) => left.x - right.x);
-  } catch (error) {
-    throwIfAborted(signal);
-    throw new MediaProcessingError({ code: 'faceDetectionFailed' }, { cause: error });
+  let boxes = await runDetector(ports, image, signal);
+  for (const tile of planFaceTiles(image, faceDetector.minFaceShare)) {
+    const tileBoxes = await runDetector(ports, cropImage(image, tile), signal);
+    boxes = addTileBoxes(boxes, tileBoxes, tile, image);
   }
+  return boxes.flatMap((box) => clipBox(box) ?? []).sort((left, right) => left.x - right.x);
 }
 
 function commitBoxes(vault: Vault, boxesByItem: ReadonlyMap<string, FaceBox[]>): Promise<void> {
@@ -45,7 +62,11 @@ function commitBoxes(vault: Vault, boxesByItem: ReadonlyMap<string, FaceBox[]>):
     const ids = [...boxesByItem.keys()].filter((id) => vault.getItem(id));
     const facesByItem = groupFacesByItem(index.faces, ids);
     const faces = ids.flatMap((id) => {
-      const detectedFaces = boxesByItem.get(id)!.map((box) => ({ box, personId: null }));
+      const removedBoxes = index.removedFaces.filter(({ itemId }) => itemId === id);
+      const detectedFaces = boxesByItem
+        .get(id)!
+        .filter((box) => !removedBoxes.some((removedBox) => isSameFace(removedBox, box)))
+        .map((box) => ({ box, personId: null }));
       const existingFaces = facesByItem.get(id) ?? [];
       return mergeFaces(id, existingFaces, detectedFaces, () => vault.createId()).addedFaces;
     });

@@ -4,20 +4,28 @@ import { openSamplePhoto } from '../../../test/support/sample-photos';
 import { summarizePeople } from '../../lib/catalog/people/people';
 import { detectPhotoFaces, isFaceScanPending, scanFaces } from './detect-faces';
 import { loadFaceCrop } from './face-crops';
-import { addFace, deletePerson, nameFaces, renamePerson } from './face-operations';
+import {
+  addFace,
+  clearFaceNames,
+  deletePerson,
+  nameFaces,
+  prepareFaceUndo,
+  removeFaces,
+  renamePerson,
+} from './face-operations';
 
 const LEFT_BOX = { x: 0.125, y: 0.25, w: 0.25, h: 0.25 };
 const RIGHT_BOX = { ...LEFT_BOX, x: 0.625 };
 
-async function createFixture(photoCount = 1) {
-  const buffer = await openSamplePhoto(1).resize(48).toBuffer();
+async function createFixture(photoCount = 1, width = 48) {
+  const buffer = await openSamplePhoto(1).resize(width).toBuffer();
   const names = Array.from({ length: photoCount }, (_, index) => `${index}.jpg`);
   const fixture = await createPhotoVault(names.map((name) => ({ name, buffer })));
   const { vault, context } = fixture;
   const detectFaces = jest.fn(async () => [RIGHT_BOX, LEFT_BOX]);
   const platform = createFakePlatform({
     mediaDecoder: context.mediaDecoder,
-    faceDetector: { detectFaces },
+    faceDetector: { minFaceShare: 0.045, detectFaces },
   });
   const photos = names.map(fixture.getItem);
   return {
@@ -59,6 +67,29 @@ describe('detection', () => {
     expect(vault.getIndex().faces).toMatchObject([
       { id: placedFace.id, personId: vault.getIndex().persons[0].id },
       { box: RIGHT_BOX, personId: null },
+    ]);
+  });
+
+  test('detecting again does not bring back a removed box, unless its removal was undone', async () => {
+    const { vault, detectFirstPhoto, getFaceIds } = await createFixture();
+    await detectFirstPhoto();
+    const [leftFace, rightFace] = vault.getIndex().faces;
+    const undoRemoval = prepareFaceUndo(vault, [leftFace]);
+    await removeFaces(vault, [leftFace.id]);
+    await detectFirstPhoto();
+    expect(getFaceIds()).toEqual([rightFace.id]);
+    await undoRemoval();
+    expect(vault.getIndex()).toMatchObject({ faces: [rightFace, leftFace], removedFaces: [] });
+  });
+
+  test('a face that only a tile reveals is stored in fractions of the photo', async () => {
+    const { vault, detectFaces, detectFirstPhoto } = await createFixture(1, 900);
+    detectFaces.mockResolvedValue([]).mockResolvedValueOnce([]).mockResolvedValueOnce([LEFT_BOX]);
+    await detectFirstPhoto();
+    const tileShare = detectFaces.mock.calls[1][0].width / 900;
+    expect(tileShare).toBeLessThan(0.8);
+    expect(vault.getIndex().faces).toMatchObject([
+      { box: { x: expect.closeTo(0.125 * tileShare), w: expect.closeTo(0.25 * tileShare) } },
     ]);
   });
 
@@ -110,6 +141,37 @@ describe('people', () => {
     const { vault } = await createFixture();
     await expect(nameFaces(vault, [], name)).rejects.toMatchObject({ details });
     expect(vault.getIndex().persons).toEqual([]);
+  });
+
+  test('a person left with no tag by a correction or by Undo is removed', async () => {
+    const { vault, scanPhotos, getFaceIds, getPhotoCounts } = await createFixture(2);
+    await scanPhotos();
+    const [firstId, , otherPhotoId] = getFaceIds();
+    const undoNaming = prepareFaceUndo(vault, vault.getIndex().faces);
+    await nameFaces(vault, [firstId, otherPhotoId], 'Ana');
+    await nameFaces(vault, [firstId], 'Anna');
+    expect(getPhotoCounts().flat()).toEqual(['Ana', 1, 'Anna', 1]);
+    await clearFaceNames(vault, [otherPhotoId]);
+    expect(getPhotoCounts()).toEqual([['Anna', 1]]);
+    await undoNaming();
+    expect(getPhotoCounts()).toEqual([]);
+  });
+
+  test('undoing the removal of a last box restores its person, once', async () => {
+    const { vault, scanPhotos, getFaceIds, getPhotoCounts } = await createFixture(2);
+    await scanPhotos();
+    const [firstId, , otherPhotoId] = getFaceIds();
+    await nameFaces(vault, [firstId], 'Anna');
+    const undoRemoval = prepareFaceUndo(vault, [vault.getIndex().faces[0]]);
+    await removeFaces(vault, [firstId]);
+    expect(getPhotoCounts()).toEqual([]);
+    await undoRemoval();
+    expect(getPhotoCounts()).toEqual([['Anna', 1]]);
+
+    await removeFaces(vault, [firstId]);
+    await nameFaces(vault, [otherPhotoId], 'Anna');
+    await undoRemoval();
+    expect(getPhotoCounts()).toEqual([['Anna', 2]]);
   });
 
   test('renaming never merges; merging moves the faces; deleting leaves them unnamed', async () => {

@@ -49,6 +49,8 @@ export const TABLES = {
       box: z.object(createUpdateShape(BOX_FIELDS)),
     }),
   } as Table<RowOf<typeof FACE_FIELDS> & { readonly box: RowOf<typeof BOX_FIELDS> }>,
+  /** Boxes that the user removed, which detection must not add again. */
+  removedFaces: defineTable({ id: ID_FIELD, itemId: ID_FIELD, ...BOX_FIELDS }),
   albums: defineTable({
     id: ID_FIELD,
     name: defineField('text', createTextSchema(MAX_ALBUM_NAME_LENGTH)),

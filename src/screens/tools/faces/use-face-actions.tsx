@@ -8,7 +8,11 @@ import { useViewOnlyMessage } from '../../../hooks/vault/use-view-only-message';
 import { formatCount } from '../../../lib/text/format';
 import { isolateName } from '../../../lib/text/format-name';
 import type { FaceTag } from '../../../lib/vault';
-import { clearFaceNames, removeFaces, restoreFaces } from '../../../services/faces/face-operations';
+import {
+  clearFaceNames,
+  prepareFaceUndo,
+  removeFaces,
+} from '../../../services/faces/face-operations';
 import { NameForm } from './NameForm';
 
 interface FaceActions {
@@ -26,19 +30,20 @@ export function useFaceActions(): FaceActions {
   const isDisabled = !useIsWritable();
   const { showToast, showError } = useToast();
 
-  function showUndoToast(message: string, faces: readonly FaceTag[]): void {
+  function showUndoToast(message: string, undoChange: () => Promise<void>): void {
     showToast(message, {
       label: 'Undo',
-      onPress: () => void restoreFaces(vault, faces).catch(showError),
+      onPress: () => void undoChange().catch(showError),
     });
   }
 
   function removeBoxes(faces: readonly FaceTag[]): void {
     const message = `${formatCount(faces.length, 'box', 'boxes')} removed`;
+    const undoChange = prepareFaceUndo(vault, faces);
     removeFaces(
       vault,
       faces.map(({ id }) => id),
-    ).then(() => showUndoToast(message, faces), showError);
+    ).then(() => showUndoToast(message, undoChange), showError);
   }
 
   function showNameForm(
@@ -97,9 +102,13 @@ export function useFaceActions(): FaceActions {
   }
 
   function promptName(faces: readonly FaceTag[]): void {
+    const undoChange = prepareFaceUndo(vault, faces);
     void showNameForm('Who is this?', faces, []).then((name) => {
       if (name !== null)
-        showUndoToast(`${formatCount(faces.length, 'face')} named ${isolateName(name)}`, faces);
+        showUndoToast(
+          `${formatCount(faces.length, 'face')} named ${isolateName(name)}`,
+          undoChange,
+        );
     });
   }
 
