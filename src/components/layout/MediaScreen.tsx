@@ -1,12 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/layout/use-bottom-inset';
+import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { FloatingSurface } from './FloatingSurface';
 import { IconButton } from '../controls/IconButton';
 import { PassThroughView } from '../primitives/PassThroughView';
 import { Text } from '../primitives/Text';
 import { ThemeScope } from '../primitives/ThemeScope';
+
+/** As wide as a small phone, for which the controls are laid out. */
+const SIDE_PANEL_WIDTH = 352;
+const HEADER_HEIGHT = 60;
 
 interface MediaScreenProps {
   readonly title: string;
@@ -17,7 +22,10 @@ interface MediaScreenProps {
   readonly actions?: ReactNode;
   /** Controls at the bottom, such as an `ActionCapsule`. */
   readonly footer?: ReactNode;
-  /** `overlay` floats the controls above the content; `stacked` fits the content between them. */
+  /**
+   * `overlay` floats the controls above the content. `stacked` fits the content between them, or in
+   * landscape beside them.
+   */
   readonly layout?: 'overlay' | 'stacked';
   readonly areControlsHidden?: boolean;
   readonly children: ReactNode;
@@ -37,14 +45,19 @@ export function MediaScreen({
 }: MediaScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const handleFooterLayout = useBottomInset();
-  const sidePadding = { paddingLeft: insets.left + 12, paddingRight: insets.right + 12 };
+  const hasSidePanel = useIsLandscape() && layout === 'stacked';
+  const paddingRight = insets.right + 12;
+  const sidePadding = hasSidePanel
+    ? { paddingLeft: 12, paddingRight, width: SIDE_PANEL_WIDTH + insets.right }
+    : { paddingLeft: insets.left + 12, paddingRight };
+  const footerStyle = { ...sidePadding, paddingBottom: insets.bottom + 12 };
   const positionClass = layout === 'overlay' ? 'absolute inset-x-0' : '';
 
   return (
-    <ThemeScope colorScheme="dark" className="flex-1 bg-black">
+    <ThemeScope colorScheme="dark" className={`flex-1 bg-black ${hasSidePanel ? 'flex-row' : ''}`}>
       {!areControlsHidden && (
         <PassThroughView
-          className={`top-0 z-10 flex-row items-center gap-3 pb-2 ${positionClass}`}
+          className={`top-0 z-10 flex-row items-center gap-3 pb-2 ${hasSidePanel ? 'absolute right-0' : positionClass}`}
           style={{ ...sidePadding, paddingTop: insets.top + 8 }}
         >
           <IconButton variant="floating" icon="x" label="Close" onPress={onClose} />
@@ -76,13 +89,33 @@ export function MediaScreen({
           </PassThroughView>
         </PassThroughView>
       )}
-      <View className="flex-1 overflow-hidden">{children}</View>
+      <View
+        className="flex-1 overflow-hidden"
+        style={
+          hasSidePanel && {
+            marginLeft: insets.left,
+            marginTop: insets.top,
+            marginBottom: insets.bottom,
+          }
+        }
+      >
+        {children}
+      </View>
+      {hasSidePanel && (
+        <View style={{ paddingTop: insets.top + HEADER_HEIGHT }}>
+          <ScrollView contentContainerClassName="grow">
+            <View className="grow justify-end gap-3" style={footerStyle}>
+              {footer}
+            </View>
+          </ScrollView>
+        </View>
+      )}
       <PassThroughView
         onLayout={handleFooterLayout}
-        className={`bottom-0 gap-3 pt-2 ${positionClass}`}
-        style={{ ...sidePadding, paddingBottom: insets.bottom + 12 }}
+        className={hasSidePanel ? 'absolute' : `bottom-0 gap-3 pt-2 ${positionClass}`}
+        style={hasSidePanel ? undefined : footerStyle}
       >
-        {!areControlsHidden && footer}
+        {!areControlsHidden && !hasSidePanel && footer}
       </PassThroughView>
     </ThemeScope>
   );

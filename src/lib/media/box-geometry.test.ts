@@ -8,6 +8,7 @@ import {
   moveBoxCorner,
   rotateBox,
   scaleBox,
+  scaleBoxByCorner,
 } from './box-geometry';
 import { getFramedSize, getSourceCrop, rotateFraming } from './enhance/framing';
 
@@ -43,6 +44,7 @@ test('every edit leaves a box that has an area and lies inside the photo', () =>
           moveBox(box, point),
           scaleBox(box, factor),
           moveBoxCorner(box, corner, point, { width: 0.1, height: 2 }),
+          scaleBoxByCorner(box, corner, point, { width: 0.1, height: 2 }),
           rotateBox(box),
           createCenteredBox(size, factor),
           createSquareBox(size, point, 500),
@@ -71,6 +73,23 @@ test('dragging a corner leaves the opposite corner where it was', () => {
   const box = { x: 0.25, y: 0.25, w: 0.5, h: 0.5 };
   const result = moveBoxCorner(box, { x: 0, y: 1 }, { x: 0.25, y: 0.25 }, { width: 0, height: 0 });
   expect(result).toEqual({ x: 0.5, y: 0.25, w: 0.25, h: 0.75 });
+});
+
+test('with a fixed shape, a drag changes neither the shape nor the opposite corner', () => {
+  fc.assert(
+    fc.property(boxArbitrary, pointArbitrary, cornerArbitrary, (box, distance, corner) => {
+      const getInvariants = ({ x, y, w, h }) => [
+        w / h,
+        x + (1 - corner.x) * w,
+        y + (1 - corner.y) * h,
+      ];
+      const result = scaleBoxByCorner(box, corner, distance, { width: 0.01, height: 0.01 });
+      expect(getInvariants(result)).toEqual(
+        getInvariants(box).map((value) => expect.closeTo(value, 6)),
+      );
+    }),
+    { seed: 7 },
+  );
 });
 
 test('rotating keeps the same part of the photo cropped', () => {

@@ -59,6 +59,24 @@ export function moveBoxCorner(box: Box, corner: Corner, distance: Point, minSize
   return { x, y, w, h };
 }
 
+/** As `moveBoxCorner`, but the corner follows the box's diagonal, so that its shape holds. */
+export function scaleBoxByCorner(box: Box, corner: Corner, distance: Point, minSize: Size): Box {
+  const growthX = (corner.x === 1 ? distance.x : -distance.x) / box.w;
+  const growthY = (corner.y === 1 ? distance.y : -distance.y) / box.h;
+  const minFactor = Math.max(minSize.width / box.w, minSize.height / box.h);
+  const factor = Math.min(
+    Math.max(1 + (growthX + growthY) / 2, minFactor),
+    (corner.x === 1 ? 1 - box.x : box.x + box.w) / box.w,
+    (corner.y === 1 ? 1 - box.y : box.y + box.h) / box.h,
+  );
+  const w = Math.min(1, box.w * factor);
+  const h = Math.min(1, box.h * factor);
+  return moveBox(
+    { ...box, w, h },
+    { x: (1 - corner.x) * (box.w - w), y: (1 - corner.y) * (box.h - h) },
+  );
+}
+
 /** The same area after the photo turns a quarter clockwise. */
 export function rotateBox({ x, y, w, h }: Box): Box {
   return { x: Math.max(0, 1 - y - h), y: x, w: h, h: w };

@@ -5,6 +5,7 @@ import type { Point } from '../../lib/geometry';
 import {
   moveBox,
   moveBoxCorner,
+  scaleBoxByCorner,
   type Box,
   type Corner,
   type Rectangle,
@@ -42,6 +43,7 @@ interface BoxEditorProps {
   readonly box: Box;
   /** Where the whole photo is drawn, relative to this component's parent. */
   readonly frame: Rectangle;
+  readonly isShapeFixed?: boolean;
   readonly onChange: (box: Box) => void;
 }
 
@@ -58,14 +60,15 @@ function createDragGesture(getProps: () => BoxEditorProps): ReturnType<typeof Ge
     })
     .onUpdate(({ x, y }) => {
       if (!drag.start) return;
-      const { frame, onChange } = getProps();
+      const { frame, isShapeFixed, onChange } = getProps();
       const { box, corner, point } = drag.start;
       const distance = { x: (x - point.x) / frame.width, y: (y - point.y) / frame.height };
       const minSize = {
         width: MIN_EDGE_LENGTH / frame.width,
         height: MIN_EDGE_LENGTH / frame.height,
       };
-      onChange(corner ? moveBoxCorner(box, corner, distance, minSize) : moveBox(box, distance));
+      const resizeBox = isShapeFixed ? scaleBoxByCorner : moveBoxCorner;
+      onChange(corner ? resizeBox(box, corner, distance, minSize) : moveBox(box, distance));
     });
 }
 

@@ -15,6 +15,8 @@ export interface EnhanceSettings {
   readonly sharpness: number;
   readonly isColorCorrected: boolean;
   readonly framing: Framing;
+  /** The entry of `SHAPES` that the crop keeps, or null if its corners move freely. */
+  readonly cropShapeIndex: number | null;
 }
 
 interface ControlsProps {
@@ -64,11 +66,12 @@ const SHAPES = [
 ] as const;
 
 export function CropControls({
-  settings: { framing },
+  settings: { framing, cropShapeIndex },
   source,
   onChange,
 }: ControlsProps): ReactElement {
-  const setCrop = (crop: Box): void => onChange({ framing: { ...framing, crop } });
+  const setCrop = (crop: Box, shapeIndex = cropShapeIndex): void =>
+    onChange({ framing: { ...framing, crop }, cropShapeIndex: shapeIndex });
   const size = getFramedSize(source.photoSize, { ...framing, crop: FULL_BOX });
   const shapes = SHAPES.map(([long, short]) =>
     size.width >= size.height ? { width: long, height: short } : { width: short, height: long },
@@ -76,12 +79,17 @@ export function CropControls({
   return (
     <View className="gap-2 px-4.5 pb-4">
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        <Chip label="Full" onPress={() => setCrop(FULL_BOX)} />
-        {shapes.map(({ width, height }) => (
+        <Chip label="Full" onPress={() => setCrop(FULL_BOX, null)} />
+        {shapes.map(({ width, height }, shapeIndex) => (
           <Chip
             key={width}
             label={`${width}:${height}`}
-            onPress={() => setCrop(createCenteredBox(size, width / height))}
+            isSelected={shapeIndex === cropShapeIndex}
+            onPress={() =>
+              shapeIndex === cropShapeIndex
+                ? setCrop(framing.crop, null)
+                : setCrop(createCenteredBox(size, width / height), shapeIndex)
+            }
           />
         ))}
         <View className="grow items-end">

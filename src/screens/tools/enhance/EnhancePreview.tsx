@@ -27,6 +27,7 @@ interface EnhancePreviewProps {
   readonly framing: Framing;
   /** When set, the whole photo is shown under a crop box. */
   readonly onChangeCrop?: (crop: Box) => void;
+  readonly isCropShapeFixed: boolean;
 }
 
 function PreviewCanvas(props: EnhancePreviewProps & { readonly viewport: Size }): ReactElement {
@@ -65,7 +66,14 @@ function PreviewCanvas(props: EnhancePreviewProps & { readonly viewport: Size })
           </Rect>
         </Group>
       </Canvas>
-      {onChangeCrop && <BoxEditor box={props.framing.crop} frame={frame} onChange={onChangeCrop} />}
+      {onChangeCrop && (
+        <BoxEditor
+          box={props.framing.crop}
+          frame={frame}
+          isShapeFixed={props.isCropShapeFixed}
+          onChange={onChangeCrop}
+        />
+      )}
     </>
   );
 }

@@ -29,6 +29,7 @@ const NEUTRAL_SETTINGS: EnhanceSettings = {
   sharpness: 0,
   isColorCorrected: false,
   framing: ORIGINAL_FRAMING,
+  cropShapeIndex: null,
 };
 
 function hasChanges({ light, sharpness, isColorCorrected, framing }: EnhanceSettings): boolean {
@@ -84,7 +85,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
     <>
       <ViewOnlyNotice />
       <FloatingSurface>
-        <ScrollView className="max-h-64" contentContainerClassName="pt-4">
+        <ScrollView nestedScrollEnabled className="max-h-64" contentContainerClassName="pt-4">
           <Controls settings={settings} source={source} onChange={changeSettings} />
         </ScrollView>
       </FloatingSurface>
@@ -135,6 +136,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
         source={source}
         adjustments={getAdjustments(shownSettings, source)}
         framing={shownSettings.framing}
+        isCropShapeFixed={settings.cropShapeIndex !== null}
         onChangeCrop={
           isCropEditable ? (crop) => changeSettings({ framing: { ...framing, crop } }) : undefined
         }
