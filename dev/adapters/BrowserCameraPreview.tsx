@@ -35,6 +35,7 @@ function recordUntilStopped(recorder: MediaRecorder): Promise<string> {
 /** Preview, photos and videos all come from one canvas. A webcam has no flash. */
 export function BrowserCameraPreview(props: CameraPreviewProps): ReactNode {
   const { ref, mode, facing } = props;
+  const hasAudio = mode === 'video' && !props.isMuted;
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const streamRef = useRef<MediaStream | null>(null);
   const recorderRef = useRef<MediaRecorder | null>(null);
@@ -61,7 +62,7 @@ export function BrowserCameraPreview(props: CameraPreviewProps): ReactNode {
     async function startCamera(): Promise<void> {
       const stream = await navigator.mediaDevices.getUserMedia({
         video: { facingMode: facing === 'back' ? 'environment' : 'user', height: 720 },
-        audio: mode === 'video',
+        audio: hasAudio,
       });
       if (!isActive) return stopStream(stream);
       streamRef.current = stream;
@@ -79,7 +80,7 @@ export function BrowserCameraPreview(props: CameraPreviewProps): ReactNode {
       stopStream(streamRef.current);
       streamRef.current = null;
     };
-  }, [facing, mode]);
+  }, [facing, mode, hasAudio]);
 
   useImperativeHandle(ref, () => {
     function getCamera(): { canvas: HTMLCanvasElement; stream: MediaStream } {

@@ -12,6 +12,7 @@ export function AndroidCameraPreview({
   facing,
   flash,
   zoom,
+  isMuted,
   onReady,
   onError,
 }: CameraPreviewProps): ReactElement {
@@ -51,6 +52,7 @@ export function AndroidCameraPreview({
       flash={mode === 'photo' ? flash : 'off'}
       enableTorch={mode === 'video' && flash === 'on'}
       zoom={zoom}
+      mute={isMuted}
       onCameraReady={onReady}
       onMountError={({ message }) => onError(new Error(message))}
     />

@@ -20,6 +20,8 @@ export interface CameraPreviewProps {
   readonly flash: 'off' | 'auto' | 'on';
   /** 0 to 1. */
   readonly zoom: number;
+  /** Videos have no sound, and need no microphone permission. */
+  readonly isMuted?: boolean;
   readonly onReady: () => void;
   readonly onError: (error: Error) => void;
 }

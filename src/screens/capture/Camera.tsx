@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
 import { IconButton } from '../../components/controls/IconButton';
 import { MediaScreen } from '../../components/layout/MediaScreen';
 import { PassThroughView } from '../../components/primitives/PassThroughView';
@@ -59,8 +60,11 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
 
   const cameraPermission = usePermission('camera');
   const microphonePermission = usePermission('microphone', mode === 'video');
+  const isMuted = mode === 'video' && microphonePermission.isGranted === false;
   const permission =
-    cameraPermission.isGranted && mode === 'video' ? microphonePermission : cameraPermission;
+    cameraPermission.isGranted && mode === 'video' && !isMuted
+      ? microphonePermission
+      : cameraPermission;
 
   // The camera is released while another screen covers this one.
   const isScreenActive = useIsScreenActive();
@@ -82,6 +86,7 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
     return (
       <Viewfinder
         {...settings}
+        isMuted={isMuted}
         ref={shutter.cameraRef}
         onReady={() => updateState({ status: 'ready' })}
         onError={() => updateState({ status: 'failed' })}
@@ -142,6 +147,18 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
 
   const footer = cameraPermission.isGranted && (
     <>
+      {isMuted && hasPreview && (
+        <Notice
+          icon="mic-off"
+          message="No sound: microphone access is off."
+          action={
+            activeMode
+              ? undefined
+              : { label: 'Open Settings', onPress: microphonePermission.openSettings }
+          }
+          className="w-full max-w-96 self-center"
+        />
+      )}
       <PassThroughView className="w-full max-w-96 flex-row items-end justify-center gap-2 self-center">
         {hasPreview && !controls && <View className="w-11" />}
         {controls ?? modeControl}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { FloatingSurface } from '../../components/layout/FloatingSurface';
 import { Icon } from '../../components/primitives/Icon';
+import { Notice } from '../../components/feedback/Notice';
 import { PassThroughView } from '../../components/primitives/PassThroughView';
 import { PrivateImage } from '../../components/media/PrivateImage';
 import { Slider } from '../../components/controls/Slider';
@@ -43,6 +44,15 @@ export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): R
 
   const controls = (
     <PassThroughView className="flex-1 gap-3">
+      {!isDecodable && (
+        <Notice
+          message={
+            source?.thumbLength
+              ? 'This phone cannot show the earlier photo’s format, so the overlay is its thumbnail.'
+              : 'This phone cannot show the earlier photo’s format, so there is no overlay.'
+          }
+        />
+      )}
       {lastCapture && source?.deletedAt === null && (
         <FloatingSurface shape="capsule" className="ml-[52px] self-center">
           <Button
