@@ -24,7 +24,10 @@ module.exports = {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   // Expo's Babel preset leaves `import()` to Metro, and these modules use it.
-  transform: { '/(cli/adapters/.+|lib/archive/list-entries)\\.ts$': '@swc/jest' },
+  transform: {
+    '/(cli/adapters/.+|lib/archive/list-entries|lib/documents/run-with-pdf)\\.ts$': '@swc/jest',
+    '/pdfjs-dist/.+\\.mjs$': ['@swc/jest', { jsc: { target: 'es2022' } }],
+  },
   transformIgnorePatterns: [
     packagePattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES.join('|')}|`),
     ...otherPatterns,

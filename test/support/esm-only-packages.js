@@ -9,6 +9,7 @@ const ESM_ONLY_PACKAGES = [
   'p-map',
   'p-queue',
   'p-timeout',
+  'pdfjs-dist',
   'pretty-bytes',
   'strtok3',
   'token-types',

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createContext, runInContext } from 'node:vm';
 import { build } from 'esbuild';
@@ -13,6 +14,14 @@ const HERMES_PRELUDE = `
       return new Uint8Array(super.encode(text));
     }
   };
+`;
+
+/** What React Native, Expo and `index.ts` install. */
+const POLYFILLS = `
+  import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+  import structuredClone from '@ungap/structured-clone';
+  import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
+  Object.assign(globalThis, { AbortController, AbortSignal, structuredClone, TextDecoder });
 `;
 
 async function bundleModule(contents: string): Promise<string> {
@@ -31,23 +40,24 @@ async function bundleModule(contents: string): Promise<string> {
 
 /**
  * Loads a module, by its path from the project root, in a realm with only the phone's globals:
- * no `Buffer`, `DOMParser`, `Blob`, streams, `process` or WebAssembly.
+ * no `Buffer`, `DOMParser`, `Blob`, `process` or WebAssembly.
  */
 export async function loadWithPhoneGlobals<Module>(modulePath: string): Promise<Module> {
   const context = createContext({
     console,
     setTimeout,
     clearTimeout,
+    setInterval,
+    clearInterval,
     queueMicrotask,
     performance,
     TextDecoder,
     TextEncoder,
+    URL,
   });
-  const polyfill = `
-    import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-    globalThis.TextDecoder = TextDecoder;`;
   runInContext(HERMES_PRELUDE, context);
-  runInContext(await bundleModule(polyfill), context);
+  runInContext(readFileSync(require.resolve('expo/virtual/streams.js'), 'utf8'), context);
+  runInContext(await bundleModule(POLYFILLS), context);
   runInContext(await bundleModule(`export * from './${modulePath}';`), context);
   return context.moduleExports;
 }

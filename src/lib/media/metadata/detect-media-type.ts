@@ -1,3 +1,4 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { fileTypeFromTokenizer } from 'file-type/core';
 import { AbstractTokenizer, EndOfStreamError, type IReadChunkOptions } from 'strtok3/core';
 import type { ItemKind } from '../../vault';
@@ -78,6 +79,8 @@ function getKind(mime: string): ItemKind {
 }
 
 async function detectMime(reader: ContentReader, head: Uint8Array): Promise<string> {
+  // file-type takes a little-endian byte order mark for the start of an MPEG audio frame.
+  if (getBOMEncoding(head)?.startsWith('utf-16')) return 'text/plain';
   const mime = (
     await fileTypeFromTokenizer(new ReaderTokenizer(reader)).catch(
       createErrorRecorder('detectMediaType'),
