@@ -1,4 +1,5 @@
 // Bundled by `loadAdapters`, and run in the page.
+export { browserDecompressor } from '../../dev/adapters/browser-decompressor';
 export { createBrowserFaceDetector } from '../../dev/adapters/browser-face-detector';
 export { createBrowserMediaDecoder } from '../../dev/adapters/browser-media-decoder';
 export { createBrowserMediaUriProvider } from '../../dev/adapters/browser-media-uri-provider';
@@ -12,6 +13,7 @@ export { readAreaFile, writeAreaFile } from '../../dev/device/area-files';
 export { updateDrive } from '../../dev/device/device-state';
 export { findMarker } from '../../dev/device/find-marker';
 export { createMemoryReader, readByteRange } from '../../src/lib/byte-io';
+export { decompressorContract } from '../../test/contracts/decompressor-contract';
 export { sodiumContract } from '../../test/contracts/sodium-contract';
 export { vaultStorageContract } from '../../test/contracts/vault-storage-contract';
 

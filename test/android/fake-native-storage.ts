@@ -54,6 +54,10 @@ export class FakeNativeStorage {
     return [...this.persistedUris];
   }
 
+  async takeGrant(uri: string) {
+    this.persistGrant(uri);
+  }
+
   async releaseGrant(treeUri: string) {
     await setImmediate();
     if (!this.persistedUris.has(treeUri)) throw createNativeError('accessRevoked');

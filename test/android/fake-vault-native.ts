@@ -6,11 +6,13 @@ import type {
   VaultNativeEvents,
 } from '../../modules/vault-native/src/vault-native-types';
 import type { RgbaImage } from '../../src/ports/media-decoder';
+import { FakeEntryDecoder } from './fake-entry-decoder';
 import { FakeNativeStorage } from './fake-native-storage';
 
 /** vault-native in memory. sharp decodes photos; an image reference is an `RgbaImage`. */
 export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
   readonly bitmaps = new Map<number, RgbaImage>();
+  readonly entryDecoders = new Map<number, FakeEntryDecoder>();
   readonly mediaSizesByUri = new Map<string, number>();
   readonly memoryInfo = { isLowRamDevice: true, totalBytes: 2e9 };
   /** The files that providers open for their URIs. */
@@ -147,6 +149,27 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
 
   closeBitmap(handle: number) {
     this.bitmaps.delete(handle);
+  }
+
+  createEntryDecoder() {
+    this.entryDecoders.set(this.nextHandle, new FakeEntryDecoder());
+    return this.nextHandle++;
+  }
+
+  async inflateBytes(handle: number, input: Uint8Array, maxLength: number) {
+    return this.entryDecoders.get(handle)!.inflateBytes(input, maxLength);
+  }
+
+  async addStoredBytes(handle: number, bytes: Uint8Array) {
+    this.entryDecoders.get(handle)!.addStoredBytes(bytes);
+  }
+
+  getCrc32(handle: number) {
+    return this.entryDecoders.get(handle)!.crc32;
+  }
+
+  closeEntryDecoder(handle: number) {
+    this.entryDecoders.delete(handle);
   }
 
   createMediaUri(_mime: string, sizeBytes: number) {

@@ -23,4 +23,5 @@ fun main() {
   testBufferedMediaReader()
   testAlignedRange()
   testPixelSize()
+  testEntryDecoder()
 }
