@@ -36,7 +36,7 @@ export function describeFindings(report: CheckSummary): string[] {
     ...report.damagedFiles.map(
       (path) => `The vault file "${path}" is damaged. Repair restores it from its copy.`,
     ),
-    ...describeCount('Damaged thumbnails', report.damagedThumbnailItems.length),
+    ...describeCount('Damaged thumbnails or search text', report.damagedThumbnailItems.length),
     ...describeCount('Items from an interrupted import, not listed yet', report.unindexedCount),
     ...describeCount(
       'Files that the drive fails to read, which may be items',

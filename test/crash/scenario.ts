@@ -51,6 +51,7 @@ export function getLogicalState({
         item.contentHash,
         item.isFavorite,
         item.deletedAt,
+        item.textState,
       ],
     ]),
   ];

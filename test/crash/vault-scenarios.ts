@@ -186,6 +186,12 @@ export const VAULT_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'text storage',
+    prepareRun: preparePopulatedVault,
+    runOperation: ({ vault }) =>
+      vault!.saveTexts([{ item: vault!.getItem(ids[1])!, text: 'deed', textState: 'complete' }]),
+  },
+  {
     name: 'permanent deletion',
     isDeletion: true,
     prepareRun: preparePopulatedVault,

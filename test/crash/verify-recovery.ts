@@ -50,15 +50,17 @@ export async function repairAfterFsck({ vault, storage }: ScenarioRun) {
   );
 }
 
-/** Every item and thumbnail decrypts, all redundancy is restored, and no other file remains. */
+/** Every item, thumbnail and text decrypts, all redundancy is restored, and no other file remains. */
 export async function assertVaultIntegrity(vault: Vault, storage: ScenarioRun['storage']) {
   const core = getVaultCore(vault);
   const { items, generation } = vault.getIndex();
   const expectedPaths = new Set(['header', ...SLOT_FILES]);
   const thumbnails = await vault.readThumbnails(items);
+  const texts = await vault.readTexts(items);
   for (const [index, item] of items.entries()) {
     await vault.verifyItem(item);
     assert.equal(thumbnails[index] !== null, item.thumbLength > 0, `thumbnail of ${item.id}`);
+    assert.equal(texts[index] !== null, item.textLength > 0, `text of ${item.id}`);
     const { directoryPath, layout } = core.getStoredBlob(item);
     for (const id of getPartIds(core.context, item.blobId, layout.partCount)) {
       expectedPaths.add(`${directoryPath}/${id}.bin`);

@@ -42,6 +42,7 @@ export { restoreVault } from './backup/restore-vault';
 export { openBackup, verifyBackup } from './backup/verify-backup';
 export { estimateStoredBytes } from './format/blob/blob-layout';
 export type { Descriptor } from './format/blob/descriptor';
+export { MAX_TEXT_BYTES } from './format/blob/pack';
 export { createContentHasher } from './format/crypto/content-hasher';
 export { MAX_ERASE_THRESHOLD, MIN_ERASE_THRESHOLD } from './format/header/key-record';
 export type { Credential } from './format/header/key-wrapping';
@@ -90,6 +91,7 @@ export {
   type ItemKind,
   type ItemMetadata,
   type Person,
+  type TextState,
   type VaultIndex,
   type VaultProperties,
   type VerifyErrorCode,
@@ -128,6 +130,7 @@ export type {
   ItemPreview,
   LoadState,
   NewItem,
+  TextUpdate,
   TransferOptions,
   Vault,
   ViewOnlyReason,

@@ -1,8 +1,9 @@
 import { createReaderStream, runAndClose } from '../../byte-io';
 import { groupBy } from '../../group-by';
 import { createFileTracker } from '../../progress-tracker';
+import { getPackEndOffset } from '../format/blob/pack';
 import { ignoreStorageError } from '../format/vault-files';
-import { findDamagedItems } from '../maintenance/check-vault';
+import { findDamagedItems, findDamagedPackEntries } from '../maintenance/check-vault';
 import { skipUnreadableItem } from '../maintenance/item-read-error';
 import { createPhaseContext, type TaskContext } from '../maintenance/task-context';
 import type { Item } from '../model/entities';
@@ -78,7 +79,7 @@ export async function replaceDamagedItems(
   };
 }
 
-/** Replaces the packs of a backup's `items` where the source reads their thumbnails. */
+/** Replaces the packs of a backup's `items` where the source reads their entries. */
 export async function replaceDamagedPacks(
   source: Vault,
   backup: Vault,
@@ -88,9 +89,9 @@ export async function replaceDamagedPacks(
   const sourceCore = getVaultCore(source);
   const backupCore = getVaultCore(backup);
   for (const [blobId, packItems] of groupBy(items, (item) => item.thumbBlobId)) {
-    if (blobId === null || (await source.readThumbnails(packItems)).includes(null)) continue;
+    if (blobId === null || (await findDamagedPackEntries(source, packItems)).length > 0) continue;
     const directoryPath = backupCore.getDirectoryPath(packItems[0]!.packDirectoryIndex);
-    const sizeBytes = Math.max(...packItems.map((item) => item.thumbOffset + item.thumbLength));
+    const sizeBytes = Math.max(...packItems.map(getPackEndOffset));
     const checkCancellation = createProgressHandler(sourceCore, { signal });
     await replaceStoredFile(
       sourceCore.context,

@@ -3,7 +3,7 @@ import type { KeyRecord } from '../format/header/key-record';
 import {
   findDamagedItems,
   findDamagedThumbnails,
-  hasThumbnail,
+  hasPackEntry,
   type CheckOptions,
 } from '../maintenance/check-vault';
 import { createPhaseContext } from '../maintenance/task-context';
@@ -110,8 +110,8 @@ export async function verifyDriveBackup(
     }
     await recordNewBackup(vault, newBackup, backup, getResult());
 
-    // Thumbnails can be made again, so they do not fail a backup.
-    const packItems = plan.index.items.filter(hasThumbnail);
+    // Thumbnails and text can be made again, so they do not fail a backup.
+    const packItems = plan.index.items.filter(hasPackEntry);
     await replaceDamagedPacks(
       vault,
       target,

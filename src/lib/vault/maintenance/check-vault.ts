@@ -2,6 +2,7 @@ import { throwIfAborted } from '../../abort';
 import { groupBy } from '../../group-by';
 import { getTotalBytes } from '../../numbers';
 import { createFileTracker } from '../../progress-tracker';
+import { getPackEndOffset } from '../format/blob/pack';
 import { SLOT_FILES } from '../format/vault-files';
 import type { Item } from '../model/entities';
 import {
@@ -93,6 +94,19 @@ export async function findDamagedItems(
   return damagedItems.filter((item) => vault.getItem(item.id)?.blobId === item.blobId);
 }
 
+/** Those of the `items` of one pack whose thumbnail or text does not decrypt. */
+export async function findDamagedPackEntries(
+  vault: Vault,
+  items: readonly Item[],
+): Promise<Item[]> {
+  const thumbnails = await vault.readThumbnails(items);
+  const texts = await vault.readTexts(items);
+  return items.filter(
+    ({ thumbLength, textLength }, index) =>
+      (thumbLength > 0 && !thumbnails[index]) || (textLength > 0 && texts[index] === null),
+  );
+}
+
 export async function findDamagedThumbnails(
   vault: Vault,
   items: readonly Item[],
@@ -109,11 +123,9 @@ export async function findDamagedThumbnails(
   for (const packItems of groupBy(items, (item) => item.thumbBlobId).values()) {
     throwIfAborted(signal);
     reportProgress({ ...progress, phase: 'checkingThumbnails', completedCount });
-    const thumbnails = await vault.readThumbnails(packItems);
+    const damagedPackItems = await findDamagedPackEntries(vault, packItems);
     throwIfAborted(signal);
-    damagedItems.push(
-      ...packItems.filter((item, index) => !thumbnails[index] && vault.getItem(item.id)),
-    );
+    damagedItems.push(...damagedPackItems.filter((item) => vault.getItem(item.id)));
     completedCount += packItems.length;
   }
   return damagedItems;
@@ -139,7 +151,7 @@ async function addKnownDamage(
       .items.filter((item) => damagedBlobIds!.has(item[field] ?? '') && !reportedIds.has(item.id));
   }
   const { damagedItems, damagedThumbnailItems } = report;
-  const packItems = listKnownItems('thumbBlobId', damagedThumbnailItems).filter(hasThumbnail);
+  const packItems = listKnownItems('thumbBlobId', damagedThumbnailItems).filter(hasPackEntry);
   return {
     ...report,
     damagedItems: damagedItems.concat(
@@ -151,8 +163,8 @@ async function addKnownDamage(
   };
 }
 
-export function hasThumbnail(item: Item): boolean {
-  return item.thumbLength > 0;
+export function hasPackEntry(item: Item): boolean {
+  return getPackEndOffset(item) > 0;
 }
 
 /** Checks the header, both index slots, and the files of every item. Writes nothing. */
@@ -175,7 +187,7 @@ export async function checkVault(
     damagedItems: await findDamagedItems(vault, items, { ...options, verifiedBlobIds }),
     damagedThumbnailItems: await findDamagedThumbnails(
       vault,
-      vault.getIndex().items.filter(hasThumbnail),
+      vault.getIndex().items.filter(hasPackEntry),
       options,
     ),
   };

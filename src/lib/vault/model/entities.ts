@@ -10,6 +10,19 @@ import type { Row, TableRows } from './tables';
 export const ITEM_KINDS = ['photo', 'video', 'pdf', 'audio', 'other'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
+/** The first three have stored text. `needsOcr` means that some pages are still to be read. */
+export const TEXT_STATES = [
+  'complete',
+  'partial',
+  'needsOcr',
+  'empty',
+  'protected',
+  'malformed',
+  'tooLarge',
+  'timeout',
+] as const;
+export type TextState = (typeof TEXT_STATES)[number];
+
 /** A later release may have stored a value that this one does not know. */
 export type Derivation = 'enhance' | 'trace' | (string & {});
 

@@ -7,6 +7,7 @@ import {
   MAX_ITEM_NAME_LENGTH,
   MAX_KEYWORD_COUNT,
   MAX_KEYWORD_LENGTH,
+  TEXT_STATES,
   type Derivation,
 } from './entities';
 import {
@@ -90,6 +91,8 @@ const PAPER_FIELDS = {
   isPinned: FLAG_FIELD,
   /** `YYYY-MM-DD` */
   expiresOn: defineField('dictionary', z.iso.date().nullable(), OPTIONAL_EDITABLE),
+  /** The result of reading the text inside. Null until that is tried. */
+  textState: defineField('dictionary', z.enum(TEXT_STATES).nullable(), OPTIONAL_EDITABLE),
   /** The page that was last shown. */
   lastPageIndex: defineField('dictionary', uint32Schema, { ...EDITABLE, defaultValue: 0 }),
 };
@@ -103,6 +106,8 @@ export const PACK_REFERENCE_FIELDS = {
   thumbLength: PACK_RANGE_FIELD,
   seekTableOffset: PACK_RANGE_FIELD,
   seekTableLength: PACK_RANGE_FIELD,
+  textOffset: PACK_RANGE_FIELD,
+  textLength: PACK_RANGE_FIELD,
 };
 
 export const ITEM_FIELDS = {

@@ -68,6 +68,7 @@ function createReplacementChanges(
     addedAt: isNewContent ? blob.descriptor.addedAt : item.addedAt,
     blobSequence: isNewContent ? blobSequence : item.blobSequence,
     perceptualHash: blob.preview?.perceptualHash ?? item.perceptualHash,
+    textState: null,
     // The previous content may be a copy whose location Android had zeroed.
     latitude: item.latitude ?? blob.descriptor.latitude,
     longitude: item.longitude ?? blob.descriptor.longitude,

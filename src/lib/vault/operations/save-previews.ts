@@ -1,45 +1,26 @@
 import type { Item } from '../model/entities';
-import type { IndexChange } from '../model/index-change';
 import type { ItemPreview } from '../runtime/vault';
 import type { VaultCore } from '../runtime/vault-core';
-import { readPackFields } from './read-items';
-import {
-  createReferenceChanges,
-  rewriteStalePacks,
-  storePackEntries,
-  syncBlobDirectories,
-} from './store-packs';
+import { createReferenceChanges, rewriteStalePacks, updatePackEntries } from './store-packs';
 
 /** Call within `runWrite`. */
-export async function savePreviews(
+export function savePreviews(
   core: VaultCore,
   previews: ReadonlyMap<string, ItemPreview>,
 ): Promise<void> {
-  const items = [...previews.keys()].flatMap((id) => core.store.getItem(id) ?? []);
-  const seekTables = await readPackFields(core, items, 'seekTable');
-  const entries = items.map(({ id, blobId }, index) => ({
-    blobId,
-    thumbnail: previews.get(id)!.thumbnail,
-    seekTable: seekTables[index] ?? null,
-  }));
-  const patches = items.map((item): IndexChange => {
-    const { width, height, perceptualHash } = previews.get(item.id)!;
-    return {
-      type: 'updateItems',
-      ids: [item.id],
-      patch: {
+  return updatePackEntries(
+    core,
+    [...previews].flatMap(([itemId, { thumbnail, width, height, perceptualHash }]) => {
+      const item = core.store.getItem(itemId);
+      if (!item) return [];
+      const patch = {
         width: width ?? item.width,
         height: height ?? item.height,
         perceptualHash: perceptualHash ?? item.perceptualHash,
-      },
-    };
-  });
-  await core.requestRecoveryOnFailure(async () => {
-    const references = await storePackEntries(core, entries);
-    await syncBlobDirectories(core, references);
-    await core.store.commitChanges([...createReferenceChanges(items, references), ...patches]);
-  });
-  await rewriteStalePacks(core);
+      };
+      return { item, entry: { thumbnail }, patch };
+    }),
+  );
 }
 
 /** Removes the items' pack entries. */

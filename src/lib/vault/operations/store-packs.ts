@@ -9,7 +9,7 @@ import {
 } from '../format/blob/pack';
 import { formatUtcDateTime } from '../model/date-time';
 import type { BlobAddress, Item, PackReference } from '../model/entities';
-import type { IndexChange } from '../model/index-change';
+import type { IndexChange, ItemPatch } from '../model/index-change';
 import type { VaultCore } from '../runtime/vault-core';
 import { ignoreStorageError } from '../format/vault-files';
 import { readPackFields } from './read-items';
@@ -83,18 +83,25 @@ export function createReferenceChanges(
   }));
 }
 
+/** A damaged field is null. */
+async function readPackEntries(core: VaultCore, items: readonly Item[]): Promise<PackEntry[]> {
+  const thumbnails = await readPackFields(core, items, 'thumbnail');
+  const seekTables = await readPackFields(core, items, 'seekTable');
+  const texts = await readPackFields(core, items, 'text');
+  return items.map(({ blobId }, index) => ({
+    blobId,
+    thumbnail: thumbnails[index] ?? null,
+    seekTable: seekTables[index] ?? null,
+    text: texts[index] ?? null,
+  }));
+}
+
 async function replacePacks(
   core: VaultCore,
   packs: readonly BlobAddress[],
   items: readonly Item[],
 ): Promise<void> {
-  const thumbnails = await readPackFields(core, items, 'thumbnail');
-  const seekTables = await readPackFields(core, items, 'seekTable');
-  const entries = items.map(({ blobId }, index) => ({
-    blobId,
-    thumbnail: thumbnails[index] ?? null,
-    seekTable: seekTables[index] ?? null,
-  }));
+  const entries = await readPackEntries(core, items);
   // On a full drive the remaining entries are dropped, and regenerated later.
   const references = await ignoreStorageError(storePackEntries(core, entries), 'driveFull');
   await syncBlobDirectories(core, references);
@@ -141,4 +148,35 @@ export async function rewriteStalePacks(core: VaultCore): Promise<void> {
     core.throwIfCancelled();
     await core.requestRecoveryOnFailure(() => replacePacks(core, batch.packs, batch.items));
   }
+}
+
+interface PackUpdate {
+  readonly item: Item;
+  /** The fields to replace. The item keeps its others. */
+  readonly entry: Partial<Omit<PackEntry, 'blobId'>>;
+  readonly patch: ItemPatch;
+}
+
+/** Commits the new entries together with the patches. Call within `runWrite`. */
+export async function updatePackEntries(
+  core: VaultCore,
+  updates: readonly PackUpdate[],
+): Promise<void> {
+  if (updates.length === 0) return;
+  const items = updates.map(({ item }) => item);
+  const storedEntries = await readPackEntries(core, items);
+  const entries = storedEntries.map((entry, index) => ({ ...entry, ...updates[index]!.entry }));
+  await core.requestRecoveryOnFailure(async () => {
+    const references = await storePackEntries(core, entries);
+    await syncBlobDirectories(core, references);
+    await core.store.commitChanges([
+      ...createReferenceChanges(items, references),
+      ...updates.map(({ item, patch }): IndexChange => ({
+        type: 'updateItems',
+        ids: [item.id],
+        patch,
+      })),
+    ]);
+  });
+  await rewriteStalePacks(core);
 }

@@ -1,6 +1,6 @@
 import { getPartIds } from '../format/blob/blob-files';
 import { getBlobLayout, getPartBytes } from '../format/blob/blob-layout';
-import { isPack } from '../format/blob/pack';
+import { getPackEndOffset, isPack } from '../format/blob/pack';
 import { summarizeBlob } from '../format/blob/summarize-blob';
 import type { BlobAddress, Item } from '../model/entities';
 import { readHeader } from '../format/header/read-header';
@@ -31,6 +31,7 @@ export interface StructureReport {
   readonly damagedFiles: readonly string[];
   /** Items with a file that is missing or has the wrong size. */
   readonly damagedItems: readonly Item[];
+  /** Items whose thumbnail or stored text is damaged. */
   readonly damagedThumbnailItems: readonly Item[];
   /** Intact item blobs that are not in the index yet. */
   readonly unindexedCount: number;
@@ -154,12 +155,10 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
       damagedItems: items.filter(
         (item) => !hasExpectedFiles(core, item, listings[item.blobDirectoryIndex]),
       ),
-      damagedThumbnailItems: items.filter(
-        ({ thumbBlobId, packDirectoryIndex, thumbOffset, thumbLength }) => {
-          const packBytes = listings[packDirectoryIndex]?.get(thumbBlobId ?? '')?.sizeBytes ?? 0;
-          return thumbOffset + thumbLength > packBytes;
-        },
-      ),
+      damagedThumbnailItems: items.filter((item) => {
+        const pack = listings[item.packDirectoryIndex]?.get(item.thumbBlobId ?? '');
+        return getPackEndOffset(item) > (pack?.sizeBytes ?? 0);
+      }),
       unindexedCount,
       unreadableCount,
       unrecognizedBlobs,

@@ -4,6 +4,7 @@ import { createFolderPathResolver } from '../model/folder-path';
 import type { KeyRecord } from '../format/header/key-record';
 import { getPasswordId, unwrapMasterKey, wrapMasterKey } from '../format/header/key-wrapping';
 import { deleteItemsPermanently } from '../operations/delete-items';
+import { readTexts, saveTexts } from '../operations/item-texts';
 import { createItemWriter } from '../operations/item-writer';
 import {
   openItem,
@@ -68,11 +69,13 @@ export function createVaultFacade(core: VaultCore): Vault {
       }),
     createItemWriter: (onCommit) => createItemWriter(core, onCommit),
     savePreviews: (previews) => core.runWrite(() => savePreviews(core, previews)),
+    saveTexts: (updates) => core.runWrite(() => saveTexts(core, updates)),
     deleteItemsPermanently: (itemIds, signal) =>
       core.runWrite(() => deleteItemsPermanently(core, itemIds, signal)),
 
     readThumbnails: (items) =>
       readPriority.trackRead(core.runTask(() => readPackFields(core, items, 'thumbnail'))),
+    readTexts: (items) => core.runTask(() => readTexts(core, items)),
     readItem: (item, options) =>
       readPriority.trackRead(core.runTask(() => readItem(core, item, options))),
     streamItem: (item, onChunk, options) =>

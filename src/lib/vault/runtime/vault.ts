@@ -3,7 +3,7 @@ import type { KdfLimits } from '../../../ports/sodium-api';
 import type { Unsubscribe } from '../../../ports/unsubscribe';
 import type { VaultStorage } from '../../../ports/vault-storage';
 import type { Descriptor } from '../format/blob/descriptor';
-import type { Item, ItemDetails, ItemMetadata, VaultIndex } from '../model/entities';
+import type { Item, ItemDetails, ItemMetadata, TextState, VaultIndex } from '../model/entities';
 import type { IndexEdit, ItemPatch } from '../model/index-change';
 import type { IndexListener, LoadState } from '../format/index/index-store';
 import type { ViewOnlyReason } from './vault-core';
@@ -24,6 +24,16 @@ export interface ItemPreview {
   /** Where not null, these replace the item's dimensions. */
   readonly width: number | null;
   readonly height: number | null;
+}
+
+/** The result of reading the text inside an item. */
+export interface TextUpdate {
+  /** Ignored if this item has since been removed or given another blob. */
+  readonly item: Pick<Item, 'id' | 'blobId'>;
+  /** At most `MAX_TEXT_BYTES` as UTF-8. */
+  readonly text: string | null;
+  readonly textState: TextState;
+  readonly pageCount?: number | null;
 }
 
 export interface NewItem extends TransferOptions {
@@ -97,11 +107,15 @@ export interface Vault {
   createItemWriter(onCommit?: (items: readonly Item[]) => void): ItemWriter;
   /** Adds or replaces thumbnails, keyed by item id. */
   savePreviews(previews: ReadonlyMap<string, ItemPreview>): Promise<void>;
-  /** Removes the items with their blobs, thumbnails and face tags. Works on a full drive. */
+  /** Adds or replaces texts. They are stored in packs, like thumbnails. */
+  saveTexts(updates: readonly TextUpdate[]): Promise<void>;
+  /** Removes the items with their blobs, pack entries and face tags. Works on a full drive. */
   deleteItemsPermanently(itemIds: readonly string[], signal?: AbortSignal): Promise<void>;
 
   /** Null where a thumbnail is absent or damaged. Items in one pack share a read. */
   readThumbnails(items: readonly Item[]): Promise<(Uint8Array | null)[]>;
+  /** Likewise for texts. */
+  readTexts(items: readonly Item[]): Promise<(string | null)[]>;
   /** The whole content, after the whole blob has authenticated. For photos only. */
   readItem(item: Item, options?: TransferOptions): Promise<Uint8Array>;
   /**

@@ -11,6 +11,8 @@ import { getPaddedLength } from './blob-layout';
 
 const MAX_PACK_BYTES = 1024 * 1024;
 export const PACK_CAPACITY_BYTES = MAX_PACK_BYTES - MESSAGE_OVERHEAD_BYTES;
+/** Leaves room in one pack for the item's thumbnail and seek table. */
+export const MAX_TEXT_BYTES = 750 * 1024;
 const MARKER_DATA = 'pack';
 
 /** The derived data of the item whose blob is `blobId`. */
@@ -18,9 +20,16 @@ export interface PackEntry {
   readonly blobId: string;
   readonly thumbnail: Uint8Array | null;
   readonly seekTable: Uint8Array | null;
+  readonly text?: Uint8Array | null;
 }
 
-export type PackField = 'thumbnail' | 'seekTable';
+const RANGE_MEMBERS = {
+  thumbnail: ['thumbOffset', 'thumbLength'],
+  seekTable: ['seekTableOffset', 'seekTableLength'],
+  text: ['textOffset', 'textLength'],
+} as const;
+
+export type PackField = keyof typeof RANGE_MEMBERS;
 export type PackRanges = Omit<PackReference, 'thumbBlobId' | 'packDirectoryIndex'>;
 
 export const NO_PACK_REFERENCE: PackReference = {
@@ -30,12 +39,19 @@ export const NO_PACK_REFERENCE: PackReference = {
   thumbLength: 0,
   seekTableOffset: 0,
   seekTableLength: 0,
+  textOffset: 0,
+  textLength: 0,
 };
 
-export function getPackEntryBytes({ thumbnail, seekTable }: PackEntry): number {
+/** The least size of a pack that holds the item's thumbnail and text. 0 if it has neither. */
+export function getPackEndOffset(item: PackRanges): number {
+  return Math.max(item.thumbOffset + item.thumbLength, item.textOffset + item.textLength);
+}
+
+export function getPackEntryBytes({ thumbnail, seekTable, text = null }: PackEntry): number {
   const getMessageBytes = (bytes: Uint8Array | null): number =>
     bytes ? MESSAGE_OVERHEAD_BYTES + bytes.length : 0;
-  return getMessageBytes(thumbnail) + getMessageBytes(seekTable);
+  return getMessageBytes(thumbnail) + getMessageBytes(seekTable) + getMessageBytes(text);
 }
 
 /** Writes a synced `.bin` file. `entries` must fit in `PACK_CAPACITY_BYTES`. */
@@ -60,10 +76,15 @@ export async function writePack(
   }
 
   appendMessage(new Uint8Array(), MARKER_DATA);
-  const ranges = entries.map(({ blobId, thumbnail, seekTable }) => {
+  const previewRanges = entries.map(({ blobId, thumbnail, seekTable }) => {
     const [thumbOffset, thumbLength] = appendMessage(thumbnail, `thumbnail/${blobId}`);
     const [seekTableOffset, seekTableLength] = appendMessage(seekTable, `seekTable/${blobId}`);
     return { thumbOffset, thumbLength, seekTableOffset, seekTableLength };
+  });
+  // Texts come last, so that one read of several thumbnails spans none.
+  const ranges = entries.map(({ blobId, text = null }, index) => {
+    const [textOffset, textLength] = appendMessage(text, `text/${blobId}`);
+    return { ...previewRanges[index]!, textOffset, textLength };
   });
   messages.push(createRandomBytes(sodium, getPaddedLength(packBytes) - packBytes));
 
@@ -112,11 +133,12 @@ export async function readPackField(
   items: readonly (PackRanges & { readonly blobId: string })[],
   field: PackField,
 ): Promise<(Uint8Array | null)[]> {
-  const ranges = items.map((item) =>
-    field === 'thumbnail'
-      ? { blobId: item.blobId, offset: item.thumbOffset, length: item.thumbLength }
-      : { blobId: item.blobId, offset: item.seekTableOffset, length: item.seekTableLength },
-  );
+  const [offsetMember, lengthMember] = RANGE_MEMBERS[field];
+  const ranges = items.map((item) => ({
+    blobId: item.blobId,
+    offset: item[offsetMember],
+    length: item[lengthMember],
+  }));
   const presentRanges = ranges.filter(({ length }) => length > 0);
   if (presentRanges.length === 0) return ranges.map(() => null);
   const startOffset = Math.min(...presentRanges.map(({ offset }) => offset));

@@ -40,6 +40,7 @@ const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
     const { fileModifiedAt, caption, keywords, latitude, longitude, pageCount } = columns;
     const { hasEmbeddedVideo, contentIdentifier, metadataVersion, isPinned, expiresOn } = columns;
     const { lastPageIndex, albumIds, motionVideoId, detectedCapturedAt, rotation } = columns;
+    const { textState, textOffset, textLength } = columns;
     const items = new Array<Partial<Item>>(rowCount);
     for (let row = 0; row < rowCount; row++) {
       const timelineMs = getTimelineMs(capturedAt[row] as string | null, addedAt[row]!);
@@ -62,6 +63,8 @@ const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
         thumbLength: thumbLength[row],
         seekTableOffset: seekTableOffset[row],
         seekTableLength: seekTableLength[row],
+        textOffset: textOffset[row],
+        textLength: textLength[row],
         folderId: folderId[row],
         addedAt: addedAt[row],
         sizeBytes: sizeBytes[row],
@@ -85,6 +88,7 @@ const ITEM_MAPPING: RowMapping<Item, ItemColumns> = {
         metadataVersion: metadataVersion[row],
         isPinned: isPinned[row],
         expiresOn: expiresOn[row],
+        textState: textState[row],
         lastPageIndex: lastPageIndex[row],
         albumIds: albumIds[row],
         motionVideoId: motionVideoId[row],
