@@ -1,6 +1,7 @@
 import type { Platform } from '../src/ports/platform';
 import { createBrowserAppLifecycle } from './adapters/browser-app-lifecycle';
 import { createBrowserBiometricKeyStore } from './adapters/browser-biometric-key-store';
+import { browserDecompressor } from './adapters/browser-decompressor';
 import { createBrowserDevice } from './adapters/browser-device';
 import { createBrowserFaceDetector } from './adapters/browser-face-detector';
 import { createBrowserFileExporter } from './adapters/browser-file-exporter';
@@ -38,6 +39,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
     filePicker: createBrowserFilePicker(),
     sourceReader: createBrowserSourceReader(),
     sourceDeleter: createBrowserSourceDeleter(),
+    decompressor: browserDecompressor,
     shareReceiver: createBrowserShareReceiver(),
     fileExporter: createBrowserFileExporter(),
     tempFileStore: createBrowserTempFileStore(),

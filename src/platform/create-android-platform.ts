@@ -3,6 +3,7 @@ import { getVaultNative } from '../../modules/vault-native/src/vault-native-modu
 import type { Platform } from '../ports/platform';
 import { createAndroidAppLifecycle } from './android-app-lifecycle';
 import { androidBiometricKeyStore } from './android-biometric-key-store';
+import { createAndroidDecompressor } from './android-decompressor';
 import { createAndroidDevice } from './android-device';
 import { AndroidDirectoryGrants } from './android-directory-grants';
 import { createAndroidFaceDetector } from './android-face-detector';
@@ -39,6 +40,7 @@ export function createAndroidPlatform(): Platform {
     filePicker: createAndroidFilePicker(grants),
     sourceReader: createAndroidSourceReader(host),
     sourceDeleter: createAndroidSourceDeleter(native),
+    decompressor: createAndroidDecompressor(native),
     shareReceiver: createAndroidShareReceiver(),
     fileExporter: createAndroidFileExporter(),
     tempFileStore: createAndroidTempFileStore(native, sodium, directories),

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
 import type { BiometricKeyStore } from './biometric-key-store';
 import type { CameraPreviewProps } from './camera-preview';
+import type { Decompressor } from './decompressor';
 import type { Device } from './device';
 import type { FaceDetector } from './face-detector';
 import type { ImageReferenceReader, MediaDecoder } from './media-decoder';
@@ -26,6 +27,7 @@ export interface Platform {
   readonly filePicker: FilePicker;
   readonly sourceReader: SourceReader;
   readonly sourceDeleter: SourceDeleter;
+  readonly decompressor: Decompressor;
   readonly shareReceiver: ShareReceiver;
   readonly fileExporter: FileExporter;
   readonly tempFileStore: TempFileStore;
