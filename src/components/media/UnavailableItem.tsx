@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useIsGuestView } from '../../hooks/session/use-guest-view';
 import { formatBytes } from '../../lib/text/format';
 import { isolateName } from '../../lib/text/format-name';
 import type { Item } from '../../lib/vault';
@@ -17,6 +18,7 @@ interface UnavailableItemProps {
 
 export function UnavailableItem({ item, error, onExport }: UnavailableItemProps): ReactElement {
   const navigation = useVaultNavigation();
+  const isGuest = useIsGuestView();
   const text = {
     title: error === null ? 'This format cannot be shown' : getErrorMessage(error),
     message: `${isolateName(item.name)}\n${formatBytes(item.sizeBytes)}`,
@@ -32,7 +34,7 @@ export function UnavailableItem({ item, error, onExport }: UnavailableItemProps)
     <EmptyState
       {...text}
       icon="alert-triangle"
-      actions={[{ label: 'Check vault', onPress: () => navigation.navigate('CheckVault') }]}
+      actions={isGuest ? [] : [{ label: 'Check vault', onPress: () => navigation.navigate('CheckVault') }]}
     />
   );
 }

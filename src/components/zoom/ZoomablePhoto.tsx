@@ -1,12 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useMediaUri } from '../../hooks/vault/use-media-uri';
 import { useThumbnailUri } from '../../hooks/vault/use-thumbnail-uri';
 import type { ZoomState } from './use-zoom-state';
 import type { Size } from '../../lib/geometry';
+import { getRotatedSize } from '../../lib/media/rotation';
 import type { Item } from '../../lib/vault';
 import { getDetailScale } from '../../lib/viewer/detail-scale';
 import { PrivateImage } from '../media/PrivateImage';
+import { getRotatedStyle } from '../media/RotatedView';
 import { Spinner } from '../feedback/Spinner';
 import { UnavailableItem } from '../media/UnavailableItem';
 import { ZoomableView } from './ZoomableView';
@@ -50,17 +52,20 @@ interface ZoomablePhotoProps {
   /** Shows only the thumbnail, and cancels or releases the full photo. */
   readonly isThumbnailOnly?: boolean;
   readonly onTap?: () => void;
+  /** Loading ends when the full photo is decoded, or cannot be shown. */
+  readonly onLoadingChange?: (isLoading: boolean) => void;
   /** Offered if the photo cannot be shown. */
   readonly onExport?: () => void;
   /** Rendered outside the zoomed area, unless the photo cannot be shown. */
   readonly controls?: ReactNode;
-  /** Overlays, laid out and zoomed as in `ZoomableView`. */
+  /** Overlays, laid out and zoomed as in `ZoomableView`, over the rotated photo. */
   readonly children?: ReactNode | ((contentSize: Size) => ReactNode);
 }
 
 function PhotoLayers({
   item,
   isThumbnailOnly = false,
+  onLoadingChange,
   onExport,
   controls,
   children,
@@ -72,23 +77,25 @@ function PhotoLayers({
     null,
   );
   const [failedUri, setFailedUri] = useState<string>();
-
-  if (error !== null || uri === failedUri) {
-    return <UnavailableItem item={item} error={error} onExport={onExport} />;
-  }
-
-  const { width, height } = item;
-  const sourceSize = width && height ? { width, height } : (decoded ?? { width: 1, height: 1 });
+  const isUnavailable = error !== null || uri === failedUri;
   const isDecoded = decoded !== null && decoded.uri === uri;
+  const isLoading = !isUnavailable && !isDecoded;
+  useEffect(() => onLoadingChange?.(isLoading), [isLoading, onLoadingChange]);
+
+  if (isUnavailable) return <UnavailableItem item={item} error={error} onExport={onExport} />;
+
+  const { width, height, rotation } = item;
+  const sourceSize = width && height ? { width, height } : (decoded ?? { width: 1, height: 1 });
+  const rotatedSize = getRotatedSize(sourceSize, rotation);
   const backgroundClass = isDecoded && TRANSPARENT_MIMES.includes(item.mime) ? 'bg-white' : '';
   return (
     <>
-      <ZoomableView {...zoomProps} aspectRatio={sourceSize.width / sourceSize.height}>
+      <ZoomableView {...zoomProps} aspectRatio={rotatedSize.width / rotatedSize.height}>
         {(contentSize) => (
           <>
             <View
-              className={`absolute inset-0 items-center justify-center ${backgroundClass}`}
-              style={{ pointerEvents: 'none' }}
+              className={`items-center justify-center ${backgroundClass}`}
+              style={[getRotatedStyle(contentSize, rotation), { pointerEvents: 'none' }]}
             >
               {!isDecoded && thumbnailUri === null && <Spinner size="large" label="Loading" />}
               {!isDecoded && thumbnailUri !== null && (
@@ -110,7 +117,7 @@ function PhotoLayers({
                 />
               )}
               {isDecoded && !decoded.isAnimated && zoomProps.zoomState.isZoomed && (
-                <DetailLayer uri={decoded.uri} sourceSize={sourceSize} contentSize={contentSize} />
+                <DetailLayer uri={decoded.uri} sourceSize={sourceSize} contentSize={getRotatedSize(contentSize, rotation)} />
               )}
             </View>
             {typeof children === 'function' ? children(contentSize) : children}

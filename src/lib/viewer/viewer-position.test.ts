@@ -12,6 +12,8 @@ test('follows its item when others are added before it', () => {
   expect(getViewerPosition([first, second, third, fourth], third, 0)).toEqual({
     item: third,
     index: 2,
+    previousIndex: 1,
+    nextIndex: 3,
     previousItem: second,
     nextItem: fourth,
   });
@@ -26,6 +28,22 @@ test('keeps an item that left the list between its former neighbours', () => {
     item: second,
     previousItem: first,
     nextItem: third,
+  });
+});
+
+test('skips the neighbours that are not included, in both directions', () => {
+  const items = [first, second, third, fourth];
+  const isIncluded = (item) => item === first || item === fourth;
+
+  expect(getViewerPosition(items, first, 0, isIncluded)).toMatchObject({
+    previousItem: undefined,
+    nextIndex: 3,
+    nextItem: fourth,
+  });
+  expect(getViewerPosition(items, fourth, 3, isIncluded)).toMatchObject({
+    previousIndex: 0,
+    previousItem: first,
+    nextItem: undefined,
   });
 });
 

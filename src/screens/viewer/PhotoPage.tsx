@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ZoomablePhoto } from '../../components/zoom/ZoomablePhoto';
 import { useZoomState } from '../../components/zoom/use-zoom-state';
 import type { PageProps } from './page-props';
+import { useSlideStatus } from './use-slideshow';
 import { ZoomControls } from './ZoomControls';
 
 /** Lets the current photo use the drive first, and skips the photos that a fast swipe passes. */
@@ -9,11 +10,13 @@ const PRELOAD_DELAY_MS = 150;
 const MAX_PRELOAD_BYTES = 32_000_000;
 
 export function PhotoPage(props: PageProps): ReactElement {
-  const { item, isCurrent, onTap, onZoomChange, onExport } = props;
+  const { item, isCurrent, isSlideshow, onTap, onZoomChange, onExport } = props;
   const zoomState = useZoomState();
   const { isZoomed, toggleZoom, resetZoom } = zoomState;
   const [hasDelayElapsed, setHasDelayElapsed] = useState(isCurrent);
-  const isPreloaded = hasDelayElapsed && item.sizeBytes <= MAX_PRELOAD_BYTES;
+  const isPreloaded = hasDelayElapsed && (isSlideshow || item.sizeBytes <= MAX_PRELOAD_BYTES);
+  const [isLoading, setIsLoading] = useState(true);
+  useSlideStatus(props, isLoading ? 'pending' : 'still');
 
   useEffect(() => {
     const timer = setTimeout(() => setHasDelayElapsed(true), PRELOAD_DELAY_MS);
@@ -21,8 +24,8 @@ export function PhotoPage(props: PageProps): ReactElement {
   }, []);
 
   useEffect(() => {
-    if (!isCurrent) resetZoom();
-  }, [isCurrent, resetZoom]);
+    if (!isCurrent || isSlideshow) resetZoom();
+  }, [isCurrent, isSlideshow, resetZoom]);
 
   return (
     <ZoomablePhoto
@@ -30,6 +33,7 @@ export function PhotoPage(props: PageProps): ReactElement {
       zoomState={zoomState}
       isThumbnailOnly={!isCurrent && !isPreloaded}
       onTap={onTap}
+      onLoadingChange={setIsLoading}
       onExport={onExport}
       controls={
         isCurrent && (

@@ -2,20 +2,24 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/controls/IconButton';
+import { RotatedView } from '../../components/media/RotatedView';
 import { PassThroughView } from '../../components/primitives/PassThroughView';
 import { Spinner } from '../../components/feedback/Spinner';
 import { usePlatform } from '../../hooks/app/use-platform';
+import { useSession } from '../../hooks/session/use-session';
 import { createItemPreview } from '../../services/preview/create-item-preview';
 import type { OpenPageProps } from './page-props';
 import { PlaybackControls } from './PlaybackControls';
 import { TapArea } from './TapArea';
+import { useSlideStatus } from './use-slideshow';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.25;
 /** ExoPlayer's default is over 100 MB of the Java heap, which a local file does not need. */
 const BUFFER_OPTIONS = { preferredForwardBufferDuration: 10, maxBufferBytes: 48_000_000 };
 
 export function VideoContent(props: OpenPageProps): ReactElement {
-  const { item, uri, shouldAutoplay, onTap, onUnsupported } = props;
+  const { item, uri, shouldAutoplay, isSlideshow, onTap, onUnsupported } = props;
+  const session = useSession();
   const { mediaDecoder } = usePlatform();
   const player = useVideoPlayer({ uri, useCaching: false }, (newPlayer) => {
     newPlayer.bufferOptions = BUFFER_OPTIONS;
@@ -24,12 +28,15 @@ export function VideoContent(props: OpenPageProps): ReactElement {
   const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
   const [positionSec, setPositionSec] = useState(0);
   const [isMuted, setIsMuted] = useState(false);
+  const [hasEnded, setHasEnded] = useState(false);
   const [hasVideoFrame, setHasVideoFrame] = useState(true);
   /** Null until the player has been ready once. */
   const [durationSec, setDurationSec] = useState<number | null>(null);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => setPositionSec(currentTime));
   useEventListener(player, 'statusChange', (event) => setStatus(event.status));
+  useEventListener(player, 'playToEnd', () => setHasEnded(true));
+  useSlideStatus(props, isPlaying ? 'playing' : hasEnded ? 'ended' : 'pending');
   // The player starts loading when it is created, before the listener is added.
   useEffect(() => setStatus(player.status), [player]);
 
@@ -61,9 +68,15 @@ export function VideoContent(props: OpenPageProps): ReactElement {
   });
   useEffect(() => handleStatus(), [status, hasVideoFrame]);
 
+  const isSlidePlayable = isSlideshow && durationSec !== null && !hasEnded;
+  useEffect(() => {
+    if (isSlidePlayable && !session.signal.aborted) player.play();
+  }, [isSlidePlayable, player, session]);
+
   const isLoading = durationSec === null || status === 'loading';
   return (
     <>
+      <RotatedView rotation={item.rotation}>
       <VideoView
         player={player}
         contentFit="contain"
@@ -77,10 +90,11 @@ export function VideoContent(props: OpenPageProps): ReactElement {
         playsInline
         style={{ position: 'absolute', width: '100%', height: '100%' }}
       />
+      </RotatedView>
       <TapArea onTap={onTap} />
       <PassThroughView className="absolute inset-0 items-center justify-center">
         {isLoading && <Spinner size="large" label="Loading" />}
-        {!isLoading && !isPlaying && positionSec === 0 && (
+        {!isLoading && !isPlaying && !isSlideshow && positionSec === 0 && (
           <IconButton
             variant="floating"
             size={72}
@@ -101,6 +115,7 @@ export function VideoContent(props: OpenPageProps): ReactElement {
           onSeek={(targetSec) => {
             player.currentTime = targetSec;
             setPositionSec(targetSec);
+            if (targetSec < durationSec) setHasEnded(false);
           }}
           onMutedChange={(shouldMute) => {
             player.muted = shouldMute;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/primitives/Icon';
 import { KIND_ICONS } from '../../components/items/item-kinds';
 import { PrivateImage } from '../../components/media/PrivateImage';
+import { RotatedView } from '../../components/media/RotatedView';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Text } from '../../components/primitives/Text';
 import { UnavailableItem } from '../../components/media/UnavailableItem';
@@ -18,6 +19,7 @@ import { AudioContent } from './AudioContent';
 import type { OpenPageProps, PageProps } from './page-props';
 import { PdfContent } from './PdfContent';
 import { PhotoPage } from './PhotoPage';
+import { useSlideStatus } from './use-slideshow';
 import { VideoContent } from './VideoContent';
 
 const UNFINISHED_VIDEO_ERROR = new MediaProcessingError({ code: 'videoUnfinished' });
@@ -26,11 +28,11 @@ function Poster({ item }: { readonly item: Item }): ReactElement {
   const thumbnailUri = useThumbnailUri(item.kind === 'video' ? item : undefined);
   if (item.kind === 'video') {
     return (
-      <View className="absolute inset-0">
+      <RotatedView rotation={item.rotation}>
         {thumbnailUri !== null && (
           <PrivateImage uri={thumbnailUri} contentFit="contain" style={StyleSheet.absoluteFill} />
         )}
-      </View>
+      </RotatedView>
     );
   }
   return (
@@ -61,10 +63,10 @@ function OpenedPage({
   const isOpen = useIsScreenActive() && isCurrent;
   const { uri, error } = useMediaUri(isOpen ? item : null);
   if (isUnsupported && !isOpen) setIsUnsupported(false);
+  const isUnavailable = error !== null || isUnsupported;
+  useSlideStatus(props, isUnavailable ? 'still' : 'pending');
 
-  if (error !== null || isUnsupported) {
-    return <UnavailableItem item={item} error={error} onExport={onExport} />;
-  }
+  if (isUnavailable) return <UnavailableItem item={item} error={error} onExport={onExport} />;
   return (
     <>
       {(uri === null || item.kind !== 'pdf') && <Poster item={item} />}

@@ -51,6 +51,8 @@ function PageFrame(props: PageFrameProps): ReactElement {
 interface ViewerPagerProps {
   readonly position: ViewerPosition;
   readonly pageOffset: number;
+  /** Gesture Handler looks through a transparent view on top, so a cover would not be enough. */
+  readonly isTouchable: boolean;
   readonly isPagingEnabled: boolean;
   readonly isDismissEnabled: boolean;
   readonly onSelectPage: (pageOffset: number) => void;
@@ -65,6 +67,7 @@ interface ViewerPagerProps {
 export function ViewerPager({
   position: { previousItem, item, nextItem },
   pageOffset,
+  isTouchable,
   isPagingEnabled,
   isDismissEnabled,
   onSelectPage,
@@ -134,7 +137,7 @@ export function ViewerPager({
 
   return (
     <GestureDetector gesture={Gesture.Race(pagingGesture, dismissGesture)}>
-      <View collapsable={false} className="flex-1" onLayout={handleLayout}>
+      <View collapsable={false} className="flex-1" style={{ pointerEvents: isTouchable ? 'auto' : 'none' }} onLayout={handleLayout}>
         <Animated.View style={[StyleSheet.absoluteFill, dismissStyle]}>
           {[previousItem, item, nextItem].map(
             (pageItem, pageIndex) =>

@@ -1,13 +1,21 @@
 import type { Item } from '../../lib/vault';
+import type { SlideStatus } from '../../lib/viewer/slideshow';
 
 export interface PageProps {
   readonly item: Item;
   /** False for the two neighbours of the current page. */
   readonly isCurrent: boolean;
+  /** A guest's page writes nothing to the vault, navigates nowhere and opens no other app. */
+  readonly isGuest: boolean;
+  /** The controls are hidden, and no touch reaches the page. */
+  readonly isSlideshow: boolean;
   /** Only the item that the user tapped starts by itself; a swipe never causes sound. */
   readonly shouldAutoplay: boolean;
   readonly onTap: () => void;
   readonly onZoomChange: (isZoomed: boolean) => void;
+  /** Called through `useSlideStatus`. */
+  readonly onSlideStatusChange: (itemId: string, status: SlideStatus) => void;
+  /** Undefined for a guest, and for a deleted item. */
   readonly onExport: (() => void) | undefined;
 }
 

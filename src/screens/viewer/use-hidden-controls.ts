@@ -6,6 +6,7 @@ import type { ReadonlyStore } from '../../services/store';
 export function useHiddenControls(
   item: Item,
   pageControls: ReadonlyStore<ReactNode>,
+  hasPageActions: boolean,
 ): [boolean, () => void] {
   // Controls stay hidden from photo to photo, and return on any other page.
   const pageKey = item.kind === 'photo' ? item.kind : item.id;
@@ -15,10 +16,10 @@ export function useHiddenControls(
     () => setHiddenKey((key) => (key === null ? pageKey : null)),
     [pageKey],
   );
-  // A page without controls of its own shows a message, where no tap would bring them back.
+  // A page with no control or action of its own shows a message, which takes no tap.
   const hasPageControls = useSyncExternalStore(
     pageControls.subscribe,
     () => pageControls.getState() !== null,
   );
-  return [hiddenKey !== null && hasPageControls, toggleControls];
+  return [hiddenKey !== null && (hasPageControls || hasPageActions), toggleControls];
 }

@@ -1,21 +1,38 @@
 import type { CapsuleAction } from '../../components/controls/ActionCapsule';
 import { useComparePicker } from '../../components/items/use-compare-picker';
 import { useExport } from '../../components/items/use-export';
-import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useItemActions } from '../../components/items/use-item-actions';
+import { usePresentation } from '../../components/items/use-presentation';
+import type { SheetAction } from '../../components/sheets/ActionList';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useSession } from '../../hooks/session/use-session';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import type { Item } from '../../lib/vault';
+import { rotateItem } from '../../services/catalog/rotate-item';
 
-interface ViewerActions {
+export interface ViewerActions {
+  /** At most five. */
   readonly toolbarActions: readonly CapsuleAction[];
-  readonly menuActions: readonly CapsuleAction[];
+  /** Tiles in the menu. */
+  readonly toolActions: readonly CapsuleAction[];
+  /** Rows in the menu. */
+  readonly menuGroups: readonly (readonly SheetAction[])[];
+  /** Why actions are disabled. */
+  readonly menuMessage: string | null;
 }
 
+/** The owner's actions on `item`. The guest view has none of them. */
 export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActions {
+  const { vault } = useSession();
   const navigation = useVaultNavigation();
   const itemActions = useItemActions();
   const pickComparison = useComparePicker();
   const { exportItems } = useExport();
+  const { createShowAction } = usePresentation();
+  const { showError } = useToast();
+  const menuMessage = useViewOnlyMessage();
   const isDisabled = !useIsWritable();
   const items = [item];
   const routeParams = { itemId: item.id };
@@ -32,7 +49,9 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
   if (item.deletedAt !== null) {
     const deletePermanently = (): unknown => itemActions.deleteItemsPermanently(items);
     return {
-      menuActions: [],
+      menuMessage,
+      toolActions: [],
+      menuGroups: [],
       toolbarActions: [
         infoAction,
         createWriteAction('rotate-ccw', 'Restore', () => itemActions.restoreItems(items)),
@@ -45,35 +64,43 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
   }
 
   const favoriteLabel = item.isFavorite ? 'Unfavourite' : 'Favourite';
+  const rotateAction = createWriteAction('rotate-cw', 'Rotate', () =>
+    rotateItem(vault, item.id).catch(showError),
+  );
+  const toolbarActions: CapsuleAction[] = [
+    infoAction,
+    {
+      ...createWriteAction('heart', favoriteLabel, () => itemActions.toggleFavorite(items)),
+      isActive: item.isFavorite,
+    },
+    ...(item.kind === 'photo' || item.kind === 'video' ? [rotateAction] : []),
+    { icon: 'share-2', label: 'Export', onPress: () => exportItems(items) },
+    {
+      ...createWriteAction('trash-2', 'Delete', () => itemActions.deleteItems(items)),
+      isDestructive: true,
+    },
+  ];
+
+  const toolActions = selectForPhoto(
+    createWriteAction('sliders', 'Enhance', () => navigation.push('Enhance', routeParams)),
+    { icon: 'smile', label: 'Faces', onPress: () => navigation.push('Faces', routeParams) },
+    createWriteAction('layers', 'Trace', () => navigation.push('Trace', routeParams)),
+    { icon: 'columns', label: 'Compare', onPress: () => pickComparison(item) },
+  );
+
+  const organizeActions: SheetAction[] = [
+    createWriteAction('edit-2', 'Rename', () => itemActions.renameItem(item)),
+    createWriteAction('folder', 'Move', () => itemActions.moveItems(items)),
+    createWriteAction('calendar', 'Change date', () => itemActions.changeDate(items)),
+  ];
+
   const documentLabel = item.isDocument ? 'Unmark as document' : 'Mark as document';
-  return {
-    toolbarActions: [
-      infoAction,
-      {
-        ...createWriteAction('heart', favoriteLabel, () => itemActions.toggleFavorite(items)),
-        isActive: item.isFavorite,
-      },
-      ...selectForPhoto(
-        createWriteAction('sliders', 'Enhance', () => navigation.push('Enhance', routeParams)),
-      ),
-      { icon: 'share-2', label: 'Export', onPress: () => exportItems(items) },
-      {
-        ...createWriteAction('trash-2', 'Delete', () => itemActions.deleteItems(items)),
-        isDestructive: true,
-      },
-    ],
-    menuActions: [
-      ...selectForPhoto(
-        { icon: 'smile', label: 'Faces', onPress: () => navigation.push('Faces', routeParams) },
-        createWriteAction('layers', 'Trace', () => navigation.push('Trace', routeParams)),
-        { icon: 'columns', label: 'Compare', onPress: () => pickComparison(item) },
-      ),
-      createWriteAction('edit-2', 'Rename', () => itemActions.renameItem(item)),
-      createWriteAction('folder', 'Move', () => itemActions.moveItems(items)),
-      createWriteAction('calendar', 'Change date', () => itemActions.changeDate(items)),
-      ...selectForPhoto(
-        createWriteAction('file-text', documentLabel, () => itemActions.toggleDocument(items)),
-      ),
-    ],
-  };
+  const paperActions: SheetAction[] = [
+    ...selectForPhoto(
+      createWriteAction('file-text', documentLabel, () => itemActions.toggleDocument(items)),
+    ),
+  ];
+
+  const menuGroups = [[createShowAction(items)], organizeActions, paperActions];
+  return { toolbarActions, toolActions, menuGroups, menuMessage };
 }

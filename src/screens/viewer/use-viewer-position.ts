@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useItem } from '../../hooks/vault/use-item';
-import { useItems } from '../../hooks/vault/use-items';
-import type { ItemQuery } from '../../lib/catalog/item-query';
+import type { Item } from '../../lib/vault';
+import { isSlide } from '../../lib/viewer/slideshow';
 import { getViewerPosition, type ViewerPosition } from '../../lib/viewer/viewer-position';
 
 export interface ViewerPaging {
@@ -12,10 +12,23 @@ export interface ViewerPaging {
   /** Whether any item other than the first has been shown. */
   readonly hasPaged: boolean;
   readonly selectPage: (pageOffset: number) => void;
+  /** While set, the neighbours are the nearest slides. */
+  readonly isSlideshow: boolean;
+  readonly setIsSlideshow: (isSlideshow: boolean) => void;
 }
 
-export function useViewerPosition(query: ItemQuery, initialItemId: string): ViewerPaging {
-  const items = useItems(query);
+interface PagingOptions {
+  readonly initialItemId: string;
+  readonly startsSlideshow?: boolean;
+  /** Whether the items are those of Recently deleted. */
+  readonly isDeletedList?: boolean;
+}
+
+export function useViewerPosition(
+  items: readonly Item[],
+  { initialItemId, startsSlideshow = false, isDeletedList = false }: PagingOptions,
+): ViewerPaging {
+  const [isSlideshow, setIsSlideshow] = useState(startsSlideshow);
   const [state, setState] = useState({
     itemId: initialItemId,
     index: 0,
@@ -23,11 +36,10 @@ export function useViewerPosition(query: ItemQuery, initialItemId: string): View
     hasPaged: false,
   });
   const storedItem = useItem(state.itemId);
-  const isInScope = (storedItem?.deletedAt !== null) === (query.type === 'recentlyDeleted');
-  const item = isInScope ? storedItem : undefined;
+  const item = (storedItem?.deletedAt !== null) === isDeletedList ? storedItem : undefined;
   const position = useMemo(
-    () => getViewerPosition(items, item, state.index),
-    [items, item, state.index],
+    () => getViewerPosition(items, item, state.index, isSlideshow ? isSlide : undefined),
+    [items, item, state.index, isSlideshow],
   );
   if (position && (position.item.id !== state.itemId || position.index !== state.index)) {
     const hasPaged = state.hasPaged || position.item.id !== state.itemId;
@@ -36,11 +48,11 @@ export function useViewerPosition(query: ItemQuery, initialItemId: string): View
 
   function selectPage(pageOffset: number): void {
     if (!position || pageOffset === state.pageOffset) return;
-    const step = pageOffset > state.pageOffset ? 1 : -1;
-    const selectedItem = step === 1 ? position.nextItem : position.previousItem;
-    if (!selectedItem) return;
-    setState({ itemId: selectedItem.id, index: position.index + step, pageOffset, hasPaged: true });
+    const index = pageOffset > state.pageOffset ? position.nextIndex : position.previousIndex;
+    const selectedItem = items[index];
+    if (selectedItem) setState({ itemId: selectedItem.id, index, pageOffset, hasPaged: true });
   }
 
-  return { position, pageOffset: state.pageOffset, hasPaged: state.hasPaged, selectPage };
+  const { pageOffset, hasPaged } = state;
+  return { position, pageOffset, hasPaged, selectPage, isSlideshow, setIsSlideshow };
 }

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReportInteraction } from '../../hooks/session/use-report-interaction';
+import type { Item } from '../../lib/vault';
+import type { TileAction } from './ViewerMenu';
+
+interface PageAccessibilityProps {
+  readonly item: Item;
+  readonly actions: readonly TileAction[];
+}
+
+/**
+ * Gives a screen reader the actions that replace swipes and pinches. It lies behind the pages
+ * rather than around them, so it keeps the focus as they turn, and does not hide their text.
+ */
+export function PageAccessibility({ item, actions }: PageAccessibilityProps): ReactElement {
+  const reportInteraction = useReportInteraction();
+  const enabledActions = actions.filter(({ isDisabled }) => !isDisabled);
+  return (
+    <View
+      accessible
+      role="group"
+      testID="viewer-page"
+      aria-label={item.caption ?? item.name}
+      aria-live="polite"
+      accessibilityActions={enabledActions.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) => {
+        reportInteraction();
+        enabledActions.find(({ label }) => label === nativeEvent.actionName)?.onPress();
+      }}
+      className="absolute inset-0"
+    />
+  );
+}
