@@ -18,7 +18,7 @@ async function openEnhance(page, patch?) {
     patch,
   };
   await openSeededVault(page, { files: [file] });
-  await pressButtons(page, 'Party.jpg', 'Enhance');
+  await pressButtons(page, 'Party.jpg', 'More', 'Enhance');
 }
 
 /** Drags the thumb, whose centre stops 10 pixels short of each end of the track, to `value`. */

@@ -57,7 +57,8 @@ test('two named people keep a photo whose enhanced copy is kept', async ({ page 
     await pressButtons(page, `Add name to face ${faceIndex + 1}`);
     await submitName(page, name);
   }
-  await pressButtons(page, 'Close', 'Enhance', 'Crop', 'Rotate', 'Save as copy', 'More', 'Compare');
+  await pressButtons(page, 'Close', 'More', 'Enhance', 'Crop', 'Rotate', 'Save as copy');
+  await pressButtons(page, 'More', 'Compare');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /enhanced/ })

@@ -4,6 +4,7 @@ import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex, seedVault, unlockVault } from '../support/vault';
 import { createAudio, createPdf, createProtectedPdf, createVideo, orderFiles } from './media-files';
+import { pressMenuItems } from './viewer-menu';
 import {
   canReadUri,
   dragFromCenter,
@@ -25,10 +26,10 @@ test('scrolls and zooms a PDF, and deletes its file on paging', async ({ page, d
   await page.mouse.wheel(0, 5000);
   await expect(page.getByText('Page 3 of 3')).toBeVisible();
 
-  await pressButtons(page, 'Zoom in');
+  await pressMenuItems(page, 'Zoom in');
   const getContentWidth = () => page.getByLabel('PDF pages').evaluate((view) => view.scrollWidth);
   await expect.poll(getContentWidth).toBeGreaterThan(700);
-  await pressButtons(page, 'Zoom out');
+  await pressMenuItems(page, 'Zoom out');
   await expect.poll(getContentWidth).toBeLessThan(420);
   await dragFromCenter(page, -190, 0);
 
@@ -61,7 +62,7 @@ test('offers Export for each kind of file that cannot be shown', async ({ page }
   await openItem(page, files[0]!.name);
 
   for (const [fileIndex, { name }] of files.entries()) {
-    if (fileIndex > 0) await pressButtons(page, 'Next item');
+    if (fileIndex > 0) await pressMenuItems(page, 'Next item');
     await expect(getHeading(page, name)).toBeVisible();
     await expect(getHeading(page, 'This format cannot be shown')).toBeInViewport();
     await expect(page.getByText(`${name} 2.5 kB`)).toBeVisible();
@@ -89,7 +90,7 @@ test('shows no part of a damaged item of any kind', async ({ page, device }) => 
   await openItem(page, 'Photo.jpg');
 
   for (const [fileIndex, { name }] of files.entries()) {
-    if (fileIndex > 0) await pressButtons(page, 'Next item');
+    if (fileIndex > 0) await pressMenuItems(page, 'Next item');
     await expect(getHeading(page, name)).toBeVisible();
     await expect(getHeading(page, 'File damaged or wrong password')).toBeInViewport();
     await expect(page.locator('img:visible, video, canvas')).toHaveCount(0);

@@ -4,6 +4,7 @@ import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault } from '../support/vault';
 import { createAudio, createVideo, orderFiles } from './media-files';
+import { pressMenuItems } from './viewer-menu';
 import { getHeading, openItem, pressButtons, setSlider } from './viewer-page';
 
 const MEDIA_KINDS = [
@@ -36,10 +37,10 @@ for (const { kind, name, createFile } of MEDIA_KINDS) {
     await pressButtons(page, 'Play');
     await expect(timer).toHaveText(/^0:0[1-9] /);
 
-    await pressButtons(page, 'Next item');
+    await pressMenuItems(page, 'Next item');
     await expect.poll(device.listMediaUris).toHaveLength(1);
     await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
-    await pressButtons(page, 'Previous item');
+    await pressMenuItems(page, 'Previous item');
     await expect(getButton(page, 'Play')).toBeVisible();
     await expect(timer).toHaveText('0:00 / 1:00');
   });
@@ -51,9 +52,9 @@ test('opens one player at a time among 300 videos', async ({ page, device }) => 
   await openSeededVault(page, { files: await orderFiles(...clips) });
   await openItem(page, /^0\.webm/);
 
-  await pressButtons(page, ...Array(12).fill('Next item'));
+  await pressMenuItems(page, ...Array(6).fill('Next item'));
 
-  await expect(getHeading(page, '12.webm')).toBeVisible();
+  await expect(getHeading(page, '6.webm')).toBeVisible();
   await expect(getButton(page, 'Start video')).toBeVisible();
   await expect(page.locator('video')).toHaveCount(1);
   // Thumbnails are being made meanwhile, also from one video at a time.
@@ -69,6 +70,6 @@ test('a video fills a landscape window and keeps playing through the turn', asyn
 
   await expect(page.locator('video')).toHaveJSProperty('clientWidth', 915);
   await expect(page.getByRole('timer')).toHaveText(/^0:(3[2-9]|4\d) /);
-  await pressButtons(page, 'Pause', 'More', 'Info');
+  await pressButtons(page, 'Pause', 'Info');
   await expect(page.getByRole('dialog')).toContainText('320 × 180');
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
 import { useThumbnail } from '../../hooks/vault/use-thumbnail-uri';
 import { formatDuration } from '../../lib/text/format';
@@ -8,6 +8,7 @@ import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-load
 import { typeTileColors } from '../../theme';
 import { Icon } from '../primitives/Icon';
 import { PrivateImage } from '../media/PrivateImage';
+import { getRotatedStyle } from '../media/RotatedView';
 import { Text } from '../primitives/Text';
 import { KIND_ICONS } from './item-kinds';
 
@@ -107,7 +108,11 @@ export const ItemThumbnail = memo(function ItemThumbnail({
       style={{ width: size, height, backgroundColor, pointerEvents: 'none' }}
     >
       {uri ? (
-        <PrivateImage uri={uri} recyclingKey={item.id} style={StyleSheet.absoluteFill} />
+        <PrivateImage
+          uri={uri}
+          recyclingKey={item.id}
+          style={getRotatedStyle({ width: size, height }, item.rotation)}
+        />
       ) : null}
       {uri === null && <TypeTile item={item} size={size} />}
       {uri !== null && isDocument && size >= MIN_SIZE_FOR_TEXT && (

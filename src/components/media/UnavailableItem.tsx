@@ -34,7 +34,9 @@ export function UnavailableItem({ item, error, onExport }: UnavailableItemProps)
     <EmptyState
       {...text}
       icon="alert-triangle"
-      actions={isGuest ? [] : [{ label: 'Check vault', onPress: () => navigation.navigate('CheckVault') }]}
+      actions={
+        isGuest ? [] : [{ label: 'Check vault', onPress: () => navigation.navigate('CheckVault') }]
+      }
     />
   );
 }

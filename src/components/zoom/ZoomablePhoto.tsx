@@ -117,7 +117,11 @@ function PhotoLayers({
                 />
               )}
               {isDecoded && !decoded.isAnimated && zoomProps.zoomState.isZoomed && (
-                <DetailLayer uri={decoded.uri} sourceSize={sourceSize} contentSize={getRotatedSize(contentSize, rotation)} />
+                <DetailLayer
+                  uri={decoded.uri}
+                  sourceSize={sourceSize}
+                  contentSize={getRotatedSize(contentSize, rotation)}
+                />
               )}
             </View>
             {typeof children === 'function' ? children(contentSize) : children}

@@ -17,13 +17,16 @@ import {
 } from 'react';
 import { OverlayHost } from '../../components/feedback/OverlayHost';
 import { ThemeScope } from '../../components/primitives/ThemeScope';
+import { useStore } from '../../hooks/app/use-store';
 import { ScreenActiveContext } from '../../hooks/navigation/use-is-screen-active';
 import { SessionContext } from '../../hooks/session/use-session';
 import { ColorSchemeContext, useThemeColors } from '../../hooks/layout/use-theme-colors';
 import type { VaultRouteParams } from '../../hooks/navigation/use-vault-navigation';
 import { resumeOperations } from '../../services/operations/resumable-operations';
+import { getGuestView } from '../../services/session/guest-view';
 import type { UnlockedSession } from '../../services/session/unlocked-session';
 import { FEATURES, OPERATION_DEFINITIONS } from '../features';
+import { GuestScreen } from '../guest/GuestScreen';
 import { OperationCards } from './OperationCards';
 
 type RouteName = keyof VaultRouteParams;
@@ -94,7 +97,8 @@ export function VaultNavigator({ session }: { readonly session: UnlockedSession 
   const { background } = useThemeColors();
   const [isReady, setIsReady] = useState(false);
   const [routeName, setRouteName] = useState<string>(INITIAL_ROUTE);
-  const isDarkRoute = DARK_ROUTES.has(routeName);
+  const guestItems = useStore(getGuestView(session));
+  const isDarkRoute = guestItems !== null || DARK_ROUTES.has(routeName);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
@@ -120,23 +124,27 @@ export function VaultNavigator({ session }: { readonly session: UnlockedSession 
         onReady={() => void startTasks()}
         onStateChange={handleStateChange}
       >
-        <OverlayHost
-          cards={
-            <OperationCards session={session} routeName={routeName} isMediaScreen={isDarkRoute} />
-          }
-          colorScheme={isDarkRoute ? 'dark' : undefined}
-        >
-          <VaultStack />
-          {FEATURES.map(
-            ({ StatusNotices }, featureIndex) =>
-              StatusNotices && <StatusNotices key={featureIndex} />,
-          )}
-          {isReady &&
-            FEATURES.map(
-              ({ SessionTasks }, featureIndex) =>
-                SessionTasks && <SessionTasks key={featureIndex} />,
+        {guestItems ? (
+          <GuestScreen items={guestItems} />
+        ) : (
+          <OverlayHost
+            cards={
+              <OperationCards session={session} routeName={routeName} isMediaScreen={isDarkRoute} />
+            }
+            colorScheme={isDarkRoute ? 'dark' : undefined}
+          >
+            <VaultStack />
+            {FEATURES.map(
+              ({ StatusNotices }, featureIndex) =>
+                StatusNotices && <StatusNotices key={featureIndex} />,
             )}
-        </OverlayHost>
+            {isReady &&
+              FEATURES.map(
+                ({ SessionTasks }, featureIndex) =>
+                  SessionTasks && <SessionTasks key={featureIndex} />,
+              )}
+          </OverlayHost>
+        )}
         {isDarkRoute && <StatusBar style="light" />}
       </NavigationContainer>
     </SessionContext>

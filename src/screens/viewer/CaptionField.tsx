@@ -3,6 +3,7 @@ import { TextField } from '../../components/forms/TextField';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { isPaper } from '../../lib/catalog/papers/paper-type';
 import { formatNumber } from '../../lib/text/format';
 import { MAX_CAPTION_LENGTH, type Item } from '../../lib/vault';
 import { getErrorMessage } from '../../messages/error-message';
@@ -19,7 +20,6 @@ export function CaptionField({ item }: { readonly item: Item }): ReactElement | 
   const isWritable = useIsWritable();
   const [text, setText] = useState(texts.get(item.id) ?? item.caption ?? '');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const isPaper = item.isDocument || item.kind === 'pdf';
 
   useEffect(() => {
     const timer = setTimeout(() => {
@@ -36,8 +36,8 @@ export function CaptionField({ item }: { readonly item: Item }): ReactElement | 
   return (
     <TextField
       multiline
-      label={isPaper ? 'Note' : 'Caption'}
-      placeholder={isPaper ? 'Add a note' : 'Add a caption'}
+      label={isPaper(item) ? 'Note' : 'Caption'}
+      placeholder={isPaper(item) ? 'Add a note' : 'Add a caption'}
       readOnly={!isWritable}
       maxLength={MAX_CAPTION_LENGTH}
       textAlignVertical="top"

@@ -5,9 +5,11 @@ import { Row } from '../../components/layout/Row';
 import { useItem } from '../../hooks/vault/use-item';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { getDisplayedSize } from '../../lib/media/rotation';
+import { findPlace } from '../../lib/places/find-place';
 import { formatBytes, formatDateTime, formatDuration } from '../../lib/text/format';
 import { formatFolderPath, isolateName } from '../../lib/text/format-name';
 import { getFolderPath, type Derivation, type Item } from '../../lib/vault';
+import { formatPlace } from '../../messages/place-messages';
 import { CaptionField } from './CaptionField';
 import { InfoSection } from './InfoSection';
 
@@ -28,6 +30,7 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
   const folders = useVaultIndex((index) => index.folders);
   const source = useItem(item.derivedFromId);
   const derivationLabel = derivation && DERIVATION_LABELS[derivation];
+  const place = findPlace(item);
   const size = getDisplayedSize(item);
 
   return (
@@ -37,6 +40,7 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
         title="Details"
         facts={[
           { label: 'Taken', value: capturedAt && formatDateTime(item.timelineMs) },
+          { label: 'Place', value: place && formatPlace(place) },
           { label: 'Folder', value: formatFolderPath(getFolderPath(folders, item.folderId)) },
           { label: 'Keywords', value: formatNames(item.keywords) },
           ...(derivationLabel && !source

@@ -77,19 +77,19 @@ export function VideoContent(props: OpenPageProps): ReactElement {
   return (
     <>
       <RotatedView rotation={item.rotation}>
-      <VideoView
-        player={player}
-        contentFit="contain"
-        nativeControls={false}
-        allowsPictureInPicture={false}
-        // Native full screen is another activity, so entering it would lock the vault.
-        fullscreenOptions={{ enable: false }}
-        // A SurfaceView would not follow the pager's transforms, or let the poster show through.
-        surfaceType="textureView"
-        useExoShutter={false}
-        playsInline
-        style={{ position: 'absolute', width: '100%', height: '100%' }}
-      />
+        <VideoView
+          player={player}
+          contentFit="contain"
+          nativeControls={false}
+          allowsPictureInPicture={false}
+          // Native full screen is another activity, so entering it would lock the vault.
+          fullscreenOptions={{ enable: false }}
+          // A SurfaceView would not follow the pager's transforms, or let the poster show through.
+          surfaceType="textureView"
+          useExoShutter={false}
+          playsInline
+          style={{ position: 'absolute', width: '100%', height: '100%' }}
+        />
       </RotatedView>
       <TapArea onTap={onTap} />
       <PassThroughView className="absolute inset-0 items-center justify-center">

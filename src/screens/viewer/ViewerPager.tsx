@@ -137,7 +137,12 @@ export function ViewerPager({
 
   return (
     <GestureDetector gesture={Gesture.Race(pagingGesture, dismissGesture)}>
-      <View collapsable={false} className="flex-1" style={{ pointerEvents: isTouchable ? 'auto' : 'none' }} onLayout={handleLayout}>
+      <View
+        collapsable={false}
+        className="flex-1"
+        style={{ pointerEvents: isTouchable ? 'auto' : 'none' }}
+        onLayout={handleLayout}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, dismissStyle]}>
           {[previousItem, item, nextItem].map(
             (pageItem, pageIndex) =>

@@ -12,6 +12,7 @@ import { useItem } from '../../../hooks/vault/use-item';
 import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
 import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
+import { getDisplayedSize } from '../../../lib/media/rotation';
 import { formatBytes, formatDateTime } from '../../../lib/text/format';
 import type { Item } from '../../../lib/vault';
 import { DERIVATION_LABELS, formatResolution } from '../item-labels';
@@ -41,7 +42,7 @@ function PhotoMetadata({ item, otherItem }: PhotoMetadataProps): ReactElement {
       </Text>
       <View className="flex-row flex-wrap gap-x-2">
         <Text {...CAPTION_PROPS} isMono tone={getTone(getPixelCount)}>
-          {formatResolution(item)}
+          {formatResolution(getDisplayedSize(item) ?? item)}
         </Text>
         <Text {...CAPTION_PROPS} isMono tone={getTone((photo) => photo.sizeBytes)}>
           {formatBytes(item.sizeBytes)}

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/primitives/Icon';
 import { PrivateImage } from '../../../components/media/PrivateImage';
+import { getRotatedStyle } from '../../../components/media/RotatedView';
 import { useItem } from '../../../hooks/vault/use-item';
 import { usePlatform } from '../../../hooks/app/use-platform';
 import { useSession } from '../../../hooks/session/use-session';
@@ -51,7 +52,7 @@ function FaceLayers({ face, size }: FaceLayersProps): ReactElement {
   const width = size / box.w;
   const height = size / box.h;
   return (
-    <>
+    <View style={getRotatedStyle({ width: size, height: size }, item?.rotation ?? 0)}>
       <PrivateImage
         uri={thumbnailUri}
         recyclingKey={face.id}
@@ -59,7 +60,7 @@ function FaceLayers({ face, size }: FaceLayersProps): ReactElement {
         style={{ position: 'absolute', left: -box.x * width, top: -box.y * height, width, height }}
       />
       {cropUri !== null && <PrivateImage uri={cropUri} style={StyleSheet.absoluteFill} />}
-    </>
+    </View>
   );
 }
 

@@ -6,7 +6,7 @@ import { Touchable } from '../../../components/primitives/Touchable';
 import { useThemeColors } from '../../../hooks/layout/use-theme-colors';
 import { STEP_ZOOM_SCALE, type ZoomState } from '../../../components/zoom/use-zoom-state';
 import type { Size } from '../../../lib/geometry';
-import type { FaceTag } from '../../../lib/vault';
+import type { Box } from '../../../lib/media/box-geometry';
 import { radii } from '../../../theme';
 
 const MIN_TARGET_SIZE = 44;
@@ -17,7 +17,7 @@ const LABEL_HEIGHT = 28;
 const MIN_WIDTH_FOR_LABEL = 28;
 
 interface FaceOutlineProps {
-  readonly face: FaceTag;
+  readonly box: Box;
   readonly name: string | undefined;
   readonly label: string;
   readonly contentSize: Size;
@@ -27,7 +27,7 @@ interface FaceOutlineProps {
 
 /** A box on a zoomable photo. Its line and its name keep their size on screen at any zoom. */
 export function FaceOutline({
-  face: { box },
+  box,
   name,
   label,
   contentSize,

@@ -23,6 +23,7 @@ import {
 import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { Box } from '../../../lib/media/box-geometry';
+import { toStoredBox } from '../../../lib/media/rotation';
 import { formatCount } from '../../../lib/text/format';
 import type { Item } from '../../../lib/vault';
 import { addFace } from '../../../services/faces/face-operations';
@@ -48,7 +49,7 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
   const zoomState = useZoomState();
   const isWritable = useIsWritable();
   const isLoading = useLoadState() === 'loading';
-  const faces = usePhotoFaces(item.id);
+  const faces = usePhotoFaces(item);
   const detection = useFaceDetection(item);
   const saving = useAsyncAction();
   const { editFace } = useFaceActions();
@@ -58,7 +59,7 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
   const isBusy = detection.isDetecting || isLoading;
 
   async function saveDraft({ box }: FaceDraft): Promise<void> {
-    const face = await addFace(vault, item.id, box);
+    const face = await addFace(vault, item.id, toStoredBox(box, item.rotation));
     setDraft(null);
     editFace(face);
   }
@@ -160,10 +161,10 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
       <View className="flex-1" onLayout={handleLayout}>
         <ZoomablePhoto item={item} zoomState={zoomState} isGestureEnabled={!draft}>
           {(contentSize) =>
-            faces.map(({ face, name, ordinalLabel }) => (
+            faces.map(({ face, box, name, ordinalLabel }) => (
               <FaceOutline
                 key={face.id}
-                face={face}
+                box={box}
                 name={name}
                 label={`${ordinalLabel}: ${name ?? 'unnamed'}`}
                 contentSize={contentSize}

@@ -1,6 +1,7 @@
 import type { ZoomState } from '../../../components/zoom/use-zoom-state';
 import { getFittedSize, type Size } from '../../../lib/geometry';
 import { createSquareBox, type Box, type Rectangle } from '../../../lib/media/box-geometry';
+import { getDisplayedSize } from '../../../lib/media/rotation';
 import type { Item } from '../../../lib/vault';
 import { getTranslation, type ZoomTransform } from '../../../lib/viewer/zoom-geometry';
 
@@ -13,7 +14,8 @@ export interface FaceDraft {
 }
 
 export function getPhotoFrame(item: Item, viewport: Size, transform: ZoomTransform): Rectangle {
-  const content = getFittedSize(viewport, (item.width ?? 1) / (item.height ?? 1));
+  const photoSize = getDisplayedSize(item);
+  const content = getFittedSize(viewport, photoSize ? photoSize.width / photoSize.height : 1);
   const translation = getTranslation(transform, { viewport, content });
   const width = content.width * transform.scale;
   const height = content.height * transform.scale;

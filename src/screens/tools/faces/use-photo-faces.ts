@@ -3,31 +3,37 @@ import { useIsWritable } from '../../../hooks/vault/use-is-writable';
 import { usePlatform } from '../../../hooks/app/use-platform';
 import { useSession } from '../../../hooks/session/use-session';
 import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
+import type { Box } from '../../../lib/media/box-geometry';
+import { toRotatedBox } from '../../../lib/media/rotation';
 import type { FaceTag, Item } from '../../../lib/vault';
 import { getErrorMessage } from '../../../messages/error-message';
 import { detectPhotoFaces } from '../../../services/faces/detect-faces';
 
 interface LabeledFace {
   readonly face: FaceTag;
+  /** On the rotated photo. */
+  readonly box: Box;
   readonly name: string | undefined;
   /** For example "Face 2", counting from the left. */
   readonly ordinalLabel: string;
 }
 
-export function usePhotoFaces(itemId: string): readonly LabeledFace[] {
+export function usePhotoFaces({ id: itemId, rotation }: Item): readonly LabeledFace[] {
   const faces = useVaultIndex((index) => index.faces);
   const persons = useVaultIndex((index) => index.persons);
   return useMemo(
     () =>
       faces
         .filter((face) => face.itemId === itemId)
+        .map((face) => ({ face, box: toRotatedBox(face.box, rotation) }))
         .sort((left, right) => left.box.x - right.box.x)
-        .map((face, faceIndex) => ({
+        .map(({ face, box }, faceIndex) => ({
           face,
+          box,
           name: persons.find(({ id }) => id === face.personId)?.name,
           ordinalLabel: `Face ${faceIndex + 1}`,
         })),
-    [faces, itemId, persons],
+    [faces, itemId, persons, rotation],
   );
 }
 
