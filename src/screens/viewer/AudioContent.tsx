@@ -11,6 +11,7 @@ export function AudioContent(props: OpenPageProps): ReactElement | null {
   const player = useAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
   const status = useAudioPlayerStatus(player);
   const [isMuted, setIsMuted] = useState(false);
+  const [speed, setSpeed] = useState(1);
   const [hasLoaded, setHasLoaded] = useState(false);
 
   // An error appears in one status only, which a render could miss.
@@ -32,6 +33,7 @@ export function AudioContent(props: OpenPageProps): ReactElement | null {
     <PlaybackControls
       isPlaying={status.playing}
       isMuted={isMuted}
+      speed={speed}
       positionSec={status.currentTime}
       durationSec={status.duration || (item.durationMs ?? 0) / 1000}
       onPlay={() => player.play()}
@@ -40,6 +42,10 @@ export function AudioContent(props: OpenPageProps): ReactElement | null {
       onMutedChange={(shouldMute) => {
         player.muted = shouldMute;
         setIsMuted(shouldMute);
+      }}
+      onSpeedChange={(nextSpeed) => {
+        player.setPlaybackRate(nextSpeed);
+        setSpeed(nextSpeed);
       }}
     />
   );

@@ -6,8 +6,11 @@ import { RotatedView } from '../../components/media/RotatedView';
 import { PassThroughView } from '../../components/primitives/PassThroughView';
 import { Spinner } from '../../components/feedback/Spinner';
 import { usePlatform } from '../../hooks/app/use-platform';
+import { useStore } from '../../hooks/app/use-store';
 import { useSession } from '../../hooks/session/use-session';
 import { createItemPreview } from '../../services/preview/create-item-preview';
+import { defineSessionState } from '../../services/session/session-state';
+import { createStore } from '../../services/store';
 import type { OpenPageProps } from './page-props';
 import { PlaybackControls } from './PlaybackControls';
 import { TapArea } from './TapArea';
@@ -17,17 +20,24 @@ const TIME_UPDATE_INTERVAL_SEC = 0.25;
 /** ExoPlayer's default is over 100 MB of the Java heap, which a local file does not need. */
 const BUFFER_OPTIONS = { preferredForwardBufferDuration: 10, maxBufferBytes: 48_000_000 };
 
+/** Shared by all videos, so that a muted slideshow stays silent. */
+const getMutedStore = defineSessionState(() => createStore(false));
+
 export function VideoContent(props: OpenPageProps): ReactElement {
   const { item, uri, shouldAutoplay, isSlideshow, onTap, onUnsupported } = props;
   const session = useSession();
   const { mediaDecoder } = usePlatform();
   const player = useVideoPlayer({ uri, useCaching: false }, (newPlayer) => {
     newPlayer.bufferOptions = BUFFER_OPTIONS;
+    // Off by default on Android, where voices would rise with the speed.
+    newPlayer.preservesPitch = true;
   });
   const [status, setStatus] = useState<VideoPlayerStatus>('idle');
   const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
   const [positionSec, setPositionSec] = useState(0);
-  const [isMuted, setIsMuted] = useState(false);
+  const mutedStore = getMutedStore(session);
+  const isMuted = useStore(mutedStore);
+  const [speed, setSpeed] = useState(1);
   const [hasEnded, setHasEnded] = useState(false);
   const [hasVideoFrame, setHasVideoFrame] = useState(true);
   /** Null until the player has been ready once. */
@@ -39,6 +49,10 @@ export function VideoContent(props: OpenPageProps): ReactElement {
   useSlideStatus(props, isPlaying ? 'playing' : hasEnded ? 'ended' : 'pending');
   // The player starts loading when it is created, before the listener is added.
   useEffect(() => setStatus(player.status), [player]);
+
+  useEffect(() => {
+    player.muted = isMuted;
+  }, [player, isMuted]);
 
   // A layout effect, whose cleanup runs before `useVideoPlayer` releases the player.
   useLayoutEffect(() => {
@@ -108,6 +122,7 @@ export function VideoContent(props: OpenPageProps): ReactElement {
         <PlaybackControls
           isPlaying={isPlaying}
           isMuted={isMuted}
+          speed={speed}
           positionSec={positionSec}
           durationSec={durationSec}
           onPlay={() => player.play()}
@@ -117,9 +132,10 @@ export function VideoContent(props: OpenPageProps): ReactElement {
             setPositionSec(targetSec);
             if (targetSec < durationSec) setHasEnded(false);
           }}
-          onMutedChange={(shouldMute) => {
-            player.muted = shouldMute;
-            setIsMuted(shouldMute);
+          onMutedChange={mutedStore.setState}
+          onSpeedChange={(nextSpeed) => {
+            player.playbackRate = nextSpeed;
+            setSpeed(nextSpeed);
           }}
         />
       )}
