@@ -13,7 +13,7 @@ const MEDIA_KINDS = [
 ];
 
 for (const { kind, name, createFile } of MEDIA_KINDS) {
-  test(`plays, seeks and mutes ${kind}, and stops on paging`, async ({ page, device }) => {
+  test(`plays, seeks, skips and mutes ${kind}, and stops on paging`, async ({ page, device }) => {
     const files = await orderFiles(createFile(name), createJpeg('Photo.jpg'));
     await openSeededVault(page, { files });
     const timer = page.getByRole('timer');
@@ -27,11 +27,18 @@ for (const { kind, name, createFile } of MEDIA_KINDS) {
     await setSlider(page, 'Position', 0.76);
     await expect(timer).toHaveText('0:45 / 1:00');
     await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
-    if (kind === 'video') await expect(page.locator('video')).toHaveJSProperty('muted', true);
+    await pressButtons(page, 'Skip back 10 seconds');
+    await expect(timer).toHaveText('0:35 / 1:00');
+    await pressButtons(page, 'Skip forward 10 seconds', 'Speed 1×');
+    await expect(timer).toHaveText('0:45 / 1:00');
+    if (kind === 'video') {
+      await expect(page.locator('video')).toHaveJSProperty('muted', true);
+      await expect(page.locator('video')).toHaveJSProperty('playbackRate', 1.5);
+    }
     await captureScreen(page, `viewer-${kind}`);
 
     await setSlider(page, 'Position', 0.98);
-    await pressButtons(page, 'Unmute', 'Play');
+    await pressButtons(page, 'Speed 1.5×', 'Speed 2×', 'Speed 0.5×', 'Unmute', 'Play');
     await expect(timer).toHaveText('1:00 / 1:00');
     await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
     await pressButtons(page, 'Play');
@@ -72,4 +79,35 @@ test('a video fills a landscape window and keeps playing through the turn', asyn
   await expect(page.getByRole('timer')).toHaveText(/^0:(3[2-9]|4\d) /);
   await pressButtons(page, 'Pause', 'Info');
   await expect(page.getByRole('dialog')).toContainText('320 × 180');
+});
+
+test('a slideshow skips papers, plays a video through, and ends', async ({ page, device }) => {
+  const files = await orderFiles(
+    createJpeg('First.jpg'),
+    { ...(await createJpeg('Passport.jpg')), patch: { isDocument: true } },
+    createVideo('Harbour.webm'),
+    createAudio('Memo.wav'),
+    createJpeg('Last.jpg'),
+  );
+  await page.clock.install();
+  await openSeededVault(page, { files });
+  await openItem(page, 'First.jpg');
+  const video = page.locator('video');
+  const getVideoTime = () => video.evaluate((element: HTMLVideoElement) => element.currentTime);
+
+  await pressMenuItems(page, 'Slideshow');
+
+  await expect.poll(getVideoTime, { timeout: 30_000 }).toBeGreaterThan(1);
+  await expect(page.locator('img[alt="Last.jpg"]')).toHaveJSProperty('naturalWidth', 800);
+  await expect(page.locator('img[alt="Passport.jpg"]')).toHaveCount(0);
+  await page.clock.fastForward('20:00');
+  await expect(getButton(page, 'Stop slideshow')).toBeVisible();
+  await expect(video).toHaveJSProperty('paused', false);
+  expect(await device.getDeviceState()).toMatchObject({ isScreenKeptOn: true });
+
+  await pressButtons(page, 'Stop slideshow', 'Pause');
+  await setSlider(page, 'Position', 0.98);
+  await pressMenuItems(page, 'Slideshow');
+  await expect(getHeading(page, 'Last.jpg')).toBeVisible({ timeout: 30_000 });
+  await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
 });
