@@ -1,5 +1,5 @@
 import type { Device, PermissionName } from '../../src/ports/device';
-import { getDeviceState } from '../device/device-state';
+import { getDeviceState, updateDevice } from '../device/device-state';
 import { runSystemActivity } from '../device/system-ui';
 import { showAppSettings, showMediaPrompt } from './permission-dialogs';
 
@@ -49,6 +49,7 @@ export function createBrowserDevice(): Device {
         requestMediaAccess(name === 'camera' ? { video: true } : { audio: true }),
       );
     },
+    lockOrientation: (lockedOrientation) => Promise.resolve(updateDevice({ lockedOrientation })),
     openAppSettings() {
       // As on Android, this resolves when the settings open, not when they close.
       void runSystemActivity(showAppSettings);

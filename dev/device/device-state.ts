@@ -1,4 +1,4 @@
-import type { PermissionName } from '../../src/ports/device';
+import type { PermissionName, ScreenOrientation } from '../../src/ports/device';
 import type { Unsubscribe } from '../../src/ports/unsubscribe';
 
 export const DRIVE_IDS = ['driveA', 'driveB'] as const;
@@ -41,6 +41,8 @@ export interface DeviceState {
   readonly isInBackground: boolean;
   readonly isScreenOff: boolean;
   readonly isScreenKeptOn: boolean;
+  /** The app's request, which the workbench's phone frame follows. */
+  readonly lockedOrientation: ScreenOrientation | null;
   /** Number of open pickers, prompts and share sheets. */
   readonly systemUiCount: number;
 }
@@ -78,6 +80,7 @@ let state: DeviceState = {
   isInBackground: false,
   isScreenOff: false,
   isScreenKeptOn: false,
+  lockedOrientation: null,
   systemUiCount: 0,
 };
 

@@ -14,7 +14,7 @@ export function Workbench(): ReactNode {
   const state = useSyncExternalStore(subscribe, () => controls?.getDeviceState());
 
   return (
-    <main className="workbench">
+    <main className="workbench" data-orientation={state?.lockedOrientation}>
       <PhoneFrame onAppStart={setControls}>
         {(state?.isInBackground || state?.isScreenOff) && (
           <button

@@ -57,6 +57,10 @@
   height: 4px;
   background: #8a8a8f;
 }
+:where([data-orientation='landscape']) .phone {
+  width: 760px;
+  height: 392px;
+}
 .phone .phone-cover {
   position: absolute;
   inset: 0;

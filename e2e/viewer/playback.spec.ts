@@ -68,17 +68,26 @@ test('opens one player at a time among 300 videos', async ({ page, device }) => 
   expect((await device.listMediaUris()).length).toBeLessThanOrEqual(2);
 });
 
-test('a video fills a landscape window and keeps playing through the turn', async ({ page }) => {
+test('a video fills a landscape window and keeps playing through the turn', async ({
+  page,
+  device,
+}) => {
   await openSeededVault(page, { files: [await createVideo('Harbour.webm')] });
   await openItem(page, 'Harbour.webm');
   await setSlider(page, 'Position', 0.51);
 
+  await pressButtons(page, 'Rotate screen');
+  await expect.poll(device.getDeviceState).toMatchObject({ lockedOrientation: 'landscape' });
   await page.setViewportSize({ width: 915, height: 412 });
 
   await expect(page.locator('video')).toHaveJSProperty('clientWidth', 915);
   await expect(page.getByRole('timer')).toHaveText(/^0:(3[2-9]|4\d) /);
-  await pressButtons(page, 'Pause', 'Info');
-  await expect(page.getByRole('dialog')).toContainText('320 × 180');
+  await pressButtons(page, 'Pause', 'Rotate', 'Info');
+  await expect(page.getByRole('dialog')).toContainText('180 × 320');
+  await expect(page.locator('video')).toHaveJSProperty('clientWidth', 412);
+
+  await device.updateDevice({ isScreenOff: true });
+  await expect.poll(device.getDeviceState).toMatchObject({ lockedOrientation: null });
 });
 
 test('a slideshow skips papers, plays a video through, and ends', async ({ page, device }) => {
@@ -106,7 +115,7 @@ test('a slideshow skips papers, plays a video through, and ends', async ({ page,
   expect(await device.getDeviceState()).toMatchObject({ isScreenKeptOn: true });
 
   await pressButtons(page, 'Stop slideshow', 'Pause');
-  await setSlider(page, 'Position', 0.98);
+  await video.evaluate((element: HTMLVideoElement) => (element.currentTime = 59));
   await pressMenuItems(page, 'Slideshow');
   await expect(getHeading(page, 'Last.jpg')).toBeVisible({ timeout: 30_000 });
   await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });

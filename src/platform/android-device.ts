@@ -1,3 +1,4 @@
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { Linking, PermissionsAndroid, type Permission, type PermissionStatus } from 'react-native';
 import type { VaultNative } from '../../modules/vault-native/src/vault-native-types';
 import type { Device, PermissionName } from '../ports/device';
@@ -9,6 +10,12 @@ const PERMISSIONS: Record<PermissionName, Permission> = {
   camera: 'android.permission.CAMERA',
   microphone: 'android.permission.RECORD_AUDIO',
   mediaLocation: 'android.permission.ACCESS_MEDIA_LOCATION',
+};
+
+const ORIENTATION_LOCKS = {
+  portrait: OrientationLock.PORTRAIT_UP,
+  // Either way up, by the sensor.
+  landscape: OrientationLock.LANDSCAPE,
 };
 
 export function createAndroidDevice(native: VaultNative): Device {
@@ -26,5 +33,7 @@ export function createAndroidDevice(native: VaultNative): Device {
     },
     isPermissionBlocked: (name) => lastAnswers.get(name) === 'never_ask_again',
     openAppSettings: () => Linking.openSettings(),
+    lockOrientation: (orientation) =>
+      lockAsync(orientation ? ORIENTATION_LOCKS[orientation] : OrientationLock.DEFAULT),
   };
 }

@@ -65,6 +65,11 @@ jest.mock('../../modules/vault-native/src/file-intents-module', () => ({
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation/src/ScreenOrientation.types'),
+  lockAsync: jest.fn(async () => undefined),
+}));
+
 jest.mock('expo-secure-store', () => {
   function showPrompt({ requireAuthentication = false }) {
     if (!requireAuthentication || mockPhone.promptError === null) return;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { updateItems } from '../../src/services/catalog/item-operations';
 import { addTestItems } from '../support/create-test-vault';
 import { renderUnlockedApp } from './render-android-app';
@@ -78,4 +79,19 @@ test('a screen reader pages and zooms through accessibility actions', async () =
 
   await screen.findByRole('heading', { name: 'second.jpg' });
   expect(listActions()).toContain('Previous item');
+});
+
+test('a video turns the screen until the Viewer closes, and keeps its pitch', async () => {
+  Dimensions.set({ window: { width: 400, height: 800, scale: 2, fontScale: 1 } });
+  await renderViewer(2);
+  await waitForContent(() => screen.queryByRole('button', { name: 'Rotate screen' }) !== null);
+
+  await pressButton('Speed 1×');
+  const { playbackRate, preservesPitch } = screen.UNSAFE_getByType('VideoView').props.player;
+  expect({ playbackRate, preservesPitch }).toEqual({ playbackRate: 1.5, preservesPitch: true });
+
+  await pressButton('Rotate screen');
+  expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.LANDSCAPE);
+  await pressBack();
+  await waitFor(() => expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.DEFAULT));
 });

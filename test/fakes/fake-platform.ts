@@ -82,6 +82,7 @@ export function createFakePlatform<Ports extends Partial<Platform>>(ports = {} a
       hasPermission: async () => true,
       isPermissionBlocked: () => false,
       openAppSettings: async () => {},
+      lockOrientation: async () => {},
     },
   };
   return { ...fakes, ...ports } as typeof fakes & Ports & Platform;

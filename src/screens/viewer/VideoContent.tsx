@@ -132,6 +132,7 @@ export function VideoContent(props: OpenPageProps): ReactElement {
             setPositionSec(targetSec);
             if (targetSec < durationSec) setHasEnded(false);
           }}
+          onRotateScreen={props.onRotateScreen}
           onMutedChange={mutedStore.setState}
           onSpeedChange={(nextSpeed) => {
             player.playbackRate = nextSpeed;

@@ -6,6 +6,7 @@ import { PassThroughView } from '../../components/primitives/PassThroughView';
 import { Touchable } from '../../components/primitives/Touchable';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useStore } from '../../hooks/app/use-store';
+import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useIsGuestView } from '../../hooks/session/use-guest-view';
 import type { Item } from '../../lib/vault';
 import { isSlide } from '../../lib/viewer/slideshow';
@@ -17,6 +18,7 @@ import { PageAccessibility } from './PageAccessibility';
 import { PageControlsContext, PageControlsOutlet } from './PageControls';
 import { useHiddenControls } from './use-hidden-controls';
 import { PageActionsContext, type PageAction } from './use-page-action';
+import { useScreenRotation } from './use-screen-rotation';
 import { useSlideshow } from './use-slideshow';
 import type { ViewerActions } from './use-viewer-actions';
 import type { ViewerPaging } from './use-viewer-position';
@@ -94,6 +96,8 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
     pageActions.length > 0,
   );
   const handleSlideStatusChange = useSlideshow(position, paging);
+  const isScreenActive = useIsScreenActive();
+  const rotateScreen = useScreenRotation(isScreenActive && (item.kind === 'video' || isSlideshow));
   const viewActions = createViewActions(position, paging, pageActions);
   const hasToolbar = toolbarActions.length > 0;
   const hasMenu = viewActions.length + menuGroups.length > 0;
@@ -146,6 +150,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
                 onTap={toggleControls}
                 onZoomChange={setIsZoomed}
                 onSlideStatusChange={handleSlideStatusChange}
+                onRotateScreen={rotateScreen}
                 onExport={
                   onExport && pageItem.deletedAt === null ? () => onExport(pageItem) : undefined
                 }

@@ -15,6 +15,8 @@ export interface PageProps {
   readonly onZoomChange: (isZoomed: boolean) => void;
   /** Called through `useSlideStatus`. */
   readonly onSlideStatusChange: (itemId: string, status: SlideStatus) => void;
+  /** Undefined where the screen cannot be turned. */
+  readonly onRotateScreen: (() => void) | undefined;
   /** Undefined for a guest, and for a deleted item. */
   readonly onExport: (() => void) | undefined;
 }
