@@ -6,6 +6,7 @@ import { Icon } from '../../components/primitives/Icon';
 import { Notice } from '../../components/feedback/Notice';
 import { PassThroughView } from '../../components/primitives/PassThroughView';
 import { PrivateImage } from '../../components/media/PrivateImage';
+import { RotatedView } from '../../components/media/RotatedView';
 import { Slider } from '../../components/controls/Slider';
 import { Text } from '../../components/primitives/Text';
 import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
@@ -15,6 +16,7 @@ import { useMediaUri } from '../../hooks/vault/use-media-uri';
 import { useThumbnailUri } from '../../hooks/vault/use-thumbnail-uri';
 import { useToast } from '../../hooks/feedback/use-toast';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
+import { getDisplayedSize } from '../../lib/media/rotation';
 import type { Item } from '../../lib/vault';
 import { Camera } from './Camera';
 import { useShutter } from './use-shutter';
@@ -23,8 +25,8 @@ const DEFAULT_OPACITY_PERCENT = 40;
 
 function getSubtitle(source: Item | undefined, isLandscape: boolean): string {
   if (!source) return 'The earlier photo was deleted';
-  const { width, height, name } = source;
-  if (!width || !height || width === height || width > height === isLandscape) return name;
+  const { width = 0, height = 0 } = getDisplayedSize(source) ?? {};
+  if (width === height || width > height === isLandscape) return source.name;
   return isLandscape ? 'Hold the phone upright' : 'Turn the phone sideways';
 }
 
@@ -90,13 +92,15 @@ export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): R
       shutter={shutter}
       controls={controls}
       overlay={
-        <PrivateImage
-          uri={uri ?? thumbnailUri}
-          label="Earlier photo"
-          contentFit="contain"
-          onError={() => setIsDecodable(false)}
-          style={[StyleSheet.absoluteFill, { opacity: opacityPercent / 100 }]}
-        />
+        <RotatedView rotation={source?.rotation ?? 0}>
+          <PrivateImage
+            uri={uri ?? thumbnailUri}
+            label="Earlier photo"
+            contentFit="contain"
+            onError={() => setIsDecodable(false)}
+            style={[StyleSheet.absoluteFill, { opacity: opacityPercent / 100 }]}
+          />
+        </RotatedView>
       }
     />
   );

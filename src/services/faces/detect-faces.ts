@@ -2,6 +2,7 @@ import { groupFacesByItem, isSameFace, mergeFaces } from '../../lib/catalog/peop
 import { clipBox } from '../../lib/media/box-geometry';
 import { addTileBoxes, planFaceTiles } from '../../lib/media/face-tiles';
 import { cropImage } from '../../lib/media/rgba-image';
+import { rotateImage, toStoredBox } from '../../lib/media/rotation';
 import { throwIfAborted } from '../../lib/abort';
 import type { Item, Vault } from '../../lib/vault';
 import type { FaceBox } from '../../ports/face-detector';
@@ -48,13 +49,20 @@ async function detectBoxes(
   signal: AbortSignal,
 ): Promise<FaceBox[]> {
   const { faceDetector, mediaDecoder } = ports;
-  const image = await decodePhoto({ vault, mediaDecoder, signal }, item, DETECTION_PIXEL_COUNT);
+  // Detectors miss a face that lies on its side.
+  const image = rotateImage(
+    await decodePhoto({ vault, mediaDecoder, signal }, item, DETECTION_PIXEL_COUNT),
+    item.rotation,
+  );
   let boxes = await runDetector(ports, image, signal);
   for (const tile of planFaceTiles(image, faceDetector.minFaceShare)) {
     const tileBoxes = await runDetector(ports, cropImage(image, tile), signal);
     boxes = addTileBoxes(boxes, tileBoxes, tile, image);
   }
-  return boxes.flatMap((box) => clipBox(box) ?? []).sort((left, right) => left.x - right.x);
+  return boxes
+    .flatMap((box) => clipBox(box) ?? [])
+    .sort((left, right) => left.x - right.x)
+    .map((box) => toStoredBox(box, item.rotation));
 }
 
 function commitBoxes(vault: Vault, boxesByItem: ReadonlyMap<string, FaceBox[]>): Promise<void> {

@@ -58,6 +58,16 @@ describe('detection', () => {
     });
   });
 
+  test('detects in the rotated photo, and stores the boxes unrotated', async () => {
+    const { vault, photos, detectFaces, detectFirstPhoto } = await createFixture();
+    const { width, height } = photos[0];
+    photos[0] = { ...photos[0], rotation: 90 };
+    detectFaces.mockResolvedValue([LEFT_BOX]);
+    await detectFirstPhoto();
+    expect(detectFaces.mock.calls).toMatchObject([[{ width: height, height: width }]]);
+    expect(vault.getIndex().faces).toMatchObject([{ box: { ...LEFT_BOX, x: 0.25, y: 0.625 } }]);
+  });
+
   test('detecting again keeps names and hand-placed boxes, and doubles none', async () => {
     const { vault, photos, detectFirstPhoto } = await createFixture();
     const placedFace = await addFace(vault, photos[0].id, { x: 0.1, y: 0.2, w: 0.4, h: 0.4 });

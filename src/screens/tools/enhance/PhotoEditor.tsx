@@ -12,11 +12,7 @@ import { useSheets } from '../../../components/sheets/use-sheets';
 import { useVaultNavigation } from '../../../hooks/navigation/use-vault-navigation';
 import { NEUTRAL_GAINS } from '../../../lib/media/enhance/color-cast';
 import type { Adjustments } from '../../../lib/media/enhance/enhance-shader';
-import {
-  getFramedSize,
-  isOriginalFraming,
-  ORIGINAL_FRAMING,
-} from '../../../lib/media/enhance/framing';
+import { getFramedSize, ORIGINAL_FRAMING } from '../../../lib/media/enhance/framing';
 import type { Item } from '../../../lib/vault';
 import { formatResolution } from '../item-labels';
 import { AdjustControls, CropControls, type EnhanceSettings } from './EnhanceControls';
@@ -24,16 +20,22 @@ import { EnhancePreview } from './EnhancePreview';
 import type { PreviewSource } from './use-preview-source';
 import { useSaveCopy } from './use-save-copy';
 
-const NEUTRAL_SETTINGS: EnhanceSettings = {
-  light: 0,
-  sharpness: 0,
-  isColorCorrected: false,
-  framing: ORIGINAL_FRAMING,
-  cropShapeIndex: null,
-};
+/** The editor starts from the photo as the Viewer shows it, and the copy is rendered that way up. */
+function createNeutralSettings({ rotation }: Item): EnhanceSettings {
+  return {
+    light: 0,
+    sharpness: 0,
+    isColorCorrected: false,
+    framing: { ...ORIGINAL_FRAMING, quarterTurnCount: rotation / 90 },
+    cropShapeIndex: null,
+  };
+}
 
-function hasChanges({ light, sharpness, isColorCorrected, framing }: EnhanceSettings): boolean {
-  return light !== 0 || sharpness !== 0 || isColorCorrected || !isOriginalFraming(framing);
+function hasChanges(settings: EnhanceSettings, { rotation }: Item): boolean {
+  const { light, sharpness, isColorCorrected } = settings;
+  const { quarterTurnCount, crop } = settings.framing;
+  const isReframed = quarterTurnCount !== rotation / 90 || crop.w !== 1 || crop.h !== 1;
+  return light !== 0 || sharpness !== 0 || isColorCorrected || isReframed;
 }
 
 function getAdjustments(settings: EnhanceSettings, { colorGains }: PreviewSource): Adjustments {
@@ -50,10 +52,11 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
   const { confirmAction } = useSheets();
   const isWritable = useIsWritable();
   const { isSaving, saveCopy } = useSaveCopy();
-  const [settings, setSettings] = useState(NEUTRAL_SETTINGS);
+  const neutralSettings = createNeutralSettings(item);
+  const [settings, setSettings] = useState(neutralSettings);
   const [isCropping, setIsCropping] = useState(false);
   const [isOriginalShown, setIsOriginalShown] = useState(false);
-  const isChanged = hasChanges(settings);
+  const isChanged = hasChanges(settings, item);
   const { framing } = settings;
 
   function changeSettings(changes: Partial<EnhanceSettings>): void {
@@ -113,7 +116,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
     </>
   );
 
-  const shownSettings = isOriginalShown ? NEUTRAL_SETTINGS : settings;
+  const shownSettings = isOriginalShown ? neutralSettings : settings;
   const isCropEditable = isCropping && !isOriginalShown;
   return (
     <MediaScreen
@@ -127,7 +130,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
           icon="rotate-ccw"
           label="Reset"
           isDisabled={!isChanged}
-          onPress={() => changeSettings(NEUTRAL_SETTINGS)}
+          onPress={() => changeSettings(neutralSettings)}
         />
       }
       footer={footer}
