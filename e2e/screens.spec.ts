@@ -29,7 +29,7 @@ test('the sample vault opens on a full Gallery', async ({ page }) => {
   await expect(photoTile.locator('img')).toBeVisible();
   await captureScreen(page, 'gallery');
   await photoTile.click();
-  await expect(getButton(page, 'Enhance')).toBeEnabled();
+  await expect(getButton(page, 'Rotate')).toBeEnabled();
   await captureScreen(page, 'viewer');
   await pressButtons(page, 'Close', 'Menu');
   await captureScreen(page, 'gallery-menu');

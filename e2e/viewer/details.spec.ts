@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
+import { createAlbum } from '../../src/services/catalog/album-operations';
 import { createTwoFacePhoto, TWO_FACE_CENTERS } from '../../test/support/sample-photos';
 import { captureScreen } from '../support/capture-screen';
 import { getButton } from '../support/controls';
@@ -55,12 +56,22 @@ test('Info has the details, and keeps a caption through closing and a lock', asy
     })
     .toBuffer();
   const patch = { keywords: ['tram', 'holiday'], latitude: 38.7223, longitude: -9.1393 };
-  await openSeededVault(page, { files: [{ ...photo, buffer, patch }] });
+  await openSeededVault(page, {
+    files: [{ ...photo, buffer, patch }],
+    editVault: (vault) => createAlbum(vault, 'Summer', [vault.getIndex().items[0]!.id]),
+  });
   await openItem(page, 'Tram.jpg');
   const captionField = page.getByRole('textbox', { name: 'Caption' });
 
   await pressButtons(page, 'Info');
-  for (const text of ['Lisbon, Portugal', /tram.*holiday/]) {
+  for (const text of [
+    'Lisbon, Portugal',
+    /Albums.Summer/,
+    /tram.*holiday/,
+    'FUJIFILM X-T4',
+    'XF23mmF2 R WR',
+    '1/250 s · f/2.8 · ISO 160 · 23 mm',
+  ]) {
     await expect(page.getByRole('dialog')).toContainText(text);
   }
   await captionField.fill('Eléctrico 28');

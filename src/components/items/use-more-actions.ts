@@ -7,6 +7,7 @@ import type { ItemSelection } from '../grid/use-item-selection';
 import type { SheetAction } from '../sheets/ActionList';
 import { useSheets } from '../sheets/use-sheets';
 import { useItemActions } from './use-item-actions';
+import { usePresentation } from './use-presentation';
 
 type ShowMoreActions = (items: readonly Item[], overflowActions: readonly SheetAction[]) => void;
 
@@ -14,6 +15,7 @@ type ShowMoreActions = (items: readonly Item[], overflowActions: readonly SheetA
 export function useMoreActions(selection: ItemSelection): ShowMoreActions {
   const navigation = useVaultNavigation();
   const itemActions = useItemActions();
+  const { createPresentationActions } = usePresentation();
   const { showActions } = useSheets();
   const viewOnlyMessage = useViewOnlyMessage();
   const isDisabled = !useIsWritable();
@@ -46,6 +48,7 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
     const photos = items.filter(({ kind }) => kind === 'photo');
     const actions: (SheetAction | false)[] = [
       ...overflowActions,
+      ...createPresentationActions(items),
       {
         icon: 'heart',
         label: items.every(({ isFavorite }) => isFavorite) ? 'Unfavourite' : 'Favourite',

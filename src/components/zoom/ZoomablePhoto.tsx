@@ -51,6 +51,8 @@ interface ZoomablePhotoProps {
   readonly isGestureEnabled?: boolean;
   /** Shows only the thumbnail, and cancels or releases the full photo. */
   readonly isThumbnailOnly?: boolean;
+  /** Keeps TalkBack from reading the file name, where another view describes the photo. */
+  readonly isLabelledElsewhere?: boolean;
   readonly onTap?: () => void;
   /** Loading ends when the full photo is decoded, or cannot be shown. */
   readonly onLoadingChange?: (isLoading: boolean) => void;
@@ -65,6 +67,7 @@ interface ZoomablePhotoProps {
 function PhotoLayers({
   item,
   isThumbnailOnly = false,
+  isLabelledElsewhere,
   onLoadingChange,
   onExport,
   controls,
@@ -94,6 +97,7 @@ function PhotoLayers({
         {(contentSize) => (
           <>
             <View
+              importantForAccessibility={isLabelledElsewhere ? 'no-hide-descendants' : 'auto'}
               className={`items-center justify-center ${backgroundClass}`}
               style={[getRotatedStyle(contentSize, rotation), { pointerEvents: 'none' }]}
             >

@@ -32,6 +32,8 @@ export type VaultRouteParams = {
     pageIndex?: number;
     /** Opens the text document `itemId` at the first of these words. */
     findText?: string;
+    /** Starts a slideshow at `itemId`. */
+    isSlideshow?: boolean;
   };
   Camera: { folderId: string | null };
   Trace: { itemId: string };

@@ -8,7 +8,8 @@ import { useSession } from '../session/use-session';
 /** The current items of `query`, which is compared by value. */
 export function useItems(query: ItemQuery): readonly Item[] {
   const catalog = getCatalog(useSession());
-  const queryKey = JSON.stringify(query);
+  // The query of a selection can hold every id of the vault.
+  const queryKey = useMemo(() => JSON.stringify(query), [query]);
   const selectItems = useMemo(
     () => createItemSelector(catalog, JSON.parse(queryKey) as ItemQuery),
     [catalog, queryKey],

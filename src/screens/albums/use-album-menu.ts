@@ -1,4 +1,5 @@
 import { useExport } from '../../components/items/use-export';
+import { usePresentation } from '../../components/items/use-presentation';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
@@ -7,10 +8,13 @@ import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { quoteName } from '../../lib/text/format-name';
 import type { Album } from '../../lib/vault';
 import { deleteAlbum, renameAlbum } from '../../services/catalog/album-operations';
+import { getCatalog } from '../../services/catalog/session-catalog';
 
 /** The function shows an album's actions. */
 export function useAlbumMenu(onDelete: () => void): (album: Album) => void {
-  const { vault } = useSession();
+  const session = useSession();
+  const { vault } = session;
+  const { createPresentationActions } = usePresentation();
   const { confirmAction, promptText, showActions } = useSheets();
   const { showError, showToast } = useToast();
   const { exportAlbum } = useExport();
@@ -45,6 +49,10 @@ export function useAlbumMenu(onDelete: () => void): (album: Album) => void {
       title: album.name,
       message: viewOnlyMessage ?? undefined,
       actions: [
+        ...createPresentationActions(getCatalog(session).getAlbumItems(album.id), {
+          type: 'album',
+          albumId: album.id,
+        }),
         { icon: 'edit-2', label: 'Rename', isDisabled, onPress: () => promptRename(album) },
         { icon: 'share-2', label: 'Export', onPress: () => exportAlbum(album) },
         {

@@ -4,12 +4,14 @@ import { ItemThumbnail } from '../../components/items/ItemThumbnail';
 import { Row } from '../../components/layout/Row';
 import { useItem } from '../../hooks/vault/use-item';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { getItemAlbums } from '../../lib/catalog/albums';
 import { getDisplayedSize } from '../../lib/media/rotation';
 import { findPlace } from '../../lib/places/find-place';
 import { formatBytes, formatDateTime, formatDuration } from '../../lib/text/format';
 import { formatFolderPath, isolateName } from '../../lib/text/format-name';
 import { getFolderPath, type Derivation, type Item } from '../../lib/vault';
 import { formatPlace } from '../../messages/place-messages';
+import { CameraSection } from './CameraSection';
 import { CaptionField } from './CaptionField';
 import { InfoSection } from './InfoSection';
 
@@ -28,6 +30,8 @@ interface ItemInfoProps {
 export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
   const { capturedAt, durationMs, derivation } = item;
   const folders = useVaultIndex((index) => index.folders);
+  const albums = useVaultIndex((index) => index.albums);
+  const albumNames = getItemAlbums(albums, item).map(({ name }) => name);
   const source = useItem(item.derivedFromId);
   const derivationLabel = derivation && DERIVATION_LABELS[derivation];
   const place = findPlace(item);
@@ -41,6 +45,7 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
         facts={[
           { label: 'Taken', value: capturedAt && formatDateTime(item.timelineMs) },
           { label: 'Place', value: place && formatPlace(place) },
+          { label: 'Albums', value: formatNames(albumNames) },
           { label: 'Folder', value: formatFolderPath(getFolderPath(folders, item.folderId)) },
           { label: 'Keywords', value: formatNames(item.keywords) },
           ...(derivationLabel && !source
@@ -48,6 +53,7 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
             : []),
         ]}
       />
+      <CameraSection itemId={item.id} />
       <InfoSection
         title="File"
         facts={[

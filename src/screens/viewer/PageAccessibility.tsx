@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReportInteraction } from '../../hooks/session/use-report-interaction';
+import { useItemLabel } from '../../hooks/vault/use-item-label';
 import type { Item } from '../../lib/vault';
 import type { TileAction } from './ViewerMenu';
 
@@ -15,13 +16,14 @@ interface PageAccessibilityProps {
  */
 export function PageAccessibility({ item, actions }: PageAccessibilityProps): ReactElement {
   const reportInteraction = useReportInteraction();
+  const itemLabel = useItemLabel(item);
   const enabledActions = actions.filter(({ isDisabled }) => !isDisabled);
   return (
     <View
       accessible
       role="group"
       testID="viewer-page"
-      aria-label={item.caption ?? item.name}
+      aria-label={itemLabel}
       aria-live="polite"
       accessibilityActions={enabledActions.map(({ label }) => ({ name: label, label }))}
       onAccessibilityAction={({ nativeEvent }) => {

@@ -29,6 +29,7 @@ export function PhotoPage(props: PageProps): ReactElement {
 
   return (
     <ZoomablePhoto
+      isLabelledElsewhere
       item={item}
       zoomState={zoomState}
       isThumbnailOnly={!isCurrent && !isPreloaded}

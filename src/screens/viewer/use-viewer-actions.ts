@@ -89,6 +89,7 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
   );
 
   const organizeActions: SheetAction[] = [
+    createWriteAction('book-open', 'Add to album', () => itemActions.addToAlbum(items)),
     createWriteAction('edit-2', 'Rename', () => itemActions.renameItem(item)),
     createWriteAction('folder', 'Move', () => itemActions.moveItems(items)),
     createWriteAction('calendar', 'Change date', () => itemActions.changeDate(items)),

@@ -1,0 +1,26 @@
+import type { CameraDetails } from '../lib/media/metadata/camera-details';
+import { formatNumber } from '../lib/text/format';
+
+/** Cameras show longer times as decimals: 1/4 s, but 0.3 s. */
+const MAX_FRACTION_SEC = 0.25;
+
+const formatTenths = (value: number): string => formatNumber(Math.round(value * 10) / 10);
+
+function formatExposureTime(timeSec: number): string {
+  return timeSec > MAX_FRACTION_SEC
+    ? `${formatTenths(timeSec)} s`
+    : `1/${Math.round(1 / timeSec)} s`;
+}
+
+/** "1/250 s · f/2.8 · ISO 160 · 23 mm", without the unknown parts. */
+export function formatExposure(details: CameraDetails): string {
+  const { exposureTimeSec, fNumber, iso, focalLengthMm } = details;
+  return [
+    exposureTimeSec && formatExposureTime(exposureTimeSec),
+    fNumber && `f/${formatTenths(fNumber)}`,
+    iso && `ISO ${iso}`,
+    focalLengthMm && `${formatTenths(focalLengthMm)} mm`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
