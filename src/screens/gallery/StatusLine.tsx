@@ -6,7 +6,8 @@ import { Touchable } from '../../components/primitives/Touchable';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useStatusNotices, type StatusNotice } from '../status-notice';
 
-const CONTENT_CLASS = 'min-h-11 flex-1 flex-row items-center gap-2 py-2 pl-3';
+/** Reversed, so that the texts are in the order of the button's label. */
+const CONTENT_CLASS = 'min-h-11 flex-1 flex-row-reverse items-center gap-2 py-2 pl-3';
 const END_BUTTON_CLASS = 'min-h-11 min-w-11 items-center justify-center';
 
 interface NoticeRowProps {
@@ -23,12 +24,12 @@ function NoticeRow({ notice, endButton, onBeforeAction }: NoticeRowProps): React
   const surfaceClass = isDamage ? 'border-danger bg-danger-surface' : 'border-border bg-surface';
   const contentClass = `${CONTENT_CLASS} ${endButton || dismissal ? '' : 'pr-3'}`;
   const content = (
-    <>
+    <View className="flex-1 flex-row items-center gap-2">
       <Icon name={icon} size={15} tone={isDamage ? 'danger' : 'secondary'} />
       <Text aria-live="polite" variant="footnote" className="flex-1">
         {message}
       </Text>
-    </>
+    </View>
   );
   return (
     <View className="flex-row items-center">
@@ -42,7 +43,6 @@ function NoticeRow({ notice, endButton, onBeforeAction }: NoticeRowProps): React
           }}
           className={contentClass}
         >
-          {content}
           <Text
             isBold
             variant="footnote"
@@ -51,6 +51,7 @@ function NoticeRow({ notice, endButton, onBeforeAction }: NoticeRowProps): React
           >
             {action.label}
           </Text>
+          {content}
         </Touchable>
       ) : (
         <View className={contentClass}>{content}</View>
