@@ -19,6 +19,7 @@ import {
   createBrowserSourceReader,
 } from './adapters/browser-source-files';
 import { createBrowserTempFileStore } from './adapters/browser-temp-file-store';
+import { createBrowserTextRecognizer } from './adapters/browser-text-recognizer';
 import { createBrowserVolumeMonitor } from './adapters/browser-volume-monitor';
 import { BrowserCameraPreview } from './adapters/BrowserCameraPreview';
 import { BrowserPdfView } from './adapters/BrowserPdfView';
@@ -47,6 +48,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
     imageReferenceReader: createBrowserImageReferenceReader(),
     mediaUriProvider,
     faceDetector: createBrowserFaceDetector(mediaDecoder),
+    textRecognizer: createBrowserTextRecognizer(),
     biometricKeyStore: createBrowserBiometricKeyStore(),
     appLifecycle: createBrowserAppLifecycle(),
     settingsStore: createBrowserSettingsStore(),

@@ -63,10 +63,14 @@ async function decodeVideo(source: MediaSource, maxPixelCount: number): Promise<
   }
 }
 
-async function decodePdf(source: MediaSource, maxPixelCount: number): Promise<DecodedImage> {
+async function decodePdf(
+  source: MediaSource,
+  maxPixelCount: number,
+  pageIndex: number,
+): Promise<DecodedImage> {
   const loadingTask = await loadPdf(await readSource(source), null);
   try {
-    const page = await (await loadingTask.promise).getPage(1);
+    const page = await (await loadingTask.promise).getPage(pageIndex + 1);
     const { width, height } = page.getViewport({ scale: 1 });
     const canvas = document.createElement('canvas');
     await renderPdfPage(page, canvas, Math.sqrt((maxPixelCount * width) / height)).promise;
@@ -84,9 +88,9 @@ const DECODERS = { photo: decodePhoto, video: decodeVideo, pdf: decodePdf };
 
 export function createBrowserMediaDecoder(): MediaDecoder {
   return {
-    async decodeImage(source, { kind, maxPixelCount }) {
+    async decodeImage(source, { kind, maxPixelCount, pageIndex = 0 }) {
       try {
-        return await DECODERS[kind](source, maxPixelCount);
+        return await DECODERS[kind](source, maxPixelCount, pageIndex);
       } catch (error) {
         if (isStorageError(error)) throw error;
         return null;

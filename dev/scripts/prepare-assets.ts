@@ -18,6 +18,10 @@ const VENDOR_ASSETS = [
   ['@vladmandic/face-api/model/tiny_face_detector_model.bin', 'face-api'],
   // Its version must be that of the TensorFlow.js inside face-api.
   ['@tensorflow/tfjs-backend-wasm/dist/tfjs-backend-wasm-simd.wasm', 'face-api'],
+  ['tesseract.js/dist/tesseract.esm.min.js', 'tesseract'],
+  ['tesseract.js/dist/worker.min.js', 'tesseract'],
+  ['tesseract.js-core/tesseract-core-simd-lstm.wasm.js', 'tesseract'],
+  ['@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz', 'tesseract'],
 ] as const;
 
 /** Writes the files that the page loads by URL instead of through Metro. */

@@ -26,11 +26,11 @@ function takePixels(
 
 export function createAndroidMediaDecoder(native: VaultNative): MediaDecoder {
   return {
-    async decodeImage(source, { kind, maxPixelCount }) {
+    async decodeImage(source, { kind, maxPixelCount, pageIndex = 0 }) {
       // The native parameter is a Long, to which Infinity does not convert.
       const pixelLimit = Math.min(maxPixelCount, Number.MAX_SAFE_INTEGER);
       const bitmap = await ('uri' in source
-        ? runStorageTask(() => native.decodeUri(source.uri, kind, pixelLimit))
+        ? runStorageTask(() => native.decodeUri(source.uri, kind, pixelLimit, pageIndex))
         : native.decodeBytes(source.bytes, pixelLimit));
       if (bitmap === null) return null;
       const { handle, sourceWidth, sourceHeight } = bitmap;

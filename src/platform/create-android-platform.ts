@@ -18,6 +18,7 @@ import { createAndroidShareReceiver } from './android-share-receiver';
 import { createAndroidSodium } from './android-sodium';
 import { createAndroidSourceDeleter, createAndroidSourceReader } from './android-source-files';
 import { createAndroidTempFileStore } from './android-temp-file-store';
+import { createAndroidTextRecognizer } from './android-text-recognizer';
 import { createAndroidVolumeMonitor } from './android-volume-monitor';
 import { AndroidCameraPreview } from './AndroidCameraPreview';
 import { AndroidPdfView } from './AndroidPdfView';
@@ -48,6 +49,7 @@ export function createAndroidPlatform(): Platform {
     imageReferenceReader: createAndroidImageReferenceReader(native),
     mediaUriProvider: createAndroidMediaUriProvider(native),
     faceDetector: createAndroidFaceDetector(),
+    textRecognizer: createAndroidTextRecognizer(native),
     biometricKeyStore: androidBiometricKeyStore,
     appLifecycle: lifecycle,
     settingsStore: AsyncStorage,

@@ -15,8 +15,10 @@ export interface DecodedImage extends RgbaImage {
 }
 
 export interface DecodeOptions {
-  /** A video gives an early frame, a PDF its first page. */
+  /** A video gives an early frame, a PDF one page. */
   readonly kind: 'photo' | 'video' | 'pdf';
+  /** The page of a PDF; 0 by default. */
+  readonly pageIndex?: number;
   /**
    * A larger source is scaled by `sqrt(maxPixelCount / (width * height))`, with a smoothing
    * filter, each edge rounded and at least 1. A smaller photo or frame is not enlarged.

@@ -13,6 +13,7 @@ import type { SodiumApi } from './sodium-api';
 import type { FilePicker, ShareReceiver, SourceDeleter, SourceReader } from './source-files';
 import type { FileExporter, TempFileStore } from './temp-file-store';
 import type { TemporaryGrants } from './temporary-grants';
+import type { TextRecognizer } from './text-recognizer';
 import type { VaultStorage } from './vault-storage';
 import type { VolumeMonitor } from './volume-monitor';
 
@@ -35,6 +36,7 @@ export interface Platform {
   readonly imageReferenceReader: ImageReferenceReader;
   readonly mediaUriProvider: MediaUriProvider;
   readonly faceDetector: FaceDetector;
+  readonly textRecognizer: TextRecognizer;
   readonly biometricKeyStore: BiometricKeyStore;
   readonly appLifecycle: AppLifecycle;
   readonly settingsStore: SettingsStore;

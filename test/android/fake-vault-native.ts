@@ -7,6 +7,8 @@ import type {
 } from '../../modules/vault-native/src/vault-native-types';
 import type { RgbaImage } from '../../src/ports/media-decoder';
 import { FakeEntryDecoder } from './fake-entry-decoder';
+import type { TextBox } from '../../src/ports/text-recognizer';
+import { createRecognizedLines } from '../fakes/fake-text-recognizer';
 import { FakeNativeStorage } from './fake-native-storage';
 
 /** vault-native in memory. sharp decodes photos; an image reference is an `RgbaImage`. */
@@ -20,6 +22,8 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
   readonly keystoreEntries = new Map<string, string>();
   isKeystoreKeyUnrecoverable = false;
   isScreenKeptOn = false;
+  /** What OCR finds in every bitmap. */
+  recognizedText = '';
   private readonly decoder = createSharpMediaDecoder();
   private readonly events = new EventEmitter().setMaxListeners(0);
   private readonly timers = new Map<number, ReturnType<typeof setTimeout>>();
@@ -136,6 +140,16 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
 
   encodeBitmap(handle: number, quality: number) {
     return this.decoder.encodeJpeg(this.bitmaps.get(handle)!, quality);
+  }
+
+  async recognizeText(handle: number) {
+    const { width, height } = this.bitmaps.get(handle)!;
+    const getEdges = ({ x, y, w, h }: TextBox) =>
+      [x * width, y * height, (x + w) * width, (y + h) * height] as const;
+    return createRecognizedLines(this.recognizedText).map((line) => ({
+      edges: getEdges(line.box),
+      words: line.words.map(({ text, box }) => ({ text, edges: getEdges(box) })),
+    }));
   }
 
   createBitmap(pixels: Uint8Array, width: number, height: number) {

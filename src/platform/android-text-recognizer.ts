@@ -1,0 +1,20 @@
+import type { VaultNative } from '../../modules/vault-native/src/vault-native-types';
+import { toTextBox } from '../lib/documents/text-box';
+import type { TextRecognizer } from '../ports/text-recognizer';
+
+export function createAndroidTextRecognizer(native: VaultNative): TextRecognizer {
+  return {
+    async recognizeText(image) {
+      const handle = native.createBitmap(image.pixels, image.width, image.height);
+      try {
+        const lines = await native.recognizeText(handle);
+        return lines.map((line) => ({
+          box: toTextBox(line.edges, image),
+          words: line.words.map(({ text, edges }) => ({ text, box: toTextBox(edges, image) })),
+        }));
+      } finally {
+        native.closeBitmap(handle);
+      }
+    },
+  };
+}
