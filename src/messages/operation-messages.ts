@@ -23,6 +23,7 @@ const PHASE_TITLES: Readonly<Record<OperationPhase, string>> = {
   repairingVault: 'Repairing vault',
   replacingDamagedItems: 'Replacing damaged items',
   savingCopy: 'Saving copy',
+  savingPdf: 'Saving PDF',
   verifyingBackup: 'Verifying backup',
   verifyingCopy: 'Verifying copy',
 };

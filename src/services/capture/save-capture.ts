@@ -32,7 +32,10 @@ export class UnsavedCaptureError extends Error {
 }
 
 /** Resolves to false if `delivery` is still pending after `DELIVERY_TIMEOUT_MS`. */
-function waitForDelivery(lifecycle: AppLifecycle, delivery: Promise<unknown>): Promise<boolean> {
+export function waitForDelivery(
+  lifecycle: AppLifecycle,
+  delivery: Promise<unknown>,
+): Promise<boolean> {
   return new Promise((resolve) => {
     const cancelTimer = lifecycle.startTimer(DELIVERY_TIMEOUT_MS, () => resolve(false));
     void Promise.allSettled([delivery]).then(() => {

@@ -4,6 +4,7 @@ import type { Framing } from '../../lib/media/enhance/framing';
 import type { Item, Vault } from '../../lib/vault';
 import type { RgbaImage } from '../../ports/media-decoder';
 import type { Platform } from '../../ports/platform';
+import { findStoredItemId } from '../operations/find-stored-item';
 import type { OperationDefinition } from '../operations/operation-definition';
 import {
   continueOperation,
@@ -49,19 +50,6 @@ interface EnhanceRenderer {
   ) => Promise<RgbaImage>;
 }
 
-/** An interrupted attempt may have committed its copy, or left a blob for recovery to index. */
-async function findStoredCopyId(
-  vault: Vault,
-  attemptIds: readonly string[],
-): Promise<string | undefined> {
-  if (attemptIds.length === 0) return undefined;
-  const findId = (): string | undefined => attemptIds.find((id) => vault.getItem(id));
-  await vault.waitUntilLoaded();
-  // Unlike `waitUntilIdle`, a write rejects if the recovery that precedes it fails.
-  if (findId() === undefined) await vault.commitEdits(() => []);
-  return findId();
-}
-
 /** Save as copy. Rendering needs the foreground, so a lock defers it to the next unlock. */
 export function defineEnhanceOperation(renderer: EnhanceRenderer): EnhanceOperation {
   return {
@@ -75,7 +63,7 @@ export function defineEnhanceOperation(renderer: EnhanceRenderer): EnhanceOperat
     async run(context) {
       const { session, platform, input, checkpoints, signal } = context;
       const { vault } = session;
-      const storedCopyId = await findStoredCopyId(vault, checkpoints);
+      const storedCopyId = await findStoredItemId(vault, checkpoints);
       if (!vault.getItem(input.itemId)) await vault.waitUntilLoaded();
       const item = vault.getItem(input.itemId);
       if (storedCopyId !== undefined) {

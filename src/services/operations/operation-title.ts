@@ -19,6 +19,7 @@ export type OperationPhase =
   | 'repairingVault'
   | 'replacingDamagedItems'
   | 'savingCopy'
+  | 'savingPdf'
   | 'verifyingBackup'
   | 'verifyingCopy';
 

@@ -97,7 +97,8 @@ export function createImageInfo({ width, height }: Size): ImageInfo {
 /** The caller disposes of the result. */
 export function createSkiaImage(skia: SkiaApi, image: RgbaImage, rectangle: Rectangle): SkImage {
   // The native `fromBytes` ignores a view's offset and length, so it gets a whole buffer.
-  const data = skia.Data.fromBytes(cropImage(image, rectangle).pixels);
+  const isWholeBuffer = image.pixels.buffer.byteLength === rectangle.width * rectangle.height * 4;
+  const data = skia.Data.fromBytes((isWholeBuffer ? image : cropImage(image, rectangle)).pixels);
   const skiaImage = skia.Image.MakeImage(createImageInfo(rectangle), data, rectangle.width * 4);
   data.dispose();
   if (!skiaImage) throw new Error(`MakeImage failed for ${rectangle.width}x${rectangle.height}`);

@@ -105,6 +105,8 @@ export function createVaultFacade(core: VaultCore): Vault {
         return null;
       }
     },
+    encryptBytes: (bytes, path) => keys.encryptMessage(deviceKeyLabel, bytes, encodeUtf8(path)),
+    decryptBytes: (bytes, path) => keys.decryptMessage(deviceKeyLabel, bytes, encodeUtf8(path)),
 
     getPasswordId: () => getPasswordId(sodium, keyRecords.getRecord()),
     getEraseThreshold: () => keyRecords.getRecord().eraseThreshold,

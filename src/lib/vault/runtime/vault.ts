@@ -144,6 +144,9 @@ export interface Vault {
   encryptText(text: string): string;
   /** Null if `ciphertext` does not authenticate under this vault's key. */
   decryptText(ciphertext: string): string | null;
+  /** As `encryptText`, for the content of the file at `path`, to which the result is bound. */
+  encryptBytes(bytes: Uint8Array, path: string): Uint8Array;
+  decryptBytes(ciphertext: Uint8Array, path: string): Uint8Array | null;
 
   /** Changes with every password change, on any device. */
   getPasswordId(): string;
