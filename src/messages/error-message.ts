@@ -8,6 +8,7 @@ import { describeEnhanceError } from './enhance-messages';
 import { describeExportError } from './export-messages';
 import { describeImportError } from './import-messages';
 import { describeMediaError } from './media-messages';
+import { describeScanError } from './scan-messages';
 import { BIOMETRIC_ERROR_MESSAGES, describeDeletionError } from './session-messages';
 import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
 
@@ -30,7 +31,8 @@ export function findErrorMessage(error: unknown): string | null {
     describeEnhanceError(error) ??
     describeExportError(error) ??
     describeImportError(error) ??
-    describeMediaError(error)
+    describeMediaError(error) ??
+    describeScanError(error)
   );
 }
 

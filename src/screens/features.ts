@@ -6,6 +6,7 @@ import { exportFeature } from './export/export-feature';
 import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
 import type { OperationView } from './operation-view';
+import { scanFeature } from './scan/scan-feature';
 import { settingsFeature } from './settings/settings-feature';
 import { swapFeature } from './swap/swap-feature';
 import { toolsFeature } from './tools/tools-feature';
@@ -21,6 +22,7 @@ export const FEATURES: readonly Feature[] = [
   exportFeature,
   viewerFeature,
   captureFeature,
+  scanFeature,
   toolsFeature,
   backupFeature,
   swapFeature,

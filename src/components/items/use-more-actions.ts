@@ -1,8 +1,11 @@
+import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { formatCount } from '../../lib/text/format';
 import type { Item } from '../../lib/vault';
+import { startDraftFromPhotos } from '../../services/scan/add-pages';
 import type { ItemSelection } from '../grid/use-item-selection';
 import type { SheetAction } from '../sheets/ActionList';
 import { useSheets } from '../sheets/use-sheets';
@@ -14,6 +17,8 @@ type ShowMoreActions = (items: readonly Item[], overflowActions: readonly SheetA
 /** The function shows a selection's More menu, which starts with what the capsule left out. */
 export function useMoreActions(selection: ItemSelection): ShowMoreActions {
   const navigation = useVaultNavigation();
+  const session = useSession();
+  const { showError } = useToast();
   const itemActions = useItemActions();
   const { createPresentationActions } = usePresentation();
   const { showActions } = useSheets();
@@ -36,6 +41,16 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
     };
   }
 
+  async function makePdf(photos: readonly Item[]): Promise<boolean> {
+    try {
+      navigation.navigate('Scan', { draftId: await startDraftFromPhotos(session, photos) });
+      return true;
+    } catch (error) {
+      showError(error);
+      return false;
+    }
+  }
+
   return (items, overflowActions) => {
     /** The selection survives a cancelled or failed edit. */
     const createEdit = (
@@ -55,6 +70,11 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
         ...createEdit(itemActions.toggleFavorite),
       },
       photos.length > 0 && createCompareAction(items),
+      photos.length === items.length && {
+        icon: 'file-plus',
+        label: 'Make a PDF',
+        ...createEdit(makePdf),
+      },
       items.length === 1 && {
         icon: 'edit-2',
         label: 'Rename',

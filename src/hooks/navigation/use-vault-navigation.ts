@@ -36,6 +36,7 @@ export type VaultRouteParams = {
     isSlideshow?: boolean;
   };
   Camera: { folderId: string | null };
+  Scan: { draftId: string };
   Trace: { itemId: string };
   Recorder: { folderId: string | null };
   Faces: { itemId: string };

@@ -4,6 +4,7 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useStartScan } from '../scan/unfinished-scans';
 import { useImport } from '../transfer/use-import';
 
 interface AddMenu {
@@ -17,6 +18,7 @@ export function useAddMenu(folderId: string | null): AddMenu {
   const { showActions } = useSheets();
   const { showToast } = useToast();
   const { importFiles, importDirectory } = useImport();
+  const startScan = useStartScan(folderId);
   const promptNewFolder = useFolderPrompt();
   const isDisabled = !useIsWritable();
 
@@ -37,6 +39,7 @@ export function useAddMenu(folderId: string | null): AddMenu {
         title: 'Add',
         actions: [
           { icon: 'camera', label: 'Camera', onPress: openCamera },
+          { icon: 'maximize', label: 'Scan', onPress: startScan },
           { icon: 'download', label: 'Import files', onPress: pickFiles },
           {
             icon: 'folder',

@@ -43,6 +43,7 @@ const ROUTES = FEATURES.flatMap(({ routes }) => Object.entries(routes)) as [
 const DARK_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'Viewer',
   'Camera',
+  'Scan',
   'Trace',
   'Enhance',
   'Compare',

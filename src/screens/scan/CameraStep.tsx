@@ -1,0 +1,165 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { MediaScreen } from '../../components/layout/MediaScreen';
+import { PassThroughView } from '../../components/primitives/PassThroughView';
+import { Touchable } from '../../components/primitives/Touchable';
+import { playHaptic } from '../../hooks/feedback/haptics';
+import { useAsyncAction } from '../../hooks/feedback/use-async-action';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
+import { useBackButton } from '../../hooks/navigation/use-back-button';
+import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
+import { useSession } from '../../hooks/session/use-session';
+import { formatCount } from '../../lib/text/format';
+import type { CameraHandle } from '../../ports/camera-preview';
+import { capturePage } from '../../services/scan/add-pages';
+import type { ScanDraft } from '../../services/scan/scan-draft';
+import { PermissionState } from '../capture/PermissionState';
+import { usePermission } from '../capture/use-permission';
+import { Viewfinder } from '../capture/Viewfinder';
+import { PageThumbnail } from './PageStrip';
+
+const HEADER_HEIGHT = 52;
+
+interface CameraStepProps {
+  readonly draft: ScanDraft;
+  readonly retakenPageId: string | null;
+  readonly isFlashOn: boolean;
+  readonly onToggleFlash: () => void;
+  readonly onCapture: (pageId: string) => void;
+  readonly onClose: () => void;
+}
+
+export function CameraStep(props: CameraStepProps): ReactElement {
+  const { draft, retakenPageId, isFlashOn, onToggleFlash, onCapture, onClose } = props;
+  const session = useSession();
+  const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const { showError } = useToast();
+  const permission = usePermission('camera');
+  const cameraRef = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [zoom, setZoom] = useState(0);
+  const { isRunning: isCapturing, runAction } = useAsyncAction();
+  const { pages } = draft;
+  const retakenIndex = pages.findIndex(({ id }) => id === retakenPageId);
+  const canFinish = pages.length > 0 && retakenPageId === null;
+
+  // The camera is released while another screen covers this one.
+  const isScreenActive = useIsScreenActive();
+  if (!isScreenActive && status === 'ready') setStatus('starting');
+
+  function closeCamera(): void {
+    // Unmounting the camera would discard the photo that it is taking.
+    if (!isCapturing) onClose();
+  }
+  useBackButton(closeCamera);
+
+  function pressShutter(): void {
+    const camera = cameraRef.current;
+    if (!camera) return;
+    playHaptic('selection');
+    const target = { draftId: draft.id, retakenPageId };
+    runAction(() =>
+      capturePage(session, target, () => camera.takePhoto()).then(onCapture, showError),
+    );
+  }
+
+  function renderContent(): ReactNode {
+    if (!permission.isGranted) return <PermissionState permission={permission} />;
+    if (status === 'failed') {
+      return (
+        <EmptyState
+          icon="camera-off"
+          title="The camera did not start"
+          message="Close any other app that is using it."
+          actions={[{ label: 'Try again', onPress: () => setStatus('starting') }]}
+        />
+      );
+    }
+    return (
+      isScreenActive && (
+        <Viewfinder
+          ref={cameraRef}
+          mode="photo"
+          facing="back"
+          flash={isFlashOn ? 'on' : 'off'}
+          zoom={zoom}
+          onReady={() => setStatus('ready')}
+          onError={() => setStatus('failed')}
+          onZoomChange={setZoom}
+        >
+          {isCapturing && <View className="absolute inset-0 bg-scrim" />}
+        </Viewfinder>
+      )
+    );
+  }
+
+  const shutterBar = (
+    <PassThroughView
+      className={`items-center justify-evenly ${isLandscape ? 'flex-1 flex-col-reverse' : 'flex-row'}`}
+    >
+      <View className="min-h-[72px] min-w-24 items-center justify-center">
+        {canFinish && (
+          <PageThumbnail
+            draft={draft}
+            pageIndex={pages.length - 1}
+            label={`Review ${formatCount(pages.length, 'page')}`}
+            onPress={closeCamera}
+          />
+        )}
+      </View>
+      <Touchable
+        aria-label="Scan page"
+        isDisabled={status !== 'ready' || isCapturing}
+        onPress={pressShutter}
+        className="h-[76px] w-[76px] rounded-full border-4 border-white bg-scrim p-[5px]"
+      >
+        <View className="flex-1 rounded-full bg-white" />
+      </Touchable>
+      <View className="min-h-[72px] min-w-24 items-center justify-center">
+        {canFinish && <Button label="Done" onPress={closeCamera} />}
+      </View>
+    </PassThroughView>
+  );
+
+  return (
+    <MediaScreen
+      title={
+        retakenIndex === -1 ? `Scan page ${pages.length + 1}` : `Retake page ${retakenIndex + 1}`
+      }
+      subtitle="Keep all four corners in view"
+      onClose={closeCamera}
+      actions={
+        status === 'ready' && (
+          <IconButton
+            variant="floating"
+            icon={isFlashOn ? 'zap' : 'zap-off'}
+            tone={isFlashOn ? 'accent' : 'primary'}
+            label={isFlashOn ? 'Flash on' : 'Flash off'}
+            onPress={onToggleFlash}
+          />
+        )
+      }
+      footer={!isLandscape && shutterBar}
+    >
+      {renderContent()}
+      {isLandscape && (
+        <PassThroughView
+          className="absolute"
+          style={{
+            top: insets.top + HEADER_HEIGHT,
+            right: insets.right + 4,
+            bottom: insets.bottom,
+          }}
+        >
+          {shutterBar}
+        </PassThroughView>
+      )}
+    </MediaScreen>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionCapsule } from '../../components/controls/ActionCapsule';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { LoadingState } from '../../components/feedback/LoadingState';
+import { ViewOnlyNotice } from '../../components/items/ViewOnlyNotice';
+import { MediaScreen } from '../../components/layout/MediaScreen';
+import { PrivateImage } from '../../components/media/PrivateImage';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import type { ScanDraft } from '../../services/scan/scan-draft';
+import { PageStrip } from './PageStrip';
+import { usePagePreview } from './use-page-preview';
+import { useReviewActions } from './use-review-actions';
+
+interface ReviewStepProps {
+  readonly draft: ScanDraft;
+  readonly pageIndex: number;
+  readonly onSelect: (pageIndex: number) => void;
+  readonly onCrop: (pageId: string) => void;
+  readonly onRetake: (pageId: string) => void;
+  readonly onAddPage: () => void;
+}
+
+function PagePreview({ draft, pageIndex }: ReviewStepProps): ReactElement {
+  const { image, error } = usePagePreview(draft.id, draft.pages[pageIndex]!, 'page');
+  if (error !== null) return <ErrorState title="This page cannot be shown" error={error} />;
+  if (!image) return <LoadingState label="Straightening the page" />;
+  return (
+    <View className="mx-3 my-1 flex-1">
+      <PrivateImage
+        uri={image.uri}
+        label={`Preview of page ${pageIndex + 1}`}
+        contentFit="contain"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+export function ReviewStep(props: ReviewStepProps): ReactElement {
+  const { draft, pageIndex, onSelect, onCrop, onRetake, onAddPage } = props;
+  const navigation = useVaultNavigation();
+  const isWritable = useIsWritable();
+  const actions = useReviewActions(draft, pageIndex, onSelect);
+  const pageId = draft.pages[pageIndex]!.id;
+  const pageCount = draft.pages.length;
+
+  const footer = (
+    <>
+      <ViewOnlyNotice />
+      <View>
+        <PageStrip draft={draft} pageIndex={pageIndex} onSelect={onSelect} />
+      </View>
+      <ActionCapsule
+        actions={[
+          { icon: 'crop', label: 'Crop', onPress: () => onCrop(pageId) },
+          { icon: 'rotate-cw', label: 'Rotate', onPress: actions.rotatePage },
+          { icon: 'droplet', label: 'Colours', onPress: actions.chooseFilter },
+          {
+            icon: 'repeat',
+            label: 'Move',
+            isDisabled: pageCount === 1,
+            onPress: actions.chooseMove,
+          },
+          { icon: 'trash-2', label: 'Remove', isDestructive: true, onPress: actions.deletePage },
+        ]}
+      />
+      <View className="flex-row gap-3">
+        <Button
+          variant="secondary"
+          icon="plus"
+          label="Add page"
+          className="flex-1"
+          onPress={onAddPage}
+        />
+        <Button
+          label="Save PDF"
+          isDisabled={!isWritable}
+          className="flex-1"
+          onPress={actions.savePdf}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <MediaScreen
+      title="Scan"
+      subtitle={`Page ${pageIndex + 1} of ${pageCount}`}
+      layout="stacked"
+      onClose={() => navigation.goBack()}
+      onOpenMenu={() => actions.showMenu(() => onRetake(pageId))}
+      footer={footer}
+    >
+      <PagePreview {...props} />
+    </MediaScreen>
+  );
+}

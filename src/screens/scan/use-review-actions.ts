@@ -1,0 +1,144 @@
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useOverlays } from '../../hooks/feedback/use-overlays';
+import { useToast } from '../../hooks/feedback/use-toast';
+import { useSession } from '../../hooks/session/use-session';
+import { PAGE_FILTERS, type PageFilter } from '../../lib/scan/render-page';
+import {
+  editPages,
+  getDraftName,
+  insertPage,
+  removePage,
+  type ScanDraft,
+} from '../../services/scan/scan-draft';
+import { getScanDrafts } from '../../services/scan/scan-drafts';
+import { dismissScanOutcomes, saveScan } from '../../services/scan/scan-operation';
+import { parseDraftName } from '../../services/scan/store-pdf';
+import { useDestinationText } from '../capture/use-destination-text';
+import { scanOperation } from './scan-view';
+import { useChangeDraft } from './use-change-draft';
+
+const FILTER_TEXTS: Record<PageFilter, { label: string; description: string }> = {
+  color: { label: 'Colour', description: 'White paper, without shadows' },
+  gray: { label: 'Grey', description: 'The same, without colour' },
+  blackAndWhite: { label: 'Black and white', description: 'The strongest contrast, for print' },
+  original: { label: 'Original', description: 'As photographed, for pictures and identity cards' },
+};
+
+interface ReviewActions {
+  readonly rotatePage: () => void;
+  readonly chooseFilter: () => void;
+  readonly chooseMove: () => void;
+  readonly deletePage: () => void;
+  readonly showMenu: (onRetake: () => void) => void;
+  readonly savePdf: () => void;
+}
+
+export function useReviewActions(
+  draft: ScanDraft,
+  pageIndex: number,
+  onSelect: (pageIndex: number) => void,
+): ReviewActions {
+  const session = useSession();
+  const { showActions, confirmAction, promptText } = useSheets();
+  const { showToast, showError } = useToast();
+  const { toast } = useOverlays();
+  const changeDraft = useChangeDraft(draft.id);
+  const destinationText = useDestinationText(draft.folderId);
+  const drafts = getScanDrafts(session);
+  const { pages } = draft;
+  const page = pages[pageIndex]!;
+
+  function placePage(targetIndex: number): void {
+    changeDraft(insertPage(page, targetIndex));
+    onSelect(targetIndex);
+  }
+
+  function setFilter(filter: PageFilter): void {
+    changeDraft(editPages([page.id], { filter }));
+    const otherIds = pages.flatMap((other) =>
+      other === page || other.filter === filter ? [] : other.id,
+    );
+    if (otherIds.length === 0) return;
+    const applyToAll = (): void => changeDraft(editPages(otherIds, { filter }));
+    showToast('Page changed', { label: 'Apply to all', onPress: applyToAll });
+  }
+
+  async function discardScan(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Discard this scan?',
+      message: pages.every(({ itemId }) => itemId !== null)
+        ? 'The photos stay in your vault.'
+        : 'The pages that you scanned are deleted for good.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    dismissScanOutcomes(session, scanOperation, draft.id);
+    await drafts.deleteDraft(draft.id);
+    showToast('Scan discarded');
+  }
+
+  async function submitName(text: string): Promise<void> {
+    const name = parseDraftName(text);
+    await drafts.changeDraft(draft.id, (current) => ({ ...current, name }));
+    // Its Undo or Apply to all would come too late for the PDF.
+    toast.setState(null);
+    saveScan(session, scanOperation, draft.id).catch(showError);
+  }
+
+  const moves = [
+    { icon: 'chevrons-left', label: 'To the start', targetIndex: 0 },
+    { icon: 'chevron-left', label: 'One page earlier', targetIndex: pageIndex - 1 },
+    { icon: 'chevron-right', label: 'One page later', targetIndex: pageIndex + 1 },
+    { icon: 'chevrons-right', label: 'To the end', targetIndex: pages.length - 1 },
+  ] as const;
+
+  return {
+    rotatePage: () =>
+      changeDraft(editPages([page.id], { quarterTurnCount: (page.quarterTurnCount + 1) % 4 })),
+    chooseFilter: () =>
+      showActions({
+        title: 'Colours',
+        actions: PAGE_FILTERS.map((filter) => ({
+          ...FILTER_TEXTS[filter],
+          isSelected: filter === page.filter,
+          onPress: () => setFilter(filter),
+        })),
+      }),
+    chooseMove: () =>
+      showActions({
+        title: `Move page ${pageIndex + 1}`,
+        actions: moves.map(({ targetIndex, ...action }) => ({
+          ...action,
+          isDisabled: targetIndex === pageIndex || !pages[targetIndex],
+          onPress: () => placePage(targetIndex),
+        })),
+      }),
+    deletePage() {
+      changeDraft(removePage(page.id));
+      showToast('Page removed', { label: 'Undo', onPress: () => placePage(pageIndex) });
+    },
+    showMenu: (onRetake) =>
+      showActions({
+        title: getDraftName(draft),
+        actions: [
+          { icon: 'camera', label: 'Retake this page', onPress: onRetake },
+          {
+            icon: 'trash-2',
+            label: 'Discard scan',
+            isDestructive: true,
+            onPress: () => void discardScan().catch(showError),
+          },
+        ],
+      }),
+    savePdf: () =>
+      void promptText({
+        title: 'Save PDF',
+        message: destinationText,
+        label: 'Name',
+        initialValue: getDraftName(draft),
+        submitLabel: 'Save',
+        onSubmit: submitName,
+      }),
+  };
+}
