@@ -75,7 +75,7 @@ export function copyFiles(storage: FakeVaultStorage) {
 
 /** Everything that the user owns, decrypted. */
 export async function readContents(vault: Vault) {
-  const { items, folders, persons, faces, properties } = vault.getIndex();
+  const { items, folders, albums, persons, faces, properties } = vault.getIndex();
   const sortById = <Entity extends { id: string }>(records: readonly Entity[]) =>
     [...records].sort((left, right) => left.id.localeCompare(right.id));
   return {
@@ -84,6 +84,7 @@ export async function readContents(vault: Vault) {
     contents: await pMap(items, (item) => vault.readItem(item), { concurrency: 1 }),
     thumbnails: await vault.readThumbnails(items),
     folders: sortById(folders),
+    albums: sortById(albums),
     persons: sortById(persons),
     faces: sortById(faces),
   };

@@ -17,6 +17,7 @@ import {
 } from '../../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../../test/support/operation-context';
 import { createPopulatedVault, createTestId } from '../../../../test/support/populate-vault';
+import { createAlbum } from '../../../services/catalog/album-operations';
 import { concatBytes } from '../format/bytes';
 import { FileBackup } from './back-up-to-file';
 import { getVerifyError } from '../backup/backup-result';
@@ -132,6 +133,13 @@ describe.each([Infinity, 90_000])(
       expect(expectedBytes.equals(joinFiles(directory))).toBe(true);
       expect(directory.writtenBytes).toBeLessThan(expectedBytes.length - 150_000 + 64 * 512);
       expect(directory.openHandleCount).toBe(0);
+    });
+
+    test('an interrupted file is replaced if only the albums have changed', async () => {
+      const { vault, directory } = await interruptBackup();
+      const album = await createAlbum(vault, 'Best');
+      await runFileBackup(vault, directory);
+      expect((await openFileVault(directory)).getIndex().albums).toEqual([album]);
     });
 
     test('an interrupted file is replaced if the vault has changed', async () => {

@@ -42,8 +42,18 @@ function findPutRecords<Entity extends { id: string }>(
 
 /** Members that no change can set, unknown ones included. */
 function encodeOtherMembers(index: VaultIndex): string {
-  const { generation, properties, items, folders, persons, faces, backups, tombstones, ...others } =
-    index;
+  const {
+    generation,
+    properties,
+    items,
+    folders,
+    persons,
+    faces,
+    albums,
+    backups,
+    tombstones,
+    ...others
+  } = index;
   return JSON.stringify(Object.entries(others).sort());
 }
 
@@ -77,8 +87,9 @@ export async function findIndexChanges(
   const folders = findPutRecords(index.folders, newIndex.folders);
   const persons = findPutRecords(index.persons, newIndex.persons);
   const faces = findPutRecords(index.faces, newIndex.faces, isEqualFace);
+  const albums = findPutRecords(index.albums, newIndex.albums);
   const backups = findPutRecords(index.backups, newIndex.backups);
-  if (!folders || !persons || !faces || !backups) return null;
+  if (!folders || !persons || !faces || !albums || !backups) return null;
 
   return [
     { type: 'updateProperties', patch: newIndex.properties },
@@ -91,13 +102,14 @@ export async function findIndexChanges(
       patch,
     })),
     { type: 'putFaces', faces },
+    { type: 'putRows', table: 'albums', rows: albums },
     { type: 'putBackups', backups },
     { type: 'removeTombstones', blobIds: index.tombstones.map(({ blobId }) => blobId) },
     { type: 'addTombstones', tombstones: newIndex.tombstones },
   ];
 }
 
-/** Whether the store has the items, folders, people and face tags of `index`, and no others. */
+/** Whether the store has exactly the items, folders, albums, people and face tags of `index`. */
 export async function hasSameContent(
   store: IndexStore,
   index: VaultIndex,
@@ -112,6 +124,7 @@ export async function hasSameContent(
     hasSameItems &&
     [
       findPutRecords(store.index.folders, index.folders),
+      findPutRecords(store.index.albums, index.albums),
       findPutRecords(store.index.persons, index.persons),
       findPutRecords(store.index.faces, index.faces, isEqualFace),
     ].every((records) => records?.length === 0)

@@ -31,6 +31,12 @@ import {
   repairFromBackup,
 } from './repair-from-backup';
 import { describeRepair } from '../../../messages/check-messages';
+import {
+  createAlbum,
+  deleteAlbum,
+  renameAlbum,
+  setAlbumCover,
+} from '../../../services/catalog/album-operations';
 import { createRepairOptions } from '../../../services/check/repair-options';
 import { restoreVault } from './restore-vault';
 
@@ -111,6 +117,29 @@ test('a lost index is rebuilt from the backup and the newer blobs, and the backu
     itemCount: 6,
     damagedItems: [],
   });
+});
+
+test('albums follow each backup, and come back from it with a lost index and blob', async () => {
+  const { vault, drive, getPath, reopenWithout } = await createBackedUpVault();
+  async function backUpAlbums() {
+    await runDriveBackup(vault, drive);
+    expect(await readContents(await openSmallVault(drive))).toEqual(await readContents(vault));
+  }
+  const album = await createAlbum(vault, 'Best', [1, 2].map(createTestId));
+  const deletedAlbum = await createAlbum(vault, 'Draft', [createTestId(2)]);
+  await backUpAlbums();
+  await renameAlbum(vault, album.id, 'Prints');
+  await setAlbumCover(vault, album.id, createTestId(1));
+  await backUpAlbums();
+  await deleteAlbum(vault, deletedAlbum.id);
+  await backUpAlbums();
+
+  const damagedVault = await reopenWithout('index-0', 'index-1', getPath(1));
+  expect((await runRepair(damagedVault, drive)).fromBackup.replacedItems).toHaveLength(1);
+  const { albums, items } = damagedVault.getIndex();
+  expect(albums).toEqual([{ ...album, name: 'Prints', coverItemId: createTestId(1) }]);
+  const members = items.filter(({ albumIds }) => albumIds.includes(album.id));
+  expect(members.map(({ id }) => id)).toEqual([2, 1].map(createTestId));
 });
 
 test('a rebuild leaves out a permanently deleted item, and protects the backup that has it', async () => {
