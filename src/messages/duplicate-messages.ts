@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { UnmergedField } from '../lib/catalog/duplicates/keep-choice';
 import { groupBy } from '../lib/group-by';
 import { formatCount, formatDate } from '../lib/text/format';
@@ -5,7 +6,10 @@ import { formatFolderPath, quoteName } from '../lib/text/format-name';
 import { getFolderPath, type VaultIndex } from '../lib/vault';
 import { formatList } from './list-messages';
 
-function describeEdits(fields: readonly UnmergedField[], { persons }: VaultIndex): string | null {
+function describeEdits(
+  fields: readonly UnmergedField[],
+  { albums, persons }: VaultIndex,
+): string | null {
   const fieldsByType = groupBy(fields, ({ type }) => type);
 
   function listValues<Value>(
@@ -26,6 +30,8 @@ function describeEdits(fields: readonly UnmergedField[], { persons }: VaultIndex
 
   const getPersonName = ({ personId }: UnmergedField): string =>
     persons.find(({ id }) => id === personId)?.name ?? '';
+  const getAlbumName = ({ albumId }: UnmergedField): string =>
+    albums.find(({ id }) => id === albumId)?.name ?? '';
   const phrases = [
     ...listValues('name', 'name', ({ item }) => item.name, quoteName),
     ...listValues(
@@ -35,9 +41,18 @@ function describeEdits(fields: readonly UnmergedField[], { persons }: VaultIndex
       formatDate,
     ),
     ...listValues('person', 'face name', getPersonName, quoteName),
+    ...listValues('album', 'album', getAlbumName, quoteName),
+    ...countFields('caption', 'caption'),
+    ...listValues(
+      'expiry',
+      'expiry date',
+      ({ item }) => parseISO(item.expiresOn!).getTime(),
+      formatDate,
+    ),
     ...countFields('link', 'Trace link'),
     ...countFields('favorite', 'favourite mark'),
     ...countFields('document', 'document mark'),
+    ...countFields('pin', 'pin'),
   ];
   return phrases.length > 0 ? `Not carried over: ${phrases.join('; ')}.` : null;
 }

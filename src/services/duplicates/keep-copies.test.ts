@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { createPhotoVault } from '../../../test/support/create-photo-vault';
 import { addTestItems } from '../../../test/support/create-test-vault';
 import { openSamplePhoto } from '../../../test/support/sample-photos';
+import { createAlbum, deleteAlbum } from '../catalog/album-operations';
 import { updateItems } from '../catalog/item-operations';
 import { addFace } from '../faces/face-operations';
 import { findMostEditedCopy } from './find-most-edited-copy';
@@ -101,6 +102,47 @@ test('an exact copy names the boxes of the kept one and ends its face scan, unti
   expect(getItem('first').isFaceScanned).toBe(true);
   await undoChanges();
   expect(vault.getIndex()).toMatchObject({ items, faces });
+});
+
+test('albums and details pass to a copy until Undo, but not to another photo', async () => {
+  const { vault, getItem, editItem, keepItems, listLossTypes } = fixture;
+  const addAlbum = async (name, ...keys) =>
+    (
+      await createAlbum(
+        vault,
+        name,
+        keys.map((key) => getItem(key).id),
+      )
+    ).id;
+  const albumIds = [
+    await addAlbum('Both', 'first', 'second'),
+    await addAlbum('Copies', 'second', 'similar'),
+  ];
+  await deleteAlbum(vault, await addAlbum('Deleted', 'second'));
+  const patch = {
+    caption: 'Our wedding',
+    expiresOn: '2030-01-01',
+    isPinned: true,
+    keywords: ['family'],
+    latitude: 38.7,
+    longitude: -9.1,
+  };
+  await editItem('second', patch);
+  expect(await listLossTypes(['later', 'second'])).toEqual([
+    'album',
+    'album',
+    'caption',
+    'expiry',
+    'folder',
+    'pin',
+  ]);
+  expect(await listLossTypes(['first', 'second', 'similar'])).toEqual(['folder']);
+
+  const { items } = vault.getIndex();
+  const { undoChanges } = await keepItems(['first', 'second', 'similar']);
+  expect(getItem('first')).toMatchObject({ ...patch, albumIds });
+  await undoChanges();
+  expect(vault.getIndex().items).toEqual(items);
 });
 
 test('conflicting edits are listed, and those of the kept copy stay', async () => {

@@ -28,7 +28,19 @@ export interface MergeContext extends ItemLookup {
 
 /** A field of `item` whose value is not merged into the kept item. */
 export interface UnmergedField {
-  readonly type: 'name' | 'date' | 'person' | 'link' | 'favorite' | 'document' | 'folder';
+  readonly type:
+    | 'name'
+    | 'date'
+    | 'person'
+    | 'link'
+    | 'favorite'
+    | 'document'
+    | 'folder'
+    | 'album'
+    | 'caption'
+    | 'expiry'
+    | 'pin';
   readonly item: Item;
   readonly personId?: string | null;
+  readonly albumId?: string;
 }

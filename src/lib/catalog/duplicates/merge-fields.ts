@@ -1,5 +1,11 @@
 import { splitFileName } from '../../media/file-extension';
-import { MAX_ITEM_NAME_LENGTH, toStorableText, type Item, type ItemPatch } from '../../vault';
+import {
+  MAX_ITEM_NAME_LENGTH,
+  normalizeDetails,
+  toStorableText,
+  type Item,
+  type ItemPatch,
+} from '../../vault';
 import { listDerivationChain } from './item-relations';
 import type { EditFlags, KeepChoice, UnmergedField, MergeContext } from './keep-choice';
 
@@ -63,14 +69,25 @@ function createRules({ keptItem, removedItems }: KeepChoice, context: MergeConte
       getValue: (item) => getSource(item)?.contentHash,
       createPatch: ({ derivedFromId, derivation }) => ({ derivedFromId, derivation }),
     },
-    createFlagRule('favorite', 'isFavorite'),
-    createFlagRule('document', 'isDocument'),
+    createValueRule('favorite', 'isFavorite'),
+    createValueRule('document', 'isDocument'),
+    createValueRule('pin', 'isPinned'),
+    createValueRule('caption', 'caption'),
+    createValueRule('expiry', 'expiresOn'),
   ];
 }
 
-function createFlagRule(type: UnmergedField['type'], flag: 'isFavorite' | 'isDocument'): FieldRule {
-  const isSet = (item: Item): boolean => item[flag];
-  return { type, hasEdit: isSet, getValue: isSet, createPatch: () => ({ [flag]: true }) };
+/** For a field that is false or null until it is set. */
+function createValueRule(
+  type: UnmergedField['type'],
+  field: 'isFavorite' | 'isDocument' | 'isPinned' | 'caption' | 'expiresOn',
+): FieldRule {
+  return {
+    type,
+    hasEdit: (item) => Boolean(item[field]),
+    getValue: (item) => item[field],
+    createPatch: (item) => ({ [field]: item[field] }),
+  };
 }
 
 /** Fills in what `keptItem` lacks. A second face scan would bring back boxes that were removed. */
@@ -81,7 +98,17 @@ function createMissingFieldPatch(keptItem: Item, relatedItems: readonly Item[]):
   const isFaceScanned = relatedItems.some(
     (item) => item.isFaceScanned && item.contentHash === keptItem.contentHash,
   );
+  const locatedItem = relatedItems.find(({ latitude }) => latitude !== null);
+  const { keywords } = normalizeDetails({
+    keywords: [keptItem, ...relatedItems].flatMap((item) => item.keywords),
+  });
   return {
+    ...(locatedItem &&
+      keptItem.latitude === null && {
+        latitude: locatedItem.latitude,
+        longitude: locatedItem.longitude,
+      }),
+    ...(keywords.length > keptItem.keywords.length && { keywords }),
     ...(datedItem && keptItem.capturedAt === null && { capturedAt: datedItem.capturedAt }),
     ...(isFaceScanned && !keptItem.isFaceScanned && { isFaceScanned }),
   };

@@ -3,6 +3,7 @@ import type { FaceTag, IndexEdit, Item, ItemPatch, VaultIndex } from '../../vaul
 import { groupFacesByItem } from '../people/face-tags';
 import { areRelated, listDerivationChain } from './item-relations';
 import type { KeepChoice, UnmergedField, MergeContext } from './keep-choice';
+import { mergeAlbums } from './merge-albums';
 import { mergeFaceTags } from './merge-face-tags';
 import { mergeFields } from './merge-fields';
 
@@ -51,6 +52,7 @@ export function createMetadataMergeEdits(
     .filter(({ removedItems }) => removedItems.some(({ id }) => facesByItem.has(id)))
     .map((choice) => mergeFaceTags(choice, facesByItem, context));
   const unmergedFields = faceMerges.flatMap((merge) => merge.unmergedFields);
+  const albumIds = new Set(index.albums.map(({ id }) => id));
   const patches = new Map<Item, ItemPatch>();
   /** By the id of a removed item. Null if it is unrelated to the kept one. */
   const replacements = new Map<string | null, Item | null>();
@@ -62,8 +64,12 @@ export function createMetadataMergeEdits(
     }
     const relatedItems = removedItems.filter(({ id }) => replacements.get(id));
     const merge = mergeFields(choice, relatedItems, context);
-    if (Object.keys(merge.patch).length > 0) patches.set(keptItem, merge.patch);
-    merge.unmergedFields.forEach((field) => unmergedFields.push(field));
+    const albumMerge = mergeAlbums(choice, relatedItems, albumIds);
+    const patch = { ...merge.patch, ...albumMerge.patch };
+    if (Object.keys(patch).length > 0) patches.set(keptItem, patch);
+    merge.unmergedFields
+      .concat(albumMerge.unmergedFields)
+      .forEach((field) => unmergedFields.push(field));
   }
 
   const derivedItems = index.items.filter((item) => item.derivedFromId !== null);
