@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import type { VaultRouteParams } from '../../src/hooks/navigation/use-vault-navigation';
 import { FEATURES } from '../../src/screens/features';
+import { getScanDrafts } from '../../src/services/scan/scan-drafts';
 import { addTestItems } from '../support/create-test-vault';
 import { phone } from './fake-phone';
 import { listJournalFiles, waitForSamples } from './recorded-files';
@@ -56,9 +57,10 @@ async function lockAndCheckCleanup() {
 const ROUTES = FEATURES.flatMap(({ routes }) => Object.entries(routes));
 
 test.each(ROUTES)('%s renders in native views', async (routeName, Component) => {
-  const { navigation, items } = await renderAppWithItems();
+  const { navigation, items, session } = await renderAppWithItems();
   const itemId = items.photo.id;
   const params = {
+    draftId: getScanDrafts(session).startDraft(null),
     itemId,
     leftItemId: itemId,
     rightItemId: items.copy.id,
