@@ -58,7 +58,7 @@ test('create, import, list and export', async () => {
   const modifiedTimes = getModifiedTimes();
   const [, photo] = await listItems();
   expect(Object.keys(photo).join(' ')).toBe(
-    'id blobId kind name folderId capturedAt addedAt sizeBytes mime width height durationMs contentHash perceptualHash thumbBlobId derivedFromId derivation',
+    'id blobId kind name folderId capturedAt addedAt sizeBytes mime width height durationMs contentHash perceptualHash thumbBlobId derivedFromId derivation fileModifiedAt caption keywords isFavorite albumNames latitude longitude hasMotionVideo',
   );
   expect(photo).toMatchObject({
     capturedAt: PHOTO_CAPTURED_AT,

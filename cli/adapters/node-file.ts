@@ -3,6 +3,7 @@ import {
   fstatSync,
   fsync,
   ftruncate,
+  futimes,
   openSync,
   read,
   write,
@@ -43,6 +44,7 @@ const readBytes = promisify(read);
 const writeBytes = promisify(write);
 const truncateFile = promisify(ftruncate);
 const syncFile = promisify(fsync);
+const setFileTimes = promisify(futimes);
 
 function wrapDescriptor(
   descriptor: number,
@@ -95,6 +97,8 @@ function wrapDescriptor(
       }),
     truncateFile: (newSizeBytes) => runWhileOpen(() => truncateFile(descriptor, newSizeBytes)),
     syncFile: () => runWhileOpen(() => syncFile(descriptor)),
+    setModifiedTime: (timeMs) =>
+      runWhileOpen(() => setFileTimes(descriptor, new Date(), new Date(timeMs))),
     close: () =>
       (closing ??= Promise.allSettled([...runningCalls])
         .then(() => closeSync(descriptor))

@@ -1,5 +1,12 @@
 import { Command } from 'commander';
-import { getFolderPath, type Item, type VaultIndex } from '../../src/lib/vault';
+import { getItemAlbums } from '../../src/lib/catalog/albums';
+import {
+  getFolderPath,
+  hasMotionVideo,
+  isMotionVideo,
+  type Item,
+  type VaultIndex,
+} from '../../src/lib/vault';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { printJson, printLines } from '../terminal';
@@ -8,7 +15,10 @@ import { printJson, printLines } from '../terminal';
 const BATCH_LINE_COUNT = 500;
 
 /** The fields of the data model's `Item`, without the storage details. */
-function toPublicItem(item: Item): Partial<Item> {
+function toPublicItem(
+  { albums }: VaultIndex,
+  item: Item,
+): Partial<Item> & { albumNames: string[]; hasMotionVideo: boolean } {
   return {
     id: item.id,
     blobId: item.blobId,
@@ -28,6 +38,14 @@ function toPublicItem(item: Item): Partial<Item> {
     thumbBlobId: item.thumbLength > 0 ? item.thumbBlobId : null,
     derivedFromId: item.derivedFromId,
     derivation: item.derivation,
+    fileModifiedAt: item.fileModifiedAt,
+    caption: item.caption,
+    keywords: item.keywords,
+    isFavorite: item.isFavorite,
+    albumNames: item.albumIds.length > 0 ? getItemAlbums(albums, item).map(({ name }) => name) : [],
+    latitude: item.latitude,
+    longitude: item.longitude,
+    hasMotionVideo: hasMotionVideo(item),
   };
 }
 
@@ -51,8 +69,10 @@ async function runCommand(
   await runWithVault(path, { ...options, access: 'read' }, async (vault) => {
     await vault.waitUntilLoaded();
     const index = vault.getIndex();
-    const items = index.items.filter((item) => item.deletedAt === null);
-    if (options.json) printJson(items.map(toPublicItem));
+    const items = index.items.filter(
+      (item) => item.deletedAt === null && !isMotionVideo(item, vault),
+    );
+    if (options.json) printJson(items.map((item) => toPublicItem(index, item)));
     else printRows(index, items);
   });
 }
@@ -60,7 +80,7 @@ async function runCommand(
 export const command = new Command('list')
   .summary('list the items')
   .description(
-    'List the date, kind, size in bytes and path of each item, newest first. Recently deleted is omitted.',
+    'List the date, kind, size in bytes and path of each item, newest first. Recently deleted and the videos of live photos are omitted.',
   )
   .argument('<VAULT>', 'vault directory or backup file')
   .option('--json', 'print a JSON array of items')

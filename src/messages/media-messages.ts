@@ -15,6 +15,8 @@ export function describeMediaError(error: unknown): string | null {
       return 'This phone has no room to open the PDF';
     case 'videoUnfinished':
       return 'This unfinished video cannot be played';
+    case 'motionVideoUnplayable':
+      return 'The video of this photo cannot be played.';
     case 'faceDetectionFailed':
       return 'Face detection failed.';
   }

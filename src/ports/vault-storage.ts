@@ -27,6 +27,8 @@ export interface WritableFile extends RandomAccessReader {
   /** Shrinks the file to `sizeBytes`. */
   truncateFile(sizeBytes: number): Promise<void>;
   syncFile(): Promise<void>;
+  /** Call after the last write. Absent on Android, whose document providers cannot set it. */
+  setModifiedTime?(timeMs: number): Promise<void>;
 }
 
 /**

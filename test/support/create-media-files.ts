@@ -19,7 +19,12 @@ export function createRotatedPhoto(width = 60, height = 40) {
 }
 
 /** A two-second MP4 with its index at the end. Its packets are not decodable. */
-export async function createMp4({ hasVideo = true, packetBytes = 100, localDate = '' } = {}) {
+export async function createMp4({
+  hasVideo = true,
+  packetBytes = 100,
+  localDate = '',
+  tags = {},
+} = {}) {
   const target = new BufferTarget();
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: false, metadataFormat: 'mdta' }),
@@ -29,7 +34,8 @@ export async function createMp4({ hasVideo = true, packetBytes = 100, localDate 
   const audioSource = new EncodedAudioPacketSource('mp3');
   if (hasVideo) output.addVideoTrack(videoSource, { rotation: 90 });
   else output.addAudioTrack(audioSource);
-  if (localDate) output.setMetadataTags({ raw: { 'com.apple.quicktime.creationdate': localDate } });
+  const raw = { ...tags, ...(localDate && { 'com.apple.quicktime.creationdate': localDate }) };
+  output.setMetadataTags({ raw });
   await output.start();
   for (const timestamp of [0, 1]) {
     const packet = new EncodedPacket(new Uint8Array(packetBytes), 'key', timestamp, 1);
@@ -43,6 +49,16 @@ export async function createMp4({ hasVideo = true, packetBytes = 100, localDate 
   }
   await output.finalize();
   return Buffer.from(target.buffer!);
+}
+
+/** As Android records: the only date is the movie header's. */
+export async function createUtcMp4(utcDate: string) {
+  const bytes = await createMp4();
+  bytes.writeUInt32BE(
+    (Date.parse(utcDate) - Date.UTC(1904, 0, 1)) / 1000,
+    bytes.indexOf('mvhd') + 8,
+  );
+  return bytes;
 }
 
 /** What a killed muxer leaves: samples, and no index. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { SheetAction } from '../sheets/ActionList';
 import { formatCount } from '../../lib/text/format';
-import type { Album, Item } from '../../lib/vault';
+import { isMotionVideo, type Album, type Item } from '../../lib/vault';
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import { getCatalog } from '../../services/catalog/session-catalog';
 import { exportToDirectory } from '../../services/export/export-to-directory';
@@ -39,7 +39,10 @@ export function useExport(): ExportActions {
     }
 
     function showDestinations(tree: ExportTree): void {
-      const items = listTreeItems(tree);
+      const items = listTreeItems(tree).filter(({ id }) => {
+        const item = session.vault.getItem(id);
+        return !item || !isMotionVideo(item, session.vault);
+      });
       const firstItem = items[0] && session.vault.getItem(items[0].id);
       if (!firstItem) return showToast('There is nothing to export.');
       const saveAction: SheetAction = {

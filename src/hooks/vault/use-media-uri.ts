@@ -15,7 +15,7 @@ interface MediaUriState {
 const PENDING_STATE = { blobId: null, uri: null, error: null };
 
 /** A URI of the item's content until unmount. Passing null cancels the read and revokes the URI. */
-export function useMediaUri(item: Item | null | undefined): MediaUriState {
+export function useMediaUri(item: Item | null | undefined, openUri = openItemUri): MediaUriState {
   const platform = usePlatform();
   const { vault } = useSession();
   const [state, setState] = useState<MediaUriState & { blobId: string | null }>(PENDING_STATE);
@@ -31,7 +31,7 @@ export function useMediaUri(item: Item | null | undefined): MediaUriState {
     const reportError = (error: unknown): void => {
       if (!signal.aborted && !isInterruption(error)) setState({ blobId, uri: null, error });
     };
-    const pendingHandle = openItemUri(platform, { vault, item: openedItem, signal }, reportError);
+    const pendingHandle = openUri(platform, { vault, item: openedItem, signal }, reportError);
     pendingHandle.then(({ uri }) => {
       if (!signal.aborted) setState({ blobId, uri, error: null });
     }, reportError);
@@ -44,7 +44,7 @@ export function useMediaUri(item: Item | null | undefined): MediaUriState {
         .then((handle) => handle.close(), createErrorRecorder('openMediaUri'))
         .catch(createErrorRecorder('closeMediaUri'));
     };
-  }, [platform, vault, blobId]);
+  }, [platform, vault, blobId, openUri]);
 
   return state.blobId === blobId ? state : PENDING_STATE;
 }

@@ -1,12 +1,19 @@
 import { LRUCache } from 'lru-cache';
 import type { Unsubscribe } from '../../ports/unsubscribe';
-import { updateSortedItems, type Item, type ItemChange } from '../vault';
+import {
+  isMotionVideo,
+  MOTION_DERIVATION,
+  updateSortedItems,
+  type Item,
+  type ItemChange,
+} from '../vault';
 import type { CatalogSource } from './catalog-source';
 import { createFolderView, updateFolderView, type FolderView } from './folder-view';
 import { createItemGroups, updateItemGroups, type ItemGroups } from './item-groups';
 import { PAPER_COMPARATORS, type PaperSort } from './papers/paper-order';
 import { isPaper } from './papers/paper-type';
 import { SearchIndex } from './search/search-index';
+import { getVisibleChanges } from './visible-changes';
 
 const MAX_FOLDER_VIEW_COUNT = 4;
 const NO_ITEMS: readonly Item[] = [];
@@ -19,7 +26,7 @@ const getFolderIds = ({ folderId }: Item): string[] => (folderId === null ? [] :
 
 /**
  * Sorted lists and counts derived from a vault. A commit updates them from its item changes, with
- * no JavaScript pass over the other items.
+ * no JavaScript pass over the other items. No list has the video of a live photo.
  */
 export class Catalog {
   readonly source: CatalogSource;
@@ -38,7 +45,7 @@ export class Catalog {
     this.source = source;
     this.resetLists();
     source.subscribe((itemChanges) => {
-      if (itemChanges) this.applyChanges(itemChanges);
+      if (itemChanges) this.applyChanges(getVisibleChanges(itemChanges, source));
       else this.resetLists();
       this.version++;
       this.listeners.forEach((listener) => listener());
@@ -103,12 +110,21 @@ export class Catalog {
   private resetLists(): void {
     const { items } = this.source.getIndex();
     // One pass serves three lists, so that opening an album or Favourites needs none.
-    const markedItems = items.filter(
-      (item) => item.deletedAt !== null || item.isFavorite || item.albumIds.length > 0,
+    const candidates = items.filter(
+      (item) =>
+        item.deletedAt !== null ||
+        item.isFavorite ||
+        item.albumIds.length > 0 ||
+        item.derivation === MOTION_DERIVATION,
     );
+    const hiddenItems = new Set(candidates.filter((item) => isMotionVideo(item, this.source)));
+    const markedItems = candidates.filter((item) => !hiddenItems.has(item));
     const activeMarkedItems = markedItems.filter(isActive);
     this.deletedItems = markedItems.filter(isDeleted);
-    this.activeItems = updateSortedItems(items, this.deletedItems, []);
+    this.activeItems =
+      hiddenItems.size > 0
+        ? items.filter((item) => item.deletedAt === null && !hiddenItems.has(item))
+        : updateSortedItems(items, this.deletedItems, []);
     this.favorites = activeMarkedItems.filter(isFavorite);
     this.itemsByAlbum = createItemGroups(activeMarkedItems, getAlbumIds);
     this.itemsByFolder = null;
@@ -137,7 +153,7 @@ export class Catalog {
     if (removedItems.length + addedItems.length === 0) return;
 
     this.activeItems =
-      this.deletedItems.length === 0
+      this.activeItems.length - removedItems.length + addedItems.length === items.length
         ? items
         : updateSortedItems(this.activeItems, removedItems, addedItems);
     const removedPapers = removedItems.filter(isPaper);

@@ -99,7 +99,14 @@ export {
 export { createFolderPathResolver, getFolderPath, hasFolder } from './model/folder-path';
 export type { IndexEdit, ItemChange, ItemPatch } from './model/index-change';
 export { normalizeDetails } from './model/item-details';
+export { METADATA_VERSION } from './model/item-fields';
 export { compareItems, findSortedIndex, updateSortedItems } from './model/item-order';
+export {
+  getMotionVideo,
+  hasMotionVideo,
+  isMotionVideo,
+  MOTION_DERIVATION,
+} from './model/motion-video';
 export { getNameKey, getNameLength, normalizeName, toStorableText } from './model/names';
 export {
   getKdfLimits,

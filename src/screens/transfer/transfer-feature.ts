@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
+import { startMetadataBackfill } from '../../services/metadata/metadata-backfill';
 import { startPreviewBackfill } from '../../services/preview/preview-backfill';
 import type { Feature } from '../feature';
 import { importView } from './import-view';
@@ -15,6 +16,7 @@ function SessionTasks(): null {
   useImportTasks();
   useShareNavigation();
   useEffect(() => startPreviewBackfill(platform, session), [platform, session]);
+  useEffect(() => void startMetadataBackfill(session), [session]);
   return null;
 }
 

@@ -1,4 +1,5 @@
 import { createMemoryReader, createReaderStream, runAndClose } from '../../lib/byte-io';
+import { addExif } from '../../lib/media/add-exif';
 import { isVaultError, type NewItem, type TransferOptions, type Vault } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { MediaSource } from '../../ports/media-decoder';
@@ -11,8 +12,13 @@ export interface CaptureContent {
   readonly source: MediaSource;
 }
 
-async function openContent(ports: CapturePorts, source: MediaSource): Promise<RandomAccessReader> {
-  if ('bytes' in source) return createMemoryReader(source.bytes);
+async function openContent(
+  ports: CapturePorts,
+  { capture, source }: CaptureContent,
+): Promise<RandomAccessReader> {
+  if ('bytes' in source) {
+    return createMemoryReader(await addExif(source.bytes, { capturedAt: capture.capturedAt }));
+  }
   const reader = await ports.sourceReader.openRandomAccess(source.uri);
   if (!reader) throw new Error('source.uri of a recording is not seekable');
   return reader;
@@ -23,7 +29,7 @@ async function runWithNewItem(
   { capture, source }: CaptureContent,
   task: (item: NewItem) => Promise<void>,
 ): Promise<void> {
-  await runAndClose(await openContent(ports, source), async (reader) =>
+  await runAndClose(await openContent(ports, { capture, source }), async (reader) =>
     task({
       id: capture.itemId,
       folderId: capture.folderId,

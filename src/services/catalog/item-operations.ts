@@ -20,8 +20,8 @@ export interface CaptureDate {
   readonly time: string | null;
 }
 
-/** A delta with this many ids fits in the space that the slots reserve for deletions. */
-const FULL_DRIVE_BATCH_COUNT = 1500;
+/** This many items and their motion videos fit in the space that the slots reserve for deletions. */
+const FULL_DRIVE_BATCH_COUNT = 750;
 
 /** One commit, or several on a full drive, where deleting and restoring must still work. */
 export async function commitItemEdits(

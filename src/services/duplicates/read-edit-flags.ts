@@ -8,6 +8,7 @@ import {
   type Descriptor,
   type Item,
 } from '../../lib/vault';
+import { hasEditedDate } from '../metadata/item-patches';
 import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
 
@@ -31,7 +32,7 @@ function compareWithDescriptor(
   const folderKey = getNameKey(getFolderPath(vault.getIndex().folders, item.folderId).join('/'));
   return {
     isRenamed: item.name !== descriptor.name,
-    isRedated: item.capturedAt !== descriptor.capturedAt,
+    isRedated: hasEditedDate(item, descriptor),
     isMoved: folderKey !== '' && folderKey !== getNameKey(descriptor.folderPath.join('/')),
   };
 }

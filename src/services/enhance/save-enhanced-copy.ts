@@ -1,5 +1,6 @@
 import { createMemoryReader, createReaderStream } from '../../lib/byte-io';
 import type { Size } from '../../lib/geometry';
+import { addExif } from '../../lib/media/add-exif';
 import { enhancePixels } from '../../lib/media/enhance/enhance-pixels';
 import {
   createUniforms,
@@ -13,7 +14,7 @@ import {
   normalizeName,
   type IndexEdit,
   type Item,
-  type ItemMetadata,
+  type NewItem,
   type Vault,
   type VaultIndex,
 } from '../../lib/vault';
@@ -106,23 +107,29 @@ export async function saveEnhancedCopy(
 ): Promise<string> {
   const { vault, mediaDecoder, signal } = source;
   const { item } = request;
-  const { bytes, width, height } = await renderJpeg(source, skia, request);
+  const { bytes: jpeg, width, height } = await renderJpeg(source, skia, request);
+  // The timeline lists an undated original by `addedAt`.
+  const capturedAt = item.capturedAt ?? item.addedAt;
+  const bytes = await addExif(jpeg, { capturedAt });
   await checkFreeSpace(vault.storage, estimateStoredBytes(bytes.length));
 
   const id = vault.createId();
   const fileName = await createFileNameReader(vault)(item);
   const stem = fileName.stem.replace(REPLACED_SUFFIX, '');
-  const metadata: ItemMetadata = {
+  const metadata: NewItem['metadata'] = {
     kind: 'photo',
     name: normalizeName(stem, MAX_ITEM_NAME_LENGTH - NAME_SUFFIX.length) + NAME_SUFFIX,
     mime: 'image/jpeg',
-    // The timeline lists an undated original by `addedAt`.
-    capturedAt: item.capturedAt ?? item.addedAt,
+    capturedAt,
     width,
     height,
     durationMs: null,
     derivedFromId: item.id,
     derivation: 'enhance',
+    caption: item.caption,
+    keywords: item.keywords,
+    latitude: item.latitude,
+    longitude: item.longitude,
   };
   const content = createReaderStream(createMemoryReader(bytes));
   const createEdits = (index: VaultIndex): IndexEdit[] =>

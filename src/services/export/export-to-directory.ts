@@ -15,7 +15,13 @@ import {
   exportSummarySchema,
   type ExportCheckpoint,
 } from './export-job';
-import { exportTreeSchema, isSameTree, toStoredTree, type ExportTree } from './export-tree';
+import {
+  addMotionVideos,
+  exportTreeSchema,
+  isSameTree,
+  toStoredTree,
+  type ExportTree,
+} from './export-tree';
 import { OutputError, outputErrorSchema } from './output-error';
 import { planDirectories } from './plan-directories';
 import { runExport } from './run-export';
@@ -89,8 +95,9 @@ export const exportOperation: OperationDefinition<ExportInput, ExportCheckpoint,
 /** Asks for a directory and exports to it, or continues an unfinished export of `tree` to it. */
 export async function exportToDirectory(
   pickerSession: VaultSession,
-  tree: ExportTree,
+  selection: ExportTree,
 ): Promise<void> {
+  const tree = addMotionVideos(selection, pickerSession.vault);
   const { volumeMonitor } = pickerSession.platform;
   const location = await pickerSession.runSystemUi(() =>
     volumeMonitor.requestDirectory(null, { isTemporary: true }),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Item, VaultIndex } from '../../lib/vault';
+import { getMotionVideo, type Item, type Vault, type VaultIndex } from '../../lib/vault';
 
 /** An item under the name that it had when the export started. */
 export type ExportEntry = Pick<Item, 'id' | 'name'>;
@@ -41,6 +41,21 @@ export function createFolderExportTree(index: VaultIndex, folderId: string | nul
   if (folderId === null) return root;
   const node = nodes.get(folderId);
   return { items: [], subfolders: node ? [node] : [] };
+}
+
+/** Puts the video of each live photo beside it. A folder's tree has them already. */
+export function addMotionVideos({ items, subfolders }: ExportTree, vault: Vault): ExportTree {
+  const videos = new Set<ExportEntry | undefined>(
+    items.map(({ id }) => getMotionVideo(vault.getItem(id), vault)),
+  );
+  for (const { id } of items) videos.delete(vault.getItem(id));
+  return {
+    items: items.concat([...videos].filter((video) => video !== undefined)),
+    subfolders: subfolders.map((folder) => ({
+      name: folder.name,
+      ...addMotionVideos(folder, vault),
+    })),
+  };
 }
 
 /** A directory's own items precede those of its subdirectories. Checkpoints rely on this order. */

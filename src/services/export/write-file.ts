@@ -1,5 +1,6 @@
 import { runAndClose } from '../../lib/byte-io';
 import { renameFileDurably, syncClosedFile } from '../../lib/durable-rename';
+import { createErrorRecorder } from '../../lib/error-log';
 import { joinPath } from '../../lib/storage-path';
 import type { Item, TransferOptions, Vault } from '../../lib/vault';
 import { isStorageError } from '../../ports/storage-error';
@@ -40,6 +41,12 @@ async function writeContent(
       offset += chunk.length;
     };
     await vault.streamItem(item, writeChunk, options);
+    if (item.fileModifiedAt !== null) {
+      // Some file systems refuse, and the content matters more.
+      await file
+        .setModifiedTime?.(Date.parse(item.fileModifiedAt))
+        .catch(createErrorRecorder('setModifiedTime'));
+    }
     await file.syncFile().catch(throwOutputError);
   });
 }

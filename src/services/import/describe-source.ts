@@ -3,6 +3,7 @@ import { createErrorRecorder } from '../../lib/error-log';
 import { formatFileTime } from '../../lib/media/metadata/capture-date';
 import type { MediaMetadata, SourceDetails } from '../../lib/media/metadata/media-metadata';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
+import { readRawPreview } from '../../lib/media/raw-preview';
 import type { ByteStream } from '../../ports/byte-io';
 import type { MediaSource } from '../../ports/media-decoder';
 import type { SourceFile, SourceReader } from '../../ports/source-files';
@@ -59,13 +60,17 @@ export async function describeSource(
 ): Promise<SourceDescription> {
   if (source.reader) {
     const metadata = await readMediaMetadata(source.reader, name, details);
-    return { metadata, hasPartialMetadata: false, content: source, previewSource: { uri } };
+    const bytes = await readRawPreview(source.reader, metadata.mime);
+    const previewSource = bytes ? { bytes } : { uri };
+    return { metadata, hasPartialMetadata: false, content: source, previewSource };
   }
 
   // A pipe may be readable only once.
   const prefix = await readPrefix(source);
   const isComplete = prefix.length < MAX_PREFIX_BYTES;
   const metadata = await readMediaMetadata(createMemoryReader(prefix), name, details);
+  const isWholePhoto = isComplete && metadata.kind === 'photo';
+  const bytes = (await readRawPreview(createMemoryReader(prefix), metadata.mime)) ?? prefix;
   const prefixStream = createReaderStream(createMemoryReader(prefix));
   return {
     metadata,
@@ -75,6 +80,6 @@ export async function describeSource(
         (await prefixStream.readBytes(target)) || (isComplete ? 0 : source.readBytes(target)),
       close: () => source.close(),
     },
-    previewSource: isComplete && metadata.kind === 'photo' ? { bytes: prefix } : null,
+    previewSource: isWholePhoto ? { bytes } : null,
   };
 }

@@ -2,7 +2,6 @@ import PQueue from 'p-queue';
 import {
   formatUtcDateTime,
   type Item,
-  type ItemPatch,
   type NewItem,
   type TransferOptions,
   type Vault,
@@ -61,13 +60,6 @@ function getInheritedFields(
     ...(caption !== null && { caption }),
     ...(keywords.length > 0 && { keywords }),
     ...(latitude !== null && { latitude, longitude }),
-  };
-}
-
-function getSidecarPatch({ sidecar }: ImportEntry): ItemPatch {
-  return {
-    albumIds: sidecar?.albumIds ?? [],
-    deletedAt: sidecar?.isDeleted ? formatUtcDateTime(new Date()) : null,
   };
 }
 
@@ -140,14 +132,15 @@ export function createEntryWriter(
           ? decodeQueue.add(async () =>
               options.signal?.aborted
                 ? null
-                : createItemPreview(mediaDecoder, previewSource, metadata.kind),
+                : createItemPreview(mediaDecoder, previewSource, metadata.kind, metadata.mime),
             )
           : undefined;
+      const patch = { deletedAt: sidecar?.isDeleted ? formatUtcDateTime(new Date()) : null };
       await writer.addItem(
         {
           id,
           metadata,
-          patch: getSidecarPatch(entry),
+          patch,
           content,
           folderId,
           replacedItemId,

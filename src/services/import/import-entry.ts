@@ -63,13 +63,12 @@ const sidecarSchema = z
     latitude: z.number().nullable(),
     longitude: z.number().nullable(),
     isFavorite: z.boolean(),
-    albumIds: z.array(z.string()).readonly(),
     isDeleted: z.boolean(),
   })
   .partial();
 
 const entryStateSchema = resultSchema.extend({
-  /** Applies to the item that the entry writes. */
+  /** An item that the vault already had takes only what it lacks, and is never deleted. */
   sidecar: sidecarSchema.optional(),
   duplicatePolicy: duplicatePolicySchema.optional(),
   /** True for a directory that could not be listed. */

@@ -1,8 +1,9 @@
 import { throwIfAborted } from '../../lib/abort';
-import { runAndClose } from '../../lib/byte-io';
-import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
-import { isVaultError, type Vault } from '../../lib/vault';
+import type { Vault } from '../../lib/vault';
+import { inferVideoOffsets } from '../metadata/infer-video-offsets';
+import { linkLivePairs, unlinkLivePhotos } from '../metadata/link-live-pairs';
 import type { OperationContext } from '../session/vault-session';
+import { completeMetadata } from './complete-metadata';
 import { importEntries, type ImportDependencies } from './import-entries';
 import { ensureFolders, refileRecoveredItems, type RecoveredItem } from './import-folders';
 import type { ImportJob } from './import-job';
@@ -38,27 +39,6 @@ async function scanDirectories(
   }
 }
 
-/** An unseekable source is seekable once stored, which reaches the metadata at its end. */
-async function completeMetadata(vault: Vault, job: ImportJob, signal: AbortSignal): Promise<void> {
-  for (const entryIndex of job.findEntryIndices((entry) => entry.hasPartialMetadata)) {
-    throwIfAborted(signal);
-    const { itemId, source, sidecar } = job.getEntry(entryIndex);
-    const item = itemId && vault.getItem(itemId);
-    if (!item) continue;
-    try {
-      const reader = await vault.openItem(item);
-      const patch = await runAndClose(reader, () =>
-        readMediaMetadata(reader, source.name, { fileModifiedAt: item.fileModifiedAt, sidecar }),
-      );
-      await vault.commitEdits(() => [{ type: 'updateItems', ids: [item.id], patch }]);
-    } catch (error) {
-      if (!isVaultError(error, 'blobDamaged')) throw error;
-      job.markDamaged(entryIndex);
-    }
-    job.updateEntry(entryIndex, { hasPartialMetadata: false });
-  }
-}
-
 /** Deletes the provisional items that repaired another, and keeps the rest. */
 async function resolveProvisionalItems(
   vault: Vault,
@@ -71,7 +51,10 @@ async function resolveProvisionalItems(
   const redundantIds = entryIndices
     .map((entryIndex) => job.getEntry(entryIndex))
     .flatMap(({ itemId, provisionalItemId: id }) => (id && id !== itemId ? id : []));
-  if (redundantIds.length > 0) await vault.deleteItemsPermanently(redundantIds, signal);
+  if (redundantIds.length > 0) {
+    await unlinkLivePhotos(vault, redundantIds);
+    await vault.deleteItemsPermanently(redundantIds, signal);
+  }
   for (const entryIndex of entryIndices)
     job.updateEntry(entryIndex, { provisionalItemId: undefined });
 }
@@ -105,9 +88,11 @@ export async function runImport(
     do {
       await scanDirectories(dependencies, job, context);
       await importEntries(dependencies, job, context);
-      await completeMetadata(vault, job, context.signal);
+      await completeMetadata(dependencies, job, context.signal);
       await resolveProvisionalItems(vault, job, context.signal);
       await createEmptyFolders(vault, job, context.signal);
+      await linkLivePairs(vault, context.signal);
+      await inferVideoOffsets(vault, context.signal);
     } while (job.hasPendingWork());
   } finally {
     job.resetInFlightEntries();

@@ -2,7 +2,7 @@ import { throwIfAborted } from '../../lib/abort';
 import { isItemReadError, type Item, type Vault } from '../../lib/vault';
 import type { DecodedImage, MediaDecoder } from '../../ports/media-decoder';
 import { MediaProcessingError } from './media-error';
-import { MAX_PHOTO_BYTES } from './media-uri';
+import { readPhoto } from './read-photo';
 
 export interface PhotoSource {
   readonly vault: Vault;
@@ -24,10 +24,9 @@ export async function decodePhoto(
   maxPixelCount: number,
 ): Promise<DecodedImage> {
   throwIfAborted(signal);
-  if (item.sizeBytes > MAX_PHOTO_BYTES) {
-    throw new UndecodablePhotoError({ code: 'photoTooLargeToDecode' });
-  }
-  const bytes = await vault.readItem(item, { signal });
+  const photo = await readPhoto({ vault, item, signal, isFullSize: true });
+  if (!photo) throw new UndecodablePhotoError({ code: 'photoTooLargeToDecode' });
+  const { bytes } = photo;
   const image = await mediaDecoder.decodeImage({ bytes }, { kind: 'photo', maxPixelCount });
   throwIfAborted(signal);
   if (!image) throw new UndecodablePhotoError({ code: 'photoUndecodable' });

@@ -8,6 +8,7 @@ type MediaErrorDetails =
         | 'photoUndecodable'
         | 'pdfCacheFull'
         | 'videoUnfinished'
+        | 'motionVideoUnplayable'
         | 'faceDetectionFailed';
     };
 

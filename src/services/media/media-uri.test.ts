@@ -5,7 +5,8 @@ import {
   createTestVault,
 } from '../../../test/support/create-test-vault';
 import { readByteRange } from '../../lib/byte-io';
-import { MAX_PHOTO_BYTES, openItemUri, runWithMediaUri } from './media-uri';
+import { openItemUri, runWithMediaUri } from './media-uri';
+import { MAX_PHOTO_BYTES } from './read-photo';
 
 const CHUNK_BYTES = 4096;
 const CONTENT = createTestBytes(100 * CHUNK_BYTES);

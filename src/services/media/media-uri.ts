@@ -1,15 +1,13 @@
 import { throwIfAborted } from '../../lib/abort';
 import { createMemoryReader, runAndClose } from '../../lib/byte-io';
-import type { Item, Vault } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import type { MediaUriProvider } from '../../ports/media-uri-provider';
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import type { TempFileStore } from '../../ports/temp-file-store';
 import { MediaProcessingError } from './media-error';
-
-/** A photo is held in memory while it is shown, because it must authenticate as a whole first. */
-export const MAX_PHOTO_BYTES = 128_000_000;
+import { openMotionVideo } from './open-motion-video';
+import { MAX_PHOTO_BYTES, readPhoto, type EncodedImage, type ItemSource } from './read-photo';
 
 type MediaPorts = Pick<Platform, 'mediaUriProvider' | 'tempFileStore'>;
 
@@ -17,17 +15,6 @@ export interface MediaHandle {
   readonly uri: string;
   /** Revokes `uri` and releases what backs it. Idempotent. */
   close(): Promise<void>;
-}
-
-interface ItemSource {
-  readonly vault: Vault;
-  readonly item: Item;
-  readonly signal?: AbortSignal;
-}
-
-interface BytesSource {
-  readonly bytes: Uint8Array;
-  readonly mime: string;
 }
 
 type ReadErrorListener = (error: unknown) => void;
@@ -99,12 +86,22 @@ export async function openItemUri(
   if (item.kind !== 'photo') {
     return openReaderUri(mediaUriProvider, await vault.openItem(item), item.mime, onReadError);
   }
-  if (item.sizeBytes > MAX_PHOTO_BYTES) {
+  const photo = await readPhoto(source);
+  if (!photo) {
     throw new MediaProcessingError({ code: 'photoTooLargeToShow', maxBytes: MAX_PHOTO_BYTES });
   }
-  const bytes = await vault.readItem(item, { signal });
-  return openReaderUri(mediaUriProvider, createMemoryReader(bytes), item.mime);
+  return openReaderUri(mediaUriProvider, createMemoryReader(photo.bytes), photo.mime);
 }
+
+/** The video of a live or motion photo, served as `openItemUri` serves any other. */
+export const openMotionVideoUri: typeof openItemUri = async (
+  ports,
+  { vault, item },
+  onReadError,
+) => {
+  const { reader, mime } = await openMotionVideo(vault, item);
+  return openReaderUri(ports.mediaUriProvider, reader, mime, onReadError);
+};
 
 /**
  * Runs `task` with a URI that is revoked when the task ends. If a read of the item failed, this
@@ -112,7 +109,7 @@ export async function openItemUri(
  */
 export async function runWithMediaUri<Result>(
   ports: MediaPorts,
-  source: ItemSource | BytesSource,
+  source: ItemSource | EncodedImage,
   task: (uri: string) => Promise<Result>,
 ): Promise<Result> {
   const readErrors: unknown[] = [];

@@ -1,4 +1,5 @@
 import { getErrorCode, recordError } from '../../lib/error-log';
+import { isRawMime } from '../../lib/media/metadata/raw-container';
 import { computePerceptualHash } from '../../lib/media/perceptual-hash';
 import type { ItemKind, ItemPreview } from '../../lib/vault';
 import type { DecodeOptions, MediaDecoder, MediaSource } from '../../ports/media-decoder';
@@ -16,6 +17,7 @@ export async function createItemPreview(
   mediaDecoder: MediaDecoder,
   source: MediaSource,
   kind: ItemKind,
+  mime = '',
 ): Promise<ItemPreview | null> {
   if (!isDecodableKind(kind)) return null;
   try {
@@ -24,11 +26,13 @@ export async function createItemPreview(
       maxPixelCount: THUMBNAIL_PIXEL_COUNT,
     });
     if (!image) return null;
+    // What is decoded of a RAW file is mostly its preview.
+    const isItemSize = kind !== 'pdf' && !isRawMime(mime);
     return {
       thumbnail: await mediaDecoder.encodeJpeg(image, THUMBNAIL_QUALITY),
       perceptualHash: kind === 'photo' ? computePerceptualHash(image) : null,
-      width: kind === 'pdf' ? null : image.sourceWidth,
-      height: kind === 'pdf' ? null : image.sourceHeight,
+      width: isItemSize ? image.sourceWidth : null,
+      height: isItemSize ? image.sourceHeight : null,
     };
   } catch (error) {
     recordError('createPreview', getErrorCode(error));

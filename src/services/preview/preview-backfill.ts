@@ -1,3 +1,4 @@
+import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
 import { createErrorRecorder } from '../../lib/error-log';
 import { visitInSlices } from '../../lib/time-slices';
 import type { Platform } from '../../ports/platform';
@@ -18,7 +19,8 @@ class PreviewBackfill {
   private readonly queuedItemIds: string[] = [];
   private ports: BackfillPorts | null = null;
   private isRunning = false;
-  private pauseCount = 0;
+  /** Each resolves when its pause ends. */
+  readonly pauses = new Set<Promise<void>>();
 
   constructor(private readonly session: VaultSession) {}
 
@@ -45,9 +47,12 @@ class PreviewBackfill {
   }
 
   pauseBackfill(): Unsubscribe {
-    this.pauseCount++;
+    let endPause: () => void;
+    const pause = new Promise<void>((resolve) => (endPause = resolve));
+    this.pauses.add(pause);
     return () => {
-      this.pauseCount--;
+      this.pauses.delete(pause);
+      endPause();
       this.enqueueItems([]);
     };
   }
@@ -69,7 +74,7 @@ class PreviewBackfill {
   private hasWork(): boolean {
     const { vault, signal } = this.session;
     const isWritable = !signal.aborted && vault.getViewOnlyReason() === null;
-    return isWritable && this.pauseCount === 0 && this.queuedItemIds.length > 0;
+    return isWritable && this.pauses.size === 0 && this.queuedItemIds.length > 0;
   }
 
   private async drainQueue(ports: BackfillPorts, context: OperationContext): Promise<void> {
@@ -98,6 +103,15 @@ export function startPreviewBackfill(ports: BackfillPorts, session: VaultSession
 /** Leaves the drive and the decoder to an import, until the returned function is called. */
 export function pausePreviewBackfill(session: VaultSession): Unsubscribe {
   return getBackfill(session).pauseBackfill();
+}
+
+/** For other background work that leaves the drive to an import. */
+export async function waitWhileBackfillPaused(
+  session: VaultSession,
+  signal: AbortSignal,
+): Promise<void> {
+  for (const pause of getBackfill(session).pauses) await waitUntilSettled(pause, signal);
+  throwIfAborted(signal);
 }
 
 /** Replaces a thumbnail that turned out to be damaged. */

@@ -1,7 +1,8 @@
 import { throwIfAborted } from '../../lib/abort';
 import { isItemReadError, type Item, type ItemPreview, type Vault } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
-import { MAX_PHOTO_BYTES, runWithMediaUri } from '../media/media-uri';
+import { runWithMediaUri } from '../media/media-uri';
+import { readPhoto } from '../media/read-photo';
 import { createFileTracker } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 import { createItemPreview, isDecodableKind } from './create-item-preview';
@@ -24,17 +25,12 @@ async function createStoredItemPreview(
   item: Item,
   signal: AbortSignal,
 ): Promise<ItemPreview | null> {
-  if (item.kind === 'photo' && item.sizeBytes <= MAX_PHOTO_BYTES) {
-    return createItemPreview(
-      mediaDecoder,
-      { bytes: await vault.readItem(item, { signal }) },
-      'photo',
-    );
-  }
+  const photo = item.kind === 'photo' && (await readPhoto({ vault, item, signal }));
+  if (photo) return createItemPreview(mediaDecoder, { bytes: photo.bytes }, 'photo', item.mime);
   if (!mediaPorts || !isDecodableKind(item.kind)) return null;
   // As `other`, a PDF or a very large photo is served in ranges, with no copy in a file or in memory.
   return runWithMediaUri(mediaPorts, { vault, item: { ...item, kind: 'other' }, signal }, (uri) =>
-    createItemPreview(mediaDecoder, { uri }, item.kind),
+    createItemPreview(mediaDecoder, { uri }, item.kind, item.mime),
   );
 }
 

@@ -1,5 +1,13 @@
 import { groupBy } from '../../group-by';
-import type { FaceTag, IndexEdit, Item, ItemPatch, VaultIndex } from '../../vault';
+import {
+  getMotionVideo,
+  MOTION_DERIVATION,
+  type FaceTag,
+  type IndexEdit,
+  type Item,
+  type ItemPatch,
+  type VaultIndex,
+} from '../../vault';
 import { groupFacesByItem } from '../people/face-tags';
 import { areRelated, listDerivationChain } from './item-relations';
 import type { KeepChoice, UnmergedField, MergeContext } from './keep-choice';
@@ -38,6 +46,22 @@ function invertPatch([item, patch]: readonly [Item, ItemPatch]): [Item, ItemPatc
   return [item, Object.fromEntries(fields.map((field) => [field, item[field]]))];
 }
 
+/** A kept still takes the video of a removed live photo, which would be deleted with it. */
+function transferMotionVideo(
+  keptItem: Item,
+  relatedItems: readonly Item[],
+  context: MergeContext,
+): [Item, ItemPatch][] {
+  const photo = [keptItem, ...relatedItems].find((item) => getMotionVideo(item, context));
+  const video = getMotionVideo(photo, context);
+  if (!photo || !video || photo === keptItem) return [];
+  return [
+    [photo, { motionVideoId: null }],
+    [keptItem, { motionVideoId: video.id }],
+    [video, { derivedFromId: keptItem.id, folderId: keptItem.folderId }],
+  ];
+}
+
 /**
  * Each kept item receives the fields of the removed items related to it: its duplicates, its
  * originals and its enhanced copies. No other item is merged.
@@ -70,9 +94,14 @@ export function createMetadataMergeEdits(
     merge.unmergedFields
       .concat(albumMerge.unmergedFields)
       .forEach((field) => unmergedFields.push(field));
+    for (const [item, linkPatch] of transferMotionVideo(keptItem, relatedItems, context)) {
+      patches.set(item, { ...patches.get(item), ...linkPatch });
+    }
   }
 
-  const derivedItems = index.items.filter((item) => item.derivedFromId !== null);
+  const derivedItems = index.items.filter(
+    (item) => item.derivedFromId !== null && item.derivation !== MOTION_DERIVATION,
+  );
   for (const item of new Set([...derivedItems, ...patches.keys()])) {
     const patch = patches.get(item);
     const replacement = replacements.get(patch?.derivedFromId ?? item.derivedFromId);

@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatWithOffset, getInstantMs, parseCaptureDate } from './capture-date';
 import { parseFileNameDate } from './file-name-date';
-import type { EmbeddedMetadata, SourceDetails } from './media-metadata';
+import type { EmbeddedMetadata, MediaMetadata, SourceDetails } from './media-metadata';
 
 const MAX_NAME_DELAY_MS = millisecondsInMinute;
 /** Of all time zones, in hours. */
@@ -25,9 +25,32 @@ function applyNameOffset(utcDate: string, localDate: string, durationMs: number)
 }
 
 /** A file that was written within the last day was probably just downloaded or copied. */
-export function getModificationDate(fileModifiedAt: string | null | undefined): string | null {
+function getModificationDate(fileModifiedAt: string | null | undefined): string | null {
   const isOld = fileModifiedAt && Date.now() - Date.parse(fileModifiedAt) > millisecondsInDay;
   return isOld ? fileModifiedAt : null;
+}
+
+/** A sidecar has no time zone, so its date wins only where it is a correction. */
+function getCorrectedDate(
+  sidecar: SourceDetails['sidecar'],
+  knownDate: string | null | undefined,
+): string | null {
+  const sidecarDate = parseCaptureDate(sidecar?.capturedAt ?? undefined);
+  if (!sidecarDate || !knownDate) return sidecarDate;
+  const differenceMs = Math.abs(getInstantMs(sidecarDate) - getInstantMs(knownDate));
+  return differenceMs > millisecondsInDay ? sidecarDate : null;
+}
+
+/** The date of a stored item, given what the source of another copy knows. */
+export function chooseSourceDate(
+  { capturedAt, fileModifiedAt }: Pick<MediaMetadata, 'capturedAt' | 'fileModifiedAt'>,
+  source: SourceDetails,
+): string | null {
+  return (
+    getCorrectedDate(source.sidecar, capturedAt === fileModifiedAt ? null : capturedAt) ??
+    capturedAt ??
+    getModificationDate(source.fileModifiedAt)
+  );
 }
 
 /** The most trustworthy of the dates of a file. */
@@ -36,14 +59,8 @@ export function chooseCaptureDate(
   fileName: string,
   { sidecar, fileModifiedAt }: SourceDetails,
 ): string | null {
-  const sidecarDate = parseCaptureDate(sidecar?.capturedAt ?? undefined);
-  const embeddedDate = originalDate ?? creationDate;
-  // A sidecar has no time zone, so it wins only where it is a correction.
-  const isCorrection =
-    sidecarDate !== null &&
-    (!embeddedDate ||
-      Math.abs(getInstantMs(sidecarDate) - getInstantMs(embeddedDate)) > millisecondsInDay);
-  if (isCorrection) return sidecarDate;
+  const sidecarDate = getCorrectedDate(sidecar, originalDate ?? creationDate);
+  if (sidecarDate) return sidecarDate;
   if (originalDate && (kind !== 'video' || !originalDate.endsWith('Z'))) return originalDate;
 
   const name = parseFileNameDate(fileName);

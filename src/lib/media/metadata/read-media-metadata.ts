@@ -10,6 +10,7 @@ import type {
   SourceDetails,
 } from './media-metadata';
 import { parseContent } from './parse-content';
+import { readPdfDate } from './pdf-date';
 import { readPhotoMetadata } from './photo-metadata';
 
 const UNKNOWN_CONTENT = {
@@ -32,7 +33,9 @@ async function readEmbeddedMetadata(
   if (kind === 'video' || kind === 'audio') {
     return { kind, mime, ...(await readContainerMetadata(reader, mime)) };
   }
-  return { kind, mime };
+  if (kind !== 'pdf') return { kind, mime };
+  const creationDate = await readPdfDate(reader, head).catch(createErrorRecorder('readPdfDate'));
+  return { kind, mime, creationDate };
 }
 
 /**

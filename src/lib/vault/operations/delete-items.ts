@@ -1,7 +1,9 @@
 import { deleteBlobFiles, getPartIds } from '../format/blob/blob-files';
 import { getBlobLayout } from '../format/blob/blob-layout';
 import { formatUtcDateTime } from '../model/date-time';
-import type { StoredItem, Tombstone } from '../model/entities';
+import type { Item, StoredItem, Tombstone } from '../model/entities';
+import type { IndexChange } from '../model/index-change';
+import { getMotionVideo, isMotionVideo } from '../model/motion-video';
 import type { VaultCore } from '../runtime/vault-core';
 import { MAX_BATCH_COUNT, rewriteStalePacks, syncBlobDirectories } from './store-packs';
 
@@ -24,18 +26,33 @@ export function deleteTombstonedBlob(core: VaultCore, tombstone: Tombstone): Pro
   );
 }
 
+/** Makes a still of each live photo that loses only its video. */
+function createUnlinkChanges({ store }: VaultCore, removedItems: readonly Item[]): IndexChange[] {
+  const ids = removedItems
+    .filter((item) => isMotionVideo(item, store))
+    .map(({ derivedFromId }) => derivedFromId!)
+    .filter((photoId) => !removedItems.some(({ id }) => id === photoId));
+  return ids.length > 0 ? [{ type: 'updateItems', ids, patch: { motionVideoId: null } }] : [];
+}
+
 /** Call within `runWrite`. `signal` stops further items, not the removal of their traces. */
 export async function deleteItemsPermanently(
   core: VaultCore,
   itemIds: readonly string[],
   signal?: AbortSignal,
 ): Promise<void> {
-  const items = [...new Set(itemIds)].flatMap((id) => core.store.getItem(id) ?? []);
+  // A video follows its photo, so an interruption between the two leaves it visible.
+  const listedItems = itemIds.flatMap((id) => {
+    const item = core.store.getItem(id);
+    return [item, getMotionVideo(item, core.store)];
+  });
+  const items = [...new Set(listedItems)].filter((item) => item !== undefined);
   await core.requestRecoveryOnFailure(async () => {
     for (let start = 0; start < items.length && !signal?.aborted; start += MAX_BATCH_COUNT) {
       const batch = items.slice(start, start + MAX_BATCH_COUNT);
       const tombstones = batch.map((item) => createTombstone(core, item));
       await core.store.commitChanges([
+        ...createUnlinkChanges(core, batch),
         { type: 'removeItems', ids: batch.map((item) => item.id) },
         { type: 'addTombstones', tombstones },
       ]);

@@ -12,7 +12,7 @@ export function renderFramedPhoto(
   source: { readonly vault: Vault; readonly item: Item; readonly signal: AbortSignal },
   framing: Framing,
 ): Promise<RgbaImage> {
-  return runWithMediaUri(platform, source, async (uri) => {
+  return runWithMediaUri(platform, { ...source, isFullSize: true }, async (uri) => {
     const context = ImageManipulator.manipulate(uri);
     const resources: { release(): void }[] = [context];
     try {

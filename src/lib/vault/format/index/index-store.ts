@@ -11,6 +11,7 @@ import {
   throwIfUnwritable,
   type IndexSchema,
 } from '../../model/index-schema';
+import { addMotionVideoChanges } from '../../model/motion-video';
 import { isVaultError, VaultError } from '../../model/vault-error';
 import { encodeJson } from '../bytes';
 import type { VaultContext } from '../vault-context';
@@ -101,9 +102,10 @@ export class IndexStore {
     if (this.slots.getDeltaBytes() === 0) this.resetTracking();
   }
 
-  /** Resolves when both slots hold `changes`. */
-  async commitChanges(changes: readonly IndexChange[]): Promise<void> {
-    if (changes.length === 0) return;
+  /** Resolves when both slots hold `requestedChanges`. */
+  async commitChanges(requestedChanges: readonly IndexChange[]): Promise<void> {
+    if (requestedChanges.length === 0) return;
+    const changes = addMotionVideoChanges(requestedChanges, this);
     const { indexSchema, limits } = this.context;
     const delta = encodeJson(changes.map((change) => toStoredChange(indexSchema, change)));
     const { index, itemChanges } = this.applyDelta(delta);

@@ -7,7 +7,7 @@ import type { VaultLimits } from '../vault-environment';
 /** An edit can widen a dictionary column, or repeat its values in another segment. */
 const COLUMN_GROWTH_BYTES_PER_ITEM = 8;
 
-/** With `updateItems` of `deletedAt`, the changes that a deletion or recovery makes. */
+/** With `updateItems` of two fields, the changes that a deletion or recovery makes. */
 const RESERVE_CHANGE_TYPES = new Set<string>([
   'removeItems',
   'setPackReference',
@@ -34,7 +34,7 @@ export function getReserveBytes({ items }: VaultIndex, limits: VaultLimits): num
 
 export function canUseReserve(change: StoredChange): boolean {
   return isItemUpdate(change)
-    ? Object.keys(change.patch).every((name) => name === 'deletedAt')
+    ? Object.keys(change.patch).every((name) => name === 'deletedAt' || name === 'motionVideoId')
     : RESERVE_CHANGE_TYPES.has(change.type);
 }
 
