@@ -47,6 +47,19 @@ function toZipSource(archive: RandomAccessReader): zip.Reader<unknown> {
   return source as zip.Reader<unknown>;
 }
 
+/** Reads only the first entry, since `onprogress` doubles the cost of each. */
+async function readEntryCount(zipReader: zip.ZipReader<unknown>): Promise<number> {
+  let entryCount = 0;
+  const onprogress = (_: number, totalCount: number): void => void (entryCount = totalCount);
+  await zipReader.getEntriesGenerator({ onprogress }).next();
+  return entryCount;
+}
+
+function checkEntryCount(entryCount: number): void {
+  if (entryCount <= MAX_ENTRY_COUNT) return;
+  throw new ArchiveError('tooManyEntries', `entryCount ${entryCount} exceeds ${MAX_ENTRY_COUNT}`);
+}
+
 function toArchiveEntry(entry: zip.Entry): ArchiveEntry {
   if (entry.encrypted) throw new ArchiveError('archiveEncrypted', 'an entry is encrypted');
   const method = METHODS[entry.compressionMethod];
@@ -95,18 +108,13 @@ export async function listEntries(
   // Loaded on first use, to keep it out of the start of the app and of each command.
   const library = await import('@zip.js/zip.js/lib/zip-core-reader.js');
   const entries: ArchiveEntry[] = [];
-  const zipReader = new library.ZipReader(toZipSource(archive));
-  let entryCount = 0;
+  // No name is used as a path, so none is unsafe.
+  const zipReader = new library.ZipReader(toZipSource(archive), { filenameValidation: 'tolerant' });
   try {
-    for await (const entry of zipReader.getEntriesGenerator({
-      // No name is used as a path, so none is unsafe.
-      filenameValidation: 'tolerant',
-      onprogress: (_, totalCount) => void (entryCount = totalCount),
-    })) {
-      if (entryCount > MAX_ENTRY_COUNT) {
-        throw new ArchiveError('tooManyEntries', `entryCount is ${entryCount}`);
-      }
-      entries.push(toArchiveEntry(entry));
+    checkEntryCount(await readEntryCount(zipReader));
+    for await (const entry of zipReader.getEntriesGenerator()) {
+      // Without ZIP64, the stated count wraps at 65,536.
+      checkEntryCount(entries.push(toArchiveEntry(entry)));
       if (hasSliceEnded()) await yieldToEventLoop(signal);
     }
   } catch (cause) {
