@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createAlbum } from '../../src/services/catalog/album-operations';
 import { selectTiles } from '../gallery/gallery-page';
 import { getDriveRemovedMessage } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
@@ -18,7 +19,7 @@ import {
   waitForPhoto,
 } from './viewer-page';
 
-/** Lisbon and Porto are in a folder. Private lies between them in the timeline. */
+/** Lisbon and Porto are in a folder and an album. Private lies between them in the timeline. */
 async function openVault(page: Page) {
   const folderPath = ['Trip'];
   const patch = { caption: 'Tram 28, on the way up to the castle' };
@@ -28,7 +29,17 @@ async function openVault(page: Page) {
     { ...(await createJpeg('Porto.jpg')), folderPath },
     { name: 'Route.gpx', buffer: Buffer.alloc(900) },
   );
-  await openSeededVault(page, { files });
+  await openSeededVault(page, {
+    files,
+    editVault: (vault) => {
+      const items = vault.getIndex().items.filter(({ folderId }) => folderId !== null);
+      return createAlbum(
+        vault,
+        'Portugal',
+        items.map(({ id }) => id),
+      );
+    },
+  });
 }
 
 function listButtonNames(page: Page) {
@@ -74,6 +85,21 @@ test('a guest sees only the selection, and has no actions', async ({ page }) => 
 
   await pressButtons(page, 'Close');
   await unlockToTop(page);
+});
+
+test('an album has a slideshow, and a guest view of its items', async ({ page }) => {
+  await openVault(page);
+  await pressButtons(page, 'Menu', 'Albums');
+  await getButton(page, /^Portugal/).click();
+
+  await pressMenuItems(page, 'Slideshow');
+  await expect(getHeading(page, 'Porto.jpg')).toBeVisible({ timeout: 40_000 });
+  await pressButtons(page, 'Close');
+
+  await pressMenuItems(page, 'Show');
+  await expect(page.getByText('1 of 2')).toBeVisible();
+  await pressMenuItems(page, 'Next item');
+  await expect(getHeading(page, 'Porto.jpg')).toBeVisible();
 });
 
 test('every way out of the guest view is a manual lock', async ({ page, device }) => {
