@@ -66,8 +66,8 @@ test('Info has the details, and keeps a caption through closing and a lock', asy
   await pressButtons(page, 'Info');
   for (const text of [
     'Lisbon, Portugal',
-    /Albums.Summer/,
-    /tram.*holiday/,
+    'Summer',
+    'tram, holiday',
     'FUJIFILM X-T4',
     'XF23mmF2 R WR',
     '1/250 s · f/2.8 · ISO 160 · 23 mm',
@@ -117,7 +117,9 @@ test('Rotate leaves the file unchanged, and every picture of it follows', async 
   await expectQuarterTurn(page, page.getByTestId('enhance-preview'));
   await expect(getButton(page, 'Save as copy')).toBeDisabled();
   await pressButtons(page, 'Crop', '9:16', 'Save as copy');
-  await expectQuarterTurn(page, await waitForPhoto(page, 'Flag (enhanced).jpg'));
+  await expect(getButton(page, 'Info')).toBeVisible();
+  await pressButtons(page, 'Close');
+  await expectQuarterTurn(page, getTile(page, 'Flag (enhanced).jpg'));
   expect(await isStoredUnchanged(page, photo)).toBe(true);
 });
 

@@ -92,11 +92,11 @@ test('an album has a slideshow, and a guest view of its items', async ({ page })
   await pressButtons(page, 'Menu', 'Albums');
   await getButton(page, /^Portugal/).click();
 
-  await pressMenuItems(page, 'Slideshow');
+  await pressButtons(page, 'Album options', 'Slideshow');
   await expect(getHeading(page, 'Porto.jpg')).toBeVisible({ timeout: 40_000 });
   await pressButtons(page, 'Close');
 
-  await pressMenuItems(page, 'Show');
+  await pressButtons(page, 'Album options', 'Show');
   await expect(page.getByText('1 of 2')).toBeVisible();
   await pressMenuItems(page, 'Next item');
   await expect(getHeading(page, 'Porto.jpg')).toBeVisible();

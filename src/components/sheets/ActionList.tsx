@@ -35,7 +35,8 @@ export function ActionList({ message, actions, onClose }: ActionListProps): Reac
           <Touchable
             key={actionIndex}
             role={action.isSelected === undefined ? 'button' : 'radio'}
-            aria-label={action.label}
+            // An explicit label would have to repeat the description, which is the hint.
+            aria-label={action.description ? undefined : action.label}
             aria-checked={action.isSelected}
             accessibilityHint={action.description}
             isDisabled={action.isDisabled}
@@ -49,7 +50,7 @@ export function ActionList({ message, actions, onClose }: ActionListProps): Reac
             <View className="flex-1">
               <Text tone={tone}>{action.label}</Text>
               {action.description ? (
-                <Text variant="footnote" tone="secondary">
+                <Text aria-hidden variant="footnote" tone="secondary">
                   {action.description}
                 </Text>
               ) : null}

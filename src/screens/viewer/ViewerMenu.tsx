@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CapsuleAction } from '../../components/controls/ActionCapsule';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { ActionList, type SheetAction } from '../../components/sheets/ActionList';
+
+/** Five fit a small phone; with larger text, they wrap. */
+const MIN_TILE_WIDTH = 58;
 
 export interface TileAction extends CapsuleAction {
   /** Shown instead of `label`, which a screen reader still hears. */
@@ -17,6 +20,7 @@ interface TileRowProps {
 }
 
 function TileRow({ actions, onClose }: TileRowProps): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
   if (actions.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2 px-4.5 pb-2">
@@ -29,10 +33,13 @@ function TileRow({ actions, onClose }: TileRowProps): ReactElement | null {
             onClose();
             onPress();
           }}
-          className="min-h-[60px] min-w-[22%] grow items-center justify-center gap-1 rounded-tile bg-fill px-1 py-2"
+          className="min-h-[60px] grow items-center justify-center gap-1 rounded-tile bg-fill py-2"
+          style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}
         >
           <Icon name={icon} />
-          <Text variant="caption">{shortLabel}</Text>
+          <Text variant="caption" className="text-center">
+            {shortLabel}
+          </Text>
         </Touchable>
       ))}
     </View>
