@@ -22,7 +22,7 @@ test('the panel loads the sample vault and operates the phone, with no outside r
     await app.getByLabel('Password', { exact: true }).fill(password, { timeout: 0 });
     await app.getByRole('button', { name: 'Unlock', exact: true }).click();
     await expect(getTile(app, 'Mirror lake.jpg')).toBeVisible();
-    await expect(app.getByRole('button', { name: /^On this day/ })).toContainText('3 years');
+    await expect(app.getByRole('button', { name: /^On this day.*3 years/ })).toBeVisible();
   });
 
   await test.step('the app has a phone-sized window with a safe-area inset', async () => {

@@ -38,7 +38,7 @@ export async function expectTiles(page: Page, expectedNames: string[]): Promise<
 
 /** Presses a notice's button on the status line or, if a more urgent one is there, in the list. */
 export async function pressNotice(page: Page, name: string | RegExp): Promise<void> {
-  const listButton = getButton(page, 'All notices');
+  const listButton = getButton(page, /^All notices/);
   await expect(getButton(page, name).or(listButton).first()).toBeVisible();
   if (await listButton.isVisible()) await listButton.click();
   await getButton(page, name).click();

@@ -6,6 +6,8 @@ function describeContent(item: Item, place: Place | null): string {
   const { kind, caption } = item;
   // Papers and recordings are known by their names; a camera's file names say nothing.
   if (item.isDocument || (kind !== 'photo' && kind !== 'video')) return item.name;
+  // A tile without a picture shows the name.
+  if (item.thumbLength === 0) return item.name;
   if (caption) return kind === 'video' ? `Video, ${caption}` : caption;
   const placeName = place && (place.isNearby ? `near ${place.town}` : place.city);
   const parts = [kind === 'video' ? 'Video' : 'Photo', formatDate(item.timelineMs), placeName];

@@ -20,11 +20,12 @@ export function OnThisDayCard(): ReactElement | null {
   const cover = selectCover(items);
   if (!cover) return null;
 
+  const countText = formatCount(items.length, 'item');
   const years = getYears(items);
   const period = years.length === 1 ? String(years[0]) : formatCount(years.length, 'year');
   return (
     <Touchable
-      aria-label={`On this day, ${formatCount(items.length, 'item')} from ${period}`}
+      aria-label={`On this day, ${countText} from ${period}`}
       onPress={() => navigation.navigate('OnThisDay')}
       className="min-h-11 flex-row items-center gap-2 rounded-full border border-border bg-surface pl-[3px] pr-4"
     >
@@ -36,7 +37,7 @@ export function OnThisDayCard(): ReactElement | null {
           On this day
         </Text>
         <Text {...TEXT_PROPS} variant="caption" tone="secondary">
-          {period}
+          {countText}
         </Text>
       </View>
     </Touchable>

@@ -96,7 +96,11 @@ export function StatusLine({ className }: { readonly className: string }): React
       <NoticeList onClose={() => closeSheet(null)} />
     ));
   const listButton = otherNotices.length > 0 && (
-    <Touchable aria-label="All notices" onPress={showNotices} className={END_BUTTON_CLASS}>
+    <Touchable
+      aria-label={`All notices, +${otherNotices.length}`}
+      onPress={showNotices}
+      className={END_BUTTON_CLASS}
+    >
       <View className="rounded-full bg-fill px-1.5 py-0.5">
         <Text isMono variant="caption">
           +{otherNotices.length}
