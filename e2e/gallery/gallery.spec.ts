@@ -38,14 +38,14 @@ for (const timezoneId of ['Asia/Singapore', 'America/Los_Angeles']) {
 }
 
 test('acceptance 10: On this day lists only the photo from last year', async ({ page }) => {
-  await page.clock.setSystemTime(new Date('2031-03-14T12:00:00'));
+  await page.clock.setSystemTime(new Date('2021-03-14T12:00:00'));
   const files = [
-    await createPhoto('last-year.jpg', '2030-03-14T09:00:00'),
-    await createPhoto('today.jpg', '2031-03-14T09:00:00'),
+    await createPhoto('last-year.jpg', '2020-03-14T09:00:00'),
+    await createPhoto('today.jpg', '2021-03-14T09:00:00'),
   ];
   await openSeededVault(page, { files });
-  await pressButtons(page, 'On this day, 1 item from 2030');
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['2030']);
+  await pressButtons(page, 'On this day, 1 item from 2020');
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['2020']);
   await expectTiles(page, ['last-year.jpg']);
   await captureScreen(page, 'on-this-day');
 

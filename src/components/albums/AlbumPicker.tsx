@@ -2,8 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAlbums, useAlbumSummary } from '../../hooks/vault/use-albums';
+import { useLoadState } from '../../hooks/vault/use-load-state';
 import { formatCount } from '../../lib/text/format';
 import type { Album } from '../../lib/vault';
+import { LoadingState } from '../feedback/LoadingState';
 import { Cover } from '../items/Cover';
 import { Row } from '../layout/Row';
 import { useAlbumPrompt } from './use-album-prompt';
@@ -28,6 +30,7 @@ function AlbumRow({ album, onSelect }: AlbumPickerProps & { readonly album: Albu
 /** Chooses an album, which may be a new one. It fills its parent. */
 export function AlbumPicker({ onSelect }: AlbumPickerProps): ReactElement {
   const albums = useAlbums();
+  const isLoading = useLoadState() === 'loading';
   const promptNewAlbum = useAlbumPrompt();
   return (
     <View className="flex-1 px-1.5">
@@ -43,6 +46,7 @@ export function AlbumPicker({ onSelect }: AlbumPickerProps): ReactElement {
             onPress={() => void promptNewAlbum().then((album) => album && onSelect(album))}
           />
         }
+        ListFooterComponent={isLoading ? <LoadingState label="Loading albums" /> : null}
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </View>

@@ -1,15 +1,17 @@
-import { startOfTomorrow } from 'date-fns/startOfTomorrow';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import { formatCalendarDate } from '../../lib/catalog/calendar-date';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 
-function subscribeToMidnight(listener: () => void): Unsubscribe {
+/** One timer for midnight would miss a change of the clock or of the time zone. */
+function subscribeToMinutes(listener: () => void): Unsubscribe {
   let timer: ReturnType<typeof setTimeout>;
   function startTimer(): void {
+    const delayMs = millisecondsInMinute - (Date.now() % millisecondsInMinute);
     timer = setTimeout(() => {
       startTimer();
       listener();
-    }, startOfTomorrow().getTime() - Date.now());
+    }, delayMs);
   }
   startTimer();
   return () => clearTimeout(timer);
@@ -17,5 +19,5 @@ function subscribeToMidnight(listener: () => void): Unsubscribe {
 
 /** The local date as `YYYY-MM-DD`. The caller renders again at midnight. */
 export function useToday(): string {
-  return useSyncExternalStore(subscribeToMidnight, () => formatCalendarDate(Date.now()));
+  return useSyncExternalStore(subscribeToMinutes, () => formatCalendarDate(Date.now()));
 }

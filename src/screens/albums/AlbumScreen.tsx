@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { FloatingActionButton } from '../../components/controls/FloatingActionButton';
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { PlaceholderGrid } from '../../components/grid/PlaceholderGrid';
 import { ItemCollection } from '../../components/items/ItemCollection';
+import { LoadStateGate } from '../../components/items/LoadStateGate';
 import { Screen } from '../../components/layout/Screen';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
@@ -28,7 +30,9 @@ export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): R
   if (!album) {
     return (
       <Screen title="Album">
-        <EmptyState icon="book-open" title="This album was deleted" />
+        <LoadStateGate placeholder={<PlaceholderGrid />}>
+          <EmptyState icon="book-open" title="This album was deleted" />
+        </LoadStateGate>
       </Screen>
     );
   }

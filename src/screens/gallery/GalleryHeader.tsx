@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import type { GalleryView } from '../../hooks/navigation/use-vault-navigation';
 import { OnThisDayCard } from './OnThisDayCard';
 import { SearchButton } from './SearchButton';
@@ -24,7 +25,7 @@ export function SearchRow({ view, className }: SearchRowProps): ReactElement {
 interface GalleryHeaderProps {
   readonly view: GalleryView;
   readonly hasItems: boolean;
-  /** The search row is beside the title, and the chips share a row with the status line. */
+  /** Whether the search row is beside the title instead. */
   readonly isWide: boolean;
   readonly onSelectView: (view: GalleryView) => void;
 }
@@ -32,13 +33,14 @@ interface GalleryHeaderProps {
 /** What scrolls with the Gallery's items, above them. */
 export function GalleryHeader(props: GalleryHeaderProps): ReactElement {
   const { view, hasItems, isWide, onSelectView } = props;
+  const isOneRow = useIsLandscape() && isWide;
   return (
-    <View className={isWide ? 'flex-row items-center' : 'gap-0.5'}>
+    <View className={isOneRow ? 'flex-row items-center' : 'gap-0.5'}>
       {hasItems && !isWide && <SearchRow view={view} className="px-4 pt-0.5" />}
-      <View className={isWide ? 'flex-1' : ''}>
+      <View className={isOneRow ? 'flex-1' : ''}>
         <ViewChips view={view} hasItems={hasItems} onSelect={onSelectView} />
       </View>
-      <StatusLine className={isWide ? 'ml-2 mr-4 w-1/2 max-w-[400px]' : '-mt-0.5 px-4'} />
+      <StatusLine className={isOneRow ? 'ml-3 mr-4 w-1/2 max-w-[400px]' : '-mt-0.5 px-4'} />
     </View>
   );
 }
