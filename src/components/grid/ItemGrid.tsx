@@ -11,6 +11,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGridColumns } from '../../hooks/layout/use-grid-columns';
 import { useLayoutSize } from '../../hooks/layout/use-layout-size';
+import { useListReturn } from '../../hooks/navigation/use-list-return';
 import { CardsHeightContext } from '../feedback/CardsSpacer';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { GridLayout } from '../../lib/catalog/grid-layout';
@@ -39,6 +40,8 @@ interface ItemGridProps {
   readonly isAlwaysSelecting?: boolean;
   /** The grid returns to the top when this changes. */
   readonly resetKey: string;
+  /** Whether an unlock returns to the position. `resetKey` must then hold no typed text. */
+  readonly keepsPosition?: boolean;
   readonly header: ReactNode;
   readonly emptyState: ReactNode;
   readonly onOpenItem: (item: Item) => void;
@@ -74,6 +77,7 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
   );
   const { isTimelineOrder } = grouping;
   const scroll = useGridScroll({ layout, items, viewportHeight, isTimelineOrder, resetKey });
+  useListReturn(props.keepsPosition ? resetKey : null, scroll, viewportSize && items);
   const { containerGesture, scrollGesture } = useMemo(
     () =>
       createGridGestures({

@@ -2,6 +2,7 @@ import { useLayoutEffect, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import type { GridLayout } from '../../lib/catalog/grid-layout';
 import { findSortedIndex, type Item } from '../../lib/vault';
+import type { ListPosition } from '../../services/session/return-point';
 import { createStore } from '../../services/store';
 
 const JUMP_END_DELAY_MS = 80;
@@ -35,6 +36,7 @@ export class GridScroll {
   private anchor: ScrollAnchor | null = null;
   /** A scroll beyond the end of the previous content, and where it stops if it runs too early. */
   private pendingScroll: { offset: number; clampedOffset: number } | null = null;
+  private previousMaxOffset = 0;
   /** Oldest first. On Android, the event of one `scrollTo` can arrive after the next call. */
   private unreportedOffsets: number[] = [];
 
@@ -85,6 +87,20 @@ export class GridScroll {
     this.applyOffset(offset);
   }
 
+  getPosition(): ListPosition | null {
+    const { layout, items } = this.content;
+    const offset = this.offset.getState();
+    const itemIndex = layout.getItemIndexAt(0, offset);
+    const item = items[itemIndex];
+    if (!item || offset <= 0) return null;
+    return { itemId: item.id, viewportY: layout.getItemPosition(itemIndex).top - offset };
+  }
+
+  scrollToItem(itemIndex: number, viewportY: number): void {
+    this.anchor = { item: this.content.items[itemIndex]!, itemIndex, rowFraction: 0, viewportY };
+    this.applyAnchor();
+  }
+
   scrubToOffset(offset: number): void {
     const previousOffset = this.offset.getState();
     this.scrollToOffset(offset);
@@ -115,20 +131,24 @@ export class GridScroll {
     const { layout: previousLayout, resetKey } = this.content;
     const offset = this.offset.getState();
     const hasNewLayout = content.layout !== previousLayout;
-    const clampedOffset = this.getMaxOffset();
+    this.previousMaxOffset = this.getMaxOffset();
     // At the top, new items push the others down so that they are seen.
     const isAtTop = offset <= previousLayout.metrics.topInset;
     if (isAtTop && content.items !== this.content.items) this.anchor = null;
     if (!isAtTop && hasNewLayout && !this.anchor) this.setAnchor(0, 0);
     this.content = content;
     if (content.resetKey !== resetKey) return this.scrollToOffset(0);
-    const { anchor } = this;
-    const { layout, items } = content;
-    if (!hasNewLayout || !anchor || items.length === 0) return;
+    if (hasNewLayout) this.applyAnchor();
+  }
+
+  private applyAnchor(): void {
+    const { anchor, previousMaxOffset: clampedOffset } = this;
+    const { layout, items } = this.content;
+    if (!anchor || items.length === 0) return;
 
     const { top } = layout.getItemPosition(this.findItemIndex(anchor.item, anchor.itemIndex));
     const anchoredOffset = top + anchor.rowFraction * layout.rowHeight - anchor.viewportY;
-    if (Math.abs(anchoredOffset - offset) < 1) return;
+    if (Math.abs(anchoredOffset - this.offset.getState()) < 1) return;
     this.applyOffset(anchoredOffset);
     if (anchoredOffset > clampedOffset)
       this.pendingScroll = { offset: anchoredOffset, clampedOffset };

@@ -61,6 +61,7 @@ export function ItemCollection({
         grouping={GROUPINGS[query.type]}
         selection={selection}
         resetKey={queryKey}
+        keepsPosition={query.type !== 'search'}
         header={header}
         emptyState={<LoadStateGate placeholder={<PlaceholderGrid />}>{emptyState}</LoadStateGate>}
         onOpenItem={openItem}

@@ -28,6 +28,8 @@ import type { UnlockedSession } from '../../services/session/unlocked-session';
 import { FEATURES, OPERATION_DEFINITIONS } from '../features';
 import { GuestScreen } from '../guest/GuestScreen';
 import { OperationCards } from './OperationCards';
+import { useReturnPoint } from './use-return-point';
+import { ViewerGate } from './ViewerGate';
 
 type RouteName = keyof VaultRouteParams;
 
@@ -77,7 +79,15 @@ const VaultStack = memo(function VaultStack(): ReactElement {
     <Stack.Navigator
       initialRouteName={INITIAL_ROUTE}
       screenLayout={({ route, children }) => (
-        <ScreenFrame routeName={route.name}>{children}</ScreenFrame>
+        <ScreenFrame routeName={route.name}>
+          {route.name === 'Viewer' ? (
+            <ViewerGate itemId={(route.params as VaultRouteParams['Viewer']).itemId}>
+              {children}
+            </ViewerGate>
+          ) : (
+            children
+          )}
+        </ScreenFrame>
       )}
       screenOptions={({ route }) => ({
         headerShown: false,
@@ -97,7 +107,8 @@ const VaultStack = memo(function VaultStack(): ReactElement {
 export function VaultNavigator({ session }: { readonly session: UnlockedSession }): ReactElement {
   const { background } = useThemeColors();
   const [isReady, setIsReady] = useState(false);
-  const [routeName, setRouteName] = useState<string>(INITIAL_ROUTE);
+  const { initialState, recordRoutes } = useReturnPoint(session);
+  const [routeName, setRouteName] = useState(initialState?.routes.at(-1)?.name ?? INITIAL_ROUTE);
   const guestItems = useStore(getGuestView(session));
   const isDarkRoute = guestItems !== null || DARK_ROUTES.has(routeName);
   const theme = useMemo(
@@ -113,6 +124,7 @@ export function VaultNavigator({ session }: { readonly session: UnlockedSession 
 
   function handleStateChange(state: NavigationState | undefined): void {
     setRouteName(state?.routes[state.index]?.name ?? INITIAL_ROUTE);
+    recordRoutes(state?.routes ?? []);
     // The back button and screen readers navigate without a touch.
     session.monitor.dispatchEvent('interaction');
   }
@@ -121,6 +133,7 @@ export function VaultNavigator({ session }: { readonly session: UnlockedSession 
     <SessionContext value={session}>
       <NavigationContainer
         theme={theme}
+        initialState={initialState}
         documentTitle={{ enabled: false }}
         onReady={() => void startTasks()}
         onStateChange={handleStateChange}
