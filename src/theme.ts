@@ -63,6 +63,16 @@ export const typeTileColors = {
   other: '#5f5a53',
 } as const;
 
+/** The same for the Papers list, by type. */
+export const paperTileColors = {
+  pdf: typeTileColors.pdf,
+  photo: typeTileColors.photo,
+  text: typeTileColors.other,
+  document: '#2f5fa8',
+  spreadsheet: '#2b7345',
+  presentation: '#b0531c',
+} as const;
+
 /** Font size and line height. */
 export const typeScale = {
   title: [28, 34],

@@ -1,5 +1,13 @@
 import type { PDFDocumentLoadingTask, PDFPageProxy } from 'pdfjs-dist';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { PdfViewProps } from '../../src/ports/pdf-view';
 import { BrowserPdfPage } from './BrowserPdfPage';
 import { loadPdf } from './pdf-document';
@@ -13,19 +21,42 @@ async function loadPages(loadingTask: PDFDocumentLoadingTask): Promise<PDFPagePr
 }
 
 /** The reference line moves down the view as it scrolls, so that it reaches short last pages. */
-function getCurrentPageNumber(view: HTMLElement): number {
+function getCurrentPageIndex(view: HTMLElement): number {
   const scrollFraction = view.scrollTop / Math.max(1, view.scrollHeight - view.clientHeight);
   const lineOffset = scrollFraction * view.scrollHeight;
   const sheets = [...view.children] as HTMLElement[];
-  return Math.max(1, sheets.findLastIndex((sheet) => sheet.offsetTop <= lineOffset) + 1);
+  return Math.max(
+    0,
+    sheets.findLastIndex((sheet) => sheet.offsetTop <= lineOffset),
+  );
 }
 
 /** A double click stands in for the pinch gesture. */
-export function BrowserPdfView(props: PdfViewProps): ReactNode {
+export function BrowserPdfView({ ref, ...props }: PdfViewProps): ReactNode {
   const { uri, password, onPageChange, onScaleChange, onPress, onError } = props;
   const [pages, setPages] = useState<readonly PDFPageProxy[]>([]);
   const [scale, setScale] = useState(props.scale);
   useEffect(() => setScale(props.scale), [props.scale]);
+
+  const viewRef = useRef<HTMLDivElement>(null);
+  const positionRef = useRef({ pageIndex: props.initialPageIndex, scrollTop: 0 });
+
+  function reportPage(pageIndex: number, { scrollTop }: HTMLElement): void {
+    positionRef.current = { pageIndex, scrollTop };
+    onPageChange(pageIndex, pages.length);
+  }
+
+  function showPage(requestedIndex: number): void {
+    const view = viewRef.current;
+    const pageIndex = Math.min(requestedIndex, pages.length - 1);
+    const sheet = view?.children[pageIndex];
+    if (!view || !(sheet instanceof HTMLElement)) return;
+    view.scrollTop = sheet.offsetTop;
+    reportPage(pageIndex, view);
+  }
+  useImperativeHandle(ref, () => ({ showPage }));
+  const restorePage = useEffectEvent(() => showPage(positionRef.current.pageIndex));
+  useLayoutEffect(() => restorePage(), [pages, scale]);
 
   function toggleZoom(): void {
     const nextScale = scale > 1 ? 1 : DOUBLE_CLICK_SCALE;
@@ -33,10 +64,6 @@ export function BrowserPdfView(props: PdfViewProps): ReactNode {
     onScaleChange(nextScale);
   }
 
-  const showPages = useEffectEvent((loadedPages: readonly PDFPageProxy[]) => {
-    setPages(loadedPages);
-    onPageChange(1, loadedPages.length);
-  });
   const reportError = useEffectEvent((error: Error) =>
     onError(error.name === 'PasswordException' ? 'passwordRequired' : 'unreadable'),
   );
@@ -45,7 +72,7 @@ export function BrowserPdfView(props: PdfViewProps): ReactNode {
     let isActive = true;
     const taskPromise = readBlob(uri).then((blob) => loadPdf(blob, password));
     taskPromise.then(loadPages).then(
-      (loadedPages) => isActive && showPages(loadedPages),
+      (loadedPages) => isActive && setPages(loadedPages),
       (error: Error) => isActive && reportError(error),
     );
     return () => {
@@ -64,7 +91,9 @@ export function BrowserPdfView(props: PdfViewProps): ReactNode {
       onClick={onPress}
       onDoubleClick={toggleZoom}
       onScroll={({ currentTarget }) => {
-        if (pages.length > 0) onPageChange(getCurrentPageNumber(currentTarget), pages.length);
+        // The event that follows `showPage` must not replace its page with an estimate.
+        if (pages.length === 0 || currentTarget.scrollTop === positionRef.current.scrollTop) return;
+        reportPage(getCurrentPageIndex(currentTarget), currentTarget);
       }}
     >
       {pages.map((page) => (

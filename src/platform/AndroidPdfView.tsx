@@ -1,14 +1,16 @@
-import { useMemo, type ReactElement } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import Pdf from 'react-native-pdf';
+import Pdf, { type PdfRef } from 'react-native-pdf';
 import type { PdfViewProps } from '../ports/pdf-view';
 
 const MAX_SCALE = 5;
 const FIT_WIDTH = 0;
 
 export function AndroidPdfView({
+  ref,
   uri,
   password,
+  initialPageIndex,
   scale,
   onPageChange,
   onScaleChange,
@@ -16,8 +18,16 @@ export function AndroidPdfView({
   onError,
 }: PdfViewProps): ReactElement {
   const source = useMemo(() => ({ uri }), [uri]);
+  const pdfRef = useRef<PdfRef>(null);
+  // The view loads the document again when any prop changes, so pages turn through a command.
+  const [initialPageNumber] = useState(initialPageIndex + 1);
+  useImperativeHandle(ref, () => ({
+    showPage: (pageIndex) => pdfRef.current?.setPage(pageIndex + 1),
+  }));
   return (
     <Pdf
+      ref={pdfRef}
+      page={initialPageNumber}
       source={source}
       password={password ?? ''}
       scale={scale}
@@ -25,7 +35,7 @@ export function AndroidPdfView({
       fitPolicy={FIT_WIDTH}
       style={styles.document}
       renderActivityIndicator={() => <ActivityIndicator />}
-      onPageChanged={onPageChange}
+      onPageChanged={(pageNumber, pageCount) => onPageChange(pageNumber - 1, pageCount)}
       onScaleChanged={onScaleChange}
       onPageSingleTap={() => onPress()}
       onError={(error) => {

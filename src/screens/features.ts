@@ -7,6 +7,7 @@ import type { Feature } from './feature';
 import { galleryFeature } from './gallery/gallery-feature';
 import type { OperationView } from './operation-view';
 import { scanFeature } from './scan/scan-feature';
+import { papersFeature } from './papers/papers-feature';
 import { settingsFeature } from './settings/settings-feature';
 import { swapFeature } from './swap/swap-feature';
 import { toolsFeature } from './tools/tools-feature';
@@ -17,6 +18,7 @@ export const FEATURES: readonly Feature[] = [
   checkFeature,
   galleryFeature,
   albumsFeature,
+  papersFeature,
   settingsFeature,
   transferFeature,
   exportFeature,

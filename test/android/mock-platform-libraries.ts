@@ -104,7 +104,7 @@ jest.mock(
   }),
 );
 
-jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-pdf', () => jest.requireActual('./FakePdf').FakePdf);
 
 jest.mock('expo-camera', () => jest.requireActual('./FakeCameraView'));
 

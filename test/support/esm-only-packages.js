@@ -5,6 +5,7 @@ const ESM_ONLY_PACKAGES = [
   '@tokenizer',
   '@zip.js',
   'file-type',
+  'marked',
   'modern-tar',
   'p-map',
   'p-queue',

@@ -15,6 +15,8 @@ import { KIND_ICONS } from './item-kinds';
 const MIN_SIZE_FOR_TEXT = 76;
 const MIN_SIZE_FOR_BADGES = 44;
 const MAX_FONT_SCALE = 1.15;
+/** By rotation: the edge of a page that is shown at the top, where its letterhead is. */
+const TOP_EDGES = { 0: 'top', 90: 'left', 180: 'bottom', 270: 'right' } as const;
 
 interface TilePartProps {
   readonly item: Item;
@@ -111,6 +113,7 @@ export const ItemThumbnail = memo(function ItemThumbnail({
         <PrivateImage
           uri={uri}
           recyclingKey={item.id}
+          contentPosition={isDocument ? TOP_EDGES[item.rotation] : undefined}
           style={getRotatedStyle({ width: size, height }, item.rotation)}
         />
       ) : null}

@@ -6,6 +6,7 @@ import { isolateName } from '../../lib/text/format-name';
 import type { Item } from '../../lib/vault';
 import { getErrorMessage } from '../../messages/error-message';
 import { MediaProcessingError } from '../../services/media/media-error';
+import type { ButtonProps } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { KIND_ICONS } from '../items/item-kinds';
 
@@ -13,23 +14,28 @@ interface UnavailableItemProps {
   readonly item: Item;
   /** Why the content could not be opened. Null if it is intact but its format is unsupported. */
   readonly error: unknown;
+  /** Replaces the title for an unsupported format. */
+  readonly title?: string;
   readonly onExport?: () => void;
+  readonly onOpenExternally?: () => void;
 }
 
-export function UnavailableItem({ item, error, onExport }: UnavailableItemProps): ReactElement {
+export function UnavailableItem(props: UnavailableItemProps): ReactElement {
+  const { item, error, title = 'This format cannot be shown', onExport, onOpenExternally } = props;
   const navigation = useVaultNavigation();
   const isGuest = useIsGuestView();
   const text = {
-    title: error === null ? 'This format cannot be shown' : getErrorMessage(error),
+    title: error === null ? title : getErrorMessage(error),
     message: `${isolateName(item.name)}\n${formatBytes(item.sizeBytes)}`,
   };
   const isReadable = error === null || error instanceof MediaProcessingError;
+  const actions: ButtonProps[] = [];
+  if (onOpenExternally) {
+    actions.push({ label: 'Open with', icon: 'external-link', onPress: onOpenExternally });
+  }
+  if (onExport) actions.push({ label: 'Export a copy', icon: 'share-2', onPress: onExport });
   return isReadable ? (
-    <EmptyState
-      {...text}
-      icon={KIND_ICONS[item.kind]}
-      actions={onExport && [{ label: 'Export a copy', icon: 'share-2', onPress: onExport }]}
-    />
+    <EmptyState {...text} icon={KIND_ICONS[item.kind]} actions={actions} />
   ) : (
     <EmptyState
       {...text}

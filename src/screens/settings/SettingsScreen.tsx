@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
-import { Row } from '../../components/layout/Row';
+import { Row, SwitchRow } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
+import { useToast } from '../../hooks/feedback/use-toast';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useStore } from '../../hooks/app/use-store';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
@@ -20,7 +21,8 @@ const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 
 export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): ReactElement {
   const { settings } = useSessionController();
-  const { lockTimeoutSec, appearance } = useStore(settings);
+  const { lockTimeoutSec, appearance, opensOnPapers } = useStore(settings);
+  const { showError } = useToast();
   const viewOnlyMessage = useViewOnlyMessage();
   const isViewOnly = viewOnlyMessage !== null;
 
@@ -63,6 +65,15 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
           options={APPEARANCES}
           optionLabels={APPEARANCE_LABELS}
           onChange={(value) => settings.updateSettings(() => ({ appearance: value }))}
+        />
+        <SwitchRow
+          icon="file-text"
+          label="Open on Papers"
+          description="No photo shows when you unlock at a counter."
+          isOn={opensOnPapers}
+          onChange={(isOn) =>
+            void settings.updateSettings(() => ({ opensOnPapers: isOn })).catch(showError)
+          }
         />
         <Row icon="info" label="About" onPress={() => navigation.navigate('About')} />
       </Section>

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
@@ -7,7 +8,13 @@ import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { getItemAlbums } from '../../lib/catalog/albums';
 import { getDisplayedSize } from '../../lib/media/rotation';
 import { findPlace } from '../../lib/places/find-place';
-import { formatBytes, formatDateTime, formatDuration } from '../../lib/text/format';
+import {
+  formatBytes,
+  formatDate,
+  formatDateTime,
+  formatDuration,
+  formatNumber,
+} from '../../lib/text/format';
 import { formatFolderPath, isolateName } from '../../lib/text/format-name';
 import { getFolderPath, type Derivation, type Item } from '../../lib/vault';
 import { formatPlace } from '../../messages/place-messages';
@@ -44,6 +51,7 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
         title="Details"
         facts={[
           { label: 'Taken', value: capturedAt && formatDateTime(item.timelineMs) },
+          { label: 'Expiry date', value: item.expiresOn && formatDate(parseISO(item.expiresOn)) },
           { label: 'Place', value: place && formatPlace(place) },
           { label: 'Albums', value: formatNames(albumNames) },
           { label: 'Folder', value: formatFolderPath(getFolderPath(folders, item.folderId)) },
@@ -59,6 +67,11 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
         facts={[
           { label: 'Format', value: item.mime, isMono: true },
           { label: 'Size', value: formatBytes(item.sizeBytes), isMono: true },
+          {
+            label: 'Pages',
+            value: item.pageCount ? formatNumber(item.pageCount) : null,
+            isMono: true,
+          },
           { label: 'Dimensions', value: size && `${size.width} × ${size.height}`, isMono: true },
           { label: 'Length', value: durationMs ? formatDuration(durationMs) : null, isMono: true },
           { label: 'Added', value: formatDateTime(Date.parse(item.addedAt)) },

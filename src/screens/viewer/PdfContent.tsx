@@ -1,12 +1,18 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSheets } from '../../components/sheets/use-sheets';
-import { formatNumber } from '../../lib/text/format';
+import { useSession } from '../../hooks/session/use-session';
+import type { PdfViewHandle } from '../../ports/pdf-view';
+import { getLastPages } from '../../services/papers/last-pages';
+import { readItemPages } from '../../services/text/item-pages';
+import { FindBar } from '../papers/reader/FindBar';
+import { PageStepper } from '../papers/reader/PageStepper';
 import type { OpenPageProps } from './page-props';
+import { PageControls } from './PageControls';
 import { ZoomControls } from './ZoomControls';
 
 const BUTTON_SCALE = 2;
@@ -15,16 +21,32 @@ const MIN_ZOOMED_SCALE = 1.05;
 const HEADER_HEIGHT = 64;
 
 export function PdfContent(props: OpenPageProps): ReactElement {
-  const { item, uri, onTap, onZoomChange, onUnsupported } = props;
+  const { item, uri, isGuest, target, onTap, onZoomChange, onUnsupported } = props;
+  const session = useSession();
+  const lastPages = getLastPages(session);
   const { PdfView } = usePlatform();
   const { promptText } = useSheets();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const [password, setPassword] = useState<string | null>(null);
   const [isPasswordRequired, setIsPasswordRequired] = useState(false);
-  const [pageText, setPageText] = useState<string | null>(null);
+  const viewRef = useRef<PdfViewHandle>(null);
+  const [page, setPage] = useState<{ pageIndex: number; pageCount: number } | null>(null);
+  const [isFinding, setIsFinding] = useState(false);
   const [requestedScale, setRequestedScale] = useState(1);
   const [isZoomed, setIsZoomed] = useState(false);
+
+  useEffect(() => (isGuest ? undefined : () => void lastPages.savePages()), [isGuest, lastPages]);
+
+  function handlePageChange(pageIndex: number, pageCount: number): void {
+    if (pageIndex === page?.pageIndex) return;
+    setPage({ pageIndex, pageCount });
+    if (!isGuest) lastPages.setPageIndex(item, pageIndex);
+  }
+
+  function showPage(pageIndex: number): void {
+    if (pageIndex !== page?.pageIndex) viewRef.current?.showPage(pageIndex);
+  }
 
   async function promptPassword(): Promise<void> {
     const text = await promptText({
@@ -62,32 +84,44 @@ export function PdfContent(props: OpenPageProps): ReactElement {
     <View
       className="flex-1"
       style={{
-        marginTop: insets.top + (isLandscape ? 0 : HEADER_HEIGHT),
+        marginTop: insets.top + (isLandscape || isFinding ? 0 : HEADER_HEIGHT),
         marginBottom: insets.bottom,
         marginLeft: insets.left,
         marginRight: insets.right,
       }}
     >
+      {isFinding && (
+        <FindBar
+          hasExcerpt
+          loadTexts={(signal) =>
+            readItemPages(session.vault, item, { signal, password: password ?? undefined })
+          }
+          isPartial={item.textState === 'partial' || item.textState === 'needsOcr'}
+          onSelectMatch={(match) => match && showPage(match.textIndex)}
+          onOpenChange={props.onFindChange}
+          onClose={() => setIsFinding(false)}
+        />
+      )}
       <PdfView
+        ref={viewRef}
+        initialPageIndex={target?.pageIndex ?? lastPages.getPageIndex(item)}
         uri={uri}
         password={password}
         scale={requestedScale}
         onScaleChange={(scale) => setIsZoomed(scale >= MIN_ZOOMED_SCALE)}
-        onPageChange={(pageNumber, pageCount) =>
-          setPageText(`Page ${formatNumber(pageNumber)} of ${formatNumber(pageCount)}`)
-        }
-        onPress={onTap}
+        onPageChange={handlePageChange}
+        onPress={isFinding ? () => Keyboard.dismiss() : onTap}
         onError={(reason) =>
           reason === 'passwordRequired' ? setIsPasswordRequired(true) : onUnsupported()
         }
       />
-      {pageText !== null && (
-        <ZoomControls
-          isZoomed={isZoomed}
-          statusText={pageText}
-          onToggleZoom={toggleZoom}
-          onZoomChange={onZoomChange}
-        />
+      {page && (
+        <>
+          <ZoomControls isZoomed={isZoomed} onToggleZoom={toggleZoom} onZoomChange={onZoomChange} />
+          <PageControls>
+            <PageStepper {...page} onSelectPage={showPage} onFind={() => setIsFinding(true)} />
+          </PageControls>
+        </>
       )}
     </View>
   );

@@ -8,12 +8,14 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { useStore } from '../../hooks/app/use-store';
 import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useIsGuestView } from '../../hooks/session/use-guest-view';
+import { getDocumentFormat } from '../../lib/documents/document-format';
 import type { Item } from '../../lib/vault';
 import { isSlide } from '../../lib/viewer/slideshow';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
 import { createStore } from '../../services/store';
 import { CaptionLine } from './CaptionLine';
 import { HeaderToolbar } from './HeaderToolbar';
+import type { PageTarget } from './page-props';
 import { PageAccessibility } from './PageAccessibility';
 import { PageControlsContext, PageControlsOutlet } from './PageControls';
 import { useHiddenControls } from './use-hidden-controls';
@@ -62,21 +64,32 @@ function createViewActions(
   ];
 }
 
+/** A deleted item does not leave the vault. */
+function bindActiveItem(
+  action: ((item: Item) => void) | undefined,
+  item: Item,
+): (() => void) | undefined {
+  return action && item.deletedAt === null ? () => action(item) : undefined;
+}
+
 interface ViewerFrameProps extends Partial<ViewerActions> {
   readonly position: ViewerPosition;
   readonly paging: ViewerPaging;
   readonly subtitle: string;
+  /** Applies to the item that is opened first. */
+  readonly target?: PageTarget;
   /** The last line of the footer. */
   readonly status?: ReactNode;
   /** The close button, and a swipe down. */
   readonly onClose: () => void;
   readonly onOpenCaption: () => void;
   readonly onExport?: (item: Item) => void;
+  readonly onOpenExternally?: (item: Item) => void;
 }
 
 /** What the owner's Viewer and the guest view share. By itself it only views. */
 export function ViewerFrame(props: ViewerFrameProps): ReactElement {
-  const { position, paging, onClose, onExport } = props;
+  const { position, paging, onClose } = props;
   const { toolbarActions = [], toolActions = [], menuGroups = [], menuMessage = null } = props;
   const { item } = position;
   const { isSlideshow } = paging;
@@ -87,6 +100,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
   const [pageActionsStore] = useState(() => createStore<readonly PageAction[]>([]));
   const pageActions = useStore(pageActionsStore);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [isFinding, setIsFinding] = useState(false);
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   // An open menu must not pass to the item that replaces a deleted one.
   if (menuItemId !== null && menuItemId !== item.id) setMenuItemId(null);
@@ -128,7 +142,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
           onClose={onClose}
           onOpenMenu={hasMenu ? () => setMenuItemId(item.id) : undefined}
           actions={hasToolbar && isCompact && <HeaderToolbar actions={toolbarActions} />}
-          areControlsHidden={areControlsHidden || isSlideshow}
+          areControlsHidden={areControlsHidden || isSlideshow || isFinding}
           footer={footer}
         >
           {!isSlideshow && <PageAccessibility item={item} actions={viewActions} />}
@@ -136,8 +150,8 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
             position={position}
             pageOffset={paging.pageOffset}
             isTouchable={!isSlideshow}
-            isPagingEnabled={!isZoomed}
-            isDismissEnabled={!isZoomed && item.kind !== 'pdf'}
+            isPagingEnabled={!isZoomed && !isFinding}
+            isDismissEnabled={!isZoomed && getDocumentFormat(item) === null}
             onSelectPage={paging.selectPage}
             onDismiss={onClose}
             renderPage={(pageItem, isCurrent) => (
@@ -147,13 +161,14 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
                 isGuest={isGuest}
                 isSlideshow={isSlideshow}
                 shouldAutoplay={!paging.hasPaged}
+                target={paging.hasPaged ? undefined : props.target}
                 onTap={toggleControls}
                 onZoomChange={setIsZoomed}
+                onFindChange={setIsFinding}
                 onSlideStatusChange={handleSlideStatusChange}
                 onRotateScreen={rotateScreen}
-                onExport={
-                  onExport && pageItem.deletedAt === null ? () => onExport(pageItem) : undefined
-                }
+                onExport={bindActiveItem(props.onExport, pageItem)}
+                onOpenExternally={bindActiveItem(props.onOpenExternally, pageItem)}
               />
             )}
           />

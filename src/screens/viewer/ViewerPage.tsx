@@ -10,11 +10,13 @@ import { UnavailableItem } from '../../components/media/UnavailableItem';
 import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useMediaUri } from '../../hooks/vault/use-media-uri';
 import { useThumbnailUri } from '../../hooks/vault/use-thumbnail-uri';
+import { getDocumentFormat } from '../../lib/documents/document-format';
 import { formatBytes } from '../../lib/text/format';
 import type { Item } from '../../lib/vault';
 import { isUnfinishedVideo } from '../../services/capture/describe-capture';
 import { MediaProcessingError } from '../../services/media/media-error';
 import { typeTileColors } from '../../theme';
+import { TextContent } from '../papers/reader/TextContent';
 import { AudioContent } from './AudioContent';
 import type { OpenPageProps, PageProps } from './page-props';
 import { PdfContent } from './PdfContent';
@@ -58,7 +60,7 @@ function OpenedPage({
   Content,
   ...props
 }: PageProps & { readonly Content: ComponentType<OpenPageProps> }): ReactElement {
-  const { item, isCurrent, onExport } = props;
+  const { item, isCurrent } = props;
   const [isUnsupported, setIsUnsupported] = useState(false);
   const isOpen = useIsScreenActive() && isCurrent;
   const { uri, error } = useMediaUri(isOpen ? item : null);
@@ -66,7 +68,7 @@ function OpenedPage({
   const isUnavailable = error !== null || isUnsupported;
   useSlideStatus(props, isUnavailable ? 'still' : 'pending');
 
-  if (isUnavailable) return <UnavailableItem item={item} error={error} onExport={onExport} />;
+  if (isUnavailable) return <UnavailableItem {...props} error={error} />;
   return (
     <>
       {(uri === null || item.kind !== 'pdf') && <Poster item={item} />}
@@ -93,8 +95,13 @@ export function ViewerPage(props: PageProps): ReactElement {
     case 'pdf':
       return <OpenedPage {...props} Content={PdfContent} />;
     case 'other': {
+      const format = getDocumentFormat(props.item);
+      if (format !== null && format !== 'pdf') {
+        if (!props.isCurrent) return <Poster item={props.item} />;
+        return <TextContent key={props.item.blobId + format} {...props} format={format} />;
+      }
       const error = isUnfinishedVideo(props.item) ? UNFINISHED_VIDEO_ERROR : null;
-      return <UnavailableItem item={props.item} error={error} onExport={props.onExport} />;
+      return <UnavailableItem {...props} error={error} />;
     }
   }
 }

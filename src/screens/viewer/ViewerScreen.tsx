@@ -15,6 +15,7 @@ import { formatCount, formatDateTime } from '../../lib/text/format';
 import type { Item, VaultProperties } from '../../lib/vault';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
 import { ItemInfo } from './ItemInfo';
+import type { PageTarget } from './page-props';
 import { useViewerActions } from './use-viewer-actions';
 import { useViewerPosition, type ViewerPaging } from './use-viewer-position';
 import { ViewerFrame } from './ViewerFrame';
@@ -28,12 +29,13 @@ function getSubtitle(item: Item, properties: VaultProperties): string {
 interface ViewerProps {
   readonly position: ViewerPosition;
   readonly paging: ViewerPaging;
+  readonly target: PageTarget;
 }
 
-function Viewer({ position, paging }: ViewerProps): ReactElement {
+function Viewer({ position, paging, target }: ViewerProps): ReactElement {
   const { item } = position;
   const navigation = useVaultNavigation();
-  const { exportItems } = useExport();
+  const { exportItems, openExternally } = useExport();
   const properties = useVaultIndex((index) => index.properties);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const openInfo = (): void => setIsInfoOpen(true);
@@ -54,10 +56,12 @@ function Viewer({ position, paging }: ViewerProps): ReactElement {
         {...actions}
         position={position}
         paging={paging}
+        target={target}
         subtitle={getSubtitle(item, properties)}
         onClose={() => navigation.goBack()}
         onOpenCaption={openInfo}
         onExport={(pageItem) => exportItems([pageItem])}
+        onOpenExternally={openExternally}
       />
       <Sheet isOpen={isInfoOpen} title={item.name} onClose={() => setIsInfoOpen(false)}>
         <ItemInfo key={item.id} item={item} onOpenSource={openSource} />
@@ -88,7 +92,7 @@ export function ViewerScreen({ route, navigation }: VaultScreenProps<'Viewer'>):
   }, [shouldClose, navigation]);
 
   return position ? (
-    <Viewer position={position} paging={paging} />
+    <Viewer position={position} paging={paging} target={params} />
   ) : (
     <View className="flex-1 bg-black" />
   );

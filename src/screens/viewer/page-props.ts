@@ -1,6 +1,12 @@
 import type { Item } from '../../lib/vault';
 import type { SlideStatus } from '../../lib/viewer/slideshow';
 
+/** Where in a document a search result opens. */
+export interface PageTarget {
+  readonly pageIndex?: number;
+  readonly findText?: string;
+}
+
 export interface PageProps {
   readonly item: Item;
   /** False for the two neighbours of the current page. */
@@ -11,14 +17,19 @@ export interface PageProps {
   readonly isSlideshow: boolean;
   /** Only the item that the user tapped starts by itself; a swipe never causes sound. */
   readonly shouldAutoplay: boolean;
+  readonly target: PageTarget | undefined;
   readonly onTap: () => void;
   readonly onZoomChange: (isZoomed: boolean) => void;
+  /** While a page's Find is open, the Viewer hides its controls and does not page. */
+  readonly onFindChange: (isFinding: boolean) => void;
   /** Called through `useSlideStatus`. */
   readonly onSlideStatusChange: (itemId: string, status: SlideStatus) => void;
   /** Undefined where the screen cannot be turned. */
   readonly onRotateScreen: (() => void) | undefined;
   /** Undefined for a guest, and for a deleted item. */
   readonly onExport: (() => void) | undefined;
+  /** Undefined when `onExport` is. */
+  readonly onOpenExternally: (() => void) | undefined;
 }
 
 /** Props of a page's content once its media URI is open. */

@@ -9,8 +9,10 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
+import { isPaper } from '../../lib/catalog/papers/paper-type';
 import type { Item } from '../../lib/vault';
 import { rotateItem } from '../../services/catalog/rotate-item';
+import { usePaperActions } from '../papers/use-paper-actions';
 
 export interface ViewerActions {
   /** At most five. */
@@ -31,6 +33,7 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
   const pickComparison = useComparePicker();
   const { exportItems } = useExport();
   const { createShowAction } = usePresentation();
+  const getPaperActions = usePaperActions();
   const { showError } = useToast();
   const menuMessage = useViewOnlyMessage();
   const isDisabled = !useIsWritable();
@@ -97,6 +100,7 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
 
   const documentLabel = item.isDocument ? 'Unmark as document' : 'Mark as document';
   const paperActions: SheetAction[] = [
+    ...(isPaper(item) ? getPaperActions(item) : []),
     ...selectForPhoto(
       createWriteAction('file-text', documentLabel, () => itemActions.toggleDocument(items)),
     ),

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { FakeCatalogSource } from '../../../../test/fakes/fake-catalog-source';
 import { createItemRecord } from '../../../../test/support/catalog-records';
 import { Catalog } from '../catalog';
+import { getDaysUntilExpiry, selectExpiringPapers } from './expiry';
 import { PAPER_COMPARATORS, PAPER_SORTS } from './paper-order';
 import { getPaperType, isPaper } from './paper-type';
 
@@ -44,6 +45,14 @@ test('the largest paper and the earliest expiry come first', () => {
   ]);
   expect(getIds(catalog.getPapers('size'))).toEqual(['a', 'c', 'b']);
   expect(getIds(catalog.getPapers('expiry'))).toEqual(['c', 'b', 'a']);
+});
+
+test.each([0, 23])('at %i:30, the papers that expire in 0 to 90 days are selected', (hour) => {
+  const now = new Date(2027, 0, 8, hour, 30);
+  const dates = ['2027-01-07', '2027-01-08', '2027-04-08', '2027-04-09', null];
+  const catalog = createCatalog(dates.map((expiresOn) => createPdf(`${expiresOn}`, { expiresOn })));
+  const papers = selectExpiringPapers(catalog.getPapers('expiry'), now);
+  expect(papers.map(({ expiresOn }) => getDaysUntilExpiry(expiresOn, now))).toEqual([0, 90]);
 });
 
 test('editing a photo keeps the array of papers', () => {

@@ -1,0 +1,124 @@
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { IconButton } from '../../../components/controls/IconButton';
+import { PrivateTextInput } from '../../../components/forms/PrivateTextInput';
+import { Text } from '../../../components/primitives/Text';
+import { useBackButton } from '../../../hooks/navigation/use-back-button';
+import {
+  getExcerpt,
+  MAX_MATCH_COUNT,
+  TextFinder,
+  type TextMatch,
+} from '../../../lib/reading/text-finder';
+import { formatNumber } from '../../../lib/text/format';
+import { findErrorMessage } from '../../../messages/error-message';
+import { useLoadedValue } from './use-loaded-value';
+
+const MAX_QUERY_LENGTH = 200;
+
+interface FindBarProps {
+  /** The text of each page or block. */
+  readonly loadTexts: (signal: AbortSignal) => Promise<readonly string[]> | readonly string[];
+  /** Whether the document has text that `loadTexts` lacks. */
+  readonly isPartial: boolean;
+  /** For a PDF, whose view cannot mark a match: the bar shows its line. */
+  readonly hasExcerpt: boolean;
+  readonly onSelectMatch: (match: TextMatch | null) => void;
+  readonly onOpenChange: (isOpen: boolean) => void;
+  readonly onClose: () => void;
+}
+
+/** Takes the place of the Viewer's controls, which the keyboard leaves no room for. */
+export function FindBar(props: FindBarProps): ReactElement {
+  const { loadTexts, isPartial, hasExcerpt, onOpenChange, onClose } = props;
+  const [query, setQuery] = useState('');
+  const [matchIndex, setMatchIndex] = useState(0);
+  const { value: finder, error } = useLoadedValue(async (signal) =>
+    TextFinder.createFinder(await loadTexts(signal), signal),
+  );
+  const matches = useMemo(() => finder?.findMatches(query) ?? [], [finder, query]);
+  const match = useMemo(
+    () => (finder && matches[matchIndex] ? finder.locateMatch(matches[matchIndex]) : null),
+    [finder, matches, matchIndex],
+  );
+  const reportMatch = useEffectEvent(props.onSelectMatch);
+  useEffect(() => {
+    reportMatch(match);
+  }, [match]);
+  useEffect(() => {
+    onOpenChange(true);
+    return () => onOpenChange(false);
+  }, [onOpenChange]);
+  useBackButton(onClose);
+
+  function stepMatch(step: -1 | 1): void {
+    if (matches.length === 0) return;
+    Keyboard.dismiss();
+    setMatchIndex((matchIndex + step + matches.length) % matches.length);
+    // The only match may have been scrolled away.
+    if (matches.length === 1) props.onSelectMatch(match);
+  }
+
+  function getStatusText(): string {
+    if (error !== null) return findErrorMessage(error) ?? 'The text of this file cannot be read.';
+    if (!finder) return 'Reading the text…';
+    if (!finder.texts.some((text) => /\S/.test(text)))
+      return 'No text has been found in this file.';
+    if (query.trim() === '') return '';
+    if (!match) return isPartial ? 'No matches in the part that has been read' : 'No matches';
+    const matchNumber = formatNumber(matchIndex + 1);
+    return matches.length === MAX_MATCH_COUNT
+      ? `${matchNumber} of the first ${formatNumber(MAX_MATCH_COUNT)}`
+      : `${matchNumber} of ${formatNumber(matches.length)}`;
+  }
+
+  const excerpt =
+    hasExcerpt && finder && match && getExcerpt(finder.texts[match.textIndex]!, match);
+  return (
+    <View testID="find-bar" className="gap-1 px-3 pb-1.5 pt-2">
+      <View className="flex-row items-center gap-2">
+        <IconButton variant="floating" icon="x" label="Close find" onPress={onClose} />
+        <View className="flex-1 flex-row items-center rounded-full border border-border-strong bg-surface pl-4">
+          <PrivateTextInput
+            autoFocus
+            aria-label="Find in document"
+            placeholder="Find"
+            enterKeyHint="search"
+            autoCapitalize="none"
+            maxLength={MAX_QUERY_LENGTH}
+            className="flex-1"
+            value={query}
+            onChangeText={(text) => {
+              setQuery(text);
+              setMatchIndex(0);
+            }}
+          />
+          {([-1, 1] as const).map((step) => (
+            <IconButton
+              key={step}
+              variant="plain"
+              icon={step < 0 ? 'chevron-up' : 'chevron-down'}
+              label={step < 0 ? 'Previous match' : 'Next match'}
+              isDisabled={!match}
+              onPress={() => stepMatch(step)}
+            />
+          ))}
+        </View>
+      </View>
+      <View aria-live="polite" className="min-h-6 flex-row items-center gap-3 px-1">
+        <Text variant="footnote" tone="secondary" className={excerpt ? '' : 'flex-1'}>
+          {getStatusText()}
+        </Text>
+        {excerpt && (
+          <Text variant="footnote" numberOfLines={2} className="flex-1">
+            {excerpt[0]}
+            <Text variant="footnote" tone="onAccent" className="bg-accent">
+              {excerpt[1]}
+            </Text>
+            {excerpt[2]}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
