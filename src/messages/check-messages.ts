@@ -64,7 +64,7 @@ export function describeRepair(report: RepairSummary): string[] {
   const sentences = report.wasIndexRebuilt
     ? [
         `Rebuilt the list with ${formatCount(report.recoveredItemCount, 'item')}, under the names, folders and dates they had at import.`,
-        'Later changes, favourites, people and the backup history could not be recovered. Items from Recently deleted are back in the gallery.',
+        'Later changes, favourites, albums, people and the backup history could not be recovered. Items from Recently deleted are back in the gallery.',
       ]
     : [
         ...report.restoredFiles.map((path) => `Restored the vault file "${path}".`),

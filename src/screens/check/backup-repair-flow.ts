@@ -63,7 +63,7 @@ export async function startRepair(host: SessionFlowHost, findings: CheckSummary)
       },
       { icon: 'tool', label: 'Rebuild without a backup', runRepair: repairInPlace },
     ],
-    'Without a backup, your items come back, but favourites, people, and later renames and moves are lost.',
+    'Without a backup, your items come back, but favourites, albums, people, and later renames and moves are lost.',
   );
   await option?.runRepair();
 }
