@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { ConfirmationOptions } from '../../components/sheets/Confirmation';
 import { useSheets } from '../../components/sheets/use-sheets';
@@ -39,8 +40,9 @@ export function CaptureRecovery(): null {
         item && (await confirmAction({ ...SHEET_ACTIONS, ...describeInterruptedItem(item) }));
       // A lock or a new activity also closes the sheet, which is no answer.
       if (isHidden()) return;
-      if (shouldOpen)
-        navigation.navigate('Viewer', { query: { type: 'ids', ids: [itemId] }, itemId });
+      // An unlock can return to a Viewer, which `navigate` would reuse.
+      const query = { type: 'ids', ids: [itemId] };
+      if (shouldOpen) navigation.dispatch(StackActions.push('Viewer', { query, itemId }));
       await dismissOperation(session, id);
     }
   });
