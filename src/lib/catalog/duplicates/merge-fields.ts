@@ -98,6 +98,10 @@ function createMissingFieldPatch(keptItem: Item, relatedItems: readonly Item[]):
   const isFaceScanned = relatedItems.some(
     (item) => item.isFaceScanned && item.contentHash === keptItem.contentHash,
   );
+  // An enhanced copy is already rendered the right way up.
+  const rotatedItem = relatedItems.find(
+    (item) => item.rotation !== 0 && item.contentHash === keptItem.contentHash,
+  );
   const locatedItem = relatedItems.find(({ latitude }) => latitude !== null);
   const { keywords } = normalizeDetails({
     keywords: [keptItem, ...relatedItems].flatMap((item) => item.keywords),
@@ -108,6 +112,7 @@ function createMissingFieldPatch(keptItem: Item, relatedItems: readonly Item[]):
         latitude: locatedItem.latitude,
         longitude: locatedItem.longitude,
       }),
+    ...(rotatedItem && keptItem.rotation === 0 && { rotation: rotatedItem.rotation }),
     ...(keywords.length > keptItem.keywords.length && { keywords }),
     ...(datedItem && keptItem.capturedAt === null && { capturedAt: datedItem.capturedAt }),
     ...(isFaceScanned && !keptItem.isFaceScanned && { isFaceScanned }),
