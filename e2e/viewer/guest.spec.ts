@@ -103,6 +103,7 @@ test('an album has a slideshow, and a guest view of its items', async ({ page })
 });
 
 test('every way out of the guest view is a manual lock', async ({ page, device }) => {
+  test.slow();
   const interruptApp = async (key: 'isInBackground' | 'isScreenOff') => {
     await device.updateDevice({ [key]: true });
     await device.updateDevice({ [key]: false });
@@ -134,19 +135,18 @@ test('every way out of the guest view is a manual lock', async ({ page, device }
       await unlockToTop(page);
     });
   }
-});
 
-test('a share locks the guest view, and waits for the owner', async ({ page }) => {
-  await openVault(page);
-  await openItem(page, 'Porto.jpg');
-  await pressMenuItems(page, 'Show');
-  await waitForGuestView(page);
+  await test.step('a share, which then waits for the owner', async () => {
+    await openItem(page, 'Porto.jpg');
+    await pressMenuItems(page, 'Show');
+    await waitForGuestView(page);
 
-  await shareFiles(page, [await createJpeg('Shared.jpg')]);
+    await shareFiles(page, [await createJpeg('Shared.jpg')]);
 
-  await expect(getHeading(page, 'Vault locked')).toBeVisible();
-  await unlockVault(page);
-  await expect(getHeading(page, 'Import 1 file')).toBeVisible();
+    await expect(getHeading(page, 'Vault locked')).toBeVisible();
+    await unlockVault(page);
+    await expect(getHeading(page, 'Import 1 file')).toBeVisible();
+  });
 });
 
 test('an import runs on unseen behind the guest view', async ({ page, device }) => {

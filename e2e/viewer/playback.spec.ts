@@ -37,7 +37,7 @@ for (const { kind, name, createFile } of MEDIA_KINDS) {
     }
     await captureScreen(page, `viewer-${kind}`);
 
-    await setSlider(page, 'Position', 0.98);
+    await setSlider(page, 'Position', 0.96);
     await pressButtons(page, 'Speed 1.5×', 'Speed 2×', 'Speed 0.5×', 'Unmute', 'Play');
     await expect(timer).toHaveText('1:00 / 1:00');
     await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
@@ -114,8 +114,16 @@ test('a slideshow skips papers, plays a video through, and ends', async ({ page,
   await expect(video).toHaveJSProperty('paused', false);
   expect(await device.getDeviceState()).toMatchObject({ isScreenKeptOn: true });
 
+  // As when headphones are unplugged. A stuck slideshow would keep the vault unlocked.
+  await video.evaluate((element: HTMLVideoElement) => element.pause());
+  await expect(async () => {
+    await page.clock.fastForward(31_000);
+    await expect(getButton(page, 'Play')).toBeVisible({ timeout: 5000 });
+  }).toPass();
+
+  await pressMenuItems(page, 'Slideshow');
   await pressButtons(page, 'Stop slideshow', 'Pause');
-  await video.evaluate((element: HTMLVideoElement) => (element.currentTime = 59));
+  await video.evaluate((element: HTMLVideoElement) => (element.currentTime = 57));
   await pressMenuItems(page, 'Slideshow');
   await expect(getHeading(page, 'Last.jpg')).toBeVisible({ timeout: 30_000 });
   await expect.poll(device.getDeviceState).toMatchObject({ isScreenKeptOn: false });
