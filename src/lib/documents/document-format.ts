@@ -4,7 +4,7 @@ import type { Item } from '../vault';
 
 export type OfficeFormat = 'docx' | 'odt';
 export type DocumentFormat = 'pdf' | 'text' | 'markdown' | 'csv' | OfficeFormat;
-export type DocumentReader = Pick<RandomAccessReader, 'sizeBytes' | 'readRange'>;
+export type DocumentReader = RandomAccessReader;
 
 /** In UTF-16 code units: about 200 pages of print. The PDF and office readers stop after it. */
 export const MAX_TEXT_LENGTH = 500_000;

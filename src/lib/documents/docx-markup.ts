@@ -5,7 +5,7 @@ import {
   type BlockBuilder,
   type ParagraphRole,
 } from './text-block';
-import type { XmlVisitor } from './visit-xml';
+import type { XmlVisitor } from './xml-visitor';
 
 /** A text box's second copy, tab stops, and the earlier state of tracked changes. */
 const SKIPPED_NAMES = new Set(['Fallback', 'tabs', 'del', 'moveFrom', 'pPrChange']);

@@ -1,6 +1,6 @@
 import { DocumentError } from './document-error';
 import { createHeadingRole, createListRole, PARAGRAPH_ROLE, type BlockBuilder } from './text-block';
-import type { XmlVisitor } from './visit-xml';
+import type { XmlVisitor } from './xml-visitor';
 
 const MAX_SPACE_COUNT = 80;
 

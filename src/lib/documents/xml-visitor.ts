@@ -1,11 +1,6 @@
 import { SaxesParser } from 'saxes';
-import { throwIfAborted } from '../abort';
-import { hasSliceEnded, yieldToEventLoop } from '../time-slices';
-import { DocumentError } from './document-error';
 
-const CHUNK_BYTES = 8 * 1024;
-
-export type AttributeGetter = (localName: string) => string | undefined;
+type AttributeGetter = (localName: string) => string | undefined;
 
 /** Names have no prefix, since a writer may choose any. */
 export interface XmlVisitor {
@@ -20,7 +15,8 @@ function getLocalName(name: string): string {
   return name.slice(name.indexOf(':') + 1);
 }
 
-function createParser(visitor: XmlVisitor): SaxesParser {
+/** The result takes a document in chunks, builds no tree, and throws on malformed markup. */
+export function createXmlParser(visitor: XmlVisitor): (bytes: Uint8Array) => void {
   const parser = new SaxesParser({ position: false, xmlns: false });
   let skippedDepth = 0;
   parser.on('opentag', ({ name, attributes }) => {
@@ -44,24 +40,6 @@ function createParser(visitor: XmlVisitor): SaxesParser {
     if (skippedDepth > 0) skippedDepth--;
     else visitor.onClose?.(getLocalName(name));
   });
-  parser.on('error', (cause) => {
-    throw new DocumentError('malformed', { cause });
-  });
-  return parser;
-}
-
-/** Parses in time slices and builds no tree. Stops early once `isDone` returns true. */
-export async function visitXml(
-  bytes: Uint8Array,
-  visitor: XmlVisitor,
-  signal: AbortSignal,
-  isDone: () => boolean,
-): Promise<void> {
-  const parser = createParser(visitor);
   const decoder = new TextDecoder();
-  for (let offset = 0; offset < bytes.length && !isDone(); offset += CHUNK_BYTES) {
-    if (hasSliceEnded()) await yieldToEventLoop(signal);
-    parser.write(decoder.decode(bytes.subarray(offset, offset + CHUNK_BYTES), { stream: true }));
-  }
-  throwIfAborted(signal);
+  return (bytes) => void parser.write(decoder.decode(bytes, { stream: true }));
 }
