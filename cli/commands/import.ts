@@ -1,8 +1,10 @@
 import { Command } from 'commander';
+import { ignoreStorageError } from '../../src/lib/vault';
 import { describeImportCounts, SOURCE_ERROR_MESSAGES } from '../../src/messages/import-messages';
 import { ImportJob } from '../../src/services/import/import-job';
 import { getImportCounts } from '../../src/services/import/import-outcome';
 import { runImport } from '../../src/services/import/run-import';
+import { extractMissingTexts } from '../../src/services/text/extract-texts';
 import { createNodeSourceReader, resolveSourcePaths } from '../adapters/node-source-reader';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
 import { EXIT_FAILURE } from '../failure';
@@ -34,11 +36,16 @@ async function runCommand(
     sourceReader: createNodeSourceReader(),
     mediaDecoder: createSharpMediaDecoder(),
   };
-  await runWithVault(directory, { ...options, access: 'write' }, (vault, { sodium }) =>
-    runWithProgress('Importing', (context) =>
+  await runWithVault(directory, { ...options, access: 'write' }, async (vault, { sodium }) => {
+    await runWithProgress('Importing', (context) =>
       runImport({ ...adapters, vault, sodium }, job, context),
-    ).finally(() => printResult(job)),
-  );
+    ).finally(() => printResult(job));
+    // The items are stored by now. On a full drive, their text is left for the next import.
+    const extraction = runWithProgress('Reading text', (context) =>
+      extractMissingTexts(vault, context),
+    );
+    await ignoreStorageError(extraction, 'driveFull');
+  });
 }
 
 export const command = new Command('import')

@@ -46,3 +46,16 @@ export function createOdt(bodyXml: string, otherParts: Record<string, string> = 
     }),
   });
 }
+
+export function createTextItem(name: string, text: string) {
+  return { kind: 'other', mime: 'text/plain', name, content: strToU8(text) } as const;
+}
+
+export async function createPdfItem(name: string, pageTexts: readonly string[]) {
+  return {
+    kind: 'pdf',
+    mime: 'application/pdf',
+    name,
+    content: await createTextPdf(pageTexts),
+  } as const;
+}

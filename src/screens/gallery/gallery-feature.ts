@@ -4,6 +4,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { deleteExpiredItems } from '../../services/catalog/recently-deleted';
+import { getTextBackfill } from '../../services/text/text-backfill';
 import type { Feature } from '../feature';
 import { FoldersScreen } from './FoldersScreen';
 import { GalleryScreen } from './GalleryScreen';
@@ -12,7 +13,7 @@ import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 import { SearchScreen } from './SearchScreen';
 import { VaultNotices } from './VaultNotices';
 
-function ExpiryTask(): null {
+function SessionTasks(): null {
   const session = useSession();
   const { showError } = useToast();
   const isLoaded = useLoadState() === 'loaded';
@@ -23,6 +24,7 @@ function ExpiryTask(): null {
       .runOperation({ title: null }, ({ signal }) => deleteExpiredItems(session, signal))
       .catch(showError);
   }, [isLoaded, isViewOnly, session, showError]);
+  useEffect(() => getTextBackfill(session).startBackfill(), [session]);
   return null;
 }
 
@@ -34,6 +36,6 @@ export const galleryFeature: Feature = {
     OnThisDay: OnThisDayScreen,
     RecentlyDeleted: RecentlyDeletedScreen,
   },
-  SessionTasks: ExpiryTask,
+  SessionTasks,
   StatusNotices: VaultNotices,
 };

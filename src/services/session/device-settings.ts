@@ -105,6 +105,9 @@ const undecodableItemsSchema = z.object({
   idSuffixes: z.string().catch(''),
 });
 
+/** An id for each reading of an item's text that started and did not end. */
+const textAttemptsSchema = z.object({ itemIds: z.array(z.string()).catch([]) });
+
 const errorLogSchema = z.object({
   entries: z
     .array(
@@ -130,6 +133,12 @@ export function createUndecodableItemStore(
   settingsStore: SettingsStore,
 ): PersistentStore<z.infer<typeof undecodableItemsSchema>> {
   return createPersistentStore(settingsStore, 'undecodable-items', undecodableItemsSchema);
+}
+
+export function createTextAttemptStore(
+  settingsStore: SettingsStore,
+): PersistentStore<z.infer<typeof textAttemptsSchema>> {
+  return createPersistentStore(settingsStore, 'text-attempts', textAttemptsSchema);
 }
 
 export function createErrorLogStore(
