@@ -3,6 +3,7 @@ import { readMediaMetadata } from '../../src/lib/media/metadata/read-media-metad
 import type { IndexEdit, ItemMetadata, ItemPatch, Vault } from '../../src/lib/vault';
 import type { MediaDecoder } from '../../src/ports/media-decoder';
 import { createItemPreview } from '../../src/services/preview/create-item-preview';
+import { extractMissingTexts } from '../../src/services/text/extract-texts';
 
 export interface VaultFile {
   readonly name: string;
@@ -14,7 +15,7 @@ export interface VaultFile {
   readonly patch?: ItemPatch;
 }
 
-/** Stores in-memory files with their metadata and previews. */
+/** Stores in-memory files with their metadata, previews and text. */
 export async function addFiles(
   vault: Vault,
   mediaDecoder: MediaDecoder,
@@ -44,4 +45,6 @@ export async function addFiles(
     await writer.finishWriting();
   }
   if (edits.length > 0) await vault.commitEdits(() => edits);
+  const { signal } = new AbortController();
+  await extractMissingTexts(vault, { signal, reportProgress: () => {} });
 }
