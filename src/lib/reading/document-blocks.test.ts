@@ -19,6 +19,13 @@ test.each([
   expect(listTexts(await readContent(bytes, 'csv'))).toEqual(['Имя\tBetrag', '東京\t5 €']);
 });
 
+test('Windows-1252 keeps its accents, and so does UTF-8 with one damaged byte', async () => {
+  const legacyBytes = Buffer.from('M\xfcller;5 \x80', 'latin1');
+  expect(listTexts(await readContent(legacyBytes, 'csv'))).toEqual(['Müller\t5 €']);
+  const damagedBytes = Buffer.concat([Buffer.from('Müller'), Buffer.of(0xfc)]);
+  expect(listTexts(await readContent(damagedBytes, 'text'))).toEqual(['Müller\ufffd']);
+});
+
 test('splitting a text loses no character and no line, and splits no surrogate pair', () => {
   const partArbitrary = fc
     .tuple(fc.constantFrom('\n', 'word ', 'x', '😀', 'line\n'), fc.integer({ min: 1, max: 1500 }))
