@@ -8,7 +8,7 @@ import { createJpeg, shareFiles } from '../support/files';
 import { startImport } from '../support/import';
 import { expect, test } from '../support/test';
 import { openSeededVault, unlockVault, waitForGallery } from '../support/vault';
-import { orderFiles } from './media-files';
+import { createPdf, orderFiles } from './media-files';
 import { dismissSheet, pressMenuItems } from './viewer-menu';
 import {
   dragFromCenter,
@@ -100,6 +100,20 @@ test('an album has a slideshow, and a guest view of its items', async ({ page })
   await expect(page.getByText('1 of 2')).toBeVisible();
   await pressMenuItems(page, 'Next item');
   await expect(getHeading(page, 'Porto.jpg')).toBeVisible();
+});
+
+test('a guest reads a paper, but not its note', async ({ page }) => {
+  const patch = { caption: 'The original is in the safe' };
+  const files = [{ ...(await createPdf('Deed.pdf')), patch }, await createPdf('Will.pdf')];
+  await openSeededVault(page, { files });
+
+  await pressButtons(page, 'Papers', 'Actions for Deed.pdf', 'Show');
+
+  await expect(page.getByText('Page 1 of 3')).toBeVisible();
+  expect(await page.content()).not.toMatch(/Will\.pdf|in the safe/);
+  await captureScreen(page, 'guest-paper');
+  await pressButtons(page, 'More');
+  await expect.poll(() => listButtonNames(page)).toEqual(['Dismiss', 'Zoom in']);
 });
 
 test('every way out of the guest view is a manual lock', async ({ page, device }) => {
