@@ -19,6 +19,8 @@ export interface DriveState {
   readonly isGranted: boolean;
   /** Growth consumes it and deletion adds to it. Null leaves only the browser's quota. */
   readonly freeBytes: number | null;
+  /** The last part of `freeBytes`, which a counterfeit drive stores as zeros. */
+  readonly fakeBytes?: number;
   /** Added to every read and write of a file. */
   readonly latencyMs: number;
   /** The write that exceeds this count is torn, and unplugs the drive. */

@@ -91,7 +91,9 @@ export function createSimulatedDrive(volumeId: VolumeId): VaultStorage {
       writeRange: (offset, bytes) =>
         runTransfer('write', () => {
           resizeFile(Math.max(currentSizeBytes, offset + bytes.length));
-          return writeUntilUnplug(file, offset, bytes);
+          const { freeBytes, fakeBytes = 0 } = getDrive();
+          const isDiscarded = freeBytes !== null && freeBytes < fakeBytes;
+          return writeUntilUnplug(file, offset, isDiscarded ? new Uint8Array(bytes.length) : bytes);
         }),
       truncateFile: (sizeBytes) =>
         runTransfer('write', () => {

@@ -17,6 +17,9 @@ import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { formatSourceName, getVaultNameError } from '../../messages/session-messages';
 import type { VaultSource } from '../../services/session/vault-source';
+import { DriveTestNotice } from '../drive-test/DriveTestNotice';
+import { DriveTestScreen } from '../drive-test/DriveTestScreen';
+import { useDriveTest } from '../drive-test/use-drive-test';
 import { PHONE_STORAGE_WARNING } from './use-choose-location';
 
 export function CreateVaultScreen({ source }: { readonly source: VaultSource }): ReactElement {
@@ -29,12 +32,15 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
   const [isAcknowledged, setIsAcknowledged] = useState(false);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const { isRunning, errorMessage, runAction } = useAsyncAction();
+  const driveTest = useDriveTest(source);
+  const [isDriveTestShown, setIsDriveTestShown] = useState(false);
   const nameError = getVaultNameError(nameText);
+  const sourceName = formatSourceName(volumeMonitor, source);
 
   function goBack(): void {
     if (!isRunning) controller.showLocationPicker();
   }
-  useBackButton(goBack);
+  useBackButton(isDriveTestShown ? null : goBack);
 
   function submitForm(): void {
     setAreErrorsShown(true);
@@ -46,16 +52,16 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
     runAction(() => controller.openVault(source, { method: 'create', name: nameText, password }));
   }
 
+  if (isDriveTestShown) {
+    const closeTest = (): void => setIsDriveTestShown(false);
+    return <DriveTestScreen driveName={sourceName} test={driveTest} onClose={closeTest} />;
+  }
   return (
-    <Screen
-      title="Create vault"
-      subtitle={formatSourceName(volumeMonitor, source)}
-      layout="form"
-      onBack={goBack}
-    >
+    <Screen title="Create vault" subtitle={sourceName} layout="form" onBack={goBack}>
       {source.location?.kind === 'phone' && (
         <Notice icon="smartphone" message={PHONE_STORAGE_WARNING} />
       )}
+      <DriveTestNotice test={driveTest} onOpen={() => setIsDriveTestShown(!isRunning)} />
       <TextField
         ref={nameRef}
         label="Vault name"

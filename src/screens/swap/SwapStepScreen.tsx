@@ -2,16 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { StepHeading } from '../../components/feedback/StepHeading';
+import { StepProgress } from '../../components/feedback/StepProgress';
 import { Screen } from '../../components/layout/Screen';
-import { Icon, type IconName } from '../../components/primitives/Icon';
-import { Text } from '../../components/primitives/Text';
+import type { IconName } from '../../components/primitives/Icon';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useStore } from '../../hooks/app/use-store';
 import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSessionController } from '../../hooks/session/use-session-controller';
-import { formatBytes, formatDuration } from '../../lib/text/format';
+import { formatBytes } from '../../lib/text/format';
 import type { SwapJob } from '../../lib/vault';
 import { describeOperationTitle } from '../../messages/operation-messages';
 import {
@@ -46,21 +46,15 @@ function DestinationProgress(): ReactElement | null {
   const [operation] = useStore(useSwapController().destinationOperations);
   if (!operation) return null;
   const { progress, remainingMs } = operation;
-  const title = describeOperationTitle(operation.title);
-  const statistics = [
-    progress && `${formatBytes(progress.completedBytes)} of ${formatBytes(progress.totalBytes)}`,
-    remainingMs !== null && `${formatDuration(remainingMs + 999)} left`,
-  ];
   return (
-    <View className="gap-2.5 rounded-card bg-surface p-4.5">
-      <Text isBold variant="secondary">
-        {title}
-      </Text>
-      <ProgressBar label={title} fraction={operation.fraction} />
-      <Text isMono variant="caption" tone="secondary">
-        {statistics.filter(Boolean).join(' · ')}
-      </Text>
-    </View>
+    <StepProgress
+      title={describeOperationTitle(operation.title)}
+      fraction={operation.fraction}
+      detail={
+        progress && `${formatBytes(progress.completedBytes)} of ${formatBytes(progress.totalBytes)}`
+      }
+      remainingMs={remainingMs}
+    />
   );
 }
 
@@ -164,23 +158,7 @@ export function SwapStepScreen({
       }
     >
       <View className="grow justify-center gap-4">
-        <View className="items-center gap-2 px-5 pb-2">
-          <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-accent-surface">
-            <Icon name={INSTRUCTION_ICONS[instruction.code]} size={40} tone="accent" />
-          </View>
-          <Text
-            role="heading"
-            aria-level={2}
-            aria-live="polite"
-            variant="heading"
-            className="text-center"
-          >
-            {title}
-          </Text>
-          <Text variant="secondary" tone="secondary" className="max-w-80 text-center">
-            {message}
-          </Text>
-        </View>
+        <StepHeading icon={INSTRUCTION_ICONS[instruction.code]} title={title} message={message} />
         <DestinationProgress />
         <UnmountableDriveNotice />
         {failureMessage && <Notice variant="danger" message={failureMessage} />}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatDuration } from '../../lib/text/format';
+import { Text } from '../primitives/Text';
+import { ProgressBar } from './ProgressBar';
+
+interface StepProgressProps {
+  readonly title: string;
+  readonly fraction: number;
+  /** An amount or a speed, shown before the time left. */
+  readonly detail: string | null;
+  readonly remainingMs: number | null;
+}
+
+/** Progress inside a screen, for work that runs without an unlocked vault. */
+export function StepProgress({
+  title,
+  fraction,
+  detail,
+  remainingMs,
+}: StepProgressProps): ReactElement {
+  const statistics = [detail, remainingMs !== null && `${formatDuration(remainingMs + 999)} left`];
+  return (
+    <View className="gap-2.5 rounded-card bg-surface p-4.5">
+      <Text isBold variant="secondary">
+        {title}
+      </Text>
+      <ProgressBar label={title} fraction={fraction} />
+      <Text isMono variant="caption" tone="secondary">
+        {statistics.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
