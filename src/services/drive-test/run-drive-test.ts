@@ -68,7 +68,7 @@ async function fillDrive(
     // The directory's own clusters come out of the free space.
     if (isStorageError(error, 'driveFull')) return testFiles.blockCount >= totalBlockCount * 0.9;
     if (!isDriveFault(error)) throw error;
-    recordError(error, 'fillDrive');
+    recordError('fillDrive', getErrorCode(error));
     return false;
   }
 }
@@ -128,7 +128,6 @@ export async function runDriveTest(
     return await measureDrive(platform, storage, claimedBytes, options);
   } catch (error) {
     if (isAbortError(error)) return { result: 'cancelled' };
-    recordError(error, 'testDrive');
     return { result: 'stopped', code: getErrorCode(error) };
   } finally {
     options.onProgress({ step: 'deleting', completedBytes: 0, totalBytes: 0 });
