@@ -9,10 +9,10 @@ import { createPhoto, expectTiles, selectTiles } from './gallery-page';
 const [CAFE, TRAM, PASSPORT] = ['Café (1).jpg', 'Tram.jpg, favourite', 'Паспорт.jpg'];
 
 test.beforeEach(async ({ page }) => {
-  await page.clock.setSystemTime(new Date('2030-04-20T12:00:00'));
+  await page.clock.setSystemTime(new Date('2024-04-20T12:00:00'));
   const files = [
-    await createPhoto(CAFE, '2030-04-02T09:00:00', { folderPath: ['Zürich'] }),
-    await createPhoto('Tram.jpg', '2030-03-14T09:00:00', {
+    await createPhoto(CAFE, '2024-04-02T09:00:00', { folderPath: ['Zürich'] }),
+    await createPhoto('Tram.jpg', '2024-03-14T09:00:00', {
       folderPath: ['Zürich'],
       patch: { isFavorite: true, latitude: 38.71, longitude: -9.13, caption: 'Up to the castle' },
     }),
@@ -50,13 +50,13 @@ test('typing finds items by name, caption, folder, album, person, place and date
     ['zurich', [CAFE, TRAM]],
     ['zurich jose', [TRAM]],
     ['пасп', [PASSPORT]],
-    ['March 2030', [TRAM]],
+    ['March 2024', [TRAM]],
     ['2021-03-14', [PASSPORT]],
-    ['Lisbon 2030', [TRAM]],
+    ['Lisbon 2024', [TRAM]],
     ['breakfast', [CAFE]],
     ['castle', [TRAM]],
-    ['January 2020 to March 2030', [TRAM, PASSPORT]],
-    ['2030', [CAFE, TRAM]],
+    ['January 2020 to March 2024', [TRAM, PASSPORT]],
+    ['2024', [CAFE, TRAM]],
   ]) {
     await page.getByRole('searchbox').fill(text);
     await expectTiles(page, expectedLabels);
@@ -80,13 +80,13 @@ test('filter chips and the date picker narrow the results', async ({ page }) => 
     page,
     'Favourites',
     'Dates',
-    '2 April 2030',
+    '2 April 2024',
     'Previous month',
-    '14 March 2030',
+    '14 March 2024',
   );
   await captureScreen(page, 'search-dates');
   await pressButtons(page, 'Apply');
   await expectTiles(page, [CAFE, TRAM]);
-  await pressButtons(page, '14 Mar 2030 – 2 Apr 2030', 'Any date');
+  await pressButtons(page, '14 Mar 2024 – 2 Apr 2024', 'Any date');
   await expectTiles(page, [CAFE, TRAM, PASSPORT]);
 });

@@ -103,3 +103,14 @@ for (const [label, expectedNames] of [
     );
   });
 }
+
+test('a small sideways phone shows both photos beside the controls', async ({ page }) => {
+  await page.setViewportSize({ width: 700, height: 360 });
+
+  for (const side of ['left', 'right']) {
+    const photo = page.getByTestId(`compare-${side}`).getByRole('img', { name: /jpg/ });
+    await expect(photo).toBeInViewport({ ratio: 0.99 });
+    await expect.poll(async () => (await photo.boundingBox())!.height).toBeGreaterThan(100);
+  }
+  await expect(getButton(page, 'Keep both')).toBeInViewport();
+});

@@ -152,3 +152,23 @@ test('a photo over the limit is rejected, with the limit', async ({ page }) => {
   await expect(page.getByText(/This photo has 108 megapixels/)).toBeVisible();
   await captureScreen(page, 'enhance-too-large');
 });
+
+test('a fixed ratio holds while a corner is dragged, beside the controls', async ({ page }) => {
+  await openEnhance(page);
+  await page.setViewportSize({ width: 700, height: 360 });
+  await pressButtons(page, 'Crop', '1:1');
+  const box = page.getByTestId('editable-box');
+  const getSize = async () => (await box.boundingBox())!;
+  await expect.poll(async () => (await getSize()).width).toBeLessThan(300);
+  const { width } = await getSize();
+
+  await dragFrom(box, [0, 0], [80, 20]);
+
+  await expect.poll(async () => (await getSize()).width).toBeLessThan(width - 20);
+  await expect(async () => {
+    const size = await getSize();
+    expect(size.width).toBeCloseTo(size.height, 0);
+  }).toPass();
+  expect((await page.getByTestId('enhance-preview').boundingBox())!.height).toBeGreaterThan(300);
+  await expect(getButton(page, 'Save as copy')).toBeInViewport();
+});

@@ -1,19 +1,13 @@
 import { compareItems, type Item } from '../../vault';
-import { foldText } from '../search/fold-text';
+import { getSortKey } from '../sort-by-name';
 
 export const PAPER_SORTS = ['date', 'name', 'size', 'expiry'] as const;
 export type PaperSort = (typeof PAPER_SORTS)[number];
 
-const PADDED_NUMBER_LENGTH = 16;
-
-/** `Intl.Collator` would cross into Java for each comparison on the phone. */
 const nameKeys = new WeakMap<Item, string>();
 
-/** Orders "Scan 2" before "scan 10", and "Émile" before "Eva". */
 function getNameKey(item: Item): string {
-  const key =
-    nameKeys.get(item) ??
-    foldText(item.name).replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0'));
+  const key = nameKeys.get(item) ?? getSortKey(item.name);
   nameKeys.set(item, key);
   return key;
 }
