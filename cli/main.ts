@@ -6,6 +6,7 @@ const COMMAND_LOADERS = new Map<string, () => Promise<{ command: Command }>>([
   ['create', () => import('./commands/create')],
   ['import', () => import('./commands/import')],
   ['list', () => import('./commands/list')],
+  ['search', () => import('./commands/search')],
   ['duplicates', () => import('./commands/duplicates')],
   ['export', () => import('./commands/export')],
   ['check', () => import('./commands/check')],

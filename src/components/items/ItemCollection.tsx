@@ -1,13 +1,13 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useItems } from '../../hooks/vault/use-items';
 import { useIndexLoadError } from '../../hooks/vault/use-index-load-error';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
-import type { Item } from '../../lib/vault';
+import { updateSortedItems, type Item } from '../../lib/vault';
 import { GROUPINGS, type GridQuery } from '../grid/groupings';
 import { ItemGrid } from '../grid/ItemGrid';
 import { PlaceholderGrid } from '../grid/PlaceholderGrid';
-import { useItemSelection } from '../grid/use-item-selection';
+import { useItemSelection, type ItemSelection } from '../grid/use-item-selection';
 import { Notice } from '../feedback/Notice';
 import { LoadStateGate } from './LoadStateGate';
 import { SelectionBar } from './SelectionBar';
@@ -17,7 +17,9 @@ interface ItemCollectionProps {
   /** Shown only when the whole index has loaded and has no such items. */
   readonly emptyState: ReactNode;
   /** Scrolls with the grid. */
-  readonly header?: ReactNode;
+  readonly header?: ReactNode | ((selection: ItemSelection) => ReactNode);
+  /** Those of the query's items that `header` shows, and the grid omits. */
+  readonly headerItems?: readonly Item[];
   /** Whether `header` reports an index that could not be loaded. */
   readonly hasStatusLine?: boolean;
   /** A floating control, which the selection's actions replace. */
@@ -29,11 +31,16 @@ export function ItemCollection({
   query,
   emptyState,
   header,
+  headerItems,
   hasStatusLine = false,
   floatingAction,
 }: ItemCollectionProps): ReactElement {
   const navigation = useVaultNavigation();
   const items = useItems(query);
+  const gridItems = useMemo(
+    () => (headerItems?.length ? updateSortedItems(items, headerItems, []) : items),
+    [headerItems, items],
+  );
   const loadError = useIndexLoadError();
   const queryKey = JSON.stringify(query);
   const [selectedIds, selection] = useItemSelection(queryKey);
@@ -57,13 +64,17 @@ export function ItemCollection({
         />
       )}
       <ItemGrid
-        items={items}
+        items={gridItems}
         grouping={GROUPINGS[query.type]}
         selection={selection}
         resetKey={queryKey}
         keepsPosition={query.type !== 'search'}
-        header={header}
-        emptyState={<LoadStateGate placeholder={<PlaceholderGrid />}>{emptyState}</LoadStateGate>}
+        header={typeof header === 'function' ? header(selection) : header}
+        emptyState={
+          items.length === 0 && (
+            <LoadStateGate placeholder={<PlaceholderGrid />}>{emptyState}</LoadStateGate>
+          )
+        }
         onOpenItem={openItem}
       />
       {selectedIds.size > 0 ? (

@@ -12,6 +12,7 @@ import { createFolderView, updateFolderView, type FolderView } from './folder-vi
 import { createItemGroups, updateItemGroups, type ItemGroups } from './item-groups';
 import { PAPER_COMPARATORS, type PaperSort } from './papers/paper-order';
 import { isPaper } from './papers/paper-type';
+import { PaperTexts } from './search/paper-texts';
 import { SearchIndex } from './search/search-index';
 import { getVisibleChanges } from './visible-changes';
 
@@ -30,6 +31,8 @@ const getFolderIds = ({ folderId }: Item): string[] => (folderId === null ? [] :
  */
 export class Catalog {
   readonly source: CatalogSource;
+  /** Text is not in the vault's index: its loader fills this, and then calls `publishChange`. */
+  readonly paperTexts = new PaperTexts();
   private activeItems: readonly Item[] = [];
   private deletedItems: readonly Item[] = [];
   private favorites: readonly Item[] = [];
@@ -47,9 +50,13 @@ export class Catalog {
     source.subscribe((itemChanges) => {
       if (itemChanges) this.applyChanges(getVisibleChanges(itemChanges, source));
       else this.resetLists();
-      this.version++;
-      this.listeners.forEach((listener) => listener());
+      this.publishChange();
     });
+  }
+
+  publishChange(): void {
+    this.version++;
+    this.listeners.forEach((listener) => listener());
   }
 
   readonly subscribe = (listener: () => void): Unsubscribe => {
@@ -57,7 +64,7 @@ export class Catalog {
     return () => this.listeners.delete(listener);
   };
 
-  /** Increases with every change of the vault. */
+  /** Increases with every published change. */
   getVersion(): number {
     return this.version;
   }
@@ -103,7 +110,7 @@ export class Catalog {
   }
 
   getSearchIndex(): SearchIndex {
-    this.searchIndex ??= new SearchIndex(this.source, this.activeItems);
+    this.searchIndex ??= new SearchIndex(this.source, this.activeItems, this.paperTexts);
     return this.searchIndex;
   }
 

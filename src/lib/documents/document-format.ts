@@ -8,6 +8,7 @@ export type DocumentReader = RandomAccessReader;
 
 /** In UTF-16 code units: about 200 pages of print. The PDF and office readers stop after it. */
 export const MAX_TEXT_LENGTH = 500_000;
+export const MAX_PAGE_COUNT = 1000;
 
 const FORMATS_BY_MIME = new Map<string, DocumentFormat>([
   ['application/vnd.openxmlformats-officedocument.wordprocessingml.document', 'docx'],

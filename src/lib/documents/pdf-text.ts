@@ -2,13 +2,12 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { throwIfAborted } from '../abort';
 import { getErrorCode, recordError } from '../error-log';
 import { DocumentError } from './document-error';
-import { MAX_TEXT_LENGTH, type DocumentReader } from './document-format';
+import { MAX_PAGE_COUNT, MAX_TEXT_LENGTH, type DocumentReader } from './document-format';
 import { awaitPdfStep, runWithPdf, type PdfOptions } from './run-with-pdf';
 
 /** The file is held in memory: pdf.js would request every picture even with ranged reads. */
 const MAX_FILE_BYTES = 200_000_000;
 const READ_BYTES = 1024 * 1024;
-const MAX_PAGE_COUNT = 1000;
 
 export interface PdfText {
   /** Lines are separated by line feeds. A page that is only a picture, or malformed, is empty. */

@@ -1,14 +1,10 @@
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { Icon } from '../../components/primitives/Icon';
 import { IconButton } from '../../components/controls/IconButton';
-import { ItemCollection } from '../../components/items/ItemCollection';
 import { PrivateTextInput } from '../../components/forms/PrivateTextInput';
 import { Screen } from '../../components/layout/Screen';
-import { Text } from '../../components/primitives/Text';
-import { useItems } from '../../hooks/vault/use-items';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
@@ -16,11 +12,12 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import { formatDateRange } from '../../lib/catalog/calendar-date';
 import type { SearchFilter } from '../../lib/catalog/item-query';
 import type { SearchQuery } from '../../lib/catalog/search/search-criteria';
-import { formatCount } from '../../lib/text/format';
 import { MAX_ITEM_NAME_LENGTH } from '../../lib/vault';
 import { getCatalog } from '../../services/catalog/session-catalog';
+import { getPaperSearch } from '../../services/text/paper-search';
 import { DateRangeForm } from './DateRangeForm';
 import { SEARCH_FIELD_CLASS } from './SearchButton';
+import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 
 const EMPTY_QUERY: SearchQuery = { type: 'search', text: '', filters: [], dateRange: null };
@@ -37,28 +34,6 @@ function isEmptyQuery({ text, filters, dateRange }: SearchQuery): boolean {
   return text.trim() === '' && filters.length === 0 && !dateRange;
 }
 
-function ResultCount({ query }: { readonly query: SearchQuery }): ReactElement | null {
-  const itemCount = useItems(query).length;
-  if (itemCount === 0) return null;
-  return (
-    <Text aria-live="polite" variant="label" tone="secondary" className="px-4 pt-2">
-      {formatCount(itemCount, 'result')}
-    </Text>
-  );
-}
-
-function SearchResults({ query }: { readonly query: SearchQuery }): ReactElement {
-  return (
-    <ItemCollection
-      query={query}
-      header={<ResultCount query={query} />}
-      emptyState={
-        <EmptyState icon="search" title="No results" message="Try fewer words or filters." />
-      }
-    />
-  );
-}
-
 export function SearchScreen(): ReactElement {
   const session = useSession();
   const loadState = useLoadState();
@@ -73,6 +48,7 @@ export function SearchScreen(): ReactElement {
   useEffect(() => {
     if (loadState !== 'loaded') return;
     getCatalog(session).getSearchIndex().buildBlocks(session.signal).catch(showError);
+    getPaperSearch(session).startLoading();
   }, [loadState, session, showError]);
 
   function toggleFilter(filter: SearchFilter): void {
@@ -104,7 +80,7 @@ export function SearchScreen(): ReactElement {
           autoCapitalize="none"
           enterKeyHint="search"
           maxLength={MAX_ITEM_NAME_LENGTH}
-          placeholder="Name, person, place or date"
+          placeholder="Name, person, place, date or text"
           value={text}
           onChangeText={(nextText) => updateQuery({ text: nextText })}
           className="flex-1 p-0"

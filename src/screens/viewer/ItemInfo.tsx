@@ -18,6 +18,7 @@ import {
 import { formatFolderPath, isolateName } from '../../lib/text/format-name';
 import { getFolderPath, type Derivation, type Item } from '../../lib/vault';
 import { formatPlace } from '../../messages/place-messages';
+import { describeTextState } from '../../messages/text-messages';
 import { CameraSection } from './CameraSection';
 import { CaptionField } from './CaptionField';
 import { InfoSection } from './InfoSection';
@@ -72,6 +73,7 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
             value: item.pageCount ? formatNumber(item.pageCount) : null,
             isMono: true,
           },
+          { label: 'Text', value: describeTextState(item) },
           { label: 'Dimensions', value: size && `${size.width} × ${size.height}`, isMono: true },
           { label: 'Length', value: durationMs ? formatDuration(durationMs) : null, isMono: true },
           { label: 'Added', value: formatDateTime(Date.parse(item.addedAt)) },

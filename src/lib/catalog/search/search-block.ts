@@ -1,5 +1,6 @@
-import type { Item } from '../../vault';
+import { updateSortedItems, type Item } from '../../vault';
 import { foldText } from './fold-text';
+import type { PaperTexts } from './paper-texts';
 import type { SearchCriteria, SearchTerm } from './search-criteria';
 
 /** An item's index within its block fits one byte. */
@@ -20,6 +21,7 @@ export class SearchBlock {
   private blockText: BlockText | null = null;
   /** A word that the text lacks. It rejects the following keystrokes without a scan. */
   private absentWord: string | null = null;
+  private paperIndexes: readonly number[] | null = null;
 
   constructor(items: readonly Item[], getItemText: (item: Item) => string) {
     this.items = items;
@@ -28,6 +30,7 @@ export class SearchBlock {
 
   loadText(): BlockText {
     if (this.blockText) return this.blockText;
+    this.getPaperIndexes();
     const lines = this.items.map((item) => this.getItemText(item).replaceAll('\n', ' '));
     // One call per block: on Hermes for Android, each normalization is a call into Java.
     const text = foldText(`${lines.join('\n')}\n`);
@@ -43,7 +46,37 @@ export class SearchBlock {
     return this.blockText;
   }
 
-  findItems({ terms, matchesFilters }: SearchCriteria): readonly Item[] {
+  findItems({ terms, matchesFilters }: SearchCriteria, paperTexts: PaperTexts): readonly Item[] {
+    const items = this.addPapers(this.findByMetadata(terms), terms, paperTexts);
+    return matchesFilters ? items.filter(matchesFilters) : items;
+  }
+
+  /** Adds the items that satisfy `terms` only with the words inside them. */
+  private addPapers(
+    foundItems: readonly Item[],
+    terms: readonly SearchTerm[],
+    paperTexts: PaperTexts,
+  ): readonly Item[] {
+    const { items } = this;
+    if (foundItems.length === items.length) return foundItems;
+    const papers: Item[] = [];
+    for (const itemIndex of this.getPaperIndexes()) {
+      const item = items[itemIndex]!;
+      const paperWords = paperTexts.getWords(item.id);
+      if (!paperWords || foundItems.includes(item)) continue;
+      if (this.satisfiesTerms(itemIndex, terms, paperWords)) papers.push(item);
+    }
+    if (papers.length === 0) return foundItems;
+    return foundItems.length === 0 ? papers : updateSortedItems(foundItems, [], papers);
+  }
+
+  private getPaperIndexes(): readonly number[] {
+    const { items } = this;
+    this.paperIndexes ??= [...items.keys()].filter((index) => items[index]!.textLength > 0);
+    return this.paperIndexes;
+  }
+
+  private findByMetadata(terms: readonly SearchTerm[]): readonly Item[] {
     const newestMs = this.items[0]!.timelineMs;
     const oldestMs = this.items[this.items.length - 1]!.timelineMs;
     const pendingTerms: SearchTerm[] = [];
@@ -68,11 +101,9 @@ export class SearchBlock {
       }
     }
     const needsItemTest = needsDateTest || requiredWordCount > 1;
-    const items =
-      pendingTerms.length === 0
-        ? this.items
-        : this.scanText(longestWord, needsItemTest ? pendingTerms : null);
-    return matchesFilters ? items.filter(matchesFilters) : items;
+    return pendingTerms.length === 0
+      ? this.items
+      : this.scanText(longestWord, needsItemTest ? pendingTerms : null);
   }
 
   private hasWord(word: string): boolean {
@@ -98,13 +129,17 @@ export class SearchBlock {
     return foundItems;
   }
 
-  private satisfiesTerms(itemIndex: number, terms: readonly SearchTerm[]): boolean {
+  private satisfiesTerms(
+    itemIndex: number,
+    terms: readonly SearchTerm[],
+    paperWords = '',
+  ): boolean {
     const { text, lineOffsets } = this.loadText();
     const line = text.slice(lineOffsets[itemIndex], lineOffsets[itemIndex + 1]);
     const { timelineMs } = this.items[itemIndex]!;
     return terms.every(
       ({ words, intervals }) =>
-        words?.every((word) => line.includes(word)) ||
+        words?.every((word) => line.includes(word) || paperWords.includes(word)) ||
         intervals.some(({ startMs, endMs }) => startMs <= timelineMs && timelineMs < endMs),
     );
   }

@@ -31,6 +31,11 @@ const FILTER_BY_KIND: Readonly<Partial<Record<ItemKind, SearchFilter>>> = {
   audio: 'audio',
 };
 
+/** The folded words of a query or of a paper. */
+export function listSearchWords(text: string): string[] {
+  return foldText(text).match(/[^\s,]+/g) ?? [];
+}
+
 /** The longest date or range of dates at the start of `words`, or else the first word. */
 function parseTerm(words: readonly string[], getYears: () => readonly number[]): SearchTerm {
   for (let wordCount = Math.min(words.length, MAX_DATE_WORD_COUNT); wordCount > 0; wordCount--) {
@@ -58,9 +63,7 @@ export function createSearchCriteria(
   { text, filters, dateRange }: SearchQuery,
   getYears: () => readonly number[],
 ): SearchCriteria {
-  const words = foldText(text)
-    .split(/[\s,]+/)
-    .filter(Boolean);
+  const words = listSearchWords(text);
   const terms: SearchTerm[] = [];
   if (dateRange) {
     const startMs = parseISO(dateRange.startDate).getTime();

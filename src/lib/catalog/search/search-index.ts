@@ -10,6 +10,7 @@ import {
 import type { CatalogSource } from '../catalog-source';
 import { findPartitionPoint } from '../partition-point';
 import { getYears } from '../sections';
+import type { PaperTexts } from './paper-texts';
 import { MAX_BLOCK_SIZE, SearchBlock } from './search-block';
 import { createSearchCriteria, type SearchQuery } from './search-criteria';
 
@@ -39,9 +40,10 @@ function getPersonTexts({ persons, faces }: VaultIndex): Map<string, string> {
   return personTexts;
 }
 
-/** Finds items by name, caption, keywords, folder, albums, persons, place and date. */
+/** Finds items by name, caption, keywords, folder, albums, persons, place, date and text. */
 export class SearchIndex {
   private readonly source: CatalogSource;
+  private readonly paperTexts: PaperTexts;
   private items: readonly Item[];
   private blocks: SearchBlock[];
   private vaultIndex: VaultIndex;
@@ -51,8 +53,9 @@ export class SearchIndex {
   /** After an edit, the latest query runs on the replaced blocks only. */
   private latestResults = { queryKey: '', byBlock: new WeakMap<SearchBlock, readonly Item[]>() };
 
-  constructor(source: CatalogSource, sortedItems: readonly Item[]) {
+  constructor(source: CatalogSource, sortedItems: readonly Item[], paperTexts: PaperTexts) {
     this.source = source;
+    this.paperTexts = paperTexts;
     this.items = sortedItems;
     this.blocks = this.createBlocks(sortedItems);
     this.vaultIndex = source.getIndex();
@@ -93,14 +96,14 @@ export class SearchIndex {
 
   findItems(query: SearchQuery): readonly Item[] {
     this.updateNames();
-    const queryKey = JSON.stringify(query);
+    const queryKey = JSON.stringify([query, this.paperTexts.getVersion()]);
     if (queryKey !== this.latestResults.queryKey) {
       this.latestResults = { queryKey, byBlock: new WeakMap() };
     }
     const { byBlock } = this.latestResults;
     const criteria = createSearchCriteria(query, () => getYears(this.items));
     const results = this.blocks.map((block) => {
-      const items = byBlock.get(block) ?? block.findItems(criteria);
+      const items = byBlock.get(block) ?? block.findItems(criteria, this.paperTexts);
       byBlock.set(block, items);
       return items;
     });

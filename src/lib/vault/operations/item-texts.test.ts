@@ -14,6 +14,7 @@ import {
 import { decryptSlots } from '../../../../test/support/index-stores';
 import { createOperationContext } from '../../../../test/support/operation-context';
 import { openSwap } from '../../../../test/support/swap-helpers';
+import { restoreVault } from '../backup/restore-vault';
 import { checkVault } from '../maintenance/check-vault';
 import { repairVault } from '../maintenance/repair-vault';
 import type { Item } from '../model/entities';
@@ -102,12 +103,15 @@ test.each(['quick', 'full'] as const)(
   },
 );
 
-test('a backup file holds the text', async () => {
+test('a backup file holds the text, and a restore copies it', async () => {
   const { vault, items } = await createTextVault();
   const directory = new FakeVaultStorage();
   await runFileBackup(vault, directory);
   const backup = await openSmallVault((await openOnlyFile(directory)).storage);
   expect(await backup.readTexts(items)).toEqual(TEXTS);
+  const target = new FakeVaultStorage();
+  await restoreVault(backup, target, createOperationContext());
+  expect(await (await openSmallVault(target)).readTexts(items)).toEqual(TEXTS);
 });
 
 test.each(['drive backup', 'swap'])(

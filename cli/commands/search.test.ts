@@ -1,0 +1,67 @@
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import {
+  createDocx,
+  createDocxParagraph,
+  createOdt,
+  createTextPdf,
+} from '../../test/support/create-documents';
+import { createTempDirectory, readDirectoryTree } from '../../test/support/directories';
+import { runCli } from '../../test/support/run-cli';
+
+const directory = createTempDirectory();
+const resolvePath = (relativePath: string) => path.join(directory, relativePath);
+const runCommand = (command: string, ...rest: string[]) =>
+  runCli([command, 'vault', ...rest, '--password-file', 'password'], directory);
+
+async function searchNames(query: string): Promise<string[]> {
+  const items = JSON.parse((await runCommand('search', query, '--json')).stdout);
+  return items.map(({ name }) => name).sort();
+}
+
+beforeAll(async () => {
+  const files = {
+    'a.PDF': await createTextPdf(['Policy', 'Damage by subsidence']),
+    'b.docx': createDocx(createDocxParagraph('No SUBSIDENCE')),
+    'c.odt': createOdt('<text:p>subsidence</text:p>'),
+    'd.txt': Buffer.from('\ufeffAsk José about subsidence', 'utf16le'),
+    'e.md': '# Subsidence',
+    'f.csv': 'subsidence,1000',
+    'g.pdf': '%PDF-1.7\n%subsidence',
+  };
+  writeFileSync(resolvePath('password'), 'command line password');
+  mkdirSync(resolvePath('House'));
+  for (const [name, content] of Object.entries(files))
+    writeFileSync(resolvePath(`House/${name}`), content);
+  await runCommand('create', '--name', 'Test');
+  expect(await runCommand('import', 'House')).toMatchObject({
+    exitCode: 0,
+    stdout: '7 files imported\n',
+  });
+});
+afterAll(() => rmSync(directory, { recursive: true }));
+
+test("search prints list's output, and refuses a query without words", async () => {
+  expect(await runCommand('search', 'house')).toEqual(await runCommand('list'));
+  expect(await runCommand('search', 'quokka')).toMatchObject({ exitCode: 0, stdout: '' });
+  expect(await runCommand('search', '')).toMatchObject({
+    exitCode: 2,
+    stderr: expect.stringContaining('no words'),
+  });
+});
+
+test('search finds a word inside each format, also without stored text, and writes nothing', async () => {
+  const expectedNames = ['a.PDF', 'b.docx', 'c.odt', 'd.txt', 'e.md', 'f.csv'];
+  expect(await searchNames('Subsidence')).toEqual(expectedNames);
+  expect(await searchNames('house jose')).toEqual(['d.txt']);
+
+  const { stdout: listing } = await runCommand('list', '--json');
+  const packNames = readdirSync(resolvePath('vault/blobs')).filter(
+    (name) => name.endsWith('.bin') && !listing.includes(path.parse(name).name),
+  );
+  expect(packNames).not.toEqual([]);
+  for (const name of packNames) rmSync(resolvePath(`vault/blobs/${name}`));
+  const expectedTree = readDirectoryTree(resolvePath('vault'));
+  expect(await searchNames('Subsidence')).toEqual(expectedNames);
+  expect(readDirectoryTree(resolvePath('vault'))).toEqual(expectedTree);
+});

@@ -1,0 +1,85 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SelectionBadge } from '../../components/grid/SelectionBadge';
+import { Text } from '../../components/primitives/Text';
+import { Touchable } from '../../components/primitives/Touchable';
+import { useSession } from '../../hooks/session/use-session';
+import { createLineFinder, type MatchingLine } from '../../lib/reading/line-finder';
+import { formatNumber } from '../../lib/text/format';
+import type { Item } from '../../lib/vault';
+import { listPaperFacts } from '../../messages/paper-messages';
+import { readStoredText } from '../../services/text/item-pages';
+import { PaperTile } from '../papers/PaperTile';
+import { useLoadedValue } from '../papers/reader/use-loaded-value';
+
+const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Select' }];
+
+interface PaperMatchRowProps {
+  readonly item: Item;
+  /** The query's folded words. */
+  readonly words: readonly string[];
+  /** Undefined outside selection mode. */
+  readonly isSelected: boolean | undefined;
+  readonly onPress: (item: Item, line: MatchingLine | null) => void;
+  readonly onLongPress: (item: Item) => void;
+}
+
+/** Reads the item's text once, so its key must change with the item's pack. */
+export const PaperMatchRow = memo(function PaperMatchRow(props: PaperMatchRowProps): ReactElement {
+  const { item, words, isSelected, onPress, onLongPress } = props;
+  const { vault } = useSession();
+  const { value: findLine } = useLoadedValue(async (signal) =>
+    createLineFinder((await readStoredText(vault, item))?.pages ?? [], signal),
+  );
+  const line = useMemo(() => findLine?.(words, item.name) ?? null, [findLine, item.name, words]);
+  const pageText = line && item.kind === 'pdf' ? `Page ${formatNumber(line.pageIndex + 1)}` : null;
+  return (
+    <Touchable
+      testID="paper-match"
+      aria-label={[item.name, pageText, line?.excerpt.join('')].filter(Boolean).join(', ')}
+      accessibilityState={{ selected: isSelected }}
+      aria-pressed={isSelected}
+      accessibilityActions={LONG_PRESS_ACTIONS}
+      onAccessibilityAction={() => onLongPress(item)}
+      onPress={() => onPress(item, line)}
+      onLongPress={() => onLongPress(item)}
+    >
+      <View
+        className="flex-row items-center gap-3 border-border px-4 py-2.5"
+        style={{ borderBottomWidth: StyleSheet.hairlineWidth }}
+      >
+        <PaperTile item={item} size={52} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-baseline gap-3">
+            <Text numberOfLines={1} className="flex-1 font-medium">
+              {item.name}
+            </Text>
+            {pageText !== null && (
+              <Text variant="footnote" tone="secondary">
+                {pageText}
+              </Text>
+            )}
+          </View>
+          <Text variant="footnote" tone="secondary" numberOfLines={2}>
+            {line ? (
+              <>
+                {line.excerpt[0]}
+                <Text variant="footnote" tone="onAccent" className="bg-accent">
+                  {line.excerpt[1]}
+                </Text>
+                {line.excerpt[2]}
+              </>
+            ) : (
+              listPaperFacts(item).join(' · ')
+            )}
+          </Text>
+        </View>
+        {isSelected !== undefined && (
+          <View className="w-8">
+            <SelectionBadge isSelected={isSelected} />
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});
