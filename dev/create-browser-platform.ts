@@ -3,6 +3,7 @@ import { createBrowserAppLifecycle } from './adapters/browser-app-lifecycle';
 import { createBrowserBiometricKeyStore } from './adapters/browser-biometric-key-store';
 import { browserDecompressor } from './adapters/browser-decompressor';
 import { createBrowserDevice } from './adapters/browser-device';
+import { browserDiagnostics } from './adapters/browser-diagnostics';
 import { createBrowserFaceDetector } from './adapters/browser-face-detector';
 import { createBrowserFileExporter } from './adapters/browser-file-exporter';
 import {
@@ -53,6 +54,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
     appLifecycle: createBrowserAppLifecycle(),
     settingsStore: createBrowserSettingsStore(),
     device: createBrowserDevice(),
+    diagnostics: browserDiagnostics,
     CameraPreview: BrowserCameraPreview,
     PdfView: BrowserPdfView,
   };

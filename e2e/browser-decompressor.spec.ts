@@ -1,4 +1,4 @@
-import { decompressorContract } from '../test/contracts/decompressor-contract';
+import { decompressorContract } from '../test/contracts/port-contracts';
 import { loadAdapters } from './support/adapters';
 import { test } from './support/test';
 

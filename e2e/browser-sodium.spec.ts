@@ -1,4 +1,4 @@
-import { sodiumContract } from '../test/contracts/sodium-contract';
+import { sodiumContract } from '../test/contracts/port-contracts';
 import { loadAdapters } from './support/adapters';
 import { test } from './support/test';
 

@@ -1,4 +1,4 @@
-import { vaultStorageContract } from '../test/contracts/vault-storage-contract';
+import { vaultStorageContract } from '../test/contracts/port-contracts';
 import { loadAdapters } from './support/adapters';
 import { expect, test } from './support/test';
 

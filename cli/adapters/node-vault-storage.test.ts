@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { vaultStorageContract } from '../../test/contracts/vault-storage-contract';
+import { vaultStorageContract } from '../../test/contracts/port-contracts';
 import { createTestBytes } from '../../test/support/create-test-vault';
 import { readByteRange, runAndClose } from '../../src/lib/byte-io';
 import { createTempDirectory } from '../../test/support/directories';

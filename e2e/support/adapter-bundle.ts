@@ -13,9 +13,11 @@ export { readAreaFile, writeAreaFile } from '../../dev/device/area-files';
 export { updateDrive } from '../../dev/device/device-state';
 export { findMarker } from '../../dev/device/find-marker';
 export { createMemoryReader, readByteRange } from '../../src/lib/byte-io';
-export { decompressorContract } from '../../test/contracts/decompressor-contract';
-export { sodiumContract } from '../../test/contracts/sodium-contract';
-export { vaultStorageContract } from '../../test/contracts/vault-storage-contract';
+export {
+  decompressorContract,
+  sodiumContract,
+  vaultStorageContract,
+} from '../../test/contracts/port-contracts';
 
 /** `resolved`, or the code of the `StorageError` that `operation` rejects with. */
 export function getOutcome(operation: Promise<unknown>): Promise<string> {

@@ -20,7 +20,7 @@ const METADATA_FILE_NAME = 'metadata';
 /** In `recordingsUri`. Holds the metadata of the file that is growing in one of `recorderUris`. */
 const ACTIVE_DIRECTORY_NAME = 'active';
 /** expo-asset's copies of the bundled fonts, which are loaded while the start-up purge runs. */
-const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
+export const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
 
 export function createAndroidTempFileStore(
   native: VaultNative,

@@ -5,6 +5,7 @@ import { createAndroidAppLifecycle } from './android-app-lifecycle';
 import { androidBiometricKeyStore } from './android-biometric-key-store';
 import { createAndroidDecompressor } from './android-decompressor';
 import { createAndroidDevice } from './android-device';
+import { createAndroidDiagnostics } from './android-diagnostics';
 import { AndroidDirectoryGrants } from './android-directory-grants';
 import { createAndroidFaceDetector } from './android-face-detector';
 import { createAndroidFileExporter } from './android-file-exporter';
@@ -54,6 +55,7 @@ export function createAndroidPlatform(): Platform {
     appLifecycle: lifecycle,
     settingsStore: AsyncStorage,
     device: createAndroidDevice(native),
+    diagnostics: createAndroidDiagnostics(native, directories.cacheUri),
     CameraPreview: AndroidCameraPreview,
     PdfView: AndroidPdfView,
   };

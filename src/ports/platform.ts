@@ -4,6 +4,7 @@ import type { BiometricKeyStore } from './biometric-key-store';
 import type { CameraPreviewProps } from './camera-preview';
 import type { Decompressor } from './decompressor';
 import type { Device } from './device';
+import type { Diagnostics } from './diagnostics';
 import type { FaceDetector } from './face-detector';
 import type { ImageReferenceReader, MediaDecoder } from './media-decoder';
 import type { MediaUriProvider } from './media-uri-provider';
@@ -41,6 +42,7 @@ export interface Platform {
   readonly appLifecycle: AppLifecycle;
   readonly settingsStore: SettingsStore;
   readonly device: Device;
+  readonly diagnostics: Diagnostics;
   readonly CameraPreview: ComponentType<CameraPreviewProps>;
   readonly PdfView: ComponentType<PdfViewProps>;
 }

@@ -9,6 +9,7 @@ import type { OperationView } from './operation-view';
 import { scanFeature } from './scan/scan-feature';
 import { papersFeature } from './papers/papers-feature';
 import { settingsFeature } from './settings/settings-feature';
+import { supportFeature } from './support/support-feature';
 import { swapFeature } from './swap/swap-feature';
 import { toolsFeature } from './tools/tools-feature';
 import { transferFeature } from './transfer/transfer-feature';
@@ -20,6 +21,7 @@ export const FEATURES: readonly Feature[] = [
   albumsFeature,
   papersFeature,
   settingsFeature,
+  supportFeature,
   transferFeature,
   exportFeature,
   viewerFeature,

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { clearTimeout, setTimeout } from 'node:timers';
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
 import type {
+  NativeProcessExit,
   VaultNative,
   VaultNativeEvents,
 } from '../../modules/vault-native/src/vault-native-types';
@@ -17,6 +18,7 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
   readonly entryDecoders = new Map<number, FakeEntryDecoder>();
   readonly mediaSizesByUri = new Map<string, number>();
   readonly memoryInfo = { isLowRamDevice: true, totalBytes: 2e9 };
+  readonly processExits: NativeProcessExit[] = [];
   /** The files that providers open for their URIs. */
   readonly filePathsByUri = new Map<string, string>();
   readonly keystoreEntries = new Map<string, string>();
@@ -224,6 +226,10 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
 
   getMemoryInfo() {
     return this.memoryInfo;
+  }
+
+  async listProcessExits() {
+    return this.processExits;
   }
 
   loadKeystoreKey() {

@@ -1,7 +1,7 @@
 import { zlibDecompressor } from '../../cli/adapters/zlib-decompressor';
 import { createAndroidDecompressor } from '../../src/platform/android-decompressor';
 import { FakeVaultNative } from '../android/fake-vault-native';
-import { decompressorContract } from './decompressor-contract';
+import { decompressorContract } from './port-contracts';
 
 const native = new FakeVaultNative();
 

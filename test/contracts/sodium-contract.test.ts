@@ -1,6 +1,6 @@
 import { createNodeSodium } from '../../cli/adapters/node-sodium';
 import { createBrowserSodium } from '../../dev/adapters/browser-sodium';
-import { sodiumContract } from './sodium-contract';
+import { sodiumContract } from './port-contracts';
 
 // The phone's adapter runs the same contract in `npm run test:native`.
 describe.each([

@@ -1,4 +1,4 @@
-import { vaultStorageContract } from '../contracts/vault-storage-contract';
+import { vaultStorageContract } from '../contracts/port-contracts';
 import { FakeVaultStorage } from './fake-vault-storage';
 
 test.each(Object.entries(vaultStorageContract))('%s', (_, runCase) =>

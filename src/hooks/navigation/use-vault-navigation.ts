@@ -53,6 +53,7 @@ export type VaultRouteParams = {
   ChangePassword: undefined;
   DeleteVault: { nextLocation: StorageLocation } | undefined;
   About: undefined;
+  ReportProblem: undefined;
 };
 
 export type VaultScreenProps<Name extends keyof VaultRouteParams> = NativeStackScreenProps<

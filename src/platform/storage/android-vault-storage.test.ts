@@ -1,6 +1,6 @@
 import { createNativeError, type FakeFileSystem } from '../../../test/android/fake-file-system';
 import { FakeVaultNative } from '../../../test/android/fake-vault-native';
-import { vaultStorageContract } from '../../../test/contracts/vault-storage-contract';
+import { vaultStorageContract } from '../../../test/contracts/port-contracts';
 import {
   SMALL_LIMITS,
   TEST_KDF_LIMITS,

@@ -20,6 +20,7 @@ import {
 import { dismissRevokedAccess } from '../../services/session/revoked-access';
 import type { PickerPhase } from '../../services/session/session-phase';
 import { OpenBackupFileRow } from '../backup/OpenBackupFileRow';
+import { useSelfTest } from '../support/use-self-test';
 import { DriveSection } from './DriveSection';
 import { EntryLayout } from './EntryLayout';
 import { EraseNotices } from './EraseNotices';
@@ -38,6 +39,7 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
   const { revokedSource, previousSource } = phase;
   const { volumeMonitor } = usePlatform();
   const controller = useSessionController();
+  const selfTest = useSelfTest();
   const options = useLocationOptions();
   const chooser = useChooseLocation();
   const { isChoosing, chooseLocation } = chooser;
@@ -107,6 +109,13 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
           />
           <OpenBackupFileRow isDisabled={isChoosing} />
         </Section>
+        <Button
+          variant="plain"
+          label="Test this phone"
+          className="-mt-2 self-center"
+          isDisabled={isChoosing}
+          onPress={() => selfTest.openScreen()}
+        />
       </View>
     </EntryLayout>
   );

@@ -10,6 +10,7 @@ import type { SessionPhase } from '../../services/session/session-phase';
 import { CreateVaultScreen } from '../entry/CreateVaultScreen';
 import { LocationPickerScreen } from '../entry/LocationPickerScreen';
 import { UnlockScreen } from '../entry/UnlockScreen';
+import { SelfTestGate } from '../support/SelfTestGate';
 import { SwapGate } from '../swap/SwapGate';
 import { BackgroundCover } from './BackgroundCover';
 import { VaultNavigator } from './VaultNavigator';
@@ -67,7 +68,9 @@ export function RootView(): ReactElement {
       {isCovered && (
         <View testID="lock-cover" className="absolute inset-0 bg-background">
           <OverlayHost key={phase.name}>
-            <EntryScreen phase={phase} />
+            <SelfTestGate>
+              <EntryScreen phase={phase} />
+            </SelfTestGate>
           </OverlayHost>
         </View>
       )}

@@ -10,6 +10,7 @@ import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigati
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { APPEARANCES } from '../../services/session/device-settings';
 import { LOCK_TIMEOUTS_SEC } from '../../services/session/lock-policy';
+import { SupportSection } from '../support/SupportSection';
 import { ChoiceRow } from './ChoiceRow';
 import { EraseRows } from './EraseRows';
 import { FingerprintRow } from './FingerprintRow';
@@ -77,6 +78,7 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
         />
         <Row icon="info" label="About" onPress={() => navigation.navigate('About')} />
       </Section>
+      <SupportSection onReport={() => navigation.navigate('ReportProblem')} />
       <Section>
         <Row
           icon="trash-2"

@@ -4,6 +4,7 @@ import { joinPath } from '../../lib/storage-path';
 import { createContentHasher, ignoreStorageError } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import type { VaultStorage } from '../../ports/vault-storage';
+import { deleteDirectory } from '../delete-directory';
 
 const ROOT_DIRECTORY = 'operations';
 const MAX_BATCH_LINE_COUNT = 256;
@@ -128,16 +129,6 @@ export async function listJournalIds(ports: JournalPorts): Promise<string[]> {
     ...openFiles.map((files) => files.listIds()),
   ]);
   return [...new Set(listings.flat())];
-}
-
-async function deleteDirectory(storage: VaultStorage, directoryPath: string): Promise<void> {
-  const entries = await ignoreStorageError(storage.listFiles(directoryPath), 'notFound');
-  if (!entries) return;
-  for (const { name, isDirectory } of entries) {
-    const path = joinPath(directoryPath, name);
-    await (isDirectory ? deleteDirectory(storage, path) : storage.deleteFile(path));
-  }
-  await storage.deleteFile(directoryPath);
 }
 
 /** For an erased vault: its journals hold names, and the key of any backup decrypts them. */

@@ -4,6 +4,7 @@ import { PAPER_SORTS } from '../../lib/catalog/papers/paper-order';
 import { ERASE_REASONS } from '../../lib/vault';
 import type { SettingsStore } from '../../ports/settings-store';
 import type { StorageLocation } from '../../ports/volume-monitor';
+import { checkResultSchema } from '../self-test/check-result';
 import { LOCK_TIMEOUTS_SEC } from './lock-policy';
 import { createPersistentStore, type GetChanges, type PersistentStore } from './persistent-store';
 import { getVaultUri, type VaultLocation } from './vault-source';
@@ -122,6 +123,18 @@ const errorLogSchema = z.object({
     .catch([]),
 });
 
+const selfTestSchema = z.object({
+  /** By check id. */
+  results: z.record(z.string(), checkResultSchema).catch({}),
+  testedAtMs: z.number().nullable().catch(null),
+  /** Stored before a check starts, so that the next process knows which one ended this one. */
+  runningCheckId: z.string().nullable().catch(null),
+  location: locationSchema.nullable().catch(null),
+  /** Set for as long as a scratch directory may exist there. */
+  scratchLocation: locationSchema.nullable().catch(null),
+});
+
+export type SelfTestRecord = Readonly<z.infer<typeof selfTestSchema>>;
 export type DeviceSettings = Readonly<z.infer<typeof settingsSchema>>;
 export type DeviceSettingsStore = PersistentStore<DeviceSettings>;
 
@@ -139,6 +152,10 @@ export function createTextAttemptStore(
   settingsStore: SettingsStore,
 ): PersistentStore<z.infer<typeof textAttemptsSchema>> {
   return createPersistentStore(settingsStore, 'text-attempts', textAttemptsSchema);
+}
+
+export function createSelfTestStore(settingsStore: SettingsStore): PersistentStore<SelfTestRecord> {
+  return createPersistentStore(settingsStore, 'self-test', selfTestSchema);
 }
 
 export function createErrorLogStore(

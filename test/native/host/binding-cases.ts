@@ -2,14 +2,10 @@ import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import type { JsiBufferApi } from '../../../src/platform/jsi-sodium';
 import { HASH_STATE_BYTES, KEY_BYTES, SALT_BYTES } from '../../../src/ports/sodium-api';
-import { createValidCalls } from '../../contracts/sodium-contract';
-import {
-  allocateBytes,
-  assertEqual,
-  assertThrows,
-  createSequence,
-  type SodiumContract,
-} from '../../contracts/sodium-contract-support';
+import { createValidCalls } from '../../../src/lib/contracts/sodium-cases';
+import { assertEqual, assertThrows, type Contract } from '../../../src/lib/contracts/contract';
+import { allocateBytes, createSequence } from '../../../src/lib/contracts/sodium-support';
+import type { SodiumApi } from '../../../src/ports/sodium-api';
 
 declare const jsi_buffer_api: JsiBufferApi;
 declare function limitAddressSpace(headroomBytes: number): void;
@@ -20,7 +16,7 @@ const UTF8_BOUNDARY_BYTES = [
 ];
 
 /** The C++ guards and thread, beyond what the contract asks of every adapter. */
-export const bindingCases: SodiumContract = {
+export const bindingCases: Contract<SodiumApi> = {
   async 'missing and mistyped arguments throw'(sodium) {
     for (const [name, hostFunction] of Object.entries(jsi_buffer_api)) {
       await assertThrows(hostFunction, `${name} without arguments`);

@@ -1,8 +1,9 @@
 import './globals';
 
 import { createJsiSodium } from '../../../src/platform/jsi-sodium';
-import { sodiumContract } from '../../contracts/sodium-contract';
-import type { SodiumContract } from '../../contracts/sodium-contract-support';
+import { sodiumContract } from '../../contracts/port-contracts';
+import { type Contract } from '../../../src/lib/contracts/contract';
+import type { SodiumApi } from '../../../src/ports/sodium-api';
 import { bindingCases } from './binding-cases';
 import { runVaultCase, type HostVault } from './vault-case';
 
@@ -21,7 +22,7 @@ async function runCases() {
     },
   });
   const report: HostReport = { results: [] };
-  const cases: SodiumContract = {
+  const cases: Contract<SodiumApi> = {
     ...sodiumContract,
     ...bindingCases,
     async 'the vault core creates, imports, reopens and seeks'() {

@@ -6,50 +6,33 @@ import {
   TAG_FINAL,
   TAG_MESSAGE,
   type SodiumApi,
-} from '../../src/ports/sodium-api';
+} from '../../ports/sodium-api';
+import { assertEqual, type Contract } from './contract';
 
-export type SodiumContract = Record<string, (sodium: SodiumApi) => Promise<void>>;
+export const allocateBytes = (length: number): Uint8Array => new Uint8Array(length);
 
-export const allocateBytes = (length: number) => new Uint8Array(length);
-
-export const createSequence = (length: number, firstValue = 0) =>
+export const createSequence = (length: number, firstValue = 0): Uint8Array =>
   allocateBytes(length).map((_, index) => firstValue + index);
 
-export const encodeAscii = (text: string) =>
+export const encodeAscii = (text: string): Uint8Array =>
   Uint8Array.from(text, (character) => character.charCodeAt(0));
 
-export const flipBit = (bytes: Uint8Array, byteIndex: number) =>
+export const flipBit = (bytes: Uint8Array, byteIndex: number): Uint8Array =>
   bytes.map((value, index) => (index === byteIndex ? value ^ 1 : value));
 
-const formatValue = (value: unknown) =>
-  JSON.stringify(ArrayBuffer.isView(value) ? `bytes ${value.toString()}` : value) ?? 'undefined';
-
-/** Compares byte arrays and JSON values. The JSI host has neither Jest nor node:assert. */
-export function assertEqual(actual: unknown, expected: unknown, label = 'value') {
-  const actualText = formatValue(actual);
-  const expectedText = formatValue(expected);
-  if (actualText !== expectedText) {
-    throw new Error(
-      `${label}: expected ${expectedText.slice(0, 200)}, actual ${actualText.slice(0, 200)}`,
-    );
-  }
+interface EncryptedStream {
+  readonly header: Uint8Array;
+  readonly chunks: Uint8Array[];
+  /** `nonces[n]` is the seek table's entry for chunk n. */
+  readonly nonces: Uint8Array[];
+  readonly createPullState: () => Uint8Array;
 }
 
-export async function assertThrows(operation: () => unknown, label: string) {
-  try {
-    await operation();
-  } catch (error) {
-    return error;
-  }
-  throw new Error(`${label}: expected an error`);
-}
-
-/** `nonces[n]` is the seek table's entry for chunk n. */
 export function encryptStream(
   sodium: SodiumApi,
   messages: Uint8Array[],
   additionalData: Uint8Array | null = null,
-) {
+): EncryptedStream {
   const key = createSequence(KEY_BYTES);
   const header = allocateBytes(STREAM_HEADER_BYTES);
   const state = allocateBytes(STREAM_STATE_BYTES);
@@ -62,7 +45,7 @@ export function encryptStream(
     sodium.pushChunk(state, chunk, message, additionalData, tag);
     return chunk;
   });
-  const createPullState = () => {
+  const createPullState = (): Uint8Array => {
     const pullState = allocateBytes(STREAM_STATE_BYTES);
     sodium.initPull(pullState, header, key);
     return pullState;
@@ -73,7 +56,7 @@ export function encryptStream(
 const GUARD_VALUE = 0xa5;
 
 /** Passes each array as an unaligned view of a larger buffer, whose other bytes must not change. */
-export function wrapWithOffsetViews(sodium: SodiumApi): SodiumApi {
+function wrapWithOffsetViews(sodium: SodiumApi): SodiumApi {
   const wrapMethod =
     (methodName: string, method: (...values: unknown[]) => unknown) =>
     (...values: unknown[]) => {
@@ -92,12 +75,26 @@ export function wrapWithOffsetViews(sodium: SodiumApi): SodiumApi {
         });
         return view;
       });
-      const copyBack = () => copyBackSteps.forEach((runStep) => runStep());
+      const copyBack = (): void => copyBackSteps.forEach((runStep) => runStep());
       const result = method(...views);
       if (result instanceof Promise) return result.then(copyBack);
       copyBack();
       return result;
     };
-  const entries = Object.entries(sodium).map(([name, method]) => [name, wrapMethod(name, method)]);
-  return Object.fromEntries(entries);
+  const methods = Object.entries(sodium) as [string, (...values: unknown[]) => unknown][];
+  const entries = methods.map(([name, method]) => [name, wrapMethod(name, method)]);
+  return Object.fromEntries(entries) as SodiumApi;
+}
+
+/** Each case runs on whole arrays and again on views with a non-zero `byteOffset`. */
+export function addOffsetViews(cases: Contract<SodiumApi>): Contract<SodiumApi> {
+  return Object.fromEntries(
+    Object.entries(cases).map(([title, runCase]) => [
+      title,
+      async (sodium: SodiumApi) => {
+        await runCase(sodium);
+        await runCase(wrapWithOffsetViews(sodium));
+      },
+    ]),
+  );
 }

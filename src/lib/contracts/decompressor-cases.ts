@@ -1,18 +1,19 @@
 import { deflateSync } from 'fflate';
-import { createMemoryReader, createReaderStream, runAndClose } from '../../src/lib/byte-io';
-import type { ByteStream } from '../../src/ports/byte-io';
-import { InflateError, type Decompressor } from '../../src/ports/decompressor';
-import { assertEqual, assertThrows, encodeAscii } from './sodium-contract-support';
+import { createMemoryReader, createReaderStream, runAndClose } from '../byte-io';
+import type { ByteStream } from '../../ports/byte-io';
+import { InflateError, type Decompressor } from '../../ports/decompressor';
+import { assertEqual, assertThrows, type Contract } from './contract';
+import { encodeAscii } from './sodium-support';
 
 const METHODS = ['stored', 'deflate'] as const;
 
-function createInput(bytes: Uint8Array, maxReadBytes = Infinity) {
+function createInput(bytes: Uint8Array, maxReadBytes = Infinity): Pick<ByteStream, 'readBytes'> {
   const stream = createReaderStream(createMemoryReader(bytes));
   return { readBytes: (target: Uint8Array) => stream.readBytes(target.subarray(0, maxReadBytes)) };
 }
 
 /** Half noise and half zeros, so that its stream has several kinds of block. */
-function createContent(length: number) {
+function createContent(length: number): Uint8Array {
   let state = 1;
   return new Uint8Array(length).map((_, index) => {
     state = (Math.imul(state, 1_103_515_245) + 12_345) >>> 0;
@@ -20,7 +21,7 @@ function createContent(length: number) {
   });
 }
 
-async function readToEnd(stream: ByteStream, readLength = 65_536) {
+async function readToEnd(stream: ByteStream, readLength = 65_536): Promise<Uint8Array> {
   const bytes: number[] = [];
   // An offset view, which an adapter must not mistake for its whole buffer.
   const target = new Uint8Array(readLength + 3).subarray(3);
@@ -30,7 +31,7 @@ async function readToEnd(stream: ByteStream, readLength = 65_536) {
   return Uint8Array.from(bytes);
 }
 
-export const decompressorContract: Record<string, (decompressor: Decompressor) => Promise<void>> = {
+export const DECOMPRESSOR_CASES: Contract<Decompressor> = {
   async 'gives the check value of CRC-32, unsigned'(decompressor) {
     const content = encodeAscii('123456789');
     for (const method of METHODS) {
