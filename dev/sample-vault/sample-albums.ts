@@ -1,6 +1,7 @@
 import type { Picture } from './scenes/draw-picture';
 
-type PhotoFlag = 'portrait' | 'favorite' | 'copied' | 'forwarded';
+/** Only a lake can have `motion`. */
+type PhotoFlag = 'motion' | 'portrait' | 'favorite' | 'copied' | 'forwarded';
 type SamplePhoto = readonly [
   title: string,
   subject: Picture['subject'],

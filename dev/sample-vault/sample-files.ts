@@ -28,7 +28,10 @@ function listSamplePhotos(): SampleFile[] {
       const photo: SampleFile = {
         name: `${title}.jpg`,
         metadata: { capturedAt: getCaptureTime(ageMonths, index) },
-        createContent: (worker) => worker.createSamplePhoto(picture),
+        createContent: (worker) =>
+          flags.includes('motion')
+            ? worker.createSampleMotionPhoto(picture)
+            : worker.createSamplePhoto(picture),
       };
       const patch = flags.includes('favorite') ? { isFavorite: true } : undefined;
       const files: SampleFile[] = [{ ...photo, folderPath, patch }];

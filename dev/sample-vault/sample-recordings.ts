@@ -18,7 +18,9 @@ const NOTE_INTERVAL_SEC = 0.42;
 /** Semitones above A4. */
 const MELODY = [3, 7, 10, 15, 12, 10, 7, 10, 8, 12, 15, 12, 10, 7, 5, 7, 3, 7, 10, 5, 2, 5, 3];
 
-async function finalizeOutput(output: Output<OutputFormat, BufferTarget>): Promise<Uint8Array> {
+export async function finalizeOutput(
+  output: Output<OutputFormat, BufferTarget>,
+): Promise<Uint8Array> {
   await output.finalize();
   if (!output.target.buffer) throw new Error('output has no buffer after finalize');
   return new Uint8Array(output.target.buffer);

@@ -2,6 +2,7 @@
 import { expose } from 'comlink';
 import { createCanvasContext, encodeCanvasJpeg } from '../adapters/canvas';
 import { createSampleDocument } from '../sample-vault/sample-document';
+import { createSampleMotionPhoto } from '../sample-vault/sample-motion-photo';
 import { createSampleAudio, createSampleVideo } from '../sample-vault/sample-recordings';
 import { drawPicture, type Picture } from '../sample-vault/scenes/draw-picture';
 
@@ -15,6 +16,7 @@ const api = {
     context.drawImage(drawPicture(picture).context.canvas, 0, 0);
     return encodeCanvasJpeg(context, 65);
   },
+  createSampleMotionPhoto,
   createSampleVideo,
   createSampleAudio,
   createSampleDocument,

@@ -1,6 +1,6 @@
 import type { Place } from '../lib/places/find-place';
 import { formatDate, formatDuration } from '../lib/text/format';
-import type { Item } from '../lib/vault';
+import { hasMotionVideo, type Item } from '../lib/vault';
 
 function describeContent(item: Item, place: Place | null): string {
   const { kind, caption } = item;
@@ -19,6 +19,7 @@ export function describeItem(item: Item, place: Place | null): string {
   const { kind, durationMs, isFavorite } = item;
   const parts = [describeContent(item, place)];
   if (durationMs !== null && kind !== 'photo') parts.push(formatDuration(durationMs));
+  if (hasMotionVideo(item)) parts.push('with motion');
   if (isFavorite) parts.push('favourite');
   return parts.join(', ');
 }

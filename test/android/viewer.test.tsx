@@ -2,7 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { updateItems } from '../../src/services/catalog/item-operations';
+import { createSamsungMotionPhoto } from '../support/create-camera-files';
+import { createMp4 } from '../support/create-media-files';
 import { addTestItems } from '../support/create-test-vault';
+import { phone } from './fake-phone';
 import { renderUnlockedApp } from './render-android-app';
 import { fillField, pressButton, waitForContent } from './screen-actions';
 
@@ -94,4 +97,26 @@ test('a video turns the screen until the Viewer closes, and keeps its pitch', as
   expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.LANDSCAPE);
   await pressBack();
   await waitFor(() => expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.DEFAULT));
+});
+
+test('the player is served only the video of a motion photo, until the vault locks', async () => {
+  const video = await createMp4();
+  const content = await createSamsungMotionPhoto(video);
+  const { navigation, session } = await renderUnlockedApp();
+  const [{ id }] = await act(() =>
+    addTestItems(session.vault, [{ content, hasEmbeddedVideo: true }]),
+  );
+  act(() => navigation.navigate('Viewer', { query: { type: 'ids', ids: [id] }, itemId: id }));
+  await waitForContent(() => screen.queryByRole('button', { name: 'Play motion' }) !== null);
+  await pressButton('Play motion');
+
+  const { mediaSizesByUri } = phone.native;
+  const findVideoUri = () =>
+    [...mediaSizesByUri].find(([, sizeBytes]) => sizeBytes === video.length)?.[0];
+  await waitForContent(() => findVideoUri() !== undefined);
+  expect(video.equals(await phone.native.readMedia(findVideoUri()!))).toBe(true);
+
+  act(() => phone.setAppState('background'));
+  await screen.findByText('Vault locked');
+  await waitFor(() => expect(mediaSizesByUri.size).toBe(0));
 });

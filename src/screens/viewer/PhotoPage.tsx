@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ZoomablePhoto } from '../../components/zoom/ZoomablePhoto';
 import { useZoomState } from '../../components/zoom/use-zoom-state';
+import { hasMotionVideo } from '../../lib/vault';
+import { MotionPhoto } from './MotionPhoto';
 import type { PageProps } from './page-props';
 import { useSlideStatus } from './use-slideshow';
 import { ZoomControls } from './ZoomControls';
@@ -27,7 +29,7 @@ export function PhotoPage(props: PageProps): ReactElement {
     if (!isCurrent || isSlideshow) resetZoom();
   }, [isCurrent, isSlideshow, resetZoom]);
 
-  return (
+  const photo = (
     <ZoomablePhoto
       isLabelledElsewhere
       item={item}
@@ -42,5 +44,11 @@ export function PhotoPage(props: PageProps): ReactElement {
         )
       }
     />
+  );
+  if (!hasMotionVideo(item)) return photo;
+  return (
+    <MotionPhoto {...props} onPlay={resetZoom}>
+      {photo}
+    </MotionPhoto>
   );
 }
