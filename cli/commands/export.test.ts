@@ -1,4 +1,4 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { rmSync, statSync, utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { addTestItems, createTestVault, TEST_PASSWORD } from '../../test/support/create-test-vault';
 import { readDirectoryTree, runInTempDirectory } from '../../test/support/directories';
@@ -32,4 +32,17 @@ test('a second export writes only the files that are missing or differ', () =>
       'b (1)': Buffer.from('b'),
       c: Buffer.from('c'),
     });
+  }));
+
+test('a file keeps its modification time from import to export', () =>
+  runInTempDirectory(async (directory) => {
+    const storage = createNodeVaultStorage(path.join(directory, 'vault'));
+    await (await createTestVault({ storage })).vault.close();
+    const modifiedAt = new Date('2012-05-06T07:08:09Z');
+    writeFileSync(path.join(directory, 'password'), TEST_PASSWORD);
+    writeFileSync(path.join(directory, 'note'), 'text');
+    utimesSync(path.join(directory, 'note'), modifiedAt, modifiedAt);
+    await runCli(['import', 'vault', 'note', '--password-file', 'password'], directory);
+    await runCli(['export', 'vault', 'output', '--password-file', 'password'], directory);
+    expect(statSync(path.join(directory, 'output/note')).mtimeMs).toBe(modifiedAt.getTime());
   }));

@@ -20,6 +20,23 @@ test.each([false, true])('a source streams to its end (isPipe: %s)', async (isPi
   expect(phone.native.handles.size).toBe(0);
 });
 
+test.each([
+  ['drive', false, 1e12],
+  ['otherProvider', true, 1e12],
+  ['otherProvider', false, null],
+] as const)(
+  'a file of %s (isSeekable: %s) has the time %s',
+  async (providerName, isSeekable, expectedMs) => {
+    const provider = phone.native[providerName];
+    const uri = provider.writeFile('a.jpg', 'a');
+    provider.getNode(uri).modifiedAtMs = 1e12;
+    expect(await createAndroidPlatform().sourceReader.getModifiedTime(uri, isSeekable)).toBe(
+      expectedMs,
+    );
+    expect(phone.native.handles.size).toBe(0);
+  },
+);
+
 test('picked files are not copied, and an unknown size is null', async () => {
   const { filePicker } = createAndroidPlatform();
   const privatePaths = phone.native.privateStorage.listFilePaths();
@@ -32,9 +49,10 @@ test('picked files are not copied, and an unknown size is null', async () => {
 test('a picked directory lists, and is never empty because its drive was pulled', async () => {
   const { filePicker, sourceReader } = createAndroidPlatform();
   const uri = phone.native.drive.writeFile('DCIM/a.jpg', 'abc');
+  phone.native.drive.getNode(uri).modifiedAtMs = 1e12;
   const { directories } = await sourceReader.listDirectory((await filePicker.pickDirectory())!.uri);
   expect(await sourceReader.listDirectory(directories[0].uri)).toEqual({
-    files: [{ uri, name: 'a.jpg', sizeBytes: 3 }],
+    files: [{ uri, name: 'a.jpg', sizeBytes: 3, modifiedAtMs: 1e12 }],
     directories: [],
   });
   phone.native.setDriveMounted(false);

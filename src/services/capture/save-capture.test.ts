@@ -1,3 +1,4 @@
+import { createPlainJpeg } from '../../../test/support/create-camera-files';
 import { createAdts, createMp4Header } from '../../../test/support/create-media-files';
 import { createTestVault, reopenTestVault } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
@@ -7,6 +8,7 @@ import {
   startCapture,
 } from '../../../test/support/start-capture';
 import { createDeferred, flushPromises } from '../../../test/support/start-test-app';
+import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
 import { createScopedStorage } from '../../lib/scoped-storage';
 import { getVaultCore } from '../../lib/vault/runtime/core-registry';
 import { EmptyRecordingError } from './describe-capture';
@@ -286,4 +288,14 @@ test('a photo is staged if the drive stays busy during a lock', async () => {
   expect(await result).toMatchObject({ status: 'deferred' });
   const { vault } = await unlockAndRecover(capture);
   await expectOneIntactItem(platform, vault, 'photo', capture.folderId);
+});
+
+test('a photo carries its date and offset in EXIF', async () => {
+  const { session, finishCapture } = await startCapture('photo', {
+    content: await createPlainJpeg(),
+  });
+  const item = session.vault.getItem((await finishCapture()).itemId);
+  const { capturedAt } = await readMediaMetadata(await session.vault.openItem(item), '');
+  expect(capturedAt).toMatch(/[+-]\d\d:\d\d$/);
+  expect(capturedAt).toBe(item.capturedAt);
 });

@@ -324,3 +324,27 @@ test('two opposite choices leave one copy', async () => {
   await Promise.all([keepItems(['first', 'second']), keepItems(['second', 'first'])]);
   expect(['first', 'second'].filter((key) => getItem(key).deletedAt === null)).toHaveLength(1);
 });
+
+test.each([
+  [['second'], 'passes to the kept still'],
+  [['first', 'second'], 'is deleted with it if the kept photo has one'],
+])('of the live photos %j, the video of the removed one %s', async (liveKeys) => {
+  const { vault, getItem, editItem, keepItems } = fixture;
+  const videoIds = {};
+  for (const key of liveKeys) {
+    const { id, folderId } = getItem(key);
+    const [video] = await addTestItems(vault, [
+      { kind: 'video', derivation: 'motion', derivedFromId: id, folderId },
+    ]);
+    await editItem(key, { motionVideoId: (videoIds[key] = video.id) });
+  }
+  const { items } = vault.getIndex();
+  const { undoChanges } = await keepItems(['first', 'second']);
+  const { id, folderId, motionVideoId } = getItem('first');
+  expect(motionVideoId).toBe(videoIds[liveKeys[0]]);
+  expect(
+    vault.getIndex().items.filter(({ kind, deletedAt }) => kind === 'video' && !deletedAt),
+  ).toMatchObject([{ id: motionVideoId, derivedFromId: id, folderId }]);
+  await undoChanges();
+  expect(vault.getIndex().items).toEqual(items);
+});

@@ -5,6 +5,7 @@ import { createTwoFacePhoto } from '../../../test/support/sample-photos';
 import { getPixelRectangle } from '../../lib/media/box-geometry';
 import { NEUTRAL_GAINS } from '../../lib/media/enhance/color-cast';
 import { getSourceCrop, ORIGINAL_FRAMING } from '../../lib/media/enhance/framing';
+import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
 import { getErrorMessage } from '../../messages/error-message';
 import { updateItems } from '../catalog/item-operations';
 import { keepCopies, listUnmergedFields } from '../duplicates/keep-copies';
@@ -57,6 +58,9 @@ test('the copy is upright, at full resolution, beside the unchanged original', a
   expect(await decodeTestPhoto(await vault.readItem(copy), 1)).toMatchObject({
     sourceWidth: 840,
     sourceHeight: 630,
+  });
+  expect(await readMediaMetadata(await vault.openItem(copy), '')).toMatchObject({
+    capturedAt: copy.capturedAt,
   });
   expect(vault.getItem(item.id)).toBe(item);
   expect(await findGroupNames()).toEqual([[item.name, copy.name]]);
