@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { runAndClose } from '../../src/lib/byte-io';
+import { createErrorRecorder } from '../../src/lib/error-log';
 import { formatCount } from '../../src/lib/text/format';
 import {
   checkVault,
@@ -23,6 +24,7 @@ import {
 } from '../../src/messages/check-messages';
 import { hasDamage, isRepairable } from '../../src/services/check/check-summary';
 import { createRepairOptions } from '../../src/services/check/repair-options';
+import { inferFromIndex } from '../../src/services/metadata/infer-from-index';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
 import { EXIT_FAILURE, UsageError } from '../failure';
@@ -76,9 +78,13 @@ async function runRepair(
 ): Promise<void> {
   const dependencies = { vault, mediaDecoder: createSharpMediaDecoder() };
   const parentDirectories = listParentDirectories(path).map(createNodeVaultStorage);
-  const repair = await runWithProgress('Repairing', (context) =>
-    repairDamage(createRepairOptions(dependencies, parentDirectories, context)),
-  );
+  const repair = await runWithProgress('Repairing', async (context) => {
+    const report = await repairDamage(
+      createRepairOptions(dependencies, parentDirectories, context),
+    );
+    await inferFromIndex(vault, context.signal).catch(createErrorRecorder('inferFromIndex'));
+    return report;
+  });
   printLines(describeRepair(repair));
   printReport(vault, repair.remaining, options);
 }

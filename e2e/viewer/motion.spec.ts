@@ -9,7 +9,7 @@ import { openSeededVault } from '../support/vault';
 import { createVideo, orderFiles } from './media-files';
 import { getTile, openItem, pressButtons, waitForPhoto } from './viewer-page';
 
-test('a live pair is one tile, and plays by its button and while it is held', async ({
+test('a live pair is one tile, plays by its button and while held, and is sent whole', async ({
   page,
   device,
 }) => {
@@ -39,6 +39,14 @@ test('a live pair is one tile, and plays by its button and while it is held', as
   await expect(getButton(page, 'Play motion')).toBeVisible();
   await expect.poll(device.listMediaUris).toHaveLength(1);
   expect(await device.listTempUris()).toEqual([]);
+
+  const sentNames: string[] = [];
+  page.on('download', (download) => sentNames.push(download.suggestedFilename()));
+  await pressButtons(page, 'Export');
+  await expect(getButton(page, 'Send without live videos')).toBeVisible();
+  await captureScreen(page, 'export-live-photo');
+  await pressButtons(page, 'Send to another app');
+  await expect.poll(() => sentNames.sort()).toEqual(['Harbour.jpg', 'Harbour.webm']);
 });
 
 test('a RAW file shows its preview, and an unplayable motion video is reported', async ({

@@ -49,6 +49,7 @@ function describeEdits(
       ({ item }) => parseISO(item.expiresOn!).getTime(),
       formatDate,
     ),
+    ...countFields('motion', 'motion video'),
     ...countFields('link', 'Trace link'),
     ...countFields('favorite', 'favourite mark'),
     ...countFields('document', 'document mark'),

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
 import { useThumbnail } from '../../hooks/vault/use-thumbnail-uri';
 import { formatDuration } from '../../lib/text/format';
-import type { Item } from '../../lib/vault';
+import { hasMotionVideo, type Item } from '../../lib/vault';
 import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-loader';
 import { typeTileColors } from '../../theme';
 import { Icon } from '../primitives/Icon';
@@ -69,10 +69,12 @@ function DocumentLabel({ item, size }: TilePartProps): ReactElement {
 function Badge({ item, size }: TilePartProps): ReactElement | null {
   const { durationMs, isFavorite, kind } = item;
   const hasDuration = durationMs !== null && kind !== 'photo' && size >= MIN_SIZE_FOR_TEXT;
-  if (!isFavorite && !hasDuration && kind !== 'video') return null;
+  const hasMotion = hasMotionVideo(item) && size >= MIN_SIZE_FOR_TEXT;
+  if (!isFavorite && !hasDuration && !hasMotion && kind !== 'video') return null;
   return (
     <View className="absolute right-1 top-1 min-h-4.5 flex-row items-center gap-1 rounded-full bg-over-media px-1">
       {isFavorite && <Icon name="heart" size={10} tone="onMedia" />}
+      {hasMotion && <Icon name="disc" size={10} tone="onMedia" />}
       {hasDuration ? (
         <Text isMono variant="caption" tone="onMedia" maxFontSizeMultiplier={1} className="px-0.5">
           {formatDuration(durationMs)}

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import type { SheetAction } from '../sheets/ActionList';
 import { formatCount } from '../../lib/text/format';
-import { isMotionVideo, type Album, type Item } from '../../lib/vault';
+import { includeMotionVideos, isMotionVideo, type Album, type Item } from '../../lib/vault';
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import { getCatalog } from '../../services/catalog/session-catalog';
 import { exportToDirectory } from '../../services/export/export-to-directory';
 import {
   createFolderExportTree,
   listTreeItems,
+  type ExportEntry,
   type ExportTree,
 } from '../../services/export/export-tree';
 import {
@@ -38,6 +39,33 @@ export function useExport(): ExportActions {
       openItemExternally(session, item).catch(showError);
     }
 
+    function getStoredItems(entries: readonly ExportEntry[]): Item[] {
+      return entries.flatMap(({ id }) => session.vault.getItem(id) ?? []);
+    }
+
+    function createShareAction(label: string, entries: readonly ExportEntry[]): SheetAction {
+      const isTooMany = entries.length > MAX_SHARED_ITEM_COUNT;
+      return {
+        label,
+        icon: 'share-2',
+        isDisabled: isTooMany,
+        description: isTooMany ? `Up to ${MAX_SHARED_ITEM_COUNT} items at a time` : undefined,
+        onPress: () => void shareItems(session, getStoredItems(entries)).catch(showError),
+      };
+    }
+
+    /** Android does not offer a photo with its video to an app that takes only images. */
+    function createShareActions(entries: readonly ExportEntry[]): SheetAction[] {
+      const items = getStoredItems(entries);
+      const files = includeMotionVideos(items, session.vault);
+      return [
+        createShareAction('Send to another app', files),
+        ...(files.length > items.length
+          ? [createShareAction('Send without live videos', items)]
+          : []),
+      ];
+    }
+
     function showDestinations(tree: ExportTree): void {
       const items = listTreeItems(tree).filter(({ id }) => {
         const item = session.vault.getItem(id);
@@ -50,16 +78,6 @@ export function useExport(): ExportActions {
         icon: 'folder',
         onPress: () => void exportToDirectory(session, tree).catch(showError),
       };
-      const isTooMany = items.length > MAX_SHARED_ITEM_COUNT;
-      const getStoredItems = (): Item[] =>
-        items.flatMap(({ id }) => session.vault.getItem(id) ?? []);
-      const shareAction: SheetAction = {
-        label: 'Send to another app',
-        icon: 'share-2',
-        isDisabled: isTooMany,
-        description: isTooMany ? `Up to ${MAX_SHARED_ITEM_COUNT} items at a time` : undefined,
-        onPress: () => void shareItems(session, getStoredItems()).catch(showError),
-      };
       const openAction: SheetAction = {
         label: 'Open with',
         icon: 'external-link',
@@ -68,7 +86,11 @@ export function useExport(): ExportActions {
       showActions({
         title: `Export ${formatCount(items.length, 'item')}`,
         message: `Exported copies are not encrypted. ${REFUSED_DIRECTORY_MESSAGE}`,
-        actions: [shareAction, ...(items.length === 1 ? [openAction] : []), saveAction],
+        actions: [
+          ...createShareActions(items),
+          ...(items.length === 1 ? [openAction] : []),
+          saveAction,
+        ],
       });
     }
 

@@ -33,6 +33,8 @@ interface ItemActions {
   /** Moves to Recently deleted without a question, with Undo. */
   readonly deleteItemsWithUndo: ItemsAction;
   readonly deleteItemsPermanently: ItemsAction;
+  /** Deletes permanently, and keeps the other file of a live photo. */
+  readonly deleteDamagedItem: (item: Item) => Promise<boolean>;
   readonly restoreItems: ItemsAction;
   readonly moveItems: ItemsAction;
   /** Asks for the album, which may be a new one. */
@@ -83,10 +85,15 @@ export function useItemActions(): ItemActions {
     );
 
   // Always confirmed: the delete sheet's last row opens under the finger that pressed Delete.
-  const deleteItemsPermanently: ItemsAction = async (items) => {
+  const confirmAndDeleteItems = async (
+    items: readonly Item[],
+    keepsMotionVideos: boolean,
+  ): Promise<boolean> => {
     const isConfirmed = await confirmAction({
       title: `Delete ${formatItemCount(items)} permanently?`,
-      message: 'This cannot be undone.',
+      message: keepsMotionVideos
+        ? 'This cannot be undone. The video of this live photo stays in the vault.'
+        : 'This cannot be undone.',
       confirmLabel: `Delete ${formatItemCount(items)}`,
       isDestructive: true,
     });
@@ -95,15 +102,17 @@ export function useItemActions(): ItemActions {
     return reportEdit(
       session.runOperation(
         { title: { code: 'deletingItems', itemCount: items.length } },
-        ({ signal }) => vault.deleteItemsPermanently(itemIds, signal),
+        ({ signal }) => vault.deleteItemsPermanently(itemIds, signal, { keepsMotionVideos }),
       ),
       `${formatItemCount(items)} deleted permanently`,
     );
   };
+  const deleteItemsPermanently: ItemsAction = (items) => confirmAndDeleteItems(items, false);
 
   return {
     deleteItemsWithUndo,
     deleteItemsPermanently,
+    deleteDamagedItem: (item) => confirmAndDeleteItems([item], item.motionVideoId !== null),
 
     async deleteItems(items) {
       const title = `Delete ${formatItemCount(items)}?`;

@@ -104,6 +104,7 @@ export { compareItems, findSortedIndex, updateSortedItems } from './model/item-o
 export {
   getMotionVideo,
   hasMotionVideo,
+  includeMotionVideos,
   isMotionVideo,
   MOTION_DERIVATION,
 } from './model/motion-video';

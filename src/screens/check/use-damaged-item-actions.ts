@@ -14,7 +14,7 @@ import { startBackupRepair } from './backup-repair-flow';
 export function useDamagedItemActions(): (itemId: string) => (() => void) | undefined {
   const session = useSession();
   const { startFlow } = useSessionFlow();
-  const { deleteItemsPermanently } = useItemActions();
+  const { deleteDamagedItem } = useItemActions();
   const isWritable = useIsWritable();
   // What `resolveDamageList` reads.
   useOperations(damageListOutcome);
@@ -26,7 +26,7 @@ export function useDamagedItemActions(): (itemId: string) => (() => void) | unde
       { icon: 'archive', label: 'Repair from a backup', isDestructive: false },
       { icon: 'trash-2', label: 'Delete permanently', isDestructive: true },
     ]);
-    if (option?.isDestructive) await deleteItemsPermanently([item]);
+    if (option?.isDestructive) await deleteDamagedItem(item);
     else if (option) await startBackupRepair(host, { mode: 'quick', isIndexLost: false });
   }
 

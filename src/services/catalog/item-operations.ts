@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
 import { groupBy } from '../../lib/group-by';
-import { getMissingExtension } from '../../lib/media/file-extension';
+import { getMissingExtension, splitFileName } from '../../lib/media/file-extension';
 import {
+  getMotionVideo,
+  toStorableText,
   MAX_ITEM_NAME_LENGTH,
   type IndexEdit,
   type Item,
@@ -86,11 +88,26 @@ export function setCaptureDate(
   );
 }
 
+/** Other apps recognize an exported live photo by the name that its two files share. */
+function createVideoRenameEdits(vault: Vault, photoId: string, photoName: string): IndexEdit[] {
+  const video = getMotionVideo(vault.getItem(photoId), vault);
+  if (!video) return [];
+  const { extension } = splitFileName(video.name);
+  const stem = toStorableText(
+    splitFileName(photoName).stem,
+    MAX_ITEM_NAME_LENGTH - extension.length,
+  );
+  return [{ type: 'updateItems', ids: [video.id], patch: { name: stem + extension } }];
+}
+
 /** The item keeps its extension, which other apps need after export. */
 export async function renameItem(vault: Vault, item: Item, text: string): Promise<void> {
   const typedName = parseName(text, MAX_ITEM_NAME_LENGTH);
   const { extension } = await createFileNameReader(vault)(item);
   const suffix = getMissingExtension(typedName, extension, item.mime);
   const name = parseName(typedName, MAX_ITEM_NAME_LENGTH - suffix.length) + suffix;
-  await updateItems(vault, [item], { name });
+  await vault.commitEdits(() => [
+    { type: 'updateItems', ids: [item.id], patch: { name } },
+    ...createVideoRenameEdits(vault, item.id, name),
+  ]);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { runAndClose } from '../../lib/byte-io';
+import { createErrorRecorder } from '../../lib/error-log';
 import {
   checkVault,
   deleteUnrecognizedFiles,
@@ -17,6 +18,7 @@ import {
   openBackupSource,
   type BackupReference,
 } from '../backup/backup-sources';
+import { inferFromIndex } from '../metadata/infer-from-index';
 import type { OperationDefinition, ResumableContext } from '../operations/operation-definition';
 import type { VaultSession } from '../session/vault-session';
 import { checkCheckpointSchema, runWithCheckpoints, type CheckCheckpoint } from './check-progress';
@@ -130,6 +132,7 @@ export const checkOperation: OperationDefinition<CheckInput, CheckCheckpoint, Ch
       return { report: checkSummarySchema.parse(report) };
     const repair = await runRepair(context, report);
     if (!repair.remaining.isIndexLost) await saveDamageList(session, repair.remaining);
+    await inferFromIndex(session.vault, signal).catch(createErrorRecorder('inferFromIndex'));
     return { repair: repairSummarySchema.parse(repair) };
   },
   getStopOutcome(stop, { session }) {

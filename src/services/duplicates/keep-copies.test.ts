@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { getItemPath } from '../../../test/support/backup-helpers';
 import { createPhotoVault } from '../../../test/support/create-photo-vault';
 import { addTestItems } from '../../../test/support/create-test-vault';
 import { openSamplePhoto } from '../../../test/support/sample-photos';
@@ -325,19 +326,23 @@ test('two opposite choices leave one copy', async () => {
   expect(['first', 'second'].filter((key) => getItem(key).deletedAt === null)).toHaveLength(1);
 });
 
+async function addMotionVideo(key, content = Uint8Array.of(1)) {
+  const { id, folderId } = fixture.getItem(key);
+  const [video] = await addTestItems(fixture.vault, [
+    { kind: 'video', derivation: 'motion', derivedFromId: id, folderId, content },
+  ]);
+  await fixture.editItem(key, { motionVideoId: video.id });
+  return video;
+}
+
 test.each([
   [['second'], 'passes to the kept still'],
   [['first', 'second'], 'is deleted with it if the kept photo has one'],
 ])('of the live photos %j, the video of the removed one %s', async (liveKeys) => {
-  const { vault, getItem, editItem, keepItems } = fixture;
+  const { vault, getItem, keepItems } = fixture;
   const videoIds = {};
-  for (const key of liveKeys) {
-    const { id, folderId } = getItem(key);
-    const [video] = await addTestItems(vault, [
-      { kind: 'video', derivation: 'motion', derivedFromId: id, folderId },
-    ]);
-    await editItem(key, { motionVideoId: (videoIds[key] = video.id) });
-  }
+  for (const key of liveKeys) videoIds[key] = (await addMotionVideo(key)).id;
+  expect(await fixture.listLossTypes(['first', 'second'])).not.toContain('motion');
   const { items } = vault.getIndex();
   const { undoChanges } = await keepItems(['first', 'second']);
   const { id, folderId, motionVideoId } = getItem('first');
@@ -347,4 +352,23 @@ test.each([
   ).toMatchObject([{ id: motionVideoId, derivedFromId: id, folderId }]);
   await undoChanges();
   expect(vault.getIndex().items).toEqual(items);
+});
+
+test('a video that the kept photo will not have is named beforehand', async () => {
+  await addMotionVideo('first');
+  await addMotionVideo('second', Uint8Array.of(2));
+  expect(await fixture.listLossTypes(['first', 'second'])).toContain('motion');
+  await fixture.editItem('unfiled', { hasEmbeddedVideo: true });
+  expect(await fixture.listLossTypes(['similar', 'unfiled'])).toContain('motion');
+});
+
+test('a live photo whose video does not read back replaces no copy', async () => {
+  const { vault, keepItems } = fixture;
+  const video = await addMotionVideo('first');
+  await addMotionVideo('second');
+  await vault.storage.deleteFile(getItemPath(vault, video));
+  expect(await keepItems(['first', 'second'])).toMatchObject({
+    removedCount: 0,
+    damagedItems: [{ id: video.id }],
+  });
 });

@@ -1,7 +1,13 @@
 import { createMetadataMergeEdits } from '../../lib/catalog/duplicates/metadata-merge';
 import type { KeepChoice, UnmergedField } from '../../lib/catalog/duplicates/keep-choice';
 import { createDeletionEdits } from '../../lib/catalog/retention';
-import { findDamagedItems, type IndexEdit, type Item, type Vault } from '../../lib/vault';
+import {
+  findDamagedItems,
+  includeMotionVideos,
+  type IndexEdit,
+  type Item,
+  type Vault,
+} from '../../lib/vault';
 import type { PhotoSource } from '../media/decode-photo';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 import { readMergeContext } from './read-merge-context';
@@ -44,10 +50,15 @@ export async function keepCopies(
   context: PhotoSource & OperationContext,
 ): Promise<KeepResult> {
   const { vault } = session;
-  const keptItems = choices.map((choice) => choice.keptItem);
+  const listKeptItems = ({ keptItem }: KeepChoice): Item[] =>
+    includeMotionVideos([keptItem], vault);
   // A copy is often imported again because the first was damaged, so the kept one is read back.
-  const damagedItems = new Set(await findDamagedItems(vault, keptItems, context));
-  const intactChoices = choices.filter((choice) => !damagedItems.has(choice.keptItem));
+  const damagedItems = new Set(
+    await findDamagedItems(vault, choices.flatMap(listKeptItems), context),
+  );
+  const intactChoices = choices.filter(
+    (choice) => !listKeptItems(choice).some((item) => damagedItems.has(item)),
+  );
   const mergeContext = await readMergeContext(
     session,
     refreshChoices(vault, intactChoices),

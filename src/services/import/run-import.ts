@@ -1,7 +1,7 @@
 import { throwIfAborted } from '../../lib/abort';
 import type { Vault } from '../../lib/vault';
 import { inferVideoOffsets } from '../metadata/infer-video-offsets';
-import { linkLivePairs, unlinkLivePhotos } from '../metadata/link-live-pairs';
+import { linkLivePairs } from '../metadata/link-live-pairs';
 import type { OperationContext } from '../session/vault-session';
 import { completeMetadata } from './complete-metadata';
 import { importEntries, type ImportDependencies } from './import-entries';
@@ -52,8 +52,7 @@ async function resolveProvisionalItems(
     .map((entryIndex) => job.getEntry(entryIndex))
     .flatMap(({ itemId, provisionalItemId: id }) => (id && id !== itemId ? id : []));
   if (redundantIds.length > 0) {
-    await unlinkLivePhotos(vault, redundantIds);
-    await vault.deleteItemsPermanently(redundantIds, signal);
+    await vault.deleteItemsPermanently(redundantIds, signal, { keepsMotionVideos: true });
   }
   for (const entryIndex of entryIndices)
     job.updateEntry(entryIndex, { provisionalItemId: undefined });

@@ -2,10 +2,11 @@ import { createTaggedJpeg } from '../../../test/support/create-camera-files';
 import { createImportFixture } from '../../../test/support/create-import-fixture';
 import { createMp4 } from '../../../test/support/create-media-files';
 import { addTestItems, createTestVault } from '../../../test/support/create-test-vault';
+import { createOperationContext } from '../../../test/support/operation-context';
 import { Catalog } from '../../lib/catalog/catalog';
 import { hasMotionVideo, type Vault } from '../../lib/vault';
-import { getVaultCore } from '../../lib/vault/runtime/core-registry';
-import { updateItems } from '../catalog/item-operations';
+import { renameItem, updateItems } from '../catalog/item-operations';
+import { findDuplicates } from '../duplicates/find-duplicates';
 import { addMotionVideos, createFolderExportTree, listTreeItems } from '../export/export-tree';
 import { linkLivePairs } from './link-live-pairs';
 
@@ -129,10 +130,29 @@ test('the video is moved, exported, deleted and restored with its photo', async 
   expect(listItems()).toEqual({ active: [], deleted: [] });
 });
 
+test('the video is renamed with its photo', async () => {
+  const { vault, photo } = await createPair();
+  await linkLivePairs(vault, signal);
+  await renameItem(vault, photo, 'St. Ives');
+  expect(listNames(vault.getIndex().items)).toEqual(['St. Ives.HEIC', 'St. Ives.mov']);
+});
+
+test('two copies of a pair are one group of duplicates, without the videos', async () => {
+  const { vault } = await createTestVault();
+  const pair = [
+    { name: 'a.jpg', contentIdentifier: IDENTIFIER, content: Uint8Array.of(1) },
+    { name: 'a.mov', contentIdentifier: IDENTIFIER, content: Uint8Array.of(2), kind: 'video' },
+  ] as const;
+  await addTestItems(vault, [...pair, ...pair]);
+  await linkLivePairs(vault, signal);
+  const groups = await findDuplicates(vault, createOperationContext());
+  expect(groups.map(({ items }) => listNames(items))).toEqual([['a.jpg', 'a.jpg']]);
+});
+
 test('the video reappears if its photo leaves the index alone', async () => {
   const { vault, photo, listItems } = await createPair();
   await linkLivePairs(vault, signal);
-  await getVaultCore(vault).store.commitChanges([{ type: 'removeItems', ids: [photo.id] }]);
+  await vault.deleteItemsPermanently([photo.id], signal, { keepsMotionVideos: true });
   expect(listItems().active).toEqual(['img_1.mov']);
 });
 

@@ -99,10 +99,3 @@ export async function linkLivePairs(vault: Vault, signal: AbortSignal): Promise<
     createLinkEdits(vault, pair),
   );
 }
-
-/** Lets the photos be deleted without their videos. */
-export async function unlinkLivePhotos(vault: Vault, photoIds: readonly string[]): Promise<void> {
-  const ids = photoIds.filter((id) => vault.getItem(id)?.motionVideoId);
-  if (ids.length === 0) return;
-  await vault.commitEdits(() => [{ type: 'updateItems', ids, patch: { motionVideoId: null } }]);
-}

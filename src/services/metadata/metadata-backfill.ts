@@ -6,8 +6,7 @@ import { waitWhileBackfillPaused } from '../preview/preview-backfill';
 import { regeneratePreviews } from '../preview/regenerate-previews';
 import { defineSessionState } from '../session/session-state';
 import type { OperationContext, VaultSession } from '../session/vault-session';
-import { inferVideoOffsets } from './infer-video-offsets';
-import { linkLivePairs } from './link-live-pairs';
+import { inferFromIndex } from './infer-from-index';
 import { isMetadataOutdated, refreshMetadata } from './refresh-metadata';
 
 /** Bounds the reading that a lock discards. */
@@ -31,10 +30,9 @@ async function backfillMetadata(session: VaultSession, context: OperationContext
     const rawItems = getItems().filter((item) => isRawMime(item.mime) && !isMetadataOutdated(item));
     await regeneratePreviews({ vault, mediaDecoder: platform.mediaDecoder }, rawItems, context);
   }
-  // These also complete an import that was cancelled, and an index that was rebuilt.
+  // This also completes an import or a repair that was cancelled.
   await waitWhileBackfillPaused(session, signal);
-  await linkLivePairs(vault, signal);
-  await inferVideoOffsets(vault, signal);
+  await inferFromIndex(vault, signal);
 }
 
 /**

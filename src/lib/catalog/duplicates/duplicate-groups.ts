@@ -1,6 +1,6 @@
 import { groupBy } from '../../group-by';
 import { visitInSlices } from '../../time-slices';
-import { compareItems, type Item } from '../../vault';
+import { compareItems, isMotionVideo, type Item } from '../../vault';
 import { findHashClusters } from './hash-clusters';
 import { areDuplicates, listOriginals, type ItemLookup } from './item-relations';
 
@@ -86,7 +86,7 @@ export function compareGroups(left: DuplicateGroup, right: DuplicateGroup): numb
   return compareItems(left.items[0]!, right.items[0]!);
 }
 
-/** In the order of `compareGroups`. Items in Recently deleted are left out. */
+/** In the order of `compareGroups`. Omits Recently deleted and the videos of live photos. */
 export async function createDuplicateGroups(
   items: readonly Item[],
   lookup: ItemLookup,
@@ -97,7 +97,7 @@ export async function createDuplicateGroups(
   const exactLists: Item[][] = [];
   const photos: Item[] = [];
   await visitInSlices(items, signal, (item) => {
-    if (item.deletedAt !== null) return;
+    if (item.deletedAt !== null || isMotionVideo(item, lookup)) return;
     if (item.kind === 'photo' && item.perceptualHash !== null) photos.push(item);
     const copies = copiesByHash.get(item.contentHash);
     if (!copies) copiesByHash.set(item.contentHash, [item]);

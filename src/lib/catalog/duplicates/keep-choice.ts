@@ -39,6 +39,7 @@ export interface UnmergedField {
     | 'album'
     | 'caption'
     | 'expiry'
+    | 'motion'
     | 'pin';
   readonly item: Item;
   readonly personId?: string | null;

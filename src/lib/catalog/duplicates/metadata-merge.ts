@@ -1,6 +1,5 @@
 import { groupBy } from '../../group-by';
 import {
-  getMotionVideo,
   MOTION_DERIVATION,
   type FaceTag,
   type IndexEdit,
@@ -14,6 +13,7 @@ import type { KeepChoice, UnmergedField, MergeContext } from './keep-choice';
 import { mergeAlbums } from './merge-albums';
 import { mergeFaceTags } from './merge-face-tags';
 import { mergeFields } from './merge-fields';
+import { mergeMotionVideos } from './merge-motion-videos';
 
 interface MetadataMerge {
   readonly edits: readonly IndexEdit[];
@@ -46,22 +46,6 @@ function invertPatch([item, patch]: readonly [Item, ItemPatch]): [Item, ItemPatc
   return [item, Object.fromEntries(fields.map((field) => [field, item[field]]))];
 }
 
-/** A kept still takes the video of a removed live photo, which would be deleted with it. */
-function transferMotionVideo(
-  keptItem: Item,
-  relatedItems: readonly Item[],
-  context: MergeContext,
-): [Item, ItemPatch][] {
-  const photo = [keptItem, ...relatedItems].find((item) => getMotionVideo(item, context));
-  const video = getMotionVideo(photo, context);
-  if (!photo || !video || photo === keptItem) return [];
-  return [
-    [photo, { motionVideoId: null }],
-    [keptItem, { motionVideoId: video.id }],
-    [video, { derivedFromId: keptItem.id, folderId: keptItem.folderId }],
-  ];
-}
-
 /**
  * Each kept item receives the fields of the removed items related to it: its duplicates, its
  * originals and its enhanced copies. No other item is merged.
@@ -89,12 +73,13 @@ export function createMetadataMergeEdits(
     const relatedItems = removedItems.filter(({ id }) => replacements.get(id));
     const merge = mergeFields(choice, relatedItems, context);
     const albumMerge = mergeAlbums(choice, relatedItems, albumIds);
+    const motionMerge = mergeMotionVideos(keptItem, relatedItems, context);
     const patch = { ...merge.patch, ...albumMerge.patch };
     if (Object.keys(patch).length > 0) patches.set(keptItem, patch);
     merge.unmergedFields
-      .concat(albumMerge.unmergedFields)
+      .concat(albumMerge.unmergedFields, motionMerge.unmergedFields)
       .forEach((field) => unmergedFields.push(field));
-    for (const [item, linkPatch] of transferMotionVideo(keptItem, relatedItems, context)) {
+    for (const [item, linkPatch] of motionMerge.patches) {
       patches.set(item, { ...patches.get(item), ...linkPatch });
     }
   }

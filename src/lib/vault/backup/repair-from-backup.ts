@@ -80,8 +80,9 @@ async function deleteMissingItems(vault: Vault, items: readonly Item[]): Promise
       return item?.blobId === blobId ? item : [];
     }),
   );
-  if (missingItems.length > 0)
-    await vault.deleteItemsPermanently(missingItems.map((item) => item.id));
+  const missingIds = missingItems.map((item) => item.id);
+  if (missingIds.length > 0)
+    await vault.deleteItemsPermanently(missingIds, undefined, { keepsMotionVideos: true });
   return items.filter(({ id }) => !vault.getItem(id));
 }
 

@@ -24,6 +24,11 @@ export function getMotionVideo(photo: Item | undefined, source: ItemSource): Ite
   return isLinked ? video : undefined;
 }
 
+/** Puts the video of each live photo after it. */
+export function includeMotionVideos(items: readonly Item[], source: ItemSource): Item[] {
+  return [...new Set(items.flatMap((item) => [item, getMotionVideo(item, source) ?? item]))];
+}
+
 /** Whether `item` is a live photo, or a motion photo with the video in its own file. */
 export function hasMotionVideo(item: Item): boolean {
   return item.hasEmbeddedVideo || item.motionVideoId !== null;

@@ -3,7 +3,8 @@ import { getBlobLayout } from '../format/blob/blob-layout';
 import { formatUtcDateTime } from '../model/date-time';
 import type { Item, StoredItem, Tombstone } from '../model/entities';
 import type { IndexChange } from '../model/index-change';
-import { getMotionVideo, isMotionVideo } from '../model/motion-video';
+import { includeMotionVideos, isMotionVideo } from '../model/motion-video';
+import type { DeletionOptions } from '../runtime/vault';
 import type { VaultCore } from '../runtime/vault-core';
 import { MAX_BATCH_COUNT, rewriteStalePacks, syncBlobDirectories } from './store-packs';
 
@@ -40,13 +41,11 @@ export async function deleteItemsPermanently(
   core: VaultCore,
   itemIds: readonly string[],
   signal?: AbortSignal,
+  { keepsMotionVideos = false }: DeletionOptions = {},
 ): Promise<void> {
+  const listedItems = [...new Set(itemIds)].flatMap((id) => core.store.getItem(id) ?? []);
   // A video follows its photo, so an interruption between the two leaves it visible.
-  const listedItems = itemIds.flatMap((id) => {
-    const item = core.store.getItem(id);
-    return [item, getMotionVideo(item, core.store)];
-  });
-  const items = [...new Set(listedItems)].filter((item) => item !== undefined);
+  const items = keepsMotionVideos ? listedItems : includeMotionVideos(listedItems, core.store);
   await core.requestRecoveryOnFailure(async () => {
     for (let start = 0; start < items.length && !signal?.aborted; start += MAX_BATCH_COUNT) {
       const batch = items.slice(start, start + MAX_BATCH_COUNT);

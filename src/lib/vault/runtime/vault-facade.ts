@@ -70,8 +70,8 @@ export function createVaultFacade(core: VaultCore): Vault {
     createItemWriter: (onCommit) => createItemWriter(core, onCommit),
     savePreviews: (previews) => core.runWrite(() => savePreviews(core, previews)),
     saveTexts: (updates) => core.runWrite(() => saveTexts(core, updates)),
-    deleteItemsPermanently: (itemIds, signal) =>
-      core.runWrite(() => deleteItemsPermanently(core, itemIds, signal)),
+    deleteItemsPermanently: (itemIds, signal, options) =>
+      core.runWrite(() => deleteItemsPermanently(core, itemIds, signal, options)),
 
     readThumbnails: (items) =>
       readPriority.trackRead(core.runTask(() => readPackFields(core, items, 'thumbnail'))),

@@ -69,6 +69,11 @@ export interface ItemWriter {
   finishWriting(): Promise<void>;
 }
 
+export interface DeletionOptions {
+  /** Leaves the video of a live photo as an item of its own. */
+  readonly keepsMotionVideos?: boolean;
+}
+
 /**
  * An unlocked vault. Methods reject with `VaultError`, `StorageError` or an abort error. Writes
  * wait for loading and recovery, and resolve once they are durable in both index slots.
@@ -110,7 +115,11 @@ export interface Vault {
   /** Adds or replaces texts. They are stored in packs, like thumbnails. */
   saveTexts(updates: readonly TextUpdate[]): Promise<void>;
   /** Removes the items with their blobs, pack entries and face tags. Works on a full drive. */
-  deleteItemsPermanently(itemIds: readonly string[], signal?: AbortSignal): Promise<void>;
+  deleteItemsPermanently(
+    itemIds: readonly string[],
+    signal?: AbortSignal,
+    options?: DeletionOptions,
+  ): Promise<void>;
 
   /** Null where a thumbnail is absent or damaged. Items in one pack share a read. */
   readThumbnails(items: readonly Item[]): Promise<(Uint8Array | null)[]>;
