@@ -89,6 +89,7 @@ export function BrowserPdfView({ ref, ...props }: PdfViewProps): ReactNode {
       tabIndex={0}
       className="pdf-view"
       onClick={onPress}
+      ref={viewRef}
       onDoubleClick={toggleZoom}
       onScroll={({ currentTarget }) => {
         // The event that follows `showPage` must not replace its page with an estimate.
