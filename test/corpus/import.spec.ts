@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { getTile } from '../../e2e/support/controls';
 import { finishImport, startImport } from '../../e2e/support/import';
 import { expect, test } from '../../e2e/support/test';
 import { openSeededVault, readVaultIndex } from '../../e2e/support/vault';
@@ -33,7 +34,7 @@ test('the orientation samples are upright in the grid', async ({ page }) => {
   await startImport(page, samplePaths);
   await finishImport(page);
   for (const samplePath of samplePaths) {
-    const tile = page.getByRole('button', { name: path.basename(samplePath) });
+    const tile = getTile(page, path.basename(samplePath));
     await expect
       .poll(() => measureDifference(tile, samplePaths[0]!))
       .toBeLessThan(MAX_PIXEL_DIFFERENCE);
