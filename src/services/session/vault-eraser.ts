@@ -3,6 +3,7 @@ import { createErrorRecorder, getErrorCode, recordError } from '../../lib/error-
 import { deleteStagedItems, deleteVault, VaultError, type EraseReason } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import { deleteJournals, getJournalFiles } from '../operations/journal-files';
+import { deleteScanDrafts } from '../scan/draft-files';
 import { getSwapController } from '../swap/swap-controller';
 import { requireCompleteCopy } from './deletion-checks';
 import { setPasswordChange, type DeviceSettingsStore } from './device-settings';
@@ -118,6 +119,9 @@ export class VaultEraser {
       this.fingerprint.disableUnlock(vaultId).catch(createErrorRecorder('deleteFingerprintKey')),
       this.purger.purgeRecordings(vaultId),
       deleteJournals(this.platform, vaultId).catch(createErrorRecorder('deleteJournals')),
+      deleteScanDrafts(this.platform.stagingStorage, vaultId).catch(
+        createErrorRecorder('deleteScanDrafts'),
+      ),
       getSwapController(this.platform)
         .deleteVaultData(vaultId)
         .catch(createErrorRecorder('deleteSwapData')),
