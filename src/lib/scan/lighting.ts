@@ -7,6 +7,7 @@ const MIN_PAPER_LEVEL = 80;
 const MAX_PAPER_TINT = 0.2;
 /** Paper has nothing much brighter on it. A card with white print does. */
 const BRIGHT_PRINT_RATIO = 1.4;
+const BRIGHT_PRINT_RADIUS = 6;
 const MAX_BRIGHT_PRINT_SHARE = 0.02;
 
 /** A shadow darkens the paper gradually and keeps its hue; print starts with a step. */
@@ -14,6 +15,7 @@ const MAX_LEVEL_STEP = 0.18;
 const MAX_TINT_STEP = 0.03;
 const MAX_SHADOW_TINT = 0.1;
 const MIN_SHADOW_RATIO = 0.3;
+const MAX_HIGHLIGHT_RATIO = 1.25;
 /** Faint or blurred print has no step, but is darker than the paper on both of its sides. */
 const FAINT_PRINT_RATIO = 0.97;
 const FAINT_PRINT_RADIUS = 3;
@@ -47,15 +49,40 @@ function areSimilar(first: Cell, second: Cell): boolean {
   );
 }
 
-function isFaintPrint(cells: readonly Cell[], index: number, stride: number): boolean {
-  const minLevel = cells[index]!.level / FAINT_PRINT_RATIO;
-  function hasBrighterCell(step: number): boolean {
-    for (let distance = 1; distance <= FAINT_PRINT_RADIUS; distance++) {
-      if ((cells[index + distance * step]?.level ?? 0) > minLevel) return true;
+/** Whether a cell has a match within `radius` on both sides, in its column or in its row. */
+function isBetweenMatches(
+  { width, height }: RgbaImage,
+  index: number,
+  radius: number,
+  isMatch: (otherIndex: number) => boolean,
+): boolean {
+  function hasMatch(step: number, cellCount: number): boolean {
+    for (let distance = Math.min(radius, cellCount); distance > 0; distance--) {
+      if (isMatch(index + distance * step)) return true;
     }
     return false;
   }
-  return hasBrighterCell(stride) && hasBrighterCell(-stride);
+  const column = index % width;
+  const row = (index - column) / width;
+  return (
+    (hasMatch(-width, row) && hasMatch(width, height - 1 - row)) ||
+    (hasMatch(-1, column) && hasMatch(1, width - 1 - column))
+  );
+}
+
+/** White print in a shadow is as bright as the lit card around it, and so passes for blank paper. */
+function countShadedBrightPrint(
+  samples: RgbaImage,
+  cells: readonly Cell[],
+  blankIndexes: readonly number[],
+): number {
+  const blankLevels = new Float64Array(cells.length).fill(Infinity);
+  for (const index of blankIndexes) blankLevels[index] = cells[index]!.level;
+  return blankIndexes.filter((index) => {
+    const maxLevel = blankLevels[index]! / BRIGHT_PRINT_RATIO;
+    const isDarker = (otherIndex: number): boolean => blankLevels[otherIndex]! < maxLevel;
+    return isBetweenMatches(samples, index, BRIGHT_PRINT_RADIUS, isDarker);
+  }).length;
 }
 
 /** Breadth first from `seeds`. A cell joins the region if `enterCell` returns true for it. */
@@ -100,6 +127,7 @@ export function estimateLighting(samples: RgbaImage): RgbaImage | null {
     const cell = cells[index]!;
     return (
       areSimilar(cell, cells[fromIndex]!) &&
+      cell.level < MAX_HIGHLIGHT_RATIO * paperLevel &&
       cell.level > MIN_SHADOW_RATIO * paperLevel &&
       getTintDistance(cell, paper) < MAX_SHADOW_TINT
     );
@@ -107,14 +135,12 @@ export function estimateLighting(samples: RgbaImage): RgbaImage | null {
   if (paperIndexes.length < MIN_PAPER_SHARE * cells.length) return null;
 
   const pixels = Uint8Array.from(samples.pixels);
-  let brightCellCount = 0;
   const blankIndexes = paperIndexes.filter((index) => {
-    const column = index % samples.width;
-    const isInRow = Math.min(column, samples.width - 1 - column) >= FAINT_PRINT_RADIUS;
-    return (
-      !isFaintPrint(cells, index, samples.width) && !(isInRow && isFaintPrint(cells, index, 1))
-    );
+    const minLevel = cells[index]!.level / FAINT_PRINT_RATIO;
+    const isBrighter = (otherIndex: number): boolean => cells[otherIndex]!.level > minLevel;
+    return !isBetweenMatches(samples, index, FAINT_PRINT_RADIUS, isBrighter);
   });
+  let brightCellCount = countShadedBrightPrint(samples, cells, blankIndexes);
   growRegion(samples, blankIndexes, (index, fromIndex) => {
     if (cells[index]!.level > BRIGHT_PRINT_RATIO * cells[fromIndex]!.level) brightCellCount++;
     cells[index] = cells[fromIndex]!;
