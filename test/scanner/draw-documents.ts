@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { Random } from '../../dev/sample-vault/random';
 import type { Size } from '../../src/lib/geometry';
 import type { RgbaImage } from '../../src/ports/media-decoder';
@@ -15,12 +15,12 @@ export function createProse(random: Random, wordCount: number): string {
   return Array.from({ length: wordCount }, () => random.getElement(WORDS)).join(' ');
 }
 
-async function readPixels(image: sharp.Sharp): Promise<RgbaImage> {
+async function readPixels(image: Sharp): Promise<RgbaImage> {
   const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   return { width: info.width, height: info.height, pixels: data };
 }
 
-function openSvg({ width, height }: Size, elements: string): sharp.Sharp {
+function openSvg({ width, height }: Size, elements: string): Sharp {
   return sharp(Buffer.from(`<svg width="${width}" height="${height}">${elements}</svg>`));
 }
 

@@ -83,8 +83,10 @@ function projectDocument(random: Random, document: Size, frame: Size, fill: Rang
   const focalLength = random.getNumber(0.55, 0.8) * Math.hypot(frame.width, frame.height);
   const { width, height } = getFittedSize(frame, document.width / document.height);
   const scale = random.getNumber(...fill);
-  const [roll, pitch, yaw] = [0.25, 0.4, 0.2].map((limit) => random.getNumber(-limit, limit));
-  const [shiftX, shiftY] = [0, 1].map(() => random.getNumber(-0.3, 0.3) * (1 - scale));
+  const getAngle = (limit: number) => random.getNumber(-limit, limit);
+  const [roll, pitch, yaw] = [getAngle(0.25), getAngle(0.4), getAngle(0.2)];
+  const getShift = () => random.getNumber(-0.3, 0.3) * (1 - scale);
+  const [shiftX, shiftY] = [getShift(), getShift()];
   const corners = mapQuad(FULL_QUAD, (corner) => {
     const pageX = (corner.x - 0.5) * width * scale;
     const pageY = (corner.y - 0.5) * height * scale;

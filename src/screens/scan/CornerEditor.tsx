@@ -155,7 +155,7 @@ function EditorSurface(props: CornerEditorProps & { readonly viewport: Size }): 
           <View
             key={index}
             testID="page-corner"
-            className={`absolute rounded-full border-2 border-accent ${index === activeIndex ? 'bg-accent' : 'bg-scrim'}`}
+            className={`absolute rounded-full border-2 border-accent ${index === activeIndex ? 'bg-accent' : ''}`}
             style={{
               left: x - HANDLE_SIZE / 2,
               top: y - HANDLE_SIZE / 2,

@@ -10,7 +10,7 @@ import type { Outline, Side } from './outlines';
 import { measurePrintAlignment, type PrintBlock } from './print-direction';
 
 // The weights come from a softmax ranking that was fitted to generated frames and to two
-// thirds of the real ones; docs/testing.md has the result on the others.
+// thirds of the real ones that docs/testing.md describes.
 
 /** How many samples before and after a corner show whether an edge ends there. */
 const CORNER_SAMPLE_COUNT = 5;
