@@ -40,6 +40,12 @@ test('the sample vault opens on a full Gallery', async ({ page }) => {
   await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByRole('heading', { name: 'No results' })).toBeVisible();
   await captureScreen(page, 'search-empty');
+  await pressButtons(page, 'Back', 'Papers');
+  await expect(getButton(page, 'Pinned: Health card.jpg').locator('img')).toBeVisible();
+  await captureScreen(page, 'papers');
+  await pressButtons(page, /^Tenancy agreement\.odt, /);
+  await expect(page.getByRole('heading', { name: 'Deposit' })).toBeVisible();
+  await captureScreen(page, 'viewer-odt');
 });
 
 test('long and right-to-left names keep controls visible and text in order', async ({ page }) => {

@@ -5,11 +5,12 @@ import { subMonths } from 'date-fns/subMonths';
 import type { SampleWorkerApi } from '../workers/sample-worker';
 import type { VaultFile } from './add-files';
 import { SAMPLE_ALBUMS } from './sample-albums';
+import { listSamplePapers } from './sample-papers';
 
 const PHOTOS_PER_DAY = 3;
 
 export interface SampleFile extends Omit<VaultFile, 'buffer'> {
-  readonly createContent: (worker: Remote<SampleWorkerApi>) => Promise<Uint8Array>;
+  readonly createContent: (worker: Remote<SampleWorkerApi>) => Promise<Uint8Array> | Uint8Array;
 }
 
 /** Earlier for each `index`, starting on today's day of the month and staying in that month. */
@@ -61,12 +62,11 @@ export function listSampleFiles(): SampleFile[] {
       metadata: { capturedAt: getCaptureTime(3, 8) },
       createContent: (worker) => worker.createSampleAudio(),
     },
-    {
-      name: 'Home insurance.pdf',
+    ...listSamplePapers().map((paper, index) => ({
+      ...paper,
       folderPath: ['Home'],
-      metadata: { capturedAt: getCaptureTime(3, 9) },
-      createContent: (worker) => worker.createSampleDocument(),
-    },
+      metadata: { capturedAt: getCaptureTime(3, 9 + index) },
+    })),
     ...listSamplePhotos(),
   ];
 }

@@ -1,6 +1,7 @@
 // Generates the sample vault's content off the main thread.
 import { expose } from 'comlink';
 import { createCanvasContext, encodeCanvasJpeg } from '../adapters/canvas';
+import { createSampleCard } from '../sample-vault/sample-card';
 import { createSampleDocument } from '../sample-vault/sample-document';
 import { createSampleMotionPhoto } from '../sample-vault/sample-motion-photo';
 import { createSampleAudio, createSampleVideo } from '../sample-vault/sample-recordings';
@@ -20,6 +21,7 @@ const api = {
   createSampleVideo,
   createSampleAudio,
   createSampleDocument,
+  createSampleCard,
 };
 
 export type SampleWorkerApi = typeof api;
