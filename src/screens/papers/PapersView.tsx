@@ -16,6 +16,7 @@ import type { Item } from '../../lib/vault';
 import { PaperRow } from './PaperRow';
 import { PapersHeader } from './PapersHeader';
 import { usePaperMenu } from './use-paper-menu';
+import { usePapersReturn } from './use-papers-return';
 
 /** Lets the last row scroll above the floating controls. */
 const BOTTOM_INSET = 112;
@@ -35,6 +36,7 @@ export function PapersView({ header, floatingAction }: PapersViewProps): ReactEl
   const papers = useItems({ type: 'papers', sort });
   const [selectedIds, selection] = useItemSelection('papers');
   const showMenu = usePaperMenu();
+  const returnProps = usePapersReturn(papers);
   const paddingBottom = useSafeAreaInsets().bottom + BOTTOM_INSET + useContext(CardsHeightContext);
 
   const handlePress = useCallback(
@@ -55,6 +57,7 @@ export function PapersView({ header, floatingAction }: PapersViewProps): ReactEl
   return (
     <>
       <FlashList
+        {...returnProps}
         data={papers}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

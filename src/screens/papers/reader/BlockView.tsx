@@ -119,7 +119,7 @@ function renderTextBlock(
       );
     case 'quote':
       return (
-        <View className="border-l-2 border-border-strong py-1.5 pl-3">
+        <View className="my-1.5 border-l-2 border-border-strong py-0.5 pl-3">
           <Text {...textProps} tone="secondary" className="leading-[26px]">
             {content}
           </Text>
