@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ItemQuery } from '../../lib/catalog/item-query';
+import type { ItemQuery, SearchFilter } from '../../lib/catalog/item-query';
 import type { StorageLocation } from '../../ports/volume-monitor';
 
 /** The Gallery's selected chip. */
@@ -20,7 +20,7 @@ export type VaultRouteParams = {
   Album: { albumId: string };
   AddToAlbum: { albumId: string };
   Folders: undefined;
-  Search: undefined;
+  Search: { filter: SearchFilter } | undefined;
   OnThisDay: undefined;
   RecentlyDeleted: undefined;
   Import: { operationId: string };

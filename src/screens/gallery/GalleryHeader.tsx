@@ -15,8 +15,8 @@ interface SearchRowProps {
 export function SearchRow({ view, className }: SearchRowProps): ReactElement {
   return (
     <View className={`flex-row items-center gap-2 ${className}`}>
-      <SearchButton />
-      {/* Papers is shown at counters, so it has no photo. */}
+      {/* Papers is shown at counters, so neither it nor its Search has a photo. */}
+      <SearchButton filter={view.type === 'papers' ? 'documents' : undefined} />
       {view.type !== 'papers' && <OnThisDayCard />}
     </View>
   );

@@ -3,17 +3,18 @@ import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import type { SearchFilter } from '../../lib/catalog/item-query';
 
 const FIELD_CLASS = 'min-h-11 flex-row items-center gap-2 rounded-full bg-fill pl-4';
 export const SEARCH_FIELD_CLASS = `mx-4 ${FIELD_CLASS}`;
 
-/** Looks like the field of the Search screen, which it opens. */
-export function SearchButton(): ReactElement {
+/** Looks like the field of the Search screen, which it opens with `filter` selected. */
+export function SearchButton({ filter }: { readonly filter?: SearchFilter }): ReactElement {
   const navigation = useVaultNavigation();
   return (
     <Touchable
       aria-label="Search"
-      onPress={() => navigation.navigate('Search')}
+      onPress={() => navigation.navigate('Search', filter && { filter })}
       className={`flex-1 ${FIELD_CLASS}`}
     >
       <Icon name="search" size={18} tone="secondary" />

@@ -5,6 +5,7 @@ import { Icon } from '../../components/primitives/Icon';
 import { IconButton } from '../../components/controls/IconButton';
 import { PrivateTextInput } from '../../components/forms/PrivateTextInput';
 import { Screen } from '../../components/layout/Screen';
+import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
@@ -34,12 +35,15 @@ function isEmptyQuery({ text, filters, dateRange }: SearchQuery): boolean {
   return text.trim() === '' && filters.length === 0 && !dateRange;
 }
 
-export function SearchScreen(): ReactElement {
+export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>): ReactElement {
   const session = useSession();
   const loadState = useLoadState();
   const { showSheet } = useSheets();
   const { showError } = useToast();
-  const [query, setQuery] = useState(EMPTY_QUERY);
+  const [query, setQuery] = useState<SearchQuery>({
+    ...EMPTY_QUERY,
+    filters: params ? [params.filter] : [],
+  });
   const deferredQuery = useDeferredValue(query);
   const { text, filters, dateRange } = query;
   const updateQuery = (patch: Partial<SearchQuery>): void =>
