@@ -127,6 +127,9 @@ test('a folder asks for location access and survives a lock; papers do not ask',
   await expect(page.getByRole('dialog', { name: 'Keep photo locations?' })).toBeVisible();
   for (const isScreenOff of [true, false]) await device.updateDevice({ isScreenOff });
   await unlockVault(page);
+  await expect(page.getByText('1 duplicate was skipped.')).toBeVisible();
+  await getButton(page, 'Import anyway').click();
+  await expect(page.getByText('1 file imported')).toBeVisible();
   await finishImport(page);
   expect(await readItemPaths(page)).toEqual(['Papers/a.txt', 'a.txt']);
 });

@@ -15,7 +15,13 @@ import {
 } from './device-state';
 import { findMarker } from './find-marker';
 import { loadSampleVault } from './load-sample-vault';
-import { listOriginalNames, protectOriginal, saveLaunchShare } from './phone-gallery';
+import {
+  addToDirectory,
+  listOriginalNames,
+  protectOriginal,
+  revokeDirectoryGrants,
+  saveLaunchShare,
+} from './phone-gallery';
 import { resetDevice } from './reset-device';
 import { selectDrive } from './select-drive';
 
@@ -31,6 +37,8 @@ const staticControls = {
   saveLaunchShare,
   listOriginalNames,
   protectOriginal,
+  addToDirectory,
+  revokeDirectoryGrants,
   listFiles: listAreaFiles,
   readFile: readAreaFile,
   writeFile: writeAreaFile,

@@ -54,6 +54,11 @@ test('acceptance 12: a photo imported twice is one group of 2, and one is kept',
   const photo = await createJpeg('Harbour.jpg');
   for (let importCount = 0; importCount < 2; importCount++) {
     await startImport(page, [photo]);
+    if (importCount > 0) {
+      await expect(page.getByRole('heading', { name: 'Import 1 duplicate?' })).toBeVisible();
+      await captureScreen(page, 'import-duplicate-question');
+      await pressButtons(page, 'Import anyway');
+    }
     await finishImport(page);
   }
   await pressButtons(page, 'Menu', 'Duplicates');

@@ -16,6 +16,10 @@ export const SOURCE_ERROR_MESSAGES: Readonly<Record<SourceErrorCode, string>> = 
 
 export const DELETE_ORIGINALS_QUESTION = 'Delete originals from phone?';
 
+export function getDuplicateQuestion(duplicateCount: number): string {
+  return `Import ${formatCount(duplicateCount, 'duplicate')}?`;
+}
+
 export const READ_BACK_FAILURE_MESSAGE =
   'The drive did not return what was written to it, and may be faulty. Keep your originals and run Check vault.';
 

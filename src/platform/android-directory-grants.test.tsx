@@ -10,7 +10,7 @@ import { REFUSED_DIRECTORY_MESSAGE } from '../messages/drive-messages';
 import type { Platform } from '../ports/platform';
 import { exportOperation, exportToDirectory } from '../services/export/export-to-directory';
 import { deleteJournals, getJournalFiles } from '../services/operations/journal-files';
-import { releaseUnusedGrants } from '../services/operations/operation-grants';
+import { releaseUnusedGrants, retainGrants } from '../services/operations/operation-grants';
 import { dismissOperation, getOperations } from '../services/operations/resumable-operations';
 import { createAndroidPlatform } from './create-android-platform';
 
@@ -129,5 +129,41 @@ test('a grant waits for its operation, also if the process is killed before the 
   await releaseUnusedGrants(createAndroidPlatform());
   expect(directory.isGranted).toBe(true);
   await endOperation(createAndroidPlatform(), 'a');
+  expect(directory.isGranted).toBe(false);
+});
+
+test('a source keeps its grant after its import and a restart, until it is forgotten', async () => {
+  await renderUnlockedApp();
+  const directory = addDirectory();
+  directory.writeFile('a.txt', 'a');
+  for (const label of ['Add', 'Import a folder', 'Choose a folder', 'Remember'])
+    await pressButton(label);
+  await waitFor(() => expect(getSession().vault.getIndex().sourceFiles).toHaveLength(1));
+  await pressButton('No, keep them');
+  await act(async () => getSession().lockVault());
+  await screen.findByText('Vault locked');
+  screen.unmount();
+
+  directory.writeFile('b.txt', 'b');
+  const platform = createAndroidPlatform();
+  await releaseUnusedGrants(platform);
+  render(<App platform={platform} />);
+  await unlockThroughScreen();
+  await screen.findByText(/^1 new in /);
+  for (const label of ['Menu', 'Sources', /1 new file/, 'Forget this folder', 'Forget'])
+    await pressButton(label);
+  await waitFor(() => expect(directory.isGranted).toBe(false));
+});
+
+test('a directory that is a source of two vaults keeps its grant until both forget it', async () => {
+  const platform = createAndroidPlatform();
+  const directory = addDirectory();
+  await startOperation(platform, 'first');
+  for (const vaultId of ['first', 'second'])
+    await retainGrants(platform, vaultId, [directory.treeUri]);
+  await endOperation(platform, 'first');
+  await retainGrants(platform, 'first', []);
+  expect(directory.isGranted).toBe(true);
+  await retainGrants(platform, 'second', []);
   expect(directory.isGranted).toBe(false);
 });

@@ -15,6 +15,8 @@ const TREE_URI_PATTERN = /^content:\/\/[^/]+\/tree\/[^/]+/;
 const grantSchema = z.object({
   isPermanent: z.boolean(),
   operationIds: z.array(z.string()),
+  /** The vaults that have this directory as a source. */
+  vaultIds: z.array(z.string()).default([]),
   /** Prompts whose operation has not been assigned. */
   unassignedCount: z.number(),
 });
@@ -55,6 +57,7 @@ export class AndroidDirectoryGrants implements TemporaryGrants {
         const record = (records[id] ??= {
           isPermanent: earlierUris.some((uri) => this.getGrantId(uri) === id),
           operationIds: [],
+          vaultIds: [],
           unassignedCount: 0,
         });
         if (isTemporary) record.unassignedCount++;
@@ -84,6 +87,18 @@ export class AndroidDirectoryGrants implements TemporaryGrants {
     this.unassignedCounts.set(id, Math.max(0, this.getUnassignedCount(id) - 1));
   }
 
+  retainGrants(vaultId: string, uris: readonly string[]): Promise<void> {
+    const retainedIds = uris.map((uri) => this.getGrantId(uri));
+    return this.updateRecords((records) => {
+      for (const [id, record] of Object.entries(records)) {
+        const vaultIds = new Set(record.vaultIds);
+        if (retainedIds.includes(id)) vaultIds.add(vaultId);
+        else vaultIds.delete(vaultId);
+        record.vaultIds = [...vaultIds];
+      }
+    });
+  }
+
   releaseUnusedGrants(listOperationIds: () => Promise<readonly string[]>): Promise<void> {
     return this.updateRecords(async (records) => {
       // A prompt takes its grant before its result arrives. The next call releases the others.
@@ -97,7 +112,8 @@ export class AndroidDirectoryGrants implements TemporaryGrants {
         );
         record.unassignedCount = this.getUnassignedCount(id);
         record.isPermanent ||= this.permanentIds.has(id);
-        if (record.isPermanent || record.unassignedCount + record.operationIds.length > 0) continue;
+        const ownerCount = record.operationIds.length + record.vaultIds.length;
+        if (record.isPermanent || record.unassignedCount + ownerCount > 0) continue;
         for (const uri of await this.native.listGrants()) {
           if (this.getGrantId(uri) === id) await this.native.releaseGrant(uri);
         }

@@ -95,6 +95,9 @@ export class FakeSources implements SourceReader, SourceDeleter {
   async deleteSource(uri: string) {
     if (this.getFile(uri).isProtected) throw new StorageError('readOnly', uri);
     this.files.delete(uri);
+    const siblings = this.getParentListing(uri)?.files ?? [];
+    const siblingIndex = siblings.findIndex((sibling) => sibling.uri === uri);
+    if (siblingIndex >= 0) siblings.splice(siblingIndex, 1);
   }
 
   private getParentListing(uri: string) {

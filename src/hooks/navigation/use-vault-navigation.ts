@@ -25,6 +25,8 @@ export type VaultRouteParams = {
   RecentlyDeleted: undefined;
   Import: { operationId: string };
   ShareReceiver: undefined;
+  Sources: undefined;
+  FreeSpace: undefined;
   Viewer: {
     query: ItemQuery;
     itemId: string;

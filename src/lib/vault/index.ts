@@ -91,6 +91,7 @@ export {
   type ItemKind,
   type ItemMetadata,
   type Person,
+  type Source,
   type TextState,
   type VaultIndex,
   type VaultProperties,

@@ -1,37 +1,75 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/controls/Button';
+import { Button, type ButtonProps } from '../../components/controls/Button';
 import { Text } from '../../components/primitives/Text';
-import { DELETE_ORIGINALS_QUESTION } from '../../messages/import-messages';
+import { useSession } from '../../hooks/session/use-session';
+import { DELETE_ORIGINALS_QUESTION, getDuplicateQuestion } from '../../messages/import-messages';
+import type { ImportRecord } from '../../services/import/import-operation';
+import { importDuplicates, skipDuplicates } from '../../services/import/start-import';
 
 /** The footer does not scroll, so its text must leave room for the list. */
 const MAX_FONT_SCALE = 1.4;
 
+interface QuestionProps {
+  readonly title: string;
+  readonly message: string;
+  readonly defaultAnswer: Pick<ButtonProps, 'label' | 'onPress'>;
+  readonly otherAnswer: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
+function Question({ title, message, defaultAnswer, otherAnswer }: QuestionProps): ReactElement {
+  return (
+    <View className="gap-1 rounded-card border border-border bg-surface p-4.5">
+      <Text role="heading" aria-level={2} isBold maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {title}
+      </Text>
+      <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {message}
+      </Text>
+      <View className="mt-2 flex-row flex-wrap gap-2">
+        <Button {...defaultAnswer} className="max-w-full grow" />
+        <Button {...otherAnswer} variant="secondary" className="max-w-full grow" />
+      </View>
+    </View>
+  );
+}
+
 interface ImportFooterProps {
+  readonly record: ImportRecord;
+  /** The picked or shared duplicates to ask about. */
+  readonly undecidedCount: number;
   readonly canDelete: boolean;
   readonly onDelete: () => void;
   readonly onClose: () => void;
 }
 
-export function ImportFooter({ canDelete, onDelete, onClose }: ImportFooterProps): ReactElement {
+export function ImportFooter(props: ImportFooterProps): ReactElement {
+  const { record, undecidedCount, canDelete, onDelete, onClose } = props;
+  const session = useSession();
+  if (undecidedCount > 0) {
+    return (
+      <Question
+        title={getDuplicateQuestion(undecidedCount)}
+        message={
+          undecidedCount === 1
+            ? 'The vault has an identical file.'
+            : 'The vault has an identical file for each.'
+        }
+        defaultAnswer={{ label: 'Skip', onPress: () => void skipDuplicates(session, record) }}
+        otherAnswer={{
+          label: 'Import anyway',
+          onPress: () => void importDuplicates(session, record),
+        }}
+      />
+    );
+  }
   if (!canDelete) return <Button label="Done" onPress={onClose} />;
   return (
-    <View className="gap-1 rounded-card border border-border bg-surface p-4.5">
-      <Text role="heading" aria-level={2} isBold maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {DELETE_ORIGINALS_QUESTION}
-      </Text>
-      <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        Each copy is read back and checked first.
-      </Text>
-      <View className="mt-2 flex-row flex-wrap gap-2">
-        <Button label="No, keep them" onPress={onClose} className="max-w-full grow" />
-        <Button
-          label="Delete originals"
-          variant="secondary"
-          onPress={onDelete}
-          className="max-w-full grow"
-        />
-      </View>
-    </View>
+    <Question
+      title={DELETE_ORIGINALS_QUESTION}
+      message="Each copy is read back and checked first."
+      defaultAnswer={{ label: 'No, keep them', onPress: onClose }}
+      otherAnswer={{ label: 'Delete originals', onPress: onDelete }}
+    />
   );
 }

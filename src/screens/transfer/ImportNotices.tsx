@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
+import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { formatCount } from '../../lib/text/format';
 import {
@@ -8,12 +9,13 @@ import {
   describeRedactedCopies,
 } from '../../messages/import-messages';
 import type { ImportJob } from '../../services/import/import-job';
+import type { ImportRecord } from '../../services/import/import-operation';
 import {
   findKeptOriginals,
   getImportCounts,
   type ImportCounts,
 } from '../../services/import/import-outcome';
-import { restoreLocations } from '../../services/import/start-import';
+import { importDuplicates, restoreLocations } from '../../services/import/start-import';
 import { useSessionFlow } from '../backup/use-session-flow';
 import { requestLocationAccess } from './location-access';
 
@@ -33,6 +35,24 @@ export function getJobResult(job: ImportJob): JobResult {
       ({ status }) => status === 'failed' || status === 'waiting',
     ),
   };
+}
+
+/** While a picked duplicate is undecided, the footer asks instead. */
+export function DuplicateNotice({
+  record,
+}: {
+  readonly record: ImportRecord;
+}): ReactElement | null {
+  const session = useSession();
+  const counts = record.outcome?.counts;
+  if (!counts?.duplicateCount || counts.undecidedCount > 0) return null;
+  return (
+    <Notice
+      icon="copy"
+      message={`${formatCount(counts.duplicateCount, 'duplicate was', 'duplicates were')} skipped.`}
+      action={{ label: 'Import anyway', onPress: () => void importDuplicates(session, record) }}
+    />
+  );
 }
 
 interface ImportNoticesProps {

@@ -1,9 +1,5 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon, type IconName } from '../../components/primitives/Icon';
-import { Separator } from '../../components/layout/Section';
-import { Spinner } from '../../components/feedback/Spinner';
-import { Text } from '../../components/primitives/Text';
+import type { IconName } from '../../components/primitives/Icon';
 import type { Tone } from '../../components/primitives/tone';
 import { formatBytes } from '../../lib/text/format';
 import { formatFolderPath } from '../../lib/text/format-name';
@@ -15,6 +11,7 @@ import {
   type OriginalOutcome,
 } from '../../services/import/import-entry';
 import type { ImportJob } from '../../services/import/import-job';
+import { FileRow } from './FileRow';
 
 const STATUS_STYLES: Readonly<
   Record<ImportStatus, { label: string; icon?: IconName; tone: Tone }>
@@ -28,7 +25,7 @@ const STATUS_STYLES: Readonly<
   failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
 };
 
-const OUTCOME_LABELS: Readonly<Record<OriginalOutcome, string>> = {
+export const ORIGINAL_OUTCOME_LABELS: Readonly<Record<OriginalOutcome, string>> = {
   deleted: 'Original deleted.',
   unconfirmed: 'The app closed while its original was being deleted.',
   notOnPhone: 'Original kept: it may be stored outside this phone.',
@@ -54,7 +51,7 @@ function describeEntry(job: ImportJob, entry: ImportEntry, isRunning: boolean): 
   const label = isMissing ? 'Not imported' : describeStatus(job, entry);
   const detail = failureCode
     ? SOURCE_ERROR_MESSAGES[failureCode]
-    : originalOutcome && OUTCOME_LABELS[originalOutcome];
+    : originalOutcome && ORIGINAL_OUTCOME_LABELS[originalOutcome];
   return detail ? `${label}. ${detail}` : label;
 }
 
@@ -69,30 +66,11 @@ export function ImportRow({ job, entryIndex, isRunning }: ImportRowProps): React
   const entry = useSyncExternalStore(job.subscribe, () => job.getEntries()[entryIndex]);
   if (!entry) return null;
   const { icon, tone } = STATUS_STYLES[entry.status];
-  const { source, folderPath, storedBytes = source.sizeBytes } = entry;
-  return (
-    <View accessible testID="import-row">
-      <View className="min-h-14 flex-row items-center gap-3 px-4.5 py-2">
-        <View className="w-6 items-center">
-          {icon ? <Icon name={icon} tone={tone} /> : <Spinner />}
-        </View>
-        <View className="flex-1">
-          <Text variant="secondary" numberOfLines={2}>
-            {source.name}
-          </Text>
-          <Text variant="footnote" tone={entry.status === 'failed' ? 'danger' : 'secondary'}>
-            {[formatFolderPath(folderPath.slice(-1)), describeEntry(job, entry, isRunning)]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        </View>
-        {storedBytes !== null && (
-          <Text variant="caption" tone="secondary" isMono maxFontSizeMultiplier={1.3}>
-            {formatBytes(storedBytes)}
-          </Text>
-        )}
-      </View>
-      <Separator />
-    </View>
-  );
+  const description = [
+    formatFolderPath(entry.folderPath.slice(-1)),
+    describeEntry(job, entry, isRunning),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return <FileRow entry={entry} description={description} icon={icon} tone={tone} />;
 }

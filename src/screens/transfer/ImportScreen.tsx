@@ -19,7 +19,9 @@ import {
 } from '../../services/operations/resumable-operations';
 import { ImportFooter } from './ImportFooter';
 import { ImportList } from './ImportList';
+import { DuplicateNotice } from './ImportNotices';
 import { ImportSummary } from './ImportSummary';
+import { RememberOffers } from './RememberOffers';
 import { useOriginalDeletion } from './use-original-deletion';
 import { useBackListener } from './use-back-listener';
 
@@ -28,12 +30,14 @@ function ImportProgress({ record }: { readonly record: ImportRecord }): ReactEle
   const [job] = useState(() => getImportJob(session, record));
   const { canDelete, isDeleting, startDeletion } = useOriginalDeletion(record, job);
   const canRetry = useIsWritable() && !isDeleting;
+  const undecidedCount = canRetry ? (record.outcome?.counts.undecidedCount ?? 0) : 0;
   const retryImport = (): void => void continueOperation(session, record.id);
   const dismissImport = (): void => void dismissOperation(session, record.id);
 
   // An unanswered question, or an import that can continue, waits on the activity card.
   useBackListener(() => {
-    if (record.status === 'finished' && canDelete === false) dismissImport();
+    if (record.status === 'finished' && canDelete === false && undecidedCount === 0)
+      dismissImport();
   });
 
   return (
@@ -41,7 +45,13 @@ function ImportProgress({ record }: { readonly record: ImportRecord }): ReactEle
       title="Import"
       footer={
         canDelete !== null && (
-          <ImportFooter canDelete={canDelete} onDelete={startDeletion} onClose={dismissImport} />
+          <ImportFooter
+            record={record}
+            undecidedCount={undecidedCount}
+            canDelete={canDelete}
+            onDelete={startDeletion}
+            onClose={dismissImport}
+          />
         )
       }
     >
@@ -49,7 +59,13 @@ function ImportProgress({ record }: { readonly record: ImportRecord }): ReactEle
         job={job}
         status={record.status}
         isBusy={record.status === 'running' || isDeleting || canDelete === null}
-        header={<ImportSummary outcome={record.outcome} onRetry={canRetry ? retryImport : null} />}
+        header={
+          <>
+            <ImportSummary outcome={record.outcome} onRetry={canRetry ? retryImport : null} />
+            {canRetry && <DuplicateNotice record={record} />}
+            <RememberOffers job={job} />
+          </>
+        }
       />
     </Screen>
   );

@@ -13,10 +13,14 @@ import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { formatCount } from '../../lib/text/format';
 import type { Folder } from '../../lib/vault';
 import { formatNames } from '../../messages/list-messages';
+import { FileThumbnail } from './FileThumbnail';
 import { useBackListener } from './use-back-listener';
 import { useImport } from './use-import';
 
 const MAX_NAMED_FILE_COUNT = 2;
+/** These fit a screen 360 wide. */
+const MAX_THUMBNAIL_COUNT = 5;
+const THUMBNAIL_SIZE = 56;
 
 export function ShareReceiverScreen({
   navigation,
@@ -35,7 +39,7 @@ export function ShareReceiverScreen({
     const request = { folderId: folder?.id ?? null, files: waitingFiles.getState() };
     if (request.files.length === 0) return;
     navigation.goBack();
-    importSources(request);
+    importSources({ ...request, duplicatePolicy: 'ask' });
   }
 
   return (
@@ -45,6 +49,11 @@ export function ShareReceiverScreen({
     >
       {isWritable ? (
         <View className="flex-1" style={{ paddingBottom }}>
+          <View className="flex-row gap-2 px-4.5 pt-1">
+            {files.slice(0, MAX_THUMBNAIL_COUNT).map(({ uri }, fileIndex) => (
+              <FileThumbnail key={fileIndex} uri={uri} size={THUMBNAIL_SIZE} />
+            ))}
+          </View>
           <Text
             role="heading"
             aria-level={2}

@@ -5,15 +5,18 @@ import {
   describeImportCounts,
   describeImportStop,
   describeRedactedCopies,
+  getDuplicateQuestion,
 } from '../../messages/import-messages';
 import { importOperation } from '../../services/import/import-operation';
 import type { ImportOutcome } from '../../services/import/import-outcome';
+import { importDuplicates } from '../../services/import/start-import';
 import { defineOperationView } from '../operation-view';
 import { confirmAndDeleteOriginals } from './use-original-deletion';
 
 function getTone({ counts, deletion }: ImportOutcome): OutcomeDescription['tone'] {
   if (counts.failedCount > 0 || deletion === 'interrupted') return 'failure';
-  const hasOpenQuestion = deletion === 'offered' || counts.redactedCount > 0;
+  const hasOpenQuestion =
+    deletion === 'offered' || counts.redactedCount + counts.undecidedCount > 0;
   return hasOpenQuestion || counts.keptOriginalCount > 0 ? 'notice' : 'success';
 }
 
@@ -22,7 +25,9 @@ function describeImport(outcome: ImportOutcome): OutcomeDescription {
   const message = [
     stop && describeImportStop(stop, counts),
     describeDeniedSources(counts),
-    describeDeletion(outcome) ?? describeRedactedCopies(counts),
+    counts.undecidedCount > 0
+      ? getDuplicateQuestion(counts.undecidedCount)
+      : (describeDeletion(outcome) ?? describeRedactedCopies(counts)),
   ]
     .filter(Boolean)
     .join(' ');
@@ -35,6 +40,13 @@ function describeImport(outcome: ImportOutcome): OutcomeDescription {
 export const importView = defineOperationView(importOperation, {
   route: 'Import',
   describeOutcome(outcome, { session, record, sheets, showError }) {
+    if (outcome.counts.undecidedCount > 0) {
+      const action = {
+        label: 'Import anyway',
+        onPress: () => void importDuplicates(session, record),
+      };
+      return { ...describeImport(outcome), actions: [action] };
+    }
     const onPress = (): void =>
       void confirmAndDeleteOriginals(session, record, sheets).catch(showError);
     const actions = outcome.deletion === 'offered' ? [{ label: 'Delete originals', onPress }] : [];

@@ -2,10 +2,20 @@ import { useMemo } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { createErrorRecorder } from '../../lib/error-log';
+import { quoteName } from '../../lib/text/format-name';
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
+import { IMPORT_ALL_TEXT } from '../../messages/source-messages';
+import type { SourceDirectory } from '../../ports/source-files';
 import type { ImportRequest } from '../../services/import/import-entry';
 import { mayHoldLocations } from '../../services/import/redaction';
 import { startImport } from '../../services/import/start-import';
+import {
+  createDirectoryRequest,
+  createSourceRequest,
+  findSource,
+  releasePickedDirectory,
+} from '../../services/sources/source-operations';
+import { chooseOption } from '../backup/choose-backup';
 import { runSessionFlow, type SessionFlowHost } from '../backup/flow-host';
 import { requestLocationAccess } from './location-access';
 import { getStartedImportId } from './use-import-tasks';
@@ -17,7 +27,8 @@ interface ImportActions {
   readonly importSources: (request: ImportRequest) => void;
 }
 
-async function importSources(host: SessionFlowHost, request: ImportRequest): Promise<void> {
+/** Asks for location access if it may matter, starts the import and opens its screen. */
+export async function importSources(host: SessionFlowHost, request: ImportRequest): Promise<void> {
   // The files are imported whatever the answer, and the Import screen offers the access again.
   if (mayHoldLocations(request))
     await requestLocationAccess(host).catch(createErrorRecorder('requestLocationAccess'));
@@ -27,19 +38,43 @@ async function importSources(host: SessionFlowHost, request: ImportRequest): Pro
 
 async function importFiles(host: SessionFlowHost, folderId: string | null): Promise<void> {
   const files = await host.runSystemUi(() => host.platform.filePicker.pickFiles());
-  if (files.length > 0) await importSources(host, { folderId, files });
+  if (files.length > 0) await importSources(host, { folderId, files, duplicatePolicy: 'ask' });
 }
 
-async function importDirectory(host: SessionFlowHost, folderId: string | null): Promise<void> {
+/** Explains which directories Android refuses, and opens the picker. */
+export async function pickDirectory(
+  host: SessionFlowHost,
+  title: string,
+): Promise<SourceDirectory | null> {
   const isConfirmed = await host.sheets.confirmAction({
-    title: 'Import a folder',
+    title,
     message: `${REFUSED_DIRECTORY_MESSAGE} For files in Download, use Import files.`,
     icon: 'folder',
     confirmLabel: 'Choose a folder',
   });
-  if (!isConfirmed) return;
-  const directory = await host.runSystemUi(() => host.platform.filePicker.pickDirectory());
-  if (directory) await importSources(host, { folderId, directories: [directory] });
+  return isConfirmed ? host.runSystemUi(() => host.platform.filePicker.pickDirectory()) : null;
+}
+
+async function importDirectory(host: SessionFlowHost, folderId: string | null): Promise<void> {
+  const directory = await pickDirectory(host, 'Import a folder');
+  if (!directory) return;
+  const { vault } = host.session;
+  await vault.waitUntilLoaded();
+  const source = findSource(vault, directory);
+  const tracked = { sourceId: source?.id ?? vault.createId(), directory, folderId };
+  if (!source) return importSources(host, createDirectoryRequest(tracked));
+
+  const option = await chooseOption(host, `Import from ${quoteName(source.name)}`, [
+    { icon: 'download', label: 'Import new files', selection: 'new' },
+    { icon: 'refresh-cw', ...IMPORT_ALL_TEXT, selection: 'all' },
+  ] as const);
+  if (!option) return releasePickedDirectory(host.session, directory);
+  await importSources(
+    host,
+    folderId === null || folderId === source.folderId
+      ? createSourceRequest(vault, source, option.selection)
+      : createDirectoryRequest(tracked, option.selection),
+  );
 }
 
 export function useImport(): ImportActions {

@@ -108,18 +108,17 @@ export async function readBackCopies(
   dependencies: Dependencies,
   job: ImportJob,
   context: OperationContext,
+  entryIndices: readonly number[] = [...job.getEntries().keys()],
 ): Promise<ReadBackResult> {
   const { signal } = context;
   await resolveUnconfirmedOriginals(dependencies, job);
-  const sources = job
-    .getEntries()
-    .filter(isDeletionCandidate)
-    .map(({ source }) => source);
+  const candidateIndices = entryIndices.filter((index) => isDeletionCandidate(job.getEntry(index)));
+  const sources = candidateIndices.map((entryIndex) => job.getEntry(entryIndex).source);
   const trackFile = createFileTracker(sources, context);
   const verifiedEntryIndices: number[] = [];
   let isCacheBypassed = true;
 
-  for (const entryIndex of job.findEntryIndices(isDeletionCandidate)) {
+  for (const entryIndex of candidateIndices) {
     throwIfAborted(signal);
     const entry = job.getEntry(entryIndex);
     await trackFile(entry.source, async (onProgress) => {

@@ -9,13 +9,14 @@ import {
 } from '../../lib/vault';
 import type { Device } from '../../ports/device';
 import type { Platform } from '../../ports/platform';
+import type { SourceFile } from '../../ports/source-files';
 import { checkFreeSpace } from '../../lib/free-space';
 import { createFileTracker } from '../../lib/progress-tracker';
 import { runConcurrently } from '../../lib/run-concurrently';
 import type { OperationContext } from '../session/vault-session';
 import { createEntryWriter } from './entry-writer';
 import { ExistingItems } from './existing-items';
-import { isPending, isStored } from './import-entry';
+import { isPending, isStored, type Tracking } from './import-entry';
 import type { ImportJob } from './import-job';
 import { matchSource, type SourceMatch } from './match-source';
 import { digestSource, type OpenSource } from './open-source';
@@ -35,6 +36,12 @@ export interface ImportDependencies extends Pick<
   readonly vault: Vault;
   /** Absent on a computer, which redacts no location. */
   readonly device?: Pick<Device, 'hasPermission'>;
+  /** Applies a `selection` other than `all` to the directory at `path` within its source. */
+  readonly selectFiles?: (
+    tracking: Tracking,
+    path: readonly string[],
+    files: readonly SourceFile[],
+  ) => Promise<SourceFile[]>;
 }
 
 /** An entry needs no space if it is a probable duplicate, or has an own item that is complete. */

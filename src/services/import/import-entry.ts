@@ -19,10 +19,19 @@ const failureCodeSchema = z.enum(SOURCE_ERROR_CODES);
  */
 const duplicatePolicySchema = z.enum(['skip', 'ask', 'allow']);
 
+/** Links a directory to the source that it is, or becomes if the user has it remembered. */
+const trackingSchema = z.object({
+  sourceId: z.string(),
+  /** `redacted`: the files whose copies may lack their location. */
+  selection: z.enum(['all', 'new', 'redacted']),
+});
+
 export const importRequestSchema = listingSchema.partial().extend({
   folderId: z.string().nullable(),
   /** By default `allow` for `files`, and otherwise `skip`. */
   duplicatePolicy: duplicatePolicySchema.optional(),
+  /** For a request of one directory. */
+  tracking: trackingSchema.optional(),
 });
 
 /** Null for a directory that is left out. */
@@ -68,6 +77,7 @@ const sidecarSchema = z
   .partial();
 
 const entryStateSchema = resultSchema.extend({
+  tracking: trackingSchema.optional(),
   /** An item that the vault already had takes only what it lacks, and is never deleted. */
   sidecar: sidecarSchema.optional(),
   duplicatePolicy: duplicatePolicySchema.optional(),
@@ -113,6 +123,8 @@ export const importChangeSchema = z.discriminatedUnion('type', [
 export type ImportChange = z.infer<typeof importChangeSchema>;
 export type ImportRequest = Readonly<z.infer<typeof importRequestSchema>>;
 export type DirectoryScan = z.infer<typeof scanSchema>;
+export type Tracking = z.infer<typeof trackingSchema>;
+export type FileSelection = Tracking['selection'];
 export type ItemDefect = z.infer<typeof defectSchema>;
 export type EntryResult = Readonly<z.infer<typeof resultSchema>>;
 export type ImportStatus = EntryResult['status'];
@@ -125,6 +137,7 @@ export interface ImportTarget {
   readonly folderPath: readonly string[];
   /** Absent means `skip`. */
   readonly duplicatePolicy?: z.infer<typeof duplicatePolicySchema>;
+  readonly tracking?: Tracking;
 }
 
 export interface ImportEntry extends ImportTarget, Readonly<z.infer<typeof entryStateSchema>> {

@@ -22,6 +22,13 @@ interface PendingDirectory extends ImportTarget {
   readonly ancestorUris: readonly string[];
 }
 
+export interface TrackedDirectory {
+  readonly sourceId: string;
+  readonly directory: SourceDirectory;
+  /** The parent of the directory's folder. */
+  readonly folderId: string | null;
+}
+
 /** The sources of one import and their status. */
 export class ImportJob {
   hasFailedReadBack = false;
@@ -33,6 +40,8 @@ export class ImportJob {
   pendingFolders: ImportTarget[] = [];
   /** The folder of each directory, by path key. */
   readonly folderIds = new Map<string, string>();
+  /** By source id. */
+  readonly trackedDirectories = new Map<string, TrackedDirectory>();
   /** Changed in place, since a copy per update would be quadratic. */
   private entries: ImportEntry[] = [];
   /** A stack, for a depth-first scan. */
@@ -71,6 +80,11 @@ export class ImportJob {
 
   getPendingDirectory(): SourceDirectory | undefined {
     return this.pendingDirectories.at(-1)?.source;
+  }
+
+  /** Where the folder of `getPendingDirectory` goes. */
+  getPendingTarget(): ImportTarget | undefined {
+    return this.pendingDirectories.at(-1);
   }
 
   hasPendingWork(): boolean {
@@ -159,11 +173,21 @@ export class ImportJob {
   private applyChange(change: ImportChange): void {
     switch (change.type) {
       case 'addRequest': {
-        const { folderId, duplicatePolicy, files = [], directories = [] } = change.request;
-        const target = { folderId, folderPath: [], duplicatePolicy };
+        const {
+          folderId,
+          duplicatePolicy,
+          tracking,
+          files = [],
+          directories = [],
+        } = change.request;
+        const target = { folderId, folderPath: [], duplicatePolicy, tracking };
         const fileTarget = { ...target, duplicatePolicy: duplicatePolicy ?? 'allow' };
         for (const source of files) this.addEntry({ ...fileTarget, source, status: 'waiting' });
         for (const source of directories) this.queueDirectory(target, source);
+        if (tracking && directories[0]) {
+          const { sourceId } = tracking;
+          this.trackedDirectories.set(sourceId, { sourceId, directory: directories[0], folderId });
+        }
         return;
       }
       case 'completeDirectory':
@@ -193,8 +217,13 @@ export class ImportJob {
       const source = { uri, name, sizeBytes: null };
       return this.addEntry({ ...directory, ...scan, source, isDirectory: true, status: 'failed' });
     }
-    const { folderId, duplicatePolicy } = directory;
-    const target = { folderId, folderPath: [...directory.folderPath, name], duplicatePolicy };
+    const { folderId, duplicatePolicy, tracking } = directory;
+    const target = {
+      folderId,
+      folderPath: [...directory.folderPath, name],
+      duplicatePolicy,
+      tracking,
+    };
     if (scan.files.length + scan.directories.length === 0) this.pendingFolders.push(target);
     for (const source of scan.files) this.addEntry({ ...target, source, status: 'waiting' });
     const child = { ...target, ancestorUris: [...ancestorUris, uri] };
@@ -210,8 +239,8 @@ export class ImportJob {
     this.entries = [];
     this.statusCounts.clear();
     for (const { failureCode, ...entry } of entries) {
-      const { source, folderId, folderPath, duplicatePolicy, itemId, sidecar } = entry;
-      const target = { folderId, folderPath, duplicatePolicy };
+      const { source, folderId, folderPath, duplicatePolicy, tracking, itemId, sidecar } = entry;
+      const target = { folderId, folderPath, duplicatePolicy, tracking };
       if (!failureCode) this.addEntry(entry);
       else if (isStored(entry)) this.addEntry({ ...entry, isRecheckDue: true });
       else if (entry.isDirectory) this.queueDirectory(target, source);

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { throwIfAborted } from '../../lib/abort';
+import { getErrorCode, recordError } from '../../lib/error-log';
 import { InsufficientSpaceError } from '../../lib/free-space';
 import { VaultError } from '../../lib/vault';
 import type {
@@ -9,8 +10,11 @@ import type {
 } from '../operations/operation-definition';
 import { saveCheckpoint } from '../operations/resumable-operations';
 import { pausePreviewBackfill } from '../preview/preview-backfill';
+import { isInterruption } from '../service-error';
 import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
+import { createImportSelector } from '../sources/file-selectors';
+import { recordImport } from '../sources/record-import';
 import { checkOriginals } from './delete-originals';
 import {
   importChangeSchema,
@@ -50,6 +54,14 @@ function toImportStop({ code, error }: OperationStop): ImportOutcome['stop'] {
   return { code, shortage: { requiredBytes: error.requiredBytes, freeBytes: error.freeBytes } };
 }
 
+/** Also after Cancel or a failure. After a lock, the run that resumes does it. */
+async function recordFiles({ vault, signal }: VaultSession, job: ImportJob): Promise<void> {
+  if (signal.aborted) return;
+  await recordImport(vault, job, signal).catch((error: unknown) => {
+    if (!isInterruption(error)) recordError('recordImport', getErrorCode(error));
+  });
+}
+
 export const importOperation: OperationDefinition<ImportRequest[], ImportChange[], ImportOutcome> =
   {
     type: 'import',
@@ -68,7 +80,11 @@ export const importOperation: OperationDefinition<ImportRequest[], ImportChange[
       const { vault } = session;
       // A drive can come back read-only after an unplug.
       if (vault.getViewOnlyReason()) throw new VaultError('viewOnly', 'vault is not writable');
-      const dependencies = { ...platform, vault };
+      const dependencies = {
+        ...platform,
+        vault,
+        selectFiles: createImportSelector(session, signal),
+      };
       const job = getImportJob(session, context);
       // Also after an unlock: sources on the same drive or hub failed when it was pulled.
       job.retryFailures();
@@ -76,7 +92,7 @@ export const importOperation: OperationDefinition<ImportRequest[], ImportChange[
       try {
         let isDeletionOffered: boolean;
         do {
-          await runImport(dependencies, job, context);
+          await runImport(dependencies, job, context).finally(() => recordFiles(session, job));
           isDeletionOffered = await checkOriginals(dependencies, job, signal);
           throwIfAborted(signal);
         } while (job.hasPendingWork());

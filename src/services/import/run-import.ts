@@ -2,9 +2,11 @@ import { throwIfAborted } from '../../lib/abort';
 import type { Vault } from '../../lib/vault';
 import { inferVideoOffsets } from '../metadata/infer-video-offsets';
 import { linkLivePairs } from '../metadata/link-live-pairs';
+import type { SourceDirectory } from '../../ports/source-files';
 import type { OperationContext } from '../session/vault-session';
 import { completeMetadata } from './complete-metadata';
 import { importEntries, type ImportDependencies } from './import-entries';
+import type { ImportTarget } from './import-entry';
 import { ensureFolders, refileRecoveredItems, type RecoveredItem } from './import-folders';
 import type { ImportJob } from './import-job';
 import { scanDirectory } from './scan-directory';
@@ -17,6 +19,15 @@ async function commitRecoveredItems(vault: Vault, job: ImportJob): Promise<void>
   });
   await refileRecoveredItems(vault, job, recoveredItems);
   for (const { entryIndex, item } of recoveredItems) job.completeAttempt(entryIndex, item);
+}
+
+function getFileSelector(
+  { selectFiles }: ImportDependencies,
+  { tracking, folderPath }: ImportTarget,
+  { name }: SourceDirectory,
+): Parameters<typeof scanDirectory>[2] {
+  if (!selectFiles || !tracking || tracking.selection === 'all') return undefined;
+  return (files) => selectFiles(tracking, [...folderPath, name].slice(1), files);
 }
 
 async function scanDirectories(
@@ -34,7 +45,8 @@ async function scanDirectories(
       completedBytes: 0,
       totalBytes: 0,
     });
-    job.completeDirectory(await scanDirectory(dependencies, directory.uri));
+    const selectFiles = getFileSelector(dependencies, job.getPendingTarget()!, directory);
+    job.completeDirectory(await scanDirectory(dependencies, directory.uri, selectFiles));
     void job.saveChanges();
   }
 }

@@ -2,7 +2,7 @@ import { readByteRange, runAndClose } from '../../lib/byte-io';
 import { createErrorRecorder } from '../../lib/error-log';
 import { HEADER_FILE, type Vault } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
-import type { SourceListing, SourceReader } from '../../ports/source-files';
+import type { SourceFile, SourceListing, SourceReader } from '../../ports/source-files';
 import type { DirectoryScan } from './import-entry';
 import { getSourceErrorCode } from './source-error';
 
@@ -49,10 +49,14 @@ function selectByName<Entry extends { name: string }>(entries: Entry[], excluded
     .sort((left, right) => (left.name < right.name ? -1 : 1));
 }
 
-/** Lists one directory without its system files. Null for the vault's own directory. */
+/**
+ * Lists one directory without its system files. Null for the vault's own directory, and for one
+ * that `selectFiles` leaves empty, whose folder the user may have deleted.
+ */
 export async function scanDirectory(
   dependencies: ScanDependencies,
   uri: string,
+  selectFiles?: (files: readonly SourceFile[]) => Promise<SourceFile[]>,
 ): Promise<DirectoryScan> {
   let listing: SourceListing;
   try {
@@ -61,8 +65,8 @@ export async function scanDirectory(
     return { failureCode: getSourceErrorCode(error) };
   }
   if (await isVaultDirectory(dependencies, listing)) return null;
-  return {
-    files: selectByName(listing.files, SYSTEM_FILE_PATTERN),
-    directories: selectByName(listing.directories, SYSTEM_DIRECTORY_PATTERN),
-  };
+  const selectedFiles = (await selectFiles?.(listing.files)) ?? listing.files;
+  const files = selectByName(selectedFiles, SYSTEM_FILE_PATTERN);
+  const directories = selectByName(listing.directories, SYSTEM_DIRECTORY_PATTERN);
+  return selectFiles && files.length + directories.length === 0 ? null : { files, directories };
 }

@@ -5,11 +5,14 @@ import {
   getOperations,
   runResumableOperation,
   saveCheckpoint,
+  updateOutcome,
 } from '../operations/resumable-operations';
 import { getVaultKey } from '../session/session-registry';
 import type { VaultSession } from '../session/vault-session';
+import { isUndecidedDuplicate, queueDuplicates } from './duplicate-entries';
 import type { ImportRequest } from './import-entry';
-import { getImportJob, importOperation } from './import-operation';
+import { getImportJob, importOperation, type ImportRecord } from './import-operation';
+import { getImportCounts } from './import-outcome';
 
 /** The directory import that version 1 kept in the settings store, encrypted. */
 const legacyImportSchema = z.object({
@@ -25,7 +28,10 @@ function addRequests(session: VaultSession, requests: ImportRequest[]): string {
     return getOperations(session, importOperation).at(-1)!.id;
   }
   const job = getImportJob(session, record);
-  for (const request of requests) job.addRequest(request);
+  for (const request of requests) {
+    // Until this import has ended, the files that it is storing would count as new again.
+    if (!job.trackedDirectories.has(request.tracking?.sourceId ?? '')) job.addRequest(request);
+  }
   void job.saveChanges();
   return record.id;
 }
@@ -40,6 +46,26 @@ export function startImport(session: VaultSession, ...requests: ImportRequest[])
     assignGrant(session.platform, uri, operationId);
   }
   return operationId;
+}
+
+/** "Import anyway". Resolves when that run ends. */
+export async function importDuplicates(session: VaultSession, record: ImportRecord): Promise<void> {
+  // A second tap has the record from before the run.
+  if (!getOperations(session, importOperation).includes(record)) return;
+  const job = getImportJob(session, record);
+  queueDuplicates(job);
+  void job.saveChanges();
+  await continueOperation(session, record.id);
+}
+
+/** Answers the question about picked and shared duplicates with no. */
+export async function skipDuplicates(session: VaultSession, record: ImportRecord): Promise<void> {
+  if (!record.outcome) return;
+  const job = getImportJob(session, record);
+  for (const entryIndex of job.findEntryIndices((entry) => isUndecidedDuplicate(job, entry)))
+    job.updateEntry(entryIndex, { duplicatePolicy: 'skip' });
+  void job.saveChanges();
+  await updateOutcome(session, record, { ...record.outcome, counts: getImportCounts(job) });
 }
 
 /** Replaces the redacted copies of the finished imports, if location access has been granted. */

@@ -13,3 +13,15 @@ export async function releaseUnusedGrants(platform: Platform): Promise<void> {
     ?.releaseUnusedGrants(() => listJournalIds(platform))
     .catch(createErrorRecorder('releaseGrants'));
 }
+
+/** Keeps the grants of `uris` for a vault, and releases those that it kept before. Never rejects. */
+export async function retainGrants(
+  platform: Platform,
+  vaultId: string,
+  uris: readonly string[],
+): Promise<void> {
+  await platform.temporaryGrants
+    ?.retainGrants(vaultId, uris)
+    .catch(createErrorRecorder('saveGrant'));
+  await releaseUnusedGrants(platform);
+}

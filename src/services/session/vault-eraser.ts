@@ -4,6 +4,7 @@ import { deleteStagedItems, deleteVault, VaultError, type EraseReason } from '..
 import type { Platform } from '../../ports/platform';
 import { deleteJournals, getJournalFiles } from '../operations/journal-files';
 import { deleteScanDrafts } from '../scan/draft-files';
+import { retainGrants } from '../operations/operation-grants';
 import { getSwapController } from '../swap/swap-controller';
 import { requireCompleteCopy } from './deletion-checks';
 import { setPasswordChange, type DeviceSettingsStore } from './device-settings';
@@ -122,6 +123,7 @@ export class VaultEraser {
       deleteScanDrafts(this.platform.stagingStorage, vaultId).catch(
         createErrorRecorder('deleteScanDrafts'),
       ),
+      retainGrants(this.platform, vaultId, []),
       getSwapController(this.platform)
         .deleteVaultData(vaultId)
         .catch(createErrorRecorder('deleteSwapData')),

@@ -50,6 +50,8 @@ function encodeOtherMembers(index: VaultIndex): string {
     persons,
     faces,
     albums,
+    sources,
+    sourceFiles,
     backups,
     tombstones,
     ...others
@@ -89,7 +91,10 @@ export async function findIndexChanges(
   const faces = findPutRecords(index.faces, newIndex.faces, isEqualFace);
   const albums = findPutRecords(index.albums, newIndex.albums);
   const backups = findPutRecords(index.backups, newIndex.backups);
-  if (!folders || !persons || !faces || !albums || !backups) return null;
+  const sources = findPutRecords(index.sources, newIndex.sources);
+  const sourceFiles = findPutRecords(index.sourceFiles, newIndex.sourceFiles);
+  if (!folders || !persons || !faces || !albums || !backups || !sources || !sourceFiles)
+    return null;
 
   return [
     { type: 'updateProperties', patch: newIndex.properties },
@@ -103,6 +108,8 @@ export async function findIndexChanges(
     })),
     { type: 'putFaces', faces },
     { type: 'putRows', table: 'albums', rows: albums },
+    { type: 'putRows', table: 'sources', rows: sources },
+    { type: 'putRows', table: 'sourceFiles', rows: sourceFiles },
     { type: 'putBackups', backups },
     { type: 'removeTombstones', blobIds: index.tombstones.map(({ blobId }) => blobId) },
     { type: 'addTombstones', tombstones: newIndex.tombstones },

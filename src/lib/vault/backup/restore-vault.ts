@@ -75,7 +75,7 @@ async function copySnapshot(
 function hasUserChanges(index: VaultIndex, laterIndex: VaultIndex): boolean {
   return (
     index.properties.name !== laterIndex.properties.name ||
-    (['items', 'folders', 'albums', 'persons', 'faces'] as const).some(
+    (['items', 'folders', 'albums', 'persons', 'faces', 'sources', 'sourceFiles'] as const).some(
       (member) => index[member] !== laterIndex[member],
     )
   );

@@ -65,6 +65,7 @@ export interface Person {
 
 export type FaceTag = TableRows['faces'][number];
 export type Album = TableRows['albums'][number];
+export type Source = TableRows['sources'][number];
 
 export type VerifyErrorCode =
   | 'damagedItems'

@@ -5,6 +5,7 @@ import {
   createUpdateShape,
   defineField,
   ID_FIELD,
+  idSchema,
   REFERENCE_FIELD,
   utcDateTimeSchema,
   type Field,
@@ -57,6 +58,22 @@ export const TABLES = {
     createdAt: defineField('text', utcDateTimeSchema),
     /** May name an item that is no longer a member. */
     coverItemId: REFERENCE_FIELD,
+  }),
+  /** Directories whose new files are offered for import. */
+  sources: defineTable({
+    id: ID_FIELD,
+    name: defineField('dictionary', z.string()),
+    uri: defineField('dictionary', z.string()),
+    /** The folder that receives its files. It may have been deleted. */
+    folderId: REFERENCE_FIELD,
+    /** Where that folder is created. */
+    parentFolderId: REFERENCE_FIELD,
+  }),
+  /** The keyed hashes of the files that were imported from a source. */
+  sourceFiles: defineTable({
+    id: ID_FIELD,
+    sourceId: defineField('dictionary', idSchema),
+    hashes: defineField('text', z.string().min(1)),
   }),
 };
 

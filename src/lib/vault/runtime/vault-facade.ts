@@ -1,5 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { encodeUtf8 } from '../format/bytes';
+import { hashTexts } from '../format/crypto/hash-texts';
 import { createFolderPathResolver } from '../model/folder-path';
 import type { KeyRecord } from '../format/header/key-record';
 import { getPasswordId, unwrapMasterKey, wrapMasterKey } from '../format/header/key-wrapping';
@@ -107,6 +108,7 @@ export function createVaultFacade(core: VaultCore): Vault {
     },
     encryptBytes: (bytes, path) => keys.encryptMessage(deviceKeyLabel, bytes, encodeUtf8(path)),
     decryptBytes: (bytes, path) => keys.decryptMessage(deviceKeyLabel, bytes, encodeUtf8(path)),
+    hashTexts: (texts) => hashTexts(sodium, keys, { purpose: 'source', id: vaultId }, texts),
 
     getPasswordId: () => getPasswordId(sodium, keyRecords.getRecord()),
     getEraseThreshold: () => keyRecords.getRecord().eraseThreshold,

@@ -153,6 +153,8 @@ export interface Vault {
   encryptText(text: string): string;
   /** Null if `ciphertext` does not authenticate under this vault's key. */
   decryptText(ciphertext: string): string | null;
+  /** The concatenated keyed hashes of `texts`, each 32 hexadecimal digits, for the sources' records. */
+  hashTexts(texts: readonly string[]): string;
   /** As `encryptText`, for the content of the file at `path`, to which the result is bound. */
   encryptBytes(bytes: Uint8Array, path: string): Uint8Array;
   decryptBytes(ciphertext: Uint8Array, path: string): Uint8Array | null;

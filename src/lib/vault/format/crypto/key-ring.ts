@@ -11,7 +11,7 @@ import { SecretStream } from './secret-stream';
 
 /** `id` is the blob id for `item`, `pack` and `part`, and the vault id otherwise. */
 export interface KeyLabel {
-  readonly purpose: 'index' | 'item' | 'pack' | 'device' | 'check' | `part${number}`;
+  readonly purpose: 'index' | 'item' | 'pack' | 'device' | 'check' | 'source' | `part${number}`;
   readonly id: string;
 }
 

@@ -1,0 +1,166 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { GROUPINGS } from '../../components/grid/groupings';
+import { ItemGrid } from '../../components/grid/ItemGrid';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/primitives/Text';
+import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useSession } from '../../hooks/session/use-session';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { formatBytes, formatCount } from '../../lib/text/format';
+import { skipUnreadableItem } from '../../lib/vault';
+import { formatNames } from '../../messages/list-messages';
+import { describeDeletionCheck, FREE_SPACE_TITLE } from '../../messages/source-messages';
+import { listSecondCopies } from '../../services/backup/backup-coverage';
+import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
+import type { OriginalSearch } from '../../services/sources/find-originals';
+import { freeSpaceOperation } from '../../services/sources/free-space-operation';
+import {
+  selectOriginals,
+  type OriginalFilter,
+  type OriginalSelection,
+} from '../../services/sources/select-originals';
+import type { SessionFlowHost } from '../backup/flow-host';
+import { useSessionFlow } from '../backup/use-session-flow';
+import { OriginalFilters } from './OriginalFilters';
+import { addLocations } from './source-flows';
+
+/** Asks first, since reading every copy back can take longer than the user stays at the phone. */
+async function confirmAndDelete(
+  { session, sheets }: SessionFlowHost,
+  { files, items, totalBytes }: OriginalSelection,
+  { requiresBackup }: OriginalFilter,
+): Promise<void> {
+  const smallestItem = items.reduce((left, right) =>
+    right.sizeBytes < left.sizeBytes ? right : left,
+  );
+  const readBack = await session.vault.verifyItem(smallestItem).catch(skipUnreadableItem);
+  const isCacheBypassed = readBack?.isCacheBypassed ?? false;
+  const confirmLabel = `Delete ${formatCount(files.length, 'original')}`;
+  const isConfirmed = await sheets.confirmAction({
+    title: `Delete ${formatBytes(totalBytes)} from this phone?`,
+    message: describeDeletionCheck(isCacheBypassed, requiresBackup),
+    cancelLabel: 'No, keep them',
+    confirmLabel,
+    isDestructive: true,
+  });
+  const input = { files, requiresCacheBypass: isCacheBypassed && !requiresBackup };
+  if (isConfirmed) void runExclusiveOperation(session, freeSpaceOperation, input);
+}
+
+/** Says why originals are missing from the list. */
+function SearchNotices({ search }: { readonly search: OriginalSearch }): ReactElement {
+  const { unreadableSources, redactedSources, redactedCount } = search;
+  const navigation = useVaultNavigation();
+  const { startFlow } = useSessionFlow();
+  return (
+    <>
+      {unreadableSources.length > 0 && (
+        <Notice
+          icon="alert-circle"
+          message={`Keepstick cannot open ${formatNames(unreadableSources, 3)}.`}
+          action={{ label: 'Sources', onPress: () => navigation.replace('Sources') }}
+        />
+      )}
+      {redactedCount > 0 && (
+        <Notice
+          icon="map-pin"
+          message={`${formatCount(redactedCount, 'original is', 'originals are')} not listed: Android may have removed the location from the copy.`}
+          action={{
+            label: 'Add locations',
+            onPress: () => startFlow((host) => addLocations(host, redactedSources)),
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+/** Follows the index only while the screen is on top, so edits in the Viewer cost no pass. */
+function useSelection({ originals }: OriginalSearch, filter: OriginalFilter): OriginalSelection {
+  const session = useSession();
+  const isActive = useIsScreenActive();
+  const generation = useVaultIndex((index) => index.generation);
+  const [state, setState] = useState({ session, generation });
+  if (isActive && state.generation !== generation) setState({ session, generation });
+  return useMemo(
+    () => selectOriginals(state.session, originals, filter),
+    [filter, originals, state],
+  );
+}
+
+export function OriginalPicker({ search }: { readonly search: OriginalSearch }): ReactElement {
+  const session = useSession();
+  const navigation = useVaultNavigation();
+  const { isRunning, startFlow } = useSessionFlow();
+  const [filter, setFilter] = useState<OriginalFilter>(() => ({
+    minAgeDays: 0,
+    keepsFavorites: true,
+    requiresBackup: listSecondCopies(session).some(({ endSequence }) => endSequence > 0),
+  }));
+  const selection = useSelection(search, filter);
+  const { files, items, totalBytes } = selection;
+  const hasOriginals = search.originals.length > 0;
+
+  const header = (
+    <View className="gap-3 px-4 pb-1">
+      {files.length > 0 && (
+        <View accessible aria-live="polite" className="px-0.5">
+          <Text variant="heading" isMono>
+            {formatBytes(totalBytes)}
+          </Text>
+          <Text variant="secondary" tone="secondary">
+            {`${formatCount(files.length, 'original on this phone is', 'originals on this phone are')} also in the vault.`}
+          </Text>
+        </View>
+      )}
+      <SearchNotices search={search} />
+      {hasOriginals && <OriginalFilters filter={filter} onChange={setFilter} />}
+    </View>
+  );
+  const emptyState = hasOriginals ? (
+    <EmptyState
+      icon="filter"
+      title="No originals match"
+      message="Change the options above to see more."
+    />
+  ) : (
+    <EmptyState
+      icon="smartphone"
+      title="Nothing to free up"
+      message="Originals appear here after you import them from a remembered folder on this phone."
+      actions={[{ label: 'Open Sources', onPress: () => navigation.replace('Sources') }]}
+    />
+  );
+
+  return (
+    <Screen
+      title={FREE_SPACE_TITLE}
+      isGrouped
+      footer={
+        files.length > 0 && (
+          <Button
+            label={`Free up ${formatBytes(totalBytes)}`}
+            isBusy={isRunning}
+            onPress={() => startFlow((host) => confirmAndDelete(host, selection, filter))}
+          />
+        )
+      }
+    >
+      <ItemGrid
+        items={items}
+        grouping={GROUPINGS.timeline}
+        resetKey="originals"
+        header={header}
+        emptyState={emptyState}
+        onOpenItem={({ id: itemId }) => {
+          navigation.navigate('Viewer', { query: { type: 'ids', ids: [itemId] }, itemId });
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useStore } from '../../hooks/app/use-store';
+import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { useSession } from '../../hooks/session/use-session';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { isolateName } from '../../lib/text/format-name';
+import type { Source } from '../../lib/vault';
+import { describeNewFiles } from '../../messages/source-messages';
+import { getSourceStatuses } from '../../services/sources/source-checks';
+import { useSessionFlow } from '../backup/use-session-flow';
+import { useStatusNotice, type StatusNotice } from '../status-notice';
+import { importFromSource } from './source-flows';
+
+function SourceNotice({ source }: { readonly source: Source }): null {
+  const navigation = useVaultNavigation();
+  const { startFlow } = useSessionFlow();
+  const status = useStore(getSourceStatuses(useSession())).get(source.id);
+  // Until the next unlock.
+  const [isDismissed, setIsDismissed] = useState(false);
+
+  function createNotice(): StatusNotice | null {
+    // A card or drive that is not plugged in is nothing to report at every unlock.
+    if (!status || isDismissed || status.failureCode === 'driveRemoved') return null;
+    const shared = {
+      urgency: 'newPhotos',
+      dismissal: { label: 'Not now', onPress: () => setIsDismissed(true) },
+    } as const;
+    if (status.failureCode) {
+      const action = { label: 'Sources', onPress: () => navigation.navigate('Sources') };
+      const message = `Cannot open ${isolateName(source.name)}`;
+      return { ...shared, icon: 'alert-circle', message, action };
+    }
+    if (status.newCount === 0) return null;
+    const onPress = (): void => startFlow((host) => importFromSource(host, source, 'new'));
+    const message = describeNewFiles(source.name, status.newCount);
+    return { ...shared, icon: 'smartphone', message, action: { label: 'Import', onPress } };
+  }
+
+  useStatusNotice(createNotice());
+  return null;
+}
+
+export function SourceNotices(): ReactElement[] {
+  const sources = useVaultIndex((index) => index.sources);
+  if (!useIsWritable()) return [];
+  return sources.map((source) => <SourceNotice key={source.id} source={source} />);
+}

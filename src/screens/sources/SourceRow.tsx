@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/controls/Button';
+import { Spinner } from '../../components/feedback/Spinner';
+import { Row } from '../../components/layout/Row';
+import type { SheetAction } from '../../components/sheets/ActionList';
+import { useSheets } from '../../components/sheets/use-sheets';
+import { useStore } from '../../hooks/app/use-store';
+import { useSession } from '../../hooks/session/use-session';
+import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { formatFolderPath, isolateName } from '../../lib/text/format-name';
+import { getFolderPath, hasFolder, type Source } from '../../lib/vault';
+import { describeSourceStatus, IMPORT_ALL_TEXT } from '../../messages/source-messages';
+import type { FileSelection } from '../../services/import/import-entry';
+import { getOperationStore } from '../../services/operations/resumable-operations';
+import { isImportRunning, type SourceStatus } from '../../services/sources/source-checks';
+import { useSessionFlow } from '../backup/use-session-flow';
+import { chooseSourceAgain, confirmAndForgetSource, importFromSource } from './source-flows';
+
+interface SourceRowProps {
+  readonly source: Source;
+  /** Undefined until the source has been checked. */
+  readonly status: SourceStatus | undefined;
+}
+
+export function SourceRow({ source, status }: SourceRowProps): ReactElement {
+  const { showActions } = useSheets();
+  const { startFlow } = useSessionFlow();
+  const isWritable = useIsWritable();
+  const folders = useVaultIndex((index) => index.folders);
+  const session = useSession();
+  useStore(getOperationStore(session));
+  const waitingText = isImportRunning(session)
+    ? 'Waiting for the import to end'
+    : 'Looking for new files';
+  const hasFailed = Boolean(status?.failureCode);
+  const importFiles = (selection: FileSelection): void =>
+    startFlow((host) => importFromSource(host, source, selection));
+
+  function showMenu(): void {
+    const actions: SheetAction[] = hasFailed
+      ? [
+          {
+            icon: 'folder',
+            label: 'Choose the folder again',
+            description: 'Keepstick still knows which files it imported.',
+            onPress: () => startFlow((host) => chooseSourceAgain(host, source)),
+          },
+        ]
+      : [{ icon: 'refresh-cw', ...IMPORT_ALL_TEXT, onPress: () => importFiles('all') }];
+    actions.push({
+      icon: 'folder-minus',
+      label: 'Forget this folder',
+      isDestructive: true,
+      onPress: () => startFlow((host) => confirmAndForgetSource(host, source)),
+    });
+    const message = hasFolder(folders, source.folderId)
+      ? `New files go to ${formatFolderPath(getFolderPath(folders, source.folderId))} in the vault.`
+      : undefined;
+    showActions({ title: source.name, message, actions });
+  }
+
+  const importButton = isWritable && status && status.newCount > 0 && (
+    <Button variant="plain" label="Import" onPress={() => importFiles('new')} />
+  );
+  return (
+    <Row
+      icon={hasFailed ? 'alert-circle' : 'folder'}
+      iconTone={hasFailed ? 'danger' : 'secondary'}
+      label={isolateName(source.name)}
+      description={status ? describeSourceStatus(status) : waitingText}
+      trailing={status ? importButton : <Spinner />}
+      onPress={isWritable ? showMenu : undefined}
+    />
+  );
+}

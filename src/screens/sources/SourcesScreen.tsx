@@ -1,0 +1,67 @@
+import { useEffect, type ReactElement } from 'react';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { LoadingState } from '../../components/feedback/LoadingState';
+import { Notice } from '../../components/feedback/Notice';
+import { LoadStateGate } from '../../components/items/LoadStateGate';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { Text } from '../../components/primitives/Text';
+import { useStore } from '../../hooks/app/use-store';
+import { useSession } from '../../hooks/session/use-session';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
+import { checkSources, getSourceStatuses } from '../../services/sources/source-checks';
+import { useSessionFlow } from '../backup/use-session-flow';
+import { addSource } from './source-flows';
+import { SourceRow } from './SourceRow';
+
+export function SourcesScreen(): ReactElement {
+  const session = useSession();
+  const sources = useVaultIndex((index) => index.sources);
+  const statuses = useStore(getSourceStatuses(session));
+  const viewOnlyMessage = useViewOnlyMessage();
+  const { startFlow } = useSessionFlow();
+  const addAction = { label: 'Add a folder', onPress: () => startFlow(addSource) };
+
+  useEffect(() => void checkSources(session), [session]);
+
+  if (sources.length === 0) {
+    return (
+      <Screen title="Sources">
+        <LoadStateGate placeholder={<LoadingState label="Loading sources" />}>
+          <EmptyState
+            icon="smartphone"
+            title="No sources yet"
+            message={
+              viewOnlyMessage ??
+              'Add your camera’s folder, usually DCIM / Camera. The Gallery then says when it has new photos.'
+            }
+            actions={viewOnlyMessage ? [] : [addAction]}
+          />
+        </LoadStateGate>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Sources" layout="grouped">
+      {viewOnlyMessage && <Notice message={viewOnlyMessage} />}
+      <Text variant="secondary" tone="secondary" className="px-4.5">
+        Keepstick looks for new files in these folders each time you unlock. It imports them only
+        when you ask.
+      </Text>
+      <Section
+        title="Remembered folders"
+        footer="A folder includes its subfolders. A file that was imported once is not new again, even if you delete it from the vault."
+      >
+        {sources.map((source) => (
+          <SourceRow key={source.id} source={source} status={statuses.get(source.id)} />
+        ))}
+        {!viewOnlyMessage && (
+          <Row icon="plus-circle" iconTone="accent" hasChevron={false} {...addAction} />
+        )}
+      </Section>
+    </Screen>
+  );
+}

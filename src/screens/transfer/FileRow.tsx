@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Spinner } from '../../components/feedback/Spinner';
+import { Separator } from '../../components/layout/Section';
+import { Icon, type IconName } from '../../components/primitives/Icon';
+import { Text } from '../../components/primitives/Text';
+import type { Tone } from '../../components/primitives/tone';
+import { formatBytes } from '../../lib/text/format';
+import type { ImportEntry } from '../../services/import/import-entry';
+import { FileThumbnail } from './FileThumbnail';
+
+const THUMBNAIL_SIZE = 44;
+
+interface FileRowProps {
+  readonly entry: ImportEntry;
+  readonly description: string;
+  /** A spinner without one. */
+  readonly icon: IconName | undefined;
+  readonly tone: Tone;
+}
+
+export function FileRow({ entry, description, icon, tone }: FileRowProps): ReactElement {
+  const { source, itemId, storedBytes = source.sizeBytes } = entry;
+  return (
+    <View accessible testID="import-row">
+      <View className="flex-row items-center gap-3 px-4.5 py-2">
+        <FileThumbnail uri={source.uri} itemId={itemId} size={THUMBNAIL_SIZE} />
+        <View className="flex-1">
+          <Text variant="secondary" numberOfLines={2}>
+            {source.name}
+          </Text>
+          <Text variant="footnote" tone={tone === 'danger' ? 'danger' : 'secondary'}>
+            {description}
+          </Text>
+        </View>
+        <View className="items-end gap-1">
+          {icon ? <Icon name={icon} size={18} tone={tone} /> : <Spinner />}
+          {storedBytes !== null && (
+            <Text variant="caption" tone="secondary" isMono maxFontSizeMultiplier={1.3}>
+              {formatBytes(storedBytes)}
+            </Text>
+          )}
+        </View>
+      </View>
+      <Separator />
+    </View>
+  );
+}
