@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/primitives/Icon';
 import type { VaultRouteParams } from '../../hooks/navigation/use-vault-navigation';
+import { FREE_SPACE_TITLE } from '../../messages/source-messages';
 
 /** The routes that need no parameter. */
 type MenuRoute = {
@@ -23,6 +24,8 @@ export const BROWSING_ENTRIES: readonly MenuEntry[] = [
 /** Rows above Grid size and Settings. Five fit a 360×640 screen without scrolling. */
 export const UPKEEP_ENTRIES: readonly MenuEntry[] = [
   { icon: 'archive', label: 'Backup', route: 'Backup' },
+  { icon: 'download', label: 'Sources', route: 'Sources' },
+  { icon: 'smartphone', label: FREE_SPACE_TITLE, route: 'FreeSpace' },
   { icon: 'copy', label: 'Duplicates', route: 'Duplicates' },
   { icon: 'trash', label: 'Recently deleted', route: 'RecentlyDeleted' },
 ];

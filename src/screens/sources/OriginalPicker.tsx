@@ -12,13 +12,14 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useSession } from '../../hooks/session/use-session';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { formatBytes, formatCount } from '../../lib/text/format';
-import { skipUnreadableItem } from '../../lib/vault';
+import { READ_BACK_FAILURE_MESSAGE } from '../../messages/import-messages';
 import { formatNames } from '../../messages/list-messages';
 import { describeDeletionCheck, FREE_SPACE_TITLE } from '../../messages/source-messages';
 import { listSecondCopies } from '../../services/backup/backup-coverage';
 import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import type { OriginalSearch } from '../../services/sources/find-originals';
 import { freeSpaceOperation } from '../../services/sources/free-space-operation';
+import { readBackSample } from '../../services/sources/read-back-sample';
 import {
   selectOriginals,
   type OriginalFilter,
@@ -35,11 +36,12 @@ async function confirmAndDelete(
   { files, items, totalBytes }: OriginalSelection,
   { requiresBackup }: OriginalFilter,
 ): Promise<void> {
-  const smallestItem = items.reduce((left, right) =>
-    right.sizeBytes < left.sizeBytes ? right : left,
-  );
-  const readBack = await session.vault.verifyItem(smallestItem).catch(skipUnreadableItem);
-  const isCacheBypassed = readBack?.isCacheBypassed ?? false;
+  const readBack = await readBackSample(session, items);
+  if (!readBack) {
+    const title = 'Nothing was deleted';
+    return sheets.showActions({ title, message: READ_BACK_FAILURE_MESSAGE, actions: [] });
+  }
+  const { isCacheBypassed } = readBack;
   const confirmLabel = `Delete ${formatCount(files.length, 'original')}`;
   const isConfirmed = await sheets.confirmAction({
     title: `Delete ${formatBytes(totalBytes)} from this phone?`,

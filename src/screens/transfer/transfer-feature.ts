@@ -3,7 +3,12 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { startMetadataBackfill } from '../../services/metadata/metadata-backfill';
 import { startPreviewBackfill } from '../../services/preview/preview-backfill';
+import { watchSources } from '../../services/sources/source-checks';
 import type { Feature } from '../feature';
+import { freeSpaceView } from '../sources/free-space-view';
+import { FreeSpaceScreen } from '../sources/FreeSpaceScreen';
+import { SourceNotices } from '../sources/SourceNotices';
+import { SourcesScreen } from '../sources/SourcesScreen';
 import { importView } from './import-view';
 import { ImportScreen } from './ImportScreen';
 import { ShareReceiverScreen } from './ShareReceiverScreen';
@@ -17,6 +22,7 @@ function SessionTasks(): null {
   useShareNavigation();
   useEffect(() => startPreviewBackfill(platform, session), [platform, session]);
   useEffect(() => void startMetadataBackfill(session), [session]);
+  useEffect(() => watchSources(session), [session]);
   return null;
 }
 
@@ -26,8 +32,14 @@ function AppTasks(): null {
 }
 
 export const transferFeature: Feature = {
-  routes: { Import: ImportScreen, ShareReceiver: ShareReceiverScreen },
-  operations: [importView],
+  routes: {
+    Import: ImportScreen,
+    ShareReceiver: ShareReceiverScreen,
+    Sources: SourcesScreen,
+    FreeSpace: FreeSpaceScreen,
+  },
+  operations: [importView, freeSpaceView],
   SessionTasks,
+  StatusNotices: SourceNotices,
   AppTasks,
 };

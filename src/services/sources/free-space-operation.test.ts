@@ -8,10 +8,12 @@ import { backUpToDrive } from '../../lib/vault';
 import { getOperations, runResumableOperation } from '../operations/resumable-operations';
 import { findOriginals } from './find-originals';
 import { freeSpaceOperation, type OriginalFile } from './free-space-operation';
+import { readBackSample } from './read-back-sample';
 import { selectOriginals, type OriginalFilter } from './select-originals';
 
 const NO_FILTER = { minAgeDays: 0, keepsFavorites: false, requiresBackup: false };
 const DELETED = { deletedAt: '2024-01-01T00:00:00Z' };
+const JPEG = Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, ...new Array(60).fill(7)]);
 
 let fixture: Awaited<ReturnType<typeof startSourceApp>>;
 beforeEach(async () => {
@@ -79,8 +81,7 @@ test('the filters keep recent items, favourites and items without a verified bac
 
 test('a photo that was read without its location is listed only once its copy has it', async () => {
   const { phone } = fixture;
-  const jpeg = Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, ...new Array(60).fill(7)]);
-  phone.addFile('Camera/photo.jpg', jpeg, { locationRange: [20, 30] });
+  phone.addFile('Camera/photo.jpg', JPEG, { locationRange: [20, 30] });
   phone.hasLocationAccess = false;
   await fixture.importCamera();
   await fixture.updateItem('a', DELETED);
@@ -109,6 +110,33 @@ test('a copy that fails its read-back keeps every original, and is offered for r
   expect(listPhoneFiles()).toHaveLength(3);
   expect(await selectNames()).toEqual(['a', 'c']);
   expect(await fixture.importCamera()).toMatchObject({ repairedCount: 1 });
+});
+
+test('a damaged sample is reported before the confirmation, and leaves the list', async () => {
+  const item = fixture.findItem('b');
+  expect(await readBackSample(fixture.session, [item])).toMatchObject({ isCacheBypassed: true });
+  corruptFile(fixture.app.drive, getBlobPath(item));
+  expect(await readBackSample(fixture.session, [item])).toBeNull();
+  expect(await selectNames()).toEqual(['a', 'c']);
+});
+
+test('the last written copy is read first, and its failure stops the later batches', async () => {
+  fixture.phone.addFile('Camera/d');
+  await fixture.importCamera();
+  await fixture.updateItem('d', { capturedAt: '2001-01-01T12:00:00' });
+  corruptFile(fixture.app.drive, getBlobPath(fixture.findItem('d')));
+  // Each file fills a batch.
+  const files = (await selectFiles()).map((file) => ({ ...file, sizeBytes: 1024 ** 3 }));
+  expect(await deleteFiles(files)).toMatchObject({ stopCode: 'readBackFailed', keptCount: 4 });
+  expect(listPhoneFiles()).toHaveLength(4);
+});
+
+test('an original stays if location access ended after its import', async () => {
+  fixture.phone.addFile('Camera/photo.jpg', JPEG, { locationRange: [20, 30] });
+  await fixture.importCamera();
+  fixture.phone.hasLocationAccess = false;
+  await deleteFiles(await selectFiles());
+  expect(listPhoneFiles()).toEqual(['Camera/photo.jpg']);
 });
 
 test('a read-back from the cache deletes nothing unless the user was warned', async () => {

@@ -100,6 +100,9 @@ async function deleteInBatches(
   let startBytes = 0;
 
   for (const entryIndices of splitIntoBatches(input.files)) {
+    // A drive that has turned read-only may be failing.
+    if (session.vault.getViewOnlyReason())
+      throw new VaultError('viewOnly', 'vault is not writable');
     const batchBytes = getTotalBytes(entryIndices.map((entryIndex) => input.files[entryIndex]!));
     // Each of the two steps reads the batch once, and counts as half of it.
     const createStepContext = (isDeleting: boolean): OperationContext => ({
@@ -148,8 +151,6 @@ export const freeSpaceOperation: OperationDefinition<
   async run(context) {
     const { session } = context;
     const { vault } = session;
-    // A drive that has turned read-only may be failing.
-    if (vault.getViewOnlyReason()) throw new VaultError('viewOnly', 'vault is not writable');
     await vault.waitUntilLoaded();
     const job = getDeletionJob(session, context);
     try {

@@ -14,7 +14,7 @@ export interface OriginalFilter {
 }
 
 export interface OriginalSelection {
-  /** Newest first. A drive that discards writes loses those first, which ends a deletion early. */
+  /** Last written first: a drive with a false capacity loses those, which ends a deletion early. */
   readonly files: OriginalFile[];
   /** What the files show, in timeline order. */
   readonly items: readonly Item[];
@@ -50,10 +50,11 @@ export function selectOriginals(
     return item ? { file, item, shownItem: getShownItem(item) } : [];
   });
   selected.sort((left, right) => compareItems(left.shownItem, right.shownItem));
+  const items = [...new Set(selected.map(({ shownItem }) => shownItem))];
 
+  selected.sort((left, right) => right.item.blobSequence - left.item.blobSequence);
   const files = selected.map(({ file: { uri, name }, item }) => {
     return { uri, name, sizeBytes: item.sizeBytes, itemId: item.id };
   });
-  const items = [...new Set(selected.map(({ shownItem }) => shownItem))];
   return { files, items, totalBytes: getTotalBytes(files) };
 }
