@@ -25,6 +25,7 @@ test('a share that starts the app leads through Unlock and a folder choice', asy
   await expect(page.getByText('2 files are waiting to be imported.')).toBeVisible();
   await unlockVault(page);
   await expect(page.getByRole('heading', { name: 'Import 2 files' })).toBeVisible();
+  await expect(page.getByTestId('file-thumbnail').first().locator('img')).toBeVisible();
   await captureScreen(page, 'share-receiver');
   await page.getByRole('button', { name: /^Tax/ }).click();
   await finishImport(page);
@@ -45,6 +46,16 @@ test('shared files survive a missing drive, and go into a new folder', async ({ 
   await page.keyboard.press('Enter');
   await finishImport(page);
   expect(await readItemPaths(page)).toEqual(['Inbox/note.txt', 'Inbox/scan.jpg']);
+});
+
+test('a shared duplicate asks, and Skip adds nothing', async ({ page }) => {
+  await openSeededVault(page, { files: [NOTE] });
+  await shareFiles(page, [{ ...NOTE, name: 'copy.txt' }]);
+  await page.getByRole('button', { name: 'No folder' }).click();
+  await expect(page.getByRole('heading', { name: 'Import 1 duplicate?' })).toBeVisible();
+  await getButton(page, 'Skip').click();
+  await finishImport(page);
+  expect(await readItemPaths(page)).toEqual(['note.txt']);
 });
 
 test('shared files wait until a vault has been created', async ({ page }) => {
@@ -93,7 +104,8 @@ test('each shared photo offers location access, in the end through Settings', as
   await device.setPermissionDenied('mediaLocation', true);
   await sharePhoto('Continue', 'Cancel');
   await finishImport(page);
-  await sharePhoto('Continue', 'Cancel', 'Not now');
+  await sharePhoto('Continue', 'Cancel', 'Not now', 'Import anyway');
+  await expect(page.getByText('1 file imported')).toBeVisible();
   await finishImport(page);
 
   await sharePhoto();

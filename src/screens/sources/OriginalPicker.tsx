@@ -35,11 +35,15 @@ async function confirmAndDelete(
   { session, sheets }: SessionFlowHost,
   { files, items, totalBytes }: OriginalSelection,
   { requiresBackup }: OriginalFilter,
+  openCheck: () => void,
 ): Promise<void> {
   const readBack = await readBackSample(session, items);
   if (!readBack) {
-    const title = 'Nothing was deleted';
-    return sheets.showActions({ title, message: READ_BACK_FAILURE_MESSAGE, actions: [] });
+    return sheets.showActions({
+      title: 'Nothing was deleted',
+      message: READ_BACK_FAILURE_MESSAGE,
+      actions: [{ icon: 'shield', label: 'Check vault', onPress: openCheck }],
+    });
   }
   const { isCacheBypassed } = readBack;
   const confirmLabel = `Delete ${formatCount(files.length, 'original')}`;
@@ -107,6 +111,7 @@ export function OriginalPicker({ search }: { readonly search: OriginalSearch }):
   const selection = useSelection(search, filter);
   const { files, items, totalBytes } = selection;
   const hasOriginals = search.originals.length > 0;
+  const openCheck = (): void => navigation.replace('CheckVault');
 
   const header = (
     <View className="gap-3 px-4 pb-1">
@@ -148,7 +153,9 @@ export function OriginalPicker({ search }: { readonly search: OriginalSearch }):
           <Button
             label={`Free up ${formatBytes(totalBytes)}`}
             isBusy={isRunning}
-            onPress={() => startFlow((host) => confirmAndDelete(host, selection, filter))}
+            onPress={() =>
+              startFlow((host) => confirmAndDelete(host, selection, filter, openCheck))
+            }
           />
         )
       }
