@@ -27,6 +27,7 @@ test('a share that starts the app leads through Unlock and a folder choice', asy
   await expect(page.getByRole('heading', { name: 'Import 2 files' })).toBeVisible();
   await expect(page.getByTestId('file-thumbnail').first().locator('img')).toBeVisible();
   await captureScreen(page, 'share-receiver');
+  await getButton(page, 'Expand Papers').click();
   await page.getByRole('button', { name: /^Tax/ }).click();
   await finishImport(page);
   await waitForGallery(page);
