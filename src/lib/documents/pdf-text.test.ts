@@ -1,4 +1,4 @@
-import { PDFHexString, type PDFDocument } from 'pdf-lib';
+import { PDFDict, PDFHexString, PDFName, type PDFDocument } from 'pdf-lib';
 import { createTextPdf } from '../../../test/support/create-documents';
 import { loadWithPhoneGlobals } from '../../../test/support/phone-globals';
 import { isAbortError } from '../abort';
@@ -25,6 +25,20 @@ test("pages, lines and form fields are read with only the phone's globals", asyn
     pageCount: 3,
     isTruncated: false,
   });
+});
+
+test('a glyph that maps to no text adds no character', async () => {
+  const bytes = await createTextPdf(['deXed'], async (pdf) => {
+    await pdf.flush();
+    const [fontReference] = pdf.getPage(0).node.normalizedEntries().Font.values();
+    const cmap = pdf.context.stream(
+      'begincmap 1 begincodespacerange <00> <ff> endcodespacerange 3 beginbfchar <58> <> <64> <0064> <65> <0065> endbfchar endcmap',
+    );
+    pdf.context
+      .lookup(fontReference, PDFDict)
+      .set(PDFName.of('ToUnicode'), pdf.context.register(cmap));
+  });
+  expect((await readBytes(bytes)).pages).toEqual(['deed']);
 });
 
 test('reading stops after 1,000 pages', async () => {
