@@ -78,16 +78,18 @@ export async function extractVault(readFile: FileReader, password: string, chunk
     return content;
   }
 
-  function readThumbnail({ thumbBlobId, thumbOffset, thumbLength, packDirectoryIndex, blobId }) {
-    if (thumbLength === 0) return null;
-    const message = readBlobFile(packDirectoryIndex, thumbBlobId).subarray(
-      thumbOffset,
-      thumbOffset + thumbLength,
-    );
+  function readPackEntry(
+    { thumbBlobId, packDirectoryIndex, blobId },
+    label: string,
+    offset: number,
+    length: number,
+  ) {
+    if (!length) return null;
+    const message = readBlobFile(packDirectoryIndex, thumbBlobId).subarray(offset, offset + length);
     return decryptMessage(
       deriveBytes(32, 'pack', thumbBlobId),
       message,
-      Buffer.from(`thumbnail/${blobId}`),
+      Buffer.from(`${label}/${blobId}`),
     );
   }
 
@@ -98,7 +100,11 @@ export async function extractVault(readFile: FileReader, password: string, chunk
   return new Map(
     [...index.items.values()].map((item) => [
       getPath(item.folderId, item.name),
-      { content: readContent(item), thumbnail: readThumbnail(item) },
+      {
+        content: readContent(item),
+        thumbnail: readPackEntry(item, 'thumbnail', item.thumbOffset, item.thumbLength),
+        text: readPackEntry(item, 'text', item.textOffset, item.textLength)?.toString(),
+      },
     ]),
   );
 }

@@ -1,4 +1,5 @@
 import { FakeVaultStorage } from '../../../../test/fakes/fake-vault-storage';
+import { extractVault } from '../../../../test/format/reference-reader';
 import {
   openOnlyFile,
   openSmallVault,
@@ -10,6 +11,7 @@ import {
   createTestVault,
   reopenTestVault,
   SMALL_LIMITS,
+  TEST_PASSWORD,
 } from '../../../../test/support/create-test-vault';
 import { decryptSlots } from '../../../../test/support/index-stores';
 import { createOperationContext } from '../../../../test/support/operation-context';
@@ -54,6 +56,16 @@ test('text is stored outside the index, and shares a pack entry with the thumbna
     expect(plaintexts.join()).not.toContain('mortgage');
   }
   expect(Buffer.concat([...storage.getFiles().values()]).includes('mortgage')).toBe(false);
+});
+
+test('the reference reader finds the text where the format says', async () => {
+  const { vault, storage, items } = await createTextVault();
+  await vault.deleteItemsPermanently([items[1].id]);
+  await vault.close();
+  const files = storage.getFiles();
+  const readFile = (path) => (files.has(path) ? Buffer.from(files.get(path)) : undefined);
+  const extractedItems = await extractVault(readFile, TEST_PASSWORD, SMALL_LIMITS.chunkBytes);
+  expect([...extractedItems.values()].map(({ text }) => text)).toEqual([TEXTS[0]]);
 });
 
 test.each([false, true])(
