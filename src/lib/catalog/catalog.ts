@@ -32,7 +32,7 @@ const getFolderIds = ({ folderId }: Item): string[] => (folderId === null ? [] :
 export class Catalog {
   readonly source: CatalogSource;
   /** Text is not in the vault's index: its loader fills this, and then calls `publishChange`. */
-  readonly paperTexts = new PaperTexts();
+  readonly paperTexts: PaperTexts;
   private activeItems: readonly Item[] = [];
   private deletedItems: readonly Item[] = [];
   private favorites: readonly Item[] = [];
@@ -44,8 +44,9 @@ export class Catalog {
   private readonly papersBySort = new Map<PaperSort, readonly Item[]>();
   private readonly listeners = new Set<() => void>();
 
-  constructor(source: CatalogSource) {
+  constructor(source: CatalogSource, paperTexts = new PaperTexts()) {
     this.source = source;
+    this.paperTexts = paperTexts;
     this.resetLists();
     source.subscribe((itemChanges) => {
       if (itemChanges) this.applyChanges(getVisibleChanges(itemChanges, source));

@@ -87,8 +87,8 @@ export function SearchResults({ query }: { readonly query: SearchQuery }): React
   const pendingCount = useStore(getTextBackfill(session).pendingCount);
   const words = useMemo(() => listSearchWords(query.text), [query.text]);
   const papers = useMemo(
-    () => getCatalog(session).paperTexts.selectMatchingItems(items, words),
-    [items, session, words],
+    () => getCatalog(session).getSearchIndex().selectTextMatches(query, items),
+    [items, query, session],
   );
   const hasWords = words.length > 0;
   const coverageText = hasWords ? describeSearchCoverage(unsearchedCount, pendingCount) : null;

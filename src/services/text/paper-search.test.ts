@@ -72,14 +72,14 @@ test('each word may be in the name, the date or the text, and results keep their
   }
 });
 
-test('a new paper becomes searchable, and a deleted one leaves memory', async () => {
+test('a new paper becomes searchable, and a deleted one leaves the index', async () => {
   const { session, vault, items } = await createFixture([createTextItem('old.txt', 'deed')]);
   getPaperSearch(session).startLoading();
   const selectNames = createNameSelector(session, 'deed');
   await addTestItems(vault, [createTextItem('new.txt', 'deed')]);
   await waitUntil(() => selectNames().length === 2);
   await vault.deleteItemsPermanently([items[0].id]);
-  await waitUntil(() => getCatalog(session).paperTexts.getWords(items[0].id) === undefined);
+  await waitUntil(() => !getCatalog(session).paperTexts.hasText(items[0].id));
   expect(selectNames()).toEqual(['new.txt']);
 });
 

@@ -40,7 +40,7 @@ class PaperSearch {
     if (session.signal.aborted) return;
     getTextBackfill(session).discardTexts(damagedItems?.map(({ id }) => id) ?? []);
     const isUnsearched = (item: Item): boolean =>
-      catalog.paperTexts.getWords(item.id) === undefined &&
+      !catalog.paperTexts.hasText(item.id) &&
       (hasStoredText(item) || (isTextUnread(item) && canHaveText(item)));
     this.unsearchedCount.setState(papers.filter(isUnsearched).length);
     this.state = 'idle';

@@ -51,7 +51,7 @@ export class PaperTextLoader {
     for (const itemId of this.loadedPackIds.keys()) {
       if (retainedIds.has(itemId)) continue;
       this.loadedPackIds.delete(itemId);
-      this.catalog.paperTexts.deleteWords(itemId);
+      this.catalog.paperTexts.deleteText(itemId);
     }
   }
 }

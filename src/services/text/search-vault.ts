@@ -1,4 +1,5 @@
 import { Catalog } from '../../lib/catalog/catalog';
+import { PaperTexts } from '../../lib/catalog/search/paper-texts';
 import { decodeStoredText } from '../../lib/documents/stored-text';
 import { createFileTracker } from '../../lib/progress-tracker';
 import { skipUnreadableItem, type Item, type Vault } from '../../lib/vault';
@@ -14,7 +15,7 @@ export async function searchVault(
 ): Promise<readonly Item[]> {
   const { signal } = context;
   await vault.waitUntilLoaded();
-  const catalog = new Catalog(vault);
+  const catalog = new Catalog(vault, new PaperTexts(Infinity));
   const damagedItems = await new PaperTextLoader(vault, catalog).loadChanges(signal);
   const unreadItems = [...catalog.getPapers('date').filter(needsExtraction), ...damagedItems];
   const trackFile = createFileTracker(unreadItems, context);

@@ -1,10 +1,15 @@
 import { hasSliceEnded, yieldToEventLoop } from '../../time-slices';
-import type { Item } from '../../vault';
 import { listSearchWords } from './search-criteria';
 
 const CHUNK_LENGTH = 4000;
-/** In UTF-16 code units: the distinct words of about 60,000 pages. */
-const MAX_TOTAL_LENGTH = 80_000_000;
+/** An entry is one distinct word of one paper. This many take about 100 MB, for 40,000 pages. */
+const MAX_ENTRY_COUNT = 12_000_000;
+/** The memory of a new word without its characters, in entries. */
+const WORD_ENTRY_COUNT = 10;
+/** Each is in so many words that it is indexed as a word of every paper that contains it. */
+const FREQUENT_CHARACTERS = [...'abcdefghijklmnopqrstuvwxyz0123456789.'];
+
+export type WordsByItemId = ReadonlyMap<string, readonly string[]>;
 
 /** Splits between lines, or else between words, into parts that are quick to fold. */
 export function splitIntoChunks(text: string): string[] {
@@ -21,51 +26,92 @@ export function splitIntoChunks(text: string): string[] {
 }
 
 /**
- * The distinct folded words of each paper, in one string for a native `includes`. A query's word
- * has no separator, so it is in that string exactly if it is in the far longer text.
+ * An inverted index of the folded words of papers. A query's word has no separator, so it is in
+ * a paper exactly if it is part of one of its words, and one scan of the vocabulary finds those.
  */
 export class PaperTexts {
-  private readonly wordsByItemId = new Map<string, string>();
-  private totalLength = 0;
+  /** A text number stands for one call of `setPages`. */
+  private readonly textNumbersByWord = new Map<string, number[]>();
+  private readonly textNumberByItemId = new Map<string, number>();
+  /** Every word, between spaces. */
+  private vocabulary = ' ';
+  private textCount = 0;
+  /** Includes the entries of replaced and deleted texts, which stay until the lock. */
+  private entryCount = 0;
   private version = 0;
 
-  constructor(private readonly maxTotalLength = MAX_TOTAL_LENGTH) {}
+  constructor(private readonly maxEntryCount = MAX_ENTRY_COUNT) {}
 
   /** Increases with every change. */
   getVersion(): number {
     return this.version;
   }
 
-  getWords(itemId: string): string | undefined {
-    return this.wordsByItemId.get(itemId);
+  hasText(itemId: string): boolean {
+    return this.textNumberByItemId.has(itemId);
   }
 
-  /** The items whose text has at least one of `words`. */
-  selectMatchingItems(items: readonly Item[], words: readonly string[]): Item[] {
-    if (words.length === 0 || this.wordsByItemId.size === 0) return [];
-    return items.filter(({ id, textLength }) => {
-      const paperWords = textLength > 0 && this.wordsByItemId.get(id);
-      return paperWords && words.some((word) => paperWords.includes(word));
-    });
+  /** Which of `words` each paper has, by item id. A paper that has none is absent. */
+  findWords(words: readonly string[]): WordsByItemId {
+    const wordsByItemId = new Map<string, string[]>();
+    for (const word of words) {
+      const hasWord = this.markTexts(word);
+      this.textNumberByItemId.forEach((textNumber, itemId) => {
+        if (hasWord[textNumber] === 0) return;
+        const foundWords = wordsByItemId.get(itemId);
+        if (foundWords) foundWords.push(word);
+        else wordsByItemId.set(itemId, [word]);
+      });
+    }
+    return wordsByItemId;
   }
 
-  /** Leaves the item without words if they would exceed `maxTotalLength`. */
+  /** Leaves the item without text once the index has `maxEntryCount` entries. */
   async setPages(itemId: string, pages: readonly string[], signal: AbortSignal): Promise<void> {
-    const chunkWords: string[][] = [];
+    if (this.entryCount >= this.maxEntryCount) return this.deleteText(itemId);
+    const textNumber = this.textCount++;
     for (const chunk of splitIntoChunks(pages.join('\n'))) {
       if (hasSliceEnded()) await yieldToEventLoop(signal);
-      chunkWords.push(listSearchWords(chunk));
+      const words = listSearchWords(chunk);
+      const text = words.join('');
+      const characters = FREQUENT_CHARACTERS.filter((character) => text.includes(character));
+      this.addEntries(words.concat(characters), textNumber);
     }
-    const words = [...new Set(([] as string[]).concat(...chunkWords))].join(' ');
-    this.deleteWords(itemId);
-    if (this.totalLength + words.length > this.maxTotalLength) return;
-    this.wordsByItemId.set(itemId, words);
-    this.totalLength += words.length;
+    this.textNumberByItemId.set(itemId, textNumber);
+    this.version++;
   }
 
-  deleteWords(itemId: string): void {
-    this.totalLength -= this.getWords(itemId)?.length ?? 0;
-    this.wordsByItemId.delete(itemId);
+  deleteText(itemId: string): void {
+    this.textNumberByItemId.delete(itemId);
     this.version++;
+  }
+
+  private addEntries(words: readonly string[], textNumber: number): void {
+    for (let index = 0; index < words.length; index++) {
+      const word = words[index]!;
+      const textNumbers = this.textNumbersByWord.get(word);
+      if (!textNumbers) {
+        this.textNumbersByWord.set(word, [textNumber]);
+        this.vocabulary += `${word} `;
+        this.entryCount += WORD_ENTRY_COUNT + (word.length >> 1);
+      } else if (textNumbers[textNumbers.length - 1] !== textNumber) {
+        textNumbers.push(textNumber);
+        this.entryCount++;
+      }
+    }
+  }
+
+  /** 1 at the number of each text that has `queryWord`. */
+  private markTexts(queryWord: string): Uint8Array {
+    const vocabulary = FREQUENT_CHARACTERS.includes(queryWord) ? ` ${queryWord} ` : this.vocabulary;
+    const marks = new Uint8Array(this.textCount);
+    for (let offset = vocabulary.indexOf(queryWord); offset >= 0;) {
+      const endOffset = vocabulary.indexOf(' ', offset);
+      const word = vocabulary.slice(vocabulary.lastIndexOf(' ', offset) + 1, endOffset);
+      const textNumbers = this.textNumbersByWord.get(word) ?? [];
+      for (let index = textNumbers.length - 1; index >= 0; index--) marks[textNumbers[index]!] = 1;
+      offset = vocabulary.indexOf(queryWord, endOffset);
+    }
+    return marks;
   }
 }

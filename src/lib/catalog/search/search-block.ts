@@ -1,6 +1,6 @@
-import { updateSortedItems, type Item } from '../../vault';
+import type { Item } from '../../vault';
 import { foldText } from './fold-text';
-import type { PaperTexts } from './paper-texts';
+import type { WordsByItemId } from './paper-texts';
 import type { SearchCriteria, SearchTerm } from './search-criteria';
 
 /** An item's index within its block fits one byte. */
@@ -12,6 +12,10 @@ interface BlockText {
   /** Has one more entry than there are items. */
   readonly lineOffsets: readonly number[];
   readonly itemIndexByOffset: Uint8Array;
+}
+
+function isWithinIntervals({ timelineMs }: Item, intervals: SearchTerm['intervals']): boolean {
+  return intervals.some(({ startMs, endMs }) => startMs <= timelineMs && timelineMs < endMs);
 }
 
 /** Consecutive items of the timeline. An edit replaces the block. */
@@ -46,28 +50,21 @@ export class SearchBlock {
     return this.blockText;
   }
 
-  findItems({ terms, matchesFilters }: SearchCriteria, paperTexts: PaperTexts): readonly Item[] {
-    const items = this.addPapers(this.findByMetadata(terms), terms, paperTexts);
+  findItems(
+    { terms, matchesFilters }: SearchCriteria,
+    wordsByItemId: WordsByItemId,
+  ): readonly Item[] {
+    const items = this.findByMetadata(terms, this.findPaperIndexes(terms, wordsByItemId));
     return matchesFilters ? items.filter(matchesFilters) : items;
   }
 
-  /** Adds the items that satisfy `terms` only with the words inside them. */
-  private addPapers(
-    foundItems: readonly Item[],
-    terms: readonly SearchTerm[],
-    paperTexts: PaperTexts,
-  ): readonly Item[] {
-    const { items } = this;
-    if (foundItems.length === items.length) return foundItems;
-    const papers: Item[] = [];
-    for (const itemIndex of this.getPaperIndexes()) {
-      const item = items[itemIndex]!;
-      const paperWords = paperTexts.getWords(item.id);
-      if (!paperWords || foundItems.includes(item)) continue;
-      if (this.satisfiesTerms(itemIndex, terms, paperWords)) papers.push(item);
-    }
-    if (papers.length === 0) return foundItems;
-    return foundItems.length === 0 ? papers : updateSortedItems(foundItems, [], papers);
+  /** The papers that have a word of the query inside, and satisfy `terms`. */
+  private findPaperIndexes(terms: readonly SearchTerm[], wordsByItemId: WordsByItemId): number[] {
+    if (wordsByItemId.size === 0) return [];
+    return this.getPaperIndexes().filter((itemIndex) => {
+      const paperWords = wordsByItemId.get(this.items[itemIndex]!.id);
+      return paperWords && this.satisfiesTerms(itemIndex, terms, paperWords);
+    });
   }
 
   private getPaperIndexes(): readonly number[] {
@@ -76,7 +73,11 @@ export class SearchBlock {
     return this.paperIndexes;
   }
 
-  private findByMetadata(terms: readonly SearchTerm[]): readonly Item[] {
+  /** The result also has the items at `includedIndexes`, which are ascending. */
+  private findByMetadata(
+    terms: readonly SearchTerm[],
+    includedIndexes: readonly number[],
+  ): readonly Item[] {
     const newestMs = this.items[0]!.timelineMs;
     const oldestMs = this.items[this.items.length - 1]!.timelineMs;
     const pendingTerms: SearchTerm[] = [];
@@ -93,9 +94,9 @@ export class SearchBlock {
         needsDateTest = true;
         continue;
       }
-      if (!term.words) return [];
+      if (!term.words?.every((word) => this.hasWord(word)))
+        return includedIndexes.map((itemIndex) => this.items[itemIndex]!);
       for (const word of term.words) {
-        if (!this.hasWord(word)) return [];
         if (word.length > longestWord.length) longestWord = word;
         requiredWordCount++;
       }
@@ -103,7 +104,7 @@ export class SearchBlock {
     const needsItemTest = needsDateTest || requiredWordCount > 1;
     return pendingTerms.length === 0
       ? this.items
-      : this.scanText(longestWord, needsItemTest ? pendingTerms : null);
+      : this.scanText(longestWord, needsItemTest ? pendingTerms : null, includedIndexes);
   }
 
   private hasWord(word: string): boolean {
@@ -114,33 +115,64 @@ export class SearchBlock {
   }
 
   /** The items whose line has `word` and that satisfy `terms`. Every line has the empty word. */
-  private scanText(word: string, terms: readonly SearchTerm[] | null): Item[] {
+  private scanText(
+    word: string,
+    terms: readonly SearchTerm[] | null,
+    includedIndexes: readonly number[],
+  ): Item[] {
     const { text, lineOffsets, itemIndexByOffset } = this.loadText();
     const { items } = this;
     const needle = word || '\n';
     const foundItems: Item[] = [];
+    let includedCount = 0;
+    let nextIncludedIndex = includedIndexes[0] ?? MAX_BLOCK_SIZE;
     for (let offset = text.indexOf(needle); offset >= 0;) {
       const itemIndex = itemIndexByOffset[offset]!;
-      if (terms === null || this.satisfiesTerms(itemIndex, terms)) {
+      while (nextIncludedIndex < itemIndex) {
+        foundItems.push(items[nextIncludedIndex]!);
+        nextIncludedIndex = includedIndexes[++includedCount] ?? MAX_BLOCK_SIZE;
+      }
+      if (
+        itemIndex !== nextIncludedIndex &&
+        (terms === null || this.satisfiesTerms(itemIndex, terms))
+      ) {
         foundItems.push(items[itemIndex]!);
       }
       offset = text.indexOf(needle, lineOffsets[itemIndex + 1]);
     }
+    for (const itemIndex of includedIndexes.slice(includedCount))
+      foundItems.push(items[itemIndex]!);
     return foundItems;
   }
 
+  /** Plain loops, because this runs for thousands of items without a JIT. */
   private satisfiesTerms(
     itemIndex: number,
     terms: readonly SearchTerm[],
-    paperWords = '',
+    paperWords?: readonly string[],
   ): boolean {
-    const { text, lineOffsets } = this.loadText();
-    const line = text.slice(lineOffsets[itemIndex], lineOffsets[itemIndex + 1]);
-    const { timelineMs } = this.items[itemIndex]!;
-    return terms.every(
-      ({ words, intervals }) =>
-        words?.every((word) => line.includes(word) || paperWords.includes(word)) ||
-        intervals.some(({ startMs, endMs }) => startMs <= timelineMs && timelineMs < endMs),
-    );
+    for (let termIndex = 0; termIndex < terms.length; termIndex++) {
+      const { words, intervals } = terms[termIndex]!;
+      if (words && this.hasWords(itemIndex, words, paperWords)) continue;
+      if (intervals.length === 0 || !isWithinIntervals(this.items[itemIndex]!, intervals))
+        return false;
+    }
+    return true;
+  }
+
+  private hasWords(
+    itemIndex: number,
+    words: readonly string[],
+    paperWords: readonly string[] | undefined,
+  ): boolean {
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+      const word = words[wordIndex]!;
+      if (paperWords?.includes(word)) continue;
+      if (word === this.absentWord) return false;
+      const { text, lineOffsets } = this.loadText();
+      if (!text.slice(lineOffsets[itemIndex], lineOffsets[itemIndex + 1]).includes(word))
+        return false;
+    }
+    return true;
   }
 }

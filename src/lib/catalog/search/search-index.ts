@@ -10,11 +10,17 @@ import {
 import type { CatalogSource } from '../catalog-source';
 import { findPartitionPoint } from '../partition-point';
 import { getYears } from '../sections';
-import type { PaperTexts } from './paper-texts';
+import type { PaperTexts, WordsByItemId } from './paper-texts';
 import { MAX_BLOCK_SIZE, SearchBlock } from './search-block';
-import { createSearchCriteria, type SearchQuery } from './search-criteria';
+import { createSearchCriteria, listSearchWords, type SearchQuery } from './search-criteria';
 
 const COUNTRY_ABBREVIATIONS: Readonly<Record<string, string>> = { AE: 'UAE', GB: 'UK', US: 'USA' };
+
+interface QueryResults {
+  readonly queryKey: string;
+  readonly wordsByItemId: WordsByItemId;
+  readonly byBlock: WeakMap<SearchBlock, readonly Item[]>;
+}
 
 /** Folder paths and album names, keyed by their ids. */
 function getCollectionTexts({ folders, albums }: VaultIndex): Map<string | null, string> {
@@ -51,7 +57,7 @@ export class SearchIndex {
   private collectionTexts: Map<string | null, string>;
   private personTexts: Map<string, string>;
   /** After an edit, the latest query runs on the replaced blocks only. */
-  private latestResults = { queryKey: '', byBlock: new WeakMap<SearchBlock, readonly Item[]>() };
+  private latestResults: QueryResults | null = null;
 
   constructor(source: CatalogSource, sortedItems: readonly Item[], paperTexts: PaperTexts) {
     this.source = source;
@@ -96,18 +102,30 @@ export class SearchIndex {
 
   findItems(query: SearchQuery): readonly Item[] {
     this.updateNames();
-    const queryKey = JSON.stringify([query, this.paperTexts.getVersion()]);
-    if (queryKey !== this.latestResults.queryKey) {
-      this.latestResults = { queryKey, byBlock: new WeakMap() };
-    }
-    const { byBlock } = this.latestResults;
+    const { byBlock, wordsByItemId } = this.getResults(query);
     const criteria = createSearchCriteria(query, () => getYears(this.items));
     const results = this.blocks.map((block) => {
-      const items = byBlock.get(block) ?? block.findItems(criteria, this.paperTexts);
+      const items = byBlock.get(block) ?? block.findItems(criteria, wordsByItemId);
       byBlock.set(block, items);
       return items;
     });
     return ([] as Item[]).concat(...results);
+  }
+
+  /** Those of the query's `items` whose text has one of its words. */
+  selectTextMatches(query: SearchQuery, items: readonly Item[]): readonly Item[] {
+    const { wordsByItemId } = this.getResults(query);
+    if (wordsByItemId.size === 0) return [];
+    return items.filter((item) => item.textLength > 0 && wordsByItemId.has(item.id));
+  }
+
+  private getResults(query: SearchQuery): QueryResults {
+    const queryKey = JSON.stringify([query, this.paperTexts.getVersion()]);
+    if (queryKey !== this.latestResults?.queryKey) {
+      const wordsByItemId = this.paperTexts.findWords(listSearchWords(query.text));
+      this.latestResults = { queryKey, wordsByItemId, byBlock: new WeakMap() };
+    }
+    return this.latestResults;
   }
 
   /** Replaces the blocks whose folder, album or person names have changed. */
