@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionCapsule } from '../../components/controls/ActionCapsule';
 import { Button } from '../../components/controls/Button';
-import { IconButton } from '../../components/controls/IconButton';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { ViewOnlyNotice } from '../../components/items/ViewOnlyNotice';
