@@ -36,7 +36,7 @@ export const SAMPLE_ALBUMS: readonly SampleAlbum[] = [
     ageMonths: 3,
     photos: [
       ['Northern lights', 'aurora', 'night', 'favorite', 'copied'],
-      ['Fjord at noon', 'lake', 'day'],
+      ['Fjord at noon', 'lake', 'day', 'motion'],
       ['Valley fog', 'ridges', 'mist', 'portrait'],
       ['Ferry to Lofoten', 'sea', 'dawn'],
       ['Last light on Senja', 'lake', 'ember', 'portrait'],
