@@ -79,6 +79,17 @@ test('the filters keep recent items, favourites and items without a verified bac
   expect(await selectNames({ requiresBackup: true })).toEqual(['a', 'b', 'c']);
 });
 
+test('the video of a live photo is listed and filtered with its photo', async () => {
+  await fixture.updateItem('a', { motionVideoId: fixture.findItem('b').id, isFavorite: true });
+  await fixture.updateItem('b', { derivedFromId: fixture.findItem('a').id, derivation: 'motion' });
+  const { items } = selectOriginals(fixture.session, (await searchPhone()).originals, NO_FILTER);
+  expect(items.map(({ name }) => name).sort()).toEqual(['a', 'c']);
+  expect(await selectNames()).toEqual(['a', 'b', 'c']);
+  expect(await selectNames({ keepsFavorites: true })).toEqual(['c']);
+  await fixture.updateItem('a', DELETED);
+  expect(await selectNames()).toEqual(['c']);
+});
+
 test('a photo that was read without its location is listed only once its copy has it', async () => {
   const { phone } = fixture;
   phone.addFile('Camera/photo.jpg', JPEG, { locationRange: [20, 30] });
