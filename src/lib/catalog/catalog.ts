@@ -13,7 +13,7 @@ import { createItemGroups, updateItemGroups, type ItemGroups } from './item-grou
 import { PAPER_COMPARATORS, type PaperSort } from './papers/paper-order';
 import { isPaper } from './papers/paper-type';
 import { PaperTexts } from './search/paper-texts';
-import { SearchIndex } from './search/search-index';
+import { ItemSearch } from './search/item-search';
 import { getVisibleChanges } from './visible-changes';
 
 const MAX_FOLDER_VIEW_COUNT = 4;
@@ -38,7 +38,7 @@ export class Catalog {
   private favorites: readonly Item[] = [];
   private itemsByAlbum: ItemGroups = new Map();
   private itemsByFolder: ItemGroups | null = null;
-  private searchIndex: SearchIndex | null = null;
+  private itemSearch: ItemSearch | null = null;
   private version = 0;
   private readonly folderViews = new LRUCache<string, FolderView>({ max: MAX_FOLDER_VIEW_COUNT });
   private readonly papersBySort = new Map<PaperSort, readonly Item[]>();
@@ -110,9 +110,9 @@ export class Catalog {
     return this.itemsByFolder;
   }
 
-  getSearchIndex(): SearchIndex {
-    this.searchIndex ??= new SearchIndex(this.source, this.activeItems, this.paperTexts);
-    return this.searchIndex;
+  getItemSearch(): ItemSearch {
+    this.itemSearch ??= new ItemSearch(this.source, this.activeItems, this.paperTexts);
+    return this.itemSearch;
   }
 
   private resetLists(): void {
@@ -136,7 +136,7 @@ export class Catalog {
     this.favorites = activeMarkedItems.filter(isFavorite);
     this.itemsByAlbum = createItemGroups(activeMarkedItems, getAlbumIds);
     this.itemsByFolder = null;
-    this.searchIndex = null;
+    this.itemSearch = null;
     this.folderViews.clear();
     this.papersBySort.clear();
   }
@@ -173,7 +173,7 @@ export class Catalog {
         updateSortedItems(papers, removedPapers, addedPapers, comparator),
       );
     }
-    this.searchIndex?.updateItems(this.activeItems, removedItems.concat(addedItems));
+    this.itemSearch?.updateItems(this.activeItems, removedItems.concat(addedItems));
     this.favorites = updateSortedItems(
       this.favorites,
       removedItems.filter(isFavorite),

@@ -58,7 +58,7 @@ function createUncachedSelector(catalog: Catalog, query: ItemQuery): ItemSelecto
     case 'timeline':
       return () => catalog.getTimeline(query.folderId);
     case 'search':
-      return () => catalog.getSearchIndex().findItems(query);
+      return () => catalog.getItemSearch().findItems(query);
     case 'papers':
       return () => catalog.getPapers(query.sort);
     case 'favorites':

@@ -87,7 +87,7 @@ export function SearchResults({ query }: { readonly query: SearchQuery }): React
   const pendingCount = useStore(getTextBackfill(session).pendingCount);
   const words = useMemo(() => listSearchWords(query.text), [query.text]);
   const papers = useMemo(
-    () => getCatalog(session).getSearchIndex().selectTextMatches(query, items),
+    () => getCatalog(session).getItemSearch().selectTextMatches(query, items),
     [items, query, session],
   );
   const hasWords = words.length > 0;

@@ -51,7 +51,7 @@ export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>):
 
   useEffect(() => {
     if (loadState !== 'loaded') return;
-    getCatalog(session).getSearchIndex().buildBlocks(session.signal).catch(showError);
+    getCatalog(session).getItemSearch().buildBlocks(session.signal).catch(showError);
     getPaperSearch(session).startLoading();
   }, [loadState, session, showError]);
 

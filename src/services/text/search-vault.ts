@@ -24,5 +24,5 @@ export async function searchVault(
     const storedText = decodeStoredText((await extraction.catch(skipUnreadableItem))?.text);
     if (storedText) await catalog.paperTexts.setPages(item.id, storedText.pages, signal);
   }
-  return catalog.getSearchIndex().findItems({ type: 'search', text, filters: [], dateRange: null });
+  return catalog.getItemSearch().findItems({ type: 'search', text, filters: [], dateRange: null });
 }

@@ -1,12 +1,16 @@
 import fc from 'fast-check';
 import { FakeCatalogSource } from '../../../../test/fakes/fake-catalog-source';
-import { createFolderRecord, createItemRecord } from '../../../../test/support/catalog-records';
+import {
+  createFolderRecord,
+  createItemRecord,
+  generateLibrary,
+} from '../../../../test/support/catalog-records';
 import { Catalog } from '../catalog';
 import { foldText } from './fold-text';
 
 function searchIds(items, query) {
   return new Catalog(new FakeCatalogSource([{ type: 'addItems', items }]))
-    .getSearchIndex()
+    .getItemSearch()
     .findItems({ type: 'search', text: '', filters: [], dateRange: null, ...query })
     .map(({ id }) => id)
     .sort();
@@ -105,7 +109,7 @@ describe('details', () => {
   ];
   const findIds = (catalog, text) =>
     catalog
-      .getSearchIndex()
+      .getItemSearch()
       .findItems({ type: 'search', text, filters: [], dateRange: null })
       .map(({ id }) => id)
       .sort()
@@ -209,4 +213,21 @@ test.each([
     createItemRecord('scan', { isDocument: true, isFavorite: true }),
   ];
   expect(searchIds(items, { filters })).toEqual(expectedIds);
+});
+
+test('a result does not depend on the queries before it', () => {
+  const source = new FakeCatalogSource(generateLibrary(1, 600));
+  const findIds = (catalog, text) =>
+    catalog
+      .getItemSearch()
+      .findItems({ type: 'search', text, filters: [], dateRange: null })
+      .map(({ id }) => id);
+  const catalog = new Catalog(source);
+
+  for (const text of ['anna lisbon', 'march 2019 img', 'quokka pdf', 'pass port']) {
+    const prefixes = [...text].map((_, index) => text.slice(0, index + 1));
+    for (const query of [...prefixes, text.slice(3), ...prefixes.reverse()]) {
+      expect(findIds(catalog, query)).toEqual(findIds(new Catalog(source), query));
+    }
+  }
 });

@@ -1,53 +1,21 @@
-import { createCachedPlaceFinder, type Place } from '../../places/find-place';
+import { createCachedPlaceFinder } from '../../places/find-place';
 import { repeatInSlices } from '../../time-slices';
-import {
-  compareItems,
-  findSortedIndex,
-  getFolderPath,
-  type Item,
-  type VaultIndex,
-} from '../../vault';
+import { compareItems, findSortedIndex, type Item, type VaultIndex } from '../../vault';
 import type { CatalogSource } from '../catalog-source';
 import { findPartitionPoint } from '../partition-point';
 import { getYears } from '../sections';
-import type { PaperTexts, WordsByItemId } from './paper-texts';
-import { MAX_BLOCK_SIZE, SearchBlock } from './search-block';
+import { getCollectionTexts, getItemText, getPersonTexts } from './item-texts';
+import type { PaperTexts } from './paper-texts';
+import { MAX_BLOCK_SIZE, SearchBlock, type PaperMatches } from './search-block';
 import { createSearchCriteria, listSearchWords, type SearchQuery } from './search-criteria';
 
-const COUNTRY_ABBREVIATIONS: Readonly<Record<string, string>> = { AE: 'UAE', GB: 'UK', US: 'USA' };
-
-interface QueryResults {
+interface QueryResults extends PaperMatches {
   readonly queryKey: string;
-  readonly wordsByItemId: WordsByItemId;
   readonly byBlock: WeakMap<SearchBlock, readonly Item[]>;
 }
 
-/** Folder paths and album names, keyed by their ids. */
-function getCollectionTexts({ folders, albums }: VaultIndex): Map<string | null, string> {
-  return new Map([
-    ...folders.map(({ id }) => [id, ` /${getFolderPath(folders, id).join('/')}/`] as const),
-    ...albums.map(({ id, name }) => [id, ` ${name}`] as const),
-  ]);
-}
-
-function getPlaceText({ town, city, country, countryCode }: Place): string {
-  const abbreviation = COUNTRY_ABBREVIATIONS[countryCode] ?? '';
-  return ` ${town} ${city === town ? '' : city} ${country} ${abbreviation}`;
-}
-
-/** Person names, keyed by item id. */
-function getPersonTexts({ persons, faces }: VaultIndex): Map<string, string> {
-  const personNames = new Map(persons.map(({ id, name }) => [id, name]));
-  const personTexts = new Map<string, string>();
-  for (const { itemId, personId } of faces) {
-    if (personId === null) continue;
-    personTexts.set(itemId, `${personTexts.get(itemId) ?? ''} ${personNames.get(personId) ?? ''}`);
-  }
-  return personTexts;
-}
-
 /** Finds items by name, caption, keywords, folder, albums, persons, place, date and text. */
-export class SearchIndex {
+export class ItemSearch {
   private readonly source: CatalogSource;
   private readonly paperTexts: PaperTexts;
   private items: readonly Item[];
@@ -69,11 +37,11 @@ export class SearchIndex {
     this.personTexts = getPersonTexts(this.vaultIndex);
   }
 
-  /** Indexes between frames, ahead of the first keystroke. `findItems` indexes what remains. */
+  /** Folds texts between frames, ahead of the first keystroke. `findItems` folds what remains. */
   buildBlocks(signal: AbortSignal): Promise<void> {
     return repeatInSlices(this.blocks.length, signal, (blockIndex) => {
       this.updateNames();
-      this.blocks[blockIndex]?.loadText();
+      this.blocks[blockIndex]?.loadLines();
     });
   }
 
@@ -102,10 +70,10 @@ export class SearchIndex {
 
   findItems(query: SearchQuery): readonly Item[] {
     this.updateNames();
-    const { byBlock, wordsByItemId } = this.getResults(query);
+    const { byBlock, ...papers } = this.getResults(query);
     const criteria = createSearchCriteria(query, () => getYears(this.items));
     const results = this.blocks.map((block) => {
-      const items = byBlock.get(block) ?? block.findItems(criteria, wordsByItemId);
+      const items = byBlock.get(block) ?? block.findItems(criteria, papers);
       byBlock.set(block, items);
       return items;
     });
@@ -120,10 +88,11 @@ export class SearchIndex {
   }
 
   private getResults(query: SearchQuery): QueryResults {
-    const queryKey = JSON.stringify([query, this.paperTexts.getVersion()]);
+    const paperVersion = this.paperTexts.getVersion();
+    const queryKey = JSON.stringify([query, paperVersion]);
     if (queryKey !== this.latestResults?.queryKey) {
       const wordsByItemId = this.paperTexts.findWords(listSearchWords(query.text));
-      this.latestResults = { queryKey, wordsByItemId, byBlock: new WeakMap() };
+      this.latestResults = { queryKey, paperVersion, wordsByItemId, byBlock: new WeakMap() };
     }
     return this.latestResults;
   }
@@ -150,14 +119,8 @@ export class SearchIndex {
   }
 
   private readonly getItemText = (item: Item): string => {
-    const { collectionTexts } = this;
-    let text = item.name + (collectionTexts.get(item.folderId) ?? '');
-    if (item.caption !== null) text += ` ${item.caption}`;
-    if (item.keywords.length > 0) text += ` ${item.keywords.join(' ')}`;
-    if (item.albumIds.length > 0)
-      text += item.albumIds.map((albumId) => collectionTexts.get(albumId) ?? '').join('');
-    const place = this.findPlace(item);
-    return text + (place ? getPlaceText(place) : '') + (this.personTexts.get(item.id) ?? '');
+    const { collectionTexts, personTexts, findPlace } = this;
+    return getItemText(item, { collectionTexts, personTexts, findPlace });
   };
 
   /** Splits evenly, so that repeated insertions do not leave many tiny blocks. */
