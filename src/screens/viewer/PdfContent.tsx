@@ -102,19 +102,21 @@ export function PdfContent(props: OpenPageProps): ReactElement {
           onClose={() => setIsFinding(false)}
         />
       )}
-      <PdfView
-        ref={viewRef}
-        initialPageIndex={target?.pageIndex ?? lastPages.getPageIndex(item)}
-        uri={uri}
-        password={password}
-        scale={requestedScale}
-        onScaleChange={(scale) => setIsZoomed(scale >= MIN_ZOOMED_SCALE)}
-        onPageChange={handlePageChange}
-        onPress={isFinding ? () => Keyboard.dismiss() : onTap}
-        onError={(reason) =>
-          reason === 'passwordRequired' ? setIsPasswordRequired(true) : onUnsupported()
-        }
-      />
+      <View className="flex-1">
+        <PdfView
+          ref={viewRef}
+          initialPageIndex={target?.pageIndex ?? lastPages.getPageIndex(item)}
+          uri={uri}
+          password={password}
+          scale={requestedScale}
+          onScaleChange={(scale) => setIsZoomed(scale >= MIN_ZOOMED_SCALE)}
+          onPageChange={handlePageChange}
+          onPress={isFinding ? () => Keyboard.dismiss() : onTap}
+          onError={(reason) =>
+            reason === 'passwordRequired' ? setIsPasswordRequired(true) : onUnsupported()
+          }
+        />
+      </View>
       {page && (
         <>
           <ZoomControls isZoomed={isZoomed} onToggleZoom={toggleZoom} onZoomChange={onZoomChange} />
