@@ -11,6 +11,8 @@ const BUFFER_BYTES = 10 * 1024 * 1024;
 /** Of a larger entry. It covers a parser's steps back within the metadata of a video. */
 const WINDOW_BYTES = 4 * 1024 * 1024;
 const STEP_BYTES = 1024 * 1024;
+/** A sidecar takes no large buffer. */
+const MIN_POOLED_BYTES = 64 * 1024;
 
 export interface EntryContext {
   readonly decompressor: Decompressor;
@@ -39,7 +41,10 @@ export async function openEntryReader(
     throw new ArchiveError('entryDamaged', `empty content has CRC-32 ${crc32}`);
   }
   const dataOffset = await readDataOffset(archive, location);
-  const buffer = bufferPool.pop() ?? new Uint8Array(BUFFER_BYTES);
+  const isPooled = sizeBytes >= MIN_POOLED_BYTES;
+  const buffer = isPooled
+    ? (bufferPool.pop() ?? new Uint8Array(BUFFER_BYTES))
+    : new Uint8Array(sizeBytes);
   const ring = buffer.subarray(0, sizeBytes <= BUFFER_BYTES ? sizeBytes : WINDOW_BYTES);
   const queue = new PQueue({ concurrency: 1 });
   let stream: ByteStream | null = null;
@@ -101,7 +106,7 @@ export async function openEntryReader(
       if (isClosed) return;
       isClosed = true;
       await queue.add(resetStream);
-      bufferPool.push(buffer);
+      if (isPooled) bufferPool.push(buffer);
       await archive.close();
     },
   };

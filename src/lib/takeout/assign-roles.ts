@@ -92,8 +92,9 @@ export async function assignRoles<File extends TakeoutFile>(
 
   // The file in its year's directory is the one to store, so that its folder is the year's.
   const orderedMedia = [
-    ...media.filter(({ directory }) => !albumNames.has(directory)),
-    ...media.filter(({ directory }) => albumNames.has(directory)),
+    ...media.filter(({ isStored }) => isStored),
+    ...media.filter(({ isStored, directory }) => !isStored && !albumNames.has(directory)),
+    ...media.filter(({ isStored, directory }) => !isStored && albumNames.has(directory)),
   ];
   const repeatKeys = new Set<string>();
   await visitInSlices(orderedMedia, signal, (file) => {

@@ -23,6 +23,8 @@ export interface TakeoutFile {
   /** Equal for equal content. Null if unknown. */
   readonly contentKey: string | null;
   readonly document: TakeoutDocument | null;
+  /** An earlier run of this import has stored it. */
+  readonly isStored?: boolean;
   /** An item from an earlier import of another part. */
   readonly isInVault?: boolean;
 }
