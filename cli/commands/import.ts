@@ -1,12 +1,15 @@
 import { Command } from 'commander';
 import { ignoreStorageError } from '../../src/lib/vault';
+import { UNMATCHED_SIDECAR_MESSAGE } from '../../src/messages/archive-messages';
 import { describeImportCounts, SOURCE_ERROR_MESSAGES } from '../../src/messages/import-messages';
+import { openArchives } from '../../src/services/archive/open-archives';
 import { ImportJob } from '../../src/services/import/import-job';
 import { getImportCounts } from '../../src/services/import/import-outcome';
 import { runImport } from '../../src/services/import/run-import';
 import { extractMissingTexts } from '../../src/services/text/extract-texts';
 import { createNodeSourceReader, resolveSourcePaths } from '../adapters/node-source-reader';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
+import { zlibDecompressor } from '../adapters/zlib-decompressor';
 import { EXIT_FAILURE } from '../failure';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
@@ -14,11 +17,12 @@ import { runWithProgress } from '../progress';
 import { printError, printLines } from '../terminal';
 
 function printResult(job: ImportJob): void {
-  for (const { source, folderPath, failureCode } of job.getEntries()) {
-    if (failureCode)
-      printError(
-        `${[...folderPath, source.name].join('/')}: ${SOURCE_ERROR_MESSAGES[failureCode]}`,
-      );
+  for (const { source, folderPath, failureCode, status } of job.getEntries()) {
+    if (!failureCode && status !== 'unmatched') continue;
+    const message = failureCode
+      ? SOURCE_ERROR_MESSAGES[failureCode]
+      : `${UNMATCHED_SIDECAR_MESSAGE}.`;
+    printError(`${[...folderPath, source.name].join('/')}: ${message}`);
   }
   printLines([describeImportCounts(getImportCounts(job))]);
   if (job.countEntries('failed') > 0) process.exitCode = EXIT_FAILURE;
@@ -27,13 +31,21 @@ function printResult(job: ImportJob): void {
 async function runCommand(
   directory: string,
   paths: string[],
-  options: PasswordOptions & { readonly allowDuplicates?: boolean },
+  options: PasswordOptions & { readonly allowDuplicates?: boolean; readonly extract?: boolean },
 ): Promise<void> {
   const job = new ImportJob();
   const duplicatePolicy = options.allowDuplicates ? 'allow' : undefined;
-  job.addRequest({ folderId: null, duplicatePolicy, ...resolveSourcePaths(paths) });
+  const sourceReader = createNodeSourceReader();
+  const listing = resolveSourcePaths(paths);
+  // Before the password prompt, so that a bad archive is refused at once.
+  const sources = options.extract
+    ? await openArchives(sourceReader, listing, new AbortController().signal)
+    : listing;
+  job.addRequest({ folderId: null, duplicatePolicy, ...sources });
   const adapters = {
-    sourceReader: createNodeSourceReader(),
+    sourceReader,
+    decompressor: zlibDecompressor,
+    extractsArchives: options.extract,
     mediaDecoder: createSharpMediaDecoder(),
   };
   await runWithVault(directory, { ...options, access: 'write' }, async (vault, { sodium }) => {
@@ -51,9 +63,10 @@ async function runCommand(
 export const command = new Command('import')
   .summary('add files and directories')
   .description(
-    'Add files and directories. Directories become folders, without the files whose content is already intact anywhere in the vault. The original of a missing or damaged item repairs that item. Originals are never deleted.',
+    'Add files and directories. Directories become folders, without the files whose content is already intact anywhere in the vault. The original of a missing or damaged item repairs that item. The sidecars and albums of a Google Takeout are applied. Originals are never deleted.',
   )
   .argument('<VAULT_DIR>', 'vault directory')
   .argument('<PATH...>', 'files and directories to add')
+  .option('--extract', 'unpack .zip files, also those in directories')
   .option('--allow-duplicates', 'also add the files that the vault already holds')
   .action(runCommand);

@@ -39,3 +39,9 @@ export function isStoredUnchanged(page: Page, { name, buffer }: TestFile): Promi
     return buffer.equals(await vault.readItem(item));
   });
 }
+
+/** From the Gallery to the preview of the unpacked ZIP files. */
+export async function startUnpacking(page: Page, zipPaths: readonly string[]): Promise<void> {
+  await startImport(page, zipPaths);
+  await page.getByRole('button', { name: /^Unpack/ }).click();
+}

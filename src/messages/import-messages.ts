@@ -1,9 +1,13 @@
 import { formatCount, formatNumber } from '../lib/text/format';
+import { quoteName } from '../lib/text/format-name';
+import { UnpackError } from '../services/archive/open-archives';
 import type { ImportCounts, ImportOutcome } from '../services/import/import-outcome';
 import { SourceError, type SourceErrorCode } from '../services/import/source-error';
+import { ARCHIVE_ERROR_MESSAGES } from './archive-messages';
 import { describeShortage, describeStopCode } from './operation-messages';
 
 export const SOURCE_ERROR_MESSAGES: Readonly<Record<SourceErrorCode, string>> = {
+  ...ARCHIVE_ERROR_MESSAGES,
   accessRevoked: 'Keepstick is not allowed to read it.',
   driveRemoved: 'Its drive was removed.',
   notFound: 'It was not found.',
@@ -14,7 +18,25 @@ export const SOURCE_ERROR_MESSAGES: Readonly<Record<SourceErrorCode, string>> = 
   copyUnreadable: 'Its copy on the drive could not be read back.',
 };
 
-export const DELETE_ORIGINALS_QUESTION = 'Delete originals from phone?';
+export function getDeletionText({
+  archiveCount,
+}: Pick<ImportCounts, 'archiveCount'>): Record<'question' | 'deleteLabel' | 'keepLabel', string> {
+  if (archiveCount === 1) {
+    return {
+      question: 'Delete the ZIP file from phone?',
+      deleteLabel: 'Delete ZIP file',
+      keepLabel: 'No, keep it',
+    };
+  }
+  const keepLabel = 'No, keep them';
+  return archiveCount > 1
+    ? { question: 'Delete the ZIP files from phone?', deleteLabel: 'Delete ZIP files', keepLabel }
+    : { question: 'Delete originals from phone?', deleteLabel: 'Delete originals', keepLabel };
+}
+
+export function formatOriginalCount(originalCount: number, { archiveCount }: ImportCounts): string {
+  return formatCount(originalCount, archiveCount > 0 ? 'ZIP file' : 'original');
+}
 
 export function getDuplicateQuestion(duplicateCount: number): string {
   return `Import ${formatCount(duplicateCount, 'duplicate')}?`;
@@ -24,6 +46,8 @@ export const READ_BACK_FAILURE_MESSAGE =
   'The drive did not return what was written to it, and may be faulty. Keep your originals and run Check vault.';
 
 export function describeImportError(error: unknown): string | null {
+  if (error instanceof UnpackError)
+    return `${quoteName(error.details.name)} cannot be unpacked. ${SOURCE_ERROR_MESSAGES[error.code]}`;
   return error instanceof SourceError ? SOURCE_ERROR_MESSAGES[error.code] : null;
 }
 
@@ -35,6 +59,8 @@ export function describeImportCounts(counts: ImportCounts): string {
     repairedCount > 0 && `${formatNumber(repairedCount)} repaired`,
     skippedCount > 0 && `${formatNumber(skippedCount)} already in the vault`,
     addedLocationCount > 0 && `${formatCount(addedLocationCount, 'location')} added`,
+    counts.appliedCount > 0 && `${formatCount(counts.appliedCount, 'info file')} applied`,
+    counts.unmatchedCount > 0 && `${formatCount(counts.unmatchedCount, 'info file')} unmatched`,
     failedCount > 0 && `${formatNumber(failedCount)} failed`,
   ]
     .filter(Boolean)
@@ -70,7 +96,7 @@ export function describeRedactedCopies({ redactedCount }: ImportCounts): string 
 /** "2 originals deleted, 1 still on the phone" */
 export function describeDeletedOriginals(counts: ImportCounts): string {
   const { deletedOriginalCount, keptOriginalCount } = counts;
-  const deletedText = `${formatCount(deletedOriginalCount, 'original')} deleted`;
+  const deletedText = `${formatOriginalCount(deletedOriginalCount, counts)} deleted`;
   if (keptOriginalCount === 0) return deletedText;
   return `${deletedText}, ${formatNumber(keptOriginalCount)} still on the phone`;
 }
@@ -78,7 +104,7 @@ export function describeDeletedOriginals(counts: ImportCounts): string {
 export function describeDeletion({ deletion, counts }: ImportOutcome): string | null {
   switch (deletion) {
     case 'offered':
-      return DELETE_ORIGINALS_QUESTION;
+      return getDeletionText(counts).question;
     case 'interrupted':
       return 'Deleting the originals was interrupted.';
     case 'ended':

@@ -19,6 +19,7 @@ const PHASE_TITLES: Readonly<Record<OperationPhase, string>> = {
   findingFiles: 'Finding files',
   importing: 'Importing',
   preparing: 'Preparing',
+  readingDetails: 'Reading dates and albums',
   recovering: 'Recovering',
   repairingVault: 'Repairing vault',
   replacingDamagedItems: 'Replacing damaged items',

@@ -167,3 +167,14 @@ test('a directory that is a source of two vaults keeps its grant until both forg
   await retainGrants(platform, 'second', []);
   expect(directory.isGranted).toBe(false);
 });
+
+test('a picked archive keeps its grant until its import ends', async () => {
+  const platform = createAndroidPlatform();
+  const uri = 'content://com.android.providers.downloads.documents/document/7';
+  await writeJournal(platform, 'vault');
+  await platform.temporaryGrants!.takeFileGrant(uri, 'vault-operation');
+  await releaseUnusedGrants(createAndroidPlatform());
+  expect(phone.native.persistedUris).toContain(uri);
+  await endOperation(platform, 'vault');
+  expect(phone.native.persistedUris).not.toContain(uri);
+});

@@ -25,6 +25,10 @@ const grantSchema = z.object({
 const grantsSchema = z.record(z.string(), grantSchema).catch({});
 type GrantRecords = z.infer<typeof grantsSchema>;
 
+function createRecord(isPermanent: boolean): GrantRecords[string] {
+  return { isPermanent, operationIds: [], vaultIds: [], unassignedCount: 0 };
+}
+
 /**
  * Opens every directory prompt, and records what each grant is for. The records are not encrypted,
  * because one vault's session cannot read another's operations; they hold hashes and random ids.
@@ -54,12 +58,9 @@ export class AndroidDirectoryGrants implements TemporaryGrants {
       if (isTemporary) this.unassignedCounts.set(id, this.getUnassignedCount(id) + 1);
       else this.permanentIds.add(id);
       await this.updateRecords((records) => {
-        const record = (records[id] ??= {
-          isPermanent: earlierUris.some((uri) => this.getGrantId(uri) === id),
-          operationIds: [],
-          vaultIds: [],
-          unassignedCount: 0,
-        });
+        const record = (records[id] ??= createRecord(
+          earlierUris.some((uri) => this.getGrantId(uri) === id),
+        ));
         if (isTemporary) record.unassignedCount++;
         else record.isPermanent = true;
       }).catch(createErrorRecorder('saveGrant'));
@@ -85,6 +86,15 @@ export class AndroidDirectoryGrants implements TemporaryGrants {
       record.unassignedCount = Math.max(0, record.unassignedCount - 1);
     });
     this.unassignedCounts.set(id, Math.max(0, this.getUnassignedCount(id) - 1));
+  }
+
+  takeFileGrant(uri: string, operationId: string): Promise<void> {
+    return this.updateRecords(async (records) => {
+      // A document that is shared from a tree has that tree's id, and releasing one would end both.
+      if (TREE_URI_PATTERN.test(uri)) return;
+      await this.native.takeGrant(uri);
+      (records[this.getGrantId(uri)] ??= createRecord(false)).operationIds.push(operationId);
+    });
   }
 
   retainGrants(vaultId: string, uris: readonly string[]): Promise<void> {

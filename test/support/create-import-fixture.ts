@@ -1,4 +1,5 @@
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
+import { zlibDecompressor } from '../../cli/adapters/zlib-decompressor';
 import { getFolderPath } from '../../src/lib/vault/model/folder-path';
 import type { Vault } from '../../src/lib/vault/runtime/vault';
 import type { MediaDecoder } from '../../src/ports/media-decoder';
@@ -48,6 +49,7 @@ export async function createImportFixture(options?: Parameters<typeof createTest
     sourceReader: sources,
     sourceDeleter: sources,
     mediaDecoder,
+    decompressor: zlibDecompressor,
     device: { hasPermission: async () => sources.hasLocationAccess },
   };
 

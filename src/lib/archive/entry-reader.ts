@@ -26,6 +26,10 @@ export interface EntryReader extends RandomAccessReader {
   readContent(): Promise<Uint8Array | null>;
 }
 
+export function isEntryReader(reader: RandomAccessReader): reader is EntryReader {
+  return 'readContent' in reader;
+}
+
 /**
  * Makes an entry seekable without a temporary file. Its latest bytes stay in a ring buffer; a read
  * beyond them inflates up to its offset, and one before them starts again. Reading from start to

@@ -14,9 +14,9 @@ export function isShortVideo({ kind, durationMs }: Item): boolean {
   return kind === 'video' && durationMs !== null && durationMs <= MAX_DURATION_MS;
 }
 
-/** Equal for `IMG_0001.HEIC` and `img_0001.mov` in one folder. */
+/** Equal for `IMG_0001.HEIC` and `img_0001.mov` in one folder, as for `PXL_1.MP.jpg` and `PXL_1.MP`. */
 export function getSiblingKey({ folderId, name }: Item): string {
-  return `${folderId}/${getNameKey(splitFileName(name).stem)}`;
+  return `${folderId}/${getNameKey(splitFileName(name).stem).replace(/\.mp$/, '')}`;
 }
 
 /** Any two files with one name, or from one copy, share the date that either gives. */

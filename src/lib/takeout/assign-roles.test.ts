@@ -160,8 +160,8 @@ test.each([
   const roles = await assignRoles(files, [], signal);
   expect(files.slice(0, 3).map((file) => roles.get(file))).toMatchObject([
     { type: 'album', albumName },
-    { albumName, isRepeat: true },
-    { albumName: undefined, isRepeat: false },
+    { albumName, repeatOf: files[2] },
+    { albumName: undefined, repeatOf: undefined },
   ]);
 });
 

@@ -16,8 +16,8 @@ export interface MediaRole<File> {
   readonly albumName: string | undefined;
   /** The file of which it is an edited copy. */
   readonly original: File | undefined;
-  /** Another file has its name and `contentKey`. Only a hash can prove them equal. */
-  readonly isRepeat: boolean;
+  /** The first other file with its name and `contentKey`. Only a hash can prove them equal. */
+  readonly repeatOf: File | undefined;
 }
 
 export type FileRole<File> =
@@ -96,7 +96,7 @@ export async function assignRoles<File extends TakeoutFile>(
     ...media.filter(({ isStored, directory }) => !isStored && !albumNames.has(directory)),
     ...media.filter(({ isStored, directory }) => !isStored && albumNames.has(directory)),
   ];
-  const repeatKeys = new Set<string>();
+  const firstFiles = new Map<string, File>();
   await visitInSlices(orderedMedia, signal, (file) => {
     const candidate = companions.get(file);
     const document = sidecarsByFile.get(candidate?.original ?? file)?.document;
@@ -108,10 +108,10 @@ export async function assignRoles<File extends TakeoutFile>(
 
     const { stem, extension } = splitTakeoutName(file.name);
     const repeatKey = `${details?.isDeleted}/${file.contentKey}/${stem}${extension}`;
-    const isRepeat = file.contentKey !== null && repeatKeys.has(repeatKey);
-    repeatKeys.add(repeatKey);
+    const repeatOf = firstFiles.get(repeatKey);
+    if (!repeatOf && file.contentKey !== null) firstFiles.set(repeatKey, file);
     if (details ?? albumName ?? original) {
-      roles.set(file, { type: 'media', details, albumName, original, isRepeat });
+      roles.set(file, { type: 'media', details, albumName, original, repeatOf });
     }
   });
   return roles;

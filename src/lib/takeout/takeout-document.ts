@@ -67,6 +67,10 @@ function toDetails(sidecar: z.infer<typeof sidecarSchema>): TakeoutDetails {
   };
 }
 
+export function isDocumentName(name: string): boolean {
+  return /\.json$/i.test(name);
+}
+
 /** Null unless the parsed JSON has the form of a sidecar or of an album's metadata. */
 export function parseTakeoutDocument(json: unknown): TakeoutDocument | null {
   const sidecar = sidecarSchema.safeParse(json).data;

@@ -1,6 +1,7 @@
 import type { Derivation, Item } from '../../lib/vault';
 
 export const DERIVATION_LABELS: Readonly<Record<Derivation, string>> = {
+  edit: 'Edited copy',
   enhance: 'Enhanced copy',
   trace: 'Trace photo',
 };

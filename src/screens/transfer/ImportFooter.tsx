@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/controls/Button';
 import { Text } from '../../components/primitives/Text';
 import { useSession } from '../../hooks/session/use-session';
-import { DELETE_ORIGINALS_QUESTION, getDuplicateQuestion } from '../../messages/import-messages';
+import { getDeletionText, getDuplicateQuestion } from '../../messages/import-messages';
 import type { ImportRecord } from '../../services/import/import-operation';
 import { importDuplicates, skipDuplicates } from '../../services/import/start-import';
 
@@ -64,12 +64,13 @@ export function ImportFooter(props: ImportFooterProps): ReactElement {
     );
   }
   if (!canDelete) return <Button label="Done" onPress={onClose} />;
+  const text = getDeletionText(record.outcome?.counts ?? { archiveCount: 0 });
   return (
     <Question
-      title={DELETE_ORIGINALS_QUESTION}
+      title={text.question}
       message="Each copy is read back and checked first."
-      defaultAnswer={{ label: 'No, keep them', onPress: onClose }}
-      otherAnswer={{ label: 'Delete originals', onPress: onDelete }}
+      defaultAnswer={{ label: text.keepLabel, onPress: onClose }}
+      otherAnswer={{ label: text.deleteLabel, onPress: onDelete }}
     />
   );
 }

@@ -3,6 +3,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { formatCount } from '../../lib/text/format';
+import { describeUnmatchedSidecars } from '../../messages/archive-messages';
 import {
   describeDeletedOriginals,
   describeDeniedSources,
@@ -11,6 +12,7 @@ import {
 import type { ImportJob } from '../../services/import/import-job';
 import type { ImportRecord } from '../../services/import/import-operation';
 import {
+  countOriginals,
   findKeptOriginals,
   getImportCounts,
   type ImportCounts,
@@ -23,16 +25,19 @@ interface JobResult {
   readonly counts: ImportCounts;
   readonly keptIndices: readonly number[];
   readonly externalIndices: readonly number[];
+  readonly externalCount: number;
   readonly missingIndices: readonly number[];
 }
 
 export function getJobResult(job: ImportJob): JobResult {
+  const externalIndices = job.findEntryIndices((entry) => entry.originalOutcome === 'notOnPhone');
   return {
     counts: getImportCounts(job),
     keptIndices: findKeptOriginals(job),
-    externalIndices: job.findEntryIndices((entry) => entry.originalOutcome === 'notOnPhone'),
+    externalIndices,
+    externalCount: countOriginals(job, externalIndices),
     missingIndices: job.findEntryIndices(
-      ({ status }) => status === 'failed' || status === 'waiting',
+      ({ status }) => status === 'failed' || status === 'waiting' || status === 'unmatched',
     ),
   };
 }
@@ -62,7 +67,8 @@ interface ImportNoticesProps {
 
 /** Says which originals were deleted, and why the others stay. */
 export function ImportNotices({ result, isFinished }: ImportNoticesProps): ReactElement {
-  const { counts, externalIndices } = result;
+  const { counts, externalCount } = result;
+  const unmatchedMessage = describeUnmatchedSidecars(counts.unmatchedCount);
   const deniedMessage = describeDeniedSources(counts);
   const redactedMessage = describeRedactedCopies(counts);
   // An unfinished import has its own action, which leads here.
@@ -77,6 +83,7 @@ export function ImportNotices({ result, isFinished }: ImportNoticesProps): React
   return (
     <>
       {deniedMessage && <Notice message={deniedMessage} />}
+      {unmatchedMessage && <Notice message={unmatchedMessage} />}
       {redactedMessage && (
         <Notice
           icon="map-pin"
@@ -84,10 +91,10 @@ export function ImportNotices({ result, isFinished }: ImportNoticesProps): React
           action={canAddLocations ? { label: 'Add locations', onPress: addLocations } : undefined}
         />
       )}
-      {externalIndices.length > 0 && (
+      {externalCount > 0 && (
         <Notice
           icon="cloud"
-          message={`${formatCount(externalIndices.length, 'original stays', 'originals stay')} in place. Keepstick deletes only from this phone's own storage, never from a cloud, a drive or another app.`}
+          message={`${formatCount(externalCount, 'original stays', 'originals stay')} in place. Keepstick deletes only from this phone's own storage, never from a cloud, a drive or another app.`}
         />
       )}
       {counts.deletedOriginalCount + counts.keptOriginalCount > 0 && (

@@ -3,6 +3,7 @@ import type { IconName } from '../../components/primitives/Icon';
 import type { Tone } from '../../components/primitives/tone';
 import { formatBytes } from '../../lib/text/format';
 import { formatFolderPath } from '../../lib/text/format-name';
+import { UNMATCHED_SIDECAR_MESSAGE } from '../../messages/archive-messages';
 import { SOURCE_ERROR_MESSAGES } from '../../messages/import-messages';
 import {
   hasSizeMismatch,
@@ -11,6 +12,7 @@ import {
   type OriginalOutcome,
 } from '../../services/import/import-entry';
 import type { ImportJob } from '../../services/import/import-job';
+import { isMergedRepeat } from '../../services/takeout/repeat-entries';
 import { FileRow } from './FileRow';
 
 const STATUS_STYLES: Readonly<
@@ -22,6 +24,9 @@ const STATUS_STYLES: Readonly<
   imported: { label: 'Imported', icon: 'check-circle', tone: 'success' },
   repaired: { label: 'Repaired its item', icon: 'tool', tone: 'success' },
   skipped: { label: 'Already in the vault', icon: 'check-circle', tone: 'secondary' },
+  matched: { label: 'Info file, not applied yet', icon: 'circle', tone: 'secondary' },
+  applied: { label: 'Info file, applied', icon: 'check-circle', tone: 'secondary' },
+  unmatched: { label: UNMATCHED_SIDECAR_MESSAGE, icon: 'help-circle', tone: 'accent' },
   failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
 };
 
@@ -37,7 +42,9 @@ export const ORIGINAL_OUTCOME_LABELS: Readonly<Record<OriginalOutcome, string>> 
 
 function describeStatus(job: ImportJob, entry: ImportEntry): string {
   const { status, failureCode, source, itemId = '' } = entry;
-  const { label } = STATUS_STYLES[status];
+  const label = isMergedRepeat(entry)
+    ? 'Repeated in the export, stored once'
+    : STATUS_STYLES[status].label;
   if (failureCode) return `${label}, but not updated from its original`;
   if (hasSizeMismatch(entry) && source.sizeBytes)
     return `${label}, but its source reported another size (${formatBytes(source.sizeBytes)})`;

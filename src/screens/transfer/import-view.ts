@@ -5,6 +5,7 @@ import {
   describeImportCounts,
   describeImportStop,
   describeRedactedCopies,
+  getDeletionText,
   getDuplicateQuestion,
 } from '../../messages/import-messages';
 import { importOperation } from '../../services/import/import-operation';
@@ -16,7 +17,8 @@ import { confirmAndDeleteOriginals } from './use-original-deletion';
 function getTone({ counts, deletion }: ImportOutcome): OutcomeDescription['tone'] {
   if (counts.failedCount > 0 || deletion === 'interrupted') return 'failure';
   const hasOpenQuestion =
-    deletion === 'offered' || counts.redactedCount + counts.undecidedCount > 0;
+    deletion === 'offered' ||
+    counts.redactedCount + counts.undecidedCount + counts.unmatchedCount > 0;
   return hasOpenQuestion || counts.keptOriginalCount > 0 ? 'notice' : 'success';
 }
 
@@ -49,7 +51,10 @@ export const importView = defineOperationView(importOperation, {
     }
     const onPress = (): void =>
       void confirmAndDeleteOriginals(session, record, sheets).catch(showError);
-    const actions = outcome.deletion === 'offered' ? [{ label: 'Delete originals', onPress }] : [];
+    const actions =
+      outcome.deletion === 'offered'
+        ? [{ label: getDeletionText(outcome.counts).deleteLabel, onPress }]
+        : [];
     return { ...describeImport(outcome), actions };
   },
 });

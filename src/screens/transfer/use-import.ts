@@ -17,6 +17,7 @@ import {
 } from '../../services/sources/source-operations';
 import { chooseOption } from '../backup/choose-backup';
 import { runSessionFlow, type SessionFlowHost } from '../backup/flow-host';
+import { chooseUnpacking } from './choose-unpacking';
 import { requestLocationAccess } from './location-access';
 import { getStartedImportId } from './use-import-tasks';
 
@@ -36,9 +37,17 @@ export async function importSources(host: SessionFlowHost, request: ImportReques
   getStartedImportId(session).setState(startImport(session, request));
 }
 
+async function importPickedFiles(
+  host: SessionFlowHost,
+  pickedRequest: ImportRequest,
+): Promise<void> {
+  const request = await chooseUnpacking(host, pickedRequest);
+  if (request) await importSources(host, request);
+}
+
 async function importFiles(host: SessionFlowHost, folderId: string | null): Promise<void> {
   const files = await host.runSystemUi(() => host.platform.filePicker.pickFiles());
-  if (files.length > 0) await importSources(host, { folderId, files, duplicatePolicy: 'ask' });
+  if (files.length > 0) await importPickedFiles(host, { folderId, files, duplicatePolicy: 'ask' });
 }
 
 /** Explains which directories Android refuses, and opens the picker. */
@@ -87,7 +96,7 @@ export function useImport(): ImportActions {
     return {
       importFiles: (folderId) => startFlow((host) => importFiles(host, folderId)),
       importDirectory: (folderId) => startFlow((host) => importDirectory(host, folderId)),
-      importSources: (request) => startFlow((host) => importSources(host, request)),
+      importSources: (request) => startFlow((host) => importPickedFiles(host, request)),
     };
   }, [platform, session]);
 }

@@ -3,10 +3,11 @@ import { useSheets, type Sheets } from '../../components/sheets/use-sheets';
 import { useStore } from '../../hooks/app/use-store';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
-import { formatCount } from '../../lib/text/format';
+import { formatOriginalCount, getDeletionText } from '../../messages/import-messages';
 import { checkOriginals } from '../../services/import/delete-originals';
 import type { ImportJob } from '../../services/import/import-job';
-import type { ImportRecord } from '../../services/import/import-operation';
+import { getImportJob, type ImportRecord } from '../../services/import/import-operation';
+import { countOriginals, getImportCounts } from '../../services/import/import-outcome';
 import {
   getDeletingImportIds,
   runOriginalDeletion,
@@ -27,13 +28,16 @@ export function confirmAndDeleteOriginals(
   sheets: Sheets,
 ): Promise<void> {
   return runOriginalDeletion(session, record, ({ verifiedEntryIndices, isCacheBypassed }) => {
-    const confirmLabel = `Delete ${formatCount(verifiedEntryIndices.length, 'original')}`;
+    const job = getImportJob(session, record);
+    const counts = getImportCounts(job);
+    const originalCount = countOriginals(job, verifiedEntryIndices);
+    const confirmLabel = `Delete ${formatOriginalCount(originalCount, counts)}`;
     return sheets.confirmAction({
       title: `${confirmLabel}?`,
       message: isCacheBypassed
         ? 'The copies were read back from the drive and match. They will be your only copies unless you make a backup.'
         : 'The copies match, but the drive itself could not be re-read: this phone may have answered from its memory. A faulty drive would go unnoticed, so make a backup first.',
-      cancelLabel: 'No, keep them',
+      cancelLabel: getDeletionText(counts).keepLabel,
       confirmLabel,
       isDestructive: true,
     });

@@ -24,6 +24,7 @@ import { CaptionField } from './CaptionField';
 import { InfoSection } from './InfoSection';
 
 const DERIVATION_LABELS: Readonly<Record<Derivation, string>> = {
+  edit: 'Edited from',
   enhance: 'Enhanced from',
   trace: 'Traced from',
 };

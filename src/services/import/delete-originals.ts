@@ -1,4 +1,5 @@
 import { throwIfAborted } from '../../lib/abort';
+import { isArchiveEntryUri } from '../../lib/archive/entry-uri';
 import { runAndClose } from '../../lib/byte-io';
 import { createErrorRecorder, ignoreExpectedError } from '../../lib/error-log';
 import {
@@ -12,8 +13,20 @@ import {
 import type { Platform } from '../../ports/platform';
 import { isStorageError } from '../../ports/storage-error';
 import { createFileTracker } from '../../lib/progress-tracker';
+import {
+  createSourceChecker,
+  deleteArchives,
+  findCompleteArchives,
+  type SourceChecker,
+} from '../archive/delete-archives';
 import type { OperationContext } from '../session/vault-session';
-import { hasSizeMismatch, isStored, type ImportEntry, type OriginalOutcome } from './import-entry';
+import {
+  getStoredItem,
+  hasSizeMismatch,
+  isStored,
+  type ImportEntry,
+  type OriginalOutcome,
+} from './import-entry';
 import type { ImportJob } from './import-job';
 import { digestSource, openSource } from './open-source';
 import { SourceError } from './source-error';
@@ -29,14 +42,14 @@ export interface ReadBackResult {
   readonly isCacheBypassed: boolean;
 }
 
-/** A redacted original has the hash of its copy, so no later check would notice the loss. */
-function isDeletionCandidate(entry: ImportEntry): boolean {
-  return isStored(entry) && !entry.originalOutcome && !entry.mayLackLocation;
-}
-
-function getStoredItem(vault: Vault, { itemId }: ImportEntry): Item | null {
-  const item = itemId ? vault.getItem(itemId) : undefined;
-  return item && !item.deletedAt ? item : null;
+function selectCandidates(vault: Vault, job: ImportJob, entryIndices: readonly number[]): number[] {
+  const archivedIndices = new Set([...findCompleteArchives(vault, job).values()].flat());
+  return entryIndices.filter((entryIndex) => {
+    const entry = job.getEntry(entryIndex);
+    // A redacted original has the hash of its copy, so no later check would notice the loss.
+    if (entry.originalOutcome || entry.mayLackLocation) return false;
+    return isArchiveEntryUri(entry.source.uri) ? archivedIndices.has(entryIndex) : isStored(entry);
+  });
 }
 
 /** A picked directory can contain a backup or another vault, or be inside this one. */
@@ -45,31 +58,31 @@ function isVaultFileName(name: string): boolean {
   return isBlob || KEY_RECORD_FILES.some((path) => path === name);
 }
 
-/** The entry's item, or the reason why its original must stay. */
+/** The entry's item, or the reason why its original must stay. Null for an album's metadata. */
 async function checkEligibility(
-  { vault, sourceDeleter }: Dependencies,
+  vault: Vault,
+  checker: SourceChecker,
   entry: ImportEntry,
-): Promise<Item | OriginalOutcome> {
+): Promise<Item | OriginalOutcome | null> {
   if (hasSizeMismatch(entry)) return 'differs';
-  if (isVaultFileName(entry.source.name)) return 'notAllowed';
-  const isAllowed = await sourceDeleter
+  if (isVaultFileName(entry.source.name) && !isArchiveEntryUri(entry.source.uri))
+    return 'notAllowed';
+  const isAllowed = await checker
     .canDeleteSource(entry.source.uri)
     .catch(createErrorRecorder('checkOriginal'));
-  return isAllowed ? (getStoredItem(vault, entry) ?? 'notInVault') : 'notAllowed';
+  if (!isAllowed) return 'notAllowed';
+  return entry.albumName ? null : (getStoredItem(vault, entry) ?? 'notInVault');
 }
 
 /**
  * An `unconfirmed` original that can still be deleted is a candidate again. Any other stays
  * unconfirmed, because a deleted document and an ended grant both deny access.
  */
-async function resolveUnconfirmedOriginals(
-  { sourceDeleter }: Dependencies,
-  job: ImportJob,
-): Promise<void> {
+async function resolveUnconfirmedOriginals(checker: SourceChecker, job: ImportJob): Promise<void> {
   for (const entryIndex of job.findEntryIndices(
     (entry) => entry.originalOutcome === 'unconfirmed',
   )) {
-    const check = sourceDeleter.canDeleteSource(job.getEntry(entryIndex).source.uri);
+    const check = checker.canDeleteSource(job.getEntry(entryIndex).source.uri);
     if (await check.catch(ignoreExpectedError))
       job.updateEntry(entryIndex, { originalOutcome: undefined });
   }
@@ -84,21 +97,24 @@ export async function checkOriginals(
   job: ImportJob,
   signal: AbortSignal,
 ): Promise<boolean> {
-  await resolveUnconfirmedOriginals(dependencies, job);
-  const entryIndices = job.findEntryIndices((entry) => isStored(entry) && !entry.originalOutcome);
+  const { vault } = dependencies;
+  const checker = createSourceChecker(dependencies.sourceDeleter);
+  await resolveUnconfirmedOriginals(checker, job);
+  const entryIndices = job.findEntryIndices(
+    (entry) => (isStored(entry) || isArchiveEntryUri(entry.source.uri)) && !entry.originalOutcome,
+  );
   for (const entryIndex of entryIndices) {
     const { uri } = job.getEntry(entryIndex).source;
-    const isOnPhone = await dependencies.sourceDeleter
-      .isOnPhone(uri)
-      .catch(createErrorRecorder('checkOriginal'));
+    const isOnPhone = await checker.isOnPhone(uri).catch(createErrorRecorder('checkOriginal'));
     if (signal.aborted) return false;
     // An original that cannot be reached, its grant having ended, may well be on the phone.
     if (isOnPhone === false) job.updateEntry(entryIndex, { originalOutcome: 'notOnPhone' });
   }
   if (job.hasFailedReadBack) return false;
-  for (const entry of job.getEntries().filter(isDeletionCandidate)) {
+  for (const entryIndex of selectCandidates(vault, job, [...job.getEntries().keys()])) {
     if (signal.aborted) break;
-    if (typeof (await checkEligibility(dependencies, entry)) === 'object') return true;
+    const eligibility = await checkEligibility(vault, checker, job.getEntry(entryIndex));
+    if (typeof eligibility !== 'string') return true;
   }
   return false;
 }
@@ -111,22 +127,28 @@ export async function readBackCopies(
   entryIndices: readonly number[] = [...job.getEntries().keys()],
 ): Promise<ReadBackResult> {
   const { signal } = context;
-  await resolveUnconfirmedOriginals(dependencies, job);
-  const candidateIndices = entryIndices.filter((index) => isDeletionCandidate(job.getEntry(index)));
+  const { vault } = dependencies;
+  const checker = createSourceChecker(dependencies.sourceDeleter);
+  await resolveUnconfirmedOriginals(checker, job);
+  const candidateIndices = selectCandidates(vault, job, entryIndices);
   const sources = candidateIndices.map((entryIndex) => job.getEntry(entryIndex).source);
   const trackFile = createFileTracker(sources, context);
   const verifiedEntryIndices: number[] = [];
+  const verifiedBlobIds = new Set<string>();
   let isCacheBypassed = true;
 
   for (const entryIndex of candidateIndices) {
     throwIfAborted(signal);
     const entry = job.getEntry(entryIndex);
     await trackFile(entry.source, async (onProgress) => {
-      const item = await checkEligibility(dependencies, entry);
+      const item = await checkEligibility(vault, checker, entry);
       if (typeof item === 'string') return job.updateEntry(entryIndex, { originalOutcome: item });
       try {
-        const result = await dependencies.vault.verifyItem(item, { signal, onProgress });
-        isCacheBypassed &&= result.isCacheBypassed;
+        if (item && !verifiedBlobIds.has(item.blobId)) {
+          const result = await vault.verifyItem(item, { signal, onProgress });
+          isCacheBypassed &&= result.isCacheBypassed;
+          verifiedBlobIds.add(item.blobId);
+        }
         verifiedEntryIndices.push(entryIndex);
       } catch (error) {
         if (!isItemReadError(error)) throw error;
@@ -174,11 +196,15 @@ export async function deleteOriginals(
   { verifiedEntryIndices }: ReadBackResult,
   context: OperationContext,
 ): Promise<void> {
-  const sources = verifiedEntryIndices.map((entryIndex) => job.getEntry(entryIndex).source);
+  await deleteArchives(dependencies, job, verifiedEntryIndices, context.signal);
+  const fileIndices = verifiedEntryIndices.filter(
+    (entryIndex) => !isArchiveEntryUri(job.getEntry(entryIndex).source.uri),
+  );
+  const sources = fileIndices.map((entryIndex) => job.getEntry(entryIndex).source);
   const trackFile = createFileTracker(sources, context);
   // A file that was picked twice has two entries.
   const deletedUris = new Set<string>();
-  for (const entryIndex of verifiedEntryIndices) {
+  for (const entryIndex of fileIndices) {
     const entry = job.getEntry(entryIndex);
     const originalOutcome = await trackFile(entry.source, async (onProgress) =>
       deletedUris.has(entry.source.uri)

@@ -60,8 +60,11 @@ export async function describeSource(
 ): Promise<SourceDescription> {
   if (source.reader) {
     const metadata = await readMediaMetadata(source.reader, name, details);
-    const bytes = await readRawPreview(source.reader, metadata.mime);
-    const previewSource = bytes ? { bytes } : { uri };
+    const bytes =
+      (await readRawPreview(source.reader, metadata.mime)) ??
+      (metadata.kind === 'photo' ? await source.readContent?.() : null);
+    const fileSource = source.readContent ? null : { uri };
+    const previewSource = bytes ? { bytes } : fileSource;
     return { metadata, hasPartialMetadata: false, content: source, previewSource };
   }
 

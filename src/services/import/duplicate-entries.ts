@@ -1,10 +1,12 @@
+import { isMergedRepeat } from '../takeout/repeat-entries';
 import type { ImportEntry } from './import-entry';
 import type { ImportJob } from './import-job';
 
 /** False for a source that added a location to its item, and for one that may be deleted. */
 export function isSkippedDuplicate(job: ImportJob, entry: ImportEntry): boolean {
   const { status, itemId = '', originalOutcome } = entry;
-  if (status !== 'skipped' || job.replacedItemIds.redacted.has(itemId)) return false;
+  if (status !== 'skipped' || isMergedRepeat(entry) || job.replacedItemIds.redacted.has(itemId))
+    return false;
   return originalOutcome !== 'deleted' && originalOutcome !== 'unconfirmed';
 }
 

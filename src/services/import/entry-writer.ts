@@ -15,7 +15,7 @@ import { createFolderProvider } from './import-folders';
 import type { ImportJob } from './import-job';
 import type { SourceMatch } from './match-source';
 import type { OpenSource } from './open-source';
-import { canHoldLocation } from './redaction';
+import { canBeRedacted, canHoldLocation } from './redaction';
 
 const DECODE_CONCURRENCY = 2;
 
@@ -117,7 +117,8 @@ export function createEntryWriter(
         ...(match
           ? getReplacementResult(job, entry, match)
           : { status: 'imported', hasPartialMetadata, ...pipeResult }),
-        mayLackLocation: !hasLocationAccess && canHoldLocation(metadata),
+        mayLackLocation:
+          !hasLocationAccess && canBeRedacted(entry.source.uri) && canHoldLocation(metadata),
       };
       const defect = match?.defect ?? null;
       entryIndicesByBlobId.set(id, entryIndex);

@@ -7,6 +7,7 @@ import {
   type Vault,
   type VaultIndex,
 } from '../../lib/vault';
+import { findGroupItemIds, getGroupKey } from '../takeout/repeat-entries';
 import type { ImportEntry } from './import-entry';
 import { createFolderFinder } from './import-folders';
 import type { ImportJob } from './import-job';
@@ -69,10 +70,10 @@ function findItemsByPath(
   const existingItems = new Map<number, Item[]>();
   if (entryIndicesByKey.size === 0) return existingItems;
   for (const item of index.items) {
-    if (item.deletedAt) continue;
     for (const entryIndex of entryIndicesByKey.get(getChildKey(item.folderId, item.name)) ?? []) {
-      if ((job.getEntry(entryIndex).source.sizeBytes || item.sizeBytes) !== item.sizeBytes)
-        continue;
+      const { source, sidecar } = job.getEntry(entryIndex);
+      if (item.deletedAt && !sidecar?.isDeleted) continue;
+      if ((source.sizeBytes || item.sizeBytes) !== item.sizeBytes) continue;
       existingItems.set(entryIndex, [...(existingItems.get(entryIndex) ?? []), item]);
     }
   }
@@ -123,8 +124,12 @@ export class ExistingItems {
     }
     this.ownItems = findItemsByPath(index, job, newIndices);
     const { excludedIds } = this;
+    const groupItemIds = findGroupItemIds(job);
     for (const entryIndex of entryIndices) {
-      const { itemId, provisionalItemId } = job.getEntry(entryIndex);
+      const entry = job.getEntry(entryIndex);
+      const joinsGroup = entry.repeatOfUri !== undefined || this.skipsDuplicate(entryIndex);
+      const groupItemId = joinsGroup ? groupItemIds.get(getGroupKey(entry)) : undefined;
+      const { itemId = groupItemId, provisionalItemId } = entry;
       const item = itemId && itemId !== provisionalItemId && vault.getItem(itemId);
       if (item) this.ownItems.set(entryIndex, [item]);
       if (provisionalItemId) excludedIds.add(provisionalItemId);

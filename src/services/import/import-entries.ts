@@ -14,13 +14,15 @@ import { checkFreeSpace } from '../../lib/free-space';
 import { createFileTracker } from '../../lib/progress-tracker';
 import { runConcurrently } from '../../lib/run-concurrently';
 import type { OperationContext } from '../session/vault-session';
+import type { DocumentCache } from '../takeout/read-documents';
+import { findDueEntries } from '../takeout/repeat-entries';
 import { createEntryWriter } from './entry-writer';
 import { ExistingItems } from './existing-items';
-import { isPending, isStored, type Tracking } from './import-entry';
+import { isStored, type Tracking } from './import-entry';
 import type { ImportJob } from './import-job';
 import { matchSource, type SourceMatch } from './match-source';
 import { digestSource, type OpenSource } from './open-source';
-import { canHoldLocation } from './redaction';
+import { canBeRedacted, canHoldLocation } from './redaction';
 import { SourceError } from './source-error';
 import { getCurrentSize, openStableSource, requireHash } from './stable-source';
 
@@ -31,11 +33,14 @@ const LARGE_FILE_BYTES = 32 * 1024 * 1024;
 
 export interface ImportDependencies extends Pick<
   Platform,
-  'sodium' | 'sourceReader' | 'mediaDecoder'
+  'sodium' | 'sourceReader' | 'mediaDecoder' | 'decompressor'
 > {
   readonly vault: Vault;
   /** Absent on a computer, which redacts no location. */
   readonly device?: Pick<Device, 'hasPermission'>;
+  /** Whether the ZIP files that are found in directories are unpacked. */
+  readonly extractsArchives?: boolean;
+  readonly documentCache?: DocumentCache;
   /** Applies a `selection` other than `all` to the directory at `path` within its source. */
   readonly selectFiles?: (
     tracking: Tracking,
@@ -45,7 +50,7 @@ export interface ImportDependencies extends Pick<
 }
 
 /** An entry needs no space if it is a probable duplicate, or has an own item that is complete. */
-async function getRequiredBytes(
+export async function getRequiredBytes(
   vault: Vault,
   job: ImportJob,
   entryIndices: readonly number[],
@@ -65,7 +70,7 @@ async function getRequiredBytes(
     .reduce((sum, { source }) => sum + estimateStoredBytes(source.sizeBytes ?? 0), 0);
 }
 
-/** Imports the job's pending entries. What was written is committed even if this rejects. */
+/** Imports the job's due entries. What was written is committed even if this rejects. */
 export async function importEntries(
   dependencies: ImportDependencies,
   job: ImportJob,
@@ -75,7 +80,7 @@ export async function importEntries(
   const { signal } = context;
   const hasLocationAccess = (await device?.hasPermission('mediaLocation')) ?? true;
   if (hasLocationAccess) job.queueLocationRechecks();
-  const entryIndices = job.findEntryIndices(isPending);
+  const entryIndices = findDueEntries(job);
   const existingItems = await ExistingItems.create(vault, job, entryIndices, signal);
   const requiredBytes = await getRequiredBytes(vault, job, entryIndices, existingItems, signal);
   await checkFreeSpace(vault.storage, requiredBytes);
@@ -85,6 +90,9 @@ export async function importEntries(
   const largeFileQueue = new PQueue({ concurrency: 1 });
   const writer = createEntryWriter(dependencies, job, hasLocationAccess);
   const claimedItemIds = new Set<string>();
+
+  const readsLocation = (entryIndex: number): boolean =>
+    hasLocationAccess || !canBeRedacted(job.getEntry(entryIndex).source.uri);
 
   async function openEntry(entryIndex: number): Promise<OpenSource> {
     const { source, provisionalItemId } = job.getEntry(entryIndex);
@@ -113,7 +121,7 @@ export async function importEntries(
         hasPartialMetadata: isKept && entry.hasPartialMetadata,
         itemId: match.item.id,
         storedBytes: match.item.sizeBytes,
-        mayLackLocation: !hasLocationAccess && canHoldLocation(match.item),
+        mayLackLocation: !readsLocation(entryIndex) && canHoldLocation(match.item),
         isRecheckDue: false,
       });
     }
@@ -128,7 +136,7 @@ export async function importEntries(
   }
 
   async function storeEntry(entryIndex: number, options: TransferOptions): Promise<void> {
-    const { itemId, provisionalItemId, storedBytes } = job.getEntry(entryIndex);
+    const { itemId, provisionalItemId, storedBytes, sidecar } = job.getEntry(entryIndex);
     if (provisionalItemId && !existingItems.hasCandidates(entryIndex, storedBytes))
       return applyMatch(entryIndex, null, options);
     const openContent = (): Promise<OpenSource> => openEntry(entryIndex);
@@ -137,7 +145,14 @@ export async function importEntries(
         return writer.writeEntry(entryIndex, source, null, options);
       const digest = await digestSource(sodium, source, options);
       const candidates = existingItems.getCandidates(entryIndex, digest);
-      const request = { ...digest, openContent, itemId, hasLocationAccess, signal };
+      const request = {
+        ...digest,
+        openContent,
+        itemId,
+        hasLocationAccess: readsLocation(entryIndex),
+        isDeleted: sidecar?.isDeleted,
+        signal,
+      };
       await applyMatch(entryIndex, await matchSource(dependencies, candidates, request), options);
     });
   }

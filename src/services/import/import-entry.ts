@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { isArchiveEntryUri } from '../../lib/archive/entry-uri';
+import type { Item, Vault } from '../../lib/vault';
 import type { SourceFile } from '../../ports/source-files';
 import { SOURCE_ERROR_CODES } from './source-error';
 
@@ -30,6 +32,11 @@ export const importRequestSchema = listingSchema.partial().extend({
   folderId: z.string().nullable(),
   /** By default `allow` for `files`, and otherwise `skip`. */
   duplicatePolicy: duplicatePolicySchema.optional(),
+  /** The ZIP files that hold some of `directories`. */
+  archives: z
+    .array(z.object({ uri: z.string(), fileCount: z.number() }))
+    .readonly()
+    .optional(),
   /** For a request of one directory. */
   tracking: trackingSchema.optional(),
 });
@@ -44,9 +51,21 @@ const defectSchema = z.enum(['damaged', 'redacted']);
 const resultSchema = z.object({
   /**
    * `written`: the blob is on the drive and awaits its commit. `repaired`: it replaced the blob of
-   * a damaged item. `skipped`: the vault already had its item.
+   * a damaged item. `skipped`: the vault already had its item. A Takeout document is never stored: it
+   * is `unmatched`, or `matched` until its file is stored and then `applied`.
    */
-  status: z.enum(['waiting', 'importing', 'written', 'imported', 'repaired', 'skipped', 'failed']),
+  status: z.enum([
+    'waiting',
+    'importing',
+    'written',
+    'imported',
+    'repaired',
+    'skipped',
+    'failed',
+    'matched',
+    'applied',
+    'unmatched',
+  ]),
   /** The item that holds the source's content. */
   itemId: z.string().optional(),
   /** The item's metadata came from only the start of an unseekable source. */
@@ -76,7 +95,24 @@ const sidecarSchema = z
   })
   .partial();
 
+/** A source of this import, or an item of an earlier one. */
+const referenceSchema = z.object({ uri: z.string(), itemId: z.string() }).partial();
+
+/** What an item receives once it, and its `original`, are stored. */
+const linkSchema = z.object({
+  target: referenceSchema,
+  sidecar: sidecarSchema.optional(),
+  albumName: z.string().optional(),
+  original: referenceSchema.optional(),
+});
+
 const entryStateSchema = resultSchema.extend({
+  /** The source that this one probably repeats, as a Takeout album's copy does. */
+  repeatOfUri: z.string().optional(),
+  /** Of a sidecar, the file that it describes. */
+  owner: referenceSchema.optional(),
+  /** Of an album's metadata. */
+  albumName: z.string().optional(),
   tracking: trackingSchema.optional(),
   /** An item that the vault already had takes only what it lacks, and is never deleted. */
   sidecar: sidecarSchema.optional(),
@@ -116,6 +152,7 @@ export const importChangeSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('setFolder'), pathKey: z.string(), folderId: z.string() }),
   z.object({ type: z.literal('addReplacement'), defect: defectSchema, itemId: z.string() }),
+  z.object({ type: z.literal('setLinks'), links: z.array(linkSchema).readonly() }),
   z.object({ type: z.literal('clearPendingFolders') }),
   z.object({ type: z.literal('retryFailures') }),
 ]);
@@ -125,6 +162,8 @@ export type ImportRequest = Readonly<z.infer<typeof importRequestSchema>>;
 export type DirectoryScan = z.infer<typeof scanSchema>;
 export type Tracking = z.infer<typeof trackingSchema>;
 export type FileSelection = Tracking['selection'];
+export type FileReference = z.infer<typeof referenceSchema>;
+export type ItemLink = z.infer<typeof linkSchema>;
 export type ItemDefect = z.infer<typeof defectSchema>;
 export type EntryResult = Readonly<z.infer<typeof resultSchema>>;
 export type ImportStatus = EntryResult['status'];
@@ -146,6 +185,13 @@ export interface ImportEntry extends ImportTarget, Readonly<z.infer<typeof entry
 
 export function isStored({ status }: EntryResult): boolean {
   return status === 'imported' || status === 'repaired' || status === 'skipped';
+}
+
+/** Null if it is deleted. An archive cannot be deleted in part, so its own trash counts as stored. */
+export function getStoredItem(vault: Vault, { itemId, sidecar, source }: ImportEntry): Item | null {
+  const item = itemId ? vault.getItem(itemId) : undefined;
+  const isArchivedTrash = sidecar?.isDeleted && isArchiveEntryUri(source.uri);
+  return item && (!item.deletedAt || isArchivedTrash) ? item : null;
 }
 
 export function isInFlight({ status }: EntryResult): boolean {

@@ -120,6 +120,7 @@ export function createFolderProvider(
       const nextEntries = job
         .getEntries()
         .slice(entryIndex + 1, entryIndex + windowEntryCount)
+        .filter(({ repeatOfUri }) => !repeatOfUri)
         .filter((nextEntry) => nextEntry.status === 'waiting' || nextEntry.status === 'importing');
       windowEntryCount = Math.min(windowEntryCount * 2, MAX_WINDOW_ENTRY_COUNT);
       return (await ensureFolders(vault, job, [entry, ...nextEntries]))[0] ?? null;

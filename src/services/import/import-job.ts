@@ -1,3 +1,4 @@
+import { isDocumentName } from '../../lib/takeout/takeout-document';
 import type { Item } from '../../lib/vault';
 import type { SourceDirectory } from '../../ports/source-files';
 import { createStore } from '../store';
@@ -12,6 +13,7 @@ import {
   type ImportStatus,
   type ImportTarget,
   type ItemDefect,
+  type ItemLink,
 } from './import-entry';
 
 /** Bounds the work that a killed process repeats, and the time to encode one batch. */
@@ -40,6 +42,11 @@ export class ImportJob {
   pendingFolders: ImportTarget[] = [];
   /** The folder of each directory, by path key. */
   readonly folderIds = new Map<string, string>();
+  /** Files were found, or are tried again, since sidecars were last matched. */
+  hasUnplannedEntries = false;
+  pendingLinks: readonly ItemLink[] = [];
+  /** By archive URI, system files included. */
+  readonly archiveFileCounts = new Map<string, number>();
   /** By source id. */
   readonly trackedDirectories = new Map<string, TrackedDirectory>();
   /** Changed in place, since a copy per update would be quadratic. */
@@ -103,6 +110,11 @@ export class ImportJob {
   setFolder(pathKey: string, folderId: string): void {
     if (this.folderIds.get(pathKey) === folderId) return;
     this.commitChange({ type: 'setFolder', pathKey, folderId });
+  }
+
+  /** Replaces `pendingLinks`, and clears `hasUnplannedEntries`. */
+  setLinks(links: readonly ItemLink[]): void {
+    this.commitChange({ type: 'setLinks', links });
   }
 
   clearPendingFolders(): void {
@@ -183,7 +195,12 @@ export class ImportJob {
         const target = { folderId, folderPath: [], duplicatePolicy, tracking };
         const fileTarget = { ...target, duplicatePolicy: duplicatePolicy ?? 'allow' };
         for (const source of files) this.addEntry({ ...fileTarget, source, status: 'waiting' });
-        for (const source of directories) this.queueDirectory(target, source);
+        // Only picked files ask: an archive that was picked with them skips, as a directory does.
+        const directoryPolicy = duplicatePolicy === 'ask' ? 'skip' : duplicatePolicy;
+        for (const source of directories)
+          this.queueDirectory({ ...target, duplicatePolicy: directoryPolicy }, source);
+        for (const { uri, fileCount } of change.request.archives ?? [])
+          this.archiveFileCounts.set(uri, fileCount);
         if (tracking && directories[0]) {
           const { sourceId } = tracking;
           this.trackedDirectories.set(sourceId, { sourceId, directory: directories[0], folderId });
@@ -203,6 +220,9 @@ export class ImportJob {
         return void this.folderIds.set(change.pathKey, change.folderId);
       case 'addReplacement':
         return void this.replacedItemIds[change.defect].add(change.itemId);
+      case 'setLinks':
+        this.hasUnplannedEntries = false;
+        return void (this.pendingLinks = change.links);
       case 'clearPendingFolders':
         return void (this.pendingFolders = []);
       case 'retryFailures':
@@ -224,6 +244,7 @@ export class ImportJob {
       duplicatePolicy,
       tracking,
     };
+    this.hasUnplannedEntries ||= scan.files.length > 0;
     if (scan.files.length + scan.directories.length === 0) this.pendingFolders.push(target);
     for (const source of scan.files) this.addEntry({ ...target, source, status: 'waiting' });
     const child = { ...target, ancestorUris: [...ancestorUris, uri] };
@@ -244,8 +265,11 @@ export class ImportJob {
       if (!failureCode) this.addEntry(entry);
       else if (isStored(entry)) this.addEntry({ ...entry, isRecheckDue: true });
       else if (entry.isDirectory) this.queueDirectory(target, source);
-      else
-        this.addEntry({ ...target, source, itemId, sidecar, status: 'waiting', isSizeStale: true });
+      else {
+        const state = { itemId, sidecar, repeatOfUri: entry.repeatOfUri, isSizeStale: true };
+        this.addEntry({ ...target, ...state, source, status: 'waiting' });
+        this.hasUnplannedEntries ||= isDocumentName(source.name);
+      }
     }
   }
 

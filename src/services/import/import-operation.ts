@@ -15,6 +15,7 @@ import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
 import { createImportSelector } from '../sources/file-selectors';
 import { recordImport } from '../sources/record-import';
+import { getDocumentCache } from '../takeout/read-documents';
 import { checkOriginals } from './delete-originals';
 import {
   importChangeSchema,
@@ -83,6 +84,7 @@ export const importOperation: OperationDefinition<ImportRequest[], ImportChange[
       const dependencies = {
         ...platform,
         vault,
+        documentCache: getDocumentCache(session),
         selectFiles: createImportSelector(session, signal),
       };
       const job = getImportJob(session, context);

@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { getArchiveUri, isArchiveEntryUri } from '../../lib/archive/entry-uri';
+import { isMergedRepeat } from '../takeout/repeat-entries';
 import { isSkippedDuplicate, isUndecidedDuplicate } from './duplicate-entries';
 import type { ImportEntry } from './import-entry';
 import type { ImportJob } from './import-job';
@@ -10,6 +12,11 @@ const countsSchema = z.object({
   /** Of the skipped, those that "Import anyway" applies to, and of these, those that ask. */
   duplicateCount: z.number().default(0),
   undecidedCount: z.number().default(0),
+  /** Takeout's sidecars and album metadata. */
+  appliedCount: z.number().default(0),
+  unmatchedCount: z.number().default(0),
+  /** 0 unless every source is in an archive. */
+  archiveCount: z.number().default(0),
   failedCount: z.number(),
   /** Of the failed, those that Android does not let the app read, or no longer. */
   deniedCount: z.number(),
@@ -48,13 +55,27 @@ export function findKeptOriginals(job: ImportJob): number[] {
   );
 }
 
+/** An archive is one original, however many entries it has. */
+export function countOriginals(job: ImportJob, entryIndices: readonly number[]): number {
+  const keys = entryIndices.map((entryIndex) => {
+    const { uri } = job.getEntry(entryIndex).source;
+    return isArchiveEntryUri(uri) ? getArchiveUri(uri) : entryIndex;
+  });
+  return new Set(keys).size;
+}
+
 export function getImportCounts(job: ImportJob): ImportCounts {
   const countEntries = (predicate: (entry: ImportEntry) => unknown): number =>
     job.getEntries().filter(predicate).length;
+  const isArchived = job.getEntries().every(({ source }) => isArchiveEntryUri(source.uri));
+  const deletedIndices = job.findEntryIndices((entry) => entry.originalOutcome === 'deleted');
   return {
     importedCount: job.countEntries('imported'),
     repairedCount: job.replacedItemIds.damaged.size,
-    skippedCount: job.countEntries('skipped'),
+    skippedCount: job.countEntries('skipped') - countEntries(isMergedRepeat),
+    appliedCount: job.countEntries('applied'),
+    unmatchedCount: job.countEntries('unmatched'),
+    archiveCount: isArchived ? job.archiveFileCounts.size : 0,
     duplicateCount: countEntries((entry) => isSkippedDuplicate(job, entry)),
     undecidedCount: countEntries((entry) => isUndecidedDuplicate(job, entry)),
     failedCount: job.countEntries('failed'),
@@ -63,7 +84,7 @@ export function getImportCounts(job: ImportJob): ImportCounts {
     ),
     redactedCount: countEntries((entry) => entry.mayLackLocation),
     addedLocationCount: job.replacedItemIds.redacted.size,
-    deletedOriginalCount: countEntries((entry) => entry.originalOutcome === 'deleted'),
-    keptOriginalCount: findKeptOriginals(job).length,
+    deletedOriginalCount: countOriginals(job, deletedIndices),
+    keptOriginalCount: countOriginals(job, findKeptOriginals(job)),
   };
 }

@@ -17,6 +17,8 @@ interface MatchRequest {
   /** The item that this import has already made from, or matched with, the source. */
   readonly itemId: string | undefined;
   readonly hasLocationAccess: boolean;
+  /** The source belongs in Recently deleted, so an item there can hold it. */
+  readonly isDeleted: boolean | undefined;
   readonly signal: AbortSignal;
 }
 
@@ -69,7 +71,8 @@ export async function matchSource(
   async function matchItem(item: Item): Promise<SourceMatch | null> {
     const condition = await assessItem(dependencies, candidates, item, request);
     // The user may have deleted the item since the import started.
-    if (!condition || dependencies.vault.getItem(item.id)?.deletedAt !== null) return null;
+    const currentItem = dependencies.vault.getItem(item.id);
+    if (!condition || !currentItem || (currentItem.deletedAt && !request.isDeleted)) return null;
     const hasUncheckedItems = items.length + identicalItems.length > 0;
     const defect = condition === 'intact' ? null : condition;
     return { item, contentHash: request.contentHash, defect, hasUncheckedItems };

@@ -1,4 +1,5 @@
 import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
+import { isEntryReader, type EntryReader } from '../../lib/archive/entry-reader';
 import { createReaderStream } from '../../lib/byte-io';
 import { createErrorRecorder } from '../../lib/error-log';
 import { createContentHasher, type Item, type TransferOptions } from '../../lib/vault';
@@ -13,6 +14,8 @@ const READ_BYTES = 1024 * 1024;
 export interface OpenSource extends ByteStream {
   /** Null if the source is not seekable. */
   readonly reader: RandomAccessReader | null;
+  /** Only for an entry of an archive, whose URI no decoder can open. */
+  readonly readContent?: EntryReader['readContent'];
 }
 
 /** Another app can stall a call indefinitely, and a lock must not wait for it. */
@@ -46,7 +49,10 @@ export async function openSource(
       },
       close: () => file.close(),
     };
-    return { ...createReaderStream(reader), reader };
+    const readContent = isEntryReader(file)
+      ? () => file.readContent().catch(throwSourceError)
+      : undefined;
+    return { ...createReaderStream(reader), reader, readContent };
   }
 
   const stream = await runUntilAborted(signal, () => sourceReader.openStream(uri), closeFile);

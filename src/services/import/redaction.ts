@@ -1,3 +1,4 @@
+import { isArchiveEntryUri } from '../../lib/archive/entry-uri';
 import { createContentHasher, type Item, type ItemMetadata, type Vault } from '../../lib/vault';
 import type { ByteStream } from '../../ports/byte-io';
 import type { SodiumApi } from '../../ports/sodium-api';
@@ -23,9 +24,17 @@ export function canHoldLocation({ kind, mime }: Pick<ItemMetadata, 'kind' | 'mim
   return kind === 'photo' || kind === 'video' || mime === 'audio/mp4';
 }
 
+/** Android does not look inside an archive. */
+export function canBeRedacted(uri: string): boolean {
+  return !isArchiveEntryUri(uri);
+}
+
 /** Predicts `canHoldLocation` before anything is read. */
 export function mayHoldLocations({ files = [], directories = [] }: ImportRequest): boolean {
-  return directories.length > 0 || files.some(({ name }) => MEDIA_NAME_PATTERN.test(name));
+  return (
+    directories.some(({ uri }) => canBeRedacted(uri)) ||
+    files.some(({ name }) => MEDIA_NAME_PATTERN.test(name))
+  );
 }
 
 async function readChunk(source: ByteStream, length: number): Promise<Uint8Array> {

@@ -1,15 +1,29 @@
 import { throwIfAborted } from '../../lib/abort';
-import type { Vault } from '../../lib/vault';
+import { formatUtcDateTime, type Vault } from '../../lib/vault';
 import { inferVideoOffsets } from '../metadata/infer-video-offsets';
 import { linkLivePairs } from '../metadata/link-live-pairs';
-import type { SourceDirectory } from '../../ports/source-files';
 import type { OperationContext } from '../session/vault-session';
+import { applyLinks } from '../takeout/apply-links';
 import { completeMetadata } from './complete-metadata';
 import { importEntries, type ImportDependencies } from './import-entries';
-import type { ImportTarget } from './import-entry';
 import { ensureFolders, refileRecoveredItems, type RecoveredItem } from './import-folders';
 import type { ImportJob } from './import-job';
-import { scanDirectory } from './scan-directory';
+import { addArchiveReader, planImport } from './plan-import';
+
+/** A descriptor does not say that its item was meant for Recently deleted. */
+async function deleteRecoveredTrash(
+  vault: Vault,
+  job: ImportJob,
+  recoveredItems: readonly RecoveredItem[],
+): Promise<void> {
+  const ids = recoveredItems.flatMap(({ entryIndex, item }) => {
+    const { sidecar, attempt } = job.getEntry(entryIndex);
+    return sidecar?.isDeleted && !attempt?.defect && !item.deletedAt ? item.id : [];
+  });
+  if (ids.length === 0) return;
+  const patch = { deletedAt: formatUtcDateTime(new Date()) };
+  await vault.commitEdits(() => [{ type: 'updateItems', ids, patch }]);
+}
 
 /** A blob that was complete when the drive was pulled is re-indexed at the next unlock. */
 async function commitRecoveredItems(vault: Vault, job: ImportJob): Promise<void> {
@@ -18,37 +32,8 @@ async function commitRecoveredItems(vault: Vault, job: ImportJob): Promise<void>
     return item ? [{ entryIndex, item }] : [];
   });
   await refileRecoveredItems(vault, job, recoveredItems);
+  await deleteRecoveredTrash(vault, job, recoveredItems);
   for (const { entryIndex, item } of recoveredItems) job.completeAttempt(entryIndex, item);
-}
-
-function getFileSelector(
-  { selectFiles }: ImportDependencies,
-  { tracking, folderPath }: ImportTarget,
-  { name }: SourceDirectory,
-): Parameters<typeof scanDirectory>[2] {
-  if (!selectFiles || !tracking || tracking.selection === 'all') return undefined;
-  return (files) => selectFiles(tracking, [...folderPath, name].slice(1), files);
-}
-
-async function scanDirectories(
-  dependencies: ImportDependencies,
-  job: ImportJob,
-  { signal, reportProgress }: OperationContext,
-): Promise<void> {
-  for (let directory; (directory = job.getPendingDirectory());) {
-    throwIfAborted(signal);
-    reportProgress({
-      phase: 'findingFiles',
-      currentName: directory.name,
-      completedCount: 0,
-      totalCount: job.getEntries().length,
-      completedBytes: 0,
-      totalBytes: 0,
-    });
-    const selectFiles = getFileSelector(dependencies, job.getPendingTarget()!, directory);
-    job.completeDirectory(await scanDirectory(dependencies, directory.uri, selectFiles));
-    void job.saveChanges();
-  }
 }
 
 /** Deletes the provisional items that repaired another, and keeps the rest. */
@@ -87,22 +72,25 @@ async function createEmptyFolders(
  * stores no source twice.
  */
 export async function runImport(
-  dependencies: ImportDependencies,
+  ports: ImportDependencies,
   job: ImportJob,
   context: OperationContext,
 ): Promise<void> {
+  const dependencies = addArchiveReader(ports, context.signal);
   const { vault } = dependencies;
   await vault.waitUntilLoaded();
   await vault.waitUntilIdle();
   await commitRecoveredItems(vault, job);
   try {
     do {
-      await scanDirectories(dependencies, job, context);
+      await planImport(dependencies, job, context);
+      dependencies.documentCache?.clear();
       await importEntries(dependencies, job, context);
       await completeMetadata(dependencies, job, context.signal);
       await resolveProvisionalItems(vault, job, context.signal);
       await createEmptyFolders(vault, job, context.signal);
       await linkLivePairs(vault, context.signal);
+      await applyLinks(vault, job, context.signal);
       await inferVideoOffsets(vault, context.signal);
     } while (job.hasPendingWork());
   } finally {

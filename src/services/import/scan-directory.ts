@@ -1,3 +1,4 @@
+import { isAbortError } from '../../lib/abort';
 import { readByteRange, runAndClose } from '../../lib/byte-io';
 import { createErrorRecorder } from '../../lib/error-log';
 import { HEADER_FILE, type Vault } from '../../lib/vault';
@@ -49,6 +50,14 @@ function selectByName<Entry extends { name: string }>(entries: Entry[], excluded
     .sort((left, right) => (left.name < right.name ? -1 : 1));
 }
 
+/** Also sorts by name. */
+export function omitSystemFiles({ files, directories }: SourceListing): SourceListing {
+  return {
+    files: selectByName(files, SYSTEM_FILE_PATTERN),
+    directories: selectByName(directories, SYSTEM_DIRECTORY_PATTERN),
+  };
+}
+
 /**
  * Lists one directory without its system files. Null for the vault's own directory, and for one
  * that `selectFiles` leaves empty, whose folder the user may have deleted.
@@ -62,11 +71,11 @@ export async function scanDirectory(
   try {
     listing = await dependencies.sourceReader.listDirectory(uri);
   } catch (error) {
+    if (isAbortError(error)) throw error;
     return { failureCode: getSourceErrorCode(error) };
   }
   if (await isVaultDirectory(dependencies, listing)) return null;
   const selectedFiles = (await selectFiles?.(listing.files)) ?? listing.files;
-  const files = selectByName(selectedFiles, SYSTEM_FILE_PATTERN);
-  const directories = selectByName(listing.directories, SYSTEM_DIRECTORY_PATTERN);
+  const { files, directories } = omitSystemFiles({ ...listing, files: selectedFiles });
   return selectFiles && files.length + directories.length === 0 ? null : { files, directories };
 }

@@ -1,4 +1,5 @@
 import { isAbortError } from '../../lib/abort';
+import { ARCHIVE_ERROR_CODES, ArchiveError } from '../../lib/archive/archive-error';
 import { isStorageError } from '../../ports/storage-error';
 import { ServiceError } from '../service-error';
 
@@ -6,6 +7,7 @@ const STORAGE_CODES = ['accessRevoked', 'driveRemoved', 'notFound'] as const;
 
 export const SOURCE_ERROR_CODES = [
   ...STORAGE_CODES,
+  ...ARCHIVE_ERROR_CODES,
   'unreadable',
   'changed',
   'copyMissing',
@@ -19,6 +21,7 @@ export type SourceErrorCode = (typeof SOURCE_ERROR_CODES)[number];
 export class SourceError extends ServiceError<{ readonly code: SourceErrorCode }> {}
 
 export function getSourceErrorCode(cause: unknown): SourceErrorCode {
+  if (cause instanceof ArchiveError) return cause.code;
   return STORAGE_CODES.find((code) => isStorageError(cause, code)) ?? 'unreadable';
 }
 

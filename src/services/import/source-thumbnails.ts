@@ -1,6 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
+import { isArchiveEntryUri } from '../../lib/archive/entry-uri';
 import { readByteRange, runAndClose } from '../../lib/byte-io';
 import { ignoreExpectedError } from '../../lib/error-log';
 import { detectMediaType } from '../../lib/media/metadata/detect-media-type';
@@ -19,6 +20,7 @@ const getLoader = defineSessionState(() => ({
 }));
 
 async function decodeThumbnail(platform: Platform, uri: string): Promise<string | null> {
+  if (isArchiveEntryUri(uri)) return null;
   // Opening another app's file can start a download, or use up a pipe that opens only once.
   if (!(await platform.sourceDeleter.isOnPhone(uri))) return null;
   const reader = await platform.sourceReader.openRandomAccess(uri);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { assignGrant } from '../operations/operation-grants';
+import { assignGrant, takeFileGrant } from '../operations/operation-grants';
 import {
   continueOperation,
   getOperations,
@@ -44,6 +44,9 @@ export function startImport(session: VaultSession, ...requests: ImportRequest[])
   const operationId = addRequests(session, requests);
   for (const { uri } of requests.flatMap(({ directories = [] }) => directories)) {
     assignGrant(session.platform, uri, operationId);
+  }
+  for (const { uri } of requests.flatMap(({ archives = [] }) => archives)) {
+    takeFileGrant(session.platform, uri, operationId);
   }
   return operationId;
 }

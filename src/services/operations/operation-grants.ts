@@ -7,6 +7,11 @@ export function assignGrant(platform: Platform, uri: string, operationId: string
   platform.temporaryGrants?.assignGrant(uri, operationId).catch(createErrorRecorder('saveGrant'));
 }
 
+/** Lets the operation read the picked file `uri` after a restart, until it is dismissed. */
+export function takeFileGrant(platform: Platform, uri: string, operationId: string): void {
+  platform.temporaryGrants?.takeFileGrant(uri, operationId).catch(createErrorRecorder('saveGrant'));
+}
+
 /** Never rejects. A grant that is left, also by a killed process, is released by a later call. */
 export async function releaseUnusedGrants(platform: Platform): Promise<void> {
   await platform.temporaryGrants

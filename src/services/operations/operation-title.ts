@@ -15,6 +15,7 @@ export type OperationPhase =
   | 'findingFiles'
   | 'importing'
   | 'preparing'
+  | 'readingDetails'
   | 'recovering'
   | 'repairingVault'
   | 'replacingDamagedItems'

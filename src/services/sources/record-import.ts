@@ -4,9 +4,14 @@ import { createFolderFinder } from '../import/import-folders';
 import type { ImportJob } from '../import/import-job';
 import { addImportedFiles, type ImportedFile } from './imported-files';
 
+function isHandled(entry: ImportEntry): boolean {
+  return isStored(entry) || entry.status === 'applied' || entry.status === 'unmatched';
+}
+
 function toImportedFile(vault: Vault, entry: ImportEntry): ImportedFile {
   const { source: file, folderPath, itemId = '', mayLackLocation = false } = entry;
-  const item = vault.getItem(itemId);
+  // The item of a sidecar is no copy of it.
+  const item = isStored(entry) && vault.getItem(itemId);
   return { file, path: folderPath.slice(1), copy: item ? { item, mayLackLocation } : null };
 }
 
@@ -36,7 +41,7 @@ export async function recordImport(
     await saveFolder(vault, job, source);
     const files = job
       .getEntries()
-      .filter((entry) => entry.tracking?.sourceId === source.id && isStored(entry))
+      .filter((entry) => entry.tracking?.sourceId === source.id && isHandled(entry))
       .map((entry) => toImportedFile(vault, entry));
     await addImportedFiles(vault, source.id, files, signal);
   }

@@ -2,7 +2,7 @@ import { groupBy } from '../../group-by';
 import { visitInSlices } from '../../time-slices';
 import { compareItems, isMotionVideo, type Item } from '../../vault';
 import { findHashClusters } from './hash-clusters';
-import { areDuplicates, listOriginals, type ItemLookup } from './item-relations';
+import { areDuplicates, isEditedVersion, listOriginals, type ItemLookup } from './item-relations';
 
 export interface DuplicateGroup {
   /**
@@ -38,10 +38,10 @@ function rankPhotos(copyLists: readonly Item[][], lookup: ItemLookup): Item[] {
   const contentHashes = new Set(copyLists.map((copies) => copies[0]!.contentHash));
 
   function getEditDepth(item: Item): number {
-    if (item.derivation !== 'enhance') return Number(EDITED_NAME_PATTERN.test(item.name));
+    if (!isEditedVersion(item)) return Number(EDITED_NAME_PATTERN.test(item.name));
     const originals = listOriginals(item, lookup);
     // Any of the photos may be identical to an original that was deleted permanently.
-    const hasUnknownOriginal = (originals.at(-1) ?? item).derivation === 'enhance';
+    const hasUnknownOriginal = isEditedVersion(originals.at(-1) ?? item);
     const listedOriginals = originals.filter(({ contentHash }) => contentHashes.has(contentHash));
     return listedOriginals.length + Number(hasUnknownOriginal);
   }

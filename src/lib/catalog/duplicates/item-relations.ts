@@ -29,9 +29,14 @@ export function listDerivationChain(
   return [...chain];
 }
 
+/** Made by Enhance, or edited in the service that it was imported from. */
+export function isEditedVersion({ derivation }: Item): boolean {
+  return derivation === 'enhance' || derivation === 'edit';
+}
+
 /** The photos of which `item` is an enhanced copy, directly or through other copies. */
 export function listOriginals(item: Item, lookup: ItemLookup): Item[] {
-  return listDerivationChain(item, lookup, ({ derivation }) => derivation === 'enhance').slice(1);
+  return listDerivationChain(item, lookup, isEditedVersion).slice(1);
 }
 
 export function isEnhancedCopy(item: Item, original: Item, lookup: ItemLookup): boolean {

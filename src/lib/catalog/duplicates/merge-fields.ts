@@ -6,7 +6,7 @@ import {
   type Item,
   type ItemPatch,
 } from '../../vault';
-import { listDerivationChain } from './item-relations';
+import { isEditedVersion, listDerivationChain } from './item-relations';
 import type { EditFlags, KeepChoice, UnmergedField, MergeContext } from './keep-choice';
 
 interface FieldRule {
@@ -34,7 +34,7 @@ function createRules({ keptItem, removedItems }: KeepChoice, context: MergeConte
     const isTransferable =
       item.derivation === 'trace' ||
       item.contentHash === keptItem.contentHash ||
-      (keptItem.derivation === 'enhance' && keptItem.derivedFromId === item.id);
+      (isEditedVersion(keptItem) && keptItem.derivedFromId === item.id);
     const isCyclic = listDerivationChain(source, context).some(
       (ancestor) => ancestor === keptItem || removedItems.includes(ancestor),
     );

@@ -24,7 +24,7 @@ export const TEXT_STATES = [
 export type TextState = (typeof TEXT_STATES)[number];
 
 /** A later release may have stored a value that this one does not know. */
-export type Derivation = 'enhance' | 'trace' | (string & {});
+export type Derivation = 'edit' | 'enhance' | 'trace' | (string & {});
 
 /** Name limits, in code points. */
 export const MAX_ITEM_NAME_LENGTH = 255;
