@@ -71,14 +71,15 @@ export function BrowserPdfView({ ref, ...props }: PdfViewProps): ReactNode {
   useEffect(() => {
     let isActive = true;
     const taskPromise = readBlob(uri).then((blob) => loadPdf(blob, password));
-    taskPromise.then(loadPages).then(
+    const loading = taskPromise.then(loadPages).then(
       (loadedPages) => isActive && setPages(loadedPages),
       (error: Error) => isActive && reportError(error),
     );
     return () => {
       isActive = false;
       setPages([]);
-      void Promise.allSettled([taskPromise.then((loadingTask) => loadingTask.destroy())]);
+      // The worker throws if a document is destroyed while it loads.
+      void Promise.allSettled([loading.then(async () => (await taskPromise).destroy())]);
     };
   }, [uri, password]);
 

@@ -2,6 +2,9 @@ import type * as Pdfjs from 'pdfjs-dist';
 
 const PDFJS_URL = '/vendor/pdfjs';
 
+/** One for all documents, since each new worker compiles pdf.js again. */
+let worker: Pdfjs.PDFWorker | undefined;
+
 /** pdfjs-dist is an ES module that Metro cannot bundle, so the browser imports it on first use. */
 export async function loadPdf(
   blob: Blob,
@@ -10,14 +13,17 @@ export async function loadPdf(
   const moduleUrl = `${PDFJS_URL}/pdf.min.mjs`;
   const pdfjs = (await import(/* @metro-ignore */ moduleUrl)) as typeof Pdfjs;
   pdfjs.GlobalWorkerOptions.workerSrc = `${PDFJS_URL}/pdf.worker.min.mjs`;
+  const verbosity = pdfjs.VerbosityLevel.ERRORS;
+  worker ??= new pdfjs.PDFWorker({ verbosity });
   return pdfjs.getDocument({
+    worker,
     data: await blob.arrayBuffer(),
     password: password ?? undefined,
     cMapUrl: `${PDFJS_URL}/cmaps/`,
     iccUrl: `${PDFJS_URL}/iccs/`,
     standardFontDataUrl: `${PDFJS_URL}/standard_fonts/`,
     wasmUrl: `${PDFJS_URL}/wasm/`,
-    verbosity: pdfjs.VerbosityLevel.ERRORS,
+    verbosity,
   });
 }
 
