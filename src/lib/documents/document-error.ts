@@ -1,4 +1,4 @@
-export type DocumentErrorCode = 'protected' | 'malformed' | 'tooLarge' | 'timeout';
+type DocumentErrorCode = 'protected' | 'malformed' | 'tooLarge' | 'timeout';
 
 /** The file itself is the cause. A failure to read its bytes is never wrapped in this. */
 export class DocumentError extends Error {

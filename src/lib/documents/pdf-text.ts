@@ -9,7 +9,7 @@ import { awaitPdfStep, runWithPdf, type PdfOptions } from './run-with-pdf';
 const MAX_FILE_BYTES = 200_000_000;
 const READ_BYTES = 1024 * 1024;
 
-export interface PdfText {
+interface PdfText {
   /** Lines are separated by line feeds. A page that is only a picture, or malformed, is empty. */
   readonly pages: readonly string[];
   readonly pageCount: number;

@@ -5,6 +5,7 @@ import { createTextItem } from '../../../test/support/create-documents';
 import { addTestItems, type TestItem } from '../../../test/support/create-test-vault';
 import { createDeferred, flushPromises, startTestApp } from '../../../test/support/start-test-app';
 import { createItemSelector } from '../../lib/catalog/item-selector';
+import type { SearchQuery } from '../../lib/catalog/search/search-criteria';
 import type { Item, ItemPatch, Vault } from '../../lib/vault';
 import { getCatalog } from '../catalog/session-catalog';
 import type { VaultSession } from '../session/vault-session';
@@ -18,8 +19,12 @@ async function waitUntil(isDone: () => boolean) {
 const waitForUnsearchedCount = (session: VaultSession, expectedCount: number) =>
   waitUntil(() => getPaperSearch(session).unsearchedCount.getState() === expectedCount);
 
-function createNameSelector(session: VaultSession, text: string) {
-  const query = { type: 'search', text, filters: [], dateRange: null } as const;
+function createNameSelector(
+  session: VaultSession,
+  text: string,
+  dateRange: SearchQuery['dateRange'] = null,
+) {
+  const query = { type: 'search', text, filters: [], dateRange } as const;
   const selectItems = createItemSelector(getCatalog(session), query);
   return () => selectItems().map(({ name }) => name);
 }
@@ -70,6 +75,8 @@ test('each word may be in the name, the date or the text, and results keep their
   ]) {
     expect([text, createNameSelector(session, text)()]).toEqual([text, expectedNames]);
   }
+  const dateRange = { startDate: '2021-01-01', endDate: '2021-12-31' };
+  expect(createNameSelector(session, 'subsidence', dateRange)()).toEqual(['survey.txt']);
 });
 
 test('a new paper becomes searchable, and a deleted one leaves the index', async () => {
