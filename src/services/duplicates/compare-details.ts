@@ -16,6 +16,8 @@ import { readThumbnailLuminance, skipUnreadablePhoto } from './read-luminance';
 
 /** An A4 page at 100 dots per inch, where a single changed digit of 10-point print shows. */
 const DETAIL_PIXEL_COUNT = 1_000_000;
+/** Each comparison decodes a photo, so thousands of screenshots would take minutes. */
+const MAX_COMPARISON_COUNT = 100;
 
 /** Compares the thumbnails, then the photos, since a thumbnail cannot distinguish two forms. */
 function createComparer(source: PhotoSource, reference: Item): (photo: Item) => Promise<boolean> {
@@ -43,8 +45,8 @@ function createComparer(source: PhotoSource, reference: Item): (photo: Item) => 
 }
 
 /**
- * Whether all `photos` show the same details as the first; null if an unreadable photo leaves that
- * open. `comparisonCache` holds the result per pair of contents.
+ * Whether all `photos` show the same details as the first; null if an unreadable photo, or their
+ * number, leaves that open. `comparisonCache` holds the result per pair of contents.
  */
 export async function haveSameDetails(
   source: PhotoSource,
@@ -54,9 +56,11 @@ export async function haveSameDetails(
   const reference = photos[0]!;
   const compareWithReference = createComparer(source, reference);
   let result: true | null = true;
+  let comparisonCount = 0;
   for (const photo of photos) {
     if (photo.contentHash === reference.contentHash) continue;
     if (isEnhancedCopy(photo, reference, source.vault)) continue;
+    if (++comparisonCount > MAX_COMPARISON_COUNT) return null;
     const pairKey = reference.contentHash + photo.contentHash;
     if (!comparisonCache.has(pairKey)) {
       comparisonCache.set(pairKey, await compareWithReference(photo).catch(skipUnreadablePhoto));

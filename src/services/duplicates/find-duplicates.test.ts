@@ -155,3 +155,14 @@ test('groups follow deletion and restoration, and an untouched group keeps its i
     expect(groups).toContain(textGroup);
   }
 });
+
+test.each([
+  [101, true],
+  [102, null],
+])('%i photos with the same details give %s', async (photoCount, expectedResult) => {
+  const { context } = await createPhotoVault([]);
+  const photos = Array.from({ length: photoCount }, (_, index) => ({ contentHash: `<${index}>` }));
+  const cache = new Map(photos.map(({ contentHash }) => [`<0>${contentHash}`, true]));
+
+  expect(await haveSameDetails(context, photos, cache)).toBe(expectedResult);
+});
