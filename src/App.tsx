@@ -13,6 +13,7 @@ import { PlatformContext } from './hooks/app/use-platform';
 import { SessionControllerContext } from './hooks/session/use-session-controller';
 import { useStore } from './hooks/app/use-store';
 import { WaitingFilesContext } from './hooks/app/use-waiting-files';
+import { clearTownCache } from './lib/places/town-list';
 import type { Platform } from './ports/platform';
 import type { SourceFile } from './ports/source-files';
 import { FEATURES } from './screens/features';
@@ -65,13 +66,18 @@ interface AppState {
 
 const statesByPlatform = new WeakMap<Platform, AppState>();
 
+async function clearProcessCaches(): Promise<void> {
+  clearTownCache();
+  await clearImageCache();
+}
+
 /**
  * Android mounts `App` again in the same process when it recreates the activity. A second
  * controller would purge temporary files and unlock while the first one was still saving.
  */
 function getAppState(platform: Platform): AppState {
   const state = statesByPlatform.get(platform) ?? {
-    controller: new SessionController(platform, clearImageCache),
+    controller: new SessionController(platform, clearProcessCaches),
     waitingFiles: createStore<readonly SourceFile[]>([]),
   };
   statesByPlatform.set(platform, state);

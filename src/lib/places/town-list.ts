@@ -36,6 +36,11 @@ function parseCell(cellIndex: number): Town[] {
 
 const cells = new LRUCache<number, readonly Town[]>({ max: 256, memoMethod: parseCell });
 
+/** Which cells are cached shows where the vault's photos were taken. */
+export function clearTownCache(): void {
+  cells.clear();
+}
+
 /** The towns of the one-degree cell that holds a position, and of the eight cells around it. */
 export function getSurroundingCells(latitude: number, longitude: number): (readonly Town[])[] {
   const rowIndex = Math.floor(latitude) + 90;

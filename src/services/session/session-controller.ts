@@ -55,7 +55,7 @@ export class SessionController {
 
   constructor(
     private readonly platform: Platform,
-    clearImageCache: () => Promise<void>,
+    clearProcessCaches: () => Promise<void>,
   ) {
     this.settings = createDeviceSettings(platform.settingsStore);
     this.fingerprint = new FingerprintUnlock(platform, this.settings);
@@ -65,7 +65,7 @@ export class SessionController {
     const { settings, fingerprint, knownVaults } = this;
     this.eraser = new VaultEraser(platform, settings, fingerprint, this.purger, knownVaults);
     this.opener = new VaultOpener(platform, settings, fingerprint, this.eraser, knownVaults);
-    this.registry = new SessionRegistry(platform, this.purger, clearImageCache);
+    this.registry = new SessionRegistry(platform, this.purger, clearProcessCaches);
     this.mountedSession = this.registry.mountedSession;
   }
 

@@ -28,7 +28,7 @@ export class SessionRegistry {
   constructor(
     private readonly platform: Platform,
     private readonly purger: PlaintextPurger,
-    private readonly clearImageCache: () => Promise<void>,
+    private readonly clearProcessCaches: () => Promise<void>,
   ) {}
 
   startSession(parts: SessionParts): VaultSession {
@@ -58,7 +58,7 @@ export class SessionRegistry {
         createErrorRecorder('revokeMediaUris'),
       ),
       this.purger.purgeFiles(),
-      this.clearImageCache().catch(createErrorRecorder('clearImageCache')),
+      this.clearProcessCaches().catch(createErrorRecorder('clearProcessCaches')),
     ]);
   }
 
