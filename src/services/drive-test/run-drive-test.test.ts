@@ -165,3 +165,12 @@ test('the files that an operating system adds do not prevent a test', async () =
 
   expect(await getTestableBytes(storage)).toBe(7 * BLOCK_BYTES);
 });
+
+test('an empty drive that reports free space only through a file can be tested', async () => {
+  const storage = createDrive();
+  const getFreeSpace = storage.getFreeSpace.bind(storage);
+  storage.getFreeSpace = async () => (storage.getFiles().size > 0 ? getFreeSpace() : null);
+
+  expect(await getTestableBytes(storage)).toBe(7 * BLOCK_BYTES);
+  expect(await storage.listFiles('')).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import { joinPath } from '../../lib/storage-path';
 import type { VaultStorage } from '../../ports/vault-storage';
 import type { StorageLocation, VolumeMonitor } from '../../ports/volume-monitor';
+import { deleteTestDirectory, getTestFilePath, TEST_DIRECTORY } from './test-directory';
 import { BLOCK_BYTES } from './test-pattern';
 
 /** What Windows, macOS and Android write to a drive that was only plugged in. */
@@ -23,6 +24,17 @@ async function hasUserFiles(storage: VaultStorage, directoryPath: string): Promi
   return false;
 }
 
+/** Android reports free space through a descriptor, and its provider need not open a directory. */
+async function probeFreeSpace(storage: VaultStorage): Promise<number | null> {
+  await storage.createDirectory(TEST_DIRECTORY);
+  try {
+    await (await storage.writeTempFile(getTestFilePath(0))).close();
+    return await storage.getFreeSpace();
+  } finally {
+    await deleteTestDirectory(storage);
+  }
+}
+
 /** A grant below the root does not show what else the drive holds. */
 export function isDriveRoot(volumeMonitor: VolumeMonitor, location: StorageLocation): boolean {
   return location.volumeId !== null && volumeMonitor.getVolumePath(location)?.directoryPath === '';
@@ -34,6 +46,6 @@ export function isDriveRoot(volumeMonitor: VolumeMonitor, location: StorageLocat
  */
 export async function getTestableBytes(storage: VaultStorage): Promise<number> {
   if (await hasUserFiles(storage, '')) return 0;
-  const freeBytes = (await storage.getFreeSpace()) ?? 0;
+  const freeBytes = (await storage.getFreeSpace()) ?? (await probeFreeSpace(storage)) ?? 0;
   return freeBytes - (freeBytes % BLOCK_BYTES);
 }
