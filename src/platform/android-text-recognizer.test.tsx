@@ -1,13 +1,13 @@
 import { phone } from '../../test/android/fake-phone';
 import { createAndroidPlatform } from './create-android-platform';
 
-const IMAGE = { width: 40, height: 20, pixels: new Uint8Array(40 * 20 * 4) };
+const IMAGE = { width: 40, height: 80, pixels: new Uint8Array(40 * 80 * 4) };
 
 test('boxes are fractions of the image, and the bitmap is closed', async () => {
   jest
     .spyOn(phone.native, 'recognizeText')
     .mockResolvedValueOnce([
-      { edges: [10, 5, 40, 15], words: [{ text: 'Deed', edges: [10, 5, 30, 10] }] },
+      { edges: [10, 20, 40, 60], words: [{ text: 'Deed', edges: [10, 20, 30, 40] }] },
     ]);
   expect(await createAndroidPlatform().textRecognizer.recognizeText(IMAGE)).toEqual([
     {
@@ -24,4 +24,10 @@ test('a failure of ML Kit rejects, and the bitmap is closed', async () => {
     'MlKitException',
   );
   expect(phone.native.bitmaps.size).toBe(0);
+});
+
+test('an image that is too small for ML Kit has no text, so that it is not read again', async () => {
+  const image = { width: 40, height: 31, pixels: new Uint8Array(40 * 31 * 4) };
+  phone.native.recognizedText = 'Deed';
+  expect(await createAndroidPlatform().textRecognizer.recognizeText(image)).toEqual([]);
 });

@@ -2,9 +2,13 @@ import type { VaultNative } from '../../modules/vault-native/src/vault-native-ty
 import { toTextBox } from '../lib/documents/text-box';
 import type { TextRecognizer } from '../ports/text-recognizer';
 
+/** ML Kit rejects an image with a shorter edge. */
+const MIN_EDGE_PIXELS = 32;
+
 export function createAndroidTextRecognizer(native: VaultNative): TextRecognizer {
   return {
     async recognizeText(image) {
+      if (Math.min(image.width, image.height) < MIN_EDGE_PIXELS) return [];
       const handle = native.createBitmap(image.pixels, image.width, image.height);
       try {
         const lines = await native.recognizeText(handle);
