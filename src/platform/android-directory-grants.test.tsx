@@ -178,3 +178,12 @@ test('a picked archive keeps its grant until its import ends', async () => {
   await endOperation(platform, 'vault');
   expect(phone.native.persistedUris).not.toContain(uri);
 });
+
+test("picking more archives than Android keeps grants does not prune the vault's", async () => {
+  const platform = createAndroidPlatform();
+  const location = (await platform.volumeMonitor.requestDirectory(null))!;
+  for (let index = 0; index < 511; index++)
+    phone.native.persistGrant(`content://a/document/${index}`);
+  await platform.temporaryGrants!.takeFileGrant('content://a/document/511', 'vault-operation');
+  expect(await platform.volumeMonitor.getAccessState(location)).toBe('writable');
+});

@@ -11,6 +11,8 @@ import { runStorageTask } from './storage/native-errors';
 
 const SETTINGS_KEY = 'directory-grants';
 const TREE_URI_PATTERN = /^content:\/\/[^/]+\/tree\/[^/]+/;
+/** Half of Android's limit, beyond which it prunes the oldest grant. */
+const MAX_GRANT_COUNT = 256;
 
 const grantSchema = z.object({
   isPermanent: z.boolean(),
@@ -92,6 +94,8 @@ export class AndroidDirectoryGrants implements TemporaryGrants {
     return this.updateRecords(async (records) => {
       // A document that is shared from a tree has that tree's id, and releasing one would end both.
       if (TREE_URI_PATTERN.test(uri)) return;
+      const grantedUris = await this.native.listGrants();
+      if (grantedUris.length >= MAX_GRANT_COUNT && !grantedUris.includes(uri)) return;
       await this.native.takeGrant(uri);
       (records[this.getGrantId(uri)] ??= createRecord(false)).operationIds.push(operationId);
     });
