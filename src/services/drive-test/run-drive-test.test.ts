@@ -67,8 +67,10 @@ describe.each(['wrap', 'discard'] as const)('a counterfeit drive of kind %s', (k
 
   test('fails behind a page cache that cannot be bypassed', async () => {
     const storage = createCounterfeitDrive({ kind, ...sizes, cacheBytes: 8 * BLOCK_BYTES });
+    // The first block is read after every file, so the cache keeps it after it is overwritten.
+    const intactBytes = sizes.realBytes + (kind === 'wrap' ? BLOCK_BYTES : 0);
 
-    expect(await testDrive(storage)).toMatchObject(expectedOutcome);
+    expect(await testDrive(storage)).toMatchObject({ ...expectedOutcome, intactBytes });
   });
 });
 
