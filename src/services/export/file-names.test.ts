@@ -3,9 +3,10 @@ import { loadWithPhoneGlobals } from '../../../test/support/phone-globals';
 import * as fileNames from './file-names';
 
 test("names are adjusted only where FAT or Android requires it, with the phone's globals", async () => {
-  const { toSafeFileName } = await loadWithPhoneGlobals<typeof fileNames>(
+  const phoneModule = await loadWithPhoneGlobals<typeof fileNames>(
     'src/services/export/file-names',
   );
+  const toSafeFileName = (name) => new phoneModule.NameAllocator([]).reserveName(name);
   const unchangedNames = [
     'Olympus μ 800.JPG',
     '.hidden',

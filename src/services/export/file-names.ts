@@ -11,7 +11,7 @@ const VARIABLE_PART_PATTERN = / \(\d+\)|[^!-~\u00a0-\uffff]|[/?<>\\:*|"._]/g;
 const BASE_NAME_KEY_LENGTH = 56;
 
 /** One path segment that FAT, Windows and Android accept. `suffix` is ASCII. */
-export function toSafeFileName(name: string, suffix = ''): string {
+function toSafeFileName(name: string, suffix = ''): string {
   const [, stem = name, extension = ''] = EXTENSION_PATTERN.exec(name) ?? [];
   const ending = suffix + extension;
   const sanitizeStem = (text: string): string =>
