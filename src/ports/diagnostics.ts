@@ -1,6 +1,6 @@
 import type { StorageLocation } from './volume-monitor';
 
-export interface ProcessExit {
+interface ProcessExit {
   readonly timestampMs: number;
   readonly reason: string;
   /** The exit code, or the number of the signal. */

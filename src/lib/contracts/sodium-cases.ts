@@ -104,7 +104,7 @@ export const SODIUM_CASES = {
     },
 
     async 'concurrent Argon2id derivations equal sequential ones'(sodium) {
-      const deriveKey = async (password: string) => {
+      const deriveKey = async (password: string): Promise<string> => {
         const key = allocateBytes(KEY_BYTES);
         await sodium.derivePasswordKey(
           key,
@@ -224,21 +224,17 @@ export const SODIUM_CASES = {
   lengths: {
     async 'a wrong length throws'(sodium) {
       for (const [methodName, values, fixedIndexes] of createValidCalls(sodium)) {
+        const callMethod = sodium[methodName].bind(sodium) as (...values: unknown[]) => unknown;
         for (const fixedIndex of fixedIndexes) {
           const validLength = (values[fixedIndex] as Uint8Array).length;
           for (const length of [0, validLength - 1, validLength + 1]) {
             await assertThrows(
-              () =>
-                Reflect.apply(
-                  sodium[methodName],
-                  sodium,
-                  values.with(fixedIndex, allocateBytes(length)),
-                ),
+              () => callMethod(...values.with(fixedIndex, allocateBytes(length))),
               `${methodName} with ${length} bytes in argument ${fixedIndex}`,
             );
           }
         }
-        await Reflect.apply(sodium[methodName], sodium, values);
+        await callMethod(...values);
       }
       for (const bytes of [0, 15, 65].map(allocateBytes)) {
         const valid = allocateBytes(32);

@@ -72,7 +72,8 @@ export const SODIUM_STREAM_CASES: Contract<SodiumApi> = {
     const messages = [createSequence(8), createSequence(8)];
     const { chunks, createPullState } = encryptStream(sodium, messages);
     const state = createPullState();
-    const pullTag = (chunk: Uint8Array) => sodium.pullChunk(state, allocateBytes(8), chunk, null);
+    const pullTag = (chunk: Uint8Array): number | null =>
+      sodium.pullChunk(state, allocateBytes(8), chunk, null);
     assertEqual(pullTag(chunks[1]!), null, 'reordered');
     assertEqual(pullTag(encryptStream(sodium, messages).chunks[0]!), null, 'foreign');
     assertEqual(pullTag(chunks[0]!), TAG_MESSAGE, 'in order');

@@ -85,7 +85,7 @@ export const STORAGE_CASES = {
         await runAndClose(await storage.readFile('large', { bypassCache }), async (file) => {
           assertEqual(file.sizeBytes, source.length);
           assertEqual(file.isCacheBypassed && !bypassCache, false);
-          const checkRange = async (offset: number) => {
+          const checkRange = async (offset: number): Promise<void> => {
             const target = new Uint8Array(1_100_005).subarray(5);
             const expected = source.subarray(offset, offset + target.length);
             assertEqual(await file.readRange(offset, target), expected.length);

@@ -1,11 +1,14 @@
+import type { Check } from './check';
 import { CRYPTO_CHECKS } from './crypto-checks';
 import { GUIDED_CHECKS } from './guided-checks';
 import { MEDIA_CHECKS } from './media-checks';
 import { STORAGE_CHECKS } from './storage-checks';
 
-export const CHECKS = { ...CRYPTO_CHECKS, ...STORAGE_CHECKS, ...MEDIA_CHECKS, ...GUIDED_CHECKS };
+const ALL_CHECKS = { ...CRYPTO_CHECKS, ...STORAGE_CHECKS, ...MEDIA_CHECKS, ...GUIDED_CHECKS };
 
-export type CheckId = keyof typeof CHECKS;
+export type CheckId = keyof typeof ALL_CHECKS;
+
+export const CHECKS: Readonly<Record<CheckId, Check>> = ALL_CHECKS;
 
 export const CHECK_IDS_BY_GROUP = {
   crypto: Object.keys(CRYPTO_CHECKS) as CheckId[],

@@ -66,9 +66,9 @@ export class SelfTestController {
     return (this.restoration ??= this.recordStore.loadSettings().then(async () => {
       const { runningCheckId } = this.record.getState();
       if (runningCheckId === null) return;
-      this.updateStatus({ isOpen: true });
+      this.updateStatus({ isOpen: true, isRunning: true });
       await this.saveResult(runningCheckId, { status: 'failed', code: 'processKilled' });
-      await this.deleteScratchFiles();
+      await this.finishRun();
     }));
   }
 

@@ -6,7 +6,7 @@ import type { Vault } from '../../../src/lib/vault/runtime/vault';
 import { DEFAULT_LIMITS } from '../../../src/lib/vault/format/vault-environment';
 import type { VaultError } from '../../../src/lib/vault/model/vault-error';
 import type { SodiumApi } from '../../../src/ports/sodium-api';
-import { assertEqual, assertThrows, type Contract } from '../../../src/lib/contracts/contract';
+import { assertEqual, assertThrows } from '../../../src/lib/contracts/contract';
 import { allocateBytes, createSequence } from '../../../src/lib/contracts/sodium-support';
 import { FakeVaultStorage } from '../../fakes/fake-vault-storage';
 
