@@ -1,10 +1,9 @@
-// Expo installs its own globals first, and would otherwise replace this one.
+// Expo installs its own globals first, and would otherwise replace these.
 import 'expo';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { DecompressionStream } from './decompression-stream';
 
 // Expo's TextDecoder supports only UTF-8, and media tags also use UTF-16 and Latin-1.
-Object.defineProperty(globalThis, 'TextDecoder', {
-  value: TextDecoder,
-  configurable: true,
-  writable: true,
-});
+for (const [name, value] of Object.entries({ DecompressionStream, TextDecoder })) {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}

@@ -4,11 +4,8 @@ import { createContext, runInContext } from 'node:vm';
 import { build } from 'esbuild';
 
 const HERMES_PRELUDE = `
-  for (const name of ['Atomics', 'FinalizationRegistry', 'SharedArrayBuffer', 'WebAssembly']) {
-    delete globalThis[name];
-  }
-  delete Intl.Segmenter;
-  delete Array.prototype.toSorted;
+  import { removeNonHermesBuiltins } from './test/support/hermes-builtins';
+  removeNonHermesBuiltins();
   globalThis.TextEncoder = class extends TextEncoder {
     encode(text) {
       return new Uint8Array(super.encode(text));
@@ -21,7 +18,9 @@ const POLYFILLS = `
   import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
   import structuredClone from '@ungap/structured-clone';
   import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
-  Object.assign(globalThis, { AbortController, AbortSignal, structuredClone, TextDecoder });
+  import { DecompressionStream } from './src/platform/decompression-stream';
+  Object.assign(globalThis, { AbortController, AbortSignal, structuredClone });
+  Object.assign(globalThis, { DecompressionStream, TextDecoder });
 `;
 
 async function bundleModule(contents: string): Promise<string> {
@@ -55,7 +54,7 @@ export async function loadWithPhoneGlobals<Module>(modulePath: string): Promise<
     TextEncoder,
     URL,
   });
-  runInContext(HERMES_PRELUDE, context);
+  runInContext(await bundleModule(HERMES_PRELUDE), context);
   runInContext(readFileSync(require.resolve('expo/virtual/streams.js'), 'utf8'), context);
   runInContext(await bundleModule(POLYFILLS), context);
   runInContext(await bundleModule(`export * from './${modulePath}';`), context);

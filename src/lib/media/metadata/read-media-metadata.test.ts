@@ -1,4 +1,6 @@
+import { gzipSync } from 'node:zlib';
 import { PDFDocument } from 'pdf-lib';
+import { createDocx } from '../../../../test/support/create-documents';
 import {
   ADTS_FRAME_MS,
   createAdts,
@@ -55,6 +57,11 @@ describe.each([
       });
     },
   );
+
+  test('formats whose signature is compressed are identified', async () => {
+    expect((await describeBytes(createDocx(''))).mime).toMatch(/wordprocessingml\.document$/);
+    expect((await describeBytes(gzipSync(createTestBytes(5000)))).mime).toBe('application/gzip');
+  });
 
   test('metadata at the end of a large photo is found without reading the pixels', async () => {
     const webp = await createRotatedPhoto(1500, 1200)
