@@ -16,6 +16,8 @@ class FakePhone {
   readonly secureStore = this.native.keystoreEntries;
   /** expo-secure-store's text for the error with which fingerprint prompts end. */
   promptError: string | null = null;
+  /** What ML Kit finds in every image, in pixels. */
+  faceFrames: Record<'origin' | 'size', { x: number; y: number }>[] = [];
 
   setAppState(state: 'active' | 'background') {
     this.events.emit('appState', state);

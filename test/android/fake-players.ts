@@ -1,30 +1,8 @@
-import { EventEmitter } from 'expo';
 import type { RecordingOptions } from 'expo-audio';
 import { useState } from 'react';
 import { createAdts, createUnfinishedMp4 } from '../support/create-media-files';
 import { phone } from './fake-phone';
-
-/** What expo-video's and expo-audio's players share. It loads at once and never advances. */
-class FakePlayer extends EventEmitter {
-  readonly status = 'readyToPlay';
-  readonly isLoaded = true;
-  readonly duration = 10;
-  readonly availableVideoTracks = [{ isSupported: true }];
-  currentTime = 0;
-  playing = false;
-
-  play() {
-    this.playing = true;
-  }
-
-  pause() {
-    this.playing = false;
-  }
-
-  async seekTo(timeSec: number) {
-    this.currentTime = timeSec;
-  }
-}
+import { FakePlayer } from './fake-player';
 
 type StatusListener = (status: { hasError: boolean }) => void;
 
@@ -77,5 +55,11 @@ export class FakeRecorder {
 }
 
 export const useFakePlayer = () => useState(() => new FakePlayer())[0];
+export const useFakeVideoPlayer = (_source: unknown, setUpPlayer?: (player: FakePlayer) => void) =>
+  useState(() => {
+    const player = new FakePlayer();
+    setUpPlayer?.(player);
+    return player;
+  })[0];
 export const useFakeRecorder = (options: RecordingOptions, onStatus: StatusListener) =>
   useState(() => new FakeRecorder(options, onStatus))[0];

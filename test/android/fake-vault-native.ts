@@ -26,6 +26,8 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
   isScreenKeptOn = false;
   /** What OCR finds in every bitmap. */
   recognizedText = '';
+  /** The image that every video and PDF decodes to. Null if they are undecodable. */
+  previewBytes: Uint8Array | null = null;
   private readonly decoder = createSharpMediaDecoder();
   private readonly events = new EventEmitter().setMaxListeners(0);
   private readonly timers = new Map<number, ReturnType<typeof setTimeout>>();
@@ -122,7 +124,8 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
     const bytes = this.mediaSizesByUri.has(uri)
       ? await this.readMedia(uri)
       : (await this.getFileSystem(uri)).getNode(uri).bytes;
-    return kind === 'photo' ? this.decodeBytes(bytes, maxPixelCount) : null;
+    const imageBytes = kind === 'photo' ? bytes : this.previewBytes;
+    return imageBytes && this.decodeBytes(imageBytes, maxPixelCount);
   }
 
   async decodeBytes(bytes: Uint8Array, maxPixelCount: number) {

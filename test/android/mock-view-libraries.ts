@@ -23,7 +23,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('expo-video', () => ({
-  useVideoPlayer: jest.requireActual('./fake-players').useFakePlayer,
+  useVideoPlayer: jest.requireActual('./fake-players').useFakeVideoPlayer,
   VideoView: 'VideoView',
 }));
 

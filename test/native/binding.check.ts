@@ -2,26 +2,11 @@ import assert from 'node:assert/strict';
 import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { BINDING_DIRECTORY, bundleHostScript, compileHost, prepareLibraries } from './build-host';
+import { BINDING_DIRECTORY, buildHost, bundleHostScript, HOST_VARIANTS } from './build-host';
 import type { HostReport } from './host/run-cases';
 import type { HostVault } from './host/vault-case';
 import { runCommand, type NativeCheck } from './native-check';
 
-const HOST_VARIANTS = {
-  optimized: { flags: ['-O2'], env: {} },
-  sanitized: {
-    // The vptr check misreports JavaScriptCore's objects, which have no RTTI.
-    flags: [
-      '-g1',
-      '-fsanitize=address,undefined',
-      '-fno-sanitize=vptr',
-      '-fno-sanitize-recover=all',
-    ],
-    // Malloc=1 makes JavaScriptCore allocate ArrayBuffers where AddressSanitizer tracks them. It
-    // never frees its process-wide tables, so leak detection is off.
-    env: { Malloc: '1', ASAN_OPTIONS: 'detect_leaks=0' },
-  },
-};
 const ANDROID_TARGETS = ['armv8-a+crypto', 'armv7-a', 'westmere', 'i686'];
 
 async function listSodiumSymbols(binaryPath: string, filterFlag: string): Promise<string[]> {
@@ -55,14 +40,12 @@ async function assertVaultOpensInCli(vault: HostVault | undefined, workDirectory
 }
 
 export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
-  const libraryFlags = await prepareLibraries(cacheDirectory);
   const scriptPath = path.join(cacheDirectory, 'cases.js');
-  await bundleHostScript(scriptPath);
+  await bundleHostScript('host/run-cases.ts', scriptPath);
 
   await Promise.all(
-    Object.entries(HOST_VARIANTS).map(async ([variantName, { flags, env }]) => {
-      const hostPath = path.join(cacheDirectory, variantName);
-      await compileHost(hostPath, [...flags, ...libraryFlags]);
+    Object.entries(HOST_VARIANTS).map(async ([variantName, { env }]) => {
+      const hostPath = await buildHost(variantName as keyof typeof HOST_VARIANTS);
       const output = await runCommand(hostPath, [scriptPath], { env });
       assert.notEqual(output, '', `the ${variantName} host exited before its cases settled`);
       const report: HostReport = JSON.parse(output);
@@ -70,7 +53,7 @@ export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
         await runTest(`${title} (${variantName})`, () => assert.ok(failure === null, failure!));
       }
       await runTest(`the CLI lists and exports that vault (${variantName})`, () =>
-        assertVaultOpensInCli(report.vault, `${hostPath}-cli`),
+        assertVaultOpensInCli(report.vault, path.join(cacheDirectory, `${variantName}-cli`)),
       );
     }),
   );
@@ -78,7 +61,7 @@ export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
   await runTest(
     "each Android ABI's libsodium exports every function that the binding calls",
     async () => {
-      const hostPath = path.join(cacheDirectory, 'optimized');
+      const hostPath = await buildHost('optimized');
       const calledSymbols = await listSodiumSymbols(hostPath, '--undefined-only');
       assert.ok(calledSymbols.includes('sodium_init'), 'the binding does not call sodium_init');
       for (const target of ANDROID_TARGETS) {

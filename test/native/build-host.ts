@@ -1,4 +1,4 @@
-import { copyFileSync, existsSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -16,8 +16,26 @@ const SOURCE_PATHS = [
   `${JSC_DIRECTORY}/JSCRuntime.cpp`,
 ];
 
+export const HOST_VARIANTS = {
+  optimized: { flags: ['-O2'], env: {} },
+  sanitized: {
+    // The vptr check misreports JavaScriptCore's objects, which have no RTTI.
+    flags: [
+      '-g1',
+      '-fsanitize=address,undefined',
+      '-fno-sanitize=vptr',
+      '-fno-sanitize-recover=all',
+    ],
+    // Malloc=1 makes JavaScriptCore allocate ArrayBuffers where AddressSanitizer tracks them. It
+    // never frees its process-wide tables, so leak detection is off.
+    env: { Malloc: '1', ASAN_OPTIONS: 'detect_leaks=0' },
+  },
+};
+
+const hostBuilds = new Map<string, Promise<string>>();
+
 /** Returns the compiler flags for JavaScriptCore and libsodium. */
-export async function prepareLibraries(outputDirectory: string): Promise<string[]> {
+async function prepareLibraries(outputDirectory: string): Promise<string[]> {
   const prefix = getToolsPrefix();
   const sodiumPath = path.join(prefix, 'lib/libsodium.so.26');
   if (!existsSync(sodiumPath)) {
@@ -41,20 +59,32 @@ export async function prepareLibraries(outputDirectory: string): Promise<string[
   ];
 }
 
-export async function compileHost(outputPath: string, flags: readonly string[]): Promise<void> {
+async function compileHost(variantName: keyof typeof HOST_VARIANTS): Promise<string> {
+  const outputDirectory = path.join(PROJECT_ROOT, '.cache/native/host', variantName);
+  const outputPath = path.join(outputDirectory, 'host');
+  mkdirSync(outputDirectory, { recursive: true });
   await runCommand('g++', [
     ...['-std=c++20', '-pthread', '-o', outputPath],
     ...[JSI_DIRECTORY, JSC_DIRECTORY, `${BINDING_DIRECTORY}/cpp`].map(
       (directory) => `-I${directory}`,
     ),
     ...SOURCE_PATHS,
-    ...flags,
+    ...HOST_VARIANTS[variantName].flags,
+    ...(await prepareLibraries(outputDirectory)),
   ]);
+  return outputPath;
 }
 
-export async function bundleHostScript(outputPath: string): Promise<void> {
+/** Compiles host/main.cpp once per run and variant. Resolves to the executable's path. */
+export function buildHost(variantName: keyof typeof HOST_VARIANTS): Promise<string> {
+  if (!hostBuilds.has(variantName)) hostBuilds.set(variantName, compileHost(variantName));
+  return hostBuilds.get(variantName)!;
+}
+
+/** `entryPath` is relative to this directory. */
+export async function bundleHostScript(entryPath: string, outputPath: string): Promise<void> {
   await build({
-    entryPoints: [path.join(__dirname, 'host/run-cases.ts')],
+    entryPoints: [path.join(__dirname, entryPath)],
     outfile: outputPath,
     bundle: true,
     format: 'iife',

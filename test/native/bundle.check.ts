@@ -4,27 +4,40 @@ import path from 'node:path';
 
 import { SAMPLE_PASSWORD } from '../../dev/sample-vault/sample-password';
 import { runExpo } from './android-project';
-import { PROJECT_ROOT, type NativeCheck } from './native-check';
+import { buildHost } from './build-host';
+import { runFlows } from './bundle/run-flows';
+import { PROJECT_ROOT, runCommand, type NativeCheck } from './native-check';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
+const HERMES_COMPILER_PATH = 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc';
 const ALLOWED_SOURCE = /^(index\.ts$|(src|modules|assets|node_modules)\/)/;
 // Metro's prelude and Expo's generated modules, which are not files.
 const VIRTUAL_SOURCE = /^(\0|__prelude__$|require-)/;
 
 const readJson = (filePath: string) => JSON.parse(readFileSync(filePath, 'utf8'));
 
-export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
+/** The two steps of Gradle's release build. Resolves to the bytecode. */
+async function buildBundle(bundlePath: string): Promise<Buffer> {
   await runExpo([
-    'export',
-    '--platform',
-    'android',
-    '--source-maps',
-    '--output-dir',
-    cacheDirectory,
+    ...['export:embed', '--platform', 'android', '--entry-file', 'index.ts'],
+    ...['--dev', 'false', '--minify', 'false'],
+    ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
   ]);
-  const metadata = readJson(path.join(cacheDirectory, 'metadata.json'));
-  const bundlePath = path.join(cacheDirectory, metadata.fileMetadata.android.bundle);
-  const bytecode = readFileSync(bundlePath);
+  const bytecodePath = `${bundlePath}.hbc`;
+  await runCommand(HERMES_COMPILER_PATH, [
+    '-w',
+    '-O',
+    '-emit-binary',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
+  return readFileSync(bytecodePath);
+}
+
+export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
+  const bundlePath = path.join(cacheDirectory, 'index.android.bundle');
+  const [bytecode, hostPath] = await Promise.all([buildBundle(bundlePath), buildHost('optimized')]);
   const sourceMap: { sources: string[]; sourcesContent: (string | null)[] } = readJson(
     `${bundlePath}.map`,
   );
@@ -68,4 +81,6 @@ export const runCheck: NativeCheck = async ({ cacheDirectory, runTest }) => {
     assert.deepEqual(findText('jsi_buffer_api'), { inBytecode: true, inSources: true });
     assert.deepEqual(findText(SAMPLE_PASSWORD), { inBytecode: false, inSources: false });
   });
+
+  await runFlows(hostPath, bundlePath, runTest);
 };

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
-interface NativeCheckContext {
+export interface NativeCheckContext {
   /** Git-ignored, private to the check and kept between runs. */
   readonly cacheDirectory: string;
   /** Counts one result. A `body` that throws is reported as failed, and the check continues. */

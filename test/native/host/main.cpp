@@ -1,4 +1,5 @@
-// Runs a script against react-native-libsodium's JSI binding, on JavaScriptCore.
+// Runs scripts against react-native-libsodium's JSI binding, on JavaScriptCore. It then calls their
+// runNextTask(), which returns the milliseconds to sleep before the next call, or -1 to exit.
 #include <JSCRuntime.h>
 #include <jsi/decorator.h>
 #include <react-native-libsodium.h>
@@ -39,6 +40,13 @@ static jsi::Value printLine(jsi::Runtime &runtime, const jsi::Value &, const jsi
   return jsi::Value::undefined();
 }
 
+// Returns null at the end of stdin.
+static jsi::Value readLine(jsi::Runtime &runtime, const jsi::Value &, const jsi::Value *, size_t) {
+  std::string line;
+  if (!std::getline(std::cin, line)) return jsi::Value::null();
+  return jsi::String::createFromUtf8(runtime, line);
+}
+
 // limitAddressSpace(headroomBytes) makes larger allocations fail. Infinity removes the limit.
 static jsi::Value limitAddressSpace(jsi::Runtime &, const jsi::Value &, const jsi::Value *values,
                                     size_t) {
@@ -61,12 +69,11 @@ static void addGlobalFunction(jsi::Runtime &runtime, const char *name, jsi::Host
 }
 
 int main(int argumentCount, char **arguments) {
-  if (argumentCount != 2) {
-    std::cerr << "Usage: host SCRIPT\n";
+  if (argumentCount < 2) {
+    std::cerr << "Usage: host SCRIPT...\n";
     return 2;
   }
-  std::stringstream script;
-  script << std::ifstream(arguments[1]).rdbuf();
+  std::ios::sync_with_stdio(false);
 
   const auto engine = facebook::jsc::makeJSCRuntime();
   HostRuntime hostRuntime(*engine);
@@ -74,12 +81,18 @@ int main(int argumentCount, char **arguments) {
   try {
     ReactNativeLibsodium::installLibsodium(runtime);
     addGlobalFunction(runtime, "printLine", printLine);
+    addGlobalFunction(runtime, "readLine", readLine);
     addGlobalFunction(runtime, "limitAddressSpace", limitAddressSpace);
-    runtime.evaluateJavaScript(std::make_shared<jsi::StringBuffer>(script.str()), arguments[1]);
+    for (int index = 1; index < argumentCount; index++) {
+      std::stringstream script;
+      script << std::ifstream(arguments[index]).rdbuf();
+      runtime.evaluateJavaScript(std::make_shared<jsi::StringBuffer>(script.str()),
+                                 arguments[index]);
+    }
 
     // JavaScriptCore drains promise jobs whenever a call returns to the host.
-    const auto runNextTimer = runtime.global().getPropertyAsFunction(runtime, "runNextTimer");
-    for (double delayMs; (delayMs = runNextTimer.call(runtime).asNumber()) >= 0;) {
+    const auto runNextTask = runtime.global().getPropertyAsFunction(runtime, "runNextTask");
+    for (double delayMs; (delayMs = runNextTask.call(runtime).asNumber()) >= 0;) {
       std::this_thread::sleep_for(std::chrono::duration<double, std::milli>(delayMs));
     }
   } catch (const std::exception &error) {
