@@ -5,10 +5,11 @@ import {
   ftruncate,
   futimes,
   openSync,
-  read,
-  write,
+  readSync,
+  writeSync,
   type PathLike,
 } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { createErrorRecorder } from '../../src/lib/error-log';
 import { StorageError, type StorageErrorCode } from '../../src/ports/storage-error';
@@ -40,8 +41,6 @@ export type FileOperationRunner = <Result>(
   operation: () => Promise<Result> | Result,
 ) => Promise<Result>;
 
-const readBytes = promisify(read);
-const writeBytes = promisify(write);
 const truncateFile = promisify(ftruncate);
 const syncFile = promisify(fsync);
 const setFileTimes = promisify(futimes);
@@ -62,37 +61,32 @@ function wrapDescriptor(
     return call.finally(() => runningCalls.delete(call));
   };
 
+  /**
+   * Reads and writes copy from and to the page cache, which overlaps them with the drive's work. In
+   * the thread pool, that costs two context switches and moves the bytes between cores.
+   */
+  const runBlocking: FileOperationRunner = (operation) =>
+    // Signals and timers need a turn of the event loop between the chunks of a file.
+    runWhileOpen(() => setImmediate().then(operation));
+
   return {
     sizeBytes,
     readRange: (offset, target) =>
-      runWhileOpen(async () => {
+      runBlocking(() => {
         let byteCount = 0;
         while (byteCount < target.length) {
           const length = target.length - byteCount;
-          const { bytesRead } = await readBytes(
-            descriptor,
-            target,
-            byteCount,
-            length,
-            offset + byteCount,
-          );
+          const bytesRead = readSync(descriptor, target, byteCount, length, offset + byteCount);
           byteCount += bytesRead;
           if (bytesRead === 0 || offset + byteCount === sizeBytes) break;
         }
         return byteCount;
       }),
     writeRange: (offset, bytes) =>
-      runWhileOpen(async () => {
+      runBlocking(() => {
         for (let byteCount = 0; byteCount < bytes.length;) {
           const length = bytes.length - byteCount;
-          const { bytesWritten } = await writeBytes(
-            descriptor,
-            bytes,
-            byteCount,
-            length,
-            offset + byteCount,
-          );
-          byteCount += bytesWritten;
+          byteCount += writeSync(descriptor, bytes, byteCount, length, offset + byteCount);
         }
       }),
     truncateFile: (newSizeBytes) => runWhileOpen(() => truncateFile(descriptor, newSizeBytes)),

@@ -1,3 +1,4 @@
+import type sharpFunction from 'sharp';
 import { getErrorCode, recordError } from '../../src/lib/error-log';
 import { getDownscaledSize } from '../../src/lib/geometry';
 import type {
@@ -8,14 +9,25 @@ import type {
   RgbaImage,
 } from '../../src/ports/media-decoder';
 
-// sharp is imported on first use, because loading libvips takes longer than most commands.
+let sharpLoading: Promise<typeof sharpFunction> | undefined;
+
+/** sharp is imported on first use, because loading libvips takes longer than most commands. */
+function loadSharp(): Promise<typeof sharpFunction> {
+  return (sharpLoading ??= import('sharp').then(({ default: sharp }) => {
+    // No image is decoded twice.
+    sharp.cache(false);
+    // The JPEG loader reads the base image of an Ultra HDR photo in two thirds of the time.
+    sharp.block({ operation: ['VipsForeignLoadUhdr'] });
+    return sharp;
+  }));
+}
 
 async function decodeImage(
   source: MediaSource,
   { kind, maxPixelCount }: DecodeOptions,
 ): Promise<DecodedImage | null> {
   if (kind !== 'photo') return null;
-  const { default: sharp } = await import('sharp');
+  const sharp = await loadSharp();
   try {
     // Like a phone's decoder, accept files with a truncated scan or a minor format violation.
     const image = sharp('uri' in source ? source.uri : source.bytes, { failOn: 'none' });
@@ -40,7 +52,7 @@ async function encodeJpeg(
   { width, height, pixels }: RgbaImage,
   quality: number,
 ): Promise<Uint8Array> {
-  const { default: sharp } = await import('sharp');
+  const sharp = await loadSharp();
   return sharp(pixels, { raw: { width, height, channels: 4 } })
     .removeAlpha()
     .jpeg({ quality })

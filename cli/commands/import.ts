@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { Command } from 'commander';
 import { ignoreStorageError } from '../../src/lib/vault';
 import { UNMATCHED_SIDECAR_MESSAGE } from '../../src/messages/archive-messages';
@@ -15,6 +16,9 @@ import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
 import { printError, printLines } from '../terminal';
+
+/** The one thread that encrypts cannot keep more decoders busy. */
+const MAX_DECODE_CONCURRENCY = 8;
 
 function printResult(job: ImportJob): void {
   for (const { source, folderPath, failureCode, status } of job.getEntries()) {
@@ -47,6 +51,7 @@ async function runCommand(
     decompressor: zlibDecompressor,
     extractsArchives: options.extract,
     mediaDecoder: createSharpMediaDecoder(),
+    decodeConcurrency: Math.min(availableParallelism(), MAX_DECODE_CONCURRENCY),
   };
   await runWithVault(directory, { ...options, access: 'write' }, async (vault, { sodium }) => {
     await runWithProgress('Importing', (context) =>

@@ -27,8 +27,8 @@ for (const name of ['lstatSync', 'openSync']) {
   });
 }
 for (const name of ['read', 'write']) {
-  wrapFunction(fs, name, (callOriginal, descriptor, ...rest) => {
-    if (shouldFail(name, descriptor)) return rest.at(-1)(createError(name));
+  wrapFunction(fs, `${name}Sync`, (callOriginal, descriptor) => {
+    if (shouldFail(name, descriptor)) throw createError(name);
     return callOriginal();
   });
 }

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
-export const CLI_PATH = path.resolve(__dirname, '../../cli/launch.mjs');
+export const CLI_PATH = path.resolve(__dirname, '../../cli/launch.cjs');
 
 export function startCli(cliArguments: readonly string[], cwd?: string, environment = {}) {
   const child = spawn(process.execPath, [CLI_PATH, ...cliArguments], {

@@ -17,10 +17,9 @@ import type { SourceMatch } from './match-source';
 import type { OpenSource } from './open-source';
 import { canBeRedacted, canHoldLocation } from './redaction';
 
-const DECODE_CONCURRENCY = 2;
-
 interface WriterDependencies extends Pick<Platform, 'mediaDecoder' | 'sourceReader'> {
   readonly vault: Vault;
+  readonly decodeConcurrency: number;
 }
 
 interface EntryWriter {
@@ -80,11 +79,11 @@ function delayEndOfStream(content: ByteStream, saving: Promise<void>): ByteStrea
 
 /** Writes the entries of `job`, and records each commit in it. */
 export function createEntryWriter(
-  { vault, mediaDecoder, sourceReader }: WriterDependencies,
+  { vault, mediaDecoder, sourceReader, decodeConcurrency }: WriterDependencies,
   job: ImportJob,
   hasLocationAccess: boolean,
 ): EntryWriter {
-  const decodeQueue = new PQueue({ concurrency: DECODE_CONCURRENCY });
+  const decodeQueue = new PQueue({ concurrency: decodeConcurrency });
   const getFolderId = createFolderProvider(vault, job);
   const entryIndicesByBlobId = new Map<string, number>();
   const writer = vault.createItemWriter((items) => {

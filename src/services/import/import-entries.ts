@@ -26,8 +26,9 @@ import { canBeRedacted, canHoldLocation } from './redaction';
 import { SourceError } from './source-error';
 import { getCurrentSize, openStableSource, requireHash } from './stable-source';
 
+const DEFAULT_DECODE_CONCURRENCY = 2;
 /** While one file is opened, described or decoded, others keep the drive's queue filled. */
-const FILE_CONCURRENCY = 4;
+const FILES_PER_DECODER = 2;
 /** Larger files are written one at a time: one fills the queue, and interleaving fragments FAT. */
 const LARGE_FILE_BYTES = 32 * 1024 * 1024;
 
@@ -41,6 +42,8 @@ export interface ImportDependencies extends Pick<
   /** Whether the ZIP files that are found in directories are unpacked. */
   readonly extractsArchives?: boolean;
   readonly documentCache?: DocumentCache;
+  /** The number of previews that are decoded at once. The default suits a phone's memory. */
+  readonly decodeConcurrency?: number;
   /** Applies a `selection` other than `all` to the directory at `path` within its source. */
   readonly selectFiles?: (
     tracking: Tracking,
@@ -77,6 +80,7 @@ export async function importEntries(
   context: OperationContext,
 ): Promise<void> {
   const { vault, sodium, sourceReader, device } = dependencies;
+  const { decodeConcurrency = DEFAULT_DECODE_CONCURRENCY } = dependencies;
   const { signal } = context;
   const hasLocationAccess = (await device?.hasPermission('mediaLocation')) ?? true;
   if (hasLocationAccess) job.queueLocationRechecks();
@@ -88,7 +92,7 @@ export async function importEntries(
   const sources = entryIndices.map((entryIndex) => job.getEntry(entryIndex).source);
   const trackFile = createFileTracker(sources, context);
   const largeFileQueue = new PQueue({ concurrency: 1 });
-  const writer = createEntryWriter(dependencies, job, hasLocationAccess);
+  const writer = createEntryWriter({ ...dependencies, decodeConcurrency }, job, hasLocationAccess);
   const claimedItemIds = new Set<string>();
 
   const readsLocation = (entryIndex: number): boolean =>
@@ -181,7 +185,7 @@ export async function importEntries(
   }
 
   try {
-    await runConcurrently(entryIndices, FILE_CONCURRENCY, importEntry);
+    await runConcurrently(entryIndices, decodeConcurrency * FILES_PER_DECODER, importEntry);
   } finally {
     await writer.finishWriting();
   }

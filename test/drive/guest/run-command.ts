@@ -18,7 +18,7 @@ const COMMANDS = [backupCommand, checkCommand, exportCommand, importCommand, res
 /** As a user runs it. The process's exit is the acknowledgement. */
 export function runCommand({ cliArguments }: Step) {
   const { status, stdout, stderr } = spawnSync(process.execPath, [
-    '/checkout/cli/launch.mjs',
+    '/checkout/cli/launch.cjs',
     ...cliArguments,
     ...PASSWORD_ARGUMENTS,
   ]);

@@ -1,5 +1,5 @@
 // Runs main.ts from a cached bundle. Transpiling on every start would cost more than most commands.
-import {
+const {
   mkdirSync,
   readdirSync,
   readFileSync,
@@ -7,11 +7,16 @@ import {
   rmSync,
   statSync,
   writeFileSync,
-} from 'node:fs';
-import { basename, join, resolve } from 'node:path';
-import { pathToFileURL } from 'node:url';
+} = require('node:fs');
+const { availableParallelism } = require('node:os');
+const { basename, join, resolve } = require('node:path');
+const { pathToFileURL } = require('node:url');
 
-const rootDirectory = resolve(import.meta.dirname, '..');
+// sharp decodes in this pool, beside the calls that wait for the drive. This file is CommonJS,
+// because loading an ES module starts the pool with 4 threads.
+process.env.UV_THREADPOOL_SIZE ??= String(availableParallelism() + 4);
+
+const rootDirectory = resolve(__dirname, '..');
 const cacheDirectory = join(rootDirectory, '.cache', 'cli');
 const manifestPath = join(cacheDirectory, 'manifest.json');
 const ENTRY_POINT = 'cli/main.ts';
@@ -46,7 +51,7 @@ function deleteStaleChunks() {
 }
 
 async function buildBundle() {
-  const { build } = await import('esbuild');
+  const { build } = require('esbuild');
   const { outputFiles, metafile } = await build({
     absWorkingDir: rootDirectory,
     entryPoints: [ENTRY_POINT],
@@ -74,7 +79,7 @@ async function buildBundle() {
   );
   const entryName = basename(entryPath);
   const sourcePaths = Object.keys(metafile.inputs).filter((path) => /^(cli|src)\//.test(path));
-  const inputPaths = [...sourcePaths, 'cli/launch.mjs', 'package-lock.json'];
+  const inputPaths = [...sourcePaths, 'cli/launch.cjs', 'package-lock.json'];
   const fingerprint = getFingerprint(inputPaths);
   writeFileAtomically(manifestPath, JSON.stringify({ entryName, inputPaths, fingerprint }));
   return entryName;
@@ -84,5 +89,6 @@ async function buildBundle() {
 if (process.env.npm_lifecycle_event === 'cli' && process.env.INIT_CWD)
   process.chdir(process.env.INIT_CWD);
 
-const entryName = findCachedEntryName() ?? (await buildBundle());
-await import(pathToFileURL(join(cacheDirectory, entryName)).href);
+void Promise.resolve(findCachedEntryName() ?? buildBundle()).then(
+  (entryName) => import(pathToFileURL(join(cacheDirectory, entryName)).href),
+);
