@@ -17,6 +17,7 @@ import { UserFacingError } from '../src/messages/error-message';
 import { VIEW_ONLY_MESSAGES } from '../src/messages/vault-messages';
 import { createNodeSodium } from './adapters/node-sodium';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
+import { deleteCacheOnFailure } from './cache-directory';
 import { runWithDirectoryLock } from './directory-lock';
 import { readPassword, type PasswordOptions } from './password';
 import { printError } from './terminal';
@@ -63,6 +64,7 @@ async function unlockAndRun<Result>(
     },
   );
   return runAndClose(vault, async () => {
+    deleteCacheOnFailure(vault);
     const result = await task(vault, environment, password).catch((error: unknown) => {
       const isUpdateRequired =
         isVaultError(error, 'viewOnly') && vault.getViewOnlyReason() === 'newerVersion';

@@ -12,10 +12,12 @@ import { createNodeSourceReader, resolveSourcePaths } from '../adapters/node-sou
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
 import { zlibDecompressor } from '../adapters/zlib-decompressor';
 import { EXIT_FAILURE } from '../failure';
+import { openImportCache } from '../import-cache';
 import { runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
 import { printError, printLines } from '../terminal';
+import { locateVaultDirectory } from '../vault-paths';
 
 /** The one thread that encrypts cannot keep more decoders busy. */
 const MAX_DECODE_CONCURRENCY = 8;
@@ -54,9 +56,15 @@ async function runCommand(
     decodeConcurrency: Math.min(availableParallelism(), MAX_DECODE_CONCURRENCY),
   };
   await runWithVault(directory, { ...options, access: 'write' }, async (vault, { sodium }) => {
+    const { findEarlierCopy, saveEntries } = await openImportCache(
+      vault,
+      await locateVaultDirectory(directory),
+      listing.directories,
+    );
     await runWithProgress('Importing', (context) =>
-      runImport({ ...adapters, vault, sodium }, job, context),
+      runImport({ ...adapters, vault, sodium, findEarlierCopy }, job, context),
     ).finally(() => printResult(job));
+    await saveEntries(job.getEntries());
     // The items are stored by now. On a full drive, their text is left for the next import.
     const extraction = runWithProgress('Reading text', (context) =>
       extractMissingTexts(vault, context),

@@ -62,6 +62,7 @@ export {
   type CheckOptions,
   type CheckReport,
 } from './maintenance/check-vault';
+export { listItemFiles } from './maintenance/item-files';
 export { isItemReadError, skipUnreadableItem } from './maintenance/item-read-error';
 export {
   deleteUnrecognizedFiles,

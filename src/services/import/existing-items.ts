@@ -189,6 +189,11 @@ export class ExistingItems {
     };
   }
 
+  /** Spares the blob of `item` its read-back, unless that has begun. */
+  markVerified({ blobId }: Item): void {
+    if (!this.verifications.has(blobId)) this.verifications.set(blobId, Promise.resolve());
+  }
+
   private skipsDuplicate(entryIndex: number): boolean {
     return this.job.getEntry(entryIndex).duplicatePolicy !== 'allow';
   }

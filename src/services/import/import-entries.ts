@@ -4,6 +4,7 @@ import { createReaderStream, runAndClose } from '../../lib/byte-io';
 import {
   estimateStoredBytes,
   isVaultError,
+  type Item,
   type TransferOptions,
   type Vault,
 } from '../../lib/vault';
@@ -18,10 +19,10 @@ import type { DocumentCache } from '../takeout/read-documents';
 import { findDueEntries } from '../takeout/repeat-entries';
 import { createEntryWriter } from './entry-writer';
 import { ExistingItems } from './existing-items';
-import { isStored, type Tracking } from './import-entry';
+import { isStored, type ImportEntry, type Tracking } from './import-entry';
 import type { ImportJob } from './import-job';
 import { matchSource, type SourceMatch } from './match-source';
-import { digestSource, type OpenSource } from './open-source';
+import { digestSource, type ContentDigest, type OpenSource } from './open-source';
 import { canBeRedacted, canHoldLocation } from './redaction';
 import { SourceError } from './source-error';
 import { getCurrentSize, openStableSource, requireHash } from './stable-source';
@@ -31,6 +32,13 @@ const DEFAULT_DECODE_CONCURRENCY = 2;
 const FILES_PER_DECODER = 2;
 /** Larger files are written one at a time: one fills the queue, and interleaving fragments FAT. */
 const LARGE_FILE_BYTES = 32 * 1024 * 1024;
+
+/** The item that an earlier import stored a source as, or read back for it. */
+export interface EarlierCopy {
+  readonly item: Item;
+  /** Whether its files are present at their full size, and have not been modified since. */
+  readonly isBlobUnchanged: boolean;
+}
 
 export interface ImportDependencies extends Pick<
   Platform,
@@ -44,6 +52,8 @@ export interface ImportDependencies extends Pick<
   readonly documentCache?: DocumentCache;
   /** The number of previews that are decoded at once. The default suits a phone's memory. */
   readonly decodeConcurrency?: number;
+  /** Null unless the source is proven to be unchanged since then. */
+  readonly findEarlierCopy?: (entry: ImportEntry) => EarlierCopy | null;
   /** Applies a `selection` other than `all` to the directory at `path` within its source. */
   readonly selectFiles?: (
     tracking: Tracking,
@@ -139,25 +149,35 @@ export async function importEntries(
     });
   }
 
+  async function matchEntry(
+    entryIndex: number,
+    digest: ContentDigest,
+    options: TransferOptions,
+  ): Promise<void> {
+    const { itemId, sidecar } = job.getEntry(entryIndex);
+    const match = await matchSource(dependencies, existingItems.getCandidates(entryIndex, digest), {
+      contentHash: digest.contentHash,
+      openContent: () => openEntry(entryIndex),
+      itemId,
+      hasLocationAccess: readsLocation(entryIndex),
+      isDeleted: sidecar?.isDeleted,
+      signal,
+    });
+    await applyMatch(entryIndex, match, options);
+  }
+
   async function storeEntry(entryIndex: number, options: TransferOptions): Promise<void> {
-    const { itemId, provisionalItemId, storedBytes, sidecar } = job.getEntry(entryIndex);
+    const entry = job.getEntry(entryIndex);
+    const { itemId, provisionalItemId, storedBytes } = entry;
     if (provisionalItemId && !existingItems.hasCandidates(entryIndex, storedBytes))
       return applyMatch(entryIndex, null, options);
-    const openContent = (): Promise<OpenSource> => openEntry(entryIndex);
-    await runAndClose(await openContent(), async (source) => {
+    const earlierCopy = dependencies.findEarlierCopy?.(entry);
+    if (earlierCopy?.isBlobUnchanged) existingItems.markVerified(earlierCopy.item);
+    if (earlierCopy) return matchEntry(entryIndex, earlierCopy.item, options);
+    await runAndClose(await openEntry(entryIndex), async (source) => {
       if (!itemId && !existingItems.hasCandidates(entryIndex, source.reader?.sizeBytes))
         return writer.writeEntry(entryIndex, source, null, options);
-      const digest = await digestSource(sodium, source, options);
-      const candidates = existingItems.getCandidates(entryIndex, digest);
-      const request = {
-        ...digest,
-        openContent,
-        itemId,
-        hasLocationAccess: readsLocation(entryIndex),
-        isDeleted: sidecar?.isDeleted,
-        signal,
-      };
-      await applyMatch(entryIndex, await matchSource(dependencies, candidates, request), options);
+      await matchEntry(entryIndex, await digestSource(sodium, source, options), options);
     });
   }
 
