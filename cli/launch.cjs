@@ -62,6 +62,7 @@ async function buildBundle() {
     format: 'esm',
     bundle: true,
     splitting: true,
+    minifyWhitespace: true,
     metafile: true,
     write: false,
     external: ['sharp', 'sodium-native'],

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { getVerifyError, ITEM_KINDS, type BackupResult } from '../../lib/vault';
 
 /** A dead drive fails every item, and a summary is encrypted and stored whole. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { CheckOptions, Item } from '../../lib/vault';
 import type { ResumableContext } from '../operations/operation-definition';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { COLUMN_STEPS, DEFAULT_COLUMN_COUNT } from '../../lib/catalog/column-steps';
 import { PAPER_SORTS } from '../../lib/catalog/papers/paper-order';
 import { ERASE_REASONS } from '../../lib/vault';

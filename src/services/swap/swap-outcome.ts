@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { BackupResult } from '../../lib/vault';
 import { backupSummarySchema, summarizeBackupResult } from '../backup/backup-summary';
 import { addDamagedItems } from '../check/damage-list';

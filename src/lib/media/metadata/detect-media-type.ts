@@ -1,4 +1,5 @@
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { fileTypeFromTokenizer } from 'file-type/core';
 import { AbstractTokenizer, EndOfStreamError, type IReadChunkOptions } from 'strtok3/core';
 import type { ItemKind } from '../../vault';
@@ -89,7 +90,7 @@ async function detectMime(reader: ContentReader, head: Uint8Array): Promise<stri
   if (mime && !/^(?:image|video|audio)\//.test(mime)) return mime;
 
   const prefix = head.subarray(0, SIGNATURE_RANGE_BYTES);
-  const prefixText = mime ? '' : String.fromCharCode(...prefix);
+  const prefixText = mime ? '' : latin1toString(prefix);
   const extraMime = EXTRA_SIGNATURES.find(([, pattern]) => pattern.test(prefixText))?.[0];
   if (extraMime) return extraMime;
   // Some media signatures are two or three letters, which a note can start with: "BMW", "GIFT".

@@ -18,6 +18,7 @@ interface DateMatch {
 }
 
 const YEAR = '((?:19|20)\\d\\d)';
+const YEAR_PATTERN = new RegExp(YEAR);
 const WORD = '([\\p{L}\\p{M}]{3,16})';
 const DAY = '(\\d\\d?)(?:st|nd|rd|th|er)?';
 const GAP = '[-_., ]{0,2}(?:de )?';
@@ -92,6 +93,7 @@ function getDateFields(groups: readonly string[], order: string): string[] {
 
 /** The leftmost, since the year and time in `14-03-2023-10-15-00` also look like a date. */
 function findDate(name: string): DateMatch | undefined {
+  if (!YEAR_PATTERN.test(name)) return undefined;
   let leftmost: DateMatch | undefined;
   for (const { pattern, orders } of DATE_FORMATS) {
     for (const match of name.matchAll(pattern)) {

@@ -3,6 +3,7 @@ import { load, type ExpandedTags } from 'exifreader';
 import { readByteRange } from '../../byte-io';
 import type { ContentReader } from './media-metadata';
 import { unwrapRawContainer } from './raw-container';
+import { getAscii } from './read-view';
 import { trimErasedContent } from './trim-erased-content';
 
 /** Holds all the metadata of most photos. */
@@ -17,6 +18,8 @@ const SEQUENTIAL_GROWTH_FACTOR = 6;
 const MAX_SPARSE_BYTES = 256 * MIB;
 const MAX_RANGE_BYTES = MIB / 2;
 const MAX_BLOCK_COUNT = 8;
+const JPEG_SEGMENT_HEADER_BYTES = 4;
+const STANDARD_XMP_SIGNATURE = 'http://ns.adobe.com/xap/1.0/\0';
 const XMP_DETAIL_PATTERN = /:(?:description|subject|GPSLatitude|MotionPhoto|MicroVideo)/;
 
 function parseExif(bytes: Uint8Array): ExpandedTags {
@@ -44,9 +47,23 @@ function isXmpNeeded({ exif, metadataRange }: ExpandedTags, bytes: Uint8Array): 
   return XMP_DETAIL_PATTERN.test(new TextDecoder('latin1').decode(packet));
 }
 
+/** A JPEG's extended XMP follows its standard packet, with up to megabytes of depth maps or audio. */
+function omitExtendedXmp({ metadataRange }: ExpandedTags, bytes: Uint8Array): Uint8Array {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const blocks = metadataRange?.blocks.filter(({ type }) => type === 'xmp') ?? [];
+  const standardBlock = blocks
+    .filter(
+      ({ start }) =>
+        getAscii(view, start + JPEG_SEGMENT_HEADER_BYTES, STANDARD_XMP_SIGNATURE.length) ===
+        STANDARD_XMP_SIGNATURE,
+    )
+    .pop();
+  return bytes.subarray(0, standardBlock?.end);
+}
+
 function addXmp(tags: ExpandedTags, bytes: Uint8Array): ExpandedTags {
   if (!isXmpNeeded(tags, bytes)) return tags;
-  const { xmp } = load(trimErasedContent(bytes), {
+  const { xmp } = load(trimErasedContent(omitExtendedXmp(tags, bytes)), {
     expanded: true,
     includeTags: { xmp: true, file: true },
     domParser: new DOMParser({ onError: onErrorStopParsing }),

@@ -13,6 +13,8 @@ type UntrustedDetails = Pick<
   'fileModifiedAt' | 'caption' | 'keywords' | 'latitude' | 'longitude' | 'contentIdentifier'
 >;
 
+const fileTimeSchema = utcDateTimeSchema.nullish();
+
 function normalizeKeywords(texts: readonly string[]): string[] {
   const keywordsByKey = new Map<string, string>();
   for (const text of texts) {
@@ -32,7 +34,7 @@ export function normalizeDetails(details: Partial<UntrustedDetails>): UntrustedD
   const hasLocation =
     Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180 && (latitude !== 0 || longitude !== 0);
   return {
-    fileModifiedAt: utcDateTimeSchema.nullish().safeParse(details.fileModifiedAt).data ?? null,
+    fileModifiedAt: fileTimeSchema.safeParse(details.fileModifiedAt).data ?? null,
     caption: normalizeName(details.caption ?? '', MAX_CAPTION_LENGTH) || null,
     keywords: normalizeKeywords(details.keywords ?? []),
     latitude: hasLocation ? latitude : null,

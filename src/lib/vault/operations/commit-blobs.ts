@@ -23,6 +23,8 @@ export function toPackEntry({ blobId, preview, seekTable }: UncommittedBlob): Pa
   return { blobId, thumbnail: preview?.thumbnail ?? null, seekTable };
 }
 
+const getItemId = (blob: UncommittedBlob): string => blob.itemId ?? blob.blobId;
+
 export function toStoredItem(blob: UncommittedBlob, reference = NO_PACK_REFERENCE): StoredItem {
   const { folderPath, replaces, ...metadata } = blob.descriptor;
   return {
@@ -30,7 +32,7 @@ export function toStoredItem(blob: UncommittedBlob, reference = NO_PACK_REFERENC
     ...metadata,
     ...blob.patch,
     ...reference,
-    id: blob.itemId ?? blob.blobId,
+    id: getItemId(blob),
     blobId: blob.blobId,
     blobDirectoryIndex: blob.directoryIndex,
     folderId: blob.folderId,
@@ -139,9 +141,7 @@ export async function commitBlobs(
     ),
     ...blobs.flatMap((blob) => blob.createEdits?.(store.index) ?? []),
   ]);
-  onCommit?.(
-    blobs.map((blob) => store.getItem((replacedItems.get(blob) ?? toStoredItem(blob)).id)!),
-  );
+  onCommit?.(blobs.map((blob) => store.getItem(replacedItems.get(blob)?.id ?? getItemId(blob))!));
   await core.keyRecords.createReplicaIfDue(store.index.items);
   if (replacedItems.size === 0) return;
   for (const item of replacedItems.values()) {

@@ -1,4 +1,5 @@
-const MAX_IDLE_COUNT = 12;
+/** For the 16 files that the CLI imports at once. The pool grows only to its peak use. */
+const MAX_IDLE_COUNT = 48;
 
 /** Reuses chunk buffers, since allocating 3 MiB per file costs a tenth of encrypting a photo. */
 export class BufferPool {
