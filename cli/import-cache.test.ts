@@ -53,7 +53,8 @@ beforeEach(async () => {
   mkdirSync(path.dirname(sourcePath), { recursive: true });
   const storage = createNodeVaultStorage(path.join(directory, 'vault'));
   await (await createTestVault({ storage })).vault.close();
-  await writeSource('first');
+  // Binary content has no text, so its blob is the only `.bin` file.
+  await writeSource('first\0');
   await importDirectory();
   blobPath = listFilePaths(path.join(directory, 'vault/blobs')).find((name) =>
     name.endsWith('.bin'),
@@ -78,11 +79,11 @@ testWithStamps('the cache is encrypted, and a torn one is ignored', async () => 
 });
 
 test('a file that changed, but kept its size and modification time, is imported', async () => {
-  await writeSource('other');
+  await writeSource('other\0');
   expect(await importDirectory()).toBe('1 file imported\n');
   await runCommand(['export', 'vault', 'output']);
   const contents = Object.values(readDirectoryTree(path.join(directory, 'output')));
-  expect(contents.map(String).sort()).toEqual(['first', 'other']);
+  expect(contents.map(String).sort()).toEqual(['first\0', 'other\0']);
 });
 
 test.each([
