@@ -1,5 +1,5 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { dirname, isAbsolute, join } from 'node:path';
+import { isAbsolute, join } from 'node:path';
 import { createErrorRecorder, ignoreExpectedError } from '../src/lib/error-log';
 import { listItemFiles, type Item, type Vault } from '../src/lib/vault';
 import type { SourceDirectory } from '../src/ports/source-files';
@@ -33,9 +33,11 @@ export async function openImportCache(
   vault: Vault,
   vaultDirectory: string,
   directories: readonly SourceDirectory[],
-): Promise<ImportCache> {
+): Promise<ImportCache | null> {
+  const cacheDirectory = getCacheDirectory(vault);
+  if (cacheDirectory === null) return null;
   const key = JSON.stringify([CACHE_VERSION, ...directories.map(({ uri }) => uri).sort()]);
-  const path = join(getCacheDirectory(vault), vault.hashTexts([key]));
+  const path = join(cacheDirectory, vault.hashTexts([key]));
   const records = await readRecords(vault, path);
   const sourceStampsByUri = new Map<string, string>();
   const currentRecords = new Set<CacheRecord>();
@@ -76,7 +78,7 @@ export async function openImportCache(
       const json = Buffer.from(JSON.stringify([...currentRecords, ...newRecords]));
       const ciphertext = vault.encryptBytes(json, path);
       // A torn file does not authenticate, and is as good as none.
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 })
+      await mkdir(cacheDirectory, { recursive: true, mode: 0o700 })
         .then(() => writeFile(path, ciphertext))
         .catch(createErrorRecorder('saveImportCache'));
     },

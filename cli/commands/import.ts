@@ -56,15 +56,19 @@ async function runCommand(
     decodeConcurrency: Math.min(availableParallelism(), MAX_DECODE_CONCURRENCY),
   };
   await runWithVault(directory, { ...options, access: 'write' }, async (vault, { sodium }) => {
-    const { findEarlierCopy, saveEntries } = await openImportCache(
+    const cache = await openImportCache(
       vault,
       await locateVaultDirectory(directory),
       listing.directories,
     );
     await runWithProgress('Importing', (context) =>
-      runImport({ ...adapters, vault, sodium, findEarlierCopy }, job, context),
+      runImport(
+        { ...adapters, vault, sodium, findEarlierCopy: cache?.findEarlierCopy },
+        job,
+        context,
+      ),
     ).finally(() => printResult(job));
-    await saveEntries(job.getEntries());
+    await cache?.saveEntries(job.getEntries());
     // The items are stored by now. On a full drive, their text is left for the next import.
     const extraction = runWithProgress('Reading text', (context) =>
       extractMissingTexts(vault, context),
