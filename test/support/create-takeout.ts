@@ -10,7 +10,7 @@ export interface TakeoutEntry {
 }
 
 /** The account's language is German. */
-export const TAKEOUT_ROOT = 'Takeout/Google Fotos';
+const TAKEOUT_ROOT = 'Takeout/Google Fotos';
 export const YEAR_PATH = `${TAKEOUT_ROOT}/Fotos von 2019`;
 export const ALBUM_PATH = `${TAKEOUT_ROOT}/Sommer_ 2019`;
 export const TAKEOUT_SUMMARY = '9 files imported, 10 info files applied';

@@ -8,7 +8,7 @@ import { openEntryReader, type EntryReader } from './entry-reader';
 import { getArchiveUri, isArchiveEntryUri, parseDirectoryIndex, parseFileUri } from './entry-uri';
 import { listEntries } from './list-entries';
 
-export type ArchivePorts = Pick<Platform, 'sourceReader' | 'decompressor'>;
+type ArchivePorts = Pick<Platform, 'sourceReader' | 'decompressor'>;
 
 async function openArchive(sourceReader: SourceReader, uri: string): Promise<RandomAccessReader> {
   const archive = await sourceReader.openRandomAccess(uri);

@@ -14,7 +14,7 @@ const STEP_BYTES = 1024 * 1024;
 /** A sidecar takes no large buffer. */
 const MIN_POOLED_BYTES = 64 * 1024;
 
-export interface EntryContext {
+interface EntryContext {
   readonly decompressor: Decompressor;
   readonly signal: AbortSignal;
   /** Buffers of closed readers. One per entry would be allocated faster than it is collected. */

@@ -9,7 +9,7 @@ import {
   type TakeoutFile,
 } from './takeout-file';
 
-export interface MediaRole<File> {
+interface MediaRole<File> {
   readonly type: 'media';
   /** From its sidecar, or from that of the photo that it belongs to. */
   readonly details: TakeoutDetails | undefined;
