@@ -2,6 +2,7 @@ import { createSharpMediaDecoder } from '../../../cli/adapters/sharp-media-decod
 import { FakeVaultStorage } from '../../../test/fakes/fake-vault-storage';
 import { runDriveBackup } from '../../../test/support/backup-helpers';
 import { listItemPaths } from '../../../test/support/create-import-fixture';
+import { createSidecar } from '../../../test/support/create-takeout';
 import { reopenTestVault, testSodium } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
 import { getBlobPath, INTERRUPTIONS } from '../../../test/support/start-backup-app';
@@ -215,4 +216,11 @@ test('the status follows an import', async () => {
   expect(getStatus()).toBeUndefined();
   expect(await waitForNewCount()).toBe(0);
   stopWatching();
+});
+
+test('a sidecar that was applied or unmatched is not new', async () => {
+  for (const name of ['a', 'lost'])
+    fixture.phone.addFile(`Camera/${name}.json`, createSidecar(name, '2019-01-05T10:00:00Z'));
+  expect(await fixture.importCamera()).toMatchObject({ appliedCount: 1, unmatchedCount: 1 });
+  expect(await countNewFiles()).toBe(0);
 });
