@@ -15,7 +15,7 @@ function testDrive(
   {
     appLifecycle = new FakeAppLifecycle(),
     signal = new AbortController().signal,
-    onProgress = (_progress: DriveTestProgress) => {},
+    onProgress = jest.fn() as (progress: DriveTestProgress) => void,
   } = {},
 ) {
   const options = { signal, onProgress, fileBlockCount: 3 };
