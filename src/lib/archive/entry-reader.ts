@@ -6,7 +6,7 @@ import { ArchiveError } from './archive-error';
 import { openEntryStream, readDataOffset } from './entry-stream';
 import type { EntryLocation } from './list-entries';
 
-/** Holds most photos whole. An import has four entries open at a time. */
+/** Holds most photos whole. An import on a phone has four entries open at a time. */
 const BUFFER_BYTES = 10 * 1024 * 1024;
 /** Of a larger entry. It covers a parser's steps back within the metadata of a video. */
 const WINDOW_BYTES = 4 * 1024 * 1024;

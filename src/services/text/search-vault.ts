@@ -1,5 +1,6 @@
 import { Catalog } from '../../lib/catalog/catalog';
 import { PaperTexts } from '../../lib/catalog/search/paper-texts';
+import { listSearchWords } from '../../lib/catalog/search/search-criteria';
 import { decodeStoredText } from '../../lib/documents/stored-text';
 import { createFileTracker } from '../../lib/progress-tracker';
 import { skipUnreadableItem, type Item, type Vault } from '../../lib/vault';
@@ -15,7 +16,7 @@ export async function searchVault(
 ): Promise<readonly Item[]> {
   const { signal } = context;
   await vault.waitUntilLoaded();
-  const catalog = new Catalog(vault, new PaperTexts(Infinity));
+  const catalog = new Catalog(vault, new PaperTexts(Infinity, listSearchWords(text)));
   const damagedItems = await new PaperTextLoader(vault, catalog).loadChanges(signal);
   const unreadItems = [...catalog.getPapers('date').filter(needsExtraction), ...damagedItems];
   const trackFile = createFileTracker(unreadItems, context);

@@ -1,4 +1,5 @@
 import { hasSliceEnded, yieldToEventLoop } from '../../time-slices';
+import { foldText } from './fold-text';
 import { listSearchWords } from './search-criteria';
 
 const CHUNK_LENGTH = 4000;
@@ -40,7 +41,11 @@ export class PaperTexts {
   private entryCount = 0;
   private version = 0;
 
-  constructor(private readonly maxEntryCount = MAX_ENTRY_COUNT) {}
+  /** With `queryWords`, only those can be found, and a paper is indexed in a fraction of the time. */
+  constructor(
+    private readonly maxEntryCount = MAX_ENTRY_COUNT,
+    private readonly queryWords?: readonly string[],
+  ) {}
 
   /** Increases with every change. */
   getVersion(): number {
@@ -72,10 +77,7 @@ export class PaperTexts {
     const textNumber = this.textCount++;
     for (const chunk of splitIntoChunks(pages.join('\n'))) {
       if (hasSliceEnded()) await yieldToEventLoop(signal);
-      const words = listSearchWords(chunk);
-      const text = words.join('');
-      const characters = FREQUENT_CHARACTERS.filter((character) => text.includes(character));
-      this.addEntries(words.concat(characters), textNumber);
+      this.addEntries(this.listIndexedWords(chunk), textNumber);
     }
     this.textNumberByItemId.set(itemId, textNumber);
     this.version++;
@@ -84,6 +86,16 @@ export class PaperTexts {
   deleteText(itemId: string): void {
     this.textNumberByItemId.delete(itemId);
     this.version++;
+  }
+
+  private listIndexedWords(chunk: string): string[] {
+    if (this.queryWords) {
+      const foldedChunk = foldText(chunk);
+      return this.queryWords.filter((word) => foldedChunk.includes(word));
+    }
+    const words = listSearchWords(chunk);
+    const text = words.join('');
+    return words.concat(FREQUENT_CHARACTERS.filter((character) => text.includes(character)));
   }
 
   private addEntries(words: readonly string[], textNumber: number): void {
