@@ -32,7 +32,7 @@ export const CHECK_LABELS: Readonly<Record<CheckId, string>> = {
   pdfMounts: 'Opening 20 PDFs quickly',
   faceDetection: 'Finding faces',
   textRecognition: 'Recognising text',
-  skiaTile: 'Enhance',
+  skiaTile: 'Enhance and scan',
   inflate: 'ZIP archives',
   cachePurge: 'Clearing temporary files',
   fingerprint: 'Fingerprint',

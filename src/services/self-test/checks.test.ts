@@ -91,6 +91,8 @@ const FAULTS: readonly Fault[] = [
     Object.assign(textRecognizer, createFakeTextRecognizer(() => 'THE'))],
   ['skiaTile', 'no surface', 'Error', ({ environment }) =>
     (environment.skia = { ...skia, Surface: { ...skia.Surface, MakeOffscreen: () => null } })],
+  ['skiaTile', 'no raster surface', 'Error', ({ environment }) =>
+    (environment.skia = { ...skia, Surface: { MakeOffscreen: skia.Surface.MakeOffscreen.bind(skia.Surface), Make: () => null } })],
   ['inflate', 'a signed CRC-32', 'wrongResult', ({ decompressor }) => {
     const { openStream } = decompressor;
     decompressor.openStream = (...values) => {

@@ -5,6 +5,8 @@ import { assertEqual } from '../../lib/contracts/contract';
 import { DECOMPRESSOR_CASES } from '../../lib/contracts/decompressor-cases';
 import { enhancePixels } from '../../lib/media/enhance/enhance-pixels';
 import { createUniforms } from '../../lib/media/enhance/enhance-shader';
+import { FULL_QUAD } from '../../lib/scan/quad';
+import { renderPage } from '../../lib/scan/render-page';
 import type { DecodeOptions, MediaSource, RgbaImage } from '../../ports/media-decoder';
 import type { Platform } from '../../ports/platform';
 import { runContract, type Check } from './check';
@@ -25,6 +27,7 @@ const MAX_PIXEL_COUNT = 256 * 256;
 const MAX_LEVEL_ERROR = 16;
 /** `GREY_LEVEL` with Light at its maximum. */
 const ENHANCED_LEVEL = 192;
+const PAPER_LEVEL = 255;
 const PDF_MOUNT_COUNT = 20;
 const PDF_UNMOUNT_STEP_MS = 10;
 
@@ -116,6 +119,9 @@ export const MEDIA_CHECKS = {
     const uniforms = createUniforms({ light: 100, sharpness: 50, colorGains: [1, 1, 1] }, image);
     await enhancePixels(skia, image, uniforms, { signal });
     assertCenterLevel(image, ENHANCED_LEVEL);
+    // Enhance draws on the GPU, and the scanner on the CPU.
+    const options = { corners: FULL_QUAD, filter: 'color', size: image, signal } as const;
+    assertCenterLevel(await renderPage(skia, image, options), PAPER_LEVEL);
   },
 
   inflate: ({ platform, signal }) =>
