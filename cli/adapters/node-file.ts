@@ -41,6 +41,9 @@ export type FileOperationRunner = <Result>(
   operation: () => Promise<Result> | Result,
 ) => Promise<Result>;
 
+/** Takes the place of the blocking `readRange`. */
+type RangeReader = (descriptor: number, offset: number, target: Uint8Array) => Promise<number>;
+
 const truncateFile = promisify(ftruncate);
 const syncFile = promisify(fsync);
 const setFileTimes = promisify(futimes);
@@ -49,6 +52,7 @@ function wrapDescriptor(
   descriptor: number,
   sizeBytes: number,
   runOperation: FileOperationRunner,
+  readRange?: RangeReader,
 ): WritableFile {
   const runningCalls = new Set<Promise<unknown>>();
   let closing: Promise<void> | undefined;
@@ -69,19 +73,23 @@ function wrapDescriptor(
     // Signals and timers need a turn of the event loop between the chunks of a file.
     runWhileOpen(() => setImmediate().then(operation));
 
+  function readCachedRange(offset: number, target: Uint8Array): number {
+    let byteCount = 0;
+    while (byteCount < target.length) {
+      const length = target.length - byteCount;
+      const bytesRead = readSync(descriptor, target, byteCount, length, offset + byteCount);
+      byteCount += bytesRead;
+      if (bytesRead === 0 || offset + byteCount === sizeBytes) break;
+    }
+    return byteCount;
+  }
+
   return {
     sizeBytes,
     readRange: (offset, target) =>
-      runBlocking(() => {
-        let byteCount = 0;
-        while (byteCount < target.length) {
-          const length = target.length - byteCount;
-          const bytesRead = readSync(descriptor, target, byteCount, length, offset + byteCount);
-          byteCount += bytesRead;
-          if (bytesRead === 0 || offset + byteCount === sizeBytes) break;
-        }
-        return byteCount;
-      }),
+      readRange
+        ? runWhileOpen(() => readRange(descriptor, offset, target))
+        : runBlocking(() => readCachedRange(offset, target)),
     writeRange: (offset, bytes) =>
       runBlocking(() => {
         for (let byteCount = 0; byteCount < bytes.length;) {
@@ -103,14 +111,15 @@ function wrapDescriptor(
 /** Opening and closing block, since a trip through the thread pool costs more than either. */
 export function openNodeFile(
   path: PathLike,
-  flags: string,
+  flags: string | number,
   runOperation: FileOperationRunner,
+  readRange?: RangeReader,
 ): WritableFile {
   const descriptor = openSync(path, flags);
   try {
     const stats = fstatSync(descriptor);
     if (stats.isDirectory()) throw new StorageError('ioError', `${String(path)} is a directory`);
-    return wrapDescriptor(descriptor, stats.size, runOperation);
+    return wrapDescriptor(descriptor, stats.size, runOperation, readRange);
   } catch (error) {
     closeSync(descriptor);
     throw error;

@@ -4,7 +4,7 @@ import { dirname, join, resolve, sep } from 'node:path';
 import { ignoreExpectedError } from '../../src/lib/error-log';
 import { StorageError } from '../../src/ports/storage-error';
 import type { DirectoryEntry, VaultStorage, WritableFile } from '../../src/ports/vault-storage';
-import { openDirectFile } from './node-direct-file';
+import { createDirectFileOpener } from './node-direct-file';
 import { openNodeFile, toStorageError, type FileOperationRunner } from './node-file';
 
 /** Windows, and some FUSE and network file systems, cannot sync a directory. */
@@ -63,6 +63,7 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
     }
   };
 
+  const openDirectFile = createDirectFileOpener(runOperation);
   const openFile = (path: string, flags: string): WritableFile =>
     openNodeFile(resolvePath(path), flags, runOperation);
 
@@ -76,9 +77,7 @@ export function createNodeVaultStorage(directory: string): VaultStorage {
       }),
     readFile: (path, options) =>
       runOperation(async () => {
-        const directFile = options?.bypassCache
-          ? await openDirectFile(resolvePath(path), runOperation)
-          : null;
+        const directFile = options?.bypassCache ? await openDirectFile(resolvePath(path)) : null;
         return directFile ?? { ...openFile(path, 'r'), isCacheBypassed: false };
       }),
     writeTempFile: (path) => runOperation(() => openFile(path, 'wx+')),

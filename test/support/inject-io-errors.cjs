@@ -37,9 +37,7 @@ for (const name of ['lstat', 'open', 'readdir']) {
     shouldFail(name, target) ? Promise.reject(createError(name)) : callOriginal(),
   );
 }
-wrapFunction(fs.promises, 'open', async (callOriginal, target) => {
-  const handle = await callOriginal();
-  if (shouldFail('read', target)) handle.read = () => Promise.reject(createError('read'));
-  return handle;
-});
+wrapFunction(fs, 'read', (callOriginal, descriptor, ...rest) =>
+  shouldFail('read', descriptor) ? rest.at(-1)(createError('read')) : callOriginal(),
+);
 syncBuiltinESMExports();
