@@ -19,6 +19,8 @@ export interface ReadableFile extends RandomAccessReader {
 
 /** A read-write handle. Nothing is durable before `syncFile` resolves; `close` does not sync. */
 export interface WritableFile extends RandomAccessReader {
+  /** Whether the file may be renamed while open. `syncFile` then covers its new name. */
+  readonly isRenamable?: boolean;
   /**
    * Writes all of `bytes` or rejects, possibly after writing a prefix. `offset` is at most the
    * current file size. The caller may reuse `bytes` once the promise settles.
@@ -44,8 +46,8 @@ export interface VaultStorage {
   /** Opens an existing file for in-place writes, without truncating it. */
   openFile(path: string): Promise<WritableFile>;
   /**
-   * Renames a closed file within its directory, or rejects with `alreadyExists`. Until the file is
-   * synced again, a power loss can leave it empty: use `renameFileDurably`.
+   * Renames a closed or `isRenamable` file within its directory, or rejects with `alreadyExists`.
+   * Until the file is synced again, a power loss can leave it empty: use `renameFileDurably`.
    */
   renameFile(path: string, newName: string): Promise<void>;
   /** Deletes a file or an empty directory. A non-empty directory rejects with `ioError`. */

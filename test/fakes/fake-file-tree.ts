@@ -24,8 +24,8 @@ export class FakeFileTree {
   /** Content that a power loss left without any name, which fsck would recover. */
   readonly lostFiles: FakeFile[] = [];
   private unsyncedChanges: NameChange[] = [];
-  /** Files that have not been synced since their rename. */
-  readonly unfilledFiles = new Set<TreeNode>();
+  /** Files that have not been synced since their rename, with their new paths. */
+  readonly unfilledFiles = new Map<TreeNode, string>();
 
   getNode(path: string) {
     return this.directories.get(getParentPath(path))?.get(path);
@@ -56,7 +56,7 @@ export class FakeFileTree {
     if (change.oldPath) this.deleteNode(change.oldPath);
     if (change.newPath) this.setNode(change.newPath, change.node);
     this.unsyncedChanges.push(change);
-    if (change.oldPath && change.newPath) this.unfilledFiles.add(change.node);
+    if (change.oldPath && change.newPath) this.unfilledFiles.set(change.node, change.newPath);
     if (change.newPath || !change.node?.isCrossLinked) return;
     // Deleting one name frees the clusters of the other.
     for (const [path, file] of this.getFiles()) {

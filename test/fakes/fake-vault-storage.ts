@@ -241,6 +241,7 @@ export class FakeVaultStorage implements VaultStorage {
     return {
       sizeBytes: file.sizeBytes,
       isCacheBypassed,
+      isRenamable: true,
       readRange: (offset: number, target: Uint8Array) =>
         runFileCall(
           'readRange',
@@ -271,7 +272,7 @@ export class FakeVaultStorage implements VaultStorage {
         runFileCall('syncFile', () => {
           if (!this.canSyncFiles || (!this.canSyncRenames && tree.unfilledFiles.has(file))) return;
           file.syncBytes();
-          tree.syncEntry(path);
+          tree.syncEntry(tree.unfilledFiles.get(file) ?? path);
         }),
       close: async () => {
         if (isOpen) this.openHandleCount--;

@@ -1,5 +1,6 @@
 /* eslint-disable no-restricted-syntax -- These cases test `renameFile` itself. */
 import { readByteRange, runAndClose } from '../byte-io';
+import { renameFileDurably } from '../durable-rename';
 import { isStorageError, type StorageErrorCode } from '../../ports/storage-error';
 import type { VaultStorage } from '../../ports/vault-storage';
 import { assertEqual, type Contract } from './contract';
@@ -137,6 +138,17 @@ export const STORAGE_CASES = {
       await storage.renameFile('blobs/a.tmp', 'a.bin');
       assertEqual(await readBytes(storage, 'blobs/a.bin'), [1]);
       await assertRejects(storage.readFile('blobs/a.tmp'), 'notFound');
+    },
+
+    async 'syncs a renamed file, through its open handle if that is renamable'(storage) {
+      await runAndClose(await storage.writeTempFile('a.tmp'), async (file) => {
+        await file.writeRange(0, Uint8Array.of(1));
+        await file.syncFile();
+        const openFile = file.isRenamable ? file : undefined;
+        if (!openFile) await file.close();
+        await renameFileDurably(storage, 'a.tmp', 'a.bin', undefined, openFile);
+      });
+      assertEqual(await listEntries(storage, ''), [['a.bin', false, 1]]);
     },
   },
 

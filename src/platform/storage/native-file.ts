@@ -1,7 +1,7 @@
 import type { VaultNative } from '../../../modules/vault-native/src/vault-native-types';
 import type { ByteStream } from '../../ports/byte-io';
 import type { ReadableFile, WritableFile } from '../../ports/vault-storage';
-import { getVolumeId } from './document-uri';
+import { getVolumeId, isPrivateUri } from './document-uri';
 import { runStorageTask, type StorageTaskRunner } from './native-errors';
 
 /** `readBytes` is for a file that is not seekable, and the positioned methods for one that is. */
@@ -34,6 +34,8 @@ export function openNativeFile(
       return {
         sizeBytes: sizeBytes ?? 0,
         isSeekable: sizeBytes !== null,
+        // Another provider may serve a copy, which it stores under the old name when that is closed.
+        isRenamable: isPrivateUri(uri) || getVolumeId(uri) !== null,
         isCacheBypassed: bypassCache && (await native.bypassCache(handle)),
         readRange: (offset, target) =>
           runTask(async () =>

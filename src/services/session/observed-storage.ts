@@ -56,6 +56,7 @@ export function createObservedStorage(
 
   const observeWriter = (path: string, file: WritableFile): WritableFile => ({
     ...observeReader(path, file),
+    isRenamable: file.isRenamable,
     writeRange: (offset, bytes) => observeCall(path, file.writeRange(offset, bytes)),
     truncateFile: (sizeBytes) => observeCall(path, file.truncateFile(sizeBytes)),
     syncFile: () => observeCall(path, file.syncFile()),

@@ -1,5 +1,5 @@
 import { isStorageError } from '../../../../ports/storage-error';
-import type { ReadableFile } from '../../../../ports/vault-storage';
+import type { ReadableFile, WritableFile } from '../../../../ports/vault-storage';
 import { renameFileDurably, syncClosedFile } from '../../../durable-rename';
 import { formatVersion4Uuid, UUID_BYTES } from '../crypto/uuid';
 import type { VaultContext } from '../vault-context';
@@ -75,16 +75,22 @@ export async function deleteBlobFiles(
   return hasDeleted;
 }
 
-/** Durably renames synced `.tmp` files to `.bin`, in place of the empty one of a torn rename. */
+/**
+ * Durably renames synced `.tmp` files to `.bin`, in place of the empty one of a torn rename.
+ * `lastFile` is the handle of the last of `fileIds`, if that is still open.
+ */
 export async function publishBlobFiles(
   { storage }: VaultContext,
   directoryPath: string,
   fileIds: readonly string[],
+  lastFile?: Pick<WritableFile, 'syncFile'>,
 ): Promise<void> {
   for (const fileId of fileIds) {
     const path = getBlobPath(directoryPath, fileId, 'bin');
+    const tempPath = getBlobPath(directoryPath, fileId, 'tmp');
+    const openFile = fileId === fileIds.at(-1) ? lastFile : undefined;
     const renameFile = (): Promise<void> =>
-      renameFileDurably(storage, getBlobPath(directoryPath, fileId, 'tmp'), `${fileId}.bin`);
+      renameFileDurably(storage, tempPath, `${fileId}.bin`, undefined, openFile);
     await renameFile().catch(async (error: unknown) => {
       // A name that is not empty may share its clusters with the other, and must not be deleted.
       if (!isStorageError(error, 'alreadyExists') || (await readFileSize(storage, path)) > 0)

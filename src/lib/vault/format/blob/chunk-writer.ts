@@ -59,9 +59,11 @@ export class ChunkWriter {
    */
   async publishFiles(): Promise<Uint8Array | null> {
     await this.pendingWrite;
-    await this.finishPart();
+    // A file that stays open needs no second open for the sync after its rename.
+    await (this.file?.isRenamable ? this.file.syncFile() : this.finishPart());
     // A failed rename may still have happened, so from here on orphan cleanup owns the files.
-    await publishBlobFiles(this.context, this.location.directoryPath, this.tempFileIds.splice(0));
+    const fileIds = this.tempFileIds.splice(0);
+    await publishBlobFiles(this.context, this.location.directoryPath, fileIds, this.file);
     return this.nonces.length > 1 ? concatBytes(this.nonces) : null;
   }
 
