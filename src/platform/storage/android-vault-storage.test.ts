@@ -61,19 +61,17 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
     await runCase(createFixture(name).storage);
   });
 
-  test('a blob is synced under its new name', async () => {
+  test('a blob is synced under both names, and reopened only for an unknown provider', async () => {
     const { storage, native } = createFixture(name);
     const { vault } = await createTestVault({ storage });
-    const [renameDocument, openFile, syncFile] = ['renameDocument', 'openFile', 'syncFile'].map(
-      (method) => jest.spyOn(native, method),
-    );
-    await addTestItems(vault, [{}]);
-    const renamedEntry = await renameDocument.mock.results[0].value;
-    const callIndex = openFile.mock.calls.findLastIndex(([uri]) => uri === renamedEntry.uri);
-    expect(openFile.mock.invocationCallOrder[callIndex]).toBeGreaterThan(
-      renameDocument.mock.invocationCallOrder[0],
-    );
-    expect(syncFile).toHaveBeenCalledWith(await openFile.mock.results[callIndex].value);
+    const syncs: { handle: number; fileName: string }[] = [];
+    jest.spyOn(native, 'syncFile').mockImplementation(async (handle) => {
+      syncs.push({ handle, fileName: native.handles.get(handle)!.node.name });
+    });
+    const [{ blobId }] = await addTestItems(vault, [{ content: new Uint8Array(1) }]);
+    const blobSyncs = syncs.filter(({ fileName }) => fileName.startsWith(blobId));
+    expect(blobSyncs.map(({ fileName }) => fileName)).toEqual([`${blobId}.tmp`, `${blobId}.bin`]);
+    expect(blobSyncs[0].handle !== blobSyncs[1].handle).toBe(name === 'otherProvider');
   });
 
   test('the vault core imports, deletes and reopens, and leaves no handle open', async () => {

@@ -60,10 +60,12 @@ export class ChunkWriter {
   async publishFiles(): Promise<Uint8Array | null> {
     await this.pendingWrite;
     // A file that stays open needs no second open for the sync after its rename.
-    await (this.file?.isRenamable ? this.file.syncFile() : this.finishPart());
+    const openFile = this.file?.isRenamable ? { syncFile: () => this.syncPart() } : undefined;
+    await (openFile ? this.syncPart() : this.finishPart());
+    await this.context.readPriority.waitForReads();
     // A failed rename may still have happened, so from here on orphan cleanup owns the files.
     const fileIds = this.tempFileIds.splice(0);
-    await publishBlobFiles(this.context, this.location.directoryPath, fileIds, this.file);
+    await publishBlobFiles(this.context, this.location.directoryPath, fileIds, openFile);
     return this.nonces.length > 1 ? concatBytes(this.nonces) : null;
   }
 
@@ -83,6 +85,7 @@ export class ChunkWriter {
       await this.finishPart();
       const fileId = getPartId(this.context, this.location.blobId, partIndex);
       const path = getBlobPath(this.location.directoryPath, fileId, 'tmp');
+      await this.context.readPriority.waitForReads();
       this.file = await this.context.storage.writeTempFile(path);
       this.tempFileIds.push(fileId);
     }
@@ -90,8 +93,13 @@ export class ChunkWriter {
     await this.context.readPriority.runWrite(() => file.writeRange(offset, bytes));
   }
 
+  private async syncPart(): Promise<void> {
+    const { file } = this;
+    if (file) await this.context.readPriority.runWrite(() => file.syncFile());
+  }
+
   private async finishPart(): Promise<void> {
-    await this.file?.syncFile();
+    await this.syncPart();
     await this.file?.close();
     this.file = undefined;
   }
