@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createNativeError, type FakeFileSystem } from '../../../test/android/fake-file-system';
 import { FakeVaultNative } from '../../../test/android/fake-vault-native';
 import { vaultStorageContract } from '../../../test/contracts/port-contracts';
@@ -127,6 +128,35 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
     await Promise.all([storage.listFiles(''), storage.writeTempFile('a.tmp')]);
     await storage.renameFile('a.tmp', 'a.bin');
     expect(fileSystem.listFilePaths()).toEqual(['a.bin', 'header']);
+  });
+
+  test.each([
+    ['a listing', true],
+    ['a create of its new name', false],
+  ])('a running rename delays %s, and no create of another name', async (_title, isListing) => {
+    const { storage, native, fileSystem } = createFixture(name);
+    fileSystem.writeFile('a.tmp', '');
+    await storage.listFiles('');
+    const renameDocument = native.renameDocument.bind(native);
+    const renameStart = new Promise<() => void>((resolve) =>
+      jest.spyOn(native, 'renameDocument').mockImplementation(async (uri, newName) => {
+        await new Promise<void>((resumeRename) => resolve(resumeRename));
+        return renameDocument(uri, newName);
+      }),
+    );
+    const createDocument = jest.spyOn(native, 'createDocument');
+    const rename = storage.renameFile('a.tmp', 'a.bin');
+    const resumeRename = await renameStart;
+    await storage.writeTempFile('b.tmp');
+    const query = isListing
+      ? storage.listFiles('').then((entries) => entries.map((entry) => entry.name).sort())
+      : getOutcome(storage.writeTempFile('a.bin'));
+    // More turns than any call of the fake takes.
+    for (let turnIndex = 0; turnIndex < 10; turnIndex++) await setImmediate();
+    resumeRename();
+    await rename;
+    expect(await query).toEqual(isListing ? ['a.bin', 'b.tmp'] : 'StorageError alreadyExists');
+    expect(createDocument).toHaveBeenCalledTimes(1);
   });
 
   test('a file that another app created is neither replaced nor duplicated', async () => {

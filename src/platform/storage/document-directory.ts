@@ -11,12 +11,14 @@ const MAX_LOOKUP_COUNT = 64;
 /**
  * A directory's documents by name. The Storage Access Framework has no lookup by name, so a name
  * is queried at its predicted URI, or the directory is listed once and the result is kept up to
- * date. Queries and changes run one at a time, or a listing could miss a file that is being
- * created or renamed.
+ * date. A query waits for the changes that concern it, or a listing could miss a file that is
+ * being created or renamed.
  */
 export class DocumentDirectory {
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly subdirectories = new Map<string, DocumentDirectory>();
+  /** By the key of each name that they affect. None rejects. */
+  private readonly runningChanges = new Map<string, Promise<void>>();
   /** Complete only if `isListed`. */
   private entries = new Map<string, DocumentEntry>();
   private isListed = false;
@@ -69,22 +71,26 @@ export class DocumentDirectory {
   }
 
   createFile(name: string): Promise<DocumentEntry> {
-    return this.queue.add(() => this.createEntry(name, false));
+    return this.runOverlappingChange([name], async () => {
+      await this.assertNameUnused(name);
+      return () => this.createEntry(name, false);
+    });
   }
 
   renameEntry(name: string, newName: string): Promise<void> {
-    return this.queue.add(async () => {
+    return this.runOverlappingChange([name, newName], async () => {
       const { uri } = await this.requireEntry(name);
       await this.assertNameUnused(newName);
-      await this.runChange(async () => {
-        const entry = await this.host.native.renameDocument(uri, newName);
-        if (entry.name !== newName) {
-          await this.host.native.renameDocument(entry.uri, name);
-          throw new StorageError('alreadyExists', `provider changed the name ${newName}`);
-        }
-        this.entries.delete(this.getKey(name));
-        this.entries.set(this.getKey(newName), entry);
-      });
+      return () =>
+        this.runChange(async () => {
+          const entry = await this.host.native.renameDocument(uri, newName);
+          if (entry.name !== newName) {
+            await this.host.native.renameDocument(entry.uri, name);
+            throw new StorageError('alreadyExists', `provider changed the name ${newName}`);
+          }
+          this.entries.delete(this.getKey(name));
+          this.entries.set(this.getKey(newName), entry);
+        });
     });
   }
 
@@ -115,6 +121,7 @@ export class DocumentDirectory {
   /** Unless `isListed`, undefined can also mean that the query failed. */
   private async lookUpEntry(name: string): Promise<DocumentEntry | undefined> {
     const key = this.getKey(name);
+    await this.runningChanges.get(key);
     if (this.isListed || this.entries.has(key)) return this.entries.get(key);
     const uri = predictDocumentUri(this.uri, name);
     if (uri === null || ++this.lookupCount > MAX_LOOKUP_COUNT) return this.findListedEntry(key);
@@ -146,6 +153,7 @@ export class DocumentDirectory {
   }
 
   private async loadEntries(): Promise<DocumentEntry[]> {
+    await Promise.all([...this.runningChanges.values()]);
     const entries = await listDocuments(this.host, this.uri);
     const knownCount = this.entries.size;
     if (entries.length === 0 && knownCount > 0 && !isPrivateUri(this.uri)) {
@@ -164,8 +172,7 @@ export class DocumentDirectory {
     return directory;
   }
 
-  private async createEntry(name: string, isDirectory: boolean): Promise<DocumentEntry> {
-    await this.assertNameUnused(name);
+  private createEntry(name: string, isDirectory: boolean): Promise<DocumentEntry> {
     return this.runChange(async () => {
       const entry = await this.host.native.createDocument(this.uri, name, isDirectory);
       if (entry.name !== name) {
@@ -175,6 +182,26 @@ export class DocumentDirectory {
       this.entries.set(this.getKey(name), entry);
       return entry;
     });
+  }
+
+  /**
+   * Runs `prepareChange` in the queue, and its result alongside changes of other `names`. The
+   * provider ends a create or rename with media scans, during which the drive would be idle.
+   */
+  private async runOverlappingChange<Result>(
+    names: readonly string[],
+    prepareChange: () => Promise<() => Promise<Result>>,
+  ): Promise<Result> {
+    const keys = names.map((name) => this.getKey(name));
+    const { change } = await this.queue.add(async () => {
+      const change = (await prepareChange())();
+      const completion = Promise.allSettled([change]).then(() =>
+        keys.forEach((key) => this.runningChanges.delete(key)),
+      );
+      keys.forEach((key) => this.runningChanges.set(key, completion));
+      return { change };
+    });
+    return change;
   }
 
   /** A failed change may have taken effect, or may show that the listing is out of date. */

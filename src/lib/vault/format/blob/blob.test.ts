@@ -129,7 +129,7 @@ test('a cancelled item leaves no file, and the writer continues', async () => {
 
 test('an unfinished batch is committed after 5 seconds', async () => {
   const { vault } = await createTestVault();
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
   await vault.createItemWriter().addItem(createNewItem(vault));
   await jest.advanceTimersByTimeAsync(4999);
   expect(vault.getIndex().items).toHaveLength(0);
