@@ -29,6 +29,7 @@ import {
 } from './backup-page';
 
 const VIEW_ONLY_MESSAGE = 'This is a backup, so it is view-only.';
+const RESTORE_NOTICE = /^Restore, /;
 
 test('acceptance 11: a backup file passes verification and opens with its 5 items', async ({
   page,
@@ -74,7 +75,7 @@ test('a backup file in parts restores on a fresh install, and the vault then mov
   await expect(getText(page, 'This is not a Keepstick backup file.')).toBeVisible();
   await pickFiles(getButton(page, 'Open a backup file'), parts);
   await unlockVault(page);
-  await getButton(page, 'Restore').click();
+  await getButton(page, RESTORE_NOTICE).click();
   await captureScreen(page, 'backup-restore');
   await getButton(page, 'Phone storage').click();
   await getButton(page, 'Restore').click();
@@ -157,7 +158,7 @@ test('a truncated backup file restores four items and names the fifth', async ({
   await captureScreen(page, 'backup-file-incomplete');
   await getButton(page, 'Use what is readable').click();
   await unlockVault(page);
-  await getButton(page, 'Restore').click();
+  await getButton(page, RESTORE_NOTICE).click();
   await getButton(page, 'USB drive A').click();
   await grantDirectory(page);
   await expect(getText(page, 'Restored 4 of 5 items')).toBeVisible();
@@ -197,7 +198,7 @@ test('a drive backup opens view-only until it is made the vault', async ({ page,
   await getButton(page, 'Open vault').click();
   await unlockVault(page);
   await expect(getText(page, VIEW_ONLY_MESSAGE)).toBeVisible();
-  await getButton(page, 'Restore').click();
+  await getButton(page, RESTORE_NOTICE).click();
   await getButton(page, 'Verify this backup').click();
   await expect(getText(page, 'Verification passed')).toBeVisible();
   await getButton(page, 'Make this my vault').click();
@@ -264,7 +265,7 @@ test('a backup beside the vault does not count, and a damaged item holds up no o
   await getButton(page, 'vault-backup').click();
   await unlockVault(page);
   await expect(getText(page, 'This drive has a newer backup of this vault.')).toBeVisible();
-  await getButton(page, 'Restore').click();
+  await getButton(page, RESTORE_NOTICE).click();
   await captureScreen(page, 'backup-newer-copy');
   await getButton(page, /^vault, Newer/).click();
   await unlockVault(page);
