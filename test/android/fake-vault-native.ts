@@ -149,6 +149,7 @@ export class FakeVaultNative extends FakeNativeStorage implements VaultNative {
 
   async recognizeText(handle: number) {
     const { width, height } = this.bitmaps.get(handle)!;
+    if (width < 32 || height < 32) throw new Error(`ML Kit refuses ${width}x${height} pixels`);
     const getEdges = ({ x, y, w, h }: TextBox) =>
       [x * width, y * height, (x + w) * width, (y + h) * height] as const;
     return createRecognizedLines(this.recognizedText).map((line) => ({
