@@ -193,8 +193,15 @@ export const FLOWS: Record<string, (context: FlowContext) => Promise<void>> = {
     await screen.pressButtons('Menu', 'Settings', /^Test this phone/, 'Start test');
     await screen.findText(/^(No|\d+) tests? failed/);
     for (const checkId of AUTOMATIC_CHECK_IDS) {
-      const label = `${CHECK_LABELS[checkId]}: Passed`;
-      await screen.findView(label, ({ props }) => props.accessibilityLabel === label);
+      const labelPrefix = `${CHECK_LABELS[checkId]}: `;
+      const row = await screen.findView(
+        checkId,
+        ({ props }) => props.testID === `check-${checkId}`,
+      );
+      const status = await screen.findView(labelPrefix, ({ props }) =>
+        String(props.accessibilityLabel).startsWith(labelPrefix),
+      );
+      assert.equal(status.props.accessibilityLabel, `${labelPrefix}Passed`, row.text);
     }
   },
 
@@ -209,5 +216,6 @@ export const FLOWS: Record<string, (context: FlowContext) => Promise<void>> = {
       entries.filter(({ code }) => ENGINE_ERROR_CODE.test(code)),
       [],
     );
+    assert.deepEqual(app.errors, []);
   },
 };
