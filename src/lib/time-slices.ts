@@ -5,10 +5,13 @@ const STEPS_PER_CLOCK_CHECK = 8;
 
 /** Shared by all loops, so that a series of short ones also yields. */
 let sliceStartMs = 0;
+/** Timers that are due together run back to back, so their loops share the duration of a slice. */
+let waitingCount = 0;
 
 /** Android stops timers in the background, so an abort also ends the wait: a lock awaits it. */
 export async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
   throwIfAborted(signal);
+  waitingCount++;
   await new Promise<void>((resolve) => {
     const timer = setTimeout(endWait, 0);
     signal.addEventListener('abort', endWait);
@@ -18,12 +21,13 @@ export async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
       resolve();
     }
   });
+  waitingCount--;
   sliceStartMs = performance.now();
   throwIfAborted(signal);
 }
 
 export function hasSliceEnded(): boolean {
-  return performance.now() - sliceStartMs >= SLICE_MS;
+  return performance.now() - sliceStartMs >= SLICE_MS / (1 + waitingCount);
 }
 
 /** Calls `runStep` for 0 to `stepCount - 1`, and lets rendering and input run between slices. */

@@ -6,6 +6,7 @@ import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
 import { isVaultError } from '../../src/lib/vault/model/vault-error';
 import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
 import { addTestItems, createTestBytes, TEST_KDF_LIMITS } from '../support/create-test-vault';
+import { leaveOrphans } from '../support/leave-orphans';
 import { loadFixture } from '../support/load-fixture';
 import {
   commitEdit,
@@ -172,6 +173,20 @@ export const VAULT_SCENARIOS: Scenario[] = [
     prepareRun: preparePopulatedVault,
     runOperation: ({ vault }: ScenarioRun) => commitEdit(vault!, edit),
   })),
+  {
+    name: 'edit before orphan cleanup',
+    isPartialAllowed: true,
+    async prepareRun(run) {
+      await preparePopulatedVault(run);
+      run.closedState = getLogicalState(run);
+      await leaveOrphans(run.vault!, run.storage);
+    },
+    async runOperation(run) {
+      run.vault = await unlockVault(run, run);
+      await commitEdit(run.vault, EDITS[0]);
+      await run.vault.waitUntilIdle();
+    },
+  },
   {
     name: 'thumbnail replacement',
     prepareRun: preparePopulatedVault,

@@ -1,16 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import type { Unsubscribe } from '../../ports/unsubscribe';
-import {
-  isMotionVideo,
-  MOTION_DERIVATION,
-  updateSortedItems,
-  type Item,
-  type ItemChange,
-} from '../vault';
+import { ItemPass, updateSortedItems, type Item, type ItemChange } from '../vault';
 import type { CatalogSource } from './catalog-source';
 import { createFolderView, updateFolderView, type FolderView } from './folder-view';
-import { createItemGroups, updateItemGroups, type ItemGroups } from './item-groups';
-import { PAPER_COMPARATORS, type PaperSort } from './papers/paper-order';
+import { updateItemGroups, type ItemGroups } from './item-groups';
+import { ItemLists } from './item-lists';
+import { PAPER_COMPARATORS, sortPapers, type PaperSort } from './papers/paper-order';
 import { isPaper } from './papers/paper-type';
 import { PaperTexts } from './search/paper-texts';
 import { ItemSearch } from './search/item-search';
@@ -37,11 +32,12 @@ export class Catalog {
   private deletedItems: readonly Item[] = [];
   private favorites: readonly Item[] = [];
   private itemsByAlbum: ItemGroups = new Map();
-  private itemsByFolder: ItemGroups | null = null;
+  private itemsByFolder: ItemGroups = new Map();
   private itemSearch: ItemSearch | null = null;
   private version = 0;
   private readonly folderViews = new LRUCache<string, FolderView>({ max: MAX_FOLDER_VIEW_COUNT });
   private readonly papersBySort = new Map<PaperSort, readonly Item[]>();
+  private readonly itemPass = new ItemPass((source) => new ItemLists(source));
   private readonly listeners = new Set<() => void>();
 
   constructor(source: CatalogSource, paperTexts = new PaperTexts()) {
@@ -52,7 +48,7 @@ export class Catalog {
       if (itemChanges) this.applyChanges(getVisibleChanges(itemChanges, source));
       else this.resetLists();
       this.publishChange();
-    });
+    }, this.itemPass);
   }
 
   publishChange(): void {
@@ -82,11 +78,7 @@ export class Catalog {
 
   /** The papers, except deleted ones. The array changes only when one of them does. */
   getPapers(sort: PaperSort): readonly Item[] {
-    const papers =
-      this.papersBySort.get(sort) ??
-      (sort === 'date'
-        ? this.activeItems.filter(isPaper)
-        : this.getPapers('date').slice().sort(PAPER_COMPARATORS[sort]));
+    const papers = this.papersBySort.get(sort) ?? sortPapers(this.getPapers('date'), sort);
     this.papersBySort.set(sort, papers);
     return papers;
   }
@@ -106,7 +98,6 @@ export class Catalog {
 
   /** The items directly in each folder, except deleted ones. */
   getItemsByFolder(): ItemGroups {
-    this.itemsByFolder ??= createItemGroups(this.activeItems, getFolderIds);
     return this.itemsByFolder;
   }
 
@@ -117,28 +108,16 @@ export class Catalog {
 
   private resetLists(): void {
     const { items } = this.source.getIndex();
-    // One pass serves three lists, so that opening an album or Favourites needs none.
-    const candidates = items.filter(
-      (item) =>
-        item.deletedAt !== null ||
-        item.isFavorite ||
-        item.albumIds.length > 0 ||
-        item.derivation === MOTION_DERIVATION,
-    );
-    const hiddenItems = new Set(candidates.filter((item) => isMotionVideo(item, this.source)));
-    const markedItems = candidates.filter((item) => !hiddenItems.has(item));
-    const activeMarkedItems = markedItems.filter(isActive);
-    this.deletedItems = markedItems.filter(isDeleted);
-    this.activeItems =
-      hiddenItems.size > 0
-        ? items.filter((item) => item.deletedAt === null && !hiddenItems.has(item))
-        : updateSortedItems(items, this.deletedItems, []);
-    this.favorites = activeMarkedItems.filter(isFavorite);
-    this.itemsByAlbum = createItemGroups(activeMarkedItems, getAlbumIds);
-    this.itemsByFolder = null;
+    const lists = this.itemPass.collectItems(this.source);
+    this.activeItems = lists.activeItems.length === items.length ? items : lists.activeItems;
+    this.deletedItems = lists.deletedItems;
+    this.favorites = lists.favorites;
+    this.itemsByAlbum = lists.itemsByAlbum;
+    this.itemsByFolder = lists.itemsByFolder;
     this.itemSearch = null;
     this.folderViews.clear();
     this.papersBySort.clear();
+    this.papersBySort.set('date', lists.papers);
   }
 
   private applyChanges(itemChanges: readonly ItemChange[]): void {
@@ -180,7 +159,7 @@ export class Catalog {
       addedItems.filter(isFavorite),
     );
     this.itemsByAlbum = updateItemGroups(this.itemsByAlbum, getAlbumIds, removedItems, addedItems);
-    this.itemsByFolder &&= updateItemGroups(
+    this.itemsByFolder = updateItemGroups(
       this.itemsByFolder,
       getFolderIds,
       removedItems,

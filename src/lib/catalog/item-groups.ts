@@ -5,16 +5,18 @@ export type ItemGroups = ReadonlyMap<string, readonly Item[]>;
 
 type GetKeys = (item: Item) => readonly string[];
 
+export function addToGroup(groups: Map<string, Item[]>, key: string, item: Item): void {
+  const group = groups.get(key);
+  if (!group) groups.set(key, [item]);
+  // A stored list of keys may repeat one.
+  else if (group[group.length - 1] !== item) group.push(item);
+}
+
 /** Each list keeps the order of `items`. */
-export function createItemGroups(items: readonly Item[], getKeys: GetKeys): ItemGroups {
+function createItemGroups(items: readonly Item[], getKeys: GetKeys): ItemGroups {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
-    for (const key of getKeys(item)) {
-      const group = groups.get(key);
-      if (!group) groups.set(key, [item]);
-      // A stored list of keys may repeat one.
-      else if (group[group.length - 1] !== item) group.push(item);
-    }
+    for (const key of getKeys(item)) addToGroup(groups, key, item);
   }
   return groups;
 }

@@ -160,3 +160,4 @@ export {
 } from './swap/swap-state';
 export { SwapStore } from './swap/swap-store';
 export { writeBatch } from './swap/write-batch';
+export { ItemPass, type IndexSource, type ItemCollector } from './model/item-pass';

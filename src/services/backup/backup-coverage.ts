@@ -1,10 +1,12 @@
 import {
   isItemHeld,
   isSecondCopy,
+  ItemPass,
   listDestinations,
   type DestinationRecord,
   type Item,
   type ItemChange,
+  type VaultIndex,
 } from '../../lib/vault';
 import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
@@ -38,10 +40,11 @@ export function findUnprotectedItems(
 }
 
 /** The destinations that would survive the loss of the vault's device. */
-export function listSecondCopies({ vault, source }: VaultSession): DestinationRecord[] {
-  return listDestinations(vault.getIndex()).filter((record) =>
-    isSecondCopy(record, source.location),
-  );
+export function listSecondCopies(
+  { vault, source }: VaultSession,
+  index = vault.getIndex(),
+): DestinationRecord[] {
+  return listDestinations(index).filter((record) => isSecondCopy(record, source.location));
 }
 
 /**
@@ -54,8 +57,8 @@ function trackUnprotectedCount(session: VaultSession): ReadonlyStore<number | nu
   let destinations: readonly DestinationRecord[] | undefined;
   let unprotectedCount = 0;
 
-  function countItems(items: readonly Item[]): number {
-    const unprotectedItems = findUnprotectedItems(items, listSecondCopies(session));
+  function countItems(vaultIndex: VaultIndex, items: readonly Item[]): number {
+    const unprotectedItems = findUnprotectedItems(items, listSecondCopies(session, vaultIndex));
     let itemCount = 0;
     for (let index = 0; index < unprotectedItems.length; index++) {
       if (unprotectedItems[index]!.deletedAt === null) itemCount++;
@@ -63,21 +66,36 @@ function trackUnprotectedCount(session: VaultSession): ReadonlyStore<number | nu
     return itemCount;
   }
 
+  const itemPass = new ItemPass((source) => {
+    let itemCount = 0;
+    return {
+      addItems: (items: readonly Item[]) =>
+        void (itemCount += countItems(source.getIndex(), items)),
+      getCount: () => itemCount,
+    };
+  });
+
   function updateCount(itemChanges: readonly ItemChange[] | null): void {
     if (['damaged', 'failed'].includes(vault.getLoadState())) return store.setState(null);
     const index = vault.getIndex();
     if (itemChanges && listDestinations(index) === destinations) {
       unprotectedCount +=
-        countItems(itemChanges.flatMap(({ after }) => after ?? [])) -
-        countItems(itemChanges.flatMap(({ before }) => before ?? []));
+        countItems(
+          index,
+          itemChanges.flatMap(({ after }) => after ?? []),
+        ) -
+        countItems(
+          index,
+          itemChanges.flatMap(({ before }) => before ?? []),
+        );
     } else {
       destinations = listDestinations(index);
-      unprotectedCount = countItems(index.items);
+      unprotectedCount = itemPass.collectItems(vault).getCount();
     }
     store.setState(unprotectedCount);
   }
 
-  vault.subscribe(updateCount);
+  vault.subscribe(updateCount, itemPass);
   updateCount(null);
   return store;
 }

@@ -18,7 +18,7 @@ export async function createNewFileSelector(
   signal: AbortSignal,
 ): Promise<FileSelector> {
   const { vault } = session;
-  const selectUnknownFiles = createUnknownFileSelector(vault, sourceId, signal);
+  const selectUnknownFiles = await createUnknownFileSelector(vault, sourceId, signal);
   const damagedItems = resolveDamageList(session).damagedItems.filter((item) => !item.deletedAt);
   if (damagedItems.length === 0) return selectUnknownFiles;
 

@@ -1,5 +1,5 @@
 import { groupBy } from '../../lib/group-by';
-import { repeatInSlices } from '../../lib/time-slices';
+import { repeatInSlices, visitInSlices } from '../../lib/time-slices';
 import type { Item, Vault } from '../../lib/vault';
 import type { SourceFile } from '../../ports/source-files';
 
@@ -70,23 +70,28 @@ async function mapInBatches<Input, Output>(
 }
 
 /** The first `length` digits of each entry of a source. */
-function readEntries(vault: Vault, sourceId: string, length: number): Set<string> {
+async function readEntries(
+  vault: Vault,
+  sourceId: string,
+  length: number,
+  signal: AbortSignal,
+): Promise<Set<string>> {
   const entries = new Set<string>();
-  for (const { hashes, sourceId: rowSourceId } of vault.getIndex().sourceFiles) {
-    if (rowSourceId !== sourceId) continue;
+  await visitInSlices(vault.getIndex().sourceFiles, signal, ({ hashes, sourceId: rowSourceId }) => {
+    if (rowSourceId !== sourceId) return;
     for (let offset = 0; offset < hashes.length; offset += ENTRY_LENGTH)
       entries.add(hashes.slice(offset, offset + length));
-  }
+  });
   return entries;
 }
 
 /** Returns a function that selects those of a directory's files that were never imported. */
-export function createUnknownFileSelector(
+export async function createUnknownFileSelector(
   vault: Vault,
   sourceId: string,
   signal: AbortSignal,
-): (path: readonly string[], files: readonly SourceFile[]) => Promise<SourceFile[]> {
-  const fileIds = readEntries(vault, sourceId, FILE_ID_LENGTH);
+): Promise<(path: readonly string[], files: readonly SourceFile[]) => Promise<SourceFile[]>> {
+  const fileIds = await readEntries(vault, sourceId, FILE_ID_LENGTH, signal);
   return (path, files) => {
     const directoryKey = path.join('/');
     return mapInBatches(files, signal, (batch) => {
@@ -106,9 +111,8 @@ export async function createCopyFinder(
   items: readonly Item[],
   signal: AbortSignal,
 ): Promise<(location: FileLocation) => VaultCopy[]> {
-  const entriesByFileId = groupBy([...readEntries(vault, sourceId, ENTRY_LENGTH)], (entry) =>
-    entry.slice(0, FILE_ID_LENGTH),
-  );
+  const entries = await readEntries(vault, sourceId, ENTRY_LENGTH, signal);
+  const entriesByFileId = groupBy(entries, (entry) => entry.slice(0, FILE_ID_LENGTH));
   const copies = await mapInBatches(items, signal, (batch) =>
     batch
       .flatMap((item) => [false, true].map((mayLackLocation) => ({ item, mayLackLocation })))
@@ -132,7 +136,7 @@ export async function addImportedFiles(
   files: readonly ImportedFile[],
   signal: AbortSignal,
 ): Promise<void> {
-  const storedEntries = readEntries(vault, sourceId, ENTRY_LENGTH);
+  const storedEntries = await readEntries(vault, sourceId, ENTRY_LENGTH, signal);
   const entries = await mapInBatches(files, signal, (batch) =>
     batch.map((file) => createEntry(vault, file)).filter((entry) => !storedEntries.has(entry)),
   );

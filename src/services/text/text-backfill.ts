@@ -70,7 +70,8 @@ class TextBackfill {
     if (vault.getLoadState() !== 'loaded') return;
     const items: Item[] = [];
     visitInSlices(vault.getIndex().items, signal, (item) => {
-      if (item.kind !== 'photo' || item.isDocument) items.push(item);
+      if (item.kind === 'photo' && !item.isDocument) return;
+      if (needsExtraction(item) || needsOcr(item)) items.push(item);
     }).then(() => this.enqueueItems(items), createErrorRecorder('findUnreadPapers'));
   }
 

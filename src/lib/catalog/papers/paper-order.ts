@@ -27,3 +27,12 @@ export const PAPER_COMPARATORS: Readonly<Record<PaperSort, typeof compareItems>>
   expiry: (left, right) =>
     compareText(left.expiresOn, right.expiresOn) || compareItems(left, right),
 };
+
+export function sortPapers(papersByDate: readonly Item[], sort: PaperSort): Item[] {
+  if (sort !== 'expiry') return papersByDate.slice().sort(PAPER_COMPARATORS[sort]);
+  // Each unlock needs this order. Most papers do not expire, and are in it already.
+  return papersByDate
+    .filter((paper) => paper.expiresOn !== null)
+    .sort(PAPER_COMPARATORS.expiry)
+    .concat(papersByDate.filter((paper) => paper.expiresOn === null));
+}

@@ -1,3 +1,4 @@
+import { STEP_LENGTH, type Steps } from '../../steps';
 import type { Item } from './entities';
 
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
@@ -104,20 +105,47 @@ function isSorted(items: readonly Item[]): boolean {
   return true;
 }
 
+/** UTC-only dates move relative to wall-clock dates when the time zone changes. */
+export function toSortedItems(items: readonly Item[]): Item[] {
+  return isSorted(items) ? items.slice() : items.slice().sort(compareItems);
+}
+
+/** Each step merges at most `STEP_LENGTH` items of each list. */
+function* mergeInSteps(left: readonly Item[], right: readonly Item[]): Steps<Item[]> {
+  const parts: Item[][] = [];
+  let [leftStart, rightStart] = [0, 0];
+  while (leftStart < left.length && rightStart < right.length) {
+    if (parts.length > 0) yield;
+    const [nextItem] = [left[leftStart + STEP_LENGTH], right[rightStart + STEP_LENGTH]]
+      .filter((item) => item !== undefined)
+      .sort(compareItems);
+    const leftEnd = nextItem ? findSortedIndex(left, nextItem) : left.length;
+    const rightEnd = nextItem ? findSortedIndex(right, nextItem) : right.length;
+    parts.push(mergeSortedItems(left.slice(leftStart, leftEnd), right.slice(rightStart, rightEnd)));
+    [leftStart, rightStart] = [leftEnd, rightEnd];
+  }
+  return ([] as Item[]).concat(...parts, left.slice(leftStart), right.slice(rightStart));
+}
+
 /** A merge sort that spreads its work over the calls. Batches that arrive in order are only copied. */
 export class ItemRunMerger {
-  /** Each is sorted, and more than twice as long as the next. */
+  /** Each is sorted and, after `balanceRuns`, more than twice as long as the next. */
   private readonly runs: Item[][] = [];
 
   addItems(items: readonly Item[]): void {
-    // UTC-only dates move relative to wall-clock dates when the time zone changes.
-    const run = isSorted(items) ? items.slice() : items.slice().sort(compareItems);
+    const run = toSortedItems(items);
     if (!run[0]) return;
     const { runs } = this;
     const lastRun = runs.at(-1);
     if (lastRun && compareItems(lastRun.at(-1)!, run[0]) <= 0) lastRun.push(...run);
     else runs.push(run);
-    while (runs.length > 1 && 2 * runs.at(-1)!.length >= runs.at(-2)!.length) this.mergeLastRuns();
+  }
+
+  *balanceRuns(): Steps {
+    const { runs } = this;
+    while (runs.length > 1 && 2 * runs.at(-1)!.length >= runs.at(-2)!.length) {
+      yield* this.mergeLastRuns();
+    }
   }
 
   /** Each key of `replacements` must have been added. */
@@ -140,13 +168,13 @@ export class ItemRunMerger {
     });
   }
 
-  finishMerging(): Item[] {
-    while (this.runs.length > 1) this.mergeLastRuns();
+  *finishMerging(): Steps<Item[]> {
+    while (this.runs.length > 1) yield* this.mergeLastRuns();
     return this.runs[0] ?? [];
   }
 
-  private mergeLastRuns(): void {
+  private *mergeLastRuns(): Steps {
     const [left, right] = this.runs.splice(-2);
-    this.runs.push(mergeSortedItems(left!, right!));
+    this.runs.push(yield* mergeInSteps(left!, right!));
   }
 }

@@ -1,4 +1,5 @@
 import { groupBy } from '../../group-by';
+import { filterInSteps } from '../../steps';
 import { deleteBlobFiles } from '../format/blob/blob-files';
 import {
   getPackEntryBytes,
@@ -7,6 +8,7 @@ import {
   writePack,
   type PackEntry,
 } from '../format/blob/pack';
+import { runStepsWithReads } from '../format/drive-steps';
 import { formatUtcDateTime } from '../model/date-time';
 import type { BlobAddress, Item, PackReference } from '../model/entities';
 import type { IndexChange, ItemPatch } from '../model/index-change';
@@ -130,7 +132,10 @@ export async function rewriteStalePacks(core: VaultCore): Promise<void> {
   if (stalePacks.length === 0) return;
   const stalePackIds = new Set<string | null>(stalePacks.map((pack) => pack.blobId));
   const itemsByPackId = groupBy(
-    items.filter((item) => stalePackIds.has(item.thumbBlobId)),
+    await runStepsWithReads(
+      core.context.storage,
+      filterInSteps(items, (item) => stalePackIds.has(item.thumbBlobId)),
+    ),
     (item) => item.thumbBlobId,
   );
   const batches: { packs: BlobAddress[]; items: Item[] }[] = [];

@@ -118,7 +118,7 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
     const damagedFiles = await findDamagedFiles(core);
 
     const checkCancellation = createProgressHandler(core, { signal });
-    const scanDirectory = createDirectoryScanner(core, { shouldProbeKnownFiles: true });
+    const scanDirectory = await createDirectoryScanner(core, { shouldProbeKnownFiles: true });
     const directoryCount = isIndexLost ? 0 : store.index.properties.overflowDirectoryIds.length + 1;
     const listings: BlobListing[] = [];
     const unrecognizedBlobs: UnrecognizedBlob[] = [];

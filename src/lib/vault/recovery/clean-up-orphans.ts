@@ -93,6 +93,26 @@ async function resolvePublishedOrphans(
   return unauthenticCount;
 }
 
+async function scanDirectories(
+  core: VaultCore,
+  firstDirectoryIndex: number,
+  signal?: AbortSignal,
+): Promise<{ scans: DirectoryScan[]; unreadableIndexes: number[] }> {
+  const lastIndex = core.store.index.properties.overflowDirectoryIds.length;
+  const scanDirectory = await createDirectoryScanner(core, { firstDirectoryIndex });
+  const scans: DirectoryScan[] = [];
+  const unreadableIndexes: number[] = [];
+  for (let index = firstDirectoryIndex; index <= lastIndex; index++) {
+    core.throwIfCancelled(signal);
+    const scanning = scanDirectory(index);
+    // Of the directories that may be unreadable, only the one that receives writes must block them.
+    const scan = await (index === lastIndex ? scanning : ignoreStorageError(scanning, 'ioError'));
+    if (scan) scans.push(scan);
+    else unreadableIndexes.push(index);
+  }
+  return { scans, unreadableIndexes };
+}
+
 /**
  * Reconciles the blob directories from `firstDirectoryIndex` on with the index. Both slots must
  * be valid. Call within the writer queue.
@@ -104,18 +124,12 @@ export async function cleanUpOrphans(
 ): Promise<void> {
   const { store, context } = core;
   const { overflowDirectoryIds, cleanDirectoryCount } = store.index.properties;
-  const scanDirectory = createDirectoryScanner(core, { firstDirectoryIndex });
-  const scans: DirectoryScan[] = [];
-  let firstUncleanIndex = overflowDirectoryIds.length;
-  for (let index = firstDirectoryIndex; index <= overflowDirectoryIds.length; index++) {
-    core.throwIfCancelled(options.signal);
-    // Of the directories that may be unreadable, only the one that receives writes must block them.
-    const isCurrent = index === overflowDirectoryIds.length;
-    const scanning = scanDirectory(index);
-    const scan = await (isCurrent ? scanning : ignoreStorageError(scanning, 'ioError'));
-    if (scan) scans.push(scan);
-    else firstUncleanIndex = Math.min(firstUncleanIndex, index);
-  }
+  const { scans, unreadableIndexes } = await core.earlyEdits.runDuringRead(() =>
+    scanDirectories(core, firstDirectoryIndex, options.signal),
+  );
+  // An edit that failed meanwhile may have left a slot behind.
+  await store.repairSlots();
+  let firstUncleanIndex = unreadableIndexes[0] ?? overflowDirectoryIds.length;
 
   // Torn files go before any allocation: on FAT, deleting one later can free a reused cluster.
   for (const scan of scans) await resolveTemporaryFiles(core, scan);

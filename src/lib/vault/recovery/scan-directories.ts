@@ -1,6 +1,8 @@
 import { groupBy } from '../../group-by';
+import { filterInSteps } from '../../steps';
 import { getPartIds } from '../format/blob/blob-files';
 import { getBlobLayout } from '../format/blob/blob-layout';
+import { runStepsWithReads } from '../format/drive-steps';
 import type { Item } from '../model/entities';
 import type { VaultCore } from '../runtime/vault-core';
 import { ignoreStorageError, isOverflowDirectory } from '../format/vault-files';
@@ -28,16 +30,20 @@ export interface DirectoryScan {
 }
 
 /** Returns a scanner for the current index. Use it within one task of the writer queue. */
-export function createDirectoryScanner(
+export async function createDirectoryScanner(
   core: VaultCore,
   { firstDirectoryIndex = 0, shouldProbeKnownFiles = false },
-): (directoryIndex: number) => Promise<DirectoryScan> {
+): Promise<(directoryIndex: number) => Promise<DirectoryScan>> {
   const { context } = core;
   const { items, stalePacks, tombstones, properties } = core.store.index;
-  const relevantItems = items.filter(
-    (item) =>
-      item.blobDirectoryIndex >= firstDirectoryIndex ||
-      item.packDirectoryIndex >= firstDirectoryIndex,
+  const relevantItems = await runStepsWithReads(
+    context.storage,
+    filterInSteps(
+      items,
+      (item) =>
+        item.blobDirectoryIndex >= firstDirectoryIndex ||
+        item.packDirectoryIndex >= firstDirectoryIndex,
+    ),
   );
   const itemsByDirectory = groupBy(relevantItems, (item) => item.blobDirectoryIndex);
   const packIds = new Set(relevantItems.map((item) => item.thumbBlobId ?? ''));

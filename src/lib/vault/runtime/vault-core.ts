@@ -1,17 +1,19 @@
 import PQueue from 'p-queue';
 import type { Unsubscribe } from '../../../ports/unsubscribe';
 import { throwIfAborted, waitUntilSettled } from '../../abort';
-import { createErrorRecorder } from '../../error-log';
+import { createErrorRecorder, ignoreExpectedError } from '../../error-log';
 import { getBlobLayout } from '../format/blob/blob-layout';
 import type { StoredBlob } from '../format/blob/chunk-reader';
 import { createUuid } from '../format/crypto/uuid';
-import type { StoredItem } from '../model/entities';
+import type { StoredItem, VaultIndex } from '../model/entities';
+import type { IndexEdit } from '../model/index-change';
 import type { KeyRecordState } from '../format/header/read-header';
 import { IndexStore } from '../format/index/index-store';
 import type { VaultContext } from '../format/vault-context';
 import { isVaultError, VaultError } from '../model/vault-error';
 import { getDirectoryPath, ignoreStorageError } from '../format/vault-files';
 import { BlobAllocator } from './blob-allocator';
+import { EarlyEditQueue } from './early-edit-queue';
 import { KeyRecordStore } from './key-record-store';
 
 /** `newerVersion`: a later release has set a `minWriterVersion` above this one's. */
@@ -40,6 +42,7 @@ export class VaultCore {
   readonly store: IndexStore;
   readonly keyRecords: KeyRecordStore;
   readonly allocator: BlobAllocator;
+  readonly earlyEdits = new EarlyEditQueue();
   readonly isReadOnly: boolean;
 
   private readonly recoverVault: CoreOptions['recoverVault'];
@@ -72,7 +75,7 @@ export class VaultCore {
         isReadOnly: this.isReadOnly,
         isIoErrorDamage,
       };
-      this.loading = this.runExclusive(() => this.store.loadSlots(options));
+      this.loading = this.enqueueTask(() => this.store.loadSlots(options));
       this.loading.catch(createErrorRecorder('loadIndex'));
     });
     if (this.store.loadState === 'failed') await this.loading;
@@ -86,7 +89,7 @@ export class VaultCore {
 
   async waitUntilIdle(): Promise<void> {
     // An empty write runs a due recovery. If that fails, the next real write reports it.
-    await this.runWrite(() => Promise.resolve()).catch((error: unknown) => {
+    await this.enqueueWrite(() => Promise.resolve()).catch((error: unknown) => {
       if (!isVaultError(error, 'viewOnly')) createErrorRecorder('recoverVault')(error);
     });
     await this.writerQueue.onIdle();
@@ -145,26 +148,29 @@ export class VaultCore {
 
   /** Runs `task` in the writer queue, whatever state the vault is in. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.runTask(() => this.writerQueue.add(task));
+    this.earlyEdits.stopAccepting();
+    return this.enqueueTask(task);
   }
 
   /** Runs `task` in the writer queue, on a completely loaded and recovered vault. */
-  runWrite<Result>(task: () => Promise<Result>, options: WriteOptions = {}): Promise<Result> {
-    return this.runExclusive(async () => {
-      await this.waitUntilLoaded();
-      const isPermitted = options.isBackupWrite && !this.isReadOnly && this.store.isWritable;
-      if (!isPermitted) this.throwIfViewOnly();
-      if (options.isBackupWrite) await this.keyRecords.restoreRecords();
-      else if (!this.isRecovered) {
-        // A full drive must still accept the deletion that frees it.
-        await ignoreStorageError(this.recoverVault(this), 'driveFull');
-      }
-      const result = await task();
-      this.scheduleCompaction(
-        options.isOperationRunning ?? this.allocator.getPendingBlobIds().size > 0,
-      );
-      return result;
+  runWrite<Result>(task: () => Promise<Result>, options?: WriteOptions): Promise<Result> {
+    this.earlyEdits.stopAccepting();
+    return this.enqueueWrite(task, options);
+  }
+
+  /** Like `runWrite`, except that it may precede the orphan cleanup of an unlock. */
+  async commitEdits(createEdits: (index: VaultIndex) => readonly IndexEdit[]): Promise<void> {
+    this.throwIfCancelled();
+    const { store } = this;
+    let edits: readonly IndexEdit[] | undefined;
+    const getEdits = (): readonly IndexEdit[] => (edits ??= createEdits(store.index));
+    const attempt = this.earlyEdits.attemptCommit(() => store.commitInPlace(getEdits()));
+    const write = this.enqueueWrite(async () => {
+      if (!(await attempt)) await store.commitChanges(getEdits());
     });
+    // If the edit is committed early, the next write reports a recovery that fails after it.
+    write.catch(ignoreExpectedError);
+    if (!(await attempt) || getEdits().length === 0) await write;
   }
 
   /** Whether the blob directories may hold files that the index does not account for. */
@@ -216,6 +222,35 @@ export class VaultCore {
     this.context.keys.zeroKeys();
     this.context.bufferPool.zeroBuffers();
     this.store.discardIndex();
+  }
+
+  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.runTask(() => this.writerQueue.add(task));
+  }
+
+  private enqueueWrite<Result>(
+    task: () => Promise<Result>,
+    options: WriteOptions = {},
+  ): Promise<Result> {
+    return this.enqueueTask(async () => {
+      await this.prepareWrite(options).finally(() => this.earlyEdits.close());
+      const result = await task();
+      this.scheduleCompaction(
+        options.isOperationRunning ?? this.allocator.getPendingBlobIds().size > 0,
+      );
+      return result;
+    });
+  }
+
+  private async prepareWrite({ isBackupWrite }: WriteOptions): Promise<void> {
+    await this.waitUntilLoaded();
+    const isPermitted = isBackupWrite && !this.isReadOnly && this.store.isWritable;
+    if (!isPermitted) this.throwIfViewOnly();
+    if (isBackupWrite) await this.keyRecords.restoreRecords();
+    else if (!this.isRecovered) {
+      // A full drive must still accept the deletion that frees it.
+      await ignoreStorageError(this.recoverVault(this), 'driveFull');
+    }
   }
 
   /** Queued behind the commit, so that the caller and the screen do not wait for it. */

@@ -50,11 +50,10 @@ export function createVaultFacade(core: VaultCore): Vault {
     waitUntilIdle: () => core.waitUntilIdle(),
     getIndex: () => store.index,
     getItem: (itemId) => store.getItem(itemId),
-    subscribe: (listener) => store.subscribe(listener),
+    subscribe: (listener, itemPass) => store.subscribe(listener, itemPass),
 
     createId: () => core.createId(),
-    commitEdits: (createEdits) =>
-      core.runWrite(() => store.commitChanges(createEdits(store.index))),
+    commitEdits: (createEdits) => core.commitEdits(createEdits),
     renameVault: (name) =>
       core.runWrite(() =>
         store.commitChanges([{ type: 'updateProperties', patch: { name: parseVaultName(name) } }]),

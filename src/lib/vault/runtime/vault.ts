@@ -5,6 +5,7 @@ import type { VaultStorage } from '../../../ports/vault-storage';
 import type { Descriptor } from '../format/blob/descriptor';
 import type { Item, ItemDetails, ItemMetadata, TextState, VaultIndex } from '../model/entities';
 import type { IndexEdit, ItemPatch } from '../model/index-change';
+import type { ItemPass } from '../model/item-pass';
 import type { IndexListener, LoadState } from '../format/index/index-store';
 import type { ViewOnlyReason } from './vault-core';
 
@@ -96,13 +97,14 @@ export interface Vault {
   getIndex(): VaultIndex;
   getItem(itemId: string): Item | undefined;
   /** `itemChanges` is null when the load state changed or the whole index was replaced. */
-  subscribe(listener: IndexListener): Unsubscribe;
+  subscribe(listener: IndexListener, itemPass?: ItemPass): Unsubscribe;
 
   /** A random UUIDv4. */
   createId(): string;
   /**
-   * Commits edits atomically. `createEdits` runs in the writer queue on the complete, current
-   * index, so its checks cannot race; what it throws is passed to the caller.
+   * Commits edits atomically. `createEdits` runs once, after all earlier writes and on the complete
+   * index, so its checks cannot race with them; what it throws is passed to the caller. Edits may
+   * precede the orphan cleanup of an unlock, but an empty list awaits it, and rejects if it fails.
    */
   commitEdits(createEdits: (index: VaultIndex) => readonly IndexEdit[]): Promise<void>;
   /** `name` is trimmed and shortened to the limit. A blank one rejects with `invalidChange`. */

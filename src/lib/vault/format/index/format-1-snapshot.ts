@@ -41,7 +41,7 @@ export async function openFormat1Snapshot(
       for (let segmentIndex = 1; segmentIndex < segmentCount; segmentIndex++) {
         const record = await readRecord(context, file!, { ...position, offset });
         if (!record) throw new VaultError('indexDamaged', `segment at ${offset} is not authentic`);
-        visitTable({ bytes: record.plaintext.subarray(SEGMENT_PREFIX_BYTES) });
+        await visitTable({ bytes: record.plaintext.subarray(SEGMENT_PREFIX_BYTES) });
         offset += record.bytes.length;
       }
     },

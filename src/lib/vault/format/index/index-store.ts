@@ -1,5 +1,6 @@
 import { isStorageError } from '../../../../ports/storage-error';
 import type { Unsubscribe } from '../../../../ports/unsubscribe';
+import { visitInSteps, type Steps } from '../../../steps';
 import { applyChanges, updateItemMap } from '../../model/apply-changes';
 import type { Item, StoredChange, VaultIndex } from '../../model/entities';
 import { omitDefaults } from '../../model/field';
@@ -11,6 +12,7 @@ import {
   throwIfUnwritable,
   type IndexSchema,
 } from '../../model/index-schema';
+import type { ItemPass } from '../../model/item-pass';
 import { addMotionVideoChanges } from '../../model/motion-video';
 import { isVaultError, VaultError } from '../../model/vault-error';
 import { encodeJson } from '../bytes';
@@ -44,6 +46,7 @@ export class IndexStore {
   /** How much more space the deltas will need in the snapshot than they have now. */
   private expansionBytes = 0;
   private readonly listeners = new Set<IndexListener>();
+  private readonly itemPasses = new Set<ItemPass>();
 
   constructor(private readonly context: VaultContext) {
     this.state = { ...this.createEmptyState('Recovered vault'), loadState: 'loading' };
@@ -67,16 +70,23 @@ export class IndexStore {
     return this.state.itemsById.get(itemId);
   }
 
-  subscribe(listener: IndexListener): Unsubscribe {
+  subscribe(listener: IndexListener, itemPass?: ItemPass): Unsubscribe {
     this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    if (itemPass) this.itemPasses.add(itemPass);
+    return () => {
+      this.listeners.delete(listener);
+      if (itemPass) this.itemPasses.delete(itemPass);
+    };
   }
 
-  async loadSlots(options: Omit<LoadOptions, 'onProvisionalIndex'>): Promise<void> {
+  async loadSlots(
+    options: Omit<LoadOptions, 'onProvisionalIndex' | 'prepareIndex'>,
+  ): Promise<void> {
     try {
       const loadedIndex = await loadIndex(this.context, {
         ...options,
         onProvisionalIndex: (provisionalIndex) => this.setIndex(provisionalIndex, 'loading'),
+        prepareIndex: (decodedIndex) => this.runItemPasses(decodedIndex),
       });
       this.slots = new SlotPair(this.context, loadedIndex);
       this.trackChanges(loadedIndex.changes);
@@ -104,36 +114,12 @@ export class IndexStore {
 
   /** Resolves when both slots hold `requestedChanges`. */
   async commitChanges(requestedChanges: readonly IndexChange[]): Promise<void> {
-    if (requestedChanges.length === 0) return;
-    const changes = addMotionVideoChanges(requestedChanges, this);
-    const { indexSchema, limits } = this.context;
-    const delta = encodeJson(changes.map((change) => toStoredChange(indexSchema, change)));
-    const { index, itemChanges } = this.applyDelta(delta);
-    let isDurable = false;
-    const appendChanges = async (): Promise<void> => {
-      await this.repairSlots();
-      const expansionBytes = this.expansionBytes + getExpansionBytes(indexSchema, changes);
-      const reserveBytes = changes.every(canUseReserve) ? 0 : getReserveBytes(index, limits);
-      await this.slots.appendToSlots(delta, reserveBytes + expansionBytes, () => {
-        isDurable = true;
-      });
-    };
+    await this.appendDelta(requestedChanges, true);
+  }
 
-    try {
-      await appendChanges();
-    } catch (error) {
-      if (isDurable || !isStorageError(error, 'driveFull') || !this.slots.canFreeSpace())
-        throw error;
-      await this.slots.packSlots(this.index);
-      await appendChanges();
-    } finally {
-      if (isDurable) {
-        this.trackChanges(changes);
-        this.state = { ...this.state, index };
-        updateItemMap(this.state.itemsById, itemChanges);
-        this.listeners.forEach((listener) => listener(itemChanges));
-      }
-    }
+  /** Allocates no space: resolves to false, having written nothing, if a slot is too short. */
+  commitInPlace(requestedChanges: readonly IndexChange[]): Promise<boolean> {
+    return this.appendDelta(requestedChanges, false);
   }
 
   /** A running operation may delete or add more, so only the extent of the deltas counts. */
@@ -166,8 +152,60 @@ export class IndexStore {
   /** Releases the names of a locked vault that something may still reference. */
   discardIndex(): void {
     this.listeners.clear();
+    this.itemPasses.clear();
     this.slots = new SlotPair(this.context);
     this.setIndex(this.createEmptyState(''), 'failed');
+  }
+
+  private async appendDelta(
+    requestedChanges: readonly IndexChange[],
+    canExtend: boolean,
+  ): Promise<boolean> {
+    if (requestedChanges.length === 0) return true;
+    const changes = addMotionVideoChanges(requestedChanges, this);
+    const { indexSchema, limits } = this.context;
+    const delta = encodeJson(changes.map((change) => toStoredChange(indexSchema, change)));
+    const { index, itemChanges } = this.applyDelta(delta);
+    let isDurable = false;
+    const appendChanges = async (): Promise<void> => {
+      await this.repairSlots();
+      const expansionBytes = this.expansionBytes + getExpansionBytes(indexSchema, changes);
+      const reserveBytes = changes.every(canUseReserve) ? 0 : getReserveBytes(index, limits);
+      await this.slots.appendToSlots(delta, reserveBytes + expansionBytes, canExtend, () => {
+        isDurable = true;
+      });
+    };
+
+    try {
+      await appendChanges();
+    } catch (error) {
+      if (
+        isDurable ||
+        !canExtend ||
+        !isStorageError(error, 'driveFull') ||
+        !this.slots.canFreeSpace()
+      )
+        throw error;
+      await this.slots.packSlots(this.index);
+      await appendChanges();
+    } finally {
+      if (isDurable) {
+        this.trackChanges(changes);
+        this.state = { ...this.state, index };
+        updateItemMap(this.state.itemsById, itemChanges);
+        this.listeners.forEach((listener) => listener(itemChanges));
+      }
+    }
+    return isDurable;
+  }
+
+  private *runItemPasses({ index, itemsById }: DecodedIndex): Steps {
+    const source = { getIndex: () => index, getItem: (itemId: string) => itemsById.get(itemId) };
+    const collectors = [...this.itemPasses].map((itemPass) => itemPass.prepareCollector(source));
+    if (collectors.length === 0) return;
+    yield* visitInSteps(index.items, (items) =>
+      collectors.forEach((collector) => collector.addItems(items)),
+    );
   }
 
   private checkWritable(): void {

@@ -1,3 +1,4 @@
+import { STEP_LENGTH, visitInSteps, type Steps } from '../../../steps';
 import type { Item, VaultIndex } from '../../model/entities';
 import { compareItems, mergeSortedItems } from '../../model/item-order';
 import type { Row } from '../../model/tables';
@@ -59,26 +60,29 @@ function findRowDifference(
  * Drops the segments that have no current row, rewrites those that hold any version of a deleted
  * row, and appends `newRows`. Updates `replacedRows`.
  */
-function planTableSegments(
+function* planTableSegments(
   context: LayoutContext,
   table: string,
   storedSegments: readonly TableSegment[],
   { oldRows, newRows, deletedIds }: RowDifference,
   replacedRows: Set<Row>,
-): TableSegment[] {
+): Steps<TableSegment[]> {
   oldRows.forEach((row) => replacedRows.add(row));
   const getCurrentRows = ({ rows }: TableSegment): Row[] =>
     rows.filter((row) => !replacedRows.has(row));
 
-  const segments = storedSegments.flatMap((segment) => {
-    if (oldRows.length === 0) return segment;
+  const { segmentRowCount } = context.limits;
+  function planSegment(segment: TableSegment): TableSegment | TableSegment[] {
     const hasDeletedRow = deletedIds.size > 0 && segment.rows.some(({ id }) => deletedIds.has(id));
     if (!hasDeletedRow && segment.rows.some((row) => !replacedRows.has(row))) return segment;
-    return splitIntoSegments(
-      { table, rows: getCurrentRows(segment) },
-      context.limits.segmentRowCount,
-    );
-  });
+    return splitIntoSegments({ table, rows: getCurrentRows(segment) }, segmentRowCount);
+  }
+
+  const segments: TableSegment[] = [];
+  const planBatch = (batch: readonly TableSegment[]): unknown =>
+    segments.push(...batch.flatMap(planSegment));
+  if (oldRows.length === 0) segments.push(...storedSegments);
+  else yield* visitInSteps(storedSegments, planBatch, Math.ceil(STEP_LENGTH / segmentRowCount));
   if (newRows.length === 0) return segments;
 
   // Small appends share a segment, which bounds the segment count.
@@ -119,12 +123,12 @@ export function isSortDue(
 }
 
 /** Keeps the segments of `baseLayout` that the changes since then allow. */
-export function planCompaction(
+export function* planCompaction(
   context: LayoutContext,
   index: VaultIndex,
   baseLayout: SlotLayout,
   isAfterDeletion: boolean,
-): LayoutPlan {
+): Steps<LayoutPlan> {
   const storedTables = getRowsByTable(context, baseLayout.index);
   const tables = getRowsByTable(context, index);
   const rowCount = countRows(tables.values());
@@ -155,7 +159,7 @@ export function planCompaction(
     }
     const storedSegments = baseLayout.tableSegments.filter((segment) => segment.table === table);
     tableSegments.push(
-      ...planTableSegments(context, table, storedSegments, difference, replacedRows),
+      ...(yield* planTableSegments(context, table, storedSegments, difference, replacedRows)),
     );
   }
 

@@ -1,9 +1,10 @@
+import type { Steps } from '../../../steps';
 import { applyChanges, parseChanges, updateItemMap } from '../../model/apply-changes';
 import { documentSchema } from '../../model/document-schema';
 import type { Compatibility, Item, StoredChange, VaultIndex } from '../../model/entities';
 import { replaceTableRows } from '../../model/index-draft';
 import { createEmptyIndex } from '../../model/index-schema';
-import { ItemRunMerger } from '../../model/item-order';
+import { ItemRunMerger, toSortedItems } from '../../model/item-order';
 import type { Row } from '../../model/tables';
 import type { VaultContext } from '../vault-context';
 import { decodeTable } from './column-table';
@@ -64,9 +65,7 @@ export class SlotDecoder {
 
   /** The newest items, with the deltas applied. */
   createProvisionalIndex(): DecodedIndex {
-    const merger = new ItemRunMerger();
-    merger.addItems(this.newestItems.rows as Item[]);
-    const items = merger.finishMerging();
+    const items = toSortedItems(this.newestItems.rows as Item[]);
     const itemsById = new Map(items.map((item) => [item.id, item]));
     return this.applyDeltas({ ...this.documentIndex, items }, itemsById);
   }
@@ -77,10 +76,19 @@ export class SlotDecoder {
     this.addRows(segment);
   }
 
-  finishDecoding(): DecodedIndex & { readonly layout: SlotLayout } {
+  /** Run after each `addTable`. */
+  mergeItems(): Steps {
+    return this.itemMerger.balanceRuns();
+  }
+
+  /** Run after the last table, and pass the result to `finishDecoding`. */
+  finishItems(): Steps<Item[]> {
+    this.addRows(this.newestItems);
+    return this.itemMerger.finishMerging();
+  }
+
+  finishDecoding(items: readonly Item[]): DecodedIndex & { readonly layout: SlotLayout } {
     const { newestItems, tableSegments, replacedRows, unknownColumns } = this;
-    this.addRows(newestItems);
-    const items = this.itemMerger.finishMerging();
     let index: VaultIndex = { ...this.documentIndex, items, unknownColumns };
     for (const [table, rowsById] of this.rowsByTable) {
       index = replaceTableRows(this.context.indexSchema, index, table, [...rowsById.values()]);

@@ -53,7 +53,7 @@ export interface SnapshotStart extends Pick<Manifest, 'arraySegments' | 'sortedI
 }
 
 /** Returns the function that receives the remaining tables, in order. */
-type SnapshotVisitor = (start: SnapshotStart) => (table: EncodedTable) => void;
+type SnapshotVisitor = (start: SnapshotStart) => (table: EncodedTable) => Promise<void> | void;
 
 /** A slot's snapshot, in either format. */
 export interface StoredSnapshot {

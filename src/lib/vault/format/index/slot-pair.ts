@@ -1,5 +1,6 @@
 import { StorageError } from '../../../../ports/storage-error';
 import type { VaultIndex } from '../../model/entities';
+import { runStepsWithReads } from '../drive-steps';
 import type { VaultContext } from '../vault-context';
 import { ignoreStorageError, SLOT_FILES, writeZeros, type SlotFile } from '../vault-files';
 import type { LoadedIndex } from './load-index';
@@ -46,7 +47,7 @@ export class SlotPair {
     loadedIndex?: LoadedIndex,
   ) {
     if (!loadedIndex) return;
-    const { layout, isMirrored, index } = loadedIndex;
+    const { layout, isMirrored, isMirrorVerified, index } = loadedIndex;
     const { path, snapshot, generation, nextDelta } = loadedIndex.head;
     const isUpgradeDue =
       snapshot.compatibility.minReaderVersion < index.compatibility.minReaderVersion ||
@@ -56,8 +57,8 @@ export class SlotPair {
     const keyIds = layout.tableSegments.flatMap(({ extent }) => extent?.keyId ?? []);
     this.currentSlots.set(path, new Set(keyIds));
     if (!isMirrored || isUpgradeDue) return;
-    this.currentSlots.set(getOtherSlot(path), new Set());
-    this.unverifiedSlots = [getOtherSlot(path)];
+    this.currentSlots.set(getOtherSlot(path), new Set(isMirrorVerified ? keyIds : []));
+    if (!isMirrorVerified) this.unverifiedSlots = [getOtherSlot(path)];
   }
 
   getDeltaBytes(): number {
@@ -100,7 +101,8 @@ export class SlotPair {
 
   /** Moves the deltas into the snapshot. Call `repairSlots` first. */
   async compactSlots(index: VaultIndex, isAfterDeletion: boolean): Promise<void> {
-    const plan = planCompaction(this.context, index, this.contents!.layout, isAfterDeletion);
+    const planning = planCompaction(this.context, index, this.contents!.layout, isAfterDeletion);
+    const plan = await runStepsWithReads(this.context.storage, planning);
     await this.replaceSnapshot(index, plan, { shouldResize: true });
   }
 
@@ -116,11 +118,13 @@ export class SlotPair {
 
   /**
    * Call `repairSlots` first. `onDurable` is called once the first slot holds `delta`: from then
-   * on the next unlock loads it, even if this rejects.
+   * on the next unlock loads it, even if this rejects. Without `canExtend`, nothing is written
+   * unless both files already have room for `delta` and `reserveBytes`.
    */
   async appendToSlots(
     delta: Uint8Array,
     reserveBytes: number,
+    canExtend: boolean,
     onDurable: () => void,
   ): Promise<void> {
     const contents = this.contents!;
@@ -131,7 +135,9 @@ export class SlotPair {
     await runWithSlotFiles(this.context, async (files) => {
       // A full drive must reject the commit before either slot has it.
       for (const file of Object.values(files)) {
-        await writeZeros(file, file.sizeBytes, nextDelta.offset + reserveBytes);
+        const endOffset = nextDelta.offset + reserveBytes;
+        if (file.sizeBytes < endOffset && !canExtend) return;
+        await writeZeros(file, file.sizeBytes, endOffset);
       }
       for (const path of [firstPath, getOtherSlot(firstPath)]) {
         const keyIds = this.currentSlots.get(path)!;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { RandomAccessReader } from '../../../../ports/byte-io';
+import { throwIfAborted } from '../../../abort';
 import { readByteRange, runAndClose } from '../../../byte-io';
 import { isVaultError, VaultError } from '../../model/vault-error';
 import type { VaultContext } from '../vault-context';
@@ -9,6 +10,7 @@ import {
   compatibilitySchema,
   manifestSchema,
   rootSchema,
+  type EncodedTable,
   type SlotHead,
   type StoredSnapshot,
 } from './slot-head';
@@ -21,6 +23,7 @@ import {
   ROOT_KEY_ID,
   SNAPSHOT_ID_BYTES,
   SNAPSHOT_ID_OFFSET,
+  type Extent,
 } from './slot-record';
 
 const arraySchema = z.array(z.unknown());
@@ -65,9 +68,19 @@ async function openSnapshot(
         newestItems: { bytes: await readSegment(context, files, newestItems), extent: newestItems },
         hasMoreTables: tableSegments.length > 0,
       });
-      for (const extent of tableSegments) {
-        if (skippedKeyIds?.has(extent.keyId)) continue;
-        visitTable({ bytes: await readSegment(context, files, extent), extent });
+      const extents = tableSegments.filter(({ keyId }) => !skippedKeyIds?.has(keyId));
+      const readTable = async (extent?: Extent): Promise<EncodedTable | undefined> =>
+        extent && { bytes: await readSegment(context, files, extent), extent };
+      // The drive reads the next table while this one is decoded.
+      for (let index = 1, table = await readTable(extents[0]); table; index++) {
+        const reading = readTable(extents[index]);
+        const settling = Promise.allSettled([reading]);
+        try {
+          await visitTable(table);
+        } finally {
+          await settling;
+        }
+        table = await reading;
       }
     },
   };
@@ -117,6 +130,7 @@ export async function verifySlot(
   path: SlotFile,
   generation: number,
   verifiedKeyIds = new Set<string>(),
+  signal?: AbortSignal,
 ): Promise<boolean> {
   try {
     const isValid = await runWithSlot(context, path, true, async (file) => {
@@ -124,7 +138,11 @@ export async function verifySlot(
       if (head?.generation !== generation) return false;
       await head.snapshot.readSegments(
         [file],
-        () => (table) => table.extent && verifiedKeyIds.add(table.extent.keyId),
+        () =>
+          ({ extent }) => {
+            throwIfAborted(signal);
+            if (extent) verifiedKeyIds.add(extent.keyId);
+          },
         verifiedKeyIds,
       );
       return true;

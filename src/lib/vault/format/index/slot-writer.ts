@@ -1,5 +1,6 @@
 import type { WritableFile } from '../../../../ports/vault-storage';
 import { readByteRange, runAndClose } from '../../../byte-io';
+import { endTaskWithRead } from '../drive-steps';
 import type { VaultContext } from '../vault-context';
 import { ignoreStorageError, SLOT_FILES, writeZeros, type SlotFile } from '../vault-files';
 import { getReserveBytes } from './reserve-space';
@@ -38,9 +39,9 @@ export function prepareSnapshot(
   reserveBytes: number,
 ): Promise<EncodedSnapshot> {
   return runWithSlotFiles(context, async (files) => {
-    // A read ends the task as a timer would, and also completes in the background.
-    const endTask = (): Promise<unknown> => readByteRange(files[SLOT_FILES[0]], 0, 1);
-    const snapshot = await encodeSnapshot(context, plan, endTask);
+    const snapshot = await encodeSnapshot(context, plan, () =>
+      endTaskWithRead(files[SLOT_FILES[0]]),
+    );
     for (const file of Object.values(files)) {
       await writeZeros(file, file.sizeBytes, snapshot.firstDelta.offset + reserveBytes);
       // Also because a killed process may have left the last record in the page cache only.
