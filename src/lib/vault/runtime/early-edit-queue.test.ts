@@ -14,6 +14,8 @@ import {
 } from '../../../../test/support/populate-vault';
 import { flushPromises } from '../../../../test/support/start-test-app';
 import { loadIndex } from '../format/index/load-index';
+import { verifySlot } from '../format/index/slot-reader';
+import { SLOT_FILES } from '../format/vault-files';
 import { getVaultCore } from './core-registry';
 import { unlockVault } from './unlock-vault';
 
@@ -70,14 +72,14 @@ test('edits are durable before the listing ends, and the orphan is still recover
   await assertVaultIntegrity(vault, storage);
 });
 
-test.each(['index-0', 'index-1'])(
+test.each(SLOT_FILES)(
   'a damaged table of %s is repaired before an early edit',
   async (path) => {
-    const { vault, storage } = await unlockWithStalledListing(path);
+    const { vault } = await unlockWithStalledListing(path);
     await commitEdit(vault, createRename('first'));
 
-    const files = storage.getFiles();
-    expect(Buffer.compare(files.get('index-0')!, files.get('index-1')!)).toBe(0);
+    const { context } = getVaultCore(vault);
+    expect(await verifySlot(context, path, vault.getIndex().generation)).toBe(true);
   },
 );
 
