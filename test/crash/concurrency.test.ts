@@ -1,6 +1,7 @@
 import { repairStructure } from '../../src/lib/vault/recovery/repair-structure';
 import { unlockVault } from '../../src/lib/vault/runtime/unlock-vault';
 import { getVaultCore } from '../../src/lib/vault/runtime/core-registry';
+import { isAbortError } from '../../src/lib/abort';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import {
   addTestItems,
@@ -17,6 +18,8 @@ import { assertVaultIntegrity } from './verify-recovery';
 // overlap, faults repeat, and tombstones expire.
 
 function ignoreInjectedFault(error) {
+  // Closing a vault aborts its loading.
+  if (isAbortError(error)) return;
   if (!['driveRemoved', 'driveFull', 'ioError', 'locked'].includes(error.code)) throw error;
 }
 

@@ -72,16 +72,13 @@ test('edits are durable before the listing ends, and the orphan is still recover
   await assertVaultIntegrity(vault, storage);
 });
 
-test.each(SLOT_FILES)(
-  'a damaged table of %s is repaired before an early edit',
-  async (path) => {
-    const { vault } = await unlockWithStalledListing(path);
-    await commitEdit(vault, createRename('first'));
+test.each(SLOT_FILES)('a damaged table of %s is repaired before an early edit', async (path) => {
+  const { vault } = await unlockWithStalledListing(path);
+  await commitEdit(vault, createRename('first'));
 
-    const { context } = getVaultCore(vault);
-    expect(await verifySlot(context, path, vault.getIndex().generation)).toBe(true);
-  },
-);
+  const { context } = getVaultCore(vault);
+  expect(await verifySlot(context, path, vault.getIndex().generation)).toBe(true);
+});
 
 test('an edit that would extend the slots waits for cleanup, and so do later edits', async () => {
   const { vault, storage, endListing } = await unlockWithStalledListing();
