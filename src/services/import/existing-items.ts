@@ -52,37 +52,38 @@ function getItemName({ source }: ImportEntry): string {
 }
 
 /** For each of `entryIndices` from a directory, the items in its folder with its name and size. */
-function findItemsByPath(
+async function findItemsByPath(
   index: VaultIndex,
   job: ImportJob,
   entryIndices: readonly number[],
-): Map<number, Item[]> {
+  signal: AbortSignal,
+): Promise<Map<number, Item[]>> {
   const findFolder = createFolderFinder(index.folders, job);
   const entryIndicesByKey = new Map<string, number[]>();
-  for (const entryIndex of entryIndices) {
+  await visitInSlices(entryIndices, signal, (entryIndex) => {
     const entry = job.getEntry(entryIndex);
     const folderId = entry.folderPath.length > 0 && findFolder(entry);
-    if (!folderId) continue;
+    if (!folderId) return;
     const key = getChildKey(folderId, getItemName(entry));
     entryIndicesByKey.set(key, [...(entryIndicesByKey.get(key) ?? []), entryIndex]);
-  }
+  });
 
   const existingItems = new Map<number, Item[]>();
   if (entryIndicesByKey.size === 0) return existingItems;
-  for (const item of index.items) {
+  await visitInSlices(index.items, signal, (item) => {
     for (const entryIndex of entryIndicesByKey.get(getChildKey(item.folderId, item.name)) ?? []) {
       const { source, sidecar } = job.getEntry(entryIndex);
       if (item.deletedAt && !sidecar?.isDeleted) continue;
       if ((source.sizeBytes || item.sizeBytes) !== item.sizeBytes) continue;
       existingItems.set(entryIndex, [...(existingItems.get(entryIndex) ?? []), item]);
     }
-  }
+  });
   return existingItems;
 }
 
 /** Looks up the items that `entryIndices` may match, as they were before any was imported. */
 export class ExistingItems {
-  private readonly ownItems: Map<number, Item[]>;
+  private ownItems = new Map<number, Item[]>();
   /** Without the items that an entry owns, which that entry checks. */
   private readonly itemsBySize = new Map<number, Item[]>();
   private readonly excludedIds = new Set<string>();
@@ -100,7 +101,8 @@ export class ExistingItems {
     entryIndices: readonly number[],
     signal: AbortSignal,
   ): Promise<ExistingItems> {
-    const existingItems = new ExistingItems(vault, job, entryIndices);
+    const existingItems = new ExistingItems(vault, job);
+    await existingItems.findOwnItems(entryIndices, signal);
     const { itemsBySize, earlierItemsBySize, excludedIds, addedIds } = existingItems;
     await visitInSlices(vault.getIndex().items, signal, (item) => {
       if (item.deletedAt) return;
@@ -113,8 +115,10 @@ export class ExistingItems {
   private constructor(
     private readonly vault: Vault,
     private readonly job: ImportJob,
-    entryIndices: readonly number[],
-  ) {
+  ) {}
+
+  private async findOwnItems(entryIndices: readonly number[], signal: AbortSignal): Promise<void> {
+    const { vault, job } = this;
     const index = vault.getIndex();
     const newIndices = entryIndices.filter((entryIndex) => {
       return !job.getEntry(entryIndex).itemId && this.skipsDuplicate(entryIndex);
@@ -122,10 +126,10 @@ export class ExistingItems {
     for (const { status, itemId, provisionalItemId } of job.getEntries()) {
       this.addedIds.add(status === 'imported' ? itemId : provisionalItemId);
     }
-    this.ownItems = findItemsByPath(index, job, newIndices);
+    this.ownItems = await findItemsByPath(index, job, newIndices, signal);
     const { excludedIds } = this;
     const groupItemIds = findGroupItemIds(job);
-    for (const entryIndex of entryIndices) {
+    await visitInSlices(entryIndices, signal, (entryIndex) => {
       const entry = job.getEntry(entryIndex);
       const joinsGroup = entry.repeatOfUri !== undefined || this.skipsDuplicate(entryIndex);
       const groupItemId = joinsGroup ? groupItemIds.get(getGroupKey(entry)) : undefined;
@@ -134,7 +138,7 @@ export class ExistingItems {
       if (item) this.ownItems.set(entryIndex, [item]);
       if (provisionalItemId) excludedIds.add(provisionalItemId);
       for (const { id } of this.getOwnItems(entryIndex)) excludedIds.add(id);
-    }
+    });
   }
 
   getOwnItems(entryIndex: number): readonly Item[] {
