@@ -1,4 +1,5 @@
 import pMap from 'p-map';
+import { isAbortError } from './abort';
 
 /**
  * Runs `task` for each input. The first failure stops further tasks from starting but, unlike
@@ -19,5 +20,6 @@ export async function runConcurrently<Input>(
   await pMap(iterateUntilFailure(), (input) => task(input).catch((error) => errors.push(error)), {
     concurrency,
   });
-  if (errors.length > 0) throw errors[0];
+  // A drive fault locks the session, which can abort another task before the failed one rejects.
+  if (errors.length > 0) throw errors.find((error) => !isAbortError(error)) ?? errors[0];
 }
