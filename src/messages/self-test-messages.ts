@@ -58,6 +58,7 @@ const SKIP_MESSAGES: Readonly<Record<SkipReason, string>> = {
   cacheNotBypassed:
     'Skipped. This phone reads new files from its cache, so the read speed may be too high.',
   cancelled: 'Skipped. The prompt was cancelled.',
+  drawnFaceIgnored: 'Skipped. Face detection ran, but ignored the drawn face. Try it on a photo.',
   freeSpaceUnknown: 'Skipped. This storage does not report its free space.',
   noDrive: 'Skipped. This needs a USB drive.',
   noFingerprint: 'Skipped. No fingerprint is set up on this phone.',

@@ -3,6 +3,7 @@ import * as z from 'zod';
 const SKIP_REASONS = [
   'cacheNotBypassed',
   'cancelled',
+  'drawnFaceIgnored',
   'freeSpaceUnknown',
   'noDrive',
   'noFingerprint',

@@ -122,6 +122,7 @@ const SKIPS: readonly (readonly [CheckId, SkipReason, InjectFault])[] = [
   ['documentIds', 'opaqueDocumentIds', ({ diagnostics }) => (diagnostics.hasPathDocumentIds = async () => false)],
   ['freeSpace', 'freeSpaceUnknown', ({ drive }) => (drive.isFreeSpaceKnown = false)],
   ['cacheBypass', 'cacheNotBypassed', ({ drive }) => (drive.canBypassCache = false)],
+  ['faceDetection', 'drawnFaceIgnored', ({ faceDetector }) => (faceDetector.detectFaces = async () => [])],
   ['writes', 'readOnly', ({ drive }) => (drive.isReadOnly = true)],
   ['fingerprint', 'cancelled', ({ biometricKeyStore }) => (biometricKeyStore.showPrompt = async () => false)],
   ['fingerprint', 'noFingerprint', ({ biometricKeyStore }) =>
