@@ -5,7 +5,7 @@ import type { Vault } from '../src/lib/vault';
 
 /** Null for a user without a home. Its name is a keyed hash, so it does not identify the vault. */
 export function getCacheDirectory(vault: Vault): string | null {
-  const { XDG_CACHE_HOME, HOME } = process.env;
+  const { XDG_CACHE_HOME, HOME } = process.env as Partial<Record<string, string>>;
   const cacheHome = XDG_CACHE_HOME || (HOME && join(HOME, '.cache'));
   return cacheHome ? join(cacheHome, 'keepstick', vault.hashTexts(['cache'])) : null;
 }
