@@ -89,7 +89,8 @@ export async function runImport(
       await completeMetadata(dependencies, job, context.signal);
       await resolveProvisionalItems(vault, job, context.signal);
       await createEmptyFolders(vault, job, context.signal);
-      await linkLivePairs(vault, context.signal);
+      const itemIds = job.getEntries().flatMap(({ itemId }) => itemId ?? []);
+      await linkLivePairs(vault, context.signal, itemIds);
       await applyLinks(vault, job, context.signal);
       await inferVideoOffsets(vault, context.signal);
     } while (job.hasPendingWork());

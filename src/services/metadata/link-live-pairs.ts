@@ -69,11 +69,26 @@ async function groupCandidates(
   return photosByKey;
 }
 
-/** Joins the halves of each live photo. The index is its only state, so they can arrive in any order. */
-export async function linkLivePairs(vault: Vault, signal: AbortSignal): Promise<void> {
+/**
+ * Joins the halves of each live photo. The index is its only state, so they can arrive in any order.
+ * `itemIds` limits the search to the pairs that those items can belong to.
+ */
+export async function linkLivePairs(
+  vault: Vault,
+  signal: AbortSignal,
+  itemIds?: readonly string[],
+): Promise<void> {
+  const keys = new Set<string | null>();
+  await visitInSlices(itemIds ?? [], signal, (itemId) => {
+    const item = vault.getItem(itemId);
+    if (item) keys.add(getSiblingKey(item));
+    if (item?.contentIdentifier) keys.add(item.contentIdentifier);
+  });
   const videos = new Set<Item>();
   await visitInSlices(vault.getIndex().items, signal, (item) => {
-    if (isUnpairedVideo(item, vault)) videos.add(item);
+    if (!isUnpairedVideo(item, vault)) return;
+    if (!itemIds || keys.has(getSiblingKey(item)) || keys.has(item.contentIdentifier))
+      videos.add(item);
   });
   if (videos.size === 0) return;
 
