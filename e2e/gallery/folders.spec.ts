@@ -65,6 +65,7 @@ test('a folder counts and shows its subfolders, and deleting it keeps its items'
     page,
     'Menu',
     'Folders',
+    'Expand Trips',
     'Options for Lisbon',
     'Delete',
     'Delete and move contents to parent',
