@@ -17,7 +17,7 @@ test('items move to a folder, with Undo, or to a new folder', async ({ page }) =
   await selectTiles(page, NAMES[0], NAMES[2]);
   await pressButtons(page, 'Move');
   await captureScreen(page, 'folder-picker');
-  await pressButtons(page, 'Lisbon, 0 items', 'Trips');
+  await pressButtons(page, 'Expand Trips', 'Lisbon, 0 items', 'Trips');
   await expectTiles(page, [NAMES[0], NAMES[2]]);
   await pressButtons(page, 'Undo');
   await expect(page.getByText('This folder is empty')).toBeVisible();
