@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getDriveRemovedMessage, grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
+import { getTile } from './support/controls';
 import { createJpeg } from './support/files';
 import { openSettings, setAutoLock } from './support/settings';
 import { expect, test } from './support/test';
@@ -137,7 +138,7 @@ test('a marker that was imported, viewed and exported is nowhere after a restart
 
   await openApp(page);
   await unlockVault(page);
-  await page.getByRole('button', { name: marker }).click();
+  await getTile(page, photo.name).click();
   await expect.poll(() => device.listMediaUris()).not.toEqual([]);
   expect(await device.findMarker(marker)).toEqual([]);
   const download = page.waitForEvent('download');
