@@ -5,7 +5,7 @@ import {
 } from '../../test/support/sample-photos';
 import { expectTiles } from '../gallery/gallery-page';
 import { captureScreen } from '../support/capture-screen';
-import { getButton, pressButtons } from '../support/controls';
+import { getButton, getTile, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex } from '../support/vault';
@@ -61,7 +61,7 @@ test('two named people keep a photo whose enhanced copy is kept', async ({ page 
   await pressButtons(page, 'More', 'Compare');
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: /enhanced/ })
+    .locator(getTile(page, /enhanced/))
     .click();
   await pressButtons(page, 'Keep right');
   await expect(getButton(page, 'Info')).toBeVisible();
@@ -70,7 +70,7 @@ test('two named people keep a photo whose enhanced copy is kept', async ({ page 
   await expectTiles(page, ['Friends (enhanced).jpg']);
 });
 
-test('boxes follow the zoom; detecting again keeps names and restores a removed box', async ({
+test('boxes follow the zoom; detecting again keeps names and omits a removed box', async ({
   page,
 }) => {
   await openFaces(page);
@@ -94,7 +94,8 @@ test('boxes follow the zoom; detecting again keeps names and restores a removed 
   await pressButtons(page, 'Remove box');
   await expect(boxes).toHaveCount(1);
   await pressButtons(page, 'Detect again');
-  await expect(boxes).toHaveCount(2);
+  await expect(page.getByText('Looking for faces')).toBeHidden();
+  await expect(boxes).toHaveCount(1);
   await expect(getButton(page, 'Face 1: Anna')).toBeVisible();
 });
 
