@@ -22,7 +22,7 @@ test('a small face anywhere in a photo is found once, where it is', () => {
             w: faceLength / tile.width,
             h: faceLength / tile.height,
           };
-          return addTileBoxes(knownBoxes, [box], tile, size);
+          return addTileBoxes(knownBoxes, [box], tile, size, minFaceShare);
         }, []);
         expect(boxes).toMatchObject([
           { x: expect.closeTo(left / size.width), y: expect.closeTo(top / size.height) },
@@ -31,6 +31,12 @@ test('a small face anywhere in a photo is found once, where it is', () => {
     ),
     { seed: 3, numRuns: 300 },
   );
+});
+
+test('a tile adds no box that is large enough for the whole photo to have given it', () => {
+  const tile = { x: 0, y: 0, width: 600, height: 600 };
+  const box = { x: 0.2, y: 0.2, w: 0.5, h: 0.5 };
+  expect(addTileBoxes([], [box], tile, { width: 2000, height: 1500 }, 0.08)).toEqual([]);
 });
 
 test.each([

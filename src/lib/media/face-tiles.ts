@@ -7,6 +7,8 @@ const TARGET_FACE_SHARE = 0.025;
 const MIN_TILE_LENGTH = 320;
 /** A box this near to a tile's edge, as a share of the tile, may be part of a face. */
 const EDGE_MARGIN = 0.01;
+/** A box of this many times `minFaceShare` that the whole photo did not give is a false positive. */
+const MAX_SIZE_FACTOR = 1.25;
 
 /**
  * Tiles in which small faces reach `minFaceShare`. They overlap by the largest face that the whole
@@ -34,20 +36,22 @@ export function planFaceTiles(photoSize: Size, minFaceShare: number): Rectangle[
   );
 }
 
-/** `knownBoxes` of the photo, and those of `tileBoxes` that show another whole face. */
+/** `knownBoxes` of the photo, and those of `tileBoxes` that show another whole, small face. */
 export function addTileBoxes(
   knownBoxes: readonly Box[],
   tileBoxes: readonly Box[],
   tile: Rectangle,
   photoSize: Size,
+  minFaceShare: number,
 ): Box[] {
+  const maxWidth = MAX_SIZE_FACTOR * minFaceShare * Math.max(photoSize.width, photoSize.height);
   const isCut = ({ x, y, w, h }: Box): boolean =>
     (tile.x > 0 && x < EDGE_MARGIN) ||
     (tile.y > 0 && y < EDGE_MARGIN) ||
     (tile.x + tile.width < photoSize.width && x + w > 1 - EDGE_MARGIN) ||
     (tile.y + tile.height < photoSize.height && y + h > 1 - EDGE_MARGIN);
   const newBoxes = tileBoxes
-    .filter((box) => !isCut(box))
+    .filter((box) => !isCut(box) && box.w * tile.width <= maxWidth)
     .map(({ x, y, w, h }) => ({
       x: (tile.x + x * tile.width) / photoSize.width,
       y: (tile.y + y * tile.height) / photoSize.height,

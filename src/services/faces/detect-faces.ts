@@ -57,7 +57,7 @@ async function detectBoxes(
   let boxes = await runDetector(ports, image, signal);
   for (const tile of planFaceTiles(image, faceDetector.minFaceShare)) {
     const tileBoxes = await runDetector(ports, cropImage(image, tile), signal);
-    boxes = addTileBoxes(boxes, tileBoxes, tile, image);
+    boxes = addTileBoxes(boxes, tileBoxes, tile, image, faceDetector.minFaceShare);
   }
   return boxes
     .flatMap((box) => clipBox(box) ?? [])

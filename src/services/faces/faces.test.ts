@@ -94,12 +94,13 @@ describe('detection', () => {
 
   test('a face that only a tile reveals is stored in fractions of the photo', async () => {
     const { vault, detectFaces, detectFirstPhoto } = await createFixture(1, 900);
-    detectFaces.mockResolvedValue([]).mockResolvedValueOnce([]).mockResolvedValueOnce([LEFT_BOX]);
+    const smallBox = { ...LEFT_BOX, w: 0.0625, h: 0.0625 };
+    detectFaces.mockResolvedValue([]).mockResolvedValueOnce([]).mockResolvedValueOnce([smallBox]);
     await detectFirstPhoto();
     const tileShare = detectFaces.mock.calls[1][0].width / 900;
     expect(tileShare).toBeLessThan(0.8);
     expect(vault.getIndex().faces).toMatchObject([
-      { box: { x: expect.closeTo(0.125 * tileShare), w: expect.closeTo(0.25 * tileShare) } },
+      { box: { x: expect.closeTo(0.125 * tileShare), w: expect.closeTo(smallBox.w * tileShare) } },
     ]);
   });
 
