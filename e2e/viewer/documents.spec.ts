@@ -31,9 +31,11 @@ test('scrolls and zooms a PDF, and deletes its file on paging', async ({ page, d
   await expect.poll(getContentWidth).toBeGreaterThan(700);
   await pressMenuItems(page, 'Zoom out');
   await expect.poll(getContentWidth).toBeLessThan(420);
-  await dragFromCenter(page, -190, 0);
-
-  await expect(getHeading(page, 'Photo.jpg')).toBeVisible();
+  // The pager is enabled by an effect that follows the new scale.
+  await expect(async () => {
+    await dragFromCenter(page, -190, 0);
+    await expect(getHeading(page, 'Photo.jpg')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 15_000 });
   await expect.poll(device.listTempUris).toEqual([]);
 });
 

@@ -34,6 +34,8 @@ export async function setSlider(page: Page, name: string, fraction: number) {
 }
 
 export async function dragFromCenter(page: Page, distanceX: number, distanceY: number) {
+  // A sheet that is still closing would take the pointer.
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   const { width, height } = page.viewportSize()!;
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.down();
