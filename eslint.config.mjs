@@ -31,6 +31,52 @@ const expoImageRestriction = {
   message: 'expo-image caches to disk by default. Use components/media/PrivateImage.',
 };
 
+const SOURCE_RESTRICTIONS = [
+  { selector: 'CatchClause[param=null]', message: 'Show the error, or use recordError.' },
+  {
+    selector:
+      'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]:matches([body.type=/^(Literal|Identifier)$/], [body.body.length=0], [body.elements.length=0])',
+    message: 'Use createErrorRecorder, or ignoreExpectedError for a probe.',
+  },
+  { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no `v` flag.' },
+  {
+    selector:
+      'CallExpression[callee.property.name="renameFile"]:not(Property[key.name="renameFile"] *, FunctionDeclaration[id.name="renameFileDurably"] *)',
+    message: 'On FAT32 a renamed file is empty until it is synced. Use renameFileDurably.',
+  },
+  {
+    selector:
+      'MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!="next"]',
+    message: 'Hermes has no iterator helpers.',
+  },
+];
+
+// eslint-plugin-i18next skips constants and default parameters, where many labels are.
+const TECHNICAL_CONTEXTS = [
+  'TSLiteralType *',
+  'JSXAttribute[name.name=/className$/i] *',
+  'VariableDeclarator[id.name=/class|route/i] *',
+  'Property[key.name=/class|route/i] *',
+  'PropertyDefinition[key.name="name"] > *',
+  'BinaryExpression[operator=/^[!=]==$/] > *',
+  'CallExpression[callee.object.name="navigation"] > Literal',
+  'NewExpression[callee.name=/^(Range|Type)?Error$/] *',
+].join();
+const TEXT_PROPERTY = '/^(description|footer|placeholder)$|(label|message|title)$/i';
+const TEXT_RESTRICTIONS = [
+  ...[
+    'JSXText[value=/[a-z]/i]',
+    `Literal[value=/^[A-Z][a-z]|[A-Za-z] [a-z]+([ .,?]|$)/]:not(${TECHNICAL_CONTEXTS})`,
+    `TemplateElement[value.cooked=/[A-Z][a-z]| [a-z]+([ .,?]|$)|^[a-z]+ /]:not(${TECHNICAL_CONTEXTS})`,
+    `JSXAttribute[name.name=${TEXT_PROPERTY}] > Literal[value=/[a-z]/i]`,
+    `Property[key.name=${TEXT_PROPERTY}] > Literal.value[value=/[a-z]/i]`,
+  ].map((selector) => ({ selector, message: 'Move text for users into messages/catalogs/en.' })),
+  {
+    selector: 'CallExpression[callee.name="t"]:not(:function *)',
+    message: 'The language is not known while a module loads. Store the key instead.',
+  },
+];
+
 export default defineConfig(
   globalIgnores([
     '**/.expo/',
@@ -106,28 +152,14 @@ export default defineConfig(
         { object: 'Object', property: 'groupBy' },
         { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
       ],
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'CatchClause[param=null]', message: 'Show the error, or use recordError.' },
-        {
-          selector:
-            'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]:matches([body.type=/^(Literal|Identifier)$/], [body.body.length=0], [body.elements.length=0])',
-          message: 'Use createErrorRecorder, or ignoreExpectedError for a probe.',
-        },
-        { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no `v` flag.' },
-        {
-          selector:
-            'CallExpression[callee.property.name="renameFile"]:not(Property[key.name="renameFile"] *, FunctionDeclaration[id.name="renameFileDurably"] *)',
-          message: 'On FAT32 a renamed file is empty until it is synced. Use renameFileDurably.',
-        },
-        {
-          selector:
-            'MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!="next"]',
-          message: 'Hermes has no iterator helpers.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...SOURCE_RESTRICTIONS],
       'no-restricted-imports': ['error', { paths: [expoImageRestriction], patterns: ['node:*'] }],
     },
+  },
+  {
+    files: ['src/{components,hooks,messages,screens}/**', 'src/App.tsx'],
+    ignores: [...TEST_FILES, 'src/messages/catalogs/**'],
+    rules: { 'no-restricted-syntax': ['error', ...SOURCE_RESTRICTIONS, ...TEXT_RESTRICTIONS] },
   },
   { files: ['src/components/media/PrivateImage.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {

@@ -1,5 +1,5 @@
 import { SingleBar } from 'cli-progress';
-import { formatBytes } from '../src/lib/text/format';
+import { formatBytes } from '../src/messages/format';
 import { describeOperationTitle } from '../src/messages/operation-messages';
 import type { OperationContext, OperationProgress } from '../src/services/session/vault-session';
 

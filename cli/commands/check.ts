@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { runAndClose } from '../../src/lib/byte-io';
 import { createErrorRecorder } from '../../src/lib/error-log';
-import { formatCount } from '../../src/lib/text/format';
+import { formatCount } from '../../src/messages/format';
 import {
   checkVault,
   findPossiblyDeletedItems,

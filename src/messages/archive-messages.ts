@@ -3,7 +3,7 @@ import {
   MAX_EXPANSION_RATIO,
   type ArchiveErrorCode,
 } from '../lib/archive/archive-error';
-import { formatNumber } from '../lib/text/format';
+import { formatNumber } from './format';
 
 export const ARCHIVE_ERROR_MESSAGES: Readonly<Record<ArchiveErrorCode, string>> = {
   notArchive: 'It is not a ZIP file.',

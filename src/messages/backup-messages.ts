@@ -1,5 +1,5 @@
-import { formatCount, formatDateTime, formatNumber } from '../lib/text/format';
-import { formatFolderPath } from '../lib/text/format-name';
+import { formatCount, formatDateTime, formatNumber } from './format';
+import { formatFolderPath } from './format-name';
 import {
   BackupError,
   type BackupErrorCode,

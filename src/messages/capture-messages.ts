@@ -1,5 +1,5 @@
-import { formatCount } from '../lib/text/format';
-import { quoteName } from '../lib/text/format-name';
+import { formatCount } from './format';
+import { quoteName } from './format-name';
 import type { Item } from '../lib/vault';
 import { isStorageError } from '../ports/storage-error';
 import type { CaptureKind } from '../services/capture/capture';

@@ -1,4 +1,4 @@
-import { quoteName } from '../lib/text/format-name';
+import { quoteName } from './format-name';
 import { CatalogError } from '../services/catalog/catalog-error';
 
 export function describeCatalogError(error: unknown): string | null {

@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '../lib/text/format';
+import { formatCount, formatNumber } from './format';
 import type { CheckInput, CheckOutcome } from '../services/check/check-operation';
 import { hasDamage, type CheckSummary, type RepairSummary } from '../services/check/check-summary';
 import { describeBackupStopCode } from './backup-messages';

@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatBytes } from '../lib/text/format';
+import { formatBytes } from './format';
 import type { DriveTestOutcome, DriveTestProgress } from '../services/drive-test/run-drive-test';
 import { describeStopCode } from './operation-messages';
 

@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { UnmergedField } from '../lib/catalog/duplicates/keep-choice';
 import { groupBy } from '../lib/group-by';
-import { formatCount, formatDate } from '../lib/text/format';
-import { formatFolderPath, quoteName } from '../lib/text/format-name';
+import { formatCount, formatDate } from './format';
+import { formatFolderPath, quoteName } from './format-name';
 import { getFolderPath, type VaultIndex } from '../lib/vault';
 import { formatList } from './list-messages';
 

@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '../lib/text/format';
+import { formatCount, formatNumber } from './format';
 import type { StorageErrorCode } from '../ports/storage-error';
 import { ExportError, type ExportFailure, type ExportSummary } from '../services/export/export-job';
 import type { ExportOutcome } from '../services/export/export-to-directory';

@@ -1,5 +1,5 @@
 import type { CameraDetails } from '../lib/media/metadata/camera-details';
-import { formatNumber } from '../lib/text/format';
+import { formatNumber } from './format';
 
 /** Cameras show longer times as decimals: 1/4 s, but 0.3 s. */
 const MAX_FRACTION_SEC = 0.25;

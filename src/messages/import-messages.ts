@@ -1,5 +1,5 @@
-import { formatCount, formatNumber } from '../lib/text/format';
-import { quoteName } from '../lib/text/format-name';
+import { formatCount, formatNumber } from './format';
+import { quoteName } from './format-name';
 import { UnpackError } from '../services/archive/open-archives';
 import type { ImportCounts, ImportOutcome } from '../services/import/import-outcome';
 import { SourceError, type SourceErrorCode } from '../services/import/source-error';

@@ -1,5 +1,5 @@
 import type { Place } from '../lib/places/find-place';
-import { formatDate, formatDuration } from '../lib/text/format';
+import { formatDate, formatDuration } from './format';
 import { hasMotionVideo, type Item } from '../lib/vault';
 
 function describeContent(item: Item, place: Place | null): string {

@@ -1,4 +1,4 @@
-import { formatBytes } from '../lib/text/format';
+import { formatBytes } from './format';
 import { MediaProcessingError } from '../services/media/media-error';
 
 export function describeMediaError(error: unknown): string | null {

@@ -1,4 +1,4 @@
-import { formatBytes, formatCount } from '../lib/text/format';
+import { formatBytes, formatCount } from './format';
 import type { GuardCode } from '../services/operations/operation-definition';
 import type { OperationPhase, OperationTitle } from '../services/operations/operation-title';
 import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';

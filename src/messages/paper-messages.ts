@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { EXPIRY_NOTICE_DAYS, getDaysUntilExpiry } from '../lib/catalog/papers/expiry';
-import { formatBytes, formatCount, formatNumber } from '../lib/text/format';
-import { quoteName } from '../lib/text/format-name';
+import { formatBytes, formatCount, formatNumber } from './format';
+import { quoteName } from './format-name';
 import type { Item } from '../lib/vault';
 
 const formatShortDate = (date: Date | number): string => format(date, 'd MMM yyyy');

@@ -1,4 +1,4 @@
-import { formatBytes, formatCount } from '../lib/text/format';
+import { formatBytes, formatCount } from './format';
 import type { Instruction } from '../services/self-test/check';
 import { CHECK_UNITS, type CheckId } from '../services/self-test/check-list';
 import type { CheckResult, SkipReason } from '../services/self-test/check-result';

@@ -1,6 +1,6 @@
 import { getPathSegments } from '../lib/storage-path';
-import { formatCount } from '../lib/text/format';
-import { formatFolderPath, isolateName, quoteName } from '../lib/text/format-name';
+import { formatCount } from './format';
+import { formatFolderPath, isolateName, quoteName } from './format-name';
 import { getNameLength, MAX_VAULT_NAME_LENGTH } from '../lib/vault';
 import type { BiometricErrorCode } from '../ports/biometric-key-store';
 import type { VolumeMonitor } from '../ports/volume-monitor';

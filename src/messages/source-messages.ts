@@ -1,5 +1,5 @@
-import { formatBytes, formatCount, formatNumber } from '../lib/text/format';
-import { isolateName } from '../lib/text/format-name';
+import { formatBytes, formatCount, formatNumber } from './format';
+import { isolateName } from './format-name';
 import type { FreeSpaceOutcome } from '../services/sources/free-space-operation';
 import type { SourceStatus } from '../services/sources/source-checks';
 import { READ_BACK_FAILURE_MESSAGE } from './import-messages';

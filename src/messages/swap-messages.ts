@@ -1,4 +1,4 @@
-import { formatBytes, formatCount, formatNumber } from '../lib/text/format';
+import { formatBytes, formatCount, formatNumber } from './format';
 import {
   BackupError,
   countSwaps,

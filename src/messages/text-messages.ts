@@ -1,7 +1,7 @@
 import { isPaper } from '../lib/catalog/papers/paper-type';
 import { MAX_PAGE_COUNT, MAX_TEXT_LENGTH } from '../lib/documents/document-format';
 import { canHaveText, isTextUnread } from '../lib/documents/stored-text';
-import { formatCount } from '../lib/text/format';
+import { formatCount } from './format';
 import type { Item, TextState } from '../lib/vault';
 
 const TEXT_STATE_MESSAGES: Readonly<Record<TextState, string>> = {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAlbums, useAlbumSummary } from '../../hooks/vault/use-albums';
 import { useLoadState } from '../../hooks/vault/use-load-state';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Album } from '../../lib/vault';
 import { LoadingState } from '../feedback/LoadingState';
 import { Cover } from '../items/Cover';

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCalendarDate } from '../../lib/catalog/calendar-date';
 import type { DateRange } from '../../lib/catalog/item-query';
-import { formatDate, formatMonth } from '../../lib/text/format';
+import { formatDate, formatMonth } from '../../messages/format';
 import { Icon } from '../primitives/Icon';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import type { ToastAction } from '../../hooks/feedback/use-overlays';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { FloatingSurface } from '../layout/FloatingSurface';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatDuration } from '../../lib/text/format';
+import { formatDuration } from '../../messages/format';
 import { Text } from '../primitives/Text';
 import { ProgressBar } from './ProgressBar';
 

@@ -5,7 +5,7 @@ import { CardsSpacer } from '../feedback/CardsSpacer';
 import { useFolderSummaries, useFolderTree } from '../../hooks/vault/use-folder-tree';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { selectVisibleNodes, type FolderNode } from '../../lib/catalog/folder-tree';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Folder } from '../../lib/vault';
 import { Cover } from '../items/Cover';
 import { IconButton } from '../controls/IconButton';

@@ -1,4 +1,4 @@
-import { quoteName } from '../../lib/text/format-name';
+import { quoteName } from '../../messages/format-name';
 import { getFolderPath, type Folder } from '../../lib/vault';
 import { createFolder } from '../../services/catalog/folder-operations';
 import { useSession } from '../../hooks/session/use-session';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Section } from '../../lib/catalog/sections';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { playHaptic } from '../../hooks/feedback/haptics';
 import { Text } from '../primitives/Text';

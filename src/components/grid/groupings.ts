@@ -6,7 +6,7 @@ import {
   createYearSections,
   type Section,
 } from '../../lib/catalog/sections';
-import { formatCount, formatMonth } from '../../lib/text/format';
+import { formatCount, formatMonth } from '../../messages/format';
 import type { Item, VaultProperties } from '../../lib/vault';
 
 /** How a list is divided under headers. */

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
 import { useThumbnail } from '../../hooks/vault/use-thumbnail-uri';
-import { formatDuration } from '../../lib/text/format';
+import { formatDuration } from '../../messages/format';
 import { hasMotionVideo, type Item } from '../../lib/vault';
 import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-loader';
 import { typeTileColors } from '../../theme';

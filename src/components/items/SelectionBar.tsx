@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useStore } from '../../hooks/app/use-store';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { formatNumber } from '../../lib/text/format';
+import { formatNumber } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { VAULT_ERROR_MESSAGES } from '../../messages/vault-messages';
 import { ActionCapsule } from '../controls/ActionCapsule';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { SheetAction } from '../sheets/ActionList';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import { includeMotionVideos, isMotionVideo, type Album, type Item } from '../../lib/vault';
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import { getCatalog } from '../../services/catalog/session-catalog';

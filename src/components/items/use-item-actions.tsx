@@ -3,8 +3,8 @@ import { AlbumPicker } from '../albums/AlbumPicker';
 import { CaptureDateForm } from './CaptureDateForm';
 import { ActionList } from '../sheets/ActionList';
 import { RETENTION_DAYS } from '../../lib/catalog/retention';
-import { formatCount } from '../../lib/text/format';
-import { quoteName } from '../../lib/text/format-name';
+import { formatCount } from '../../messages/format';
+import { quoteName } from '../../messages/format-name';
 import type { Album, Item } from '../../lib/vault';
 import {
   addToAlbum,

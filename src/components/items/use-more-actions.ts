@@ -3,7 +3,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { startDraftFromPhotos } from '../../services/scan/add-pages';
 import type { ItemSelection } from '../grid/use-item-selection';

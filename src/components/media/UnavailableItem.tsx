@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useIsGuestView } from '../../hooks/session/use-guest-view';
-import { formatBytes } from '../../lib/text/format';
-import { isolateName } from '../../lib/text/format-name';
+import { formatBytes } from '../../messages/format';
+import { isolateName } from '../../messages/format-name';
 import type { Item } from '../../lib/vault';
 import { getErrorMessage } from '../../messages/error-message';
 import { MediaProcessingError } from '../../services/media/media-error';

@@ -13,7 +13,7 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
 import { useItems } from '../../hooks/vault/use-items';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { addToAlbum } from '../../services/catalog/album-operations';
 

@@ -3,7 +3,7 @@ import { Cover } from '../../components/items/Cover';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useAlbumSummary } from '../../hooks/vault/use-albums';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Album } from '../../lib/vault';
 
 export const ALBUM_CARD_PADDING = 8;

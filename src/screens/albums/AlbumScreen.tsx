@@ -11,7 +11,7 @@ import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useItems } from '../../hooks/vault/use-items';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import { useAlbumMenu } from './use-album-menu';
 
 export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): ReactElement {

@@ -5,7 +5,7 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { quoteName } from '../../lib/text/format-name';
+import { quoteName } from '../../messages/format-name';
 import type { Album } from '../../lib/vault';
 import { deleteAlbum, renameAlbum } from '../../services/catalog/album-operations';
 import { getCatalog } from '../../services/catalog/session-catalog';

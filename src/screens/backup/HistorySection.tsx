@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatCount, formatDateTime } from '../../lib/text/format';
+import { formatCount, formatDateTime } from '../../messages/format';
 import { isBackupFinished, listBackupHistory, type BackupRecord } from '../../lib/vault';
 import { describeVerifyError } from '../../messages/backup-messages';
 

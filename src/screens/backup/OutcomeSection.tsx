@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatNumber } from '../../lib/text/format';
+import { formatNumber } from '../../messages/format';
 import { describeBackupResult } from '../../messages/backup-messages';
 import type { BackupSummary } from '../../services/backup/backup-summary';
 import { DamagedItemsSection } from '../check/DamagedItemsSection';

@@ -5,7 +5,7 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatCount, formatDateTime } from '../../lib/text/format';
+import { formatCount, formatDateTime } from '../../messages/format';
 import { findOwnRecord, listDestinations } from '../../lib/vault';
 import { describeBackupRecord, formatUnprotectedCount } from '../../messages/backup-messages';
 import {

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/primitives/Text';
 import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
-import { formatDuration } from '../../lib/text/format';
+import { formatDuration } from '../../messages/format';
 import { useDoubleTapGuard } from './use-double-tap-guard';
 import type { Microphone } from './use-microphone';
 

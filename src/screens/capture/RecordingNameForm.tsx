@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { createErrorRecorder } from '../../lib/error-log';
-import { formatBytes, formatDuration } from '../../lib/text/format';
+import { formatBytes, formatDuration } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { clearPendingRecording, saveNameDraft } from '../../services/capture/capture-outcomes';
 import { renameItem } from '../../services/catalog/item-operations';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { FloatingSurface } from '../../components/layout/FloatingSurface';
 import { Text } from '../../components/primitives/Text';
 import { usePlatform } from '../../hooks/app/use-platform';
-import { formatDuration } from '../../lib/text/format';
+import { formatDuration } from '../../messages/format';
 
 const UPDATE_INTERVAL_MS = 250;
 

@@ -1,5 +1,5 @@
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { isolateName } from '../../lib/text/format-name';
+import { isolateName } from '../../messages/format-name';
 
 export function useDestinationText(folderId: string | null): string {
   const name = useVaultIndex(

@@ -8,7 +8,7 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import { CHECK_MODE_LABELS, describeCheckStop } from '../../messages/check-messages';
 import { checkOperation, type CheckInput } from '../../services/check/check-operation';
 import { isRepairable, type CheckSummary } from '../../services/check/check-summary';

@@ -2,7 +2,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import { damageListOutcome, resolveDamageList } from '../../services/check/damage-list';
 import { useStatusNotice } from '../status-notice';
 

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { KIND_ICONS } from '../../components/items/item-kinds';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
-import { formatDate, formatNumber } from '../../lib/text/format';
-import { formatFolderPath } from '../../lib/text/format-name';
+import { formatDate, formatNumber } from '../../messages/format';
+import { formatFolderPath } from '../../messages/format-name';
 import { getFolderPath, type Folder, type Item } from '../../lib/vault';
 import { useDamagedItemActions } from './use-damaged-item-actions';
 

@@ -1,4 +1,4 @@
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { formatNames } from '../../messages/list-messages';
 import { checkOperation, findItemsOnlyInBackup } from '../../services/check/check-operation';

@@ -9,7 +9,7 @@ import { Section } from '../../components/layout/Section';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useSessionController } from '../../hooks/session/use-session-controller';
-import { formatBytes } from '../../lib/text/format';
+import { formatBytes } from '../../messages/format';
 import {
   describeDriveTest,
   describeDriveTestOutcome,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
 import { useStore } from '../../hooks/app/use-store';
 import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 
 export function WaitingFilesNotice(): ReactElement | null {
   const fileCount = useStore(useWaitingFiles()).length;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/primitives/Text';
-import { formatNumber } from '../../lib/text/format';
+import { formatNumber } from '../../messages/format';
 import { EXPORT_FAILURE_MESSAGES, formatExportSummary } from '../../messages/export-messages';
 import type { ExportSummary } from '../../services/export/export-job';
 

@@ -8,7 +8,7 @@ import { useItems } from '../../hooks/vault/use-items';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { selectCover } from '../../lib/catalog/covers';
 import { getYears } from '../../lib/catalog/sections';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 
 const COVER_SIZE = 36;
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };

@@ -5,7 +5,7 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useSession } from '../../hooks/session/use-session';
 import { createLineFinder, type MatchingLine } from '../../lib/reading/line-finder';
-import { formatNumber } from '../../lib/text/format';
+import { formatNumber } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { listPaperFacts } from '../../messages/paper-messages';
 import { readStoredText } from '../../services/text/item-pages';

@@ -9,7 +9,7 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { RETENTION_DAYS } from '../../lib/catalog/retention';
 import { getTotalBytes } from '../../lib/numbers';
-import { formatBytes } from '../../lib/text/format';
+import { formatBytes } from '../../messages/format';
 
 const QUERY = { type: 'recentlyDeleted' } as const;
 const RETENTION_MESSAGE = `Deleted items are kept here for at least ${RETENTION_DAYS} days.`;

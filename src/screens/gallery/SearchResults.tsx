@@ -12,7 +12,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useItems } from '../../hooks/vault/use-items';
 import { listSearchWords, type SearchQuery } from '../../lib/catalog/search/search-criteria';
 import type { MatchingLine } from '../../lib/reading/line-finder';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { describeSearchCoverage } from '../../messages/text-messages';
 import { getCatalog } from '../../services/catalog/session-catalog';

@@ -6,7 +6,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { quoteName } from '../../lib/text/format-name';
+import { quoteName } from '../../messages/format-name';
 import { getFolderPath, type Folder } from '../../lib/vault';
 import { deleteFolder, moveFolder, renameFolder } from '../../services/catalog/folder-operations';
 import { getCatalog } from '../../services/catalog/session-catalog';

@@ -9,7 +9,7 @@ import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { GuestViewContext } from '../../hooks/session/use-guest-view';
 import { useSession } from '../../hooks/session/use-session';
-import { formatDateTime, formatNumber } from '../../lib/text/format';
+import { formatDateTime, formatNumber } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { useViewerPosition } from '../viewer/use-viewer-position';
 import { ViewerFrame } from '../viewer/ViewerFrame';

@@ -5,7 +5,7 @@ import { Calendar } from '../../components/calendar/Calendar';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/primitives/Text';
 import { EXPIRY_NOTICE_DAYS } from '../../lib/catalog/papers/expiry';
-import { formatDate } from '../../lib/text/format';
+import { formatDate } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 
 interface ExpiryFormProps {

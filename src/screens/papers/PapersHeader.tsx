@@ -5,7 +5,7 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { PAPER_SORTS, type PaperSort } from '../../lib/catalog/papers/paper-order';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { PaperTile } from './PaperTile';
 

@@ -3,7 +3,7 @@ import { ProgressCard } from '../../components/feedback/ProgressCard';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
-import { formatBytes, formatDuration, formatNumber } from '../../lib/text/format';
+import { formatBytes, formatDuration, formatNumber } from '../../messages/format';
 import { describeOperationTitle } from '../../messages/operation-messages';
 import { getOperationStore } from '../../services/operations/resumable-operations';
 import type { OperationStatus } from '../../services/session/operation-runner';

@@ -14,7 +14,7 @@ import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useSession } from '../../hooks/session/use-session';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { CameraHandle } from '../../ports/camera-preview';
 import { capturePage } from '../../services/scan/add-pages';
 import type { ScanDraft } from '../../services/scan/scan-draft';

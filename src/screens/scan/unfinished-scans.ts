@@ -4,8 +4,8 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
-import { formatCount } from '../../lib/text/format';
-import { isolateName } from '../../lib/text/format-name';
+import { formatCount } from '../../messages/format';
+import { isolateName } from '../../messages/format-name';
 import { getDraftName, type ScanDraft } from '../../services/scan/scan-draft';
 import { getScanDrafts } from '../../services/scan/scan-drafts';
 import { useStatusNotice } from '../status-notice';

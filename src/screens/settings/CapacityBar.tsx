@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
-import { formatBytes } from '../../lib/text/format';
+import { formatBytes } from '../../messages/format';
 
 /** Keeps a small vault visible on a large drive. */
 const MIN_VISIBLE_FRACTION = 0.01;

@@ -11,7 +11,7 @@ import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatBytes, formatCount } from '../../lib/text/format';
+import { formatBytes, formatCount } from '../../messages/format';
 import { READ_BACK_FAILURE_MESSAGE } from '../../messages/import-messages';
 import { formatNames } from '../../messages/list-messages';
 import { describeDeletionCheck, FREE_SPACE_TITLE } from '../../messages/source-messages';

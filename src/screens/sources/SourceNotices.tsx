@@ -4,7 +4,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { isolateName } from '../../lib/text/format-name';
+import { isolateName } from '../../messages/format-name';
 import type { Source } from '../../lib/vault';
 import { describeNewFiles } from '../../messages/source-messages';
 import { getSourceStatuses } from '../../services/sources/source-checks';

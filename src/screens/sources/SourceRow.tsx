@@ -8,7 +8,7 @@ import { useStore } from '../../hooks/app/use-store';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatFolderPath, isolateName } from '../../lib/text/format-name';
+import { formatFolderPath, isolateName } from '../../messages/format-name';
 import { getFolderPath, hasFolder, type Source } from '../../lib/vault';
 import { describeSourceStatus, IMPORT_ALL_TEXT } from '../../messages/source-messages';
 import type { FileSelection } from '../../services/import/import-entry';

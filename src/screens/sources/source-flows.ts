@@ -1,4 +1,4 @@
-import { quoteName } from '../../lib/text/format-name';
+import { quoteName } from '../../messages/format-name';
 import type { Source } from '../../lib/vault';
 import type { FileSelection } from '../../services/import/import-entry';
 import { checkSources } from '../../services/sources/source-checks';

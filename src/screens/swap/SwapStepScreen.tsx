@@ -11,7 +11,7 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useStore } from '../../hooks/app/use-store';
 import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSessionController } from '../../hooks/session/use-session-controller';
-import { formatBytes } from '../../lib/text/format';
+import { formatBytes } from '../../messages/format';
 import type { SwapJob } from '../../lib/vault';
 import { describeOperationTitle } from '../../messages/operation-messages';
 import {

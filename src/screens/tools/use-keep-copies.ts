@@ -4,8 +4,8 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import type { KeepChoice } from '../../lib/catalog/duplicates/keep-choice';
-import { formatCount } from '../../lib/text/format';
-import { quoteName } from '../../lib/text/format-name';
+import { formatCount } from '../../messages/format';
+import { quoteName } from '../../messages/format-name';
 import {
   keepCopies,
   listUnmergedFields,

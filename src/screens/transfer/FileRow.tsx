@@ -5,7 +5,7 @@ import { Separator } from '../../components/layout/Section';
 import { Icon, type IconName } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import type { Tone } from '../../components/primitives/tone';
-import { formatBytes } from '../../lib/text/format';
+import { formatBytes } from '../../messages/format';
 import type { ImportEntry } from '../../services/import/import-entry';
 import { FileThumbnail } from './FileThumbnail';
 

@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '../../components/controls/Chip';
 import { Notice } from '../../components/feedback/Notice';
 import { CardsHeightContext } from '../../components/feedback/CardsSpacer';
-import { formatNumber } from '../../lib/text/format';
+import { formatNumber } from '../../messages/format';
 import { READ_BACK_FAILURE_MESSAGE } from '../../messages/import-messages';
 import type { ImportJob } from '../../services/import/import-job';
 import type { ImportRecord } from '../../services/import/import-operation';

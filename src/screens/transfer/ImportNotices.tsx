@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import { describeUnmatchedSidecars } from '../../messages/archive-messages';
 import {
   describeDeletedOriginals,

@@ -1,8 +1,8 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import type { IconName } from '../../components/primitives/Icon';
 import type { Tone } from '../../components/primitives/tone';
-import { formatBytes } from '../../lib/text/format';
-import { formatFolderPath } from '../../lib/text/format-name';
+import { formatBytes } from '../../messages/format';
+import { formatFolderPath } from '../../messages/format-name';
 import { UNMATCHED_SIDECAR_MESSAGE } from '../../messages/archive-messages';
 import { SOURCE_ERROR_MESSAGES } from '../../messages/import-messages';
 import {

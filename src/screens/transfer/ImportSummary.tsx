@@ -4,7 +4,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { useItemActions } from '../../components/items/use-item-actions';
 import { useItems } from '../../hooks/vault/use-items';
 import { getTotalBytes } from '../../lib/numbers';
-import { formatBytes } from '../../lib/text/format';
+import { formatBytes } from '../../messages/format';
 import { describeImportCounts, describeImportStop } from '../../messages/import-messages';
 import type { ImportOutcome } from '../../services/import/import-outcome';
 

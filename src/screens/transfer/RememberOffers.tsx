@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
-import { quoteName } from '../../lib/text/format-name';
+import { quoteName } from '../../messages/format-name';
 import type { ImportJob, TrackedDirectory } from '../../services/import/import-job';
 import { findSource, rememberDirectory } from '../../services/sources/source-operations';
 

@@ -10,7 +10,7 @@ import { useStore } from '../../hooks/app/use-store';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
-import { formatCount } from '../../lib/text/format';
+import { formatCount } from '../../messages/format';
 import type { Folder } from '../../lib/vault';
 import { formatNames } from '../../messages/list-messages';
 import { FileThumbnail } from './FileThumbnail';

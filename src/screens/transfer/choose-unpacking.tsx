@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { formatBytes, formatCount, formatNumber } from '../../lib/text/format';
+import { formatBytes, formatCount, formatNumber } from '../../messages/format';
 import { describeUnmatchedSidecars } from '../../messages/archive-messages';
 import { getErrorMessage } from '../../messages/error-message';
 import { describeShortage } from '../../messages/operation-messages';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { createErrorRecorder } from '../../lib/error-log';
-import { quoteName } from '../../lib/text/format-name';
+import { quoteName } from '../../messages/format-name';
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import { IMPORT_ALL_TEXT } from '../../messages/source-messages';
 import type { SourceDirectory } from '../../ports/source-files';

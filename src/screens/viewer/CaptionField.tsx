@@ -4,7 +4,7 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { isPaper } from '../../lib/catalog/papers/paper-type';
-import { formatNumber } from '../../lib/text/format';
+import { formatNumber } from '../../messages/format';
 import { MAX_CAPTION_LENGTH, type Item } from '../../lib/vault';
 import { getErrorMessage } from '../../messages/error-message';
 import { getCaptionDrafts } from '../../services/catalog/caption-drafts';

@@ -14,8 +14,8 @@ import {
   formatDateTime,
   formatDuration,
   formatNumber,
-} from '../../lib/text/format';
-import { formatFolderPath, isolateName } from '../../lib/text/format-name';
+} from '../../messages/format';
+import { formatFolderPath, isolateName } from '../../messages/format-name';
 import { getFolderPath, type Derivation, type Item } from '../../lib/vault';
 import { formatPlace } from '../../messages/place-messages';
 import { describeTextState } from '../../messages/text-messages';

@@ -6,7 +6,7 @@ import { FloatingSurface } from '../../components/layout/FloatingSurface';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { clampNumber } from '../../lib/numbers';
-import { formatDuration, formatNumber } from '../../lib/text/format';
+import { formatDuration, formatNumber } from '../../messages/format';
 
 /** The slider allocates an array entry per step on every render, so its range is fixed. */
 const SLIDER_STEP_COUNT = 1000;

@@ -11,7 +11,7 @@ import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useMediaUri } from '../../hooks/vault/use-media-uri';
 import { useThumbnailUri } from '../../hooks/vault/use-thumbnail-uri';
 import { getDocumentFormat } from '../../lib/documents/document-format';
-import { formatBytes } from '../../lib/text/format';
+import { formatBytes } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { isUnfinishedVideo } from '../../services/capture/describe-capture';
 import { MediaProcessingError } from '../../services/media/media-error';

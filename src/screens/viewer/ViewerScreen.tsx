@@ -11,7 +11,7 @@ import {
 import { useItems } from '../../hooks/vault/use-items';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { getRemainingDayCount } from '../../lib/catalog/retention';
-import { formatCount, formatDateTime } from '../../lib/text/format';
+import { formatCount, formatDateTime } from '../../messages/format';
 import type { Item, VaultProperties } from '../../lib/vault';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
 import { ItemInfo } from './ItemInfo';

@@ -10,7 +10,7 @@ import {
   TextFinder,
   type TextMatch,
 } from '../../../lib/reading/text-finder';
-import { formatNumber } from '../../../lib/text/format';
+import { formatNumber } from '../../../messages/format';
 import { findErrorMessage } from '../../../messages/error-message';
 import { useLoadedValue } from './use-loaded-value';
 

@@ -5,7 +5,7 @@ import { FloatingSurface } from '../../../components/layout/FloatingSurface';
 import { Text } from '../../../components/primitives/Text';
 import { Touchable } from '../../../components/primitives/Touchable';
 import { useSheets } from '../../../components/sheets/use-sheets';
-import { formatNumber } from '../../../lib/text/format';
+import { formatNumber } from '../../../messages/format';
 
 interface PageStepperProps {
   readonly pageIndex: number;

@@ -13,7 +13,7 @@ import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navig
 import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import { getDisplayedSize } from '../../../lib/media/rotation';
-import { formatBytes, formatDateTime } from '../../../lib/text/format';
+import { formatBytes, formatDateTime } from '../../../messages/format';
 import type { Item } from '../../../lib/vault';
 import { DERIVATION_LABELS, formatResolution } from '../item-labels';
 import { MissingPhotoScreen } from '../MissingPhotoScreen';

@@ -19,7 +19,7 @@ import {
 } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
 import { getTotalBytes } from '../../../lib/numbers';
-import { formatBytes, formatCount, formatNumber } from '../../../lib/text/format';
+import { formatBytes, formatCount, formatNumber } from '../../../messages/format';
 import type { Item } from '../../../lib/vault';
 import { findMostEditedCopy } from '../../../services/duplicates/find-most-edited-copy';
 import { visitWithProgress } from '../../../services/duplicates/visit-with-progress';

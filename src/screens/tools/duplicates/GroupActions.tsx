@@ -8,7 +8,7 @@ import {
   type DuplicateGroup,
 } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
-import { formatNumber } from '../../../lib/text/format';
+import { formatNumber } from '../../../messages/format';
 import { formatNames } from '../../../messages/list-messages';
 
 interface GroupActionsProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/primitives/Text';
 import type { DuplicateGroup } from '../../../lib/catalog/duplicates/duplicate-groups';
-import { formatCount } from '../../../lib/text/format';
+import { formatCount } from '../../../messages/format';
 import { Tag } from '../Tag';
 
 interface GroupHeaderProps {

@@ -24,7 +24,7 @@ import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { Box } from '../../../lib/media/box-geometry';
 import { toStoredBox } from '../../../lib/media/rotation';
-import { formatCount } from '../../../lib/text/format';
+import { formatCount } from '../../../messages/format';
 import type { Item } from '../../../lib/vault';
 import { addFace } from '../../../services/faces/face-operations';
 import { BoxButtons } from '../BoxButtons';

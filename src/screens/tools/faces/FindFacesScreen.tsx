@@ -14,7 +14,7 @@ import { useSession } from '../../../hooks/session/use-session';
 import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
 import { getSubtreeIds } from '../../../lib/catalog/folder-tree';
-import { formatCount, formatNumber } from '../../../lib/text/format';
+import { formatCount, formatNumber } from '../../../messages/format';
 import type { FaceTag, Folder } from '../../../lib/vault';
 import { FaceGrid } from './FaceGrid';
 import { ScanCard } from './ScanCard';

@@ -13,7 +13,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { Section, Separator } from '../../../components/layout/Section';
 import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
 import type { PersonSummary } from '../../../lib/catalog/people/people';
-import { formatNumber } from '../../../lib/text/format';
+import { formatNumber } from '../../../messages/format';
 import { PersonRow } from './PersonRow';
 import { usePeople, useUnnamedFaces } from './use-people';
 import { usePersonMenu } from './use-person-menu';

@@ -6,7 +6,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useItems } from '../../../hooks/vault/use-items';
 import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
-import { formatCount } from '../../../lib/text/format';
+import { formatCount } from '../../../messages/format';
 import { usePersonMenu } from './use-person-menu';
 
 export function PersonPhotosScreen({

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Row } from '../../../components/layout/Row';
 import type { PersonSummary } from '../../../lib/catalog/people/people';
-import { formatCount } from '../../../lib/text/format';
+import { formatCount } from '../../../messages/format';
 import { FaceImage } from './FaceImage';
 
 interface PersonRowProps {

@@ -11,7 +11,7 @@ import { useSession } from '../../../hooks/session/use-session';
 import { useSheets } from '../../../components/sheets/use-sheets';
 import { useStore } from '../../../hooks/app/use-store';
 import { useToast } from '../../../hooks/feedback/use-toast';
-import { formatCount } from '../../../lib/text/format';
+import { formatCount } from '../../../messages/format';
 import type { Folder } from '../../../lib/vault';
 import {
   isFaceScanPending,

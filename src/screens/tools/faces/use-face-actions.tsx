@@ -5,8 +5,8 @@ import { useSheets } from '../../../components/sheets/use-sheets';
 import { useToast } from '../../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../../hooks/navigation/use-vault-navigation';
 import { useViewOnlyMessage } from '../../../hooks/vault/use-view-only-message';
-import { formatCount } from '../../../lib/text/format';
-import { isolateName } from '../../../lib/text/format-name';
+import { formatCount } from '../../../messages/format';
+import { isolateName } from '../../../messages/format-name';
 import type { FaceTag } from '../../../lib/vault';
 import {
   clearFaceNames,

@@ -5,7 +5,7 @@ import { useSession } from '../../../hooks/session/use-session';
 import { useSheets } from '../../../components/sheets/use-sheets';
 import { useToast } from '../../../hooks/feedback/use-toast';
 import { useViewOnlyMessage } from '../../../hooks/vault/use-view-only-message';
-import { quoteName } from '../../../lib/text/format-name';
+import { quoteName } from '../../../messages/format-name';
 import type { Person } from '../../../lib/vault';
 import { deletePerson, renamePerson } from '../../../services/faces/face-operations';
 import { PersonRow } from './PersonRow';

@@ -1,3 +1,5 @@
+import { t } from './translate';
+
 /** Right-to-left scripts, including the astral ones by their high surrogate, and bidi controls. */
 const DIRECTIONAL_CHARACTER =
   /[\u0590-\u08ff\u200f\u202a-\u202e\u2066-\u2069\ud802\ud803\ud83a\ud83b\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -14,7 +16,7 @@ export function isolateName(name: string): string {
 
 /** "“Holidays”" */
 export function quoteName(name: string): string {
-  return `“${isolateName(name)}”`;
+  return t('common.quotedName', { name: isolateName(name) });
 }
 
 /** "Holidays / Lisbon" */

@@ -1,0 +1,56 @@
+import { albums } from './albums';
+import { backup } from './backup';
+import { capture } from './capture';
+import { check } from './check';
+import { common } from './common';
+import { controls } from './controls';
+import { driveTest } from './drive-test';
+import { duplicates } from './duplicates';
+import { enhance } from './enhance';
+import { entry } from './entry';
+import { errors } from './errors';
+import { exporting } from './exporting';
+import { gallery } from './gallery';
+import { importing } from './importing';
+import { items } from './items';
+import { operations } from './operations';
+import { papers } from './papers';
+import { people } from './people';
+import { scan } from './scan';
+import { search } from './search';
+import { settings } from './settings';
+import { sources } from './sources';
+import { support } from './support';
+import { swap } from './swap';
+import { tools } from './tools';
+import { viewer } from './viewer';
+
+/** The source of every translation. It is TypeScript so that keys and placeholders are typed. */
+export const ENGLISH_CATALOG = {
+  albums,
+  backup,
+  capture,
+  check,
+  common,
+  controls,
+  driveTest,
+  duplicates,
+  enhance,
+  entry,
+  errors,
+  exporting,
+  gallery,
+  importing,
+  items,
+  operations,
+  papers,
+  people,
+  scan,
+  search,
+  settings,
+  sources,
+  support,
+  swap,
+  tools,
+  viewer,
+};
