@@ -1,5 +1,8 @@
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { parseISO } from 'date-fns/parseISO';
 import prettyBytes from 'pretty-bytes';
+import type { DateRange } from '../lib/catalog/item-query';
 
 /** "1.2 MB" */
 export function formatBytes(byteCount: number): string {
@@ -40,4 +43,41 @@ export function formatDateTime(date: Date | number): string {
 /** "January 2027" */
 export function formatMonth(date: Date | number): string {
   return format(date, 'MMMM yyyy');
+}
+
+/** "2.8": rounded, without trailing zeros or grouping. */
+export function formatDecimal(value: number, maxFractionDigits: number): string {
+  return String(Number(value.toFixed(maxFractionDigits)));
+}
+
+/** "45%" for 0.45 */
+export function formatPercentage(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+/** "40 minutes", "3 hours" */
+export function formatRoundedDuration(durationMs: number): string {
+  return formatDistanceStrict(0, durationMs);
+}
+
+/** "7 Jan 2027" */
+export function formatShortDate(date: Date | number): string {
+  return format(date, 'd MMM yyyy');
+}
+
+/** "7 January" */
+export function formatDayAndMonth(date: Date | number): string {
+  return format(date, 'd MMMM');
+}
+
+/** "2027" */
+export function formatYear(date: Date | number): string {
+  return format(date, 'yyyy');
+}
+
+/** "14 Mar 2023", "14 Mar 2023 – 2 Apr 2023" */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  return [...new Set([startDate, endDate])]
+    .map((date) => formatShortDate(parseISO(date)))
+    .join(' – ');
 }
