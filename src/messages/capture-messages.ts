@@ -1,51 +1,47 @@
-import { formatCount } from './format';
-import { quoteName } from './format-name';
 import type { Item } from '../lib/vault';
 import { isStorageError } from '../ports/storage-error';
 import type { CaptureKind } from '../services/capture/capture';
 import type { CaptureOutcome } from '../services/capture/capture-outcomes';
 import { isUnfinishedVideo } from '../services/capture/describe-capture';
+import { quoteName } from './format-name';
+import { joinSentences } from './list-messages';
 import type { OutcomeText } from './outcome-text';
+import { t } from './translate';
 
-const CAPTURE_NOUNS: Readonly<Record<CaptureKind, string>> = {
-  photo: 'photo',
-  video: 'video',
-  audio: 'recording',
-};
-
-export function describeUnplayableCapture(kind: CaptureKind): string {
-  return `The ${CAPTURE_NOUNS[kind]} was not finished and cannot be played. It is in your vault as a file.`;
+function getRecordingKind(item: Item): 'video' | 'audio' {
+  return item.kind === 'video' || isUnfinishedVideo(item) ? 'video' : 'audio';
 }
 
 export function describeDeferredCapture(kind: CaptureKind, cause: unknown): string {
   const reason = isStorageError(cause, 'driveFull')
-    ? 'Drive full'
-    : 'The drive could not be written';
-  return `${reason}. The ${CAPTURE_NOUNS[kind]} is safe on this phone and moves to the vault at the next unlock.`;
+    ? t('capture.storage.driveFull')
+    : t('capture.storage.driveFailed');
+  return joinSentences([reason, t(`capture.deferred.${kind}`)]);
 }
 
 export function describeCaptureFailure(kind: CaptureKind, error: unknown): string {
   return isStorageError(error, 'driveFull')
-    ? 'This phone has no free space to record. Free some first.'
-    : `No ${CAPTURE_NOUNS[kind]} was captured. Try again.`;
+    ? t('capture.storage.phoneFull')
+    : t(`capture.failed.${kind}`);
 }
 
 export function describeRecoveryFailure(error: unknown): string {
-  const reason = isStorageError(error, 'driveFull') ? 'Drive full. ' : '';
-  return `${reason}Some captures are still on this phone, waiting for the next unlock.`;
+  const reason = isStorageError(error, 'driveFull') && t('capture.storage.driveFull');
+  return joinSentences([reason, t('capture.recovery.failed')]);
 }
 
 export function describeInterruptedItem(item: Item): { title: string; message: string } {
   const name = quoteName(item.name);
+  const kind = getRecordingKind(item);
   if (item.kind === 'other') {
     return {
-      title: `Unfinished ${isUnfinishedVideo(item) ? 'video' : 'recording'} kept`,
-      message: `Recording was interrupted, and the file cannot be played. It is in your vault as ${name}; export it to try a repair tool.`,
+      title: t(`capture.unfinished.${kind}`),
+      message: t('capture.recovery.unfinishedMessage', { name }),
     };
   }
   return {
-    title: `${item.kind === 'video' ? 'Video' : 'Recording'} recovered`,
-    message: `Recording was interrupted, so its last moments may be missing. It is in your vault as ${name}.`,
+    title: t(`capture.recovered.${kind}`),
+    message: t('capture.recovery.recoveredMessage', { name }),
   };
 }
 
@@ -55,21 +51,21 @@ export function describeCaptureOutcome(outcome: CaptureOutcome): OutcomeText | n
     case 'savedOnLock':
       return {
         tone: 'notice',
-        title: outcome.isVideo ? 'Video saved' : 'Recording saved',
-        message: `The vault locked. What you recorded was kept as ${quoteName(outcome.name)}.`,
+        title: outcome.isVideo ? t('capture.saved.video') : t('capture.saved.audio'),
+        message: t('capture.lock.savedMessage', { name: quoteName(outcome.name) }),
       };
     case 'failedOnLock':
       return {
         tone: 'failure',
-        title: `No ${CAPTURE_NOUNS[outcome.kind]} was saved`,
-        message: 'The vault locked before it could be saved.',
+        title: t(`capture.failedOnLock.${outcome.kind}`),
+        message: t('capture.lock.failedMessage'),
       };
     case 'empty':
-      return { tone: 'failure', title: 'Recording was interrupted before anything was recorded.' };
+      return { tone: 'failure', title: t('capture.recovery.empty') };
     case 'moved':
       return {
         tone: 'success',
-        title: `${formatCount(outcome.captureCount, 'capture')} moved from this phone to the vault`,
+        title: t('capture.recovery.moved', { count: outcome.captureCount }),
       };
     case 'interrupted':
       return null;

@@ -10,6 +10,7 @@ import { Text } from '../../components/primitives/Text';
 import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { t } from '../../messages/translate';
 import type { CameraPreviewProps } from '../../ports/camera-preview';
 import { ModeSwitch } from './ModeSwitch';
 import { PermissionState } from './PermissionState';
@@ -76,9 +77,9 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
       return (
         <EmptyState
           icon="camera-off"
-          title="The camera did not start"
-          message="Close any other app that is using it, or switch camera."
-          actions={[{ label: 'Try again', onPress: () => updateState(RESTART_STATE) }]}
+          title={t('capture.camera.failedTitle')}
+          message={t('capture.camera.failedMessage')}
+          actions={[{ label: t('common.tryAgain'), onPress: () => updateState(RESTART_STATE) }]}
         />
       );
     }
@@ -122,13 +123,13 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
         variant="floating"
         icon={flash === 'off' ? 'zap-off' : 'zap'}
         tone={flash === 'on' ? 'accent' : 'primary'}
-        label={`Flash ${flash}`}
+        label={t(`capture.flash.${flash}`)}
         onPress={() => updateState({ flash: NEXT_FLASH[mode][flash] })}
       />
       {flash === 'auto' && (
         <View aria-hidden className="absolute bottom-1.5 right-2" style={{ pointerEvents: 'none' }}>
           <Text isBold variant="caption" maxFontSizeMultiplier={1}>
-            A
+            {t('capture.camera.autoFlashBadge')}
           </Text>
         </View>
       )}
@@ -150,11 +151,14 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
       {isMuted && hasPreview && (
         <Notice
           icon="mic-off"
-          message="No sound: microphone access is off."
+          message={t('capture.camera.muted')}
           action={
             activeMode
               ? undefined
-              : { label: 'Open Settings', onPress: microphonePermission.openSettings }
+              : {
+                  label: t('capture.permission.openSettings'),
+                  onPress: microphonePermission.openSettings,
+                }
           }
           className="w-full max-w-96 self-center"
         />
@@ -166,7 +170,7 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
           <IconButton
             variant="floating"
             icon={zoom > 0 ? 'zoom-out' : 'zoom-in'}
-            label={zoom > 0 ? 'Zoom out' : 'Zoom in'}
+            label={zoom > 0 ? t('common.zoomOut') : t('common.zoomIn')}
             onPress={() => updateState({ zoom: zoom > 0 ? 0 : BUTTON_ZOOM })}
           />
         )}

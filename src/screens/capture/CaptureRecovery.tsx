@@ -1,6 +1,5 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import type { ConfirmationOptions } from '../../components/sheets/Confirmation';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useOverlays } from '../../hooks/feedback/use-overlays';
 import { useToast } from '../../hooks/feedback/use-toast';
@@ -8,15 +7,10 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useSession } from '../../hooks/session/use-session';
 import { describeInterruptedItem, describeRecoveryFailure } from '../../messages/capture-messages';
 import { UserFacingError } from '../../messages/error-message';
+import { t } from '../../messages/translate';
 import { captureOutcome } from '../../services/capture/capture-outcomes';
 import { startCaptureRecovery } from '../../services/capture/capture-recovery';
 import { dismissOperation, getOperations } from '../../services/operations/resumable-operations';
-
-const SHEET_ACTIONS: ConfirmationOptions = {
-  icon: 'eye',
-  confirmLabel: 'Open',
-  cancelLabel: 'Not now',
-};
 
 /** After unlock, recovers the captures that were kept on the phone, and offers the cut-off ones. */
 export function CaptureRecovery(): null {
@@ -37,7 +31,13 @@ export function CaptureRecovery(): null {
       const { itemId } = outcome;
       const item = vault.getItem(itemId);
       const shouldOpen =
-        item && (await confirmAction({ ...SHEET_ACTIONS, ...describeInterruptedItem(item) }));
+        item &&
+        (await confirmAction({
+          ...describeInterruptedItem(item),
+          icon: 'eye',
+          confirmLabel: t('common.open'),
+          cancelLabel: t('common.notNow'),
+        }));
       // A lock or a new activity also closes the sheet, which is no answer.
       if (isHidden()) return;
       // An unlock can return to a Viewer, which `navigate` would reuse.

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { FloatingSurface } from '../../components/layout/FloatingSurface';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
+import { t } from '../../messages/translate';
 import type { CameraMode } from './use-shutter';
-
-const MODE_LABELS: Readonly<Record<CameraMode, string>> = { photo: 'Photo', video: 'Video' };
 
 const MODES = ['photo', 'video'] as const;
 
@@ -16,14 +15,20 @@ interface ModeSwitchProps {
 
 export function ModeSwitch({ selectedMode, onChange }: ModeSwitchProps): ReactElement {
   return (
-    <FloatingSurface shape="capsule" role="radiogroup" aria-label="Mode" className="flex-row px-1">
+    <FloatingSurface
+      shape="capsule"
+      role="radiogroup"
+      aria-label={t('capture.camera.mode')}
+      className="flex-row px-1"
+    >
       {MODES.map((mode) => {
         const isSelected = mode === selectedMode;
+        const label = t(`capture.mode.${mode}`);
         return (
           <Touchable
             key={mode}
             role="radio"
-            aria-label={MODE_LABELS[mode]}
+            aria-label={label}
             aria-checked={isSelected}
             onPress={() => isSelected || onChange(mode)}
             className="min-h-11 justify-center py-1"
@@ -35,7 +40,7 @@ export function ModeSwitch({ selectedMode, onChange }: ModeSwitchProps): ReactEl
                 tone={isSelected ? 'inverse' : 'primary'}
                 maxFontSizeMultiplier={1.4}
               >
-                {MODE_LABELS[mode]}
+                {label}
               </Text>
             </View>
           </Touchable>

@@ -1,31 +1,21 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
+import { t } from '../../messages/translate';
 import type { Permission } from './use-permission';
 
-const EXPLANATIONS = {
-  camera: {
-    icon: 'camera-off',
-    title: 'Camera access is off',
-    message:
-      'Keepstick needs the camera to take photos and videos. They go straight into your vault, never to the phone’s gallery.',
-  },
-  microphone: {
-    icon: 'mic-off',
-    title: 'Microphone access is off',
-    message:
-      'Keepstick needs the microphone to record sound. Recordings are kept only in your vault.',
-  },
-} as const;
+const ICONS = { camera: 'camera-off', microphone: 'mic-off' } as const;
 
 /** Shown in place of the camera or the recorder until `permission` is granted. */
 export function PermissionState({ permission }: { readonly permission: Permission }): ReactElement {
   const { name, isGranted, openSettings } = permission;
-  if (isGranted === null) return <LoadingState label={`Waiting for ${name} access`} />;
+  if (isGranted === null) return <LoadingState label={t(`capture.permission.${name}.waiting`)} />;
   return (
     <EmptyState
-      {...EXPLANATIONS[name]}
-      actions={[{ label: 'Open Settings', onPress: openSettings }]}
+      icon={ICONS[name]}
+      title={t(`capture.permission.${name}.title`)}
+      message={t(`capture.permission.${name}.message`)}
+      actions={[{ label: t('capture.permission.openSettings'), onPress: openSettings }]}
     />
   );
 }

@@ -5,19 +5,12 @@ import { Text } from '../../components/primitives/Text';
 import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
 import { formatDuration } from '../../messages/format';
+import { t } from '../../messages/translate';
 import { useDoubleTapGuard } from './use-double-tap-guard';
 import type { Microphone } from './use-microphone';
 
 const METER_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 4;
-
-const STATUS_TEXTS: Readonly<Record<Microphone['status'] | 'idle', string>> = {
-  idle: 'Ready to record',
-  starting: 'Starting',
-  recording: 'Recording',
-  paused: 'Paused',
-  stopping: 'Saving',
-};
 
 function LevelMeter({ levels, status }: Microphone): ReactElement {
   const colors = useThemeColors();
@@ -26,7 +19,7 @@ function LevelMeter({ levels, status }: Microphone): ReactElement {
     <View
       accessible
       role="progressbar"
-      aria-label="Sound level"
+      aria-label={t('capture.recorder.level')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(Math.max(...levels) * 100)}
@@ -85,7 +78,7 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
         <View className="mb-4 flex-row items-center gap-2">
           {status === 'recording' && <View className="h-2.5 w-2.5 rounded-full bg-danger" />}
           <Text aria-live="polite" variant="secondary" tone="secondary">
-            {STATUS_TEXTS[status]}
+            {t(`capture.recorderStatus.${status}`)}
           </Text>
         </View>
         <LevelMeter {...microphone} />
@@ -96,7 +89,9 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
             <LabeledButton
               size={56}
               icon={status === 'paused' ? 'mic' : 'pause'}
-              label={status === 'paused' ? 'Resume' : 'Pause'}
+              label={
+                status === 'paused' ? t('capture.recorder.resume') : t('capture.recorder.pause')
+              }
               onPress={microphone.togglePause}
             />
           )}
@@ -106,7 +101,7 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
             variant="accent"
             size={76}
             icon={isCapturing ? 'square' : 'mic'}
-            label={isCapturing ? 'Stop' : 'Record'}
+            label={isCapturing ? t('capture.recorder.stop') : t('capture.recorder.record')}
             isDisabled={isBlocked || (isCapturing && !isRunning)}
             onPress={() => {
               blockSecondTap();

@@ -5,6 +5,7 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { useToast } from '../../hooks/feedback/use-toast';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
+import { t } from '../../messages/translate';
 import { startRecording } from '../../services/capture/start-recording';
 import { PermissionState } from './PermissionState';
 import { RecorderPanel } from './RecorderPanel';
@@ -35,7 +36,7 @@ export function RecorderScreen({ route }: VaultScreenProps<'Recorder'>): ReactEl
 
   useLeaveGuard(isCapturing, async () => {
     captureRef.current?.stopRecording();
-    if (await captureRef.current?.savedItemId) showToast('Recording saved');
+    if (await captureRef.current?.savedItemId) showToast(t('capture.saved.audio'));
   });
 
   async function recordAudio(): Promise<void> {
@@ -70,7 +71,7 @@ export function RecorderScreen({ route }: VaultScreenProps<'Recorder'>): ReactEl
 
   return (
     <Screen
-      title="Recorder"
+      title={t('capture.recorder.title')}
       subtitle={useDestinationText(folderId)}
       layout={permission.isGranted ? 'form' : 'fixed'}
     >

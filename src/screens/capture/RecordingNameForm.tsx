@@ -11,6 +11,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { createErrorRecorder } from '../../lib/error-log';
 import { formatBytes, formatDuration } from '../../messages/format';
 import type { Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { clearPendingRecording, saveNameDraft } from '../../services/capture/capture-outcomes';
 import { renameItem } from '../../services/catalog/item-operations';
 
@@ -57,19 +58,22 @@ export function RecordingNameForm({ item }: { readonly item: Item }): ReactEleme
     runAction(async () => {
       if (name !== defaultName) await renameItem(session.vault, item, name);
       await clearDraft();
-      showToast('Recording saved');
+      showToast(t('capture.saved.audio'));
       if (navigation.isFocused()) navigation.goBack();
     });
   }
 
-  const details = `${formatDuration(item.durationMs ?? 0)}, ${formatBytes(item.sizeBytes)}`;
+  const details = {
+    duration: formatDuration(item.durationMs ?? 0),
+    size: formatBytes(item.sizeBytes),
+  };
   return (
     <>
-      <Notice variant="success" message={`The recording (${details}) is in your vault.`} />
+      <Notice variant="success" message={t('capture.recorder.stored', details)} />
       <TextField
         autoFocus
         selectTextOnFocus
-        label="Name"
+        label={t('common.name')}
         value={name}
         errorMessage={errorMessage}
         submitBehavior="submit"
@@ -80,8 +84,12 @@ export function RecordingNameForm({ item }: { readonly item: Item }): ReactEleme
         }}
       />
       <View className="gap-2">
-        <Button label="Save" isBusy={isRunning} onPress={submitName} />
-        <Button variant="secondary" label="Discard" onPress={() => void discardRecording()} />
+        <Button label={t('common.save')} isBusy={isRunning} onPress={submitName} />
+        <Button
+          variant="secondary"
+          label={t('capture.recorder.discard')}
+          onPress={() => void discardRecording()}
+        />
       </View>
     </>
   );

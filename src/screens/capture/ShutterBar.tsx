@@ -7,16 +7,17 @@ import { Spinner } from '../../components/feedback/Spinner';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useItems } from '../../hooks/vault/use-items';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
+import { t } from '../../messages/translate';
 import type { CameraMode, Shutter } from './use-shutter';
 
 const SIDE_BUTTON_SIZE = 52;
 /** Unsaved photos are held in memory, so a slow drive must not let them accumulate. */
 const MAX_PENDING_COUNT = 8;
 
-const SHUTTER_STATES = {
-  photo: { label: 'Take photo', className: 'h-[58px] w-[58px] rounded-full bg-white' },
-  video: { label: 'Start recording', className: 'h-[58px] w-[58px] rounded-full bg-danger' },
-  recording: { label: 'Stop recording', className: 'h-7 w-7 rounded-control bg-danger' },
+const SHUTTER_CLASSES = {
+  photo: 'h-[58px] w-[58px] rounded-full bg-white',
+  video: 'h-[58px] w-[58px] rounded-full bg-danger',
+  recording: 'h-7 w-7 rounded-control bg-danger',
 };
 
 function LastCapture({ shutter }: { readonly shutter: Shutter }): ReactElement {
@@ -28,7 +29,7 @@ function LastCapture({ shutter }: { readonly shutter: Shutter }): ReactElement {
     <View style={{ width: SIDE_BUTTON_SIZE, height: SIDE_BUTTON_SIZE }}>
       {item && (
         <Touchable
-          aria-label="Open last capture"
+          aria-label={t('capture.camera.openLast')}
           isDisabled={activeMode !== null}
           onPress={() => navigation.push('Viewer', { query, itemId: item.id })}
           className="overflow-hidden rounded-tile border-2 border-white"
@@ -38,7 +39,7 @@ function LastCapture({ shutter }: { readonly shutter: Shutter }): ReactElement {
       )}
       {pendingCount > (activeMode === null ? 0 : 1) && (
         <View className="absolute inset-0 items-center justify-center rounded-tile bg-scrim">
-          <Spinner label="Saving" />
+          <Spinner label={t('capture.camera.saving')} />
         </View>
       )}
     </View>
@@ -57,7 +58,7 @@ export function ShutterBar(props: ShutterBarProps): ReactElement {
   const { shutter, mode, isReady, isVertical, onSwitchCamera } = props;
   const { activeMode, pendingCount } = shutter;
   const isRecording = activeMode === 'video';
-  const { label, className } = SHUTTER_STATES[isRecording ? 'recording' : mode];
+  const state = isRecording ? 'recording' : mode;
   const canCapture = isReady && activeMode === null && pendingCount < MAX_PENDING_COUNT;
   return (
     <PassThroughView
@@ -65,18 +66,18 @@ export function ShutterBar(props: ShutterBarProps): ReactElement {
     >
       <LastCapture shutter={shutter} />
       <Touchable
-        aria-label={label}
+        aria-label={t(`capture.shutter.${state}`)}
         isDisabled={shutter.isBlocked || (!isRecording && !canCapture)}
         onPress={() => shutter.pressShutter(mode)}
         className="h-[76px] w-[76px] items-center justify-center rounded-full border-4 border-white bg-scrim"
       >
-        <View className={className} />
+        <View className={SHUTTER_CLASSES[state]} />
       </Touchable>
       <IconButton
         variant="floating"
         size={SIDE_BUTTON_SIZE}
         icon="refresh-cw"
-        label="Switch camera"
+        label={t('capture.camera.switchCamera')}
         isDisabled={activeMode !== null}
         onPress={onSwitchCamera}
       />

@@ -18,16 +18,17 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { getDisplayedSize } from '../../lib/media/rotation';
 import type { Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { Camera } from './Camera';
 import { useShutter } from './use-shutter';
 
 const DEFAULT_OPACITY_PERCENT = 40;
 
 function getSubtitle(source: Item | undefined, isLandscape: boolean): string {
-  if (!source) return 'The earlier photo was deleted';
+  if (!source) return t('capture.trace.sourceDeleted');
   const { width = 0, height = 0 } = getDisplayedSize(source) ?? {};
   if (width === height || width > height === isLandscape) return source.name;
-  return isLandscape ? 'Hold the phone upright' : 'Turn the phone sideways';
+  return isLandscape ? t('capture.trace.holdUpright') : t('capture.trace.turnSideways');
 }
 
 export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): ReactElement {
@@ -49,9 +50,7 @@ export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): R
       {!isDecodable && (
         <Notice
           message={
-            source?.thumbLength
-              ? 'This phone cannot show the earlier photo’s format, so the overlay is its thumbnail.'
-              : 'This phone cannot show the earlier photo’s format, so there is no overlay.'
+            source?.thumbLength ? t('capture.trace.thumbnailOverlay') : t('capture.trace.noOverlay')
           }
         />
       )}
@@ -60,7 +59,7 @@ export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): R
           <Button
             variant="plain"
             icon="columns"
-            label="Compare"
+            label={t('capture.trace.compare')}
             isDisabled={shutter.pendingCount > 0}
             onPress={() =>
               navigation.push('Compare', { leftItemId: itemId, rightItemId: lastCapture.id })
@@ -71,7 +70,7 @@ export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): R
       <FloatingSurface shape="capsule" className="flex-row items-center gap-2 px-4">
         <Icon name="layers" size={18} tone="secondary" />
         <Slider
-          label="Opacity"
+          label={t('capture.trace.opacity')}
           className="flex-1"
           minimumValue={0}
           maximumValue={100}
@@ -87,7 +86,7 @@ export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): R
 
   return (
     <Camera
-      title="Trace"
+      title={t('capture.trace.title')}
       subtitle={getSubtitle(source, useIsLandscape())}
       shutter={shutter}
       controls={controls}
@@ -95,7 +94,7 @@ export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): R
         <RotatedView rotation={source?.rotation ?? 0}>
           <PrivateImage
             uri={uri ?? thumbnailUri}
-            label="Earlier photo"
+            label={t('capture.trace.overlay')}
             contentFit="contain"
             onError={() => setIsDecodable(false)}
             style={[StyleSheet.absoluteFill, { opacity: opacityPercent / 100 }]}

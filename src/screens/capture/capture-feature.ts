@@ -1,4 +1,5 @@
 import { describeCaptureOutcome } from '../../messages/capture-messages';
+import { t } from '../../messages/translate';
 import { captureOutcome, pendingRecording } from '../../services/capture/capture-outcomes';
 import type { Feature } from '../feature';
 import { defineOperationView } from '../operation-view';
@@ -12,7 +13,10 @@ const captureView = defineOperationView(captureOutcome, {
   describeOutcome(outcome, host) {
     const description = describeCaptureOutcome(outcome);
     if (!description || outcome.code !== 'savedOnLock') return description;
-    return { ...description, actions: [createViewerAction('Open', outcome.itemId, host)] };
+    return {
+      ...description,
+      actions: [createViewerAction(t('common.open'), outcome.itemId, host)],
+    };
   },
 });
 

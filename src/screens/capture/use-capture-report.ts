@@ -1,14 +1,11 @@
 import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
-import {
-  describeCaptureFailure,
-  describeDeferredCapture,
-  describeUnplayableCapture,
-} from '../../messages/capture-messages';
+import { describeCaptureFailure, describeDeferredCapture } from '../../messages/capture-messages';
 import type { CaptureKind, CaptureResult } from '../../services/capture/capture';
 import { UnsavedCaptureError } from '../../services/capture/save-capture';
 import { UserFacingError } from '../../messages/error-message';
+import { t } from '../../messages/translate';
 import { isInterruption } from '../../services/service-error';
 
 /** Resolves to the new item's id, or to null if the capture is not on the drive. Never rejects. */
@@ -24,8 +21,8 @@ export function useCaptureReport(): ReportCapture {
     try {
       const result = await save;
       if (result.status === 'stored') {
-        if (!signal.aborted && vault.getItem(result.itemId)?.kind === 'other') {
-          showError(new UserFacingError(describeUnplayableCapture(kind)));
+        if (kind !== 'photo' && !signal.aborted && vault.getItem(result.itemId)?.kind === 'other') {
+          showError(new UserFacingError(t(`capture.unplayable.${kind}`)));
         }
         return result.itemId;
       }
@@ -33,12 +30,11 @@ export function useCaptureReport(): ReportCapture {
     } catch (error) {
       if (error instanceof UnsavedCaptureError) {
         const shouldRetry = await confirmAction({
-          title: 'This photo is not saved yet',
-          message:
-            'Neither the drive nor this phone has room for it. Delete some items permanently before you leave Keepstick; it is saved when the vault locks.',
+          title: t('capture.unsavedPhoto.title'),
+          message: t('capture.unsavedPhoto.message'),
           icon: 'refresh-cw',
-          confirmLabel: 'Try again',
-          cancelLabel: 'Make room first',
+          confirmLabel: t('common.tryAgain'),
+          cancelLabel: t('capture.unsavedPhoto.postpone'),
         });
         if (shouldRetry) return reportCapture(kind, error.retrySave());
       } else if (!isInterruption(error)) {

@@ -5,6 +5,7 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { waitUntilSettled } from '../../lib/abort';
 import { UserFacingError } from '../../messages/error-message';
+import { t } from '../../messages/translate';
 
 const LEVEL_COUNT = 36;
 const POLL_INTERVAL_MS = 100;
@@ -18,7 +19,6 @@ const RECORDING_OPTIONS: RecordingOptions = {
 };
 /** expo-audio takes a 32-bit integer. This is 36 hours. */
 const MAX_FILE_BYTES = 2 ** 31 - 1;
-const EARLY_STOP_MESSAGE = 'Recording stopped early. This phone may be almost full.';
 const INITIAL_METER = { elapsedMs: 0, levels: new Array<number>(LEVEL_COUNT).fill(0) };
 
 export interface Microphone {
@@ -74,7 +74,7 @@ export function useMicrophone(): Microphone {
     setStatus('recording');
     await waitUntilSettled(failure, stopSignal);
     setStatus('stopping');
-    if (!stopSignal.aborted) showError(new UserFacingError(EARLY_STOP_MESSAGE));
+    if (!stopSignal.aborted) showError(new UserFacingError(t('capture.recorder.stoppedEarly')));
     // Android's ADTS writer can wait for one more frame before it stops, and a pause sends none.
     if (!recorder.isRecording) recorder.record();
   }

@@ -7,6 +7,7 @@ import { Text } from '../../components/primitives/Text';
 import { EXPIRY_NOTICE_DAYS } from '../../lib/catalog/papers/expiry';
 import { formatDate } from '../../messages/format';
 import type { Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 
 interface ExpiryFormProps {
   readonly item: Item;
@@ -21,7 +22,7 @@ export function ExpiryForm({ item, onClose }: ExpiryFormProps): ReactElement {
     <View className="gap-2 pb-2">
       <Text aria-live="polite" variant="secondary" tone="secondary" className="px-6">
         {date === null
-          ? `The Gallery mentions it ${EXPIRY_NOTICE_DAYS} days before.`
+          ? t('papers.expiry.hint', { count: EXPIRY_NOTICE_DAYS })
           : formatDate(parseISO(date))}
       </Text>
       <Calendar
@@ -31,12 +32,12 @@ export function ExpiryForm({ item, onClose }: ExpiryFormProps): ReactElement {
       <View className="flex-row flex-wrap gap-3 px-6">
         <Button
           variant="secondary"
-          label={hasStoredDate ? 'Remove date' : 'Cancel'}
+          label={hasStoredDate ? t('papers.expiry.remove') : t('common.cancel')}
           className="grow"
           onPress={() => onClose(hasStoredDate ? { expiresOn: null } : null)}
         />
         <Button
-          label="Save"
+          label={t('common.save')}
           isDisabled={date === null}
           className="grow"
           onPress={() => onClose({ expiresOn: date })}

@@ -4,6 +4,7 @@ import { useItems } from '../../hooks/vault/use-items';
 import { selectExpiringPapers } from '../../lib/catalog/papers/expiry';
 import type { Item } from '../../lib/vault';
 import { describeExpiringPapers, describeExpiry } from '../../messages/paper-messages';
+import { t } from '../../messages/translate';
 import { useStatusNotice } from '../status-notice';
 
 const QUERY = { type: 'papers', sort: 'expiry' } as const;
@@ -20,11 +21,8 @@ export function ExpiryNotices(): null {
   function showPapers(): void {
     if (papers.length === 1) return openPaper(papers[0]!);
     showActions({
-      title: 'Expiring soon',
-      message:
-        papers.length > MAX_LISTED_COUNT
-          ? 'Sort Papers by expiry date to see them all.'
-          : undefined,
+      title: t('papers.expiry.listTitle'),
+      message: papers.length > MAX_LISTED_COUNT ? t('papers.expiry.listTruncated') : undefined,
       actions: papers.slice(0, MAX_LISTED_COUNT).map((paper) => ({
         icon: 'file-text',
         label: paper.name,
@@ -41,7 +39,7 @@ export function ExpiryNotices(): null {
           urgency: 'expiry',
           icon: 'clock',
           message: describeExpiringPapers(papers, now),
-          action: { label: 'View', onPress: showPapers },
+          action: { label: t('common.view'), onPress: showPapers },
         },
   );
   return null;

@@ -7,10 +7,10 @@ import type { Tone } from '../../components/primitives/tone';
 import { Touchable } from '../../components/primitives/Touchable';
 import { EXPIRY_NOTICE_DAYS, getDaysUntilExpiry } from '../../lib/catalog/papers/expiry';
 import type { Item } from '../../lib/vault';
+import { joinPhrases } from '../../messages/list-messages';
 import { describeExpiry, listPaperFacts } from '../../messages/paper-messages';
+import { t } from '../../messages/translate';
 import { PaperTile } from './PaperTile';
-
-const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
 function getExpiryTone(expiresOn: string, now: Date): Tone {
   const dayCount = getDaysUntilExpiry(expiresOn, now);
@@ -40,10 +40,10 @@ export const PaperRow = memo(function PaperRow(props: PaperRowProps): ReactEleme
     >
       <Touchable
         testID="paper-row"
-        aria-label={[name, ...facts, expiryText, caption].filter(Boolean).join(', ')}
+        aria-label={joinPhrases([name, ...facts, expiryText, caption])}
         accessibilityState={{ selected: isSelected }}
         aria-pressed={isSelected}
-        accessibilityActions={LONG_PRESS_ACTIONS}
+        accessibilityActions={[{ name: 'longpress', label: t('common.select') }]}
         onAccessibilityAction={() => onLongPress(item)}
         onPress={() => onPress(item)}
         onLongPress={() => onLongPress(item)}
@@ -80,7 +80,7 @@ export const PaperRow = memo(function PaperRow(props: PaperRowProps): ReactEleme
             variant="plain"
             tone="secondary"
             icon="more-horizontal"
-            label={`Actions for ${name}`}
+            label={t('papers.list.rowMenu', { name })}
             onPress={() => onOpenMenu(item)}
           />
         </View>

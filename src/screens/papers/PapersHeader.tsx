@@ -5,16 +5,9 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { PAPER_SORTS, type PaperSort } from '../../lib/catalog/papers/paper-order';
-import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { PaperTile } from './PaperTile';
-
-const SORT_LABELS: Readonly<Record<PaperSort, string>> = {
-  date: 'Newest first',
-  name: 'Name, A to Z',
-  size: 'Largest first',
-  expiry: 'Expiry date',
-};
 
 interface PapersHeaderProps {
   readonly papers: readonly Item[];
@@ -30,8 +23,9 @@ export function PapersHeader(props: PapersHeaderProps): ReactElement {
   const { papers, selectedIds, sort, onChangeSort, onPress, onOpenMenu } = props;
   const { showActions } = useSheets();
   const pinnedPapers = useMemo(() => papers.filter(({ isPinned }) => isPinned), [papers]);
+  const sortLabel = t(`papers.sort.${sort}`);
   const sortActions = PAPER_SORTS.map((option) => ({
-    label: SORT_LABELS[option],
+    label: t(`papers.sort.${option}`),
     isSelected: option === sort,
     onPress: () => onChangeSort(option),
   }));
@@ -41,7 +35,7 @@ export function PapersHeader(props: PapersHeaderProps): ReactElement {
     return (
       <Touchable
         key={item.id}
-        aria-label={`Pinned: ${item.name}`}
+        aria-label={t('papers.list.pinnedPaper', { name: item.name })}
         onPress={() => onPress(item)}
         onLongPress={() => onOpenMenu(item)}
         className={`w-32 gap-2 rounded-tile border p-2.5 ${isSelected ? 'border-accent bg-accent-surface' : 'border-border bg-surface'}`}
@@ -59,7 +53,7 @@ export function PapersHeader(props: PapersHeaderProps): ReactElement {
       {pinnedPapers.length > 0 && (
         <View className="gap-2 pt-3">
           <Text role="heading" aria-level={2} variant="label" tone="secondary" className="px-4">
-            Pinned
+            {t('papers.list.pinned')}
           </Text>
           <ScrollView
             horizontal
@@ -72,15 +66,15 @@ export function PapersHeader(props: PapersHeaderProps): ReactElement {
       )}
       <View className="flex-row flex-wrap items-center justify-between pl-4 pt-1">
         <Text role="heading" aria-level={2} variant="label" tone="secondary">
-          {formatCount(papers.length, 'paper')}
+          {t('papers.list.paperCount', { count: papers.length })}
         </Text>
         <Touchable
-          aria-label={`Sort: ${SORT_LABELS[sort]}`}
-          onPress={() => showActions({ title: 'Sort papers', actions: sortActions })}
+          aria-label={t('papers.list.sortButton', { order: sortLabel })}
+          onPress={() => showActions({ title: t('papers.list.sortTitle'), actions: sortActions })}
           className="min-h-11 flex-row items-center gap-1 px-4"
         >
           <Text variant="footnote" className="font-medium">
-            {SORT_LABELS[sort]}
+            {sortLabel}
           </Text>
           <Icon name="chevron-down" size={16} tone="secondary" />
         </Touchable>

@@ -13,6 +13,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useItems } from '../../hooks/vault/use-items';
 import type { Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { PaperRow } from './PaperRow';
 import { PapersHeader } from './PapersHeader';
 import { usePaperMenu } from './use-paper-menu';
@@ -87,11 +88,11 @@ export function PapersView({ header, floatingAction }: PapersViewProps): ReactEl
           </>
         }
         ListEmptyComponent={
-          <LoadStateGate placeholder={<LoadingState label="Loading papers" />}>
+          <LoadStateGate placeholder={<LoadingState label={t('papers.list.loading')} />}>
             <EmptyState
               icon="file-text"
-              title="No papers yet"
-              message="Tap + to scan a paper or to import PDFs, text and office files. Photos that you mark as documents also appear here."
+              title={t('papers.list.emptyTitle')}
+              message={t('papers.list.emptyMessage')}
             />
           </LoadStateGate>
         }

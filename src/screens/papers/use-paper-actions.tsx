@@ -4,6 +4,7 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import type { Item, ItemPatch } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { updateItems } from '../../services/catalog/item-operations';
 import { ExpiryForm } from './ExpiryForm';
 
@@ -19,25 +20,34 @@ export function usePaperActions(): (item: Item) => CapsuleAction[] {
   }
 
   async function editExpiry(item: Item): Promise<void> {
-    const patch = await showSheet<ItemPatch>({ title: 'Expiry date' }, (closeSheet) => (
+    const patch = await showSheet<ItemPatch>({ title: t('papers.expiry.title') }, (closeSheet) => (
       <ExpiryForm item={item} onClose={closeSheet} />
     ));
     if (patch)
-      savePatch(item, patch, patch.expiresOn ? 'Expiry date saved' : 'Expiry date removed');
+      savePatch(
+        item,
+        patch,
+        patch.expiresOn ? t('papers.expiry.saved') : t('papers.expiry.removed'),
+      );
   }
 
   return (item) => [
     {
       icon: 'bookmark',
-      label: item.isPinned ? 'Unpin' : 'Pin',
+      label: item.isPinned ? t('papers.menu.unpin') : t('papers.menu.pin'),
       isDisabled,
       onPress: () =>
         savePatch(
           item,
           { isPinned: !item.isPinned },
-          item.isPinned ? 'Unpinned' : 'Pinned to the top of Papers',
+          item.isPinned ? t('papers.menu.unpinned') : t('papers.menu.pinned'),
         ),
     },
-    { icon: 'clock', label: 'Expiry date', isDisabled, onPress: () => void editExpiry(item) },
+    {
+      icon: 'clock',
+      label: t('papers.expiry.title'),
+      isDisabled,
+      onPress: () => void editExpiry(item),
+    },
   ];
 }

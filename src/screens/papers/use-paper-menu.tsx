@@ -7,6 +7,7 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import type { Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { CaptionField } from '../viewer/CaptionField';
 import { usePaperActions } from './use-paper-actions';
 
@@ -24,7 +25,7 @@ export function usePaperMenu(): (item: Item) => void {
     void showSheet({ title: item.name }, (closeSheet) => (
       <View className="gap-4.5 px-6 py-2">
         <CaptionField item={item} />
-        <Button label="Done" onPress={() => closeSheet(null)} />
+        <Button label={t('common.done')} onPress={() => closeSheet(null)} />
       </View>
     ));
   }
@@ -35,13 +36,23 @@ export function usePaperMenu(): (item: Item) => void {
       message: viewOnlyMessage ?? undefined,
       actions: [
         createShowAction([item]),
-        { icon: 'share-2', label: 'Export', onPress: () => exportItems([item]) },
+        { icon: 'share-2', label: t('common.export'), onPress: () => exportItems([item]) },
         ...getPaperActions(item),
-        { icon: 'message-square', label: 'Note', isDisabled, onPress: () => editNote(item) },
-        { icon: 'edit-2', label: 'Rename', isDisabled, onPress: () => void renameItem(item) },
+        {
+          icon: 'message-square',
+          label: t('papers.menu.note'),
+          isDisabled,
+          onPress: () => editNote(item),
+        },
+        {
+          icon: 'edit-2',
+          label: t('common.rename'),
+          isDisabled,
+          onPress: () => void renameItem(item),
+        },
         {
           icon: 'trash-2',
-          label: 'Delete',
+          label: t('common.delete'),
           isDisabled,
           isDestructive: true,
           onPress: () => void deleteItems([item]),

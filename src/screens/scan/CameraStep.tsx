@@ -14,7 +14,7 @@ import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useSession } from '../../hooks/session/use-session';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { CameraHandle } from '../../ports/camera-preview';
 import { capturePage } from '../../services/scan/add-pages';
 import type { ScanDraft } from '../../services/scan/scan-draft';
@@ -75,9 +75,9 @@ export function CameraStep(props: CameraStepProps): ReactElement {
       return (
         <EmptyState
           icon="camera-off"
-          title="The camera did not start"
-          message="Close any other app that is using it."
-          actions={[{ label: 'Try again', onPress: () => setStatus('starting') }]}
+          title={t('capture.camera.failedTitle')}
+          message={t('capture.camera.failedMessage')}
+          actions={[{ label: t('common.tryAgain'), onPress: () => setStatus('starting') }]}
         />
       );
     }
@@ -108,13 +108,13 @@ export function CameraStep(props: CameraStepProps): ReactElement {
           <PageThumbnail
             draft={draft}
             pageIndex={pages.length - 1}
-            label={`Review ${formatCount(pages.length, 'page')}`}
+            label={t('scan.camera.review', { count: pages.length })}
             onPress={closeCamera}
           />
         )}
       </View>
       <Touchable
-        aria-label="Scan page"
+        aria-label={t('scan.camera.shutter')}
         isDisabled={status !== 'ready' || isCapturing}
         onPress={pressShutter}
         className="h-[76px] w-[76px] rounded-full border-4 border-white bg-scrim p-[5px]"
@@ -122,7 +122,7 @@ export function CameraStep(props: CameraStepProps): ReactElement {
         <View className="flex-1 rounded-full bg-white" />
       </Touchable>
       <View className="min-h-[72px] min-w-24 items-center justify-center">
-        {canFinish && <Button label="Done" onPress={closeCamera} />}
+        {canFinish && <Button label={t('common.done')} onPress={closeCamera} />}
       </View>
     </PassThroughView>
   );
@@ -130,9 +130,11 @@ export function CameraStep(props: CameraStepProps): ReactElement {
   return (
     <MediaScreen
       title={
-        retakenIndex === -1 ? `Scan page ${pages.length + 1}` : `Retake page ${retakenIndex + 1}`
+        retakenIndex === -1
+          ? t('scan.camera.title', { pageNumber: pages.length + 1 })
+          : t('scan.camera.retakeTitle', { pageNumber: retakenIndex + 1 })
       }
-      subtitle="Keep all four corners in view"
+      subtitle={t('scan.camera.hint')}
       onClose={closeCamera}
       actions={
         status === 'ready' && (
@@ -140,7 +142,7 @@ export function CameraStep(props: CameraStepProps): ReactElement {
             variant="floating"
             icon={isFlashOn ? 'zap' : 'zap-off'}
             tone={isFlashOn ? 'accent' : 'primary'}
-            label={isFlashOn ? 'Flash on' : 'Flash off'}
+            label={isFlashOn ? t('capture.flash.on') : t('capture.flash.off')}
             onPress={onToggleFlash}
           />
         )

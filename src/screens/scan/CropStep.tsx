@@ -8,18 +8,19 @@ import { LoadingState } from '../../components/feedback/LoadingState';
 import { MediaScreen } from '../../components/layout/MediaScreen';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { FULL_QUAD, getPolygonArea, moveCorner, type Quad } from '../../lib/scan/quad';
+import { t } from '../../messages/translate';
 import { editPages, type ScanDraft, type ScanPage } from '../../services/scan/scan-draft';
 import { CornerEditor } from './CornerEditor';
 import { useChangeDraft } from './use-change-draft';
 import { usePagePreview } from './use-page-preview';
 
-const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
+const CORNER_NAMES = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'] as const;
 const STEP = 0.01;
 const MOVES = [
-  { icon: 'arrow-left', label: 'Move corner left', distance: { x: -STEP, y: 0 } },
-  { icon: 'arrow-up', label: 'Move corner up', distance: { x: 0, y: -STEP } },
-  { icon: 'arrow-down', label: 'Move corner down', distance: { x: 0, y: STEP } },
-  { icon: 'arrow-right', label: 'Move corner right', distance: { x: STEP, y: 0 } },
+  { direction: 'left', distance: { x: -STEP, y: 0 } },
+  { direction: 'up', distance: { x: 0, y: -STEP } },
+  { direction: 'down', distance: { x: 0, y: STEP } },
+  { direction: 'right', distance: { x: STEP, y: 0 } },
 ] as const;
 
 interface CropStepProps {
@@ -49,8 +50,8 @@ export function CropStep({ draft, page, onRetake, onClose }: CropStepProps): Rea
   }
 
   function renderContent(): ReactElement {
-    if (error !== null) return <ErrorState title="This page cannot be shown" error={error} />;
-    if (!image || !corners) return <LoadingState label="Finding the page" />;
+    if (error !== null) return <ErrorState title={t('scan.pageError')} error={error} />;
+    if (!image || !corners) return <LoadingState label={t('scan.crop.loading')} />;
     return (
       <CornerEditor
         image={image}
@@ -67,14 +68,15 @@ export function CropStep({ draft, page, onRetake, onClose }: CropStepProps): Rea
         <View className="flex-row flex-wrap items-center justify-end gap-2">
           <View className="mr-auto">
             <Chip
-              label={CORNER_NAMES[cornerIndex]!}
+              label={t(`scan.corner.${CORNER_NAMES[cornerIndex]!}`)}
               onPress={() => setCornerIndex((cornerIndex + 1) % 4)}
             />
           </View>
-          {MOVES.map(({ distance, ...button }) => (
+          {MOVES.map(({ direction, distance }) => (
             <IconButton
-              key={button.label}
-              {...button}
+              key={direction}
+              icon={`arrow-${direction}`}
+              label={t(`scan.moveCorner.${direction}`)}
               onPress={() => setCorners(moveCorner(corners, cornerIndex, distance))}
             />
           ))}
@@ -83,23 +85,28 @@ export function CropStep({ draft, page, onRetake, onClose }: CropStepProps): Rea
       <View className="items-center">
         <Chip
           icon="maximize"
-          label="Whole photo"
+          label={t('scan.crop.wholePhoto')}
           isSelected={isWholePhoto}
           isDisabled={!corners}
           onPress={toggleWholePhoto}
         />
       </View>
       <View className="flex-row gap-3">
-        <Button variant="secondary" label="Retake" className="flex-1" onPress={onRetake} />
-        <Button label="Keep page" className="flex-1" onPress={onClose} />
+        <Button
+          variant="secondary"
+          label={t('scan.crop.retake')}
+          className="flex-1"
+          onPress={onRetake}
+        />
+        <Button label={t('scan.crop.keep')} className="flex-1" onPress={onClose} />
       </View>
     </>
   );
 
   return (
     <MediaScreen
-      title={`Crop page ${draft.pages.indexOf(page) + 1}`}
-      subtitle="Drag a corner to adjust it"
+      title={t('scan.crop.title', { pageNumber: draft.pages.indexOf(page) + 1 })}
+      subtitle={t('scan.crop.hint')}
       layout="stacked"
       onClose={onClose}
       actions={
@@ -107,7 +114,7 @@ export function CropStep({ draft, page, onRetake, onClose }: CropStepProps): Rea
           variant="floating"
           icon="move"
           tone={cornerIndex === null ? 'primary' : 'accent'}
-          label={cornerIndex === null ? 'Show arrow buttons' : 'Hide arrow buttons'}
+          label={cornerIndex === null ? t('scan.crop.showArrows') : t('scan.crop.hideArrows')}
           onPress={() => setCornerIndex(cornerIndex === null ? 0 : null)}
         />
       }

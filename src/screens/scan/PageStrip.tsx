@@ -4,6 +4,7 @@ import { PrivateImage } from '../../components/media/PrivateImage';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
+import { t } from '../../messages/translate';
 import type { ScanDraft, ScanPage } from '../../services/scan/scan-draft';
 import { usePagePreview } from './use-page-preview';
 
@@ -79,7 +80,7 @@ export function PageStrip({ draft, pageIndex, onSelect }: PageStripProps): React
           <PageThumbnail
             draft={draft}
             pageIndex={index}
-            label={`Page ${index + 1}`}
+            label={t('scan.review.page', { pageNumber: index + 1 })}
             isSelected={index === pageIndex}
             onPress={() => onSelect(index)}
           />

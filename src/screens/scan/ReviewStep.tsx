@@ -9,6 +9,7 @@ import { MediaScreen } from '../../components/layout/MediaScreen';
 import { PrivateImage } from '../../components/media/PrivateImage';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { t } from '../../messages/translate';
 import type { ScanDraft } from '../../services/scan/scan-draft';
 import { PageStrip } from './PageStrip';
 import { usePagePreview } from './use-page-preview';
@@ -25,13 +26,13 @@ interface ReviewStepProps {
 
 function PagePreview({ draft, pageIndex }: ReviewStepProps): ReactElement {
   const { image, error } = usePagePreview(draft.id, draft.pages[pageIndex]!, 'page');
-  if (error !== null) return <ErrorState title="This page cannot be shown" error={error} />;
-  if (!image) return <LoadingState label="Straightening the page" />;
+  if (error !== null) return <ErrorState title={t('scan.pageError')} error={error} />;
+  if (!image) return <LoadingState label={t('scan.review.loading')} />;
   return (
     <View className="mx-3 my-1 flex-1">
       <PrivateImage
         uri={image.uri}
-        label={`Preview of page ${pageIndex + 1}`}
+        label={t('scan.review.preview', { pageNumber: pageIndex + 1 })}
         contentFit="contain"
         style={StyleSheet.absoluteFill}
       />
@@ -55,28 +56,33 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
       </View>
       <ActionCapsule
         actions={[
-          { icon: 'crop', label: 'Crop', onPress: () => onCrop(pageId) },
-          { icon: 'rotate-cw', label: 'Rotate', onPress: actions.rotatePage },
-          { icon: 'droplet', label: 'Colours', onPress: actions.chooseFilter },
+          { icon: 'crop', label: t('scan.review.crop'), onPress: () => onCrop(pageId) },
+          { icon: 'rotate-cw', label: t('common.rotate'), onPress: actions.rotatePage },
+          { icon: 'droplet', label: t('scan.review.colors'), onPress: actions.chooseFilter },
           {
             icon: 'repeat',
-            label: 'Move',
+            label: t('common.move'),
             isDisabled: pageCount === 1,
             onPress: actions.chooseMove,
           },
-          { icon: 'trash-2', label: 'Remove', isDestructive: true, onPress: actions.deletePage },
+          {
+            icon: 'trash-2',
+            label: t('scan.review.remove'),
+            isDestructive: true,
+            onPress: actions.deletePage,
+          },
         ]}
       />
       <View className="flex-row gap-3">
         <Button
           variant="secondary"
           icon="plus"
-          label="Add page"
+          label={t('scan.review.addPage')}
           className="flex-1"
           onPress={onAddPage}
         />
         <Button
-          label="Save PDF"
+          label={t('scan.review.savePdf')}
           isDisabled={!isWritable}
           className="flex-1"
           onPress={actions.savePdf}
@@ -87,8 +93,8 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
 
   return (
     <MediaScreen
-      title="Scan"
-      subtitle={`Page ${pageIndex + 1} of ${pageCount}`}
+      title={t('scan.title')}
+      subtitle={t('scan.review.pagePosition', { pageNumber: pageIndex + 1, pageCount })}
       layout="stacked"
       onClose={() => navigation.goBack()}
       onOpenMenu={() => actions.showMenu(() => onRetake(pageId))}

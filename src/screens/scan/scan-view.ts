@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 import { describeScanOutcome } from '../../messages/scan-messages';
+import { t } from '../../messages/translate';
 import { defineScanOperation } from '../../services/scan/scan-operation';
 import { defineOperationView } from '../operation-view';
 import { createViewerAction } from '../viewer-action';
@@ -14,8 +15,8 @@ export const scanView = defineOperationView(scanOperation, {
     }
     const action =
       outcome.status === 'saved'
-        ? createViewerAction('View', outcome.itemId, host)
-        : { label: 'Open scan', onPress: openDraft };
+        ? createViewerAction(t('common.view'), outcome.itemId, host)
+        : { label: t('scan.outcome.openScan'), onPress: openDraft };
     return { ...describeScanOutcome(outcome), actions: [action] };
   },
 });

@@ -4,8 +4,8 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
-import { formatCount } from '../../messages/format';
 import { isolateName } from '../../messages/format-name';
+import { t } from '../../messages/translate';
 import { getDraftName, type ScanDraft } from '../../services/scan/scan-draft';
 import { getScanDrafts } from '../../services/scan/scan-drafts';
 import { useStatusNotice } from '../status-notice';
@@ -34,9 +34,9 @@ export function ScanNotices(): null {
       ? {
           urgency: 'unfinishedWork',
           icon: 'maximize',
-          message: `Unfinished scan of ${formatCount(draft.pages.length, 'page')}`,
+          message: t('scan.drafts.notice', { count: draft.pages.length }),
           action: {
-            label: 'Continue',
+            label: t('common.continue'),
             onPress: () => navigation.navigate('Scan', { draftId: draft.id }),
           },
         }
@@ -57,15 +57,15 @@ export function useStartScan(folderId: string | null): () => void {
 
   return () =>
     showActions({
-      title: 'Scan',
+      title: t('scan.title'),
       actions: [
         ...drafts.map((draft) => ({
           icon: 'file-text' as const,
-          label: `Continue ${isolateName(getDraftName(draft))}`,
-          description: formatCount(draft.pages.length, 'page'),
+          label: t('scan.drafts.continue', { name: isolateName(getDraftName(draft)) }),
+          description: t('common.pageCount', { count: draft.pages.length }),
           onPress: () => openDraft(draft.id),
         })),
-        { icon: 'plus', label: 'New scan', onPress: startDraft },
+        { icon: 'plus', label: t('scan.drafts.new'), onPress: startDraft },
       ],
     });
 }

@@ -3,6 +3,7 @@ import { useOverlays } from '../../hooks/feedback/use-overlays';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
 import { PAGE_FILTERS, type PageFilter } from '../../lib/scan/render-page';
+import { t } from '../../messages/translate';
 import {
   editPages,
   getDraftName,
@@ -16,13 +17,6 @@ import { parseDraftName } from '../../services/scan/store-pdf';
 import { useDestinationText } from '../capture/use-destination-text';
 import { scanOperation } from './scan-view';
 import { useChangeDraft } from './use-change-draft';
-
-const FILTER_TEXTS: Record<PageFilter, { label: string; description: string }> = {
-  color: { label: 'Colour', description: 'White paper, without shadows' },
-  gray: { label: 'Grey', description: 'The same, without colour' },
-  blackAndWhite: { label: 'Black and white', description: 'The strongest contrast, for print' },
-  original: { label: 'Original', description: 'As photographed, for pictures and identity cards' },
-};
 
 interface ReviewActions {
   readonly rotatePage: () => void;
@@ -60,22 +54,25 @@ export function useReviewActions(
     );
     if (otherIds.length === 0) return;
     const applyToAll = (): void => changeDraft(editPages(otherIds, { filter }));
-    showToast('Page changed', { label: 'Apply to all', onPress: applyToAll });
+    showToast(t('scan.review.pageChanged'), {
+      label: t('scan.review.applyToAll'),
+      onPress: applyToAll,
+    });
   }
 
   async function discardScan(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: 'Discard this scan?',
+      title: t('scan.discard.title'),
       message: pages.every(({ itemId }) => itemId !== null)
-        ? 'The photos stay in your vault.'
-        : 'The pages that you scanned are deleted for good.',
-      confirmLabel: 'Discard',
+        ? t('scan.discard.photosKept')
+        : t('scan.discard.pagesDeleted'),
+      confirmLabel: t('scan.discard.confirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     dismissScanOutcomes(session, scanOperation, draft.id);
     await drafts.deleteDraft(draft.id);
-    showToast('Scan discarded');
+    showToast(t('scan.discard.done'));
   }
 
   async function submitName(text: string): Promise<void> {
@@ -87,10 +84,10 @@ export function useReviewActions(
   }
 
   const moves = [
-    { icon: 'chevrons-left', label: 'To the start', targetIndex: 0 },
-    { icon: 'chevron-left', label: 'One page earlier', targetIndex: pageIndex - 1 },
-    { icon: 'chevron-right', label: 'One page later', targetIndex: pageIndex + 1 },
-    { icon: 'chevrons-right', label: 'To the end', targetIndex: pages.length - 1 },
+    { icon: 'chevrons-left', label: t('scan.movePage.toStart'), targetIndex: 0 },
+    { icon: 'chevron-left', label: t('scan.movePage.earlier'), targetIndex: pageIndex - 1 },
+    { icon: 'chevron-right', label: t('scan.movePage.later'), targetIndex: pageIndex + 1 },
+    { icon: 'chevrons-right', label: t('scan.movePage.toEnd'), targetIndex: pages.length - 1 },
   ] as const;
 
   return {
@@ -98,16 +95,17 @@ export function useReviewActions(
       changeDraft(editPages([page.id], { quarterTurnCount: (page.quarterTurnCount + 1) % 4 })),
     chooseFilter: () =>
       showActions({
-        title: 'Colours',
+        title: t('scan.review.colors'),
         actions: PAGE_FILTERS.map((filter) => ({
-          ...FILTER_TEXTS[filter],
+          label: t(`scan.filter.${filter}`),
+          description: t(`scan.filterDescription.${filter}`),
           isSelected: filter === page.filter,
           onPress: () => setFilter(filter),
         })),
       }),
     chooseMove: () =>
       showActions({
-        title: `Move page ${pageIndex + 1}`,
+        title: t('scan.movePage.title', { pageNumber: pageIndex + 1 }),
         actions: moves.map(({ targetIndex, ...action }) => ({
           ...action,
           isDisabled: targetIndex === pageIndex || !pages[targetIndex],
@@ -116,16 +114,19 @@ export function useReviewActions(
       }),
     deletePage() {
       changeDraft(removePage(page.id));
-      showToast('Page removed', { label: 'Undo', onPress: () => placePage(pageIndex) });
+      showToast(t('scan.review.pageRemoved'), {
+        label: t('common.undo'),
+        onPress: () => placePage(pageIndex),
+      });
     },
     showMenu: (onRetake) =>
       showActions({
         title: getDraftName(draft),
         actions: [
-          { icon: 'camera', label: 'Retake this page', onPress: onRetake },
+          { icon: 'camera', label: t('scan.review.retake'), onPress: onRetake },
           {
             icon: 'trash-2',
-            label: 'Discard scan',
+            label: t('scan.discard.action'),
             isDestructive: true,
             onPress: () => void discardScan().catch(showError),
           },
@@ -133,11 +134,11 @@ export function useReviewActions(
       }),
     savePdf: () =>
       void promptText({
-        title: 'Save PDF',
+        title: t('scan.review.savePdf'),
         message: destinationText,
-        label: 'Name',
+        label: t('common.name'),
         initialValue: getDraftName(draft),
-        submitLabel: 'Save',
+        submitLabel: t('common.save'),
         onSubmit: submitName,
       }),
   };

@@ -3,12 +3,19 @@ import { ServiceError } from '../service-error';
 /** A page takes a few megabytes of the phone's storage until its PDF is saved. */
 export const MAX_PAGE_COUNT = 200;
 
-export type ScanErrorCode =
-  | 'scanPageDamaged'
-  | 'scanPhoneFull'
-  | 'scanPhoneStorageFailed'
-  | 'scanPhotoDeleted'
-  | 'scanTooManyPages';
+const SCAN_ERROR_CODES = [
+  'scanPageDamaged',
+  'scanPhoneFull',
+  'scanPhoneStorageFailed',
+  'scanPhotoDeleted',
+  'scanTooManyPages',
+] as const;
+
+export type ScanErrorCode = (typeof SCAN_ERROR_CODES)[number];
+
+export function isScanErrorCode(code: string): code is ScanErrorCode {
+  return SCAN_ERROR_CODES.some((scanCode) => scanCode === code);
+}
 
 export class ScanError extends ServiceError<{ readonly code: ScanErrorCode }> {
   override readonly name = 'ScanError';

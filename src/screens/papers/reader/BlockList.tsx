@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ReadableBlock } from '../../../lib/reading/readable-document';
 import { getCellLeft, getDocumentWidth } from '../../../lib/reading/table-layout';
 import type { TextMatch } from '../../../lib/reading/text-finder';
+import { t } from '../../../messages/translate';
 import { BlockView } from './BlockView';
 
 const SIDE_PADDING = 18;
@@ -75,7 +76,7 @@ export function BlockList(props: BlockListProps): ReactElement {
         <FlashList
           ref={listRef}
           role="document"
-          aria-label="Text"
+          aria-label={t('papers.reader.text')}
           tabIndex={0}
           data={blocks}
           getItemType={({ type }) => type}

@@ -10,8 +10,8 @@ import {
   TextFinder,
   type TextMatch,
 } from '../../../lib/reading/text-finder';
-import { formatNumber } from '../../../messages/format';
 import { findErrorMessage } from '../../../messages/error-message';
+import { t } from '../../../messages/translate';
 import { useLoadedValue } from './use-loaded-value';
 
 const MAX_QUERY_LENGTH = 200;
@@ -60,16 +60,15 @@ export function FindBar(props: FindBarProps): ReactElement {
   }
 
   function getStatusText(): string {
-    if (error !== null) return findErrorMessage(error) ?? 'The text of this file cannot be read.';
-    if (!finder) return 'Reading the text…';
-    if (!finder.texts.some((text) => /\S/.test(text)))
-      return 'No text has been found in this file.';
+    if (error !== null) return findErrorMessage(error) ?? t('papers.find.unreadable');
+    if (!finder) return t('papers.find.loading');
+    if (!finder.texts.some((text) => /\S/.test(text))) return t('papers.find.noText');
     if (query.trim() === '') return '';
-    if (!match) return isPartial ? 'No matches in the part that has been read' : 'No matches';
-    const matchNumber = formatNumber(matchIndex + 1);
+    if (!match) return isPartial ? t('papers.find.noMatchesInPart') : t('papers.find.noMatches');
+    const position = { matchNumber: matchIndex + 1, matchCount: matches.length };
     return matches.length === MAX_MATCH_COUNT
-      ? `${matchNumber} of the first ${formatNumber(MAX_MATCH_COUNT)}`
-      : `${matchNumber} of ${formatNumber(matches.length)}`;
+      ? t('papers.find.positionInFirst', position)
+      : t('papers.find.position', position);
   }
 
   const excerpt =
@@ -77,12 +76,12 @@ export function FindBar(props: FindBarProps): ReactElement {
   return (
     <View testID="find-bar" className="gap-1 px-3 pb-1.5 pt-2">
       <View className="flex-row items-center gap-2">
-        <IconButton variant="floating" icon="x" label="Close find" onPress={onClose} />
+        <IconButton variant="floating" icon="x" label={t('papers.find.close')} onPress={onClose} />
         <View className="flex-1 flex-row items-center rounded-full border border-border-strong bg-surface pl-4">
           <PrivateTextInput
             autoFocus
-            aria-label="Find in document"
-            placeholder="Find"
+            aria-label={t('papers.find.field')}
+            placeholder={t('papers.find.title')}
             enterKeyHint="search"
             autoCapitalize="none"
             maxLength={MAX_QUERY_LENGTH}
@@ -98,7 +97,7 @@ export function FindBar(props: FindBarProps): ReactElement {
               key={step}
               variant="plain"
               icon={step < 0 ? 'chevron-up' : 'chevron-down'}
-              label={step < 0 ? 'Previous match' : 'Next match'}
+              label={step < 0 ? t('papers.find.previous') : t('papers.find.next')}
               isDisabled={!match}
               onPress={() => stepMatch(step)}
             />

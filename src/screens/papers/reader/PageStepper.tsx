@@ -5,7 +5,7 @@ import { FloatingSurface } from '../../../components/layout/FloatingSurface';
 import { Text } from '../../../components/primitives/Text';
 import { Touchable } from '../../../components/primitives/Touchable';
 import { useSheets } from '../../../components/sheets/use-sheets';
-import { formatNumber } from '../../../messages/format';
+import { t } from '../../../messages/translate';
 
 interface PageStepperProps {
   readonly pageIndex: number;
@@ -18,19 +18,21 @@ interface PageStepperProps {
 export function PageStepper(props: PageStepperProps): ReactElement {
   const { pageIndex, pageCount, onSelectPage, onFind } = props;
   const { promptText } = useSheets();
-  const pageText = `Page ${formatNumber(pageIndex + 1)} of ${formatNumber(pageCount)}`;
+  const position = { pageNumber: pageIndex + 1, pageCount };
 
   async function promptPage(): Promise<void> {
+    // Without grouping, as it is typed.
+    const range = { pageCount: String(pageCount) };
     const text = await promptText({
-      title: 'Go to page',
-      label: 'Page number',
-      placeholder: `1 to ${pageCount}`,
+      title: t('papers.reader.goToPage'),
+      label: t('papers.reader.pageNumber'),
+      placeholder: t('papers.reader.pageRange', range),
       inputMode: 'numeric',
-      submitLabel: 'Go',
+      submitLabel: t('papers.reader.go'),
       validate(value) {
         const pageNumber = Number(value);
         const isValid = Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= pageCount;
-        return isValid ? null : `Enter a page from 1 to ${pageCount}.`;
+        return isValid ? null : t('papers.reader.invalidPage', range);
       },
     });
     if (text !== null) onSelectPage(Number(text) - 1);
@@ -41,28 +43,28 @@ export function PageStepper(props: PageStepperProps): ReactElement {
       <IconButton
         variant="plain"
         icon="chevron-left"
-        label="Previous page"
+        label={t('papers.reader.previousPage')}
         isDisabled={pageIndex === 0}
         onPress={() => onSelectPage(pageIndex - 1)}
       />
       <Touchable
-        aria-label={`${pageText}, go to page`}
+        aria-label={t('papers.reader.pageButton', position)}
         onPress={() => void promptPage()}
         className="min-h-11 shrink justify-center px-1"
       >
         <Text isMono aria-live="polite" variant="footnote" maxFontSizeMultiplier={1.4}>
-          {pageText}
+          {t('papers.reader.pagePosition', position)}
         </Text>
       </Touchable>
       <IconButton
         variant="plain"
         icon="chevron-right"
-        label="Next page"
+        label={t('papers.reader.nextPage')}
         isDisabled={pageIndex >= pageCount - 1}
         onPress={() => onSelectPage(pageIndex + 1)}
       />
       <View className="h-5 w-px bg-floating-border" />
-      <IconButton variant="plain" icon="search" label="Find" onPress={onFind} />
+      <IconButton variant="plain" icon="search" label={t('papers.find.title')} onPress={onFind} />
     </FloatingSurface>
   );
 }

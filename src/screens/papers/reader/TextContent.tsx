@@ -15,6 +15,7 @@ import { DocumentError } from '../../../lib/documents/document-error';
 import { readDocumentBlocks, type ReadableFormat } from '../../../lib/reading/document-blocks';
 import type { ReadableDocument } from '../../../lib/reading/readable-document';
 import { TextFinder, type TextMatch } from '../../../lib/reading/text-finder';
+import { t } from '../../../messages/translate';
 import type { PageProps } from '../../viewer/page-props';
 import { PageControls } from '../../viewer/PageControls';
 import { BlockList } from './BlockList';
@@ -23,13 +24,6 @@ import { useLoadedValue } from './use-loaded-value';
 
 const HEADER_HEIGHT = 64;
 const FOOTER_HEIGHT = 152;
-
-const DOCUMENT_ERROR_TITLES: Readonly<Record<DocumentError['code'], string>> = {
-  protected: 'This document has a password of its own',
-  malformed: 'The text of this file cannot be read',
-  tooLarge: 'This document is too large to show',
-  timeout: 'This document took too long to read',
-};
 
 const listTexts = ({ blocks }: ReadableDocument): string[] => blocks.map(({ text }) => text);
 
@@ -50,9 +44,7 @@ function LoadedText(props: LoadedTextProps): ReactElement {
     .runOnJS(true)
     .onStart(() => onTap());
 
-  const notice = document.isTruncated ? (
-    <Notice message="This file is too large to show in full." />
-  ) : null;
+  const notice = document.isTruncated ? <Notice message={t('papers.reader.truncated')} /> : null;
   return (
     <View
       className="flex-1 bg-background"
@@ -89,12 +81,12 @@ function LoadedText(props: LoadedTextProps): ReactElement {
       <PageControls>
         <FloatingSurface shape="capsule" className="flex-row items-center self-end">
           {document.isTruncated && onOpenExternally && (
-            <Button variant="plain" label="Open with" onPress={onOpenExternally} />
+            <Button variant="plain" label={t('common.openWith')} onPress={onOpenExternally} />
           )}
           <IconButton
             variant="plain"
             icon="search"
-            label="Find"
+            label={t('papers.find.title')}
             onPress={() => setIsFinding(true)}
           />
         </FloatingSurface>
@@ -118,12 +110,14 @@ export function TextContent(props: PageProps & { readonly format: ReadableFormat
 
   const unavailableProps = { ...props, error: null };
   if (error instanceof DocumentError) {
-    return <UnavailableItem {...unavailableProps} title={DOCUMENT_ERROR_TITLES[error.code]} />;
+    return (
+      <UnavailableItem {...unavailableProps} title={t(`papers.documentError.${error.code}`)} />
+    );
   }
   if (error !== null) return <UnavailableItem {...unavailableProps} error={error} />;
-  if (!value) return <LoadingState label="Loading" />;
+  if (!value) return <LoadingState label={t('common.loading')} />;
   if (value.document.blocks.length === 0) {
-    return <UnavailableItem {...unavailableProps} title="This file has no text" />;
+    return <UnavailableItem {...unavailableProps} title={t('papers.reader.noText')} />;
   }
   return <LoadedText {...props} {...value} />;
 }
