@@ -1,4 +1,5 @@
 import { quoteName } from './format-name';
+import { t } from './translate';
 import { CatalogError } from '../services/catalog/catalog-error';
 
 export function describeCatalogError(error: unknown): string | null {
@@ -6,22 +7,25 @@ export function describeCatalogError(error: unknown): string | null {
   const { details } = error;
   switch (details.code) {
     case 'nameEmpty':
-      return 'Enter a name.';
+      return t('items.errors.nameEmpty');
     case 'nameTooLong':
-      return `Use ${details.maxLength} characters or fewer.`;
+      return t('items.errors.nameTooLong', { count: details.maxLength });
     case 'folderNotFound':
-      return 'This folder no longer exists.';
+      return t('items.errors.folderNotFound');
     case 'folderCycle':
-      return 'A folder cannot be moved into itself.';
+      return t('items.errors.folderCycle');
     case 'folderNameConflict':
       return details.parentName === null
-        ? `A folder named ${quoteName(details.name)} already exists.`
-        : `A folder named ${quoteName(details.name)} already exists in ${quoteName(details.parentName)}.`;
+        ? t('items.errors.folderNameConflict', { name: quoteName(details.name) })
+        : t('items.errors.subfolderNameConflict', {
+            name: quoteName(details.name),
+            parent: quoteName(details.parentName),
+          });
     case 'albumNotFound':
-      return 'This album no longer exists.';
+      return t('items.errors.albumNotFound');
     case 'albumNameConflict':
-      return `An album named ${quoteName(details.name)} already exists.`;
+      return t('items.errors.albumNameConflict', { name: quoteName(details.name) });
     case 'personNameConflict':
-      return 'Another person has this name. Use Merge to combine them.';
+      return t('items.errors.personNameConflict');
   }
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAlbums, useAlbumSummary } from '../../hooks/vault/use-albums';
 import { useLoadState } from '../../hooks/vault/use-load-state';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Album } from '../../lib/vault';
 import { LoadingState } from '../feedback/LoadingState';
 import { Cover } from '../items/Cover';
@@ -19,7 +19,7 @@ function AlbumRow({ album, onSelect }: AlbumPickerProps & { readonly album: Albu
   return (
     <Row
       label={album.name}
-      description={itemCount === null ? undefined : formatCount(itemCount, 'item')}
+      description={itemCount === null ? undefined : t('common.itemCount', { count: itemCount })}
       leading={<Cover item={cover} icon="book-open" />}
       hasChevron={false}
       onPress={() => onSelect(album)}
@@ -40,13 +40,13 @@ export function AlbumPicker({ onSelect }: AlbumPickerProps): ReactElement {
         renderItem={({ item }) => <AlbumRow album={item} onSelect={onSelect} />}
         ListHeaderComponent={
           <Row
-            label="New album"
+            label={t('albums.list.newAlbum')}
             leading={<Cover icon="plus" />}
             hasChevron={false}
             onPress={() => void promptNewAlbum().then((album) => album && onSelect(album))}
           />
         }
-        ListFooterComponent={isLoading ? <LoadingState label="Loading albums" /> : null}
+        ListFooterComponent={isLoading ? <LoadingState label={t('albums.list.loading')} /> : null}
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../messages/error-message';
+import { t } from '../../messages/translate';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -14,7 +15,7 @@ export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactEle
       icon="alert-triangle"
       title={title}
       message={getErrorMessage(error)}
-      actions={onRetry && [{ label: 'Try again', onPress: onRetry }]}
+      actions={onRetry && [{ label: t('common.tryAgain'), onPress: onRetry }]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import type { ToastAction } from '../../hooks/feedback/use-overlays';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { FloatingSurface } from '../layout/FloatingSurface';
@@ -58,11 +58,16 @@ export function OutcomeCard({
           ) : null}
           {queuedCount > 0 && (
             <Text variant="caption" tone="secondary" isMono className="pt-1">
-              {formatCount(queuedCount, 'more result')}
+              {t('controls.outcome.queuedCount', { count: queuedCount })}
             </Text>
           )}
         </View>
-        <IconButton icon="x" label="Dismiss" variant="plain" onPress={onDismiss} />
+        <IconButton
+          icon="x"
+          label={t('controls.navigation.dismiss')}
+          variant="plain"
+          onPress={onDismiss}
+        />
       </View>
       {actions.length > 0 && (
         <View className="-mt-3 flex-row flex-wrap justify-end px-1 pb-1">

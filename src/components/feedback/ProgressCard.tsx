@@ -5,6 +5,7 @@ import { IconButton } from '../controls/IconButton';
 import { ProgressBar } from './ProgressBar';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { t } from '../../messages/translate';
 
 interface ProgressCardProps {
   readonly title: string;
@@ -30,7 +31,7 @@ export function ProgressCard({
     <FloatingSurface role="group" aria-label={title} className="mt-2 gap-2 px-4.5 pb-3.5 pt-2.5">
       <View className="min-h-11 justify-center pr-12">
         <Text variant="secondary" isBold numberOfLines={1}>
-          {isCancelling ? 'Cancelling' : title}
+          {isCancelling ? t('controls.progress.cancelling') : title}
         </Text>
         {currentName ? (
           <Text variant="footnote" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
@@ -38,7 +39,7 @@ export function ProgressCard({
           </Text>
         ) : null}
       </View>
-      <ProgressBar label={`${title} progress`} fraction={fraction} />
+      <ProgressBar label={t('controls.progress.label', { title })} fraction={fraction} />
       {statistics ? (
         <Text variant="caption" tone="secondary" isMono>
           {statistics}
@@ -46,13 +47,18 @@ export function ProgressCard({
       ) : null}
       {onOpenDetails && (
         <Touchable
-          aria-label="Show details"
+          aria-label={t('controls.progress.showDetails')}
           onPress={() => onOpenDetails()}
           className="absolute inset-0 active:bg-fill"
         />
       )}
       <View className="absolute right-2.5 top-2.5">
-        <IconButton icon="x" label="Cancel" isDisabled={isCancelling} onPress={onCancel} />
+        <IconButton
+          icon="x"
+          label={t('common.cancel')}
+          isDisabled={isCancelling}
+          onPress={onCancel}
+        />
       </View>
     </FloatingSurface>
   );

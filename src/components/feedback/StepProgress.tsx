@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatDuration } from '../../messages/format';
+import { t } from '../../messages/translate';
 import { Text } from '../primitives/Text';
 import { ProgressBar } from './ProgressBar';
 
@@ -19,7 +20,11 @@ export function StepProgress({
   detail,
   remainingMs,
 }: StepProgressProps): ReactElement {
-  const statistics = [detail, remainingMs !== null && `${formatDuration(remainingMs + 999)} left`];
+  const statistics = [
+    detail,
+    remainingMs !== null &&
+      t('controls.progress.timeLeft', { duration: formatDuration(remainingMs + 999) }),
+  ];
   return (
     <View className="gap-2.5 rounded-card bg-surface p-4.5">
       <Text isBold variant="secondary">

@@ -5,7 +5,7 @@ import { CardsSpacer } from '../feedback/CardsSpacer';
 import { useFolderSummaries, useFolderTree } from '../../hooks/vault/use-folder-tree';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { selectVisibleNodes, type FolderNode } from '../../lib/catalog/folder-tree';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Folder } from '../../lib/vault';
 import { Cover } from '../items/Cover';
 import { IconButton } from '../controls/IconButton';
@@ -56,7 +56,9 @@ export function FolderList(props: FolderListProps): ReactElement {
             variant="plain"
             tone="secondary"
             icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
-            label={`${isCollapsed ? 'Expand' : 'Collapse'} ${folder.name}`}
+            label={t(isCollapsed ? 'gallery.folders.expand' : 'gallery.folders.collapse', {
+              name: folder.name,
+            })}
             onPress={() => toggleFolder(folder.id)}
           />
         )}
@@ -65,7 +67,7 @@ export function FolderList(props: FolderListProps): ReactElement {
             variant="plain"
             tone="secondary"
             icon="more-horizontal"
-            label={`Options for ${folder.name}`}
+            label={t('gallery.folders.options', { name: folder.name })}
             onPress={() => onOpenMenu(folder)}
           />
         )}
@@ -76,7 +78,9 @@ export function FolderList(props: FolderListProps): ReactElement {
         {(index > 0 || header) && <Separator />}
         <Row
           label={folder.name}
-          description={hasCounts ? formatCount(totals.get(folder.id) ?? 0, 'item') : undefined}
+          description={
+            hasCounts ? t('common.itemCount', { count: totals.get(folder.id) ?? 0 }) : undefined
+          }
           leading={
             <View style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
               <Cover item={covers.get(folder.id)} icon="folder" />

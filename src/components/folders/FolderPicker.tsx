@@ -4,6 +4,7 @@ import type { Folder } from '../../lib/vault';
 import { Row } from '../layout/Row';
 import { Separator } from '../layout/Section';
 import { FolderList } from './FolderList';
+import { t } from '../../messages/translate';
 
 export interface FolderPickerOptions {
   /** The label of the choice that is outside every folder. */
@@ -18,7 +19,7 @@ interface FolderPickerProps extends FolderPickerOptions {
 
 /** Chooses a destination, which may be a new folder. It fills its parent. */
 export function FolderPicker({
-  rootLabel = 'No folder',
+  rootLabel = t('gallery.folders.noFolder'),
   excludedFolderId,
   onSelect,
 }: FolderPickerProps): ReactElement {
@@ -31,7 +32,12 @@ export function FolderPicker({
       onSelect={onSelect}
       header={
         <>
-          <Row icon="folder-plus" label="New folder" hasChevron={false} onPress={selectNewFolder} />
+          <Row
+            icon="folder-plus"
+            label={t('gallery.folders.newFolder')}
+            hasChevron={false}
+            onPress={selectNewFolder}
+          />
           <Separator />
           <Row icon="home" label={rootLabel} hasChevron={false} onPress={() => onSelect(null)} />
         </>

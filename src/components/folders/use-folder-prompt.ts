@@ -1,4 +1,5 @@
 import { quoteName } from '../../messages/format-name';
+import { t } from '../../messages/translate';
 import { getFolderPath, type Folder } from '../../lib/vault';
 import { createFolder } from '../../services/catalog/folder-operations';
 import { useSession } from '../../hooks/session/use-session';
@@ -12,10 +13,10 @@ export function useFolderPrompt(): (parentId: string | null) => Promise<Folder |
     const parentName = getFolderPath(vault.getIndex().folders, parentId).pop();
     let folder: Folder | null = null;
     await promptText({
-      title: 'New folder',
-      message: parentName && `Inside ${quoteName(parentName)}`,
-      label: 'Folder name',
-      submitLabel: 'Create',
+      title: t('gallery.folders.newFolder'),
+      message: parentName && t('gallery.folderForm.parent', { name: quoteName(parentName) }),
+      label: t('gallery.folderForm.nameLabel'),
+      submitLabel: t('gallery.folderForm.create'),
       onSubmit: async (text) => {
         folder = await createFolder(vault, parentId, text);
       },

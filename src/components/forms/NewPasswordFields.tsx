@@ -2,6 +2,7 @@ import { useRef, type ReactElement, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { getNewPasswordError } from '../../lib/vault';
 import { NEW_PASSWORD_ERROR_MESSAGES } from '../../messages/vault-messages';
+import { t } from '../../messages/translate';
 import { PasswordField } from './PasswordField';
 import { StrengthMeter } from './StrengthMeter';
 
@@ -16,7 +17,7 @@ function getFieldErrors({ password, confirmation }: NewPassword): Partial<NewPas
   const errorCode = getNewPasswordError(password);
   if (errorCode) return { password: NEW_PASSWORD_ERROR_MESSAGES[errorCode] };
   if (password.normalize('NFC') !== confirmation.normalize('NFC')) {
-    return { confirmation: 'The passwords do not match.' };
+    return { confirmation: t('controls.password.mismatch') };
   }
   return null;
 }
@@ -27,7 +28,8 @@ export function isNewPasswordValid(value: NewPassword): boolean {
 
 interface NewPasswordFieldsProps {
   readonly ref: Ref<TextInput>;
-  readonly label: string;
+  /** Whether the vault already has a password. */
+  readonly isReplacement?: boolean;
   readonly value: NewPassword;
   /** Receives an updater, because both fields clear themselves before the next render. */
   readonly onChange: (updateValue: (value: NewPassword) => NewPassword) => void;
@@ -38,7 +40,7 @@ interface NewPasswordFieldsProps {
 /** A password with its strength meter and confirmation. */
 export function NewPasswordFields({
   ref,
-  label,
+  isReplacement,
   value,
   onChange,
   areErrorsShown,
@@ -51,7 +53,7 @@ export function NewPasswordFields({
       <View className="gap-2">
         <PasswordField
           ref={ref}
-          label={label}
+          label={t(isReplacement ? 'controls.password.replacement' : 'common.password')}
           value={value.password}
           isInvalid={Boolean(errors?.password)}
           onChangeText={(password) => onChange((current) => ({ ...current, password }))}
@@ -63,7 +65,11 @@ export function NewPasswordFields({
       </View>
       <PasswordField
         ref={confirmationRef}
-        label={`Confirm ${label.toLowerCase()}`}
+        label={t(
+          isReplacement
+            ? 'controls.password.replacementConfirmation'
+            : 'controls.password.confirmation',
+        )}
         value={value.confirmation}
         errorMessage={errors?.confirmation}
         onChangeText={(confirmation) => onChange((current) => ({ ...current, confirmation }))}

@@ -14,7 +14,7 @@ function PasswordForms(): ReactElement {
   const [value, setValue] = useState(EMPTY_NEW_PASSWORD);
   return (
     <>
-      <NewPasswordFields label="New secret" value={value} onChange={setValue} />
+      <NewPasswordFields isReplacement value={value} onChange={setValue} />
       <TextPrompt isPassword label="Prompted secret" submitLabel="Open" onClose={() => {}} />
     </>
   );

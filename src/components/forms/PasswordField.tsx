@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useId, useState, type ReactElement } from 'r
 import { usePlatform } from '../../hooks/app/use-platform';
 import { IconButton } from '../controls/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { t } from '../../messages/translate';
 
 interface PasswordFieldProps extends Omit<TextFieldProps, 'accessory' | 'id'> {
   readonly value: string;
@@ -38,7 +39,7 @@ export function PasswordField(fieldProps: PasswordFieldProps): ReactElement {
           variant="plain"
           tone="secondary"
           icon={isVisible ? 'eye-off' : 'eye'}
-          label={isVisible ? 'Hide password' : 'Show password'}
+          label={isVisible ? t('controls.password.hide') : t('controls.password.show')}
           onPress={() => setIsVisible(!isVisible)}
         />
       }

@@ -5,15 +5,16 @@ import { MIN_PASSWORD_LENGTH } from '../../lib/vault';
 import { estimatePasswordScore } from '../../services/password-strength';
 import { FieldError } from './FieldError';
 import { Text } from '../primitives/Text';
+import { t } from '../../messages/translate';
 
 const DEBOUNCE_MS = 150;
 
 const LEVELS = [
-  { label: 'Very weak', tone: 'danger', fillClass: 'bg-danger' },
-  { label: 'Weak', tone: 'danger', fillClass: 'bg-danger' },
-  { label: 'Fair', tone: 'accent', fillClass: 'bg-accent' },
-  { label: 'Good', tone: 'success', fillClass: 'bg-success' },
-  { label: 'Strong', tone: 'success', fillClass: 'bg-success' },
+  { code: 'veryWeak', tone: 'danger', fillClass: 'bg-danger' },
+  { code: 'weak', tone: 'danger', fillClass: 'bg-danger' },
+  { code: 'fair', tone: 'accent', fillClass: 'bg-accent' },
+  { code: 'good', tone: 'success', fillClass: 'bg-success' },
+  { code: 'strong', tone: 'success', fillClass: 'bg-success' },
 ] as const;
 
 interface StrengthMeterProps {
@@ -44,9 +45,9 @@ export function StrengthMeter({ password, errorMessage }: StrengthMeterProps): R
   return (
     <View className="gap-1.5">
       <View className="flex-row gap-1">
-        {LEVELS.map(({ label }, levelIndex) => (
+        {LEVELS.map(({ code }, levelIndex) => (
           <View
-            key={label}
+            key={code}
             className={`h-1 flex-1 rounded-full ${level && levelIndex <= score ? level.fillClass : 'bg-border'}`}
           />
         ))}
@@ -55,14 +56,13 @@ export function StrengthMeter({ password, errorMessage }: StrengthMeterProps): R
         {errorMessage ? (
           <FieldError message={errorMessage} />
         ) : (
-          <Text
-            variant="footnote"
-            tone="secondary"
-          >{`At least ${MIN_PASSWORD_LENGTH} characters`}</Text>
+          <Text variant="footnote" tone="secondary">
+            {t('controls.password.minLength', { count: MIN_PASSWORD_LENGTH })}
+          </Text>
         )}
         {level && (
           <Text variant="footnote" tone={level.tone} isBold>
-            {`Strength: ${level.label}`}
+            {t(`controls.strength.${level.code}`)}
           </Text>
         )}
       </View>

@@ -8,6 +8,7 @@ import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import type { Grouping } from './groupings';
 import type { GridScroll } from './use-grid-scroll';
+import { t } from '../../messages/translate';
 
 const HANDLE_HEIGHT = 52;
 const TRACK_MARGIN = 8;
@@ -109,7 +110,7 @@ export function FastScroller(props: FastScrollerProps): ReactElement {
           accessible
           collapsable={false}
           role="slider"
-          aria-label="Scroll by date"
+          aria-label={t('items.grid.scrollByDate')}
           aria-valuemin={0}
           aria-valuemax={layout.sections.length - 1}
           aria-valuenow={layout.sections.indexOf(section)}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Section } from '../../lib/catalog/sections';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Item } from '../../lib/vault';
 import { playHaptic } from '../../hooks/feedback/haptics';
 import { Text } from '../primitives/Text';
@@ -52,13 +52,13 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="shrink"
         >
-          {formatCount(itemCount, 'item')}
+          {t('common.itemCount', { count: itemCount })}
         </Text>
       </View>
       {onToggleItems && (
         <Touchable
           role="checkbox"
-          aria-label={`Select ${title}`}
+          aria-label={t('items.grid.selectSection', { title })}
           aria-checked={isSelected}
           onPress={() => {
             playHaptic('selection');

@@ -6,9 +6,9 @@ import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-load
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { LONG_PRESS_MS } from './grid-gestures';
 import { SelectionBadge } from './SelectionBadge';
+import { t } from '../../messages/translate';
 
 const MIN_WIDTH_FOR_EMPTY_BADGE = 76;
-const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
 interface TileProps {
   readonly item: Item;
@@ -38,7 +38,7 @@ export const Tile = memo(function Tile(props: TileProps): ReactElement {
       aria-label={label}
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
-      accessibilityActions={selectItem && LONG_PRESS_ACTIONS}
+      accessibilityActions={selectItem && [{ name: 'longpress', label: t('common.select') }]}
       onAccessibilityAction={selectItem}
       delayLongPress={LONG_PRESS_MS}
       onPress={() => onPress(item)}

@@ -6,7 +6,8 @@ import {
   createYearSections,
   type Section,
 } from '../../lib/catalog/sections';
-import { formatCount, formatMonth } from '../../messages/format';
+import { formatMonth } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Item, VaultProperties } from '../../lib/vault';
 
 /** How a list is divided under headers. */
@@ -42,6 +43,7 @@ export const GROUPINGS: Readonly<Record<GridQuery['type'], Grouping>> = {
       createSections(items, (item) =>
         getRemainingDayCount(item.deletedAt!, properties, new Date()),
       ),
-    getTitle: ({ key }) => (key === 0 ? 'Last day' : `${formatCount(key, 'day')} left`),
+    getTitle: ({ key }) =>
+      key === 0 ? t('items.grid.lastDay') : t('items.grid.daysLeft', { count: key }),
   },
 };

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCalendarDate, formatDateRange } from '../../lib/catalog/calendar-date';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Item } from '../../lib/vault';
 import type { CaptureDate } from '../../services/catalog/item-operations';
 import { Button } from '../controls/Button';
@@ -25,25 +25,27 @@ export function CaptureDateForm({ items, onClose }: CaptureDateFormProps): React
   const [timeText, setTimeText] = useState(initialTimeText);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const selectedRange = { startDate: date, endDate: date };
+  const dateText = formatDateRange(selectedRange);
 
   function submitDate(): void {
     if (timeText === initialTimeText) return onClose({ date, time: null });
     const [, hours, minutes] = TIME_PATTERN.exec(timeText.trim()) ?? [];
     if (hours) onClose({ date, time: `${hours.padStart(2, '0')}:${minutes}:00` });
-    else setErrorMessage('Enter a time from 00:00 to 23:59.');
+    else setErrorMessage(t('items.dateForm.invalidTime'));
   }
 
   return (
     <View className="gap-2 pb-2">
       <Text aria-live="polite" variant="secondary" tone="secondary" className="px-6">
-        {formatDateRange(selectedRange)}
-        {items.length > 1 && ` for ${formatCount(items.length, 'item')}. Each keeps its time.`}
+        {items.length > 1
+          ? t('items.dateForm.summary', { date: dateText, count: items.length })
+          : dateText}
       </Text>
       {/* Above the calendar, where the keyboard cannot cover it. */}
       {items.length === 1 && (
         <TextField
           selectTextOnFocus
-          label="Time"
+          label={t('items.dateForm.timeLabel')}
           inputMode="decimal"
           className="px-6"
           value={timeText}
@@ -57,8 +59,13 @@ export function CaptureDateForm({ items, onClose }: CaptureDateFormProps): React
       )}
       <Calendar selectedRange={selectedRange} onSelectDate={setDate} />
       <View className="flex-row flex-wrap gap-3 px-6">
-        <Button variant="secondary" label="Cancel" className="grow" onPress={() => onClose(null)} />
-        <Button label="Save" className="grow" onPress={submitDate} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          className="grow"
+          onPress={() => onClose(null)}
+        />
+        <Button label={t('common.save')} className="grow" onPress={submitDate} />
       </View>
     </View>
   );

@@ -10,6 +10,7 @@ import { ItemThumbnail } from './ItemThumbnail';
 import { LoadStateGate } from './LoadStateGate';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { t } from '../../messages/translate';
 
 const NEIGHBOR_COUNT = 3;
 const SUGGESTION_SIZE = 84;
@@ -48,13 +49,13 @@ export function ComparisonPicker({ item, onSelect }: ComparisonPickerProps): Rea
   const header = suggestions.length > 0 && (
     <View className="gap-2 pt-2">
       <Text variant="label" tone="secondary" className="px-4">
-        Suggested
+        {t('items.comparison.suggestions')}
       </Text>
       <ScrollView horizontal contentContainerClassName="gap-2 px-4">
         {suggestions.map((photo) => (
           <Touchable
             key={photo.id}
-            aria-label={`Suggested: ${photo.name}`}
+            aria-label={t('items.comparison.suggestion', { name: photo.name })}
             onPress={() => onSelect(photo)}
             className="overflow-hidden rounded-tile"
           >
@@ -75,8 +76,8 @@ export function ComparisonPicker({ item, onSelect }: ComparisonPickerProps): Rea
         <LoadStateGate placeholder={<PlaceholderGrid />}>
           <EmptyState
             icon="columns"
-            title="No other photos"
-            message="Add a different photo to compare this one with."
+            title={t('items.comparison.emptyTitle')}
+            message={t('items.comparison.emptyMessage')}
           />
         </LoadStateGate>
       }

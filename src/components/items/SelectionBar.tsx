@@ -3,9 +3,9 @@ import { Keyboard, View } from 'react-native';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useStore } from '../../hooks/app/use-store';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { formatNumber } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { VAULT_ERROR_MESSAGES } from '../../messages/vault-messages';
+import { t } from '../../messages/translate';
 import { ActionCapsule } from '../controls/ActionCapsule';
 import { BottomBar } from '../layout/BottomBar';
 import { Button } from '../controls/Button';
@@ -35,7 +35,7 @@ export function SelectionBar({ items, selection, ...scope }: SelectionBarProps):
   return (
     <BottomBar>
       <HeaderOverlay>
-        <IconButton icon="x" label="Clear selection" onPress={selection.clearItems} />
+        <IconButton icon="x" label={t('items.selection.clear')} onPress={selection.clearItems} />
         <View className="flex-1">
           <Text
             aria-live="polite"
@@ -43,7 +43,7 @@ export function SelectionBar({ items, selection, ...scope }: SelectionBarProps):
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {formatNumber(selectedCount)} selected
+            {t('items.selection.count', { count: selectedCount })}
           </Text>
           {isViewOnly && (
             <Text
@@ -59,7 +59,7 @@ export function SelectionBar({ items, selection, ...scope }: SelectionBarProps):
         {selectedCount < items.length && (
           <Button
             variant="plain"
-            label="Select all"
+            label={t('items.selection.selectAll')}
             className="-mx-3"
             onPress={() => selection.addItems(items)}
           />

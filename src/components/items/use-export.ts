@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import type { SheetAction } from '../sheets/ActionList';
-import { formatCount } from '../../messages/format';
 import { includeMotionVideos, isMotionVideo, type Album, type Item } from '../../lib/vault';
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
+import { t } from '../../messages/translate';
+import { joinSentences } from '../../messages/list-messages';
 import { getCatalog } from '../../services/catalog/session-catalog';
 import { exportToDirectory } from '../../services/export/export-to-directory';
 import {
@@ -49,7 +50,9 @@ export function useExport(): ExportActions {
         label,
         icon: 'share-2',
         isDisabled: isTooMany,
-        description: isTooMany ? `Up to ${MAX_SHARED_ITEM_COUNT} items at a time` : undefined,
+        description: isTooMany
+          ? t('items.export.shareLimit', { count: MAX_SHARED_ITEM_COUNT })
+          : undefined,
         onPress: () => void shareItems(session, getStoredItems(entries)).catch(showError),
       };
     }
@@ -59,9 +62,9 @@ export function useExport(): ExportActions {
       const items = getStoredItems(entries);
       const files = includeMotionVideos(items, session.vault);
       return [
-        createShareAction('Send to another app', files),
+        createShareAction(t('items.export.share'), files),
         ...(files.length > items.length
-          ? [createShareAction('Send without live videos', items)]
+          ? [createShareAction(t('items.export.shareWithoutVideos'), items)]
           : []),
       ];
     }
@@ -72,20 +75,20 @@ export function useExport(): ExportActions {
         return !item || !isMotionVideo(item, session.vault);
       });
       const firstItem = items[0] && session.vault.getItem(items[0].id);
-      if (!firstItem) return showToast('There is nothing to export.');
+      if (!firstItem) return showToast(t('items.export.empty'));
       const saveAction: SheetAction = {
-        label: 'Save to a folder',
+        label: t('items.export.save'),
         icon: 'folder',
         onPress: () => void exportToDirectory(session, tree).catch(showError),
       };
       const openAction: SheetAction = {
-        label: 'Open with',
+        label: t('common.openWith'),
         icon: 'external-link',
         onPress: () => openExternally(firstItem),
       };
       showActions({
-        title: `Export ${formatCount(items.length, 'item')}`,
-        message: `Exported copies are not encrypted. ${REFUSED_DIRECTORY_MESSAGE}`,
+        title: t('items.export.title', { count: items.length }),
+        message: joinSentences([t('items.export.warning'), REFUSED_DIRECTORY_MESSAGE]),
         actions: [
           ...createShareActions(items),
           ...(items.length === 1 ? [openAction] : []),

@@ -3,8 +3,9 @@ import { AlbumPicker } from '../albums/AlbumPicker';
 import { CaptureDateForm } from './CaptureDateForm';
 import { ActionList } from '../sheets/ActionList';
 import { RETENTION_DAYS } from '../../lib/catalog/retention';
-import { formatCount } from '../../messages/format';
 import { quoteName } from '../../messages/format-name';
+import { t } from '../../messages/translate';
+import { joinSentences } from '../../messages/list-messages';
 import type { Album, Item } from '../../lib/vault';
 import {
   addToAlbum,
@@ -48,8 +49,6 @@ interface ItemActions {
   readonly renameItem: (item: Item) => Promise<boolean>;
 }
 
-const formatItemCount = (items: readonly Item[]): string => formatCount(items.length, 'item');
-
 export function useItemActions(): ItemActions {
   const session = useSession();
   const { vault } = session;
@@ -70,7 +69,7 @@ export function useItemActions(): ItemActions {
     }
     playHaptic('success');
     const undoAction = undoEdit && {
-      label: 'Undo',
+      label: t('common.undo'),
       onPress: () => void undoEdit().catch(showError),
     };
     if (message !== null) showToast(message, undoAction);
@@ -80,7 +79,7 @@ export function useItemActions(): ItemActions {
   const deleteItemsWithUndo: ItemsAction = (items) =>
     reportEdit(
       moveToRecentlyDeleted(session, items),
-      `${formatItemCount(items)} moved to Recently deleted`,
+      t('items.results.movedToRecentlyDeleted', { count: items.length }),
       () => updateItems(vault, items, { deletedAt: null }),
     );
 
@@ -90,11 +89,12 @@ export function useItemActions(): ItemActions {
     keepsMotionVideos: boolean,
   ): Promise<boolean> => {
     const isConfirmed = await confirmAction({
-      title: `Delete ${formatItemCount(items)} permanently?`,
-      message: keepsMotionVideos
-        ? 'This cannot be undone. The video of this live photo stays in the vault.'
-        : 'This cannot be undone.',
-      confirmLabel: `Delete ${formatItemCount(items)}`,
+      title: t('items.deletion.permanentTitle', { count: items.length }),
+      message: joinSentences([
+        t('items.deletion.irreversible'),
+        keepsMotionVideos && t('items.deletion.keepsVideo'),
+      ]),
+      confirmLabel: t('items.deletion.confirm', { count: items.length }),
       isDestructive: true,
     });
     if (!isConfirmed) return false;
@@ -104,7 +104,7 @@ export function useItemActions(): ItemActions {
         { title: { code: 'deletingItems', itemCount: items.length } },
         ({ signal }) => vault.deleteItemsPermanently(itemIds, signal, { keepsMotionVideos }),
       ),
-      `${formatItemCount(items)} deleted permanently`,
+      t('items.results.deletedPermanently', { count: items.length }),
     );
   };
   const deleteItemsPermanently: ItemsAction = (items) => confirmAndDeleteItems(items, false);
@@ -115,19 +115,19 @@ export function useItemActions(): ItemActions {
     deleteDamagedItem: (item) => confirmAndDeleteItems([item], item.motionVideoId !== null),
 
     async deleteItems(items) {
-      const title = `Delete ${formatItemCount(items)}?`;
+      const title = t('items.deletion.title', { count: items.length });
       const deleteItems = await showSheet<ItemsAction>({ title }, (closeSheet) => (
         <ActionList
-          message={`Recently deleted keeps items for at least ${RETENTION_DAYS} days.`}
+          message={t('items.deletion.retention', { count: RETENTION_DAYS })}
           actions={[
             {
               icon: 'trash',
-              label: 'Move to Recently deleted',
+              label: t('items.deletion.moveToRecentlyDeleted'),
               onPress: () => closeSheet(deleteItemsWithUndo),
             },
             {
               icon: 'trash-2',
-              label: 'Delete permanently',
+              label: t('common.deletePermanently'),
               isDestructive: true,
               onPress: () => closeSheet(deleteItemsPermanently),
             },
@@ -140,36 +140,38 @@ export function useItemActions(): ItemActions {
     restoreItems: (items) =>
       reportEdit(
         updateItems(vault, items, { deletedAt: null }),
-        `${formatItemCount(items)} restored`,
+        t('items.results.restored', { count: items.length }),
       ),
 
     async moveItems(items) {
-      const choice = await pickFolder(`Move ${formatItemCount(items)}`);
+      const choice = await pickFolder(t('items.actions.moveTitle', { count: items.length }));
       if (!choice) return false;
       const { folder } = choice;
       return reportEdit(
         updateItems(vault, items, { folderId: folder?.id ?? null }),
-        `${formatItemCount(items)} moved${folder ? ` to ${quoteName(folder.name)}` : ''}`,
+        folder
+          ? t('items.results.movedToFolder', { count: items.length, name: quoteName(folder.name) })
+          : t('items.results.moved', { count: items.length }),
         () => revertField(vault, items, 'folderId'),
       );
     },
 
     async addToAlbum(items) {
       const album = await showSheet<Album>(
-        { title: 'Add to album', heightFraction: 0.7 },
+        { title: t('albums.picker.title'), heightFraction: 0.7 },
         (closeSheet) => <AlbumPicker onSelect={closeSheet} />,
       );
       if (!album) return false;
       // Undo must leave the earlier members in the album.
       const newItems = items.filter(({ albumIds }) => !albumIds.includes(album.id));
       if (newItems.length === 0) {
-        showToast(`Already in ${quoteName(album.name)}`);
+        showToast(t('items.results.alreadyInAlbum', { name: quoteName(album.name) }));
         return false;
       }
       const itemIds = newItems.map(({ id }) => id);
       return reportEdit(
         addToAlbum(vault, album.id, itemIds),
-        `${formatItemCount(newItems)} added to ${quoteName(album.name)}`,
+        t('items.results.addedToAlbum', { count: newItems.length, name: quoteName(album.name) }),
         () => removeFromAlbum(vault, album.id, itemIds),
       );
     },
@@ -178,13 +180,13 @@ export function useItemActions(): ItemActions {
       const itemIds = items.map(({ id }) => id);
       return reportEdit(
         removeFromAlbum(vault, albumId, itemIds),
-        `${formatItemCount(items)} removed from the album`,
+        t('items.results.removedFromAlbum', { count: items.length }),
         () => addToAlbum(vault, albumId, itemIds),
       );
     },
 
     setAlbumCover: (item, albumId) =>
-      reportEdit(setAlbumCover(vault, albumId, item.id), 'Cover changed'),
+      reportEdit(setAlbumCover(vault, albumId, item.id), t('items.results.coverChanged')),
 
     toggleFavorite(items) {
       const isFavorite = items.some((item) => !item.isFavorite);
@@ -196,25 +198,28 @@ export function useItemActions(): ItemActions {
       const isDocument = photos.some((photo) => !photo.isDocument);
       return reportEdit(
         updateItems(vault, photos, { isDocument }),
-        isDocument ? 'Marked as document' : 'No longer marked as document',
+        isDocument ? t('items.results.markedDocument') : t('items.results.unmarkedDocument'),
       );
     },
 
     async changeDate(items) {
-      const captureDate = await showSheet<CaptureDate>({ title: 'Change date' }, (closeSheet) => (
-        <CaptureDateForm items={items} onClose={closeSheet} />
-      ));
+      const captureDate = await showSheet<CaptureDate>(
+        { title: t('items.actions.changeDate') },
+        (closeSheet) => <CaptureDateForm items={items} onClose={closeSheet} />,
+      );
       if (!captureDate) return false;
-      return reportEdit(setCaptureDate(vault, items, captureDate), 'Date changed', () =>
-        revertField(vault, items, 'capturedAt'),
+      return reportEdit(
+        setCaptureDate(vault, items, captureDate),
+        t('items.results.dateChanged'),
+        () => revertField(vault, items, 'capturedAt'),
       );
     },
 
     async renameItem(item) {
       const name = await promptText({
-        title: 'Rename',
-        label: 'Name',
-        submitLabel: 'Save',
+        title: t('common.rename'),
+        label: t('common.name'),
+        submitLabel: t('common.save'),
         initialValue: item.name,
         onSubmit: (text) => renameItem(vault, item, text),
       });

@@ -3,7 +3,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Item } from '../../lib/vault';
 import { startDraftFromPhotos } from '../../services/scan/add-pages';
 import type { ItemSelection } from '../grid/use-item-selection';
@@ -28,10 +28,10 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
   function createCompareAction(items: readonly Item[]): SheetAction {
     const isPair = items.length === 2 && items.every(({ kind }) => kind === 'photo');
     const canCompare = isPair && items[0]!.contentHash !== items[1]!.contentHash;
-    const hint = isPair ? 'These two photos are identical.' : 'To compare, select two photos.';
+    const hint = isPair ? t('items.comparison.identicalHint') : t('items.comparison.selectionHint');
     return {
       icon: 'columns',
-      label: 'Compare',
+      label: t('items.actions.compare'),
       description: canCompare ? undefined : hint,
       isDisabled: !canCompare,
       onPress: () => {
@@ -66,31 +66,37 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
       ...createPresentationActions(items),
       {
         icon: 'heart',
-        label: items.every(({ isFavorite }) => isFavorite) ? 'Unfavourite' : 'Favourite',
+        label: items.every(({ isFavorite }) => isFavorite)
+          ? t('items.actions.unfavorite')
+          : t('items.actions.favorite'),
         ...createEdit(itemActions.toggleFavorite),
       },
       photos.length > 0 && createCompareAction(items),
       photos.length === items.length && {
         icon: 'file-plus',
-        label: 'Make a PDF',
+        label: t('items.actions.makePdf'),
         ...createEdit(makePdf),
       },
       items.length === 1 && {
         icon: 'edit-2',
-        label: 'Rename',
+        label: t('common.rename'),
         ...createEdit(() => itemActions.renameItem(items[0]!)),
       },
-      { icon: 'calendar', label: 'Change date', ...createEdit(itemActions.changeDate) },
+      {
+        icon: 'calendar',
+        label: t('items.actions.changeDate'),
+        ...createEdit(itemActions.changeDate),
+      },
       photos.length > 0 && {
         icon: 'file-text',
         label: photos.every(({ isDocument }) => isDocument)
-          ? 'Unmark as document'
-          : 'Mark as document',
+          ? t('items.actions.unmarkDocument')
+          : t('items.actions.markDocument'),
         ...createEdit(itemActions.toggleDocument),
       },
     ];
     showActions({
-      title: items.length === 1 ? items[0]!.name : formatCount(items.length, 'item'),
+      title: items.length === 1 ? items[0]!.name : t('common.itemCount', { count: items.length }),
       message: viewOnlyMessage ?? undefined,
       actions: actions.filter((action) => action !== false),
     });

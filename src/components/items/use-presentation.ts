@@ -5,6 +5,7 @@ import { compareItems, type Item } from '../../lib/vault';
 import { isSlide } from '../../lib/viewer/slideshow';
 import { openGuestView } from '../../services/session/guest-view';
 import type { SheetAction } from '../sheets/ActionList';
+import { t } from '../../messages/translate';
 
 interface Presentation {
   /** "Show", which opens the guest view. */
@@ -22,11 +23,11 @@ export function usePresentation(): Presentation {
 
   const createShowAction = (items: readonly Item[]): SheetAction => ({
     icon: 'eye',
-    label: 'Show',
+    label: t('items.presentation.show'),
     description:
       items.length === 1
-        ? 'A guest sees only this. Leaving locks the vault.'
-        : 'A guest sees only these. Leaving locks the vault.',
+        ? t('items.presentation.singleItemHint')
+        : t('items.presentation.multipleItemsHint'),
     onPress: () => openGuestView(session, sortItems(items)),
   });
 
@@ -45,7 +46,7 @@ export function usePresentation(): Presentation {
       const slides = items.filter(isSlide);
       const slideshowAction: SheetAction = {
         icon: 'play-circle',
-        label: 'Slideshow',
+        label: t('items.presentation.slideshow'),
         onPress: () => startSlideshow(slides, query),
       };
       return [

@@ -6,6 +6,7 @@ import type { ItemSelection } from '../grid/use-item-selection';
 import { useExport } from './use-export';
 import { useItemActions } from './use-item-actions';
 import { useMoreActions } from './use-more-actions';
+import { t } from '../../messages/translate';
 
 /** The list in which the items are selected. */
 export interface SelectionScope {
@@ -37,10 +38,10 @@ export function useSelectionActions(
 
   if (isDeleted) {
     return [
-      { icon: 'rotate-ccw', label: 'Restore', ...createEdit(actions.restoreItems) },
+      { icon: 'rotate-ccw', label: t('common.restore'), ...createEdit(actions.restoreItems) },
       {
         icon: 'trash-2',
-        label: 'Delete permanently',
+        label: t('common.deletePermanently'),
         isDestructive: true,
         ...createEdit(actions.deleteItemsPermanently),
       },
@@ -49,12 +50,12 @@ export function useSelectionActions(
 
   const addAction: CapsuleAction = {
     icon: 'book-open',
-    label: 'Add to album',
+    label: t('items.actions.addToAlbum'),
     ...createEdit(actions.addToAlbum),
   };
   const moveAction: CapsuleAction = {
     icon: 'folder',
-    label: 'Move',
+    label: t('common.move'),
     ...createEdit(actions.moveItems),
   };
 
@@ -63,12 +64,17 @@ export function useSelectionActions(
     overflowActions: readonly CapsuleAction[],
   ): CapsuleAction[] {
     return [
-      { icon: 'share-2', label: 'Export', onPress: () => exportItems(getItems()) },
+      { icon: 'share-2', label: t('common.export'), onPress: () => exportItems(getItems()) },
       ...organizeActions,
-      { icon: 'trash-2', label: 'Delete', isDestructive: true, ...createEdit(actions.deleteItems) },
+      {
+        icon: 'trash-2',
+        label: t('common.delete'),
+        isDestructive: true,
+        ...createEdit(actions.deleteItems),
+      },
       {
         icon: 'more-horizontal',
-        label: 'More',
+        label: t('common.more'),
         onPress: () => showMoreActions(getItems(), overflowActions),
       },
     ];
@@ -77,12 +83,12 @@ export function useSelectionActions(
   if (albumId === undefined) return createCapsule([addAction, moveAction], []);
   const removeAction: CapsuleAction = {
     icon: 'minus-circle',
-    label: 'Remove from album',
+    label: t('items.actions.removeFromAlbum'),
     ...createEdit((items) => actions.removeFromAlbum(items, albumId)),
   };
   const coverAction: CapsuleAction = {
     icon: 'image',
-    label: 'Use as cover',
+    label: t('items.actions.useAsCover'),
     ...createEdit((items) => actions.setAlbumCover(items[0]!, albumId)),
   };
   const isSingle = selection.getState().size === 1;

@@ -8,6 +8,7 @@ import { IconButton } from '../controls/IconButton';
 import { PassThroughView } from '../primitives/PassThroughView';
 import { Text } from '../primitives/Text';
 import { ThemeScope } from '../primitives/ThemeScope';
+import { t } from '../../messages/translate';
 
 /** As wide as a small phone, for which the controls are laid out. */
 const SIDE_PANEL_WIDTH = 352;
@@ -60,7 +61,12 @@ export function MediaScreen({
           className={`top-0 z-10 flex-row items-center gap-3 pb-2 ${hasSidePanel ? 'absolute right-0' : positionClass}`}
           style={{ ...sidePadding, paddingTop: insets.top + 8 }}
         >
-          <IconButton variant="floating" icon="x" label="Close" onPress={onClose} />
+          <IconButton
+            variant="floating"
+            icon="x"
+            label={t('controls.navigation.close')}
+            onPress={onClose}
+          />
           <PassThroughView className="flex-1 items-center">
             <FloatingSurface
               shape="capsule"
@@ -82,7 +88,7 @@ export function MediaScreen({
               <IconButton
                 variant="floating"
                 icon="more-horizontal"
-                label="More"
+                label={t('common.more')}
                 onPress={onOpenMenu}
               />
             )}

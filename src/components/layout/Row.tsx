@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import type { Tone } from '../primitives/tone';
 import { Touchable } from '../primitives/Touchable';
+import { joinPhrases } from '../../messages/list-messages';
 
 const ROW_CLASS = 'min-h-[52px] flex-row items-center gap-3 px-4.5 py-2.5';
 
@@ -74,9 +75,7 @@ export function Row({
     <View className="flex-row items-center">
       {onPress ? (
         <Touchable
-          aria-label={[content.label, content.value, content.description]
-            .filter(Boolean)
-            .join(', ')}
+          aria-label={joinPhrases([content.label, content.value, content.description])}
           isDisabled={isDisabled}
           onPress={() => onPress()}
           className={`flex-1 active:bg-fill ${ROW_CLASS}`}

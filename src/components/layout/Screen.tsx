@@ -7,6 +7,7 @@ import { CardsHeightContext } from '../feedback/CardsSpacer';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 import { HeaderOverlayContext } from './HeaderOverlay';
+import { t } from '../../messages/translate';
 
 const HEADER_ROW_CLASS = 'flex-row items-center gap-3 px-4';
 
@@ -60,7 +61,13 @@ export function Screen({
           aria-hidden={headerOverlay !== null}
           className={`${HEADER_ROW_CLASS} py-1.5 ${isCompact ? 'min-h-14' : 'min-h-16'} ${headerOverlay ? 'web:invisible' : ''}`}
         >
-          {handleBack && <IconButton icon="arrow-left" label="Back" onPress={handleBack} />}
+          {handleBack && (
+            <IconButton
+              icon="arrow-left"
+              label={t('controls.navigation.back')}
+              onPress={handleBack}
+            />
+          )}
           <View className="flex-1">
             <Text
               role="heading"

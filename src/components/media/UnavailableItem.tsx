@@ -5,6 +5,7 @@ import { formatBytes } from '../../messages/format';
 import { isolateName } from '../../messages/format-name';
 import type { Item } from '../../lib/vault';
 import { getErrorMessage } from '../../messages/error-message';
+import { t } from '../../messages/translate';
 import { MediaProcessingError } from '../../services/media/media-error';
 import type { ButtonProps } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
@@ -21,7 +22,13 @@ interface UnavailableItemProps {
 }
 
 export function UnavailableItem(props: UnavailableItemProps): ReactElement {
-  const { item, error, title = 'This format cannot be shown', onExport, onOpenExternally } = props;
+  const {
+    item,
+    error,
+    title = t('items.unavailable.unsupportedFormat'),
+    onExport,
+    onOpenExternally,
+  } = props;
   const navigation = useVaultNavigation();
   const isGuest = useIsGuestView();
   const text = {
@@ -31,9 +38,10 @@ export function UnavailableItem(props: UnavailableItemProps): ReactElement {
   const isReadable = error === null || error instanceof MediaProcessingError;
   const actions: ButtonProps[] = [];
   if (onOpenExternally) {
-    actions.push({ label: 'Open with', icon: 'external-link', onPress: onOpenExternally });
+    actions.push({ label: t('common.openWith'), icon: 'external-link', onPress: onOpenExternally });
   }
-  if (onExport) actions.push({ label: 'Export a copy', icon: 'share-2', onPress: onExport });
+  if (onExport)
+    actions.push({ label: t('items.unavailable.exportCopy'), icon: 'share-2', onPress: onExport });
   return isReadable ? (
     <EmptyState {...text} icon={KIND_ICONS[item.kind]} actions={actions} />
   ) : (
@@ -41,7 +49,9 @@ export function UnavailableItem(props: UnavailableItemProps): ReactElement {
       {...text}
       icon="alert-triangle"
       actions={
-        isGuest ? [] : [{ label: 'Check vault', onPress: () => navigation.navigate('CheckVault') }]
+        isGuest
+          ? []
+          : [{ label: t('common.checkVault'), onPress: () => navigation.navigate('CheckVault') }]
       }
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { IconName } from '../primitives/Icon';
 import { ActionList, type SheetAction } from './ActionList';
+import { t } from '../../messages/translate';
 
 export interface ConfirmationOptions {
   readonly message?: string;
@@ -17,7 +18,7 @@ interface ConfirmationProps extends ConfirmationOptions {
 export function Confirmation({
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t('common.cancel'),
   isDestructive = false,
   icon = isDestructive ? 'trash-2' : 'check',
   onClose,

@@ -10,6 +10,7 @@ import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useLayoutSize } from '../../hooks/layout/use-layout-size';
 import type { SheetEntry } from '../../hooks/feedback/use-overlays';
 import { Text } from '../primitives/Text';
+import { t } from '../../messages/translate';
 
 export const SHEET_ANIMATION = { duration: 200 };
 const TOP_GAP = 24;
@@ -85,7 +86,7 @@ export function SheetFrame({ entry, isTopmost }: SheetFrameProps): ReactElement 
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
           role="button"
-          aria-label="Dismiss"
+          aria-label={t('controls.navigation.dismiss')}
           onPress={dismissSheet}
           className="flex-1 bg-scrim"
         />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { UserFacingError } from '../../messages/error-message';
+import { t } from '../../messages/translate';
 import { Button } from '../controls/Button';
 import { PasswordField } from '../forms/PasswordField';
 import { Text } from '../primitives/Text';
@@ -66,7 +67,12 @@ export function TextPrompt(props: TextPromptProps): ReactElement {
         }}
       />
       <View className="flex-row flex-wrap gap-3">
-        <Button variant="secondary" label="Cancel" className="grow" onPress={() => onClose(null)} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          className="grow"
+          onPress={() => onClose(null)}
+        />
         <Button
           label={props.submitLabel}
           isBusy={isRunning}

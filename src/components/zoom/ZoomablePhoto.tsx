@@ -12,6 +12,7 @@ import { getRotatedStyle } from '../media/RotatedView';
 import { Spinner } from '../feedback/Spinner';
 import { UnavailableItem } from '../media/UnavailableItem';
 import { ZoomableView } from './ZoomableView';
+import { t } from '../../messages/translate';
 
 const MIN_DETAIL_SCALE = 1.1;
 /** Shown on white, as their thumbnails are, so that dark lines on transparency stay visible. */
@@ -101,7 +102,9 @@ function PhotoLayers({
               className={`items-center justify-center ${backgroundClass}`}
               style={[getRotatedStyle(contentSize, rotation), { pointerEvents: 'none' }]}
             >
-              {!isDecoded && thumbnailUri === null && <Spinner size="large" label="Loading" />}
+              {!isDecoded && thumbnailUri === null && (
+                <Spinner size="large" label={t('common.loading')} />
+              )}
               {!isDecoded && thumbnailUri !== null && (
                 <PrivateImage
                   uri={thumbnailUri}

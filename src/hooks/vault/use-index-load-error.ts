@@ -1,6 +1,7 @@
 import { useLoadState } from './use-load-state';
 import { useSession } from '../session/use-session';
 import { useVaultNavigation } from '../navigation/use-vault-navigation';
+import { t } from '../../messages/translate';
 
 interface IndexLoadError {
   readonly title: string;
@@ -15,16 +16,16 @@ export function useIndexLoadError(): IndexLoadError | null {
   const session = useSession();
   if (loadState === 'damaged') {
     return {
-      title: 'This vault needs repair',
-      message: 'The list of items is damaged. Nothing has been deleted, and it can be rebuilt.',
-      action: { label: 'Check vault', onPress: () => navigation.navigate('CheckVault') },
+      title: t('items.loadError.damagedTitle'),
+      message: t('items.loadError.damagedMessage'),
+      action: { label: t('common.checkVault'), onPress: () => navigation.navigate('CheckVault') },
     };
   }
   if (loadState === 'failed') {
     return {
-      title: 'Your items could not be loaded',
-      message: 'The list of items could not be read in full. Check the drive, then unlock again.',
-      action: { label: 'Unlock again', onPress: () => void session.lockVault() },
+      title: t('items.loadError.failedTitle'),
+      message: t('items.loadError.failedMessage'),
+      action: { label: t('items.loadError.unlockAgain'), onPress: () => void session.lockVault() },
     };
   }
   return null;

@@ -13,7 +13,7 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
 import { useItems } from '../../hooks/vault/use-items';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Item } from '../../lib/vault';
 import { addToAlbum } from '../../services/catalog/album-operations';
 
@@ -38,12 +38,16 @@ export function AddToAlbumScreen({
   return (
     <Screen
       isCompact
-      title="Add photos"
+      title={t('albums.adding.title')}
       footer={
         <>
           <FieldError message={errorMessage} />
           <Button
-            label={selectedIds.size > 0 ? `Add ${formatCount(selectedIds.size, 'item')}` : 'Add'}
+            label={
+              selectedIds.size > 0
+                ? t('albums.adding.submit', { count: selectedIds.size })
+                : t('albums.adding.submitEmpty')
+            }
             isDisabled={selectedIds.size === 0}
             isBusy={isRunning}
             onPress={() => runAction(addItems)}
@@ -62,8 +66,8 @@ export function AddToAlbumScreen({
           <LoadStateGate placeholder={<PlaceholderGrid />}>
             <EmptyState
               icon="image"
-              title="Nothing to add"
-              message="Import photos into the vault first."
+              title={t('albums.adding.emptyTitle')}
+              message={t('albums.adding.emptyMessage')}
             />
           </LoadStateGate>
         }

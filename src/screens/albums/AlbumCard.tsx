@@ -3,7 +3,8 @@ import { Cover } from '../../components/items/Cover';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useAlbumSummary } from '../../hooks/vault/use-albums';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
+import { joinPhrases } from '../../messages/list-messages';
 import type { Album } from '../../lib/vault';
 
 export const ALBUM_CARD_PADDING = 8;
@@ -17,10 +18,11 @@ interface AlbumCardProps {
 
 export function AlbumCard({ album, width, onPress }: AlbumCardProps): ReactElement {
   const { cover, itemCount } = useAlbumSummary(album);
-  const countText = itemCount === null ? 'Loading' : formatCount(itemCount, 'item');
+  const countText =
+    itemCount === null ? t('common.loading') : t('common.itemCount', { count: itemCount });
   return (
     <Touchable
-      aria-label={`${album.name}, ${countText}`}
+      aria-label={joinPhrases([album.name, countText])}
       onPress={() => onPress(album)}
       style={{ width, padding: ALBUM_CARD_PADDING }}
     >

@@ -11,7 +11,7 @@ import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useItems } from '../../hooks/vault/use-items';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import { useAlbumMenu } from './use-album-menu';
 
 export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): ReactElement {
@@ -29,9 +29,9 @@ export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): R
 
   if (!album) {
     return (
-      <Screen title="Album">
+      <Screen title={t('albums.album.title')}>
         <LoadStateGate placeholder={<PlaceholderGrid />}>
-          <EmptyState icon="book-open" title="This album was deleted" />
+          <EmptyState icon="book-open" title={t('albums.album.deletedTitle')} />
         </LoadStateGate>
       </Screen>
     );
@@ -39,11 +39,11 @@ export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): R
   return (
     <Screen
       title={album.name}
-      subtitle={isLoaded ? formatCount(itemCount, 'item') : 'Loading'}
+      subtitle={isLoaded ? t('common.itemCount', { count: itemCount }) : t('common.loading')}
       actions={
         <IconButton
           icon="more-horizontal"
-          label="Album options"
+          label={t('albums.album.options')}
           onPress={() => showAlbumMenu(album)}
         />
       }
@@ -53,12 +53,14 @@ export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): R
         emptyState={
           <EmptyState
             icon="book-open"
-            title="This album is empty"
-            message="Photos that you add stay in their folders."
-            actions={[{ ...addAction, label: 'Add photos' }]}
+            title={t('albums.album.emptyTitle')}
+            message={t('albums.album.emptyMessage')}
+            actions={[{ ...addAction, label: t('albums.adding.title') }]}
           />
         }
-        floatingAction={itemCount > 0 && <FloatingActionButton {...addAction} label="Add photos" />}
+        floatingAction={
+          itemCount > 0 && <FloatingActionButton {...addAction} label={t('albums.adding.title')} />
+        }
       />
     </Screen>
   );

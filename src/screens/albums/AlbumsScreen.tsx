@@ -16,6 +16,7 @@ import { useAlbums } from '../../hooks/vault/use-albums';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import type { Album } from '../../lib/vault';
 import { ALBUM_CARD_PADDING, AlbumCard } from './AlbumCard';
+import { t } from '../../messages/translate';
 
 const MIN_COLUMN_WIDTH = 170;
 const MIN_COLUMN_COUNT = 2;
@@ -61,17 +62,20 @@ export function AlbumsScreen({ navigation }: VaultScreenProps<'Albums'>): ReactE
   } as const;
 
   return (
-    <Screen title="Albums" actions={<IconButton {...newAlbumAction} label="New album" />}>
+    <Screen
+      title={t('common.albums')}
+      actions={<IconButton {...newAlbumAction} label={t('albums.list.newAlbum')} />}
+    >
       <ViewOnlyNotice className="mx-4 mb-2" />
       {albums.length > 0 ? (
         <AlbumGrid albums={albums} onOpen={openAlbum} />
       ) : (
-        <LoadStateGate placeholder={<LoadingState label="Loading albums" />}>
+        <LoadStateGate placeholder={<LoadingState label={t('albums.list.loading')} />}>
           <EmptyState
             icon="book-open"
-            title="No albums"
-            message="An album collects photos from any folder, without moving or copying them."
-            actions={[{ ...newAlbumAction, label: 'Create an album' }]}
+            title={t('albums.list.emptyTitle')}
+            message={t('albums.list.emptyMessage')}
+            actions={[{ ...newAlbumAction, label: t('albums.list.createFirst') }]}
           />
         </LoadStateGate>
       )}

@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { quoteName } from '../../messages/format-name';
+import { t } from '../../messages/translate';
 import type { Album } from '../../lib/vault';
 import { deleteAlbum, renameAlbum } from '../../services/catalog/album-operations';
 import { getCatalog } from '../../services/catalog/session-catalog';
@@ -23,9 +24,9 @@ export function useAlbumMenu(onDelete: () => void): (album: Album) => void {
 
   function promptRename({ id, name }: Album): void {
     void promptText({
-      title: 'Rename album',
-      label: 'Album name',
-      submitLabel: 'Save',
+      title: t('albums.form.renameTitle'),
+      label: t('albums.form.nameLabel'),
+      submitLabel: t('common.save'),
       initialValue: name,
       onSubmit: (text) => renameAlbum(vault, id, text),
     });
@@ -33,14 +34,14 @@ export function useAlbumMenu(onDelete: () => void): (album: Album) => void {
 
   async function promptDelete({ id, name }: Album): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: `Delete ${quoteName(name)}?`,
-      message: 'Its items stay in the vault.',
-      confirmLabel: 'Delete',
+      title: t('albums.deletion.title', { name: quoteName(name) }),
+      message: t('albums.deletion.message'),
+      confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteAlbum(vault, id);
-    showToast('Album deleted');
+    showToast(t('albums.deletion.result'));
     onDelete();
   }
 
@@ -53,11 +54,16 @@ export function useAlbumMenu(onDelete: () => void): (album: Album) => void {
           type: 'album',
           albumId: album.id,
         }),
-        { icon: 'edit-2', label: 'Rename', isDisabled, onPress: () => promptRename(album) },
-        { icon: 'share-2', label: 'Export', onPress: () => exportAlbum(album) },
+        {
+          icon: 'edit-2',
+          label: t('common.rename'),
+          isDisabled,
+          onPress: () => promptRename(album),
+        },
+        { icon: 'share-2', label: t('common.export'), onPress: () => exportAlbum(album) },
         {
           icon: 'trash-2',
-          label: 'Delete album',
+          label: t('albums.deletion.action'),
           isDisabled,
           isDestructive: true,
           onPress: () => void promptDelete(album).catch(showError),

@@ -74,7 +74,6 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
       />
       <NewPasswordFields
         ref={passwordRef}
-        label="Password"
         value={newPassword}
         onChange={setNewPassword}
         areErrorsShown={areErrorsShown}

@@ -5,6 +5,7 @@ import { Calendar } from '../../components/calendar/Calendar';
 import { Text } from '../../components/primitives/Text';
 import { formatDateRange } from '../../lib/catalog/calendar-date';
 import type { DateRange } from '../../lib/catalog/item-query';
+import { t } from '../../messages/translate';
 
 interface DateRangeFormProps {
   readonly initialRange: DateRange | null;
@@ -14,6 +15,7 @@ interface DateRangeFormProps {
 export function DateRangeForm({ initialRange, onSubmit }: DateRangeFormProps): ReactElement {
   const [range, setRange] = useState(initialRange);
   const [firstDate, setFirstDate] = useState<string | null>(null);
+  const rangeText = range ? formatDateRange(range) : t('search.dates.chooseFirst');
 
   function selectDate(date: string): void {
     const [startDate, endDate] = [firstDate ?? date, date].sort() as [string, string];
@@ -24,19 +26,18 @@ export function DateRangeForm({ initialRange, onSubmit }: DateRangeFormProps): R
   return (
     <View className="gap-2 pb-2">
       <Text aria-live="polite" variant="secondary" tone="secondary" className="px-6">
-        {range ? formatDateRange(range) : 'Choose the first day.'}
-        {firstDate !== null && '. Choose the last day.'}
+        {firstDate === null ? rangeText : t('search.dates.chooseLast', { date: rangeText })}
       </Text>
       <Calendar selectedRange={range} onSelectDate={selectDate} />
       <View className="flex-row flex-wrap gap-3 px-6">
         <Button
           variant="secondary"
-          label="Any date"
+          label={t('search.dates.clear')}
           className="grow"
           onPress={() => onSubmit(null)}
         />
         <Button
-          label="Apply"
+          label={t('search.dates.apply')}
           isDisabled={!range}
           className="grow"
           onPress={() => onSubmit(range)}

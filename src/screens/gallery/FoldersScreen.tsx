@@ -12,6 +12,7 @@ import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useFolderMenu } from './use-folder-menu';
+import { t } from '../../messages/translate';
 
 export function FoldersScreen({ navigation }: VaultScreenProps<'Folders'>): ReactElement {
   const hasFolders = useVaultIndex(({ folders }) => folders.length > 0);
@@ -27,8 +28,8 @@ export function FoldersScreen({ navigation }: VaultScreenProps<'Folders'>): Reac
   return (
     <Screen
       isGrouped
-      title="Folders"
-      actions={<IconButton {...newFolderAction} label="New folder" />}
+      title={t('gallery.folders.title')}
+      actions={<IconButton {...newFolderAction} label={t('gallery.folders.newFolder')} />}
     >
       <ViewOnlyNotice className="mx-4 mb-2" />
       {hasFolders ? (
@@ -41,12 +42,12 @@ export function FoldersScreen({ navigation }: VaultScreenProps<'Folders'>): Reac
           onOpenMenu={showFolderMenu}
         />
       ) : (
-        <LoadStateGate placeholder={<LoadingState label="Loading folders" />}>
+        <LoadStateGate placeholder={<LoadingState label={t('gallery.folders.loading')} />}>
           <EmptyState
             icon="folder"
-            title="No folders"
-            message="Folders keep related photos and papers together."
-            actions={[{ ...newFolderAction, label: 'Create a folder' }]}
+            title={t('gallery.folders.emptyTitle')}
+            message={t('gallery.folders.emptyMessage')}
+            actions={[{ ...newFolderAction, label: t('gallery.folders.createFirst') }]}
           />
         </LoadStateGate>
       )}

@@ -15,6 +15,7 @@ import { GalleryHeader, SearchRow } from './GalleryHeader';
 import { useAddMenu } from './use-add-menu';
 import { useGalleryView } from './use-gallery-view';
 import { useMainMenu } from './use-main-menu';
+import { t } from '../../messages/translate';
 
 const MIN_WIDE_WIDTH = 600;
 
@@ -34,21 +35,25 @@ export function GalleryScreen(props: VaultScreenProps<'Gallery'>): ReactElement 
       <GalleryHeader view={view} hasItems={hasItems} isWide={isWide} onSelectView={selectView} />
     ),
     floatingAction: (
-      <FloatingActionButton label="Add" isDisabled={!isWritable} onPress={showAddMenu} />
+      <FloatingActionButton
+        label={t('gallery.addMenu.title')}
+        isDisabled={!isWritable}
+        onPress={showAddMenu}
+      />
     ),
   };
   const emptyState =
     view.type === 'favorites' ? (
       <EmptyState
         icon="heart"
-        title="No favourites"
-        message="Open a photo and tap the heart to keep it here."
+        title={t('gallery.empty.favoritesTitle')}
+        message={t('gallery.empty.favoritesMessage')}
       />
     ) : (
       <EmptyState
         icon={folderId === null ? 'image' : 'folder'}
-        title={folderId === null ? 'Your vault is empty' : 'This folder is empty'}
-        message="Add photos, videos and papers. They are encrypted as they are saved."
+        title={folderId === null ? t('gallery.empty.vaultTitle') : t('gallery.empty.folderTitle')}
+        message={t('gallery.empty.message')}
         actions={emptyStateActions}
       />
     );
@@ -61,8 +66,16 @@ export function GalleryScreen(props: VaultScreenProps<'Gallery'>): ReactElement 
       actions={
         <>
           {hasItems && isWide && <SearchRow view={view} className="w-[296px]" />}
-          <IconButton icon="lock" label="Lock vault" onPress={() => void session.lockVault()} />
-          <IconButton icon="more-horizontal" label="Menu" onPress={showMainMenu} />
+          <IconButton
+            icon="lock"
+            label={t('gallery.header.lock')}
+            onPress={() => void session.lockVault()}
+          />
+          <IconButton
+            icon="more-horizontal"
+            label={t('gallery.menu.title')}
+            onPress={showMainMenu}
+          />
         </>
       }
     >

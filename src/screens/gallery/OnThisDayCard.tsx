@@ -8,7 +8,8 @@ import { useItems } from '../../hooks/vault/use-items';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { selectCover } from '../../lib/catalog/covers';
 import { getYears } from '../../lib/catalog/sections';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
+import { joinPhrases } from '../../messages/list-messages';
 
 const COVER_SIZE = 36;
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
@@ -20,12 +21,15 @@ export function OnThisDayCard(): ReactElement | null {
   const cover = selectCover(items);
   if (!cover) return null;
 
-  const countText = formatCount(items.length, 'item');
+  const countText = t('common.itemCount', { count: items.length });
   const years = getYears(items);
-  const period = years.length === 1 ? String(years[0]) : formatCount(years.length, 'year');
+  const summary =
+    years.length === 1
+      ? [t('gallery.onThisDay.itemsFromYear', { count: items.length, year: String(years[0]) })]
+      : [countText, t('gallery.onThisDay.fromYears', { count: years.length })];
   return (
     <Touchable
-      aria-label={`On this day, ${countText} from ${period}`}
+      aria-label={joinPhrases([t('gallery.onThisDay.title'), ...summary])}
       onPress={() => navigation.navigate('OnThisDay')}
       className="min-h-11 flex-row items-center gap-2 rounded-full border border-border bg-surface pl-[3px] pr-4"
     >
@@ -34,7 +38,7 @@ export function OnThisDayCard(): ReactElement | null {
       </View>
       <View>
         <Text {...TEXT_PROPS} isBold variant="footnote">
-          On this day
+          {t('gallery.onThisDay.title')}
         </Text>
         <Text {...TEXT_PROPS} variant="caption" tone="secondary">
           {countText}

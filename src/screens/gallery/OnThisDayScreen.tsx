@@ -5,18 +5,19 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ItemCollection } from '../../components/items/ItemCollection';
 import { Screen } from '../../components/layout/Screen';
 import { useToday } from '../../hooks/app/use-today';
+import { t } from '../../messages/translate';
 
 export function OnThisDayScreen(): ReactElement {
   const date = useToday();
   return (
-    <Screen title="On this day" subtitle={format(parseISO(date), 'd MMMM')}>
+    <Screen title={t('gallery.onThisDay.title')} subtitle={format(parseISO(date), 'd MMMM')}>
       <ItemCollection
         query={{ type: 'onThisDay', date }}
         emptyState={
           <EmptyState
             icon="calendar"
-            title="Nothing from this date in past years."
-            message="Photos appear here on each anniversary of the day they were taken."
+            title={t('gallery.onThisDay.emptyTitle')}
+            message={t('gallery.onThisDay.emptyMessage')}
           />
         }
       />

@@ -5,14 +5,13 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useSession } from '../../hooks/session/use-session';
 import { createLineFinder, type MatchingLine } from '../../lib/reading/line-finder';
-import { formatNumber } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { listPaperFacts } from '../../messages/paper-messages';
+import { t } from '../../messages/translate';
+import { joinPhrases } from '../../messages/list-messages';
 import { readStoredText } from '../../services/text/item-pages';
 import { PaperTile } from '../papers/PaperTile';
 import { useLoadedValue } from '../papers/reader/use-loaded-value';
-
-const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
 interface PaperMatchRowProps {
   readonly item: Item;
@@ -32,14 +31,15 @@ export const PaperMatchRow = memo(function PaperMatchRow(props: PaperMatchRowPro
     createLineFinder((await readStoredText(vault, item))?.pages ?? [], signal),
   );
   const line = useMemo(() => findLine?.(words, item.name) ?? null, [findLine, item.name, words]);
-  const pageText = line && item.kind === 'pdf' ? `Page ${formatNumber(line.pageIndex + 1)}` : null;
+  const pageText =
+    line && item.kind === 'pdf' ? t('search.results.page', { number: line.pageIndex + 1 }) : null;
   return (
     <Touchable
       testID="paper-match"
-      aria-label={[item.name, pageText, line?.excerpt.join('')].filter(Boolean).join(', ')}
+      aria-label={joinPhrases([item.name, pageText, line?.excerpt.join('')])}
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
-      accessibilityActions={LONG_PRESS_ACTIONS}
+      accessibilityActions={[{ name: 'longpress', label: t('common.select') }]}
       onAccessibilityAction={() => onLongPress(item)}
       onPress={() => onPress(item, line)}
       onLongPress={() => onLongPress(item)}

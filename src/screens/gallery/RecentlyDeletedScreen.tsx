@@ -10,9 +10,10 @@ import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { RETENTION_DAYS } from '../../lib/catalog/retention';
 import { getTotalBytes } from '../../lib/numbers';
 import { formatBytes } from '../../messages/format';
+import { t } from '../../messages/translate';
+import { joinSentences } from '../../messages/list-messages';
 
 const QUERY = { type: 'recentlyDeleted' } as const;
-const RETENTION_MESSAGE = `Deleted items are kept here for at least ${RETENTION_DAYS} days.`;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const items = useItems(QUERY);
@@ -20,9 +21,10 @@ export function RecentlyDeletedScreen(): ReactElement {
   const viewOnlyMessage = useViewOnlyMessage();
   const canEmpty = useLoadState() === 'loaded' && viewOnlyMessage === null;
   const sizeBytes = useMemo(() => getTotalBytes(items), [items]);
+  const retentionMessage = t('gallery.recentlyDeleted.retention', { count: RETENTION_DAYS });
 
   return (
-    <Screen title="Recently deleted">
+    <Screen title={t('gallery.recentlyDeleted.title')}>
       <ItemCollection
         query={QUERY}
         header={
@@ -30,18 +32,29 @@ export function RecentlyDeletedScreen(): ReactElement {
             <Notice
               className="mx-4"
               message={
-                viewOnlyMessage ?? `${RETENTION_MESSAGE} They use ${formatBytes(sizeBytes)}.`
+                viewOnlyMessage ??
+                joinSentences([
+                  retentionMessage,
+                  t('gallery.recentlyDeleted.size', { size: formatBytes(sizeBytes) }),
+                ])
               }
               action={
                 canEmpty
-                  ? { label: 'Empty', onPress: () => void deleteItemsPermanently(items) }
+                  ? {
+                      label: t('gallery.recentlyDeleted.deleteAll'),
+                      onPress: () => void deleteItemsPermanently(items),
+                    }
                   : undefined
               }
             />
           )
         }
         emptyState={
-          <EmptyState icon="trash" title="No deleted items" message={RETENTION_MESSAGE} />
+          <EmptyState
+            icon="trash"
+            title={t('gallery.recentlyDeleted.emptyTitle')}
+            message={retentionMessage}
+          />
         }
       />
     </Screen>

@@ -12,9 +12,9 @@ import { useSession } from '../../hooks/session/use-session';
 import { useItems } from '../../hooks/vault/use-items';
 import { listSearchWords, type SearchQuery } from '../../lib/catalog/search/search-criteria';
 import type { MatchingLine } from '../../lib/reading/line-finder';
-import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { describeSearchCoverage } from '../../messages/text-messages';
+import { t } from '../../messages/translate';
 import { getCatalog } from '../../services/catalog/session-catalog';
 import { getPaperSearch } from '../../services/text/paper-search';
 import { getTextBackfill } from '../../services/text/text-backfill';
@@ -71,7 +71,7 @@ function PaperMatches(props: PaperMatchesProps): ReactElement {
       {papers.length > rowCount && (
         <Button
           variant="plain"
-          label="Show more papers"
+          label={t('search.results.showMorePapers')}
           onPress={() => setExpansion({ query, rowCount: rowCount + ROW_COUNT_STEP })}
         />
       )}
@@ -98,7 +98,7 @@ export function SearchResults({ query }: { readonly query: SearchQuery }): React
       <View className="gap-1 px-4 pt-2">
         {items.length > 0 && (
           <Text aria-live="polite" variant="label" tone="secondary">
-            {formatCount(items.length, 'result')}
+            {t('search.results.count', { count: items.length })}
           </Text>
         )}
         {coverageText !== null && (
@@ -123,7 +123,11 @@ export function SearchResults({ query }: { readonly query: SearchQuery }): React
       headerItems={papers}
       emptyState={
         (!hasWords || unsearchedCount !== null) && (
-          <EmptyState icon="search" title="No results" message="Try fewer words or filters." />
+          <EmptyState
+            icon="search"
+            title={t('search.results.emptyTitle')}
+            message={t('search.results.emptyMessage')}
+          />
         )
       }
     />

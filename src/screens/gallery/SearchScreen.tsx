@@ -20,16 +20,11 @@ import { DateRangeForm } from './DateRangeForm';
 import { SEARCH_FIELD_CLASS } from './SearchButton';
 import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
+import { t } from '../../messages/translate';
 
 const EMPTY_QUERY: SearchQuery = { type: 'search', text: '', filters: [], dateRange: null };
 
-const FILTER_LABELS: readonly (readonly [SearchFilter, string])[] = [
-  ['photos', 'Photos'],
-  ['videos', 'Videos'],
-  ['documents', 'Papers'],
-  ['audio', 'Audio'],
-  ['favorites', 'Favourites'],
-];
+const FILTERS: readonly SearchFilter[] = ['photos', 'videos', 'documents', 'audio', 'favorites'];
 
 function isEmptyQuery({ text, filters, dateRange }: SearchQuery): boolean {
   return text.trim() === '' && filters.length === 0 && !dateRange;
@@ -62,7 +57,7 @@ export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>):
 
   function pickDateRange(): void {
     Keyboard.dismiss();
-    void showSheet({ title: 'Dates' }, (closeSheet) => (
+    void showSheet({ title: t('search.dates.title') }, (closeSheet) => (
       <DateRangeForm
         initialRange={dateRange}
         onSubmit={(range) => {
@@ -74,17 +69,17 @@ export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>):
   }
 
   return (
-    <Screen title="Search">
+    <Screen title={t('search.field.title')}>
       <View className={SEARCH_FIELD_CLASS}>
         <Icon name="search" size={18} tone="secondary" />
         <PrivateTextInput
           autoFocus
           role="searchbox"
-          aria-label="Search"
+          aria-label={t('search.field.title')}
           autoCapitalize="none"
           enterKeyHint="search"
           maxLength={MAX_ITEM_NAME_LENGTH}
-          placeholder="Name, person, place, date or text"
+          placeholder={t('search.field.placeholder')}
           value={text}
           onChangeText={(nextText) => updateQuery({ text: nextText })}
           className="flex-1 p-0"
@@ -92,7 +87,7 @@ export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>):
         {text !== '' && (
           <IconButton
             icon="x"
-            label="Clear search"
+            label={t('search.field.clear')}
             variant="plain"
             tone="secondary"
             onPress={() => updateQuery({ text: '' })}
@@ -108,14 +103,14 @@ export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>):
         >
           <Chip
             icon="calendar"
-            label={dateRange ? formatDateRange(dateRange) : 'Dates'}
+            label={dateRange ? formatDateRange(dateRange) : t('search.dates.title')}
             isSelected={dateRange !== null}
             onPress={pickDateRange}
           />
-          {FILTER_LABELS.map(([filter, label]) => (
+          {FILTERS.map((filter) => (
             <Chip
               key={filter}
-              label={label}
+              label={t(`search.filters.${filter}`)}
               isSelected={filters.includes(filter)}
               onPress={() => toggleFilter(filter)}
             />

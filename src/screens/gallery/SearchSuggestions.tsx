@@ -14,9 +14,9 @@ import { findFrequentTowns } from '../../lib/places/frequent-places';
 import { getCatalog } from '../../services/catalog/session-catalog';
 import { FaceButton } from '../tools/faces/FaceButton';
 import { usePeople } from '../tools/faces/use-people';
+import { t } from '../../messages/translate';
 
 const MAX_SUGGESTION_COUNT = 12;
-const HINT = 'Type a name, a person, a place, a date such as March 2023, or a word in a paper.';
 
 function useFrequentTowns(): readonly string[] {
   const session = useSession();
@@ -60,12 +60,18 @@ export function SearchSuggestions({
   const towns = useFrequentTowns();
   const albums = useVaultIndex((index) => index.albums);
   if (people.length + towns.length + albums.length === 0) {
-    return <EmptyState icon="search" title="Search your vault" message={HINT} />;
+    return (
+      <EmptyState
+        icon="search"
+        title={t('search.suggestions.emptyTitle')}
+        message={t('search.suggestions.hint')}
+      />
+    );
   }
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
       <View className="gap-4.5 px-4 pt-3" style={{ paddingBottom }}>
-        <Group title="People">
+        <Group title={t('search.suggestions.people')}>
           {people.slice(0, MAX_SUGGESTION_COUNT).map(({ person, coverFace }) => (
             <FaceButton
               key={person.id}
@@ -75,12 +81,12 @@ export function SearchSuggestions({
             />
           ))}
         </Group>
-        <Group title="Places">
+        <Group title={t('search.suggestions.places')}>
           {towns.slice(0, MAX_SUGGESTION_COUNT).map((town) => (
             <Chip key={town} icon="map-pin" label={town} onPress={() => onSearch(town)} />
           ))}
         </Group>
-        <Group title="Albums">
+        <Group title={t('common.albums')}>
           {albums
             .slice(-MAX_SUGGESTION_COUNT)
             .reverse()
@@ -94,7 +100,7 @@ export function SearchSuggestions({
             ))}
         </Group>
         <Text variant="footnote" tone="secondary">
-          {HINT}
+          {t('search.suggestions.hint')}
         </Text>
         <CardsSpacer />
       </View>

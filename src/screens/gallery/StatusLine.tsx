@@ -5,6 +5,8 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useStatusNotices, type StatusNotice } from '../status-notice';
+import { t } from '../../messages/translate';
+import { joinPhrases } from '../../messages/list-messages';
 
 /** Reversed, so that the texts are in the order of the button's label. */
 const CONTENT_CLASS = 'min-h-11 flex-1 flex-row-reverse items-center gap-2 py-2 pl-3';
@@ -36,7 +38,7 @@ function NoticeRow({ notice, endButton, onBeforeAction }: NoticeRowProps): React
       <View className={`absolute inset-x-0 inset-y-1 rounded-tile border ${surfaceClass}`} />
       {action ? (
         <Touchable
-          aria-label={`${action.label}, ${message}`}
+          aria-label={joinPhrases([action.label, message])}
           onPress={() => {
             onBeforeAction?.();
             action.onPress();
@@ -92,12 +94,12 @@ export function StatusLine({ className }: { readonly className: string }): React
   if (!notice) return null;
 
   const showNotices = (): void =>
-    void showSheet({ title: 'Notices' }, (closeSheet) => (
+    void showSheet({ title: t('gallery.notices.title') }, (closeSheet) => (
       <NoticeList onClose={() => closeSheet(null)} />
     ));
   const listButton = otherNotices.length > 0 && (
     <Touchable
-      aria-label={`All notices, +${otherNotices.length}`}
+      aria-label={t('gallery.notices.showAll', { otherCount: otherNotices.length })}
       onPress={showNotices}
       className={END_BUTTON_CLASS}
     >

@@ -4,6 +4,7 @@ import { useIndexLoadError } from '../../hooks/vault/use-index-load-error';
 import { useItems } from '../../hooks/vault/use-items';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { PURGE_FAILED_MESSAGE } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import { useIsBackup } from '../backup/use-is-backup';
 import { useStatusNotice } from '../status-notice';
 
@@ -23,7 +24,10 @@ export function VaultNotices(): null {
       : null,
   );
   // A purge runs only while the vault is locked.
-  const retryAction = { label: 'Lock and retry', onPress: () => controller.lockVault() };
+  const retryAction = {
+    label: t('gallery.notices.lockAndRetry'),
+    onPress: () => controller.lockVault(),
+  };
   useStatusNotice(
     useStore(controller.hasPurgeFailed)
       ? { ...damage, message: PURGE_FAILED_MESSAGE, action: retryAction }

@@ -6,16 +6,13 @@ import { useFolderTree } from '../../hooks/vault/use-folder-tree';
 import { useVaultNavigation, type GalleryView } from '../../hooks/navigation/use-vault-navigation';
 import { getFolderLevel } from '../../lib/catalog/folder-tree';
 import type { Folder } from '../../lib/vault';
+import { t } from '../../messages/translate';
 
 /** The Folders screen lists the rest. */
 const MAX_CHIP_COUNT = 20;
 const SELECTED_CHIP_MAX_X = 180;
 
-const FIXED_CHIPS = [
-  ['all', 'All'],
-  ['favorites', 'Favourites'],
-  ['papers', 'Papers'],
-] as const;
+const FIXED_VIEW_TYPES = ['all', 'favorites', 'papers'] as const;
 
 interface ViewChipsProps {
   readonly view: GalleryView;
@@ -60,10 +57,10 @@ export function ViewChips({ view, hasItems, onSelect }: ViewChipsProps): ReactEl
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="items-center gap-2 px-4"
     >
-      {FIXED_CHIPS.map(([type, label]) => (
+      {FIXED_VIEW_TYPES.map((type) => (
         <Chip
           key={type}
-          label={label}
+          label={t(`gallery.views.${type}`)}
           isSelected={view.type === type}
           onPress={() => onSelect({ type })}
         />
@@ -76,7 +73,10 @@ export function ViewChips({ view, hasItems, onSelect }: ViewChipsProps): ReactEl
       ])}
       {choices.filter(({ id }, index) => index < MAX_CHIP_COUNT || id === folderId).map(renderChip)}
       {choices.length > MAX_CHIP_COUNT && (
-        <Chip label="More folders" onPress={() => navigation.navigate('Folders')} />
+        <Chip
+          label={t('gallery.header.moreFolders')}
+          onPress={() => navigation.navigate('Folders')}
+        />
       )}
     </ScrollView>
   );

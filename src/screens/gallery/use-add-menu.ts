@@ -6,6 +6,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useStartScan } from '../scan/unfinished-scans';
 import { useImport } from '../transfer/use-import';
+import { t } from '../../messages/translate';
 
 interface AddMenu {
   readonly showAddMenu: () => void;
@@ -30,33 +31,37 @@ export function useAddMenu(folderId: string | null): AddMenu {
     if (!folder) return;
     const openFolder = (): void =>
       navigation.popTo('Gallery', { view: { type: 'folder', folderId: folder.id } });
-    showToast('Folder created', { label: 'Open', onPress: openFolder });
+    showToast(t('gallery.folderForm.created'), { label: t('common.open'), onPress: openFolder });
   }
 
   return {
     showAddMenu: () =>
       showActions({
-        title: 'Add',
+        title: t('gallery.addMenu.title'),
         actions: [
-          { icon: 'camera', label: 'Camera', onPress: openCamera },
-          { icon: 'maximize', label: 'Scan', onPress: startScan },
-          { icon: 'download', label: 'Import files', onPress: pickFiles },
+          { icon: 'camera', label: t('gallery.addMenu.camera'), onPress: openCamera },
+          { icon: 'maximize', label: t('gallery.addMenu.scan'), onPress: startScan },
+          { icon: 'download', label: t('gallery.addMenu.importFiles'), onPress: pickFiles },
           {
             icon: 'folder',
-            label: 'Import a folder',
+            label: t('gallery.addMenu.importFolder'),
             onPress: () => void importDirectory(folderId),
           },
           {
             icon: 'mic',
-            label: 'Record audio',
+            label: t('gallery.addMenu.recordAudio'),
             onPress: () => navigation.navigate('Recorder', { folderId }),
           },
-          { icon: 'folder-plus', label: 'New folder', onPress: () => void createFolder() },
+          {
+            icon: 'folder-plus',
+            label: t('gallery.folders.newFolder'),
+            onPress: () => void createFolder(),
+          },
         ],
       }),
     emptyStateActions: [
-      { icon: 'download', label: 'Import', isDisabled, onPress: pickFiles },
-      { icon: 'camera', label: 'Camera', isDisabled, onPress: openCamera },
+      { icon: 'download', label: t('common.import'), isDisabled, onPress: pickFiles },
+      { icon: 'camera', label: t('gallery.addMenu.camera'), isDisabled, onPress: openCamera },
     ],
   };
 }

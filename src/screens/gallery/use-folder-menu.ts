@@ -7,6 +7,7 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { quoteName } from '../../messages/format-name';
+import { t } from '../../messages/translate';
 import { getFolderPath, type Folder } from '../../lib/vault';
 import { deleteFolder, moveFolder, renameFolder } from '../../services/catalog/folder-operations';
 import { getCatalog } from '../../services/catalog/session-catalog';
@@ -25,22 +26,22 @@ export function useFolderMenu(): (folder: Folder) => void {
 
   function promptRename({ id, name }: Folder): void {
     void promptText({
-      title: 'Rename folder',
-      label: 'Folder name',
-      submitLabel: 'Save',
+      title: t('gallery.folderForm.renameTitle'),
+      label: t('gallery.folderForm.nameLabel'),
+      submitLabel: t('common.save'),
       initialValue: name,
       onSubmit: (text) => renameFolder(vault, id, text),
     });
   }
 
   async function promptMove({ id, name }: Folder): Promise<void> {
-    const choice = await pickFolder(`Move ${quoteName(name)}`, {
-      rootLabel: 'Top level',
+    const choice = await pickFolder(t('gallery.folderMenu.moveTitle', { name: quoteName(name) }), {
+      rootLabel: t('gallery.folderMenu.topLevel'),
       excludedFolderId: id,
     });
     if (!choice) return;
     await moveFolder(vault, id, choice.folder?.id ?? null);
-    showToast('Folder moved');
+    showToast(t('gallery.folderMenu.moved'));
   }
 
   async function promptDelete({ id, name, parentId }: Folder): Promise<void> {
@@ -50,18 +51,21 @@ export function useFolderMenu(): (folder: Folder) => void {
       !getCatalog(session).getItemsByFolder().has(id) &&
       !folders.some((folder) => folder.parentId === id);
     const parentName = getFolderPath(folders, parentId).pop();
-    const destination = parentName === undefined ? 'the top level' : quoteName(parentName);
+    const moveMessage =
+      parentName === undefined
+        ? t('gallery.folderMenu.contentsMoveToTopLevel')
+        : t('gallery.folderMenu.contentsMoveToParent', { name: quoteName(parentName) });
     const isConfirmed = await confirmAction({
-      title: `Delete ${quoteName(name)}?`,
-      message: isEmpty
-        ? 'This folder is empty.'
-        : `This folder is not empty. Its contents will move to ${destination}.`,
-      confirmLabel: isEmpty ? 'Delete folder' : 'Delete and move contents to parent',
+      title: t('gallery.folderMenu.deleteTitle', { name: quoteName(name) }),
+      message: isEmpty ? t('gallery.folderMenu.isEmpty') : moveMessage,
+      confirmLabel: isEmpty
+        ? t('gallery.folderMenu.deleteEmpty')
+        : t('gallery.folderMenu.deleteAndMove'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteFolder(vault, id);
-    showToast('Folder deleted');
+    showToast(t('gallery.folderMenu.deleted'));
   }
 
   return (folder) =>
@@ -71,21 +75,26 @@ export function useFolderMenu(): (folder: Folder) => void {
       actions: [
         {
           icon: 'folder-plus',
-          label: 'New subfolder',
+          label: t('gallery.folderMenu.newSubfolder'),
           isDisabled,
           onPress: () => void promptNewFolder(folder.id),
         },
-        { icon: 'edit-2', label: 'Rename', isDisabled, onPress: () => promptRename(folder) },
+        {
+          icon: 'edit-2',
+          label: t('common.rename'),
+          isDisabled,
+          onPress: () => promptRename(folder),
+        },
         {
           icon: 'corner-up-right',
-          label: 'Move',
+          label: t('common.move'),
           isDisabled,
           onPress: () => void promptMove(folder).catch(showError),
         },
-        { icon: 'share-2', label: 'Export', onPress: () => void exportFolder(folder.id) },
+        { icon: 'share-2', label: t('common.export'), onPress: () => void exportFolder(folder.id) },
         {
           icon: 'trash-2',
-          label: 'Delete',
+          label: t('common.delete'),
           isDisabled,
           isDestructive: true,
           onPress: () => void promptDelete(folder).catch(showError),

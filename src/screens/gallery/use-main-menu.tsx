@@ -9,6 +9,7 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { useGridColumns } from '../../hooks/layout/use-grid-columns';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { BROWSING_ENTRIES, UPKEEP_ENTRIES, type MenuEntry } from './menu-entries';
+import { t } from '../../messages/translate';
 
 interface MenuTileProps {
   readonly entry: MenuEntry;
@@ -18,13 +19,13 @@ interface MenuTileProps {
 function MenuTile({ entry, onPress }: MenuTileProps): ReactElement {
   return (
     <Touchable
-      aria-label={entry.label}
+      aria-label={t(entry.labelKey)}
       onPress={onPress}
       className="min-h-[72px] flex-1 items-center justify-center gap-1.5 rounded-tile bg-fill py-2"
     >
       <Icon name={entry.icon} size={22} />
       <Text variant="caption" maxFontSizeMultiplier={1.6} className="text-center font-medium">
-        {entry.label}
+        {t(entry.labelKey)}
       </Text>
     </Touchable>
   );
@@ -40,9 +41,9 @@ export function useMainMenu(): () => void {
 
   function showGridSizes(): void {
     showActions({
-      title: 'Grid size',
+      title: t('gallery.menu.gridSize'),
       actions: columnSteps.map((stepCount) => ({
-        label: `${stepCount} columns`,
+        label: t('gallery.menu.columnCount', { count: stepCount }),
         isSelected: stepCount === columnCount,
         onPress: () => setColumnCount(stepCount),
       })),
@@ -50,13 +51,21 @@ export function useMainMenu(): () => void {
   }
 
   const actions: SheetAction[] = [
-    ...UPKEEP_ENTRIES.map((entry) => ({ ...entry, onPress: () => openEntry(entry) })),
-    { icon: 'grid', label: 'Grid size', onPress: showGridSizes },
-    { icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') },
+    ...UPKEEP_ENTRIES.map((entry) => ({
+      icon: entry.icon,
+      label: t(entry.labelKey),
+      onPress: () => openEntry(entry),
+    })),
+    { icon: 'grid', label: t('gallery.menu.gridSize'), onPress: showGridSizes },
+    {
+      icon: 'settings',
+      label: t('gallery.menu.settings'),
+      onPress: () => navigation.navigate('Settings'),
+    },
   ];
 
   return () =>
-    void showSheet({ title: 'Menu' }, (closeSheet) => (
+    void showSheet({ title: t('gallery.menu.title') }, (closeSheet) => (
       <>
         <View className="flex-row gap-2 px-4 pb-2 pt-1">
           {BROWSING_ENTRIES.map((entry) => (

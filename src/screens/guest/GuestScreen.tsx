@@ -9,7 +9,8 @@ import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { GuestViewContext } from '../../hooks/session/use-guest-view';
 import { useSession } from '../../hooks/session/use-session';
-import { formatDateTime, formatNumber } from '../../messages/format';
+import { formatDateTime } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Item } from '../../lib/vault';
 import { useViewerPosition } from '../viewer/use-viewer-position';
 import { ViewerFrame } from '../viewer/ViewerFrame';
@@ -23,18 +24,18 @@ function GuestStatus({ itemIndex, itemCount }: GuestStatusProps): ReactElement {
   return (
     <FloatingSurface
       accessible
-      accessibilityHint="Leaving locks the vault."
+      accessibilityHint={t('gallery.guest.hint')}
       shape="capsule"
       className="max-w-full flex-row items-center gap-2 self-center px-3.5 py-2"
       style={{ pointerEvents: 'none' }}
     >
       <Icon name="lock" size={13} tone="accent" />
       <Text variant="footnote" maxFontSizeMultiplier={1.4}>
-        Guest view
+        {t('gallery.guest.title')}
       </Text>
       {itemCount > 1 && (
         <Text isMono variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
-          {`${formatNumber(itemIndex + 1)} of ${formatNumber(itemCount)}`}
+          {t('gallery.guest.position', { number: itemIndex + 1, total: itemCount })}
         </Text>
       )}
     </FloatingSurface>
@@ -68,7 +69,9 @@ function GuestViewer({ items }: GuestScreenProps): ReactElement | null {
       status={<GuestStatus itemIndex={position.index} itemCount={items.length} />}
       onClose={lockVault}
       onOpenCaption={() =>
-        void showSheet({ title: 'Caption' }, () => <Text className="px-6 pb-3">{caption}</Text>)
+        void showSheet({ title: t('gallery.guest.caption') }, () => (
+          <Text className="px-6 pb-3">{caption}</Text>
+        ))
       }
     />
   );

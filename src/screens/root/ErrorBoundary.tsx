@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { getErrorCode, recordError } from '../../lib/error-log';
+import { t } from '../../messages/translate';
 
 interface ErrorBoundaryProps {
   readonly onError: () => void;
@@ -34,9 +35,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     return (
       <EmptyState
         icon="alert-triangle"
-        title="Something went wrong"
-        message="The vault has been locked. Everything that was saved is still in it."
-        actions={[{ label: 'Restart', onPress: this.restartApp }]}
+        title={t('controls.crash.title')}
+        message={t('controls.crash.message')}
+        actions={[{ label: t('controls.crash.restart'), onPress: this.restartApp }]}
       />
     );
   }

@@ -3,8 +3,9 @@ import { ProgressCard } from '../../components/feedback/ProgressCard';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
-import { formatBytes, formatDuration, formatNumber } from '../../messages/format';
+import { formatBytes, formatDuration } from '../../messages/format';
 import { describeOperationTitle } from '../../messages/operation-messages';
+import { t } from '../../messages/translate';
 import { getOperationStore } from '../../services/operations/resumable-operations';
 import type { OperationStatus } from '../../services/session/operation-runner';
 import type { UnlockedSession } from '../../services/session/unlocked-session';
@@ -18,10 +19,17 @@ const MAX_PROGRESS_CARD_COUNT = 2;
 function formatStatistics({ progress, bytesPerSecond, remainingMs }: OperationStatus): string {
   const parts: string[] = [];
   if (progress && progress.totalCount > 0) {
-    parts.push(`${formatNumber(progress.completedCount)} of ${formatNumber(progress.totalCount)}`);
+    parts.push(
+      t('controls.progress.position', {
+        completed: progress.completedCount,
+        total: progress.totalCount,
+      }),
+    );
   }
-  if (bytesPerSecond !== null) parts.push(`${formatBytes(Math.round(bytesPerSecond))}/s`);
-  if (remainingMs !== null) parts.push(`${formatDuration(remainingMs + 999)} left`);
+  if (bytesPerSecond !== null)
+    parts.push(t('controls.progress.speed', { size: formatBytes(Math.round(bytesPerSecond)) }));
+  if (remainingMs !== null)
+    parts.push(t('controls.progress.timeLeft', { duration: formatDuration(remainingMs + 999) }));
   return parts.join(' · ');
 }
 

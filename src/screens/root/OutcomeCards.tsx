@@ -17,6 +17,7 @@ import {
 } from '../../services/operations/resumable-operations';
 import { findOperationView } from '../features';
 import type { OperationView, OutcomeHost } from '../operation-view';
+import { t } from '../../messages/translate';
 
 const SUCCESS_DURATION_MS = 8000;
 
@@ -35,7 +36,7 @@ function describeOutcome(view: OperationView, host: OutcomeHost): OutcomeDescrip
     return view.describeOutcome(host.record.outcome, host);
   } catch (error) {
     recordError('describeOutcome', getErrorCode(error));
-    return { tone: 'failure', title: 'A result could not be shown' };
+    return { tone: 'failure', title: t('controls.outcome.unavailable') };
   }
 }
 
@@ -47,9 +48,12 @@ function describeRecord(host: OutcomeHost, routeName: string): OutcomeDescriptio
   if (!description) return null;
   const actions = [...(description.actions ?? [])];
   const openDetails = createDetailsHandler(navigation, record);
-  if (openDetails) actions.unshift({ label: 'Details', onPress: openDetails });
+  if (openDetails) actions.unshift({ label: t('common.details'), onPress: openDetails });
   if (record.status === 'stopped') {
-    actions.push({ label: 'Continue', onPress: () => void continueOperation(session, record.id) });
+    actions.push({
+      label: t('common.continue'),
+      onPress: () => void continueOperation(session, record.id),
+    });
   }
   return { ...description, actions };
 }

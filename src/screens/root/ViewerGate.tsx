@@ -5,6 +5,7 @@ import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useItem } from '../../hooks/vault/use-item';
 import { useLoadState } from '../../hooks/vault/use-load-state';
+import { t } from '../../messages/translate';
 
 interface ViewerGateProps {
   readonly itemId: string;
@@ -29,8 +30,8 @@ export function ViewerGate({ itemId, children }: ViewerGateProps): ReactNode {
 
   if (isOpen) return children;
   return (
-    <MediaScreen title="Loading" onClose={() => navigation.goBack()}>
-      <LoadingState label="Returning to where you were" />
+    <MediaScreen title={t('common.loading')} onClose={() => navigation.goBack()}>
+      <LoadingState label={t('controls.navigation.returning')} />
     </MediaScreen>
   );
 }

@@ -79,7 +79,7 @@ export function ChangePasswordScreen({
       />
       <NewPasswordFields
         ref={newPasswordRef}
-        label="New password"
+        isReplacement
         value={newPassword}
         onChange={setNewPassword}
         areErrorsShown={areErrorsShown}
