@@ -6,7 +6,7 @@ import {
   createYearSections,
   type Section,
 } from '../../lib/catalog/sections';
-import { formatMonth } from '../../messages/format';
+import { formatMonth, formatYear } from '../../messages/format';
 import { t } from '../../messages/translate';
 import type { Item, VaultProperties } from '../../lib/vault';
 
@@ -35,7 +35,7 @@ export const GROUPINGS: Readonly<Record<GridQuery['type'], Grouping>> = {
   onThisDay: {
     isTimelineOrder: true,
     createSections: createYearSections,
-    getTitle: ({ key }) => String(new Date(key).getFullYear()),
+    getTitle: ({ key }) => formatYear(key),
   },
   recentlyDeleted: {
     isTimelineOrder: false,

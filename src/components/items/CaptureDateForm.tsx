@@ -1,8 +1,9 @@
 import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatCalendarDate, formatDateRange } from '../../lib/catalog/calendar-date';
+import { formatCalendarDate } from '../../lib/catalog/calendar-date';
 import { t } from '../../messages/translate';
+import { formatDateRange } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import type { CaptureDate } from '../../services/catalog/item-operations';
 import { Button } from '../controls/Button';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Calendar } from '../../components/calendar/Calendar';
 import { Text } from '../../components/primitives/Text';
-import { formatDateRange } from '../../lib/catalog/calendar-date';
 import type { DateRange } from '../../lib/catalog/item-query';
 import { t } from '../../messages/translate';
+import { formatDateRange } from '../../messages/format';
 
 interface DateRangeFormProps {
   readonly initialRange: DateRange | null;

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -6,11 +5,12 @@ import { ItemCollection } from '../../components/items/ItemCollection';
 import { Screen } from '../../components/layout/Screen';
 import { useToday } from '../../hooks/app/use-today';
 import { t } from '../../messages/translate';
+import { formatDayAndMonth } from '../../messages/format';
 
 export function OnThisDayScreen(): ReactElement {
   const date = useToday();
   return (
-    <Screen title={t('gallery.onThisDay.title')} subtitle={format(parseISO(date), 'd MMMM')}>
+    <Screen title={t('gallery.onThisDay.title')} subtitle={formatDayAndMonth(parseISO(date))}>
       <ItemCollection
         query={{ type: 'onThisDay', date }}
         emptyState={

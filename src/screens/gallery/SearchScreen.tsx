@@ -10,7 +10,6 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
-import { formatDateRange } from '../../lib/catalog/calendar-date';
 import type { SearchFilter } from '../../lib/catalog/item-query';
 import type { SearchQuery } from '../../lib/catalog/search/search-criteria';
 import { MAX_ITEM_NAME_LENGTH } from '../../lib/vault';
@@ -21,6 +20,7 @@ import { SEARCH_FIELD_CLASS } from './SearchButton';
 import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 import { t } from '../../messages/translate';
+import { formatDateRange } from '../../messages/format';
 
 const EMPTY_QUERY: SearchQuery = { type: 'search', text: '', filters: [], dateRange: null };
 
