@@ -1,10 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { UnmergedField } from '../lib/catalog/duplicates/keep-choice';
 import { groupBy } from '../lib/group-by';
-import { formatCount, formatDate } from './format';
-import { formatFolderPath, quoteName } from './format-name';
 import { getFolderPath, type VaultIndex } from '../lib/vault';
-import { formatList } from './list-messages';
+import { formatDate } from './format';
+import { formatFolderPath, quoteName } from './format-name';
+import { formatList, joinSentences } from './list-messages';
+import { t } from './translate';
+
+type ListedType = 'name' | 'date' | 'person' | 'album' | 'expiry';
 
 function describeEdits(
   fields: readonly UnmergedField[],
@@ -13,63 +16,53 @@ function describeEdits(
   const fieldsByType = groupBy(fields, ({ type }) => type);
 
   function listValues<Value>(
-    type: UnmergedField['type'],
-    noun: string,
+    type: ListedType,
     getValue: (field: UnmergedField) => Value,
     formatValue: (value: Value) => string,
-  ): string[] {
+  ): string | null {
     const values = [...new Set(fieldsByType.get(type)?.map(getValue))];
-    if (values.length === 0) return [];
-    return [`the ${noun}${values.length > 1 ? 's' : ''} ${formatList(values, formatValue)}`];
+    if (values.length === 0) return null;
+    const count = values.length;
+    return t(`duplicates.unmerged.${type}`, { count, values: formatList(values, formatValue) });
   }
 
-  function countFields(type: UnmergedField['type'], noun: string): string[] {
-    const fieldCount = fieldsByType.get(type)?.length;
-    return fieldCount ? [fieldCount === 1 ? `a ${noun}` : formatCount(fieldCount, noun)] : [];
+  function countFields(type: Exclude<UnmergedField['type'], ListedType | 'folder'>): string | null {
+    const count = fieldsByType.get(type)?.length;
+    return count ? t(`duplicates.unmerged.${type}`, { count }) : null;
   }
 
   const getPersonName = ({ personId }: UnmergedField): string =>
     persons.find(({ id }) => id === personId)?.name ?? '';
   const getAlbumName = ({ albumId }: UnmergedField): string =>
     albums.find(({ id }) => id === albumId)?.name ?? '';
-  const phrases = [
-    ...listValues('name', 'name', ({ item }) => item.name, quoteName),
-    ...listValues(
-      'date',
-      'date',
-      ({ item }) => new Date(item.timelineMs).setHours(0, 0, 0, 0),
-      formatDate,
-    ),
-    ...listValues('person', 'face name', getPersonName, quoteName),
-    ...listValues('album', 'album', getAlbumName, quoteName),
-    ...countFields('caption', 'caption'),
-    ...listValues(
-      'expiry',
-      'expiry date',
-      ({ item }) => parseISO(item.expiresOn!).getTime(),
-      formatDate,
-    ),
-    ...countFields('motion', 'motion video'),
-    ...countFields('link', 'Trace link'),
-    ...countFields('favorite', 'favourite mark'),
-    ...countFields('document', 'document mark'),
-    ...countFields('pin', 'pin'),
-  ];
-  return phrases.length > 0 ? `Not carried over: ${phrases.join('; ')}.` : null;
+  const list = [
+    listValues('name', ({ item }) => item.name, quoteName),
+    listValues('date', ({ item }) => new Date(item.timelineMs).setHours(0, 0, 0, 0), formatDate),
+    listValues('person', getPersonName, quoteName),
+    listValues('album', getAlbumName, quoteName),
+    countFields('caption'),
+    listValues('expiry', ({ item }) => parseISO(item.expiresOn!).getTime(), formatDate),
+    ...(['motion', 'link', 'favorite', 'document', 'pin'] as const).map(countFields),
+  ]
+    .filter(Boolean)
+    .join(t('duplicates.unmerged.separator'));
+  return list === '' ? null : t('duplicates.unmerged.summary', { list });
 }
 
 /** Folders are ordered by their number of removed items. */
 function describeFolders(fields: readonly UnmergedField[], { folders }: VaultIndex): string | null {
   const folderFields = fields.filter(({ type }) => type === 'folder');
-  if (folderFields.length === 0) return null;
+  const count = folderFields.length;
+  if (count === 0) return null;
   const folderIds = [...groupBy(folderFields, ({ item }) => item.folderId)]
     .sort(([, left], [, right]) => right.length - left.length)
     .map(([folderId]) => folderId);
-  const paths = formatList(folderIds, (id) => `“${formatFolderPath(getFolderPath(folders, id))}”`);
-  const itemCount = formatCount(folderFields.length, 'item');
+  const paths = formatList(folderIds, (id) =>
+    t('common.quotedName', { name: formatFolderPath(getFolderPath(folders, id)) }),
+  );
   return folderIds.length === 1
-    ? `The folder ${paths} loses ${itemCount}.`
-    : `The folders ${paths} lose ${itemCount}.`;
+    ? t('duplicates.confirmation.folderLoses', { folder: paths, count })
+    : t('duplicates.confirmation.foldersLose', { folders: paths, count });
 }
 
 /** At most two sentences, however many `fields` there are. */
@@ -77,5 +70,5 @@ export function describeUnmergedFields(
   fields: readonly UnmergedField[],
   index: VaultIndex,
 ): string {
-  return [describeFolders(fields, index), describeEdits(fields, index)].filter(Boolean).join(' ');
+  return joinSentences([describeFolders(fields, index), describeEdits(fields, index)]);
 }

@@ -1,5 +1,6 @@
 import type { CameraDetails } from '../lib/media/metadata/camera-details';
 import { formatNumber } from './format';
+import { t } from './translate';
 
 /** Cameras show longer times as decimals: 1/4 s, but 0.3 s. */
 const MAX_FRACTION_SEC = 0.25;
@@ -7,9 +8,8 @@ const MAX_FRACTION_SEC = 0.25;
 const formatTenths = (value: number): string => formatNumber(Math.round(value * 10) / 10);
 
 function formatExposureTime(timeSec: number): string {
-  return timeSec > MAX_FRACTION_SEC
-    ? `${formatTenths(timeSec)} s`
-    : `1/${Math.round(1 / timeSec)} s`;
+  const time = timeSec > MAX_FRACTION_SEC ? formatTenths(timeSec) : `1/${Math.round(1 / timeSec)}`;
+  return t('viewer.exposure.seconds', { time });
 }
 
 /** "1/250 s · f/2.8 · ISO 160 · 23 mm", without the unknown parts. */
@@ -17,9 +17,9 @@ export function formatExposure(details: CameraDetails): string {
   const { exposureTimeSec, fNumber, iso, focalLengthMm } = details;
   return [
     exposureTimeSec && formatExposureTime(exposureTimeSec),
-    fNumber && `f/${formatTenths(fNumber)}`,
-    iso && `ISO ${iso}`,
-    focalLengthMm && `${formatTenths(focalLengthMm)} mm`,
+    fNumber && t('viewer.exposure.aperture', { fNumber: formatTenths(fNumber) }),
+    iso && t('viewer.exposure.iso', { iso: String(iso) }),
+    focalLengthMm && t('viewer.exposure.focalLength', { length: formatTenths(focalLengthMm) }),
   ]
     .filter(Boolean)
     .join(' · ');

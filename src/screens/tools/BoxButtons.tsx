@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { moveBox, scaleBox, type Box } from '../../lib/media/box-geometry';
+import { t } from '../../messages/translate';
 
 const MOVE_SHARE = 0.1;
 const SCALE_FACTOR = 1.1;
 const MIN_BOX_SHARE = 0.01;
 
 const MOVES = [
-  { icon: 'arrow-left', label: 'Move left', x: -1, y: 0 },
-  { icon: 'arrow-up', label: 'Move up', x: 0, y: -1 },
-  { icon: 'arrow-down', label: 'Move down', x: 0, y: 1 },
-  { icon: 'arrow-right', label: 'Move right', x: 1, y: 0 },
+  { icon: 'arrow-left', labelKey: 'tools.box.moveLeft', x: -1, y: 0 },
+  { icon: 'arrow-up', labelKey: 'tools.box.moveUp', x: 0, y: -1 },
+  { icon: 'arrow-down', labelKey: 'tools.box.moveDown', x: 0, y: 1 },
+  { icon: 'arrow-right', labelKey: 'tools.box.moveRight', x: 1, y: 0 },
 ] as const;
 
 interface BoxButtonsProps {
@@ -23,10 +24,11 @@ interface BoxButtonsProps {
 export function BoxButtons({ box, onChange }: BoxButtonsProps): ReactElement {
   return (
     <View className="flex-row justify-between">
-      {MOVES.map(({ x, y, ...button }) => (
+      {MOVES.map(({ icon, labelKey, x, y }) => (
         <IconButton
-          key={button.label}
-          {...button}
+          key={icon}
+          icon={icon}
+          label={t(labelKey)}
           onPress={() =>
             onChange(moveBox(box, { x: x * MOVE_SHARE * box.w, y: y * MOVE_SHARE * box.h }))
           }
@@ -34,13 +36,13 @@ export function BoxButtons({ box, onChange }: BoxButtonsProps): ReactElement {
       ))}
       <IconButton
         icon="minimize-2"
-        label="Smaller"
+        label={t('tools.box.smaller')}
         isDisabled={Math.min(box.w, box.h) <= MIN_BOX_SHARE}
         onPress={() => onChange(scaleBox(box, 1 / SCALE_FACTOR))}
       />
       <IconButton
         icon="maximize-2"
-        label="Larger"
+        label={t('tools.box.larger')}
         onPress={() => onChange(scaleBox(box, SCALE_FACTOR))}
       />
     </View>

@@ -1,10 +1,16 @@
 import type { Derivation, Item } from '../../lib/vault';
+import type { LabelKey } from '../../messages/message-types';
+import { t } from '../../messages/translate';
 
-export const DERIVATION_LABELS: Readonly<Record<Derivation, string>> = {
-  edit: 'Edited copy',
-  enhance: 'Enhanced copy',
-  trace: 'Trace photo',
+const DERIVATION_KEYS: Readonly<Partial<Record<Derivation, LabelKey>>> = {
+  edit: 'tools.derivation.edit',
+  enhance: 'tools.derivation.enhance',
+  trace: 'tools.derivation.trace',
 };
+
+export function describeDerivation(derivation: Derivation): string {
+  return t(DERIVATION_KEYS[derivation] ?? 'tools.derivation.unknown');
+}
 
 export function formatResolution({ width, height }: Pick<Item, 'width' | 'height'>): string | null {
   return width && height ? `${width}×${height}` : null;

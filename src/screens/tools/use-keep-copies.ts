@@ -4,7 +4,6 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import type { KeepChoice } from '../../lib/catalog/duplicates/keep-choice';
-import { formatCount } from '../../messages/format';
 import { quoteName } from '../../messages/format-name';
 import {
   keepCopies,
@@ -14,6 +13,8 @@ import {
 import { UserFacingError } from '../../messages/error-message';
 import type { OperationContext } from '../../services/session/vault-session';
 import { describeUnmergedFields } from '../../messages/duplicate-messages';
+import { t } from '../../messages/translate';
+import { joinSentences } from '../../messages/list-messages';
 
 interface KeepRequest {
   readonly getChoices: (context: OperationContext) => KeepChoice[] | Promise<KeepChoice[]>;
@@ -35,24 +36,25 @@ export function useKeepCopies(): KeepCopies {
   const [isKeeping, setIsKeeping] = useState(false);
 
   function reportResult({ removedCount, damagedItems, undoChanges }: KeepResult): void {
-    const sentences = [
-      removedCount > 0 && `${formatCount(removedCount, 'item')} moved to Recently deleted`,
+    const parts = [
+      removedCount > 0 && t('duplicates.result.removed', { count: removedCount }),
       damagedItems.length === 1 &&
-        `${quoteName(damagedItems[0]!.name)} is damaged: keep another copy`,
+        t('duplicates.result.damagedItem', { name: quoteName(damagedItems[0]!.name) }),
       damagedItems.length > 1 &&
-        `${formatCount(damagedItems.length, 'item')} are damaged: keep other copies`,
+        t('duplicates.result.damagedItems', { count: damagedItems.length }),
     ];
-    const message = sentences.filter(Boolean).join('. ');
+    const message = parts.filter(Boolean).join(' · ');
     if (removedCount > 0) {
-      showToast(message, { label: 'Undo', onPress: () => void undoChanges().catch(showError) });
+      showToast(message, {
+        label: t('common.undo'),
+        onPress: () => void undoChanges().catch(showError),
+      });
     } else {
-      showError(
-        new UserFacingError(message || 'One of these has been deleted, so nothing was removed.'),
-      );
+      showError(new UserFacingError(message || t('duplicates.result.alreadyDeleted')));
     }
   }
 
-  async function applyChoices({ getChoices, message = '' }: KeepRequest): Promise<boolean> {
+  async function applyChoices({ getChoices, message }: KeepRequest): Promise<boolean> {
     const { vault } = session;
     setIsKeeping(true);
     try {
@@ -71,14 +73,16 @@ export function useKeepCopies(): KeepCopies {
         },
       );
       const removedCount = choices.reduce((sum, choice) => sum + choice.removedItems.length, 0);
-      const confirmationMessage =
-        `${message} ${describeUnmergedFields(unmergedFields, vault.getIndex())}`.trim();
+      const confirmationMessage = joinSentences([
+        message,
+        describeUnmergedFields(unmergedFields, vault.getIndex()),
+      ]);
       const isConfirmed =
         confirmationMessage === '' ||
         (await confirmAction({
-          title: `Remove ${formatCount(removedCount, 'item')}?`,
+          title: t('duplicates.confirmation.title', { count: removedCount }),
           message: confirmationMessage,
-          confirmLabel: 'Move to Recently deleted',
+          confirmLabel: t('duplicates.confirmation.confirm'),
           isDestructive: true,
         }));
       if (!isConfirmed) return false;

@@ -3,6 +3,7 @@ import { useSession } from '../../hooks/session/use-session';
 import type { CameraDetails } from '../../lib/media/metadata/camera-details';
 import { getErrorMessage } from '../../messages/error-message';
 import { formatExposure } from '../../messages/exposure-messages';
+import { t } from '../../messages/translate';
 import { readCameraDetails } from '../../services/media/read-camera-details';
 import { InfoSection } from './InfoSection';
 
@@ -22,11 +23,15 @@ export function CameraSection({ itemId }: { readonly itemId: string }): ReactEle
 
   return (
     <InfoSection
-      title="Taken with"
+      title={t('viewer.info.cameraTitle')}
       facts={[
-        { label: 'Camera', value: details?.camera ?? errorMessage },
-        { label: 'Lens', value: details && details.lens },
-        { label: 'Exposure', value: details && formatExposure(details), isMono: true },
+        { label: t('viewer.info.camera'), value: details?.camera ?? errorMessage },
+        { label: t('viewer.info.lens'), value: details && details.lens },
+        {
+          label: t('viewer.info.exposure'),
+          value: details && formatExposure(details),
+          isMono: true,
+        },
       ]}
     />
   );

@@ -4,14 +4,14 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { isPaper } from '../../lib/catalog/papers/paper-type';
-import { formatNumber } from '../../messages/format';
 import { MAX_CAPTION_LENGTH, type Item } from '../../lib/vault';
 import { getErrorMessage } from '../../messages/error-message';
+import { t } from '../../messages/translate';
+import { joinSentences } from '../../messages/list-messages';
 import { getCaptionDrafts } from '../../services/catalog/caption-drafts';
 
 /** An unplug or a killed process loses only what was typed since the last pause this long. */
 const SAVE_DELAY_MS = 1000;
-const LIMIT_MESSAGE = `The limit is ${formatNumber(MAX_CAPTION_LENGTH)} characters.`;
 
 /** Saves when typing pauses, when it is closed in any way, and on a lock. */
 export function CaptionField({ item }: { readonly item: Item }): ReactElement | null {
@@ -25,7 +25,8 @@ export function CaptionField({ item }: { readonly item: Item }): ReactElement | 
     const timer = setTimeout(() => {
       saveDrafts().then(
         () => setErrorMessage(null),
-        (error: unknown) => setErrorMessage(`Not saved. ${getErrorMessage(error)}`),
+        (error: unknown) =>
+          setErrorMessage(joinSentences([t('viewer.caption.notSaved'), getErrorMessage(error)])),
       );
     }, SAVE_DELAY_MS);
     return () => clearTimeout(timer);
@@ -33,17 +34,23 @@ export function CaptionField({ item }: { readonly item: Item }): ReactElement | 
   useEffect(() => () => void saveDrafts().catch(showError), [saveDrafts, showError]);
 
   if (!isWritable && text === '') return null;
+  const limitMessage =
+    text.length >= MAX_CAPTION_LENGTH
+      ? t('viewer.caption.limit', { count: MAX_CAPTION_LENGTH })
+      : null;
   return (
     <TextField
       multiline
-      label={isPaper(item) ? 'Note' : 'Caption'}
-      placeholder={isPaper(item) ? 'Add a note' : 'Add a caption'}
+      label={isPaper(item) ? t('viewer.caption.noteLabel') : t('viewer.caption.label')}
+      placeholder={
+        isPaper(item) ? t('viewer.caption.notePlaceholder') : t('viewer.caption.placeholder')
+      }
       readOnly={!isWritable}
       maxLength={MAX_CAPTION_LENGTH}
       textAlignVertical="top"
       style={{ minHeight: 60, maxHeight: 126 }}
       value={text}
-      errorMessage={errorMessage ?? (text.length >= MAX_CAPTION_LENGTH ? LIMIT_MESSAGE : null)}
+      errorMessage={errorMessage ?? limitMessage}
       onChangeText={(nextText) => {
         texts.set(item.id, nextText);
         setText(nextText);

@@ -17,19 +17,22 @@ import {
 } from '../../messages/format';
 import { formatFolderPath, isolateName } from '../../messages/format-name';
 import { getFolderPath, type Derivation, type Item } from '../../lib/vault';
+import type { LabelKey } from '../../messages/message-types';
 import { formatPlace } from '../../messages/place-messages';
 import { describeTextState } from '../../messages/text-messages';
+import { t } from '../../messages/translate';
+import { joinPhrases } from '../../messages/list-messages';
 import { CameraSection } from './CameraSection';
 import { CaptionField } from './CaptionField';
 import { InfoSection } from './InfoSection';
 
-const DERIVATION_LABELS: Readonly<Record<Derivation, string>> = {
-  edit: 'Edited from',
-  enhance: 'Enhanced from',
-  trace: 'Traced from',
+const SOURCE_KEYS: Readonly<Partial<Record<Derivation, LabelKey>>> = {
+  edit: 'viewer.source.edit',
+  enhance: 'viewer.source.enhance',
+  trace: 'viewer.source.trace',
 };
 
-const formatNames = (names: readonly string[]): string => names.map(isolateName).join(', ');
+const formatNames = (names: readonly string[]): string => joinPhrases(names.map(isolateName));
 
 interface ItemInfoProps {
   readonly item: Item;
@@ -42,7 +45,8 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
   const albums = useVaultIndex((index) => index.albums);
   const albumNames = getItemAlbums(albums, item).map(({ name }) => name);
   const source = useItem(item.derivedFromId);
-  const derivationLabel = derivation && DERIVATION_LABELS[derivation];
+  const sourceKey = derivation && SOURCE_KEYS[derivation];
+  const derivationLabel = sourceKey && t(sourceKey);
   const place = findPlace(item);
   const size = getDisplayedSize(item);
 
@@ -50,34 +54,48 @@ export function ItemInfo({ item, onOpenSource }: ItemInfoProps): ReactElement {
     <View className="gap-4.5 px-6 pt-2">
       <CaptionField item={item} />
       <InfoSection
-        title="Details"
+        title={t('common.details')}
         facts={[
-          { label: 'Taken', value: capturedAt && formatDateTime(item.timelineMs) },
-          { label: 'Expiry date', value: item.expiresOn && formatDate(parseISO(item.expiresOn)) },
-          { label: 'Place', value: place && formatPlace(place) },
-          { label: 'Albums', value: formatNames(albumNames) },
-          { label: 'Folder', value: formatFolderPath(getFolderPath(folders, item.folderId)) },
-          { label: 'Keywords', value: formatNames(item.keywords) },
+          { label: t('viewer.info.taken'), value: capturedAt && formatDateTime(item.timelineMs) },
+          {
+            label: t('viewer.info.expiryDate'),
+            value: item.expiresOn && formatDate(parseISO(item.expiresOn)),
+          },
+          { label: t('viewer.info.place'), value: place && formatPlace(place) },
+          { label: t('common.albums'), value: formatNames(albumNames) },
+          {
+            label: t('viewer.info.folder'),
+            value: formatFolderPath(getFolderPath(folders, item.folderId)),
+          },
+          { label: t('viewer.info.keywords'), value: formatNames(item.keywords) },
           ...(derivationLabel && !source
-            ? [{ label: derivationLabel, value: 'A deleted photo' }]
+            ? [{ label: derivationLabel, value: t('viewer.info.deletedSource') }]
             : []),
         ]}
       />
       <CameraSection itemId={item.id} />
       <InfoSection
-        title="File"
+        title={t('viewer.info.fileTitle')}
         facts={[
-          { label: 'Format', value: item.mime, isMono: true },
-          { label: 'Size', value: formatBytes(item.sizeBytes), isMono: true },
+          { label: t('viewer.info.format'), value: item.mime, isMono: true },
+          { label: t('viewer.info.size'), value: formatBytes(item.sizeBytes), isMono: true },
           {
-            label: 'Pages',
+            label: t('viewer.info.pages'),
             value: item.pageCount ? formatNumber(item.pageCount) : null,
             isMono: true,
           },
-          { label: 'Text', value: describeTextState(item) },
-          { label: 'Dimensions', value: size && `${size.width} × ${size.height}`, isMono: true },
-          { label: 'Length', value: durationMs ? formatDuration(durationMs) : null, isMono: true },
-          { label: 'Added', value: formatDateTime(Date.parse(item.addedAt)) },
+          { label: t('viewer.info.text'), value: describeTextState(item) },
+          {
+            label: t('viewer.info.dimensions'),
+            value: size && `${size.width} × ${size.height}`,
+            isMono: true,
+          },
+          {
+            label: t('viewer.info.duration'),
+            value: durationMs ? formatDuration(durationMs) : null,
+            isMono: true,
+          },
+          { label: t('viewer.info.added'), value: formatDateTime(Date.parse(item.addedAt)) },
         ]}
       />
       {derivationLabel && source && (

@@ -7,6 +7,7 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { playHaptic } from '../../hooks/feedback/haptics';
 import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
+import { t } from '../../messages/translate';
 import { MotionVideo } from './MotionVideo';
 import type { PageProps } from './page-props';
 import { PageControls } from './PageControls';
@@ -23,7 +24,7 @@ function MotionButton({
 }): ReactElement {
   return (
     <Touchable
-      aria-label={isPlaying ? 'Stop motion' : 'Play motion'}
+      aria-label={isPlaying ? t('viewer.motion.stop') : t('viewer.motion.play')}
       onPress={onPress}
       className="min-h-11 justify-center self-center"
     >
@@ -31,7 +32,7 @@ function MotionButton({
         <View className="min-h-8 flex-row items-center gap-1.5 px-3.5">
           <Icon name={isPlaying ? 'stop-circle' : 'disc'} size={14} />
           <Text variant="footnote" maxFontSizeMultiplier={1.4} className="font-medium">
-            Motion
+            {t('viewer.motion.label')}
           </Text>
         </View>
       </FloatingSurface>

@@ -6,6 +6,7 @@ import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useSession } from '../../hooks/session/use-session';
+import { t } from '../../messages/translate';
 import type { PdfViewHandle } from '../../ports/pdf-view';
 import { getLastPages } from '../../services/papers/last-pages';
 import { readItemPages } from '../../services/text/item-pages';
@@ -50,12 +51,12 @@ export function PdfContent(props: OpenPageProps): ReactElement {
 
   async function promptPassword(): Promise<void> {
     const text = await promptText({
-      title: 'Open protected PDF',
+      title: t('viewer.pdf.promptTitle'),
       message: item.name,
-      label: 'PDF password',
-      submitLabel: 'Open',
+      label: t('viewer.pdf.passwordLabel'),
+      submitLabel: t('common.open'),
       isPassword: true,
-      validate: (value) => (value === '' ? 'Enter the password.' : null),
+      validate: (value) => (value === '' ? t('viewer.pdf.passwordRequired') : null),
     });
     if (text === null) return;
     setPassword(text);
@@ -73,9 +74,11 @@ export function PdfContent(props: OpenPageProps): ReactElement {
     return (
       <EmptyState
         icon="lock"
-        title={password === null ? 'This PDF is protected' : 'Wrong PDF password'}
-        message="It has a password of its own, separate from your vault’s."
-        actions={[{ label: 'Enter password', onPress: () => void promptPassword() }]}
+        title={
+          password === null ? t('viewer.pdf.protectedTitle') : t('viewer.pdf.wrongPasswordTitle')
+        }
+        message={t('viewer.pdf.protectedMessage')}
+        actions={[{ label: t('viewer.pdf.enterPassword'), onPress: () => void promptPassword() }]}
       />
     );
   }

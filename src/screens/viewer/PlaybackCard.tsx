@@ -7,6 +7,7 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { clampNumber } from '../../lib/numbers';
 import { formatDuration, formatNumber } from '../../messages/format';
+import { t } from '../../messages/translate';
 
 /** The slider allocates an array entry per step on every render, so its range is fixed. */
 const SLIDER_STEP_COUNT = 1000;
@@ -34,7 +35,7 @@ function SpeedButton({ speed, onSpeedChange }: Playback): ReactElement {
   const speedText = `${formatNumber(speed)}×`;
   return (
     <Touchable
-      aria-label={`Speed ${speedText}`}
+      aria-label={t('viewer.playback.speed', { speed: speedText })}
       onPress={() => onSpeedChange(SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length]!)}
       className="h-11 w-11 items-center justify-center"
     >
@@ -66,18 +67,18 @@ function TransportButtons(playback: Playback): ReactElement {
       <IconButton
         variant="plain"
         icon="rewind"
-        label={`Skip back ${SKIP_SEC} seconds`}
+        label={t('viewer.playback.skipBack', { count: SKIP_SEC })}
         onPress={() => skipPlayback(-SKIP_SEC)}
       />
       <IconButton
         icon={isPlaying ? 'pause' : 'play'}
-        label={isPlaying ? 'Pause' : 'Play'}
+        label={isPlaying ? t('viewer.playback.pause') : t('viewer.playback.play')}
         onPress={togglePlayback}
       />
       <IconButton
         variant="plain"
         icon="fast-forward"
-        label={`Skip forward ${SKIP_SEC} seconds`}
+        label={t('viewer.playback.skipForward', { count: SKIP_SEC })}
         onPress={() => skipPlayback(SKIP_SEC)}
       />
     </View>
@@ -94,7 +95,7 @@ export function PlaybackCard(playback: Playback): ReactElement {
   const timeline = (
     <>
       <Slider
-        label="Position"
+        label={t('viewer.playback.position')}
         className="flex-1 px-2"
         minimumValue={0}
         maximumValue={SLIDER_STEP_COUNT}
@@ -123,14 +124,14 @@ export function PlaybackCard(playback: Playback): ReactElement {
       <IconButton
         variant="plain"
         icon={isMuted ? 'volume-x' : 'volume-2'}
-        label={isMuted ? 'Unmute' : 'Mute'}
+        label={isMuted ? t('viewer.playback.unmute') : t('viewer.playback.mute')}
         onPress={() => playback.onMutedChange(!isMuted)}
       />
       {onRotateScreen && (
         <IconButton
           variant="plain"
           icon={width > height ? 'minimize' : 'maximize'}
-          label="Rotate screen"
+          label={t('viewer.playback.rotateScreen')}
           onPress={onRotateScreen}
         />
       )}

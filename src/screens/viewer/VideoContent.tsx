@@ -8,6 +8,7 @@ import { Spinner } from '../../components/feedback/Spinner';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useStore } from '../../hooks/app/use-store';
 import { useSession } from '../../hooks/session/use-session';
+import { t } from '../../messages/translate';
 import { createItemPreview } from '../../services/preview/create-item-preview';
 import { defineSessionState } from '../../services/session/session-state';
 import { createStore } from '../../services/store';
@@ -107,13 +108,13 @@ export function VideoContent(props: OpenPageProps): ReactElement {
       </RotatedView>
       <TapArea onTap={onTap} />
       <PassThroughView className="absolute inset-0 items-center justify-center">
-        {isLoading && <Spinner size="large" label="Loading" />}
+        {isLoading && <Spinner size="large" label={t('common.loading')} />}
         {!isLoading && !isPlaying && !isSlideshow && positionSec === 0 && (
           <IconButton
             variant="floating"
             size={72}
             icon="play"
-            label="Start video"
+            label={t('viewer.playback.startVideo')}
             onPress={() => player.play()}
           />
         )}

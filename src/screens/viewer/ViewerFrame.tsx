@@ -12,6 +12,7 @@ import { getDocumentFormat } from '../../lib/documents/document-format';
 import type { Item } from '../../lib/vault';
 import { isSlide } from '../../lib/viewer/slideshow';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
+import { t } from '../../messages/translate';
 import { createStore } from '../../services/store';
 import { CaptionLine } from './CaptionLine';
 import { HeaderToolbar } from './HeaderToolbar';
@@ -40,22 +41,22 @@ function createViewActions(
   if (!previousItem && !nextItem) return pageActions;
   const slideshowAction: TileAction = {
     icon: 'play-circle',
-    label: 'Slideshow',
+    label: t('viewer.menu.slideshow'),
     isDisabled: !nextItem,
     onPress: () => setIsSlideshow(true),
   };
   return [
     {
       icon: 'chevron-left',
-      label: 'Previous item',
-      shortLabel: 'Previous',
+      label: t('viewer.menu.previousItem'),
+      shortLabel: t('viewer.menu.previous'),
       isDisabled: !previousItem,
       onPress: () => selectPage(pageOffset - 1),
     },
     {
       icon: 'chevron-right',
-      label: 'Next item',
-      shortLabel: 'Next',
+      label: t('viewer.menu.nextItem'),
+      shortLabel: t('viewer.menu.next'),
       isDisabled: !nextItem,
       onPress: () => selectPage(pageOffset + 1),
     },
@@ -174,7 +175,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
           />
           {isSlideshow && (
             <Touchable
-              aria-label="Stop slideshow"
+              aria-label={t('viewer.slideshow.stop')}
               onPress={() => paging.setIsSlideshow(false)}
               className="absolute inset-0"
             />

@@ -12,6 +12,7 @@ import { useMediaUri } from '../../hooks/vault/use-media-uri';
 import { useThumbnailUri } from '../../hooks/vault/use-thumbnail-uri';
 import { getDocumentFormat } from '../../lib/documents/document-format';
 import { formatBytes } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Item } from '../../lib/vault';
 import { isUnfinishedVideo } from '../../services/capture/describe-capture';
 import { MediaProcessingError } from '../../services/media/media-error';
@@ -74,7 +75,7 @@ function OpenedPage({
       {(uri === null || item.kind !== 'pdf') && <Poster item={item} />}
       {isOpen && uri === null && item.kind === 'pdf' && (
         <View className="absolute inset-x-0 bottom-1/4">
-          <Spinner label="Loading" />
+          <Spinner label={t('common.loading')} />
         </View>
       )}
       {uri !== null && (

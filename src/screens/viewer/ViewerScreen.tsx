@@ -11,7 +11,8 @@ import {
 import { useItems } from '../../hooks/vault/use-items';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { getRemainingDayCount } from '../../lib/catalog/retention';
-import { formatCount, formatDateTime } from '../../messages/format';
+import { formatDateTime } from '../../messages/format';
+import { t } from '../../messages/translate';
 import type { Item, VaultProperties } from '../../lib/vault';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
 import { ItemInfo } from './ItemInfo';
@@ -23,7 +24,9 @@ import { ViewerFrame } from './ViewerFrame';
 function getSubtitle(item: Item, properties: VaultProperties): string {
   return item.deletedAt === null
     ? formatDateTime(item.timelineMs)
-    : `Deleted · ${formatCount(getRemainingDayCount(item.deletedAt, properties, new Date()), 'day')} left`;
+    : t('viewer.deletedSubtitle', {
+        count: getRemainingDayCount(item.deletedAt, properties, new Date()),
+      });
 }
 
 interface ViewerProps {

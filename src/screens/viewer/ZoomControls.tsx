@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { t } from '../../messages/translate';
 import { usePageAction } from './use-page-action';
 
 interface ZoomControlsProps {
@@ -11,7 +12,7 @@ interface ZoomControlsProps {
 export function ZoomControls({ isZoomed, onToggleZoom, onZoomChange }: ZoomControlsProps): null {
   usePageAction({
     icon: isZoomed ? 'zoom-out' : 'zoom-in',
-    label: isZoomed ? 'Zoom out' : 'Zoom in',
+    label: isZoomed ? t('common.zoomOut') : t('common.zoomIn'),
     onPress: onToggleZoom,
   });
   useEffect(() => {

@@ -4,6 +4,7 @@ import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useActivity } from '../../hooks/session/use-activity';
 import { getSlideshowStep, type SlideStatus } from '../../lib/viewer/slideshow';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
+import { t } from '../../messages/translate';
 import type { PageProps } from './page-props';
 import type { ViewerPaging } from './use-viewer-position';
 
@@ -56,7 +57,7 @@ export function useSlideshow(
     if (step !== 'wait') return;
     const timer = setTimeout(() => {
       setIsSlideshow(false);
-      showToast('The slideshow stopped because an item was paused or did not load.');
+      showToast(t('viewer.slideshow.stalled'));
     }, STALL_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [item.id, isSlideshow, step, setIsSlideshow, showToast]);

@@ -11,6 +11,7 @@ import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { isPaper } from '../../lib/catalog/papers/paper-type';
 import type { Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { rotateItem } from '../../services/catalog/rotate-item';
 import { usePaperActions } from '../papers/use-paper-actions';
 
@@ -47,7 +48,11 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
   ): CapsuleAction => ({ icon, label, isDisabled, onPress: () => void runAction() });
   const selectForPhoto = (...actions: CapsuleAction[]): CapsuleAction[] =>
     item.kind === 'photo' ? actions : [];
-  const infoAction: CapsuleAction = { icon: 'info', label: 'Info', onPress: onShowInfo };
+  const infoAction: CapsuleAction = {
+    icon: 'info',
+    label: t('viewer.toolbar.info'),
+    onPress: onShowInfo,
+  };
 
   if (item.deletedAt !== null) {
     const deletePermanently = (): unknown => itemActions.deleteItemsPermanently(items);
@@ -57,17 +62,19 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
       menuGroups: [],
       toolbarActions: [
         infoAction,
-        createWriteAction('rotate-ccw', 'Restore', () => itemActions.restoreItems(items)),
+        createWriteAction('rotate-ccw', t('common.restore'), () => itemActions.restoreItems(items)),
         {
-          ...createWriteAction('trash-2', 'Delete permanently', deletePermanently),
+          ...createWriteAction('trash-2', t('common.deletePermanently'), deletePermanently),
           isDestructive: true,
         },
       ],
     };
   }
 
-  const favoriteLabel = item.isFavorite ? 'Unfavourite' : 'Favourite';
-  const rotateAction = createWriteAction('rotate-cw', 'Rotate', () =>
+  const favoriteLabel = item.isFavorite
+    ? t('viewer.toolbar.unfavorite')
+    : t('viewer.toolbar.favorite');
+  const rotateAction = createWriteAction('rotate-cw', t('common.rotate'), () =>
     rotateItem(vault, item.id).catch(showError),
   );
   const toolbarActions: CapsuleAction[] = [
@@ -77,28 +84,38 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
       isActive: item.isFavorite,
     },
     ...(item.kind === 'photo' || item.kind === 'video' ? [rotateAction] : []),
-    { icon: 'share-2', label: 'Export', onPress: () => exportItems(items) },
+    { icon: 'share-2', label: t('common.export'), onPress: () => exportItems(items) },
     {
-      ...createWriteAction('trash-2', 'Delete', () => itemActions.deleteItems(items)),
+      ...createWriteAction('trash-2', t('common.delete'), () => itemActions.deleteItems(items)),
       isDestructive: true,
     },
   ];
 
   const toolActions = selectForPhoto(
-    createWriteAction('sliders', 'Enhance', () => navigation.push('Enhance', routeParams)),
-    { icon: 'smile', label: 'Faces', onPress: () => navigation.push('Faces', routeParams) },
-    createWriteAction('layers', 'Trace', () => navigation.push('Trace', routeParams)),
-    { icon: 'columns', label: 'Compare', onPress: () => pickComparison(item) },
+    createWriteAction('sliders', t('enhance.title'), () => navigation.push('Enhance', routeParams)),
+    {
+      icon: 'smile',
+      label: t('people.faces.title'),
+      onPress: () => navigation.push('Faces', routeParams),
+    },
+    createWriteAction('layers', t('viewer.menu.trace'), () =>
+      navigation.push('Trace', routeParams),
+    ),
+    { icon: 'columns', label: t('tools.compare.title'), onPress: () => pickComparison(item) },
   );
 
   const organizeActions: SheetAction[] = [
-    createWriteAction('book-open', 'Add to album', () => itemActions.addToAlbum(items)),
-    createWriteAction('edit-2', 'Rename', () => itemActions.renameItem(item)),
-    createWriteAction('folder', 'Move', () => itemActions.moveItems(items)),
-    createWriteAction('calendar', 'Change date', () => itemActions.changeDate(items)),
+    createWriteAction('book-open', t('viewer.menu.addToAlbum'), () =>
+      itemActions.addToAlbum(items),
+    ),
+    createWriteAction('edit-2', t('common.rename'), () => itemActions.renameItem(item)),
+    createWriteAction('folder', t('common.move'), () => itemActions.moveItems(items)),
+    createWriteAction('calendar', t('viewer.menu.changeDate'), () => itemActions.changeDate(items)),
   ];
 
-  const documentLabel = item.isDocument ? 'Unmark as document' : 'Mark as document';
+  const documentLabel = item.isDocument
+    ? t('viewer.menu.unmarkAsDocument')
+    : t('viewer.menu.markAsDocument');
   const paperActions: SheetAction[] = [
     ...(isPaper(item) ? getPaperActions(item) : []),
     ...selectForPhoto(

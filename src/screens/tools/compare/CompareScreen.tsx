@@ -14,8 +14,9 @@ import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import { getDisplayedSize } from '../../../lib/media/rotation';
 import { formatBytes, formatDateTime } from '../../../messages/format';
+import { t } from '../../../messages/translate';
 import type { Item } from '../../../lib/vault';
-import { DERIVATION_LABELS, formatResolution } from '../item-labels';
+import { describeDerivation, formatResolution } from '../item-labels';
 import { MissingPhotoScreen } from '../MissingPhotoScreen';
 import { Tag } from '../Tag';
 import { useKeepCopies } from '../use-keep-copies';
@@ -58,7 +59,7 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
   const zoomState = useZoomState();
   const isWritable = useIsWritable();
   const { isKeeping, applyChoices } = useKeepCopies();
-  if (!leftItem || !rightItem) return <MissingPhotoScreen title="Compare" />;
+  if (!leftItem || !rightItem) return <MissingPhotoScreen title={t('tools.compare.title')} />;
 
   const sides = [
     { side: 'left', item: leftItem, otherItem: rightItem },
@@ -87,7 +88,7 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
             <Button
               key={side}
               variant="secondary"
-              label={`Keep ${side}`}
+              label={side === 'left' ? t('tools.compare.keepLeft') : t('tools.compare.keepRight')}
               isDisabled={!isWritable || isKeeping}
               className="flex-1"
               onPress={() => void keepPhoto(item, otherItem)}
@@ -96,7 +97,7 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
         </View>
         <Button
           variant="plain"
-          label="Keep both"
+          label={t('tools.compare.keepBoth')}
           isDisabled={isKeeping}
           className="-my-1.5"
           onPress={closeScreen}
@@ -107,7 +108,7 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
 
   return (
     <MediaScreen
-      title="Compare"
+      title={t('tools.compare.title')}
       layout="stacked"
       onClose={closeScreen}
       actions={<ZoomButton zoomState={zoomState} />}
@@ -119,7 +120,7 @@ export function CompareScreen({ navigation, route }: VaultScreenProps<'Compare'>
             <ZoomablePhoto item={item} zoomState={zoomState} />
             {item.derivation && (
               <View className="absolute bottom-2 self-center" style={{ pointerEvents: 'none' }}>
-                <Tag label={DERIVATION_LABELS[item.derivation] ?? 'Copy'} />
+                <Tag label={describeDerivation(item.derivation)} />
               </View>
             )}
           </View>

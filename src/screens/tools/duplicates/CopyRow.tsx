@@ -7,8 +7,10 @@ import { Touchable } from '../../../components/primitives/Touchable';
 import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import { formatBytes, formatDate } from '../../../messages/format';
 import { formatFolderPath } from '../../../messages/format-name';
+import { t } from '../../../messages/translate';
+import { joinPhrases } from '../../../messages/list-messages';
 import { getFolderPath, type Item } from '../../../lib/vault';
-import { DERIVATION_LABELS, formatResolution } from '../item-labels';
+import { describeDerivation, formatResolution } from '../item-labels';
 import { Tag } from '../Tag';
 
 const THUMBNAIL_SIZE = 72;
@@ -28,13 +30,13 @@ export function CopyRow({ item, isKept, isBest, onOpen, onSelect }: CopyRowProps
     formatFolderPath(getFolderPath(folders, item.folderId).slice(-1)),
   ];
   const sizes = [formatResolution(item), formatBytes(item.sizeBytes)];
-  const derivationLabel = DERIVATION_LABELS[item.derivation ?? ''] ?? null;
-  const bestLabel = isBest ? 'Best quality' : null;
+  const derivationLabel = item.derivation && describeDerivation(item.derivation);
+  const bestLabel = isBest ? t('duplicates.group.bestQuality') : null;
 
   return (
     <View className="flex-row items-center">
       <Touchable
-        aria-label={`Open ${item.name}`}
+        aria-label={t('duplicates.group.openItem', { name: item.name })}
         onPress={onOpen}
         className="my-2.5 ml-3.5 overflow-hidden rounded-tile"
       >
@@ -42,9 +44,7 @@ export function CopyRow({ item, isKept, isBest, onOpen, onSelect }: CopyRowProps
       </Touchable>
       <Touchable
         role="radio"
-        aria-label={[item.name, ...origin, ...sizes, bestLabel, derivationLabel]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinPhrases([item.name, ...origin, ...sizes, bestLabel, derivationLabel])}
         aria-checked={isKept}
         onPress={onSelect}
         className="flex-1 flex-row items-center gap-3 self-stretch py-2.5 pl-3 pr-4.5"

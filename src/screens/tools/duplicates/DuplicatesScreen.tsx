@@ -19,11 +19,13 @@ import {
 } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
 import { getTotalBytes } from '../../../lib/numbers';
-import { formatBytes, formatCount, formatNumber } from '../../../messages/format';
+import { formatBytes } from '../../../messages/format';
 import type { Item } from '../../../lib/vault';
 import { findMostEditedCopy } from '../../../services/duplicates/find-most-edited-copy';
 import { visitWithProgress } from '../../../services/duplicates/visit-with-progress';
 import { getErrorMessage } from '../../../messages/error-message';
+import { t } from '../../../messages/translate';
+import { joinSentences } from '../../../messages/list-messages';
 import { isInterruption } from '../../../services/service-error';
 import type { OperationContext } from '../../../services/session/vault-session';
 import { useKeepCopies } from '../use-keep-copies';
@@ -40,12 +42,12 @@ function createChoice({ items }: DuplicateGroup, keptItem: Item): KeepChoice {
   return { keptItem, removedItems: selectDuplicatesOf(keptItem, items) };
 }
 
-/** For example "3 extra copies (4.2 MB)", or null if there is no exact group. */
-function describeExtraCopies(exactGroups: readonly DuplicateGroup[]): string | null {
+/** Null if there is no exact group. */
+function getRemoveAllLabel(exactGroups: readonly DuplicateGroup[]): string | null {
   const copies = exactGroups.flatMap(({ items }) => items.slice(1));
   if (copies.length === 0) return null;
-  const sizeBytes = getTotalBytes(copies);
-  return `${formatCount(copies.length, 'identical copy', 'identical copies')} (${formatBytes(sizeBytes)})`;
+  const size = formatBytes(getTotalBytes(copies));
+  return t('duplicates.screen.removeIdentical', { count: copies.length, size });
 }
 
 export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>): ReactElement {
@@ -60,7 +62,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
   const rows = useMemo(() => createDuplicateRows(groups, shownCounts), [groups, shownCounts]);
   const { analyses, onViewableItemsChanged } = useGroupAnalysis(rows);
   const exactGroups = useMemo(() => groups.filter(({ type }) => type === 'exact'), [groups]);
-  const extraCopies = useMemo(() => describeExtraCopies(exactGroups), [exactGroups]);
+  const removeAllLabel = useMemo(() => getRemoveAllLabel(exactGroups), [exactGroups]);
 
   function getKeptItem(group: DuplicateGroup): Item | undefined {
     const selectedId = selectedIds.get(getGroupKey(group));
@@ -81,7 +83,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
   function resolveExactGroups(): void {
     void applyChoices({
       getChoices: getExactChoices,
-      message: 'One copy of each identical item stays, and takes over the edits of the others.',
+      message: t('duplicates.confirmation.identicalMessage'),
     });
   }
 
@@ -89,9 +91,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
     const areCopies = group.type === 'exact' || analyses.get(group)?.hasSameDetails === true;
     void applyChoices({
       getChoices: () => [choice],
-      message: areCopies
-        ? undefined
-        : 'These photos look alike, but may show different things. The one you keep takes over the edits of the others.',
+      message: areCopies ? undefined : t('duplicates.confirmation.similarMessage'),
     });
   }
 
@@ -132,7 +132,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
         {row.hiddenCount > 0 && (
           <Button
             variant="plain"
-            label={`Show more (${formatNumber(row.hiddenCount)})`}
+            label={t('duplicates.group.showMore', { hiddenCount: row.hiddenCount })}
             onPress={() =>
               setShownCounts(new Map(shownCounts).set(getGroupKey(group), row.nextShownCount))
             }
@@ -150,18 +150,20 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
   }
 
   const stopMessage = isInterruption(error)
-    ? 'The search was cancelled before it finished.'
-    : `The search did not finish. ${getErrorMessage(error)}`;
+    ? t('duplicates.screen.searchCancelled')
+    : joinSentences([t('duplicates.screen.searchFailed'), getErrorMessage(error)]);
 
   return (
     <Screen
-      title="Duplicates"
+      title={t('duplicates.screen.title')}
       isGrouped
-      subtitle={groups.length > 0 ? formatCount(groups.length, 'group') : undefined}
+      subtitle={
+        groups.length > 0 ? t('duplicates.screen.groupCount', { count: groups.length }) : undefined
+      }
       footer={
-        extraCopies !== null && (
+        removeAllLabel !== null && (
           <Button
-            label={`Remove ${extraCopies}`}
+            label={removeAllLabel}
             isDisabled={isDisabled}
             onPress={() => void resolveExactGroups()}
           />
@@ -173,16 +175,18 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
         <Notice
           variant={isInterruption(error) ? 'info' : 'danger'}
           message={stopMessage}
-          action={{ label: 'Continue', onPress: restartScan }}
+          action={{ label: t('common.continue'), onPress: restartScan }}
           className="mx-4 mb-2"
         />
       )}
-      {rows.length === 0 && status === 'running' && <LoadingState label="Looking for duplicates" />}
+      {rows.length === 0 && status === 'running' && (
+        <LoadingState label={t('duplicates.screen.searching')} />
+      )}
       {rows.length === 0 && status === 'complete' && (
         <EmptyState
           icon="copy"
-          title="No duplicates"
-          message="No identical items or near-identical photos were found."
+          title={t('duplicates.screen.emptyTitle')}
+          message={t('duplicates.screen.emptyMessage')}
         />
       )}
       {rows.length > 0 && (

@@ -8,8 +8,8 @@ import {
   type DuplicateGroup,
 } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { KeepChoice } from '../../../lib/catalog/duplicates/keep-choice';
-import { formatNumber } from '../../../messages/format';
 import { formatNames } from '../../../messages/list-messages';
+import { t } from '../../../messages/translate';
 
 interface GroupActionsProps {
   readonly group: DuplicateGroup;
@@ -20,15 +20,13 @@ interface GroupActionsProps {
 }
 
 function describeChoice({ group, choice }: GroupActionsProps): string {
-  if (!choice) return 'Select the one to keep.';
+  if (!choice) return t('duplicates.group.selectHint');
   const removedCount = choice.removedItems.length;
   if (removedCount < group.items.length - 1) {
     const names = formatNames(choice.removedItems, 3);
-    return `Only photos similar to this one move to Recently deleted: ${names}.`;
+    return t('duplicates.group.removesSimilar', { names });
   }
-  return removedCount === 1
-    ? 'The other one moves to Recently deleted.'
-    : `The other ${formatNumber(removedCount)} move to Recently deleted.`;
+  return t('duplicates.group.removesOthers', { count: removedCount });
 }
 
 export function GroupActions(props: GroupActionsProps): ReactElement {
@@ -50,14 +48,14 @@ export function GroupActions(props: GroupActionsProps): ReactElement {
           <Button
             variant="secondary"
             icon="columns"
-            label="Compare"
+            label={t('tools.compare.title')}
             className="grow"
             onPress={openComparison}
           />
         )}
         <Button
           variant="secondary"
-          label="Keep selected"
+          label={t('duplicates.group.keepSelected')}
           isDisabled={isDisabled || !choice}
           className="grow"
           onPress={() => choice && onKeep(choice)}

@@ -7,6 +7,7 @@ import { Separator } from '../../../components/layout/Section';
 import { Slider } from '../../../components/controls/Slider';
 import { createCenteredBox, FULL_BOX, type Box } from '../../../lib/media/box-geometry';
 import { getFramedSize, rotateFraming, type Framing } from '../../../lib/media/enhance/framing';
+import { t } from '../../../messages/translate';
 import { BoxButtons } from '../BoxButtons';
 import type { PreviewSource } from './use-preview-source';
 
@@ -31,7 +32,7 @@ export function AdjustControls({ settings, source, onChange }: ControlsProps): R
   return (
     <>
       <Slider
-        label="Light"
+        label={t('enhance.editor.light')}
         value={light}
         minimumValue={-100}
         maximumValue={100}
@@ -40,7 +41,7 @@ export function AdjustControls({ settings, source, onChange }: ControlsProps): R
         className="px-4.5"
       />
       <Slider
-        label="Sharpness"
+        label={t('enhance.editor.sharpness')}
         value={sharpness}
         minimumValue={0}
         maximumValue={100}
@@ -50,8 +51,8 @@ export function AdjustControls({ settings, source, onChange }: ControlsProps): R
       />
       <Separator />
       <SwitchRow
-        label="Auto colour correction"
-        description={isColorCorrected && !hasCast ? 'No colour cast found' : undefined}
+        label={t('enhance.editor.colorCorrection')}
+        description={isColorCorrected && !hasCast ? t('enhance.editor.noColorCast') : undefined}
         isOn={isColorCorrected}
         onChange={(isOn) => onChange({ isColorCorrected: isOn })}
       />
@@ -79,7 +80,7 @@ export function CropControls({
   return (
     <View className="gap-2 px-4.5 pb-4">
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        <Chip label="Full" onPress={() => setCrop(FULL_BOX, null)} />
+        <Chip label={t('enhance.editor.fullCrop')} onPress={() => setCrop(FULL_BOX, null)} />
         {shapes.map(({ width, height }, shapeIndex) => (
           <Chip
             key={width}
@@ -95,7 +96,7 @@ export function CropControls({
         <View className="grow items-end">
           <IconButton
             icon="rotate-cw"
-            label="Rotate"
+            label={t('common.rotate')}
             onPress={() => onChange({ framing: rotateFraming(framing) })}
           />
         </View>

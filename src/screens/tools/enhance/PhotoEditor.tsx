@@ -14,6 +14,7 @@ import { NEUTRAL_GAINS } from '../../../lib/media/enhance/color-cast';
 import type { Adjustments } from '../../../lib/media/enhance/enhance-shader';
 import { getFramedSize, ORIGINAL_FRAMING } from '../../../lib/media/enhance/framing';
 import type { Item } from '../../../lib/vault';
+import { t } from '../../../messages/translate';
 import { formatResolution } from '../item-labels';
 import { AdjustControls, CropControls, type EnhanceSettings } from './EnhanceControls';
 import { EnhancePreview } from './EnhancePreview';
@@ -69,9 +70,9 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
       !isChanged ||
       isSaving ||
       (await confirmAction({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard changes',
-        cancelLabel: 'Keep editing',
+        title: t('enhance.discard.title'),
+        confirmLabel: t('enhance.discard.confirm'),
+        cancelLabel: t('enhance.discard.cancel'),
         isDestructive: true,
       }));
     if (canClose) navigation.goBack();
@@ -95,18 +96,18 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
       <View className="flex-row flex-wrap items-center gap-x-2 px-1">
         <Chip
           icon="sliders"
-          label="Adjust"
+          label={t('enhance.editor.adjust')}
           isSelected={!isCropping}
           onPress={() => setIsCropping(false)}
         />
         <Chip
           icon="crop"
-          label="Crop"
+          label={t('enhance.editor.crop')}
           isSelected={isCropping}
           onPress={() => setIsCropping(true)}
         />
         <Button
-          label="Save as copy"
+          label={t('enhance.editor.saveAsCopy')}
           isDisabled={!isChanged || !isWritable}
           isBusy={isSaving}
           className="ml-auto"
@@ -120,7 +121,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
   const isCropEditable = isCropping && !isOriginalShown;
   return (
     <MediaScreen
-      title="Enhance"
+      title={t('enhance.title')}
       subtitle={formatResolution(getFramedSize(source.photoSize, framing)) ?? undefined}
       layout="stacked"
       onClose={() => void closeEditor()}
@@ -128,7 +129,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
         <IconButton
           variant="floating"
           icon="rotate-ccw"
-          label="Reset"
+          label={t('enhance.editor.reset')}
           isDisabled={!isChanged}
           onPress={() => changeSettings(neutralSettings)}
         />
@@ -156,7 +157,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
           <View className="absolute bottom-0 right-4">
             <Chip
               icon="eye"
-              label="Original"
+              label={t('enhance.editor.original')}
               isSelected={isOriginalShown}
               onPress={() => setIsOriginalShown(!isOriginalShown)}
             />

@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/primitives/Touchable';
 import { useItem } from '../../../hooks/vault/use-item';
 import { useLayoutSize } from '../../../hooks/layout/use-layout-size';
 import type { FaceTag } from '../../../lib/vault';
+import { t } from '../../../messages/translate';
 import { FaceImage } from './FaceImage';
 
 const MIN_TILE_SIZE = 88;
@@ -36,7 +37,7 @@ const FaceTile = memo(function FaceTile({
   return (
     <Touchable
       role="checkbox"
-      aria-label={`Face in ${item?.name}`}
+      aria-label={t('people.find.faceLabel', { name: item?.name ?? '' })}
       aria-checked={isSelected}
       onPress={() => onToggle(face)}
     >

@@ -24,7 +24,7 @@ import { useZoomState } from '../../../components/zoom/use-zoom-state';
 import { getPixelCount } from '../../../lib/catalog/duplicates/duplicate-groups';
 import type { Box } from '../../../lib/media/box-geometry';
 import { toStoredBox } from '../../../lib/media/rotation';
-import { formatCount } from '../../../messages/format';
+import { t } from '../../../messages/translate';
 import type { Item } from '../../../lib/vault';
 import { addFace } from '../../../services/faces/face-operations';
 import { BoxButtons } from '../BoxButtons';
@@ -38,9 +38,9 @@ import { useFaceActions } from './use-face-actions';
 import { useFaceDetection, usePhotoFaces } from './use-photo-faces';
 
 function getStatusText(item: Item, faceCount: number, isBusy: boolean): string {
-  if (isBusy) return 'Looking for faces';
-  if (faceCount > 0) return formatCount(faceCount, 'face');
-  return item.isFaceScanned ? 'No faces found' : 'Not scanned';
+  if (isBusy) return t('people.faces.detecting');
+  if (faceCount > 0) return t('people.faces.faceCount', { count: faceCount });
+  return item.isFaceScanned ? t('people.scan.noneFound') : t('people.scan.notScanned');
 }
 
 function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
@@ -75,13 +75,18 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
       {saving.errorMessage !== null && <Notice variant="danger" message={saving.errorMessage} />}
       <FloatingSurface className="gap-3 p-4.5">
         <Text variant="footnote" tone="secondary" className="text-center">
-          Drag the box or its corners to fit the face.
+          {t('people.faces.boxHint')}
         </Text>
         <BoxButtons box={draft.box} onChange={setDraftBox} />
         <View className="flex-row gap-2">
-          <Button variant="secondary" label="Cancel" className="flex-1" onPress={discardDraft} />
           <Button
-            label="Add box"
+            variant="secondary"
+            label={t('common.cancel')}
+            className="flex-1"
+            onPress={discardDraft}
+          />
+          <Button
+            label={t('people.faces.addBox')}
             isBusy={saving.isRunning}
             className="flex-1"
             onPress={() => saving.runAction(() => saveDraft(draft))}
@@ -98,7 +103,7 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
         <Notice
           variant="danger"
           message={detection.errorMessage}
-          action={{ label: 'Try again', onPress: detection.startDetection }}
+          action={{ label: t('common.tryAgain'), onPress: detection.startDetection }}
         />
       )}
       <View className="min-h-24 justify-center">
@@ -108,12 +113,12 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
             className="-mx-3"
             contentContainerClassName="grow justify-center px-3"
           >
-            {faces.map(({ face, name, ordinalLabel }) => (
+            {faces.map(({ face, name, number }) => (
               <FaceButton
                 key={face.id}
                 face={face}
-                caption={name ?? 'Add name'}
-                label={name ?? `Add name to ${ordinalLabel.toLowerCase()}`}
+                caption={name ?? t('people.faces.addName')}
+                label={name ?? t('people.faces.addNameLabel', { number })}
                 tone={name === undefined ? 'secondary' : 'primary'}
                 onPress={() => editFace(face)}
               />
@@ -123,7 +128,7 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
         {faces.length === 0 && isBusy && <Spinner size="large" />}
         {faces.length === 0 && !isBusy && isWritable && (
           <Text variant="secondary" tone="secondary" className="px-6 text-center">
-            To mark someone yourself, tap Add face.
+            {t('people.faces.emptyHint')}
           </Text>
         )}
       </View>
@@ -131,17 +136,21 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
         actions={[
           {
             icon: 'plus-square',
-            label: 'Add face',
+            label: t('people.faces.addFace'),
             isDisabled: !isWritable || getPixelCount(item) === 0,
             onPress: () => setDraft(viewport && createFaceDraft(item, viewport, zoomState)),
           },
           {
             icon: 'refresh-cw',
-            label: 'Detect again',
+            label: t('people.faces.detectAgain'),
             isDisabled: !isWritable || isBusy,
             onPress: detection.startDetection,
           },
-          { icon: 'users', label: 'People', onPress: () => navigation.push('People') },
+          {
+            icon: 'users',
+            label: t('people.list.title'),
+            onPress: () => navigation.push('People'),
+          },
         ]}
       />
     </>
@@ -149,7 +158,7 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
 
   return (
     <MediaScreen
-      title={draft ? 'Add face' : 'Faces'}
+      title={draft ? t('people.faces.addFace') : t('people.faces.title')}
       subtitle={
         draft || detection.errorMessage ? undefined : getStatusText(item, faces.length, isBusy)
       }
@@ -161,12 +170,16 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
       <View className="flex-1" onLayout={handleLayout}>
         <ZoomablePhoto item={item} zoomState={zoomState} isGestureEnabled={!draft}>
           {(contentSize) =>
-            faces.map(({ face, box, name, ordinalLabel }) => (
+            faces.map(({ face, box, name, number }) => (
               <FaceOutline
                 key={face.id}
                 box={box}
                 name={name}
-                label={`${ordinalLabel}: ${name ?? 'unnamed'}`}
+                label={
+                  name === undefined
+                    ? t('people.faces.unnamedLabel', { number })
+                    : t('people.faces.namedLabel', { number, name })
+                }
                 contentSize={contentSize}
                 zoomState={zoomState}
                 onPress={() => editFace(face)}
@@ -188,5 +201,5 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
 
 export function FacesScreen({ route }: VaultScreenProps<'Faces'>): ReactElement {
   const item = useItem(route.params.itemId);
-  return item ? <PhotoFaces item={item} /> : <MissingPhotoScreen title="Faces" />;
+  return item ? <PhotoFaces item={item} /> : <MissingPhotoScreen title={t('people.faces.title')} />;
 }

@@ -14,7 +14,7 @@ import { useSession } from '../../../hooks/session/use-session';
 import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
 import { getSubtreeIds } from '../../../lib/catalog/folder-tree';
-import { formatCount, formatNumber } from '../../../messages/format';
+import { t } from '../../../messages/translate';
 import type { FaceTag, Folder } from '../../../lib/vault';
 import { FaceGrid } from './FaceGrid';
 import { ScanCard } from './ScanCard';
@@ -62,12 +62,12 @@ export function FindFacesScreen({ navigation }: VaultScreenProps<'FindFaces'>): 
       <ScanCard folder={folder} onChangeFolder={setFolder} />
       <View className="gap-0.5 px-4 pb-3 pt-6">
         <Text role="heading" aria-level={2} variant="heading">
-          {faces.length > 0 ? formatCount(faces.length, 'unnamed face') : 'No unnamed faces'}
+          {faces.length > 0
+            ? t('people.find.unnamedTitle', { count: faces.length })
+            : t('people.find.emptyTitle')}
         </Text>
         <Text variant="footnote" tone="secondary">
-          {faces.length > 0
-            ? 'Select the faces of one person, then name them together.'
-            : 'Faces appear here after a scan. Nobody is identified automatically.'}
+          {faces.length > 0 ? t('people.find.selectHint') : t('people.find.emptyMessage')}
         </Text>
       </View>
     </>
@@ -76,13 +76,15 @@ export function FindFacesScreen({ navigation }: VaultScreenProps<'FindFaces'>): 
   return (
     <Screen
       isGrouped
-      title="Find faces"
+      title={t('people.find.title')}
       subtitle={
-        selectedFaces.length > 0 ? `${formatNumber(selectedFaces.length)} selected` : undefined
+        selectedFaces.length > 0
+          ? t('people.find.selectedCount', { count: selectedFaces.length })
+          : undefined
       }
     >
       <ViewOnlyNotice className="mx-4 mb-2" />
-      <LoadStateGate placeholder={<LoadingState label="Loading faces" />}>
+      <LoadStateGate placeholder={<LoadingState label={t('people.find.loading')} />}>
         <FaceGrid faces={faces} selectedIds={selectedIds} header={header} onToggle={toggleFace} />
       </LoadStateGate>
       {selectedFaces.length > 0 && (
@@ -91,24 +93,24 @@ export function FindFacesScreen({ navigation }: VaultScreenProps<'FindFaces'>): 
             actions={[
               {
                 icon: 'user-check',
-                label: 'Name',
+                label: t('people.find.name'),
                 isActive: true,
                 isDisabled,
                 onPress: () => promptName(selectedFaces),
               },
               {
                 icon: 'image',
-                label: 'Show photo',
+                label: t('people.find.showPhoto'),
                 isDisabled: selectedFaces.length > 1,
                 onPress: () => navigation.push('Faces', { itemId: selectedFaces[0]!.itemId }),
               },
               {
                 icon: 'slash',
-                label: 'Not a face',
+                label: t('people.find.notAFace'),
                 isDisabled,
                 onPress: () => removeBoxes(selectedFaces),
               },
-              { icon: 'x', label: 'Deselect', onPress: clearSelection },
+              { icon: 'x', label: t('people.find.deselect'), onPress: clearSelection },
             ]}
           />
         </BottomBar>

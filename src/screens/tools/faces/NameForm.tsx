@@ -7,6 +7,7 @@ import { useAsyncAction } from '../../../hooks/feedback/use-async-action';
 import { useSession } from '../../../hooks/session/use-session';
 import { foldText } from '../../../lib/catalog/search/fold-text';
 import type { FaceTag } from '../../../lib/vault';
+import { t } from '../../../messages/translate';
 import { nameFaces } from '../../../services/faces/face-operations';
 import { FaceButton } from './FaceButton';
 import { FaceImage } from './FaceImage';
@@ -63,8 +64,8 @@ export function NameForm({ faces, actions, onNamed }: NameFormProps): ReactEleme
           <FaceImage face={faces[0] ?? null} size={FACE_SIZE} />
           <TextField
             className="flex-1"
-            label="Name"
-            placeholder={people.length > 0 ? 'Search or add' : undefined}
+            label={t('common.name')}
+            placeholder={people.length > 0 ? t('people.naming.placeholder') : undefined}
             autoFocus={people.length === 0}
             autoCapitalize="words"
             submitBehavior="submit"
@@ -77,7 +78,7 @@ export function NameForm({ faces, actions, onNamed }: NameFormProps): ReactEleme
             }}
           />
         </View>
-        <Button label="Save" isBusy={isRunning} onPress={() => submitName(text)} />
+        <Button label={t('common.save')} isBusy={isRunning} onPress={() => submitName(text)} />
       </View>
       <ActionList actions={actions} />
     </View>

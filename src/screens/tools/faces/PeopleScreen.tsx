@@ -13,7 +13,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { Section, Separator } from '../../../components/layout/Section';
 import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
 import type { PersonSummary } from '../../../lib/catalog/people/people';
-import { formatNumber } from '../../../messages/format';
+import { t } from '../../../messages/translate';
 import { PersonRow } from './PersonRow';
 import { usePeople, useUnnamedFaces } from './use-people';
 import { usePersonMenu } from './use-person-menu';
@@ -41,7 +41,7 @@ export function PeopleScreen({ navigation }: VaultScreenProps<'People'>): ReactE
               variant="plain"
               tone="secondary"
               icon="more-horizontal"
-              label={`Options for ${person.name}`}
+              label={t('people.list.options', { name: person.name })}
               onPress={() => showPersonMenu(person)}
             />
           }
@@ -55,8 +55,10 @@ export function PeopleScreen({ navigation }: VaultScreenProps<'People'>): ReactE
       <Section>
         <Row
           icon="user-plus"
-          label="Find faces"
-          value={unnamedCount > 0 ? `${formatNumber(unnamedCount)} unnamed` : undefined}
+          label={t('people.find.title')}
+          value={
+            unnamedCount > 0 ? t('people.list.unnamedCount', { count: unnamedCount }) : undefined
+          }
           onPress={openFindFaces}
         />
       </Section>
@@ -64,9 +66,9 @@ export function PeopleScreen({ navigation }: VaultScreenProps<'People'>): ReactE
   );
 
   return (
-    <Screen title="People" isGrouped>
+    <Screen title={t('people.list.title')} isGrouped>
       <ViewOnlyNotice className="mx-4 mb-2" />
-      <LoadStateGate placeholder={<LoadingState label="Loading people" />}>
+      <LoadStateGate placeholder={<LoadingState label={t('people.list.loading')} />}>
         {people.length > 0 ? (
           <FlashList
             data={people}
@@ -80,9 +82,9 @@ export function PeopleScreen({ navigation }: VaultScreenProps<'People'>): ReactE
         ) : (
           <EmptyState
             icon="users"
-            title="No people yet"
-            message="Keepstick finds the faces in your photos, and you give them names."
-            actions={[{ label: 'Find faces', onPress: openFindFaces }]}
+            title={t('people.list.emptyTitle')}
+            message={t('people.list.emptyMessage')}
+            actions={[{ label: t('people.find.title'), onPress: openFindFaces }]}
           />
         )}
       </LoadStateGate>

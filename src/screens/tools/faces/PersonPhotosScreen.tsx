@@ -6,7 +6,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useItems } from '../../../hooks/vault/use-items';
 import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
 import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
-import { formatCount } from '../../../messages/format';
+import { t } from '../../../messages/translate';
 import { usePersonMenu } from './use-person-menu';
 
 export function PersonPhotosScreen({
@@ -23,11 +23,15 @@ export function PersonPhotosScreen({
 
   return (
     <Screen
-      title={person?.name ?? 'Deleted person'}
-      subtitle={photoCount > 0 ? formatCount(photoCount, 'photo') : undefined}
+      title={person?.name ?? t('people.person.deletedTitle')}
+      subtitle={photoCount > 0 ? t('common.photoCount', { count: photoCount }) : undefined}
       actions={
         person && (
-          <IconButton icon="more-horizontal" label="More" onPress={() => showPersonMenu(person)} />
+          <IconButton
+            icon="more-horizontal"
+            label={t('common.more')}
+            onPress={() => showPersonMenu(person)}
+          />
         )
       }
     >
@@ -36,8 +40,8 @@ export function PersonPhotosScreen({
         emptyState={
           <EmptyState
             icon="user"
-            title="No photos"
-            message="Open a photo and choose Faces to give a face this name."
+            title={t('people.person.emptyTitle')}
+            message={t('people.person.emptyMessage')}
           />
         }
       />

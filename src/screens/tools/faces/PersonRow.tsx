@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Row } from '../../../components/layout/Row';
 import type { PersonSummary } from '../../../lib/catalog/people/people';
-import { formatCount } from '../../../messages/format';
+import { t } from '../../../messages/translate';
 import { FaceImage } from './FaceImage';
 
 interface PersonRowProps {
@@ -16,7 +16,7 @@ export function PersonRow({ summary, imageSize = 44, ...rowProps }: PersonRowPro
     <Row
       {...rowProps}
       label={summary.person.name}
-      description={formatCount(summary.photoCount, 'photo')}
+      description={t('common.photoCount', { count: summary.photoCount })}
       leading={<FaceImage face={summary.coverFace} size={imageSize} />}
       hasChevron={false}
     />

@@ -11,7 +11,7 @@ import { useSession } from '../../../hooks/session/use-session';
 import { useSheets } from '../../../components/sheets/use-sheets';
 import { useStore } from '../../../hooks/app/use-store';
 import { useToast } from '../../../hooks/feedback/use-toast';
-import { formatCount } from '../../../messages/format';
+import { t } from '../../../messages/translate';
 import type { Folder } from '../../../lib/vault';
 import {
   isFaceScanPending,
@@ -25,10 +25,11 @@ import { createStore } from '../../../services/store';
 const getIsScanningStore = defineSessionState(() => createStore(false));
 
 function describeResult({ faceCount, unreadableCount }: FaceScanResult): string {
-  const message = faceCount > 0 ? `${formatCount(faceCount, 'face')} found` : 'No faces found';
-  if (unreadableCount === 0) return message;
-  const errorMessage = `${formatCount(unreadableCount, 'photo')} could not be opened`;
-  return faceCount > 0 ? `${message}. ${errorMessage}` : errorMessage;
+  const parts = [
+    faceCount > 0 && t('people.scan.found', { count: faceCount }),
+    unreadableCount > 0 && t('people.scan.unreadable', { count: unreadableCount }),
+  ];
+  return parts.filter(Boolean).join(' · ') || t('people.scan.noneFound');
 }
 
 interface ScanCardProps {
@@ -61,14 +62,14 @@ export function ScanCard({ folder, onChangeFolder }: ScanCardProps): ReactElemen
 
   async function chooseFolder(): Promise<void> {
     const choice = await showSheet<{ folder: Folder | null }>(
-      { title: 'Look in', heightFraction: 0.6 },
+      { title: t('people.scan.lookIn'), heightFraction: 0.6 },
       (closeSheet) => (
         <FolderList
           contentStyle={{ paddingHorizontal: 6 }}
           header={
             <Row
               icon="home"
-              label="Whole vault"
+              label={t('people.scan.wholeVault')}
               hasChevron={false}
               onPress={() => closeSheet({ folder: null })}
             />
@@ -85,19 +86,25 @@ export function ScanCard({ folder, onChangeFolder }: ScanCardProps): ReactElemen
       <Section>
         <Row
           icon="folder"
-          label="Look in"
-          value={folder?.name ?? 'Whole vault'}
+          label={t('people.scan.lookIn')}
+          value={folder?.name ?? t('people.scan.wholeVault')}
           onPress={() => void chooseFolder()}
         />
         <Row
           icon="image"
-          label="Not scanned"
-          value={photos.length > 0 ? formatCount(photos.length, 'photo') : 'None'}
+          label={t('people.scan.notScanned')}
+          value={
+            photos.length > 0
+              ? t('common.photoCount', { count: photos.length })
+              : t('people.scan.nonePending')
+          }
         />
       </Section>
       {photos.length > 0 && (
         <Button
-          label={isScanning ? 'Scanning' : `Scan ${formatCount(photos.length, 'photo')}`}
+          label={
+            isScanning ? t('people.scan.running') : t('people.scan.start', { count: photos.length })
+          }
           isBusy={isScanning}
           isDisabled={!isWritable}
           onPress={startScan}

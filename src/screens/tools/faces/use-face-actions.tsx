@@ -5,8 +5,8 @@ import { useSheets } from '../../../components/sheets/use-sheets';
 import { useToast } from '../../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../../hooks/navigation/use-vault-navigation';
 import { useViewOnlyMessage } from '../../../hooks/vault/use-view-only-message';
-import { formatCount } from '../../../messages/format';
 import { isolateName } from '../../../messages/format-name';
+import { t } from '../../../messages/translate';
 import type { FaceTag } from '../../../lib/vault';
 import {
   clearFaceNames,
@@ -32,13 +32,13 @@ export function useFaceActions(): FaceActions {
 
   function showUndoToast(message: string, undoChange: () => Promise<void>): void {
     showToast(message, {
-      label: 'Undo',
+      label: t('common.undo'),
       onPress: () => void undoChange().catch(showError),
     });
   }
 
   function removeBoxes(faces: readonly FaceTag[]): void {
-    const message = `${formatCount(faces.length, 'box', 'boxes')} removed`;
+    const message = t('people.naming.boxesRemoved', { count: faces.length });
     const undoChange = prepareFaceUndo(vault, faces);
     removeFaces(
       vault,
@@ -69,12 +69,12 @@ export function useFaceActions(): FaceActions {
       ? [
           {
             icon: 'image',
-            label: 'Show all photos',
+            label: t('people.naming.showAllPhotos'),
             onPress: () => navigation.push('PersonPhotos', { personId: person.id }),
           },
           {
             icon: 'user-x',
-            label: 'Remove name',
+            label: t('people.naming.removeName'),
             isDisabled,
             onPress: () => void clearFaceNames(vault, [face.id]).catch(showError),
           },
@@ -84,7 +84,7 @@ export function useFaceActions(): FaceActions {
       ...personActions,
       {
         icon: 'trash-2',
-        label: 'Remove box',
+        label: t('people.naming.removeBox'),
         isDisabled,
         isDestructive: true,
         onPress: () => removeBoxes([face]),
@@ -92,21 +92,21 @@ export function useFaceActions(): FaceActions {
     ];
     if (isDisabled) {
       showActions({
-        title: person?.name ?? 'Unnamed face',
+        title: person?.name ?? t('people.naming.unnamedTitle'),
         message: viewOnlyMessage ?? undefined,
         actions,
       });
     } else {
-      void showNameForm(person?.name ?? 'Who is this?', [face], actions);
+      void showNameForm(person?.name ?? t('people.naming.title'), [face], actions);
     }
   }
 
   function promptName(faces: readonly FaceTag[]): void {
     const undoChange = prepareFaceUndo(vault, faces);
-    void showNameForm('Who is this?', faces, []).then((name) => {
+    void showNameForm(t('people.naming.title'), faces, []).then((name) => {
       if (name !== null)
         showUndoToast(
-          `${formatCount(faces.length, 'face')} named ${isolateName(name)}`,
+          t('people.naming.facesNamed', { count: faces.length, name: isolateName(name) }),
           undoChange,
         );
     });

@@ -6,6 +6,7 @@ import { useSheets } from '../../../components/sheets/use-sheets';
 import { useToast } from '../../../hooks/feedback/use-toast';
 import { useViewOnlyMessage } from '../../../hooks/vault/use-view-only-message';
 import { quoteName } from '../../../messages/format-name';
+import { t } from '../../../messages/translate';
 import type { Person } from '../../../lib/vault';
 import { deletePerson, renamePerson } from '../../../services/faces/face-operations';
 import { PersonRow } from './PersonRow';
@@ -39,9 +40,9 @@ export function usePersonMenu(
 
   function promptRename(person: Person): void {
     void promptText({
-      title: 'Rename person',
-      label: 'Name',
-      submitLabel: 'Rename',
+      title: t('people.person.renameTitle'),
+      label: t('common.name'),
+      submitLabel: t('common.rename'),
       initialValue: person.name,
       autoCapitalize: 'words',
       onSubmit: (text) => renamePerson(vault, person.id, text),
@@ -50,32 +51,38 @@ export function usePersonMenu(
 
   async function promptMerge(person: Person): Promise<void> {
     const target = await showSheet<Person>(
-      { title: `Merge ${quoteName(person.name)} into`, heightFraction: 0.6 },
+      {
+        title: t('people.merge.targetTitle', { name: quoteName(person.name) }),
+        heightFraction: 0.6,
+      },
       (closeSheet) => <MergeTargets sourceId={person.id} onSelect={closeSheet} />,
     );
     if (!target) return;
     const isConfirmed = await confirmAction({
-      title: 'Merge these people?',
-      message: `Every face named ${quoteName(person.name)} will be named ${quoteName(target.name)}.`,
-      confirmLabel: 'Merge',
+      title: t('people.merge.confirmTitle'),
+      message: t('people.merge.confirmMessage', {
+        sourceName: quoteName(person.name),
+        targetName: quoteName(target.name),
+      }),
+      confirmLabel: t('people.merge.confirm'),
       icon: 'git-merge',
     });
     if (!isConfirmed) return;
     await deletePerson(vault, person.id, target.id);
-    showToast(`Merged into ${quoteName(target.name)}`);
+    showToast(t('people.merge.merged', { name: quoteName(target.name) }));
     onRemoved?.(target);
   }
 
   async function promptDelete(person: Person): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: `Delete ${quoteName(person.name)}?`,
-      message: 'The name is removed from every face. No photo is deleted.',
-      confirmLabel: 'Delete person',
+      title: t('people.person.deleteTitle', { name: quoteName(person.name) }),
+      message: t('people.person.deleteMessage'),
+      confirmLabel: t('people.person.deleteConfirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletePerson(vault, person.id, null);
-    showToast('Person deleted');
+    showToast(t('people.person.deleted'));
     onRemoved?.(null);
   }
 
@@ -84,16 +91,21 @@ export function usePersonMenu(
       title: person.name,
       message: viewOnlyMessage ?? undefined,
       actions: [
-        { icon: 'edit-2', label: 'Rename', isDisabled, onPress: () => promptRename(person) },
+        {
+          icon: 'edit-2',
+          label: t('common.rename'),
+          isDisabled,
+          onPress: () => promptRename(person),
+        },
         {
           icon: 'git-merge',
-          label: 'Merge into another person',
+          label: t('people.merge.action'),
           isDisabled: isDisabled || vault.getIndex().persons.length < 2,
           onPress: () => void promptMerge(person).catch(showError),
         },
         {
           icon: 'trash-2',
-          label: 'Delete',
+          label: t('common.delete'),
           isDisabled,
           isDestructive: true,
           onPress: () => void promptDelete(person).catch(showError),

@@ -14,8 +14,8 @@ interface LabeledFace {
   /** On the rotated photo. */
   readonly box: Box;
   readonly name: string | undefined;
-  /** For example "Face 2", counting from the left. */
-  readonly ordinalLabel: string;
+  /** From 1, counting from the left. */
+  readonly number: number;
 }
 
 export function usePhotoFaces({ id: itemId, rotation }: Item): readonly LabeledFace[] {
@@ -31,7 +31,7 @@ export function usePhotoFaces({ id: itemId, rotation }: Item): readonly LabeledF
           face,
           box,
           name: persons.find(({ id }) => id === face.personId)?.name,
-          ordinalLabel: `Face ${faceIndex + 1}`,
+          number: faceIndex + 1,
         })),
     [faces, itemId, persons, rotation],
   );
