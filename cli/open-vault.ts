@@ -14,7 +14,7 @@ import {
 } from '../src/lib/vault';
 import { runAndClose } from '../src/lib/byte-io';
 import { UserFacingError } from '../src/messages/error-message';
-import { VIEW_ONLY_MESSAGES } from '../src/messages/vault-messages';
+import { describeViewOnlyReason } from '../src/messages/vault-messages';
 import { createNodeSodium } from './adapters/node-sodium';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 import { deleteCacheOnFailure } from './cache-directory';
@@ -68,7 +68,7 @@ async function unlockAndRun<Result>(
     const result = await task(vault, environment, password).catch((error: unknown) => {
       const isUpdateRequired =
         isVaultError(error, 'viewOnly') && vault.getViewOnlyReason() === 'newerVersion';
-      throw isUpdateRequired ? new UserFacingError(VIEW_ONLY_MESSAGES.newerVersion) : error;
+      throw isUpdateRequired ? new UserFacingError(describeViewOnlyReason('newerVersion')) : error;
     });
     // Closing would abort the compaction that ends a large write.
     await vault.waitUntilIdle();

@@ -7,7 +7,7 @@ import {
   type Vault,
 } from '../src/lib/vault';
 import { describeBackupResult } from '../src/messages/backup-messages';
-import { VAULT_ERROR_MESSAGES } from '../src/messages/vault-messages';
+import { describeVaultError } from '../src/messages/vault-messages';
 import { summarizeBackupResult } from '../src/services/backup/backup-summary';
 import { EXIT_FAILURE } from './failure';
 import { printError, printLines } from './terminal';
@@ -15,7 +15,7 @@ import { printError, printLines } from './terminal';
 export function formatDamagedItems(items: readonly Item[], folders: readonly Folder[]): string[] {
   return items.map(
     ({ folderId, name }) =>
-      `${[...getFolderPath(folders, folderId), name].join('/')}: ${VAULT_ERROR_MESSAGES.blobDamaged}`,
+      `${[...getFolderPath(folders, folderId), name].join('/')}: ${describeVaultError('blobDamaged')}`,
   );
 }
 

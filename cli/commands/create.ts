@@ -9,7 +9,7 @@ import {
   MAX_VAULT_NAME_LENGTH,
   VaultError,
 } from '../../src/lib/vault';
-import { NEW_PASSWORD_ERROR_MESSAGES } from '../../src/messages/vault-messages';
+import { describeNewPasswordError } from '../../src/messages/vault-messages';
 import { createNodeSodium } from '../adapters/node-sodium';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 import { runWithDirectoryLock } from '../directory-lock';
@@ -21,7 +21,7 @@ async function readNewPassword(options: PasswordOptions): Promise<string> {
   const password = await readPassword(options, 'New password:');
   const errorCode = getNewPasswordError(password);
   if (errorCode) {
-    throw new UsageError(`The password is too short. ${NEW_PASSWORD_ERROR_MESSAGES[errorCode]}`);
+    throw new UsageError(`The password is too short. ${describeNewPasswordError(errorCode)}`);
   }
   if (!options.passwordFile && password !== (await readPassword(options, 'Confirm password:'))) {
     throw new UsageError('The passwords do not match.');

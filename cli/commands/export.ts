@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { getFolderPath, type Vault } from '../../src/lib/vault';
-import { EXPORT_FAILURE_MESSAGES, formatExportSummary } from '../../src/messages/export-messages';
+import { describeExportFailure, formatExportSummary } from '../../src/messages/export-messages';
 import type { SodiumApi } from '../../src/ports/sodium-api';
 import { ExportJob } from '../../src/services/export/export-job';
 import { createFolderExportTree } from '../../src/services/export/export-tree';
@@ -31,7 +31,7 @@ async function exportVault(
   } finally {
     for (const { id, name, code } of job.failures) {
       const folderPath = getFolderPath(index.folders, vault.getItem(id)?.folderId ?? null);
-      printError(`${[...folderPath, name].join('/')}: ${EXPORT_FAILURE_MESSAGES[code]}`);
+      printError(`${[...folderPath, name].join('/')}: ${describeExportFailure(code)}`);
       process.exitCode = EXIT_FAILURE;
     }
     printLines([formatExportSummary(job.getSummary())]);

@@ -1,8 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { Command } from 'commander';
 import { ignoreStorageError } from '../../src/lib/vault';
-import { UNMATCHED_SIDECAR_MESSAGE } from '../../src/messages/archive-messages';
-import { describeImportCounts, SOURCE_ERROR_MESSAGES } from '../../src/messages/import-messages';
+import { describeImportCounts, describeSourceError } from '../../src/messages/import-messages';
 import { openArchives } from '../../src/services/archive/open-archives';
 import { ImportJob } from '../../src/services/import/import-job';
 import { getImportCounts } from '../../src/services/import/import-outcome';
@@ -26,8 +25,8 @@ function printResult(job: ImportJob): void {
   for (const { source, folderPath, failureCode, status } of job.getEntries()) {
     if (!failureCode && status !== 'unmatched') continue;
     const message = failureCode
-      ? SOURCE_ERROR_MESSAGES[failureCode]
-      : `${UNMATCHED_SIDECAR_MESSAGE}.`;
+      ? describeSourceError(failureCode)
+      : 'No photo or video matches this info file.';
     printError(`${[...folderPath, source.name].join('/')}: ${message}`);
   }
   printLines([describeImportCounts(getImportCounts(job))]);

@@ -10,7 +10,8 @@ import { describeImportError } from './import-messages';
 import { describeMediaError } from './media-messages';
 import { describeScanError } from './scan-messages';
 import { BIOMETRIC_ERROR_MESSAGES, describeDeletionError } from './session-messages';
-import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
+import { describeStorageError, describeVaultError } from './vault-messages';
+import { t } from './translate';
 
 /** An error whose `message` is written for the user and shown unchanged. */
 export class UserFacingError extends Error {
@@ -20,10 +21,10 @@ export class UserFacingError extends Error {
 /** Null for an error of an unexpected type. */
 export function findErrorMessage(error: unknown): string | null {
   if (error instanceof UserFacingError) return error.message;
-  if (isStorageError(error)) return STORAGE_ERROR_MESSAGES[error.code];
-  if (isVaultError(error)) return VAULT_ERROR_MESSAGES[error.code];
+  if (isStorageError(error)) return describeStorageError(error.code);
+  if (isVaultError(error)) return describeVaultError(error.code);
   if (error instanceof BiometricError) return BIOMETRIC_ERROR_MESSAGES[error.code];
-  if (isAbortError(error)) return 'Cancelled';
+  if (isAbortError(error)) return t('errors.cancelled');
   return (
     describeBackupError(error) ??
     describeCatalogError(error) ??
@@ -38,5 +39,5 @@ export function findErrorMessage(error: unknown): string | null {
 
 /** Technical messages can contain paths and names, so they are never shown. */
 export function getErrorMessage(error: unknown): string {
-  return findErrorMessage(error) ?? 'Something went wrong. Try again.';
+  return findErrorMessage(error) ?? t('errors.unexpected');
 }

@@ -1,63 +1,34 @@
-import { formatBytes, formatCount } from './format';
-import type { GuardCode } from '../services/operations/operation-definition';
-import type { OperationPhase, OperationTitle } from '../services/operations/operation-title';
-import { STORAGE_ERROR_MESSAGES, VAULT_ERROR_MESSAGES } from './vault-messages';
-
-const PHASE_TITLES: Readonly<Record<OperationPhase, string>> = {
-  backingUp: 'Backing up',
-  checkingCopies: 'Checking copies',
-  checkingOlderFiles: 'Checking older files',
-  checkingThumbnails: 'Checking thumbnails',
-  checkingVault: 'Checking vault',
-  comparingPhotos: 'Comparing photos',
-  copyingToPhone: 'Copying to this phone',
-  deletingFiles: 'Deleting files',
-  deletingOriginals: 'Deleting originals',
-  exporting: 'Exporting',
-  findingEdits: 'Looking for edits',
-  findingFaces: 'Finding faces',
-  findingFiles: 'Finding files',
-  importing: 'Importing',
-  preparing: 'Preparing',
-  readingDetails: 'Reading dates and albums',
-  recovering: 'Recovering',
-  repairingVault: 'Repairing vault',
-  replacingDamagedItems: 'Replacing damaged items',
-  savingCopy: 'Saving copy',
-  savingPdf: 'Saving PDF',
-  verifyingBackup: 'Verifying backup',
-  verifyingCopy: 'Verifying copy',
-};
-
-const GUARD_MESSAGES: Readonly<Record<GuardCode, string>> = {
-  repeatedCrash: 'The app closed more than once before it could finish.',
-  repeatedDriveFault: 'The vault’s drive was disconnected twice.',
-};
-
-const STOP_MESSAGES: Readonly<Record<string, string>> = {
-  ...STORAGE_ERROR_MESSAGES,
-  ...VAULT_ERROR_MESSAGES,
-  ...GUARD_MESSAGES,
-  cancelled: 'Cancelled',
-};
+import type { OperationTitle } from '../services/operations/operation-title';
+import { errors } from './catalogs/en/errors';
+import { operations } from './catalogs/en/operations';
+import { formatBytes } from './format';
+import { t } from './translate';
+import { describeStorageError, describeVaultError } from './vault-messages';
 
 export function describeOperationTitle(title: OperationTitle): string {
-  if (typeof title === 'string') return PHASE_TITLES[title];
-  switch (title.code) {
-    case 'checkingKeptCopies':
-      return title.itemCount === 1 ? 'Checking the copy to keep' : 'Checking the copies to keep';
-    case 'copyingTo':
-      return `Copying to ${title.label}`;
-    case 'deletingItems':
-      return `Deleting ${formatCount(title.itemCount, 'item')}`;
-  }
+  if (typeof title === 'string') return t(`operations.phases.${title}`);
+  return title.code === 'copyingTo'
+    ? t('operations.titles.copyingTo', { destination: title.label })
+    : t(`operations.titles.${title.code}`, { count: title.itemCount });
 }
 
 export function describeShortage(requiredBytes: number, freeBytes: number): string {
-  return `${formatBytes(requiredBytes)} is needed and ${formatBytes(freeBytes)} is free.`;
+  return t('operations.shortage', {
+    requiredSize: formatBytes(requiredBytes),
+    freeSize: formatBytes(freeBytes),
+  });
+}
+
+function isCodeOf<Code extends string>(group: Record<Code, string>, code: string): code is Code {
+  return code in group;
 }
 
 /** Words the `code` of an `OperationStop`. An area words the codes of its own errors. */
 export function describeStopCode(code: string): string {
-  return STOP_MESSAGES[code] ?? 'Something went wrong. Try again.';
+  if (code === 'cancelled') return t('errors.cancelled');
+  if (isCodeOf(errors.storage, code)) return describeStorageError(code);
+  if (isCodeOf(errors.vault, code)) return describeVaultError(code);
+  return isCodeOf(operations.guards, code)
+    ? t(`operations.guards.${code}`)
+    : t('errors.unexpected');
 }

@@ -1,42 +1,39 @@
-import { formatBytes, formatCount, formatNumber } from './format';
-import { isolateName } from './format-name';
 import type { FreeSpaceOutcome } from '../services/sources/free-space-operation';
 import type { SourceStatus } from '../services/sources/source-checks';
-import { READ_BACK_FAILURE_MESSAGE } from './import-messages';
+import { formatBytes } from './format';
+import { joinSentences } from './list-messages';
 import { describeStopCode } from './operation-messages';
+import { t } from './translate';
 
-export const FREE_SPACE_TITLE = 'Free up phone space';
-
-export const IMPORT_ALL_TEXT = {
-  label: 'Import all files',
-  description: 'Checks every copy, and brings back what you deleted from the vault.',
-} as const;
-
-/** "12 new in Camera" */
-export function describeNewFiles(sourceName: string, newCount: number): string {
-  return `${formatNumber(newCount)} new in ${isolateName(sourceName)}`;
+export function getImportAllText(): Record<'label' | 'description', string> {
+  return {
+    label: t('sources.menu.importAll'),
+    description: t('sources.menu.importAllDescription'),
+  };
 }
 
 export function describeSourceStatus(status: SourceStatus): string {
   const { failureCode, newCount, newBytes, unreadableCount } = status;
-  if (failureCode === 'driveRemoved') return 'Its drive or card is not connected.';
+  if (failureCode === 'driveRemoved') return t('sources.status.driveRemoved');
   // Android reports a deleted or renamed directory as it does a missing grant.
   if (failureCode === 'accessRevoked' || failureCode === 'notFound')
-    return 'No access. It was moved, is on another phone, or Android ended the access.';
-  if (failureCode) return 'It could not be read.';
-  if (newCount > 0) return `${formatCount(newCount, 'new file')}, ${formatBytes(newBytes)}`;
-  if (unreadableCount > 0) return `${formatCount(unreadableCount, 'subfolder')} could not be read.`;
-  return 'Nothing new';
+    return t('sources.status.noAccess');
+  if (failureCode) return t('sources.status.unreadable');
+  if (newCount > 0)
+    return t('sources.status.newFiles', { count: newCount, size: formatBytes(newBytes) });
+  if (unreadableCount > 0)
+    return t('sources.status.unreadableSubfolders', { count: unreadableCount });
+  return t('sources.status.nothingNew');
 }
 
 function describeFreeSpaceStop(stopCode: string): string {
   switch (stopCode) {
     case 'cancelled':
-      return 'You cancelled the deletion.';
+      return t('sources.report.cancelled');
     case 'readBackFailed':
-      return READ_BACK_FAILURE_MESSAGE;
+      return t('importing.deletion.readBackFailed');
     case 'cacheNotBypassed':
-      return 'The drive itself could not be re-read. Make a backup, then turn on “Only with a verified backup”.';
+      return t('sources.report.cacheNotBypassed');
     default:
       return describeStopCode(stopCode);
   }
@@ -44,26 +41,23 @@ function describeFreeSpaceStop(stopCode: string): string {
 
 export function describeFreedSpace(outcome: FreeSpaceOutcome): { title: string; message: string } {
   const { freedBytes, deletedCount, keptCount, stopCode } = outcome;
-  const sentences = [
-    stopCode && describeFreeSpaceStop(stopCode),
-    deletedCount > 0 && `${formatCount(deletedCount, 'original was', 'originals were')} deleted.`,
-    keptCount > 0 &&
-      `${formatCount(keptCount, 'original is', 'originals are')} still on the phone.`,
-  ];
   return {
-    title: deletedCount > 0 ? `${formatBytes(freedBytes)} freed` : 'No space freed',
-    message: sentences.filter(Boolean).join(' '),
+    title:
+      deletedCount > 0
+        ? t('sources.report.freedTitle', { size: formatBytes(freedBytes) })
+        : t('sources.report.nothingFreedTitle'),
+    message: joinSentences([
+      stopCode && describeFreeSpaceStop(stopCode),
+      deletedCount > 0 && t('sources.report.deleted', { count: deletedCount }),
+      keptCount > 0 && t('sources.report.kept', { count: keptCount }),
+    ]),
   };
 }
 
 export function describeDeletionCheck(isCacheBypassed: boolean, hasBackup: boolean): string {
-  return [
-    'Each copy is read back and compared first. An original that has changed stays.',
-    !hasBackup && 'The vault may then hold your only copies.',
-    !hasBackup &&
-      !isCacheBypassed &&
-      'This phone may answer from its memory instead of the drive. A faulty drive would go unnoticed, so make a backup first.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  return joinSentences([
+    t('sources.confirmation.comparison'),
+    !hasBackup && t('sources.confirmation.onlyCopies'),
+    !hasBackup && !isCacheBypassed && t('sources.confirmation.cacheWarning'),
+  ]);
 }

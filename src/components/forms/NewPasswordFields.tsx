@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { getNewPasswordError } from '../../lib/vault';
-import { NEW_PASSWORD_ERROR_MESSAGES } from '../../messages/vault-messages';
+import { describeNewPasswordError } from '../../messages/vault-messages';
 import { t } from '../../messages/translate';
 import { PasswordField } from './PasswordField';
 import { StrengthMeter } from './StrengthMeter';
@@ -15,7 +15,7 @@ export const EMPTY_NEW_PASSWORD: NewPassword = { password: '', confirmation: '' 
 
 function getFieldErrors({ password, confirmation }: NewPassword): Partial<NewPassword> | null {
   const errorCode = getNewPasswordError(password);
-  if (errorCode) return { password: NEW_PASSWORD_ERROR_MESSAGES[errorCode] };
+  if (errorCode) return { password: describeNewPasswordError(errorCode) };
   if (password.normalize('NFC') !== confirmation.normalize('NFC')) {
     return { confirmation: t('controls.password.mismatch') };
   }

@@ -4,7 +4,7 @@ import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useStore } from '../../hooks/app/use-store';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import type { Item } from '../../lib/vault';
-import { VAULT_ERROR_MESSAGES } from '../../messages/vault-messages';
+import { describeVaultError } from '../../messages/vault-messages';
 import { t } from '../../messages/translate';
 import { ActionCapsule } from '../controls/ActionCapsule';
 import { BottomBar } from '../layout/BottomBar';
@@ -52,7 +52,7 @@ export function SelectionBar({ items, selection, ...scope }: SelectionBarProps):
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
-              {VAULT_ERROR_MESSAGES.viewOnly}
+              {describeVaultError('viewOnly')}
             </Text>
           )}
         </View>

@@ -1,4 +1,4 @@
-import { VIEW_ONLY_MESSAGES } from '../../messages/vault-messages';
+import { describeViewOnlyReason } from '../../messages/vault-messages';
 import { useSession } from '../session/use-session';
 import { useStore } from '../app/use-store';
 import { useVaultState } from './use-vault-state';
@@ -8,5 +8,5 @@ export function useViewOnlyMessage(): string | null {
   const isDriveReadOnly = useStore(useSession().isDriveReadOnly);
   const vaultReason = useVaultState((vault) => vault.getViewOnlyReason());
   const reason = vaultReason ?? (isDriveReadOnly ? 'readOnly' : null);
-  return reason && VIEW_ONLY_MESSAGES[reason];
+  return reason && describeViewOnlyReason(reason);
 }

@@ -10,7 +10,7 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { getErrorMessage } from '../../messages/error-message';
 import { formatSourceName } from '../../messages/session-messages';
-import { STORAGE_ERROR_MESSAGES } from '../../messages/vault-messages';
+import { describeStorageError } from '../../messages/vault-messages';
 import type { LockedStatus } from '../../services/session/session-phase';
 import type { VaultSource } from '../../services/session/vault-source';
 import { RepairKeysButton } from '../backup/RepairKeysButton';
@@ -39,7 +39,7 @@ function UnavailableVault({ source, status }: UnavailableVaultProps): ReactEleme
     <View className="items-center gap-3 rounded-card border border-border bg-surface px-6 pb-2 pt-6">
       <Icon name={isRemoved ? 'hard-drive' : 'alert-triangle'} size={32} tone="accent" />
       <Text role="alert" aria-live="polite" className="max-w-56 text-center">
-        {isRemoved ? STORAGE_ERROR_MESSAGES.driveRemoved : failureMessage}
+        {isRemoved ? describeStorageError('driveRemoved') : failureMessage}
       </Text>
       <Button
         variant="plain"

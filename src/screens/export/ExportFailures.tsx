@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/primitives/Text';
-import { formatNumber } from '../../messages/format';
-import { EXPORT_FAILURE_MESSAGES, formatExportSummary } from '../../messages/export-messages';
+import { describeExportFailure, formatExportSummary } from '../../messages/export-messages';
+import { t } from '../../messages/translate';
 import type { ExportSummary } from '../../services/export/export-job';
 
 interface ExportFailuresProps {
@@ -17,7 +17,7 @@ export function ExportFailures({ summary, onClose }: ExportFailuresProps): React
   return (
     <View className="px-1.5">
       <Text variant="secondary" tone="secondary" className="px-4.5 pb-2">
-        {`${formatExportSummary(summary)}.`}
+        {t('operations.countsSentence', { counts: formatExportSummary(summary) })}
       </Text>
       {summary.failures.map(({ id, name, code }) => (
         <Row
@@ -25,13 +25,16 @@ export function ExportFailures({ summary, onClose }: ExportFailuresProps): React
           icon="alert-circle"
           iconTone="danger"
           label={name}
-          description={EXPORT_FAILURE_MESSAGES[code]}
+          description={describeExportFailure(code)}
         />
       ))}
       {unlistedCount > 0 && (
-        <Row icon="more-horizontal" label={`${formatNumber(unlistedCount)} more`} />
+        <Row
+          icon="more-horizontal"
+          label={t('exporting.failures.unlisted', { count: unlistedCount })}
+        />
       )}
-      <Button label="Close" onPress={onClose} className="mx-4.5 mt-2" />
+      <Button label={t('exporting.failures.close')} onPress={onClose} className="mx-4.5 mt-2" />
     </View>
   );
 }

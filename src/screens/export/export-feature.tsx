@@ -1,4 +1,5 @@
 import { describeExportOutcome } from '../../messages/export-messages';
+import { t } from '../../messages/translate';
 import { exportOperation } from '../../services/export/export-to-directory';
 import type { Feature } from '../feature';
 import { defineOperationView } from '../operation-view';
@@ -12,7 +13,7 @@ const exportView = defineOperationView(exportOperation, {
       void sheets.showSheet({ title: description.title }, (closeSheet) => (
         <ExportFailures summary={outcome} onClose={() => closeSheet(null)} />
       ));
-    return { ...description, actions: [{ label: 'Details', onPress: showFailures }] };
+    return { ...description, actions: [{ label: t('common.details'), onPress: showFailures }] };
   },
 });
 

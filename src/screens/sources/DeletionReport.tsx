@@ -10,8 +10,10 @@ import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
-import { SOURCE_ERROR_MESSAGES } from '../../messages/import-messages';
-import { describeFreedSpace, FREE_SPACE_TITLE } from '../../messages/source-messages';
+import { describeSourceError } from '../../messages/import-messages';
+import { describeFreedSpace } from '../../messages/source-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import type { ImportJob } from '../../services/import/import-job';
 import { dismissOperation } from '../../services/operations/resumable-operations';
 import {
@@ -20,7 +22,6 @@ import {
   type FreeSpaceRecord,
 } from '../../services/sources/free-space-operation';
 import { FileRow } from '../transfer/FileRow';
-import { ORIGINAL_OUTCOME_LABELS } from '../transfer/ImportRow';
 import { useBackListener } from '../transfer/use-back-listener';
 
 interface OriginalRowProps {
@@ -33,16 +34,23 @@ function OriginalRow({ job, entryIndex, isRunning }: OriginalRowProps): ReactEle
   const entry = useSyncExternalStore(job.subscribe, () => job.getEntry(entryIndex));
   const { failureCode, originalOutcome: outcome } = entry;
   if (failureCode) {
-    const description = `Original kept. ${SOURCE_ERROR_MESSAGES[failureCode]}`;
+    const description = joinSentences([
+      t('sources.report.originalKept'),
+      describeSourceError(failureCode),
+    ]);
     return <FileRow entry={entry} description={description} icon="alert-circle" tone="danger" />;
   }
-  if (isRunning && (!outcome || outcome === 'unconfirmed'))
-    return <FileRow entry={entry} description="Waiting" icon="circle" tone="secondary" />;
+  if (isRunning && (!outcome || outcome === 'unconfirmed')) {
+    const description = t('importing.statuses.waiting');
+    return <FileRow entry={entry} description={description} icon="circle" tone="secondary" />;
+  }
   const isDeleted = outcome === 'deleted';
   return (
     <FileRow
       entry={entry}
-      description={outcome ? ORIGINAL_OUTCOME_LABELS[outcome] : 'Original kept.'}
+      description={
+        outcome ? t(`importing.originalOutcomes.${outcome}`) : t('sources.report.originalKept')
+      }
       icon={isDeleted ? 'check-circle' : 'smartphone'}
       tone={isDeleted ? 'success' : 'secondary'}
     />
@@ -88,8 +96,8 @@ export function DeletionReport({ record }: { readonly record: FreeSpaceRecord })
 
   return (
     <Screen
-      title={FREE_SPACE_TITLE}
-      footer={outcome && <Button label="Done" onPress={() => navigation.goBack()} />}
+      title={t('sources.freeSpace.title')}
+      footer={outcome && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
       <FlashList
         // Returns to the top, where the result is.
@@ -102,10 +110,7 @@ export function DeletionReport({ record }: { readonly record: FreeSpaceRecord })
           outcome ? (
             <FreedSpace outcome={outcome} />
           ) : (
-            <Notice
-              message="If the vault locks, the deletion continues when you unlock it."
-              className="mx-4 mb-2"
-            />
+            <Notice message={t('sources.report.continuesAfterLock')} className="mx-4 mb-2" />
           )
         }
         contentContainerStyle={{ paddingBottom }}

@@ -5,7 +5,8 @@ import { LoadingState } from '../../components/feedback/LoadingState';
 import { Screen } from '../../components/layout/Screen';
 import { useOperations } from '../../hooks/session/use-operations';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { FREE_SPACE_TITLE } from '../../messages/source-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import { freeSpaceOperation } from '../../services/sources/free-space-operation';
 import { DeletionReport } from './DeletionReport';
 import { OriginalPicker } from './OriginalPicker';
@@ -15,11 +16,15 @@ function OriginalSearchScreen(): ReactElement {
   const [result, repeatSearch] = useOriginalSearch();
   if (result && 'search' in result) return <OriginalPicker search={result.search} />;
   return (
-    <Screen title={FREE_SPACE_TITLE} isGrouped>
+    <Screen title={t('sources.freeSpace.title')} isGrouped>
       {result ? (
-        <ErrorState title="Could not find originals" error={result.error} onRetry={repeatSearch} />
+        <ErrorState
+          title={t('sources.freeSpace.searchFailedTitle')}
+          error={result.error}
+          onRetry={repeatSearch}
+        />
       ) : (
-        <LoadingState label="Looking for originals on this phone" />
+        <LoadingState label={t('sources.freeSpace.searching')} />
       )}
     </Screen>
   );
@@ -35,11 +40,11 @@ export function FreeSpaceScreen(): ReactElement {
   if (shownRecord) return <DeletionReport record={shownRecord} />;
   if (!viewOnlyMessage) return <OriginalSearchScreen />;
   return (
-    <Screen title={FREE_SPACE_TITLE}>
+    <Screen title={t('sources.freeSpace.title')}>
       <EmptyState
         icon="smartphone"
-        title="Keep your originals for now"
-        message={`${viewOnlyMessage} Keepstick deletes originals only for a vault that can be changed.`}
+        title={t('sources.freeSpace.viewOnlyTitle')}
+        message={joinSentences([viewOnlyMessage, t('sources.freeSpace.viewOnlyMessage')])}
       />
     </Screen>
   );

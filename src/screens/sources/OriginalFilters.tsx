@@ -1,16 +1,9 @@
 import type { ReactElement } from 'react';
 import { SwitchRow } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
+import { t } from '../../messages/translate';
 import type { OriginalFilter } from '../../services/sources/select-originals';
 import { ChoiceRow } from '../settings/ChoiceRow';
-
-const AGE_LABELS: Readonly<Record<number, string>> = {
-  0: 'Any age',
-  7: '1 week',
-  30: '1 month',
-  91: '3 months',
-  365: '1 year',
-};
 
 interface OriginalFiltersProps {
   readonly filter: OriginalFilter;
@@ -18,25 +11,32 @@ interface OriginalFiltersProps {
 }
 
 export function OriginalFilters({ filter, onChange }: OriginalFiltersProps): ReactElement {
+  const ageLabels: Readonly<Record<number, string>> = {
+    0: t('sources.filters.anyAge'),
+    7: t('sources.filters.oneWeek'),
+    30: t('sources.filters.oneMonth'),
+    91: t('sources.filters.threeMonths'),
+    365: t('sources.filters.oneYear'),
+  };
   return (
     <Section>
       <ChoiceRow
         icon="calendar"
-        label="Older than"
+        label={t('sources.filters.minAge')}
         value={filter.minAgeDays}
-        options={Object.keys(AGE_LABELS).map(Number)}
-        optionLabels={AGE_LABELS}
+        options={Object.keys(ageLabels).map(Number)}
+        optionLabels={ageLabels}
         onChange={(minAgeDays) => Promise.resolve(onChange({ ...filter, minAgeDays }))}
       />
       <SwitchRow
         icon="heart"
-        label="Keep favourites"
+        label={t('sources.filters.keepFavorites')}
         isOn={filter.keepsFavorites}
         onChange={(keepsFavorites) => onChange({ ...filter, keepsFavorites })}
       />
       <SwitchRow
         icon="archive"
-        label="Only with a verified backup"
+        label={t('sources.filters.requireBackup')}
         isOn={filter.requiresBackup}
         onChange={(requiresBackup) => onChange({ ...filter, requiresBackup })}
       />

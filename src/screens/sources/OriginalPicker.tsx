@@ -11,10 +11,10 @@ import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatBytes, formatCount } from '../../messages/format';
-import { READ_BACK_FAILURE_MESSAGE } from '../../messages/import-messages';
+import { formatBytes } from '../../messages/format';
 import { formatNames } from '../../messages/list-messages';
-import { describeDeletionCheck, FREE_SPACE_TITLE } from '../../messages/source-messages';
+import { describeDeletionCheck } from '../../messages/source-messages';
+import { t } from '../../messages/translate';
 import { listSecondCopies } from '../../services/backup/backup-coverage';
 import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import type { OriginalSearch } from '../../services/sources/find-originals';
@@ -40,18 +40,17 @@ async function confirmAndDelete(
   const readBack = await readBackSample(session, items);
   if (!readBack) {
     return sheets.showActions({
-      title: 'Nothing was deleted',
-      message: READ_BACK_FAILURE_MESSAGE,
-      actions: [{ icon: 'shield', label: 'Check vault', onPress: openCheck }],
+      title: t('sources.confirmation.refusedTitle'),
+      message: t('importing.deletion.readBackFailed'),
+      actions: [{ icon: 'shield', label: t('common.checkVault'), onPress: openCheck }],
     });
   }
   const { isCacheBypassed } = readBack;
-  const confirmLabel = `Delete ${formatCount(files.length, 'original')}`;
   const isConfirmed = await sheets.confirmAction({
-    title: `Delete ${formatBytes(totalBytes)} from this phone?`,
+    title: t('sources.confirmation.title', { size: formatBytes(totalBytes) }),
     message: describeDeletionCheck(isCacheBypassed, requiresBackup),
-    cancelLabel: 'No, keep them',
-    confirmLabel,
+    cancelLabel: t('importing.deletion.originals.keep'),
+    confirmLabel: t('importing.deletion.originals.confirm', { count: files.length }),
     isDestructive: true,
   });
   const input = { files, requiresCacheBypass: isCacheBypassed && !requiresBackup };
@@ -68,16 +67,21 @@ function SearchNotices({ search }: { readonly search: OriginalSearch }): ReactEl
       {unreadableSources.length > 0 && (
         <Notice
           icon="alert-circle"
-          message={`Keepstick cannot open ${formatNames(unreadableSources, 3)}.`}
-          action={{ label: 'Sources', onPress: () => navigation.replace('Sources') }}
+          message={t('sources.freeSpace.unreadableSources', {
+            names: formatNames(unreadableSources, 3),
+          })}
+          action={{
+            label: t('sources.screen.title'),
+            onPress: () => navigation.replace('Sources'),
+          }}
         />
       )}
       {redactedCount > 0 && (
         <Notice
           icon="map-pin"
-          message={`${formatCount(redactedCount, 'original is', 'originals are')} not listed: Android may have removed the location from the copy.`}
+          message={t('sources.freeSpace.redacted', { count: redactedCount })}
           action={{
-            label: 'Add locations',
+            label: t('importing.locations.add'),
             onPress: () => startFlow((host) => addLocations(host, redactedSources)),
           }}
         />
@@ -121,7 +125,7 @@ export function OriginalPicker({ search }: { readonly search: OriginalSearch }):
             {formatBytes(totalBytes)}
           </Text>
           <Text variant="secondary" tone="secondary">
-            {`${formatCount(files.length, 'original on this phone is', 'originals on this phone are')} also in the vault.`}
+            {t('sources.freeSpace.summary', { count: files.length })}
           </Text>
         </View>
       )}
@@ -132,26 +136,28 @@ export function OriginalPicker({ search }: { readonly search: OriginalSearch }):
   const emptyState = hasOriginals ? (
     <EmptyState
       icon="filter"
-      title="No originals match"
-      message="Change the options above to see more."
+      title={t('sources.freeSpace.noMatchTitle')}
+      message={t('sources.freeSpace.noMatchMessage')}
     />
   ) : (
     <EmptyState
       icon="smartphone"
-      title="Nothing to free up"
-      message="Originals appear here after you import them from a remembered folder on this phone."
-      actions={[{ label: 'Open Sources', onPress: () => navigation.replace('Sources') }]}
+      title={t('sources.freeSpace.emptyTitle')}
+      message={t('sources.freeSpace.emptyMessage')}
+      actions={[
+        { label: t('sources.freeSpace.openSources'), onPress: () => navigation.replace('Sources') },
+      ]}
     />
   );
 
   return (
     <Screen
-      title={FREE_SPACE_TITLE}
+      title={t('sources.freeSpace.title')}
       isGrouped
       footer={
         files.length > 0 && (
           <Button
-            label={`Free up ${formatBytes(totalBytes)}`}
+            label={t('sources.freeSpace.start', { size: formatBytes(totalBytes) })}
             isBusy={isRunning}
             onPress={() =>
               startFlow((host) => confirmAndDelete(host, selection, filter, openCheck))

@@ -5,8 +5,8 @@ import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { isolateName } from '../../messages/format-name';
+import { t } from '../../messages/translate';
 import type { Source } from '../../lib/vault';
-import { describeNewFiles } from '../../messages/source-messages';
 import { getSourceStatuses } from '../../services/sources/source-checks';
 import { useSessionFlow } from '../backup/use-session-flow';
 import { useStatusNotice, type StatusNotice } from '../status-notice';
@@ -24,17 +24,26 @@ function SourceNotice({ source }: { readonly source: Source }): null {
     if (!status || isDismissed || status.failureCode === 'driveRemoved') return null;
     const shared = {
       urgency: 'newPhotos',
-      dismissal: { label: 'Not now', onPress: () => setIsDismissed(true) },
+      dismissal: { label: t('common.notNow'), onPress: () => setIsDismissed(true) },
     } as const;
+    const name = isolateName(source.name);
     if (status.failureCode) {
-      const action = { label: 'Sources', onPress: () => navigation.navigate('Sources') };
-      const message = `Cannot open ${isolateName(source.name)}`;
+      const action = {
+        label: t('sources.screen.title'),
+        onPress: () => navigation.navigate('Sources'),
+      };
+      const message = t('sources.notice.unreadable', { name });
       return { ...shared, icon: 'alert-circle', message, action };
     }
     if (status.newCount === 0) return null;
     const onPress = (): void => startFlow((host) => importFromSource(host, source, 'new'));
-    const message = describeNewFiles(source.name, status.newCount);
-    return { ...shared, icon: 'smartphone', message, action: { label: 'Import', onPress } };
+    const message = t('sources.notice.newFiles', { name, count: status.newCount });
+    return {
+      ...shared,
+      icon: 'smartphone',
+      message,
+      action: { label: t('common.import'), onPress },
+    };
   }
 
   useStatusNotice(createNotice());

@@ -10,7 +10,8 @@ import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { formatFolderPath, isolateName } from '../../messages/format-name';
 import { getFolderPath, hasFolder, type Source } from '../../lib/vault';
-import { describeSourceStatus, IMPORT_ALL_TEXT } from '../../messages/source-messages';
+import { describeSourceStatus, getImportAllText } from '../../messages/source-messages';
+import { t } from '../../messages/translate';
 import type { FileSelection } from '../../services/import/import-entry';
 import { getOperationStore } from '../../services/operations/resumable-operations';
 import { isImportRunning, type SourceStatus } from '../../services/sources/source-checks';
@@ -31,8 +32,8 @@ export function SourceRow({ source, status }: SourceRowProps): ReactElement {
   const session = useSession();
   useStore(getOperationStore(session));
   const waitingText = isImportRunning(session)
-    ? 'Waiting for the import to end'
-    : 'Looking for new files';
+    ? t('sources.status.waitingForImport')
+    : t('sources.status.checking');
   const hasFailed = Boolean(status?.failureCode);
   const importFiles = (selection: FileSelection): void =>
     startFlow((host) => importFromSource(host, source, selection));
@@ -42,26 +43,28 @@ export function SourceRow({ source, status }: SourceRowProps): ReactElement {
       ? [
           {
             icon: 'folder',
-            label: 'Choose the folder again',
-            description: 'Keepstick still knows which files it imported.',
+            label: t('sources.menu.chooseAgain'),
+            description: t('sources.menu.chooseAgainDescription'),
             onPress: () => startFlow((host) => chooseSourceAgain(host, source)),
           },
         ]
-      : [{ icon: 'refresh-cw', ...IMPORT_ALL_TEXT, onPress: () => importFiles('all') }];
+      : [{ icon: 'refresh-cw', ...getImportAllText(), onPress: () => importFiles('all') }];
     actions.push({
       icon: 'folder-minus',
-      label: 'Forget this folder',
+      label: t('sources.menu.forget'),
       isDestructive: true,
       onPress: () => startFlow((host) => confirmAndForgetSource(host, source)),
     });
     const message = hasFolder(folders, source.folderId)
-      ? `New files go to ${formatFolderPath(getFolderPath(folders, source.folderId))} in the vault.`
+      ? t('sources.menu.destination', {
+          folderPath: formatFolderPath(getFolderPath(folders, source.folderId)),
+        })
       : undefined;
     showActions({ title: source.name, message, actions });
   }
 
   const importButton = isWritable && status && status.newCount > 0 && (
-    <Button variant="plain" label="Import" onPress={() => importFiles('new')} />
+    <Button variant="plain" label={t('common.import')} onPress={() => importFiles('new')} />
   );
   return (
     <Row

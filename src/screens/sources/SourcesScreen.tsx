@@ -11,6 +11,7 @@ import { useStore } from '../../hooks/app/use-store';
 import { useSession } from '../../hooks/session/use-session';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
+import { t } from '../../messages/translate';
 import { checkSources, getSourceStatuses } from '../../services/sources/source-checks';
 import { useSessionFlow } from '../backup/use-session-flow';
 import { addSource } from './source-flows';
@@ -22,21 +23,18 @@ export function SourcesScreen(): ReactElement {
   const statuses = useStore(getSourceStatuses(session));
   const viewOnlyMessage = useViewOnlyMessage();
   const { startFlow } = useSessionFlow();
-  const addAction = { label: 'Add a folder', onPress: () => startFlow(addSource) };
+  const addAction = { label: t('sources.screen.add'), onPress: () => startFlow(addSource) };
 
   useEffect(() => void checkSources(session), [session]);
 
   if (sources.length === 0) {
     return (
-      <Screen title="Sources">
-        <LoadStateGate placeholder={<LoadingState label="Loading sources" />}>
+      <Screen title={t('sources.screen.title')}>
+        <LoadStateGate placeholder={<LoadingState label={t('sources.screen.loading')} />}>
           <EmptyState
             icon="smartphone"
-            title="No sources yet"
-            message={
-              viewOnlyMessage ??
-              'Add your camera’s folder, usually DCIM / Camera. The Gallery then says when it has new photos.'
-            }
+            title={t('sources.screen.emptyTitle')}
+            message={viewOnlyMessage ?? t('sources.screen.emptyMessage')}
             actions={viewOnlyMessage ? [] : [addAction]}
           />
         </LoadStateGate>
@@ -45,16 +43,12 @@ export function SourcesScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Sources" layout="grouped">
+    <Screen title={t('sources.screen.title')} layout="grouped">
       {viewOnlyMessage && <Notice message={viewOnlyMessage} />}
       <Text variant="secondary" tone="secondary" className="px-4.5">
-        Keepstick looks for new files in these folders each time you unlock. It imports them only
-        when you ask.
+        {t('sources.screen.introduction')}
       </Text>
-      <Section
-        title="Remembered folders"
-        footer="A folder includes its subfolders. A file that was imported once is not new again, even if you delete it from the vault."
-      >
+      <Section title={t('sources.screen.listTitle')} footer={t('sources.screen.listFooter')}>
         {sources.map((source) => (
           <SourceRow key={source.id} source={source} status={statuses.get(source.id)} />
         ))}

@@ -1,4 +1,5 @@
-import { quoteName } from '../../messages/format-name';
+import { isolateName } from '../../messages/format-name';
+import { t } from '../../messages/translate';
 import type { Source } from '../../lib/vault';
 import type { FileSelection } from '../../services/import/import-entry';
 import { checkSources } from '../../services/sources/source-checks';
@@ -23,7 +24,7 @@ export function importFromSource(
 }
 
 export async function addSource(host: SessionFlowHost): Promise<void> {
-  const directory = await pickDirectory(host, 'Add a folder');
+  const directory = await pickDirectory(host, t('sources.screen.add'));
   if (!directory) return;
   const { session } = host;
   try {
@@ -43,10 +44,13 @@ export async function chooseSourceAgain(host: SessionFlowHost, source: Source): 
   const { session, sheets } = host;
   const confirmOtherName = (): Promise<boolean> =>
     sheets.confirmAction({
-      title: `Use ${quoteName(directory.name)} for ${quoteName(source.name)}?`,
-      message: 'The folder that you chose has another name. All of its files may count as new.',
+      title: t('sources.replace.title', {
+        newName: isolateName(directory.name),
+        name: isolateName(source.name),
+      }),
+      message: t('sources.replace.message'),
       icon: 'folder',
-      confirmLabel: 'Use this folder',
+      confirmLabel: t('sources.replace.confirm'),
     });
   try {
     const isNew = !findSource(session.vault, directory);
@@ -60,11 +64,10 @@ export async function chooseSourceAgain(host: SessionFlowHost, source: Source): 
 
 export async function confirmAndForgetSource(host: SessionFlowHost, source: Source): Promise<void> {
   const isConfirmed = await host.sheets.confirmAction({
-    title: `Forget ${quoteName(source.name)}?`,
-    message:
-      'Nothing is deleted from the vault or the phone. Keepstick gives up its access to the folder, and forgets which files it imported.',
+    title: t('sources.forget.title', { name: isolateName(source.name) }),
+    message: t('sources.forget.message'),
     icon: 'folder-minus',
-    confirmLabel: 'Forget',
+    confirmLabel: t('sources.forget.confirm'),
     isDestructive: true,
   });
   if (isConfirmed) await forgetSource(host.session, source.id);

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/controls/Button';
 import { Text } from '../../components/primitives/Text';
 import { useSession } from '../../hooks/session/use-session';
-import { getDeletionText, getDuplicateQuestion } from '../../messages/import-messages';
+import { getDeletionText } from '../../messages/import-messages';
+import { t } from '../../messages/translate';
 import type { ImportRecord } from '../../services/import/import-operation';
 import { importDuplicates, skipDuplicates } from '../../services/import/start-import';
 
@@ -49,28 +50,27 @@ export function ImportFooter(props: ImportFooterProps): ReactElement {
   if (undecidedCount > 0) {
     return (
       <Question
-        title={getDuplicateQuestion(undecidedCount)}
-        message={
-          undecidedCount === 1
-            ? 'The vault has an identical file.'
-            : 'The vault has an identical file for each.'
-        }
-        defaultAnswer={{ label: 'Skip', onPress: () => void skipDuplicates(session, record) }}
+        title={t('importing.duplicates.question', { count: undecidedCount })}
+        message={t('importing.duplicates.explanation', { count: undecidedCount })}
+        defaultAnswer={{
+          label: t('importing.duplicates.skip'),
+          onPress: () => void skipDuplicates(session, record),
+        }}
         otherAnswer={{
-          label: 'Import anyway',
+          label: t('importing.duplicates.importAnyway'),
           onPress: () => void importDuplicates(session, record),
         }}
       />
     );
   }
-  if (!canDelete) return <Button label="Done" onPress={onClose} />;
-  const text = getDeletionText(record.outcome?.counts ?? { archiveCount: 0 });
+  if (!canDelete) return <Button label={t('common.done')} onPress={onClose} />;
+  const counts = record.outcome?.counts ?? { archiveCount: 0 };
   return (
     <Question
-      title={text.question}
-      message="Each copy is read back and checked first."
-      defaultAnswer={{ label: text.keepLabel, onPress: onClose }}
-      otherAnswer={{ label: text.deleteLabel, onPress: onDelete }}
+      title={getDeletionText('question', counts)}
+      message={t('importing.deletion.explanation')}
+      defaultAnswer={{ label: getDeletionText('keep', counts), onPress: onClose }}
+      otherAnswer={{ label: getDeletionText('delete', counts), onPress: onDelete }}
     />
   );
 }

@@ -14,12 +14,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '../../components/controls/Chip';
 import { Notice } from '../../components/feedback/Notice';
 import { CardsHeightContext } from '../../components/feedback/CardsSpacer';
-import { formatNumber } from '../../messages/format';
-import { READ_BACK_FAILURE_MESSAGE } from '../../messages/import-messages';
+import { t } from '../../messages/translate';
 import type { ImportJob } from '../../services/import/import-job';
 import type { ImportRecord } from '../../services/import/import-operation';
 import { getJobResult, ImportNotices } from './ImportNotices';
 import { ImportRow } from './ImportRow';
+
+interface EntryFilter {
+  readonly kind: 'all' | 'missing' | 'kept' | 'external';
+  readonly entryIndices: readonly number[];
+}
 
 interface ImportListProps {
   readonly job: ImportJob;
@@ -36,7 +40,7 @@ export function ImportList({ job, status, isBusy, header }: ImportListProps): Re
     [entryCount],
   );
   const result = useMemo(() => (isBusy ? null : getJobResult(job)), [isBusy, job]);
-  const [selectedLabel, setSelectedLabel] = useState('All');
+  const [selectedKind, setSelectedKind] = useState<EntryFilter['kind']>('all');
   const cardsHeight = useContext(CardsHeightContext);
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<number>>(null);
@@ -46,27 +50,29 @@ export function ImportList({ job, status, isBusy, header }: ImportListProps): Re
     if (!isBusy) listRef.current?.scrollToTop({ animated: false });
   }, [isBusy]);
 
-  const allFilter = { label: 'All', entryIndices: allIndices };
-  const partialFilters = [
-    { label: 'Not imported', entryIndices: result?.missingIndices ?? [] },
-    { label: 'Still on phone', entryIndices: result?.keptIndices ?? [] },
-    { label: 'Stored elsewhere', entryIndices: result?.externalIndices ?? [] },
-  ].filter(({ entryIndices }) => entryIndices.length > 0 && entryIndices.length < entryCount);
-  const selectedFilter = partialFilters.find(({ label }) => label === selectedLabel) ?? allFilter;
+  const allFilter: EntryFilter = { kind: 'all', entryIndices: allIndices };
+  const partialFilters = (['missing', 'kept', 'external'] as const)
+    .map((kind): EntryFilter => ({ kind, entryIndices: result?.[`${kind}Indices`] ?? [] }))
+    .filter(({ entryIndices }) => entryIndices.length > 0 && entryIndices.length < entryCount);
+  const selectedFilter = partialFilters.find(({ kind }) => kind === selectedKind) ?? allFilter;
 
   const listHeader = (
     <View className="gap-2 px-4 pb-2">
       {header}
-      {job.hasFailedReadBack && <Notice variant="danger" message={READ_BACK_FAILURE_MESSAGE} />}
+      {job.hasFailedReadBack && (
+        <Notice variant="danger" message={t('importing.deletion.readBackFailed')} />
+      )}
       {result && <ImportNotices result={result} isFinished={status === 'finished'} />}
       {partialFilters.length > 0 && (
         <View className="flex-row flex-wrap gap-x-2">
           {[allFilter, ...partialFilters].map((filter) => (
             <Chip
-              key={filter.label}
-              label={`${filter.label} ${formatNumber(filter.entryIndices.length)}`}
+              key={filter.kind}
+              label={t(`importing.filters.${filter.kind}`, {
+                fileCount: filter.entryIndices.length,
+              })}
               isSelected={filter === selectedFilter}
-              onPress={() => setSelectedLabel(filter.label)}
+              onPress={() => setSelectedKind(filter.kind)}
             />
           ))}
         </View>

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
-import { formatCount } from '../../messages/format';
-import { describeUnmatchedSidecars } from '../../messages/archive-messages';
 import {
   describeDeletedOriginals,
   describeDeniedSources,
   describeRedactedCopies,
+  describeUnmatchedSidecars,
 } from '../../messages/import-messages';
+import { t } from '../../messages/translate';
 import type { ImportJob } from '../../services/import/import-job';
 import type { ImportRecord } from '../../services/import/import-operation';
 import {
@@ -54,8 +54,11 @@ export function DuplicateNotice({
   return (
     <Notice
       icon="copy"
-      message={`${formatCount(counts.duplicateCount, 'duplicate was', 'duplicates were')} skipped.`}
-      action={{ label: 'Import anyway', onPress: () => void importDuplicates(session, record) }}
+      message={t('importing.duplicates.skipped', { count: counts.duplicateCount })}
+      action={{
+        label: t('importing.duplicates.importAnyway'),
+        onPress: () => void importDuplicates(session, record),
+      }}
     />
   );
 }
@@ -88,14 +91,15 @@ export function ImportNotices({ result, isFinished }: ImportNoticesProps): React
         <Notice
           icon="map-pin"
           message={redactedMessage}
-          action={canAddLocations ? { label: 'Add locations', onPress: addLocations } : undefined}
+          action={
+            canAddLocations
+              ? { label: t('importing.locations.add'), onPress: addLocations }
+              : undefined
+          }
         />
       )}
       {externalCount > 0 && (
-        <Notice
-          icon="cloud"
-          message={`${formatCount(externalCount, 'original stays', 'originals stay')} in place. Keepstick deletes only from this phone's own storage, never from a cloud, a drive or another app.`}
-        />
+        <Notice icon="cloud" message={t('importing.notices.external', { count: externalCount })} />
       )}
       {counts.deletedOriginalCount + counts.keptOriginalCount > 0 && (
         <Notice icon="smartphone" message={describeDeletedOriginals(counts)} />

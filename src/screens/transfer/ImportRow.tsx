@@ -3,63 +3,62 @@ import type { IconName } from '../../components/primitives/Icon';
 import type { Tone } from '../../components/primitives/tone';
 import { formatBytes } from '../../messages/format';
 import { formatFolderPath } from '../../messages/format-name';
-import { UNMATCHED_SIDECAR_MESSAGE } from '../../messages/archive-messages';
-import { SOURCE_ERROR_MESSAGES } from '../../messages/import-messages';
+import { describeSourceError } from '../../messages/import-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import {
   hasSizeMismatch,
   type ImportEntry,
   type ImportStatus,
-  type OriginalOutcome,
 } from '../../services/import/import-entry';
 import type { ImportJob } from '../../services/import/import-job';
 import { isMergedRepeat } from '../../services/takeout/repeat-entries';
 import { FileRow } from './FileRow';
 
-const STATUS_STYLES: Readonly<
-  Record<ImportStatus, { label: string; icon?: IconName; tone: Tone }>
-> = {
-  waiting: { label: 'Waiting', icon: 'circle', tone: 'secondary' },
-  importing: { label: 'Importing', tone: 'accent' },
-  written: { label: 'Saving', icon: 'clock', tone: 'accent' },
-  imported: { label: 'Imported', icon: 'check-circle', tone: 'success' },
-  repaired: { label: 'Repaired its item', icon: 'tool', tone: 'success' },
-  skipped: { label: 'Already in the vault', icon: 'check-circle', tone: 'secondary' },
-  matched: { label: 'Info file, not applied yet', icon: 'circle', tone: 'secondary' },
-  applied: { label: 'Info file, applied', icon: 'check-circle', tone: 'secondary' },
-  unmatched: { label: UNMATCHED_SIDECAR_MESSAGE, icon: 'help-circle', tone: 'accent' },
-  failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
+const STATUS_STYLES: Readonly<Record<ImportStatus, { icon?: IconName; tone: Tone }>> = {
+  waiting: { icon: 'circle', tone: 'secondary' },
+  importing: { tone: 'accent' },
+  written: { icon: 'clock', tone: 'accent' },
+  imported: { icon: 'check-circle', tone: 'success' },
+  repaired: { icon: 'tool', tone: 'success' },
+  skipped: { icon: 'check-circle', tone: 'secondary' },
+  matched: { icon: 'circle', tone: 'secondary' },
+  applied: { icon: 'check-circle', tone: 'secondary' },
+  unmatched: { icon: 'help-circle', tone: 'accent' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
 };
 
-export const ORIGINAL_OUTCOME_LABELS: Readonly<Record<OriginalOutcome, string>> = {
-  deleted: 'Original deleted.',
-  unconfirmed: 'The app closed while its original was being deleted.',
-  notOnPhone: 'Original kept: it may be stored outside this phone.',
-  notAllowed: 'Original kept: Keepstick is not allowed to delete it.',
-  differs: 'Original kept: it differs from the copy in the vault.',
-  notInVault: 'Original kept: its copy is no longer in the vault.',
-  failed: 'Original kept: it could not be deleted.',
-};
+/** How a stored copy may differ from its original. */
+function describeDifference(entry: ImportEntry): string | null {
+  const { sizeBytes } = entry.source;
+  if (entry.failureCode) return t('importing.row.notUpdated');
+  if (hasSizeMismatch(entry) && sizeBytes)
+    return t('importing.row.sizeMismatch', { size: formatBytes(sizeBytes) });
+  return entry.mayLackLocation ? t('importing.row.mayLackLocation') : null;
+}
 
-function describeStatus(job: ImportJob, entry: ImportEntry): string {
-  const { status, failureCode, source, itemId = '' } = entry;
-  const label = isMergedRepeat(entry)
-    ? 'Repeated in the export, stored once'
-    : STATUS_STYLES[status].label;
-  if (failureCode) return `${label}, but not updated from its original`;
-  if (hasSizeMismatch(entry) && source.sizeBytes)
-    return `${label}, but its source reported another size (${formatBytes(source.sizeBytes)})`;
-  if (entry.mayLackLocation) return `${label}, possibly without its location`;
-  return job.replacedItemIds.redacted.has(itemId) ? 'Location added' : label;
+function describeStatus(job: ImportJob, entry: ImportEntry, hasDifference: boolean): string {
+  if (!hasDifference && job.replacedItemIds.redacted.has(entry.itemId ?? ''))
+    return t('importing.row.locationAdded');
+  return isMergedRepeat(entry)
+    ? t('importing.row.mergedRepeat')
+    : t(`importing.statuses.${entry.status}`);
 }
 
 function describeEntry(job: ImportJob, entry: ImportEntry, isRunning: boolean): string {
-  const { status, failureCode, originalOutcome } = entry;
-  const isMissing = status === 'failed' || (status === 'waiting' && !isRunning);
-  const label = isMissing ? 'Not imported' : describeStatus(job, entry);
-  const detail = failureCode
-    ? SOURCE_ERROR_MESSAGES[failureCode]
-    : originalOutcome && ORIGINAL_OUTCOME_LABELS[originalOutcome];
-  return detail ? `${label}. ${detail}` : label;
+  const { failureCode, originalOutcome } = entry;
+  const isMissing = entry.status === 'failed' || (entry.status === 'waiting' && !isRunning);
+  const difference = isMissing ? null : describeDifference(entry);
+  const status = isMissing
+    ? t('importing.statuses.failed')
+    : describeStatus(job, entry, difference !== null);
+  const details = joinSentences([
+    difference,
+    failureCode
+      ? describeSourceError(failureCode)
+      : originalOutcome && t(`importing.originalOutcomes.${originalOutcome}`),
+  ]);
+  return details ? t('importing.row.statusWithDetails', { status, details }) : status;
 }
 
 interface ImportRowProps {

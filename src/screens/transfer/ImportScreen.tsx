@@ -8,6 +8,7 @@ import {
 import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
+import { t } from '../../messages/translate';
 import {
   getImportJob,
   importOperation,
@@ -42,7 +43,7 @@ function ImportProgress({ record }: { readonly record: ImportRecord }): ReactEle
 
   return (
     <Screen
-      title="Import"
+      title={t('importing.screen.title')}
       footer={
         canDelete !== null && (
           <ImportFooter

@@ -6,6 +6,8 @@ import { useItems } from '../../hooks/vault/use-items';
 import { getTotalBytes } from '../../lib/numbers';
 import { formatBytes } from '../../messages/format';
 import { describeImportCounts, describeImportStop } from '../../messages/import-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import type { ImportOutcome } from '../../services/import/import-outcome';
 
 function EmptyRecentlyDeletedButton({
@@ -21,7 +23,7 @@ function EmptyRecentlyDeletedButton({
     <Button
       variant="secondary"
       icon="trash-2"
-      label={`Empty Recently deleted (${formatBytes(sizeBytes)})`}
+      label={t('importing.screen.emptyRecentlyDeleted', { size: formatBytes(sizeBytes) })}
       onPress={() =>
         void deleteItemsPermanently(items).then((isEmptied) => isEmptied && onEmptied())
       }
@@ -38,16 +40,19 @@ interface ImportSummaryProps {
 
 export function ImportSummary({ outcome, onRetry }: ImportSummaryProps): ReactElement {
   if (!outcome) {
-    return <Notice message="If the vault locks, the import continues when you unlock it." />;
+    return <Notice message={t('importing.screen.continuesAfterLock')} />;
   }
   const { counts, stop } = outcome;
   const isCancelled = stop?.code === 'cancelled';
   const message = stop ? describeImportStop(stop, counts) : describeImportCounts(counts);
   const retryAction = onRetry
-    ? { label: isCancelled ? 'Continue' : 'Try again', onPress: onRetry }
+    ? { label: t(isCancelled ? 'common.continue' : 'common.tryAgain'), onPress: onRetry }
     : undefined;
 
-  if (isCancelled) return <Notice message={`Import cancelled. ${message}`} action={retryAction} />;
+  if (isCancelled) {
+    const sentences = [t('importing.screen.cancelled'), message];
+    return <Notice message={joinSentences(sentences)} action={retryAction} />;
+  }
   if (!stop && counts.failedCount === 0) return <Notice variant="success" message={message} />;
   return (
     <>

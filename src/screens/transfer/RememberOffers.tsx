@@ -5,7 +5,8 @@ import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
-import { quoteName } from '../../messages/format-name';
+import { isolateName } from '../../messages/format-name';
+import { t } from '../../messages/translate';
 import type { ImportJob, TrackedDirectory } from '../../services/import/import-job';
 import { findSource, rememberDirectory } from '../../services/sources/source-operations';
 
@@ -19,19 +20,16 @@ function RememberOffer({ job, tracked }: RememberOfferProps): ReactElement | nul
   const { showError } = useToast();
   const isSource = useVaultState((vault) => findSource(vault, tracked.directory) !== undefined);
   const [wasSource] = useState(isSource);
-  const name = quoteName(tracked.directory.name);
+  const name = isolateName(tracked.directory.name);
 
   if (wasSource) return null;
-  if (isSource) {
-    const message = `${name} is remembered. The Gallery will say when it has new files.`;
-    return <Notice variant="success" message={message} />;
-  }
+  if (isSource) return <Notice variant="success" message={t('sources.remember.done', { name })} />;
   return (
     <Notice
       icon="folder-plus"
-      message={`Remember ${name}, to import its new files with one tap.`}
+      message={t('sources.remember.offer', { name })}
       action={{
-        label: 'Remember',
+        label: t('sources.remember.accept'),
         onPress: () => void rememberDirectory(session, tracked, job).catch(showError),
       }}
     />

@@ -10,9 +10,9 @@ import { useStore } from '../../hooks/app/use-store';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
-import { formatCount } from '../../messages/format';
 import type { Folder } from '../../lib/vault';
-import { formatNames } from '../../messages/list-messages';
+import { formatNames, joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import { FileThumbnail } from './FileThumbnail';
 import { useBackListener } from './use-back-listener';
 import { useImport } from './use-import';
@@ -29,7 +29,7 @@ export function ShareReceiverScreen({
   const waitingFiles = useWaitingFiles();
   const files = useStore(waitingFiles);
   const isWritable = useIsWritable();
-  const unwritableReason = useViewOnlyMessage() ?? 'The list of items could not be read.';
+  const unwritableReason = useViewOnlyMessage() ?? t('importing.share.indexUnreadable');
   const paddingBottom = useSafeAreaInsets().bottom;
 
   // Going back declines the files. After a lock, they wait for the next unlock.
@@ -44,7 +44,7 @@ export function ShareReceiverScreen({
 
   return (
     <Screen
-      title={`Import ${formatCount(files.length, 'file')}`}
+      title={t('importing.share.title', { count: files.length })}
       subtitle={formatNames(files, MAX_NAMED_FILE_COUNT)}
     >
       {isWritable ? (
@@ -61,19 +61,19 @@ export function ShareReceiverScreen({
             tone="secondary"
             className="px-4.5 pb-1 pt-3"
           >
-            Choose a folder
+            {t('common.chooseFolder')}
           </Text>
           <FolderPicker onSelect={importFiles} />
         </View>
       ) : (
         <EmptyState
           icon="inbox"
-          title="Cannot import into this vault"
-          message={`${unwritableReason} The files wait until you unlock a vault that can be changed.`}
+          title={t('importing.share.unwritableTitle')}
+          message={joinSentences([unwritableReason, t('importing.share.filesWait')])}
           actions={[
-            { label: 'Keep waiting', onPress: () => navigation.goBack() },
+            { label: t('importing.share.keepWaiting'), onPress: () => navigation.goBack() },
             {
-              label: 'Cancel import',
+              label: t('importing.share.cancel'),
               onPress() {
                 navigation.goBack();
                 waitingFiles.setState([]);

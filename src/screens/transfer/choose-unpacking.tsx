@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { formatBytes, formatCount, formatNumber } from '../../messages/format';
-import { describeUnmatchedSidecars } from '../../messages/archive-messages';
+import { formatBytes, formatNumber } from '../../messages/format';
+import { describeUnmatchedSidecars } from '../../messages/import-messages';
 import { getErrorMessage } from '../../messages/error-message';
 import { describeShortage } from '../../messages/operation-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import { isArchiveFile, UnpackError } from '../../services/archive/open-archives';
 import { previewArchives, type ArchivePreview } from '../../services/archive/preview-archives';
 import type { ImportRequest } from '../../services/import/import-entry';
@@ -30,36 +32,39 @@ function PreviewContent({ preview, onClose }: PreviewProps): ReactElement {
   return (
     <View className="gap-3 px-6 pb-2 pt-2">
       <InfoSection
-        title="Contents"
+        title={t('importing.preview.contents')}
         facts={[
-          { label: 'Photos', value: formatNumber(preview.photoCount) },
-          { label: 'Videos', value: formatNumber(preview.videoCount) },
-          { label: 'Other files', value: formatUnlessZero(preview.otherCount) },
+          { label: t('importing.preview.photos'), value: formatNumber(preview.photoCount) },
+          { label: t('importing.preview.videos'), value: formatNumber(preview.videoCount) },
+          { label: t('importing.preview.otherFiles'), value: formatUnlessZero(preview.otherCount) },
           {
-            label: 'Of these, for Recently deleted',
+            label: t('importing.preview.deleted'),
             value: formatUnlessZero(preview.deletedCount),
           },
-          { label: 'Albums', value: formatNumber(preview.albumCount) },
-          { label: 'Skipped files', value: formatNumber(preview.skippedCount) },
-          { label: 'Space needed', value: formatBytes(requiredBytes) },
+          { label: t('common.albums'), value: formatNumber(preview.albumCount) },
+          { label: t('importing.preview.skippedFiles'), value: formatNumber(preview.skippedCount) },
+          { label: t('importing.preview.requiredSpace'), value: formatBytes(requiredBytes) },
         ]}
       />
       {unmatchedMessage && <Notice message={unmatchedMessage} />}
       {lacksSpace && (
         <Notice
           variant="danger"
-          message={`The drive does not have enough space. ${describeShortage(requiredBytes, freeBytes)}`}
+          message={joinSentences([
+            t('importing.preview.noSpace'),
+            describeShortage(requiredBytes, freeBytes),
+          ])}
         />
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button
-          label="Cancel"
+          label={t('common.cancel')}
           variant="secondary"
           onPress={() => onClose(false)}
           className="grow"
         />
         <Button
-          label="Import"
+          label={t('common.import')}
           isDisabled={lacksSpace}
           onPress={() => onClose(true)}
           className="grow"
@@ -78,9 +83,10 @@ async function confirmPreview(
   const preview = await session.runOperation({ title: 'findingFiles' }, (context) =>
     previewArchives(dependencies, request, context),
   );
-  const isConfirmed = await sheets.showSheet<boolean>({ title: 'Ready to import' }, (onClose) => (
-    <PreviewContent preview={preview} onClose={onClose} />
-  ));
+  const isConfirmed = await sheets.showSheet<boolean>(
+    { title: t('importing.preview.title') },
+    (onClose) => <PreviewContent preview={preview} onClose={onClose} />,
+  );
   return isConfirmed ? preview.request : null;
 }
 
@@ -93,28 +99,33 @@ export async function chooseUnpacking(
   if (!archiveCount) return request;
   const option = await chooseOption(
     host,
-    `Unpack ${formatCount(archiveCount, 'ZIP file')}?`,
+    t('importing.unpacking.question', { count: archiveCount }),
     [
       {
         icon: 'package',
-        label: 'Unpack',
-        description: 'Imports the photos, videos and other files inside.',
+        label: t('importing.unpacking.unpack'),
+        description: t('importing.unpacking.unpackDescription'),
         isUnpacking: true,
       },
       {
         icon: 'archive',
-        label: 'Keep zipped',
-        description: 'Stores each ZIP file as one item.',
+        label: t('importing.unpacking.keep'),
+        description: t('importing.unpacking.keepDescription'),
         isUnpacking: false,
       },
     ] as const,
-    'Choose all parts of a Google Takeout together, so that its dates and albums are complete.',
+    t('importing.unpacking.takeoutHint'),
   );
   if (!option?.isUnpacking) return option && request;
   return confirmPreview(host, request).catch(async (error: unknown) => {
     if (!(error instanceof UnpackError)) throw error;
-    const options = [{ icon: 'check', label: 'OK' }] as const;
-    await chooseOption(host, 'Nothing was imported', options, getErrorMessage(error));
+    const options = [{ icon: 'check', label: t('importing.unpacking.acknowledge') }] as const;
+    await chooseOption(
+      host,
+      t('importing.unpacking.failureTitle'),
+      options,
+      getErrorMessage(error),
+    );
     return null;
   });
 }

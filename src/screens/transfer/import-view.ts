@@ -6,8 +6,9 @@ import {
   describeImportStop,
   describeRedactedCopies,
   getDeletionText,
-  getDuplicateQuestion,
 } from '../../messages/import-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import { importOperation } from '../../services/import/import-operation';
 import type { ImportOutcome } from '../../services/import/import-outcome';
 import { importDuplicates } from '../../services/import/start-import';
@@ -24,19 +25,17 @@ function getTone({ counts, deletion }: ImportOutcome): OutcomeDescription['tone'
 
 function describeImport(outcome: ImportOutcome): OutcomeDescription {
   const { counts, stop } = outcome;
-  const message = [
+  const message = joinSentences([
     stop && describeImportStop(stop, counts),
     describeDeniedSources(counts),
     counts.undecidedCount > 0
-      ? getDuplicateQuestion(counts.undecidedCount)
+      ? t('importing.duplicates.question', { count: counts.undecidedCount })
       : (describeDeletion(outcome) ?? describeRedactedCopies(counts)),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
   if (!stop) return { tone: getTone(outcome), title: describeImportCounts(counts), message };
   return stop.code === 'cancelled'
-    ? { tone: 'notice', title: 'Import cancelled', message }
-    : { tone: 'failure', title: 'Import stopped', message };
+    ? { tone: 'notice', title: t('importing.outcome.cancelledTitle'), message }
+    : { tone: 'failure', title: t('importing.outcome.stoppedTitle'), message };
 }
 
 export const importView = defineOperationView(importOperation, {
@@ -44,7 +43,7 @@ export const importView = defineOperationView(importOperation, {
   describeOutcome(outcome, { session, record, sheets, showError }) {
     if (outcome.counts.undecidedCount > 0) {
       const action = {
-        label: 'Import anyway',
+        label: t('importing.duplicates.importAnyway'),
         onPress: () => void importDuplicates(session, record),
       };
       return { ...describeImport(outcome), actions: [action] };
@@ -53,7 +52,7 @@ export const importView = defineOperationView(importOperation, {
       void confirmAndDeleteOriginals(session, record, sheets).catch(showError);
     const actions =
       outcome.deletion === 'offered'
-        ? [{ label: getDeletionText(outcome.counts).deleteLabel, onPress }]
+        ? [{ label: getDeletionText('delete', outcome.counts), onPress }]
         : [];
     return { ...describeImport(outcome), actions };
   },

@@ -1,5 +1,6 @@
 import { visitAppSettings } from '../../services/app-settings';
 import type { FlowHost } from '../backup/flow-host';
+import { t } from '../../messages/translate';
 
 /** Explains the permission and asks for it, through Settings if Android no longer asks. */
 export async function requestLocationAccess(host: FlowHost): Promise<void> {
@@ -7,12 +8,11 @@ export async function requestLocationAccess(host: FlowHost): Promise<void> {
   if (await device.hasPermission('mediaLocation')) return;
   if (!device.isPermissionBlocked('mediaLocation')) {
     const isAccepted = await host.sheets.confirmAction({
-      title: 'Keep photo locations?',
-      message:
-        'Android removes the location from imported photos and videos unless you allow access to them. Keepstick still reads only the files that you choose.',
+      title: t('importing.locations.requestTitle'),
+      message: t('importing.locations.requestMessage'),
       icon: 'map-pin',
-      confirmLabel: 'Continue',
-      cancelLabel: 'Not now',
+      confirmLabel: t('common.continue'),
+      cancelLabel: t('common.notNow'),
     });
     if (!isAccepted) return;
   }
@@ -20,12 +20,11 @@ export async function requestLocationAccess(host: FlowHost): Promise<void> {
   await host.runSystemUi(() => device.requestPermission('mediaLocation'));
   if (!device.isPermissionBlocked('mediaLocation')) return;
   const isConfirmed = await host.sheets.confirmAction({
-    title: 'Allow access in Settings?',
-    message:
-      'Android removes the location from imported photos and videos, and no longer asks about it. Under Permissions, allow Photos and videos (Files and media on older phones).',
+    title: t('importing.locations.settingsTitle'),
+    message: t('importing.locations.settingsMessage'),
     icon: 'settings',
-    confirmLabel: 'Open Settings',
-    cancelLabel: 'Not now',
+    confirmLabel: t('importing.locations.openSettings'),
+    cancelLabel: t('common.notNow'),
   });
   if (isConfirmed) await host.runSystemUi(() => visitAppSettings(host.platform));
 }

@@ -2,9 +2,11 @@ import { useMemo } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { createErrorRecorder } from '../../lib/error-log';
-import { quoteName } from '../../messages/format-name';
+import { isolateName } from '../../messages/format-name';
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
-import { IMPORT_ALL_TEXT } from '../../messages/source-messages';
+import { getImportAllText } from '../../messages/source-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import type { SourceDirectory } from '../../ports/source-files';
 import type { ImportRequest } from '../../services/import/import-entry';
 import { mayHoldLocations } from '../../services/import/redaction';
@@ -57,15 +59,15 @@ export async function pickDirectory(
 ): Promise<SourceDirectory | null> {
   const isConfirmed = await host.sheets.confirmAction({
     title,
-    message: `${REFUSED_DIRECTORY_MESSAGE} For files in Download, use Import files.`,
+    message: joinSentences([REFUSED_DIRECTORY_MESSAGE, t('importing.directory.downloadHint')]),
     icon: 'folder',
-    confirmLabel: 'Choose a folder',
+    confirmLabel: t('common.chooseFolder'),
   });
   return isConfirmed ? host.runSystemUi(() => host.platform.filePicker.pickDirectory()) : null;
 }
 
 async function importDirectory(host: SessionFlowHost, folderId: string | null): Promise<void> {
-  const directory = await pickDirectory(host, 'Import a folder');
+  const directory = await pickDirectory(host, t('importing.directory.title'));
   if (!directory) return;
   const { vault } = host.session;
   await vault.waitUntilLoaded();
@@ -73,9 +75,10 @@ async function importDirectory(host: SessionFlowHost, folderId: string | null): 
   const tracked = { sourceId: source?.id ?? vault.createId(), directory, folderId };
   if (!source) return importSources(host, createDirectoryRequest(tracked));
 
-  const option = await chooseOption(host, `Import from ${quoteName(source.name)}`, [
-    { icon: 'download', label: 'Import new files', selection: 'new' },
-    { icon: 'refresh-cw', ...IMPORT_ALL_TEXT, selection: 'all' },
+  const title = t('importing.directory.knownTitle', { name: isolateName(source.name) });
+  const option = await chooseOption(host, title, [
+    { icon: 'download', label: t('importing.directory.importNew'), selection: 'new' },
+    { icon: 'refresh-cw', ...getImportAllText(), selection: 'all' },
   ] as const);
   if (!option) return releasePickedDirectory(host.session, directory);
   await importSources(

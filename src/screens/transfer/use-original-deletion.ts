@@ -3,7 +3,8 @@ import { useSheets, type Sheets } from '../../components/sheets/use-sheets';
 import { useStore } from '../../hooks/app/use-store';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
-import { formatOriginalCount, getDeletionText } from '../../messages/import-messages';
+import { getDeletionText, getOriginalKind } from '../../messages/import-messages';
+import { t } from '../../messages/translate';
 import { checkOriginals } from '../../services/import/delete-originals';
 import type { ImportJob } from '../../services/import/import-job';
 import { getImportJob, type ImportRecord } from '../../services/import/import-operation';
@@ -30,15 +31,15 @@ export function confirmAndDeleteOriginals(
   return runOriginalDeletion(session, record, ({ verifiedEntryIndices, isCacheBypassed }) => {
     const job = getImportJob(session, record);
     const counts = getImportCounts(job);
-    const originalCount = countOriginals(job, verifiedEntryIndices);
-    const confirmLabel = `Delete ${formatOriginalCount(originalCount, counts)}`;
+    const count = countOriginals(job, verifiedEntryIndices);
+    const kind = getOriginalKind(counts);
     return sheets.confirmAction({
-      title: `${confirmLabel}?`,
+      title: t(`importing.deletion.${kind}.confirmTitle`, { count }),
       message: isCacheBypassed
-        ? 'The copies were read back from the drive and match. They will be your only copies unless you make a backup.'
-        : 'The copies match, but the drive itself could not be re-read: this phone may have answered from its memory. A faulty drive would go unnoticed, so make a backup first.',
-      cancelLabel: getDeletionText(counts).keepLabel,
-      confirmLabel,
+        ? t('importing.deletion.verified')
+        : t('importing.deletion.verifiedFromCache'),
+      cancelLabel: getDeletionText('keep', counts),
+      confirmLabel: t(`importing.deletion.${kind}.confirm`, { count }),
       isDestructive: true,
     });
   });

@@ -5,6 +5,7 @@ import { useStore } from '../../hooks/app/use-store';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
+import { t } from '../../messages/translate';
 import { createStore } from '../../services/store';
 
 /** A share of plain text, or of files that the sender did not grant, awaits its message. */
@@ -42,6 +43,6 @@ export function useShareNavigation(): void {
   useEffect(() => {
     if (!hasEmptyShare || signal.aborted) return;
     emptyShareStore.setState(false);
-    showToast('Nothing to import. The other app shared no readable file.');
+    showToast(t('importing.share.empty'));
   }, [hasEmptyShare, showToast, signal]);
 }
