@@ -1,22 +1,21 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatBytes } from './format';
-import type { DriveTestOutcome, DriveTestProgress } from '../services/drive-test/run-drive-test';
+import { formatBytes, formatRoundedDuration } from './format';
+import type { DriveTestOutcome } from '../services/drive-test/run-drive-test';
 import { describeStopCode } from './operation-messages';
+import { t } from './translate';
 
 /** Between the write and read speeds of an ordinary stick on a phone's USB 2.0 port. */
 const TYPICAL_BYTES_PER_MS = 20_000;
 
-export const DRIVE_TEST_STEP_TITLES: Readonly<Record<DriveTestProgress['step'], string>> = {
-  writing: 'Filling the drive',
-  reading: 'Reading it back',
-  deleting: 'Removing the test files',
-};
-
-export const UNFINISHED_DRIVE_TEST_MESSAGE = 'The last test did not finish.';
+export function formatSpeed(bytesPerSecond: number): string {
+  return t('driveTest.measurement.speed', { size: formatBytes(bytesPerSecond) });
+}
 
 export function describeDriveTest(testableBytes: number): string {
   const durationMs = Math.max(60_000, (2 * testableBytes) / TYPICAL_BYTES_PER_MS);
-  return `A counterfeit drive claims more space than it has, and destroys files once that runs out. This test fills all ${formatBytes(testableBytes)}, reads it back and empties the drive again. It takes about ${formatDistanceStrict(0, durationMs)} on an ordinary drive.`;
+  return t('driveTest.intro.message', {
+    size: formatBytes(testableBytes),
+    duration: formatRoundedDuration(durationMs),
+  });
 }
 
 export function describeDriveTestOutcome(outcome: DriveTestOutcome): {
@@ -26,27 +25,33 @@ export function describeDriveTestOutcome(outcome: DriveTestOutcome): {
   switch (outcome.result) {
     case 'passed':
       return {
-        title: 'This drive passed',
-        message: `All ${formatBytes(outcome.intactBytes)} read back unchanged.`,
+        title: t('driveTest.outcome.passedTitle'),
+        message: t('driveTest.outcome.passed', { size: formatBytes(outcome.intactBytes) }),
       };
     case 'failed':
       return {
-        title: 'Do not use this drive',
-        message: `It claims ${formatBytes(outcome.claimedBytes)}, but only ${formatBytes(outcome.intactBytes)} read back unchanged. It is counterfeit or faulty, and would lose your files.`,
+        title: t('driveTest.outcome.failedTitle'),
+        message: t('driveTest.outcome.failed', {
+          claimedSize: formatBytes(outcome.claimedBytes),
+          intactSize: formatBytes(outcome.intactBytes),
+        }),
       };
     case 'cancelled':
-      return { title: 'Test cancelled', message: 'The drive has not been tested.' };
+      return {
+        title: t('driveTest.outcome.cancelledTitle'),
+        message: t('driveTest.outcome.cancelled'),
+      };
     case 'notEmpty':
       return {
-        title: 'This drive is not empty',
-        message: 'Only an empty drive can be tested: a counterfeit one would lose its files.',
+        title: t('driveTest.outcome.notEmptyTitle'),
+        message: t('driveTest.outcome.notEmpty'),
       };
     case 'stopped':
       return {
-        title: 'The test did not finish',
+        title: t('driveTest.outcome.stoppedTitle'),
         message:
           outcome.code === 'driveRemoved'
-            ? 'The drive was disconnected. If you did not unplug it, do not use it. Otherwise plug it in and test again.'
+            ? t('driveTest.outcome.driveRemoved')
             : describeStopCode(outcome.code),
       };
   }

@@ -1,6 +1,5 @@
 import { isAbortError } from '../lib/abort';
 import { isVaultError } from '../lib/vault';
-import { BiometricError } from '../ports/biometric-key-store';
 import { isStorageError } from '../ports/storage-error';
 import { describeBackupError } from './backup-messages';
 import { describeCatalogError } from './catalog-messages';
@@ -9,7 +8,7 @@ import { describeExportError } from './export-messages';
 import { describeImportError } from './import-messages';
 import { describeMediaError } from './media-messages';
 import { describeScanError } from './scan-messages';
-import { BIOMETRIC_ERROR_MESSAGES, describeDeletionError } from './session-messages';
+import { describeSessionError } from './session-messages';
 import { describeStorageError, describeVaultError } from './vault-messages';
 import { t } from './translate';
 
@@ -23,12 +22,11 @@ export function findErrorMessage(error: unknown): string | null {
   if (error instanceof UserFacingError) return error.message;
   if (isStorageError(error)) return describeStorageError(error.code);
   if (isVaultError(error)) return describeVaultError(error.code);
-  if (error instanceof BiometricError) return BIOMETRIC_ERROR_MESSAGES[error.code];
   if (isAbortError(error)) return t('errors.cancelled');
   return (
     describeBackupError(error) ??
     describeCatalogError(error) ??
-    describeDeletionError(error) ??
+    describeSessionError(error) ??
     describeEnhanceError(error) ??
     describeExportError(error) ??
     describeImportError(error) ??

@@ -46,7 +46,12 @@ export function startSelfTest(skia = {} as SkiaApi) {
   });
   const { appLifecycle, volumeMonitor } = platform;
   const sessionController = new SessionController(platform, async () => {});
-  const environment = { platform, sessionController, skia, fingerprintPromptTitle: 'Test' };
+  const environment = {
+    platform,
+    sessionController,
+    skia,
+    getFingerprintPromptTitle: () => 'Test',
+  };
   const controller = new SelfTestController(environment);
 
   const views = {

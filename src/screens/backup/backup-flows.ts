@@ -6,7 +6,11 @@ import {
   formatDestination,
   NEWER_COPY_MESSAGE,
 } from '../../messages/backup-messages';
-import { PHONE_STORAGE_LABEL } from '../../messages/session-messages';
+import {
+  getPhoneStorageLabel,
+  getPhoneStorageWarning,
+  getWrongPasswordMessage,
+} from '../../messages/session-messages';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { getOtherCopiesStore } from '../../services/backup/backup-copies';
 import {
@@ -24,8 +28,6 @@ import {
 } from '../../services/backup/verify-past-backup';
 import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import { addBackupLocation } from '../../services/session/device-settings';
-import { PHONE_STORAGE_WARNING } from '../entry/use-choose-location';
-import { WRONG_PASSWORD_MESSAGE } from '../settings/use-confirm-password';
 import { chooseBackup } from './choose-backup';
 import type { SessionFlowHost } from './flow-host';
 
@@ -62,7 +64,7 @@ async function confirmBackup(
       submitLabel: 'Start backup',
       isPassword: true,
       validate: async (text) =>
-        (await session.vault.verifyPassword(text)) ? null : WRONG_PASSWORD_MESSAGE,
+        (await session.vault.verifyPassword(text)) ? null : getWrongPasswordMessage(),
     }),
   );
   return passwordStore.getState() !== null;
@@ -147,12 +149,12 @@ export async function startDriveRestore(
 export async function startPhoneRestore(host: SessionFlowHost): Promise<void> {
   const isConfirmed = await host.sheets.confirmAction({
     title: 'Restore to phone storage?',
-    message: PHONE_STORAGE_WARNING,
+    message: getPhoneStorageWarning(),
     confirmLabel: 'Restore',
     icon: 'smartphone',
   });
   if (!isConfirmed) return;
-  const location = host.platform.volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL);
+  const location = host.platform.volumeMonitor.getPhoneLocation(getPhoneStorageLabel());
   startOperation(host, { kind: 'restore', location });
 }
 

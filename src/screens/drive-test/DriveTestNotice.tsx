@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
-import {
-  describeDriveTestOutcome,
-  UNFINISHED_DRIVE_TEST_MESSAGE,
-} from '../../messages/drive-test-messages';
+import { describeDriveTestOutcome } from '../../messages/drive-test-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import type { DriveTest } from './use-drive-test';
 
 interface DriveTestNoticeProps {
@@ -15,20 +14,23 @@ interface DriveTestNoticeProps {
 export function DriveTestNotice({ test, onOpen }: DriveTestNoticeProps): ReactElement | null {
   const { outcome, testableBytes, wasInterrupted } = test;
   if (outcome?.result === 'passed' || outcome?.result === 'failed') {
-    const { title, message } = describeDriveTestOutcome(outcome);
+    const { message } = describeDriveTestOutcome(outcome);
     const variant = outcome.result === 'passed' ? 'success' : 'danger';
-    return <Notice variant={variant} message={`${title}. ${message}`} />;
+    return (
+      <Notice
+        variant={variant}
+        message={joinSentences([t(`driveTest.notice.${outcome.result}`), message])}
+      />
+    );
   }
   if (testableBytes === 0 || outcome?.result === 'notEmpty') return null;
   return (
     <Notice
       icon="hard-drive"
       message={
-        wasInterrupted || outcome
-          ? UNFINISHED_DRIVE_TEST_MESSAGE
-          : 'New drive? Check that it holds what it claims.'
+        wasInterrupted || outcome ? t('driveTest.notice.unfinished') : t('driveTest.notice.offer')
       }
-      action={{ label: 'Test this drive', onPress: onOpen }}
+      action={{ label: t('driveTest.title'), onPress: onOpen }}
     />
   );
 }

@@ -13,20 +13,35 @@ import { formatBytes } from '../../messages/format';
 import {
   describeDriveTest,
   describeDriveTestOutcome,
-  DRIVE_TEST_STEP_TITLES,
+  formatSpeed,
 } from '../../messages/drive-test-messages';
+import { t } from '../../messages/translate';
 import type { DriveMeasurement } from '../../services/drive-test/run-drive-test';
 import type { DriveTest } from './use-drive-test';
-
-const formatSpeed = (bytesPerSecond: number): string => `${formatBytes(bytesPerSecond)}/s`;
 
 function MeasurementSection(measurement: DriveMeasurement): ReactElement {
   return (
     <Section>
-      <Row isValueMono label="Claimed space" value={formatBytes(measurement.claimedBytes)} />
-      <Row isValueMono label="Real space" value={formatBytes(measurement.intactBytes)} />
-      <Row isValueMono label="Writing" value={formatSpeed(measurement.writeBytesPerSecond)} />
-      <Row isValueMono label="Reading" value={formatSpeed(measurement.readBytesPerSecond)} />
+      <Row
+        isValueMono
+        label={t('driveTest.measurement.claimedSpace')}
+        value={formatBytes(measurement.claimedBytes)}
+      />
+      <Row
+        isValueMono
+        label={t('driveTest.measurement.realSpace')}
+        value={formatBytes(measurement.intactBytes)}
+      />
+      <Row
+        isValueMono
+        label={t('driveTest.measurement.writeSpeed')}
+        value={formatSpeed(measurement.writeBytesPerSecond)}
+      />
+      <Row
+        isValueMono
+        label={t('driveTest.measurement.readSpeed')}
+        value={formatSpeed(measurement.readBytesPerSecond)}
+      />
     </Section>
   );
 }
@@ -37,11 +52,11 @@ function DriveTestStep({ testableBytes, running, outcome }: DriveTest): ReactEle
       <>
         <StepHeading
           icon="hard-drive"
-          title="Testing"
-          message="Keep the drive plugged in and Keepstick open. The screen stays on."
+          title={t('driveTest.running.title')}
+          message={t('driveTest.running.message')}
         />
         <StepProgress
-          title={DRIVE_TEST_STEP_TITLES[running.step]}
+          title={t(`driveTest.step.${running.step}`)}
           fraction={running.step === 'deleting' ? 1 : running.fraction}
           detail={running.bytesPerSecond === null ? null : formatSpeed(running.bytesPerSecond)}
           remainingMs={running.remainingMs}
@@ -53,7 +68,7 @@ function DriveTestStep({ testableBytes, running, outcome }: DriveTest): ReactEle
     return (
       <StepHeading
         icon="hard-drive"
-        title="Is this drive genuine?"
+        title={t('driveTest.intro.title')}
         message={describeDriveTest(testableBytes)}
       />
     );
@@ -82,10 +97,10 @@ export function DriveTestScreen({ driveName, test, onClose }: DriveTestScreenPro
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: 'Cancel this test?',
-      message: 'A new test starts from the beginning.',
-      confirmLabel: 'Yes, cancel the test',
-      cancelLabel: 'Keep going',
+      title: t('driveTest.cancellation.title'),
+      message: t('driveTest.cancellation.message'),
+      confirmLabel: t('driveTest.cancellation.confirm'),
+      cancelLabel: t('driveTest.cancellation.reject'),
       isDestructive: true,
     });
     if (isConfirmed) test.cancelTest();
@@ -95,24 +110,27 @@ export function DriveTestScreen({ driveName, test, onClose }: DriveTestScreenPro
   useBackButton(goBack);
 
   function getMainAction(): ButtonProps {
-    if (test.running) return { label: 'Cancel', variant: 'secondary', onPress: goBack };
+    if (test.running) return { label: t('common.cancel'), variant: 'secondary', onPress: goBack };
     switch (test.outcome?.result) {
       case undefined:
-        return { label: 'Start the test', onPress: test.startTest };
+        return { label: t('driveTest.intro.start'), onPress: test.startTest };
       case 'passed':
       case 'notEmpty':
-        return { label: 'Continue', onPress: onClose };
+        return { label: t('common.continue'), onPress: onClose };
       case 'failed':
-        return { label: 'Choose another drive', onPress: () => controller.showLocationPicker() };
+        return {
+          label: t('driveTest.outcome.chooseAnother'),
+          onPress: () => controller.showLocationPicker(),
+        };
       case 'cancelled':
       case 'stopped':
-        return { label: 'Test again', onPress: test.startTest };
+        return { label: t('driveTest.outcome.repeat'), onPress: test.startTest };
     }
   }
 
   return (
     <Screen
-      title="Test this drive"
+      title={t('driveTest.title')}
       subtitle={driveName}
       layout="grouped"
       onBack={goBack}

@@ -16,11 +16,11 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { formatSourceName, getVaultNameError } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import type { VaultSource } from '../../services/session/vault-source';
 import { DriveTestNotice } from '../drive-test/DriveTestNotice';
 import { DriveTestScreen } from '../drive-test/DriveTestScreen';
 import { useDriveTest } from '../drive-test/use-drive-test';
-import { PHONE_STORAGE_WARNING } from './use-choose-location';
 
 export function CreateVaultScreen({ source }: { readonly source: VaultSource }): ReactElement {
   const { volumeMonitor } = usePlatform();
@@ -57,14 +57,14 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
     return <DriveTestScreen driveName={sourceName} test={driveTest} onClose={closeTest} />;
   }
   return (
-    <Screen title="Create vault" subtitle={sourceName} layout="form" onBack={goBack}>
+    <Screen title={t('entry.create.title')} subtitle={sourceName} layout="form" onBack={goBack}>
       {source.location?.kind === 'phone' && (
-        <Notice icon="smartphone" message={PHONE_STORAGE_WARNING} />
+        <Notice icon="smartphone" message={t('entry.choice.phoneStorageWarning')} />
       )}
       <DriveTestNotice test={driveTest} onOpen={() => setIsDriveTestShown(!isRunning)} />
       <TextField
         ref={nameRef}
-        label="Vault name"
+        label={t('entry.create.nameLabel')}
         value={nameText}
         errorMessage={areErrorsShown ? nameError : null}
         onChangeText={setNameText}
@@ -80,14 +80,16 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
       />
       <View className="gap-1">
         <Checkbox
-          label="I understand a lost password cannot be recovered."
+          label={t('entry.create.acknowledgement')}
           isChecked={isAcknowledged}
           onChange={setIsAcknowledged}
         />
-        {areErrorsShown && !isAcknowledged && <FieldError message="Tick the box to continue." />}
+        {areErrorsShown && !isAcknowledged && (
+          <FieldError message={t('entry.create.acknowledgementMissing')} />
+        )}
       </View>
       {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
-      <Button label="Create vault" isBusy={isRunning} onPress={submitForm} />
+      <Button label={t('entry.create.title')} isBusy={isRunning} onPress={submitForm} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Text } from '../../components/primitives/Text';
 import { useHasUnmountableDrive } from '../../hooks/app/use-has-unmountable-drive';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { describeLocationStatus, formatLocationName } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import type { LocationOptions } from '../../services/session/list-locations';
 import { getVaultUri } from '../../services/session/vault-source';
 import { UnmountableDriveRow } from './UnmountableDriveNotice';
@@ -44,14 +45,14 @@ export function DriveSection({ options, chooser }: DriveSectionProps): ReactElem
   }
 
   return (
-    <Section title="Choose a drive">
-      {options === null && <Row leading={<Spinner />} label="Looking for drives" />}
+    <Section title={t('entry.welcome.chooseDrive')}>
+      {options === null && <Row leading={<Spinner />} label={t('entry.welcome.searching')} />}
       {hasUnmountableDrive && <UnmountableDriveRow />}
       {options !== null && rows.length === 0 && !hasUnmountableDrive && (
         <View className="flex-row items-center gap-3 px-4.5 py-3.5">
           <Icon name="hard-drive" tone="secondary" />
           <Text aria-live="polite" variant="secondary" tone="secondary" className="flex-1">
-            No USB drive detected. Plug one in or use phone storage.
+            {t('entry.welcome.noDrive')}
           </Text>
         </View>
       )}

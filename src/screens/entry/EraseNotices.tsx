@@ -3,6 +3,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { useStore } from '../../hooks/app/use-store';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { describeErase } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import { acknowledgeErase } from '../../services/session/vault-outcomes';
 import { getVaultUri, type VaultSource } from '../../services/session/vault-source';
 
@@ -20,7 +21,10 @@ export function EraseNotices({ source }: { readonly source?: VaultSource }): Rea
         key={record.locationUri}
         variant={record.reason === 'deletion' && record.state === 'complete' ? 'success' : 'danger'}
         message={describeErase(record, record.locationUri === currentUri)}
-        action={{ label: 'OK', onPress: () => void acknowledgeErase(settings, record.locationUri) }}
+        action={{
+          label: t('entry.acknowledge'),
+          onPress: () => void acknowledgeErase(settings, record.locationUri),
+        }}
       />
     ));
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Icon, type IconName } from '../../components/primitives/Icon';
+import { Icon } from '../../components/primitives/Icon';
 import { Mark } from '../../components/primitives/Mark';
 import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Row';
@@ -13,10 +13,10 @@ import { useSessionController } from '../../hooks/session/use-session-controller
 import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
 import {
   describeLocationStatus,
-  describeRevokedAccess,
   formatSourceName,
-  PHONE_STORAGE_LABEL,
+  getPhoneStorageLabel,
 } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import { dismissRevokedAccess } from '../../services/session/revoked-access';
 import type { PickerPhase } from '../../services/session/session-phase';
 import { OpenBackupFileRow } from '../backup/OpenBackupFileRow';
@@ -29,11 +29,11 @@ import { useChooseLocation } from './use-choose-location';
 import { useLocationOptions } from './use-location-options';
 import { WaitingFilesNotice } from './WaitingFilesNotice';
 
-const INTRO_ROWS: readonly (readonly [IconName, string])[] = [
-  ['lock', 'Everything stays encrypted on your drive.'],
-  ['wifi-off', 'No internet access and no account.'],
-  ['key', 'A lost password cannot be recovered.'],
-];
+const INTRO_ROWS = [
+  ['lock', 'entry.welcome.encryption'],
+  ['wifi-off', 'entry.welcome.offline'],
+  ['key', 'entry.welcome.lostPassword'],
+] as const;
 
 export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase }): ReactElement {
   const { revokedSource, previousSource } = phase;
@@ -52,7 +52,7 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
       {cancelSwitch && (
         <Button
           variant="plain"
-          label="Cancel"
+          label={t('common.cancel')}
           className="ml-1.5 self-start"
           isDisabled={isChoosing}
           onPress={cancelSwitch}
@@ -62,18 +62,18 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
         <View className="gap-1">
           <Mark size={56} />
           <Text role="heading" variant="title" className="mt-3">
-            Keepstick
+            {t('entry.appName')}
           </Text>
           <Text tone="secondary" className="max-w-64">
-            Private photos and papers on your own USB drive.
+            {t('entry.tagline')}
           </Text>
         </View>
         <View className="gap-3">
-          {INTRO_ROWS.map(([icon, sentence]) => (
+          {INTRO_ROWS.map(([icon, messageKey]) => (
             <View key={icon} className="flex-row items-center gap-3">
               <Icon name={icon} size={18} tone="accent" />
               <Text variant="secondary" className="flex-1">
-                {sentence}
+                {t(messageKey)}
               </Text>
             </View>
           ))}
@@ -83,8 +83,13 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
         {revokedSource && (
           <Notice
             variant="danger"
-            message={describeRevokedAccess(formatSourceName(volumeMonitor, revokedSource))}
-            action={{ label: 'OK', onPress: () => void dismissRevokedAccess(controller) }}
+            message={t('entry.welcome.accessRevoked', {
+              location: formatSourceName(volumeMonitor, revokedSource),
+            })}
+            action={{
+              label: t('entry.acknowledge'),
+              onPress: () => void dismissRevokedAccess(controller),
+            }}
           />
         )}
         <EraseNotices />
@@ -94,16 +99,16 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
         <Section footer={REFUSED_DIRECTORY_MESSAGE}>
           <Row
             icon="smartphone"
-            label="Use phone storage"
+            label={t('entry.welcome.usePhoneStorage')}
             description={options?.phone && describeLocationStatus(options.phone)}
             isDisabled={isChoosing}
             onPress={() =>
-              chooseLocation(() => volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL))
+              chooseLocation(() => volumeMonitor.getPhoneLocation(getPhoneStorageLabel()))
             }
           />
           <Row
             icon="folder"
-            label="Choose a folder"
+            label={t('common.chooseFolder')}
             isDisabled={isChoosing}
             onPress={() => chooseLocation(() => volumeMonitor.requestDirectory(null))}
           />
@@ -111,7 +116,7 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
         </Section>
         <Button
           variant="plain"
-          label="Test this phone"
+          label={t('support.selfTest.title')}
           className="-mt-2 self-center"
           isDisabled={isChoosing}
           onPress={() => selfTest.openScreen()}

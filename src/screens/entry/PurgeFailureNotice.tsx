@@ -4,7 +4,8 @@ import { useStore } from '../../hooks/app/use-store';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { UserFacingError } from '../../messages/error-message';
-import { PURGE_FAILED_MESSAGE } from '../../messages/session-messages';
+import { describePurgeFailure } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 
 export function PurgeFailureNotice(): ReactElement | null {
   const controller = useSessionController();
@@ -15,14 +16,10 @@ export function PurgeFailureNotice(): ReactElement | null {
   async function retryPurge(): Promise<void> {
     await controller.retryPurge();
     if (controller.hasPurgeFailed.getState()) {
-      showError(
-        new UserFacingError(
-          'They still cannot be deleted. Restart the phone, then open Keepstick.',
-        ),
-      );
+      showError(new UserFacingError(t('entry.purge.failedAgain')));
     }
   }
 
-  const action = { label: 'Retry', onPress: () => void retryPurge() };
-  return <Notice variant="danger" message={PURGE_FAILED_MESSAGE} action={action} />;
+  const action = { label: t('entry.purge.retry'), onPress: () => void retryPurge() };
+  return <Notice variant="danger" message={describePurgeFailure()} action={action} />;
 }

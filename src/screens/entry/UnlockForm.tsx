@@ -10,20 +10,15 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useStore } from '../../hooks/app/use-store';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
-import { formatCount } from '../../messages/format';
 import { isolateName } from '../../messages/format-name';
 import { isVaultError } from '../../lib/vault';
 import { UserFacingError } from '../../messages/error-message';
-import { OLDER_PASSWORD_HINTS, PASSWORD_CHANGE_MESSAGES } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import type { UnlockableStatus } from '../../services/session/session-phase';
 import type { ReadyStatus } from '../../services/session/source-status';
 import type { VaultSource } from '../../services/session/vault-source';
 
 const WARNING_ATTEMPT_COUNT = 3;
-const BACKUP_FILE_MESSAGE =
-  'A backup file opens view-only, with the password that you used when you made it.';
-const FINGERPRINT_INVALIDATED_MESSAGE =
-  'Fingerprint unlock was turned off because the password or the fingerprints on this phone changed. Enter your password.';
 
 function AttemptCounter({ status }: { readonly status: ReadyStatus }): ReactElement | null {
   const { failedAttempts, eraseThreshold, isReadOnly } = status;
@@ -31,25 +26,27 @@ function AttemptCounter({ status }: { readonly status: ReadyStatus }): ReactElem
   if (isReadOnly) {
     return (
       <Text variant="footnote" tone="secondary" className="text-center">
-        Wrong passwords are not counted while the vault is view-only, and erase nothing.
+        {t('entry.attempts.uncounted')}
       </Text>
     );
   }
   // Interrupted attempts can pass the threshold, but only the next wrong password erases.
   const shownCount = Math.min(failedAttempts, eraseThreshold - 1);
   const remainingCount = eraseThreshold - shownCount;
-  const remainingText = formatCount(remainingCount, 'attempt remains', 'attempts remain');
   return (
     <>
       {remainingCount <= WARNING_ATTEMPT_COUNT && (
-        <Notice variant="danger" message={`${remainingText} before this vault is erased.`} />
+        <Notice
+          variant="danger"
+          message={t('entry.attempts.remaining', { count: remainingCount })}
+        />
       )}
       <View className="gap-1">
         <Text variant="footnote" tone="secondary" isMono className="text-center">
-          {`Failed attempts: ${shownCount} of ${eraseThreshold}`}
+          {t('entry.attempts.failed', { failedCount: shownCount, threshold: eraseThreshold })}
         </Text>
         <Text variant="footnote" tone="secondary" className="text-center">
-          An attempt cut off by unplugging the drive or closing the app counts as failed.
+          {t('entry.attempts.interrupted')}
         </Text>
       </View>
     </>
@@ -60,7 +57,10 @@ function OlderPasswordHint({ status }: { readonly status: UnlockableStatus }): R
   // A backup never has an erase threshold.
   if (status.isBackup === false || status.eraseThreshold !== null) return null;
   return (
-    <Notice icon="key" message={OLDER_PASSWORD_HINTS[status.isBackup ? 'backup' : 'unknown']} />
+    <Notice
+      icon="key"
+      message={t(status.isBackup ? 'entry.olderPassword.backup' : 'entry.olderPassword.unknown')}
+    />
   );
 }
 
@@ -81,7 +81,7 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
   function submitPassword(): void {
     const isUncounted = status?.isReadOnly && status.eraseThreshold !== null;
     runAction(async () => {
-      if (password === '') throw new UserFacingError('Enter your password.');
+      if (password === '') throw new UserFacingError(t('entry.unlock.passwordMissing'));
       await controller
         .openVault(source, { method: 'password', password, isUncounted })
         .catch((error: unknown) => {
@@ -94,7 +94,10 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
 
   function submitFingerprint(): void {
     runAction(() =>
-      controller.openVault(source, { method: 'fingerprint', promptTitle: 'Unlock your vault' }),
+      controller.openVault(source, {
+        method: 'fingerprint',
+        promptTitle: t('entry.fingerprint.promptTitle'),
+      }),
     );
   }
 
@@ -105,19 +108,19 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
           icon="eye"
           message={
             source.location
-              ? `${isolateName(source.label)} is read-only. The vault opens view-only.`
-              : BACKUP_FILE_MESSAGE
+              ? t('entry.unlock.readOnly', { location: isolateName(source.label) })
+              : t('entry.unlock.backupFile')
           }
         />
       )}
       {status?.passwordChangeOutcome && (
-        <Notice icon="key" message={PASSWORD_CHANGE_MESSAGES[status.passwordChangeOutcome]} />
+        <Notice icon="key" message={t(`entry.passwordChange.${status.passwordChangeOutcome}`)} />
       )}
       {status?.fingerprint === 'invalidated' && (
-        <Notice message={FINGERPRINT_INVALIDATED_MESSAGE} />
+        <Notice message={t('entry.fingerprint.invalidated')} />
       )}
       <PasswordField
-        label="Password"
+        label={t('common.password')}
         value={password}
         errorMessage={errorMessage}
         enterKeyHint="go"
@@ -129,12 +132,12 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
       />
       {hasPasswordFailed && status && source.location && <OlderPasswordHint status={status} />}
       {status && <AttemptCounter status={status} />}
-      <Button label="Unlock" isBusy={isRunning} onPress={submitPassword} />
-      {isRunning && isLocking && <Notice message="Saving your last changes first." />}
+      <Button label={t('entry.unlock.submit')} isBusy={isRunning} onPress={submitPassword} />
+      {isRunning && isLocking && <Notice message={t('entry.unlock.saving')} />}
       {status?.fingerprint === 'enabled' && (
         <View className="mt-4 items-center gap-2">
           <Touchable
-            aria-label="Unlock with fingerprint"
+            aria-label={t('entry.fingerprint.buttonLabel')}
             isDisabled={isRunning}
             onPress={submitFingerprint}
             className="h-24 w-24 items-center justify-center rounded-card border-2 border-text-primary bg-surface"
@@ -144,7 +147,7 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
             <MaterialIcons aria-hidden name="fingerprint" size={52} color={colors.textPrimary} />
           </Touchable>
           <Text aria-hidden variant="footnote" tone="secondary">
-            Use fingerprint
+            {t('entry.fingerprint.caption')}
           </Text>
         </View>
       )}

@@ -10,6 +10,7 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { getErrorMessage } from '../../messages/error-message';
 import { formatSourceName } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import { describeStorageError } from '../../messages/vault-messages';
 import type { LockedStatus } from '../../services/session/session-phase';
 import type { VaultSource } from '../../services/session/vault-source';
@@ -34,7 +35,9 @@ function UnavailableVault({ source, status }: UnavailableVaultProps): ReactEleme
   const { isRunning, runAction } = useAsyncAction();
   const isRemoved = status.state === 'driveRemoved' && source.location?.kind !== 'phone';
   const failureMessage =
-    status.state === 'failed' ? getErrorMessage(status.error) : 'Phone storage could not be read.';
+    status.state === 'failed'
+      ? getErrorMessage(status.error)
+      : t('entry.unlock.phoneStorageUnreadable');
   return (
     <View className="items-center gap-3 rounded-card border border-border bg-surface px-6 pb-2 pt-6">
       <Icon name={isRemoved ? 'hard-drive' : 'alert-triangle'} size={32} tone="accent" />
@@ -43,7 +46,7 @@ function UnavailableVault({ source, status }: UnavailableVaultProps): ReactEleme
       </Text>
       <Button
         variant="plain"
-        label="Try again"
+        label={t('common.tryAgain')}
         isBusy={isRunning}
         onPress={() => runAction(() => controller.refreshStatus())}
       />
@@ -63,7 +66,7 @@ function VaultHeading({ source, status }: UnlockScreenProps): ReactElement {
     <View className="items-center gap-1.5">
       <Mark size={64} />
       <Text role="heading" variant="title" className="mt-3 text-center">
-        {status.state === 'deleting' ? 'Deleting vault' : 'Vault locked'}
+        {status.state === 'deleting' ? t('entry.unlock.deletingTitle') : t('entry.unlock.title')}
       </Text>
       <View className="max-w-full flex-row items-center gap-1.5">
         <Icon name={SOURCE_ICONS[source.location?.kind ?? 'file']} size={15} tone="secondary" />
@@ -74,7 +77,7 @@ function VaultHeading({ source, status }: UnlockScreenProps): ReactElement {
       {isBackup && (
         <View className="mt-1 rounded-full border border-border bg-surface px-3 py-1">
           <Text variant="footnote" isBold>
-            Backup
+            {t('common.backup')}
           </Text>
         </View>
       )}
@@ -89,7 +92,7 @@ function DeletionProgress(props: UnlockScreenProps): ReactElement {
         <VaultHeading {...props} />
         <Spinner />
         <Text aria-live="polite" variant="secondary" tone="secondary" className="text-center">
-          A large vault can take several minutes.
+          {t('entry.unlock.deletingHint')}
         </Text>
       </View>
     </EntryLayout>
@@ -117,7 +120,7 @@ export function UnlockScreen({ source, status }: UnlockScreenProps): ReactElemen
       </View>
       <Button
         variant="plain"
-        label="Switch vault"
+        label={t('common.switchVault')}
         className="self-center"
         onPress={() => controller.switchVault()}
       />

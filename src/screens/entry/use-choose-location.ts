@@ -6,7 +6,9 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import { StorageError } from '../../ports/storage-error';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { UserFacingError } from '../../messages/error-message';
+import { joinSentences } from '../../messages/list-messages';
 import { describeLocationStatus, formatLocationName } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import {
   inspectGrant,
   inspectLocation,
@@ -14,9 +16,6 @@ import {
 } from '../../services/session/list-locations';
 import { resolveRevokedAccess } from '../../services/session/revoked-access';
 import { createLocationSource, type VaultLocation } from '../../services/session/vault-source';
-
-export const PHONE_STORAGE_WARNING =
-  'Uninstalling Keepstick or clearing its data deletes a vault in phone storage.';
 
 export interface LocationChooser {
   readonly isChoosing: boolean;
@@ -39,33 +38,39 @@ export function useChooseLocation(): LocationChooser {
   async function reportVault({ location, ...status }: VaultOption): Promise<void> {
     const source = createLocationSource(volumeMonitor, location);
     const sourceName = formatLocationName(volumeMonitor, location);
-    const warning = location.kind === 'phone' ? ` ${PHONE_STORAGE_WARNING}` : '';
+    const warning = location.kind === 'phone' && t('entry.choice.phoneStorageWarning');
     if (status.state === 'failed') {
       // Unlock explains the failure, and offers a repair where one exists.
       await controller.openSource(source);
     } else if (status.state === 'ready') {
       const isConfirmed = await confirmAction({
-        title: 'Vault found',
-        message: `${sourceName} holds a ${status.isBackup ? 'backup' : 'vault'}.${warning}`,
-        confirmLabel: 'Open vault',
+        title: t('entry.choice.foundTitle'),
+        message: joinSentences([
+          t(status.isBackup ? 'entry.choice.foundBackup' : 'entry.choice.foundVault', {
+            location: sourceName,
+          }),
+          warning,
+        ]),
+        confirmLabel: t('entry.choice.open'),
         icon: 'unlock',
       });
       if (isConfirmed) await controller.openSource(source);
     } else if (status.state === 'absent') {
       if (status.isReadOnly) {
-        throw new UserFacingError(
-          'No vault found. A vault cannot be created on a read-only drive.',
-        );
+        throw new UserFacingError(t('entry.choice.readOnly'));
       }
       const isConfirmed = await confirmAction({
-        title: 'No vault found',
-        message: `${sourceName} has no vault yet.${warning || ' Creating one leaves its other files as they are.'}`,
-        confirmLabel: 'Create a vault',
+        title: t('entry.choice.absentTitle'),
+        message: joinSentences([
+          t('entry.choice.absent', { location: sourceName }),
+          warning || t('entry.choice.otherFilesKept'),
+        ]),
+        confirmLabel: t('entry.choice.create'),
         icon: 'plus',
       });
       if (isConfirmed) controller.showCreateVault(source);
     } else {
-      throw new StorageError(status.state, `source state is ${status.state}`);
+      throw new StorageError(status.state, status.state);
     }
   }
 
@@ -77,7 +82,7 @@ export function useChooseLocation(): LocationChooser {
     }
     if (options.length === 1) return reportVault(options[0]);
     showActions({
-      title: 'Choose a vault',
+      title: t('entry.choice.title'),
       actions: options.map((option) => ({
         label: formatLocationName(volumeMonitor, option.location),
         description: describeLocationStatus(option),

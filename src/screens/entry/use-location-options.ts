@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useToast } from '../../hooks/feedback/use-toast';
-import { PHONE_STORAGE_LABEL } from '../../messages/session-messages';
+import { getPhoneStorageLabel } from '../../messages/session-messages';
 import { listLocations, type LocationOptions } from '../../services/session/list-locations';
 
 /** Follows drives as they are plugged in and removed. Null until the first listing; empty if it fails. */
@@ -16,7 +16,7 @@ export function useLocationOptions(): Partial<LocationOptions> | null {
     let latestRequestId = 0;
     async function loadOptions(): Promise<void> {
       const requestId = ++latestRequestId;
-      const phoneLocation = volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL);
+      const phoneLocation = volumeMonitor.getPhoneLocation(getPhoneStorageLabel());
       const nextOptions = await listLocations(volumeMonitor, controller, phoneLocation).catch(
         (error: unknown) => {
           showError(error);

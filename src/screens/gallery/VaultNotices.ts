@@ -3,7 +3,7 @@ import { useSessionController } from '../../hooks/session/use-session-controller
 import { useIndexLoadError } from '../../hooks/vault/use-index-load-error';
 import { useItems } from '../../hooks/vault/use-items';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { PURGE_FAILED_MESSAGE } from '../../messages/session-messages';
+import { describePurgeFailure } from '../../messages/session-messages';
 import { t } from '../../messages/translate';
 import { useIsBackup } from '../backup/use-is-backup';
 import { useStatusNotice } from '../status-notice';
@@ -30,7 +30,7 @@ export function VaultNotices(): null {
   };
   useStatusNotice(
     useStore(controller.hasPurgeFailed)
-      ? { ...damage, message: PURGE_FAILED_MESSAGE, action: retryAction }
+      ? { ...damage, message: describePurgeFailure(), action: retryAction }
       : null,
   );
   useStatusNotice(

@@ -4,6 +4,7 @@ import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { formatBytes } from '../../messages/format';
+import { t } from '../../messages/translate';
 
 /** Keeps a small vault visible on a large drive. */
 const MIN_VISIBLE_FRACTION = 0.01;
@@ -24,8 +25,12 @@ function getUsedFraction({ usedBytes, freeBytes }: StorageUsage): number | null 
 
 function formatUsage({ usedBytes, freeBytes }: StorageUsage): [used: string, free: string] {
   return [
-    usedBytes === null ? 'Size unknown' : `${formatBytes(usedBytes)} used`,
-    freeBytes === null ? 'Free space unknown' : `${formatBytes(freeBytes)} free`,
+    usedBytes === null
+      ? t('settings.storage.usedUnknown')
+      : t('settings.storage.used', { size: formatBytes(usedBytes) }),
+    freeBytes === null
+      ? t('settings.storage.freeUnknown')
+      : t('settings.storage.free', { size: formatBytes(freeBytes) }),
   ];
 }
 
@@ -41,12 +46,12 @@ export function CapacityBar({ usage }: { readonly usage: StorageUsage | null }):
           {freeText}
         </Text>
       </View>
-      {fraction !== null && <ProgressBar label="Space used by this vault" fraction={fraction} />}
+      {fraction !== null && <ProgressBar label={t('settings.storage.usage')} fraction={fraction} />}
       {fraction !== null && fraction >= WARNING_FRACTION && (
         <View className="flex-row items-center gap-1.5">
           <Icon name="alert-triangle" size={15} tone="danger" />
           <Text variant="footnote" tone="danger" className="flex-1">
-            Space is running out. Empty Recently deleted, or remove other files.
+            {t('settings.storage.low')}
           </Text>
         </View>
       )}

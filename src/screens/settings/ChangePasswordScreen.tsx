@@ -17,8 +17,9 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { getKdfLimits } from '../../lib/vault';
 import { getErrorMessage, UserFacingError } from '../../messages/error-message';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import { changePassword } from '../../services/session/change-password';
-import { WRONG_PASSWORD_MESSAGE } from './use-confirm-password';
 
 export function ChangePasswordScreen({
   navigation,
@@ -36,13 +37,13 @@ export function ChangePasswordScreen({
 
   /** After Back, the form is no longer there to show the reason. */
   function reportFailure(reason: string): void {
-    if (!navigation.isFocused())
-      showError(new UserFacingError(`The password change did not finish. ${reason}`));
+    if (navigation.isFocused()) return;
+    showError(new UserFacingError(joinSentences([t('settings.password.notChanged'), reason])));
   }
 
   function submitForm(): void {
     setAreErrorsShown(true);
-    setCurrentPasswordError(currentPassword === '' ? 'Enter your current password.' : null);
+    setCurrentPasswordError(currentPassword === '' ? t('settings.password.currentMissing') : null);
     if (currentPassword === '' || !isNewPasswordValid(newPassword)) return;
     Keyboard.dismiss();
     runAction(async () => {
@@ -55,18 +56,18 @@ export function ChangePasswordScreen({
         throw error;
       });
       if (!isChanged) {
-        reportFailure(WRONG_PASSWORD_MESSAGE);
-        return setCurrentPasswordError(WRONG_PASSWORD_MESSAGE);
+        reportFailure(t('settings.password.wrong'));
+        return setCurrentPasswordError(t('settings.password.wrong'));
       }
-      showToast('Password changed');
+      showToast(t('settings.password.changed'));
       if (navigation.isFocused()) navigation.goBack();
     });
   }
 
   return (
-    <Screen title="Change password" layout="form">
+    <Screen title={t('settings.password.change')} layout="form">
       <PasswordField
-        label="Current password"
+        label={t('settings.password.current')}
         value={currentPassword}
         errorMessage={currentPasswordError}
         enterKeyHint="next"
@@ -85,9 +86,9 @@ export function ChangePasswordScreen({
         areErrorsShown={areErrorsShown}
         onSubmit={submitForm}
       />
-      <Notice message="Existing backups keep the old password. Fingerprint unlock will be turned off. A lost password cannot be recovered." />
+      <Notice message={t('settings.password.consequences')} />
       {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
-      <Button label="Change password" isBusy={isRunning} onPress={submitForm} />
+      <Button label={t('settings.password.change')} isBusy={isRunning} onPress={submitForm} />
     </Screen>
   );
 }

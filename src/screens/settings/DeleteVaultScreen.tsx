@@ -18,12 +18,11 @@ import {
   describeUnprotectedItems,
   formatLocationName,
   formatSourceName,
+  isDeletionConfirmed,
 } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import { getUnprotectedCountStore } from '../../services/backup/backup-coverage';
 import { getOperationStore } from '../../services/operations/resumable-operations';
-import { WRONG_PASSWORD_MESSAGE } from './use-confirm-password';
-
-const CONFIRMATION_TEXT = 'DELETE';
 
 function BackupNotice(): ReactElement | null {
   const unprotectedCount = useStore(getUnprotectedCountStore(useSession()));
@@ -43,13 +42,11 @@ function useBlockingMessage(isMoved: boolean): string | null {
   const operations = useStore(getOperationStore(useSession()));
   const itemCount = useVaultIndex(({ items }) => items.length);
   const [initialItemCount] = useState(itemCount);
-  if (isLoading) return 'Checking which items are backed up.';
+  if (isLoading) return t('settings.deletion.checking');
   if (operations.some(({ status }) => status === 'running')) {
-    return 'A task is still running. Wait until it has finished, or cancel it.';
+    return t('settings.deletion.taskRunning');
   }
-  return isMoved && itemCount > initialItemCount
-    ? 'Items were added after the move. Move the vault again first.'
-    : null;
+  return isMoved && itemCount > initialItemCount ? t('settings.deletion.itemsAdded') : null;
 }
 
 export function DeleteVaultScreen({
@@ -69,7 +66,8 @@ export function DeleteVaultScreen({
   const [confirmation, setConfirmation] = useState('');
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const { isRunning, errorMessage, runAction } = useAsyncAction();
-  const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_TEXT;
+  const isConfirmed = isDeletionConfirmed(confirmation);
+  const word = t('settings.deletion.confirmationWord');
 
   // Back while the password is being verified cancels the deletion.
   useEffect(
@@ -79,20 +77,20 @@ export function DeleteVaultScreen({
 
   function submitForm(): void {
     setAreErrorsShown(true);
-    setPasswordError(password === '' ? 'Enter your password.' : null);
+    setPasswordError(password === '' ? t('entry.unlock.passwordMissing') : null);
     if (password === '' || !isConfirmed) return;
     Keyboard.dismiss();
     runAction(async () => {
       abortControllerRef.current = new AbortController();
       const request = { password, nextLocation, signal: abortControllerRef.current.signal };
       if (!(await controller.deleteVault(session, request)))
-        setPasswordError(WRONG_PASSWORD_MESSAGE);
+        setPasswordError(t('settings.password.wrong'));
     });
   }
 
   return (
     <Screen
-      title="Delete vault"
+      title={t('settings.deletion.title')}
       subtitle={formatSourceName(volumeMonitor, session.source)}
       layout="form"
     >
@@ -101,11 +99,13 @@ export function DeleteVaultScreen({
       {nextLocation && (
         <Notice
           icon="hard-drive"
-          message={`The copy on ${formatLocationName(volumeMonitor, nextLocation)} stays, and opens next.`}
+          message={t('settings.deletion.nextCopy', {
+            location: formatLocationName(volumeMonitor, nextLocation),
+          })}
         />
       )}
       <PasswordField
-        label="Password"
+        label={t('common.password')}
         value={password}
         errorMessage={passwordError}
         enterKeyHint="next"
@@ -118,9 +118,13 @@ export function DeleteVaultScreen({
       />
       <TextField
         ref={confirmationRef}
-        label={`Type ${CONFIRMATION_TEXT} to confirm`}
+        label={t('settings.deletion.confirmationLabel', { word })}
         value={confirmation}
-        errorMessage={areErrorsShown && !isConfirmed ? `Type the word ${CONFIRMATION_TEXT}.` : null}
+        errorMessage={
+          areErrorsShown && !isConfirmed
+            ? t('settings.deletion.confirmationMissing', { word })
+            : null
+        }
         autoCapitalize="characters"
         onChangeText={setConfirmation}
       />
@@ -128,7 +132,7 @@ export function DeleteVaultScreen({
       {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
       <Button
         variant="danger"
-        label="Delete vault for good"
+        label={t('settings.deletion.submit')}
         isDisabled={blockingMessage !== null}
         isBusy={isRunning}
         onPress={submitForm}

@@ -9,6 +9,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { MAX_ERASE_THRESHOLD, MIN_ERASE_THRESHOLD } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { useConfirmPassword } from './use-confirm-password';
 
 const DEFAULT_ERASE_THRESHOLD = 10;
@@ -23,13 +24,12 @@ function ThresholdPicker({ initialThreshold, onSubmit }: ThresholdPickerProps): 
   return (
     <View className="gap-6 px-6 pb-2">
       <Text variant="secondary" tone="secondary">
-        After this many wrong passwords in a row, everything in the vault is deleted for good.
-        Anyone who holds the drive can cause this, so keep a backup.
+        {t('settings.erase.warning')}
       </Text>
       <View className="flex-row items-center justify-center gap-6">
         <IconButton
           icon="minus"
-          label="Fewer attempts"
+          label={t('settings.erase.decrease')}
           isDisabled={threshold <= MIN_ERASE_THRESHOLD}
           onPress={() => setThreshold(threshold - 1)}
         />
@@ -38,17 +38,17 @@ function ThresholdPicker({ initialThreshold, onSubmit }: ThresholdPickerProps): 
             {threshold}
           </Text>
           <Text variant="footnote" tone="secondary">
-            attempts
+            {t('settings.erase.unit')}
           </Text>
         </View>
         <IconButton
           icon="plus"
-          label="More attempts"
+          label={t('settings.erase.increase')}
           isDisabled={threshold >= MAX_ERASE_THRESHOLD}
           onPress={() => setThreshold(threshold + 1)}
         />
       </View>
-      <Button label="Continue" onPress={() => onSubmit(threshold)} />
+      <Button label={t('common.continue')} onPress={() => onSubmit(threshold)} />
     </View>
   );
 }
@@ -69,26 +69,27 @@ export function EraseRows({ isDisabled }: { readonly isDisabled: boolean }): Rea
 
   async function chooseThreshold(): Promise<void> {
     const initialThreshold = threshold ?? DEFAULT_ERASE_THRESHOLD;
-    const nextThreshold = await showSheet<number>({ title: 'Attempts before erase' }, (close) => (
-      <ThresholdPicker initialThreshold={initialThreshold} onSubmit={close} />
-    ));
+    const nextThreshold = await showSheet<number>(
+      { title: t('settings.erase.threshold') },
+      (close) => <ThresholdPicker initialThreshold={initialThreshold} onSubmit={close} />,
+    );
     if (nextThreshold === null || nextThreshold === threshold) return;
-    const title = `Erase after ${nextThreshold} failed attempts`;
-    if (await confirmPassword(title, 'Enter the vault’s password to confirm.')) {
+    const title = t('settings.erase.enable', { count: nextThreshold });
+    if (await confirmPassword(title, t('settings.erase.enableMessage'))) {
       await saveThreshold(nextThreshold);
     }
   }
 
   async function disableErase(): Promise<void> {
-    const message = 'Wrong passwords will no longer erase the vault, however many are tried.';
-    if (await confirmPassword('Turn off erase', message)) await saveThreshold(null);
+    const message = t('settings.erase.disableMessage');
+    if (await confirmPassword(t('settings.erase.disable'), message)) await saveThreshold(null);
   }
 
   return (
     <View>
       <SwitchRow
         icon="alert-octagon"
-        label="Erase after failed attempts"
+        label={t('settings.erase.title')}
         isOn={threshold !== null}
         isDisabled={isDisabled}
         onChange={(isOn) => void (isOn ? chooseThreshold() : disableErase()).catch(showError)}
@@ -98,7 +99,7 @@ export function EraseRows({ isDisabled }: { readonly isDisabled: boolean }): Rea
           <Separator />
           <Row
             icon="hash"
-            label="Attempts before erase"
+            label={t('settings.erase.threshold')}
             value={String(threshold)}
             isValueMono
             isDisabled={isDisabled}

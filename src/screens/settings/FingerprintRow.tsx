@@ -6,13 +6,9 @@ import { useSessionController } from '../../hooks/session/use-session-controller
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
 import { createErrorRecorder } from '../../lib/error-log';
+import { t } from '../../messages/translate';
 import type { BiometricAvailability } from '../../ports/biometric-key-store';
 import { useConfirmPassword } from './use-confirm-password';
-
-const UNAVAILABLE_MESSAGES: Partial<Record<BiometricAvailability, string>> = {
-  notEnrolled: 'Add a fingerprint to this phone first.',
-  unsupported: 'This phone has no suitable sensor.',
-};
 
 export function FingerprintRow(): ReactElement {
   const { biometricKeyStore } = usePlatform();
@@ -36,16 +32,17 @@ export function FingerprintRow(): ReactElement {
   async function toggleUnlock(): Promise<void> {
     if (isOn) return fingerprint.disableUnlock(vault.vaultId);
     const isConfirmed = await confirmPassword(
-      'Turn on fingerprint unlock',
-      'Every fingerprint saved on this phone will open the vault. You still need the password on other devices.',
+      t('settings.fingerprint.enable'),
+      t('settings.fingerprint.enableMessage'),
     );
-    if (isConfirmed) await fingerprint.enableUnlock(session, 'Turn on fingerprint unlock');
+    if (isConfirmed) await fingerprint.enableUnlock(session, t('settings.fingerprint.enable'));
   }
 
-  const description = UNAVAILABLE_MESSAGES[availability];
-  const content = { icon: 'unlock', label: 'Fingerprint unlock', description } as const;
-  if (isBackup) return <Row {...content} description="Cannot be changed in a backup." />;
-  if (!isOn && description) return <Row {...content} value="Off" />;
+  const description =
+    availability === 'available' ? undefined : t(`settings.fingerprintUnavailable.${availability}`);
+  const content = { icon: 'unlock', label: t('settings.fingerprint.title'), description } as const;
+  if (isBackup) return <Row {...content} description={t('settings.fingerprint.inBackup')} />;
+  if (!isOn && description) return <Row {...content} value={t('settings.fingerprint.off')} />;
   return (
     <SwitchRow {...content} isOn={isOn} onChange={() => void toggleUnlock().catch(showError)} />
   );

@@ -8,7 +8,8 @@ import { useSessionController } from '../../hooks/session/use-session-controller
 import { useStore } from '../../hooks/app/use-store';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { APPEARANCES } from '../../services/session/device-settings';
+import { t } from '../../messages/translate';
+import { APPEARANCES, type DeviceSettings } from '../../services/session/device-settings';
 import { LOCK_TIMEOUTS_SEC } from '../../services/session/lock-policy';
 import { SupportSection } from '../support/SupportSection';
 import { ChoiceRow } from './ChoiceRow';
@@ -17,8 +18,15 @@ import { FingerprintRow } from './FingerprintRow';
 import { StorageSection } from './StorageSection';
 import { VaultNameRow } from './VaultNameRow';
 
-const TIMEOUT_LABELS = { 0: 'Immediately', 60: '1 minute', 300: '5 minutes', 900: '15 minutes' };
-const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
+function getTimeoutLabels(): Record<DeviceSettings['lockTimeoutSec'], string> {
+  const formatMinutes = (count: number): string => t('settings.autoLock.minutes', { count });
+  return {
+    0: t('settings.autoLock.immediately'),
+    60: formatMinutes(1),
+    300: formatMinutes(5),
+    900: formatMinutes(15),
+  };
+}
 
 export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): ReactElement {
   const { settings } = useSessionController();
@@ -28,61 +36,74 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
   const isViewOnly = viewOnlyMessage !== null;
 
   return (
-    <Screen title="Settings" layout="grouped">
+    <Screen title={t('settings.title')} layout="grouped">
       {isViewOnly && <Notice icon="eye" message={viewOnlyMessage} />}
-      <Section
-        title="Security"
-        footer="The vault always locks when you leave the app, turn the screen off or unplug the drive."
-      >
+      <Section title={t('settings.security.title')} footer={t('settings.security.footer')}>
         <ChoiceRow
           icon="clock"
-          label="Auto-lock"
-          message="How long the vault stays open without a touch. With “Immediately”, that is 30 seconds."
+          label={t('settings.autoLock.title')}
+          message={t('settings.autoLock.message')}
           value={lockTimeoutSec}
           options={LOCK_TIMEOUTS_SEC}
-          optionLabels={TIMEOUT_LABELS}
+          optionLabels={getTimeoutLabels()}
           onChange={(value) => settings.updateSettings(() => ({ lockTimeoutSec: value }))}
         />
         <FingerprintRow />
         <EraseRows isDisabled={isViewOnly} />
         <Row
           icon="key"
-          label="Change password"
+          label={t('settings.password.change')}
           isDisabled={isViewOnly}
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </Section>
-      <Section title="Vault">
+      <Section title={t('settings.vault.title')}>
         <VaultNameRow />
-        <Row icon="archive" label="Backup" onPress={() => navigation.navigate('Backup')} />
-        <Row icon="shield" label="Check vault" onPress={() => navigation.navigate('CheckVault')} />
+        <Row
+          icon="archive"
+          label={t('common.backup')}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <Row
+          icon="shield"
+          label={t('common.checkVault')}
+          onPress={() => navigation.navigate('CheckVault')}
+        />
       </Section>
       <StorageSection />
-      <Section title="App">
+      <Section title={t('settings.app.title')}>
         <ChoiceRow
           icon="moon"
-          label="Appearance"
+          label={t('settings.app.appearance')}
           value={appearance}
           options={APPEARANCES}
-          optionLabels={APPEARANCE_LABELS}
+          optionLabels={{
+            system: t('settings.appearance.system'),
+            light: t('settings.appearance.light'),
+            dark: t('settings.appearance.dark'),
+          }}
           onChange={(value) => settings.updateSettings(() => ({ appearance: value }))}
         />
         <SwitchRow
           icon="file-text"
-          label="Open on Papers"
-          description="No photo shows when you unlock at a counter."
+          label={t('settings.app.openOnPapers')}
+          description={t('settings.app.openOnPapersHint')}
           isOn={opensOnPapers}
           onChange={(isOn) =>
             void settings.updateSettings(() => ({ opensOnPapers: isOn })).catch(showError)
           }
         />
-        <Row icon="info" label="About" onPress={() => navigation.navigate('About')} />
+        <Row
+          icon="info"
+          label={t('settings.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
       </Section>
       <SupportSection onReport={() => navigation.navigate('ReportProblem')} />
       <Section>
         <Row
           icon="trash-2"
-          label="Delete vault"
+          label={t('settings.deletion.title')}
           isDestructive
           isDisabled={isViewOnly}
           onPress={() => navigation.navigate('DeleteVault')}

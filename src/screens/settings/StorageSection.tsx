@@ -8,6 +8,7 @@ import { useSessionController } from '../../hooks/session/use-session-controller
 import { createErrorRecorder } from '../../lib/error-log';
 import type { Item } from '../../lib/vault';
 import { formatSourceName } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import { CapacityBar, type StorageUsage } from './CapacityBar';
 
 function getUsedBytes(items: readonly Item[]): number {
@@ -42,14 +43,14 @@ export function StorageSection(): ReactElement {
   }, [isScreenActive, loadState, source, vault]);
 
   return (
-    <Section title="Storage" footer="Used space includes items in Recently deleted.">
+    <Section title={t('settings.storage.title')} footer={t('settings.storage.footer')}>
       <CapacityBar usage={usage} />
       <Row
         icon="hard-drive"
-        label="Location"
+        label={t('settings.storage.location')}
         value={formatSourceName(platform.volumeMonitor, source)}
       />
-      <Row icon="repeat" label="Switch vault" onPress={() => controller.switchVault()} />
+      <Row icon="repeat" label={t('common.switchVault')} onPress={() => controller.switchVault()} />
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { getVaultNameError } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 
 export function VaultNameRow(): ReactElement {
   const session = useSession();
@@ -14,9 +15,9 @@ export function VaultNameRow(): ReactElement {
 
   function promptName(): void {
     void promptText({
-      title: 'Rename vault',
-      label: 'Vault name',
-      submitLabel: 'Rename',
+      title: t('settings.vault.rename'),
+      label: t('entry.create.nameLabel'),
+      submitLabel: t('common.rename'),
       initialValue: vaultName,
       validate: getVaultNameError,
       onSubmit: (name) =>
@@ -27,7 +28,7 @@ export function VaultNameRow(): ReactElement {
   return (
     <Row
       icon="edit-2"
-      label="Name"
+      label={t('common.name')}
       value={vaultName}
       isDisabled={!isWritable}
       onPress={promptName}

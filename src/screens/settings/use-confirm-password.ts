@@ -1,7 +1,6 @@
 import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../../components/sheets/use-sheets';
-
-export const WRONG_PASSWORD_MESSAGE = 'Wrong password.';
+import { t } from '../../messages/translate';
 
 /** Returns a function that asks for the vault's password, and resolves to whether it was given. */
 export function useConfirmPassword(): (title: string, message: string) => Promise<boolean> {
@@ -11,11 +10,11 @@ export function useConfirmPassword(): (title: string, message: string) => Promis
     const password = await promptText({
       title,
       message,
-      label: 'Password',
-      submitLabel: 'Confirm',
+      label: t('common.password'),
+      submitLabel: t('settings.password.confirm'),
       isPassword: true,
       validate: async (text) =>
-        (await vault.verifyPassword(text)) ? null : WRONG_PASSWORD_MESSAGE,
+        (await vault.verifyPassword(text)) ? null : t('settings.password.wrong'),
     });
     return password !== null;
   };

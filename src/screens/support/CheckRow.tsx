@@ -3,19 +3,16 @@ import { View } from 'react-native';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Row } from '../../components/layout/Row';
 import { Icon } from '../../components/primitives/Icon';
-import {
-  CHECK_LABELS,
-  describeCheckResult,
-  formatMeasurement,
-} from '../../messages/self-test-messages';
+import { describeCheckResult, formatMeasurement } from '../../messages/self-test-messages';
+import { t } from '../../messages/translate';
 import type { CheckId } from '../../services/self-test/check-list';
 import type { CheckResult } from '../../services/self-test/check-result';
 
-const STATUS_VIEWS = {
-  pending: { text: 'Not run', name: 'circle', tone: 'secondary' },
-  passed: { text: 'Passed', name: 'check-circle', tone: 'success' },
-  failed: { text: 'Failed', name: 'x-circle', tone: 'danger' },
-  skipped: { text: 'Skipped', name: 'minus-circle', tone: 'secondary' },
+const STATUS_ICONS = {
+  pending: { name: 'circle', tone: 'secondary' },
+  passed: { name: 'check-circle', tone: 'success' },
+  failed: { name: 'x-circle', tone: 'danger' },
+  skipped: { name: 'minus-circle', tone: 'secondary' },
 } as const;
 
 interface CheckRowProps {
@@ -27,8 +24,9 @@ interface CheckRowProps {
 }
 
 export function CheckRow({ checkId, result, isRunning, ...rowProps }: CheckRowProps): ReactElement {
-  const label = CHECK_LABELS[checkId];
-  const { text, ...iconProps } = STATUS_VIEWS[result?.status ?? 'pending'];
+  const label = t(`support.check.${checkId}`);
+  const status = result?.status ?? 'pending';
+  const statusText = t(`support.status.${isRunning ? 'running' : status}`);
   return (
     <View testID={`check-${checkId}`}>
       <Row
@@ -40,8 +38,8 @@ export function CheckRow({ checkId, result, isRunning, ...rowProps }: CheckRowPr
         isValueMono
         description={describeCheckResult(checkId, result)}
         trailing={
-          <View accessible role="img" aria-label={`${label}: ${isRunning ? 'Running' : text}`}>
-            {isRunning ? <Spinner /> : <Icon {...iconProps} />}
+          <View accessible role="img" aria-label={`${label}: ${statusText}`}>
+            {isRunning ? <Spinner /> : <Icon {...STATUS_ICONS[status]} />}
           </View>
         }
       />

@@ -13,6 +13,7 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useSession } from '../../hooks/session/use-session';
+import { t } from '../../messages/translate';
 import {
   createProblemReport,
   createReportFile,
@@ -60,41 +61,41 @@ export function ReportScreen({
   const buttonProps = { className: 'flex-1', isDisabled: report === '' || isRunning };
   return (
     <Screen
-      title="Report a problem"
+      title={t('support.report.title')}
       layout="grouped"
       onBack={onBack}
       footer={
         <>
           {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
           {savedFileName ? (
-            <Notice variant="success" message={`Saved as ${savedFileName}.`} />
+            <Notice
+              variant="success"
+              message={t('support.report.saved', { fileName: savedFileName })}
+            />
           ) : null}
           <View className="flex-row gap-2">
             <Button
               {...buttonProps}
               variant="secondary"
               icon="download"
-              label="Save"
+              label={t('common.save')}
               onPress={() => runAction(saveFile)}
             />
             <Button
               {...buttonProps}
               icon="share-2"
-              label="Share"
+              label={t('support.report.share')}
               onPress={() => runAction(shareFile)}
             />
           </View>
         </>
       }
     >
-      <Notice
-        icon="eye-off"
-        message="This report holds no name, path or key, and Keepstick sends nothing by itself. Pass it on with a few words about what went wrong."
-      />
-      <Section title="Report">
+      <Notice icon="eye-off" message={t('support.report.privacy')} />
+      <Section title={t('support.report.heading')}>
         <View className="p-4.5">
           {report === '' ? (
-            <Spinner label="Preparing the report" />
+            <Spinner label={t('support.report.preparing')} />
           ) : (
             <Text testID="problem-report" variant="caption" isMono>
               {report.trimEnd()}

@@ -4,7 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Text } from '../../components/primitives/Text';
 import { useStore } from '../../hooks/app/use-store';
-import { CHECK_LABELS, INSTRUCTION_MESSAGES } from '../../messages/self-test-messages';
+import { t } from '../../messages/translate';
 import { ProbeView } from './ProbeView';
 import { useSelfTest } from './use-self-test';
 
@@ -13,7 +13,7 @@ export function RunFooter(): ReactElement {
   const selfTest = useSelfTest();
   const { checkId, instruction } = useStore(selfTest.status);
   const probe = useStore(selfTest.probe);
-  const label = checkId ? CHECK_LABELS[checkId] : 'Deleting the test files';
+  const label = checkId ? t(`support.check.${checkId}`) : t('support.selfTest.deletingFiles');
   return (
     <View className="flex-row items-center gap-3">
       <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-tile bg-fill">
@@ -25,11 +25,11 @@ export function RunFooter(): ReactElement {
         isBold
         className="flex-1"
       >
-        {instruction ? INSTRUCTION_MESSAGES[instruction] : label}
+        {instruction ? t(`support.instruction.${instruction}`) : label}
       </Text>
       <Button
         variant="secondary"
-        label="Stop"
+        label={t('support.selfTest.stop')}
         isDisabled={!checkId}
         onPress={() => selfTest.stopRun()}
       />

@@ -8,13 +8,14 @@ import { Section } from '../../components/layout/Section';
 import { useStore } from '../../hooks/app/use-store';
 import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
-import { SCRATCH_FILES_MESSAGE } from '../../messages/self-test-messages';
+import { t } from '../../messages/translate';
 import {
   AUTOMATIC_CHECK_IDS,
   CHECK_IDS_BY_GROUP,
   isGuidedCheck,
   type CheckId,
 } from '../../services/self-test/check-list';
+import { SCRATCH_PREFIX } from '../../services/self-test/scratch-directory';
 import { CheckRow } from './CheckRow';
 import { RunFooter } from './RunFooter';
 import { SummaryPanel } from './SummaryPanel';
@@ -50,19 +51,22 @@ export function SelfTestScreen({ onReport }: { readonly onReport: () => void }):
 
   const pendingIds = AUTOMATIC_CHECK_IDS.filter((checkId) => !results[checkId]);
   const isComplete = pendingIds.length === 0;
-  const startLabel = pendingIds.length === AUTOMATIC_CHECK_IDS.length ? 'Start test' : 'Continue';
+  const startLabel =
+    pendingIds.length === AUTOMATIC_CHECK_IDS.length
+      ? t('support.selfTest.start')
+      : t('common.continue');
   const idleFooter = (
     <>
       {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
-          label="Report a problem"
+          label={t('support.report.title')}
           className="flex-1"
           onPress={onReport}
         />
         <Button
-          label={isComplete ? 'Test again' : startLabel}
+          label={isComplete ? t('support.selfTest.repeat') : startLabel}
           className="flex-1"
           onPress={() => startChecks(isComplete ? AUTOMATIC_CHECK_IDS : pendingIds)}
         />
@@ -72,36 +76,37 @@ export function SelfTestScreen({ onReport }: { readonly onReport: () => void }):
 
   return (
     <Screen
-      title="Test this phone"
+      title={t('support.selfTest.title')}
       layout="grouped"
       onBack={closeScreen}
       footer={isRunning ? <RunFooter /> : idleFooter}
     >
       {scratchLocation && !isRunning && (
         <Notice
-          message={SCRATCH_FILES_MESSAGE}
-          action={{ label: 'Delete', onPress: () => void selfTest.deleteScratchFiles() }}
+          message={t('support.selfTest.filesRemain', { prefix: SCRATCH_PREFIX })}
+          action={{ label: t('common.delete'), onPress: () => void selfTest.deleteScratchFiles() }}
         />
       )}
       <SummaryPanel results={results} isRunning={isRunning} />
       <Section>
         <Row
           icon="hard-drive"
-          label="Storage to test"
+          label={t('support.selfTest.location')}
           value={locationName}
           isDisabled={isRunning}
           onPress={showLocationMenu}
         />
       </Section>
-      <Section
-        title="With your help"
-        footer="Tap each of these to run it. The rest run by themselves."
-      >
+      <Section title={t('support.group.guided')} footer={t('support.selfTest.guidedFooter')}>
         {CHECK_IDS_BY_GROUP.guided.map(renderRow)}
       </Section>
-      <Section title="Encryption">{CHECK_IDS_BY_GROUP.crypto.map(renderRow)}</Section>
-      <Section title="Storage">{CHECK_IDS_BY_GROUP.storage.map(renderRow)}</Section>
-      <Section title="Media">{CHECK_IDS_BY_GROUP.media.map(renderRow)}</Section>
+      <Section title={t('support.group.crypto')}>
+        {CHECK_IDS_BY_GROUP.crypto.map(renderRow)}
+      </Section>
+      <Section title={t('support.group.storage')}>
+        {CHECK_IDS_BY_GROUP.storage.map(renderRow)}
+      </Section>
+      <Section title={t('support.group.media')}>{CHECK_IDS_BY_GROUP.media.map(renderRow)}</Section>
     </Screen>
   );
 }

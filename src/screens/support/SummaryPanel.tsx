@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Text } from '../../components/primitives/Text';
-import { describeFailureCount, formatMeasurement } from '../../messages/self-test-messages';
+import { formatMeasurement } from '../../messages/self-test-messages';
+import { t } from '../../messages/translate';
 import { AUTOMATIC_CHECK_IDS, CHECK_IDS } from '../../services/self-test/check-list';
 import type { CheckResult } from '../../services/self-test/check-result';
 import type { SelfTestRecord } from '../../services/session/device-settings';
 
 const METRICS = [
-  ['argon2idTime', 'Password'],
-  ['writeSpeed', 'Write'],
-  ['readSpeed', 'Read'],
+  ['argon2idTime', 'common.password'],
+  ['writeSpeed', 'support.summary.writeSpeed'],
+  ['readSpeed', 'support.summary.readSpeed'],
 ] as const;
 
 interface SummaryPanelProps extends Pick<SelfTestRecord, 'results'> {
@@ -26,9 +27,10 @@ export function SummaryPanel({ results, isRunning }: SummaryPanelProps): ReactEl
     AUTOMATIC_CHECK_IDS.filter((checkId) => results[checkId]).length / AUTOMATIC_CHECK_IDS.length;
 
   function getHeadline(): string {
-    if (isRunning) return 'Testing';
-    if (failedCount > 0 || fraction === 1) return describeFailureCount(failedCount);
-    return fraction === 0 ? 'Ready to test' : 'Test stopped';
+    if (isRunning) return t('support.summary.running');
+    if (failedCount > 0) return t('support.summary.failed', { count: failedCount });
+    if (fraction === 1) return t('support.summary.noneFailed');
+    return fraction === 0 ? t('support.summary.ready') : t('support.summary.stopped');
   }
 
   return (
@@ -44,21 +46,25 @@ export function SummaryPanel({ results, isRunning }: SummaryPanelProps): ReactEl
           </Text>
           <Text variant="footnote" tone="secondary">
             {pendingCount === CHECK_IDS.length
-              ? 'It takes about a minute, uses its own files and keys, and never touches a vault.'
-              : `${countResults('passed')} passed, ${countResults('skipped')} skipped and ${pendingCount} not run.`}
+              ? t('support.summary.intro')
+              : [
+                  t('support.summary.passed', { count: countResults('passed') }),
+                  t('support.summary.skipped', { count: countResults('skipped') }),
+                  t('support.summary.pending', { count: pendingCount }),
+                ].join(' · ')}
           </Text>
         </View>
-        <ProgressBar label="Test progress" fraction={fraction} />
+        <ProgressBar label={t('support.summary.progress')} fraction={fraction} />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {METRICS.map(([checkId, label]) => (
+        {METRICS.map(([checkId, labelKey]) => (
           <View
             key={checkId}
             accessible
             className="min-w-[30%] grow gap-1 rounded-card bg-surface px-3.5 py-3"
           >
             <Text variant="label" tone="secondary">
-              {label}
+              {t(labelKey)}
             </Text>
             <Text variant="secondary" isMono>
               {formatMeasurement(checkId, results[checkId]) ?? '–'}

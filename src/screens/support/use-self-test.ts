@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSessionController } from '../../hooks/session/use-session-controller';
+import { t } from '../../messages/translate';
 import type { Platform } from '../../ports/platform';
 import { SelfTestController } from '../../services/self-test/self-test-controller';
 
@@ -15,7 +16,7 @@ export function useSelfTest(): SelfTestController {
       platform,
       sessionController,
       skia: Skia,
-      fingerprintPromptTitle: 'Test the fingerprint sensor',
+      getFingerprintPromptTitle: () => t('support.selfTest.fingerprintPromptTitle'),
     });
   controllersByPlatform.set(platform, controller);
   return controller;

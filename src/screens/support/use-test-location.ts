@@ -2,7 +2,8 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useStore } from '../../hooks/app/use-store';
 import { useToast } from '../../hooks/feedback/use-toast';
-import { formatLocationName, PHONE_STORAGE_LABEL } from '../../messages/session-messages';
+import { formatLocationName, getPhoneStorageLabel } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { useVolumes } from '../backup/use-volumes';
 import { useSelfTest } from './use-self-test';
@@ -22,7 +23,7 @@ export function useTestLocation(): TestLocation {
   const volumes = useVolumes();
   const { showActions } = useSheets();
   const { showError } = useToast();
-  const phoneLocation = volumeMonitor.getPhoneLocation(PHONE_STORAGE_LABEL);
+  const phoneLocation = volumeMonitor.getPhoneLocation(getPhoneStorageLabel());
   const location = selectedLocation ?? phoneLocation;
   const newVolume = selectedLocation ? undefined : volumes[0];
 
@@ -38,7 +39,7 @@ export function useTestLocation(): TestLocation {
       newVolume ? volumeMonitor.requestDirectory(newVolume.id) : Promise.resolve(location),
     showLocationMenu: () =>
       showActions({
-        title: 'Storage to test',
+        title: t('support.selfTest.location'),
         actions: [
           ...volumes.map(({ id, label }) => ({
             label,
@@ -46,11 +47,11 @@ export function useTestLocation(): TestLocation {
             onPress: () => requestLocation(id),
           })),
           {
-            label: PHONE_STORAGE_LABEL,
+            label: getPhoneStorageLabel(),
             icon: 'smartphone',
             onPress: () => selfTest.selectLocation(phoneLocation),
           },
-          { label: 'Choose a folder', icon: 'folder', onPress: () => requestLocation(null) },
+          { label: t('common.chooseFolder'), icon: 'folder', onPress: () => requestLocation(null) },
         ],
       }),
   };

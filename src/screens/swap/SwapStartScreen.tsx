@@ -12,7 +12,7 @@ import { UserFacingError } from '../../messages/error-message';
 import { describeSwapFailure, describeSwapProposal } from '../../messages/swap-messages';
 import { isInterruption } from '../../services/service-error';
 import { useIsBackup } from '../backup/use-is-backup';
-import { WRONG_PASSWORD_MESSAGE } from '../settings/use-confirm-password';
+import { getWrongPasswordMessage } from '../../messages/session-messages';
 import { useSwapController, useSwapStatus } from './use-swap';
 
 /** The destination is not attached, so the user says which it will be. */
@@ -45,7 +45,7 @@ export function SwapStartScreen(): ReactElement {
       submitLabel: 'Start backup',
       isPassword: true,
       validate: async (text) =>
-        (await session.vault.verifyPassword(text)) ? null : WRONG_PASSWORD_MESSAGE,
+        (await session.vault.verifyPassword(text)) ? null : getWrongPasswordMessage(),
     });
     return password !== null;
   }

@@ -7,6 +7,7 @@ import { STORAGE_CHECKS } from './storage-checks';
 const ALL_CHECKS = { ...CRYPTO_CHECKS, ...STORAGE_CHECKS, ...MEDIA_CHECKS, ...GUIDED_CHECKS };
 
 export type CheckId = keyof typeof ALL_CHECKS;
+export type GuidedCheckId = keyof typeof GUIDED_CHECKS;
 
 export const CHECKS: Readonly<Record<CheckId, Check>> = ALL_CHECKS;
 
@@ -19,7 +20,7 @@ export const CHECK_IDS_BY_GROUP = {
 
 export const CHECK_IDS = Object.values(CHECK_IDS_BY_GROUP).flat();
 
-export function isGuidedCheck(checkId: CheckId): boolean {
+export function isGuidedCheck(checkId: CheckId): checkId is GuidedCheckId {
   return checkId in GUIDED_CHECKS;
 }
 

@@ -19,7 +19,7 @@ export interface SelfTestEnvironment {
   readonly platform: Platform;
   readonly sessionController: Pick<SessionController, 'fingerprint' | 'refreshStatus'>;
   readonly skia: SkiaApi;
-  readonly fingerprintPromptTitle: string;
+  readonly getFingerprintPromptTitle: () => string;
 }
 
 export interface CheckContext extends SelfTestEnvironment {

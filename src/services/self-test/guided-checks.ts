@@ -56,7 +56,8 @@ function waitForAccessState(
 }
 
 export const GUIDED_CHECKS = {
-  async fingerprint({ platform, sessionController, fingerprintPromptTitle: title }) {
+  async fingerprint({ platform, sessionController, getFingerprintPromptTitle }) {
+    const title = getFingerprintPromptTitle();
     const keyStore = platform.biometricKeyStore;
     if ((await keyStore.getAvailability()) !== 'available') skipCheck('noFingerprint');
     // `storeKey` would hide an enrolment change that has destroyed the vaults' keys.

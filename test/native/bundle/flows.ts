@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { CHECK_LABELS } from '../../../src/messages/self-test-messages';
+import { support } from '../../../src/messages/catalogs/en/support';
 import type { SettingsStore } from '../../../src/ports/settings-store';
 import { AUTOMATIC_CHECK_IDS } from '../../../src/services/self-test/check-list';
 import { SAMPLE_TEXT } from '../../../src/services/self-test/samples';
@@ -193,7 +193,7 @@ export const FLOWS: Record<string, (context: FlowContext) => Promise<void>> = {
     await screen.pressButtons('Menu', 'Settings', /^Test this phone/, 'Start test');
     await screen.findText(/^(No|\d+) tests? failed/);
     for (const checkId of AUTOMATIC_CHECK_IDS) {
-      const labelPrefix = `${CHECK_LABELS[checkId]}: `;
+      const labelPrefix = `${support.check[checkId]}: `;
       const row = await screen.findView(
         checkId,
         ({ props }) => props.testID === `check-${checkId}`,
