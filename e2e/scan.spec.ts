@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
-import { createRandom } from '../dev/sample-vault/random';
+import { createRandom } from '../test/support/random';
 import { createMemoryReader } from '../src/lib/byte-io';
 import { readPdfText } from '../src/lib/documents/pdf-text';
 import { createProse } from '../test/scanner/draw-documents';

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { set } from 'date-fns/set';
 import { subMonths } from 'date-fns/subMonths';
 import type { SampleWorkerApi } from '../workers/sample-worker';
-import type { VaultFile } from './add-files';
+import type { VaultFile } from '../../test/support/add-files';
 import { SAMPLE_ALBUMS } from './sample-albums';
 import { listSamplePapers } from './sample-papers';
 

@@ -5,7 +5,7 @@ import type { Platform } from '../../src/ports/platform';
 import type { VaultStorage } from '../../src/ports/vault-storage';
 import { createAlbum } from '../../src/services/catalog/album-operations';
 import type { SampleWorkerApi } from '../workers/sample-worker';
-import { addFiles, type VaultFile } from './add-files';
+import { addFiles, type VaultFile } from '../../test/support/add-files';
 import { listSampleFiles, type SampleFile } from './sample-files';
 import { SAMPLE_KDF_LIMITS, SAMPLE_PASSWORD } from './sample-password';
 

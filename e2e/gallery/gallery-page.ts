@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { VaultFile } from '../../dev/sample-vault/add-files';
+import type { VaultFile } from '../../test/support/add-files';
 import { getButton, getTiles, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { StorageArea } from '../../dev/adapters/storage/opfs-storage';
-import { createRandom } from '../../dev/sample-vault/random';
+import { createRandom } from '../../test/support/random';
 import { listFilePaths } from '../../test/support/directories';
 import { openApp } from './app';
 import { connectDevice } from './device';

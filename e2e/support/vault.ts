@@ -3,7 +3,7 @@ import { createNodeSodium } from '../../cli/adapters/node-sodium';
 import { createNodeVaultStorage } from '../../cli/adapters/node-vault-storage';
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
 import type { StorageArea } from '../../dev/adapters/storage/opfs-storage';
-import { addFiles, type VaultFile } from '../../dev/sample-vault/add-files';
+import { addFiles, type VaultFile } from '../../test/support/add-files';
 import { SAMPLE_KDF_LIMITS, SAMPLE_PASSWORD } from '../../dev/sample-vault/sample-password';
 import { createVault as createCoreVault } from '../../src/lib/vault/runtime/create-vault';
 import type { VaultIndex } from '../../src/lib/vault/model/entities';

@@ -10,7 +10,7 @@ import {
 } from 'mediabunny';
 import { PDFDocument, PDFHexString } from 'pdf-lib';
 import sharp from 'sharp';
-import type { VaultFile } from '../../dev/sample-vault/add-files';
+import type { VaultFile } from '../../test/support/add-files';
 import { createJpeg } from '../support/files';
 
 const MEDIA_DURATION_SEC = 60;

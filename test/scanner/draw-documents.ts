@@ -1,5 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
-import type { Random } from '../../dev/sample-vault/random';
+import type { Random } from '../support/random';
 import type { Size } from '../../src/lib/geometry';
 import type { RgbaImage } from '../../src/ports/media-decoder';
 

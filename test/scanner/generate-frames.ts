@@ -1,4 +1,4 @@
-import { createRandom, type Random } from '../../dev/sample-vault/random';
+import { createRandom, type Random } from '../support/random';
 import { getFittedSize, type Size } from '../../src/lib/geometry';
 import { createHomography, projectPoint, type Homography } from '../../src/lib/scan/perspective';
 import { FULL_QUAD, mapQuad, scaleQuad, type Quad } from '../../src/lib/scan/quad';

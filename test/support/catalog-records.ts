@@ -1,4 +1,4 @@
-import { createRandom } from '../../dev/sample-vault/random';
+import { createRandom } from './random';
 import type { FaceTag, Folder, Item, StoredItem } from '../../src/lib/vault/model/entities';
 import type { IndexChange } from '../../src/lib/vault/model/index-change';
 import { ITEM_DEFAULTS, METADATA_VERSION } from '../../src/lib/vault/model/item-fields';

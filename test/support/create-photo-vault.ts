@@ -1,5 +1,5 @@
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
-import { addFiles, type VaultFile } from '../../dev/sample-vault/add-files';
+import { addFiles, type VaultFile } from './add-files';
 import type { Box } from '../../src/lib/media/box-geometry';
 import type { Item } from '../../src/lib/vault/model/entities';
 import { findDuplicates } from '../../src/services/duplicates/find-duplicates';

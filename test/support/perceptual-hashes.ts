@@ -1,4 +1,4 @@
-import { createRandom } from '../../dev/sample-vault/random';
+import { createRandom } from './random';
 import { findHashClusters } from '../../src/lib/catalog/duplicates/hash-clusters';
 import { getBitCounts, MAX_HASH_DISTANCE } from '../../src/lib/catalog/duplicates/hash-index';
 import { groupBy } from '../../src/lib/group-by';

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import sharp from 'sharp';
-import { createRandom } from '../../dev/sample-vault/random';
+import { createRandom } from './random';
 
 const FACE_API_DEMO_DIRECTORY = path.resolve(
   __dirname,

@@ -1,5 +1,5 @@
 import { createSharpMediaDecoder } from '../../cli/adapters/sharp-media-decoder';
-import { createRandom } from '../../dev/sample-vault/random';
+import { createRandom } from './random';
 import type { Size } from '../../src/lib/geometry';
 import { capturePage } from '../../src/services/scan/add-pages';
 import { getScanDrafts } from '../../src/services/scan/scan-drafts';

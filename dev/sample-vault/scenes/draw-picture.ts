@@ -1,5 +1,5 @@
 import { createCanvasContext } from '../../adapters/canvas';
-import { createRandom } from '../random';
+import { createRandom } from '../../../test/support/random';
 import { drawCity } from './city';
 import { drawBalloons, drawDunes } from './desert';
 import type { Scene } from './drawing';

@@ -1,5 +1,5 @@
 import type { CanvasContext } from '../../adapters/canvas';
-import type { Random } from '../random';
+import type { Random } from '../../../test/support/random';
 import { type Color, formatColor, type Palette } from './palettes';
 
 export interface Scene {

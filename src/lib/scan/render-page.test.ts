@@ -1,4 +1,4 @@
-import { createRandom } from '../../../dev/sample-vault/random';
+import { createRandom } from '../../../test/support/random';
 import { createProse, drawSvg, drawTextPage } from '../../../test/scanner/draw-documents';
 import {
   composeFrame,

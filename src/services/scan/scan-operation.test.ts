@@ -1,7 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { createSharpMediaDecoder } from '../../../cli/adapters/sharp-media-decoder';
-import { createRandom } from '../../../dev/sample-vault/random';
+import { createRandom } from '../../../test/support/random';
 import { createFakePlatform } from '../../../test/fakes/fake-platform';
 import { createFakeTextRecognizer } from '../../../test/fakes/fake-text-recognizer';
 import { createProse } from '../../../test/scanner/draw-documents';
