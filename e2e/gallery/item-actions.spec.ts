@@ -30,7 +30,7 @@ test('items move to a folder, with Undo, or to a new folder', async ({ page }) =
   await expectTiles(page, [NAMES[1]]);
 });
 
-test('an item is renamed, marked as a document and made a favourite', async ({ page }) => {
+test('an item is renamed, added to Papers and made a favourite', async ({ page }) => {
   await selectTiles(page, NAMES[0]);
   await pressButtons(page, 'More');
   await captureScreen(page, 'selection-more');
@@ -39,7 +39,7 @@ test('an item is renamed, marked as a document and made a favourite', async ({ p
   await pressButtons(page, 'Save');
   await expect(getButton(page, 'Add')).toBeVisible();
   await selectTiles(page, 'Booking.com.jpg');
-  await pressButtons(page, 'More', 'Mark as document');
+  await pressButtons(page, 'More', 'Add to Papers');
   await expect(getButton(page, 'Booking.com.jpg')).toContainText('Booking.com.jpg');
   await selectTiles(page, 'Booking.com.jpg', NAMES[1]);
   await pressButtons(page, 'More', 'Favourite');

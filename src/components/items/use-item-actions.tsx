@@ -198,7 +198,7 @@ export function useItemActions(): ItemActions {
       const isDocument = photos.some((photo) => !photo.isDocument);
       return reportEdit(
         updateItems(vault, photos, { isDocument }),
-        isDocument ? t('items.results.markedDocument') : t('items.results.unmarkedDocument'),
+        isDocument ? t('items.results.addedToPapers') : t('items.results.removedFromPapers'),
       );
     },
 

@@ -90,8 +90,8 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
       photos.length > 0 && {
         icon: 'file-text',
         label: photos.every(({ isDocument }) => isDocument)
-          ? t('items.actions.unmarkDocument')
-          : t('items.actions.markDocument'),
+          ? t('items.actions.removeFromPapers')
+          : t('items.actions.addToPapers'),
         ...createEdit(itemActions.toggleDocument),
       },
     ];

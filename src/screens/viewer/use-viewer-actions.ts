@@ -114,8 +114,8 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
   ];
 
   const documentLabel = item.isDocument
-    ? t('viewer.menu.unmarkAsDocument')
-    : t('viewer.menu.markAsDocument');
+    ? t('viewer.menu.removeFromPapers')
+    : t('viewer.menu.addToPapers');
   const paperActions: SheetAction[] = [
     ...(isPaper(item) ? getPaperActions(item) : []),
     ...selectForPhoto(

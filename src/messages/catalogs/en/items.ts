@@ -78,8 +78,9 @@ export const items = {
     unfavorite: 'Unfavourite',
     makePdf: 'Make a PDF',
     changeDate: 'Change date',
-    markDocument: 'Mark as document',
-    unmarkDocument: 'Unmark as document',
+    // Lists a photo under the Papers chip.
+    addToPapers: 'Add to Papers',
+    removeFromPapers: 'Remove from Papers',
     moveTitle_one: 'Move {{count}} item',
     moveTitle_other: 'Move {{count}} items',
   },
@@ -131,8 +132,8 @@ export const items = {
     addedToAlbum_one: '{{count}} item added to {{name}}',
     addedToAlbum_other: '{{count}} items added to {{name}}',
     coverChanged: 'Cover changed',
-    markedDocument: 'Marked as document',
-    unmarkedDocument: 'No longer marked as document',
+    addedToPapers: 'Added to Papers',
+    removedFromPapers: 'Removed from Papers',
     dateChanged: 'Date changed',
   },
 } as const;

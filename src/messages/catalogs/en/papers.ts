@@ -10,7 +10,7 @@ export const papers = {
     loading: 'Loading papers',
     emptyTitle: 'No papers yet',
     emptyMessage:
-      'Tap + to scan a paper or to import PDFs, text and office files. Photos that you mark as documents also appear here.',
+      'Tap + to scan a paper or to import PDFs, text and office files. For a photo, choose Add to Papers in its menu.',
     // The heading above the pinned papers.
     pinned: 'Pinned',
     pinnedPaper: 'Pinned: {{name}}',

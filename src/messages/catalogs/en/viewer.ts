@@ -19,8 +19,8 @@ export const viewer = {
     trace: 'Trace',
     addToAlbum: 'Add to album',
     changeDate: 'Change date',
-    markAsDocument: 'Mark as document',
-    unmarkAsDocument: 'Unmark as document',
+    addToPapers: 'Add to Papers',
+    removeFromPapers: 'Remove from Papers',
   },
   slideshow: {
     stop: 'Stop slideshow',
