@@ -12,8 +12,9 @@ import {
   type Vault,
 } from '../../src/lib/vault';
 import type { VaultStorage } from '../../src/ports/vault-storage';
-import { describeBackupStopCode, describeRemoval } from '../../src/messages/backup-messages';
+import { describeBackupStopCode } from '../../src/messages/backup-messages';
 import { UserFacingError } from '../../src/messages/error-message';
+import { t } from '../../src/messages/translate';
 import type { OperationContext } from '../../src/services/session/vault-session';
 import { resolveDestination, runWithDestination } from '../destination';
 import { runWithVault } from '../open-vault';
@@ -64,7 +65,8 @@ async function getDriveTarget(
       backUpToDrive(vault, storage, password, context, {
         address: { target: 'drive', location, name: null },
         isRemovalFirst,
-        onRemovalPlanned: (itemCount) => printLines([describeRemoval(itemCount)]),
+        onRemovalPlanned: (itemCount) =>
+          printLines([t('backup.confirmation.removal', { count: itemCount })]),
       }).catch((error: unknown) => {
         if (!(error instanceof BackupError) || error.code !== 'removalRequired') throw error;
         throw new UserFacingError(`${describeBackupStopCode(error.code)} Use --remove-first.`);

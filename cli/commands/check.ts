@@ -16,12 +16,12 @@ import {
   type RepairReport,
   type Vault,
 } from '../../src/lib/vault';
-import { BACK_UP_AGAIN_MESSAGE } from '../../src/messages/backup-messages';
 import {
   describeCheckResult,
   describeFindings,
   describeRepair,
 } from '../../src/messages/check-messages';
+import { t } from '../../src/messages/translate';
 import { hasDamage, isRepairable } from '../../src/services/check/check-summary';
 import { createRepairOptions } from '../../src/services/check/repair-options';
 import { inferFromIndex } from '../../src/services/metadata/infer-from-index';
@@ -44,7 +44,7 @@ interface CheckOptions extends PasswordOptions {
 
 function describeNextStep(vault: Vault, { repair }: CheckOptions): string[] {
   const viewOnlyReason = vault.getViewOnlyReason();
-  if (viewOnlyReason === 'backup') return [BACK_UP_AGAIN_MESSAGE];
+  if (viewOnlyReason === 'backup') return [t('backup.result.backUpAgain')];
   if (viewOnlyReason === 'newerVersion') return ['Update Keepstick to repair this vault.'];
   if (!repair) return ['Run check again with --repair.'];
   if (viewOnlyReason === null) return [];

@@ -1,48 +1,37 @@
-import { formatCount, formatNumber } from './format';
 import type { CheckInput, CheckOutcome } from '../services/check/check-operation';
 import { hasDamage, type CheckSummary, type RepairSummary } from '../services/check/check-summary';
 import { describeBackupStopCode } from './backup-messages';
-import { formatNames } from './list-messages';
+import { formatNames, joinSentences } from './list-messages';
+import { t } from './translate';
 
-export const CHECK_MODE_LABELS = { quick: 'Quick check', full: 'Full check' } as const;
-
-const STOP_TITLES: Readonly<Record<CheckInput['kind'], string>> = {
-  check: 'The check did not finish',
-  repair: 'The repair did not finish',
-  repairFromBackup: 'The repair did not finish',
-  deleteFiles: 'The files were not deleted',
-};
+type TotalKey =
+  | `check.findings.${'damagedThumbnails' | 'unindexed' | 'unreadable' | 'unrecognized'}`
+  | `check.repaired.${'recovered' | 'found' | 'remaining' | 'thumbnails'}`;
 
 export function describeCheckScope({ mode, itemCount }: CheckSummary): string {
-  return `${CHECK_MODE_LABELS[mode]} of ${formatCount(itemCount, 'item')}`;
+  return t(`check.scope.${mode}`, { count: itemCount });
 }
 
 export function describeCheckResult(report: CheckSummary): string {
-  if (report.isIndexLost) return 'The list of items is damaged';
-  if (report.damagedItems.length > 0)
-    return formatCount(report.damagedItems.length, 'damaged item');
-  return hasDamage(report) ? 'Problems found' : 'No problems found';
+  if (report.isIndexLost) return t('check.result.indexLost');
+  const count = report.damagedItems.length;
+  if (count > 0) return t('check.result.damagedItems', { count });
+  return hasDamage(report) ? t('check.result.failed') : t('check.result.passed');
 }
 
-function describeCount(label: string, count: number): string[] {
-  return count > 0 ? [`${label}: ${formatNumber(count)}.`] : [];
+function describeTotal(key: TotalKey, total: number): string[] {
+  return total > 0 ? [t(key, { total })] : [];
 }
 
 /** One sentence for each finding other than damaged items, which the caller names. */
 export function describeFindings(report: CheckSummary): string[] {
-  if (report.isIndexLost)
-    return ['Your files are still on the drive. Repair rebuilds the list from them.'];
+  if (report.isIndexLost) return [t('check.findings.indexLost')];
   return [
-    ...report.damagedFiles.map(
-      (path) => `The vault file "${path}" is damaged. Repair restores it from its copy.`,
-    ),
-    ...describeCount('Damaged thumbnails or search text', report.damagedThumbnailItems.length),
-    ...describeCount('Items from an interrupted import, not listed yet', report.unindexedCount),
-    ...describeCount(
-      'Files that the drive fails to read, which may be items',
-      report.unreadableCount,
-    ),
-    ...describeCount('Unreadable files that belong to no item', report.unrecognizedBlobs.length),
+    ...report.damagedFiles.map((path) => t('check.findings.damagedFile', { path })),
+    ...describeTotal('check.findings.damagedThumbnails', report.damagedThumbnailItems.length),
+    ...describeTotal('check.findings.unindexed', report.unindexedCount),
+    ...describeTotal('check.findings.unreadable', report.unreadableCount),
+    ...describeTotal('check.findings.unrecognized', report.unrecognizedBlobs.length),
   ];
 }
 
@@ -51,34 +40,34 @@ function describeBackupRepair({ fromBackup }: RepairSummary): string[] {
   const { rebuild, omittedItems, replacedItems, unavailableCount } = fromBackup;
   return [
     rebuild !== null &&
-      `Rebuilt the list with ${formatCount(rebuild.backupItemCount, 'item')} from the backup and ${formatCount(rebuild.newerItemCount, 'newer item')}. Edits made since the backup are lost, so look through Recently deleted.`,
-    omittedItems.length > 0 &&
-      `Left out, and kept in the backup: ${formatNames(omittedItems)}. Your next backup needs a new folder.`,
-    replacedItems.length > 0 && `Replaced from the backup: ${formatNames(replacedItems)}.`,
-    unavailableCount > 0 &&
-      `This backup has no intact copy of ${formatCount(unavailableCount, 'item')}.`,
+      joinSentences([
+        t('check.repaired.rebuiltFromBackup', { count: rebuild.backupItemCount }),
+        rebuild.newerItemCount > 0 &&
+          t('check.repaired.newerKept', { count: rebuild.newerItemCount }),
+        t('check.repaired.editsLost'),
+      ]),
+    omittedItems.length > 0 && t('check.repaired.omitted', { names: formatNames(omittedItems) }),
+    replacedItems.length > 0 && t('check.repaired.replaced', { names: formatNames(replacedItems) }),
+    unavailableCount > 0 && t('check.repaired.unavailable', { count: unavailableCount }),
   ].filter((sentence) => sentence !== false);
 }
 
 export function describeRepair(report: RepairSummary): string[] {
   const sentences = report.wasIndexRebuilt
     ? [
-        `Rebuilt the list with ${formatCount(report.recoveredItemCount, 'item')}, under the names, folders and dates they had at import.`,
-        'Later changes, favourites, albums, people and the backup history could not be recovered. Items from Recently deleted are back in the gallery.',
+        t('check.repaired.rebuilt', { count: report.recoveredItemCount }),
+        t('check.repaired.rebuildLosses'),
       ]
     : [
-        ...report.restoredFiles.map((path) => `Restored the vault file "${path}".`),
-        ...describeCount('Items recovered', report.recoveredItemCount),
+        ...report.restoredFiles.map((path) => t('check.repaired.restoredFile', { path })),
+        ...describeTotal('check.repaired.recovered', report.recoveredItemCount),
       ];
   return [
     ...describeBackupRepair(report),
     ...sentences,
-    ...describeCount('Items found and repaired', report.repairedItems.length),
-    ...describeCount(
-      'Items with no intact copy on the drive',
-      report.remaining.damagedItems.length,
-    ),
-    ...describeCount('Thumbnails made again', report.regeneratedThumbnailCount),
+    ...describeTotal('check.repaired.found', report.repairedItems.length),
+    ...describeTotal('check.repaired.remaining', report.remaining.damagedItems.length),
+    ...describeTotal('check.repaired.thumbnails', report.regeneratedThumbnailCount),
   ];
 }
 
@@ -86,9 +75,10 @@ export function describeCheckStop(
   { kind }: CheckInput,
   { stopCode, damagedCount }: Extract<CheckOutcome, { stopCode: string }>,
 ): { title: string; message: string } {
-  const sentences = [
-    stopCode !== 'cancelled' && describeBackupStopCode(stopCode).replace(/\.?$/, '.'),
-    damagedCount > 0 && `${formatCount(damagedCount, 'item is', 'items are')} damaged.`,
-  ];
-  return { title: STOP_TITLES[kind], message: sentences.filter(Boolean).join(' ') };
+  // The reason is last, because "Drive full" has no full stop.
+  const message = joinSentences([
+    damagedCount > 0 && t('check.stop.damagedItems', { count: damagedCount }),
+    stopCode !== 'cancelled' && describeBackupStopCode(stopCode),
+  ]);
+  return { title: t(`check.stopTitles.${kind}`), message };
 }

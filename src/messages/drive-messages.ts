@@ -1,7 +1,13 @@
-export const UNMOUNTABLE_DRIVE_TITLE = 'Android has not opened the USB drive';
+import { joinSentences } from './list-messages';
+import { t } from './translate';
 
-export const UNMOUNTABLE_DRIVE_MESSAGE =
-  'Never format a drive that holds a vault, even if Android offers to fix it: that erases the vault. If this lasts, the drive may be damaged, or not FAT32 or exFAT. Check it on a computer.';
+/** `paragraph` is the title and the message as one text. */
+export function describeUnmountableDrive(): { title: string; message: string; paragraph: string } {
+  const message = t('backup.drive.unmountableAdvice');
+  const paragraph = joinSentences([t('backup.drive.unmountableSentence'), message]);
+  return { title: t('backup.drive.unmountableTitle'), message, paragraph };
+}
 
-export const REFUSED_DIRECTORY_MESSAGE =
-  'Android does not let you choose Download or the phone’s top folder. Folders inside them work.';
+export function describeRefusedDirectories(): string {
+  return t('backup.drive.refusedDirectory');
+}

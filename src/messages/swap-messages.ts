@@ -1,10 +1,8 @@
-import { formatBytes, formatCount, formatNumber } from './format';
 import {
   BackupError,
   countSwaps,
   StagingSpaceError,
   type SwapJob,
-  type SwapKind,
   type SwapProposal,
 } from '../lib/vault';
 import { isStorageError } from '../ports/storage-error';
@@ -12,146 +10,125 @@ import { OutputError } from '../services/export/output-error';
 import { SwapError, type SwapStatus } from '../services/swap/swap-controller';
 import type { SwapInstruction } from '../services/swap/swap-instruction';
 import type { SwapOutcome } from '../services/swap/swap-outcome';
-import { describeBackupResult, DESTINATION_ERROR_MESSAGES } from './backup-messages';
+import { describeBackupResult, isDestinationErrorCode } from './backup-messages';
 import { getErrorMessage } from './error-message';
+import { formatBytes } from './format';
+import { joinSentences } from './list-messages';
 import { describeShortage } from './operation-messages';
+import { t } from './translate';
 
 interface SwapText {
   readonly title: string;
   readonly message: string;
 }
 
-export const SWAP_TITLES: Readonly<Record<SwapKind, string>> = {
-  backup: 'Back up by swapping drives',
-  restore: 'Restore by swapping drives',
-};
-
-export const EXTRA_VISIT_MESSAGES: Readonly<
-  Record<NonNullable<SwapJob['extraVisitReason']>, string>
-> = {
-  destinationChanged:
-    'The drive did not hold what Keepstick expected, so nothing was written. The next swap starts from what is on it now.',
-  filesDamaged: 'Some files were damaged or missing, so it takes an extra swap to copy them again.',
-};
-
-const SWAP_ERROR_MESSAGES: Readonly<Record<SwapError['code'], string>> = {
-  notOtherDrive: 'Choose a folder on the drive that you have just plugged in.',
-  otherDirectory: 'Choose the same folder as before.',
-};
-
 export function describeSwapProposal({ job, estimate }: SwapProposal): SwapText {
-  const swapCount = formatCount(countSwaps(job.kind, job.totalVisitCount), 'swap');
+  const count = countSwaps(job.kind, job.totalVisitCount);
   if (!estimate) {
-    return {
-      title: `This takes at least ${swapCount}`,
-      message:
-        'The first two only read what the drive already has. It takes more if what is new does not fit on this phone. Later backups to this drive take two.',
-    };
+    const message = t('swap.proposal.minimumMessage');
+    return { title: t('swap.proposal.minimumTitle', { count }), message };
   }
   const { copiedBytes, removedItemCount } = estimate;
-  const sentences = [
-    `${formatBytes(copiedBytes)} passes through this phone, still encrypted, in ${formatCount(job.totalVisitCount, 'part')}.`,
-    removedItemCount > 0 &&
-      `${formatCount(removedItemCount, 'item')} that you deleted permanently will be removed from the backup.`,
-  ];
-  return { title: `This takes ${swapCount}`, message: sentences.filter(Boolean).join(' ') };
+  const message = joinSentences([
+    t('swap.proposal.size', { size: formatBytes(copiedBytes), count: job.totalVisitCount }),
+    removedItemCount > 0 && t('swap.proposal.removal', { count: removedItemCount }),
+  ]);
+  return { title: t('swap.proposal.title', { count }), message };
 }
 
 /** The swap that is due, or that led to the running step. Undefined before the first. */
 export function describeSwapPosition(job: SwapJob): string | undefined {
   const swapNumber = 2 * job.completedVisitCount + (job.step.name === 'write' ? 1 : 0);
   if (swapNumber === 0 || job.step.name === 'restored') return undefined;
-  return `Swap ${swapNumber} of ${countSwaps(job.kind, job.totalVisitCount)}`;
+  const totalCount = countSwaps(job.kind, job.totalVisitCount);
+  return t('swap.step.position', { swapNumber, totalCount });
 }
 
-function getDestinationLabel({ kind, target }: SwapJob): string {
-  return target?.location.label ?? (kind === 'backup' ? 'the backup drive' : 'the new drive');
-}
-
-function describeRestoredVault(job: SwapJob): SwapText {
-  const { itemCount = 0, damagedCount = 0 } = job.step.name === 'restored' ? job.step : {};
-  const itemsText = formatCount(itemCount, 'item');
+function describeRestoredVault({ step }: SwapJob, drive: string): SwapText {
+  const { itemCount: count = 0, damagedCount = 0 } = step.name === 'restored' ? step : {};
   if (damagedCount === 0) {
-    const message = `${itemsText} copied to ${getDestinationLabel(job)} and checked.`;
-    return { title: 'Vault restored', message };
+    const message = t('swap.result.restored', { count, drive });
+    return { title: t('backup.result.passed.restore'), message };
   }
   return {
-    title: `Restored ${formatNumber(itemCount - damagedCount)} of ${itemsText}`,
-    message:
-      'The rest are damaged in the backup. They stay listed in the new vault, where Check vault names them and can repair them from another backup.',
+    title: t('backup.result.partlyRestored', { intactCount: count - damagedCount, count }),
+    message: t('swap.result.damageKept'),
   };
 }
 
+/** Two drives of one make have the same label, so the titles name their roles. */
 export function describeSwapInstruction(instruction: SwapInstruction, job: SwapJob): SwapText {
-  const source = job.source.location.label;
-  const destination = getDestinationLabel(job);
-  // Two drives of one make have the same label, so the titles name their roles.
-  const [sourceRole, destinationRole] =
-    job.kind === 'backup' ? ['vault’s drive', 'backup drive'] : ['backup drive', 'new drive'];
+  const { kind, target, step } = job;
+  const source = { drive: job.source.location.label };
+  // Only `attachDestination` and the steps before it can lack a target.
+  const destination = { drive: target?.location.label ?? '' };
   switch (instruction.code) {
     case 'waitForSource':
       return {
-        title: `Keep the ${sourceRole} in`,
-        message: `Keepstick is copying from ${source} to this phone. Everything stays encrypted.`,
+        title: t(`swap.kinds.${kind}.keepSource`),
+        message: t('swap.step.copyingToPhone', source),
       };
     case 'continueAtSource':
     case 'continueAtDestination':
-      return { title: `The ${job.kind} is paused`, message: 'It continues where it stopped.' };
+      return { title: t(`swap.kinds.${kind}.paused`), message: t('swap.step.pausedHint') };
     case 'attachDestination':
       return {
-        title: `Plug in the ${destinationRole}`,
-        message: `Put ${job.target ? destination : 'it'} in place of the ${sourceRole}. This step needs no password.`,
+        title: t(`swap.kinds.${kind}.attachDestination`),
+        message: target
+          ? t(`swap.kinds.${kind}.replaceSourceWithDrive`, destination)
+          : t(`swap.kinds.${kind}.replaceSource`),
       };
     case 'chooseDestination':
       return {
-        title: `Use ${instruction.volume.label}?`,
-        message: 'Android will ask you to allow access to a folder on it.',
+        title: t('swap.step.chooseTitle', { drive: instruction.volume.label }),
+        message: t('swap.step.chooseHint'),
       };
     case 'replaceWrongDrive':
       return {
-        title: 'This is a different drive',
-        message: `Nothing was written to it. Unplug it, and plug in the ${destinationRole}, ${destination}.`,
+        title: t('swap.step.wrongDriveTitle'),
+        message: t(`swap.kinds.${kind}.wrongDrive`, destination),
       };
     case 'waitForDestination':
       return {
-        title: `Keep the ${destinationRole} in`,
-        message: `Keepstick is copying to ${destination}, and reading every file back.`,
+        title: t(`swap.kinds.${kind}.keepDestination`),
+        message: t('swap.step.copyingToDrive', destination),
       };
     case 'waitForRecheck':
-      return {
-        title: 'Checking the older files',
-        message:
-          'What is new is copied and checked. If you skip the rest, it is checked first next time.',
-      };
+      return { title: t('swap.step.recheckTitle'), message: t('swap.step.recheckHint') };
     case 'attachSource':
       return {
-        title: `Plug in the ${sourceRole}`,
-        message: `Put ${source} back and unlock it to ${'backup' in job.step ? 'finish' : 'continue'}.`,
+        title: t(`swap.kinds.${kind}.attachSource`),
+        message:
+          'backup' in step
+            ? t('swap.step.returnToFinish', source)
+            : t('swap.step.returnToContinue', source),
       };
     case 'openRestoredVault':
-      return describeRestoredVault(job);
+      return describeRestoredVault(job, destination.drive);
   }
 }
 
 /** For the Unlock screen of the source. */
-export function describeWaitingSwap(job: SwapJob): string {
-  return job.step.name === 'write'
-    ? `To continue the ${job.kind}, unplug this drive and plug in ${getDestinationLabel(job)}.`
-    : `Unlock to continue the ${job.kind}.`;
+export function describeWaitingSwap({ kind, step, target }: SwapJob): string {
+  if (step.name !== 'write') return t(`swap.kinds.${kind}.awaitsUnlock`);
+  return target
+    ? t(`swap.kinds.${kind}.awaitsDrive`, { drive: target.location.label })
+    : t(`swap.kinds.${kind}.awaitsDestination`);
 }
 
 export function describeSwapFailure({ side, error }: NonNullable<SwapStatus['failure']>): string {
-  if (error instanceof SwapError) return SWAP_ERROR_MESSAGES[error.code];
+  if (error instanceof SwapError) return t(`swap.errors.${error.code}`);
   if (error instanceof StagingSpaceError) {
-    return `The largest item does not fit on this phone. ${describeShortage(error.requiredBytes, error.freeBytes)}`;
+    const shortage = describeShortage(error.requiredBytes, error.freeBytes);
+    return joinSentences([t('swap.errors.itemTooLarge'), shortage]);
   }
-  const destinationMessages: Readonly<Partial<Record<string, string>>> = DESTINATION_ERROR_MESSAGES;
-  const destinationMessage = error instanceof BackupError && destinationMessages[error.code];
-  if (destinationMessage)
-    return `${destinationMessage} It was not changed. Use another drive, or a new folder on it.`;
+  if (error instanceof BackupError && isDestinationErrorCode(error.code)) {
+    const reason = t(`backup.destinationErrors.${error.code}`);
+    return joinSentences([reason, t('swap.errors.refusedHint')]);
+  }
   if (side === 'destination' && isStorageError(error))
     return getErrorMessage(new OutputError(error));
-  if (isStorageError(error, 'driveFull')) return 'This phone is full. Free some space to continue.';
+  if (isStorageError(error, 'driveFull')) return t('swap.errors.phoneFull');
   return getErrorMessage(error);
 }
 
@@ -161,6 +138,6 @@ export function describeSwapOutcome({
 }: SwapOutcome): SwapText & { readonly notes: readonly string[] } {
   const description = describeBackupResult(summary);
   if (!summary.hasPassed) return description;
-  const message = `${formatCount(summary.itemCount, 'item is', 'items are')} on ${destinationLabel}, read back and checked.`;
-  return { ...description, title: 'Backup complete', message };
+  const message = t('swap.result.backedUp', { count: summary.itemCount, drive: destinationLabel });
+  return { ...description, title: t('swap.result.backupTitle'), message };
 }

@@ -6,7 +6,7 @@ import { getSession, renderUnlockedApp } from '../../test/android/render-android
 import { pressButton, unlockThroughScreen } from '../../test/android/screen-actions';
 import { addTestItems } from '../../test/support/create-test-vault';
 import { App } from '../App';
-import { REFUSED_DIRECTORY_MESSAGE } from '../messages/drive-messages';
+import { describeRefusedDirectories } from '../messages/drive-messages';
 import type { Platform } from '../ports/platform';
 import { exportOperation, exportToDirectory } from '../services/export/export-to-directory';
 import { deleteJournals, getJournalFiles } from '../services/operations/journal-files';
@@ -43,7 +43,7 @@ test('an import keeps its grant through a restart and "Delete originals?", and a
   directory.writeFile('a.txt', 'a');
   await pressButton('Add');
   await pressButton('Import a folder');
-  await screen.findByText(REFUSED_DIRECTORY_MESSAGE, { exact: false });
+  await screen.findByText(describeRefusedDirectories(), { exact: false });
   await pressButton('Choose a folder');
   await screen.findByText('Delete originals from phone?');
   await act(async () => getSession().lockVault());

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { REFUSED_DIRECTORY_MESSAGE } from '../../src/messages/drive-messages';
+import { describeRefusedDirectories } from '../../src/messages/drive-messages';
 import { phone } from './fake-phone';
 import { renderUnlockedApp } from './render-android-app';
 import { pressButton } from './screen-actions';
@@ -15,7 +15,7 @@ test('Unlock and the Location picker name a drive that Android cannot mount', as
   await screen.findByText(WARNING);
 
   await pressButton('Switch vault');
-  await screen.findByText(REFUSED_DIRECTORY_MESSAGE);
+  await screen.findByText(describeRefusedDirectories());
   await screen.findByText(WARNING);
   await waitFor(() => expect(screen.queryByText(NO_DRIVE_MESSAGE)).toBeNull());
 

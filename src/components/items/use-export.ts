@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { SheetAction } from '../sheets/ActionList';
 import { includeMotionVideos, isMotionVideo, type Album, type Item } from '../../lib/vault';
-import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
+import { describeRefusedDirectories } from '../../messages/drive-messages';
 import { t } from '../../messages/translate';
 import { joinSentences } from '../../messages/list-messages';
 import { getCatalog } from '../../services/catalog/session-catalog';
@@ -88,7 +88,7 @@ export function useExport(): ExportActions {
       };
       showActions({
         title: t('items.export.title', { count: items.length }),
-        message: joinSentences([t('items.export.warning'), REFUSED_DIRECTORY_MESSAGE]),
+        message: joinSentences([t('items.export.warning'), describeRefusedDirectories()]),
         actions: [
           ...createShareActions(items),
           ...(items.length === 1 ? [openAction] : []),

@@ -6,6 +6,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
+import { t } from '../../messages/translate';
 import { createLocationSource } from '../../services/session/vault-source';
 import { SwapSection } from '../swap/SwapSection';
 import {
@@ -41,7 +42,7 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
   const openSwapScreen = (): void => navigation.navigate('Swap');
 
   async function openBackupToRestore(host: SessionFlowHost): Promise<void> {
-    const source = await chooseBackup(host, 'Restore a backup');
+    const source = await chooseBackup(host, t('backup.actions.restoreBackup'));
     if (!source) return;
     const { reference } = source;
     await controller.openSource(
@@ -58,7 +59,7 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
   return (
     <>
       <Button
-        label="Back up now"
+        label={t('backup.actions.backUpNow')}
         icon="shield"
         isDisabled={isCopyDisabled}
         onPress={() => startFlow((host) => startDefaultBackup(host, destinations, openSwapScreen))}
@@ -73,39 +74,41 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
         />
       )}
       <DestinationSection
-        title={destinations.length > 0 ? 'Add a destination' : 'Back up to'}
-        footer="A drive backup copies only what is new. Every backup is encrypted and verified."
+        title={
+          destinations.length > 0 ? t('backup.targets.addTitle') : t('backup.targets.backUpTitle')
+        }
+        footer={t('backup.targets.backUpHint')}
         isDisabled={isCopyDisabled}
         onChooseDrive={(volumeId) => startFlow((host) => startDriveBackup(host, volumeId))}
       >
         <Row
           icon="archive"
-          label="A file"
+          label={t('backup.targets.file')}
           isDisabled={isCopyDisabled}
           onPress={() => startFlow(startFileBackup)}
         />
       </DestinationSection>
       <SwapSection kind="backup" isDisabled={isCopyDisabled} />
       {isOnPhone && (
-        <Section footer="Once the copy is verified, you can delete the one in phone storage.">
+        <Section footer={t('backup.move.hint')}>
           <Row
             icon="log-out"
-            label="Move this vault to a drive"
+            label={t('backup.move.action')}
             isDisabled={isCopyDisabled}
             onPress={() => startFlow((host) => startDriveRestore(host, null))}
           />
         </Section>
       )}
-      <Section footer="Restoring locks this vault and opens the backup. Unlock it, then tap Restore.">
+      <Section footer={t('backup.actions.restoreHint')}>
         <Row
           icon="check-square"
-          label="Verify a backup"
+          label={t('backup.actions.verifyBackup')}
           isDisabled={isDisabled}
           onPress={() => startFlow(startVerification)}
         />
         <Row
           icon="rotate-ccw"
-          label="Restore a backup"
+          label={t('backup.actions.restoreBackup')}
           isDisabled={isDisabled}
           onPress={() => startFlow(openBackupToRestore)}
         />

@@ -6,7 +6,8 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { formatUnprotectedCount, NEWER_COPY_MESSAGE } from '../../messages/backup-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import { getOtherCopiesStore } from '../../services/backup/backup-copies';
 import { getUnprotectedCountStore } from '../../services/backup/backup-coverage';
 import { backupOperation } from '../../services/backup/backup-operation';
@@ -25,8 +26,8 @@ function RestoreNotice(): null {
       : {
           urgency: 'viewOnly',
           icon: hasNewerCopy ? 'alert-circle' : 'eye',
-          message: hasNewerCopy ? `${message} ${NEWER_COPY_MESSAGE}` : message,
-          action: { label: 'Restore', onPress: () => navigation.navigate('Backup') },
+          message: joinSentences([message, hasNewerCopy && t('backup.otherCopies.newerExists')]),
+          action: { label: t('common.restore'), onPress: () => navigation.navigate('Backup') },
         },
   );
   return null;
@@ -46,11 +47,11 @@ function ReminderNotice(): null {
     // Shown before the count is final, so that the grid does not move when loading ends.
     message:
       useLoadState() === 'loading'
-        ? 'Some items have no verified backup'
-        : formatUnprotectedCount(unprotectedCount),
-    action: { label: 'Back up now', onPress: () => navigation.navigate('Backup') },
+        ? t('backup.status.someUnprotected')
+        : t('backup.status.unprotected', { count: unprotectedCount }),
+    action: { label: t('backup.actions.backUpNow'), onPress: () => navigation.navigate('Backup') },
     dismissal: {
-      label: 'Dismiss backup reminder',
+      label: t('backup.status.dismissReminder'),
       onPress: () => void settings.updateOptimistically(addReminderDismissal(vaultId, Date.now())),
     },
   };

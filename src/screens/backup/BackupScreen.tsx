@@ -9,7 +9,8 @@ import { useSessionController } from '../../hooks/session/use-session-controller
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { describeBackupStop, NEWER_SOURCE_MESSAGE } from '../../messages/backup-messages';
+import { describeBackupStop } from '../../messages/backup-messages';
+import { t } from '../../messages/translate';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { backupOperation } from '../../services/backup/backup-operation';
 import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
@@ -54,12 +55,12 @@ export function BackupScreen(): ReactElement {
     <Screen
       // An outcome returns the list to its top, where it is shown.
       key={outcome ? 'outcome' : 'idle'}
-      title="Backup"
+      title={t('common.backup')}
       layout="grouped"
       footer={
         restoredLocation && (
           <Button
-            label="Open the new vault"
+            label={t('backup.actions.openNewVault')}
             icon="unlock"
             variant={isBackup ? 'primary' : 'secondary'}
             onPress={() => openRestoredVault(restoredLocation)}
@@ -67,22 +68,17 @@ export function BackupScreen(): ReactElement {
         )
       }
     >
-      <Section title="Status">
+      <Section title={t('backup.status.title')}>
         <StatusRow isBackup={isBackup} />
       </Section>
-      {isNewerVersion && <Notice icon="eye" message={NEWER_SOURCE_MESSAGE} />}
-      {isReadOnly && (
-        <Notice
-          icon="eye"
-          message="This drive is read-only. You can back it up, but its history cannot record that."
-        />
-      )}
+      {isNewerVersion && <Notice icon="eye" message={t('backup.errors.newerSource')} />}
+      {isReadOnly && <Notice icon="eye" message={t('backup.status.readOnly')} />}
       {outcome && 'stopCode' in outcome && (
         <StopNotice record={record} {...describeBackupStop(record.input, outcome)} />
       )}
       {removalInput && (
         <Button
-          label="Remove deleted items first"
+          label={t('backup.actions.removeFirst')}
           icon="trash-2"
           variant="secondary"
           onPress={() => void runExclusiveOperation(session, backupOperation, removalInput)}

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useSession } from '../../hooks/session/use-session';
-import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import { useVolumes } from './use-volumes';
 
 interface DestinationSectionProps {
@@ -26,21 +27,21 @@ export function DestinationSection({
   const ownVolumeId = useSession().source.location?.volumeId;
   const volumes = useVolumes().filter(({ id }) => id !== ownVolumeId);
   return (
-    <Section title={title} footer={`${footer} ${REFUSED_DIRECTORY_MESSAGE}`}>
+    <Section title={title} footer={joinSentences([footer, t('backup.drive.refusedDirectory')])}>
       {volumes.map(({ id, label, isReadOnly }) => (
         <Row
           key={id}
           icon="hard-drive"
           iconTone="accent"
           label={label}
-          value={isReadOnly ? 'Read-only' : undefined}
+          value={isReadOnly ? t('backup.targets.readOnly') : undefined}
           isDisabled={isDisabled || isReadOnly}
           onPress={() => onChooseDrive(id)}
         />
       ))}
       <Row
         icon="folder"
-        label="Another drive or folder"
+        label={t('backup.targets.otherDirectory')}
         isDisabled={isDisabled}
         onPress={() => onChooseDrive(null)}
       />

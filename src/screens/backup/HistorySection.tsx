@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatCount, formatDateTime } from '../../messages/format';
+import { formatDateTime } from '../../messages/format';
 import { isBackupFinished, listBackupHistory, type BackupRecord } from '../../lib/vault';
 import { describeVerifyError } from '../../messages/backup-messages';
+import { t } from '../../messages/translate';
 
 const PAGE_ROW_COUNT = 10;
-const TARGET_LABELS = { drive: 'Drive', file: 'File' } as const;
 
 function HistoryRow({ record }: { readonly record: BackupRecord }): ReactElement {
   const { createdAt, target, itemCount, verified, verifyError } = record;
@@ -16,13 +16,18 @@ function HistoryRow({ record }: { readonly record: BackupRecord }): ReactElement
     : verifyError === null
       ? ({ icon: 'pause-circle' } as const)
       : ({ icon: 'alert-triangle', iconTone: 'danger' } as const);
-  const errorText = verifyError === null ? 'Not finished' : describeVerifyError(record);
-  const resultText = verified ? 'Verified' : errorText;
+  const errorText =
+    verifyError === null ? t('backup.history.unfinished') : describeVerifyError(record);
+  const resultText = verified ? t('backup.history.verified') : errorText;
   return (
     <Row
       {...appearance}
       label={formatDateTime(new Date(createdAt))}
-      description={`${TARGET_LABELS[target]} · ${formatCount(itemCount, 'item')} · ${resultText}`}
+      description={[
+        t(`backup.history.target.${target}`),
+        t('common.itemCount', { count: itemCount }),
+        resultText,
+      ].join(' · ')}
     />
   );
 }
@@ -34,13 +39,16 @@ export function HistorySection({ isBusy }: { readonly isBusy: boolean }): ReactE
   );
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   return (
-    <Section title="Past backups">
-      {records.length === 0 && <Row icon="clock" label="No backups yet" />}
+    <Section title={t('backup.history.title')}>
+      {records.length === 0 && <Row icon="clock" label={t('backup.history.empty')} />}
       {records.slice(0, rowCount).map((record) => (
         <HistoryRow key={record.id} record={record} />
       ))}
       {records.length > rowCount && (
-        <Row label="Show more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />
+        <Row
+          label={t('backup.actions.showMore')}
+          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+        />
       )}
     </Section>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Row } from '../../components/layout/Row';
 import { Spinner } from '../../components/feedback/Spinner';
 import { useSessionController } from '../../hooks/session/use-session-controller';
+import { t } from '../../messages/translate';
 import { chooseBackupFile } from './choose-backup';
 import type { FlowHost } from './flow-host';
 import { useEntryFlow } from './use-entry-flow';
@@ -19,7 +20,7 @@ export function OpenBackupFileRow({ isDisabled }: { readonly isDisabled: boolean
     <Row
       icon="archive"
       leading={isRunning ? <Spinner /> : undefined}
-      label="Open a backup file"
+      label={t('backup.chooser.openFile')}
       isDisabled={isDisabled || isRunning}
       onPress={() => startFlow(openFile)}
     />

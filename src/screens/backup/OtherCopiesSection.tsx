@@ -4,7 +4,8 @@ import { Section } from '../../components/layout/Section';
 import { useStore } from '../../hooks/app/use-store';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
-import { describeBackupRecord, NEWER_COPY_MESSAGE } from '../../messages/backup-messages';
+import { describeBackupRecord } from '../../messages/backup-messages';
+import { t } from '../../messages/translate';
 import { getOtherCopiesStore } from '../../services/backup/backup-copies';
 import { createLocationSource } from '../../services/session/vault-source';
 
@@ -20,8 +21,8 @@ export function OtherCopiesSection({
   if (!location || copies.length === 0) return null;
   return (
     <Section
-      title="Other backups on this drive"
-      footer={copies.some((copy) => copy.isNewer) ? NEWER_COPY_MESSAGE : undefined}
+      title={t('backup.otherCopies.title')}
+      footer={copies.some((copy) => copy.isNewer) ? t('backup.otherCopies.newerExists') : undefined}
     >
       {copies.map(({ directoryName, record, isNewer }) => (
         <Row
@@ -29,7 +30,7 @@ export function OtherCopiesSection({
           icon={isNewer ? 'alert-circle' : 'hard-drive'}
           iconTone={isNewer ? 'accent' : 'secondary'}
           label={directoryName ?? location.label}
-          value={isNewer ? 'Newer' : 'Older'}
+          value={isNewer ? t('backup.otherCopies.newer') : t('backup.otherCopies.older')}
           description={describeBackupRecord(record)}
           isDisabled={isDisabled}
           onPress={() =>

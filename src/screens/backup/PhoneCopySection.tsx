@@ -4,6 +4,7 @@ import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { t } from '../../messages/translate';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import type { BackupSummary } from '../../services/backup/backup-summary';
 
@@ -16,17 +17,13 @@ interface PhoneCopySectionProps {
 export function PhoneCopySection({ summary, nextLocation }: PhoneCopySectionProps): ReactElement {
   const navigation = useVaultNavigation();
   if (useVaultIndex((index) => index.generation) !== summary.sourceGeneration) {
-    return (
-      <Notice
-        message={`This vault has changed since it was copied, and ${nextLocation.label} does not have those changes.`}
-      />
-    );
+    return <Notice message={t('backup.move.outdated', { drive: nextLocation.label })} />;
   }
   return (
-    <Section footer={`${nextLocation.label} has everything that is in this vault.`}>
+    <Section footer={t('backup.move.complete', { drive: nextLocation.label })}>
       <Row
         icon="trash-2"
-        label="Delete the phone’s copy"
+        label={t('backup.move.deletePhoneCopy')}
         isDestructive
         onPress={() => navigation.navigate('DeleteVault', { nextLocation })}
       />

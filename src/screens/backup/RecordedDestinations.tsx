@@ -5,15 +5,16 @@ import { useSession } from '../../hooks/session/use-session';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { isSecondCopy } from '../../lib/vault';
 import { describeDestinationState, formatDestination } from '../../messages/backup-messages';
+import { t } from '../../messages/translate';
 import { findUnprotectedItems } from '../../services/backup/backup-coverage';
 import type { DestinationAccess } from '../../services/backup/destination-access';
 import { TARGET_ICONS } from './choose-backup';
 
 const ACTION_LABELS = {
-  backUp: 'Update',
-  reconnect: 'Update',
-  verify: 'Verify',
-  forget: 'Forget',
+  backUp: 'backup.actions.update',
+  reconnect: 'backup.actions.update',
+  verify: 'backup.actions.verify',
+  forget: 'backup.actions.forget',
 } as const;
 
 interface DestinationRowProps {
@@ -40,11 +41,14 @@ function DestinationRow({ access, isDisabled, onPress }: DestinationRowProps): R
       icon={hasFailed ? 'alert-triangle' : TARGET_ICONS[destination.target]}
       iconTone={hasFailed ? 'danger' : intactTone}
       label={formatDestination(platform.volumeMonitor, destination)}
-      value={ACTION_LABELS[action]}
+      value={t(ACTION_LABELS[action])}
       description={[
         describeDestinationState(destination, absentCount),
-        !isCounted && 'On the vault’s own device, so not a second copy',
-        !isConnected && (location.kind === 'computer' ? 'Made on a computer' : 'Not connected'),
+        !isCounted && t('backup.destinations.sameDevice'),
+        !isConnected &&
+          (location.kind === 'computer'
+            ? t('backup.destinations.onComputer')
+            : t('backup.destinations.disconnected')),
       ]
         .filter(Boolean)
         .join('\n')}
@@ -64,7 +68,7 @@ export function RecordedDestinations({
 }: RecordedDestinationsProps): ReactElement | null {
   if (destinations.length === 0) return null;
   return (
-    <Section title="Destinations">
+    <Section title={t('backup.destinations.title')}>
       {destinations.map((access) => (
         <DestinationRow key={access.destination.id} access={access} {...rowProps} />
       ))}

@@ -3,6 +3,7 @@ import { Button } from '../../components/controls/Button';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { runAndClose } from '../../lib/byte-io';
 import { isVaultError } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { restoreKeysFromBackup } from '../../services/backup/backup-sources';
 import type { LockedStatus } from '../../services/session/session-phase';
 import type { VaultSource } from '../../services/session/vault-source';
@@ -22,15 +23,14 @@ export function RepairKeysButton({ source, status }: RepairKeysButtonProps): Rea
   if (status.state !== 'failed' || !isVaultError(status.error, 'keyRecordsLost')) return null;
 
   async function repairKeys(host: FlowHost): Promise<void> {
-    const backupSource = await chooseBackup(host, 'Repair from a backup');
+    const backupSource = await chooseBackup(host, t('check.repair.fromBackup'));
     if (!backupSource) return;
     await runAndClose(backupSource, () =>
       host.sheets.promptText({
-        title: 'Repair from a backup',
-        message:
-          'Enter the password of the backup. It becomes the password of this vault. Items added since the backup are kept.',
-        label: 'Password',
-        submitLabel: 'Repair',
+        title: t('check.repair.fromBackup'),
+        message: t('check.repair.keysMessage'),
+        label: t('common.password'),
+        submitLabel: t('check.repair.action'),
         isPassword: true,
         onSubmit: (password) =>
           restoreKeysFromBackup(host.platform, source, backupSource, password),
@@ -41,7 +41,7 @@ export function RepairKeysButton({ source, status }: RepairKeysButtonProps): Rea
 
   return (
     <Button
-      label="Repair from a backup"
+      label={t('check.repair.fromBackup')}
       icon="archive"
       isBusy={isRunning}
       onPress={() => startFlow(repairKeys)}

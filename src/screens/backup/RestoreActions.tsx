@@ -3,6 +3,7 @@ import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useSession } from '../../hooks/session/use-session';
 import { canPromoteBackup } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { backupOperation } from '../../services/backup/backup-operation';
 import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import { SwapSection } from '../swap/SwapSection';
@@ -20,14 +21,14 @@ export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactE
     <>
       <OtherCopiesSection isDisabled={isDisabled} />
       <DestinationSection
-        title="Restore to"
-        footer="A restore makes a new vault with the same password. The backup does not change."
+        title={t('backup.targets.restoreTitle')}
+        footer={t('backup.targets.restoreHint')}
         isDisabled={isDisabled}
         onChooseDrive={(volumeId) => startFlow((host) => startDriveRestore(host, volumeId))}
       >
         <Row
           icon="smartphone"
-          label="Phone storage"
+          label={t('backup.targets.phone')}
           isDisabled={isDisabled}
           onPress={() => startFlow(startPhoneRestore)}
         />
@@ -36,7 +37,7 @@ export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactE
       <Section>
         <Row
           icon="check-square"
-          label="Verify this backup"
+          label={t('backup.actions.verifyOpenBackup')}
           isDisabled={isDisabled}
           onPress={() =>
             void runExclusiveOperation(session, backupOperation, {
@@ -48,7 +49,7 @@ export function RestoreActions({ isBusy }: { readonly isBusy: boolean }): ReactE
         {canPromoteBackup(session.vault) && (
           <Row
             icon="edit-3"
-            label="Make this my vault"
+            label={t('backup.promotion.action')}
             isDisabled={isDisabled}
             onPress={() => startFlow(confirmPromotion)}
           />

@@ -5,9 +5,10 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatCount, formatDateTime } from '../../messages/format';
+import { formatDateTime } from '../../messages/format';
 import { findOwnRecord, listDestinations } from '../../lib/vault';
-import { describeBackupRecord, formatUnprotectedCount } from '../../messages/backup-messages';
+import { describeBackupRecord } from '../../messages/backup-messages';
+import { t } from '../../messages/translate';
 import {
   findUnprotectedItems,
   getUnprotectedCountStore,
@@ -19,14 +20,15 @@ function describeProtection(session: VaultSession): string {
   const index = session.vault.getIndex();
   const secondCopies = listSecondCopies(session);
   const verifiedAt = secondCopies.filter((record) => record.endSequence > 0).at(-1)?.verifiedAt;
-  if (verifiedAt) return `Last verified backup: ${formatDateTime(new Date(verifiedAt))}`;
+  if (verifiedAt)
+    return t('backup.status.lastVerified', { date: formatDateTime(new Date(verifiedAt)) });
   if (secondCopies.some((record) => record.verifyError !== null))
-    return 'A backup failed its verification. Back up again.';
+    return t('backup.status.failedHint');
   if (secondCopies.length < listDestinations(index).length)
-    return 'A backup on the same device as the vault does not count as a second copy.';
+    return t('backup.status.sameDeviceHint');
   return index.backups.some((record) => record.verified && record.itemCount > 0)
-    ? 'An earlier backup counts again once you verify or update it.'
-    : 'Drives fail and get lost. Keep a second copy somewhere else.';
+    ? t('backup.status.uncountedHint')
+    : t('backup.status.noBackupHint');
 }
 
 export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactElement {
@@ -35,16 +37,16 @@ export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactEl
   const loadState = useLoadState();
   const index = useVaultIndex((currentIndex) => currentIndex);
 
-  if (loadState === 'loading') return <Row leading={<Spinner />} label="Loading" />;
+  if (loadState === 'loading') return <Row leading={<Spinner />} label={t('common.loading')} />;
   if (unprotectedCount === null) {
     const description = isBackup
-      ? 'A restore rebuilds it from the readable files.'
-      : 'Repair it in Check vault before you back up.';
+      ? t('backup.status.indexLostBackupHint')
+      : t('backup.status.indexLostVaultHint');
     return (
       <Row
         icon="alert-triangle"
         iconTone="danger"
-        label="The list of items cannot be read"
+        label={t('backup.status.indexLost')}
         description={description}
       />
     );
@@ -52,7 +54,7 @@ export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactEl
   if (isBackup) {
     const record = findOwnRecord(index);
     const description = record && describeBackupRecord(record);
-    return <Row icon="eye" label="You are viewing a backup" description={description} />;
+    return <Row icon="eye" label={t('backup.status.viewingBackup')} description={description} />;
   }
   const description = describeProtection(session);
   if (unprotectedCount > 0) {
@@ -60,17 +62,17 @@ export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactEl
       <Row
         icon="alert-circle"
         iconTone="accent"
-        label={formatUnprotectedCount(unprotectedCount)}
+        label={t('backup.status.unprotected', { count: unprotectedCount })}
         description={description}
       />
     );
   }
   const deletedCount = findUnprotectedItems(index.items, listSecondCopies(session)).length;
   if (deletedCount === index.items.length)
-    return <Row icon="inbox" label="Nothing to back up yet" description={description} />;
+    return <Row icon="inbox" label={t('backup.status.empty')} description={description} />;
   const label =
     deletedCount > 0
-      ? `Backed up, except ${formatCount(deletedCount, 'item')} in Recently deleted`
-      : 'Every item is backed up';
+      ? t('backup.status.completeExceptDeleted', { count: deletedCount })
+      : t('backup.status.complete');
   return <Row icon="shield" iconTone="success" label={label} description={description} />;
 }

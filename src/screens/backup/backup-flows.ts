@@ -1,16 +1,13 @@
 import { runAndClose } from '../../lib/byte-io';
 import { isSecondCopy, promoteBackup, type DestinationAddress } from '../../lib/vault';
-import {
-  describeRemoval,
-  DESTINATION_ERROR_MESSAGES,
-  formatDestination,
-  NEWER_COPY_MESSAGE,
-} from '../../messages/backup-messages';
+import { formatDestination } from '../../messages/backup-messages';
+import { joinSentences } from '../../messages/list-messages';
 import {
   getPhoneStorageLabel,
   getPhoneStorageWarning,
   getWrongPasswordMessage,
 } from '../../messages/session-messages';
+import { t } from '../../messages/translate';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import { getOtherCopiesStore } from '../../services/backup/backup-copies';
 import {
@@ -50,18 +47,19 @@ async function confirmBackup(
   removedItemCount = 0,
 ): Promise<boolean> {
   const sentences = [
-    removedItemCount > 0 && describeRemoval(removedItemCount),
-    'Keepstick opens the finished backup with your password, to prove that it can be restored.',
-    !isSecondCopy(address, session.source.location) &&
-      'A backup on the same device as the vault is lost with it.',
+    removedItemCount > 0 && t('backup.confirmation.removal', { count: removedItemCount }),
+    t('backup.confirmation.passwordReason'),
+    !isSecondCopy(address, session.source.location) && t('backup.confirmation.sameDevice'),
   ];
   const passwordStore = getBackupPasswordStore(session);
   passwordStore.setState(
     await sheets.promptText({
-      title: `Back up to ${formatDestination(session.platform.volumeMonitor, address)}`,
-      message: sentences.filter(Boolean).join(' '),
-      label: 'Password',
-      submitLabel: 'Start backup',
+      title: t('backup.confirmation.title', {
+        destination: formatDestination(session.platform.volumeMonitor, address),
+      }),
+      message: joinSentences(sentences),
+      label: t('common.password'),
+      submitLabel: t('backup.actions.start'),
       isPassword: true,
       validate: async (text) =>
         (await session.vault.verifyPassword(text)) ? null : getWrongPasswordMessage(),
@@ -84,9 +82,12 @@ export async function backUpToLocation(
   );
   if (errorCode !== null) {
     const isConfirmed = await host.sheets.confirmAction({
-      title: 'Back up to a new folder?',
-      message: `${DESTINATION_ERROR_MESSAGES[errorCode]} The backup can go beside it, in the folder “${directory.name}”.`,
-      confirmLabel: 'Use a new folder',
+      title: t('backup.confirmation.newDirectoryTitle'),
+      message: joinSentences([
+        t(`backup.destinationErrors.${errorCode}`),
+        t('backup.confirmation.newDirectoryMessage', { name: directory.name! }),
+      ]),
+      confirmLabel: t('backup.confirmation.newDirectoryAction'),
       icon: 'folder-plus',
     });
     if (!isConfirmed) return;
@@ -114,8 +115,10 @@ export async function startFileBackup(host: SessionFlowHost): Promise<void> {
 }
 
 export async function startVerification(host: SessionFlowHost): Promise<void> {
-  const source = await chooseBackup(host, 'Verify a backup', (location, references) =>
-    recordAbsentBackups(host.session, location, references),
+  const source = await chooseBackup(
+    host,
+    t('backup.actions.verifyBackup'),
+    (location, references) => recordAbsentBackups(host.session, location, references),
   );
   if (source) await verifySource(host, source);
 }
@@ -125,12 +128,12 @@ export async function verifySource(host: SessionFlowHost, source: BackupSource):
   await runAndClose(source, async () => {
     let backup: UnlockedBackup | undefined;
     const password = await host.sheets.promptText({
-      title: 'Verify a backup',
+      title: t('backup.actions.verifyBackup'),
       message: (await hasEarlierPassword(host.session, source))
-        ? 'This backup has an earlier password. Enter the one that you used when you made it.'
-        : 'Keepstick opens the backup with your password, and decrypts every item.',
-      label: 'Password',
-      submitLabel: 'Verify',
+        ? t('backup.verification.earlierPassword')
+        : t('backup.verification.passwordReason'),
+      label: t('common.password'),
+      submitLabel: t('backup.actions.verify'),
       isPassword: true,
       onSubmit: async (text) => (backup = await unlockBackup(host.session, source, text)),
     });
@@ -148,9 +151,9 @@ export async function startDriveRestore(
 
 export async function startPhoneRestore(host: SessionFlowHost): Promise<void> {
   const isConfirmed = await host.sheets.confirmAction({
-    title: 'Restore to phone storage?',
+    title: t('backup.targets.confirmPhoneTitle'),
     message: getPhoneStorageWarning(),
-    confirmLabel: 'Restore',
+    confirmLabel: t('common.restore'),
     icon: 'smartphone',
   });
   if (!isConfirmed) return;
@@ -163,9 +166,12 @@ export async function confirmPromotion({ session, sheets }: SessionFlowHost): Pr
     .getState()
     .some((copy) => copy.isNewer);
   const isConfirmed = await sheets.confirmAction({
-    title: 'Make this my vault?',
-    message: `${hasNewerCopy ? `${NEWER_COPY_MESSAGE} ` : ''}Do this if the original is lost. You can then add and change items here, and it is no longer a backup.`,
-    confirmLabel: 'Use as my vault',
+    title: t('backup.promotion.title'),
+    message: joinSentences([
+      hasNewerCopy && t('backup.otherCopies.newerExists'),
+      t('backup.promotion.message'),
+    ]),
+    confirmLabel: t('backup.promotion.confirm'),
     icon: 'edit-3',
   });
   if (isConfirmed) await promoteBackup(session.vault);

@@ -1,4 +1,5 @@
 import { ActionList, type SheetAction } from '../../components/sheets/ActionList';
+import { t } from '../../messages/translate';
 import type { StorageLocation } from '../../ports/volume-monitor';
 import {
   BackupSourceError,
@@ -13,7 +14,6 @@ import type { FlowHost } from './flow-host';
 // Each function resolves to null if the user cancels. The caller closes the source.
 
 export const TARGET_ICONS = { drive: 'hard-drive', file: 'archive' } as const;
-const TARGET_DESCRIPTIONS = { drive: 'Folder', file: 'Backup file' } as const;
 
 type ListingHandler = (
   location: StorageLocation,
@@ -62,7 +62,7 @@ async function chooseInDirectory(
       return {
         label: getBackupLabel(reference),
         icon: TARGET_ICONS[target],
-        description: `${TARGET_DESCRIPTIONS[target]} in ${location.label}`,
+        description: t(`backup.chooser.found.${target}`, { location: location.label }),
         openSource: () => openBackupSource(platform, reference),
       };
     });
@@ -70,7 +70,7 @@ async function chooseInDirectory(
   if (!firstOption) throw new BackupSourceError({ code: 'noBackupFound' });
   return options.length === 1
     ? firstOption.openSource()
-    : chooseSource(host, 'Choose a backup', options);
+    : chooseSource(host, t('backup.chooser.title'), options);
 }
 
 export async function chooseBackupFile(host: FlowHost): Promise<BackupSource | null> {
@@ -83,16 +83,20 @@ export async function chooseBackupFile(host: FlowHost): Promise<BackupSource | n
   await source.close();
   return chooseSource(
     host,
-    'This backup file is incomplete',
+    t('backup.chooser.incompleteTitle'),
     [
       {
         icon: 'folder',
-        label: 'Choose the folder with all parts',
+        label: t('backup.chooser.chooseAllParts'),
         openSource: () => chooseInDirectory(host, ['file']),
       },
-      { icon: 'archive', label: 'Use what is readable', openSource: () => Promise.resolve(source) },
+      {
+        icon: 'archive',
+        label: t('backup.chooser.useReadable'),
+        openSource: () => Promise.resolve(source),
+      },
     ],
-    'It ends early, or a numbered part is missing.',
+    t('backup.chooser.incompleteMessage'),
   );
 }
 
@@ -104,12 +108,12 @@ export function chooseBackup(
   return chooseSource(host, title, [
     {
       icon: TARGET_ICONS.drive,
-      label: 'Choose a backup drive or folder',
+      label: t('backup.chooser.directory'),
       openSource: () => chooseInDirectory(host, ['directory', 'file'], onListed),
     },
     {
       icon: TARGET_ICONS.file,
-      label: 'Choose a backup file',
+      label: t('backup.chooser.file'),
       openSource: () => chooseBackupFile(host),
     },
   ]);

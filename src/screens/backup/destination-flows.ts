@@ -1,6 +1,8 @@
 import type { SheetAction } from '../../components/sheets/ActionList';
 import { forgetDestination, isSecondCopy } from '../../lib/vault';
 import { formatDestination } from '../../messages/backup-messages';
+import { joinSentences } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import {
   BackupSourceError,
   getBackupAddress,
@@ -26,7 +28,7 @@ interface FlowOption extends Omit<SheetAction, 'onPress'> {
 /** A vault in phone storage leaves the port free. */
 function listSwapOptions({ session }: SessionFlowHost, openSwapScreen: () => void): FlowOption[] {
   return session.source.location?.volumeId
-    ? [{ icon: 'repeat', label: 'Back up by swapping drives', startFlow: openSwapScreen }]
+    ? [{ icon: 'repeat', label: t('swap.kinds.backup.action'), startFlow: openSwapScreen }]
     : [];
 }
 
@@ -35,9 +37,14 @@ async function confirmForgetting(
   { destination, isConnected }: DestinationAccess,
 ): Promise<void> {
   const isConfirmed = await sheets.confirmAction({
-    title: `Forget ${formatDestination(session.platform.volumeMonitor, destination)}?`,
-    message: `${isConnected ? '' : 'To use it, plug its drive in instead. '}A forgotten backup no longer counts. Nothing in it is deleted.`,
-    confirmLabel: 'Forget this backup',
+    title: t('backup.destinations.forgetTitle', {
+      destination: formatDestination(session.platform.volumeMonitor, destination),
+    }),
+    message: joinSentences([
+      !isConnected && t('backup.destinations.forgetDisconnectedHint'),
+      t('backup.destinations.forgetMessage'),
+    ]),
+    confirmLabel: t('backup.destinations.forgetAction'),
     icon: 'minus-circle',
   });
   if (isConfirmed) await forgetDestination(session.vault, destination.id);
@@ -56,9 +63,13 @@ export async function startDestinationAction(
       formatDestination(host.platform.volumeMonitor, destination),
       [
         ...listSwapOptions(host, openSwapScreen),
-        { icon: 'minus-circle', label: 'Forget', startFlow: () => confirmForgetting(host, access) },
+        {
+          icon: 'minus-circle',
+          label: t('backup.actions.forget'),
+          startFlow: () => confirmForgetting(host, access),
+        },
       ],
-      'This drive is not connected. To update it directly, plug it in while the vault is open.',
+      t('backup.destinations.reconnectHint'),
     );
     return option?.startFlow();
   }
@@ -94,7 +105,7 @@ export async function startDefaultBackup(
 
   const usedVolumeIds = [location?.volumeId, ...updates.map(({ volumeId }) => volumeId)];
   const volumes = await host.platform.volumeMonitor.listVolumes();
-  const option = await chooseOption<FlowOption>(host, 'Back up to', [
+  const option = await chooseOption<FlowOption>(host, t('backup.targets.backUpTitle'), [
     ...updates,
     ...volumes
       .filter(({ id, isReadOnly }) => !isReadOnly && !usedVolumeIds.includes(id))
@@ -106,10 +117,14 @@ export async function startDefaultBackup(
     ...listSwapOptions(host, openSwapScreen),
     {
       icon: 'folder',
-      label: 'Another drive or folder',
+      label: t('backup.targets.otherDirectory'),
       startFlow: () => startDriveBackup(host, null),
     },
-    { icon: TARGET_ICONS.file, label: 'A file', startFlow: () => startFileBackup(host) },
+    {
+      icon: TARGET_ICONS.file,
+      label: t('backup.targets.file'),
+      startFlow: () => startFileBackup(host),
+    },
   ]);
   await option?.startFlow();
 }

@@ -6,6 +6,7 @@ import {
   describeFindings,
   describeRepair,
 } from '../../messages/check-messages';
+import { t } from '../../messages/translate';
 import { hasDamage, type RepairSummary } from '../../services/check/check-summary';
 import type { Findings } from '../../services/check/findings';
 import { DamagedItemsSection } from './DamagedItemsSection';
@@ -19,7 +20,7 @@ interface CheckResultProps {
 export function CheckResult({ findings, repair }: CheckResultProps): ReactElement {
   const folders = useVaultIndex((index) => index.folders);
   const scope = findings.isFromEarlierCheck
-    ? 'Found earlier, and not repaired yet'
+    ? t('check.result.foundEarlier')
     : describeCheckScope(findings);
   return (
     <>
@@ -33,7 +34,7 @@ export function CheckResult({ findings, repair }: CheckResultProps): ReactElemen
         <DamagedItemsSection
           items={findings.damagedItems}
           folders={folders}
-          footer="Repair looks for these elsewhere on the drive. A backup also replaces them, and so does importing the original again."
+          footer={t('check.damagedItems.hint')}
         />
       )}
     </>

@@ -8,8 +8,8 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { useSession } from '../../hooks/session/use-session';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
-import { formatCount } from '../../messages/format';
-import { CHECK_MODE_LABELS, describeCheckStop } from '../../messages/check-messages';
+import { describeCheckStop } from '../../messages/check-messages';
+import { t } from '../../messages/translate';
 import { checkOperation, type CheckInput } from '../../services/check/check-operation';
 import { isRepairable, type CheckSummary } from '../../services/check/check-summary';
 import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
@@ -37,9 +37,9 @@ export function CheckVaultScreen(): ReactElement {
   async function confirmDeletion({ mode, unrecognizedBlobs }: CheckSummary): Promise<void> {
     const blobIds = unrecognizedBlobs.map(({ blobId }) => blobId);
     const isConfirmed = await sheets.confirmAction({
-      title: 'Delete unreadable files?',
-      message: 'They cannot be decrypted, and no item uses them. This cannot be undone.',
-      confirmLabel: `Delete ${formatCount(blobIds.length, 'file')}`,
+      title: t('check.deletion.title'),
+      message: t('check.deletion.message'),
+      confirmLabel: t('check.deletion.confirm', { count: blobIds.length }),
       isDestructive: true,
     });
     if (isConfirmed) startOperation({ kind: 'deleteFiles', mode, blobIds });
@@ -47,7 +47,7 @@ export function CheckVaultScreen(): ReactElement {
 
   return (
     <Screen
-      title="Check vault"
+      title={t('common.checkVault')}
       layout="grouped"
       footer={
         findings &&
@@ -55,7 +55,7 @@ export function CheckVaultScreen(): ReactElement {
           <>
             {isBackupUseful && (
               <Button
-                label="Repair from a backup"
+                label={t('check.repair.fromBackup')}
                 icon="archive"
                 isBusy={backupFlow.isRunning && !isRunning}
                 isDisabled={isWriteDisabled}
@@ -63,7 +63,7 @@ export function CheckVaultScreen(): ReactElement {
               />
             )}
             <Button
-              label="Repair"
+              label={t('check.repair.action')}
               icon="tool"
               variant={isBackupUseful ? 'secondary' : 'primary'}
               isDisabled={isWriteDisabled}
@@ -84,10 +84,10 @@ export function CheckVaultScreen(): ReactElement {
         />
       )}
       {findings?.isIndexLost && (
-        <Section footer="For a backup: this makes a new vault elsewhere, and changes nothing here.">
+        <Section footer={t('check.repair.restoreReadableHint')}>
           <Row
             icon="rotate-ccw"
-            label="Restore everything readable"
+            label={t('check.repair.restoreReadable')}
             isDisabled={isRunning}
             onPress={() => navigation.navigate('Backup')}
           />
@@ -97,25 +97,25 @@ export function CheckVaultScreen(): ReactElement {
         <Section>
           <Row
             icon="trash-2"
-            label="Delete unreadable files"
+            label={t('check.deletion.action')}
             isDestructive
             isDisabled={isWriteDisabled}
             onPress={() => void confirmDeletion(findings)}
           />
         </Section>
       )}
-      <Section title="Run a check" footer="A check changes nothing on the drive.">
+      <Section title={t('check.start.title')} footer={t('check.start.hint')}>
         <Row
           icon="zap"
-          label={CHECK_MODE_LABELS.quick}
-          description="Confirms that every file is present and complete."
+          label={t('check.start.quick')}
+          description={t('check.start.quickHint')}
           isDisabled={isRunning}
           onPress={() => startOperation({ kind: 'check', mode: 'quick' })}
         />
         <Row
           icon="shield"
-          label={CHECK_MODE_LABELS.full}
-          description="Decrypts every item. Takes about as long as copying the vault."
+          label={t('check.start.full')}
+          description={t('check.start.fullHint')}
           isDisabled={isRunning}
           onPress={() => startOperation({ kind: 'check', mode: 'full' })}
         />

@@ -2,7 +2,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { useVaultState } from '../../hooks/vault/use-vault-state';
-import { formatCount } from '../../messages/format';
+import { t } from '../../messages/translate';
 import { damageListOutcome, resolveDamageList } from '../../services/check/damage-list';
 import { useStatusNotice } from '../status-notice';
 
@@ -19,8 +19,11 @@ export function DamageNotice(): null {
       : {
           urgency: 'damage',
           icon: 'alert-triangle',
-          message: formatCount(damagedCount, 'item needs repair', 'items need repair'),
-          action: { label: 'Review', onPress: () => navigation.navigate('CheckVault') },
+          message: t('check.damagedItems.notice', { count: damagedCount }),
+          action: {
+            label: t('check.damagedItems.review'),
+            onPress: () => navigation.navigate('CheckVault'),
+          },
         },
   );
   return null;

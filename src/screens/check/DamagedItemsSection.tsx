@@ -5,6 +5,7 @@ import { Section } from '../../components/layout/Section';
 import { formatDate, formatNumber } from '../../messages/format';
 import { formatFolderPath } from '../../messages/format-name';
 import { getFolderPath, type Folder, type Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { useDamagedItemActions } from './use-damaged-item-actions';
 
 /** A failing drive can damage thousands of items, and these rows are not virtualized. */
@@ -24,7 +25,7 @@ export function DamagedItemsSection({
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const getPressHandler = useDamagedItemActions();
   return (
-    <Section title="Damaged items" footer={footer}>
+    <Section title={t('check.damagedItems.title')} footer={footer}>
       {items.slice(0, rowCount).map((item) => (
         <Row
           key={item.id}
@@ -42,7 +43,7 @@ export function DamagedItemsSection({
       ))}
       {items.length > rowCount && (
         <Row
-          label="Show more"
+          label={t('backup.actions.showMore')}
           value={formatNumber(items.length - rowCount)}
           isValueMono
           onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/primitives/Text';
+import { t } from '../../messages/translate';
 
 interface ResultSectionProps {
-  readonly title?: string;
   readonly hasPassed: boolean;
   readonly label: string;
   readonly description?: string;
@@ -12,14 +12,13 @@ interface ResultSectionProps {
 }
 
 export function ResultSection({
-  title = 'Result',
   hasPassed,
   label,
   description,
   notes,
 }: ResultSectionProps): ReactElement {
   return (
-    <Section title={title}>
+    <Section title={t('check.result.title')}>
       <Row
         icon={hasPassed ? 'check-circle' : 'alert-triangle'}
         iconTone={hasPassed ? 'success' : 'danger'}

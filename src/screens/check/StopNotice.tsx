@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
 import { useSession } from '../../hooks/session/use-session';
+import { t } from '../../messages/translate';
 import type { OperationRecord } from '../../services/operations/operation-definition';
 import { continueOperation } from '../../services/operations/resumable-operations';
 
@@ -17,8 +18,8 @@ export function StopNotice({ record, title, message }: StopNoticeProps): ReactEl
   return (
     <Notice
       variant="danger"
-      message={`${title}. ${message}`}
-      action={record.status === 'stopped' ? { label: 'Continue', onPress } : undefined}
+      message={t('check.stop.notice', { title, message })}
+      action={record.status === 'stopped' ? { label: t('common.continue'), onPress } : undefined}
     />
   );
 }

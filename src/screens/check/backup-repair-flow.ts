@@ -1,6 +1,6 @@
-import { formatCount } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { formatNames } from '../../messages/list-messages';
+import { t } from '../../messages/translate';
 import { checkOperation, findItemsOnlyInBackup } from '../../services/check/check-operation';
 import type { CheckSummary } from '../../services/check/check-summary';
 import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
@@ -15,12 +15,12 @@ async function chooseOmittedItems(
   if (items.length === 0) return items;
   const option = await chooseOption(
     host,
-    `${formatCount(items.length, 'item is', 'items are')} only in the backup`,
+    t('check.repair.onlyInBackupTitle', { count: items.length }),
     [
-      { icon: 'minus-circle', label: 'Leave out', omittedItems: items },
-      { icon: 'rotate-ccw', label: 'Bring back', omittedItems: [] },
+      { icon: 'minus-circle', label: t('check.repair.omitItems'), omittedItems: items },
+      { icon: 'rotate-ccw', label: t('check.repair.includeItems'), omittedItems: [] },
     ],
-    `Deleted permanently since the backup, or lost from the drive: ${formatNames(items)}.`,
+    t('check.repair.onlyInBackupMessage', { names: formatNames(items) }),
   );
   return option && option.omittedItems;
 }
@@ -29,7 +29,7 @@ export async function startBackupRepair(
   host: SessionFlowHost,
   { mode, isIndexLost }: Pick<CheckSummary, 'mode' | 'isIndexLost'>,
 ): Promise<void> {
-  const source = await chooseBackup(host, 'Repair from a backup');
+  const source = await chooseBackup(host, t('check.repair.fromBackup'));
   if (!source) return;
   await source.close();
   const backup = source.reference;
@@ -54,16 +54,16 @@ export async function startRepair(host: SessionFlowHost, findings: CheckSummary)
   if (!findings.isIndexLost) return repairInPlace();
   const option = await chooseOption(
     host,
-    'Rebuild the list of items?',
+    t('check.repair.rebuildTitle'),
     [
       {
         icon: 'archive',
-        label: 'Repair from a backup',
+        label: t('check.repair.fromBackup'),
         runRepair: () => startBackupRepair(host, findings),
       },
-      { icon: 'tool', label: 'Rebuild without a backup', runRepair: repairInPlace },
+      { icon: 'tool', label: t('check.repair.rebuildWithoutBackup'), runRepair: repairInPlace },
     ],
-    'Without a backup, your items come back, but favourites, albums, people, and later renames and moves are lost.',
+    t('check.repair.rebuildMessage'),
   );
   await option?.runRepair();
 }

@@ -3,6 +3,7 @@ import {
   describeCheckScope,
   describeCheckStop,
 } from '../../messages/check-messages';
+import { t } from '../../messages/translate';
 import { checkOperation } from '../../services/check/check-operation';
 import { hasDamage } from '../../services/check/check-summary';
 import { damageListOutcome } from '../../services/check/damage-list';
@@ -25,7 +26,7 @@ export const checkFeature: Feature = {
         return {
           tone: hasDamage(report) ? 'failure' : 'success',
           title: describeCheckResult(report),
-          message: 'repair' in outcome ? 'Repair finished' : scope,
+          message: 'repair' in outcome ? t('check.result.repairFinished') : scope,
         };
       },
     }),

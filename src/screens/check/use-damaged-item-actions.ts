@@ -4,6 +4,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import type { Item } from '../../lib/vault';
+import { t } from '../../messages/translate';
 import { damageListOutcome, resolveDamageList } from '../../services/check/damage-list';
 import { chooseOption } from '../backup/choose-backup';
 import type { SessionFlowHost } from '../backup/flow-host';
@@ -23,8 +24,8 @@ export function useDamagedItemActions(): (itemId: string) => (() => void) | unde
 
   async function chooseAction(host: SessionFlowHost, item: Item): Promise<void> {
     const option = await chooseOption(host, item.name, [
-      { icon: 'archive', label: 'Repair from a backup', isDestructive: false },
-      { icon: 'trash-2', label: 'Delete permanently', isDestructive: true },
+      { icon: 'archive', label: t('check.repair.fromBackup'), isDestructive: false },
+      { icon: 'trash-2', label: t('common.deletePermanently'), isDestructive: true },
     ]);
     if (option?.isDestructive) await deleteDamagedItem(item);
     else if (option) await startBackupRepair(host, { mode: 'quick', isIndexLost: false });

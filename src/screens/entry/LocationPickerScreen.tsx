@@ -10,7 +10,7 @@ import { Text } from '../../components/primitives/Text';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useSessionController } from '../../hooks/session/use-session-controller';
-import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
+import { describeRefusedDirectories } from '../../messages/drive-messages';
 import {
   describeLocationStatus,
   formatSourceName,
@@ -96,7 +96,7 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
         <PurgeFailureNotice />
         <WaitingFilesNotice />
         <DriveSection options={options} chooser={chooser} />
-        <Section footer={REFUSED_DIRECTORY_MESSAGE}>
+        <Section footer={describeRefusedDirectories()}>
           <Row
             icon="smartphone"
             label={t('entry.welcome.usePhoneStorage')}

@@ -5,6 +5,7 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import type { SwapJob } from '../../lib/vault';
 import { describeWaitingSwap } from '../../messages/swap-messages';
+import { t } from '../../messages/translate';
 import type { LockedStatus } from '../../services/session/session-phase';
 import type { VaultSource } from '../../services/session/vault-source';
 import { isSourceLocation } from '../../services/swap/swap-source';
@@ -35,7 +36,11 @@ export function SwapGate({ source, status, children }: SwapGateProps): ReactElem
   if (!job || !(isUnplugged || job.step.name === 'restored')) return children;
   return (
     <SwapStepScreen job={job} session={null}>
-      <Button variant="plain" label="Switch vault" onPress={() => controller.switchVault()} />
+      <Button
+        variant="plain"
+        label={t('common.switchVault')}
+        onPress={() => controller.switchVault()}
+      />
     </SwapStepScreen>
   );
 }

@@ -5,6 +5,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useOperations } from '../../hooks/session/use-operations';
 import { useSession } from '../../hooks/session/use-session';
 import { describeSwapOutcome } from '../../messages/swap-messages';
+import { t } from '../../messages/translate';
 import { dismissOperation } from '../../services/operations/resumable-operations';
 import { swapOutcome } from '../../services/swap/swap-outcome';
 import { DamagedItemsSection } from '../check/DamagedItemsSection';
@@ -30,13 +31,17 @@ export function SwapScreen(): ReactElement {
     void dismissOperation(session, record.id);
   };
   return (
-    <Screen title="Backup" layout="grouped" footer={<Button label="Done" onPress={closeScreen} />}>
+    <Screen
+      title={t('common.backup')}
+      layout="grouped"
+      footer={<Button label={t('common.done')} onPress={closeScreen} />}
+    >
       <ResultSection hasPassed={hasPassed} label={title} description={message} notes={notes} />
       {damagedItems.length > 0 && (
         <DamagedItemsSection
           items={damagedItems}
           folders={folders}
-          footer="Every other item is backed up."
+          footer={t('swap.result.othersBackedUp')}
         />
       )}
     </Screen>

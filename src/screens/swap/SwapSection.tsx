@@ -5,7 +5,7 @@ import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation'
 import { useSession } from '../../hooks/session/use-session';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import type { SwapKind } from '../../lib/vault';
-import { SWAP_TITLES } from '../../messages/swap-messages';
+import { t } from '../../messages/translate';
 import { useSwapStatus } from './use-swap';
 
 interface SwapSectionProps {
@@ -21,12 +21,12 @@ export function SwapSection({ kind, isDisabled }: SwapSectionProps): ReactElemen
   const canStart = useLoadState() === 'loaded' && !isDisabled;
   if (!job && !isOnDrive) return null;
   return (
-    <Section title="With one USB port">
+    <Section title={t('swap.section.title')}>
       <Row
         icon="repeat"
         iconTone={job ? 'accent' : undefined}
-        label={SWAP_TITLES[job?.kind ?? kind]}
-        value={job ? 'Unfinished' : undefined}
+        label={t(`swap.kinds.${job?.kind ?? kind}.action`)}
+        value={job ? t('swap.section.unfinished') : undefined}
         isDisabled={!job && !canStart}
         onPress={() => navigation.navigate('Swap')}
       />

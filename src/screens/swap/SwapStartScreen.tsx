@@ -9,7 +9,9 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSession } from '../../hooks/session/use-session';
 import type { KnownDestination, SwapProposal, SwapRequest } from '../../lib/vault';
 import { UserFacingError } from '../../messages/error-message';
+import { joinSentences } from '../../messages/list-messages';
 import { describeSwapFailure, describeSwapProposal } from '../../messages/swap-messages';
+import { t } from '../../messages/translate';
 import { isInterruption } from '../../services/service-error';
 import { useIsBackup } from '../backup/use-is-backup';
 import { getWrongPasswordMessage } from '../../messages/session-messages';
@@ -35,14 +37,14 @@ export function SwapStartScreen(): ReactElement {
       return sheets.confirmAction({
         title,
         message,
-        confirmLabel: 'Start restore',
+        confirmLabel: t('swap.proposal.startRestore'),
         icon: 'repeat',
       });
     const password = await sheets.promptText({
       title,
-      message: `${message} Restoring the backup will need your password.`,
-      label: 'Password',
-      submitLabel: 'Start backup',
+      message: joinSentences([message, t('swap.proposal.passwordReason')]),
+      label: t('common.password'),
+      submitLabel: t('backup.actions.start'),
       isPassword: true,
       validate: async (text) =>
         (await session.vault.verifyPassword(text)) ? null : getWrongPasswordMessage(),
@@ -52,10 +54,11 @@ export function SwapStartScreen(): ReactElement {
 
   async function confirmForgetting(destination: KnownDestination): Promise<void> {
     const isConfirmed = await sheets.confirmAction({
-      title: `Forget ${destination.target.location.label}?`,
-      message:
-        'This phone deletes its encrypted list of what is on that drive. The backup stays as it is, and its next update takes two more swaps.',
-      confirmLabel: 'Forget the drive',
+      title: t('backup.destinations.forgetTitle', {
+        destination: destination.target.location.label,
+      }),
+      message: t('swap.start.forgetMessage'),
+      confirmLabel: t('swap.start.forgetAction'),
       isDestructive: true,
     });
     if (isConfirmed) await swap.forgetDestination(destination);
@@ -72,11 +75,13 @@ export function SwapStartScreen(): ReactElement {
     });
 
   return (
-    <Screen title="Swap drives" layout="grouped">
+    <Screen title={t('swap.start.title')} layout="grouped">
       {errorMessage && <Notice variant="danger" message={errorMessage} />}
       <Section
-        title={kind === 'backup' ? 'Back up to' : 'Restore to'}
-        footer="Leave this drive in for now. Keepstick copies as much as fits to this phone, still encrypted, and then asks for the other drive. It tells you first how many swaps that takes."
+        title={
+          kind === 'backup' ? t('backup.targets.backUpTitle') : t('backup.targets.restoreTitle')
+        }
+        footer={t('swap.start.hint')}
       >
         {knownDestinations.map((destination) => (
           <Row
@@ -84,14 +89,14 @@ export function SwapStartScreen(): ReactElement {
             icon="hard-drive"
             iconTone="accent"
             label={destination.target.location.label}
-            description="Copies only what is new"
+            description={t('swap.start.knownDriveHint')}
             isDisabled={isRunning}
             onPress={() => startSwap(destination)}
             trailing={
               <IconButton
                 icon="x"
                 variant="plain"
-                label={`Forget ${destination.target.location.label}`}
+                label={t('swap.start.forgetLabel', { drive: destination.target.location.label })}
                 onPress={() => runAction(() => confirmForgetting(destination))}
               />
             }
@@ -99,14 +104,14 @@ export function SwapStartScreen(): ReactElement {
         ))}
         <Row
           icon="plus-circle"
-          label="A new drive"
+          label={t('swap.start.newDrive')}
           isDisabled={isRunning}
           onPress={() => startSwap('empty')}
         />
         {kind === 'backup' && (
           <Row
             icon="refresh-cw"
-            label="A drive with an earlier backup"
+            label={t('swap.start.unseenDrive')}
             isDisabled={isRunning}
             onPress={() => startSwap('unseenBackup')}
           />

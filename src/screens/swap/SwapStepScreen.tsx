@@ -18,8 +18,8 @@ import {
   describeSwapFailure,
   describeSwapInstruction,
   describeSwapPosition,
-  EXTRA_VISIT_MESSAGES,
 } from '../../messages/swap-messages';
+import { t } from '../../messages/translate';
 import type { Volume } from '../../ports/volume-monitor';
 import type { VaultSession } from '../../services/session/vault-session';
 import { createLocationSource } from '../../services/session/vault-source';
@@ -51,7 +51,11 @@ function DestinationProgress(): ReactElement | null {
       title={describeOperationTitle(operation.title)}
       fraction={operation.fraction}
       detail={
-        progress && `${formatBytes(progress.completedBytes)} of ${formatBytes(progress.totalBytes)}`
+        progress &&
+        t('swap.step.progress', {
+          completedSize: formatBytes(progress.completedBytes),
+          totalSize: formatBytes(progress.totalBytes),
+        })
       }
       remainingMs={remainingMs}
     />
@@ -99,11 +103,10 @@ export function SwapStepScreen({
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await sheets.confirmAction({
-      title: `Cancel this ${job.kind}?`,
-      message:
-        'The encrypted files on this phone are deleted. Your vault and your earlier backups stay whole.',
-      confirmLabel: `Yes, cancel the ${job.kind}`,
-      cancelLabel: 'Keep going',
+      title: t(`swap.kinds.${job.kind}.cancelTitle`),
+      message: t('swap.step.cancelMessage'),
+      confirmLabel: t(`swap.kinds.${job.kind}.cancelConfirm`),
+      cancelLabel: t('swap.step.keepGoing'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -114,19 +117,23 @@ export function SwapStepScreen({
   function getMainAction(): ButtonProps | null {
     switch (instruction.code) {
       case 'continueAtSource':
-        return { label: 'Continue', onPress: () => void swap.continueAtSource(session!) };
+        return { label: t('common.continue'), onPress: () => void swap.continueAtSource(session!) };
       case 'continueAtDestination':
-        return { label: 'Continue', onPress: () => void swap.continueAtDestination() };
+        return { label: t('common.continue'), onPress: () => void swap.continueAtDestination() };
       case 'chooseDestination':
         return {
-          label: 'Use this drive',
+          label: t('swap.step.chooseAction'),
           onPress: () => runAction(() => chooseDestination(instruction.volume)),
         };
       case 'waitForRecheck':
-        return { label: 'Skip the rest', variant: 'secondary', onPress: () => swap.stopStep() };
+        return {
+          label: t('swap.step.skipRecheck'),
+          variant: 'secondary',
+          onPress: () => swap.stopStep(),
+        };
       case 'openRestoredVault':
         return {
-          label: 'Open the new vault',
+          label: t('backup.actions.openNewVault'),
           icon: 'unlock',
           onPress: () => runAction(openRestoredVault),
         };
@@ -138,7 +145,7 @@ export function SwapStepScreen({
   const mainAction = getMainAction();
   return (
     <Screen
-      title={job.kind === 'backup' ? 'Backup' : 'Restore'}
+      title={t(`swap.kinds.${job.kind}.title`)}
       subtitle={describeSwapPosition(job)}
       layout="grouped"
       footer={
@@ -148,7 +155,7 @@ export function SwapStepScreen({
             {job.step.name !== 'restored' && (
               <Button
                 variant="plain"
-                label={`Cancel ${job.kind}`}
+                label={t(`swap.kinds.${job.kind}.cancel`)}
                 onPress={() => runAction(confirmCancellation)}
               />
             )}
@@ -163,7 +170,7 @@ export function SwapStepScreen({
         <UnmountableDriveNotice />
         {failureMessage && <Notice variant="danger" message={failureMessage} />}
         {job.extraVisitReason && !failureMessage && status.runningSide !== 'destination' && (
-          <Notice message={EXTRA_VISIT_MESSAGES[job.extraVisitReason]} />
+          <Notice message={t(`swap.extraVisit.${job.extraVisitReason}`)} />
         )}
       </View>
     </Screen>

@@ -3,7 +3,7 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { createErrorRecorder } from '../../lib/error-log';
 import { isolateName } from '../../messages/format-name';
-import { REFUSED_DIRECTORY_MESSAGE } from '../../messages/drive-messages';
+import { describeRefusedDirectories } from '../../messages/drive-messages';
 import { getImportAllText } from '../../messages/source-messages';
 import { joinSentences } from '../../messages/list-messages';
 import { t } from '../../messages/translate';
@@ -59,7 +59,7 @@ export async function pickDirectory(
 ): Promise<SourceDirectory | null> {
   const isConfirmed = await host.sheets.confirmAction({
     title,
-    message: joinSentences([REFUSED_DIRECTORY_MESSAGE, t('importing.directory.downloadHint')]),
+    message: joinSentences([describeRefusedDirectories(), t('importing.directory.downloadHint')]),
     icon: 'folder',
     confirmLabel: t('common.chooseFolder'),
   });
