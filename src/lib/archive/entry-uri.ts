@@ -21,7 +21,7 @@ function getFields(entryUri: string): string[] {
 
 export function formatFileUri(archiveUri: string, location: EntryLocation): string {
   const { method, headerOffset, compressedBytes, sizeBytes, crc32 } = location;
-  return `${SCHEME}${[method, headerOffset, compressedBytes, sizeBytes, crc32].join()}!${archiveUri}`;
+  return `${SCHEME}${method},${headerOffset},${compressedBytes},${sizeBytes},${crc32}!${archiveUri}`;
 }
 
 export function parseFileUri(entryUri: string): EntryLocation {

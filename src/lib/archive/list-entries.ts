@@ -17,6 +17,8 @@ import {
 const MIN_LIMITED_BYTES = 100_000_000;
 /** The central directory is read whole. */
 const MAX_DIRECTORY_BYTES = MAX_ENTRY_COUNT * 400;
+/** Writers without a time store the earliest DOS date, in 1980. */
+const MIN_MODIFIED_AT_MS = Date.UTC(1981, 0);
 const METHODS: Readonly<Partial<Record<number, CompressionMethod>>> = { 0: 'stored', 8: 'deflate' };
 
 /** All that is needed to read an entry without the central directory. */
@@ -66,8 +68,7 @@ function toArchiveEntry(entry: zip.Entry): ArchiveEntry {
   if (!method) {
     throw new ArchiveError('unsupportedCompression', `method is ${entry.compressionMethod}`);
   }
-  // Writers without a time store the earliest DOS date.
-  const hasTime = entry.lastModDate.getFullYear() > 1980;
+  const modifiedAtMs = entry.lastModDate.getTime();
   return {
     name: entry.filename,
     isDirectory: entry.directory && entry.uncompressedSize === 0,
@@ -76,7 +77,7 @@ function toArchiveEntry(entry: zip.Entry): ArchiveEntry {
     sizeBytes: entry.uncompressedSize,
     crc32: entry.crc32 ?? 0,
     method,
-    modifiedAtMs: hasTime ? entry.lastModDate.getTime() : null,
+    modifiedAtMs: modifiedAtMs >= MIN_MODIFIED_AT_MS ? modifiedAtMs : null,
   };
 }
 
@@ -108,8 +109,16 @@ export async function listEntries(
   // Loaded on first use, to keep it out of the start of the app and of each command.
   const library = await import('@zip.js/zip.js/lib/zip-core-reader.js');
   const entries: ArchiveEntry[] = [];
-  // No name is used as a path, so none is unsafe.
-  const zipReader = new library.ZipReader(toZipSource(archive), { filenameValidation: 'tolerant' });
+  const decoder = new TextDecoder();
+  const zipReader = new library.ZipReader(toZipSource(archive), {
+    // No name is used as a path, so none is unsafe.
+    filenameValidation: 'tolerant',
+    // The library would construct a decoder for each name and each comment.
+    decodeText: (bytes, encoding, type) => {
+      if (type === 'comment') return '';
+      return encoding === 'utf-8' ? decoder.decode(bytes) : undefined;
+    },
+  });
   try {
     checkEntryCount(await readEntryCount(zipReader));
     for await (const entry of zipReader.getEntriesGenerator()) {
