@@ -106,6 +106,11 @@ const undecodableItemsSchema = z.object({
   idSuffixes: z.string().catch(''),
 });
 
+/** Most recently changed first. */
+const knownGroupsSchema = z.object({
+  sources: z.array(z.object({ id: z.string(), hashes: z.array(z.string()) })).catch([]),
+});
+
 /** An id for each reading of an item's text that started and did not end. */
 const textAttemptsSchema = z.object({ itemIds: z.array(z.string()).catch([]) });
 
@@ -146,6 +151,12 @@ export function createUndecodableItemStore(
   settingsStore: SettingsStore,
 ): PersistentStore<z.infer<typeof undecodableItemsSchema>> {
   return createPersistentStore(settingsStore, 'undecodable-items', undecodableItemsSchema);
+}
+
+export function createKnownGroupStore(
+  settingsStore: SettingsStore,
+): PersistentStore<z.infer<typeof knownGroupsSchema>> {
+  return createPersistentStore(settingsStore, 'known-groups', knownGroupsSchema);
 }
 
 export function createTextAttemptStore(

@@ -3,22 +3,18 @@ import type { SourceFile } from '../../ports/source-files';
 import { resolveDamageList } from '../check/damage-list';
 import type { ImportDependencies } from '../import/import-entries';
 import type { VaultSession } from '../session/vault-session';
-import { createCopyFinder, createUnknownFileSelector } from './imported-files';
-
-/** `path` has the names of the directories below the source's own. */
-export type FileSelector = (
-  path: readonly string[],
-  files: readonly SourceFile[],
-) => Promise<SourceFile[]>;
+import { createCopyFinder, createUnknownFileSelector, type FileSelector } from './imported-files';
 
 /** A file is new if it was never imported, or if importing it would repair a damaged item. */
 export async function createNewFileSelector(
   session: VaultSession,
   sourceId: string,
   signal: AbortSignal,
+  unknownFileSelector?: FileSelector,
 ): Promise<FileSelector> {
   const { vault } = session;
-  const selectUnknownFiles = await createUnknownFileSelector(vault, sourceId, signal);
+  const selectUnknownFiles =
+    unknownFileSelector ?? (await createUnknownFileSelector(vault, sourceId, signal));
   const damagedItems = resolveDamageList(session).damagedItems.filter((item) => !item.deletedAt);
   if (damagedItems.length === 0) return selectUnknownFiles;
 

@@ -30,8 +30,17 @@ interface VaultCopy {
 /** `copy` is null if no item holds the file. */
 export type ImportedFile = FileLocation & { readonly copy: VaultCopy | null };
 
+/** `path` has the names of the directories below the source's own. */
+export type FileSelector = (
+  path: readonly string[],
+  files: readonly SourceFile[],
+) => Promise<SourceFile[]>;
+
 /** The time is in whole seconds, since copies and providers differ in precision. */
-function getFileKey(directoryKey: string, { name, sizeBytes, modifiedAtMs }: SourceFile): string {
+export function getFileKey(
+  directoryKey: string,
+  { name, sizeBytes, modifiedAtMs }: SourceFile,
+): string {
   return `${sizeBytes}/${Math.floor((modifiedAtMs ?? 0) / 1000)}/${directoryKey}/${name}`;
 }
 
@@ -90,7 +99,7 @@ export async function createUnknownFileSelector(
   vault: Vault,
   sourceId: string,
   signal: AbortSignal,
-): Promise<(path: readonly string[], files: readonly SourceFile[]) => Promise<SourceFile[]>> {
+): Promise<FileSelector> {
   const fileIds = await readEntries(vault, sourceId, FILE_ID_LENGTH, signal);
   return (path, files) => {
     const directoryKey = path.join('/');

@@ -3,8 +3,7 @@ import { runUntilAborted } from '../import/open-source';
 import { scanDirectory } from '../import/scan-directory';
 import type { SourceErrorCode } from '../import/source-error';
 import type { VaultSession } from '../session/vault-session';
-import type { FileLocation } from './imported-files';
-import type { FileSelector } from './file-selectors';
+import type { FileLocation, FileSelector } from './imported-files';
 
 interface SourceContents {
   readonly files: FileLocation[];

@@ -11,6 +11,7 @@ import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
 import { createStore, type ReadonlyStore } from '../store';
 import { createNewFileSelector } from './file-selectors';
+import { createGroupSelector } from './known-groups';
 import { listSource } from './list-source';
 import { syncSourceGrants } from './source-operations';
 
@@ -41,8 +42,19 @@ export async function checkSource(
   source: Source,
   signal: AbortSignal,
 ): Promise<SourceStatus> {
-  const selectNewFiles = await createNewFileSelector(session, source.id, signal);
+  const { selectUnknownFiles, saveKnownGroups } = await createGroupSelector(
+    session,
+    source.id,
+    signal,
+  );
+  const selectNewFiles = await createNewFileSelector(
+    session,
+    source.id,
+    signal,
+    selectUnknownFiles,
+  );
   const { files, ...failures } = await listSource(session, source, signal, selectNewFiles);
+  await saveKnownGroups();
   const newBytes = getTotalBytes(files.map(({ file }) => file));
   return { ...failures, newCount: files.length, newBytes };
 }
