@@ -34,7 +34,8 @@ function parseCsv(text: string, isTruncated: boolean): ReadableDocument | null {
     : new DocumentBuilder(isTruncated || meta.truncated).addTable(rows, true);
 }
 
-function parseMarkdown(text: string): ReadableDocument | null {
+/** Null for a text that is too long or too deeply nested. */
+export function parseMarkdown(text: string): ReadableDocument | null {
   if (text.length > MAX_MARKDOWN_LENGTH) return null;
   const builder = new DocumentBuilder(false);
   try {

@@ -1,5 +1,6 @@
 import { findPartitionPoint } from '../catalog/partition-point';
 import { foldText } from '../catalog/search/fold-text';
+import { createWordPattern, joinBrokenWords } from '../catalog/search/word-breaks';
 import { visitInSlices } from '../time-slices';
 import type { TextRange } from './readable-document';
 
@@ -17,23 +18,29 @@ export class TextFinder {
   private constructor(
     readonly texts: readonly string[],
     private readonly foldedTexts: readonly string[],
+    /** Rules a text out faster than the pattern would. */
+    private readonly joinedTexts: readonly string[],
   ) {}
 
   static async createFinder(texts: readonly string[], signal: AbortSignal): Promise<TextFinder> {
     const foldedTexts: string[] = [];
-    await visitInSlices(texts, signal, (text) => foldedTexts.push(foldText(text)));
-    return new TextFinder(texts, foldedTexts);
+    const joinedTexts: string[] = [];
+    await visitInSlices(texts, signal, (text) => {
+      const foldedText = foldText(text);
+      foldedTexts.push(foldedText);
+      joinedTexts.push(joinBrokenWords(foldedText));
+    });
+    return new TextFinder(texts, foldedTexts, joinedTexts);
   }
 
   /** At most `MAX_MATCH_COUNT`. Their offsets are in the folded text: see `locateMatch`. */
   findMatches(query: string): TextMatch[] {
     const words = foldText(query).split(/\s+/).filter(Boolean);
     if (words.length === 0) return [];
-    const escapedWords = words.map((word) => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
-    const pattern = new RegExp(escapedWords.join('\\s+'), 'g');
+    const pattern = new RegExp(words.map(createWordPattern).join('\\s+'), 'g');
     const matches: TextMatch[] = [];
     for (const [textIndex, text] of this.foldedTexts.entries()) {
-      if (!text.includes(words[0]!)) continue;
+      if (!this.joinedTexts[textIndex]!.includes(words[0]!)) continue;
       for (const { index, 0: phrase } of text.matchAll(pattern)) {
         matches.push({ textIndex, start: index, end: index + phrase.length });
         if (matches.length === MAX_MATCH_COUNT) return matches;

@@ -1,6 +1,6 @@
 import { throwIfAborted } from '../../lib/abort';
 import { DocumentError } from '../../lib/documents/document-error';
-import type { DocumentText } from '../../lib/documents/read-document';
+import type { DocumentText } from '../../lib/reading/document-text';
 import { canHaveText, encodeStoredText, isTextUnread } from '../../lib/documents/stored-text';
 import { createFileTracker } from '../../lib/progress-tracker';
 import { hasSliceEnded, yieldToEventLoop } from '../../lib/time-slices';

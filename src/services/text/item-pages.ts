@@ -1,6 +1,6 @@
 import { runAndClose } from '../../lib/byte-io';
 import { getDocumentFormat } from '../../lib/documents/document-format';
-import { readDocumentText, type DocumentText } from '../../lib/documents/read-document';
+import { readDocumentText, type DocumentText } from '../../lib/reading/document-text';
 import type { PdfOptions } from '../../lib/documents/run-with-pdf';
 import { decodeStoredText, hasStoredText, type StoredText } from '../../lib/documents/stored-text';
 import type { Item, Vault } from '../../lib/vault';

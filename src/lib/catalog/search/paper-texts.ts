@@ -1,6 +1,6 @@
 import { hasSliceEnded, yieldToEventLoop } from '../../time-slices';
 import { foldText } from './fold-text';
-import { listSearchWords } from './search-criteria';
+import { findUnbrokenLineEnd, joinBrokenWords, splitWords } from './word-breaks';
 
 const CHUNK_LENGTH = 4000;
 /** An entry is one distinct word of one paper. This many take about 100 MB, for 40,000 pages. */
@@ -17,7 +17,7 @@ export function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];
   for (let startOffset = 0; startOffset < text.length;) {
     const minOffset = startOffset + CHUNK_LENGTH;
-    const lineLength = text.slice(minOffset, minOffset + CHUNK_LENGTH).indexOf('\n');
+    const lineLength = findUnbrokenLineEnd(text.slice(minOffset, minOffset + CHUNK_LENGTH));
     const restLength = lineLength < 0 ? text.slice(minOffset).search(/[\s,]/) : lineLength;
     const endOffset = restLength < 0 ? text.length : minOffset + restLength + 1;
     chunks.push(text.slice(startOffset, endOffset));
@@ -89,12 +89,9 @@ export class PaperTexts {
   }
 
   private listIndexedWords(chunk: string): string[] {
-    if (this.queryWords) {
-      const foldedChunk = foldText(chunk);
-      return this.queryWords.filter((word) => foldedChunk.includes(word));
-    }
-    const words = listSearchWords(chunk);
-    const text = words.join('');
+    const text = joinBrokenWords(foldText(chunk));
+    if (this.queryWords) return this.queryWords.filter((word) => text.includes(word));
+    const words = splitWords(text);
     return words.concat(FREQUENT_CHARACTERS.filter((character) => text.includes(character)));
   }
 
