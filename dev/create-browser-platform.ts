@@ -19,6 +19,7 @@ import {
   createBrowserSourceDeleter,
   createBrowserSourceReader,
 } from './adapters/browser-source-files';
+import { useBrowserSystemLocale } from './adapters/browser-system-locale';
 import { createBrowserTempFileStore } from './adapters/browser-temp-file-store';
 import { createBrowserTextRecognizer } from './adapters/browser-text-recognizer';
 import { createBrowserVolumeMonitor } from './adapters/browser-volume-monitor';
@@ -55,6 +56,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
     settingsStore: createBrowserSettingsStore(),
     device: createBrowserDevice(),
     diagnostics: browserDiagnostics,
+    useSystemLocale: useBrowserSystemLocale,
     CameraPreview: BrowserCameraPreview,
     PdfView: BrowserPdfView,
   };

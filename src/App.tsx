@@ -9,7 +9,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { clearImageCache } from './components/media/PrivateImage';
 import { ThemeScope } from './components/primitives/ThemeScope';
 import './global.css';
+import { LocaleContext } from './hooks/app/use-locale';
 import { PlatformContext } from './hooks/app/use-platform';
+import { usePreferredLocale } from './hooks/app/use-preferred-locale';
 import { SessionControllerContext } from './hooks/session/use-session-controller';
 import { useStore } from './hooks/app/use-store';
 import { WaitingFilesContext } from './hooks/app/use-waiting-files';
@@ -31,7 +33,8 @@ void SplashScreen.preventAutoHideAsync();
 function AppFrame({ controller }: { readonly controller: SessionController }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isStarting = useStore(controller.phase).name === 'starting';
-  const isReady = !isStarting && (areFontsLoaded || fontError !== null);
+  const locale = usePreferredLocale();
+  const isReady = !isStarting && locale !== null && (areFontsLoaded || fontError !== null);
   const { appearance } = useStore(controller.settings);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
@@ -51,7 +54,11 @@ function AppFrame({ controller }: { readonly controller: SessionController }): R
             onError={() => controller.lockVault()}
             onRestart={() => controller.refreshStatus()}
           >
-            {isReady && <RootView />}
+            {isReady && (
+              <LocaleContext value={locale}>
+                <RootView />
+              </LocaleContext>
+            )}
           </ErrorBoundary>
         </SafeAreaProvider>
       </KeyboardAvoidingView>

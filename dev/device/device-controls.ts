@@ -2,6 +2,7 @@ import type { Platform } from '../../src/ports/platform';
 import type { RetainedRecording } from '../../src/ports/temp-file-store';
 import { listMediaUris } from '../adapters/browser-media-uri-provider';
 import { shareFiles } from '../adapters/browser-share-receiver';
+import { setSystemLanguages } from '../adapters/browser-system-locale';
 import { getTempFiles } from '../adapters/browser-temp-file-store';
 import { eraseArea } from '../adapters/storage/opfs-storage';
 import { deleteAreaFile, listAreaFiles, readAreaFile, writeAreaFile } from './area-files';
@@ -14,6 +15,7 @@ import {
   type VolumeId,
 } from './device-state';
 import { findMarker } from './find-marker';
+import { setFontScale } from './font-scale';
 import { loadSampleVault } from './load-sample-vault';
 import {
   addToDirectory,
@@ -33,6 +35,8 @@ const staticControls = {
   enrolFingerprint: (): void =>
     updateDevice({ fingerprintCount: getDeviceState().fingerprintCount + 1 }),
   setPermissionDenied,
+  setSystemLanguages,
+  setFontScale,
   shareFiles,
   saveLaunchShare,
   listOriginalNames,

@@ -3,17 +3,38 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 import prettyBytes from 'pretty-bytes';
 import type { DateRange } from '../lib/catalog/item-query';
+import { activeLocale, defineLocaleState, type DatePatterns } from './active-locale';
+
+// On Hermes, each use of `Intl` is a call into Java, so the frequent cases avoid it.
+const getNumberFormat = defineLocaleState(({ languageTag }) => new Intl.NumberFormat(languageTag));
+const getPercentageFormat = defineLocaleState(
+  ({ languageTag }) => new Intl.NumberFormat(languageTag, { style: 'percent' }),
+);
+const getDecimalSeparator = defineLocaleState(() => getNumberFormat().format(1.5)[1]!);
+
+function formatWithPattern(date: Date | number, pattern: string): string {
+  return format(date, pattern, { locale: activeLocale.getState().dateLocale });
+}
+
+function formatWithStyle(date: Date | number, style: keyof DatePatterns): string {
+  return formatWithPattern(date, activeLocale.getState().datePatterns[style]);
+}
+
+/** Romance languages write a month in lower case, except at the start of a heading. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
 
 /** "1.2 MB" */
 export function formatBytes(byteCount: number): string {
-  return prettyBytes(byteCount);
+  const { byteSymbol } = activeLocale.getState();
+  return prettyBytes(byteCount).replace('.', getDecimalSeparator).replace('B', byteSymbol);
 }
-
-const numberFormat = new Intl.NumberFormat('en-GB');
 
 /** "12,345" */
 export function formatNumber(value: number): string {
-  return numberFormat.format(value);
+  const hasOnlyDigits = Number.isInteger(value) && value >= 0 && value < 1000;
+  return hasOnlyDigits ? String(value) : getNumberFormat().format(value);
 }
 
 /** "1 item", "12,345 items" */
@@ -32,47 +53,58 @@ export function formatDuration(durationMs: number): string {
 
 /** "7 January 2027" */
 export function formatDate(date: Date | number): string {
-  return format(date, 'd MMMM yyyy');
+  return formatWithStyle(date, 'date');
 }
 
 /** "7 January 2027, 21:04" */
 export function formatDateTime(date: Date | number): string {
-  return format(date, 'd MMMM yyyy, HH:mm');
+  const { uses24HourClock } = activeLocale.getState();
+  return formatWithStyle(date, uses24HourClock ? 'dateTime24Hour' : 'dateTime12Hour');
 }
 
-/** "January 2027" */
+/** "January 2027", for a heading. */
 export function formatMonth(date: Date | number): string {
-  return format(date, 'MMMM yyyy');
+  return capitalizeText(formatWithStyle(date, 'month'));
+}
+
+/** "January", for a heading. */
+export function formatMonthName(date: Date | number): string {
+  return capitalizeText(formatWithPattern(date, 'LLLL'));
+}
+
+/** "M" for a Monday */
+export function formatWeekdayInitial(date: Date | number): string {
+  return capitalizeText(formatWithPattern(date, 'ccccc'));
 }
 
 /** "2.8": rounded, without trailing zeros or grouping. */
 export function formatDecimal(value: number, maxFractionDigits: number): string {
-  return String(Number(value.toFixed(maxFractionDigits)));
+  return String(Number(value.toFixed(maxFractionDigits))).replace('.', getDecimalSeparator);
 }
 
 /** "45%" for 0.45 */
 export function formatPercentage(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
+  return getPercentageFormat().format(fraction);
 }
 
 /** "40 minutes", "3 hours" */
 export function formatRoundedDuration(durationMs: number): string {
-  return formatDistanceStrict(0, durationMs);
+  return formatDistanceStrict(0, durationMs, { locale: activeLocale.getState().dateLocale });
 }
 
 /** "7 Jan 2027" */
 export function formatShortDate(date: Date | number): string {
-  return format(date, 'd MMM yyyy');
+  return formatWithStyle(date, 'shortDate');
 }
 
 /** "7 January" */
 export function formatDayAndMonth(date: Date | number): string {
-  return format(date, 'd MMMM');
+  return formatWithStyle(date, 'dayAndMonth');
 }
 
 /** "2027" */
 export function formatYear(date: Date | number): string {
-  return format(date, 'yyyy');
+  return formatWithStyle(date, 'year');
 }
 
 /** "14 Mar 2023", "14 Mar 2023 – 2 Apr 2023" */

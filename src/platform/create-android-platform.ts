@@ -18,6 +18,7 @@ import { createAndroidMediaUriProvider } from './android-media-uri-provider';
 import { createAndroidShareReceiver } from './android-share-receiver';
 import { createAndroidSodium } from './android-sodium';
 import { createAndroidSourceDeleter, createAndroidSourceReader } from './android-source-files';
+import { useAndroidSystemLocale } from './android-system-locale';
 import { createAndroidTempFileStore } from './android-temp-file-store';
 import { createAndroidTextRecognizer } from './android-text-recognizer';
 import { createAndroidVolumeMonitor } from './android-volume-monitor';
@@ -56,6 +57,7 @@ export function createAndroidPlatform(): Platform {
     settingsStore: AsyncStorage,
     device: createAndroidDevice(native),
     diagnostics: createAndroidDiagnostics(native, directories.cacheUri),
+    useSystemLocale: useAndroidSystemLocale,
     CameraPreview: AndroidCameraPreview,
     PdfView: AndroidPdfView,
   };

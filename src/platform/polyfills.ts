@@ -1,5 +1,7 @@
 // Expo installs its own globals first, and would otherwise replace these.
 import 'expo';
+// Hermes has no Intl.PluralRules, without which i18next applies the English rule to every language.
+import 'intl-pluralrules';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { DecompressionStream } from './decompression-stream';
 

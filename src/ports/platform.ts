@@ -12,6 +12,7 @@ import type { PdfViewProps } from './pdf-view';
 import type { SettingsStore } from './settings-store';
 import type { SodiumApi } from './sodium-api';
 import type { FilePicker, ShareReceiver, SourceDeleter, SourceReader } from './source-files';
+import type { SystemLocale } from './system-locale';
 import type { FileExporter, TempFileStore } from './temp-file-store';
 import type { TemporaryGrants } from './temporary-grants';
 import type { TextRecognizer } from './text-recognizer';
@@ -43,6 +44,8 @@ export interface Platform {
   readonly settingsStore: SettingsStore;
   readonly device: Device;
   readonly diagnostics: Diagnostics;
+  /** A React hook, whose caller renders again when the settings change. */
+  readonly useSystemLocale: () => SystemLocale;
   readonly CameraPreview: ComponentType<CameraPreviewProps>;
   readonly PdfView: ComponentType<PdfViewProps>;
 }

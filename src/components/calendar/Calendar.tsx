@@ -1,30 +1,36 @@
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks/app/use-locale';
 import { formatCalendarDate } from '../../lib/catalog/calendar-date';
 import type { DateRange } from '../../lib/catalog/item-query';
-import { formatDate, formatMonth } from '../../messages/format';
+import {
+  formatDate,
+  formatMonth,
+  formatMonthName,
+  formatWeekdayInitial,
+  formatYear,
+} from '../../messages/format';
+import { t } from '../../messages/translate';
 import { Icon } from '../primitives/Icon';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { CalendarGrid, type CalendarCell } from './CalendarGrid';
 
-const WEEKDAY_LABELS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 const YEARS_PER_PAGE = 20;
 
 interface CalendarPage {
   readonly title: string;
-  /** What the arrows move by, as a label and in months. */
-  readonly stepLabel: string;
+  /** What the arrows move by. */
   readonly stepMonthCount: number;
   readonly columnCount: number;
+  readonly columnLabels?: readonly string[];
   readonly cells: readonly (CalendarCell | null)[];
 }
 
@@ -36,6 +42,7 @@ interface CalendarProps {
 
 /** A month of days. Its title leads to a choice of year and then month, for distant dates. */
 export function Calendar({ selectedRange, onSelectDate }: CalendarProps): ReactElement {
+  const { firstWeekday } = useLocale();
   const [mode, setMode] = useState<'days' | 'months' | 'years'>('days');
   const [month, setMonth] = useState(() =>
     startOfMonth(selectedRange ? parseISO(selectedRange.startDate) : new Date()),
@@ -54,8 +61,8 @@ export function Calendar({ selectedRange, onSelectDate }: CalendarProps): ReactE
     };
   }
 
-  function createPeriodCell(date: Date, pattern: string, nextMode: typeof mode): CalendarCell {
-    const text = format(date, pattern);
+  function createPeriodCell(date: Date, nextMode: 'days' | 'months'): CalendarCell {
+    const text = nextMode === 'days' ? formatMonthName(date) : formatYear(date);
     const onPress = (): void => {
       setMonth(date);
       setMode(nextMode);
@@ -69,39 +76,43 @@ export function Calendar({ selectedRange, onSelectDate }: CalendarProps): ReactE
       const firstYear = year - ((year + YEARS_PER_PAGE / 2) % YEARS_PER_PAGE);
       return {
         title: `${firstYear}–${firstYear + YEARS_PER_PAGE - 1}`,
-        stepLabel: 'years',
         stepMonthCount: YEARS_PER_PAGE * 12,
         columnCount: 4,
         cells: Array.from({ length: YEARS_PER_PAGE }, (_, index) =>
-          createPeriodCell(set(month, { year: firstYear + index }), 'yyyy', 'months'),
+          createPeriodCell(set(month, { year: firstYear + index }), 'months'),
         ),
       };
     }
     if (mode === 'months') {
       const cells = Array.from({ length: 12 }, (_, index) =>
-        createPeriodCell(set(month, { month: index }), 'MMMM', 'days'),
+        createPeriodCell(set(month, { month: index }), 'days'),
       );
-      return { title: String(year), stepLabel: 'year', stepMonthCount: 12, columnCount: 3, cells };
+      return { title: formatYear(month), stepMonthCount: 12, columnCount: 3, cells };
     }
+    const leadingDayCount = (month.getDay() - firstWeekday + 7) % 7;
     const cells = [
-      ...Array.from({ length: getISODay(month) - 1 }, () => null),
+      ...Array.from({ length: leadingDayCount }, () => null),
       ...Array.from({ length: getDaysInMonth(month) }, (_, index) => createDayCell(index)),
     ];
     return {
       title: formatMonth(month),
-      stepLabel: 'month',
       stepMonthCount: 1,
       columnCount: 7,
+      columnLabels: Array.from({ length: 7 }, (_, index) =>
+        formatWeekdayInitial(addDays(month, index - leadingDayCount)),
+      ),
       cells,
     };
   }
 
-  const { title, stepLabel, stepMonthCount, columnCount, cells } = createPage();
+  const { title, stepMonthCount, columnCount, columnLabels = [], cells } = createPage();
   return (
     <View className="px-3">
       <View className="flex-row items-center">
         <Touchable
-          aria-label={`${title}, ${mode === 'days' ? 'choose year' : 'show days'}`}
+          aria-label={t(mode === 'days' ? 'calendar.chooseYear' : 'calendar.showDays', {
+            period: title,
+          })}
           onPress={() => setMode(mode === 'days' ? 'years' : 'days')}
           className="min-h-11 flex-1 flex-row items-center gap-1 px-3"
         >
@@ -115,16 +126,12 @@ export function Calendar({ selectedRange, onSelectDate }: CalendarProps): ReactE
             key={direction}
             variant="plain"
             icon={direction < 0 ? 'chevron-left' : 'chevron-right'}
-            label={`${direction < 0 ? 'Previous' : 'Next'} ${stepLabel}`}
+            label={direction < 0 ? t(`calendar.previous.${mode}`) : t(`calendar.next.${mode}`)}
             onPress={() => setMonth(addMonths(month, direction * stepMonthCount))}
           />
         ))}
       </View>
-      <CalendarGrid
-        cells={cells}
-        columnCount={columnCount}
-        columnLabels={mode === 'days' ? WEEKDAY_LABELS : []}
-      />
+      <CalendarGrid cells={cells} columnCount={columnCount} columnLabels={columnLabels} />
     </View>
   );
 }

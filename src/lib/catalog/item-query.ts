@@ -1,3 +1,4 @@
+import type { Language } from '../language';
 import type { PaperSort } from './papers/paper-order';
 
 export type SearchFilter = 'photos' | 'videos' | 'documents' | 'audio' | 'favorites';
@@ -17,6 +18,8 @@ export type ItemQuery =
       readonly text: string;
       readonly filters: readonly SearchFilter[];
       readonly dateRange: DateRange | null;
+      /** Dates and countries in `text` are understood in this language, as well as in English. */
+      readonly language?: Language;
     }
   | { readonly type: 'papers'; readonly sort: PaperSort }
   | { readonly type: 'favorites' }

@@ -1,10 +1,9 @@
-import { getCountryName, getSurroundingCells, type Town } from './town-list';
+import { getSurroundingCells, type Town } from './town-list';
 
 export interface Place {
   readonly town: string;
   /** The largest town whose area covers the position: New York City for Manhattan. Else `town`. */
   readonly city: string;
-  readonly country: string;
   readonly countryCode: string;
   /** The position is well outside `town`. */
   readonly isNearby: boolean;
@@ -47,7 +46,6 @@ function findTown(latitude: number, longitude: number): Place | null {
   return {
     town: town.name,
     city: (city ?? town).name,
-    country: getCountryName(town.countryCode),
     countryCode: town.countryCode,
     isNearby: bestScore > NEARBY_DISTANCE_KM,
   };

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import places from '../../../assets/places.json';
+import type { Language } from '../language';
 
 // `places.bands` has one string per degree of latitude, with one cell per degree of longitude.
 // Only the cells around a photo are parsed, so the list costs nothing until it is used.
@@ -15,6 +16,7 @@ export interface Town {
 
 const PEOPLE_PER_SQUARE_KM = 4000;
 const COLUMN_COUNT = 360;
+/** In English by code, and by `<code>:<language>` where a language has another name. */
 const COUNTRY_NAMES: Readonly<Record<string, string>> = places.countries;
 
 function parseCell(cellIndex: number): Town[] {
@@ -55,6 +57,8 @@ export function getSurroundingCells(latitude: number, longitude: number): (reado
   );
 }
 
-export function getCountryName(countryCode: string): string {
-  return COUNTRY_NAMES[countryCode]!;
+export function getCountryName(countryCode: string, language: Language): string {
+  const englishName = COUNTRY_NAMES[countryCode]!;
+  if (language === 'en') return englishName;
+  return COUNTRY_NAMES[`${countryCode}:${language}`] ?? englishName;
 }

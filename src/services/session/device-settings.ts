@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { COLUMN_STEPS, DEFAULT_COLUMN_COUNT } from '../../lib/catalog/column-steps';
 import { PAPER_SORTS } from '../../lib/catalog/papers/paper-order';
+import { LANGUAGES } from '../../lib/language';
 import { ERASE_REASONS } from '../../lib/vault';
 import type { SettingsStore } from '../../ports/settings-store';
 import type { StorageLocation } from '../../ports/volume-monitor';
@@ -74,6 +75,11 @@ export type EraseRecord = Readonly<z.infer<typeof eraseRecordSchema>>;
 const settingsSchema = z.object({
   lockTimeoutSec: z.literal(LOCK_TIMEOUTS_SEC).catch(300),
   appearance: z.enum(APPEARANCES).catch('system'),
+  /** `systemTag` is the system's first language tag at the time of the choice. */
+  languageOverride: z
+    .object({ language: z.enum(LANGUAGES), systemTag: z.string().optional() })
+    .nullable()
+    .catch(null),
   gridColumnCount: z.literal(COLUMN_STEPS).catch(DEFAULT_COLUMN_COUNT),
   paperSort: z.enum(PAPER_SORTS).catch('date'),
   opensOnPapers: z.boolean().catch(false),

@@ -1,3 +1,4 @@
+import type { Language } from '../../language';
 import { createCachedPlaceFinder } from '../../places/find-place';
 import { repeatInSlices } from '../../time-slices';
 import { compareItems, findSortedIndex, type Item, type VaultIndex } from '../../vault';
@@ -24,6 +25,8 @@ export class ItemSearch {
   private readonly findPlace = createCachedPlaceFinder();
   private collectionTexts: Map<string | null, string>;
   private personTexts: Map<string, string>;
+  /** Of the country names in the blocks. */
+  private language: Language = 'en';
   /** After an edit, the latest query runs on the replaced blocks only. */
   private latestResults: QueryResults | null = null;
 
@@ -38,7 +41,8 @@ export class ItemSearch {
   }
 
   /** Folds texts between frames, ahead of the first keystroke. `findItems` folds what remains. */
-  buildBlocks(signal: AbortSignal): Promise<void> {
+  buildBlocks(signal: AbortSignal, language?: Language): Promise<void> {
+    this.setLanguage(language);
     return repeatInSlices(this.blocks.length, signal, (blockIndex) => {
       this.updateNames();
       this.blocks[blockIndex]?.loadLines();
@@ -69,6 +73,7 @@ export class ItemSearch {
   }
 
   findItems(query: SearchQuery): readonly Item[] {
+    this.setLanguage(query.language);
     this.updateNames();
     const { byBlock, ...papers } = this.getResults(query);
     const criteria = createSearchCriteria(query, () => getYears(this.items));
@@ -97,6 +102,12 @@ export class ItemSearch {
     return this.latestResults;
   }
 
+  private setLanguage(language: Language = 'en'): void {
+    if (language === this.language) return;
+    this.language = language;
+    this.blocks = this.createBlocks(this.items);
+  }
+
   /** Replaces the blocks whose folder, album or person names have changed. */
   private updateNames(): void {
     const { vaultIndex: previousIndex, collectionTexts, personTexts } = this;
@@ -119,8 +130,8 @@ export class ItemSearch {
   }
 
   private readonly getItemText = (item: Item): string => {
-    const { collectionTexts, personTexts, findPlace } = this;
-    return getItemText(item, { collectionTexts, personTexts, findPlace });
+    const { collectionTexts, personTexts, findPlace, language } = this;
+    return getItemText(item, { collectionTexts, personTexts, findPlace, language });
   };
 
   /** Splits evenly, so that repeated insertions do not leave many tiny blocks. */

@@ -1,9 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
+import type { Language } from '../../language';
 import type { Item, ItemKind } from '../../vault';
 import type { ItemQuery, SearchFilter } from '../item-query';
 import { isPaper } from '../papers/paper-type';
 import type { TimeInterval } from '../time-interval';
+import { translateDateText } from './date-words';
 import { foldText } from './fold-text';
 import { parseTypedIntervals } from './typed-date';
 
@@ -22,8 +24,8 @@ export interface SearchCriteria {
   readonly matchesFilters: ((item: Item) => boolean) | null;
 }
 
-/** "From 7 January 2020 to 8 March 2023" */
-const MAX_DATE_WORD_COUNT = 8;
+/** "Desde el 7 de enero de 2020 hasta el 8 de marzo de 2023" */
+const MAX_DATE_WORD_COUNT = 14;
 
 const FILTER_BY_KIND: Readonly<Partial<Record<ItemKind, SearchFilter>>> = {
   photo: 'photos',
@@ -37,10 +39,17 @@ export function listSearchWords(text: string): string[] {
 }
 
 /** The longest date or range of dates at the start of `words`, or else the first word. */
-function parseTerm(words: readonly string[], getYears: () => readonly number[]): SearchTerm {
+function parseTerm(
+  words: readonly string[],
+  language: Language,
+  getYears: () => readonly number[],
+): SearchTerm {
   for (let wordCount = Math.min(words.length, MAX_DATE_WORD_COUNT); wordCount > 0; wordCount--) {
     const dateWords = words.slice(0, wordCount);
-    const intervals = parseTypedIntervals(dateWords.join(' '), getYears);
+    const intervals = parseTypedIntervals(
+      translateDateText(dateWords.join(' '), language),
+      getYears,
+    );
     if (intervals) return { words: dateWords, intervals };
   }
   return { words: words.slice(0, 1), intervals: [] };
@@ -60,7 +69,7 @@ function createFilterPredicate(filters: readonly SearchFilter[]): SearchCriteria
 
 /** `getYears` gives the years to which a date without a year applies. */
 export function createSearchCriteria(
-  { text, filters, dateRange }: SearchQuery,
+  { text, filters, dateRange, language = 'en' }: SearchQuery,
   getYears: () => readonly number[],
 ): SearchCriteria {
   const words = listSearchWords(text);
@@ -71,7 +80,7 @@ export function createSearchCriteria(
     terms.push({ words: null, intervals: [{ startMs, endMs }] });
   }
   while (words.length > 0) {
-    const term = parseTerm(words, getYears);
+    const term = parseTerm(words, language, getYears);
     terms.push(term);
     words.splice(0, term.words!.length);
   }

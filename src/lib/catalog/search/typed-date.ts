@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import { getDayInterval, getMonthInterval, type TimeInterval } from '../time-interval';
+import { ENGLISH_MONTH_NAMES, findMonthIndex } from './date-words';
 
 /** An absent field matches any value. `month` starts at 1. */
 interface DateFields {
@@ -21,11 +22,6 @@ interface DateToken {
   readonly value: number;
 }
 
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
-const MIN_MONTH_PREFIX_LENGTH = 3;
 const LEAP_YEAR = 2000;
 const RANGE_PREFIX_PATTERN = /^(from|between) /;
 const RANGE_SEPARATOR_PATTERN = / (to|until|till|through) | ?(-|\u2014|\.\.) ?/g;
@@ -56,9 +52,12 @@ const FIELD_ORDERS: Readonly<Record<string, (keyof DateFields)[][]>> = {
 function parseToken(text: string): DateToken | null {
   if (/^[12]\d{3}$/.test(text)) return { type: 'year', value: Number(text) };
   if (/^\d\d?(st|nd|rd|th)?$/.test(text)) return { type: 'number', value: parseInt(text, 10) };
-  if (text.length < MIN_MONTH_PREFIX_LENGTH) return null;
-  const monthIndex = MONTH_NAMES.findIndex((name) => name.startsWith(text));
+  const monthIndex = findMonthIndex(ENGLISH_MONTH_NAMES, text);
   return monthIndex < 0 ? null : { type: 'name', value: monthIndex + 1 };
+}
+
+function isExistingDate({ year = LEAP_YEAR, month = 1, day = 1 }: TypedDate): boolean {
+  return isExists(year, month - 1, day);
 }
 
 /** Every valid reading of the whole of `text` as a date. */
@@ -74,7 +73,7 @@ function parseDates(text: string): TypedDate[] {
       ...Object.fromEntries(fields.map((field, index) => [field, tokens[index]!.value])),
       isDayFirst: fieldOrders.length > 1 ? fields[0] === 'day' : undefined,
     }))
-    .filter(({ year = LEAP_YEAR, month = 1, day = 1 }) => isExists(year, month - 1, day));
+    .filter(isExistingDate);
 }
 
 function isRangeYear({ year = LEAP_YEAR }: TypedDate): boolean {
@@ -83,6 +82,14 @@ function isRangeYear({ year = LEAP_YEAR }: TypedDate): boolean {
 
 function parseRange(firstText: string, lastText: string): TypedRange[] {
   const firstToken = parseToken(firstText);
+  const lastToken = parseToken(lastText);
+  // "January 7 to 9"
+  if (lastToken?.type === 'number' && /[a-z]{3}/.test(firstText)) {
+    return parseDates(firstText)
+      .filter(({ day = Infinity }) => day < lastToken.value)
+      .map((first): TypedRange => [first, { ...first, day: lastToken.value }])
+      .filter((range) => range.every(isExistingDate));
+  }
   return parseDates(lastText).flatMap((last) => {
     // "7 to 9 January"
     const sharesMonth = firstToken?.type === 'number' && last.day !== undefined;
@@ -96,7 +103,8 @@ function parseRange(firstText: string, lastText: string): TypedRange[] {
 
 function parseRanges(foldedText: string): TypedRange[] {
   // Alone, an abbreviation is more probably the start of another word.
-  if (parseToken(foldedText)?.type === 'name' && !MONTH_NAMES.includes(foldedText)) return [];
+  if (parseToken(foldedText)?.type === 'name' && !ENGLISH_MONTH_NAMES.includes(foldedText))
+    return [];
   const dates = parseDates(foldedText);
   if (dates.length > 0) return dates.map((date) => [date, date]);
   const text = foldedText.replace(/^(between .+) and /, '$1 to ').replace(RANGE_PREFIX_PATTERN, '');

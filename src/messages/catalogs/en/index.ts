@@ -1,5 +1,6 @@
 import { albums } from './albums';
 import { backup } from './backup';
+import { calendar } from './calendar';
 import { capture } from './capture';
 import { check } from './check';
 import { common } from './common';
@@ -13,9 +14,11 @@ import { exporting } from './exporting';
 import { gallery } from './gallery';
 import { importing } from './importing';
 import { items } from './items';
+import { language } from './language';
 import { operations } from './operations';
 import { papers } from './papers';
 import { people } from './people';
+import { places } from './places';
 import { scan } from './scan';
 import { search } from './search';
 import { settings } from './settings';
@@ -29,6 +32,7 @@ import { viewer } from './viewer';
 export const ENGLISH_CATALOG = {
   albums,
   backup,
+  calendar,
   capture,
   check,
   common,
@@ -42,9 +46,11 @@ export const ENGLISH_CATALOG = {
   gallery,
   importing,
   items,
+  language,
   operations,
   papers,
   people,
+  places,
   scan,
   search,
   settings,

@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'de', 'es', 'fr', 'pt-BR', 'ja'] as const;
+
+export type Language = (typeof LANGUAGES)[number];

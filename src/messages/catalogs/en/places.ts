@@ -1,0 +1,4 @@
+export const places = {
+  townAndCountry: '{{town}}, {{country}}',
+  near: 'Near {{place}}',
+} as const;

@@ -1,0 +1,8 @@
+import { LANGUAGES, type Language } from '../../lib/language';
+
+export const CATALOG_LOADERS: Partial<Record<Language, () => Promise<{ default: object }>>> = {};
+
+/** The languages that the app offers. */
+export const TRANSLATED_LANGUAGES = LANGUAGES.filter(
+  (language) => language === 'en' || language in CATALOG_LOADERS,
+);
