@@ -59,7 +59,11 @@ const TECHNICAL_CONTEXTS = [
   'Property[key.name=/class|route/i] *',
   'PropertyDefinition[key.name="name"] > *',
   'BinaryExpression[operator=/^[!=]==$/] > *',
-  'CallExpression[callee.object.name="navigation"] > Literal',
+  'CallExpression[callee.object.name=/^(navigation|StackActions)$/] > Literal',
+  'CallExpression[callee.name="useRequiredContext"] > Literal',
+  'CallExpression[callee.name="t"] > TemplateLiteral > *',
+  'CallExpression[callee.property.name="runOperation"] > ObjectExpression > Property > Literal',
+  'MemberExpression > TemplateLiteral.property > *',
   'NewExpression[callee.name=/^(Range|Type)?Error$/] *',
 ].join();
 const TEXT_PROPERTY = '/^(description|footer|placeholder)$|(label|message|title)$/i';
@@ -69,7 +73,7 @@ const TEXT_RESTRICTIONS = [
     `Literal[value=/^[A-Z][a-z]|[A-Za-z] [a-z]+([ .,?]|$)/]:not(${TECHNICAL_CONTEXTS})`,
     `TemplateElement[value.cooked=/[A-Z][a-z]| [a-z]+([ .,?]|$)|^[a-z]+ /]:not(${TECHNICAL_CONTEXTS})`,
     `JSXAttribute[name.name=${TEXT_PROPERTY}] > Literal[value=/[a-z]/i]`,
-    `Property[key.name=${TEXT_PROPERTY}] > Literal.value[value=/[a-z]/i]`,
+    `Property[key.name=${TEXT_PROPERTY}] > Literal.value[value=/[a-z]/i]:not(${TECHNICAL_CONTEXTS})`,
   ].map((selector) => ({ selector, message: 'Move text for users into messages/catalogs/en.' })),
   {
     selector: 'CallExpression[callee.name="t"]:not(:function *)',
@@ -103,7 +107,7 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'react-hooks/rules-of-hooks': 'error',
-      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/exhaustive-deps': ['error', { additionalHooks: 'useLocalizedMemo' }],
     },
   },
   {

@@ -1,17 +1,7 @@
 import type { Locale as DateLocale } from 'date-fns';
 import type { Language } from '../lib/language';
 import { createStore } from '../services/store';
-
-/** Patterns of date-fns. */
-export interface DatePatterns {
-  readonly date: string;
-  readonly shortDate: string;
-  readonly dayAndMonth: string;
-  readonly month: string;
-  readonly year: string;
-  readonly dateTime24Hour: string;
-  readonly dateTime12Hour: string;
-}
+import { ENGLISH_DATE_PATTERNS, type DatePatterns } from './catalogs/date-patterns';
 
 /** Everything that `t` and the functions of format.ts need for one language and region. */
 export interface Locale {
@@ -34,15 +24,7 @@ export const ENGLISH_LOCALE: Locale = {
   firstWeekday: 1,
   uses24HourClock: true,
   byteSymbol: 'B',
-  datePatterns: {
-    date: 'd MMMM yyyy',
-    shortDate: 'd MMM yyyy',
-    dayAndMonth: 'd MMMM',
-    month: 'MMMM yyyy',
-    year: 'yyyy',
-    dateTime24Hour: 'd MMMM yyyy, HH:mm',
-    dateTime12Hour: 'd MMMM yyyy, h:mm aaa',
-  },
+  datePatterns: ENGLISH_DATE_PATTERNS,
 };
 
 /** Only the app sets it, so the CLI is English on every system. */

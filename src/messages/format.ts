@@ -3,7 +3,8 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 import prettyBytes from 'pretty-bytes';
 import type { DateRange } from '../lib/catalog/item-query';
-import { activeLocale, defineLocaleState, type DatePatterns } from './active-locale';
+import { activeLocale, defineLocaleState } from './active-locale';
+import type { DatePatterns } from './catalogs/date-patterns';
 
 // On Hermes, each use of `Intl` is a call into Java, so the frequent cases avoid it.
 const getNumberFormat = defineLocaleState(({ languageTag }) => new Intl.NumberFormat(languageTag));

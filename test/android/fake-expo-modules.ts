@@ -25,6 +25,13 @@ export const fakeExpoModules = {
     hasHardwareAsync: async () => true,
     getEnrolledLevelAsync: async () => BIOMETRIC_STRONG_LEVEL,
   },
+  ExpoLocalization: {
+    getLocales: () => phone.languageTags.map((languageTag) => ({ languageTag })),
+    // Java's Calendar.MONDAY.
+    getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
+    addListener: (_name: string, listener: () => void) =>
+      phone.addListener('configuration', listener),
+  },
   ExpoScreenOrientation: { lockAsync: async () => undefined },
   ExpoSecureStore: {
     async setValueWithKeyAsync(value: string, key: string, options = {}) {

@@ -7,7 +7,7 @@ import { FakeVaultNative } from './fake-vault-native';
 class FakePhone {
   readonly native = new FakeVaultNative();
   readonly fileIntents = new FakeFileIntents();
-  /** `appState` and `share`. */
+  /** `appState`, `share` and `configuration`. */
   readonly events = new EventEmitter().setMaxListeners(0);
   /** The next answers of the system's pickers. Null and empty mean cancelled. */
   pickedTreeUri: string | null = this.native.drive.treeUri;
@@ -18,6 +18,12 @@ class FakePhone {
   promptError: string | null = null;
   /** What ML Kit finds in every image, in pixels. */
   faceFrames: Record<'origin' | 'size', { x: number; y: number }>[] = [];
+  languageTags = ['en-GB'];
+
+  setLanguages(languageTags: string[]) {
+    this.languageTags = languageTags;
+    this.events.emit('configuration');
+  }
 
   setAppState(state: 'active' | 'background') {
     this.events.emit('appState', state);
@@ -34,7 +40,7 @@ class FakePhone {
     this.events.emit('share');
   }
 
-  addListener(eventName: 'appState' | 'share', listener: (value: never) => void) {
+  addListener(eventName: 'appState' | 'share' | 'configuration', listener: (value: never) => void) {
     const callListener = (value: unknown) => listener(value as never);
     this.events.on(eventName, callListener);
     return { remove: () => void this.events.off(eventName, callListener) };

@@ -58,6 +58,18 @@ jest.mock('expo-screen-orientation', () => ({
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => mockModules.ExpoSecureStore);
 
+// Only the native half, so that the library's hooks run.
+jest.mock('expo-localization/build/ExpoLocalization', () => {
+  const { ExpoLocalization } = mockModules;
+  const addListener = ExpoLocalization.addListener.bind(null, 'change');
+  return {
+    ...ExpoLocalization,
+    addLocaleListener: addListener,
+    addCalendarListener: addListener,
+    removeSubscription: (subscription: { remove(): void }) => subscription.remove(),
+  };
+});
+
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
   hasHardwareAsync: jest.fn(mockModules.ExpoLocalAuthentication.hasHardwareAsync),

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import type { Element } from '@xmldom/xmldom';
 
+import { LANGUAGES } from '../../src/lib/language';
 import {
   listLinkedLibraries,
   prebuildProjectCopy,
@@ -83,6 +84,18 @@ export const runCheck: NativeCheck = async ({ runTest }) => {
     const application = findElements(mainManifest.root, /^application$/)[0]!;
     assert.equal(application.getAttribute('android:supportsRtl'), 'false');
     assert.match(application.getAttribute('tools:replace')!, /android:supportsRtl/);
+  });
+
+  await runTest('Android offers each language, and a change keeps the activity', () => {
+    const application = findElements(mainManifest.root, /^application$/)[0]!;
+    const resourcePath = application.getAttribute('android:localeConfig')?.slice(1);
+    const config = readXml(path.join(androidDirectory, `app/src/main/res/${resourcePath}.xml`));
+    assert.deepEqual(findElements(config, /^locale$/).map(getName), LANGUAGES);
+    const activity = findElements(application, /^activity$/)[0]!;
+    const handledChanges = activity.getAttribute('android:configChanges')!.split('|');
+    for (const change of ['locale', 'layoutDirection']) {
+      assert.ok(handledChanges.includes(change), `configChanges lacks ${change}`);
+    }
   });
 
   await runTest('backup and device transfer are off', () => {

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createErrorRecorder } from '../../lib/error-log';
 import { MIN_PASSWORD_LENGTH } from '../../lib/vault';
-import { estimatePasswordScore } from '../../services/password-strength';
+import { estimatePasswordStrength, type PasswordStrength } from '../../services/password-strength';
 import { FieldError } from './FieldError';
 import { Text } from '../primitives/Text';
 import { t } from '../../messages/translate';
@@ -24,15 +24,15 @@ interface StrengthMeterProps {
 }
 
 export function StrengthMeter({ password, errorMessage }: StrengthMeterProps): ReactElement {
-  const [lastScore, setLastScore] = useState(-1);
+  const [lastStrength, setLastStrength] = useState<PasswordStrength | null>(null);
 
   useEffect(() => {
     if (password === '') return;
     let isCurrent = true;
     const timer = setTimeout(() => {
-      void estimatePasswordScore(password)
-        .catch(createErrorRecorder('estimatePasswordScore'))
-        .then((score) => isCurrent && setLastScore(score ?? -1));
+      void estimatePasswordStrength(password)
+        .catch(createErrorRecorder('estimatePasswordStrength'))
+        .then((strength) => isCurrent && setLastStrength(strength ?? null));
     }, DEBOUNCE_MS);
     return () => {
       isCurrent = false;
@@ -40,7 +40,8 @@ export function StrengthMeter({ password, errorMessage }: StrengthMeterProps): R
     };
   }, [password]);
 
-  const score = password === '' ? -1 : lastScore;
+  const strength = password === '' ? null : lastStrength;
+  const score: number = strength?.score ?? -1;
   const level = LEVELS[score];
   return (
     <View className="gap-1.5">
@@ -57,7 +58,9 @@ export function StrengthMeter({ password, errorMessage }: StrengthMeterProps): R
           <FieldError message={errorMessage} />
         ) : (
           <Text variant="footnote" tone="secondary">
-            {t('controls.password.minLength', { count: MIN_PASSWORD_LENGTH })}
+            {strength?.weakness
+              ? t(`passwordAdvice.${strength.weakness}`)
+              : t('controls.password.minLength', { count: MIN_PASSWORD_LENGTH })}
           </Text>
         )}
         {level && (

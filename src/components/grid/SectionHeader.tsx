@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks/app/use-locale';
 import type { Section } from '../../lib/catalog/sections';
 import { t } from '../../messages/translate';
 import type { Item } from '../../lib/vault';
@@ -23,6 +24,7 @@ interface SectionHeaderProps {
 }
 
 export const SectionHeader = memo(function SectionHeader(props: SectionHeaderProps): ReactElement {
+  useLocale();
   const { items, section, grouping, top, selectedIds, onToggleItems } = props;
   const title = grouping.getTitle(section);
   const itemCount = section.endIndex - section.startIndex;

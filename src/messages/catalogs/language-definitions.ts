@@ -1,6 +1,7 @@
 import type { Locale as DateLocale } from 'date-fns';
 import type { Language } from '../../lib/language';
-import { ENGLISH_LOCALE, type DatePatterns } from '../active-locale';
+import { ENGLISH_LOCALE } from '../active-locale';
+import { ENGLISH_DATE_PATTERNS, type DatePatterns } from './date-patterns';
 
 interface LanguageDefinition {
   /** In the language itself. */
@@ -17,7 +18,7 @@ function createDatePatterns(
   patterns: Pick<DatePatterns, 'date'> & Partial<DatePatterns>,
 ): DatePatterns {
   return {
-    ...ENGLISH_LOCALE.datePatterns,
+    ...ENGLISH_DATE_PATTERNS,
     dateTime24Hour: `${patterns.date}, HH:mm`,
     dateTime12Hour: `${patterns.date}, h:mm a`,
     ...patterns,

@@ -41,7 +41,8 @@ export function RecorderScreen({ route }: VaultScreenProps<'Recorder'>): ReactEl
 
   async function recordAudio(): Promise<void> {
     if (captureRef.current) return;
-    const target = { kind: 'audio', folderId, tracedItemId: null } as const;
+    const namePrefix = t('defaultNames.audio');
+    const target = { kind: 'audio', folderId, tracedItemId: null, namePrefix } as const;
     const { stopRecording, result } = startRecording(
       platform,
       session,

@@ -3,6 +3,7 @@ import { playHaptic } from '../../hooks/feedback/haptics';
 import { useActivity } from '../../hooks/session/use-activity';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
+import { t } from '../../messages/translate';
 import type { CameraHandle, CameraPreviewProps } from '../../ports/camera-preview';
 import type { CaptureResult, CaptureTarget } from '../../services/capture/capture';
 import { capturePhoto } from '../../services/capture/save-capture';
@@ -56,13 +57,21 @@ export function useShutter(target: CaptureTarget): Shutter {
   }
 
   function startCapture(camera: CameraHandle, mode: CameraMode): Promise<CaptureResult> {
+    const namedTarget = { ...target, namePrefix: t(`defaultNames.${mode}`) };
     if (mode === 'photo') {
-      return capturePhoto(platform, session, target, () => occupyCamera(mode, camera.takePhoto()));
+      return capturePhoto(platform, session, namedTarget, () =>
+        occupyCamera(mode, camera.takePhoto()),
+      );
     }
-    const recording = startRecording(platform, session, { ...target, kind: mode }, (stopSignal) => {
-      stopSignal.addEventListener('abort', () => camera.stopRecording());
-      return camera.recordVideo();
-    });
+    const recording = startRecording(
+      platform,
+      session,
+      { ...namedTarget, kind: mode },
+      (stopSignal) => {
+        stopSignal.addEventListener('abort', () => camera.stopRecording());
+        return camera.recordVideo();
+      },
+    );
     recordingRef.current = recording;
     void occupyCamera(mode, recording.delivery);
     return recording.result;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SelectionBadge } from '../../components/grid/SelectionBadge';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
+import { useLocale } from '../../hooks/app/use-locale';
 import { useSession } from '../../hooks/session/use-session';
 import { createLineFinder, type MatchingLine } from '../../lib/reading/line-finder';
 import type { Item } from '../../lib/vault';
@@ -25,6 +26,7 @@ interface PaperMatchRowProps {
 
 /** Reads the item's text once, so its key must change with the item's pack. */
 export const PaperMatchRow = memo(function PaperMatchRow(props: PaperMatchRowProps): ReactElement {
+  useLocale();
   const { item, words, isSelected, onPress, onLongPress } = props;
   const { vault } = useSession();
   const { value: findLine } = useLoadedValue(async (signal) =>

@@ -1,10 +1,11 @@
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
 import { Icon } from '../../components/primitives/Icon';
 import { IconButton } from '../../components/controls/IconButton';
 import { PrivateTextInput } from '../../components/forms/PrivateTextInput';
 import { Screen } from '../../components/layout/Screen';
+import { useLocale } from '../../hooks/app/use-locale';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
@@ -32,6 +33,7 @@ function isEmptyQuery({ text, filters, dateRange }: SearchQuery): boolean {
 
 export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>): ReactElement {
   const session = useSession();
+  const { language } = useLocale();
   const loadState = useLoadState();
   const { showSheet } = useSheets();
   const { showError } = useToast();
@@ -39,16 +41,18 @@ export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>):
     ...EMPTY_QUERY,
     filters: params ? [params.filter] : [],
   });
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useDeferredValue(
+    useMemo(() => ({ ...query, language }), [language, query]),
+  );
   const { text, filters, dateRange } = query;
   const updateQuery = (patch: Partial<SearchQuery>): void =>
     setQuery((currentQuery) => ({ ...currentQuery, ...patch }));
 
   useEffect(() => {
     if (loadState !== 'loaded') return;
-    getCatalog(session).getItemSearch().buildBlocks(session.signal).catch(showError);
+    getCatalog(session).getItemSearch().buildBlocks(session.signal, language).catch(showError);
     getPaperSearch(session).startLoading();
-  }, [loadState, session, showError]);
+  }, [language, loadState, session, showError]);
 
   function toggleFilter(filter: SearchFilter): void {
     const otherFilters = filters.filter((otherFilter) => otherFilter !== filter);

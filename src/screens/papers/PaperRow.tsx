@@ -5,6 +5,7 @@ import { SelectionBadge } from '../../components/grid/SelectionBadge';
 import { Text } from '../../components/primitives/Text';
 import type { Tone } from '../../components/primitives/tone';
 import { Touchable } from '../../components/primitives/Touchable';
+import { useLocale } from '../../hooks/app/use-locale';
 import { EXPIRY_NOTICE_DAYS, getDaysUntilExpiry } from '../../lib/catalog/papers/expiry';
 import type { Item } from '../../lib/vault';
 import { joinPhrases } from '../../messages/list-messages';
@@ -28,6 +29,7 @@ interface PaperRowProps {
 }
 
 export const PaperRow = memo(function PaperRow(props: PaperRowProps): ReactElement {
+  useLocale();
   const { item, isSelected, onPress, onLongPress, onOpenMenu } = props;
   const { name, caption, expiresOn } = item;
   const now = new Date();

@@ -17,6 +17,7 @@ import {
 } from 'react';
 import { OverlayHost } from '../../components/feedback/OverlayHost';
 import { ThemeScope } from '../../components/primitives/ThemeScope';
+import { useLocale } from '../../hooks/app/use-locale';
 import { useStore } from '../../hooks/app/use-store';
 import { ScreenActiveContext } from '../../hooks/navigation/use-is-screen-active';
 import { SessionContext } from '../../hooks/session/use-session';
@@ -37,10 +38,17 @@ const Stack = createNativeStackNavigator<VaultRouteParams>();
 
 const INITIAL_ROUTE = 'Gallery';
 
-const ROUTES = FEATURES.flatMap(({ routes }) => Object.entries(routes)) as [
-  RouteName,
-  ComponentType,
-][];
+/** A new language renders the screen again. Mounting it again would discard its state. */
+function withLocale(Screen: ComponentType): ComponentType {
+  return function LocalizedScreen(props) {
+    useLocale();
+    return <Screen {...props} />;
+  };
+}
+
+const ROUTES = FEATURES.flatMap(({ routes }) => Object.entries(routes)).map(
+  ([name, Screen]) => [name as RouteName, withLocale(Screen as ComponentType)] as const,
+);
 
 const DARK_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'Viewer',

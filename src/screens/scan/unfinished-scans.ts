@@ -61,7 +61,9 @@ export function useStartScan(folderId: string | null): () => void {
       actions: [
         ...drafts.map((draft) => ({
           icon: 'file-text' as const,
-          label: t('scan.drafts.continue', { name: isolateName(getDraftName(draft)) }),
+          label: t('scan.drafts.continue', {
+            name: isolateName(getDraftName(draft, t('defaultNames.scan'))),
+          }),
           description: t('common.pageCount', { count: draft.pages.length }),
           onPress: () => openDraft(draft.id),
         })),

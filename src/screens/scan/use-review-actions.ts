@@ -121,7 +121,7 @@ export function useReviewActions(
     },
     showMenu: (onRetake) =>
       showActions({
-        title: getDraftName(draft),
+        title: getDraftName(draft, t('defaultNames.scan')),
         actions: [
           { icon: 'camera', label: t('scan.review.retake'), onPress: onRetake },
           {
@@ -137,7 +137,7 @@ export function useReviewActions(
         title: t('scan.review.savePdf'),
         message: destinationText,
         label: t('common.name'),
-        initialValue: getDraftName(draft),
+        initialValue: getDraftName(draft, t('defaultNames.scan')),
         submitLabel: t('common.save'),
         onSubmit: submitName,
       }),

@@ -19,22 +19,24 @@ const captureSchema = z.object({
   folderId: z.string().nullable(),
   tracedItemId: z.string().nullable(),
   capturedAt: z.string(),
+  /** The word for `kind` in the app's language. */
+  namePrefix: z.string().optional(),
   /** Set until the recorder has finished its file. */
   isInterrupted: z.boolean().optional(),
 });
 
-/** Holds ids and a time only, because it is stored unencrypted beside a retained recording. */
+/** Holds nothing from the vault but ids, because it is stored unencrypted beside a retained recording. */
 export type Capture = Readonly<z.infer<typeof captureSchema>>;
 
-export type CaptureTarget = Pick<Capture, 'folderId' | 'tracedItemId'>;
+export type CaptureTarget = Pick<Capture, 'folderId' | 'tracedItemId' | 'namePrefix'>;
 
 export type CaptureResult =
   | { readonly status: 'stored'; readonly itemId: string }
   /** Kept on the phone because of `cause`; `recoverCaptures` moves it to the drive. */
   | { readonly status: 'deferred'; readonly cause: unknown };
 
-/** Stored in item names, so they are data rather than messages. */
-const NAME_PREFIXES: Record<CaptureKind, string> = {
+/** For a capture that an earlier release left on the phone. */
+const DEFAULT_NAME_PREFIXES: Record<CaptureKind, string> = {
   photo: 'Photo',
   video: 'Video',
   audio: 'Recording',
@@ -51,9 +53,9 @@ export function createCapture(vault: Vault, kind: CaptureKind, target: CaptureTa
 }
 
 /** For example `Photo 2026-03-14 09.26.53`, without an extension. */
-export function getCaptureName({ kind, capturedAt }: Capture): string {
+export function getCaptureName({ kind, capturedAt, namePrefix }: Capture): string {
   const time = capturedAt.slice(11, 19).replaceAll(':', '.');
-  return `${NAME_PREFIXES[kind]} ${capturedAt.slice(0, 10)} ${time}`;
+  return `${namePrefix ?? DEFAULT_NAME_PREFIXES[kind]} ${capturedAt.slice(0, 10)} ${time}`;
 }
 
 /** Null if `metadata` is not a serialized `Capture`. */

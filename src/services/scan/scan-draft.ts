@@ -37,9 +37,11 @@ export function createDraft(id: string, folderId: string | null): ScanDraft {
   return { id, folderId, createdAt, name: null, pages: [] };
 }
 
-/** For example `Scan 2026-03-14 09.26`. It becomes an item's name, so it is data, not a message. */
-export function getDraftName({ name, createdAt }: ScanDraft): string {
-  return name ?? `Scan ${createdAt.slice(0, 10)} ${createdAt.slice(11, 16).replace(':', '.')}`;
+/** For example `Scan 2026-03-14 09.26`. A draft that is being saved has its own name. */
+export function getDraftName({ name, createdAt }: ScanDraft, namePrefix = 'Scan'): string {
+  return (
+    name ?? `${namePrefix} ${createdAt.slice(0, 10)} ${createdAt.slice(11, 16).replace(':', '.')}`
+  );
 }
 
 /** Changes with everything that affects how the page looks. */

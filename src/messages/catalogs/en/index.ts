@@ -5,6 +5,7 @@ import { capture } from './capture';
 import { check } from './check';
 import { common } from './common';
 import { controls } from './controls';
+import { defaultNames } from './default-names';
 import { driveTest } from './drive-test';
 import { duplicates } from './duplicates';
 import { enhance } from './enhance';
@@ -17,6 +18,7 @@ import { items } from './items';
 import { language } from './language';
 import { operations } from './operations';
 import { papers } from './papers';
+import { passwordAdvice } from './password-advice';
 import { people } from './people';
 import { places } from './places';
 import { scan } from './scan';
@@ -37,6 +39,7 @@ export const ENGLISH_CATALOG = {
   check,
   common,
   controls,
+  defaultNames,
   driveTest,
   duplicates,
   enhance,
@@ -49,6 +52,7 @@ export const ENGLISH_CATALOG = {
   language,
   operations,
   papers,
+  passwordAdvice,
   people,
   places,
   scan,

@@ -10,6 +10,7 @@ import { LoadingState } from '../../../components/feedback/LoadingState';
 import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layout/Screen';
 import { Separator } from '../../../components/layout/Section';
+import { useLocalizedMemo } from '../../../hooks/app/use-locale';
 import { useIsWritable } from '../../../hooks/vault/use-is-writable';
 import { useSession } from '../../../hooks/session/use-session';
 import type { VaultScreenProps } from '../../../hooks/navigation/use-vault-navigation';
@@ -62,7 +63,7 @@ export function DuplicatesScreen({ navigation }: VaultScreenProps<'Duplicates'>)
   const rows = useMemo(() => createDuplicateRows(groups, shownCounts), [groups, shownCounts]);
   const { analyses, onViewableItemsChanged } = useGroupAnalysis(rows);
   const exactGroups = useMemo(() => groups.filter(({ type }) => type === 'exact'), [groups]);
-  const removeAllLabel = useMemo(() => getRemoveAllLabel(exactGroups), [exactGroups]);
+  const removeAllLabel = useLocalizedMemo(() => getRemoveAllLabel(exactGroups), [exactGroups]);
 
   function getKeptItem(group: DuplicateGroup): Item | undefined {
     const selectedId = selectedIds.get(getGroupKey(group));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardsSpacer } from '../../../components/feedback/CardsSpacer';
 import { SelectionBadge } from '../../../components/grid/SelectionBadge';
 import { Touchable } from '../../../components/primitives/Touchable';
+import { useLocale } from '../../../hooks/app/use-locale';
 import { useItem } from '../../../hooks/vault/use-item';
 import { useLayoutSize } from '../../../hooks/layout/use-layout-size';
 import type { FaceTag } from '../../../lib/vault';
@@ -33,6 +34,7 @@ const FaceTile = memo(function FaceTile({
   isSelected,
   onToggle,
 }: FaceTileProps): ReactElement {
+  useLocale();
   const item = useItem(face.itemId);
   return (
     <Touchable
