@@ -15,6 +15,7 @@ import { SupportSection } from '../support/SupportSection';
 import { ChoiceRow } from './ChoiceRow';
 import { EraseRows } from './EraseRows';
 import { FingerprintRow } from './FingerprintRow';
+import { LanguageRow } from './LanguageRow';
 import { StorageSection } from './StorageSection';
 import { VaultNameRow } from './VaultNameRow';
 
@@ -72,6 +73,7 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
       </Section>
       <StorageSection />
       <Section title={t('settings.app.title')}>
+        <LanguageRow />
         <ChoiceRow
           icon="moon"
           label={t('settings.app.appearance')}
