@@ -1,11 +1,5 @@
 import PQueue from 'p-queue';
-import {
-  formatUtcDateTime,
-  type Item,
-  type NewItem,
-  type TransferOptions,
-  type Vault,
-} from '../../lib/vault';
+import { type Item, type NewItem, type TransferOptions, type Vault } from '../../lib/vault';
 import type { ByteStream } from '../../ports/byte-io';
 import type { Platform } from '../../ports/platform';
 import { createItemPreview, isDecodableKind } from '../preview/create-item-preview';
@@ -135,12 +129,11 @@ export function createEntryWriter(
                 : createItemPreview(mediaDecoder, previewSource, metadata.kind, metadata.mime),
             )
           : undefined;
-      const patch = { deletedAt: sidecar?.isDeleted ? formatUtcDateTime(new Date()) : null };
       await writer.addItem(
         {
           id,
           metadata,
-          patch,
+          isDeleted: sidecar?.isDeleted,
           content,
           folderId,
           replacedItemId,

@@ -1,5 +1,5 @@
 import { throwIfAborted } from '../../lib/abort';
-import { formatUtcDateTime, type Vault } from '../../lib/vault';
+import type { Vault } from '../../lib/vault';
 import { inferVideoOffsets } from '../metadata/infer-video-offsets';
 import { linkLivePairs } from '../metadata/link-live-pairs';
 import type { OperationContext } from '../session/vault-session';
@@ -10,21 +10,6 @@ import { ensureFolders, refileRecoveredItems, type RecoveredItem } from './impor
 import type { ImportJob } from './import-job';
 import { addArchiveReader, planImport } from './plan-import';
 
-/** A descriptor does not say that its item was meant for Recently deleted. */
-async function deleteRecoveredTrash(
-  vault: Vault,
-  job: ImportJob,
-  recoveredItems: readonly RecoveredItem[],
-): Promise<void> {
-  const ids = recoveredItems.flatMap(({ entryIndex, item }) => {
-    const { sidecar, attempt } = job.getEntry(entryIndex);
-    return sidecar?.isDeleted && !attempt?.defect && !item.deletedAt ? item.id : [];
-  });
-  if (ids.length === 0) return;
-  const patch = { deletedAt: formatUtcDateTime(new Date()) };
-  await vault.commitEdits(() => [{ type: 'updateItems', ids, patch }]);
-}
-
 /** A blob that was complete when the drive was pulled is re-indexed at the next unlock. */
 async function commitRecoveredItems(vault: Vault, job: ImportJob): Promise<void> {
   const recoveredItems = job.getEntries().flatMap(({ attempt }, entryIndex): RecoveredItem[] => {
@@ -32,7 +17,6 @@ async function commitRecoveredItems(vault: Vault, job: ImportJob): Promise<void>
     return item ? [{ entryIndex, item }] : [];
   });
   await refileRecoveredItems(vault, job, recoveredItems);
-  await deleteRecoveredTrash(vault, job, recoveredItems);
   for (const { entryIndex, item } of recoveredItems) job.completeAttempt(entryIndex, item);
 }
 

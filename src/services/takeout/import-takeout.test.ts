@@ -13,7 +13,9 @@ import {
 } from '../../../test/support/create-takeout';
 import { reopenTestVault } from '../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../test/support/operation-context';
+import { checkVault, repairVault } from '../../lib/vault';
 import { StorageError } from '../../ports/storage-error';
+import { createRepairOptions } from '../check/repair-options';
 import { importChangeSchema, type ImportChange } from '../import/import-entry';
 import { ImportJob } from '../import/import-job';
 import { runImport } from '../import/run-import';
@@ -74,6 +76,25 @@ test('a second import changes nothing, in Recently deleted either', async () => 
   expect(describeVault(fixture.vault)).toEqual(expectedState);
 });
 
+test('a rebuilt index does not return a restored photo to Recently deleted', async () => {
+  const { vault, storage, environment } = fixture;
+  await importUnzipped(parts.flat());
+  const ids = vault.getIndex().items.flatMap(({ id, deletedAt }) => (deletedAt ? id : []));
+  await vault.commitEdits(() => [{ type: 'updateItems', ids, patch: { deletedAt: null } }]);
+  await vault.close();
+  for (const path of ['index-0', 'index-1']) storage.setFile(path, new Uint8Array(9));
+  const rebuiltVault = await reopenTestVault(environment);
+  const context = createOperationContext();
+  const options = createRepairOptions(
+    { ...fixture.dependencies, vault: rebuiltVault },
+    [],
+    context,
+  );
+  await repairVault(rebuiltVault, await checkVault(rebuiltVault, 'quick', context), options);
+  expect(ids.map((id) => rebuiltVault.getItem(id))).toMatchObject([{ deletedAt: null }]);
+  await rebuiltVault.close();
+});
+
 test('an unmatched sidecar is reported, and other JSON files are items', async () => {
   const job = await importUnzipped([
     { name: `${YEAR_PATH}/lost.jpg.json`, content: createSidecar('lost.jpg', TAKEN_AT) },
@@ -123,10 +144,12 @@ test('a sidecar that could not be read is applied by Try again', async () => {
 });
 
 describe('an interrupted export resumes to the same vault', () => {
-  type Interruption = 'abort' | 'abortWithoutJournal' | 'unplug';
-
   /** A step is a progress report or a write to the drive. Returns whether `stepIndex` was reached. */
-  async function interruptAndResume(interruption: Interruption, stepIndex: number) {
+  async function interruptAndResume(
+    interruption: 'abort' | 'unplug',
+    hasJournal: boolean,
+    stepIndex: number,
+  ) {
     fixture = await createArchiveFixture();
     const { storage, environment } = fixture;
     const mediaDecoder = { ...fixture.dependencies.mediaDecoder, decodeImage: async () => null };
@@ -135,7 +158,7 @@ describe('an interrupted export resumes to the same vault', () => {
     const journal: ImportChange[] = [{ type: 'addRequest', request }];
     const job = new ImportJob(journal, async (changes) => {
       // An unplug also kills the process.
-      if (storage.isRemoved || interruption === 'abortWithoutJournal') return;
+      if (storage.isRemoved || !hasJournal) return;
       journal.push(...importChangeSchema.array().parse(JSON.parse(JSON.stringify(changes))));
     });
     const controller = new AbortController();
@@ -160,21 +183,22 @@ describe('an interrupted export resumes to the same vault', () => {
     resumedJob.resetInFlightEntries();
     await runImport({ ...dependencies, vault }, resumedJob, createOperationContext());
     expect({ stepIndex, ...describeVault(vault) }).toEqual({ stepIndex, ...expectedState });
-    if (interruption !== 'abortWithoutJournal')
-      expect(formatImportSummary(resumedJob)).toBe(TAKEOUT_SUMMARY);
+    if (hasJournal) expect(formatImportSummary(resumedJob)).toBe(TAKEOUT_SUMMARY);
     await vault.close();
     return true;
   }
 
+  // The CLI keeps no journal.
   test.each([
-    ['unplug', 3],
-    ['abort', 7],
-    ['abortWithoutJournal', 11],
+    ['unplug', true, 3],
+    ['unplug', false, 5],
+    ['abort', true, 7],
+    ['abort', false, 11],
   ] as const)(
-    '%s, every %i steps',
-    async (interruption, stride) => {
+    '%s, journal %s, every %i steps',
+    async (interruption, hasJournal, stride) => {
       let stepIndex = 0;
-      while (await interruptAndResume(interruption, stepIndex)) stepIndex += stride;
+      while (await interruptAndResume(interruption, hasJournal, stepIndex)) stepIndex += stride;
       expect(stepIndex).toBeGreaterThan(40);
     },
     120_000,

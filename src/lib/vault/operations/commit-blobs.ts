@@ -1,5 +1,6 @@
 import { NO_PACK_REFERENCE, type PackEntry } from '../format/blob/pack';
 import type { BlobSummary } from '../format/blob/write-blob';
+import { formatUtcDateTime } from '../model/date-time';
 import type { BlobAddress, Folder, Item, PackReference, StoredItem } from '../model/entities';
 import type { IndexChange } from '../model/index-change';
 import { ITEM_DEFAULTS } from '../model/item-fields';
@@ -26,7 +27,7 @@ export function toPackEntry({ blobId, preview, seekTable }: UncommittedBlob): Pa
 const getItemId = (blob: UncommittedBlob): string => blob.itemId ?? blob.blobId;
 
 export function toStoredItem(blob: UncommittedBlob, reference = NO_PACK_REFERENCE): StoredItem {
-  const { folderPath, replaces, ...metadata } = blob.descriptor;
+  const { folderPath, replaces, deletedInLineageId, ...metadata } = blob.descriptor;
   return {
     ...ITEM_DEFAULTS,
     ...metadata,
@@ -129,13 +130,17 @@ export async function commitBlobs(
   const newBlobs = blobs.filter((blob) => !replacedItems.has(blob));
   const { lastBlobSequence = 0, lineageId = core.createId() } = store.index.properties;
   const blobSequence = lastBlobSequence + 1;
+  const deletedAt = formatUtcDateTime(new Date());
+  const items = newBlobs.map((blob) => ({
+    ...toStoredItem(blob, getReference(blob)),
+    // A rebuilt index has another `lineageId`, and cannot tell whether the user restored the item.
+    ...(blob.descriptor.deletedInLineageId === lineageId && { deletedAt }),
+    blobSequence,
+  }));
   await store.commitChanges([
     { type: 'updateProperties', patch: { lastBlobSequence: blobSequence, lineageId } },
     { type: 'putFolders', folders: newFolders },
-    {
-      type: 'addItems',
-      items: newBlobs.map((blob) => ({ ...toStoredItem(blob, getReference(blob)), blobSequence })),
-    },
+    { type: 'addItems', items },
     ...[...replacedItems].flatMap(([blob, item]) =>
       createReplacementChanges(core, item, blob, getReference(blob), blobSequence),
     ),

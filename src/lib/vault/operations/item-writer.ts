@@ -4,6 +4,7 @@ import { getPackEntryBytes, PACK_CAPACITY_BYTES } from '../format/blob/pack';
 import { writeBlob } from '../format/blob/write-blob';
 import type { Item } from '../model/entities';
 import { getFolderPath } from '../model/folder-path';
+import type { AllocatedBlob } from '../runtime/blob-allocator';
 import type { ItemPreview, ItemWriter, NewItem } from '../runtime/vault';
 import type { VaultCore } from '../runtime/vault-core';
 import { isVaultError } from '../model/vault-error';
@@ -16,11 +17,20 @@ const MAX_BATCH_DELAY_MS = 5000;
 
 export function describeNewItem(core: VaultCore, item: NewItem): Descriptor {
   const replacedItem = core.store.getItem(item.replacedItemId ?? '');
-  return createDescriptor(
-    item.metadata,
-    getFolderPath(core.store.index.folders, item.folderId),
-    replacedItem && { itemId: replacedItem.id, blobId: replacedItem.blobId },
-  );
+  const { folders, properties } = core.store.index;
+  return createDescriptor(item.metadata, getFolderPath(folders, item.folderId), {
+    replaces: replacedItem && { itemId: replacedItem.id, blobId: replacedItem.blobId },
+    deletedInLineageId: item.isDeleted ? properties.lineageId : undefined,
+  });
+}
+
+/** Call within `runWrite`. */
+async function allocateBlob(core: VaultCore, { id, isDeleted }: NewItem): Promise<AllocatedBlob> {
+  if (isDeleted && !core.store.index.properties.lineageId) {
+    const patch = { lineageId: core.createId() };
+    await core.store.commitChanges([{ type: 'updateProperties', patch }]);
+  }
+  return core.allocator.allocatePendingBlob(id);
 }
 
 /** Its commit deletes the previous blob, so a replacement that is not read back is discarded. */
@@ -88,7 +98,7 @@ export function createItemWriter(
     if (commitFailure) throw commitFailure.error;
     core.throwIfCancelled(item.signal);
     const { id, folderId, patch, createEdits } = item;
-    const allocation = await core.runWrite(() => core.allocator.allocatePendingBlob(id), {
+    const allocation = await core.runWrite(() => allocateBlob(core, item), {
       isOperationRunning: true,
     });
     try {

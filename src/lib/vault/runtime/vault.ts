@@ -47,6 +47,8 @@ export interface NewItem extends TransferOptions {
   readonly metadata: ItemMetadata & Partial<ItemDetails>;
   /** Further members of a new item. Unlike `metadata`, they are lost with an interrupted commit. */
   readonly patch?: ItemPatch;
+  /** The new item goes to Recently deleted, also after an interrupted commit. */
+  readonly isDeleted?: boolean;
   readonly folderId: string | null;
   /** Read to its end. The caller closes it. */
   readonly content: ByteStream;

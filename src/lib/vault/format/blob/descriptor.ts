@@ -19,6 +19,8 @@ export interface Descriptor extends ItemMetadata, ItemDetails {
   readonly folderPath: readonly string[];
   /** Set if the blob was written to take the place of `blobId` in an existing item. */
   readonly replaces?: { readonly itemId: string; readonly blobId: string };
+  /** The `lineageId` of the index that receives the item in Recently deleted. */
+  readonly deletedInLineageId?: string;
 }
 
 export const MAX_DESCRIPTOR_BYTES = 64 * 1024;
@@ -31,6 +33,7 @@ const descriptorSchema = z.object({
   addedAt: z.iso.datetime(),
   folderPath: z.array(z.string()),
   replaces: z.object({ itemId: z.string(), blobId: z.string() }).optional(),
+  deletedInLineageId: z.string().optional(),
 });
 
 function toUint32(value: number | null): number | null {
@@ -46,7 +49,7 @@ export function encodeDescriptor(descriptor: Descriptor): Uint8Array {
 export function createDescriptor(
   metadata: ItemMetadata & Partial<ItemDetails>,
   folderPath: readonly string[],
-  replaces?: Descriptor['replaces'],
+  { replaces, deletedInLineageId }: Pick<Descriptor, 'replaces' | 'deletedInLineageId'> = {},
 ): Descriptor {
   const { capturedAt } = metadata;
   const { data, error } = descriptorSchema.safeParse({
@@ -61,6 +64,7 @@ export function createDescriptor(
     addedAt: formatUtcDateTime(new Date()),
     folderPath: folderPath.slice(0, MAX_FOLDER_DEPTH),
     replaces,
+    deletedInLineageId,
   });
   if (error) throw new VaultError('invalidChange', z.prettifyError(error));
   // Only a path of over 50 levels, beside the longest caption and keywords, exceeds the limit.
