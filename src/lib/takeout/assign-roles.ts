@@ -67,6 +67,23 @@ function findAlbums<File extends TakeoutFile>(
   return { roles, albumNames };
 }
 
+/** A sidecar from an earlier import takes only a new file that has no other. */
+async function matchAcrossImports<File extends TakeoutFile>(
+  media: readonly File[],
+  sidecars: readonly File[],
+  signal: AbortSignal,
+): Promise<Map<File, File>> {
+  const newSidecars = sidecars.filter(({ isInVault }) => !isInVault);
+  const sidecarsByFile = await matchSidecars(media, newSidecars, signal);
+  const earlierMatches = await matchSidecars(
+    media.filter((file) => !file.isInVault && !sidecarsByFile.has(file)),
+    sidecars.filter(({ isInVault }) => isInVault),
+    signal,
+  );
+  earlierMatches.forEach((sidecar, file) => sidecarsByFile.set(file, sidecar));
+  return sidecarsByFile;
+}
+
 /**
  * What each file of a Google Takeout export is. Other files get no role. `knownAlbumNames` stand in
  * for album metadata that was in a part imported earlier.
@@ -80,7 +97,7 @@ export async function assignRoles<File extends TakeoutFile>(
   if (sidecars.length === 0) return new Map();
   const { roles, albumNames } = findAlbums(files, sidecars, knownAlbumNames);
   const media = files.filter((file) => file.document?.type !== 'sidecar' && !roles.has(file));
-  const sidecarsByFile = await matchSidecars(media, sidecars, signal);
+  const sidecarsByFile = await matchAcrossImports(media, sidecars, signal);
   for (const sidecar of sidecars) roles.set(sidecar, { type: 'sidecar', owner: undefined });
   sidecarsByFile.forEach((sidecar, owner) => roles.set(sidecar, { type: 'sidecar', owner }));
 

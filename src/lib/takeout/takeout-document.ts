@@ -3,17 +3,23 @@ import { formatUtcDateTime } from '../vault';
 
 /** What Google Photos knows about one photo or video. */
 export interface TakeoutDetails {
-  readonly capturedAt?: string;
-  readonly caption?: string;
-  readonly keywords?: string[];
-  readonly latitude?: number;
-  readonly longitude?: number;
+  readonly capturedAt?: string | null;
+  readonly caption?: string | null;
+  readonly keywords?: readonly string[];
+  readonly latitude?: number | null;
+  readonly longitude?: number | null;
   readonly isFavorite?: boolean;
   readonly isDeleted?: boolean;
 }
 
+export interface SidecarDocument {
+  readonly type: 'sidecar';
+  readonly title: string;
+  readonly details: TakeoutDetails;
+}
+
 export type TakeoutDocument =
-  | { readonly type: 'sidecar'; readonly title: string; readonly details: TakeoutDetails }
+  | SidecarDocument
   | { readonly type: 'album'; readonly title: string; readonly hasUnknownMembers: boolean };
 
 const ALBUM_MEMBERS = new Set([

@@ -25,7 +25,7 @@ export interface TakeoutFile {
   readonly document: TakeoutDocument | null;
   /** An earlier run of this import has stored it. */
   readonly isStored?: boolean;
-  /** An item from an earlier import of another part. */
+  /** An item or an unmatched sidecar from an earlier import of another part. */
   readonly isInVault?: boolean;
 }
 

@@ -82,7 +82,7 @@ const resultSchema = z.object({
 });
 
 /** What another file says about a source. Values that are out of range are normalized. */
-const sidecarSchema = z
+export const sidecarSchema = z
   .object({
     /** UTC */
     capturedAt: z.string().nullable(),
@@ -104,6 +104,8 @@ const linkSchema = z.object({
   sidecar: sidecarSchema.optional(),
   albumName: z.string().optional(),
   original: referenceSchema.optional(),
+  /** A row of `unmatchedSidecars`, which is then deleted. */
+  sidecarId: z.string().optional(),
 });
 
 const entryStateSchema = resultSchema.extend({
@@ -111,6 +113,8 @@ const entryStateSchema = resultSchema.extend({
   repeatOfUri: z.string().optional(),
   /** Of a sidecar, the file that it describes. */
   owner: referenceSchema.optional(),
+  /** Of an unmatched sidecar, whose `sidecar` holds the rest. */
+  sidecarTitle: z.string().optional(),
   /** Of an album's metadata. */
   albumName: z.string().optional(),
   tracking: trackingSchema.optional(),

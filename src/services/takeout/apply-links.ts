@@ -13,10 +13,11 @@ import {
   hasEditedDate,
 } from '../metadata/item-patches';
 import { applySourceDetails } from '../metadata/source-details';
+import { deleteSidecars } from './unmatched-sidecars';
 
 type ItemFinder = (reference: FileReference | undefined) => Item | undefined;
 
-interface ResolvedLink extends Pick<ItemLink, 'sidecar' | 'albumName'> {
+interface ResolvedLink extends Pick<ItemLink, 'sidecar' | 'albumName' | 'sidecarId'> {
   readonly item: Item;
   readonly original: Item | undefined;
 }
@@ -90,6 +91,10 @@ export async function applyLinks(vault: Vault, job: ImportJob, signal: AbortSign
   await applySourceDetails(vault, sources, signal);
   await linkEditedCopies(vault, links, signal);
   await fillAlbums(vault, job, links, signal);
+  await deleteSidecars(
+    vault,
+    links.flatMap(({ sidecarId }) => sidecarId ?? []),
+  );
   if (links.length > 0) job.setLinks(remainingLinks);
 
   const entryIndices = job.findEntryIndices(({ status }) => status === 'matched');

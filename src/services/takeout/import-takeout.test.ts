@@ -67,6 +67,38 @@ test('parts that are imported one at a time give the same vault', async () => {
   expect(describeVault(fixture.vault)).toEqual(expectedState);
 });
 
+describe('a sidecar in an earlier part than its file', () => {
+  const countSidecars = () => fixture.vault.getIndex().unmatchedSidecars.length;
+
+  test.each([[[0]], [[0, 1]]])('is applied by an import of parts %j', async (partIndices) => {
+    const archives = fixture.addArchives(parts);
+    await fixture.importArchives(archives[1]!);
+    await fixture.importArchives(archives[1]!);
+    expect(countSidecars()).toBe(2);
+    await fixture.importArchives(...partIndices.map((partIndex) => archives[partIndex]!));
+    const { items } = describeVault(fixture.vault);
+    expect(items.filter(({ isListed }) => isListed)).toMatchObject(EXPECTED_TAKEOUT_ITEMS);
+    expect(countSidecars()).toBe(0);
+  });
+
+  test('is not applied outside its export, and expires', async () => {
+    const { vault, sources } = fixture;
+    const content = createSidecar('a.jpg', TAKEN_AT, { trashed: true });
+    await importUnzipped([{ name: 'Takeout/Camera/a.jpg.json', content }]);
+    const importCamera = () =>
+      fixture.importSources({ directories: [sources.addDirectory('Camera')] });
+    sources.addFile('Camera/a.jpg', 'photo');
+    await importCamera();
+    expect(vault.getIndex().items).toMatchObject([{ deletedAt: null }]);
+    expect(countSidecars()).toBe(1);
+
+    const rows = [{ ...vault.getIndex().unmatchedSidecars[0]!, addedAt: TAKEN_AT }];
+    await vault.commitEdits(() => [{ type: 'putRows', table: 'unmatchedSidecars', rows }]);
+    await importCamera();
+    expect(countSidecars()).toBe(0);
+  });
+});
+
 test('a second import changes nothing, in Recently deleted either', async () => {
   const archives = fixture.addArchives(parts);
   await fixture.importArchives(...archives);

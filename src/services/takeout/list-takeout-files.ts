@@ -12,11 +12,14 @@ import type { SourceFile } from '../../ports/source-files';
 import { isStored, type FileReference } from '../import/import-entry';
 import { createFolderFinder } from '../import/import-folders';
 import type { ImportJob } from '../import/import-job';
+import { decodeSidecar, encodeSidecar, getExportDirectoryKey } from './unmatched-sidecars';
 
 export interface JobFile extends TakeoutFile {
   readonly reference: FileReference;
-  /** Absent for an item of an earlier import. */
+  /** Absent if it is from an earlier import. */
   readonly entryIndex?: number;
+  /** Its row of `unmatchedSidecars`. */
+  readonly sidecarId?: string;
 }
 
 function getContentKey({ uri, sizeBytes }: SourceFile): string | null {
@@ -59,7 +62,46 @@ async function listEarlierItems(
   return earlierItems;
 }
 
-/** The files in the job's directories, and the items that earlier imports put in their place. */
+/** `files`, with the sidecars of their directories that earlier imports left unmatched. */
+async function addEarlierSidecars(
+  vault: Vault,
+  files: readonly JobFile[],
+  directories: readonly TakeoutDirectory[],
+  signal: AbortSignal,
+): Promise<JobFile[]> {
+  const directoriesByKey = new Map(
+    directories.map((directory) => [getExportDirectoryKey(directory.path), directory]),
+  );
+  const earlierSidecars = new Map<string, JobFile>();
+  const state = { contentKey: null, isInVault: true, reference: {} };
+  await visitInSlices(vault.getIndex().unmatchedSidecars, signal, ({ id, directoryKey, json }) => {
+    const directory = directoriesByKey.get(directoryKey);
+    const sidecar = directory && decodeSidecar(json);
+    if (!sidecar) return;
+    const { name, ...content } = sidecar;
+    const document = { type: 'sidecar', ...content } as const;
+    earlierSidecars.set(directoryKey + json, {
+      ...state,
+      name,
+      directory,
+      document,
+      sidecarId: id,
+    });
+  });
+
+  const allFiles: JobFile[] = [];
+  await visitInSlices(files, signal, (file) => {
+    const { name, directory, document } = file;
+    if (earlierSidecars.size === 0 || document?.type !== 'sidecar') return void allFiles.push(file);
+    // Its part is being imported again.
+    const key = getExportDirectoryKey(directory.path) + encodeSidecar({ name, ...document });
+    allFiles.push({ ...file, sidecarId: earlierSidecars.get(key)?.sidecarId });
+    earlierSidecars.delete(key);
+  });
+  return allFiles.concat([...earlierSidecars.values()]);
+}
+
+/** The files in the job's directories, and what earlier imports left of them. Empty without a document. */
 export async function listTakeoutFiles(
   vault: Vault,
   job: ImportJob,
@@ -87,5 +129,7 @@ export async function listTakeoutFiles(
       entryIndex,
     });
   });
-  return files.concat(await listEarlierItems(vault, job, files, signal));
+  const allFiles = await addEarlierSidecars(vault, files, [...directories.values()], signal);
+  if (!allFiles.some(({ document }) => document)) return [];
+  return allFiles.concat(await listEarlierItems(vault, job, files, signal));
 }

@@ -1,4 +1,5 @@
 import { assignRoles, type FileRole } from '../../lib/takeout/assign-roles';
+import type { SidecarDocument } from '../../lib/takeout/takeout-document';
 import { visitInSlices } from '../../lib/time-slices';
 import type { ImportDependencies } from '../import/import-entries';
 import type { ImportEntry, ItemLink } from '../import/import-entry';
@@ -12,10 +13,11 @@ function createEntryPatch(file: JobFile, role: FileRole<JobFile>): Partial<Impor
     case 'album':
       return { status: 'matched', albumName: role.albumName };
     case 'sidecar': {
-      const { document } = file;
-      const isDeleted = document?.type === 'sidecar' && document.details.isDeleted;
-      const status = role.owner ? 'matched' : 'unmatched';
-      return { status, owner: role.owner?.reference, ...(isDeleted && { sidecar: { isDeleted } }) };
+      const { title, details } = file.document as SidecarDocument;
+      if (!role.owner)
+        return { status: 'unmatched', owner: undefined, sidecar: details, sidecarTitle: title };
+      const sidecar = details.isDeleted ? { isDeleted: true } : undefined;
+      return { status: 'matched', owner: role.owner.reference, sidecar };
     }
     case 'media':
       return { sidecar: role.details, repeatOfUri: role.repeatOf?.reference.uri };
@@ -24,6 +26,9 @@ function createEntryPatch(file: JobFile, role: FileRole<JobFile>): Partial<Impor
 
 /** Null if the commit that stores the file does all that its role needs. */
 function createLink(file: JobFile, role: FileRole<JobFile>): ItemLink | null {
+  const { sidecarId } = file;
+  if (role.type === 'sidecar' && role.owner && sidecarId)
+    return { target: role.owner.reference, sidecarId };
   if (role.type !== 'media') return null;
   const { albumName, original } = role;
   const sidecar = file.isStored || file.isInVault ? role.details : undefined;
@@ -46,7 +51,7 @@ export async function planTakeout(
   const documents = await readDocuments(dependencies, job, context);
   // The earlier links stay, in case their documents have become unreadable.
   const links = [...job.pendingLinks];
-  if (documents.size > 0) {
+  if (documents.size + vault.getIndex().unmatchedSidecars.length > 0) {
     const files = await listTakeoutFiles(vault, job, documents, signal);
     const albumNames = vault.getIndex().albums.map(({ name }) => name);
     const roles = await assignRoles(files, albumNames, signal);

@@ -75,6 +75,13 @@ export const TABLES = {
     sourceId: defineField('dictionary', idSchema),
     hashes: defineField('text', z.string().min(1)),
   }),
+  /** The sidecars of a Google Takeout whose files may be in a part that is imported later. */
+  unmatchedSidecars: defineTable({
+    id: ID_FIELD,
+    directoryKey: defineField('dictionary', z.string()),
+    json: defineField('text', z.string().min(1)),
+    addedAt: defineField('dictionary', utcDateTimeSchema),
+  }),
 };
 
 export type TableRows = {

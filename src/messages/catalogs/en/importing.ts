@@ -91,9 +91,9 @@ export const importing = {
     denied_other:
       'Keepstick is no longer allowed to read {{count}} files. Choose or share them again.',
     unmatched_one:
-      '{{count}} info file matches no photo or video. If the export has more parts, import them together.',
+      '{{count}} info file matches no photo or video. If its photo is in another part of the export, it is applied when you import that part.',
     unmatched_other:
-      '{{count}} info files match no photo or video. If the export has more parts, import them together.',
+      '{{count}} info files match no photo or video. If their photos are in another part of the export, they are applied when you import that part.',
     external_one:
       '{{count}} original stays in place. Keepstick deletes only from this phone’s own storage, never from a cloud, a drive or another app.',
     external_other:
