@@ -1,4 +1,4 @@
-import { PDFDict, PDFHexString, PDFName, type PDFDocument } from 'pdf-lib';
+import { PDFDict, PDFHexString, PDFName, PDFString, type PDFDocument } from 'pdf-lib';
 import { createTextPdf } from '../../../test/support/create-documents';
 import { loadWithPhoneGlobals } from '../../../test/support/phone-globals';
 import { isAbortError } from '../abort';
@@ -9,6 +9,12 @@ import { awaitPdfStep, runWithPdf } from './run-with-pdf';
 const { signal } = new AbortController();
 const readBytes = (bytes: Uint8Array) => readPdfText(createMemoryReader(bytes), { signal });
 
+let phoneModule: Promise<{ readPdfText: typeof readPdfText }> | undefined;
+async function readWithPhoneGlobals(bytes: Uint8Array) {
+  phoneModule ??= loadWithPhoneGlobals('src/lib/documents/pdf-text');
+  return (await phoneModule).readPdfText(createMemoryReader(bytes), { signal });
+}
+
 afterEach(() => jest.useRealTimers());
 
 test("pages, lines and form fields are read with only the phone's globals", async () => {
@@ -17,10 +23,7 @@ test("pages, lines and form fields are read with only the phone's globals", asyn
     field.setText('Ada Okafor');
     field.addToPage(pdf.getPage(2));
   });
-  const module = await loadWithPhoneGlobals<{ readPdfText: typeof readPdfText }>(
-    'src/lib/documents/pdf-text',
-  );
-  expect(await module.readPdfText(createMemoryReader(bytes), { signal })).toEqual({
+  expect(await readWithPhoneGlobals(bytes)).toEqual({
     pages: ['Café policy\nExcess £250', '', 'Name\nAda Okafor'],
     pageCount: 3,
     isTruncated: false,
@@ -39,6 +42,29 @@ test('a glyph that maps to no text adds no character', async () => {
       .set(PDFName.of('ToUnicode'), pdf.context.register(cmap));
   });
   expect((await readBytes(bytes)).pages).toEqual(['deed']);
+});
+
+test.each([
+  ['90ms-RKSJ-H', '93fa967b'],
+  ['UniJIS-UTF16-V', '65e5672c'],
+  ['Identity-H', '0cd40e8a'],
+])('a Japanese font without a Unicode map is read (encoding: %s)', async (Encoding, codes) => {
+  const bytes = await createTextPdf([''], (pdf) => {
+    const { context } = pdf;
+    const font = { Type: 'Font', BaseFont: 'HeiseiMin-W3' };
+    const descendant = {
+      ...font,
+      Subtype: 'CIDFontType0',
+      CIDSystemInfo: { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('Japan1') },
+      FontDescriptor: { FontName: font.BaseFont, Flags: 6 },
+    };
+    const F1 = { ...font, Subtype: 'Type0', Encoding, DescendantFonts: [descendant] };
+    const { node } = pdf.getPage(0);
+    node.set(PDFName.of('Resources'), context.obj({ Font: { F1 } }));
+    const content = context.stream(`BT /F1 12 Tf 100 100 Td <${codes}> Tj ET`);
+    node.set(PDFName.of('Contents'), context.register(content));
+  });
+  expect((await readWithPhoneGlobals(bytes)).pages).toEqual(['日本']);
 });
 
 test('reading stops after 1,000 pages', async () => {

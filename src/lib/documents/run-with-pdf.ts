@@ -2,6 +2,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { throwIfAborted, waitUntilSettled } from '../abort';
 import { createErrorRecorder } from '../error-log';
 import { hasSliceEnded, yieldToEventLoop } from '../time-slices';
+import { BundledCMapFactory } from './bundled-cmaps';
 import { DocumentError } from './document-error';
 import { installPdfPolyfills } from './pdf-polyfills';
 
@@ -51,6 +52,7 @@ export async function runWithPdf<Result>(
   const loadingTask = getDocument({
     data: bytes,
     password: password ?? undefined,
+    BinaryDataFactory: BundledCMapFactory,
     disableFontFace: true,
     isEvalSupported: false,
     isImageDecoderSupported: false,
