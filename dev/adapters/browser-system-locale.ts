@@ -15,7 +15,7 @@ function createSystemLocale(languageTags: readonly string[]): SystemLocale {
 // Without LANG, Chromium on Linux reports "en-US@posix", which is no language tag.
 const getBrowserTags = (): string[] => navigator.languages.map((tag) => tag.split('@')[0]!);
 
-const systemLocale = createStore(createSystemLocale(getBrowserTags()));
+export const systemLocale = createStore(createSystemLocale(getBrowserTags()));
 
 /** Null returns to the browser's languages. */
 export function setSystemLanguages(languageTags: readonly string[] | null): void {

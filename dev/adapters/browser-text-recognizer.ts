@@ -1,6 +1,7 @@
 import type Tesseract from 'tesseract.js';
 import { toTextBox } from '../../src/lib/documents/text-box';
 import type { TextBox, TextRecognizer } from '../../src/ports/text-recognizer';
+import { systemLocale } from './browser-system-locale';
 import { createCanvasContext } from './canvas';
 
 const TESSERACT_URL = '/vendor/tesseract';
@@ -8,12 +9,12 @@ const TESSERACT_URL = '/vendor/tesseract';
 const MIN_LINE_CONFIDENCE = 40;
 
 /** Every path is local, since the library's defaults are on a CDN. */
-async function loadWorker(): Promise<Tesseract.Worker> {
+async function loadWorker(languages: string): Promise<Tesseract.Worker> {
   const moduleUrl = `${TESSERACT_URL}/tesseract.esm.min.js`;
   const { default: tesseract } = (await import(/* @metro-ignore */ moduleUrl)) as {
     default: typeof Tesseract;
   };
-  const worker = await tesseract.createWorker('eng', tesseract.OEM.LSTM_ONLY, {
+  const worker = await tesseract.createWorker(languages, tesseract.OEM.LSTM_ONLY, {
     workerPath: `${TESSERACT_URL}/worker.min.js`,
     corePath: `${TESSERACT_URL}/tesseract-core-simd-lstm.wasm.js`,
     langPath: TESSERACT_URL,
@@ -29,14 +30,16 @@ async function loadWorker(): Promise<Tesseract.Worker> {
 }
 
 export function createBrowserTextRecognizer(): TextRecognizer {
-  let worker: Promise<Tesseract.Worker> | undefined;
+  const workers: Record<string, Promise<Tesseract.Worker>> = {};
   return {
     async recognizeText(image) {
       const { width, height, pixels } = image;
       const context = createCanvasContext(width, height);
       context.putImageData(new ImageData(new Uint8ClampedArray(pixels), width, height), 0, 0);
-      worker ??= loadWorker();
-      const { data } = await (await worker).recognize(context.canvas, {}, { blocks: true });
+      const { languageTags } = systemLocale.getState();
+      const languages = languageTags.some((tag) => /^ja\b/.test(tag)) ? 'jpn+eng' : 'eng';
+      const worker = await (workers[languages] ??= loadWorker(languages));
+      const { data } = await worker.recognize(context.canvas, {}, { blocks: true });
       const toBox = ({ x0, y0, x1, y1 }: Tesseract.Bbox): TextBox =>
         toTextBox([x0, y0, x1, y1], image);
       return (data.blocks ?? [])

@@ -22,6 +22,7 @@ const VENDOR_ASSETS = [
   ['tesseract.js/dist/worker.min.js', 'tesseract'],
   ['tesseract.js-core/tesseract-core-simd-lstm.wasm.js', 'tesseract'],
   ['@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz', 'tesseract'],
+  ['@tesseract.js-data/jpn/4.0.0_best_int/jpn.traineddata.gz', 'tesseract'],
 ] as const;
 
 /** Writes the files that the page loads by URL instead of through Metro. */

@@ -18,6 +18,16 @@ test('boxes are fractions of the image, and the bitmap is closed', async () => {
   expect(phone.native.bitmaps.size).toBe(0);
 });
 
+test.each([
+  [['en-GB', 'ja-JP'], true],
+  [['en-GB'], false],
+])('with the languages %j, includesJapanese is %s', async (languageTags, includesJapanese) => {
+  phone.setLanguages(languageTags);
+  const recognizeText = jest.spyOn(phone.native, 'recognizeText');
+  await createAndroidPlatform().textRecognizer.recognizeText(IMAGE);
+  expect(recognizeText).toHaveBeenLastCalledWith(expect.any(Number), includesJapanese);
+});
+
 test('a failure of ML Kit rejects, and the bitmap is closed', async () => {
   jest.spyOn(phone.native, 'recognizeText').mockRejectedValueOnce(new Error('MlKitException'));
   await expect(createAndroidPlatform().textRecognizer.recognizeText(IMAGE)).rejects.toThrow(

@@ -13,7 +13,7 @@ export interface RecognizedLine {
   readonly words: readonly { readonly text: string; readonly box: TextBox }[];
 }
 
-/** OCR with a bundled model, in memory. */
+/** OCR with a bundled model, in memory: the Latin alphabet, and Japanese if the system lists it. */
 export interface TextRecognizer {
   /** The lines in reading order. Rejects if recognition fails. */
   recognizeText(image: RgbaImage): Promise<RecognizedLine[]>;

@@ -7,8 +7,8 @@ import {
 } from './text-block';
 import type { XmlVisitor } from './xml-visitor';
 
-/** A text box's second copy, tab stops, and the earlier state of tracked changes. */
-const SKIPPED_NAMES = new Set(['Fallback', 'tabs', 'del', 'moveFrom', 'pPrChange']);
+/** A text box's second copy, tab stops, furigana, and the earlier state of tracked changes. */
+const SKIPPED_NAMES = new Set(['Fallback', 'tabs', 'rt', 'del', 'moveFrom', 'pPrChange']);
 const BODY_OUTLINE_LEVEL = 9;
 
 /** Fills `roles` by style id. Ids are in the author's language, and built-in names in English. */

@@ -4,11 +4,12 @@ import type { XmlVisitor } from './xml-visitor';
 
 const MAX_SPACE_COUNT = 80;
 
-/** Deleted text, comments, and the descriptions and bytes of pictures. */
+/** Deleted text, comments, furigana, and the descriptions and bytes of pictures. */
 const SKIPPED_NAMES = new Set([
   'tracked-changes',
   'annotation',
   'note-citation',
+  'ruby-text',
   'desc',
   'binary-data',
 ]);

@@ -1,7 +1,7 @@
 import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import fc from 'fast-check';
-import { createTextPdf } from '../../../test/support/create-documents';
+import { createDocx, createTextPdf } from '../../../test/support/create-documents';
 import { createMemoryReader } from '../byte-io';
 import { PaperTexts } from '../catalog/search/paper-texts';
 import { listSearchWords } from '../catalog/search/search-criteria';
@@ -77,6 +77,13 @@ test('every word that the index finds has an excerpt', async () => {
 test('a word that a PDF hyphenates is found', async () => {
   const pages = await readPages(await createTextPdf(['Die Kündi-\ngungsfrist']), 'pdf');
   expect(await searchPages(pages, 'kündigung')).toMatchObject({ isFound: true });
+});
+
+test('furigana do not split a word', async () => {
+  const createRun = (text: string) => `<w:r><w:t>${text}</w:t></w:r>`;
+  const ruby = `<w:rt>${createRun('みん')}</w:rt><w:rubyBase>${createRun('民')}</w:rubyBase>`;
+  const bytes = createDocx(`<w:p>${createRun('住')}<w:r><w:ruby>${ruby}</w:ruby></w:r></w:p>`);
+  expect(await readPages(bytes, 'docx')).toEqual(['住民']);
 });
 
 test('the text of Markdown has no markup', async () => {

@@ -5,6 +5,7 @@ export const MAX_BLOCK_COUNT = 20_000;
 const MAX_BLOCK_LENGTH = 2000;
 const MAX_BLOCK_LINE_COUNT = 16;
 const MAX_COLUMN_COUNT = 64;
+const WIDE_CHARACTERS = /[\u3000-\u9fff\uff01-\uff60]/g;
 
 export type TextStyle = 'bold' | 'italic' | 'struck' | 'code';
 
@@ -30,7 +31,7 @@ export interface TableRowBlock {
   /** The cells, separated by tabs. */
   readonly text: string;
   readonly isHeader: boolean;
-  /** The length of the longest cell of each column. The rows of a table share one array. */
+  /** The display length of the longest cell of each column. The rows of a table share one array. */
   readonly columnLengths: readonly number[];
 }
 
@@ -40,6 +41,11 @@ export interface ReadableDocument {
   readonly blocks: readonly ReadableBlock[];
   /** Whether the file has content that `blocks` lacks. */
   readonly isTruncated: boolean;
+}
+
+/** Kana, ideographs and full-width forms count twice. */
+function getDisplayLength(text: string): number {
+  return text.length + (text.match(WIDE_CHARACTERS)?.length ?? 0);
 }
 
 /** The end of the block that starts at `start`, and the start of the next. */
@@ -85,7 +91,10 @@ export class DocumentBuilder implements ReadableDocument {
       if (!this.reserveBlock()) break;
       const cells = row.slice(0, MAX_COLUMN_COUNT).map((cell, columnIndex) => {
         this.isTruncated ||= cell.length > MAX_BLOCK_LENGTH;
-        columnLengths[columnIndex] = Math.max(columnLengths[columnIndex] ?? 0, cell.length);
+        columnLengths[columnIndex] = Math.max(
+          columnLengths[columnIndex] ?? 0,
+          getDisplayLength(cell),
+        );
         return cell.slice(0, MAX_BLOCK_LENGTH).replaceAll('\t', ' ');
       });
       this.isTruncated ||= row.length > MAX_COLUMN_COUNT;

@@ -8,6 +8,7 @@ import type { TimeInterval } from '../time-interval';
 import { translateDateText } from './date-words';
 import { foldText } from './fold-text';
 import { parseTypedIntervals } from './typed-date';
+import { splitWords } from './word-breaks';
 
 export type SearchQuery = Extract<ItemQuery, { type: 'search' }>;
 
@@ -35,7 +36,7 @@ const FILTER_BY_KIND: Readonly<Partial<Record<ItemKind, SearchFilter>>> = {
 
 /** The folded words of a query or of a paper. */
 export function listSearchWords(text: string): string[] {
-  return foldText(text).match(/[^\s,]+/g) ?? [];
+  return splitWords(foldText(text));
 }
 
 /** The longest date or range of dates at the start of `words`, or else the first word. */
