@@ -1,7 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { IconButton } from '../../components/controls/IconButton';
 import { MediaScreen } from '../../components/layout/MediaScreen';
@@ -18,10 +16,9 @@ import { RecordingTimer } from './RecordingTimer';
 import { ShutterBar } from './ShutterBar';
 import { usePermission } from './use-permission';
 import type { Shutter } from './use-shutter';
-import { Viewfinder } from './Viewfinder';
+import { CameraFailure, Viewfinder } from './Viewfinder';
 
 const BUTTON_ZOOM = 0.25;
-const HEADER_HEIGHT = 52;
 /** A video has a torch, and so no automatic flash. */
 const NEXT_FLASH = {
   photo: { off: 'auto', auto: 'on', on: 'off' },
@@ -46,7 +43,6 @@ interface CameraProps {
 
 export function Camera({ title, subtitle, shutter, overlay, controls }: CameraProps): ReactElement {
   const navigation = useVaultNavigation();
-  const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const [state, setState] = useState<CameraState>({
     ...RESTART_STATE,
@@ -73,16 +69,7 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
 
   function renderContent(): ReactNode {
     if (!permission.isGranted) return <PermissionState permission={permission} />;
-    if (status === 'failed') {
-      return (
-        <EmptyState
-          icon="camera-off"
-          title={t('capture.camera.failedTitle')}
-          message={t('capture.camera.failedMessage')}
-          actions={[{ label: t('common.tryAgain'), onPress: () => updateState(RESTART_STATE) }]}
-        />
-      );
-    }
+    if (status === 'failed') return <CameraFailure onRetry={() => updateState(RESTART_STATE)} />;
     if (!isScreenActive) return null;
     return (
       <Viewfinder
@@ -109,7 +96,6 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
       shutter={shutter}
       mode={mode}
       isReady={status === 'ready'}
-      isVertical={isLandscape}
       onSwitchCamera={() =>
         updateState({ ...RESTART_STATE, facing: facing === 'back' ? 'front' : 'back' })
       }
@@ -188,14 +174,7 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
       footer={footer}
     >
       {renderContent()}
-      {isLandscape && (
-        <PassThroughView
-          className="absolute bottom-0"
-          style={{ top: insets.top + HEADER_HEIGHT, right: insets.right + 12 }}
-        >
-          {shutterBar}
-        </PassThroughView>
-      )}
+      {isLandscape && shutterBar}
     </MediaScreen>
   );
 }

@@ -2,23 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { ItemThumbnail } from '../../components/items/ItemThumbnail';
-import { PassThroughView } from '../../components/primitives/PassThroughView';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useItems } from '../../hooks/vault/use-items';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
 import { t } from '../../messages/translate';
+import { ShutterButton, ShutterControls } from './ShutterControls';
 import type { CameraMode, Shutter } from './use-shutter';
 
 const SIDE_BUTTON_SIZE = 52;
 /** Unsaved photos are held in memory, so a slow drive must not let them accumulate. */
 const MAX_PENDING_COUNT = 8;
-
-const SHUTTER_CLASSES = {
-  photo: 'h-[58px] w-[58px] rounded-full bg-white',
-  video: 'h-[58px] w-[58px] rounded-full bg-danger',
-  recording: 'h-7 w-7 rounded-control bg-danger',
-};
 
 function LastCapture({ shutter }: { readonly shutter: Shutter }): ReactElement {
   const { itemIds, activeMode, pendingCount } = shutter;
@@ -50,29 +44,24 @@ interface ShutterBarProps {
   readonly shutter: Shutter;
   readonly mode: CameraMode;
   readonly isReady: boolean;
-  readonly isVertical: boolean;
   readonly onSwitchCamera: () => void;
 }
 
 export function ShutterBar(props: ShutterBarProps): ReactElement {
-  const { shutter, mode, isReady, isVertical, onSwitchCamera } = props;
+  const { shutter, mode, isReady, onSwitchCamera } = props;
   const { activeMode, pendingCount } = shutter;
   const isRecording = activeMode === 'video';
   const state = isRecording ? 'recording' : mode;
   const canCapture = isReady && activeMode === null && pendingCount < MAX_PENDING_COUNT;
   return (
-    <PassThroughView
-      className={`items-center justify-evenly ${isVertical ? 'flex-1 flex-col-reverse' : 'flex-row'}`}
-    >
+    <ShutterControls>
       <LastCapture shutter={shutter} />
-      <Touchable
-        aria-label={t(`capture.shutter.${state}`)}
+      <ShutterButton
+        state={state}
+        label={t(`capture.shutter.${state}`)}
         isDisabled={shutter.isBlocked || (!isRecording && !canCapture)}
         onPress={() => shutter.pressShutter(mode)}
-        className="h-[76px] w-[76px] items-center justify-center rounded-full border-4 border-white bg-scrim"
-      >
-        <View className={SHUTTER_CLASSES[state]} />
-      </Touchable>
+      />
       <IconButton
         variant="floating"
         size={SIDE_BUTTON_SIZE}
@@ -81,6 +70,6 @@ export function ShutterBar(props: ShutterBarProps): ReactElement {
         isDisabled={activeMode !== null}
         onPress={onSwitchCamera}
       />
-    </PassThroughView>
+    </ShutterControls>
   );
 }

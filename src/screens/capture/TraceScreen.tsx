@@ -18,6 +18,7 @@ import { useToast } from '../../hooks/feedback/use-toast';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { getDisplayedSize } from '../../lib/media/rotation';
 import type { Item } from '../../lib/vault';
+import { formatPercentage } from '../../messages/format';
 import { t } from '../../messages/translate';
 import { Camera } from './Camera';
 import { useShutter } from './use-shutter';
@@ -78,7 +79,7 @@ export function TraceScreen({ route, navigation }: VaultScreenProps<'Trace'>): R
           onChange={setOpacityPercent}
         />
         <Text isMono variant="footnote" className="min-w-8 text-right">
-          {opacityPercent}%
+          {formatPercentage(opacityPercent / 100)}
         </Text>
       </FloatingSurface>
     </PassThroughView>

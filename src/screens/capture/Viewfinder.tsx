@@ -2,11 +2,13 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { useIsLandscape } from '../../hooks/layout/use-is-landscape';
 import { useLayoutSize } from '../../hooks/layout/use-layout-size';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { getFittedSize, type Size } from '../../lib/geometry';
 import { clampNumber } from '../../lib/numbers';
+import { t } from '../../messages/translate';
 import type { CameraPreviewProps } from '../../ports/camera-preview';
 
 const SENSOR_ASPECT_RATIOS = { photo: 4 / 3, video: 16 / 9 };
@@ -20,6 +22,18 @@ function getFrameStyle(viewport: Size, aspectRatio: number, insets: EdgeInsets):
   const margin = (viewport.height - frame.height) / 2;
   const top = margin >= insets.bottom + SHUTTER_BAR_HEIGHT ? margin : Math.min(insets.top, margin);
   return { ...frame, top, left: (viewport.width - frame.width) / 2 };
+}
+
+/** Replaces a `Viewfinder` that has called `onError`. */
+export function CameraFailure({ onRetry }: { readonly onRetry: () => void }): ReactElement {
+  return (
+    <EmptyState
+      icon="camera-off"
+      title={t('capture.camera.failedTitle')}
+      message={t('capture.camera.failedMessage')}
+      actions={[{ label: t('common.tryAgain'), onPress: onRetry }]}
+    />
+  );
 }
 
 interface ViewfinderProps extends CameraPreviewProps {

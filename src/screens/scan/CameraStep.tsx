@@ -1,12 +1,8 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { MediaScreen } from '../../components/layout/MediaScreen';
-import { PassThroughView } from '../../components/primitives/PassThroughView';
-import { Touchable } from '../../components/primitives/Touchable';
 import { playHaptic } from '../../hooks/feedback/haptics';
 import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useToast } from '../../hooks/feedback/use-toast';
@@ -19,11 +15,10 @@ import type { CameraHandle } from '../../ports/camera-preview';
 import { capturePage } from '../../services/scan/add-pages';
 import type { ScanDraft } from '../../services/scan/scan-draft';
 import { PermissionState } from '../capture/PermissionState';
+import { ShutterButton, ShutterControls } from '../capture/ShutterControls';
 import { usePermission } from '../capture/use-permission';
-import { Viewfinder } from '../capture/Viewfinder';
+import { CameraFailure, Viewfinder } from '../capture/Viewfinder';
 import { PageThumbnail } from './PageStrip';
-
-const HEADER_HEIGHT = 52;
 
 interface CameraStepProps {
   readonly draft: ScanDraft;
@@ -37,7 +32,6 @@ interface CameraStepProps {
 export function CameraStep(props: CameraStepProps): ReactElement {
   const { draft, retakenPageId, isFlashOn, onToggleFlash, onCapture, onClose } = props;
   const session = useSession();
-  const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const { showError } = useToast();
   const permission = usePermission('camera');
@@ -71,16 +65,7 @@ export function CameraStep(props: CameraStepProps): ReactElement {
 
   function renderContent(): ReactNode {
     if (!permission.isGranted) return <PermissionState permission={permission} />;
-    if (status === 'failed') {
-      return (
-        <EmptyState
-          icon="camera-off"
-          title={t('capture.camera.failedTitle')}
-          message={t('capture.camera.failedMessage')}
-          actions={[{ label: t('common.tryAgain'), onPress: () => setStatus('starting') }]}
-        />
-      );
-    }
+    if (status === 'failed') return <CameraFailure onRetry={() => setStatus('starting')} />;
     return (
       isScreenActive && (
         <Viewfinder
@@ -100,9 +85,7 @@ export function CameraStep(props: CameraStepProps): ReactElement {
   }
 
   const shutterBar = (
-    <PassThroughView
-      className={`items-center justify-evenly ${isLandscape ? 'flex-1 flex-col-reverse' : 'flex-row'}`}
-    >
+    <ShutterControls>
       <View className="min-h-[72px] min-w-24 items-center justify-center">
         {canFinish && (
           <PageThumbnail
@@ -113,18 +96,16 @@ export function CameraStep(props: CameraStepProps): ReactElement {
           />
         )}
       </View>
-      <Touchable
-        aria-label={t('scan.camera.shutter')}
+      <ShutterButton
+        state="photo"
+        label={t('scan.camera.shutter')}
         isDisabled={status !== 'ready' || isCapturing}
         onPress={pressShutter}
-        className="h-[76px] w-[76px] rounded-full border-4 border-white bg-scrim p-[5px]"
-      >
-        <View className="flex-1 rounded-full bg-white" />
-      </Touchable>
+      />
       <View className="min-h-[72px] min-w-24 items-center justify-center">
         {canFinish && <Button label={t('common.done')} onPress={closeCamera} />}
       </View>
-    </PassThroughView>
+    </ShutterControls>
   );
 
   return (
@@ -150,18 +131,7 @@ export function CameraStep(props: CameraStepProps): ReactElement {
       footer={!isLandscape && shutterBar}
     >
       {renderContent()}
-      {isLandscape && (
-        <PassThroughView
-          className="absolute"
-          style={{
-            top: insets.top + HEADER_HEIGHT,
-            right: insets.right + 4,
-            bottom: insets.bottom,
-          }}
-        >
-          {shutterBar}
-        </PassThroughView>
-      )}
+      {isLandscape && shutterBar}
     </MediaScreen>
   );
 }
