@@ -15,11 +15,11 @@ interface AlbumPickerProps {
 }
 
 function AlbumRow({ album, onSelect }: AlbumPickerProps & { readonly album: Album }): ReactElement {
-  const { cover, itemCount } = useAlbumSummary(album);
+  const { cover, countText } = useAlbumSummary(album);
   return (
     <Row
       label={album.name}
-      description={itemCount === null ? undefined : t('common.itemCount', { count: itemCount })}
+      description={countText}
       leading={<Cover item={cover} icon="book-open" />}
       hasChevron={false}
       onPress={() => onSelect(album)}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 
 const VARIANTS = {
   info: { surfaceClass: 'border-border bg-surface', tone: 'secondary', icon: 'info' },
@@ -31,20 +32,29 @@ export function Notice({
   className = '',
 }: NoticeProps): ReactElement {
   const { surfaceClass, tone } = VARIANTS[variant];
+  const isStacked = useHasLargeText();
   return (
     <View
-      className={`flex-row items-center gap-2.5 rounded-tile border px-3 ${surfaceClass} ${className}`}
+      className={`rounded-tile border ${isStacked ? '' : 'flex-row items-center'} ${surfaceClass} ${className}`}
     >
-      <Icon name={icon} size={18} tone={tone} />
-      <Text
-        role={variant === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        variant="footnote"
-        className="flex-1 py-3"
-      >
-        {message}
-      </Text>
-      {action && <Button {...action} variant="plain" className="-mx-3 max-w-[45%]" />}
+      <View className={`flex-row items-center gap-2.5 p-3 ${isStacked ? '' : 'flex-1'}`}>
+        <Icon name={icon} size={18} tone={tone} />
+        <Text
+          role={variant === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          variant="footnote"
+          className="flex-1"
+        >
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Button
+          {...action}
+          variant="plain"
+          className={isStacked ? '-mt-3 max-w-full self-end' : '-ml-3.5 max-w-[45%]'}
+        />
+      )}
     </View>
   );
 }

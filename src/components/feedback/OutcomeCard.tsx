@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ToastAction } from '../../hooks/feedback/use-overlays';
 import { t } from '../../messages/translate';
 import { Button } from '../controls/Button';
@@ -7,6 +7,9 @@ import { IconButton } from '../controls/IconButton';
 import { FloatingSurface } from '../layout/FloatingSurface';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+
+/** A longer text scrolls, so that the card leaves a part of the screen free. */
+const MAX_TEXT_HEIGHT_FRACTION = 0.36;
 
 const TONE_ICONS = {
   success: { name: 'check-circle', tone: 'success' },
@@ -36,6 +39,7 @@ export function OutcomeCard({
   queuedCount,
   onDismiss,
 }: OutcomeCardProps): ReactElement {
+  const maxHeight = useWindowDimensions().height * MAX_TEXT_HEIGHT_FRACTION;
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title),
     [message, title],
@@ -47,12 +51,18 @@ export function OutcomeCard({
         <View className="h-11 justify-center">
           <Icon {...TONE_ICONS[tone]} size={18} />
         </View>
-        <View className="min-h-11 flex-1 justify-center py-2.5">
-          <Text variant="secondary" isBold numberOfLines={3}>
+        <ScrollView
+          tabIndex={0}
+          persistentScrollbar
+          className="flex-1"
+          contentContainerClassName="min-h-11 justify-center py-2.5"
+          style={{ maxHeight }}
+        >
+          <Text variant="secondary" isBold>
             {title}
           </Text>
           {message ? (
-            <Text variant="footnote" tone="secondary" numberOfLines={6}>
+            <Text variant="footnote" tone="secondary">
               {message}
             </Text>
           ) : null}
@@ -61,7 +71,7 @@ export function OutcomeCard({
               {t('controls.outcome.queuedCount', { count: queuedCount })}
             </Text>
           )}
-        </View>
+        </ScrollView>
         <IconButton
           icon="x"
           label={t('controls.navigation.dismiss')}
@@ -72,7 +82,7 @@ export function OutcomeCard({
       {actions.length > 0 && (
         <View className="-mt-3 flex-row flex-wrap justify-end px-1 pb-1">
           {actions.map((action) => (
-            <Button key={action.label} variant="plain" {...action} />
+            <Button key={action.label} variant="plain" className="max-w-full" {...action} />
           ))}
         </View>
       )}

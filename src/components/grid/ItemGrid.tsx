@@ -25,8 +25,8 @@ import { SECTION_HEADER_HEIGHT } from './SectionHeader';
 import { useGridScroll } from './use-grid-scroll';
 import type { ItemSelection } from './use-item-selection';
 
-/** Lets the last row scroll above the selection controls. */
-const BOTTOM_INSET = 96;
+/** Lets the last row scroll above two rows of selection controls. */
+const BOTTOM_INSET = 144;
 const MIN_PAGE_COUNT_FOR_FAST_SCROLLER = 3;
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, content: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
+import type { Point } from '../../lib/geometry';
 import type { Item } from '../../lib/vault';
 import { playHaptic } from '../../hooks/feedback/haptics';
 import type { GridScroll } from './use-grid-scroll';
@@ -8,11 +9,6 @@ const AUTO_SCROLL_EDGE_HEIGHT = 96;
 const AUTO_SCROLL_SPEED = 1.2;
 /** A finger that rests near an edge after the long press does not scroll. */
 const MIN_DRAG_DISTANCE = 16;
-
-interface Point {
-  readonly x: number;
-  readonly y: number;
-}
 
 interface Drag {
   readonly startPoint: Point;

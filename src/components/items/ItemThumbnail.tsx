@@ -11,6 +11,7 @@ import { PrivateImage } from '../media/PrivateImage';
 import { getRotatedStyle } from '../media/RotatedView';
 import { Text } from '../primitives/Text';
 import { KIND_ICONS } from './item-kinds';
+import { splitFileName } from '../../lib/media/file-extension';
 
 const MIN_SIZE_FOR_TEXT = 76;
 const MIN_SIZE_FOR_BADGES = 44;
@@ -23,6 +24,7 @@ interface TilePartProps {
   readonly size: number;
 }
 
+/** Without its extension, for which a tile is too narrow. */
 function ItemName({ item, size }: TilePartProps): ReactElement {
   return (
     <Text
@@ -32,7 +34,7 @@ function ItemName({ item, size }: TilePartProps): ReactElement {
       numberOfLines={2}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     >
-      {item.name}
+      {splitFileName(item.name).stem}
     </Text>
   );
 }
@@ -48,7 +50,21 @@ function TypeTile({ item, size }: TilePartProps): ReactElement {
   }
   return (
     <View className="flex-1 justify-end gap-1 p-2">
-      <Icon name={icon} size={Math.min(32, Math.round(size * 0.2))} tone="onMedia" />
+      <View className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={Math.min(32, Math.round(size * 0.2))} tone="onMedia" />
+        {item.durationMs === null && (
+          <Text
+            isMono
+            variant="label"
+            tone="onMedia"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            className="shrink"
+          >
+            {splitFileName(item.name).extension.slice(1)}
+          </Text>
+        )}
+      </View>
       <ItemName item={item} size={size} />
     </View>
   );

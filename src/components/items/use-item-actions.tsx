@@ -25,7 +25,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../sheets/use-sheets';
 import { useToast } from '../../hooks/feedback/use-toast';
 
-type ItemsAction = (items: readonly Item[]) => Promise<boolean>;
+export type ItemsAction = (items: readonly Item[]) => Promise<boolean>;
 
 /** Each action shows its own sheet and result, and resolves to whether it changed the vault. */
 interface ItemActions {

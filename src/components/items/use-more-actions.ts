@@ -11,6 +11,7 @@ import type { SheetAction } from '../sheets/ActionList';
 import { useSheets } from '../sheets/use-sheets';
 import { useItemActions } from './use-item-actions';
 import { usePresentation } from './use-presentation';
+import { createEditFactory } from './selection-edit';
 
 type ShowMoreActions = (items: readonly Item[], overflowActions: readonly SheetAction[]) => void;
 
@@ -23,7 +24,7 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
   const { createPresentationActions } = usePresentation();
   const { showActions } = useSheets();
   const viewOnlyMessage = useViewOnlyMessage();
-  const isDisabled = !useIsWritable();
+  const isWritable = useIsWritable();
 
   function createCompareAction(items: readonly Item[]): SheetAction {
     const isPair = items.length === 2 && items.every(({ kind }) => kind === 'photo');
@@ -52,14 +53,7 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
   }
 
   return (items, overflowActions) => {
-    /** The selection survives a cancelled or failed edit. */
-    const createEdit = (
-      editItems: (items: readonly Item[]) => Promise<boolean>,
-    ): Pick<SheetAction, 'isDisabled' | 'onPress'> => ({
-      isDisabled,
-      onPress: () => void editItems(items).then((isDone) => isDone && selection.clearItems()),
-    });
-
+    const createEdit = createEditFactory(selection, () => items, isWritable);
     const photos = items.filter(({ kind }) => kind === 'photo');
     const actions: (SheetAction | false)[] = [
       ...overflowActions,

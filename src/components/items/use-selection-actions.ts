@@ -6,6 +6,7 @@ import type { ItemSelection } from '../grid/use-item-selection';
 import { useExport } from './use-export';
 import { useItemActions } from './use-item-actions';
 import { useMoreActions } from './use-more-actions';
+import { createEditFactory } from './selection-edit';
 import { t } from '../../messages/translate';
 
 /** The list in which the items are selected. */
@@ -24,17 +25,9 @@ export function useSelectionActions(
   const actions = useItemActions();
   const { exportItems } = useExport();
   const showMoreActions = useMoreActions(selection);
-  const isDisabled = !useIsWritable();
 
   const getItems = (): Item[] => [...selection.getState()].flatMap((id) => vault.getItem(id) ?? []);
-
-  /** The selection survives a cancelled or failed edit. */
-  const createEdit = (
-    editItems: (items: readonly Item[]) => Promise<boolean>,
-  ): Pick<CapsuleAction, 'isDisabled' | 'onPress'> => ({
-    isDisabled,
-    onPress: () => void editItems(getItems()).then((isDone) => isDone && selection.clearItems()),
-  });
+  const createEdit = createEditFactory(selection, getItems, useIsWritable());
 
   if (isDeleted) {
     return [

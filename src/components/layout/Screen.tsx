@@ -69,12 +69,7 @@ export function Screen({
             />
           )}
           <View className="flex-1">
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={isCompact ? 1 : 2}
-              maxFontSizeMultiplier={1.3}
-            >
+            <Text role="heading" variant="title" numberOfLines={isCompact ? 1 : 2}>
               {title}
             </Text>
             {subtitle ? (

@@ -4,8 +4,8 @@ import { sortByName } from '../../lib/catalog/sort-by-name';
 import type { Album, Item } from '../../lib/vault';
 import { getCatalog } from '../../services/catalog/session-catalog';
 import { useSession } from '../session/use-session';
-import { useLoadState } from './use-load-state';
 import { useVaultIndex } from './use-vault-index';
+import { useItemCountText } from './use-item-count-text';
 
 /** Sorted by name. */
 export function useAlbums(): readonly Album[] {
@@ -15,13 +15,12 @@ export function useAlbums(): readonly Album[] {
 
 interface AlbumSummary {
   readonly cover: Item | undefined;
-  /** Null until the whole index has loaded. */
-  readonly itemCount: number | null;
+  readonly countText: string | undefined;
 }
 
 export function useAlbumSummary(album: Album): AlbumSummary {
   const catalog = getCatalog(useSession());
   const cover = useSyncExternalStore(catalog.subscribe, () => getAlbumCover(catalog, album));
   const items = useSyncExternalStore(catalog.subscribe, () => catalog.getAlbumItems(album.id));
-  return { cover, itemCount: useLoadState() === 'loaded' ? items.length : null };
+  return { cover, countText: useItemCountText(items.length) };
 }

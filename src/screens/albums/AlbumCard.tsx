@@ -3,7 +3,6 @@ import { Cover } from '../../components/items/Cover';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useAlbumSummary } from '../../hooks/vault/use-albums';
-import { t } from '../../messages/translate';
 import { joinPhrases } from '../../messages/list-messages';
 import type { Album } from '../../lib/vault';
 
@@ -17,9 +16,7 @@ interface AlbumCardProps {
 }
 
 export function AlbumCard({ album, width, onPress }: AlbumCardProps): ReactElement {
-  const { cover, itemCount } = useAlbumSummary(album);
-  const countText =
-    itemCount === null ? t('common.loading') : t('common.itemCount', { count: itemCount });
+  const { cover, countText } = useAlbumSummary(album);
   return (
     <Touchable
       aria-label={joinPhrases([album.name, countText])}

@@ -9,8 +9,8 @@ import { Screen } from '../../components/layout/Screen';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useItems } from '../../hooks/vault/use-items';
-import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { useItemCountText } from '../../hooks/vault/use-item-count-text';
 import { t } from '../../messages/translate';
 import { useAlbumMenu } from './use-album-menu';
 
@@ -19,7 +19,7 @@ export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): R
   const album = useVaultIndex(({ albums }) => albums.find(({ id }) => id === albumId));
   const query = { type: 'album', albumId } as const;
   const itemCount = useItems(query).length;
-  const isLoaded = useLoadState() === 'loaded';
+  const countText = useItemCountText(itemCount);
   const showAlbumMenu = useAlbumMenu(() => navigation.isFocused() && navigation.goBack());
   const addAction = {
     icon: 'plus',
@@ -39,7 +39,7 @@ export function AlbumScreen({ navigation, route }: VaultScreenProps<'Album'>): R
   return (
     <Screen
       title={album.name}
-      subtitle={isLoaded ? t('common.itemCount', { count: itemCount }) : t('common.loading')}
+      subtitle={countText}
       actions={
         <IconButton
           icon="more-horizontal"

@@ -1,43 +1,15 @@
-import { CommonActions } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../../components/primitives/Icon';
-import { Text } from '../../components/primitives/Text';
-import { Touchable } from '../../components/primitives/Touchable';
 import { ActionList, type SheetAction } from '../../components/sheets/ActionList';
+import { ActionTiles, type TileAction } from '../../components/sheets/ActionTiles';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useGridColumns } from '../../hooks/layout/use-grid-columns';
 import { useVaultNavigation } from '../../hooks/navigation/use-vault-navigation';
-import { BROWSING_ENTRIES, UPKEEP_ENTRIES, type MenuEntry } from './menu-entries';
 import { t } from '../../messages/translate';
 
-interface MenuTileProps {
-  readonly entry: MenuEntry;
-  readonly onPress: () => void;
-}
-
-function MenuTile({ entry, onPress }: MenuTileProps): ReactElement {
-  return (
-    <Touchable
-      aria-label={t(entry.labelKey)}
-      onPress={onPress}
-      className="min-h-[72px] flex-1 items-center justify-center gap-1.5 rounded-tile bg-fill py-2"
-    >
-      <Icon name={entry.icon} size={22} />
-      <Text variant="caption" maxFontSizeMultiplier={1.6} className="text-center font-medium">
-        {t(entry.labelKey)}
-      </Text>
-    </Touchable>
-  );
-}
-
-/** The function shows the Gallery's menu: tiles for browsing, then rows for upkeep. */
+/** The function shows the Gallery's menu. One more row would not fit a 360×640 screen. */
 export function useMainMenu(): () => void {
   const navigation = useVaultNavigation();
   const { showActions, showSheet } = useSheets();
   const { columnCount, columnSteps, setColumnCount } = useGridColumns();
-  const openEntry = ({ route }: MenuEntry): void =>
-    navigation.dispatch(CommonActions.navigate(route));
 
   function showGridSizes(): void {
     showActions({
@@ -50,36 +22,63 @@ export function useMainMenu(): () => void {
     });
   }
 
-  const actions: SheetAction[] = [
-    ...UPKEEP_ENTRIES.map((entry) => ({
-      icon: entry.icon,
-      label: t(entry.labelKey),
-      onPress: () => openEntry(entry),
-    })),
-    { icon: 'grid', label: t('gallery.menu.gridSize'), onPress: showGridSizes },
-    {
-      icon: 'settings',
-      label: t('gallery.menu.settings'),
-      onPress: () => navigation.navigate('Settings'),
-    },
-  ];
-
-  return () =>
+  return () => {
+    const browsingActions: TileAction[] = [
+      {
+        icon: 'book-open',
+        label: t('common.albums'),
+        onPress: () => navigation.navigate('Albums'),
+      },
+      {
+        icon: 'folder',
+        label: t('gallery.folders.title'),
+        onPress: () => navigation.navigate('Folders'),
+      },
+      {
+        icon: 'users',
+        label: t('gallery.menu.people'),
+        onPress: () => navigation.navigate('People'),
+      },
+      {
+        icon: 'calendar',
+        label: t('gallery.onThisDay.title'),
+        onPress: () => navigation.navigate('OnThisDay'),
+      },
+    ];
+    const upkeepActions: SheetAction[] = [
+      { icon: 'archive', label: t('common.backup'), onPress: () => navigation.navigate('Backup') },
+      {
+        icon: 'download',
+        label: t('gallery.menu.sources'),
+        onPress: () => navigation.navigate('Sources'),
+      },
+      {
+        icon: 'smartphone',
+        label: t('gallery.menu.freeSpace'),
+        onPress: () => navigation.navigate('FreeSpace'),
+      },
+      {
+        icon: 'copy',
+        label: t('gallery.menu.duplicates'),
+        onPress: () => navigation.navigate('Duplicates'),
+      },
+      {
+        icon: 'trash',
+        label: t('gallery.recentlyDeleted.title'),
+        onPress: () => navigation.navigate('RecentlyDeleted'),
+      },
+      { icon: 'grid', label: t('gallery.menu.gridSize'), onPress: showGridSizes },
+      {
+        icon: 'settings',
+        label: t('gallery.menu.settings'),
+        onPress: () => navigation.navigate('Settings'),
+      },
+    ];
     void showSheet({ title: t('gallery.menu.title') }, (closeSheet) => (
       <>
-        <View className="flex-row gap-2 px-4 pb-2 pt-1">
-          {BROWSING_ENTRIES.map((entry) => (
-            <MenuTile
-              key={entry.route}
-              entry={entry}
-              onPress={() => {
-                closeSheet(null);
-                openEntry(entry);
-              }}
-            />
-          ))}
-        </View>
-        <ActionList actions={actions} onClose={() => closeSheet(null)} />
+        <ActionTiles actions={browsingActions} onClose={() => closeSheet(null)} />
+        <ActionList actions={upkeepActions} onClose={() => closeSheet(null)} />
       </>
     ));
+  };
 }

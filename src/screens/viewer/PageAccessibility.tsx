@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useReportInteraction } from '../../hooks/session/use-report-interaction';
 import { useItemLabel } from '../../hooks/vault/use-item-label';
 import type { Item } from '../../lib/vault';
-import type { TileAction } from './ViewerMenu';
+import type { TileAction } from '../../components/sheets/ActionTiles';
 
 interface PageAccessibilityProps {
   readonly item: Item;

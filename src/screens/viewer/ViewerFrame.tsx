@@ -4,6 +4,7 @@ import { ActionCapsule } from '../../components/controls/ActionCapsule';
 import { MediaScreen } from '../../components/layout/MediaScreen';
 import { PassThroughView } from '../../components/primitives/PassThroughView';
 import { Touchable } from '../../components/primitives/Touchable';
+import type { TileAction } from '../../components/sheets/ActionTiles';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useStore } from '../../hooks/app/use-store';
 import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
@@ -25,7 +26,7 @@ import { useScreenRotation } from './use-screen-rotation';
 import { useSlideshow } from './use-slideshow';
 import type { ViewerActions } from './use-viewer-actions';
 import type { ViewerPaging } from './use-viewer-position';
-import { ViewerMenu, type TileAction } from './ViewerMenu';
+import { ViewerMenu } from './ViewerMenu';
 import { ViewerPage } from './ViewerPage';
 import { ViewerPager } from './ViewerPager';
 
