@@ -4,8 +4,8 @@ import { set } from 'date-fns/set';
 import { subMonths } from 'date-fns/subMonths';
 import type { SampleWorkerApi } from '../workers/sample-worker';
 import type { VaultFile } from '../../test/support/add-files';
-import { SAMPLE_ALBUMS } from './sample-albums';
 import { listSamplePapers } from './sample-papers';
+import { SAMPLE_DETAILS, SAMPLE_FOLDERS } from './sample-photos';
 
 const PHOTOS_PER_DAY = 3;
 
@@ -22,7 +22,7 @@ function getCaptureTime(ageMonths: number, index: number): string {
 }
 
 function listSamplePhotos(): SampleFile[] {
-  return SAMPLE_ALBUMS.flatMap(({ folderPath, ageMonths, photos }) =>
+  return SAMPLE_FOLDERS.flatMap(({ folderPath, ageMonths, position, photos }) =>
     photos.flatMap(([title, subject, paletteName, ...flags], index) => {
       const [width, height] = flags.includes('portrait') ? [1200, 1600] : [1600, 1200];
       const picture = { seed: title, subject, paletteName, width, height };
@@ -34,7 +34,11 @@ function listSamplePhotos(): SampleFile[] {
             ? worker.createSampleMotionPhoto(picture)
             : worker.createSamplePhoto(picture),
       };
-      const patch = flags.includes('favorite') ? { isFavorite: true } : undefined;
+      const patch = {
+        ...position,
+        ...SAMPLE_DETAILS[title],
+        isFavorite: flags.includes('favorite'),
+      };
       const files: SampleFile[] = [{ ...photo, folderPath, patch }];
       if (flags.includes('copied')) files.push({ ...photo, name: `${title} (1).jpg` });
       if (flags.includes('forwarded')) {

@@ -29,7 +29,11 @@ export function listSamplePapers(): SampleFile[] {
   return [
     {
       name: 'Home insurance.pdf',
-      patch: { isPinned: true, expiresOn: getFutureDate(45) },
+      patch: {
+        isPinned: true,
+        expiresOn: getFutureDate(45),
+        caption: 'Get two quotes before it renews',
+      },
       createContent: (worker) => worker.createSampleDocument(),
     },
     {
