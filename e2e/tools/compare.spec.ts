@@ -49,7 +49,7 @@ test('an exact duplicate is not offered, and no field is merged from an unrelate
   await pressButtons(page, 'Passport.jpg');
   await pressButtons(page, 'Keep left');
   await expect(sheet).toContainText(
-    'The folder “Papers” loses 1 item. Not carried over: the name “Passport.jpg”; a document mark.',
+    'The folder “Papers” loses 1 item. Not carried over: the name “Passport.jpg”; an entry in Papers.',
   );
   await captureScreen(page, 'compare-confirmation');
   await pressButtons(page, 'Move to Recently deleted');

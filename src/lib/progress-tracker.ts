@@ -9,6 +9,15 @@ export interface FileProgress {
   readonly totalBytes: number;
 }
 
+/** For work that is measured in steps and not in bytes. */
+export function createCountProgress(
+  completedCount: number,
+  totalCount: number,
+  currentName: string | null = null,
+): FileProgress {
+  return { currentName, completedCount, totalCount, completedBytes: 0, totalBytes: 0 };
+}
+
 type ByteCountListener = (byteCount: number) => void;
 
 /** Runs the transfer of one file. However it ends, the file then counts with `sizeBytes`. */

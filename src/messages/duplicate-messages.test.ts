@@ -9,10 +9,10 @@ test('each field of one photo is named', () => {
     capturedAt: '1975-06-01T12:00:00',
     folderId: 'Trip 1',
   });
-  const types = ['folder', 'document', 'favorite', 'link', 'person', 'date', 'name'];
+  const types = ['folder', 'document', 'favorite', 'link', 'person', 'date', 'name', 'raw'];
   const fields = types.map((type) => ({ type, item, personId: 'anna' }));
   expect(describeUnmergedFields(fields, index)).toBe(
-    'The folder “Trip 1” loses 1 item. Not carried over: the name “Party.jpg”; the date 1 June 1975; the face name “Anna”; a Trace link; a favourite mark; a document mark.',
+    'The folder “Trip 1” loses 1 item. Not carried over: the RAW data of “Party.jpg”; the name “Party.jpg”; the date 1 June 1975; the face name “Anna”; a Trace link; a favourite mark; an entry in Papers.',
   );
 });
 

@@ -7,7 +7,7 @@ import { formatFolderPath, quoteName } from './format-name';
 import { formatList, joinSentences } from './list-messages';
 import { t } from './translate';
 
-type ListedType = 'name' | 'date' | 'person' | 'album' | 'expiry';
+type ListedType = 'raw' | 'name' | 'date' | 'person' | 'album' | 'expiry';
 
 function describeEdits(
   fields: readonly UnmergedField[],
@@ -36,6 +36,7 @@ function describeEdits(
   const getAlbumName = ({ albumId }: UnmergedField): string =>
     albums.find(({ id }) => id === albumId)?.name ?? '';
   const list = [
+    listValues('raw', ({ item }) => item.name, quoteName),
     listValues('name', ({ item }) => item.name, quoteName),
     listValues('date', ({ item }) => new Date(item.timelineMs).setHours(0, 0, 0, 0), formatDate),
     listValues('person', getPersonName, quoteName),

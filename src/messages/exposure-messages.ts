@@ -1,11 +1,11 @@
 import type { CameraDetails } from '../lib/media/metadata/camera-details';
-import { formatNumber } from './format';
+import { formatDecimal } from './format';
 import { t } from './translate';
 
 /** Cameras show longer times as decimals: 1/4 s, but 0.3 s. */
 const MAX_FRACTION_SEC = 0.25;
 
-const formatTenths = (value: number): string => formatNumber(Math.round(value * 10) / 10);
+const formatTenths = (value: number): string => formatDecimal(value, 1);
 
 function formatExposureTime(timeSec: number): string {
   const time = timeSec > MAX_FRACTION_SEC ? formatTenths(timeSec) : `1/${Math.round(1 / timeSec)}`;

@@ -78,7 +78,8 @@ test('a screen reader pages and zooms through accessibility actions', async () =
   await waitForContent(() => listActions().includes('Zoom in'));
   expect(listActions()).toEqual(['Next item', 'Zoom in', 'Slideshow']);
 
-  fireEvent(getPage(), 'accessibilityAction', { nativeEvent: { actionName: 'Next item' } });
+  const actionName = getPage().props.accessibilityActions[0].name;
+  fireEvent(getPage(), 'accessibilityAction', { nativeEvent: { actionName } });
 
   await screen.findByRole('heading', { name: 'second.jpg' });
   expect(listActions()).toContain('Previous item');

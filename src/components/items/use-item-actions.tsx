@@ -53,7 +53,7 @@ export function useItemActions(): ItemActions {
   const session = useSession();
   const { vault } = session;
   const { confirmAction, promptText, showSheet } = useSheets();
-  const { showError, showToast } = useToast();
+  const { showError, showToast, showUndoToast } = useToast();
   const pickFolder = useFolderPicker();
 
   async function reportEdit(
@@ -68,11 +68,9 @@ export function useItemActions(): ItemActions {
       return false;
     }
     playHaptic('success');
-    const undoAction = undoEdit && {
-      label: t('common.undo'),
-      onPress: () => void undoEdit().catch(showError),
-    };
-    if (message !== null) showToast(message, undoAction);
+    if (message === null) return true;
+    if (undoEdit) showUndoToast(message, undoEdit);
+    else showToast(message);
     return true;
   }
 

@@ -36,6 +36,8 @@ export type VaultRouteParams = {
     findText?: string;
     /** Starts a slideshow at `itemId`. */
     isSlideshow?: boolean;
+    /** Keeps a video or a recording from starting by itself. */
+    isPaused?: boolean;
   };
   Camera: { folderId: string | null };
   Scan: { draftId: string };

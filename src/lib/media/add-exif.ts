@@ -1,59 +1,90 @@
 import { format } from 'date-fns/format';
 import { createMemoryReader } from '../byte-io';
+import { encodeTiff, type TiffTags } from './encode-tiff';
 import { listJpegSegments } from './jpeg-segments';
+import type { CameraDetails } from './metadata/camera-details';
 import { getAscii } from './metadata/read-view';
 
 // piexifjs, the usual writer, lacks the time offset tags, and copies the photo through a string.
 
-interface ExifFields {
+interface ExifFields extends Partial<CameraDetails> {
   readonly orientation?: number;
   readonly capturedAt?: string;
+  readonly latitude?: number | null;
+  readonly longitude?: number | null;
 }
 
 const JFIF_MARKER = 0xffe0;
 const EXIF_MARKER = 0xffe1;
-const TAGS = { orientation: 0x112, exifDirectory: 0x8769, date: 0x9003, offset: 0x9011 };
-const TYPES = { ascii: 2, short: 3, long: 4 };
-const TIFF_HEADER = 'MM\0*\0\0\0\x08';
-
-const encodeAscii = (text: string): number[] => Array.from(text, (letter) => letter.charCodeAt(0));
-const encodeUint16 = (value: number): number[] => [(value >>> 8) & 0xff, value & 0xff];
-const encodeUint32 = (value: number): number[] => [value >>> 16, value].flatMap(encodeUint16);
-const getDirectoryBytes = (entryCount: number): number => 2 + entryCount * 12 + 4;
-
-type Entry = readonly [tag: number, type: number, count: number, value: number];
-
-function encodeDirectory(entries: readonly Entry[]): number[] {
-  const entryBytes = entries.flatMap(([tag, type, count, value]) => [
-    ...[tag, type].flatMap(encodeUint16),
-    ...[count, type === TYPES.short ? value << 16 : value].flatMap(encodeUint32),
-  ]);
-  return [...encodeUint16(entries.length), ...entryBytes, ...encodeUint32(0)];
-}
+const MARKER_BYTES = 2;
+/** Placeholders for the marker and the length, then the segment's name. */
+const SEGMENT_HEADER = '\0\0\0\0Exif\0\0';
+const MAX_SHORT = 0xffff;
+const TAGS = {
+  latitudeReference: 1,
+  latitude: 2,
+  longitudeReference: 3,
+  longitude: 4,
+  model: 0x110,
+  orientation: 0x112,
+  exposureTime: 0x829a,
+  fNumber: 0x829d,
+  exifDirectory: 0x8769,
+  gpsDirectory: 0x8825,
+  iso: 0x8827,
+  date: 0x9003,
+  offset: 0x9011,
+  focalLength: 0x920a,
+  lens: 0xa434,
+};
 
 /** EXIF has only local times, so a UTC time is written as this device shows it. */
-function encodeDateDirectory(capturedAt: string, directoryOffset: number): number[] {
+function createDateTags(capturedAt: string): TiffTags {
   const localDate = capturedAt.endsWith('Z')
     ? format(capturedAt, "yyyy-MM-dd'T'HH:mm:ssxxx")
     : capturedAt;
-  const date = `${localDate.slice(0, 19).replaceAll('-', ':').replace('T', ' ')}\0`;
-  const offset = localDate.length > 19 ? `${localDate.slice(19)}\0` : '';
-  const dataOffset = directoryOffset + getDirectoryBytes(offset ? 2 : 1);
-  const entries: Entry[] = [[TAGS.date, TYPES.ascii, date.length, dataOffset]];
-  if (offset) entries.push([TAGS.offset, TYPES.ascii, offset.length, dataOffset + date.length]);
-  return [...encodeDirectory(entries), ...encodeAscii(date + offset)];
+  return {
+    [TAGS.date]: localDate.slice(0, 19).replaceAll('-', ':').replace('T', ' '),
+    [TAGS.offset]: localDate.slice(19),
+  };
 }
 
-function encodeSegment({ orientation = 1, capturedAt }: ExifFields): number[] {
-  const entries: Entry[] = [[TAGS.orientation, TYPES.short, 1, orientation]];
-  const dateDirectoryOffset = TIFF_HEADER.length + getDirectoryBytes(2);
-  if (capturedAt) entries.push([TAGS.exifDirectory, TYPES.long, 1, dateDirectoryOffset]);
-  const data = [
-    ...encodeAscii(`Exif\0\0${TIFF_HEADER}`),
-    ...encodeDirectory(entries),
-    ...(capturedAt ? encodeDateDirectory(capturedAt, dateDirectoryOffset) : []),
-  ];
-  return [...[EXIF_MARKER, data.length + 2].flatMap(encodeUint16), ...data];
+/** Degrees, minutes and seconds. */
+function splitCoordinate(coordinate: number): number[] {
+  const seconds = Math.abs(coordinate) * 3600;
+  return [Math.floor(seconds / 3600), Math.floor((seconds % 3600) / 60), seconds % 60];
+}
+
+function createGpsTags({ latitude = null, longitude = null }: ExifFields): TiffTags | null {
+  if (latitude === null || longitude === null) return null;
+  return {
+    [TAGS.latitudeReference]: latitude < 0 ? 'S' : 'N',
+    [TAGS.latitude]: splitCoordinate(latitude),
+    [TAGS.longitudeReference]: longitude < 0 ? 'W' : 'E',
+    [TAGS.longitude]: splitCoordinate(longitude),
+  };
+}
+
+function encodeSegment(fields: ExifFields): Uint8Array {
+  const { capturedAt, exposureTimeSec, fNumber, iso, focalLengthMm } = fields;
+  const tiff = encodeTiff({
+    [TAGS.model]: fields.camera,
+    [TAGS.orientation]: fields.orientation ?? 1,
+    [TAGS.exifDirectory]: capturedAt && {
+      ...createDateTags(capturedAt),
+      [TAGS.exposureTime]: exposureTimeSec && [exposureTimeSec],
+      [TAGS.fNumber]: fNumber && [fNumber],
+      [TAGS.iso]: iso && Math.min(iso, MAX_SHORT),
+      [TAGS.focalLength]: focalLengthMm && [focalLengthMm],
+      [TAGS.lens]: fields.lens,
+    },
+    [TAGS.gpsDirectory]: createGpsTags(fields),
+  });
+  const segment = Uint8Array.from([...new TextEncoder().encode(SEGMENT_HEADER), ...tiff]);
+  const view = new DataView(segment.buffer);
+  view.setUint16(0, EXIF_MARKER);
+  view.setUint16(MARKER_BYTES, segment.length - MARKER_BYTES);
+  return segment;
 }
 
 /** A copy of `jpeg` with `fields`. Returns `jpeg` itself if it has EXIF data or is no JPEG. */

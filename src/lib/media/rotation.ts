@@ -8,8 +8,9 @@ import { rotateBox, type Box } from './box-geometry';
 /** Clockwise degrees. */
 export type Rotation = Item['rotation'];
 
-export function getNextRotation(rotation: Rotation): Rotation {
-  return ((rotation + 90) % 360) as Rotation;
+/** `degrees` is a multiple of 90, from -270. */
+export function addRotations(rotation: Rotation, degrees: number): Rotation {
+  return ((rotation + degrees + 360) % 360) as Rotation;
 }
 
 export function getRotatedSize({ width, height }: Size, rotation: Rotation): Size {
@@ -27,7 +28,7 @@ export function toRotatedBox(storedBox: Box, rotation: Rotation): Box {
 
 /** The inverse of `toRotatedBox`. */
 export function toStoredBox(rotatedBox: Box, rotation: Rotation): Box {
-  return toRotatedBox(rotatedBox, ((360 - rotation) % 360) as Rotation);
+  return toRotatedBox(rotatedBox, addRotations(0, -rotation));
 }
 
 /** Returns `image` itself for a `rotation` of 0. */

@@ -11,6 +11,8 @@ const BROWSING_ROUTES: ReadonlySet<string> = new Set<keyof VaultRouteParams>([
   'OnThisDay',
   'People',
   'PersonPhotos',
+  'FindFaces',
+  'Duplicates',
   'RecentlyDeleted',
 ]);
 
@@ -25,7 +27,7 @@ export function selectReturnRoutes(
       if (opensOnPapers && query.type !== 'papers') return [];
       const savedQuery: ItemQuery =
         query.type === 'search' ? { type: 'ids', ids: [itemId] } : query;
-      return { name, params: { query: savedQuery, itemId } };
+      return { name, params: { query: savedQuery, itemId, isPaused: true } };
     }
     // That setting promises that an unlock shows no photo.
     if (opensOnPapers) return name === 'Gallery' ? { name } : [];

@@ -1,4 +1,5 @@
-import type { Derivation, Item } from '../../lib/vault';
+import type { Size } from '../../lib/geometry';
+import type { Derivation } from '../../lib/vault';
 import type { LabelKey } from '../../messages/message-types';
 import { t } from '../../messages/translate';
 
@@ -12,6 +13,6 @@ export function describeDerivation(derivation: Derivation): string {
   return t(DERIVATION_KEYS[derivation] ?? 'tools.derivation.unknown');
 }
 
-export function formatResolution({ width, height }: Pick<Item, 'width' | 'height'>): string | null {
-  return width && height ? `${width}×${height}` : null;
+export function formatResolution(size: Size | null): string | undefined {
+  return size ? `${size.width}×${size.height}` : undefined;
 }

@@ -3,6 +3,7 @@ import { CompareScreen } from './compare/CompareScreen';
 import { DuplicatesScreen } from './duplicates/DuplicatesScreen';
 import { EnhanceScreen } from './enhance/EnhanceScreen';
 import { enhanceView } from './enhance/enhance-view';
+import { faceScanView } from './faces/face-scan-view';
 import { FacesScreen } from './faces/FacesScreen';
 import { FindFacesScreen } from './faces/FindFacesScreen';
 import { PeopleScreen } from './faces/PeopleScreen';
@@ -18,5 +19,5 @@ export const toolsFeature: Feature = {
     People: PeopleScreen,
     PersonPhotos: PersonPhotosScreen,
   },
-  operations: [enhanceView],
+  operations: [enhanceView, faceScanView],
 };

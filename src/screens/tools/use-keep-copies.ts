@@ -32,7 +32,7 @@ export function useKeepCopies(): KeepCopies {
   const session = useSession();
   const { mediaDecoder } = usePlatform();
   const { confirmAction } = useSheets();
-  const { showToast, showError } = useToast();
+  const { showUndoToast, showError } = useToast();
   const [isKeeping, setIsKeeping] = useState(false);
 
   function reportResult({ removedCount, damagedItems, undoChanges }: KeepResult): void {
@@ -45,10 +45,7 @@ export function useKeepCopies(): KeepCopies {
     ];
     const message = parts.filter(Boolean).join(' · ');
     if (removedCount > 0) {
-      showToast(message, {
-        label: t('common.undo'),
-        onPress: () => void undoChanges().catch(showError),
-      });
+      showUndoToast(message, undoChanges);
     } else {
       showError(new UserFacingError(message || t('duplicates.result.alreadyDeleted')));
     }

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { startMetadataBackfill } from '../../services/metadata/metadata-backfill';
 import { startPreviewBackfill } from '../../services/preview/preview-backfill';
@@ -16,11 +15,10 @@ import { useImportTasks } from './use-import-tasks';
 import { useShareListener, useShareNavigation } from './use-share-tasks';
 
 function SessionTasks(): null {
-  const platform = usePlatform();
   const session = useSession();
   useImportTasks();
   useShareNavigation();
-  useEffect(() => startPreviewBackfill(platform, session), [platform, session]);
+  useEffect(() => startPreviewBackfill(session), [session]);
   useEffect(() => void startMetadataBackfill(session), [session]);
   useEffect(() => watchSources(session), [session]);
   return null;

@@ -5,7 +5,8 @@ import { RotatedView } from '../../components/media/RotatedView';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useSession } from '../../hooks/session/use-session';
 import { useMediaUri } from '../../hooks/vault/use-media-uri';
-import type { Item } from '../../lib/vault';
+import { addRotations } from '../../lib/media/rotation';
+import { getMotionVideo, type Item } from '../../lib/vault';
 import { MediaProcessingError } from '../../services/media/media-error';
 import { openMotionVideoUri } from '../../services/media/media-uri';
 
@@ -52,6 +53,7 @@ interface MotionVideoProps {
 
 /** Plays the video of a live or motion photo once, over the photo. */
 export function MotionVideo({ photo, onEnd }: MotionVideoProps): ReactElement {
+  const video = getMotionVideo(photo, useSession().vault);
   const { showError } = useToast();
   const { uri, error } = useMediaUri(photo, openMotionVideoUri);
 
@@ -65,7 +67,7 @@ export function MotionVideo({ photo, onEnd }: MotionVideoProps): ReactElement {
   }, [error]);
 
   return (
-    <RotatedView rotation={photo.rotation}>
+    <RotatedView rotation={addRotations(photo.rotation, video?.rotation ?? 0)}>
       {uri !== null && <Player uri={uri} onEnd={onEnd} onError={handleError} />}
     </RotatedView>
   );

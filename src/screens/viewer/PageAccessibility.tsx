@@ -25,10 +25,10 @@ export function PageAccessibility({ item, actions }: PageAccessibilityProps): Re
       testID="viewer-page"
       aria-label={itemLabel}
       aria-live="polite"
-      accessibilityActions={enabledActions.map(({ label }) => ({ name: label, label }))}
+      accessibilityActions={enabledActions.map(({ icon, label }) => ({ name: icon, label }))}
       onAccessibilityAction={({ nativeEvent }) => {
         reportInteraction();
-        enabledActions.find(({ label }) => label === nativeEvent.actionName)?.onPress();
+        enabledActions.find(({ icon }) => icon === nativeEvent.actionName)?.onPress();
       }}
       className="absolute inset-0"
     />

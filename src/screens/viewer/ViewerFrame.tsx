@@ -113,6 +113,9 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
   );
   const handleSlideStatusChange = useSlideshow(position, paging);
   const isScreenActive = useIsScreenActive();
+  const [canAutoplay, setCanAutoplay] = useState(!props.target?.isPaused);
+  // A player is created again when a screen above this one closes.
+  if (canAutoplay && !isScreenActive) setCanAutoplay(false);
   const rotateScreen = useScreenRotation(isScreenActive && (item.kind === 'video' || isSlideshow));
   const viewActions = createViewActions(position, paging, pageActions);
   const hasToolbar = toolbarActions.length > 0;
@@ -162,7 +165,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
                 isCurrent={isCurrent}
                 isGuest={isGuest}
                 isSlideshow={isSlideshow}
-                shouldAutoplay={!paging.hasPaged}
+                shouldAutoplay={canAutoplay && !paging.hasPaged}
                 target={paging.hasPaged ? undefined : props.target}
                 onTap={toggleControls}
                 onZoomChange={setIsZoomed}

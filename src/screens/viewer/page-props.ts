@@ -1,8 +1,9 @@
 import type { Item } from '../../lib/vault';
 import type { SlideStatus } from '../../lib/viewer/slideshow';
 
-/** Where in a document a search result opens. */
+/** How the first item opens. The members are those of the Viewer's route. */
 export interface PageTarget {
+  readonly isPaused?: boolean;
   readonly pageIndex?: number;
   readonly findText?: string;
 }
@@ -15,7 +16,7 @@ export interface PageProps {
   readonly isGuest: boolean;
   /** The controls are hidden, and no touch reaches the page. */
   readonly isSlideshow: boolean;
-  /** Only the item that the user tapped starts by itself; a swipe never causes sound. */
+  /** Only the item that the user tapped starts by itself, once; a swipe or an unlock causes no sound. */
   readonly shouldAutoplay: boolean;
   readonly target: PageTarget | undefined;
   readonly onTap: () => void;

@@ -5,6 +5,7 @@ import {
 } from '../../lib/catalog/duplicates/duplicate-groups';
 import { visitInSlices } from '../../lib/time-slices';
 import type { Vault } from '../../lib/vault';
+import { createCountProgress } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 
 /** Uses the index alone: it reads no blob and writes nothing. */
@@ -17,14 +18,7 @@ export async function findDuplicates(
     vault.getIndex().items,
     vault,
     signal,
-    (completedCount, totalCount) =>
-      reportProgress({
-        currentName: null,
-        completedCount,
-        totalCount,
-        completedBytes: 0,
-        totalBytes: 0,
-      }),
+    (completedCount, totalCount) => reportProgress(createCountProgress(completedCount, totalCount)),
   );
 }
 

@@ -2,6 +2,18 @@ import type { Item, VaultIndex } from '../../lib/vault';
 import type { VaultSession } from '../session/vault-session';
 import { readEditFlags } from './read-edit-flags';
 
+/** Each is false, null or 0 until it is set. */
+const EDITED_FIELDS = [
+  'isFavorite',
+  'isDocument',
+  'isPinned',
+  'derivation',
+  'caption',
+  'expiresOn',
+  'rotation',
+  'motionVideoId',
+] as const;
+
 const referenceCountsByIndex = new WeakMap<VaultIndex, Map<string, number>>();
 
 /** By item id, the number of its named faces and of the items that are derived from it. */
@@ -23,8 +35,10 @@ export async function findMostEditedCopy(
   signal: AbortSignal,
 ): Promise<Item> {
   const referenceCounts = getReferenceCounts(session.vault.getIndex());
-  const countIndexEdits = ({ id, isFavorite, isDocument, derivation }: Item): number =>
-    (referenceCounts.get(id) ?? 0) + [isFavorite, isDocument, derivation].filter(Boolean).length;
+  const countIndexEdits = (item: Item): number =>
+    (referenceCounts.get(item.id) ?? 0) +
+    item.albumIds.length +
+    EDITED_FIELDS.filter((field) => item[field]).length;
   const selectCopy = (getScore: (item: Item) => number): Item =>
     copies.reduce((best, item) => (getScore(item) > getScore(best) ? item : best));
 

@@ -1,5 +1,6 @@
 import { throwIfAborted } from '../../lib/abort';
 import { hasSliceEnded, yieldToEventLoop } from '../../lib/time-slices';
+import { createCountProgress } from '../../lib/progress-tracker';
 import type { OperationContext } from '../session/vault-session';
 
 /** One value at a time. A visit that reads nothing does not yield, so the loop does. */
@@ -8,15 +9,9 @@ export async function visitWithProgress<Value>(
   { signal, reportProgress }: OperationContext,
   visitValue: (value: Value) => Promise<void>,
 ): Promise<void> {
-  const progress = {
-    currentName: null,
-    totalCount: values.length,
-    completedBytes: 0,
-    totalBytes: 0,
-  };
   for (const [completedCount, value] of values.entries()) {
     if (hasSliceEnded()) await yieldToEventLoop(signal);
-    reportProgress({ ...progress, completedCount });
+    reportProgress(createCountProgress(completedCount, values.length));
     await visitValue(value);
     throwIfAborted(signal);
   }

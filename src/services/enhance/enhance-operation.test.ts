@@ -1,3 +1,4 @@
+import { APP_INTERRUPTIONS } from '../../../test/support/app-interruptions';
 import { addTestItems } from '../../../test/support/create-test-vault';
 import { loadSkia } from '../../../test/support/enhancement';
 import { createFakePlatform } from '../../../test/fakes/fake-platform';
@@ -66,43 +67,36 @@ async function expectOneEditedCopy(session) {
   ]);
 }
 
-const INTERRUPTIONS = {
-  'the screen turns off': async (app) => {
-    app.platform.appLifecycle.emitEvent('screenOff');
-    await app.controller.refreshStatus();
-    return app;
-  },
-  'the drive is unplugged': (app) => app.unplugDrive().then(() => app),
-  'the process is killed': (app) => app.killAndRestart(),
-};
-
-describe.each(Object.entries(INTERRUPTIONS))('the copy is saved once if %s', (_, interruptApp) => {
-  test('while it is rendered', async () => {
-    const { app, saveCopy } = await createFixture();
-    const nextApp = createDeferred<typeof app>();
-    renderFramedPhoto.mockImplementationOnce(async () => {
-      nextApp.resolve(interruptApp(app));
-      return createGreyImage(PHOTO_SIZE);
-    });
-    void saveCopy();
-    await expectOneEditedCopy(await (await nextApp.promise).unlockVault());
-  });
-
-  test('at any call of the drive', async () => {
-    let callIndex = 0;
-    for (; ; callIndex++) {
+describe.each(Object.entries(APP_INTERRUPTIONS))(
+  'the copy is saved once if %s',
+  (_, interruptApp) => {
+    test('while it is rendered', async () => {
       const { app, saveCopy } = await createFixture();
       const nextApp = createDeferred<typeof app>();
-      let callCount = 0;
-      app.drive.onCall = () =>
-        void (callCount++ === callIndex && nextApp.resolve(interruptApp(app)));
-      await Promise.race([saveCopy(), nextApp.promise]);
-      if (callCount <= callIndex) break;
+      renderFramedPhoto.mockImplementationOnce(async () => {
+        nextApp.resolve(interruptApp(app));
+        return createGreyImage(PHOTO_SIZE);
+      });
+      void saveCopy();
       await expectOneEditedCopy(await (await nextApp.promise).unlockVault());
-    }
-    expect(callIndex).toBeGreaterThan(8);
-  });
-});
+    });
+
+    test('at any call of the drive', async () => {
+      let callIndex = 0;
+      for (; ; callIndex++) {
+        const { app, saveCopy } = await createFixture();
+        const nextApp = createDeferred<typeof app>();
+        let callCount = 0;
+        app.drive.onCall = () =>
+          void (callCount++ === callIndex && nextApp.resolve(interruptApp(app)));
+        await Promise.race([saveCopy(), nextApp.promise]);
+        if (callCount <= callIndex) break;
+        await expectOneEditedCopy(await (await nextApp.promise).unlockVault());
+      }
+      expect(callIndex).toBeGreaterThan(8);
+    });
+  },
+);
 
 test('saving again after a failure at any call of the drive leaves one copy', async () => {
   let callIndex = 0;

@@ -7,8 +7,10 @@ import { NEUTRAL_GAINS } from '../../lib/media/enhance/color-cast';
 import { getSourceCrop, ORIGINAL_FRAMING } from '../../lib/media/enhance/framing';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
 import { getErrorMessage } from '../../messages/error-message';
+import { createAlbum } from '../catalog/album-operations';
 import { updateItems } from '../catalog/item-operations';
 import { keepCopies, listUnmergedFields } from '../duplicates/keep-copies';
+import { readCameraDetails } from '../media/read-camera-details';
 import { checkEnhanceLimit } from './enhance-error';
 import { saveEnhancedCopy } from './save-enhanced-copy';
 
@@ -17,11 +19,11 @@ beforeAll(async () => {
   skia = await loadSkia();
 });
 
-async function createFixture(name = 'Party.JPG') {
+async function createFixture(name = 'Party.JPG', buffer?: Buffer) {
   const fixture = await createPhotoVault([
     {
       name,
-      buffer: await createTwoFacePhoto(6),
+      buffer: buffer ?? (await createTwoFacePhoto(6)),
       folderPath: ['Friends'],
       metadata: { capturedAt: '2019-05-04T21:30:00+02:00' },
     },
@@ -73,6 +75,38 @@ test('the copy of an undated document is a document beside it in the timeline', 
   expect(vault.getItem(await saveCopy())).toMatchObject({
     timelineMs: Date.parse(addedAt),
     isDocument: true,
+  });
+});
+
+test('the copy is in the same albums, and its file has the location and the camera details', async () => {
+  const photo = sharp(await createTwoFacePhoto()).withExif({
+    IFD0: { Make: 'FUJIFILM', Model: 'X-T4' },
+    IFD2: {
+      LensModel: 'XF23mmF2 R WR',
+      ExposureTime: '1/32000',
+      FNumber: '28/10',
+      ISOSpeedRatings: '160',
+      FocalLength: '23/1',
+    },
+  });
+  const { vault, item, saveCopy } = await createFixture('Tram.jpg', await photo.toBuffer());
+  await updateItems(vault, [item], { latitude: 38.7223, longitude: -9.1393 });
+  const album = await createAlbum(vault, 'Lisbon', [item.id]);
+
+  const copy = vault.getItem(await saveCopy());
+
+  expect(copy.albumIds).toEqual([album.id]);
+  expect(await readCameraDetails(vault, copy)).toEqual({
+    camera: 'FUJIFILM X-T4',
+    lens: 'XF23mmF2 R WR',
+    exposureTimeSec: 1 / 32_000,
+    fNumber: 2.8,
+    iso: 160,
+    focalLengthMm: 23,
+  });
+  expect(await readMediaMetadata(await vault.openItem(copy), '')).toMatchObject({
+    latitude: expect.closeTo(38.7223, 6),
+    longitude: expect.closeTo(-9.1393, 6),
   });
 });
 

@@ -21,7 +21,9 @@ import {
 import type { RgbaImage } from '../../ports/media-decoder';
 import { createFileNameReader } from '../catalog/file-name-reader';
 import { checkFreeSpace } from '../../lib/free-space';
+import { createCountProgress } from '../../lib/progress-tracker';
 import { decodePhoto, type PhotoSource } from '../media/decode-photo';
+import { readCameraDetails } from '../media/read-camera-details';
 import { createItemPreview } from '../preview/create-item-preview';
 import type { OperationContext } from '../session/vault-session';
 import { MAX_PIXEL_COUNT } from './enhance-error';
@@ -53,26 +55,20 @@ async function renderJpeg(
   await enhancePixels(skia, image, createUniforms(adjustments, photoSize), {
     signal: source.signal,
     onProgress: (completedCount, totalCount) =>
-      source.reportProgress({
-        currentName: item.name,
-        completedCount,
-        totalCount,
-        completedBytes: 0,
-        totalBytes: 0,
-      }),
+      source.reportProgress(createCountProgress(completedCount, totalCount, item.name)),
   });
   const bytes = await source.mediaDecoder.encodeJpeg(image, JPEG_QUALITY);
   return { bytes, width: image.width, height: image.height };
 }
 
-/** Gives the copy the document flag of its original, and the faces that are within its frame. */
+/** Gives the copy the albums and flags of its original, and the faces that are within its frame. */
 function createCopyEdits(
   vault: Vault,
   index: VaultIndex,
   copyId: string,
   { item, framing }: Pick<EnhanceRequest, 'item' | 'framing'>,
 ): IndexEdit[] {
-  const { isDocument, isFaceScanned } = item;
+  const { albumIds, isDocument, isFaceScanned } = item;
   const faces = index.faces
     .filter(({ itemId }) => itemId === item.id)
     .flatMap((face) => {
@@ -80,7 +76,7 @@ function createCopyEdits(
       return box ? { ...face, id: vault.createId(), itemId: copyId, box } : [];
     });
   return [
-    { type: 'updateItems', ids: [copyId], patch: { isDocument, isFaceScanned } },
+    { type: 'updateItems', ids: [copyId], patch: { albumIds, isDocument, isFaceScanned } },
     { type: 'putFaces', faces },
   ];
 }
@@ -110,7 +106,9 @@ export async function saveEnhancedCopy(
   const { bytes: jpeg, width, height } = await renderJpeg(source, skia, request);
   // The timeline lists an undated original by `addedAt`.
   const capturedAt = item.capturedAt ?? item.addedAt;
-  const bytes = await addExif(jpeg, { capturedAt });
+  const { latitude, longitude } = item;
+  const cameraDetails = await readCameraDetails(vault, item);
+  const bytes = await addExif(jpeg, { ...cameraDetails, capturedAt, latitude, longitude });
   await checkFreeSpace(vault.storage, estimateStoredBytes(bytes.length));
 
   const id = vault.createId();
@@ -128,8 +126,8 @@ export async function saveEnhancedCopy(
     derivation: 'enhance',
     caption: item.caption,
     keywords: item.keywords,
-    latitude: item.latitude,
-    longitude: item.longitude,
+    latitude,
+    longitude,
   };
   const content = createReaderStream(createMemoryReader(bytes));
   const createEdits = (index: VaultIndex): IndexEdit[] =>

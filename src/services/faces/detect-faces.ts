@@ -5,6 +5,7 @@ import { cropImage } from '../../lib/media/rgba-image';
 import { rotateImage, toStoredBox } from '../../lib/media/rotation';
 import { throwIfAborted } from '../../lib/abort';
 import type { Item, Vault } from '../../lib/vault';
+import { createCountProgress } from '../../lib/progress-tracker';
 import type { FaceBox } from '../../ports/face-detector';
 import type { RgbaImage } from '../../ports/media-decoder';
 import type { Platform } from '../../ports/platform';
@@ -99,20 +100,22 @@ export function isFaceScanPending(item: Item): boolean {
   return item.kind === 'photo' && !item.isFaceScanned && item.deletedAt === null;
 }
 
-export interface FaceScanResult {
-  readonly faceCount: number;
-  /** Damaged or undecodable photos, which stay unscanned. */
-  readonly unreadableCount: number;
+interface FaceScanContext extends OperationContext {
+  /** Called after each commit, with the number of faces in its photos. */
+  readonly saveCheckpoint: (faceCount: number) => Promise<void>;
 }
 
-/** Commits in batches, and also when it is cancelled or fails, so that the next scan resumes. */
+/**
+ * Commits in batches, and also when it is cancelled or fails, so that the next scan resumes.
+ * Damaged or undecodable photos are counted, and stay unscanned.
+ */
 export async function scanFaces(
   ports: DetectionPorts,
   vault: Vault,
   photos: readonly Item[],
-  { signal, reportProgress }: OperationContext,
-): Promise<FaceScanResult> {
-  const result = { faceCount: 0, unreadableCount: 0 };
+  { signal, reportProgress, saveCheckpoint }: FaceScanContext,
+): Promise<{ unreadableCount: number }> {
+  let unreadableCount = 0;
   let batch = new Map<string, FaceBox[]>();
   let batchStartMs = performance.now();
 
@@ -120,27 +123,21 @@ export async function scanFaces(
     const boxesByItem = batch;
     batch = new Map();
     batchStartMs = performance.now();
-    if (boxesByItem.size > 0) await commitBoxes(vault, boxesByItem);
+    if (boxesByItem.size === 0) return;
+    await commitBoxes(vault, boxesByItem);
+    await saveCheckpoint([...boxesByItem.values()].flat().length);
   }
 
   try {
     for (const [completedCount, { id }] of photos.entries()) {
       const photo = vault.getItem(id);
       if (!photo || !isFaceScanPending(photo)) continue;
-      reportProgress({
-        currentName: photo.name,
-        completedCount,
-        totalCount: photos.length,
-        completedBytes: 0,
-        totalBytes: 0,
-      });
+      reportProgress(createCountProgress(completedCount, photos.length, photo.name));
       try {
-        const boxes = await detectBoxes(ports, vault, photo, signal);
-        batch.set(id, boxes);
-        result.faceCount += boxes.length;
+        batch.set(id, await detectBoxes(ports, vault, photo, signal));
       } catch (error) {
         if (!isUnreadablePhotoError(error)) throw error;
-        result.unreadableCount++;
+        unreadableCount++;
       }
       if (batch.size >= MAX_BATCH_SIZE || performance.now() - batchStartMs >= MAX_BATCH_AGE_MS) {
         await commitBatch();
@@ -149,5 +146,5 @@ export async function scanFaces(
   } finally {
     await commitBatch();
   }
-  return result;
+  return { unreadableCount };
 }

@@ -34,7 +34,7 @@ async function createFixture(photoCount = 1, width = 48) {
     detectFaces,
     detectFirstPhoto: () => detectPhotoFaces(platform, vault, photos[0], context.signal),
     scanPhotos: (overrides = {}) =>
-      scanFaces(platform, vault, photos, { ...context, ...overrides }),
+      scanFaces(platform, vault, photos, { ...context, saveCheckpoint() {}, ...overrides }),
     getFaceIds: () => vault.getIndex().faces.map(({ id }) => id),
     getPhotoCounts: () =>
       summarizePeople(vault.getIndex().persons, vault.getIndex().faces).map(
@@ -116,7 +116,7 @@ describe('detection', () => {
     const { vault, damageItem, scanPhotos } = await createFixture(40);
     damageItem('3.jpg');
     const { generation } = vault.getIndex();
-    expect(await scanPhotos()).toEqual({ faceCount: 78, unreadableCount: 1 });
+    expect(await scanPhotos()).toEqual({ unreadableCount: 1 });
     expect(vault.getIndex().faces).toHaveLength(78);
     expect(vault.getIndex().generation - generation).toBeLessThan(10);
   });

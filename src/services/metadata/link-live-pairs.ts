@@ -44,7 +44,8 @@ function createLinkEdits(vault: Vault, [photoId, videoId]: readonly [string, str
   const patch = { derivedFromId: photoId, derivation: MOTION_DERIVATION, folderId, deletedAt };
   return [
     { type: 'updateItems', ids: [photoId], patch: { motionVideoId: videoId } },
-    { type: 'updateItems', ids: [videoId], patch },
+    // From now on, the video's rotation is added to the photo's.
+    { type: 'updateItems', ids: [videoId], patch: { ...patch, rotation: 0 } },
   ];
 }
 

@@ -25,10 +25,10 @@ test.each([
   ['missing', undefined],
   ['damaged', { thumbnail: Uint8Array.of(1), perceptualHash: '0'.repeat(16) }],
 ])('a %s thumbnail is replaced by an upright, uncropped one', async (_, preview) => {
-  const { platform, session, vault } = await createBackfillFixture();
+  const { session, vault } = await createBackfillFixture();
   const content = await createRotatedPhoto(800, 600).jpeg().toBuffer();
   const { id } = (await addTestItems(vault, [{ content, preview }]))[0]!;
-  startPreviewBackfill(platform, session);
+  startPreviewBackfill(session);
   if (preview) requestPreview(session, id);
   await waitForCommit(vault);
 
@@ -49,7 +49,7 @@ test.each([
 test('an undecodable item is tried once, after a pause ends, and not at the next unlock', async () => {
   const { platform, session, vault, decodeImage, unlockVault } = await createBackfillFixture();
   const createTempFile = jest.spyOn(platform.tempFileStore, 'createFile');
-  startPreviewBackfill(platform, session);
+  startPreviewBackfill(session);
   const resumeBackfill = pausePreviewBackfill(session);
   const items = await addTestItems(vault, [{ kind: 'video' }, { kind: 'pdf' }, { kind: 'audio' }]);
   await flushPromises();
@@ -62,7 +62,7 @@ test('an undecodable item is tried once, after a pause ends, and not at the next
     { type: 'updateItems', ids: items.map(({ id }) => id), patch: { isFavorite: true } },
   ]);
   session.lockVault();
-  startPreviewBackfill(platform, await unlockVault());
+  startPreviewBackfill(await unlockVault());
   await flushPromises();
   expect(decodeImage).toHaveBeenCalledTimes(2);
   expect(createTempFile).not.toHaveBeenCalled();

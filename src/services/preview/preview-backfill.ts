@@ -1,32 +1,26 @@
 import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
 import { createErrorRecorder } from '../../lib/error-log';
 import { visitInSlices } from '../../lib/time-slices';
-import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import { defineSessionState } from '../session/session-state';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 import { isPreviewMissing, PREVIEW_BATCH_SIZE, regeneratePreviews } from './regenerate-previews';
 import { loadUndecodableItems } from './undecodable-items';
 
-type BackfillPorts = Pick<
-  Platform,
-  'mediaDecoder' | 'mediaUriProvider' | 'tempFileStore' | 'settingsStore'
->;
-
 /** Gives each item at most one attempt per session. */
 class PreviewBackfill {
   private readonly seenItemIds = new Set<string>();
   private readonly queuedItemIds: string[] = [];
-  private ports: BackfillPorts | null = null;
+  private isStarted = false;
   private isRunning = false;
   /** Each resolves when its pause ends. */
   readonly pauses = new Set<Promise<void>>();
 
   constructor(private readonly session: VaultSession) {}
 
-  startBackfill(ports: BackfillPorts): void {
-    if (this.ports) return;
-    this.ports = ports;
+  startBackfill(): void {
+    if (this.isStarted) return;
+    this.isStarted = true;
     const { vault, signal } = this.session;
     const scanIndex = (): void => {
       if (vault.getLoadState() !== 'loaded') return;
@@ -62,12 +56,11 @@ class PreviewBackfill {
       if (!this.seenItemIds.has(itemId)) this.queuedItemIds.push(itemId);
       this.seenItemIds.add(itemId);
     }
-    const { ports, session } = this;
-    if (!ports || this.isRunning || !this.hasWork()) return;
+    if (!this.isStarted || this.isRunning || !this.hasWork()) return;
     this.isRunning = true;
     // A failure, such as a full drive, leaves `isRunning` set, which ends this session's attempts.
-    session
-      .runOperation({ title: null }, (context) => this.drainQueue(ports, context))
+    this.session
+      .runOperation({ title: null }, (context) => this.drainQueue(context))
       .catch(createErrorRecorder('backfillPreviews'));
   }
 
@@ -77,11 +70,11 @@ class PreviewBackfill {
     return isWritable && this.pauses.size === 0 && this.queuedItemIds.length > 0;
   }
 
-  private async drainQueue(ports: BackfillPorts, context: OperationContext): Promise<void> {
-    const { vault } = this.session;
+  private async drainQueue(context: OperationContext): Promise<void> {
+    const { vault, platform } = this.session;
     await vault.waitUntilIdle();
-    const undecodableItems = await loadUndecodableItems(ports.settingsStore);
-    const dependencies = { vault, mediaDecoder: ports.mediaDecoder, mediaPorts: ports };
+    const undecodableItems = await loadUndecodableItems(platform.settingsStore);
+    const dependencies = { vault, mediaDecoder: platform.mediaDecoder, mediaPorts: platform };
     while (this.hasWork()) {
       const items = this.queuedItemIds
         .splice(0, PREVIEW_BATCH_SIZE)
@@ -96,8 +89,8 @@ class PreviewBackfill {
 const getBackfill = defineSessionState((session) => new PreviewBackfill(session));
 
 /** Until the session locks, adds missing thumbnails and hashes in the background. */
-export function startPreviewBackfill(ports: BackfillPorts, session: VaultSession): void {
-  getBackfill(session).startBackfill(ports);
+export function startPreviewBackfill(session: VaultSession): void {
+  getBackfill(session).startBackfill();
 }
 
 /** Leaves the drive and the decoder to an import, until the returned function is called. */

@@ -40,6 +40,7 @@ export interface UnmergedField {
     | 'caption'
     | 'expiry'
     | 'motion'
+    | 'raw'
     | 'pin';
   readonly item: Item;
   readonly personId?: string | null;

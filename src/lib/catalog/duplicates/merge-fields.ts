@@ -1,4 +1,5 @@
 import { splitFileName } from '../../media/file-extension';
+import { isRawMime } from '../../media/metadata/raw-container';
 import {
   MAX_ITEM_NAME_LENGTH,
   normalizeDetails,
@@ -132,6 +133,10 @@ export function mergeFields(
   const unmergedFields = removedItems
     .filter(({ folderId }) => folderId !== null && folderId !== keptItem.folderId)
     .map((item): UnmergedField => ({ type: 'folder', item }));
+  // A RAW file is shown as its preview, so it looks like a copy of the camera's JPEG.
+  for (const item of isRawMime(keptItem.mime) ? [] : relatedItems) {
+    if (isRawMime(item.mime)) unmergedFields.push({ type: 'raw', item });
+  }
   let patch = createMissingFieldPatch(keptItem, relatedItems);
 
   for (const { type, hasEdit, getValue, createPatch } of createRules(choice, context)) {

@@ -1,5 +1,6 @@
+import { addRotations } from '../../media/rotation';
 import { getMotionVideo, type Item, type ItemPatch } from '../../vault';
-import type { ItemLookup } from './item-relations';
+import { isEnhancementPair, type ItemLookup } from './item-relations';
 import type { UnmergedField } from './keep-choice';
 
 interface MotionMerge {
@@ -26,11 +27,15 @@ export function mergeMotionVideos(
       : [];
   });
   if (!photo || !video || photo === keptItem) return { patches: [], unmergedFields };
+  // An enhanced copy has its original's rotation in its pixels, which the video's frames lack.
+  const rotation = isEnhancementPair(keptItem, photo, lookup)
+    ? addRotations(video.rotation, photo.rotation - keptItem.rotation)
+    : video.rotation;
   return {
     patches: [
       [photo, { motionVideoId: null }],
       [keptItem, { motionVideoId: video.id }],
-      [video, { derivedFromId: keptItem.id, folderId: keptItem.folderId }],
+      [video, { derivedFromId: keptItem.id, folderId: keptItem.folderId, rotation }],
     ],
     unmergedFields,
   };

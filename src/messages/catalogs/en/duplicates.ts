@@ -43,6 +43,9 @@ export const duplicates = {
   unmerged: {
     summary: 'Not carried over: {{list}}.',
     separator: '; ',
+    // `values` are the names of a camera's RAW files.
+    raw_one: 'the RAW data of {{values}}',
+    raw_other: 'the RAW data of {{values}}',
     name_one: 'the name {{values}}',
     name_other: 'the names {{values}}',
     date_one: 'the date {{values}}',
@@ -61,8 +64,8 @@ export const duplicates = {
     link_other: '{{count}} Trace links',
     favorite_one: 'a favourite mark',
     favorite_other: '{{count}} favourite marks',
-    document_one: 'a document mark',
-    document_other: '{{count}} document marks',
+    document_one: 'an entry in Papers',
+    document_other: '{{count}} entries in Papers',
     // The mark that keeps a paper at the top of its list.
     pin_one: 'a pin',
     pin_other: '{{count}} pins',

@@ -54,6 +54,7 @@ export const people = {
     placeholder: 'Search or add',
     showAllPhotos: 'Show all photos',
     removeName: 'Remove name',
+    nameRemoved: 'Name removed',
     removeBox: 'Remove box',
     boxesRemoved_one: '{{count}} box removed',
     boxesRemoved_other: '{{count}} boxes removed',
@@ -92,7 +93,8 @@ export const people = {
     found_one: '{{count}} face found',
     found_other: '{{count}} faces found',
     noneFound: 'No faces found',
-    unreadable_one: '{{count}} photo could not be opened',
-    unreadable_other: '{{count}} photos could not be opened',
+    unreadable_one: '{{count}} photo could not be opened.',
+    unreadable_other: '{{count}} photos could not be opened.',
+    stopped: 'Finding faces stopped',
   },
 } as const;

@@ -43,7 +43,7 @@ function PhotoMetadata({ item, otherItem }: PhotoMetadataProps): ReactElement {
       </Text>
       <View className="flex-row flex-wrap gap-x-2">
         <Text {...CAPTION_PROPS} isMono tone={getTone(getPixelCount)}>
-          {formatResolution(getDisplayedSize(item) ?? item)}
+          {formatResolution(getDisplayedSize(item))}
         </Text>
         <Text {...CAPTION_PROPS} isMono tone={getTone((photo) => photo.sizeBytes)}>
           {formatBytes(item.sizeBytes)}

@@ -5,6 +5,7 @@ import { ItemThumbnail } from '../../../components/items/ItemThumbnail';
 import { Text } from '../../../components/primitives/Text';
 import { Touchable } from '../../../components/primitives/Touchable';
 import { useVaultIndex } from '../../../hooks/vault/use-vault-index';
+import { getDisplayedSize } from '../../../lib/media/rotation';
 import { formatBytes, formatDate } from '../../../messages/format';
 import { formatFolderPath } from '../../../messages/format-name';
 import { t } from '../../../messages/translate';
@@ -29,7 +30,7 @@ export function CopyRow({ item, isKept, isBest, onOpen, onSelect }: CopyRowProps
     formatDate(item.timelineMs),
     formatFolderPath(getFolderPath(folders, item.folderId).slice(-1)),
   ];
-  const sizes = [formatResolution(item), formatBytes(item.sizeBytes)];
+  const sizes = [formatResolution(getDisplayedSize(item)), formatBytes(item.sizeBytes)];
   const derivationLabel = item.derivation && describeDerivation(item.derivation);
   const bestLabel = isBest ? t('duplicates.group.bestQuality') : null;
 

@@ -58,6 +58,8 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
   const [isCropping, setIsCropping] = useState(false);
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   const isChanged = hasChanges(settings, item);
+  // Rotate leaves the file as it is, so a copy is how a rotated photo is exported upright.
+  const canSave = isWritable && (isChanged || item.rotation !== 0);
   const { framing } = settings;
 
   function changeSettings(changes: Partial<EnhanceSettings>): void {
@@ -108,7 +110,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
         />
         <Button
           label={t('enhance.editor.saveAsCopy')}
-          isDisabled={!isChanged || !isWritable}
+          isDisabled={!canSave}
           isBusy={isSaving}
           className="ml-auto"
           onPress={saveEditedCopy}
@@ -122,7 +124,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
   return (
     <MediaScreen
       title={t('enhance.title')}
-      subtitle={formatResolution(getFramedSize(source.photoSize, framing)) ?? undefined}
+      subtitle={formatResolution(getFramedSize(source.photoSize, framing))}
       layout="stacked"
       onClose={() => void closeEditor()}
       actions={

@@ -6,31 +6,14 @@ import { Row } from '../../../components/layout/Row';
 import { Section } from '../../../components/layout/Section';
 import { useIsWritable } from '../../../hooks/vault/use-is-writable';
 import { useItems } from '../../../hooks/vault/use-items';
-import { usePlatform } from '../../../hooks/app/use-platform';
+import { useOperations } from '../../../hooks/session/use-operations';
 import { useSession } from '../../../hooks/session/use-session';
 import { useSheets } from '../../../components/sheets/use-sheets';
-import { useStore } from '../../../hooks/app/use-store';
-import { useToast } from '../../../hooks/feedback/use-toast';
 import { t } from '../../../messages/translate';
 import type { Folder } from '../../../lib/vault';
-import {
-  isFaceScanPending,
-  scanFaces,
-  type FaceScanResult,
-} from '../../../services/faces/detect-faces';
-import { defineSessionState } from '../../../services/session/session-state';
-import { createStore } from '../../../services/store';
-
-/** A scan continues when the user leaves the screen. */
-const getIsScanningStore = defineSessionState(() => createStore(false));
-
-function describeResult({ faceCount, unreadableCount }: FaceScanResult): string {
-  const parts = [
-    faceCount > 0 && t('people.scan.found', { count: faceCount }),
-    unreadableCount > 0 && t('people.scan.unreadable', { count: unreadableCount }),
-  ];
-  return parts.filter(Boolean).join(' · ') || t('people.scan.noneFound');
-}
+import { isFaceScanPending } from '../../../services/faces/detect-faces';
+import { faceScanOperation } from '../../../services/faces/face-scan-operation';
+import { runExclusiveOperation } from '../../../services/operations/exclusive-operation';
 
 interface ScanCardProps {
   /** Null for the whole vault. */
@@ -40,25 +23,12 @@ interface ScanCardProps {
 
 export function ScanCard({ folder, onChangeFolder }: ScanCardProps): ReactElement {
   const session = useSession();
-  const platform = usePlatform();
   const { showSheet } = useSheets();
-  const { showToast, showError } = useToast();
   const isWritable = useIsWritable();
-  const isScanningStore = getIsScanningStore(session);
-  const isScanning = useStore(isScanningStore);
-  const items = useItems({ type: 'timeline', folderId: folder?.id ?? null });
+  const isScanning = useOperations(faceScanOperation).some(({ status }) => status === 'running');
+  const folderId = folder?.id ?? null;
+  const items = useItems({ type: 'timeline', folderId });
   const photos = useMemo(() => items.filter(isFaceScanPending), [items]);
-
-  function startScan(): void {
-    if (isScanningStore.getState()) return;
-    isScanningStore.setState(true);
-    void session
-      .runOperation({ title: 'findingFaces' }, (context) =>
-        scanFaces(platform, session.vault, photos, context),
-      )
-      .then((result) => showToast(describeResult(result)), showError)
-      .finally(() => isScanningStore.setState(false));
-  }
 
   async function chooseFolder(): Promise<void> {
     const choice = await showSheet<{ folder: Folder | null }>(
@@ -107,7 +77,7 @@ export function ScanCard({ folder, onChangeFolder }: ScanCardProps): ReactElemen
           }
           isBusy={isScanning}
           isDisabled={!isWritable}
-          onPress={startScan}
+          onPress={() => void runExclusiveOperation(session, faceScanOperation, { folderId })}
         />
       )}
     </View>

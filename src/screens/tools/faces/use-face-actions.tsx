@@ -28,13 +28,14 @@ export function useFaceActions(): FaceActions {
   const { showSheet, showActions } = useSheets();
   const viewOnlyMessage = useViewOnlyMessage();
   const isDisabled = !useIsWritable();
-  const { showToast, showError } = useToast();
+  const { showUndoToast, showError } = useToast();
 
-  function showUndoToast(message: string, undoChange: () => Promise<void>): void {
-    showToast(message, {
-      label: t('common.undo'),
-      onPress: () => void undoChange().catch(showError),
-    });
+  function removeName(face: FaceTag): void {
+    const undoChange = prepareFaceUndo(vault, [face]);
+    clearFaceNames(vault, [face.id]).then(
+      () => showUndoToast(t('people.naming.nameRemoved'), undoChange),
+      showError,
+    );
   }
 
   function removeBoxes(faces: readonly FaceTag[]): void {
@@ -76,7 +77,7 @@ export function useFaceActions(): FaceActions {
             icon: 'user-x',
             label: t('people.naming.removeName'),
             isDisabled,
-            onPress: () => void clearFaceNames(vault, [face.id]).catch(showError),
+            onPress: () => removeName(face),
           },
         ]
       : [];
