@@ -1,7 +1,6 @@
 import { Command } from 'commander';
 import { runAndClose } from '../../src/lib/byte-io';
 import { createErrorRecorder } from '../../src/lib/error-log';
-import { formatCount } from '../../src/messages/format';
 import {
   checkVault,
   findPossiblyDeletedItems,
@@ -57,7 +56,7 @@ function printReport(vault: Vault, report: CheckReport, options: CheckOptions): 
   const { folders } = vault.getIndex();
   printLines([
     ...formatDamagedItems(report.damagedItems, folders),
-    `${describeCheckResult(report)}.${report.isIndexLost ? '' : ` ${formatCount(report.itemCount, 'item')} checked.`}`,
+    `${describeCheckResult(report)}.${report.isIndexLost ? '' : ` ${t('common.itemCount', { count: report.itemCount })} checked.`}`,
     ...describeFindings(report),
     ...(isRepairable(report) ? describeNextStep(vault, options) : []),
   ]);

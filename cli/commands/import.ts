@@ -20,13 +20,14 @@ import { locateVaultDirectory } from '../vault-paths';
 
 /** The one thread that encrypts cannot keep more decoders busy. */
 const MAX_DECODE_CONCURRENCY = 8;
+const TAKEOUT_PART_PATTERN = /^takeout-.*\.zip$/i;
 
 function printResult(job: ImportJob): void {
   for (const { source, folderPath, failureCode, status } of job.getEntries()) {
     if (!failureCode && status !== 'unmatched') continue;
     const message = failureCode
       ? describeSourceError(failureCode)
-      : 'No photo or video matches this info file.';
+      : 'No photo or video matches this info file yet. It is kept for the other parts.';
     printError(`${[...folderPath, source.name].join('/')}: ${message}`);
   }
   printLines([describeImportCounts(getImportCounts(job))]);
@@ -42,6 +43,8 @@ async function runCommand(
   const duplicatePolicy = options.allowDuplicates ? 'allow' : undefined;
   const sourceReader = createNodeSourceReader();
   const listing = resolveSourcePaths(paths);
+  if (!options.extract && listing.files.some(({ name }) => TAKEOUT_PART_PATTERN.test(name)))
+    printError('Without --extract, a Google Takeout is stored as ZIP files, not as photos.');
   // Before the password prompt, so that a bad archive is refused at once.
   const sources = options.extract
     ? await openArchives(sourceReader, listing, new AbortController().signal)
