@@ -1,43 +1,29 @@
-import { mkdirSync, readdirSync, renameSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, renameSync, rmSync, truncateSync } from 'node:fs';
 import path from 'node:path';
-import { addTestItems, createTestVault, TEST_PASSWORD } from '../test/support/create-test-vault';
-import { createTempDirectory, readDirectoryTree } from '../test/support/directories';
-import { runCli } from '../test/support/run-cli';
+import { addTestItems, createTestVault } from '../test/support/create-test-vault';
+import { readDirectoryTree } from '../test/support/directories';
+import { createCliWorkspace } from '../test/support/cli-workspace';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 import { getVaultCore } from '../src/lib/vault/runtime/core-registry';
 
+const { resolvePath, writeFile, injectIoError, runCommand } = createCliWorkspace();
+
 const ALL_CALLS = ['lstat', 'lstatSync', 'open', 'openSync', 'read', 'readdir', 'write'];
 const DAMAGE_LINE = 'a.txt: File damaged or wrong password\n';
-let directory, blobPaths, environment;
+let blobPaths;
 
-const resolvePath = (relativePath) => path.join(directory, relativePath);
-
-async function runCommand(...cliArguments) {
-  const { exitCode, stdout, stderr } = await runCli(
-    [...cliArguments, '--password-file', 'password'],
-    directory,
-    environment,
-  );
+async function readOutput(...cliArguments) {
+  const { exitCode, stdout, stderr } = await runCommand(...cliArguments);
   return `${stderr}${stdout}exit ${exitCode}`;
-}
-
-function injectIoError(relativePath, calls) {
-  environment = {
-    NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('../test/support/inject-io-errors.cjs'))}`,
-    IO_ERROR: JSON.stringify({ path: resolvePath(relativePath), calls }),
-  };
 }
 
 async function listExportedNames(vaultPath) {
   rmSync(resolvePath('output'), { recursive: true, force: true });
-  await runCommand('export', vaultPath, 'output');
+  await readOutput('export', vaultPath, 'output');
   return readdirSync(resolvePath('output'));
 }
 
 beforeEach(async () => {
-  directory = createTempDirectory();
-  environment = {};
-  writeFileSync(resolvePath('password'), TEST_PASSWORD);
   const storage = createNodeVaultStorage(resolvePath('drive/vault'));
   // Each blob gets a directory of its own.
   const { vault } = await createTestVault({ storage, limits: { directoryFileCount: 1 } });
@@ -55,15 +41,13 @@ beforeEach(async () => {
   await vault.close();
 });
 
-afterEach(() => rmSync(directory, { recursive: true }));
-
 describe.each([
   ['blob', () => injectIoError(blobPaths['a.txt'], ALL_CALLS)],
   ['blob directory', () => injectIoError(path.dirname(blobPaths['a.txt']), ALL_CALLS)],
 ])('with an unreadable %s', (_, injectFault) => {
   test('check, backup and restore name its item, and copy the others', async () => {
     injectFault();
-    expect(await runCommand('check', 'drive', '--quick')).toContain(
+    expect(await readOutput('check', 'drive', '--quick')).toContain(
       `${DAMAGE_LINE}1 damaged item.`,
     );
     for (const [command, destination, ...options] of [
@@ -71,17 +55,17 @@ describe.each([
       ['backup', 'backup.tar', '--file'],
       ['restore', 'restored'],
     ]) {
-      const output = await runCommand(command, 'drive', destination, ...options);
+      const output = await readOutput(command, 'drive', destination, ...options);
       expect(output).toMatch(new RegExp(`^${DAMAGE_LINE}.*exit 1$`, 's'));
       expect(await listExportedNames(destination)).toEqual(['b.txt', 'c.txt']);
     }
   });
 
   test('repair replaces the items from a backup', async () => {
-    await runCommand('backup', 'drive', 'backup');
+    await readOutput('backup', 'drive', 'backup');
     truncateSync(resolvePath(blobPaths['b.txt']));
     injectFault();
-    const output = await runCommand('check', 'drive', '--repair', '--from', 'backup');
+    const output = await readOutput('check', 'drive', '--repair', '--from', 'backup');
     expect(output).toMatch(/Replaced from the backup: .*b\.txt/);
     expect(await listExportedNames('drive')).toEqual(['a.txt', 'b.txt', 'c.txt']);
   });
@@ -90,17 +74,17 @@ describe.each([
 test('a backup copies the files of a directory that cannot be listed', async () => {
   injectIoError('drive/vault/blobs', ['readdir']);
   for (const options of [['backup'], ['backup.tar', '--file']]) {
-    expect(await runCommand('backup', 'drive', ...options)).toMatch(
+    expect(await readOutput('backup', 'drive', ...options)).toMatch(
       /^Verification passed. 3 items/,
     );
   }
-  expect(await runCommand('restore', 'drive', 'restored')).toMatch(/^Vault copied. 3 items/);
+  expect(await readOutput('restore', 'drive', 'restored')).toMatch(/^Vault copied. 3 items/);
 });
 
 test('a blob whose lstat alone fails is intact', async () => {
   injectIoError(blobPaths['a.txt'], ['lstatSync']);
-  expect(await runCommand('check', 'drive', '--quick')).toMatch(/^No problems found.*exit 0$/s);
-  expect(await runCommand('backup', 'drive', 'backup')).toMatch(/^Verification passed.*exit 0$/s);
+  expect(await readOutput('check', 'drive', '--quick')).toMatch(/^No problems found.*exit 0$/s);
+  expect(await readOutput('backup', 'drive', 'backup')).toMatch(/^Verification passed.*exit 0$/s);
 });
 
 describe.each(['header', 'index-1'])('with an unreadable %s', (name) => {
@@ -113,12 +97,12 @@ describe.each(['header', 'index-1'])('with an unreadable %s', (name) => {
       ['Verification passed. 3 items', 'backup', 'backup'],
       ['Vault copied. 3 items', 'restore', 'restored'],
     ]) {
-      const output = await runCommand(command, 'drive/vault', ...options);
+      const output = await readOutput(command, 'drive/vault', ...options);
       expect(output).toContain(`"${name}"`);
       expect(output).toContain(expectedText);
     }
     truncateSync(resolvePath(blobPaths['b.txt']));
-    const output = await runCommand('check', 'drive/vault', '--repair', '--from', 'backup');
+    const output = await readOutput('check', 'drive/vault', '--repair', '--from', 'backup');
     expect(output).toMatch(new RegExp(`from the backup: .*b\\.txt.*"${name}".*exit 1$`, 's'));
     expect(await listExportedNames('drive')).toEqual(['a.txt', 'b.txt', 'c.txt']);
   });
@@ -126,7 +110,7 @@ describe.each(['header', 'index-1'])('with an unreadable %s', (name) => {
   test('repair does not overwrite it, since it may hold the newest state', async () => {
     const filesBefore = readDirectoryTree(resolvePath('drive'));
     injectIoError(filePath, ['open', 'read']);
-    expect(await runCommand('check', 'drive', '--repair')).toMatch(/Run "restore .*exit 1$/s);
+    expect(await readOutput('check', 'drive', '--repair')).toMatch(/Run "restore .*exit 1$/s);
     expect(readDirectoryTree(resolvePath('drive'))).toEqual(filesBefore);
   });
 });
@@ -136,8 +120,8 @@ test('repair finds a blob in FOUND.000 beside the vault', async () => {
   const lostPath = resolvePath('drive/FOUND.000/FILE0000.CHK');
   renameSync(resolvePath(blobPaths['a.txt']), lostPath);
   truncateSync(lostPath, 16_384);
-  expect(await runCommand('check', 'drive/vault')).toContain('Run check again with --repair.');
-  expect(await runCommand('check', 'drive/vault', '--repair')).toMatch(
+  expect(await readOutput('check', 'drive/vault')).toContain('Run check again with --repair.');
+  expect(await readOutput('check', 'drive/vault', '--repair')).toMatch(
     /found and repaired: 1\.\nNo problems found.*exit 0$/s,
   );
   expect(readdirSync(resolvePath('drive/FOUND.000'))).toEqual(['FILE0000.CHK']);
@@ -152,17 +136,17 @@ function renameToUpperCase(directoryPath) {
 }
 
 test('a vault and a backup whose names were upper-cased work as before', async () => {
-  await runCommand('backup', 'drive', 'backup');
+  await readOutput('backup', 'drive', 'backup');
   for (const name of ['drive', 'backup']) renameToUpperCase(resolvePath(name));
-  writeFileSync(resolvePath('d.txt'), 'd');
+  writeFile('d.txt', 'd');
 
-  expect(await runCommand('import', 'drive', 'd.txt')).toMatch(/exit 0$/);
-  expect(await runCommand('check', 'drive/VAULT', '--repair')).toMatch(/4 items checked.\nexit 0$/);
-  expect(await runCommand('backup', 'drive', 'backup')).toContain('passed. 4 items');
+  expect(await readOutput('import', 'drive', 'd.txt')).toMatch(/exit 0$/);
+  expect(await readOutput('check', 'drive/VAULT', '--repair')).toMatch(/4 items checked.\nexit 0$/);
+  expect(await readOutput('backup', 'drive', 'backup')).toContain('passed. 4 items');
   expect(await listExportedNames('backup')).toEqual(['a.txt', 'b.txt', 'c.txt', 'd.txt']);
-  expect(await runCommand('restore', 'backup', 'drive')).toContain('already holds a vault');
-  expect(await runCommand('create', 'drive/VAULT', '--name', 'New')).toMatch(/exit 1$/);
-  expect(await runCommand('export', 'drive', 'backup/output')).toContain('inside a vault');
+  expect(await readOutput('restore', 'backup', 'drive')).toContain('already holds a vault');
+  expect(await readOutput('create', 'drive/VAULT', '--name', 'New')).toMatch(/exit 1$/);
+  expect(await readOutput('export', 'drive', 'backup/output')).toContain('inside a vault');
   for (const name of ['drive/VAULT', 'backup']) {
     expect(readdirSync(resolvePath(name))).toEqual(['BLOBS', 'HEADER', 'INDEX-0', 'INDEX-1']);
   }

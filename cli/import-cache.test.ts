@@ -1,67 +1,49 @@
-import {
-  mkdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  truncateSync,
-  utimesSync,
-  writeFileSync,
-} from 'node:fs';
+import { readFileSync, rmSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { createTestVault, TEST_PASSWORD } from '../test/support/create-test-vault';
-import { createTempDirectory, listFilePaths, readDirectoryTree } from '../test/support/directories';
-import { runCli } from '../test/support/run-cli';
+import { createTestVault } from '../test/support/create-test-vault';
+import { listFilePaths, readDirectoryTree } from '../test/support/directories';
+import { createCliWorkspace } from '../test/support/cli-workspace';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 import { readBlobStamp, readSourceStamp } from './file-stamp';
+
+const { cacheDirectory, resolvePath, writeFile, injectIoError, runCommand } = createCliWorkspace();
 
 const SKIPPED_OUTPUT = '0 files imported, 1 already in the vault\n';
 const REPAIRED_OUTPUT = '0 files imported, 1 repaired\n';
 const MODIFIED_AT = new Date('2020-01-02T03:04:05Z');
 
-const rootDirectory = createTempDirectory();
-const passwordPath = path.join(rootDirectory, 'password');
-const directory = path.join(rootDirectory, 'test');
-const sourcePath = path.join(directory, 'Papers/lease.dat');
-const cacheDirectory = path.join(directory, 'cache');
+const sourcePath = resolvePath('Papers/lease.dat');
 let blobPath: string;
 
-writeFileSync(passwordPath, TEST_PASSWORD);
-const hasStamps = readBlobStamp(passwordPath, statSync(passwordPath).size) !== null;
+writeFile(sourcePath, '');
+const hasStamps = readBlobStamp(sourcePath, 0) !== null;
 const testWithStamps = hasStamps ? test : test.skip;
 
 /** Reads of `unreadablePath` fail, which like decay on a drive changes none of its times. */
-async function runCommand(cliArguments: string[], unreadablePath = '-'): Promise<string> {
-  const result = await runCli([...cliArguments, '--password-file', passwordPath], directory, {
-    XDG_CACHE_HOME: cacheDirectory,
-    NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('../test/support/inject-io-errors.cjs'))}`,
-    IO_ERROR: JSON.stringify({ path: unreadablePath, calls: ['read'] }),
-  });
-  return result.stdout + result.stderr;
+async function readOutput(cliArguments: string[], unreadablePath = '-'): Promise<string> {
+  injectIoError(unreadablePath, ['read']);
+  const { stdout, stderr } = await runCommand(...cliArguments);
+  return stdout + stderr;
 }
 
 const importDirectory = (unreadablePath?: string) =>
-  runCommand(['import', 'vault', 'Papers'], unreadablePath);
+  readOutput(['import', 'vault', 'Papers'], unreadablePath);
 
 async function writeSource(content: string): Promise<void> {
-  writeFileSync(sourcePath, content);
+  writeFile(sourcePath, content);
   utimesSync(sourcePath, MODIFIED_AT, MODIFIED_AT);
   while (hasStamps && readSourceStamp(sourcePath) === null) await setImmediate();
 }
 
 beforeEach(async () => {
-  mkdirSync(path.dirname(sourcePath), { recursive: true });
-  const storage = createNodeVaultStorage(path.join(directory, 'vault'));
+  const storage = createNodeVaultStorage(resolvePath('vault'));
   await (await createTestVault({ storage })).vault.close();
   // Binary content has no text, so its blob is the only `.bin` file.
   await writeSource('first\0');
   await importDirectory();
-  blobPath = listFilePaths(path.join(directory, 'vault/blobs')).find((name) =>
-    name.endsWith('.bin'),
-  )!;
+  blobPath = listFilePaths(resolvePath('vault/blobs')).find((name) => name.endsWith('.bin'))!;
 });
-afterEach(() => rmSync(directory, { recursive: true }));
-afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
 testWithStamps(
   'an unchanged directory is skipped without reading its files or their blobs',
@@ -81,8 +63,8 @@ testWithStamps('the cache is encrypted, and a torn one is ignored', async () => 
 test('a file that changed, but kept its size and modification time, is imported', async () => {
   await writeSource('other\0');
   expect(await importDirectory()).toBe('1 file imported\n');
-  await runCommand(['export', 'vault', 'output']);
-  const contents = Object.values(readDirectoryTree(path.join(directory, 'output')));
+  await readOutput(['export', 'vault', 'output']);
+  const contents = Object.values(readDirectoryTree(resolvePath('output')));
   expect(contents.map(String).sort()).toEqual(['first\0', 'other\0']);
 });
 
@@ -98,13 +80,13 @@ test.each([
 test.each(['check vault', 'check vault --repair', 'export vault output', 'backup vault copy'])(
   'decay that "%s" has reported is repaired by importing the directory',
   async (commandLine) => {
-    await runCommand(commandLine.split(' '), blobPath);
+    await readOutput(commandLine.split(' '), blobPath);
     expect(await importDirectory(blobPath)).toBe(REPAIRED_OUTPUT);
   },
 );
 
 test('decay that no command has reported is repaired by importing the file itself', async () => {
-  expect(await runCommand(['import', 'vault', sourcePath], blobPath)).toBe(REPAIRED_OUTPUT);
+  expect(await readOutput(['import', 'vault', sourcePath], blobPath)).toBe(REPAIRED_OUTPUT);
 });
 
 test('a cache directory that cannot be written fails no import', async () => {

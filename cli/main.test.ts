@@ -1,29 +1,22 @@
 import { execFileSync } from 'node:child_process';
 import * as fs from 'node:fs';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { runAndClose } from '../src/lib/byte-io';
 import { createVault } from '../src/lib/vault/runtime/create-vault';
 import type { Vault } from '../src/lib/vault/runtime/vault';
 import { createRotatedPhoto, PHOTO_CAPTURED_AT } from '../test/support/create-media-files';
 import { addTestItems, TEST_KDF_LIMITS, testSodium } from '../test/support/create-test-vault';
-import { createTempDirectory, readDirectoryTree } from '../test/support/directories';
-import { CLI_PATH, runCli, startCli } from '../test/support/run-cli';
+import { readDirectoryTree } from '../test/support/directories';
+import { CLI_PATH, runCli } from '../test/support/run-cli';
+import { createCliWorkspace } from '../test/support/cli-workspace';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 
 const PASSWORD = ' café au lait ';
+const { directory, resolvePath, writeFile, startCommand, runCommand } =
+  createCliWorkspace(PASSWORD);
 
-let directory: string;
-const resolvePath = (path: string) => join(directory, path);
-const startCommand = (...words: string[]) =>
-  startCli([...words, '--password-file', 'password'], directory);
-const runCommand = (...words: string[]) => startCommand(...words).result;
 const listItems = async () => JSON.parse((await runCommand('list', 'vault', '--json')).stdout);
-
-function writeFile(path: string, content: string | Uint8Array) {
-  fs.mkdirSync(dirname(resolvePath(path)), { recursive: true });
-  fs.writeFileSync(resolvePath(path), content);
-}
 
 async function seedVault<Result>(editVault?: (vault: Vault) => Promise<Result>) {
   const environment = { storage: createNodeVaultStorage(resolvePath('vault')), sodium: testSodium };
@@ -34,12 +27,6 @@ async function seedVault<Result>(editVault?: (vault: Vault) => Promise<Result>) 
   });
   return runAndClose(vault, async () => (await editVault?.(vault))!);
 }
-
-beforeEach(() => {
-  directory = createTempDirectory();
-  writeFile('password', PASSWORD);
-});
-afterEach(() => fs.rmSync(directory, { recursive: true }));
 
 test('create, import, list and export', async () => {
   writeFile('trip/day 1/写真.JPG', await createRotatedPhoto().jpeg().toBuffer());

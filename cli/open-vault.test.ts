@@ -1,27 +1,14 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import {
-  addTestItems,
-  createTestVault,
-  reopenTestVault,
-  TEST_PASSWORD,
-} from '../test/support/create-test-vault';
-import { createTempDirectory } from '../test/support/directories';
-import { runCli } from '../test/support/run-cli';
+import { addTestItems, createTestVault, reopenTestVault } from '../test/support/create-test-vault';
+import { createCliWorkspace } from '../test/support/cli-workspace';
 import { INDEX_SCHEMA } from '../src/lib/vault/model/index-schema';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 
-const directory = createTempDirectory();
-const runCommand = (command: string, ...rest: string[]) =>
-  runCli([command, 'vault', ...rest, '--password-file', 'password'], directory);
-
-afterAll(() => rmSync(directory, { recursive: true }));
+const { resolvePath, writeFile, runCommand } = createCliWorkspace();
 
 test('a vault that needs a newer writer is listed, and an import asks for an update', async () => {
-  writeFileSync(path.join(directory, 'password'), TEST_PASSWORD);
-  writeFileSync(path.join(directory, 'new.txt'), 'content');
-  mkdirSync(path.join(directory, 'vault'));
-  const storage = createNodeVaultStorage(path.join(directory, 'vault'));
+  writeFile('new.txt', 'content');
+
+  const storage = createNodeVaultStorage(resolvePath('vault'));
   const { vault, environment } = await createTestVault({ storage });
   await vault.close();
   const { version } = INDEX_SCHEMA;
@@ -31,11 +18,11 @@ test('a vault that needs a newer writer is listed, and an import asks for an upd
   await addTestItems(newerVault, [{ name: 'existing.jpg' }]);
   await newerVault.close();
 
-  expect(await runCommand('import', 'new.txt')).toMatchObject({
+  expect(await runCommand('import', 'vault', 'new.txt')).toMatchObject({
     exitCode: 1,
     stderr: expect.stringContaining('Update Keepstick to change it.'),
   });
-  expect(JSON.parse((await runCommand('list', '--json')).stdout)).toMatchObject([
+  expect(JSON.parse((await runCommand('list', 'vault', '--json')).stdout)).toMatchObject([
     { name: 'existing.jpg' },
   ]);
 });

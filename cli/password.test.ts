@@ -1,8 +1,6 @@
-import { readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync } from 'node:fs';
 import { addTestItems, createTestVault } from '../test/support/create-test-vault';
-import { createTempDirectory } from '../test/support/directories';
-import { runCli } from '../test/support/run-cli';
+import { createCliWorkspace } from '../test/support/cli-workspace';
 import { createNodeVaultStorage } from './adapters/node-vault-storage';
 
 // Lets this process write a vault with any password. The CLI, a child process, keeps the rule.
@@ -11,19 +9,11 @@ jest.mock('../src/lib/vault/model/password', () => ({
   getNewPasswordError: () => null,
 }));
 
-let directory: string;
-const runCommand = (...words: string[]) =>
-  runCli([...words, '--password-file', 'password'], directory);
-
 describe.each([
   ['ten spaces', ' '.repeat(10), 'spaces'],
   ['two family emoji', '\u{1f468}\u200d\u{1f469}\u200d\u{1f467}'.repeat(2), 'emoji'],
 ])('a password of %s', (_name, password, expectedCause) => {
-  beforeEach(() => {
-    directory = createTempDirectory();
-    writeFileSync(join(directory, 'password'), `${password}\n`);
-  });
-  afterEach(() => rmSync(directory, { recursive: true }));
+  const { directory, resolvePath, runCommand } = createCliWorkspace(`${password}\n`);
 
   test('creates no vault', async () => {
     expect(await runCommand('create', 'vault', '--name', 'A')).toMatchObject({
@@ -34,7 +24,7 @@ describe.each([
   });
 
   test('backs up, restores and unlocks an existing vault', async () => {
-    const storage = createNodeVaultStorage(join(directory, 'vault'));
+    const storage = createNodeVaultStorage(resolvePath('vault'));
     const { vault } = await createTestVault({ storage, password });
     await addTestItems(vault, [{ name: 'deed.pdf' }]);
     await vault.close();

@@ -1,5 +1,4 @@
 import * as fs from 'node:fs';
-import { join } from 'node:path';
 import { createVault } from '../../src/lib/vault/runtime/create-vault';
 import {
   addTestItems,
@@ -9,23 +8,21 @@ import {
   TEST_PASSWORD,
   testSodium,
 } from '../../test/support/create-test-vault';
-import { createTempDirectory, readDirectoryTree } from '../../test/support/directories';
-import { runCli } from '../../test/support/run-cli';
+import { readDirectoryTree } from '../../test/support/directories';
+import { createCliWorkspace } from '../../test/support/cli-workspace';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
+
+const { directory, resolvePath, runCommand } = createCliWorkspace();
 
 const FILES = {
   'deed.bin': Buffer.from(createTestBytes(2_500_000)),
   'note.bin': Buffer.from('note'),
 };
 
-let directory: string;
 let blobPath: string;
-const resolvePath = (path: string) => join(directory, path);
-const runCommand = (line: string) =>
-  runCli([...line.split(' '), '--password-file', 'password'], directory);
 
 async function expectCommand(line: string, exitCode: number, text = '') {
-  const { stdout, stderr, ...result } = await runCommand(line);
+  const { stdout, stderr, ...result } = await runCommand(...line.split(' '));
   expect({ ...result, output: stdout + stderr }).toEqual({
     exitCode,
     output: expect.stringContaining(text),
@@ -41,8 +38,6 @@ async function expectContents(path: string) {
 }
 
 beforeEach(async () => {
-  directory = createTempDirectory();
-  fs.writeFileSync(resolvePath('password'), TEST_PASSWORD);
   const environment = {
     storage: createNodeVaultStorage(resolvePath('source')),
     sodium: testSodium,
@@ -59,7 +54,6 @@ beforeEach(async () => {
   blobPath = `blobs/${item.blobId}.bin`;
   await vault.close();
 });
-afterEach(() => fs.rmSync(directory, { recursive: true }));
 
 test('a drive backup restores, and a damaged one names its loss', async () => {
   await expectCommand('backup source copy', 0, 'Verification passed. 2 items');

@@ -1,21 +1,15 @@
-import { rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { createTempDirectory, readDirectoryTree } from '../../test/support/directories';
-import { runCli } from '../../test/support/run-cli';
+import { readDirectoryTree } from '../../test/support/directories';
+import { createCliWorkspace } from '../../test/support/cli-workspace';
 import {
   createHalfSizeCopy,
   createNumberedPhoto,
   createTwoFacePhoto,
 } from '../../test/support/sample-photos';
 
-const directory = createTempDirectory();
-afterAll(() => rmSync(directory, { recursive: true }));
+const { resolvePath, writeFile, runCommand } = createCliWorkspace();
 
 async function readOutput(command, ...rest) {
-  const result = await runCli(
-    [command, 'vault', ...rest, '--password-file', 'password'],
-    directory,
-  );
+  const result = await runCommand(command, 'vault', ...rest);
   expect(result).toMatchObject({ exitCode: 0, stderr: '' });
   return result.stdout;
 }
@@ -32,13 +26,13 @@ test('duplicates lists disjoint groups, best copy first, and writes nothing', as
     'a (1).txt': 'same',
     'b.txt': 'different',
   };
-  for (const [name, content] of Object.entries({ ...files, password: 'command line password' })) {
-    writeFileSync(path.join(directory, name), content);
+  for (const [name, content] of Object.entries(files)) {
+    writeFile(name, content);
   }
   await readOutput('create', '--name', 'Test');
   expect(await readOutput('duplicates')).toBe('No duplicates.\n');
   await readOutput('import', ...Object.keys(files));
-  const filesBefore = readDirectoryTree(path.join(directory, 'vault'));
+  const filesBefore = readDirectoryTree(resolvePath('vault'));
 
   const items = JSON.parse(await readOutput('list', '--json'));
   const getName = (id) => items.find((item) => item.id === id).name.replace(' (1)', '');
@@ -51,5 +45,5 @@ test('duplicates lists disjoint groups, best copy first, and writes nothing', as
   expect(await readOutput('duplicates')).toMatch(
     /^2 identical items\n.*3 similar photos\n.* 420x315 +\d+ {2}small\.jpg\n2 similar photos\n/s,
   );
-  expect(readDirectoryTree(path.join(directory, 'vault'))).toEqual(filesBefore);
+  expect(readDirectoryTree(resolvePath('vault'))).toEqual(filesBefore);
 });

@@ -1,41 +1,32 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { rmSync, truncateSync } from 'node:fs';
 import { open } from 'node:fs/promises';
-import path from 'node:path';
-import { createTempDirectory } from '../../test/support/directories';
+import { TEST_PASSWORD } from '../../test/support/create-test-vault';
 import { runCli } from '../../test/support/run-cli';
+import { createCliWorkspace } from '../../test/support/cli-workspace';
 
-const PASSWORD = 'command line password';
+const { directory, resolvePath, writeFile, runCommand } = createCliWorkspace();
 
-let directory: string;
-const resolvePath = (relativePath: string) => path.join(directory, relativePath);
-const runCommand = (command: string, ...rest: string[]) =>
-  runCli([command, 'vault', ...rest, '--password-file', 'password'], directory);
 const listItems = async (): Promise<{ id: string; blobId: string }[]> =>
-  JSON.parse((await runCommand('list', '--json')).stdout);
+  JSON.parse((await runCommand('list', 'vault', '--json')).stdout);
 
 beforeEach(async () => {
-  directory = createTempDirectory();
-  writeFileSync(resolvePath('password'), PASSWORD);
-  mkdirSync(resolvePath('Papers'));
-  for (const name of ['a.txt', 'b.txt', 'c.txt'])
-    writeFileSync(resolvePath(`Papers/${name}`), name);
-  await runCommand('create', '--name', 'Test');
+  for (const name of ['a.txt', 'b.txt', 'c.txt']) writeFile(`Papers/${name}`, name);
+  await runCommand('create', 'vault', '--name', 'Test');
 });
-afterEach(() => rmSync(directory, { recursive: true }));
 
 test('importing a directory again repairs missing and empty blobs in place', async () => {
-  await runCommand('import', 'Papers');
+  await runCommand('import', 'vault', 'Papers');
   const items = await listItems();
   rmSync(resolvePath(`vault/blobs/${items[0].blobId}.bin`));
   truncateSync(resolvePath(`vault/blobs/${items[1].blobId}.bin`));
 
-  expect(await runCommand('import', 'Papers')).toMatchObject({
+  expect(await runCommand('import', 'vault', 'Papers')).toMatchObject({
     exitCode: 0,
     stdout: '0 files imported, 2 repaired, 1 already in the vault\n',
   });
   expect(await listItems()).toMatchObject(items.map(({ id }) => ({ id })));
-  expect((await runCommand('check')).exitCode).toBe(0);
+  expect((await runCommand('check', 'vault')).exitCode).toBe(0);
 });
 
 test('a file that shrinks during the import is named, and not stored', async () => {
@@ -44,7 +35,7 @@ test('a file that shrinks during the import is named, and not stored', async () 
   // This resolves when the command reads its password, which is after it has measured the file.
   const pipe = await open(resolvePath('pipe'), 'w');
   truncateSync(resolvePath('Papers/a.txt'), 2);
-  await pipe.writeFile(PASSWORD);
+  await pipe.writeFile(TEST_PASSWORD);
   await pipe.close();
 
   expect(await result).toMatchObject({
@@ -56,11 +47,11 @@ test('a file that shrinks during the import is named, and not stored', async () 
 });
 
 test('a directory skips content that the vault holds, unless duplicates are allowed', async () => {
-  await runCommand('import', 'Papers/a.txt');
-  expect((await runCommand('import', 'Papers')).stdout).toBe(
+  await runCommand('import', 'vault', 'Papers/a.txt');
+  expect((await runCommand('import', 'vault', 'Papers')).stdout).toBe(
     '2 files imported, 1 already in the vault\n',
   );
-  expect((await runCommand('import', 'Papers', '--allow-duplicates')).stdout).toBe(
+  expect((await runCommand('import', 'vault', 'Papers', '--allow-duplicates')).stdout).toBe(
     '3 files imported\n',
   );
 });

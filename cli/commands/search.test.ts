@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import {
   createDocx,
@@ -6,20 +6,17 @@ import {
   createOdt,
   createTextPdf,
 } from '../../test/support/create-documents';
-import { createTempDirectory, readDirectoryTree } from '../../test/support/directories';
-import { runCli } from '../../test/support/run-cli';
+import { readDirectoryTree } from '../../test/support/directories';
+import { createCliWorkspace } from '../../test/support/cli-workspace';
 
-const directory = createTempDirectory();
-const resolvePath = (relativePath: string) => path.join(directory, relativePath);
-const runCommand = (command: string, ...rest: string[]) =>
-  runCli([command, 'vault', ...rest, '--password-file', 'password'], directory);
+const { resolvePath, writeFile, runCommand } = createCliWorkspace();
 
 async function searchNames(query: string): Promise<string[]> {
-  const items = JSON.parse((await runCommand('search', query, '--json')).stdout);
+  const items = JSON.parse((await runCommand('search', 'vault', query, '--json')).stdout);
   return items.map(({ name }) => name).sort();
 }
 
-beforeAll(async () => {
+beforeEach(async () => {
   const files = {
     'a.PDF': await createTextPdf(['Policy', 'Damage by subsidence']),
     'b.docx': createDocx(createDocxParagraph('No SUBSIDENCE')),
@@ -29,22 +26,18 @@ beforeAll(async () => {
     'f.csv': 'subsidence,1000',
     'g.pdf': '%PDF-1.7\n%subsidence',
   };
-  writeFileSync(resolvePath('password'), 'command line password');
-  mkdirSync(resolvePath('House'));
-  for (const [name, content] of Object.entries(files))
-    writeFileSync(resolvePath(`House/${name}`), content);
-  await runCommand('create', '--name', 'Test');
-  expect(await runCommand('import', 'House')).toMatchObject({
+  for (const [name, content] of Object.entries(files)) writeFile(`House/${name}`, content);
+  await runCommand('create', 'vault', '--name', 'Test');
+  expect(await runCommand('import', 'vault', 'House')).toMatchObject({
     exitCode: 0,
     stdout: '7 files imported\n',
   });
 });
-afterAll(() => rmSync(directory, { recursive: true }));
 
 test("search prints list's output, and refuses a query without words", async () => {
-  expect(await runCommand('search', 'house')).toEqual(await runCommand('list'));
-  expect(await runCommand('search', 'quokka')).toMatchObject({ exitCode: 0, stdout: '' });
-  expect(await runCommand('search', '')).toMatchObject({
+  expect(await runCommand('search', 'vault', 'house')).toEqual(await runCommand('list', 'vault'));
+  expect(await runCommand('search', 'vault', 'quokka')).toMatchObject({ exitCode: 0, stdout: '' });
+  expect(await runCommand('search', 'vault', '')).toMatchObject({
     exitCode: 2,
     stderr: expect.stringContaining('no words'),
   });
@@ -54,7 +47,7 @@ test('search finds a word inside each format, also without stored text, and writ
   const expectedNames = ['a.PDF', 'b.docx', 'c.odt', 'd.txt', 'e.md', 'f.csv'];
   expect(await searchNames('Subsidence')).toEqual(expectedNames);
 
-  const { stdout: listing } = await runCommand('list', '--json');
+  const { stdout: listing } = await runCommand('list', 'vault', '--json');
   const packNames = readdirSync(resolvePath('vault/blobs')).filter(
     (name) => name.endsWith('.bin') && !listing.includes(path.parse(name).name),
   );
