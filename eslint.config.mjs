@@ -60,6 +60,7 @@ const TECHNICAL_CONTEXTS = [
   'PropertyDefinition[key.name="name"] > *',
   'BinaryExpression[operator=/^[!=]==$/] > *',
   'CallExpression[callee.object.name=/^(navigation|StackActions)$/] > Literal',
+  'CallExpression[callee.property.name="navigate"] > Literal',
   'CallExpression[callee.name="useRequiredContext"] > Literal',
   'CallExpression[callee.name="t"] > TemplateLiteral > *',
   'CallExpression[callee.property.name="runOperation"] > ObjectExpression > Property > Literal',

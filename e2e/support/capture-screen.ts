@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import type axeCore from 'axe-core';
+import { connectDevice } from './device';
+import { scalePageText, translatePageText } from './page-text';
 
 declare const axe: typeof axeCore;
 
@@ -45,6 +47,24 @@ async function assertAccessible(page: Page, name: string): Promise<void> {
     .toEqual([]);
 }
 
+/** Applies `SCREENSHOT_LANGUAGE` and `SCREENSHOT_TEXT_SCALE`. Resolves to the steps that undo them. */
+async function applyTextVariant(page: Page): Promise<(() => Promise<unknown>)[]> {
+  const { SCREENSHOT_LANGUAGE: language, SCREENSHOT_TEXT_SCALE: fontScale } = process.env;
+  const device = connectDevice(page);
+  const undoSteps = [];
+  if (language) {
+    await device.setSystemLanguages([language]);
+    // The catalog may have to be fetched first.
+    await page.waitForTimeout(2 * RELAYOUT_DELAY_MS);
+    undoSteps.push(await translatePageText(page, language), () => device.setSystemLanguages(null));
+  }
+  if (fontScale) {
+    await device.setFontScale(Number(fontScale));
+    undoSteps.push(await scalePageText(page, Number(fontScale)), () => device.setFontScale(1));
+  }
+  return undoSteps;
+}
+
 /**
  * Asserts that axe-core has no serious or critical violation. With `SCREENSHOT_DIR` set, it does so
  * in both themes, and saves `<name>-<theme>-<width>.png` at each selected size.
@@ -55,6 +75,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   const originalSize = page.viewportSize()!;
   const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const undoSteps = await applyTextVariant(page);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     for (const size of getSelectedSizes()) {
@@ -63,8 +84,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       const fileName = `${name}-${colorScheme}-${size.width}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });
     }
-    await assertAccessible(page, `${name} (${colorScheme})`);
+    if (undoSteps.length === 0) await assertAccessible(page, `${name} (${colorScheme})`);
   }
+  for (const undoStep of undoSteps) await undoStep();
   await page.emulateMedia({ colorScheme: wasDark ? 'dark' : 'light' });
   await page.setViewportSize(originalSize);
   await page.waitForTimeout(RELAYOUT_DELAY_MS);

@@ -38,11 +38,6 @@ export function formatNumber(value: number): string {
   return hasOnlyDigits ? String(value) : getNumberFormat().format(value);
 }
 
-/** "1 item", "12,345 items" */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}
-
 /** "0:07", "12:34", "1:02:03" */
 export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.max(0, Math.floor(durationMs / 1000));

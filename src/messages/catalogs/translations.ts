@@ -1,6 +1,8 @@
 import { LANGUAGES, type Language } from '../../lib/language';
 
-export const CATALOG_LOADERS: Partial<Record<Language, () => Promise<{ default: object }>>> = {};
+export const CATALOG_LOADERS: Partial<Record<Language, () => Promise<{ default: object }>>> = {
+  de: () => import('./de.json'),
+};
 
 /** The languages that the app offers. */
 export const TRANSLATED_LANGUAGES = LANGUAGES.filter(

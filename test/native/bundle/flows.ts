@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { support } from '../../../src/messages/catalogs/en/support';
+import { TRANSLATED_LANGUAGES } from '../../../src/messages/catalogs/translations';
 import type { SettingsStore } from '../../../src/ports/settings-store';
 import { AUTOMATIC_CHECK_IDS } from '../../../src/services/self-test/check-list';
 import { SAMPLE_TEXT } from '../../../src/services/self-test/samples';
@@ -11,6 +12,7 @@ import { phone } from '../../android/fake-phone';
 import { createTakeoutParts, TAKEOUT_SUMMARY } from '../../support/create-takeout';
 import { TEST_PASSWORD } from '../../support/create-test-vault';
 import { createZip } from '../../support/create-zip';
+import { readMessages } from '../../support/message-catalogs';
 import type { AppScreen } from './app-screen';
 import type { RunningApp } from './start-app';
 
@@ -93,6 +95,26 @@ export const FLOWS: Record<string, (context: FlowContext) => Promise<void>> = {
     await screen.pressButtons(PHOTO_LABEL);
     await screen.waitUntil('the full-size photo', () => app.imageSizes.includes('600x900'));
     await closeSearchResult(screen);
+  },
+
+  async 'follows the system into each language, with its plural rules'({ screen }) {
+    await searchVault(screen, 'Lisbon');
+    for (const language of TRANSLATED_LANGUAGES) {
+      phone.setLanguages([language]);
+      const key = `search.results.count_${new Intl.PluralRules(language).select(1)}`;
+      await screen.findText(readMessages(language).get(key)!.replace('{{count}}', '1'));
+    }
+    phone.setLanguages(['de-DE']);
+    await screen.fillField('Suche', 'Oktober 2023');
+    await screen.findText('Keine Ergebnisse');
+    await screen.fillField('Suche', 'Dezember 2023');
+    await screen.findView(
+      'the German tile',
+      ({ props }) => props.accessibilityLabel === 'Foto, 30. Dezember 2023, Lisbon',
+    );
+    phone.setLanguages(['en-GB']);
+    await screen.pressButtons('Clear search');
+    await screen.pressBack();
   },
 
   async 'streams the video to its player'({ app, screen, files }) {
