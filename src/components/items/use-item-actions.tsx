@@ -20,6 +20,7 @@ import {
   type CaptureDate,
 } from '../../services/catalog/item-operations';
 import { moveToRecentlyDeleted } from '../../services/catalog/recently-deleted';
+import { runPermanentDeletion } from '../../services/catalog/permanent-deletion';
 import { useFolderPicker } from '../folders/use-folder-picker';
 import { useSession } from '../../hooks/session/use-session';
 import { useSheets } from '../sheets/use-sheets';
@@ -96,12 +97,8 @@ export function useItemActions(): ItemActions {
       isDestructive: true,
     });
     if (!isConfirmed) return false;
-    const itemIds = items.map(({ id }) => id);
     return reportEdit(
-      session.runOperation(
-        { title: { code: 'deletingItems', itemCount: items.length } },
-        ({ signal }) => vault.deleteItemsPermanently(itemIds, signal, { keepsMotionVideos }),
-      ),
+      runPermanentDeletion(session, items, keepsMotionVideos),
       t('items.results.deletedPermanently', { count: items.length }),
     );
   };

@@ -26,18 +26,16 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
   const viewOnlyMessage = useViewOnlyMessage();
   const isWritable = useIsWritable();
 
-  function createCompareAction(items: readonly Item[]): SheetAction {
-    const isPair = items.length === 2 && items.every(({ kind }) => kind === 'photo');
-    const canCompare = isPair && items[0]!.contentHash !== items[1]!.contentHash;
-    const hint = isPair ? t('items.comparison.identicalHint') : t('items.comparison.selectionHint');
+  function createCompareAction(left: Item, right: Item): SheetAction {
+    const isIdentical = left.contentHash === right.contentHash;
     return {
       icon: 'columns',
       label: t('items.actions.compare'),
-      description: canCompare ? undefined : hint,
-      isDisabled: !canCompare,
+      description: isIdentical ? t('items.comparison.identicalHint') : undefined,
+      isDisabled: isIdentical,
       onPress: () => {
         selection.clearItems();
-        navigation.navigate('Compare', { leftItemId: items[0]!.id, rightItemId: items[1]!.id });
+        navigation.navigate('Compare', { leftItemId: left.id, rightItemId: right.id });
       },
     };
   }
@@ -65,7 +63,7 @@ export function useMoreActions(selection: ItemSelection): ShowMoreActions {
           : t('items.actions.favorite'),
         ...createEdit(itemActions.toggleFavorite),
       },
-      photos.length > 0 && createCompareAction(items),
+      items.length === 2 && photos.length === 2 && createCompareAction(photos[0]!, photos[1]!),
       photos.length === items.length && {
         icon: 'file-plus',
         label: t('items.actions.makePdf'),

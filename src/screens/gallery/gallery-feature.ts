@@ -4,14 +4,17 @@ import { useSession } from '../../hooks/session/use-session';
 import { useToast } from '../../hooks/feedback/use-toast';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { deleteExpiredItems } from '../../services/catalog/recently-deleted';
+import { stoppedDeletionOutcome } from '../../services/catalog/permanent-deletion';
 import { getTextBackfill } from '../../services/text/text-backfill';
 import type { Feature } from '../feature';
+import { defineOperationView } from '../operation-view';
 import { FoldersScreen } from './FoldersScreen';
 import { GalleryScreen } from './GalleryScreen';
 import { OnThisDayScreen } from './OnThisDayScreen';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 import { SearchScreen } from './SearchScreen';
 import { VaultNotices } from './VaultNotices';
+import { t } from '../../messages/translate';
 
 function SessionTasks(): null {
   const session = useSession();
@@ -36,6 +39,15 @@ export const galleryFeature: Feature = {
     OnThisDay: OnThisDayScreen,
     RecentlyDeleted: RecentlyDeletedScreen,
   },
+  operations: [
+    defineOperationView(stoppedDeletionOutcome, {
+      describeOutcome: ({ remainingCount }) => ({
+        tone: 'notice',
+        title: t('items.deletion.stoppedTitle'),
+        message: t('items.deletion.remaining', { count: remainingCount }),
+      }),
+    }),
+  ],
   SessionTasks,
   StatusNotices: VaultNotices,
 };

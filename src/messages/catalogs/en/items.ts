@@ -57,7 +57,6 @@ export const items = {
     emptyTitle: 'No other photos',
     emptyMessage: 'Add a different photo to compare this one with.',
     identicalHint: 'These two photos are identical.',
-    selectionHint: 'To compare, select two photos.',
   },
   selection: {
     clear: 'Clear selection',
@@ -109,6 +108,9 @@ export const items = {
     permanentTitle_other: 'Delete {{count}} items permanently?',
     confirm_one: 'Delete {{count}} item',
     confirm_other: 'Delete {{count}} items',
+    stoppedTitle: 'Deletion stopped',
+    remaining_one: '{{count}} item was not deleted permanently.',
+    remaining_other: '{{count}} items were not deleted permanently.',
     irreversible: 'This cannot be undone.',
     keepsVideo: 'The video of this live photo stays in the vault.',
     retention_one: 'Recently deleted keeps items for at least {{count}} day.',
