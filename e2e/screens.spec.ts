@@ -37,6 +37,8 @@ test('the sample vault opens on a full Gallery', async ({ page }) => {
   await captureScreen(page, 'gallery-grid-size');
   await page.getByRole('radio', { name: '2 columns', exact: true }).click();
   await pressButtons(page, 'Search');
+  await pressButtons(page, 'Tromsø');
+  await expect(getButton(page, 'The post boat, on time as always, with motion')).toBeVisible();
   await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByRole('heading', { name: 'No results' })).toBeVisible();
   await captureScreen(page, 'search-empty');

@@ -39,6 +39,13 @@ test('the photos start within 30% of the screen, with a notice and On this day',
   await captureScreen(page, 'albums');
   await pressButtons(page, /^By the water, /);
   await captureScreen(page, 'album');
+  // The longest menu of a selection.
+  await selectTiles(page, 'Mirror lake.jpg', 'Evening sail.jpg');
+  await pressButtons(page, 'More');
+  for (const name of ['Add to Papers', 'Add to album'])
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 0.99 });
+  await pressButtons(page, 'Favourite');
+  await expect(getButton(page, 'Album options')).toBeVisible();
 
   for (const [width, height, expectedColumnCount] of [
     [915, 412, 8],

@@ -5,17 +5,18 @@ import { useThumbnail } from '../../hooks/vault/use-thumbnail-uri';
 import { formatDuration } from '../../messages/format';
 import { hasMotionVideo, type Item } from '../../lib/vault';
 import type { ThumbnailPriority } from '../../services/thumbnails/thumbnail-loader';
-import { typeTileColors } from '../../theme';
+import { paperTileColors, typeTileColors } from '../../theme';
 import { Icon } from '../primitives/Icon';
 import { PrivateImage } from '../media/PrivateImage';
 import { getRotatedStyle } from '../media/RotatedView';
 import { Text } from '../primitives/Text';
 import { KIND_ICONS } from './item-kinds';
+import { TileName } from './TileName';
 import { splitFileName } from '../../lib/media/file-extension';
+import { getPaperType } from '../../lib/catalog/papers/paper-type';
 
 const MIN_SIZE_FOR_TEXT = 76;
 const MIN_SIZE_FOR_BADGES = 44;
-const MAX_FONT_SCALE = 1.15;
 /** By rotation: the edge of a page that is shown at the top, where its letterhead is. */
 const TOP_EDGES = { 0: 'top', 90: 'left', 180: 'bottom', 270: 'right' } as const;
 
@@ -24,19 +25,14 @@ interface TilePartProps {
   readonly size: number;
 }
 
-/** Without its extension, for which a tile is too narrow. */
 function ItemName({ item, size }: TilePartProps): ReactElement {
-  return (
-    <Text
-      isBold
-      variant={size > 2 * MIN_SIZE_FOR_TEXT ? 'secondary' : 'caption'}
-      tone="onMedia"
-      numberOfLines={2}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-    >
-      {splitFileName(item.name).stem}
-    </Text>
-  );
+  const variant = size > 2 * MIN_SIZE_FOR_TEXT ? 'secondary' : 'caption';
+  return <TileName name={item.name} width={size - 16} variant={variant} tone="onMedia" />;
+}
+
+function getTypeColor(item: Item): string {
+  const paperType = getPaperType(item);
+  return paperType ? paperTileColors[paperType] : typeTileColors[item.kind];
 }
 
 function TypeTile({ item, size }: TilePartProps): ReactElement {
@@ -75,7 +71,7 @@ function DocumentLabel({ item, size }: TilePartProps): ReactElement {
   return (
     <View
       className="absolute inset-x-0 bottom-0 px-2 py-1"
-      style={{ backgroundColor: typeTileColors[item.kind] }}
+      style={{ backgroundColor: getTypeColor(item) }}
     >
       <ItemName item={item} size={size} />
     </View>
@@ -119,7 +115,7 @@ export const ItemThumbnail = memo(function ItemThumbnail({
 }: ItemThumbnailProps): ReactElement {
   const uri = useThumbnail(item, priority);
   const colors = useThemeColors();
-  const backgroundColor = uri === null ? typeTileColors[item.kind] : colors.fill;
+  const backgroundColor = uri === null ? getTypeColor(item) : colors.fill;
   const isDocument = item.isDocument || item.kind === 'pdf';
   return (
     <View

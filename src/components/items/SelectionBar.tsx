@@ -14,6 +14,7 @@ import type { ItemSelection } from '../grid/use-item-selection';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 import { useSelectionActions, type SelectionScope } from './use-selection-actions';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 
 /** Keeps the count within the header that it covers. */
 const MAX_FONT_SCALE = 1.3;
@@ -29,6 +30,11 @@ export function SelectionBar({ items, selection, ...scope }: SelectionBarProps):
   const selectedCount = useStore(selection).size;
   const actions = useSelectionActions(selection, scope);
   const isViewOnly = useViewOnlyMessage() !== null;
+  const hasLargeText = useHasLargeText();
+  const selectAllAction = {
+    label: t('items.selection.selectAll'),
+    onPress: () => selection.addItems(items),
+  };
   useBackButton(selection.clearItems);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -56,14 +62,12 @@ export function SelectionBar({ items, selection, ...scope }: SelectionBarProps):
             </Text>
           )}
         </View>
-        {selectedCount < items.length && (
-          <Button
-            variant="plain"
-            label={t('items.selection.selectAll')}
-            className="-mx-3"
-            onPress={() => selection.addItems(items)}
-          />
-        )}
+        {selectedCount < items.length &&
+          (hasLargeText ? (
+            <IconButton {...selectAllAction} icon="check-square" />
+          ) : (
+            <Button {...selectAllAction} variant="plain" className="-mx-3" />
+          ))}
       </HeaderOverlay>
       <ActionCapsule actions={actions} />
     </BottomBar>

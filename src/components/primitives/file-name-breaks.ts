@@ -1,6 +1,13 @@
+import { splitFileName } from '../../lib/media/file-extension';
+
 const ZERO_WIDTH_SPACE = '\u200b';
 /** The extension of a word that may be wider than a line. */
 const EXTENSION = /(\S{6})(\.\d?[a-z][a-z\d]{1,4}\b)/gi;
+
+/** Up to the first place where a line can end. Scripts beyond Arabic mostly wrap without spaces. */
+const FIRST_WORD = /^[!-,.-\u06ff]*/;
+
+const addUnderscoreBreaks = (text: string): string => text.replace(/_+/g, `$&${ZERO_WIDTH_SPACE}`);
 
 /**
  * A word that is wider than its line is cut at any letter, as in "Passport.p / df". This lets the
@@ -8,5 +15,17 @@ const EXTENSION = /(\S{6})(\.\d?[a-z][a-z\d]{1,4}\b)/gi;
  */
 export function addFileNameBreaks(text: string): string {
   const breakableText = text.replace(EXTENSION, `$1${ZERO_WIDTH_SPACE}$2`);
-  return breakableText === text ? text : breakableText.replace(/_+/g, `$&${ZERO_WIDTH_SPACE}`);
+  return breakableText === text ? text : addUnderscoreBreaks(breakableText);
+}
+
+/**
+ * The props of a `Text` that shows `name`, without its extension, on a tile with lines of about
+ * `lineLength` letters. A first word that is longer gets an ellipsis instead of a second line.
+ */
+export function getTileNameProps(
+  name: string,
+  lineLength: number,
+): { children: string; numberOfLines: number } {
+  const children = addUnderscoreBreaks(splitFileName(name).stem);
+  return { children, numberOfLines: FIRST_WORD.exec(children)![0].length > lineLength ? 1 : 2 };
 }

@@ -44,7 +44,7 @@ export function ActionList({ message, actions, onClose }: ActionListProps): Reac
               onClose?.();
               action.onPress();
             }}
-            className="min-h-14 flex-row items-center gap-4 px-6 py-2 active:bg-fill"
+            className="min-h-[52px] flex-row items-center gap-4 px-6 py-2 active:bg-fill"
           >
             {action.icon && <Icon name={action.icon} tone={tone} />}
             <View className="flex-1">

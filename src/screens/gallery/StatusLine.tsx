@@ -7,9 +7,13 @@ import { useSheets } from '../../components/sheets/use-sheets';
 import { useStatusNotices, type StatusNotice } from '../status-notice';
 import { t } from '../../messages/translate';
 import { joinPhrases } from '../../messages/list-messages';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 
+/** Leaves the first photos on a small screen. */
+const MAX_FONT_SCALE = 1.6;
 /** Reversed, so that the texts are in the order of the button's label. */
-const CONTENT_CLASS = 'min-h-11 flex-1 flex-row-reverse items-center gap-2 py-2 pl-3';
+const ROW_CLASS = 'flex-row-reverse items-center gap-2 py-2';
+const STACK_CLASS = 'flex-col-reverse py-2.5';
 const END_BUTTON_CLASS = 'min-h-11 min-w-11 items-center justify-center';
 
 interface NoticeRowProps {
@@ -24,11 +28,17 @@ function NoticeRow({ notice, endButton, onBeforeAction }: NoticeRowProps): React
   const { icon, message, action, dismissal } = notice;
   const isDamage = notice.urgency === 'damage';
   const surfaceClass = isDamage ? 'border-danger bg-danger-surface' : 'border-border bg-surface';
-  const contentClass = `${CONTENT_CLASS} ${endButton || dismissal ? '' : 'pr-3'}`;
+  const isStacked = useHasLargeText();
+  const contentClass = `min-h-11 flex-1 pl-3 ${isStacked ? STACK_CLASS : ROW_CLASS} ${endButton || dismissal ? '' : 'pr-3'}`;
   const content = (
-    <View className="flex-1 flex-row items-center gap-2">
+    <View className={`flex-row items-center gap-2 ${isStacked ? '' : 'flex-1'}`}>
       <Icon name={icon} size={15} tone={isDamage ? 'danger' : 'secondary'} />
-      <Text aria-live="polite" variant="footnote" className="flex-1">
+      <Text
+        aria-live="polite"
+        variant="footnote"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="flex-1"
+      >
         {message}
       </Text>
     </View>
@@ -49,7 +59,8 @@ function NoticeRow({ notice, endButton, onBeforeAction }: NoticeRowProps): React
             isBold
             variant="footnote"
             tone={isDamage ? 'danger' : 'accent'}
-            className="max-w-[40%] text-right"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className={isStacked ? 'pl-[23px]' : 'max-w-[40%] text-right'}
           >
             {action.label}
           </Text>

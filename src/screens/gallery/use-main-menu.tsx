@@ -50,6 +50,7 @@ export function useMainMenu(): () => void {
       {
         icon: 'download',
         label: t('gallery.menu.sources'),
+        description: t('gallery.menu.sourcesHint'),
         onPress: () => navigation.navigate('Sources'),
       },
       {

@@ -8,6 +8,9 @@ import { PAPER_SORTS, type PaperSort } from '../../lib/catalog/papers/paper-orde
 import type { Item } from '../../lib/vault';
 import { t } from '../../messages/translate';
 import { PaperTile } from './PaperTile';
+import { TileName } from '../../components/items/TileName';
+
+const CARD_TEXT_WIDTH = 106;
 
 interface PapersHeaderProps {
   readonly papers: readonly Item[];
@@ -41,9 +44,7 @@ export function PapersHeader(props: PapersHeaderProps): ReactElement {
         className={`w-32 gap-2 rounded-tile border p-2.5 ${isSelected ? 'border-accent bg-accent-surface' : 'border-border bg-surface'}`}
       >
         <PaperTile item={item} size={40} />
-        <Text variant="footnote" numberOfLines={2} className="font-medium">
-          {item.name}
-        </Text>
+        <TileName name={item.name} width={CARD_TEXT_WIDTH} variant="footnote" />
       </Touchable>
     );
   }

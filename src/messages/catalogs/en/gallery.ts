@@ -28,6 +28,7 @@ export const gallery = {
     people: 'People',
     // Folders on the phone whose new files are offered for import.
     sources: 'Sources',
+    sourcesHint: 'Phone folders that you import from',
     duplicates: 'Duplicates',
     freeSpace: 'Free up phone space',
     gridSize: 'Grid size',
