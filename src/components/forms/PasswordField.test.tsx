@@ -20,7 +20,8 @@ function PasswordForms(): ReactElement {
   );
 }
 
-const listFieldProps = () => screen.getAllByLabelText(/secret$/).map(({ props }) => props);
+const listFieldProps = () =>
+  screen.getAllByLabelText(/new password$|secret$/i).map(({ props }) => props);
 
 beforeEach(async () => {
   await renderAsync(
@@ -34,7 +35,8 @@ test.each([
   ['the app leaves the foreground', () => phone.setAppState('background')],
   ['the screen turns off', () => phone.native.emitEvent('onScreenOff')],
 ])('every field clears and hides itself when %s', (_name, leaveApp) => {
-  for (const field of screen.getAllByLabelText(/secret$/)) fireEvent.changeText(field, 'typed');
+  for (const field of screen.getAllByLabelText(/new password$|secret$/i))
+    fireEvent.changeText(field, 'typed');
   for (const button of screen.getAllByLabelText('Show password')) fireEvent.press(button);
   act(() => phone.setAppState('active'));
   expect(listFieldProps()).toMatchObject(Array(3).fill({ value: 'typed', secureTextEntry: false }));
