@@ -55,7 +55,7 @@ const withMainManifest: ConfigPlugin = (config) =>
       'android:dataExtractionRules': '@xml/data_extraction_rules',
       // Uninstalling offers to keep the app's data, which can hold the only copy of a vault.
       'android:hasFragileUserData': 'true',
-      // The interface is English. Mirroring would swap `left` and `right` in face and crop boxes.
+      // No catalog is right-to-left. Mirroring would swap `left` and `right` in face and crop boxes.
       'android:supportsRtl': 'false',
       'tools:replace': 'android:allowBackup,android:supportsRtl',
     });

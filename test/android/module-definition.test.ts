@@ -28,9 +28,12 @@ const TYPESCRIPT_TYPES: Record<string, string> = {
 };
 
 const FUNCTION_PATTERN =
-  /^ {4}(Async)?Function(?:<.*>)?\("(\w+)"\) \{(?: (.*) ->)?\n[^]*?^ {4}\}(.*)$/gm;
-const kotlinFunctions = [...moduleSource.matchAll(FUNCTION_PATTERN)].map(
-  ([, prefix, name, parameterList, suffix]) => ({
+  /^( +)(Async)?Function(?:<.*>)?\("(\w+)"\) \{(?: (.*) ->)?\n[^]*?^\1\}(.*)$/gm;
+const definitionSource = moduleSource.replace(/^ +define(\w+)\(.*/gm, (_, fileName) =>
+  readKotlinClass(`expo.modules.vaultnative.${fileName}`),
+);
+const kotlinFunctions = [...definitionSource.matchAll(FUNCTION_PATTERN)].map(
+  ([, , prefix, name, parameterList, suffix]) => ({
     name,
     suffix,
     isAsync: prefix === 'Async',
