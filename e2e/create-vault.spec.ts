@@ -151,7 +151,7 @@ test('Create Vault clears and hides both passwords when the app is left', async 
   await expect(page.getByLabel('Vault name')).toHaveValue('Papers');
 });
 
-test('a full drive is reported on Create Vault, and the form is kept for a retry', async ({
+test('a full or removed drive is reported on Create Vault, and the form is kept', async ({
   page,
   device,
 }) => {
@@ -159,7 +159,11 @@ test('a full drive is reported on Create Vault, and the form is kept for a retry
   await device.updateDrive('driveA', { freeBytes: 5000 });
   const creation = createVault(page);
   await expect(page.getByRole('alert')).toHaveText('Drive full');
-  await device.updateDrive('driveA', { freeBytes: null });
+  await device.updateDrive('driveA', { isPlugged: false, freeBytes: null });
+  await page.getByRole('button', { name: 'Create vault' }).click();
+  await expect(page.getByRole('alert')).toHaveText(/^Drive removed/);
+  await device.updateDrive('driveA', { isPlugged: true });
+  await expect(page.getByRole('alert')).toBeHidden();
   await page.getByRole('button', { name: 'Create vault' }).click();
   await creation;
 });

@@ -6,6 +6,7 @@ import type { VolumeMonitor } from '../ports/volume-monitor';
 import { DeletionError } from '../services/session/deletion-checks';
 import type { EraseRecord } from '../services/session/device-settings';
 import type { LocationStatus } from '../services/session/list-locations';
+import type { UnlockableStatus } from '../services/session/session-phase';
 import type { VaultLocation, VaultSource } from '../services/session/vault-source';
 import { formatFolderPath, isolateName, quoteName } from './format-name';
 import { t } from './translate';
@@ -54,6 +55,15 @@ export function formatSourceName(volumeMonitor: VolumeMonitor, source: VaultSour
   return source.location
     ? formatLocationName(volumeMonitor, source.location)
     : isolateName(source.label);
+}
+
+export function describeViewOnlyUnlock(
+  source: VaultSource,
+  { isDriveFailing }: UnlockableStatus,
+): string {
+  if (!source.location) return t('entry.unlock.backupFile');
+  const values = { location: isolateName(source.label) };
+  return t(isDriveFailing ? 'entry.unlock.driveFailing' : 'entry.unlock.readOnly', values);
 }
 
 /** `vaultName` is empty if the index is damaged. */

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Checkbox } from '../../components/controls/Checkbox';
@@ -31,11 +31,18 @@ export function CreateVaultScreen({ source }: { readonly source: VaultSource }):
   const [newPassword, setNewPassword] = useState(EMPTY_NEW_PASSWORD);
   const [isAcknowledged, setIsAcknowledged] = useState(false);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
-  const { isRunning, errorMessage, runAction } = useAsyncAction();
+  const { isRunning, errorMessage, runAction, clearError } = useAsyncAction();
   const driveTest = useDriveTest(source);
   const [isDriveTestShown, setIsDriveTestShown] = useState(false);
   const nameError = getVaultNameError(nameText);
   const sourceName = formatSourceName(volumeMonitor, source);
+
+  // "Drive removed" is no longer true once the drive is back.
+  const handleMount = useEffectEvent(() => clearError());
+  useEffect(
+    () => volumeMonitor.subscribe(({ type }) => type === 'mounted' && handleMount()),
+    [volumeMonitor],
+  );
 
   function goBack(): void {
     if (!isRunning) controller.showLocationPicker();

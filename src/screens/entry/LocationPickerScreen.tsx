@@ -36,7 +36,7 @@ const INTRO_ROWS = [
 ] as const;
 
 export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase }): ReactElement {
-  const { revokedSource, previousSource } = phase;
+  const { revokedSource, missingSource, previousSource } = phase;
   const { volumeMonitor } = usePlatform();
   const controller = useSessionController();
   const selfTest = useSelfTest();
@@ -89,6 +89,18 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
             action={{
               label: t('entry.acknowledge'),
               onPress: () => void dismissRevokedAccess(controller),
+            }}
+          />
+        )}
+        {missingSource && (
+          <Notice
+            variant="danger"
+            message={t('entry.welcome.vaultMissing', {
+              location: formatSourceName(volumeMonitor, missingSource),
+            })}
+            action={{
+              label: t('entry.acknowledge'),
+              onPress: () => controller.showLocationPicker(),
             }}
           />
         )}

@@ -20,6 +20,6 @@ export function PurgeFailureNotice(): ReactElement | null {
     }
   }
 
-  const action = { label: t('entry.purge.retry'), onPress: () => void retryPurge() };
+  const action = { label: t('common.tryAgain'), onPress: () => void retryPurge() };
   return <Notice variant="danger" message={describePurgeFailure()} action={action} />;
 }

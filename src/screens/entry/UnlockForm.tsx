@@ -10,7 +10,7 @@ import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useStore } from '../../hooks/app/use-store';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
-import { isolateName } from '../../messages/format-name';
+import { describeViewOnlyUnlock } from '../../messages/session-messages';
 import { isVaultError } from '../../lib/vault';
 import { UserFacingError } from '../../messages/error-message';
 import { t } from '../../messages/translate';
@@ -103,16 +103,7 @@ export function UnlockForm({ source, status }: UnlockFormProps): ReactElement {
 
   return (
     <View className="gap-3">
-      {status?.isReadOnly && (
-        <Notice
-          icon="eye"
-          message={
-            source.location
-              ? t('entry.unlock.readOnly', { location: isolateName(source.label) })
-              : t('entry.unlock.backupFile')
-          }
-        />
-      )}
+      {status?.isReadOnly && <Notice icon="eye" message={describeViewOnlyUnlock(source, status)} />}
       {status?.passwordChangeOutcome && (
         <Notice icon="key" message={t(`entry.passwordChange.${status.passwordChangeOutcome}`)} />
       )}

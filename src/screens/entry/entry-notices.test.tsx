@@ -10,6 +10,7 @@ import {
 } from '../../../test/android/screen-actions';
 import { TEST_PASSWORD } from '../../../test/support/create-test-vault';
 import { App } from '../../App';
+import { deleteDirectory } from '../delete-directory';
 import { createAndroidPlatform } from '../../platform/create-android-platform';
 
 /** A new platform gets a new controller, which has only what the phone and the drive store. */
@@ -58,6 +59,23 @@ test('an interrupted erase is shown, and then its completion until OK is pressed
   await screen.findByText('The vault was erased after too many failed attempts.');
   await pressButton('OK');
   await waitForContent(() => screen.queryByText(/erased/) === null);
+
+  restartApp();
+  await screen.findByRole('button', { name: 'SanDisk USB drive, No vault' });
+  expect(screen.queryByText(/no longer holds/)).toBeNull();
+});
+
+test('a vault that has disappeared from its drive is reported until OK is pressed', async () => {
+  const { session } = await renderUnlockedApp();
+  await act(async () => session.lockVault());
+  await screen.findByText('Vault locked');
+  await session.vault.close();
+  await deleteDirectory(session.source.storage, 'vault');
+
+  restartApp();
+  await screen.findByText(/^SanDisk USB drive no longer holds your vault/);
+  await pressButton('OK');
+  await waitForContent(() => screen.queryByText(/no longer holds/) === null);
 });
 
 test('a file that the phone fails to delete is shown, locked and unlocked, until a retry succeeds', async () => {
@@ -68,7 +86,7 @@ test('a file that the phone fails to delete is shown, locked and unlocked, until
     .spyOn(phone.native, 'deleteDocument')
     .mockRejectedValue(createNativeError('ioError'));
   await act(async () => session.lockVault());
-  await pressButton('Retry');
+  await pressButton('Try again');
   await screen.findByText(/^They still cannot be deleted/);
 
   await unlockThroughScreen();

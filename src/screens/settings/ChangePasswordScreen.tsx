@@ -86,7 +86,13 @@ export function ChangePasswordScreen({
         areErrorsShown={areErrorsShown}
         onSubmit={submitForm}
       />
-      <Notice message={t('settings.password.consequences')} />
+      <Notice
+        message={joinSentences([
+          t('settings.password.backupsUnchanged'),
+          controller.fingerprint.isEnabled(session) && t('settings.password.fingerprintEnds'),
+          t('entry.welcome.lostPassword'),
+        ])}
+      />
       {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
       <Button label={t('settings.password.change')} isBusy={isRunning} onPress={submitForm} />
     </Screen>

@@ -61,11 +61,6 @@ export function SettingsScreen({ navigation }: VaultScreenProps<'Settings'>): Re
       <Section title={t('settings.vault.title')}>
         <VaultNameRow />
         <Row
-          icon="archive"
-          label={t('common.backup')}
-          onPress={() => navigation.navigate('Backup')}
-        />
-        <Row
           icon="shield"
           label={t('common.checkVault')}
           onPress={() => navigation.navigate('CheckVault')}

@@ -6,6 +6,7 @@ import type { VolumeMonitor } from '../../ports/volume-monitor';
 import { setKnownVault, type DeviceSettingsStore, type KnownVault } from './device-settings';
 import type { SourceStatus } from './source-status';
 import type { VaultSession } from './vault-session';
+import { findEraseRecord } from './vault-outcomes';
 import { getVaultUri, type VaultLocation, type VaultSource } from './vault-source';
 
 /** A vault opens through a grant for its own directory, and through one for its parent. */
@@ -75,6 +76,13 @@ export class KnownVaults {
       createErrorRecorder('listVaultDirectories'),
     );
     return directories?.length === 1 ? true : null;
+  }
+
+  /** Whether `source` held a vault when it was last read, and no erase has started there since. */
+  isVaultExpected({ location }: VaultSource): boolean {
+    if (!location || !this.findEntry(location)?.vaultId) return false;
+    const erase = findEraseRecord(this.settings.getState(), getVaultUri(location));
+    return !erase || erase.state === 'aborted';
   }
 
   listOtherCopies(vaultId: string, location: VaultLocation): KnownVault[] {

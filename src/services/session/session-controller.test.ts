@@ -64,7 +64,10 @@ test('leaving the app during creation ends on Unlock, even if settings cannot be
   await flushPromises();
   platform.appLifecycle.emitEvent('background');
   await creation;
-  expect(controller.phase.getState()).toMatchObject({ name: 'locked', status: { state: 'ready' } });
+  expect(controller.phase.getState()).toMatchObject({
+    name: 'locked',
+    status: { state: 'ready', isBackup: false },
+  });
 
   await controller.openVault(source, { method: 'password', password: TEST_PASSWORD });
   expect(controller.phase.getState().name).toBe('unlocked');

@@ -23,6 +23,7 @@ import {
   getPreviousSource,
   isAwaitingCredential,
   listReleasedSources,
+  type PickerCause,
   type SessionPhase,
 } from './session-phase';
 import { SessionRegistry } from './session-registry';
@@ -104,10 +105,10 @@ export class SessionController {
     this.setPhase({ name: 'creating', source, previousSource });
   }
 
-  showLocationPicker(revokedSource?: VaultSource): void {
+  showLocationPicker(cause?: PickerCause): void {
     this.lockVault();
     const previousSource = getPreviousSource(this.phase.getState());
-    this.setPhase({ name: 'choosingLocation', revokedSource, previousSource });
+    this.setPhase({ name: 'choosingLocation', ...cause, previousSource });
   }
 
   /** Locks and shows the Location picker, which can return to the current source. */
@@ -219,7 +220,7 @@ export class SessionController {
     this.setPhase({ name: 'locked', source, status: { state } });
     const sessionEnd = this.registry.endSession(session);
     void this.queue.add(() => sessionEnd, { priority: 1 });
-    if (reason === 'accessRevoked') this.showLocationPicker(source);
+    if (reason === 'accessRevoked') this.showLocationPicker({ revokedSource: source });
     // After an I/O error the drive may read again at once; the message stays until a retry.
     else if (reason !== 'driveRemoved') void this.refreshStatus();
   }
@@ -240,6 +241,7 @@ export class SessionController {
   }
 
   private async showStatus(source: VaultSource): Promise<void> {
+    const isVaultExpected = this.knownVaults.isVaultExpected(source);
     const status = await this.opener.inspectSource(source);
     if (status.state === 'ready') {
       const unlockableStatus = await this.opener.resolveStatus(source, status);
@@ -250,10 +252,10 @@ export class SessionController {
     }
     if (!this.isShowing(source)) return;
     if (status.state === 'accessRevoked') {
-      this.showLocationPicker(source);
+      this.showLocationPicker({ revokedSource: source });
     } else if (this.phase.getState().name === 'locked') {
-      if (status.state === 'absent') this.showLocationPicker();
-      else this.setPhase({ name: 'locked', source, status });
+      if (status.state !== 'absent') return this.setPhase({ name: 'locked', source, status });
+      this.showLocationPicker(isVaultExpected && !status.erase ? { missingSource: source } : {});
     }
   }
 

@@ -180,6 +180,7 @@ test.each([
   for (let attempt = 0; attempt < 2; attempt++) {
     await expect(app.unlockVault()).rejects.toMatchObject({ code: 'ioError' });
   }
+  expect(app.getPhase().status).toMatchObject({ isReadOnly: true, isDriveFailing: true });
   await expect(app.unlockVault('wrong')).rejects.toMatchObject({ code: 'wrongPassword' });
   const session = await app.unlockVault();
 

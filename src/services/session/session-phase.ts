@@ -8,6 +8,8 @@ export type UnlockableStatus = ReadyStatus & {
   readonly passwordChangeOutcome: PasswordChangeOutcome | null;
   /** Null if this phone does not know. */
   readonly isBackup: boolean | null;
+  /** Whether repeated I/O errors are the reason for `isReadOnly`. */
+  readonly isDriveFailing: boolean;
 };
 
 export type LockedStatus =
@@ -15,10 +17,16 @@ export type LockedStatus =
   | UnlockableStatus
   | Extract<SourceStatus, { state: 'driveRemoved' | 'failed' }>;
 
-export interface PickerPhase {
-  readonly name: 'choosingLocation';
+/** Why the Location picker has replaced Unlock without the user's request. */
+export interface PickerCause {
   /** The source that was closed because its grant ended. */
   readonly revokedSource?: VaultSource;
+  /** The source whose vault is gone, although this phone did not erase or delete it. */
+  readonly missingSource?: VaultSource;
+}
+
+export interface PickerPhase extends PickerCause {
+  readonly name: 'choosingLocation';
   /** The source that cancelling Switch vault returns to. */
   readonly previousSource?: VaultSource;
 }

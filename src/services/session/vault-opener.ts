@@ -70,6 +70,7 @@ export class VaultOpener {
       fingerprint: await this.fingerprint.checkState(source, status),
       passwordChangeOutcome: await resolvePasswordChange(this.settings, source.location, status),
       isBackup: await this.knownVaults.isBackup(source),
+      isDriveFailing: this.isDriveFailing(source),
     };
   }
 
@@ -89,7 +90,12 @@ export class VaultOpener {
       const { name, password } = request;
       const kdfLimits = getKdfLimits(device.isLowRam());
       const storage = createObservedStorage(status.storage, onFault);
-      return createVault({ storage, sodium }, { name, password, kdfLimits });
+      const vault = await createVault({ storage, sodium }, { name, password, kdfLimits });
+      // Recorded here, because no session starts if the app was left meanwhile.
+      const { location } = source;
+      if (location)
+        await this.knownVaults.saveEntry({ location, vaultId: vault.vaultId, isBackup: false });
+      return vault;
     }
     if (status.state === 'absent') throw new VaultError('noVault', 'source state is absent');
 

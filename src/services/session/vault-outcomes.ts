@@ -19,7 +19,10 @@ export function findPasswordChange(
   return passwordChanges.find((record) => record.locationUri === locationUri);
 }
 
-function findEraseRecord({ erases }: DeviceSettings, locationUri: string): EraseRecord | undefined {
+export function findEraseRecord(
+  { erases }: DeviceSettings,
+  locationUri: string,
+): EraseRecord | undefined {
   return erases.find((record) => record.locationUri === locationUri);
 }
 

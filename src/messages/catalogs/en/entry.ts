@@ -18,6 +18,8 @@ export const entry = {
     noDrive: 'No USB drive detected. Plug one in or use phone storage.',
     usePhoneStorage: 'Use phone storage',
     accessRevoked: 'Keepstick no longer has access to {{location}}. Choose it again.',
+    vaultMissing:
+      '{{location}} no longer holds your vault. If you moved it, choose its new folder. Otherwise check the drive on a computer, or open a backup.',
   },
   location: {
     // The app's private storage. Both names also fill {{location}} in other messages.
@@ -64,6 +66,8 @@ export const entry = {
     saving: 'Saving your last changes first.',
     phoneStorageUnreadable: 'Phone storage could not be read.',
     readOnly: '{{location}} is read-only. The vault opens view-only.',
+    driveFailing:
+      '{{location}} has failed twice in a row. The vault opens view-only, so that you can back it up or export it.',
     backupFile: 'A backup file opens view-only, with the password that you used when you made it.',
     deletingTitle: 'Deleting vault',
     deletingHint: 'A large vault can take several minutes.',
@@ -99,7 +103,6 @@ export const entry = {
   purge: {
     failed: 'Some unencrypted temporary files could not be deleted from this phone.',
     failedAgain: 'They still cannot be deleted. Restart the phone, then open Keepstick.',
-    retry: 'Retry',
   },
   // "here" is shown for the vault that the user has just left; "elsewhere" names its drive.
   erase: {

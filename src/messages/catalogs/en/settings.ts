@@ -50,8 +50,8 @@ export const settings = {
     currentMissing: 'Enter your current password.',
     wrong: 'Wrong password.',
     confirm: 'Confirm',
-    consequences:
-      'Existing backups keep the old password. Fingerprint unlock will be turned off. A lost password cannot be recovered.',
+    backupsUnchanged: 'Existing backups keep the old password until you update them.',
+    fingerprintEnds: 'Fingerprint unlock will be turned off.',
     changed: 'Password changed',
     // Followed by a sentence with the reason.
     notChanged: 'The password change did not finish.',
@@ -100,7 +100,8 @@ export const settings = {
     taskRunning: 'A task is still running. Wait until it has finished, or cancel it.',
     itemsAdded: 'Items were added after the move. Move the vault again first.',
     nextCopy: 'The copy on {{location}} stays, and opens next.',
-    // Typed by the user: one short, common word, in capitals if the script has them.
+    // Typed by the user: one short, common word in capitals. Keep DELETE in Japanese, since the
+    // field asks the keyboard for no suggestions, which can turn off kanji conversion.
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',
     confirmationMissing: 'Type the word {{word}}.',
