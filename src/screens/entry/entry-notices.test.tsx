@@ -10,8 +10,8 @@ import {
 } from '../../../test/android/screen-actions';
 import { TEST_PASSWORD } from '../../../test/support/create-test-vault';
 import { App } from '../../App';
-import { deleteDirectory } from '../delete-directory';
 import { createAndroidPlatform } from '../../platform/create-android-platform';
+import { deleteDirectory } from '../../services/delete-directory';
 
 /** A new platform gets a new controller, which has only what the phone and the drive store. */
 function restartApp() {
