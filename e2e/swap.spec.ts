@@ -4,6 +4,8 @@ import { getText, openBackupScreen, submitPrompt } from './backup/backup-page';
 import { grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { getButton, pressButtons } from './support/controls';
+import type { Device } from './support/device';
+import { createJpeg } from './support/files';
 import { expect, test } from './support/test';
 import { openSeededVault, readVault, unlockVault, waitForGallery } from './support/vault';
 
@@ -12,6 +14,11 @@ const FILE_COUNT = 12;
 const PHONE_BYTES = (FILE_COUNT * FILE_BYTES) / 3;
 /** The phone keeps a fifth of its space, which leaves room for three files. */
 const VISIT_COUNT = 4;
+
+async function swapTo(device: Device, driveId: 'driveA' | 'driveB') {
+  await device.updateDrive(driveId === 'driveA' ? 'driveB' : 'driveA', { isPlugged: false });
+  await device.updateDrive(driveId, { isPlugged: true });
+}
 
 test('backs up and restores a vault three times the phone’s free space, one drive at a time', async ({
   page,
@@ -24,11 +31,6 @@ test('backs up and restores a vault three times the phone’s free space, one dr
   }));
   const expectHeading = (name: string) => expect(page.getByRole('heading', { name })).toBeVisible();
   const getStagedBytes = async () => getTotalBytes(await device.listFiles('staging'));
-
-  async function swapTo(driveId: 'driveA' | 'driveB') {
-    await device.updateDrive(driveId === 'driveA' ? 'driveB' : 'driveA', { isPlugged: false });
-    await device.updateDrive(driveId, { isPlugged: true });
-  }
 
   await openSeededVault(page, { files });
   await device.updateDevice({ stagingCapacityBytes: PHONE_BYTES });
@@ -45,8 +47,8 @@ test('backs up and restores a vault three times the phone’s free space, one dr
     await expectHeading('Plug in the backup drive');
     await expect(getText(page, `Swap ${2 * visitIndex + 1} of 8`)).toBeVisible();
     if (visitIndex === VISIT_COUNT - 1) expect(await device.findMarker('Passport')).toEqual([]);
-    if (visitIndex === 1) await openApp(page, () => swapTo('driveB'));
-    else await swapTo('driveB');
+    if (visitIndex === 1) await openApp(page, () => swapTo(device, 'driveB'));
+    else await swapTo(device, 'driveB');
     if (visitIndex === 0) {
       await expectHeading('Use USB drive B?');
       await captureScreen(page, 'swap-choose-drive');
@@ -55,7 +57,7 @@ test('backs up and restores a vault three times the phone’s free space, one dr
     }
     await expectHeading('Plug in the vault’s drive');
     if (visitIndex === 0) await captureScreen(page, 'swap-back');
-    await swapTo('driveA');
+    await swapTo(device, 'driveA');
     await expect(getText(page, 'Unlock to continue the backup.')).toBeVisible();
     await unlockVault(page);
   }
@@ -68,7 +70,7 @@ test('backs up and restores a vault three times the phone’s free space, one dr
 
   // The vault's drive is lost, and an empty one takes its place.
   await openApp(page, async () => {
-    await swapTo('driveB');
+    await swapTo(device, 'driveB');
     await device.eraseArea('driveA');
     await device.selectDrive('driveB');
   });
@@ -80,11 +82,11 @@ test('backs up and restores a vault three times the phone’s free space, one dr
   for (let visitIndex = 0; visitIndex < VISIT_COUNT; visitIndex++) {
     if (visitIndex > 0) {
       await expectHeading('Plug in the backup drive');
-      await swapTo('driveB');
+      await swapTo(device, 'driveB');
       await unlockVault(page);
     }
     await expectHeading('Plug in the new drive');
-    await swapTo('driveA');
+    await swapTo(device, 'driveA');
     if (visitIndex > 0) continue;
     await getButton(page, 'Use this drive').click();
     await grantDirectory(page);
@@ -103,4 +105,34 @@ test('backs up and restores a vault three times the phone’s free space, one dr
       expect(buffer.equals(await vault.readItem(item))).toBe(true);
     }
   });
+});
+
+test('Back up now repeats the last swap, and Forget deletes what the phone kept of it', async ({
+  page,
+  device,
+}) => {
+  await openSeededVault(page, { files: [await createJpeg('Beach.jpg')] });
+  await openBackupScreen(page);
+  await pressButtons(page, 'Back up by swapping drives', 'A new drive');
+  await submitPrompt(page, 'Start backup');
+  await expect(page.getByRole('heading', { name: 'Plug in the backup drive' })).toBeVisible();
+  await swapTo(device, 'driveB');
+  await pressButtons(page, 'Use this drive');
+  await grantDirectory(page);
+  await expect(getText(page, 'Plug in the vault’s drive')).toBeVisible();
+  await swapTo(device, 'driveA');
+  await unlockVault(page);
+  await expect(getText(page, 'Backup complete')).toBeVisible();
+  await openApp(page);
+  await unlockVault(page);
+
+  await openBackupScreen(page);
+  await pressButtons(page, 'Back up now');
+  await page.getByRole('dialog').getByText('Back up by swapping drives').click();
+  await expect(getText(page, 'This takes 2 swaps')).toBeVisible();
+  await pressButtons(page, 'Cancel', /^USB drive B, Update/, 'Forget', 'Forget this backup');
+  await expect(getText(page, '1 item has no verified backup')).toBeVisible();
+  const listSwapFiles = async () =>
+    (await device.listFiles('staging')).filter(({ path }) => /^swap\/(?!state)/.test(path));
+  await expect.poll(listSwapFiles).toEqual([]);
 });

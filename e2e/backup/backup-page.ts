@@ -9,6 +9,9 @@ import { openSeededVault, PASSWORD, readVaultIndex } from '../support/vault';
 
 export const NAMES = ['Beach.jpg', 'Garden.jpg', 'Passport.jpg', 'Picnic.jpg', 'Wedding.jpg'];
 
+export const VIEW_ONLY_MESSAGE = 'This is a backup, so it is view-only.';
+export const RESTORE_NOTICE = /^Restore, /;
+
 export const getText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 

@@ -1,35 +1,24 @@
 import { createTestBytes } from '../../test/support/create-test-vault';
-import { grantDirectory, openApp } from '../support/app';
+import { grantDirectory } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { getButton, pressButtons } from '../support/controls';
-import { createJpeg, pickFiles } from '../support/files';
+import { pickFiles } from '../support/files';
 import { startImport } from '../support/import';
 import { expect, test } from '../support/test';
-import {
-  openSeededVault,
-  PASSWORD,
-  readVault,
-  readVaultIndex,
-  readVaultStatus,
-  unlockVault,
-} from '../support/vault';
+import { openSeededVault, readVault, readVaultStatus, unlockVault } from '../support/vault';
 import {
   getText,
-  NAMES,
   openAndBackUp,
   openBackupScreen,
   openSettingsRow,
   openVault,
   readBackupFile,
-  reinstallApp,
-  splitBackupFile,
+  RESTORE_NOTICE,
   startBackup,
   submitPrompt,
   truncateBlob,
+  VIEW_ONLY_MESSAGE,
 } from './backup-page';
-
-const VIEW_ONLY_MESSAGE = 'This is a backup, so it is view-only.';
-const RESTORE_NOTICE = /^Restore, /;
 
 test('acceptance 11: a backup file passes verification and opens with its 5 items', async ({
   page,
@@ -61,47 +50,6 @@ test('acceptance 11: a backup file passes verification and opens with its 5 item
   await expect(getText(page, VIEW_ONLY_MESSAGE)).toBeVisible();
   await expect(getButton(page, 'Add')).toBeDisabled();
   await captureScreen(page, 'backup-file-open');
-});
-
-test('a backup file in parts restores on a fresh install, and the vault then moves to a drive', async ({
-  page,
-  device,
-}) => {
-  await openAndBackUp(page, device, 'A file');
-  const file = await readBackupFile(device);
-  const parts = splitBackupFile(file).reverse();
-  await reinstallApp(page, device);
-  await pickFiles(getButton(page, 'Open a backup file'), [await createJpeg('photo.jpg')]);
-  await expect(getText(page, 'This is not a Keepstick backup file.')).toBeVisible();
-  await pickFiles(getButton(page, 'Open a backup file'), parts);
-  await unlockVault(page);
-  await getButton(page, RESTORE_NOTICE).click();
-  await captureScreen(page, 'backup-restore');
-  await getButton(page, 'Phone storage').click();
-  await getButton(page, 'Restore').click();
-  await expect(getText(page, 'Vault restored')).toBeVisible();
-  await captureScreen(page, 'backup-restored');
-
-  await getButton(page, 'Open the new vault').click();
-  await unlockVault(page);
-  await expect(getButton(page, 'Add')).toBeEnabled();
-  await openBackupScreen(page);
-  // The system's picker does not say which device holds the file.
-  await expect(getText(page, '5 items have no verified backup')).toBeVisible();
-  await getButton(page, 'Move this vault to a drive').click();
-  await grantDirectory(page, { volume: 'USB drive A' });
-  await expect(getText(page, 'Vault copied')).toBeVisible();
-  await captureScreen(page, 'backup-moved');
-  expect((await readVaultIndex(page)).items.map(({ name }) => name).sort()).toEqual(NAMES);
-
-  await getButton(page, 'Delete the phone’s copy').click();
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await getButton(page, 'Delete vault for good').click();
-  await expect(page.getByRole('heading', { name: 'Vault locked' })).toBeVisible();
-  await expect(getText(page, /Phone storage.* was deleted/)).toBeVisible();
-  expect(await device.listFiles('phone')).toEqual([]);
-  expect((await readVaultIndex(page)).items).toHaveLength(NAMES.length);
 });
 
 test('a nearly full destination offers to remove the deleted items first', async ({
@@ -143,29 +91,6 @@ test('a nearly full destination offers to remove the deleted items first', async
   expect(items.map(({ name }) => name)).toEqual(['New.bin']);
 });
 
-test('a truncated backup file restores four items and names the fifth', async ({
-  page,
-  device,
-}) => {
-  await openAndBackUp(page, device, 'A file');
-  const lastName = (await readVaultIndex(page)).items[4].name;
-  const file = await readBackupFile(device);
-  await reinstallApp(page, device);
-  await pickFiles(getButton(page, 'Open a backup file'), [
-    { ...file, buffer: file.buffer.subarray(0, -3000) },
-  ]);
-  await expect(getText(page, 'This backup file is incomplete')).toBeVisible();
-  await captureScreen(page, 'backup-file-incomplete');
-  await getButton(page, 'Use what is readable').click();
-  await unlockVault(page);
-  await getButton(page, RESTORE_NOTICE).click();
-  await getButton(page, 'USB drive A').click();
-  await grantDirectory(page);
-  await expect(getText(page, 'Restored 4 of 5 items')).toBeVisible();
-  await expect(getText(page, lastName).first()).toBeVisible();
-  await captureScreen(page, 'backup-restored-partly');
-});
-
 test('verifying again names a damaged item, and the next backup copies it again', async ({
   page,
   device,
@@ -189,30 +114,6 @@ test('verifying again names a damaged item, and the next backup copies it again'
   await submitPrompt(page, 'Start backup');
   await expect(getText(page, 'Verification passed')).toBeVisible();
   await expect(getText(page, /copied again: Garden.jpg/)).toBeVisible();
-});
-
-test('a drive backup opens view-only until it is made the vault', async ({ page, device }) => {
-  await openAndBackUp(page, device, 'USB drive B');
-  await openSettingsRow(page, 'Switch vault');
-  await getButton(page, 'USB drive B, Backup').click();
-  await getButton(page, 'Open vault').click();
-  await unlockVault(page);
-  await expect(getText(page, VIEW_ONLY_MESSAGE)).toBeVisible();
-  await getButton(page, RESTORE_NOTICE).click();
-  await getButton(page, 'Verify this backup').click();
-  await expect(getText(page, 'Verification passed')).toBeVisible();
-  await getButton(page, 'Make this my vault').click();
-  await captureScreen(page, 'backup-promote');
-  await getButton(page, 'Use as my vault').click();
-  await expect(getText(page, '5 items have no verified backup')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Add')).toBeEnabled();
-
-  await getButton(page, 'Dismiss backup reminder').click();
-  await openApp(page);
-  await unlockVault(page);
-  await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
-  await expect(getButton(page, /^Back up now/)).toBeHidden();
 });
 
 test('a backup beside the vault does not count, and a damaged item holds up no other', async ({
@@ -252,7 +153,8 @@ test('a backup beside the vault does not count, and a damaged item holds up no o
   await getButton(page, /^USB drive B, Update.*Not connected/).click();
   await captureScreen(page, 'backup-not-connected');
   await page.getByRole('dialog').getByText('Back up by swapping drives').click();
-  await getButton(page, 'Back').click();
+  await expect(getText(page, 'This takes at least 4 swaps')).toBeVisible();
+  await getButton(page, 'Cancel').click();
   await device.updateDrive('driveB', { isPlugged: true });
 
   for (const name of ['header', 'index-0', 'index-1']) {
@@ -322,58 +224,4 @@ test('a destination that was picked while the vault locked is used after unlock'
   await unlockVault(page);
   await submitPrompt(page, 'Start backup');
   await expect(getText(page, 'Verification passed')).toBeVisible();
-});
-
-test('Check vault replaces a damaged item from a backup file', async ({ page, device }) => {
-  await openAndBackUp(page, device, 'A file');
-  await truncateBlob(page, device, 'driveA');
-  await openSettingsRow(page, 'Check vault');
-  await getButton(page, /^Quick check/).click();
-  await expect(getText(page, '1 damaged item')).toBeVisible();
-  await getButton(page, 'Repair from a backup').click();
-  await pickFiles(getButton(page, 'Choose a backup file'), [await readBackupFile(device)]);
-  await expect(getText(page, 'Replaced from the backup: Garden.jpg.')).toBeVisible();
-  await expect(getText(page, 'No problems found')).toBeVisible();
-  await captureScreen(page, 'backup-repaired');
-});
-
-test('a vault that lost its header and both slots is repaired from a backup', async ({
-  page,
-  device,
-}) => {
-  await openAndBackUp(page, device, 'USB drive B');
-  const [{ blobId, thumbBlobId }] = (await readVaultIndex(page)).items;
-  await openApp(page, async () => {
-    for (const path of [
-      'header',
-      'index-0',
-      'index-1',
-      `blobs/${blobId}.bin`,
-      `blobs/${thumbBlobId}.bin`,
-    ]) {
-      await device.deleteFile('driveA', `vault/${path}`);
-    }
-  });
-  await getButton(page, 'Repair from a backup').waitFor();
-  await captureScreen(page, 'backup-keys-lost');
-  async function chooseDriveBackup() {
-    await getButton(page, 'Repair from a backup').click();
-    await getButton(page, 'Choose a backup drive or folder').click();
-    await grantDirectory(page, { volume: 'USB drive B' });
-  }
-  await chooseDriveBackup();
-  await submitPrompt(page, 'Repair');
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await unlockVault(page);
-  await getButton(page, /^Check vault|^Repair/).click();
-  await captureScreen(page, 'backup-index-lost');
-  await chooseDriveBackup();
-  await expect(getText(page, '1 item is only in the backup')).toBeVisible();
-  await captureScreen(page, 'backup-possibly-deleted');
-  await getButton(page, 'Bring back').click();
-  await expect(getText(page, /^Rebuilt the list with 5 items from the backup/)).toBeVisible();
-  await expect(getText(page, 'No problems found')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await expect(page.getByRole('heading', { name: 'Family' })).toBeVisible();
-  await expect(page.getByTestId('grid-tile').locator('img')).toHaveCount(5);
 });

@@ -1,9 +1,13 @@
 import {
   BackupError,
+  isBackupFinished,
+  listBackupHistory,
+  listDestinations,
   type BackupRecord,
   type DestinationAddress,
   type DestinationErrorCode,
   type DestinationRecord,
+  type VaultIndex,
   type VerifyErrorCode,
 } from '../lib/vault';
 import type { VolumeMonitor } from '../ports/volume-monitor';
@@ -122,6 +126,27 @@ export function describeBackupResult(
     damagedFileName: summary.damagedFiles[0],
   });
   return { title: describeFailureTitle(summary), message, notes };
+}
+
+/** The date is that of the backup, since verifying an old one adds no later edit to it. */
+export function describeProtection(
+  index: VaultIndex,
+  secondCopies: readonly DestinationRecord[],
+): string {
+  const backupTimes = secondCopies.flatMap(({ backupId, endSequence, verifiedAt }) => {
+    const date = index.backups.find(({ id }) => id === backupId)?.createdAt ?? verifiedAt;
+    return endSequence > 0 && date ? Date.parse(date) : [];
+  });
+  if (backupTimes.length > 0)
+    return t('backup.status.lastVerified', { date: formatDateTime(Math.max(...backupTimes)) });
+  if (secondCopies.some((record) => record.verifyError !== null))
+    return t('backup.status.failedHint');
+  if (secondCopies.length < listDestinations(index).length)
+    return t('backup.status.sameDeviceHint');
+  const lastRecord = listBackupHistory(index.backups).find(isBackupFinished);
+  return lastRecord?.verified && lastRecord.itemCount > 0
+    ? t('backup.status.uncountedHint')
+    : t('backup.status.noBackupHint');
 }
 
 /** The drive, the folder and, unless it is the default directory, the name. */

@@ -10,6 +10,7 @@ import {
   type Item,
   type Vault,
 } from '../../src/lib/vault';
+import { TABLES, type Row, type TableRows } from '../../src/lib/vault/model/tables';
 import type { VaultStorage } from '../../src/ports/vault-storage';
 import { describeBackupResult } from '../../src/messages/backup-messages';
 import { summarizeBackupResult } from '../../src/services/backup/backup-summary';
@@ -75,7 +76,9 @@ export function copyFiles(storage: FakeVaultStorage) {
 
 /** Everything that the user owns, decrypted. */
 export async function readContents(vault: Vault) {
-  const { items, folders, albums, persons, faces, properties } = vault.getIndex();
+  const index = vault.getIndex();
+  const { items, folders, persons, properties } = index;
+  const tableNames = Object.keys(TABLES) as (keyof TableRows)[];
   const sortById = <Entity extends { id: string }>(records: readonly Entity[]) =>
     [...records].sort((left, right) => left.id.localeCompare(right.id));
   return {
@@ -83,9 +86,9 @@ export async function readContents(vault: Vault) {
     items: items.map(({ blobDirectoryIndex, ...item }) => item),
     contents: await pMap(items, (item) => vault.readItem(item), { concurrency: 1 }),
     thumbnails: await vault.readThumbnails(items),
+    texts: await vault.readTexts(items),
     folders: sortById(folders),
-    albums: sortById(albums),
     persons: sortById(persons),
-    faces: sortById(faces),
+    ...Object.fromEntries(tableNames.map((name) => [name, sortById<Row>(index[name])])),
   };
 }

@@ -100,6 +100,7 @@ export {
 } from './model/entities';
 export { createFolderPathResolver, getFolderPath, hasFolder } from './model/folder-path';
 export type { IndexEdit, ItemChange, ItemPatch } from './model/index-change';
+export { countItems, ItemCounter } from './model/item-counter';
 export { normalizeDetails } from './model/item-details';
 export { METADATA_VERSION } from './model/item-fields';
 export { compareItems, findSortedIndex, updateSortedItems } from './model/item-order';

@@ -7,6 +7,7 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { t } from '../../messages/translate';
+import { findDefaultDestination } from '../../services/backup/destination-access';
 import { createLocationSource } from '../../services/session/vault-source';
 import { SwapSection } from '../swap/SwapSection';
 import {
@@ -32,11 +33,15 @@ interface BackupActionsProps {
 /** The Backup screen of an ordinary vault. */
 export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactElement {
   const { isRunning, startFlow } = useSessionFlow();
-  const isOnPhone = useSession().source.location?.kind === 'phone';
+  const { location } = useSession().source;
   const isDisabled = isBusy || isRunning;
   const isLoaded = useLoadState() === 'loaded';
   const isCopyDisabled = !isLoaded || isDisabled || !canCopy;
   const destinations = useDestinations();
+  const defaultDestination = findDefaultDestination(destinations, location);
+  const usedVolumeIds = destinations.flatMap(({ destination }) =>
+    destination.target === 'drive' ? destination.location.volumeId : [],
+  );
   const controller = useSessionController();
   const navigation = useVaultNavigation();
   const openSwapScreen = (): void => navigation.navigate('Swap');
@@ -58,12 +63,16 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
 
   return (
     <>
-      <Button
-        label={t('backup.actions.backUpNow')}
-        icon="shield"
-        isDisabled={isCopyDisabled}
-        onPress={() => startFlow((host) => startDefaultBackup(host, destinations, openSwapScreen))}
-      />
+      {defaultDestination && (
+        <Button
+          label={t('backup.actions.backUpNow')}
+          icon="shield"
+          isDisabled={isCopyDisabled}
+          onPress={() =>
+            startFlow((host) => startDefaultBackup(host, defaultDestination, openSwapScreen))
+          }
+        />
+      )}
       {isLoaded && (
         <RecordedDestinations
           destinations={destinations}
@@ -79,6 +88,7 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
         }
         footer={t('backup.targets.backUpHint')}
         isDisabled={isCopyDisabled}
+        omittedVolumeIds={usedVolumeIds}
         onChooseDrive={(volumeId) => startFlow((host) => startDriveBackup(host, volumeId))}
       >
         <Row
@@ -89,7 +99,7 @@ export function BackupActions({ isBusy, canCopy }: BackupActionsProps): ReactEle
         />
       </DestinationSection>
       <SwapSection kind="backup" isDisabled={isCopyDisabled} />
-      {isOnPhone && (
+      {location?.kind === 'phone' && (
         <Section footer={t('backup.move.hint')}>
           <Row
             icon="log-out"

@@ -18,6 +18,7 @@ import { dismissOperation } from '../../services/operations/resumable-operations
 import { createLocationSource } from '../../services/session/vault-source';
 import { StopNotice } from '../check/StopNotice';
 import { useLatestOperation } from '../check/use-latest-operation';
+import { useSwapStatus } from '../swap/use-swap';
 import { BackupActions } from './BackupActions';
 import { OutcomeSection } from './OutcomeSection';
 import { PhoneCopySection } from './PhoneCopySection';
@@ -32,7 +33,9 @@ export function BackupScreen(): ReactElement {
   const record = useLatestOperation(backupOperation);
   const outcome = record?.outcome;
   const summary = outcome && 'summary' in outcome ? outcome.summary : null;
-  const isRunning = record?.status === 'running';
+  // A swap writes to its destination without a session, so no operation lock covers it.
+  const isSwapRunning = useSwapStatus().runningSide !== null;
+  const isRunning = isSwapRunning || record?.status === 'running';
   // Without an index, nothing tells a backup from a vault, and both can be restored.
   const isIndexLost = useLoadState() === 'damaged';
   const isBackup = useIsBackup() || isIndexLost;

@@ -8,6 +8,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { backupOperation } from '../../services/backup/backup-operation';
 import type { BackupSource } from '../../services/backup/backup-sources';
+import { pauseBackfillDuringMove } from '../../services/backup/vault-move';
 import { getSessionUi } from './flow-host';
 
 /** A backup file has no location that the session could watch. */
@@ -31,6 +32,7 @@ export function BackupTasks(): null {
   const { showError } = useToast();
   const outcome = useOperations(backupOperation).at(-1)?.outcome;
   useBackupFileWatch();
+  useEffect(() => pauseBackfillDuringMove(session), [session]);
 
   useEffect(
     () => getSessionUi(session).setUi({ settings, sheets, showError }),

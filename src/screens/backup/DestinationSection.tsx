@@ -10,6 +10,8 @@ interface DestinationSectionProps {
   readonly title: string;
   readonly footer: string;
   readonly isDisabled: boolean;
+  /** Drives that have a row elsewhere on the screen. */
+  readonly omittedVolumeIds?: readonly (string | null)[];
   /** `volumeId` is null if the user is to pick any directory. */
   readonly onChooseDrive: (volumeId: string | null) => void;
   /** Further destinations. */
@@ -21,11 +23,14 @@ export function DestinationSection({
   title,
   footer,
   isDisabled,
+  omittedVolumeIds = [],
   onChooseDrive,
   children,
 }: DestinationSectionProps): ReactElement {
   const ownVolumeId = useSession().source.location?.volumeId;
-  const volumes = useVolumes().filter(({ id }) => id !== ownVolumeId);
+  const volumes = useVolumes().filter(
+    ({ id }) => id !== ownVolumeId && !omittedVolumeIds.includes(id),
+  );
   return (
     <Section title={title} footer={joinSentences([footer, t('backup.drive.refusedDirectory')])}>
       {volumes.map(({ id, label, isReadOnly }) => (

@@ -11,7 +11,7 @@ interface OutcomeSectionProps {
 }
 
 export function OutcomeSection({ summary }: OutcomeSectionProps): ReactElement {
-  const { hasPassed, damagedItems, damagedCount, folders } = summary;
+  const { hasPassed, damagedItems, damagedCount, unlistedCount, folders } = summary;
   const { title: label, message, notes } = describeBackupResult(summary, useIsBackup());
   return (
     <>
@@ -21,10 +21,10 @@ export function OutcomeSection({ summary }: OutcomeSectionProps): ReactElement {
           items={damagedItems}
           folders={folders}
           footer={
-            damagedCount > damagedItems.length
+            unlistedCount > 0
               ? t('backup.result.truncatedList', {
                   listedCount: damagedItems.length,
-                  totalCount: damagedCount,
+                  totalCount: damagedItems.length + unlistedCount,
                 })
               : t('backup.result.othersIntact')
           }

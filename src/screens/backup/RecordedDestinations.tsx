@@ -3,7 +3,7 @@ import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useSession } from '../../hooks/session/use-session';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { isSecondCopy } from '../../lib/vault';
+import { isSecondCopy, countItems } from '../../lib/vault';
 import { describeDestinationState, formatDestination } from '../../messages/backup-messages';
 import { t } from '../../messages/translate';
 import { findUnprotectedItems } from '../../services/backup/backup-coverage';
@@ -27,7 +27,7 @@ function DestinationRow({ access, isDisabled, onPress }: DestinationRowProps): R
   const { destination, isConnected, action } = access;
   const items = useVaultIndex((index) => index.items);
   const absentCount = useMemo(
-    () => findUnprotectedItems(items, [destination]).length,
+    () => countItems(findUnprotectedItems(items, [destination])),
     [items, destination],
   );
   const { source, platform } = useSession();

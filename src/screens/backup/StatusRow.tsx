@@ -5,31 +5,14 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useSession } from '../../hooks/session/use-session';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
-import { formatDateTime } from '../../messages/format';
-import { findOwnRecord, listDestinations } from '../../lib/vault';
-import { describeBackupRecord } from '../../messages/backup-messages';
+import { findOwnRecord, countItems } from '../../lib/vault';
+import { describeBackupRecord, describeProtection } from '../../messages/backup-messages';
 import { t } from '../../messages/translate';
 import {
   findUnprotectedItems,
   getUnprotectedCountStore,
   listSecondCopies,
 } from '../../services/backup/backup-coverage';
-import type { VaultSession } from '../../services/session/vault-session';
-
-function describeProtection(session: VaultSession): string {
-  const index = session.vault.getIndex();
-  const secondCopies = listSecondCopies(session);
-  const verifiedAt = secondCopies.filter((record) => record.endSequence > 0).at(-1)?.verifiedAt;
-  if (verifiedAt)
-    return t('backup.status.lastVerified', { date: formatDateTime(new Date(verifiedAt)) });
-  if (secondCopies.some((record) => record.verifyError !== null))
-    return t('backup.status.failedHint');
-  if (secondCopies.length < listDestinations(index).length)
-    return t('backup.status.sameDeviceHint');
-  return index.backups.some((record) => record.verified && record.itemCount > 0)
-    ? t('backup.status.uncountedHint')
-    : t('backup.status.noBackupHint');
-}
 
 export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactElement {
   const session = useSession();
@@ -56,7 +39,7 @@ export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactEl
     const description = record && describeBackupRecord(record);
     return <Row icon="eye" label={t('backup.status.viewingBackup')} description={description} />;
   }
-  const description = describeProtection(session);
+  const description = describeProtection(index, listSecondCopies(session));
   if (unprotectedCount > 0) {
     return (
       <Row
@@ -67,12 +50,19 @@ export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactEl
       />
     );
   }
-  const deletedCount = findUnprotectedItems(index.items, listSecondCopies(session)).length;
-  if (deletedCount === index.items.length)
+  const deletedItems = findUnprotectedItems(index.items, listSecondCopies(session));
+  if (deletedItems.length === index.items.length)
     return <Row icon="inbox" label={t('backup.status.empty')} description={description} />;
   const label =
-    deletedCount > 0
-      ? t('backup.status.completeExceptDeleted', { count: deletedCount })
+    deletedItems.length > 0
+      ? t('backup.status.completeExceptDeleted', { count: countItems(deletedItems) })
       : t('backup.status.complete');
-  return <Row icon="shield" iconTone="success" label={label} description={description} />;
+  return (
+    <Row
+      icon="shield"
+      iconTone="success"
+      label={label}
+      description={[description, t('backup.status.laterEditsHint')].join('\n')}
+    />
+  );
 }

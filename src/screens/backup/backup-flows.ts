@@ -2,14 +2,10 @@ import { runAndClose } from '../../lib/byte-io';
 import { isSecondCopy, promoteBackup, type DestinationAddress } from '../../lib/vault';
 import { formatDestination } from '../../messages/backup-messages';
 import { joinSentences } from '../../messages/list-messages';
-import {
-  getPhoneStorageLabel,
-  getPhoneStorageWarning,
-  getWrongPasswordMessage,
-} from '../../messages/session-messages';
+import { getPhoneStorageLabel, getPhoneStorageWarning } from '../../messages/session-messages';
 import { t } from '../../messages/translate';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { getOtherCopiesStore } from '../../services/backup/backup-copies';
+import { getOtherCopiesStore, getOwnAddress } from '../../services/backup/backup-copies';
 import {
   backupOperation,
   findBackupDirectory,
@@ -27,6 +23,7 @@ import { runExclusiveOperation } from '../../services/operations/exclusive-opera
 import { addBackupLocation } from '../../services/session/device-settings';
 import { chooseBackup } from './choose-backup';
 import type { SessionFlowHost } from './flow-host';
+import { promptBackupPassword } from './prompt-backup-password';
 
 export function requestDirectory(
   host: SessionFlowHost,
@@ -42,29 +39,20 @@ function startOperation({ session }: SessionFlowHost, input: BackupInput): void 
 
 /** Keeps the password for the next backup. Resolves to false if the user cancels. */
 async function confirmBackup(
-  { session, sheets }: SessionFlowHost,
+  host: SessionFlowHost,
   address: DestinationAddress,
   removedItemCount = 0,
 ): Promise<boolean> {
+  const { session } = host;
   const sentences = [
     removedItemCount > 0 && t('backup.confirmation.removal', { count: removedItemCount }),
     t('backup.confirmation.passwordReason'),
     !isSecondCopy(address, session.source.location) && t('backup.confirmation.sameDevice'),
   ];
   const passwordStore = getBackupPasswordStore(session);
-  passwordStore.setState(
-    await sheets.promptText({
-      title: t('backup.confirmation.title', {
-        destination: formatDestination(session.platform.volumeMonitor, address),
-      }),
-      message: joinSentences(sentences),
-      label: t('common.password'),
-      submitLabel: t('backup.actions.start'),
-      isPassword: true,
-      validate: async (text) =>
-        (await session.vault.verifyPassword(text)) ? null : getWrongPasswordMessage(),
-    }),
-  );
+  const destination = formatDestination(session.platform.volumeMonitor, address);
+  const title = t('backup.confirmation.title', { destination });
+  passwordStore.setState(await promptBackupPassword(host, title, joinSentences(sentences)));
   return passwordStore.getState() !== null;
 }
 
@@ -108,8 +96,11 @@ export async function startDriveBackup(
   if (location) await backUpToLocation(host, location);
 }
 
-export async function startFileBackup(host: SessionFlowHost): Promise<void> {
-  const location = await requestDirectory(host, null);
+export async function startFileBackup(
+  host: SessionFlowHost,
+  grantedLocation?: StorageLocation | null,
+): Promise<void> {
+  const location = grantedLocation ?? (await requestDirectory(host, null));
   if (location && (await confirmBackup(host, { target: 'file', location, name: null })))
     startOperation(host, { kind: 'fileBackup', location });
 }
@@ -174,5 +165,5 @@ export async function confirmPromotion({ session, sheets }: SessionFlowHost): Pr
     confirmLabel: t('backup.promotion.confirm'),
     icon: 'edit-3',
   });
-  if (isConfirmed) await promoteBackup(session.vault);
+  if (isConfirmed) await promoteBackup(session.vault, await getOwnAddress(session));
 }

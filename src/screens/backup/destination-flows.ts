@@ -1,5 +1,5 @@
 import type { SheetAction } from '../../components/sheets/ActionList';
-import { forgetDestination, isSecondCopy } from '../../lib/vault';
+import { forgetDestination } from '../../lib/vault';
 import { formatDestination } from '../../messages/backup-messages';
 import { joinSentences } from '../../messages/list-messages';
 import { t } from '../../messages/translate';
@@ -11,14 +11,10 @@ import {
 } from '../../services/backup/backup-sources';
 import type { DestinationAccess } from '../../services/backup/destination-access';
 import { recordAbsentBackups } from '../../services/backup/verify-past-backup';
-import {
-  backUpToLocation,
-  requestDirectory,
-  startDriveBackup,
-  startFileBackup,
-  verifySource,
-} from './backup-flows';
-import { chooseOption, TARGET_ICONS } from './choose-backup';
+import { getSwapController } from '../../services/swap/swap-controller';
+import { findKnownDestination, startSwap } from '../swap/swap-flows';
+import { backUpToLocation, requestDirectory, startFileBackup, verifySource } from './backup-flows';
+import { chooseOption } from './choose-backup';
 import type { SessionFlowHost } from './flow-host';
 
 interface FlowOption extends Omit<SheetAction, 'onPress'> {
@@ -26,19 +22,29 @@ interface FlowOption extends Omit<SheetAction, 'onPress'> {
 }
 
 /** A vault in phone storage leaves the port free. */
-function listSwapOptions({ session }: SessionFlowHost, openSwapScreen: () => void): FlowOption[] {
-  return session.source.location?.volumeId
-    ? [{ icon: 'repeat', label: t('swap.kinds.backup.action'), startFlow: openSwapScreen }]
+function listSwapOptions(
+  host: SessionFlowHost,
+  { destination }: DestinationAccess,
+  openSwapScreen: () => void,
+): FlowOption[] {
+  async function startFlow(): Promise<void> {
+    const { job } = getSwapController(host.platform).status.getState();
+    const target = findKnownDestination(host, destination) ?? 'unseenBackup';
+    if (job || (await startSwap(host, 'backup', target))) openSwapScreen();
+  }
+  return host.session.source.location?.volumeId
+    ? [{ icon: 'repeat', label: t('swap.kinds.backup.action'), startFlow }]
     : [];
 }
 
 async function confirmForgetting(
-  { session, sheets }: SessionFlowHost,
+  host: SessionFlowHost,
   { destination, isConnected }: DestinationAccess,
 ): Promise<void> {
+  const { platform, session, sheets } = host;
   const isConfirmed = await sheets.confirmAction({
     title: t('backup.destinations.forgetTitle', {
-      destination: formatDestination(session.platform.volumeMonitor, destination),
+      destination: formatDestination(platform.volumeMonitor, destination),
     }),
     message: joinSentences([
       !isConnected && t('backup.destinations.forgetDisconnectedHint'),
@@ -47,7 +53,10 @@ async function confirmForgetting(
     confirmLabel: t('backup.destinations.forgetAction'),
     icon: 'minus-circle',
   });
-  if (isConfirmed) await forgetDestination(session.vault, destination.id);
+  if (!isConfirmed) return;
+  await forgetDestination(session.vault, destination.id);
+  const knownDestination = findKnownDestination(host, destination);
+  if (knownDestination) await getSwapController(platform).forgetDestination(knownDestination);
 }
 
 export async function startDestinationAction(
@@ -62,7 +71,7 @@ export async function startDestinationAction(
       host,
       formatDestination(host.platform.volumeMonitor, destination),
       [
-        ...listSwapOptions(host, openSwapScreen),
+        ...listSwapOptions(host, access, openSwapScreen),
         {
           icon: 'minus-circle',
           label: t('backup.actions.forget'),
@@ -86,45 +95,13 @@ export async function startDestinationAction(
   await verifySource(host, await openBackupSource(host.platform, reference));
 }
 
-/** Updates the only connected drive backup that is a second copy, or else asks where to back up. */
-export async function startDefaultBackup(
+/** Backs up to the result of `findDefaultDestination`. A file gets a new one beside it. */
+export function startDefaultBackup(
   host: SessionFlowHost,
-  destinations: readonly DestinationAccess[],
+  access: DestinationAccess,
   openSwapScreen: () => void,
 ): Promise<void> {
-  const { location } = host.session.source;
-  const updates = destinations
-    .filter(({ action, destination }) => action === 'backUp' && isSecondCopy(destination, location))
-    .map((access) => ({
-      icon: TARGET_ICONS.drive,
-      label: formatDestination(host.platform.volumeMonitor, access.destination),
-      volumeId: access.destination.location.volumeId,
-      startFlow: () => startDestinationAction(host, access, openSwapScreen),
-    }));
-  if (updates.length === 1) return updates[0]!.startFlow();
-
-  const usedVolumeIds = [location?.volumeId, ...updates.map(({ volumeId }) => volumeId)];
-  const volumes = await host.platform.volumeMonitor.listVolumes();
-  const option = await chooseOption<FlowOption>(host, t('backup.targets.backUpTitle'), [
-    ...updates,
-    ...volumes
-      .filter(({ id, isReadOnly }) => !isReadOnly && !usedVolumeIds.includes(id))
-      .map(({ id, label }) => ({
-        icon: TARGET_ICONS.drive,
-        label,
-        startFlow: () => startDriveBackup(host, id),
-      })),
-    ...listSwapOptions(host, openSwapScreen),
-    {
-      icon: 'folder',
-      label: t('backup.targets.otherDirectory'),
-      startFlow: () => startDriveBackup(host, null),
-    },
-    {
-      icon: TARGET_ICONS.file,
-      label: t('backup.targets.file'),
-      startFlow: () => startFileBackup(host),
-    },
-  ]);
-  await option?.startFlow();
+  return access.destination.target === 'file'
+    ? startFileBackup(host, access.location)
+    : startDestinationAction(host, access, openSwapScreen);
 }

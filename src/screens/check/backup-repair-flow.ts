@@ -1,4 +1,4 @@
-import type { Item } from '../../lib/vault';
+import { countItems, type Item } from '../../lib/vault';
 import { formatNames } from '../../messages/list-messages';
 import { t } from '../../messages/translate';
 import { checkOperation, findItemsOnlyInBackup } from '../../services/check/check-operation';
@@ -15,7 +15,7 @@ async function chooseOmittedItems(
   if (items.length === 0) return items;
   const option = await chooseOption(
     host,
-    t('check.repair.onlyInBackupTitle', { count: items.length }),
+    t('check.repair.onlyInBackupTitle', { count: countItems(items) }),
     [
       { icon: 'minus-circle', label: t('check.repair.omitItems'), omittedItems: items },
       { icon: 'rotate-ccw', label: t('check.repair.includeItems'), omittedItems: [] },

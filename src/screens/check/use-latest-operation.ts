@@ -4,12 +4,13 @@ import { useSession } from '../../hooks/session/use-session';
 import type {
   OperationDefinition,
   OperationRecord,
+  OutcomeDefinition,
 } from '../../services/operations/operation-definition';
 import { dismissOperation, getOperations } from '../../services/operations/resumable-operations';
 
 /** For a screen that shows an operation itself. Leaving the screen dismisses a finished one. */
-export function useLatestOperation<Input, Checkpoint, Outcome>(
-  definition: OperationDefinition<Input, Checkpoint, Outcome>,
+export function useLatestOperation<Outcome, Input = unknown, Checkpoint = unknown>(
+  definition: OperationDefinition<Input, Checkpoint, Outcome> | OutcomeDefinition<Outcome>,
 ): OperationRecord<Outcome, Input, Checkpoint> | undefined {
   const session = useSession();
   useEffect(

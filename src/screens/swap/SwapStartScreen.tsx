@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/controls/IconButton';
-import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { useSheets } from '../../components/sheets/use-sheets';
-import { useAsyncAction } from '../../hooks/feedback/use-async-action';
 import { useSession } from '../../hooks/session/use-session';
-import type { KnownDestination, SwapProposal, SwapRequest } from '../../lib/vault';
-import { UserFacingError } from '../../messages/error-message';
-import { joinSentences } from '../../messages/list-messages';
-import { describeSwapFailure, describeSwapProposal } from '../../messages/swap-messages';
+import { useVaultIndex } from '../../hooks/vault/use-vault-index';
+import { listDestinations, type KnownDestination, type SwapRequest } from '../../lib/vault';
 import { t } from '../../messages/translate';
-import { isInterruption } from '../../services/service-error';
 import { useIsBackup } from '../backup/use-is-backup';
-import { getWrongPasswordMessage } from '../../messages/session-messages';
+import { useSessionFlow } from '../backup/use-session-flow';
+import { startSwap } from './swap-flows';
 import { useSwapController, useSwapStatus } from './use-swap';
 
 /** The destination is not attached, so the user says which it will be. */
@@ -22,7 +18,8 @@ export function SwapStartScreen(): ReactElement {
   const session = useSession();
   const swap = useSwapController();
   const sheets = useSheets();
-  const { isRunning, errorMessage, runAction } = useAsyncAction();
+  const { isRunning, startFlow } = useSessionFlow();
+  const records = useVaultIndex(listDestinations);
   const kind = useIsBackup() ? 'restore' : 'backup';
   const knownDestinations = useSwapStatus().destinations.filter(
     ({ vaultId, target }) =>
@@ -30,27 +27,6 @@ export function SwapStartScreen(): ReactElement {
       vaultId === session.vault.vaultId &&
       target.location.volumeId !== session.source.location?.volumeId,
   );
-
-  async function confirmProposal(proposal: SwapProposal): Promise<boolean> {
-    const { title, message } = describeSwapProposal(proposal);
-    if (kind === 'restore')
-      return sheets.confirmAction({
-        title,
-        message,
-        confirmLabel: t('swap.proposal.startRestore'),
-        icon: 'repeat',
-      });
-    const password = await sheets.promptText({
-      title,
-      message: joinSentences([message, t('swap.proposal.passwordReason')]),
-      label: t('common.password'),
-      submitLabel: t('backup.actions.start'),
-      isPassword: true,
-      validate: async (text) =>
-        (await session.vault.verifyPassword(text)) ? null : getWrongPasswordMessage(),
-    });
-    return password !== null;
-  }
 
   async function confirmForgetting(destination: KnownDestination): Promise<void> {
     const isConfirmed = await sheets.confirmAction({
@@ -64,19 +40,15 @@ export function SwapStartScreen(): ReactElement {
     if (isConfirmed) await swap.forgetDestination(destination);
   }
 
-  const startSwap = (destination: SwapRequest['destination']): void =>
-    runAction(async () => {
-      const request = { kind, destination } as const;
-      const proposal = await swap.proposeSwap(session, request).catch((error: unknown) => {
-        if (isInterruption(error)) throw error;
-        throw new UserFacingError(describeSwapFailure({ side: 'source', error }));
-      });
-      if (await confirmProposal(proposal)) await swap.startSwap(session, proposal.job);
-    });
+  const chooseDestination = (destination: SwapRequest['destination']): void =>
+    startFlow(async (host) => void (await startSwap(host, kind, destination)));
+
+  /** A recorded destination is forgotten from its row on the Backup screen. */
+  const isRecorded = ({ target }: KnownDestination): boolean =>
+    records.some(({ location }) => location.uri === target.location.uri);
 
   return (
     <Screen title={t('swap.start.title')} layout="grouped">
-      {errorMessage && <Notice variant="danger" message={errorMessage} />}
       <Section
         title={
           kind === 'backup' ? t('backup.targets.backUpTitle') : t('backup.targets.restoreTitle')
@@ -91,14 +63,16 @@ export function SwapStartScreen(): ReactElement {
             label={destination.target.location.label}
             description={t('swap.start.knownDriveHint')}
             isDisabled={isRunning}
-            onPress={() => startSwap(destination)}
+            onPress={() => chooseDestination(destination)}
             trailing={
-              <IconButton
-                icon="x"
-                variant="plain"
-                label={t('swap.start.forgetLabel', { drive: destination.target.location.label })}
-                onPress={() => runAction(() => confirmForgetting(destination))}
-              />
+              !isRecorded(destination) && (
+                <IconButton
+                  icon="x"
+                  variant="plain"
+                  label={t('swap.start.forgetLabel', { drive: destination.target.location.label })}
+                  onPress={() => startFlow(() => confirmForgetting(destination))}
+                />
+              )
             }
           />
         ))}
@@ -106,14 +80,14 @@ export function SwapStartScreen(): ReactElement {
           icon="plus-circle"
           label={t('swap.start.newDrive')}
           isDisabled={isRunning}
-          onPress={() => startSwap('empty')}
+          onPress={() => chooseDestination('empty')}
         />
         {kind === 'backup' && (
           <Row
             icon="refresh-cw"
             label={t('swap.start.unseenDrive')}
             isDisabled={isRunning}
-            onPress={() => startSwap('unseenBackup')}
+            onPress={() => chooseDestination('unseenBackup')}
           />
         )}
       </Section>

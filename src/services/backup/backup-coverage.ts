@@ -1,6 +1,7 @@
 import {
   isItemHeld,
   isSecondCopy,
+  ItemCounter,
   ItemPass,
   listDestinations,
   type DestinationRecord,
@@ -19,6 +20,7 @@ import { createStore, type ReadonlyStore } from '../store';
 export function findUnprotectedItems(
   items: readonly Item[],
   destinations: readonly DestinationRecord[],
+  { skipsDeleted = false } = {},
 ): Item[] {
   const getEndSequence = (records: readonly DestinationRecord[]): number =>
     Math.max(0, ...records.map((record) => record.endSequence));
@@ -33,6 +35,7 @@ export function findUnprotectedItems(
   for (let index = 0; index < items.length; index++) {
     const item = items[index]!;
     if (item.blobSequence < completeEndSequence) continue;
+    if (skipsDeleted && item.deletedAt !== null) continue;
     if (item.blobSequence >= endSequence || (missingIds.has(item.id) && !isHeld(item)))
       unprotectedItems.push(item);
   }
@@ -55,23 +58,17 @@ function trackUnprotectedCount(session: VaultSession): ReadonlyStore<number | nu
   const { vault } = session;
   const store = createStore<number | null>(null);
   let destinations: readonly DestinationRecord[] | undefined;
-  let unprotectedCount = 0;
+  let counter = new ItemCounter();
 
-  function countItems(vaultIndex: VaultIndex, items: readonly Item[]): number {
-    const unprotectedItems = findUnprotectedItems(items, listSecondCopies(session, vaultIndex));
-    let itemCount = 0;
-    for (let index = 0; index < unprotectedItems.length; index++) {
-      if (unprotectedItems[index]!.deletedAt === null) itemCount++;
-    }
-    return itemCount;
-  }
+  const selectItems = (index: VaultIndex, items: readonly Item[]): Item[] =>
+    findUnprotectedItems(items, listSecondCopies(session, index), { skipsDeleted: true });
 
   const itemPass = new ItemPass((source) => {
-    let itemCount = 0;
+    const passCounter = new ItemCounter();
     return {
+      counter: passCounter,
       addItems: (items: readonly Item[]) =>
-        void (itemCount += countItems(source.getIndex(), items)),
-      getCount: () => itemCount,
+        passCounter.addItems(selectItems(source.getIndex(), items)),
     };
   });
 
@@ -79,20 +76,15 @@ function trackUnprotectedCount(session: VaultSession): ReadonlyStore<number | nu
     if (['damaged', 'failed'].includes(vault.getLoadState())) return store.setState(null);
     const index = vault.getIndex();
     if (itemChanges && listDestinations(index) === destinations) {
-      unprotectedCount +=
-        countItems(
-          index,
-          itemChanges.flatMap(({ after }) => after ?? []),
-        ) -
-        countItems(
-          index,
-          itemChanges.flatMap(({ before }) => before ?? []),
-        );
+      const previousItems = itemChanges.flatMap(({ before }) => before ?? []);
+      const newItems = itemChanges.flatMap(({ after }) => after ?? []);
+      counter.addItems(selectItems(index, previousItems), -1);
+      counter.addItems(selectItems(index, newItems));
     } else {
       destinations = listDestinations(index);
-      unprotectedCount = itemPass.collectItems(vault).getCount();
+      counter = itemPass.collectItems(vault).counter;
     }
-    store.setState(unprotectedCount);
+    store.setState(counter.getCount());
   }
 
   vault.subscribe(updateCount, itemPass);

@@ -14,6 +14,8 @@ import {
   unlockVault,
   type BackupFilePart,
   type DestinationAddress,
+  type VaultEnvironment,
+  type VaultStatus,
 } from '../../lib/vault';
 import type { Platform } from '../../ports/platform';
 import type { StorageLocation } from '../../ports/volume-monitor';
@@ -125,6 +127,17 @@ export async function openBackupSource(
   return { ...source, ...file, checkAccess };
 }
 
+/** Null unless the directory holds a vault with a key record. */
+export async function inspectBackup(
+  environment: VaultEnvironment,
+): Promise<Extract<VaultStatus, { state: 'ready' }> | null> {
+  const status = await inspectVault(environment).catch((error: unknown) => {
+    if (isVaultError(error, 'keyRecordsLost')) return null;
+    throw error;
+  });
+  return status?.state === 'ready' ? status : null;
+}
+
 /**
  * The vaults in `location` that have a key record, and then its tar files, newest name first. Which
  * of them are backups shows only once they are unlocked.
@@ -136,11 +149,7 @@ export async function listBackups(
   const pickedStorage = volumeMonitor.openStorage(location);
   const references: BackupReference[] = [];
   for (const { name, storage } of await listVaultDirectories(pickedStorage)) {
-    const status = await inspectVault({ storage, sodium }).catch((error: unknown) => {
-      if (isVaultError(error, 'keyRecordsLost')) return null;
-      throw error;
-    });
-    if (status?.state === 'ready')
+    if (await inspectBackup({ storage, sodium }))
       references.push({ kind: 'directory', location, directoryName: name });
   }
 

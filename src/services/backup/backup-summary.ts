@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { getVerifyError, ITEM_KINDS, type BackupResult } from '../../lib/vault';
+import { countItems, getVerifyError, ITEM_KINDS, type BackupResult } from '../../lib/vault';
 
 /** A dead drive fails every item, and a summary is encrypted and stored whole. */
 const MAX_LISTED_ITEM_COUNT = 1000;
@@ -23,6 +23,8 @@ export const backupSummarySchema = z.object({
       timelineMs: z.number(),
     }),
   ),
+  /** The damaged items beyond those listed. */
+  unlistedCount: z.number().default(0),
   folders: z.array(
     z.object({
       id: z.string(),
@@ -44,9 +46,10 @@ export function summarizeBackupResult(result: BackupResult): BackupSummary {
   return backupSummarySchema.parse({
     ...result,
     hasPassed: getVerifyError(result) === null,
-    damagedCount: damagedItems.length,
-    damagedSourceCount: damagedSourceItems.length,
+    damagedCount: countItems(damagedItems),
+    damagedSourceCount: countItems(damagedSourceItems),
     damagedItems: damagedItems.slice(0, MAX_LISTED_ITEM_COUNT),
+    unlistedCount: Math.max(0, damagedItems.length - MAX_LISTED_ITEM_COUNT),
     folders: damagedItems.length > 0 ? folders : [],
   });
 }

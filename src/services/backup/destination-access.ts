@@ -1,5 +1,5 @@
 import { createErrorRecorder } from '../../lib/error-log';
-import type { DestinationRecord } from '../../lib/vault';
+import { isSecondCopy, type DestinationRecord } from '../../lib/vault';
 import type { AccessState, StorageLocation, VolumeMonitor } from '../../ports/volume-monitor';
 import { locationSchema } from '../session/device-settings';
 
@@ -51,4 +51,23 @@ export async function getDestinationAccess(
     location: accessState === 'accessRevoked' ? null : (location ?? null),
     action: getAction(destination, accessState),
   };
+}
+
+/**
+ * The second copy that Back up now renews: a connected drive backup, or else the most recently
+ * written drive backup or connected file. `destinations` is most recently written first.
+ */
+export function findDefaultDestination(
+  destinations: readonly DestinationAccess[],
+  vaultLocation: StorageLocation | undefined,
+): DestinationAccess | undefined {
+  const secondCopies = destinations.filter(({ destination }) =>
+    isSecondCopy(destination, vaultLocation),
+  );
+  return (
+    secondCopies.find(({ action }) => action === 'backUp') ??
+    secondCopies.find(({ action, destination, isConnected }) =>
+      destination.target === 'file' ? isConnected : action === 'reconnect',
+    )
+  );
 }

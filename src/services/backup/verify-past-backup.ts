@@ -2,8 +2,6 @@ import * as z from 'zod';
 import { runAndClose } from '../../lib/byte-io';
 import {
   BackupError,
-  inspectVault,
-  isVaultError,
   listDestinations,
   openBackup,
   recordFailure,
@@ -19,6 +17,7 @@ import {
   backupReferenceSchema,
   BackupSourceError,
   getBackupAddress,
+  inspectBackup,
   openBackupSource,
   type BackupReference,
   type BackupSource,
@@ -53,18 +52,11 @@ export async function hasEarlierPassword(
   { vault, platform }: VaultSession,
   { storage, reference }: BackupSource,
 ): Promise<boolean> {
-  const status = await inspectVault({ storage, sodium: platform.sodium }).catch(
-    (error: unknown) => {
-      if (isVaultError(error, 'keyRecordsLost')) return null;
-      throw error;
-    },
-  );
-  const isReady = status?.state === 'ready';
-  if (isReady && status.vaultId === vault.vaultId)
-    return status.passwordId !== vault.getPasswordId();
+  const status = await inspectBackup({ storage, sodium: platform.sodium });
+  if (status?.vaultId === vault.vaultId) return status.passwordId !== vault.getPasswordId();
   const address = getBackupAddress(reference, listDestinations(vault.getIndex()));
   if (address) await recordFailure(vault, address, 'missing');
-  throw isReady
+  throw status
     ? new BackupError('backupOfOtherVault')
     : new BackupSourceError({ code: 'backupKeysLost' });
 }

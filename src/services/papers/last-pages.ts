@@ -1,23 +1,11 @@
 import { createErrorRecorder } from '../../lib/error-log';
 import type { IndexEdit, Item } from '../../lib/vault';
-import { backupOperation } from '../backup/backup-operation';
-import { getOperations } from '../operations/resumable-operations';
+import { isBeingMoved } from '../backup/vault-move';
 import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
 
 /** A commit waits for the index to load, and a page is not worth keeping the keys for. */
 const LOCK_TIMEOUT_MS = 1500;
-
-/** Any commit would withdraw the offer to delete the phone's copy after its move to a drive. */
-function isBeingMoved(session: VaultSession): boolean {
-  const { generation } = session.vault.getIndex();
-  return getOperations(session, backupOperation).some(
-    ({ input, status, outcome }) =>
-      input.kind === 'restore' &&
-      (status === 'running' ||
-        (outcome && 'summary' in outcome && outcome.summary.sourceGeneration === generation)),
-  );
-}
 
 /**
  * The page that each PDF last showed. A page turn changes only memory, which also serves a

@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { FakeVaultStorage } from '../../../../test/fakes/fake-vault-storage';
 import {
   copyFiles,
@@ -10,9 +9,7 @@ import {
 } from '../../../../test/support/backup-helpers';
 import {
   addTestItems,
-  createTestBytes,
   TEST_KDF_LIMITS,
-  TEST_PASSWORD,
   testSodium,
 } from '../../../../test/support/create-test-vault';
 import { createOperationContext } from '../../../../test/support/operation-context';
@@ -21,16 +18,10 @@ import {
   createNumberedItem,
   createPopulatedVault,
   createTestId,
-  FACE_ID,
-  FOLDER_ID,
-  PERSON_ID,
-  SUBFOLDER_ID,
 } from '../../../../test/support/populate-vault';
 import { inspectVault } from '../runtime/inspect-vault';
-import type { Vault } from '../runtime/vault';
 import { backUpToDrive } from './back-up-to-drive';
 import { getVerifyError } from './backup-result';
-import { isItemHeld, listDestinations } from './destination-records';
 import { getVaultCore } from '../runtime/core-registry';
 
 async function createBackedUpVault() {
@@ -72,63 +63,6 @@ test('a later backup creates only the new files, and verification writes nothing
   expect(drive.isReadOnly).toBe(true);
   expect(createdPaths.sort()).toEqual(
     listPaths(storage).filter((path) => !previousPaths.includes(path)),
-  );
-});
-
-const EDITS: ((vault: Vault, id: string) => Promise<unknown>)[] = [
-  (vault) =>
-    addTestItems(vault, [
-      { content: createTestBytes(1700), preview: { thumbnail: createTestBytes(9) } },
-      {},
-    ]),
-  (vault, id) => vault.deleteItemsPermanently([id]),
-  (vault, id) =>
-    commitEdit(vault, {
-      type: 'updateItems',
-      ids: [id],
-      patch: { name: vault.createId(), folderId: FOLDER_ID, capturedAt: null },
-    }),
-  (vault, id) =>
-    vault.savePreviews(
-      new Map([
-        [id, { thumbnail: createTestBytes(20), perceptualHash: null, width: 1, height: 1 }],
-      ]),
-    ),
-  (vault) => vault.ensureFolderPath(null, [vault.createId(), 'Child']),
-  (vault) => commitEdit(vault, { type: 'deleteFolder', id: SUBFOLDER_ID }),
-  (vault) =>
-    commitEdit(vault, { type: 'putPersons', persons: [{ id: PERSON_ID, name: vault.createId() }] }),
-  (vault) => commitEdit(vault, { type: 'deletePerson', id: PERSON_ID, replacementId: null }),
-  (vault, itemId) =>
-    commitEdit(vault, {
-      type: 'putFaces',
-      faces: [{ id: FACE_ID, itemId, box: { x: 0, y: 0, w: 1, h: 1 }, personId: PERSON_ID }],
-    }),
-];
-
-test('after any edits, the backup has the contents and the files of the source', async () => {
-  const rounds = fc.array(
-    fc.array(fc.tuple(fc.nat(EDITS.length - 1), fc.nat(9)), { maxLength: 3 }),
-    { minLength: 1, maxLength: 4 },
-  );
-  await fc.assert(
-    fc.asyncProperty(rounds, async (editRounds) => {
-      const { vault, storage, drive } = await createBackedUpVault();
-      for (const edits of editRounds) {
-        for (const [editIndex, itemIndex] of edits) {
-          const { items } = vault.getIndex();
-          await EDITS[editIndex](vault, items[itemIndex % items.length]?.id ?? createTestId(0));
-        }
-        expect(await runDriveBackup(vault, drive)).toMatchObject({
-          structureError: null,
-          damagedItems: [],
-          replacedItems: [],
-        });
-        expect(await readContents(await openSmallVault(drive))).toEqual(await readContents(vault));
-        expect(listPaths(drive)).toEqual(listPaths(storage));
-      }
-    }),
-    { seed: 8, numRuns: 40 },
   );
 });
 
@@ -288,68 +222,6 @@ test.each([undefined, 'verifyingBackup'])(
     await openSmallVault(drive);
   },
 );
-
-describe('a later backup to a recorded destination', () => {
-  const location = { uri: 'fake://b', label: 'B', kind: 'drive', volumeId: 'b' };
-
-  async function createRecordedBackup() {
-    const { vault } = await createPopulatedVault();
-    await addTestItems(
-      vault,
-      [4, 5, 6].map((number) => createNumberedItem(number)),
-    );
-    const drive = new FakeVaultStorage();
-    /** Returns the ids of the items that it verified, in order. */
-    async function runBackup(maxOlderItemCount = Infinity) {
-      const checkedIds: string[] = [];
-      const options = {
-        ...createOperationContext(
-          ({ phase, completedCount }) =>
-            phase === 'checkingOlderFiles' && completedCount >= maxOlderItemCount,
-        ),
-        onItemChecked: ({ id }) => void checkedIds.push(id),
-      };
-      const address = { target: 'drive', location, name: null } as const;
-      await backUpToDrive(vault, drive, TEST_PASSWORD, options, { address }).catch((error) =>
-        expect(error.name).toBe('AbortError'),
-      );
-      return checkedIds;
-    }
-    await runBackup();
-    const getRecord = () => listDestinations(vault.getIndex())[0];
-    const listAbsentItems = () =>
-      vault.getIndex().items.filter((item) => !isItemHeld(getRecord(), item));
-    return { vault, drive, runBackup, getRecord, listAbsentItems };
-  }
-
-  test('counts the new items before it reads an older one', async () => {
-    const { vault, runBackup, listAbsentItems } = await createRecordedBackup();
-    const [item] = await addTestItems(vault, [{}]);
-    expect(listAbsentItems()).toEqual([item]);
-    expect(await runBackup(0)).toEqual([item.id]);
-    expect(listAbsentItems()).toEqual([]);
-  });
-
-  test('continues a stopped verification with the items checked longest ago', async () => {
-    const { vault, runBackup, getRecord } = await createRecordedBackup();
-    const ids = vault.getIndex().items.map(({ id }) => id);
-    expect(await runBackup(2)).toEqual(ids.slice(0, 2));
-    expect(await runBackup(1)).toEqual([ids[2]]);
-    expect(await runBackup(4)).toEqual([...ids.slice(3), ids[0]]);
-    expect(await runBackup()).toEqual([...ids.slice(1), ids[0]]);
-    expect(getRecord().pendingCheck).toBeNull();
-  });
-
-  test('records the damage that a stopped verification found, and replaces it first', async () => {
-    const { vault, drive, runBackup, listAbsentItems } = await createRecordedBackup();
-    const [item] = vault.getIndex().items;
-    corruptFile(drive, getItemPath(vault, item));
-    await runBackup(2);
-    expect(listAbsentItems()).toEqual([item]);
-    await runBackup(0);
-    expect(listAbsentItems()).toEqual([]);
-  });
-});
 
 test('a blob that the source has in another directory stays where the backup has it', async () => {
   const { vault, storage, drive } = await createBackedUpVault();

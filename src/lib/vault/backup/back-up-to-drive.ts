@@ -5,6 +5,7 @@ import { NO_PACK_REFERENCE } from '../format/blob/pack';
 import { findDamagedItems, type CheckOptions } from '../maintenance/check-vault';
 import type { TaskContext } from '../maintenance/task-context';
 import type { DestinationAddress, VaultIndex } from '../model/entities';
+import { countItems } from '../model/item-counter';
 import { getVaultCore } from '../runtime/core-registry';
 import { finishCreation } from '../runtime/create-vault';
 import type { Vault } from '../runtime/vault';
@@ -132,7 +133,7 @@ export async function backUpToDrive(
   return runWithSnapshot(source, async (index) => {
     const destination = await openDestination(source, storage);
     if (typeof destination === 'string') throw new BackupError(destination);
-    const removedItemCount = findRemovedItems(source, destination).length;
+    const removedItemCount = countItems(findRemovedItems(source, destination));
     if (removedItemCount > 0) onRemovalPlanned?.(removedItemCount);
     const keyRecord = toBackupKeyRecord(source.keyRecords.getRecord());
     const newBackup = {

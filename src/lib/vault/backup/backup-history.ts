@@ -2,6 +2,7 @@ import { isStorageError } from '../../../ports/storage-error';
 import { recordError } from '../../error-log';
 import type { BackupRecord, VaultIndex } from '../model/entities';
 import type { IndexEdit } from '../model/index-change';
+import { countItems } from '../model/item-counter';
 import type { Vault } from '../runtime/vault';
 import { getVerifyError, type BackupResult } from './backup-result';
 
@@ -19,7 +20,7 @@ export function createBackupRecord(
     id: vault.createId(),
     target,
     createdAt: new Date().toISOString(),
-    itemCount: index.items.length,
+    itemCount: countItems(index.items),
     verified: false,
     verifyError: null,
   };
@@ -31,7 +32,7 @@ export function finishRecord(record: BackupRecord, result: BackupResult): Backup
     ...record,
     verified: verifyError === null,
     verifyError,
-    ...(verifyError === 'damagedItems' && { damagedItemCount: result.damagedItems.length }),
+    ...(verifyError === 'damagedItems' && { damagedItemCount: countItems(result.damagedItems) }),
     ...(verifyError === 'damagedFile' && { damagedFileName: result.damagedFiles[0] }),
   };
 }

@@ -15,8 +15,11 @@ import {
 } from '../format/vault-files';
 import type { StoredFile } from './stored-files';
 
+/** Lets one file be read while another is synced. */
+export const FILE_CONCURRENCY = 3;
+
 /** Receives a byte count, and throws to cancel. */
-type ProgressHandler = (byteCount: number) => void;
+export type ProgressHandler = (byteCount: number) => void;
 
 /** Passes on a file's ciphertext. Returns false if the file is missing or gives `ioError`. */
 export async function streamStoredFile(
@@ -46,7 +49,7 @@ export async function streamStoredFile(
 }
 
 /** Writes a synced `.tmp` copy. Returns false, and leaves no file, if the source is unreadable. */
-export async function writeTemporaryCopy(
+async function writeTemporaryCopy(
   source: VaultContext,
   location: StoredFile,
   { storage }: VaultContext,
@@ -69,6 +72,18 @@ export async function writeTemporaryCopy(
       await storage.deleteFile(tempPath).catch(createErrorRecorder('deletePartialCopy'));
   }
   return isComplete;
+}
+
+/** `target` must lack the file. One that `source` cannot read is left out, and fails verification. */
+export async function copyCiphertext(
+  source: VaultContext,
+  file: StoredFile,
+  target: VaultContext,
+  directoryPath: string,
+  onProgress: ProgressHandler,
+): Promise<void> {
+  if (await writeTemporaryCopy(source, file, target, directoryPath, onProgress))
+    await publishBlobFiles(target, directoryPath, [file.blobId]);
 }
 
 /** The damaged file is deleted only once its replacement is synced. */

@@ -1,14 +1,10 @@
 import { createFileTracker } from '../../progress-tracker';
 import { runConcurrently } from '../../run-concurrently';
-import { publishBlobFiles } from '../format/blob/blob-files';
 import type { TaskContext } from '../maintenance/task-context';
 import { createProgressHandler } from '../operations/read-items';
 import type { VaultCore } from '../runtime/vault-core';
-import { writeTemporaryCopy } from './copy-files';
+import { copyCiphertext, FILE_CONCURRENCY } from './copy-files';
 import type { CopyPlan } from './copy-plan';
-
-/** Lets one file be read while another is synced. */
-const FILE_CONCURRENCY = 3;
 
 /** Copies ciphertext. A file that the source cannot read is left out, and fails verification. */
 export async function copyMissingFiles(
@@ -25,17 +21,13 @@ export async function copyMissingFiles(
         onProgress,
       });
       handleProgress(0);
-      if (
-        await writeTemporaryCopy(
-          source.context,
-          file,
-          destination.context,
-          file.directoryPath,
-          handleProgress,
-        )
-      ) {
-        await publishBlobFiles(destination.context, file.directoryPath, [file.blobId]);
-      }
+      await copyCiphertext(
+        source.context,
+        file,
+        destination.context,
+        file.directoryPath,
+        handleProgress,
+      );
     }),
   );
 }

@@ -1,5 +1,6 @@
 import type { VaultStorage } from '../../../ports/vault-storage';
 import { createScopedStorage } from '../../scoped-storage';
+import { countItems } from '../model/item-counter';
 import { getVaultCore } from '../runtime/core-registry';
 import {
   findVaultPath,
@@ -77,7 +78,7 @@ export async function findDriveDestination(
     const destination = await openDestination(getVaultCore(vault), directory.storage);
     if (typeof destination !== 'string') {
       if (destination.header) {
-        const removedItemCount = findRemovedItems(getVaultCore(vault), destination).length;
+        const removedItemCount = countItems(findRemovedItems(getVaultCore(vault), destination));
         return { errorCode: null, directory, removedItemCount };
       }
       freeDirectory ??= directory;

@@ -1,8 +1,23 @@
 import { visitInSlices } from '../../time-slices';
 import type { FaceTag, Item, VaultIndex } from '../model/entities';
 import type { IndexChange } from '../model/index-change';
+import { TABLES, type Row, type TableRows } from '../model/tables';
 import type { IndexStore } from '../format/index/index-store';
 import { MAX_BATCH_COUNT } from '../operations/store-packs';
+
+const TABLE_NAMES = Object.keys(TABLES) as (keyof TableRows)[];
+/** What the user owns, beside the items. */
+const RECORD_MEMBERS = ['folders', 'persons', ...TABLE_NAMES] as const;
+const CHANGEABLE_MEMBERS = new Set([
+  ...RECORD_MEMBERS,
+  'generation',
+  'properties',
+  'items',
+  'backups',
+  'tombstones',
+]);
+
+type RecordMember = (typeof RECORD_MEMBERS)[number] | 'backups';
 
 function isEqualValue(left: unknown, right: unknown): boolean {
   return (
@@ -26,37 +41,31 @@ function isEqualFace(left: FaceTag, right: FaceTag): boolean {
 }
 
 /** The new and the edited records. Null if one was removed. */
-function findPutRecords<Entity extends { id: string }>(
-  records: readonly Entity[],
-  newRecords: readonly Entity[],
-  isEqual: (left: Entity, right: Entity) => boolean = hasEqualFields,
-): Entity[] | null {
+function findPutRecords<Member extends RecordMember>(
+  member: Member,
+  index: VaultIndex,
+  newIndex: VaultIndex,
+): VaultIndex[Member] | null {
+  const records: readonly Row[] = index[member];
+  const newRecords: readonly Row[] = newIndex[member];
+  const isEqual = (left: Row, right: Row): boolean =>
+    member === 'faces'
+      ? isEqualFace(left as FaceTag, right as FaceTag)
+      : hasEqualFields(left, right);
   const remaining = new Map(records.map((record) => [record.id, record]));
   const putRecords = newRecords.filter((newRecord) => {
     const record = remaining.get(newRecord.id);
     remaining.delete(newRecord.id);
     return !record || !isEqual(record, newRecord);
   });
-  return remaining.size === 0 && putRecords.length <= MAX_BATCH_COUNT ? putRecords : null;
+  if (remaining.size > 0 || putRecords.length > MAX_BATCH_COUNT) return null;
+  return putRecords as readonly Row[] as VaultIndex[Member];
 }
 
 /** Members that no change can set, unknown ones included. */
 function encodeOtherMembers(index: VaultIndex): string {
-  const {
-    generation,
-    properties,
-    items,
-    folders,
-    persons,
-    faces,
-    albums,
-    sources,
-    sourceFiles,
-    backups,
-    tombstones,
-    ...others
-  } = index;
-  return JSON.stringify(Object.entries(others).sort());
+  const members = Object.entries(index).filter(([name]) => !CHANGEABLE_MEMBERS.has(name));
+  return JSON.stringify(members.sort());
 }
 
 /**
@@ -86,15 +95,16 @@ export async function findIndexChanges(
   ) {
     return null;
   }
-  const folders = findPutRecords(index.folders, newIndex.folders);
-  const persons = findPutRecords(index.persons, newIndex.persons);
-  const faces = findPutRecords(index.faces, newIndex.faces, isEqualFace);
-  const albums = findPutRecords(index.albums, newIndex.albums);
-  const backups = findPutRecords(index.backups, newIndex.backups);
-  const sources = findPutRecords(index.sources, newIndex.sources);
-  const sourceFiles = findPutRecords(index.sourceFiles, newIndex.sourceFiles);
-  if (!folders || !persons || !faces || !albums || !backups || !sources || !sourceFiles)
-    return null;
+  const folders = findPutRecords('folders', index, newIndex);
+  const persons = findPutRecords('persons', index, newIndex);
+  const backups = findPutRecords('backups', index, newIndex);
+  if (!folders || !persons || !backups) return null;
+  const rowChanges: IndexChange[] = [];
+  for (const table of TABLE_NAMES) {
+    const rows = findPutRecords(table, index, newIndex);
+    if (!rows) return null;
+    if (rows.length > 0) rowChanges.push({ type: 'putRows', table, rows } as IndexChange);
+  }
 
   return [
     { type: 'updateProperties', patch: newIndex.properties },
@@ -106,17 +116,23 @@ export async function findIndexChanges(
       ids: [id],
       patch,
     })),
-    { type: 'putFaces', faces },
-    { type: 'putRows', table: 'albums', rows: albums },
-    { type: 'putRows', table: 'sources', rows: sources },
-    { type: 'putRows', table: 'sourceFiles', rows: sourceFiles },
+    ...rowChanges,
     { type: 'putBackups', backups },
     { type: 'removeTombstones', blobIds: index.tombstones.map(({ blobId }) => blobId) },
     { type: 'addTombstones', tombstones: newIndex.tombstones },
   ];
 }
 
-/** Whether the store has exactly the items, folders, albums, people and face tags of `index`. */
+/** Compares two states of one open vault, whose unchanged members keep their identity. */
+export function hasUserChanges(index: VaultIndex, laterIndex: VaultIndex): boolean {
+  return (
+    index.properties.name !== laterIndex.properties.name ||
+    index.items !== laterIndex.items ||
+    RECORD_MEMBERS.some((member) => index[member] !== laterIndex[member])
+  );
+}
+
+/** Whether the store has exactly the items and the `RECORD_MEMBERS` of `index`. */
 export async function hasSameContent(
   store: IndexStore,
   index: VaultIndex,
@@ -129,11 +145,6 @@ export async function hasSameContent(
   });
   return (
     hasSameItems &&
-    [
-      findPutRecords(store.index.folders, index.folders),
-      findPutRecords(store.index.albums, index.albums),
-      findPutRecords(store.index.persons, index.persons),
-      findPutRecords(store.index.faces, index.faces, isEqualFace),
-    ].every((records) => records?.length === 0)
+    RECORD_MEMBERS.every((member) => findPutRecords(member, store.index, index)?.length === 0)
   );
 }

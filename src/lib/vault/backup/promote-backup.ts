@@ -1,10 +1,10 @@
 import { formatUtcDateTime } from '../model/date-time';
-import type { VaultIndex } from '../model/entities';
+import type { DestinationAddress, VaultIndex } from '../model/entities';
 import type { IndexChange } from '../model/index-change';
 import { getVaultCore } from '../runtime/core-registry';
 import type { Vault } from '../runtime/vault';
 import { findOwnRecord } from './backup-history';
-import { listUnverifiedDestinations } from './destination-records';
+import { findDestination, listUnverifiedDestinations } from './destination-records';
 
 /**
  * Turns the index of a backup into that of a vault. The retention of Recently deleted starts again,
@@ -28,16 +28,21 @@ export function canPromoteBackup(vault: Vault): boolean {
   return !isReadOnly && store.isWritable && store.index.properties.isBackup;
 }
 
-/** Makes a drive backup writable. From then on its history does not count it as a backup. */
-export function promoteBackup(vault: Vault): Promise<void> {
+/** Makes the drive backup at `address` writable. It is then no longer among its own destinations. */
+export function promoteBackup(vault: Vault, address?: DestinationAddress): Promise<void> {
   const core = getVaultCore(vault);
   return core.runWrite(
     () => {
       const { index } = core.store;
       const record = findOwnRecord(index);
       const backups = record ? [{ ...record, verified: false, verifyError: 'promoted' }] : [];
+      const ownDestination = findDestination(index, { address, previousBackupId: null });
+      const destinations = listUnverifiedDestinations(index).filter(
+        ({ id }) => id !== ownDestination?.id,
+      );
       return core.store.commitChanges([
         ...createPromotionChanges(index, core.createId()),
+        { type: 'updateProperties', patch: { destinations } },
         { type: 'putBackups', backups },
       ]);
     },

@@ -4,6 +4,7 @@ import { repairVault, type RepairOptions, type RepairReport } from '../maintenan
 import { createPhaseContext } from '../maintenance/task-context';
 import { applyChanges } from '../model/apply-changes';
 import type { Item, VaultIndex } from '../model/entities';
+import { countItems } from '../model/item-counter';
 import { isVaultError } from '../model/vault-error';
 import { getVaultCore } from '../runtime/core-registry';
 import type { Vault } from '../runtime/vault';
@@ -112,8 +113,8 @@ export async function repairFromBackup(
   const report = isIndexLost
     ? await checkVault(vault, 'full', createPhaseContext(options, 'checkingVault'))
     : firstReport;
-  const backupItemCount = backup.getIndex().items.length - omittedItems.length;
-  const newerItemCount = vault.getIndex().items.length - backupItemCount;
+  const backupItemCount = countItems(backup.getIndex().items.filter(({ id }) => vault.getItem(id)));
+  const newerItemCount = countItems(vault.getIndex().items.filter(({ id }) => !backup.getItem(id)));
   const rebuild =
     isIndexLost || omittedItems.length > 0 ? { backupItemCount, newerItemCount } : null;
 

@@ -4,6 +4,7 @@ import { readHeader } from '../format/header/read-header';
 import { findDamagedItems } from '../maintenance/check-vault';
 import { createPhaseContext, type TaskContext } from '../maintenance/task-context';
 import type { DestinationAddress, VaultIndex } from '../model/entities';
+import { countItems } from '../model/item-counter';
 import { isVaultError } from '../model/vault-error';
 import { recoverVault } from '../recovery/recover-vault';
 import { getVaultCore } from '../runtime/core-registry';
@@ -18,6 +19,7 @@ import { copyMissingFiles } from './copy-missing-files';
 import { estimateRequiredBytes, planCopy } from './copy-plan';
 import { createDestinationCore } from './destination';
 import { recordVerification } from './destination-records';
+import { hasUserChanges } from './index-difference';
 import { createPromotionChanges } from './promote-backup';
 import { replaceDamagedItems } from './replace-damaged-items';
 import { runWithSnapshot } from './source-snapshot';
@@ -72,15 +74,6 @@ async function copySnapshot(
   await recoverVault(core, 0, { signal });
 }
 
-function hasUserChanges(index: VaultIndex, laterIndex: VaultIndex): boolean {
-  return (
-    index.properties.name !== laterIndex.properties.name ||
-    (['items', 'folders', 'albums', 'persons', 'faces', 'sources', 'sourceFiles'] as const).some(
-      (member) => index[member] !== laterIndex[member],
-    )
-  );
-}
-
 /** Adds the blobs that verify to `verifiedBlobIds`, and skips those that it already has. */
 async function verifyCopy(
   source: Vault,
@@ -104,7 +97,7 @@ async function verifyCopy(
   return {
     ...NO_FINDINGS,
     operation: source.getIndex().properties.isBackup ? 'restore' : 'copy',
-    itemCount: items.length,
+    itemCount: countItems(items),
     folders,
     structureError: source.getLoadState() === 'damaged' ? 'rebuiltIndex' : null,
     damagedItems,

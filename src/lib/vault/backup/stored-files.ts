@@ -25,6 +25,10 @@ export interface ItemFile extends StoredFile {
   readonly item: Item | null;
 }
 
+export function getDirectoryPaths(files: readonly StoredFile[]): Set<string> {
+  return new Set(files.map((file) => file.directoryPath));
+}
+
 /** By directory path. */
 type BlobListings = ReadonlyMap<string, BlobListing>;
 

@@ -8,11 +8,7 @@ import { BLOBS_DIRECTORY } from '../format/vault-files';
 import type { CopyPlan } from './copy-plan';
 import type { Destination } from './destination';
 import { findIndexChanges } from './index-difference';
-import type { StoredFile } from './stored-files';
-
-function getDirectoryPaths(files: readonly StoredFile[]): Set<string> {
-  return new Set(files.map((file) => file.directoryPath));
-}
+import { getDirectoryPaths, type StoredFile } from './stored-files';
 
 export async function deleteStoredFiles(
   core: VaultCore,

@@ -5,6 +5,7 @@ import { createFileTracker } from '../../progress-tracker';
 import { getPackEndOffset } from '../format/blob/pack';
 import { SLOT_FILES } from '../format/vault-files';
 import type { Item } from '../model/entities';
+import { countItems } from '../model/item-counter';
 import {
   checkStructure,
   findDamagedFiles,
@@ -175,7 +176,7 @@ export async function checkVault(
 ): Promise<CheckReport> {
   const structure = await checkStructure(getVaultCore(vault), options.signal);
   const { items } = vault.getIndex();
-  const report = { ...structure, mode, itemCount: items.length };
+  const report = { ...structure, mode, itemCount: countItems(items) };
   if (mode === 'quick') return addKnownDamage(vault, report, options);
 
   // What interrupted the earlier run may have taken a file that it had verified.

@@ -2,9 +2,9 @@
 import { KEY_BYTES, type SodiumApi } from '../../../ports/sodium-api';
 import type { ReadFileOptions, VaultStorage, WritableFile } from '../../../ports/vault-storage';
 import { runAndClose } from '../../byte-io';
-import { writeTemporaryCopy } from '../backup/copy-files';
+import type { ProgressHandler } from '../backup/copy-files';
 import type { StoredFile } from '../backup/stored-files';
-import { openBlobFile, publishBlobFiles } from '../format/blob/blob-files';
+import { openBlobFile } from '../format/blob/blob-files';
 import { createContentHasher } from '../format/crypto/content-hasher';
 import { KeyRing } from '../format/crypto/key-ring';
 import { createVaultContext, type VaultContext } from '../format/vault-context';
@@ -14,12 +14,6 @@ import { skipUnreadableItem } from '../maintenance/item-read-error';
 
 /** Bounds the copy that a native call makes. */
 const CHUNK_BYTES = 1024 * 1024;
-
-/** Lets one file be read while another is synced. */
-export const FILE_CONCURRENCY = 3;
-
-/** Receives a byte count, and throws to cancel. */
-export type ProgressHandler = (byteCount: number) => void;
 
 /** Any use of its keys throws `locked`. */
 export function createLockedContext(environment: VaultEnvironment, vaultId: string): VaultContext {
@@ -61,18 +55,6 @@ export async function writeInChunks(
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     await file.writeRange(startOffset + offset, bytes.subarray(offset, offset + CHUNK_BYTES));
   }
-}
-
-/** `target` must lack the file. One that `source` cannot read is left out, and fails verification. */
-export async function copyCiphertext(
-  source: VaultContext,
-  file: StoredFile,
-  target: VaultContext,
-  directoryPath: string,
-  onProgress: ProgressHandler,
-): Promise<void> {
-  if (await writeTemporaryCopy(source, file, target, directoryPath, onProgress))
-    await publishBlobFiles(target, directoryPath, [file.blobId]);
 }
 
 /** Hashes a blob file as the device has it. Null if it is missing or unreadable. */

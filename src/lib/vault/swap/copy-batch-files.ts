@@ -2,8 +2,13 @@ import { throwIfAborted } from '../../abort';
 import { createFileTracker } from '../../progress-tracker';
 import { runConcurrently } from '../../run-concurrently';
 import { BackupError } from '../backup/backup-error';
-import { replaceStoredFile } from '../backup/copy-files';
-import type { StoredFile } from '../backup/stored-files';
+import {
+  replaceStoredFile,
+  copyCiphertext,
+  FILE_CONCURRENCY,
+  type ProgressHandler,
+} from '../backup/copy-files';
+import { getDirectoryPaths, type StoredFile } from '../backup/stored-files';
 import { completeRenames, deleteBlobFiles, syncBlobFiles } from '../format/blob/blob-files';
 import type { ReadyHeader } from '../format/header/read-header';
 import type { VaultContext } from '../format/vault-context';
@@ -11,12 +16,7 @@ import { BLOBS_DIRECTORY } from '../format/vault-files';
 import { createPhaseContext, type TaskContext } from '../maintenance/task-context';
 import { beginCreation } from '../runtime/create-vault';
 import { KeyRecordStore } from '../runtime/key-record-store';
-import {
-  copyCiphertext,
-  FILE_CONCURRENCY,
-  hasCiphertextHash,
-  type ProgressHandler,
-} from './ciphertext';
+import { hasCiphertextHash } from './ciphertext';
 import { getFileKey, type Inventory, type InventoryFile } from './inventory';
 import type { Batch, BatchFile } from './swap-state';
 import type { SwapStore } from './swap-store';
@@ -29,9 +29,6 @@ interface AttachedDestination {
   readonly inventory: Inventory;
   readonly checkSequence: number;
 }
-
-const getDirectoryPaths = (files: readonly StoredFile[]): Set<string> =>
-  new Set(files.map(({ directoryPath }) => directoryPath));
 
 /** Runs `task` for each file, with combined progress. */
 export function visitFiles<File extends StoredFile>(

@@ -2,6 +2,7 @@ import { getTotalBytes } from '../../numbers';
 import { findRemovedItems } from '../backup/destination';
 import { runWithSnapshot } from '../backup/source-snapshot';
 import type { TaskContext } from '../maintenance/task-context';
+import { countItems } from '../model/item-counter';
 import { getVaultCore } from '../runtime/core-registry';
 import type { Vault } from '../runtime/vault';
 import { planSwap } from './plan-swap';
@@ -64,6 +65,9 @@ export async function proposeSwap(
   const removedItems = findRemovedItems(getVaultCore(vault), plan.destination);
   return {
     job: { ...job, totalVisitCount: (await splitIntoBatches(store, plan)).length },
-    estimate: { copiedBytes: getTotalBytes(stagedFiles), removedItemCount: removedItems.length },
+    estimate: {
+      copiedBytes: getTotalBytes(stagedFiles),
+      removedItemCount: countItems(removedItems),
+    },
   };
 }

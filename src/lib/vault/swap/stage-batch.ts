@@ -22,6 +22,7 @@ import { SLOT_FILES } from '../format/vault-files';
 import type { TaskContext } from '../maintenance/task-context';
 import { applyChanges } from '../model/apply-changes';
 import type { VaultIndex } from '../model/entities';
+import { countItems } from '../model/item-counter';
 import { getVaultCore } from '../runtime/core-registry';
 import type { Vault } from '../runtime/vault';
 import { getSlotBody } from './commit-index';
@@ -40,6 +41,11 @@ async function chooseFirstSlot({ core, header }: Destination): Promise<number> {
   throw new BackupError('unreadable');
 }
 
+function countDamagedItems({ items }: VaultIndex, { damagedBlobIds }: SwapJob): number {
+  const damagedIds = new Set(damagedBlobIds);
+  return countItems(items.filter(({ blobId }) => damagedIds.has(blobId)));
+}
+
 /** The new vault records its source as a backup that this restore has verified. */
 function toRestoredIndex(vault: Vault, backupIndex: VaultIndex, job: SwapJob): VaultIndex {
   const { items, generation } = backupIndex;
@@ -55,7 +61,11 @@ function toRestoredIndex(vault: Vault, backupIndex: VaultIndex, job: SwapJob): V
 
   const damagedIds = new Set(job.damagedBlobIds);
   const verifyError = damagedIds.size > 0 ? 'damagedItems' : null;
-  const result = { verified: !verifyError, verifyError, damagedItemCount: damagedIds.size };
+  const result = {
+    verified: !verifyError,
+    verifyError,
+    damagedItemCount: countDamagedItems(index, job),
+  };
   const address = toAddress(job.source);
   const replacedDestination = findDestination(index, { address, previousBackupId: record.id });
   const destinations = listDestinations(index)
@@ -65,7 +75,7 @@ function toRestoredIndex(vault: Vault, backupIndex: VaultIndex, job: SwapJob): V
       ...measureCoverage(items, ({ blobId }) => !damagedIds.has(blobId)),
       id: vault.createId(),
       backupId: record.id,
-      itemCount: items.length,
+      itemCount: countItems(items),
       verifiedAt: new Date().toISOString(),
       verifyError,
       pendingCheck: null,
@@ -117,8 +127,8 @@ async function stageCommit(
         }
       : {
           name: 'restored',
-          itemCount: index.items.length,
-          damagedCount: job.damagedBlobIds.length,
+          itemCount: countItems(index.items),
+          damagedCount: countDamagedItems(index, job),
         },
   };
   return { commit, slotObjectId: await store.writeObject(getSlotBody(slot)) };

@@ -4,6 +4,7 @@ import { getTotalBytes } from '../../numbers';
 import { createFileTracker } from '../../progress-tracker';
 import { runConcurrently } from '../../run-concurrently';
 import { listBlobDirectories } from '../backup/stored-files';
+import { copyCiphertext, FILE_CONCURRENCY, type ProgressHandler } from '../backup/copy-files';
 import { deleteBlobFiles } from '../format/blob/blob-files';
 import { getBlobLayout } from '../format/blob/blob-layout';
 import { ChunkReader } from '../format/blob/chunk-reader';
@@ -13,12 +14,7 @@ import { skipUnreadableItem } from '../maintenance/item-read-error';
 import type { TaskContext } from '../maintenance/task-context';
 import { createProgressHandler } from '../operations/read-items';
 import type { VaultCore } from '../runtime/vault-core';
-import {
-  copyCiphertext,
-  FILE_CONCURRENCY,
-  hashCiphertext,
-  type ProgressHandler,
-} from './ciphertext';
+import { hashCiphertext } from './ciphertext';
 import { getFileKey } from './inventory';
 import type { Transfer } from './plan-swap';
 import type { BatchFile } from './swap-state';

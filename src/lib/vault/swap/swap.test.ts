@@ -1,9 +1,6 @@
-import assert from 'node:assert/strict';
 import { FakeVaultStorage } from '../../../../test/fakes/fake-vault-storage';
 import {
-  copyFiles,
   corruptFile,
-  getItemPath,
   openSmallVault,
   readContents,
   runDriveBackup,
@@ -16,71 +13,27 @@ import {
 } from '../../../../test/support/create-test-vault';
 import { loadFixture } from '../../../../test/support/load-fixture';
 import { createOperationContext } from '../../../../test/support/operation-context';
+import { createNumberedItem, createTestId } from '../../../../test/support/populate-vault';
 import {
-  createNumberedItem,
-  createPopulatedVault,
-  createTestId,
-} from '../../../../test/support/populate-vault';
+  countWrites,
+  createFixture,
+  expectSameContents,
+  getPath,
+  hasText,
+  ITEM_BYTES,
+  listStagedPaths,
+  listUnheldIds,
+} from '../../../../test/support/swap-fixture';
 import { openSwap } from '../../../../test/support/swap-helpers';
 import {
   getVerifyError,
-  isItemHeld,
   listDestinations,
   promoteBackup,
   restoreVault,
   StagingSpaceError,
-  verifyBackup,
   type Vault,
 } from '..';
 import { DEFAULT_LIMITS } from '../format/vault-environment';
-
-const ITEM_BYTES = 12_000;
-/** Holds two of the large items at a time. */
-const PHONE_BYTES = 160_000;
-
-async function createFixture(largeItemCount = 0) {
-  const { vault, storage: source } = await createPopulatedVault();
-  const numbers = Array.from({ length: largeItemCount }, (_, index) => 10 + index);
-  await addTestItems(
-    vault,
-    numbers.map((number) => createNumberedItem(number, ITEM_BYTES)),
-  );
-  const destination = new FakeVaultStorage({ canSyncDirectories: false });
-  const phone = new FakeVaultStorage({ capacityBytes: PHONE_BYTES });
-  const swap = await openSwap(vault, destination, phone);
-  async function runBackup() {
-    await swap.startJob('backup');
-    return swap.finishJob();
-  }
-  return { ...swap, vault, source, destination, phone, runBackup };
-}
-
-async function expectSameContents(storage: FakeVaultStorage, vault: Vault, password?: string) {
-  const copy = await openSmallVault(storage, { password });
-  // `toEqual` takes seconds for large byte arrays.
-  assert.deepEqual(await readContents(copy), await readContents(vault));
-  return copy;
-}
-
-function listUnheldIds(vault: Vault) {
-  const index = vault.getIndex();
-  return index.items
-    .filter((item) => !listDestinations(index).some((record) => isItemHeld(record, item)))
-    .map(({ id }) => id);
-}
-
-function countWrites(storage: FakeVaultStorage) {
-  const counter = { writeCount: 0 };
-  storage.onCall = ({ isWrite }) => void (counter.writeCount += Number(isWrite));
-  return counter;
-}
-
-const getPath = (vault: Vault, number: number) =>
-  getItemPath(vault, vault.getItem(createTestId(number))!);
-const listStagedPaths = (phone: FakeVaultStorage) =>
-  [...phone.getFiles().keys()].filter((path) => path.startsWith('blobs/'));
-const hasText = (storage: FakeVaultStorage, text: string | Uint8Array) =>
-  [...storage.getFiles().values()].some((bytes) => Buffer.from(bytes).includes(Buffer.from(text)));
 
 describe('backup by swapping', () => {
   it('takes the announced visits, counts only at its end, and frees the phone', async () => {
@@ -254,83 +207,6 @@ describe('backup by swapping', () => {
     await expect(startJob('backup')).rejects.toThrow(StagingSpaceError);
   });
 
-  it('counts nothing on a destination that discards writes', async () => {
-    const { vault, destination, runBackup } = await createFixture(1);
-    destination.discardAfterBytes = 25_000;
-    await expect(runBackup()).rejects.toMatchObject({ code: 'destinationFaulty' });
-    expect(listUnheldIds(vault)).toHaveLength(4);
-  });
-
-  it('stages a file again that was damaged on the phone', async () => {
-    const { vault, destination, phone, startJob, runStep, finishJob } = await createFixture();
-    await startJob('backup');
-    await runStep();
-    corruptFile(phone, getPath(vault, 1));
-    expect(await finishJob()).toBe(2);
-    await expectSameContents(destination, vault);
-  });
-
-  it('replaces an older file that has become damaged, and does not count it meanwhile', async () => {
-    const { vault, destination, getJob, startJob, runStep, finishJob, runBackup } =
-      await createFixture();
-    destination.canSyncDirectories = true;
-    await runBackup();
-    corruptFile(destination, getPath(vault, 1));
-    await startJob('backup');
-    while (!getJob().extraVisitReason) await runStep();
-    expect(listUnheldIds(vault)).toContain(createTestId(1));
-    await finishJob();
-    await expectSameContents(destination, vault);
-    expect(listUnheldIds(vault)).toEqual([]);
-  });
-
-  it('does not trust its hashes against a later verification that failed', async () => {
-    const { vault, destination, store, getJob, startJob, runStep, runBackup } =
-      await createFixture();
-    destination.canSyncDirectories = true;
-    await runBackup();
-    corruptFile(destination, getPath(vault, 1));
-    await verifyBackup(vault, await openSmallVault(destination), createOperationContext());
-    await startJob('backup');
-    for (let job = getJob(); job; job = getJob()) {
-      // The user skips the check of the older files.
-      if (job.step.name === 'recheck')
-        await store.saveJob({ ...job, step: { ...job.step, name: 'record' } });
-      await runStep();
-    }
-    await expectSameContents(destination, vault);
-  });
-
-  it.each(['before', 'during'])(
-    'keeps the previous blob of an item whose new one fails %s staging',
-    async (time) => {
-      const { vault, source, destination, phone, startJob, finishJob, runBackup } =
-        await createFixture();
-      await runBackup();
-      const itemId = createTestId(1);
-      const previousContent = await vault.readItem(vault.getItem(itemId)!);
-      await addTestItems(vault, [createNumberedItem(4, 100, { replacedItemId: itemId })]);
-      await startJob('backup');
-      phone.onCall = ({ name, path }) => {
-        if (time === 'during' && !(name === 'createDirectory' && path.startsWith('blobs'))) return;
-        phone.onCall = null;
-        corruptFile(source, getPath(vault, 1));
-      };
-      expect(await finishJob()).toBe(1);
-      const backup = await openSmallVault(destination);
-      expect(await backup.readItem(backup.getItem(itemId)!)).toEqual(previousContent);
-      expect(listUnheldIds(vault)).toEqual([itemId]);
-    },
-  );
-
-  it('backs up the rest when an item is damaged in the vault', async () => {
-    const { vault, source, results, runBackup } = await createFixture(3);
-    corruptFile(source, getPath(vault, 12));
-    await runBackup();
-    expect(results[0].damagedSourceItems.map(({ id }) => id)).toEqual([createTestId(12)]);
-    expect(listUnheldIds(vault)).toEqual([createTestId(12)]);
-  });
-
   it('keeps the staged files of a stopped step', async () => {
     const { source, startJob, runStep } = await createFixture(1);
     await startJob('backup');
@@ -342,45 +218,5 @@ describe('backup by swapping', () => {
     source.onCall = ({ name, path }) => void (name === 'readRange' && paths.push(path));
     await runStep();
     expect(paths.filter((path) => path.endsWith('.bin'))).toEqual([]);
-  });
-});
-
-describe('restore by swapping', () => {
-  async function createRestoreFixture(largeItemCount: number) {
-    const { vault, destination: backupDrive, phone } = await createFixture(largeItemCount);
-    await runDriveBackup(vault, backupDrive);
-    const newDrive = new FakeVaultStorage({ canSyncDirectories: false });
-    const swap = await openSwap(await openSmallVault(backupDrive), newDrive, phone);
-    return { ...swap, vault, backupDrive, newDrive };
-  }
-
-  it('makes a writable vault that can update the backup, which stays unchanged', async () => {
-    const { vault, backupDrive, newDrive, startJob, finishJob } = await createRestoreFixture(4);
-    const backupFiles = copyFiles(backupDrive);
-    const { job } = await startJob('restore');
-    expect(await finishJob()).toBe(job.totalVisitCount);
-    expect(copyFiles(backupDrive)).toEqual(backupFiles);
-    await expectSameContents(newDrive, vault);
-
-    const restoredVault = await openSmallVault(newDrive, { isReadOnly: false });
-    await addTestItems(restoredVault, [createNumberedItem(4)]);
-    expect(getVerifyError(await runDriveBackup(restoredVault, backupDrive))).toBeNull();
-  });
-
-  it('restores everything readable, and counts the rest', async () => {
-    const { vault, backupDrive, getJob, startJob, finishJob } = await createRestoreFixture(0);
-    corruptFile(backupDrive, getPath(vault, 1));
-    await startJob('restore');
-    await finishJob();
-    expect(getJob().step).toEqual({ name: 'restored', itemCount: 3, damagedCount: 1 });
-  });
-
-  it('never replaces a vault', async () => {
-    const { vault, newDrive, startJob, finishJob } = await createRestoreFixture(0);
-    await runDriveBackup(vault, newDrive);
-    await startJob('restore');
-    const counter = countWrites(newDrive);
-    await expect(finishJob()).rejects.toMatchObject({ code: 'destinationOccupied' });
-    expect(counter.writeCount).toBe(0);
   });
 });

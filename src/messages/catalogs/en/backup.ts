@@ -28,6 +28,7 @@ export const backup = {
     someUnprotected: 'Some items have no verified backup',
     dismissReminder: 'Dismiss backup reminder',
     lastVerified: 'Last verified backup: {{date}}',
+    laterEditsHint: 'Later changes to albums, captions or names need a new backup.',
     failedHint: 'A backup failed its verification. Back up again.',
     sameDeviceHint: 'A backup on the same device as the vault does not count as a second copy.',
     uncountedHint: 'An earlier backup counts again once you verify or update it.',
