@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { getTotalBytes } from '../src/lib/numbers';
 import { getText, openBackupScreen, submitPrompt } from './backup/backup-page';
-import { grantDirectory, openApp } from './support/app';
+import { getDriveRemovedMessage, grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { getButton, pressButtons } from './support/controls';
 import type { Device } from './support/device';
@@ -123,11 +123,16 @@ test('Back up now repeats the last swap, and Forget deletes what the phone kept 
   await swapTo(device, 'driveA');
   await unlockVault(page);
   await expect(getText(page, 'Backup complete')).toBeVisible();
-  await openApp(page);
+  await device.updateDrive('driveA', { isPlugged: false });
+  await expect(getDriveRemovedMessage(page)).toBeVisible();
+  await device.updateDrive('driveA', { isPlugged: true });
   await unlockVault(page);
 
   await openBackupScreen(page);
-  await pressButtons(page, 'Back up now');
+  await pressButtons(page, 'Back up by swapping drives');
+  // The result that was on screen at the unplug does not come back.
+  await expect(getButton(page, 'USB drive B, Copies only what is new')).toBeVisible();
+  await pressButtons(page, 'Back', 'Back up now');
   await page.getByRole('dialog').getByText('Back up by swapping drives').click();
   await expect(getText(page, 'This takes 2 swaps')).toBeVisible();
   await pressButtons(page, 'Cancel', /^USB drive B, Update/, 'Forget', 'Forget this backup');

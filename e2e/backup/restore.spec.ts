@@ -94,6 +94,7 @@ test('a drive backup opens view-only until it is made the vault', async ({ page,
   await getButton(page, 'Make this my vault').click();
   await captureScreen(page, 'backup-promote');
   await getButton(page, 'Use as my vault').click();
+  await expect(getText(page, 'This is now your vault.')).toBeVisible();
   await expect(getText(page, '5 items have no verified backup')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Add')).toBeEnabled();

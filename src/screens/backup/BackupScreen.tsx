@@ -12,7 +12,7 @@ import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
 import { describeBackupStop } from '../../messages/backup-messages';
 import { t } from '../../messages/translate';
 import type { StorageLocation } from '../../ports/volume-monitor';
-import { backupOperation } from '../../services/backup/backup-operation';
+import { backupOperation, isBackupSuccess } from '../../services/backup/backup-operation';
 import { runExclusiveOperation } from '../../services/operations/exclusive-operation';
 import { dismissOperation } from '../../services/operations/resumable-operations';
 import { createLocationSource } from '../../services/session/vault-source';
@@ -30,7 +30,7 @@ export function BackupScreen(): ReactElement {
   const { volumeMonitor } = usePlatform();
   const controller = useSessionController();
   const session = useSession();
-  const record = useLatestOperation(backupOperation);
+  const record = useLatestOperation(backupOperation, isBackupSuccess);
   const outcome = record?.outcome;
   const summary = outcome && 'summary' in outcome ? outcome.summary : null;
   // A swap writes to its destination without a session, so no operation lock covers it.
@@ -56,8 +56,8 @@ export function BackupScreen(): ReactElement {
 
   return (
     <Screen
-      // An outcome returns the list to its top, where it is shown.
-      key={outcome ? 'outcome' : 'idle'}
+      // An outcome or a promotion returns the list to its top, where it is shown.
+      key={[Boolean(outcome), isBackup].join()}
       title={t('common.backup')}
       layout="grouped"
       footer={

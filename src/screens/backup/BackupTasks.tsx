@@ -29,14 +29,14 @@ export function BackupTasks(): null {
   const session = useSession();
   const { settings } = useSessionController();
   const sheets = useSheets();
-  const { showError } = useToast();
+  const { showError, showToast } = useToast();
   const outcome = useOperations(backupOperation).at(-1)?.outcome;
   useBackupFileWatch();
   useEffect(() => pauseBackfillDuringMove(session), [session]);
 
   useEffect(
-    () => getSessionUi(session).setUi({ settings, sheets, showError }),
-    [session, settings, sheets, showError],
+    () => getSessionUi(session).setUi({ settings, sheets, showError, showToast }),
+    [session, settings, sheets, showError, showToast],
   );
 
   useEffect(() => {

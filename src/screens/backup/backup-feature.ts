@@ -1,5 +1,5 @@
 import { describeBackupResult, describeBackupStop } from '../../messages/backup-messages';
-import { backupOperation } from '../../services/backup/backup-operation';
+import { backupOperation, isBackupSuccess } from '../../services/backup/backup-operation';
 import type { Feature } from '../feature';
 import { defineOperationView } from '../operation-view';
 import { BackupNotices } from './BackupNotices';
@@ -17,9 +17,8 @@ export const backupFeature: Feature = {
         if ('stopCode' in outcome)
           return { tone: 'failure', ...describeBackupStop(record.input, outcome) };
         const { title, message } = describeBackupResult(outcome.summary);
-        // A restore's outcome waits, because it leads to the new vault.
-        const passedTone = record.input.kind === 'restore' ? 'notice' : 'success';
-        return { tone: outcome.summary.hasPassed ? passedTone : 'failure', title, message };
+        if (isBackupSuccess(outcome, record.input)) return { tone: 'success', title, message };
+        return { tone: outcome.summary.hasPassed ? 'notice' : 'failure', title, message };
       },
     }),
   ],

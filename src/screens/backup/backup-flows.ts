@@ -152,7 +152,11 @@ export async function startPhoneRestore(host: SessionFlowHost): Promise<void> {
   startOperation(host, { kind: 'restore', location });
 }
 
-export async function confirmPromotion({ session, sheets }: SessionFlowHost): Promise<void> {
+export async function confirmPromotion({
+  session,
+  sheets,
+  showToast,
+}: SessionFlowHost): Promise<void> {
   const hasNewerCopy = getOtherCopiesStore(session)
     .getState()
     .some((copy) => copy.isNewer);
@@ -165,5 +169,7 @@ export async function confirmPromotion({ session, sheets }: SessionFlowHost): Pr
     confirmLabel: t('backup.promotion.confirm'),
     icon: 'edit-3',
   });
-  if (isConfirmed) await promoteBackup(session.vault, await getOwnAddress(session));
+  if (!isConfirmed) return;
+  await promoteBackup(session.vault, await getOwnAddress(session));
+  showToast(t('backup.promotion.done'));
 }

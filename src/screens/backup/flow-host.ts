@@ -14,9 +14,10 @@ export interface FlowHost extends Pick<VaultSession, 'runSystemUi'> {
 export interface SessionFlowHost extends FlowHost {
   readonly session: VaultSession;
   readonly settings: DeviceSettingsStore;
+  readonly showToast: (message: string) => void;
 }
 
-interface SessionUi extends Pick<SessionFlowHost, 'settings' | 'sheets'> {
+interface SessionUi extends Pick<SessionFlowHost, 'settings' | 'sheets' | 'showToast'> {
   readonly showError: (error: unknown) => void;
 }
 

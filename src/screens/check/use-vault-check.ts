@@ -7,6 +7,7 @@ import {
   type CheckInput,
   type CheckOutcome,
 } from '../../services/check/check-operation';
+import { hasDamage } from '../../services/check/check-summary';
 import { damageListOutcome } from '../../services/check/damage-list';
 import { getFindings, type Findings } from '../../services/check/findings';
 import type { OperationRecord } from '../../services/operations/operation-definition';
@@ -18,7 +19,10 @@ interface VaultCheck {
 }
 
 export function useVaultCheck(): VaultCheck {
-  const record = useLatestOperation(checkOperation);
+  const record = useLatestOperation(
+    checkOperation,
+    (outcome) => 'report' in outcome && !hasDamage(outcome.report),
+  );
   // What `getFindings` reads.
   useOperations(damageListOutcome);
   useLoadState();

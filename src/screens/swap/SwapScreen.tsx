@@ -18,7 +18,7 @@ export function SwapScreen(): ReactElement {
   const session = useSession();
   const navigation = useVaultNavigation();
   const { job } = useSwapStatus();
-  const record = useLatestOperation(swapOutcome);
+  const record = useLatestOperation(swapOutcome, ({ summary }) => summary.hasPassed);
   if (job)
     return <SwapStepScreen job={job} session={session} onCancelled={() => navigation.goBack()} />;
   if (!record?.outcome) return <SwapStartScreen />;

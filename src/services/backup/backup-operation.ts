@@ -57,6 +57,11 @@ const outcomeSchema = z.union([
 export type BackupInput = z.infer<typeof inputSchema>;
 export type BackupOutcome = z.infer<typeof outcomeSchema>;
 
+/** Whether nothing is left for the user to do. A restore still leads to its new vault. */
+export function isBackupSuccess(outcome: BackupOutcome, { kind }: BackupInput): boolean {
+  return 'summary' in outcome && outcome.summary.hasPassed && kind !== 'restore';
+}
+
 /** The password that the next backup verifies with. It is kept here so that a lock discards it. */
 export const getBackupPasswordStore = defineSessionState(() => createStore<string | null>(null));
 

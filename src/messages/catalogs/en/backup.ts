@@ -127,6 +127,7 @@ export const backup = {
     message:
       'Do this if the original is lost. You can then add and change items here, and it is no longer a backup.',
     confirm: 'Use as my vault',
+    done: 'This is now your vault. Back it up to another drive.',
   },
   move: {
     action: 'Move this vault to a drive',
