@@ -113,7 +113,7 @@ test('verifying again names a damaged item, and the next backup copies it again'
   await getButton(page, /USB drive B.*, Update, 1 item damaged/).click();
   await submitPrompt(page, 'Start backup');
   await expect(getText(page, 'Verification passed')).toBeVisible();
-  await expect(getText(page, /copied again: Garden.jpg/)).toBeVisible();
+  await expect(getText(page, 'copied again: Garden.jpg')).toBeVisible();
 });
 
 test('a backup beside the vault does not count, and a damaged item holds up no other', async ({
