@@ -15,7 +15,8 @@ export interface DuplicateGroup {
 }
 
 /** The ending that galleries, and an export from this app, give the name of an edited copy. */
-const EDITED_NAME_PATTERN = /[-_ ]\(?(?:edited|enhanced)\)?(?: ?\(\d+\))?\.\w+$/i;
+const EDITED_NAME_PATTERN =
+  /[-_ ]\(?(?:edited|enhanced|bearbeitet|editad[ao]|modifiée?|編集済み)\)?(?: ?\(\d+\))?\.\w+$/i;
 
 export function getPixelCount({ width, height }: Item): number {
   return (width ?? 0) * (height ?? 0);
