@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 
 interface ChipProps {
   readonly label: string;
@@ -16,6 +17,7 @@ interface ChipProps {
 export function Chip({ label, onPress, icon, isSelected, isDisabled }: ChipProps): ReactElement {
   const tone = isSelected ? 'inverse' : 'primary';
   const fillClass = isSelected ? 'border-text-primary bg-text-primary' : 'border-border bg-surface';
+  const widthClass = useHasLargeText() ? 'max-w-80' : 'max-w-60';
   return (
     <Touchable
       aria-label={label}
@@ -27,7 +29,7 @@ export function Chip({ label, onPress, icon, isSelected, isDisabled }: ChipProps
       className="min-h-11 min-w-11 justify-center"
     >
       <View
-        className={`min-h-8 max-w-60 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${fillClass}`}
+        className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${widthClass} ${fillClass}`}
       >
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="footnote" tone={tone} numberOfLines={1} className="shrink font-medium">

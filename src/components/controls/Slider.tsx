@@ -36,7 +36,7 @@ export function Slider({
   return (
     <View className={className}>
       {valueText !== undefined && (
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="footnote" isBold>
             {label}
           </Text>

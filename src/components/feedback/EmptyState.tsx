@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, actions = [] }: EmptyStatePro
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-2 px-9 pb-20 pt-9"
+      contentContainerClassName="grow items-center justify-center gap-2 px-6 pb-20 pt-9"
     >
       <Icon name={icon} size={44} tone="accent" />
       <Text role="heading" aria-level={2} variant="heading" className="mt-2 text-center">
@@ -30,7 +30,7 @@ export function EmptyState({ icon, title, message, actions = [] }: EmptyStatePro
         </Text>
       ) : null}
       {actions.length > 0 && (
-        <View className="mt-4 w-full max-w-60 gap-2">
+        <View className="mt-4 min-w-60 max-w-full gap-2">
           {actions.map((action, actionIndex) => (
             <Button
               key={action.label}

@@ -7,6 +7,9 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { t } from '../../messages/translate';
 
+/** The card cannot be dismissed, so it must leave room to use the screen. */
+const MAX_FONT_SCALE = 1.5;
+
 interface ProgressCardProps {
   readonly title: string;
   readonly currentName: string | null;
@@ -30,18 +33,24 @@ export function ProgressCard({
   return (
     <FloatingSurface role="group" aria-label={title} className="mt-2 gap-2 px-4.5 pb-3.5 pt-2.5">
       <View className="min-h-11 justify-center pr-12">
-        <Text variant="secondary" isBold numberOfLines={1}>
+        <Text variant="secondary" isBold numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {isCancelling ? t('controls.progress.cancelling') : title}
         </Text>
         {currentName ? (
-          <Text variant="footnote" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+          <Text
+            variant="footnote"
+            tone="secondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {currentName}
           </Text>
         ) : null}
       </View>
       <ProgressBar label={t('controls.progress.label', { title })} fraction={fraction} />
       {statistics ? (
-        <Text variant="caption" tone="secondary" isMono>
+        <Text variant="caption" tone="secondary" isMono maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {statistics}
         </Text>
       ) : null}

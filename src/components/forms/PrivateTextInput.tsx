@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useReportInteraction } from '../../hooks/session/use-report-interaction';
 import { useThemeColors } from '../../hooks/layout/use-theme-colors';
+import { MAX_FONT_SCALES } from '../primitives/Text';
 
 export interface PrivateTextInputProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
@@ -17,6 +18,7 @@ export function PrivateTextInput({
   const reportInteraction = useReportInteraction();
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accentText}
       selectionColor={colors.accentTint}

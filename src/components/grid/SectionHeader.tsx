@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { useLocale } from '../../hooks/app/use-locale';
 import type { Section } from '../../lib/catalog/sections';
 import { t } from '../../messages/translate';
+import { formatNumber } from '../../messages/format';
 import type { Item } from '../../lib/vault';
 import { playHaptic } from '../../hooks/feedback/haptics';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import type { Grouping } from './groupings';
 import { SelectionBadge } from './SelectionBadge';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 
 /** Holds one line of the title at `MAX_FONT_SCALE`. */
 export const SECTION_HEADER_HEIGHT = 46;
@@ -26,6 +28,7 @@ interface SectionHeaderProps {
 export const SectionHeader = memo(function SectionHeader(props: SectionHeaderProps): ReactElement {
   useLocale();
   const { items, section, grouping, top, selectedIds, onToggleItems } = props;
+  const hasLargeText = useHasLargeText();
   const title = grouping.getTitle(section);
   const itemCount = section.endIndex - section.startIndex;
   const getItems = (): Item[] => items.slice(section.startIndex, section.endIndex);
@@ -54,7 +57,7 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="shrink"
         >
-          {t('common.itemCount', { count: itemCount })}
+          {hasLargeText ? formatNumber(itemCount) : t('common.itemCount', { count: itemCount })}
         </Text>
       </View>
       {onToggleItems && (

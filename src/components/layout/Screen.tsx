@@ -73,7 +73,12 @@ export function Screen({
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="footnote" tone="secondary" numberOfLines={2}>
+              <Text
+                variant="footnote"
+                tone="secondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
                 {subtitle}
               </Text>
             ) : null}

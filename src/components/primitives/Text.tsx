@@ -16,7 +16,7 @@ const VARIANT_CLASSES = {
 };
 
 /** Larger type grows less, as in Android 14's own scaling, so that words still fit a line. */
-const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANT_CLASSES, number>> = {
+export const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANT_CLASSES, number>> = {
   title: 1.2,
   heading: 1.6,
   body: 1.7,

@@ -2,18 +2,20 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useLayoutSize } from '../../hooks/layout/use-layout-size';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 import type { SheetEntry } from '../../hooks/feedback/use-overlays';
 import { Text } from '../primitives/Text';
 import { t } from '../../messages/translate';
 
 export const SHEET_ANIMATION = { duration: 200 };
 const TOP_GAP = 24;
+const LARGE_TEXT_HEIGHT_FRACTION = 0.95;
 
 const styles = StyleSheet.create({ closing: { pointerEvents: 'none' } });
 
@@ -41,8 +43,14 @@ export function SheetFrame({ entry, isTopmost }: SheetFrameProps): ReactElement 
   const sheetRef = useRef<BottomSheet>(null);
   const [frameSize, handleFrameLayout] = useLayoutSize();
   const [bodyHeight, setBodyHeight] = useState(0);
-  const [snapPoints] = useState(() =>
-    entry?.heightFraction ? [`${entry.heightFraction * 100}%`] : undefined,
+  const hasLargeText = useHasLargeText();
+  const [heightFraction] = useState(entry?.heightFraction);
+  const snapPoints = useMemo(
+    () =>
+      heightFraction
+        ? [`${(hasLargeText ? LARGE_TEXT_HEIGHT_FRACTION : heightFraction) * 100}%`]
+        : undefined,
+    [hasLargeText, heightFraction],
   );
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.value + 1 }));
@@ -64,7 +72,12 @@ export function SheetFrame({ entry, isTopmost }: SheetFrameProps): ReactElement 
         paddingRight: insets.right,
       }}
     >
-      <Text role="heading" variant="heading" numberOfLines={3} className="px-6 py-2">
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={hasLargeText ? 6 : 3}
+        className="px-6 py-2"
+      >
         {entry.title}
       </Text>
       {entry.content}

@@ -52,8 +52,8 @@ export const PaperMatchRow = memo(function PaperMatchRow(props: PaperMatchRowPro
       >
         <PaperTile item={item} size={52} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-baseline gap-3">
-            <Text numberOfLines={1} className="flex-1 font-medium">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text numberOfLines={2} className="max-w-full font-medium">
               {item.name}
             </Text>
             {pageText !== null && (

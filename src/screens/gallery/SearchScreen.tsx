@@ -22,6 +22,7 @@ import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 import { t } from '../../messages/translate';
 import { formatDateRange } from '../../messages/format';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 
 const EMPTY_QUERY: SearchQuery = { type: 'search', text: '', filters: [], dateRange: null };
 
@@ -35,6 +36,7 @@ export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>):
   const session = useSession();
   const { language } = useLocale();
   const loadState = useLoadState();
+  const hasLargeText = useHasLargeText();
   const { showSheet } = useSheets();
   const { showError } = useToast();
   const [query, setQuery] = useState<SearchQuery>({
@@ -83,7 +85,7 @@ export function SearchScreen({ route: { params } }: VaultScreenProps<'Search'>):
           autoCapitalize="none"
           enterKeyHint="search"
           maxLength={MAX_ITEM_NAME_LENGTH}
-          placeholder={t('search.field.placeholder')}
+          placeholder={t(hasLargeText ? 'search.field.title' : 'search.field.placeholder')}
           value={text}
           onChangeText={(nextText) => updateQuery({ text: nextText })}
           className="flex-1 p-0"

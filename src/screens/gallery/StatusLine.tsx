@@ -115,7 +115,7 @@ export function StatusLine({ className }: { readonly className: string }): React
       className={END_BUTTON_CLASS}
     >
       <View className="rounded-full bg-fill px-1.5 py-0.5">
-        <Text isMono variant="caption">
+        <Text isMono variant="caption" maxFontSizeMultiplier={1.3}>
           +{otherNotices.length}
         </Text>
       </View>
