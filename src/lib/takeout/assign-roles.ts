@@ -4,6 +4,7 @@ import { matchSidecars } from './match-sidecars';
 import type { TakeoutDetails } from './takeout-document';
 import {
   getDirectoryNameKey,
+  isExportPath,
   splitTakeoutName,
   type TakeoutDirectory,
   type TakeoutFile,
@@ -94,7 +95,8 @@ export async function assignRoles<File extends TakeoutFile>(
   signal: AbortSignal,
 ): Promise<Map<File, FileRole<File>>> {
   const sidecars = files.filter(({ document }) => document?.type === 'sidecar');
-  if (sidecars.length === 0) return new Map();
+  if (sidecars.length === 0 && !files.some(({ directory }) => isExportPath(directory.path)))
+    return new Map();
   const { roles, albumNames } = findAlbums(files, sidecars, knownAlbumNames);
   const media = files.filter((file) => file.document?.type !== 'sidecar' && !roles.has(file));
   const sidecarsByFile = await matchAcrossImports(media, sidecars, signal);
@@ -127,7 +129,7 @@ export async function assignRoles<File extends TakeoutFile>(
     const repeatKey = `${details?.isDeleted}/${file.contentKey}/${stem}${extension}`;
     const repeatOf = firstFiles.get(repeatKey);
     if (!repeatOf && file.contentKey !== null) firstFiles.set(repeatKey, file);
-    if (details ?? albumName ?? original) {
+    if (details ?? albumName ?? original ?? (repeatOf && isExportPath(file.directory.path))) {
       roles.set(file, { type: 'media', details, albumName, original, repeatOf });
     }
   });

@@ -47,6 +47,11 @@ export function getDirectoryNameKey(name: string): string {
   return normalizeTakeoutName(name).trim().toLowerCase();
 }
 
+/** Recognizes a part without sidecars. Only the word after "Google" is localized. */
+export function isExportPath(path: readonly string[]): boolean {
+  return path.at(-3) === 'Takeout' && path.at(-2)!.includes('Google');
+}
+
 /** `originKey` identifies the archive that holds the directory. */
 export function createTakeoutDirectory(path: readonly string[], originKey = ''): TakeoutDirectory {
   const nameKey = getDirectoryNameKey(path.at(-1) ?? '');

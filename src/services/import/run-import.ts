@@ -4,7 +4,7 @@ import { inferVideoOffsets } from '../metadata/infer-video-offsets';
 import { linkLivePairs } from '../metadata/link-live-pairs';
 import type { OperationContext } from '../session/vault-session';
 import { applyLinks } from '../takeout/apply-links';
-import { saveUnmatchedSidecars } from '../takeout/unmatched-sidecars';
+import { savePartRecords } from '../takeout/earlier-parts';
 import { completeMetadata } from './complete-metadata';
 import { importEntries, type ImportDependencies } from './import-entries';
 import { ensureFolders, refileRecoveredItems, type RecoveredItem } from './import-folders';
@@ -77,7 +77,7 @@ export async function runImport(
       const itemIds = job.getEntries().flatMap(({ itemId }) => itemId ?? []);
       await linkLivePairs(vault, context.signal, itemIds);
       await applyLinks(vault, job, context.signal);
-      await saveUnmatchedSidecars(vault, job, context.signal);
+      await savePartRecords(vault, job, context.signal);
       await inferVideoOffsets(vault, context.signal);
     } while (job.hasPendingWork());
   } finally {

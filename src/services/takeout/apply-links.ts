@@ -13,7 +13,7 @@ import {
   hasEditedDate,
 } from '../metadata/item-patches';
 import { applySourceDetails } from '../metadata/source-details';
-import { deleteSidecars } from './unmatched-sidecars';
+import { deleteRecords } from './earlier-parts';
 
 type ItemFinder = (reference: FileReference | undefined) => Item | undefined;
 
@@ -91,7 +91,7 @@ export async function applyLinks(vault: Vault, job: ImportJob, signal: AbortSign
   await applySourceDetails(vault, sources, signal);
   await linkEditedCopies(vault, links, signal);
   await fillAlbums(vault, job, links, signal);
-  await deleteSidecars(
+  await deleteRecords(
     vault,
     links.flatMap(({ sidecarId }) => sidecarId ?? []),
   );

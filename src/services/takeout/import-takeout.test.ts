@@ -68,7 +68,9 @@ test('parts that are imported one at a time give the same vault', async () => {
 });
 
 describe('a sidecar in an earlier part than its file', () => {
-  const countSidecars = () => fixture.vault.getIndex().unmatchedSidecars.length;
+  const countSidecars = () =>
+    fixture.vault.getIndex().unmatchedSidecars.filter(({ json }) => 'title' in JSON.parse(json))
+      .length;
 
   test.each([[[0]], [[0, 1]]])('is applied by an import of parts %j', async (partIndices) => {
     const archives = fixture.addArchives(parts);
@@ -97,6 +99,21 @@ describe('a sidecar in an earlier part than its file', () => {
     await importCamera();
     expect(countSidecars()).toBe(0);
   });
+});
+
+test('JSON files that all come in a later part give the same dates and albums', async () => {
+  const isDocument = ({ name }: TakeoutEntry) => name.endsWith('.json');
+  const entries = parts.flat();
+  const archives = fixture.addArchives([
+    entries.filter((entry) => !isDocument(entry)),
+    entries.filter(isDocument),
+  ]);
+  for (const archive of archives) await fixture.importArchives(archive);
+  const { items } = describeVault(fixture.vault);
+  // No import moves an item that the vault already had to Recently deleted.
+  expect(items.filter(({ isListed, name }) => isListed && name !== 'blurred.jpg')).toMatchObject(
+    EXPECTED_TAKEOUT_ITEMS,
+  );
 });
 
 test('a second import changes nothing, in Recently deleted either', async () => {

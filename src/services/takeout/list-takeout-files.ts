@@ -3,16 +3,17 @@ import type { TakeoutDocument } from '../../lib/takeout/takeout-document';
 import {
   createTakeoutDirectory,
   getDirectoryNameKey,
+  isExportPath,
   type TakeoutDirectory,
   type TakeoutFile,
 } from '../../lib/takeout/takeout-file';
 import { visitInSlices } from '../../lib/time-slices';
-import type { Vault } from '../../lib/vault';
+import type { Item, Vault } from '../../lib/vault';
 import type { SourceFile } from '../../ports/source-files';
 import { isStored, type FileReference } from '../import/import-entry';
 import { createFolderFinder } from '../import/import-folders';
 import type { ImportJob } from '../import/import-job';
-import { decodeSidecar, encodeSidecar, getExportDirectoryKey } from './unmatched-sidecars';
+import { decodeRecord, encodeRecord, getExportDirectoryKey } from './earlier-parts';
 
 export interface JobFile extends TakeoutFile {
   readonly reference: FileReference;
@@ -20,6 +21,12 @@ export interface JobFile extends TakeoutFile {
   readonly entryIndex?: number;
   /** Its row of `unmatchedSidecars`. */
   readonly sidecarId?: string;
+}
+
+interface PartRecords {
+  /** By `directoryKey` and `json`. */
+  readonly sidecars: Map<string, JobFile>;
+  readonly items: { item: Item; directory: TakeoutDirectory }[];
 }
 
 function getContentKey({ uri, sizeBytes }: SourceFile): string | null {
@@ -32,6 +39,7 @@ async function listEarlierItems(
   vault: Vault,
   job: ImportJob,
   files: readonly JobFile[],
+  records: PartRecords,
   signal: AbortSignal,
 ): Promise<JobFile[]> {
   const { items, folders, albums } = vault.getIndex();
@@ -50,58 +58,64 @@ async function listEarlierItems(
 
   const earlierItems: JobFile[] = [];
   const state = { contentKey: null, document: null, isInVault: true };
+  function addItem({ id: itemId, name }: Item, directory: TakeoutDirectory | undefined): void {
+    if (!directory || listedNames.has(`${directory.nameKey}/${name}`)) return;
+    listedNames.add(`${directory.nameKey}/${name}`);
+    earlierItems.push({ ...state, name, directory, reference: { itemId } });
+  }
   await visitInSlices(directories.size > 0 ? items : [], signal, (item) => {
-    const { id: itemId, name } = item;
-    for (const id of [item.folderId, ...item.albumIds]) {
-      const directory = directories.get(id);
-      if (!directory || listedNames.has(`${directory.nameKey}/${name}`)) continue;
-      listedNames.add(`${directory.nameKey}/${name}`);
-      earlierItems.push({ ...state, name, directory, reference: { itemId } });
-    }
+    for (const id of [item.folderId, ...item.albumIds]) addItem(item, directories.get(id));
   });
+  await visitInSlices(records.items, signal, ({ item, directory }) => addItem(item, directory));
   return earlierItems;
 }
 
-/** `files`, with the sidecars of their directories that earlier imports left unmatched. */
-async function addEarlierSidecars(
+/** What the imports of other parts have recorded about `directories`. */
+async function readRecords(
   vault: Vault,
-  files: readonly JobFile[],
   directories: readonly TakeoutDirectory[],
   signal: AbortSignal,
-): Promise<JobFile[]> {
+): Promise<PartRecords> {
   const directoriesByKey = new Map(
     directories.map((directory) => [getExportDirectoryKey(directory.path), directory]),
   );
-  const earlierSidecars = new Map<string, JobFile>();
+  const records: PartRecords = { sidecars: new Map(), items: [] };
   const state = { contentKey: null, isInVault: true, reference: {} };
   await visitInSlices(vault.getIndex().unmatchedSidecars, signal, ({ id, directoryKey, json }) => {
     const directory = directoriesByKey.get(directoryKey);
-    const sidecar = directory && decodeSidecar(json);
-    if (!sidecar) return;
-    const { name, ...content } = sidecar;
+    const record = directory && decodeRecord(json);
+    if (!record) return;
+    if ('itemIds' in record) {
+      const items = record.itemIds.flatMap((itemId) => vault.getItem(itemId) ?? []);
+      return void records.items.push(...items.map((item) => ({ item, directory })));
+    }
+    const { name, ...content } = record;
     const document = { type: 'sidecar', ...content } as const;
-    earlierSidecars.set(directoryKey + json, {
-      ...state,
-      name,
-      directory,
-      document,
-      sidecarId: id,
-    });
+    const sidecar = { ...state, name, directory, document, sidecarId: id };
+    records.sidecars.set(directoryKey + json, sidecar);
   });
+  return records;
+}
 
+/** `files`, and the `earlierSidecars` that are not among them. */
+async function addEarlierSidecars(
+  files: readonly JobFile[],
+  { sidecars: earlierSidecars }: PartRecords,
+  signal: AbortSignal,
+): Promise<JobFile[]> {
   const allFiles: JobFile[] = [];
   await visitInSlices(files, signal, (file) => {
     const { name, directory, document } = file;
     if (earlierSidecars.size === 0 || document?.type !== 'sidecar') return void allFiles.push(file);
     // Its part is being imported again.
-    const key = getExportDirectoryKey(directory.path) + encodeSidecar({ name, ...document });
+    const key = getExportDirectoryKey(directory.path) + encodeRecord({ name, ...document });
     allFiles.push({ ...file, sidecarId: earlierSidecars.get(key)?.sidecarId });
     earlierSidecars.delete(key);
   });
   return allFiles.concat([...earlierSidecars.values()]);
 }
 
-/** The files in the job's directories, and what earlier imports left of them. Empty without a document. */
+/** The files in the job's directories, and what earlier imports left of them. Empty outside an export. */
 export async function listTakeoutFiles(
   vault: Vault,
   job: ImportJob,
@@ -129,7 +143,9 @@ export async function listTakeoutFiles(
       entryIndex,
     });
   });
-  const allFiles = await addEarlierSidecars(vault, files, [...directories.values()], signal);
-  if (!allFiles.some(({ document }) => document)) return [];
-  return allFiles.concat(await listEarlierItems(vault, job, files, signal));
+  const records = await readRecords(vault, [...directories.values()], signal);
+  const allFiles = await addEarlierSidecars(files, records, signal);
+  if (!allFiles.some(({ document, directory }) => document ?? isExportPath(directory.path)))
+    return [];
+  return allFiles.concat(await listEarlierItems(vault, job, files, records, signal));
 }

@@ -1,5 +1,6 @@
 import { assignRoles, type FileRole } from '../../lib/takeout/assign-roles';
 import type { SidecarDocument } from '../../lib/takeout/takeout-document';
+import { isExportPath } from '../../lib/takeout/takeout-file';
 import { visitInSlices } from '../../lib/time-slices';
 import type { ImportDependencies } from '../import/import-entries';
 import type { ImportEntry, ItemLink } from '../import/import-entry';
@@ -51,7 +52,10 @@ export async function planTakeout(
   const documents = await readDocuments(dependencies, job, context);
   // The earlier links stay, in case their documents have become unreadable.
   const links = [...job.pendingLinks];
-  if (documents.size + vault.getIndex().unmatchedSidecars.length > 0) {
+  const mayBeExport =
+    documents.size + vault.getIndex().unmatchedSidecars.length > 0 ||
+    job.getEntries().some(({ folderPath }) => isExportPath(folderPath));
+  if (mayBeExport) {
     const files = await listTakeoutFiles(vault, job, documents, signal);
     const albumNames = vault.getIndex().albums.map(({ name }) => name);
     const roles = await assignRoles(files, albumNames, signal);

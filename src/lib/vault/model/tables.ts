@@ -75,7 +75,7 @@ export const TABLES = {
     sourceId: defineField('dictionary', idSchema),
     hashes: defineField('text', z.string().min(1)),
   }),
-  /** The sidecars of a Google Takeout whose files may be in a part that is imported later. */
+  /** The sidecars and files of a Google Takeout that a part imported later may match. */
   unmatchedSidecars: defineTable({
     id: ID_FIELD,
     directoryKey: defineField('dictionary', z.string()),

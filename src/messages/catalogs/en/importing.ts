@@ -177,7 +177,7 @@ export const importing = {
     question_one: 'Unpack {{count}} ZIP file?',
     question_other: 'Unpack {{count}} ZIP files?',
     takeoutHint:
-      'Choose all parts of a Google Takeout together, so that its dates and albums are complete.',
+      'A Google Takeout keeps its dates and albums. You can choose all of its parts together.',
     unpack: 'Unpack',
     unpackDescription: 'Imports the photos, videos and other files inside.',
     keep: 'Keep zipped',
@@ -200,7 +200,7 @@ export const importing = {
   directory: {
     title: 'Import a folder',
     // Download is Android's folder, and "Import files" is an entry of the Add menu.
-    downloadHint: 'For files in Download, use Import files.',
+    downloadHint: 'For ZIP files and for files in Download, use Import files.',
     knownTitle: 'Import from “{{name}}”',
     importNew: 'Import new files',
   },
