@@ -52,17 +52,22 @@ function parseTag(hash: string, offset: number): number {
   return parseInt(hash.slice(offset, offset + TAG_LENGTH), 16) | 0;
 }
 
-function getCopyTag(vault: Vault, copy: VaultCopy | null): number {
-  if (!copy) return 0;
-  return parseTag(vault.hashTexts([copy.item.contentHash]), copy.mayLackLocation ? TAG_LENGTH : 0);
+/** `itemHashes` has the keyed hash of each item's `contentHash`. */
+function getCopyTag(itemHashes: string, itemIndex: number, mayLackLocation: boolean): number {
+  return parseTag(itemHashes, itemIndex * HASH_LENGTH + (mayLackLocation ? TAG_LENGTH : 0));
 }
 
 /** The mask keeps a deleted file's content from being confirmed without its name. */
-function createEntry(vault: Vault, importedFile: ImportedFile): string {
-  const fileHash = vault.hashTexts([getLocationKey(importedFile)]);
-  const maskedTag = getCopyTag(vault, importedFile.copy) ^ parseTag(fileHash, FILE_ID_LENGTH);
-  const fileId = fileHash.slice(0, FILE_ID_LENGTH);
-  return fileId + (maskedTag >>> 0).toString(16).padStart(TAG_LENGTH, '0');
+function createEntries(vault: Vault, files: readonly ImportedFile[]): string[] {
+  const fileHashes = vault.hashTexts(files.map(getLocationKey));
+  const itemHashes = vault.hashTexts(files.map(({ copy }) => copy?.item.contentHash ?? ''));
+  return files.map(({ copy }, fileIndex) => {
+    const offset = fileIndex * HASH_LENGTH;
+    const tag = copy ? getCopyTag(itemHashes, fileIndex, copy.mayLackLocation) : 0;
+    const maskedTag = tag ^ parseTag(fileHashes, offset + FILE_ID_LENGTH);
+    const fileId = fileHashes.slice(offset, offset + FILE_ID_LENGTH);
+    return fileId + (maskedTag >>> 0).toString(16).padStart(TAG_LENGTH, '0');
+  });
 }
 
 async function mapInBatches<Input, Output>(
@@ -122,11 +127,14 @@ export async function createCopyFinder(
 ): Promise<(location: FileLocation) => VaultCopy[]> {
   const entries = await readEntries(vault, sourceId, ENTRY_LENGTH, signal);
   const entriesByFileId = groupBy(entries, (entry) => entry.slice(0, FILE_ID_LENGTH));
-  const copies = await mapInBatches(items, signal, (batch) =>
-    batch
-      .flatMap((item) => [false, true].map((mayLackLocation) => ({ item, mayLackLocation })))
-      .map((copy) => ({ ...copy, tag: getCopyTag(vault, copy) })),
-  );
+  const copies = await mapInBatches(items, signal, (batch) => {
+    const itemHashes = vault.hashTexts(batch.map(({ contentHash }) => contentHash));
+    return batch.flatMap((item, itemIndex) =>
+      [false, true].map((mayLackLocation) => {
+        return { item, mayLackLocation, tag: getCopyTag(itemHashes, itemIndex, mayLackLocation) };
+      }),
+    );
+  });
   const copiesByTag = groupBy(copies, ({ tag }) => tag);
 
   return (location) => {
@@ -147,7 +155,7 @@ export async function addImportedFiles(
 ): Promise<void> {
   const storedEntries = await readEntries(vault, sourceId, ENTRY_LENGTH, signal);
   const entries = await mapInBatches(files, signal, (batch) =>
-    batch.map((file) => createEntry(vault, file)).filter((entry) => !storedEntries.has(entry)),
+    createEntries(vault, batch).filter((entry) => !storedEntries.has(entry)),
   );
   while (entries.length > 0) {
     const batch = entries.splice(0, COMMIT_ENTRY_COUNT);

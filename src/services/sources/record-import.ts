@@ -15,16 +15,25 @@ function toImportedFile(vault: Vault, entry: ImportEntry): ImportedFile {
   return { file, path: folderPath.slice(1), copy: item ? { item, mayLackLocation } : null };
 }
 
+/** Has no effect on a source that has been forgotten. Its record of files stays. */
+export function updateSource(
+  vault: Vault,
+  sourceId: string,
+  patch: Partial<Omit<Source, 'id'>>,
+): Promise<void> {
+  return vault.commitEdits(({ sources }) => {
+    const rows = sources.filter(({ id }) => id === sourceId).map((row) => ({ ...row, ...patch }));
+    return [{ type: 'putRows', table: 'sources', rows }];
+  });
+}
+
 /** By id, so that later imports follow a folder that is renamed or moved. */
 async function saveFolder(vault: Vault, job: ImportJob, source: Source): Promise<void> {
   const { directory, folderId: parentId } = job.trackedDirectories.get(source.id)!;
   const findFolder = createFolderFinder(vault.getIndex().folders, job);
   const folderId = findFolder({ folderId: parentId, folderPath: [directory.name] });
   if (folderId === null || folderId === source.folderId) return;
-  await vault.commitEdits(({ sources }) => {
-    const rows = sources.filter(({ id }) => id === source.id).map((row) => ({ ...row, folderId }));
-    return [{ type: 'putRows', table: 'sources', rows }];
-  });
+  await updateSource(vault, source.id, { folderId });
 }
 
 /**

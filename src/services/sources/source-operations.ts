@@ -5,7 +5,7 @@ import type { FileSelection, ImportRequest } from '../import/import-entry';
 import type { ImportJob, TrackedDirectory } from '../import/import-job';
 import { retainGrants } from '../operations/operation-grants';
 import type { VaultSession } from '../session/vault-session';
-import { recordImport } from './record-import';
+import { recordImport, updateSource } from './record-import';
 
 /** Makes this phone keep the grants of the vault's sources, and no others. Never rejects. */
 export async function syncSourceGrants({ platform, vault }: VaultSession): Promise<void> {
@@ -76,10 +76,7 @@ export function setSourceDirectory(
   sourceId: string,
   { uri, name }: SourceDirectory,
 ): Promise<void> {
-  return vault.commitEdits(({ sources }) => {
-    const rows = sources.filter(({ id }) => id === sourceId).map((row) => ({ ...row, uri, name }));
-    return [{ type: 'putRows', table: 'sources', rows }];
-  });
+  return updateSource(vault, sourceId, { uri, name });
 }
 
 /** Deletes the source with its record of files, and releases its grant. Its items stay. */
