@@ -10,7 +10,7 @@ import { captureScreen } from './support/capture-screen';
 import { getButton } from './support/controls';
 import { finishImport, readItemPaths, startImport, startUnpacking } from './support/import';
 import { expect, test } from './support/test';
-import { openSeededVault, readVault } from './support/vault';
+import { openSeededVault, readVault, submitPassword } from './support/vault';
 
 const writeTakeout = async () =>
   writeTakeoutParts(test.info().outputPath('Download'), await createTakeoutParts());
@@ -41,11 +41,17 @@ test('a Takeout is previewed and unpacked, and its parts are then deleted', asyn
   }).toPass();
 });
 
-test('a part without the other reports its unmatched sidecars, and is not offered for deletion', async ({
+test('a single part is asked about again after a lock, and reports its unmatched sidecars', async ({
   page,
+  device,
 }) => {
   await openSeededVault(page);
   await startUnpacking(page, (await writeTakeout()).slice(1));
+  await expect(page.getByRole('heading', { name: 'Ready to import' })).toBeVisible();
+  await device.updateDevice({ isInBackground: true });
+  await device.updateDevice({ isInBackground: false });
+  await submitPassword(page);
+  await page.getByRole('button', { name: /^Unpack/ }).click();
   await expect(page.getByText('2 info files match no photo or video')).toBeVisible();
   await captureScreen(page, 'archive-preview-unmatched');
   await getButton(page, 'Import').click();

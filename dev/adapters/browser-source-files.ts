@@ -33,7 +33,8 @@ export function createBrowserSourceReader(): SourceReader {
 
 export function createBrowserSourceDeleter(): SourceDeleter {
   return {
-    isOnPhone: (uri) => Promise.resolve(findOriginal(uri)?.isOnPhone ?? false),
+    // As on Android, a picked file's URI still answers after its grant has ended.
+    isOnPhone: (uri) => Promise.resolve(findOriginal(uri)?.isOnPhone ?? uri.startsWith('gallery:')),
     canDeleteSource: (uri) => Promise.resolve(findOriginal(uri)?.isDeletable ?? false),
     deleteSource: (uri) => runWithStorageErrors(() => deleteOriginal(uri)),
   };

@@ -46,7 +46,7 @@ export function ImportSummary({ outcome, onRetry }: ImportSummaryProps): ReactEl
   const isCancelled = stop?.code === 'cancelled';
   const message = stop ? describeImportStop(stop, counts) : describeImportCounts(counts);
   const retryAction = onRetry
-    ? { label: t(isCancelled ? 'common.continue' : 'common.tryAgain'), onPress: onRetry }
+    ? { label: t(stop ? 'common.continue' : 'common.tryAgain'), onPress: onRetry }
     : undefined;
 
   if (isCancelled) {

@@ -39,12 +39,20 @@ export async function importSources(host: SessionFlowHost, request: ImportReques
   getStartedImportId(session).setState(startImport(session, request));
 }
 
+/** A lock closes the question about ZIP files and ends their preview, so it is asked again. */
 async function importPickedFiles(
   host: SessionFlowHost,
   pickedRequest: ImportRequest,
 ): Promise<void> {
-  const request = await chooseUnpacking(host, pickedRequest);
-  if (request) await importSources(host, request);
+  const { session, platform } = host;
+  const request = await chooseUnpacking(host, pickedRequest).catch((error: unknown) => {
+    if (!session.signal.aborted) throw error;
+  });
+  if (request) return importSources(host, request);
+  if (!session.signal.aborted) return;
+  await runSessionFlow(platform, await session.waitForUnlockedSession(), (nextHost) =>
+    importPickedFiles(nextHost, pickedRequest),
+  );
 }
 
 async function importFiles(host: SessionFlowHost, folderId: string | null): Promise<void> {
