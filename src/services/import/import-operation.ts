@@ -8,10 +8,8 @@ import type {
   OperationRecord,
   OperationStop,
 } from '../operations/operation-definition';
-import { saveCheckpoint } from '../operations/resumable-operations';
 import { pausePreviewBackfill } from '../preview/preview-backfill';
 import { isInterruption } from '../service-error';
-import { defineSessionState } from '../session/session-state';
 import type { VaultSession } from '../session/vault-session';
 import { createImportSelector } from '../sources/file-selectors';
 import { recordImport } from '../sources/record-import';
@@ -24,30 +22,20 @@ import {
   type ImportChange,
   type ImportRequest,
 } from './import-entry';
-import { ImportJob } from './import-job';
+import type { ImportJob } from './import-job';
 import { getImportCounts, importOutcomeSchema, type ImportOutcome } from './import-outcome';
 import { runImport } from './run-import';
+import { getSavedJob } from './saved-job';
 
 export type ImportRecord = OperationRecord<ImportOutcome, ImportRequest[], ImportChange[]>;
 
-/** By the `checkpoints` array, which lives exactly as long as its record. */
-const getJobs = defineSessionState(() => new WeakMap<object, ImportJob>());
-
-/** The job of an import, whose changes are saved as that operation's checkpoints. */
 export function getImportJob(
   session: VaultSession,
-  { id, input, checkpoints }: Pick<ImportRecord, 'id' | 'input' | 'checkpoints'>,
+  record: Pick<ImportRecord, 'id' | 'input' | 'checkpoints'>,
 ): ImportJob {
-  const jobs = getJobs(session);
-  const existingJob = jobs.get(checkpoints);
-  if (existingJob) return existingJob;
-  const requests = input.map((request): ImportChange => ({ type: 'addRequest', request }));
-  const job = new ImportJob([requests, ...checkpoints].flat(), (changes) =>
-    saveCheckpoint(session, id, changes),
+  return getSavedJob(session, record, () =>
+    record.input.map((request) => ({ type: 'addRequest', request })),
   );
-  job.resetInFlightEntries();
-  jobs.set(checkpoints, job);
-  return job;
 }
 
 function toImportStop({ code, error }: OperationStop): ImportOutcome['stop'] {

@@ -18,7 +18,7 @@ const countsSchema = z.object({
   /** 0 unless every source is in an archive. */
   archiveCount: z.number().default(0),
   failedCount: z.number(),
-  /** Of the failed, those that Android does not let the app read, or no longer. */
+  /** The files and archives that Android does not let the app read, or no longer. */
   deniedCount: z.number(),
   /** Copies that may lack their location, and copies that have since received it. */
   redactedCount: z.number(),
@@ -69,6 +69,9 @@ export function getImportCounts(job: ImportJob): ImportCounts {
     job.getEntries().filter(predicate).length;
   const isArchived = job.getEntries().every(({ source }) => isArchiveEntryUri(source.uri));
   const deletedIndices = job.findEntryIndices((entry) => entry.originalOutcome === 'deleted');
+  const deniedIndices = job.findEntryIndices(
+    ({ status, failureCode }) => status === 'failed' && failureCode === 'accessRevoked',
+  );
   return {
     importedCount: job.countEntries('imported'),
     repairedCount: job.replacedItemIds.damaged.size,
@@ -79,9 +82,7 @@ export function getImportCounts(job: ImportJob): ImportCounts {
     duplicateCount: countEntries((entry) => isSkippedDuplicate(job, entry)),
     undecidedCount: countEntries((entry) => isUndecidedDuplicate(job, entry)),
     failedCount: job.countEntries('failed'),
-    deniedCount: countEntries(
-      ({ status, failureCode }) => status === 'failed' && failureCode === 'accessRevoked',
-    ),
+    deniedCount: countOriginals(job, deniedIndices),
     redactedCount: countEntries((entry) => entry.mayLackLocation),
     addedLocationCount: job.replacedItemIds.redacted.size,
     deletedOriginalCount: countOriginals(job, deletedIndices),

@@ -1,14 +1,25 @@
+import { addDamagedItems } from '../check/damage-list';
 import type { OperationPhase } from '../operations/operation-title';
 import { updateOutcome } from '../operations/resumable-operations';
 import { defineSessionState } from '../session/session-state';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 import { createStore } from '../store';
 import { deleteOriginals, readBackCopies, type ReadBackResult } from './delete-originals';
+import type { ImportJob } from './import-job';
 import { getImportJob, type ImportRecord } from './import-operation';
 import { getImportCounts, type ImportOutcome } from './import-outcome';
 
 /** The ids of the imports whose originals are being checked, confirmed or deleted. */
 export const getDeletingImportIds = defineSessionState(() => createStore<readonly string[]>([]));
+
+/** Keeps the copies that failed their read-back known after the job's outcome is dismissed. */
+export function recordDamagedCopies(session: VaultSession, job: ImportJob): Promise<void> {
+  const items = job
+    .getEntries()
+    .filter(({ failureCode }) => failureCode === 'copyUnreadable')
+    .flatMap(({ itemId = '' }) => session.vault.getItem(itemId) ?? []);
+  return addDamagedItems(session, items);
+}
 
 /**
  * Reads the copies back, asks, and deletes the originals. The import's outcome holds the result at
@@ -41,6 +52,7 @@ export async function runOriginalDeletion(
         return await task(context);
       } finally {
         if (job.hasFailedReadBack) deletion = 'readBackFailed';
+        await recordDamagedCopies(session, job);
         await saveOutcome();
       }
     });

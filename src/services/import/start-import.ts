@@ -13,6 +13,7 @@ import { isUndecidedDuplicate, queueDuplicates } from './duplicate-entries';
 import type { ImportRequest } from './import-entry';
 import { getImportJob, importOperation, type ImportRecord } from './import-operation';
 import { getImportCounts } from './import-outcome';
+import { dismissRepeatedImports } from './superseded-imports';
 
 /** The directory import that version 1 kept in the settings store, encrypted. */
 const legacyImportSchema = z.object({
@@ -48,6 +49,7 @@ export function startImport(session: VaultSession, ...requests: ImportRequest[])
   for (const { uri } of requests.flatMap(({ archives = [] }) => archives)) {
     takeFileGrant(session.platform, uri, operationId);
   }
+  dismissRepeatedImports(session, requests);
   return operationId;
 }
 

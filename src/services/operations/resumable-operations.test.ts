@@ -1,15 +1,13 @@
 import * as z from 'zod';
 import { TEST_PASSWORD } from '../../../test/support/create-test-vault';
+import { NAMES, NOTE, startOperationApp } from '../../../test/support/start-operation-app';
 import {
   flushPromises,
   startProtectedApp,
-  startTestApp,
   waitForOperations,
 } from '../../../test/support/start-test-app';
-import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
 import { getErrorLog } from '../../lib/error-log';
 import { StorageError } from '../../ports/storage-error';
-import type { OperationDefinition } from './operation-definition';
 import {
   continueOperation,
   dismissOperation,
@@ -18,48 +16,6 @@ import {
   resumeOperations,
   runResumableOperation,
 } from './resumable-operations';
-
-const NAMES = ['passport.jpg', 'will.pdf', 'scan.png'];
-const NOTE = { type: 'note', outcomeSchema: z.string() };
-
-/** An operation that visits each name once, and waits for an abort before `blockedName`. */
-async function startFixture() {
-  const fixture = {
-    visitedNames: [] as string[],
-    blockedName: 'will.pdf' as string | null,
-    error: null as Error | null,
-    discard: jest.fn(async () => {}),
-  };
-  const definition: OperationDefinition<string[], string, string> = {
-    type: 'visit',
-    inputSchema: z.array(z.string()),
-    checkpointSchema: z.string(),
-    outcomeSchema: z.string(),
-    getTitle: () => 'exporting',
-    async run({ input, checkpoints, saveCheckpoint, signal }) {
-      for (const name of input.slice(checkpoints.length)) {
-        if (name === fixture.blockedName) {
-          await waitUntilSettled(new Promise(() => {}), signal);
-          if (fixture.error) throw fixture.error;
-        }
-        throwIfAborted(signal);
-        fixture.visitedNames.push(name);
-        await saveCheckpoint(name);
-      }
-      return `visited ${checkpoints.length}`;
-    },
-    getStopOutcome: ({ code }) => ({ outcome: code, canContinue: true }),
-    discard: fixture.discard,
-  };
-  const app = await startTestApp();
-  app.operations.push(definition, NOTE);
-  const session = await app.unlockVault();
-  async function startOperation() {
-    void runResumableOperation(session, definition, NAMES);
-    await flushPromises();
-  }
-  return Object.assign(fixture, { app, session, definition, startOperation });
-}
 
 async function unlockAndWait(app) {
   const session = await app.unlockVault();
@@ -74,7 +30,7 @@ const INTERRUPTIONS = [
 ] as const;
 
 test.each(INTERRUPTIONS)('resumes from its checkpoints after %s', async (_title, interruptApp) => {
-  const fixture = await startFixture();
+  const fixture = await startOperationApp();
   await fixture.startOperation();
   const app = await interruptApp(fixture.app);
   expect(fixture.visitedNames).toEqual(['passport.jpg']);
@@ -89,7 +45,7 @@ test.each(INTERRUPTIONS)('resumes from its checkpoints after %s', async (_title,
 test.each(INTERRUPTIONS)(
   'outcomes wait across %s until dismissed',
   async (_title, interruptApp) => {
-    const fixture = await startFixture();
+    const fixture = await startOperationApp();
     for (const name of NAMES) await reportOutcome(fixture.session, NOTE, name);
     let app = await interruptApp(fixture.app);
     const session = await app.unlockVault();
@@ -104,7 +60,7 @@ test.each(INTERRUPTIONS)(
 );
 
 test('stores no name in plaintext, and nothing on the drive', async () => {
-  const { app, startOperation } = await startFixture();
+  const { app, startOperation } = await startOperationApp();
   const { writtenBytes } = app.drive;
   await startOperation();
   const [journal] = app.platform.stagingStorage.getFiles().values();
@@ -115,7 +71,7 @@ test('stores no name in plaintext, and nothing on the drive', async () => {
 });
 
 test('a checkpoint writes its own size, whatever the size of the input', async () => {
-  const { app, session, definition } = await startFixture();
+  const { app, session, definition } = await startOperationApp();
   const { stagingStorage } = app.platform;
   const input = Array.from({ length: 100_000 }, (_, index) => `item-${index}`);
   const outcome = await runResumableOperation(
@@ -135,7 +91,7 @@ test('a checkpoint writes its own size, whatever the size of the input', async (
 });
 
 test('Cancel, even just before a lock, stops it until Continue', async () => {
-  const fixture = await startFixture();
+  const fixture = await startOperationApp();
   await fixture.startOperation();
   fixture.session.operations.getState()[0]!.cancelOperation();
   await fixture.app.lockVault();
@@ -154,7 +110,7 @@ test('Cancel, even just before a lock, stops it until Continue', async () => {
 });
 
 test('dismissing discards a stopped operation, and ignores a running one', async () => {
-  const { session, definition, discard, startOperation } = await startFixture();
+  const { session, definition, discard, startOperation } = await startOperationApp();
   await startOperation();
   const { id } = getOperations(session, definition)[0]!;
   await dismissOperation(session, id);
@@ -171,7 +127,7 @@ test.each([
   ['repeatedCrash', INTERRUPTIONS[2][1]],
   ['repeatedDriveFault', INTERRUPTIONS[1][1]],
 ])('stops with %s after two faults without progress', async (expectedCode, interruptApp) => {
-  const fixture = await startFixture();
+  const fixture = await startOperationApp();
   fixture.error = new StorageError('driveRemoved', 'injected fault');
   await fixture.startOperation();
   let app = await interruptApp(fixture.app);
@@ -190,7 +146,7 @@ test.each([
 });
 
 test('stops after five crashes, even if each run saves a checkpoint', async () => {
-  const fixture = await startFixture();
+  const fixture = await startOperationApp();
   const names = [...'abcdefg'];
   fixture.blockedName = 'b';
   void runResumableOperation(fixture.session, fixture.definition, names);
@@ -206,7 +162,7 @@ test('stops after five crashes, even if each run saves a checkpoint', async () =
 });
 
 test('locks never count as faults', async () => {
-  const { app, definition, startOperation } = await startFixture();
+  const { app, definition, startOperation } = await startOperationApp();
   await startOperation();
   for (let lockCount = 0; lockCount < 6; lockCount++) {
     await app.lockVault();
@@ -215,7 +171,7 @@ test('locks never count as faults', async () => {
 });
 
 test('a lock handler and a closed session can report outcomes and start operations', async () => {
-  const { app, session, definition, visitedNames } = await startFixture();
+  const { app, session, definition, visitedNames } = await startOperationApp();
   session.addLockHandler(async () => {
     await reportOutcome(session, NOTE, 'locking');
     await runResumableOperation(session, definition, ['a']);
@@ -231,7 +187,7 @@ test('a lock handler and a closed session can report outcomes and start operatio
 });
 
 test('on a full phone it runs, survives a lock, and is stored once there is space', async () => {
-  const fixture = await startFixture();
+  const fixture = await startOperationApp();
   const { stagingStorage } = fixture.app.platform;
   // Tears the first line.
   stagingStorage.capacityBytes = 50;
@@ -250,7 +206,7 @@ test('on a full phone it runs, survives a lock, and is stored once there is spac
 });
 
 test('a write that is retried after a failed sync repeats no checkpoint', async () => {
-  const fixture = await startFixture();
+  const fixture = await startOperationApp();
   fixture.app.platform.stagingStorage.onCall = ({ name }) =>
     name === 'syncFile' ? { code: 'ioError' } : undefined;
   await fixture.startOperation();
@@ -260,7 +216,7 @@ test('a write that is retried after a failed sync repeats no checkpoint', async 
 });
 
 test('a copy of the vault at another location has its own operations', async () => {
-  const { app, session } = await startFixture();
+  const { app, session } = await startOperationApp();
   await reportOutcome(session, NOTE, 'original');
   const source = { label: 'Backup', storage: app.drive.createCopy(), isReadOnly: true };
   await app.controller.openSource(source);
@@ -282,7 +238,7 @@ test('erasing the vault deletes its journals', async () => {
 });
 
 test('a journal that spans several reads is restored whole', async () => {
-  const { app, session } = await startFixture();
+  const { app, session } = await startOperationApp();
   const outcome = 'é'.repeat(400_000);
   await reportOutcome(session, NOTE, outcome);
   await app.lockVault();
@@ -290,7 +246,7 @@ test('a journal that spans several reads is restored whole', async () => {
 });
 
 test('an operation whose definition cannot describe its stop is removed', async () => {
-  const { session, definition } = await startFixture();
+  const { session, definition } = await startOperationApp();
   const throwError = () => {
     throw new RangeError('invalid state');
   };
@@ -304,14 +260,14 @@ test('an operation whose definition cannot describe its stop is removed', async 
 });
 
 test('a singleton replaces the earlier outcome of its type', async () => {
-  const { app, session } = await startFixture();
+  const { app, session } = await startOperationApp();
   for (const name of NAMES) await reportOutcome(session, { ...NOTE, isSingleton: true }, name);
   await app.lockVault();
   expect(getOperations(await app.unlockVault(), NOTE)).toMatchObject([{ outcome: 'scan.png' }]);
 });
 
 test('state that its schema refuses is recorded and deleted, and the rest is restored', async () => {
-  const { app, session } = await startFixture();
+  const { app, session } = await startOperationApp();
   await reportOutcome(session, { ...NOTE, outcomeSchema: z.number() }, 1);
   await reportOutcome(session, NOTE, 'valid');
   await app.lockVault();

@@ -1,17 +1,17 @@
 import * as z from 'zod';
 import { getTotalBytes } from '../../lib/numbers';
 import { VaultError } from '../../lib/vault';
-import { addDamagedItems } from '../check/damage-list';
 import { deleteOriginals, readBackCopies } from '../import/delete-originals';
 import { importChangeSchema, type ImportChange } from '../import/import-entry';
-import { ImportJob } from '../import/import-job';
+import type { ImportJob } from '../import/import-job';
+import { recordDamagedCopies } from '../import/run-original-deletion';
+import { getSavedJob } from '../import/saved-job';
+import { dismissSourceImports } from '../import/superseded-imports';
 import type {
   OperationDefinition,
   OperationRecord,
   ResumableContext,
 } from '../operations/operation-definition';
-import { saveCheckpoint } from '../operations/resumable-operations';
-import { defineSessionState } from '../session/session-state';
 import type { OperationContext, VaultSession } from '../session/vault-session';
 
 /** A lock repeats the read-back of at most one batch. */
@@ -39,26 +39,18 @@ export type OriginalFile = FreeSpaceInput['files'][number];
 export type FreeSpaceOutcome = z.infer<typeof outcomeSchema>;
 export type FreeSpaceRecord = OperationRecord<FreeSpaceOutcome, FreeSpaceInput, ImportChange[]>;
 
-/** By the `checkpoints` array, which lives exactly as long as its record. */
-const getJobs = defineSessionState(() => new WeakMap<object, ImportJob>());
-
 /** The originals as the entries of a finished import, so that one procedure deletes both. */
 export function getDeletionJob(
   session: VaultSession,
-  { id, input: { files }, checkpoints }: Pick<FreeSpaceRecord, 'id' | 'input' | 'checkpoints'>,
+  record: Pick<FreeSpaceRecord, 'id' | 'input' | 'checkpoints'>,
 ): ImportJob {
-  const jobs = getJobs(session);
-  const existingJob = jobs.get(checkpoints);
-  if (existingJob) return existingJob;
-  const request: ImportChange = { type: 'addRequest', request: { folderId: null, files } };
-  const entries = files.map(({ itemId, sizeBytes }, entryIndex): ImportChange => {
-    return { type: 'setEntry', entryIndex, sizeBytes, state: { status: 'skipped', itemId } };
-  });
-  const job = new ImportJob([[request], entries, ...checkpoints].flat(), (changes) =>
-    saveCheckpoint(session, id, changes),
-  );
-  jobs.set(checkpoints, job);
-  return job;
+  const { files } = record.input;
+  return getSavedJob(session, record, () => [
+    { type: 'addRequest', request: { folderId: null, files } },
+    ...files.map(({ itemId, sizeBytes }, entryIndex): ImportChange => {
+      return { type: 'setEntry', entryIndex, sizeBytes, state: { status: 'skipped', itemId } };
+    }),
+  ]);
 }
 
 function splitIntoBatches(files: readonly OriginalFile[]): number[][] {
@@ -150,16 +142,12 @@ export const freeSpaceOperation: OperationDefinition<
 
   async run(context) {
     const { session } = context;
-    const { vault } = session;
-    await vault.waitUntilLoaded();
+    await session.vault.waitUntilLoaded();
+    dismissSourceImports(session);
     const job = getDeletionJob(session, context);
     try {
       const stopCode = await deleteInBatches(job, context);
-      const damagedItems = job
-        .getEntries()
-        .filter(({ failureCode }) => failureCode === 'copyUnreadable')
-        .flatMap(({ itemId = '' }) => vault.getItem(itemId) ?? []);
-      await addDamagedItems(session, damagedItems);
+      await recordDamagedCopies(session, job);
       return getOutcome(job, stopCode);
     } finally {
       await job.saveChanges();
