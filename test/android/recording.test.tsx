@@ -168,6 +168,16 @@ test.each(KINDS)('Back straight after the start of %s stores nothing', async (ki
   expect([getItems(), listPlaintextFiles()]).toEqual([[], []]);
 });
 
+test.each(KINDS)('a screen that opens above the recording of %s saves it', async (kind) => {
+  const { navigation, button } = await openRecordingScreen(kind);
+  fireEvent.press(button);
+  await waitForSamples();
+  act(() => navigation.navigate('Folders'));
+
+  await waitFor(() => expect(listPlaintextFiles()).toEqual([]));
+  expect(getItems()).toMatchObject([{ kind }]);
+});
+
 test('a full phone is named as the reason that recording does not start', async () => {
   const { button } = await openRecordingScreen('audio');
   jest.spyOn(phone.native, 'writeRange').mockRejectedValue(createNativeError('driveFull'));

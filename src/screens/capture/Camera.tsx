@@ -63,14 +63,14 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
       ? microphonePermission
       : cameraPermission;
 
-  // The camera is released while another screen covers this one.
-  const isScreenActive = useIsScreenActive();
-  if (!isScreenActive && status === 'ready') updateState({ status: 'starting' });
+  // The camera is released while another screen covers this one, once its capture has ended.
+  const isReleased = !useIsScreenActive() && activeMode === null;
+  if (isReleased && status === 'ready') updateState({ status: 'starting' });
 
   function renderContent(): ReactNode {
     if (!permission.isGranted) return <PermissionState permission={permission} />;
     if (status === 'failed') return <CameraFailure onRetry={() => updateState(RESTART_STATE)} />;
-    if (!isScreenActive) return null;
+    if (isReleased) return null;
     return (
       <Viewfinder
         {...settings}
