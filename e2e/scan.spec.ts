@@ -163,3 +163,13 @@ test('selected photos become a PDF, with pages cropped, turned, moved and remove
     true,
   ]);
 });
+
+test('Whole photo can be turned off where no page was found', async ({ page }) => {
+  await openSeededVault(page, { files: [await createJpeg('Sky.jpg', { width: 64, height: 64 })] });
+  await selectTiles(page, 'Sky.jpg');
+  await pressButtons(page, 'More', 'Make a PDF', 'Crop');
+  const chip = getButton(page, 'Whole photo');
+  await expect(chip).toHaveAttribute('aria-pressed', 'true', { timeout: SAVE_TIMEOUT_MS });
+  await chip.click();
+  await expect(chip).toHaveAttribute('aria-pressed', 'false');
+});

@@ -7,7 +7,7 @@ import { ErrorState } from '../../components/feedback/ErrorState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { MediaScreen } from '../../components/layout/MediaScreen';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
-import { FULL_QUAD, getPolygonArea, moveCorner, type Quad } from '../../lib/scan/quad';
+import { FULL_QUAD, getPolygonArea, mapQuad, moveCorner, type Quad } from '../../lib/scan/quad';
 import { t } from '../../messages/translate';
 import { editPages, type ScanDraft, type ScanPage } from '../../services/scan/scan-draft';
 import { CornerEditor } from './CornerEditor';
@@ -15,6 +15,8 @@ import { useChangeDraft } from './use-change-draft';
 import { usePagePreview } from './use-page-preview';
 
 const CORNER_NAMES = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'] as const;
+/** Replaces the whole photo where no page was found in it. */
+const INSET_QUAD = mapQuad(FULL_QUAD, ({ x, y }) => ({ x: 0.1 + 0.8 * x, y: 0.1 + 0.8 * y }));
 const STEP = 0.01;
 const MOVES = [
   { direction: 'left', distance: { x: -STEP, y: 0 } },
@@ -35,7 +37,7 @@ export function CropStep({ draft, page, onRetake, onClose }: CropStepProps): Rea
   const { image, error } = usePagePreview(draft.id, page, 'photo');
   // The corner that the arrow buttons move, while they are shown.
   const [cornerIndex, setCornerIndex] = useState<number | null>(null);
-  const [croppedCorners, setCroppedCorners] = useState<Quad | null>(null);
+  const [croppedCorners, setCroppedCorners] = useState(INSET_QUAD);
   const { corners } = page;
   const isWholePhoto = corners !== null && getPolygonArea(corners) === 1;
   useBackButton(onClose);
@@ -45,7 +47,7 @@ export function CropStep({ draft, page, onRetake, onClose }: CropStepProps): Rea
   }
 
   function toggleWholePhoto(): void {
-    if (!isWholePhoto) setCroppedCorners(corners);
+    if (corners && !isWholePhoto) setCroppedCorners(corners);
     setCorners(isWholePhoto ? croppedCorners : FULL_QUAD);
   }
 
