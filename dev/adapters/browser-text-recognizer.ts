@@ -14,18 +14,17 @@ async function loadWorker(languages: string): Promise<Tesseract.Worker> {
   const { default: tesseract } = (await import(/* @metro-ignore */ moduleUrl)) as {
     default: typeof Tesseract;
   };
-  const worker = await tesseract.createWorker(languages, tesseract.OEM.LSTM_ONLY, {
+  const options = {
     workerPath: `${TESSERACT_URL}/worker.min.js`,
     corePath: `${TESSERACT_URL}/tesseract-core-simd-lstm.wasm.js`,
     langPath: TESSERACT_URL,
     workerBlobURL: false,
     cacheMethod: 'none',
-  });
+  };
   // Without debug_file, the engine's diagnostics are console errors.
-  await worker.setParameters({
-    tessedit_pageseg_mode: tesseract.PSM.AUTO,
-    debug_file: '/dev/null',
-  });
+  const config = 'debug_file /dev/null';
+  const worker = await tesseract.createWorker(languages, tesseract.OEM.LSTM_ONLY, options, config);
+  await worker.setParameters({ tessedit_pageseg_mode: tesseract.PSM.AUTO });
   return worker;
 }
 

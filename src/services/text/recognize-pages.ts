@@ -1,9 +1,11 @@
 import { throwIfAborted, waitUntilSettled } from '../../lib/abort';
+import { appendWordSpace } from '../../lib/catalog/search/word-breaks';
 import { encodeStoredText, type StoredText } from '../../lib/documents/stored-text';
 import { rotateImage } from '../../lib/media/rotation';
 import type { Item, TextUpdate, Vault } from '../../lib/vault';
 import type { RgbaImage } from '../../ports/media-decoder';
 import type { Platform } from '../../ports/platform';
+import type { RecognizedLine } from '../../ports/text-recognizer';
 import { runWithMediaUri } from '../media/media-uri';
 import { readPhoto } from '../media/read-photo';
 import { readStoredText } from './item-pages';
@@ -22,6 +24,13 @@ interface OcrContext {
   readonly signal: AbortSignal;
 }
 
+function joinWords(words: RecognizedLine['words']): string {
+  return words
+    .map(({ text }) => appendWordSpace(text))
+    .join('')
+    .trimEnd();
+}
+
 async function recognizeImage({ platform, signal }: OcrContext, image: RgbaImage): Promise<string> {
   throwIfAborted(signal);
   const recognition = platform.textRecognizer.recognizeText(image);
@@ -29,7 +38,7 @@ async function recognizeImage({ platform, signal }: OcrContext, image: RgbaImage
   await waitUntilSettled(recognition, signal);
   throwIfAborted(signal);
   const lines = await recognition;
-  return lines.map(({ words }) => words.map((word) => word.text).join(' ')).join('\n');
+  return lines.map(({ words }) => joinWords(words)).join('\n');
 }
 
 async function recognizePhoto(context: OcrContext, item: Item): Promise<TextUpdate> {

@@ -18,6 +18,11 @@ export function findUnbrokenLineEnd(text: string): number {
   return text.indexOf('\n');
 }
 
+/** OCR also divides Japanese into words, which are written without a space between them. */
+export function appendWordSpace(word: string): string {
+  return UNSPACED_CHARACTER.test(word.slice(-1)) ? word : `${word} `;
+}
+
 function removeUnspacedGaps(text: string): string {
   if (!UNSPACED_CHARACTER.test(text)) return text;
   return text.replace(/\s+/g, (gap, offset: number) =>

@@ -1,5 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { RecognizedLine } from '../../../ports/text-recognizer';
+import { appendWordSpace } from '../../catalog/search/word-breaks';
 import type { Size } from '../../geometry';
 import type { PdfObjects } from './pdf-objects';
 
@@ -65,7 +66,7 @@ export class TextLayer {
       if (text === '') return [];
       const percent = (100 * box.w * width) / ([...text].length * GLYPH_WIDTH * fontSize);
       const position = `1 0 0 1 ${(box.x * width).toFixed(1)} ${baseline} Tm`;
-      return `${Math.max(1, percent).toFixed(1)} Tz ${position} <${this.encodeText(`${text} `)}> Tj`;
+      return `${Math.max(1, percent).toFixed(1)} Tz ${position} <${this.encodeText(appendWordSpace(text))}> Tj`;
     });
     return [`/Text ${fontSize.toFixed(1)} Tf`, ...operators];
   }
