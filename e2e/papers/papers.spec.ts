@@ -204,6 +204,14 @@ test('reads text, Markdown, CSV and .docx, and opens other formats elsewhere', a
   expect((await download).suggestedFilename()).toBe('Budget.xlsx');
 });
 
+test('a photo that is taken from Papers is listed there', async ({ page }) => {
+  await openSeededVault(page, { files: [await createJpeg('Beach.jpg')] });
+  await pressButtons(page, 'Papers', 'Add', 'Camera', 'Take photo');
+  await expect(getButton(page, 'Open last capture')).toBeVisible();
+  await pressButtons(page, 'Close');
+  await expect(getRow(page, 'Photo ')).toBeVisible();
+});
+
 test('an automatic lock keeps the position in the list', async ({ page, device }) => {
   const files = await orderFiles(
     ...Array.from({ length: 40 }, (_, index) => ({

@@ -39,7 +39,8 @@ export type VaultRouteParams = {
     /** Keeps a video or a recording from starting by itself. */
     isPaused?: boolean;
   };
-  Camera: { folderId: string | null };
+  /** `isDocument` adds the photos to Papers. */
+  Camera: { folderId: string | null; isDocument?: boolean };
   Scan: { draftId: string };
   Trace: { itemId: string };
   Recorder: { folderId: string | null };

@@ -6,8 +6,8 @@ import { useDestinationText } from './use-destination-text';
 import { useShutter } from './use-shutter';
 
 export function CameraScreen({ route }: VaultScreenProps<'Camera'>): ReactElement {
-  const { folderId } = route.params;
-  const shutter = useShutter({ folderId, tracedItemId: null });
+  const { folderId, isDocument } = route.params;
+  const shutter = useShutter({ folderId, tracedItemId: null, isDocument });
   return (
     <Camera
       title={t('capture.camera.title')}

@@ -26,7 +26,7 @@ export function GalleryScreen(props: VaultScreenProps<'Gallery'>): ReactElement 
   const folderId = view.type === 'folder' ? view.folderId : null;
   const hasItems = useItems({ type: 'timeline', folderId: null }).length > 0;
   const isWritable = useIsWritable();
-  const { showAddMenu, emptyStateActions } = useAddMenu(folderId);
+  const { showAddMenu, emptyStateActions } = useAddMenu(folderId, view.type === 'papers');
   const showMainMenu = useMainMenu();
   const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH;
 

@@ -14,7 +14,7 @@ interface AddMenu {
 }
 
 /** The entries of the Gallery's action button. New items and folders go into `folderId`. */
-export function useAddMenu(folderId: string | null): AddMenu {
+export function useAddMenu(folderId: string | null, isPapersView: boolean): AddMenu {
   const navigation = useVaultNavigation();
   const { showActions } = useSheets();
   const { showToast } = useToast();
@@ -23,7 +23,8 @@ export function useAddMenu(folderId: string | null): AddMenu {
   const promptNewFolder = useFolderPrompt();
   const isDisabled = !useIsWritable();
 
-  const openCamera = (): void => navigation.navigate('Camera', { folderId });
+  const openCamera = (): void =>
+    navigation.navigate('Camera', { folderId, isDocument: isPapersView });
   const pickFiles = (): void => void importFiles(folderId);
 
   async function createFolder(): Promise<void> {

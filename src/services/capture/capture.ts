@@ -18,6 +18,8 @@ const captureSchema = z.object({
   kind: captureKindSchema,
   folderId: z.string().nullable(),
   tracedItemId: z.string().nullable(),
+  /** Applies to a photo only. */
+  isDocument: z.boolean().optional(),
   capturedAt: z.string(),
   /** The word for `kind` in the app's language. */
   namePrefix: z.string().optional(),
@@ -28,7 +30,10 @@ const captureSchema = z.object({
 /** Holds nothing from the vault but ids, because it is stored unencrypted beside a retained recording. */
 export type Capture = Readonly<z.infer<typeof captureSchema>>;
 
-export type CaptureTarget = Pick<Capture, 'folderId' | 'tracedItemId' | 'namePrefix'>;
+export type CaptureTarget = Pick<
+  Capture,
+  'folderId' | 'tracedItemId' | 'isDocument' | 'namePrefix'
+>;
 
 export type CaptureResult =
   | { readonly status: 'stored'; readonly itemId: string }

@@ -1,6 +1,6 @@
 import { readByteRange } from '../../lib/byte-io';
 import { readMediaMetadata } from '../../lib/media/metadata/read-media-metadata';
-import type { ItemMetadata } from '../../lib/vault';
+import type { ItemMetadata, NewItem } from '../../lib/vault';
 import type { RandomAccessReader } from '../../ports/byte-io';
 import { getCaptureName, type Capture, type CaptureKind } from './capture';
 
@@ -35,7 +35,7 @@ async function hasSamples(reader: RandomAccessReader): Promise<boolean> {
 export async function describeCapture(
   capture: Capture,
   reader: RandomAccessReader,
-): Promise<ItemMetadata> {
+): Promise<NewItem['metadata']> {
   const { kind, capturedAt, tracedItemId } = capture;
   const name = getCaptureName(capture);
   const detected = await readMediaMetadata(reader, name);
@@ -50,6 +50,7 @@ export async function describeCapture(
     capturedAt,
     derivedFromId: tracedItemId,
     derivation: tracedItemId === null ? null : 'trace',
+    isDocument: kind === 'photo' && capture.isDocument === true,
   };
 }
 
