@@ -32,9 +32,7 @@ test.each([
   );
   await vault.close();
 
-  const files = storage.getFiles();
-  const readFile = (path) => (files.has(path) ? Buffer.from(files.get(path)) : undefined);
-  const extracted = await extractVault(readFile, TEST_PASSWORD, limits?.chunkBytes);
+  const extracted = await extractVault(storage.getFiles(), TEST_PASSWORD, limits?.chunkBytes);
   const expectedFiles = [
     ['رحلة/写真 2.jpg', 2, 1500],
     ['写真 3.jpg', 3, 0],

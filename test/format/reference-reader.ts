@@ -1,98 +1,147 @@
-// A reader written from docs/format.md with stock libsodium. It must import nothing from src/.
+// A reader of what docs/format.md describes, with stock libsodium. It must import nothing from src/.
 import assert from 'node:assert/strict';
 import sodium from 'libsodium-wrappers-sumo';
+import { unpackTar } from 'modern-tar';
 import { decryptMessage, formatUuid, readSlot, takeJson } from './reference-slot-reader';
 
-type FileReader = (path: string) => Buffer | undefined;
+/** By path within the vault. */
+type VaultFiles = ReadonlyMap<string, Uint8Array>;
 
-export async function openVault(readFile: FileReader, password: string) {
-  await sodium.ready;
-  const header = readFile('header');
-  assert.equal(header.toString('latin1', 0, 8), 'KEEPSTCK');
-  assert([1, 2].includes(header.readUInt32LE(8)));
+const TAG_FINAL = 3;
+
+const xorBytes = (left: Uint8Array, right: Uint8Array) =>
+  Buffer.from(left.map((byte, index) => byte ^ right[index]));
+
+function assertPadmeLength(length: number) {
+  const exponent = Math.floor(Math.log2(length));
+  assert.equal(length % 2 ** (exponent - Math.floor(Math.log2(exponent)) - 1), 0);
+}
+
+export async function readBackupFile(parts: readonly Uint8Array[]): Promise<VaultFiles> {
+  const entries = await unpackTar(new Uint8Array(Buffer.concat(parts)));
+  return new Map(entries.map(({ header, data }) => [header.name.replace(/^vault\//, ''), data!]));
+}
+
+function decryptMasterKey(record: Buffer, password: string) {
+  assert.equal(record.toString('latin1', 0, 8), 'KEEPSTCK');
+  assert([1, 2].includes(record.readUInt32LE(8)));
   assert(
-    header.subarray(480, 512).equals(sodium.crypto_generichash(32, header.subarray(0, 480), null)),
+    record.subarray(480, 512).equals(sodium.crypto_generichash(32, record.subarray(0, 480), null)),
   );
-  const vaultId = header.subarray(16, 32);
   const passwordKey = sodium.crypto_pwhash(
     32,
     password.normalize('NFC'),
-    header.subarray(32, 48),
-    header.readUInt32LE(48),
-    header.readUInt32LE(52),
+    record.subarray(32, 48),
+    record.readUInt32LE(48),
+    record.readUInt32LE(52),
     sodium.crypto_pwhash_ALG_ARGON2ID13,
   );
-  const masterKey = sodium.crypto_aead_xchacha20poly1305_ietf_decrypt(
+  return sodium.crypto_aead_xchacha20poly1305_ietf_decrypt(
     null,
-    header.subarray(80, 128),
-    vaultId,
-    header.subarray(56, 80),
+    record.subarray(80, 128),
+    record.subarray(16, 32),
+    record.subarray(56, 80),
     passwordKey,
   );
-  const deriveBytes = (length: number, purpose: string, id: string) =>
+}
+
+/** Expects an undamaged vault. */
+export async function openVault(files: VaultFiles, password: string, chunkBytes = 1_048_576) {
+  await sodium.ready;
+  const readFile = (path: string) => Buffer.from(files.get(path)!);
+  const header = readFile('header');
+  const vaultId = header.subarray(16, 32);
+  const masterKey = decryptMasterKey(header, password);
+  const deriveBytes = (length: number, purpose: string, id = formatUuid(vaultId)) =>
     sodium.crypto_generichash(length, `keepstick/${purpose}/${id}`, masterKey);
+  assert(header.subarray(128, 144).equals(deriveBytes(16, 'check')));
   const slots = ['index-0', 'index-1'].map((path) =>
     readSlot(readFile(path), vaultId, (keyId) => deriveBytes(32, 'index', keyId)),
   );
-  return { deriveBytes, slots };
-}
 
-/** Returns each item's content and thumbnail by folder path and name. */
-export async function extractVault(readFile: FileReader, password: string, chunkBytes = 1_048_576) {
-  const { deriveBytes, slots } = await openVault(readFile, password);
-  const [index] = slots.sort((left, right) => right.generation - left.generation);
+  function readBlobFile({ properties }, directoryIndex: number, id: string) {
+    const directoryId = properties.overflowDirectoryIds[directoryIndex - 1];
+    return readFile(directoryId ? `blobs/${directoryId}/${id}.bin` : `blobs/${id}.bin`);
+  }
 
-  const readBlobFile = (directoryIndex: number, id: string) =>
-    readFile(
-      ['blobs', index.properties.overflowDirectoryIds[directoryIndex - 1], `${id}.bin`]
-        .filter(Boolean)
-        .join('/'),
-    );
+  function getPartId(blobId: string, partIndex: number) {
+    const bytes = deriveBytes(16, `part${partIndex}`, blobId);
+    bytes[6] = (bytes[6] & 0x0f) | 0x40;
+    bytes[8] = (bytes[8] & 0x3f) | 0x80;
+    return formatUuid(bytes);
+  }
 
-  function readContent(item) {
-    const parts = [];
-    for (let part = readBlobFile(item.blobDirectoryIndex, item.blobId); part;) {
-      const partId = deriveBytes(16, `part${parts.push(part)}`, item.blobId);
-      partId[6] = (partId[6] & 0x0f) | 0x40;
-      partId[8] = (partId[8] & 0x3f) | 0x80;
-      part = readBlobFile(item.blobDirectoryIndex, formatUuid(partId));
-    }
-    const stream = Buffer.concat(parts);
+  function readBlob(index, { blobId, blobDirectoryIndex, ...item }) {
+    let ciphertext = readBlobFile(index, blobDirectoryIndex, blobId);
     const state = sodium.crypto_secretstream_xchacha20poly1305_init_pull(
-      stream.subarray(0, 24),
-      deriveBytes(32, 'item', item.blobId),
+      ciphertext.subarray(0, 24),
+      deriveBytes(32, 'item', blobId),
     );
+    const nonces = [ciphertext.subarray(16, 24)];
     const chunks = [];
-    for (let offset = 24; offset < stream.length;) {
-      const chunk = sodium.crypto_secretstream_xchacha20poly1305_pull(
+    ciphertext = ciphertext.subarray(24);
+    for (let partIndex = 1; ; ciphertext = ciphertext.subarray(chunkBytes + 17)) {
+      if (ciphertext.length === 0)
+        ciphertext = readBlobFile(index, blobDirectoryIndex, getPartId(blobId, partIndex++));
+      const chunk = ciphertext.subarray(0, chunkBytes + 17);
+      const { message, tag } = sodium.crypto_secretstream_xchacha20poly1305_pull(
         state,
-        stream.subarray(offset, (offset += chunkBytes + 17)),
+        chunk,
         null,
       );
-      assert.equal(chunk.tag, offset < stream.length ? 0 : 3);
-      chunks.push(chunk.message);
+      chunks.push(message);
+      if (tag === TAG_FINAL) break;
+      assert.equal(tag, 0);
+      nonces.push(xorBytes(nonces.at(-1), chunk.subarray(-16)));
     }
-    const [, rest] = takeJson(Buffer.concat(chunks));
-    const content = rest.subarray(0, Number(rest.readBigUInt64LE(rest.length - 8)));
+    const plaintext = Buffer.concat(chunks);
+    assertPadmeLength(24 + plaintext.length + 17 * chunks.length);
+    const [descriptor, rest] = takeJson(plaintext);
+    assert.equal(plaintext.length - rest.length, item.contentOffset);
+    assert.equal(Number(rest.readBigUInt64LE(rest.length - 8)), item.sizeBytes);
+    const content = rest.subarray(0, item.sizeBytes);
     assert.equal(sodium.crypto_generichash(32, content, null, 'hex'), item.contentHash);
-    return content;
+    return { descriptor, content, nonces: Buffer.concat(nonces) };
   }
 
-  function readPackEntry(
-    { thumbBlobId, packDirectoryIndex, blobId },
-    label: string,
-    offset: number,
-    length: number,
-  ) {
-    if (!length) return null;
-    const message = readBlobFile(packDirectoryIndex, thumbBlobId).subarray(offset, offset + length);
-    return decryptMessage(
-      deriveBytes(32, 'pack', thumbBlobId),
-      message,
-      Buffer.from(`${label}/${blobId}`),
-    );
+  function readPackEntry(index, item, label: string, columnPrefix = label) {
+    const [offset, length] = ['Offset', 'Length'].map((suffix) => item[columnPrefix + suffix]);
+    if (length === 0) return null;
+    const pack = readBlobFile(index, item.packDirectoryIndex, item.thumbBlobId);
+    const key = deriveBytes(32, 'pack', item.thumbBlobId);
+    assertPadmeLength(pack.length);
+    assert(decryptMessage(key, pack.subarray(0, 41), Buffer.from('pack')));
+    const message = pack.subarray(offset, offset + length);
+    return decryptMessage(key, message, Buffer.from(`${label}/${item.blobId}`));
   }
 
+  const hashText = (text: string) => sodium.crypto_generichash(16, text, deriveBytes(32, 'source'));
+
+  return {
+    slots,
+    readIndex: () => slots[Number(slots[1].generation > slots[0].generation)].readIndex(),
+    readItem(index, item) {
+      const { nonces, ...blob } = readBlob(index, item);
+      if (item.seekTableLength > 0) assert(nonces.equals(readPackEntry(index, item, 'seekTable')));
+      return {
+        ...blob,
+        thumbnail: readPackEntry(index, item, 'thumbnail', 'thumb'),
+        text: readPackEntry(index, item, 'text')?.toString() ?? null,
+      };
+    },
+    /** The entry in `sourceFiles` of a file that was read with location access. */
+    getSourceEntry({ sizeBytes, modifiedSeconds, directories, name }, contentHash: string) {
+      const fileHash = hashText(`${sizeBytes}/${modifiedSeconds}/${directories}/${name}`);
+      const maskedTag = xorBytes(fileHash.subarray(8, 12), hashText(contentHash));
+      return Buffer.concat([fileHash.subarray(0, 8), maskedTag]).toString('hex');
+    },
+  };
+}
+
+/** Returns each item's descriptor, content, thumbnail and text, by folder path and name. */
+export async function extractVault(files: VaultFiles, password: string, chunkBytes?: number) {
+  const { readIndex, readItem } = await openVault(files, password, chunkBytes);
+  const index = readIndex();
   const getPath = (folderId: string | null, path: string) => {
     const folder = index.folders.get(folderId);
     return folder ? getPath(folder.parentId, `${folder.name}/${path}`) : path;
@@ -100,11 +149,7 @@ export async function extractVault(readFile: FileReader, password: string, chunk
   return new Map(
     [...index.items.values()].map((item) => [
       getPath(item.folderId, item.name),
-      {
-        content: readContent(item),
-        thumbnail: readPackEntry(item, 'thumbnail', item.thumbOffset, item.thumbLength),
-        text: readPackEntry(item, 'text', item.textOffset, item.textLength)?.toString(),
-      },
+      readItem(index, item),
     ]),
   );
 }

@@ -1,9 +1,7 @@
-// The index part of the reference reader, written from docs/format.md. It must import nothing from src/.
+// The index slots of the reference reader. It must import nothing from src/.
 import assert from 'node:assert/strict';
 import sodium from 'libsodium-wrappers-sumo';
-
-/** Of the columns that extraction uses. */
-const ITEM_DEFAULTS = { folderId: null, packDirectoryIndex: 0, thumbOffset: 0, thumbLength: 0 };
+import { buildIndex } from './reference-index';
 
 const alignToBlock = (offset: number) => Math.ceil(offset / 4096) * 4096;
 export const formatUuid = (bytes: Uint8Array) =>
@@ -29,24 +27,26 @@ export function decryptMessage(key: Uint8Array, message: Buffer, additionalData:
 }
 
 function decodeColumn(encoding: string, bytes: Buffer, rowCount: number) {
-  const mapRows = (getValue: (row: number) => unknown) =>
-    Array.from({ length: rowCount }, (_, row) => getValue(row));
-  const width = bytes.length / rowCount;
-  if (encoding === 'text')
-    return bytes
-      .toString()
-      .split('\0')
-      .map((text) => text || null);
-  if (encoding === 'hex')
-    return mapRows((row) => bytes.toString('hex', row * width, (row + 1) * width));
-  if (encoding === 'float64') return mapRows((row) => bytes.readDoubleLE(row * 8));
-  if (encoding === 'uint32')
-    return mapRows((row) =>
-      bytes.readInt32LE(row * 4) === -1 ? null : bytes.readUInt32LE(row * 4),
+  const mapRows = (nullValue: unknown, getValue: (row: number) => unknown) =>
+    Array.from({ length: rowCount }, (_, row) => getValue(row)).map((value) =>
+      Object.is(value, nullValue) ? null : value,
     );
+  const width = bytes.length / rowCount;
+  if (encoding === 'text') {
+    const texts = bytes.toString().split('\0');
+    return mapRows('', (row) => texts[row]);
+  }
+  if (encoding === 'hex')
+    return mapRows('00'.repeat(width), (row) =>
+      bytes.toString('hex', row * width, (row + 1) * width),
+    );
+  if (encoding === 'float64') return mapRows(NaN, (row) => bytes.readDoubleLE(row * 8));
+  if (encoding === 'uint32') return mapRows(0xffffffff, (row) => bytes.readUInt32LE(row * 4));
+  assert.equal(encoding, 'dictionary');
   const [values, indices] = takeJson(bytes);
-  const indexWidth = indices.length / rowCount;
-  return mapRows((row) => values[indexWidth && indices.readUIntLE(row * indexWidth, indexWidth)]);
+  if (values.length === 1) return mapRows(null, () => values[0]);
+  const indexWidth = values.length <= 256 ? 1 : 2;
+  return mapRows(null, (row) => values[indices.readUIntLE(row * indexWidth, indexWidth)]);
 }
 
 function decodeTable(bytes: Buffer) {
@@ -58,27 +58,6 @@ function decodeTable(bytes: Buffer) {
     rows.forEach((row, index) => (row[name] = values[index]));
   }
   return { table, columns, rows };
-}
-
-/** Applies the changes that affect extraction. */
-function applyChange(index, change) {
-  const { items, folders } = index;
-  if (change.type === 'addItems')
-    change.items.forEach((item) => items.set(item.id, { ...ITEM_DEFAULTS, ...item }));
-  if (change.type === 'updateItems')
-    change.ids.forEach((id) => Object.assign(items.get(id) ?? {}, change.patch));
-  if (change.type === 'setPackReference')
-    Object.assign(items.get(change.id) ?? {}, change.reference);
-  if (change.type === 'removeItems') change.ids.forEach((id) => items.delete(id));
-  if (change.type === 'putFolders')
-    change.folders.forEach((folder) => folders.set(folder.id, folder));
-  if (change.type === 'updateProperties') Object.assign(index.properties, change.patch);
-  if (change.type === 'deleteFolder') {
-    const { parentId } = folders.get(change.id);
-    folders.delete(change.id);
-    folders.forEach((folder) => folder.parentId === change.id && (folder.parentId = parentId));
-    items.forEach((item) => item.folderId === change.id && (item.folderId = parentId));
-  }
 }
 
 /** Everything in a slot that the master key can decrypt. */
@@ -131,20 +110,20 @@ export function readSlot(slot: Buffer, vaultId: Buffer, deriveKey: (id: string) 
     : readFormat1Snapshot();
   const { formatVersion, document, deltaKeyId } = snapshot;
   const tables = snapshot.tables.map(decodeTable);
-  const itemRows = tables.flatMap(({ table, rows }) => (table === 'items' ? rows : []));
-  const index = {
-    generation: snapshot.generation,
-    properties: document.properties,
-    folders: new Map(document.folders.map((folder) => [folder.id, folder])),
-    items: new Map(
-      itemRows.map((row) => [row.id, { ...ITEM_DEFAULTS, ...row, blobId: row.blobId ?? row.id }]),
-    ),
-  };
+  const deltas = [];
   offset = snapshot.deltaOffset;
   for (let delta = readRecord(deltaKeyId); delta; delta = readRecord(deltaKeyId, delta.header)) {
-    JSON.parse(delta.plaintext.toString()).forEach((change) => applyChange(index, change));
-    index.generation++;
+    deltas.push(JSON.parse(delta.plaintext.toString()));
     offset = alignToBlock(offset);
   }
-  return { ...index, formatVersion, tables, plaintexts, keyIds };
+  const changes = deltas.flat();
+  return {
+    formatVersion,
+    generation: snapshot.generation + deltas.length,
+    tables,
+    changes,
+    plaintexts,
+    keyIds,
+    readIndex: () => buildIndex(structuredClone(document), tables, changes),
+  };
 }

@@ -18,6 +18,9 @@ import { createSeededChooser } from '../support/seeded-random';
 const KIB = 1024;
 const BATCH_COUNT = 200;
 
+const countItemsPerSlot = async (storage) =>
+  (await decryptSlots(storage)).map((slot) => slot.readIndex().items.size);
+
 /**
  * Capture dates are in random order. Each batch has its own pack and folders, and is an operation
  * of its own unless `isUnfinished` is set.
@@ -67,7 +70,9 @@ test.each([1, 100])(
     const listIds = (rows) => rows.map(({ id }) => id).join();
     expect(listIds(items)).toBe(listIds(large.store.index.items));
     expect(listIds(folders)).toBe(listIds(large.store.index.folders));
-    expect((await decryptSlots(small.storage))[0].folders.size).toBe(6 * foldersPerBatch);
+    expect((await decryptSlots(small.storage))[0].readIndex().folders.size).toBe(
+      6 * foldersPerBatch,
+    );
   },
   60_000,
 );
@@ -160,7 +165,7 @@ test('a full drive deletes and repairs although sorting the segments would need 
   for (const id of ids.slice(0, 3)) {
     await commitAndCompact(reopenedStore, { type: 'removeItems', ids: [id] });
   }
-  expect((await decryptSlots(storage)).map(({ items }) => items.size)).toEqual([7997, 7997]);
+  expect(await countItemsPerSlot(storage)).toEqual([7997, 7997]);
 }, 60_000);
 
 test('a full drive refuses a text for many items that would fit as a delta but not as a column', async () => {
@@ -185,7 +190,7 @@ test.each(['index-0', 'index-1'])(
     storage.setFile(path, slot);
     await store.compactSlots();
 
-    expect((await decryptSlots(storage)).map(({ items }) => items.size)).toEqual([198, 198]);
+    expect(await countItemsPerSlot(storage)).toEqual([198, 198]);
     expect((await openStore()).index).toEqual(store.index);
   },
 );
@@ -208,7 +213,7 @@ test('damage to a different segment in each slot loses nothing, and is repaired'
   const reopenedStore = await openStore();
   expect(reopenedStore.index).toEqual(store.index);
   await reopenedStore.repairSlots();
-  expect((await decryptSlots(storage)).map(({ items }) => items.size)).toEqual([200, 200]);
+  expect(await countItemsPerSlot(storage)).toEqual([200, 200]);
 });
 
 test.each(INCREMENTAL_SCENARIOS)('the crash scenario "$name" keeps segments', async (scenario) => {

@@ -38,6 +38,5 @@ export function createStoredItem(number: number, fields: Partial<StoredItem> = {
 
 /** Both slots, as the reference reader decrypts them. */
 export async function decryptSlots(storage: FakeVaultStorage, password = TEST_PASSWORD) {
-  const files = storage.getFiles();
-  return (await openVault((path) => Buffer.from(files.get(path)!), password)).slots;
+  return (await openVault(storage.getFiles(), password)).slots;
 }

@@ -62,9 +62,11 @@ test('the reference reader finds the text where the format says', async () => {
   const { vault, storage, items } = await createTextVault();
   await vault.deleteItemsPermanently([items[1].id]);
   await vault.close();
-  const files = storage.getFiles();
-  const readFile = (path) => (files.has(path) ? Buffer.from(files.get(path)) : undefined);
-  const extractedItems = await extractVault(readFile, TEST_PASSWORD, SMALL_LIMITS.chunkBytes);
+  const extractedItems = await extractVault(
+    storage.getFiles(),
+    TEST_PASSWORD,
+    SMALL_LIMITS.chunkBytes,
+  );
   expect([...extractedItems.values()].map(({ text }) => text)).toEqual([TEXTS[0]]);
 });
 
