@@ -1,12 +1,12 @@
 const preset = require('jest-expo/android/jest-preset');
 const { ESM_ONLY_MODULE_PATHS, ESM_ONLY_PACKAGES } = require('../support/esm-only-packages');
 
+const PLAIN_PACKAGES = [...ESM_ONLY_PACKAGES, 'mediabunny'];
 const UNCOMPILED_PACKAGES = [
-  ...ESM_ONLY_PACKAGES,
+  ...PLAIN_PACKAGES,
   '@gorhom',
   '@infinitered',
   '@shopify',
-  'mediabunny',
   'nativewind',
 ];
 const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
@@ -23,10 +23,14 @@ module.exports = {
     // As in Metro. The worklets of the CommonJS build capture all of React Native.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
-  // Expo's Babel preset leaves `import()` to Metro, and these modules use it.
   transform: {
+    // Expo's Babel preset leaves `import()` to Metro, and these modules use it.
     '/(cli/adapters/.+|lib/archive/list-entries|lib/documents/run-with-pdf)\\.ts$': '@swc/jest',
-    '/pdfjs-dist/.+\\.mjs$': ['@swc/jest', { jsc: { target: 'es2022' } }],
+    // These need no Babel plugin, and SWC is many times faster.
+    [`/node_modules/(${PLAIN_PACKAGES.join('|')})/.+\\.m?js$`]: [
+      '@swc/jest',
+      { jsc: { target: 'es2022' }, sourceMaps: false },
+    ],
   },
   transformIgnorePatterns: [
     packagePattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES.join('|')}|`),
@@ -37,7 +41,7 @@ module.exports = {
     '<rootDir>/test/android/load-text-decoder.js',
   ],
   setupFilesAfterEnv: [
-    '<rootDir>/test/android/unref-timers.js',
+    '<rootDir>/test/support/unref-timers.js',
     '<rootDir>/test/android/mock-platform-libraries.ts',
     '<rootDir>/test/android/mock-view-libraries.ts',
   ],
