@@ -1,10 +1,28 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 const environment: Partial<Record<string, string>> = process.env;
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+const DISABLED_FEATURES = [
+  // Chromium would render its address bar's popups for every test, which takes a second of CPU.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The flag replaces Playwright's own list. These are its entries that apply on a loopback origin.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
 
 function findChromium(): string {
   const executablePath = (environment.PATH ?? '')
@@ -22,7 +40,8 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${environment.E2E_RUN_ID}`,
   fullyParallel: true,
-  workers: 2,
+  // A test keeps about one core busy, and one core stays free for its peaks.
+  workers: Math.max(2, Math.min(availableParallelism() - 1, 6)),
   forbidOnly: Boolean(environment.CI),
   reporter: 'list',
   timeout: environment.SCREENSHOT_DIR ? 240_000 : 90_000,
@@ -50,6 +69,7 @@ export default defineConfig({
         '--use-fake-ui-for-media-stream',
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
         '--disable-quic',
         '--disable-sync',
         '--no-first-run',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, constants, setPriority } from 'node:os';
 import { exploreBackupScenario } from './backup-explorer';
 import { BACKUP_SCENARIOS } from './backup-scenarios';
 import { exploreScenario } from './explore-scenario';
@@ -27,6 +27,8 @@ const jobs = [
 ].filter(({ name }) => name.startsWith(namePrefix));
 
 async function runMatrix() {
+  // Nothing here has a timeout, so it uses only the CPU that the other suites leave idle.
+  setPriority(constants.priority.PRIORITY_LOW);
   const startMs = performance.now();
   const stateHashes = new Set<string>();
   const jobIndices = [...jobs.keys()];
