@@ -50,7 +50,7 @@ test('the self-test passes from the Location picker, and leaves no file', async 
   await device.updateDrive('driveA', { isPlugged: true });
 
   await expect(page.getByText('No test failed')).toBeVisible();
-  await expect(page.getByText('33 passed · 1 skipped · 0 not run')).toBeVisible();
+  await expect(page.getByText('33 passed, 1 skipped, 0 not run')).toBeVisible();
   // A browser cannot bypass the page cache.
   await expect(getStatus(page, 'Reading past the cache: Skipped')).toBeVisible();
   await expect(page.getByTestId('check-writeSpeed')).toContainText(/\d [kMG]B\/s/);

@@ -8,6 +8,7 @@ import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/primitives/Text';
 import { usePlatform } from '../../hooks/app/use-platform';
+import { useStore } from '../../hooks/app/use-store';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { describeRefusedDirectories } from '../../messages/drive-messages';
@@ -35,10 +36,26 @@ const INTRO_ROWS = [
   ['key', 'entry.welcome.lostPassword'],
 ] as const;
 
+function Introduction(): ReactElement {
+  return (
+    <View className="gap-3">
+      {INTRO_ROWS.map(([icon, messageKey]) => (
+        <View key={icon} className="flex-row items-center gap-3">
+          <Icon name={icon} size={18} tone="accent" />
+          <Text variant="secondary" className="flex-1">
+            {t(messageKey)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase }): ReactElement {
   const { revokedSource, missingSource, previousSource } = phase;
   const { volumeMonitor } = usePlatform();
   const controller = useSessionController();
+  const isFirstUse = useStore(controller.settings).knownLocations.length === 0;
   const selfTest = useSelfTest();
   const options = useLocationOptions();
   const chooser = useChooseLocation();
@@ -68,16 +85,7 @@ export function LocationPickerScreen({ phase }: { readonly phase: PickerPhase })
             {t('entry.tagline')}
           </Text>
         </View>
-        <View className="gap-3">
-          {INTRO_ROWS.map(([icon, messageKey]) => (
-            <View key={icon} className="flex-row items-center gap-3">
-              <Icon name={icon} size={18} tone="accent" />
-              <Text variant="secondary" className="flex-1">
-                {t(messageKey)}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {isFirstUse && <Introduction />}
       </View>
       <View className="gap-4 px-4 pb-2">
         {revokedSource && (

@@ -45,9 +45,11 @@ function AttemptCounter({ status }: { readonly status: ReadyStatus }): ReactElem
         <Text variant="footnote" tone="secondary" isMono className="text-center">
           {t('entry.attempts.failed', { failedCount: shownCount, threshold: eraseThreshold })}
         </Text>
-        <Text variant="footnote" tone="secondary" className="text-center">
-          {t('entry.attempts.interrupted')}
-        </Text>
+        {shownCount > 0 && (
+          <Text variant="footnote" tone="secondary" className="text-center">
+            {t('entry.attempts.interrupted')}
+          </Text>
+        )}
       </View>
     </>
   );

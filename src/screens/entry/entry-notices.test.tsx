@@ -67,12 +67,12 @@ test('an interrupted erase is shown, and then its completion until OK is pressed
 
 test('a vault that has disappeared from its drive is reported until OK is pressed', async () => {
   const { session } = await renderUnlockedApp();
-  await act(async () => session.lockVault());
-  await screen.findByText('Vault locked');
-  await session.vault.close();
-  await deleteDirectory(session.source.storage, 'vault');
-
-  restartApp();
+  await act(async () => phone.setAppState('background'));
+  await act(async () => {
+    await session.vault.close();
+    await deleteDirectory(session.source.storage, 'vault');
+    phone.setAppState('active');
+  });
   await screen.findByText(/^SanDisk USB drive no longer holds your vault/);
   await pressButton('OK');
   await waitForContent(() => screen.queryByText(/no longer holds/) === null);

@@ -58,7 +58,7 @@ export function ReportScreen({
     if (location) setSavedFileName(await saveReport(platform, location, report));
   }
 
-  const buttonProps = { className: 'flex-1', isDisabled: report === '' || isRunning };
+  const buttonProps = { className: 'grow', isDisabled: report === '' || isRunning };
   return (
     <Screen
       title={t('support.report.title')}
@@ -73,7 +73,7 @@ export function ReportScreen({
               message={t('support.report.saved', { fileName: savedFileName })}
             />
           ) : null}
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <Button
               {...buttonProps}
               variant="secondary"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Text } from '../../components/primitives/Text';
 import { useStore } from '../../hooks/app/use-store';
@@ -27,8 +27,8 @@ export function RunFooter(): ReactElement {
       >
         {instruction ? t(`support.instruction.${instruction}`) : label}
       </Text>
-      <Button
-        variant="secondary"
+      <IconButton
+        icon="x"
         label={t('support.selfTest.stop')}
         isDisabled={!checkId}
         onPress={() => selfTest.stopRun()}

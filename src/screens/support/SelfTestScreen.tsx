@@ -58,16 +58,16 @@ export function SelfTestScreen({ onReport }: { readonly onReport: () => void }):
   const idleFooter = (
     <>
       {errorMessage ? <Notice variant="danger" message={errorMessage} /> : null}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           label={t('support.report.title')}
-          className="flex-1"
+          className="grow"
           onPress={onReport}
         />
         <Button
           label={isComplete ? t('support.selfTest.repeat') : startLabel}
-          className="flex-1"
+          className="grow"
           onPress={() => startChecks(isComplete ? AUTOMATIC_CHECK_IDS : pendingIds)}
         />
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Text } from '../../components/primitives/Text';
+import { joinPhrases } from '../../messages/list-messages';
 import { formatMeasurement } from '../../messages/self-test-messages';
 import { t } from '../../messages/translate';
 import { AUTOMATIC_CHECK_IDS, CHECK_IDS } from '../../services/self-test/check-list';
@@ -47,11 +48,11 @@ export function SummaryPanel({ results, isRunning }: SummaryPanelProps): ReactEl
           <Text variant="footnote" tone="secondary">
             {pendingCount === CHECK_IDS.length
               ? t('support.summary.intro')
-              : [
+              : joinPhrases([
                   t('support.summary.passed', { count: countResults('passed') }),
                   t('support.summary.skipped', { count: countResults('skipped') }),
                   t('support.summary.pending', { count: pendingCount }),
-                ].join(' · ')}
+                ])}
           </Text>
         </View>
         <ProgressBar label={t('support.summary.progress')} fraction={fraction} />
