@@ -1,69 +1,18 @@
 import { setImmediate } from 'node:timers/promises';
-import { createNativeError, type FakeFileSystem } from '../../../test/android/fake-file-system';
-import { FakeVaultNative } from '../../../test/android/fake-vault-native';
+import { createNativeError } from '../../../test/android/fake-file-system';
+import { createStorageFixture, getOutcome } from '../../../test/android/storage-fixture';
 import { vaultStorageContract } from '../../../test/contracts/port-contracts';
-import {
-  SMALL_LIMITS,
-  TEST_KDF_LIMITS,
-  TEST_PASSWORD,
-  addTestItems,
-  createTestBytes,
-  createTestVault,
-  reopenTestVault,
-  testSodium,
-} from '../../../test/support/create-test-vault';
+import { SMALL_LIMITS, TEST_KDF_LIMITS, TEST_PASSWORD, addTestItems, createTestBytes, createTestVault, reopenTestVault, testSodium } from '../../../test/support/create-test-vault';
 import { createVault } from '../../lib/vault/runtime/create-vault';
 import { locateVault } from '../../lib/vault/runtime/locate-vault';
-import type { AppLifecycle, LifecycleEvent } from '../../ports/app-lifecycle';
-import type { VaultStorage } from '../../ports/vault-storage';
-import { createAndroidVaultStorage } from './android-vault-storage';
-
-type FileSystemName = 'privateStorage' | 'drive' | 'otherProvider';
-
-function createFixture(fileSystemName: FileSystemName) {
-  const native = new FakeVaultNative();
-  const fileSystem: FakeFileSystem = native[fileSystemName];
-  const listeners: ((event: LifecycleEvent) => void)[] = [];
-  const onDelay = jest.fn();
-  const lifecycle = {
-    subscribe: (listener) => (listeners.push(listener), () => {}),
-    startTimer: (_delayMs, onElapsed) => (onDelay(), onElapsed(), () => {}),
-  } as AppLifecycle;
-  const storage = createAndroidVaultStorage(
-    { native, lifecycle },
-    fileSystem.getUri(fileSystem.root),
-  );
-  const resumeApp = () => listeners.forEach((listener) => listener('foreground'));
-  return { native, fileSystem, storage, onDelay, resumeApp };
-}
-
-const getOutcome = (operation: Promise<unknown>) =>
-  operation.then(
-    () => 'resolved',
-    (error) => `${error.name} ${error.code}`,
-  );
-
-const READS: ((storage: VaultStorage) => Promise<unknown>)[] = [
-  (storage) => storage.listFiles(''),
-  (storage) => storage.listFiles('blobs'),
-  (storage) => storage.readFile('blobs/a.bin'),
-  (storage) => storage.getFreeSpace(),
-];
-const WRITES: typeof READS = [
-  (storage) => storage.writeTempFile('blobs/b.tmp'),
-  (storage) => storage.openFile('blobs/a.bin'),
-  (storage) => storage.renameFile('blobs/a.bin', 'b.bin'),
-  (storage) => storage.deleteFile('blobs/a.bin'),
-  (storage) => storage.createDirectory('blobs/more'),
-];
 
 describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (name) => {
   test.each(Object.entries(vaultStorageContract))('%s', async (_title, runCase) => {
-    await runCase(createFixture(name).storage);
+    await runCase(createStorageFixture(name).storage);
   });
 
   test('a blob is synced under both names, and reopened only for an unknown provider', async () => {
-    const { storage, native } = createFixture(name);
+    const { storage, native } = createStorageFixture(name);
     const { vault } = await createTestVault({ storage });
     const syncs: { handle: number; fileName: string }[] = [];
     jest.spyOn(native, 'syncFile').mockImplementation(async (handle) => {
@@ -76,7 +25,7 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
   });
 
   test('the vault core imports, deletes and reopens, and leaves no handle open', async () => {
-    const { storage, native, resumeApp } = createFixture(name);
+    const { storage, native, resumeApp } = createStorageFixture(name);
     const environment = {
       storage: await locateVault(storage),
       sodium: testSodium,
@@ -106,7 +55,7 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
   });
 
   test('a directory of 4,096 files is listed once for 50 imports', async () => {
-    const { storage, native, fileSystem } = createFixture(name);
+    const { storage, native, fileSystem } = createStorageFixture(name);
     for (let index = 0; index < 4096; index++) fileSystem.writeFile(`blobs/${index}.bin`, '');
     const listDirectory = jest.spyOn(native, 'listDirectory');
     const imports = Array.from({ length: 50 }, async (_, index) => {
@@ -122,7 +71,7 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
   });
 
   test('a file created during a listing is still found', async () => {
-    const { storage, fileSystem } = createFixture(name);
+    const { storage, fileSystem } = createStorageFixture(name);
     fileSystem.writeFile('header', '');
     await storage.listFiles('');
     await Promise.all([storage.listFiles(''), storage.writeTempFile('a.tmp')]);
@@ -134,7 +83,7 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
     ['a listing', true],
     ['a create of its new name', false],
   ])('a running rename delays %s, and no create of another name', async (_title, isListing) => {
-    const { storage, native, fileSystem } = createFixture(name);
+    const { storage, native, fileSystem } = createStorageFixture(name);
     fileSystem.writeFile('a.tmp', '');
     await storage.listFiles('');
     const renameDocument = native.renameDocument.bind(native);
@@ -160,7 +109,7 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
   });
 
   test('a file that another app created is neither replaced nor duplicated', async () => {
-    const { storage, fileSystem } = createFixture(name);
+    const { storage, fileSystem } = createStorageFixture(name);
     await storage.writeTempFile('a.tmp');
     fileSystem.writeFile('a.bin', 'other');
     expect(await getOutcome(storage.renameFile('a.tmp', 'a.bin'))).toBe(
@@ -174,7 +123,7 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
   });
 
   test('changes made elsewhere are seen after a remount or a return to the app', async () => {
-    const { storage, fileSystem, native, resumeApp } = createFixture(name);
+    const { storage, fileSystem, native, resumeApp } = createStorageFixture(name);
     await storage.createDirectory('blobs');
     fileSystem.writeFile('blobs/a.bin', '');
     native.setDriveMounted(true);
@@ -186,7 +135,7 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
   });
 
   test('notFound needs a listing without the file', async () => {
-    const { storage, fileSystem, native } = createFixture(name);
+    const { storage, fileSystem, native } = createStorageFixture(name);
     for (const path of ['deleted', 'damaged']) fileSystem.writeFile(path, '');
     await storage.listFiles('');
     fileSystem.root.children!.delete('deleted');
@@ -198,52 +147,8 @@ describe.each(['privateStorage', 'drive', 'otherProvider'] as const)('on %s', (n
   });
 });
 
-describe.each(['drive', 'otherProvider'] as const)('faults on %s', (name) => {
-  const readMissingFile = (storage: VaultStorage) => storage.readFile('blobs/missing.bin');
-
-  test.each([
-    [
-      { isMounted: false, isListed: false },
-      [...READS, ...WRITES, readMissingFile],
-      'StorageError driveRemoved',
-    ],
-    [{ isMounted: false }, [...READS, ...WRITES, readMissingFile], 'StorageError driveRemoved'],
-    [{ isGranted: false }, [...READS, ...WRITES, readMissingFile], 'StorageError accessRevoked'],
-    [{ isReadOnly: true }, WRITES, 'StorageError readOnly'],
-    [{ isReadOnly: true }, READS, 'resolved'],
-  ])('%j, with and without cached listings (%#)', async (fault, operations, expectedOutcome) => {
-    for (const operation of operations) {
-      for (const isCached of [false, true]) {
-        const { storage, fileSystem, onDelay } = createFixture(name);
-        fileSystem.writeFile('blobs/a.bin', 'a');
-        if (isCached) await storage.listFiles('blobs');
-        Object.assign(fileSystem, fault);
-        onDelay.mockImplementation(() => (fileSystem.isListed &&= fileSystem.isMounted));
-        expect(await getOutcome(operation(storage))).toBe(expectedOutcome);
-      }
-    }
-  });
-
-  test('an open file reports driveRemoved for the I/O error of a pulled drive', async () => {
-    const { storage, fileSystem } = createFixture(name);
-    const file = await storage.writeTempFile('a.tmp');
-    Object.assign(fileSystem, { isMounted: false, isListed: false });
-    expect(await getOutcome(file.syncFile())).toBe('StorageError driveRemoved');
-  });
-
-  test('a directory that became unreadable is not empty, and is not deleted', async () => {
-    const { storage, fileSystem } = createFixture(name);
-    fileSystem.writeFile('blobs/a.bin', 'a');
-    await storage.listFiles('blobs');
-    fileSystem.isUnreadable = true;
-    expect(await getOutcome(storage.listFiles('blobs'))).toBe('StorageError ioError');
-    expect(await getOutcome(storage.deleteFile('blobs'))).toBe('StorageError ioError');
-    expect(fileSystem.listFilePaths()).toEqual(['blobs/a.bin']);
-  });
-});
-
 test('a drive uses an existing directory whose name differs in case', async () => {
-  const { storage, fileSystem } = createFixture('drive');
+  const { storage, fileSystem } = createStorageFixture('drive');
   fileSystem.writeFile('Vault/notes.txt', '');
   await storage.createDirectory('vault');
   await storage.writeTempFile('vault/header');
@@ -251,7 +156,7 @@ test('a drive uses an existing directory whose name differs in case', async () =
 });
 
 test('a drive opens a file for reading without a listing', async () => {
-  const { storage, fileSystem, native } = createFixture('drive');
+  const { storage, fileSystem, native } = createStorageFixture('drive');
   fileSystem.writeFile('vault/blobs/a.bin', 'abc');
   const listDirectory = jest.spyOn(native, 'listDirectory');
   expect((await storage.readFile('vault/blobs/a.bin')).sizeBytes).toBe(3);
@@ -261,7 +166,7 @@ test('a drive opens a file for reading without a listing', async () => {
 test.each(['drive', 'privateStorage'] as const)(
   'a few changes on %s need no listing, also after a return to the app',
   async (name) => {
-    const { storage, fileSystem, native, resumeApp } = createFixture(name);
+    const { storage, fileSystem, native, resumeApp } = createStorageFixture(name);
     fileSystem.writeFile('vault/blobs/more/a.bin', '');
     const listDirectory = jest.spyOn(native, 'listDirectory');
     await (await storage.writeTempFile('vault/blobs/more/b.tmp')).close();
@@ -276,7 +181,7 @@ test.each(['drive', 'privateStorage'] as const)(
 test.each(Object.entries(vaultStorageContract))(
   'with no listing kept and every lookup failing, a drive %s',
   async (_title, runCase) => {
-    const { storage, native, resumeApp } = createFixture('drive');
+    const { storage, native, resumeApp } = createStorageFixture('drive');
     jest.spyOn(native, 'getDocument').mockRejectedValue(createNativeError('ioError'));
     jest.spyOn(native, 'syncFile').mockImplementation(async () => resumeApp());
     await runCase(storage);
@@ -284,12 +189,12 @@ test.each(Object.entries(vaultStorageContract))(
 );
 
 test('free space is unknown for a provider that may serve files from a cache', async () => {
-  expect(await createFixture('drive').storage.getFreeSpace()).toBe(8e9);
-  expect(await createFixture('otherProvider').storage.getFreeSpace()).toBeNull();
+  expect(await createStorageFixture('drive').storage.getFreeSpace()).toBe(8e9);
+  expect(await createStorageFixture('otherProvider').storage.getFreeSpace()).toBeNull();
 });
 
 test('free space is known after a picker, also if the provider opens no directory', async () => {
-  const { storage, fileSystem, native, resumeApp } = createFixture('drive');
+  const { storage, fileSystem, native, resumeApp } = createStorageFixture('drive');
   const headerUri = fileSystem.writeFile('vault/header', 'a');
   await (await storage.readFile('vault/header')).close();
   resumeApp();
@@ -302,7 +207,7 @@ test.each([
   [0, 'StorageError driveFull'],
   [8e9, 'StorageError ioError'],
 ])('a rejected rename or directory with %d bytes free is a %s', async (freeBytes, expected) => {
-  const { storage, fileSystem, native } = createFixture('drive');
+  const { storage, fileSystem, native } = createStorageFixture('drive');
   fileSystem.writeFile('a.tmp', '');
   fileSystem.freeBytes = freeBytes;
   jest.spyOn(native, 'renameDocument').mockRejectedValue(createNativeError('ioError'));
@@ -312,7 +217,7 @@ test.each([
 });
 
 test('private storage syncs directories', async () => {
-  const { storage, fileSystem, native } = createFixture('privateStorage');
+  const { storage, fileSystem, native } = createStorageFixture('privateStorage');
   const syncPrivatePath = jest.spyOn(native, 'syncPrivatePath');
   await storage.createDirectory('blobs');
   await storage.syncDirectory('blobs');
