@@ -23,6 +23,8 @@ export interface DriveState {
   readonly fakeBytes?: number;
   /** Added to every read and write of a file. */
   readonly latencyMs: number;
+  /** Holds every read and write of a file until it is false again. */
+  readonly isStalled?: boolean;
   /** The write that exceeds this count is torn, and unplugs the drive. */
   readonly bytesUntilUnplug: number | null;
   /** Incremented by each unplug, which invalidates open handles. */

@@ -9,7 +9,7 @@ import { getButton, getTile, pressButtons } from '../support/controls';
 import { createJpeg } from '../support/files';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex } from '../support/vault';
-import { dragFrom, submitName } from './tools-page';
+import { DETECTION_TIMEOUT, dragFrom, submitName } from './tools-page';
 
 const EXPECTED_CENTERS = TWO_FACE_CENTERS.map(({ x, y }) => ({
   x: expect.closeTo(x, 1),
@@ -29,13 +29,18 @@ async function getShownBox(page, locator) {
   };
 }
 
-async function openFaces(page, name = 'Friends.jpg') {
+async function startDetection(page, name) {
   const files = [
     { name: 'Friends.jpg', buffer: await createTwoFacePhoto(6) },
     await createJpeg('Sky.jpg'),
   ];
   await openSeededVault(page, { files });
   await pressButtons(page, name, 'More', 'Faces');
+}
+
+async function openFaces(page, name = 'Friends.jpg', expectedStatus = '2 faces') {
+  await startDetection(page, name);
+  await expect(page.getByText(expectedStatus)).toBeVisible(DETECTION_TIMEOUT);
 }
 
 test('acceptance 09: a named face is found by search', async ({ page }) => {
@@ -72,6 +77,7 @@ test('two named people keep a photo whose enhanced copy is kept', async ({ page 
 
 test('boxes follow the zoom; detecting again keeps names and omits a removed box', async ({
   page,
+  device,
 }) => {
   await openFaces(page);
   const boxes = page.getByTestId('face-box');
@@ -93,15 +99,21 @@ test('boxes follow the zoom; detecting again keeps names and omits a removed box
   await captureScreen(page, 'faces-naming');
   await pressButtons(page, 'Remove box');
   await expect(boxes).toHaveCount(1);
+  await device.updateDrive('driveA', { isStalled: true });
   await pressButtons(page, 'Detect again');
-  await expect(page.getByText('Looking for faces')).toBeHidden();
+  await expect(page.getByText('Looking for faces')).toBeVisible();
+  await device.updateDrive('driveA', { isStalled: false });
+  await expect(page.getByText('Looking for faces')).toBeHidden(DETECTION_TIMEOUT);
   await expect(boxes).toHaveCount(1);
+
+  await pressButtons(page, 'Face 1: Anna', 'Remove name');
+  await expect(page.getByText('Name removed')).toBeVisible();
+  await pressButtons(page, 'Undo');
   await expect(getButton(page, 'Face 1: Anna')).toBeVisible();
 });
 
 test('a missed face is added by hand while zoomed', async ({ page }) => {
-  await openFaces(page, 'Sky.jpg');
-  await expect(page.getByText('No faces found')).toBeVisible();
+  await openFaces(page, 'Sky.jpg', 'No faces found');
   await captureScreen(page, 'faces-none');
   await pressButtons(page, 'Zoom in');
   await expect
@@ -127,7 +139,7 @@ test('a missed face is added by hand while zoomed', async ({ page }) => {
 
 test('a detector failure is shown as an error, not as "no faces"', async ({ page, context }) => {
   await context.route(/weights_manifest/, (route) => route.fulfill({ body: 'not a model' }));
-  await openFaces(page);
+  await startDetection(page, 'Friends.jpg');
   await expect(page.getByRole('alert')).toHaveText('Face detection failed.');
   await expect(page.getByText('No faces found')).toBeHidden();
   await captureScreen(page, 'faces-error');
@@ -141,7 +153,7 @@ test('Find faces gives the same boxes for all eight EXIF orientations', async ({
   }));
   await openSeededVault(page, { files: await Promise.all(files) });
   await pressButtons(page, 'Menu', 'People', 'Find faces', 'Scan 8 photos');
-  await expect(page.getByText('16 faces found')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('16 faces found')).toBeVisible(DETECTION_TIMEOUT);
   const { items, faces } = await readVaultIndex(page);
   for (const { id, name } of items) {
     const centers = faces.filter((face) => face.itemId === id).map((face) => getCenter(face.box));
@@ -161,7 +173,7 @@ test('a folder is scanned, faces are named together, and people are managed', as
   await pressButtons(page, 'Find faces', 'Look in, Whole vault', 'Party, 2 items');
   await captureScreen(page, 'find-faces-start');
   await pressButtons(page, 'Scan 2 photos');
-  await expect(page.getByText('5 unnamed faces')).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText('5 unnamed faces')).toBeVisible(DETECTION_TIMEOUT);
   await page.getByRole('checkbox', { name: 'Face in Friends.jpg' }).last().click();
   await page.getByRole('checkbox', { name: 'Face in Sofa.jpg' }).last().click();
   await captureScreen(page, 'find-faces');

@@ -1,6 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import { pressButtons } from '../support/controls';
 
+/** The browser's face detector first loads its model, and runs without a GPU. */
+export const DETECTION_TIMEOUT = { timeout: 60_000 };
+
 /** Drags from a point of `locator`, given in fractions of its size, by a distance in pixels. */
 export async function dragFrom(
   locator: Locator,

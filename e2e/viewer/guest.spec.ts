@@ -67,7 +67,9 @@ test('a guest sees only the selection, and has no actions', async ({ page }) => 
 
   await waitForPhoto(page, 'Lisbon.jpg');
   await expect(page.getByText('1 of 3')).toBeVisible();
-  expect(await listButtonNames(page)).toEqual(['Close', 'More', expect.stringMatching(/^Tram/)]);
+  await expect
+    .poll(() => listButtonNames(page))
+    .toEqual(['Close', 'More', expect.stringMatching(/^Tram/)]);
   await captureScreen(page, 'guest');
   await pressButtons(page, 'More');
   await expect
@@ -170,6 +172,8 @@ test('an import runs on unseen behind the guest view', async ({ page, device }) 
   );
   await device.updateDrive('driveA', { latencyMs: 1500 });
   await startImport(page, await Promise.all(files));
+  await expect(page.getByText(/Secret \d/)).toBeVisible({ timeout: 60_000 });
+  await device.updateDrive('driveA', { latencyMs: 0, isStalled: true });
   await pressButtons(page, 'Back', 'Trip');
   await openItem(page, 'Porto.jpg');
   await expect(page.getByText(/Secret \d/)).toBeVisible();
@@ -177,7 +181,7 @@ test('an import runs on unseen behind the guest view', async ({ page, device }) 
   await pressMenuItems(page, 'Show');
   await waitForGuestView(page);
   expect(await page.content()).not.toContain('Secret');
-  await device.updateDrive('driveA', { latencyMs: 0 });
+  await device.updateDrive('driveA', { isStalled: false });
   // A running import keeps the screen on.
   await expect
     .poll(device.getDeviceState, { timeout: 60_000 })

@@ -14,19 +14,24 @@ import type { VaultFile } from '../../test/support/add-files';
 import { createJpeg } from '../support/files';
 
 const MEDIA_DURATION_SEC = 60;
+/** Above the timeout of a test, so that the video cannot end by itself. */
+export const LONG_DURATION_SEC = 300;
 const VIDEO_SIZE = { width: 320, height: 180 };
 const WEBP_HEADER_BYTES = 20;
 const SAMPLE_RATE = 22_050;
 
 /** One frame per second. The payload of a lossy WebP file is a VP8 key frame. */
-export async function createVideo(name: string): Promise<VaultFile> {
+export async function createVideo(
+  name: string,
+  durationSec = MEDIA_DURATION_SEC,
+): Promise<VaultFile> {
   const { buffer: jpeg } = await createJpeg(name, VIDEO_SIZE);
   const frame = (await sharp(jpeg).webp().toBuffer()).subarray(WEBP_HEADER_BYTES);
   const output = new Output({ format: new WebMOutputFormat(), target: new BufferTarget() });
   const source = new EncodedVideoPacketSource('vp8');
   output.addVideoTrack(source);
   await output.start();
-  for (let second = 0; second < MEDIA_DURATION_SEC; second++) {
+  for (let second = 0; second < durationSec; second++) {
     await source.add(new EncodedPacket(frame, 'key', second, 1), {
       decoderConfig: { codec: 'vp8', codedWidth: VIDEO_SIZE.width, codedHeight: VIDEO_SIZE.height },
     });

@@ -6,14 +6,17 @@ import { createJpeg } from '../support/files';
 import { finishImport, startImport } from '../support/import';
 import { expect, test } from '../support/test';
 import { openSeededVault } from '../support/vault';
-import { createVideo, orderFiles } from './media-files';
+import { createVideo, orderFiles, LONG_DURATION_SEC } from './media-files';
 import { getTile, openItem, pressButtons, waitForPhoto } from './viewer-page';
 
 test('a live pair is one tile, plays by its button and while held, and is sent whole', async ({
   page,
   device,
 }) => {
-  const files = await orderFiles(createJpeg('Harbour.jpg'), createVideo('Harbour.webm'));
+  const files = await orderFiles(
+    createJpeg('Harbour.jpg'),
+    createVideo('Harbour.webm', LONG_DURATION_SEC),
+  );
   const patch = { contentIdentifier: 'DA1A7EE8' };
   await openSeededVault(page, { files: files.map((file) => ({ ...file, patch })) });
   await expect(getTiles(page)).toHaveCount(1);
@@ -22,9 +25,13 @@ test('a live pair is one tile, plays by its button and while held, and is sent w
   await waitForPhoto(page, 'Harbour.jpg');
   await captureScreen(page, 'viewer-motion');
   const video = page.locator('video');
+  const waitForPlayback = () =>
+    expect
+      .poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime))
+      .toBeGreaterThan(0);
 
   await pressButtons(page, 'Play motion');
-  await expect(video).toHaveJSProperty('paused', false);
+  await waitForPlayback();
   await video.evaluate(
     (element: HTMLVideoElement) => void (element.currentTime = element.duration - 0.1),
   );
@@ -33,7 +40,7 @@ test('a live pair is one tile, plays by its button and while held, and is sent w
   const { width, height } = page.viewportSize()!;
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.down();
-  await expect(video).toHaveJSProperty('paused', false);
+  await waitForPlayback();
   await page.mouse.up();
   await expect(video).toHaveCount(0);
   await expect(getButton(page, 'Play motion')).toBeVisible();

@@ -75,7 +75,7 @@ test('pages in a list of 100,000 items with three pages mounted', async ({ page 
 test('shows the thumbnail while a slow drive delivers the photo', async ({ page, device }) => {
   await openSeededVault(page, { files: await createPhotos(1) });
   await expect(page.getByTestId('grid-tile').locator('img')).toBeVisible();
-  await device.updateDrive('driveA', { latencyMs: 60_000 });
+  await device.updateDrive('driveA', { isStalled: true });
 
   await openItem(page, 'Lisbon 1.jpg');
 
@@ -227,6 +227,16 @@ test('keeps its item through edits, and moves on after a deletion', async ({ pag
     await pressButtons(page, 'Delete', 'Move to Recently deleted');
   }
   await expect(page.getByText('Your vault is empty')).toBeVisible();
+});
+
+test('the longest menu fits a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const files = (await createPhotos(2)).map((file) => ({ ...file, patch: { isDocument: true } }));
+  await openSeededVault(page, { files });
+  await openItem(page, 'Lisbon 1.jpg');
+  await pressButtons(page, 'More');
+  await expect(getButton(page, 'Remove from Papers')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'viewer-menu-paper');
 });
 
 test('offers Restore and Delete permanently in Recently deleted', async ({ page }) => {

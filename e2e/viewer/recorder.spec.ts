@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { createUnfinishedMp4 } from '../../test/support/create-media-files';
 import { getDriveRemovedMessage, openApp } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
@@ -6,28 +6,47 @@ import { getButton } from '../support/controls';
 import type { Device } from '../support/device';
 import { expect, test } from '../support/test';
 import { openSeededVault, readVaultIndex, unlockVault } from '../support/vault';
-import { getHeading, getTile, openItem, pressButtons } from './viewer-page';
+import {
+  getHeading,
+  getTile,
+  openItem,
+  pressButtons,
+  readTimer,
+  waitForTimer,
+} from './viewer-page';
 
 const RECOVERY_MESSAGE = '1 capture moved from this phone to the vault';
-const PRESS_DURATION_MS = 40;
+const DOUBLE_TAP_DELAY_MS = 160;
 
-async function waitForRecordedSound(page: Page) {
-  await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
+const tapOnce = (button: Locator) => button.click();
+
+/** The page times the second tap, so that it precedes the app's own timer however busy the machine is. */
+async function tapTwice(button: Locator) {
+  await button.click({ trial: true });
+  await button.evaluate(async (element: HTMLElement, delayMs) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    element.click();
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    document
+      .elementFromPoint(x + width / 2, y + height / 2)
+      ?.closest('button')
+      ?.click();
+  }, DOUBLE_TAP_DELAY_MS);
 }
 
-async function startAudio(page: Page, clickCount = 1) {
+async function startAudio(page: Page, tapButton = tapOnce) {
   await openSeededVault(page);
   await pressButtons(page, 'Add', 'Record audio');
-  await getButton(page, 'Record').click({ clickCount, delay: PRESS_DURATION_MS });
-  await waitForRecordedSound(page);
+  await tapButton(getButton(page, 'Record'));
+  await waitForTimer(page, 2);
 }
 
-async function startVideo(page: Page, clickCount = 1) {
+async function startVideo(page: Page, tapButton = tapOnce) {
   await openSeededVault(page);
   await pressButtons(page, 'Camera');
   await page.getByRole('radio', { name: 'Video' }).click();
-  await getButton(page, 'Start recording').click({ clickCount, delay: PRESS_DURATION_MS });
-  await waitForRecordedSound(page);
+  await tapButton(getButton(page, 'Start recording'));
+  await waitForTimer(page, 2);
 }
 
 async function lockAndUnlock(page: Page, device: Device) {
@@ -48,29 +67,31 @@ async function listStagedBlobs(device: Device) {
 async function expectOnePlayableItem(page: Page, device: Device, kind: string) {
   await expect(page.getByTestId('grid-tile')).toHaveCount(1);
   await openItem(page, /^(Recording|Video) /);
-  await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9] /);
+  await waitForTimer(page, 1);
   expect((await readVaultIndex(page)).items).toMatchObject([{ kind }]);
-  expect(await device.listRecordings()).toEqual([]);
-  expect(await listStagedBlobs(device)).toEqual([]);
+  await expect.poll(device.listRecordings).toEqual([]);
+  await expect.poll(() => listStagedBlobs(device)).toEqual([]);
 }
 
 test('records, pauses, names and plays back audio', async ({ page }) => {
+  await page.clock.install();
   await openSeededVault(page);
   await pressButtons(page, 'Add', 'Record audio');
   await captureScreen(page, 'recorder-idle');
   await pressButtons(page, 'Record');
-  await waitForRecordedSound(page);
+  await waitForTimer(page, 2);
   const meter = page.getByRole('progressbar', { name: 'Sound level' });
-  await expect(meter).not.toHaveAttribute('aria-valuenow', '0');
+  // The fake microphone beeps at a fixed period, with which the default polling can stay in step.
+  await expect.poll(() => meter.getAttribute('aria-valuenow'), { intervals: [20] }).not.toBe('0');
   await captureScreen(page, 'recorder-recording');
 
   await pressButtons(page, 'Pause');
   await expect(page.getByText('Paused')).toBeVisible();
-  const pausedText = await page.getByRole('timer').innerText();
-  await page.waitForTimeout(1200);
-  await expect(page.getByRole('timer')).toHaveText(pausedText);
+  const [pausedSec] = await readTimer(page);
+  await page.clock.fastForward('02:00');
   await pressButtons(page, 'Resume');
-  await expect(page.getByRole('timer')).not.toHaveText(pausedText);
+  await waitForTimer(page, pausedSec + 1);
+  expect((await readTimer(page))[0]).toBeLessThan(pausedSec + 120);
 
   await pressButtons(page, 'Stop');
   const nameField = page.getByRole('textbox', { name: 'Name' });
@@ -83,7 +104,7 @@ test('records, pauses, names and plays back audio', async ({ page }) => {
   await pressButtons(page, 'Save');
 
   await openItem(page, 'Grandma’s recipe.webm');
-  await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9] \/ 0:(?!00)/);
+  await waitForTimer(page, 1);
 });
 
 test('keeps a typed name when the drive is removed', async ({ page, device }) => {
@@ -159,8 +180,8 @@ for (const { kind, startRecording, stopLabel, leaveLabel } of [
   { kind: 'video', startRecording: startVideo, stopLabel: 'Stop recording', leaveLabel: 'Close' },
 ]) {
   test(`double taps on Start and on Stop save one ${kind} item`, async ({ page, device }) => {
-    await startRecording(page, 2);
-    await getButton(page, stopLabel).dblclick({ delay: 4 * PRESS_DURATION_MS });
+    await startRecording(page, tapTwice);
+    await tapTwice(getButton(page, stopLabel));
     await expect(getButton(page, stopLabel)).toBeHidden();
     await pressButtons(page, leaveLabel);
     await expectOnePlayableItem(page, device, kind);
@@ -204,7 +225,7 @@ for (const { kind, startRecording, stopLabel, leaveLabel } of [
     });
 
     test('when the process is killed while recording', async ({ page, device }) => {
-      await expect(page.getByRole('timer')).toHaveText(/0:(0[4-9]|[1-5]\d)/);
+      await waitForTimer(page, 4);
       await openApp(page);
       await unlockVault(page);
 
@@ -216,11 +237,11 @@ for (const { kind, startRecording, stopLabel, leaveLabel } of [
     });
 
     test('when the process is killed while saving', async ({ page, device }) => {
-      await device.updateDrive('driveA', { latencyMs: 60_000 });
+      await device.updateDrive('driveA', { isStalled: true });
       await pressButtons(page, stopLabel);
       await expect.poll(device.listRecordings).toHaveLength(1);
 
-      await openApp(page, () => device.updateDrive('driveA', { latencyMs: 0 }));
+      await openApp(page, () => device.updateDrive('driveA', { isStalled: false }));
       await unlockVault(page);
       await expect(page.getByText(RECOVERY_MESSAGE)).toBeVisible();
       await expectOnePlayableItem(page, device, kind);

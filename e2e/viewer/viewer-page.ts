@@ -25,6 +25,19 @@ export async function waitForPhoto(page: Page, name: string | RegExp) {
   return photo;
 }
 
+/** The seconds of each time in the timer: a player shows its position and its duration. */
+export async function readTimer(page: Page) {
+  const times = (await page.getByRole('timer').innerText()).matchAll(/(\d+):(\d\d)/g);
+  return [...times].map(([, minutes, seconds]) => Number(minutes) * 60 + Number(seconds));
+}
+
+/** A lower bound stays satisfied, whereas a busy machine can miss any one value of the timer. */
+export async function waitForTimer(page: Page, minSec: number) {
+  await expect
+    .poll(async () => Math.min(...(await readTimer(page))), { intervals: [100], timeout: 30_000 })
+    .toBeGreaterThanOrEqual(minSec);
+}
+
 export async function setSlider(page: Page, name: string, fraction: number) {
   const slider = page.getByRole('slider', { name });
   const { width, height } = (await slider.boundingBox())!;

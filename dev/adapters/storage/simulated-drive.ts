@@ -5,6 +5,7 @@ import type { AccessState } from '../../../src/ports/volume-monitor';
 import {
   type DriveState,
   getDeviceState,
+  subscribeToDevice,
   updateDrive,
   type VolumeId,
 } from '../../device/device-state';
@@ -17,6 +18,15 @@ export function getDriveAccessState(volumeId: VolumeId): AccessState {
   if (!drive.isPlugged) return 'driveRemoved';
   if (!drive.isGranted) return 'accessRevoked';
   return drive.isReadOnly ? 'readOnly' : 'writable';
+}
+
+function waitForDeviceChange(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = subscribeToDevice(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
 }
 
 /** An OPFS directory that fails as its `DriveState` dictates. */
@@ -83,6 +93,7 @@ export function createSimulatedDrive(volumeId: VolumeId): VaultStorage {
     ): Promise<Result> {
       const { latencyMs } = getDrive();
       if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
+      while (getDrive().isStalled) await waitForDeviceChange();
       return runWithAccess(mode, task, unplugCount);
     }
     return {

@@ -92,7 +92,7 @@ interface ViewerFrameProps extends Partial<ViewerActions> {
 /** What the owner's Viewer and the guest view share. By itself it only views. */
 export function ViewerFrame(props: ViewerFrameProps): ReactElement {
   const { position, paging, onClose } = props;
-  const { toolbarActions = [], toolActions = [], menuGroups = [], menuMessage = null } = props;
+  const { toolbarActions = [], tileRows = [], menuGroups = [], menuMessage = null } = props;
   const { item } = position;
   const { isSlideshow } = paging;
   const isGuest = useIsGuestView();
@@ -188,8 +188,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
         <Sheet isOpen={menuItemId !== null} title={item.name} onClose={closeMenu}>
           <ViewerMenu
             message={menuMessage}
-            viewActions={viewActions}
-            toolActions={toolActions}
+            tileRows={[viewActions, ...tileRows]}
             menuGroups={menuGroups}
             onClose={closeMenu}
           />

@@ -6,16 +6,14 @@ import { ActionTiles, type TileAction } from '../../components/sheets/ActionTile
 
 interface ViewerMenuProps {
   readonly message: string | null;
-  /** Paging, zoom and the slideshow. */
-  readonly viewActions: readonly TileAction[];
-  readonly toolActions: readonly TileAction[];
+  readonly tileRows: readonly (readonly TileAction[])[];
   readonly menuGroups: readonly (readonly SheetAction[])[];
   readonly onClose: () => void;
 }
 
 /** Tiles above grouped rows, so that a photo's menu fits a small phone. */
 export function ViewerMenu(props: ViewerMenuProps): ReactElement {
-  const { message, viewActions, toolActions, menuGroups, onClose } = props;
+  const { message, tileRows, menuGroups, onClose } = props;
   return (
     <View className="pt-1">
       {message !== null && (
@@ -23,8 +21,9 @@ export function ViewerMenu(props: ViewerMenuProps): ReactElement {
           {message}
         </Text>
       )}
-      <ActionTiles actions={viewActions} onClose={onClose} />
-      <ActionTiles actions={toolActions} onClose={onClose} />
+      {tileRows.map((actions, rowIndex) => (
+        <ActionTiles key={rowIndex} actions={actions} onClose={onClose} />
+      ))}
       {menuGroups
         .filter((actions) => actions.length > 0)
         .map((actions, groupIndex) => (

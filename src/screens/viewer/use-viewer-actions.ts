@@ -19,7 +19,7 @@ export interface ViewerActions {
   /** At most five. */
   readonly toolbarActions: readonly CapsuleAction[];
   /** Tiles in the menu. */
-  readonly toolActions: readonly CapsuleAction[];
+  readonly tileRows: readonly (readonly CapsuleAction[])[];
   /** Rows in the menu. */
   readonly menuGroups: readonly (readonly SheetAction[])[];
   /** Why actions are disabled. */
@@ -58,7 +58,7 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
     const deletePermanently = (): unknown => itemActions.deleteItemsPermanently(items);
     return {
       menuMessage,
-      toolActions: [],
+      tileRows: [],
       menuGroups: [],
       toolbarActions: [
         infoAction,
@@ -104,7 +104,7 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
     { icon: 'columns', label: t('tools.compare.title'), onPress: () => pickComparison(item) },
   );
 
-  const organizeActions: SheetAction[] = [
+  const organizeActions = [
     createWriteAction('book-open', t('viewer.menu.addToAlbum'), () =>
       itemActions.addToAlbum(items),
     ),
@@ -123,6 +123,6 @@ export function useViewerActions(item: Item, onShowInfo: () => void): ViewerActi
     ),
   ];
 
-  const menuGroups = [[createShowAction(items)], organizeActions, paperActions];
-  return { toolbarActions, toolActions, menuGroups, menuMessage };
+  const menuGroups = [[createShowAction(items)], paperActions];
+  return { toolbarActions, tileRows: [toolActions, organizeActions], menuGroups, menuMessage };
 }

@@ -17,6 +17,7 @@ export const viewer = {
     slideshow: 'Slideshow',
     // Takes a new photo with this one overlaid on the camera's picture.
     trace: 'Trace',
+    // These two are tiles: two lines of about 10 letters.
     addToAlbum: 'Add to album',
     changeDate: 'Change date',
     addToPapers: 'Add to Papers',
