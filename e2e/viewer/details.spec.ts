@@ -101,6 +101,9 @@ test('Rotate leaves the file unchanged, and every picture of it follows', async 
     width: expect.closeTo(412, 0),
     height: expect.closeTo((412 * 800) / 600, 0),
   });
+  await pressButtons(page, 'Export');
+  await expect(page.getByRole('dialog')).toContainText('is not part of the file');
+  await dismissSheet(page);
   await pressButtons(page, 'Close');
   await expectQuarterTurn(page, getTile(page, 'Flag.jpg'));
 

@@ -172,9 +172,12 @@ test('an import runs on unseen behind the guest view', async ({ page, device }) 
   );
   await device.updateDrive('driveA', { latencyMs: 1500 });
   await startImport(page, await Promise.all(files));
-  await expect(page.getByText(/Secret \d/)).toBeVisible({ timeout: 60_000 });
+  await pressButtons(page, 'Back');
+  await expect(page.getByText(/Secret \d/).filter({ visible: true })).toHaveCount(1, {
+    timeout: 60_000,
+  });
   await device.updateDrive('driveA', { latencyMs: 0, isStalled: true });
-  await pressButtons(page, 'Back', 'Trip');
+  await pressButtons(page, 'Trip');
   await openItem(page, 'Porto.jpg');
   await expect(page.getByText(/Secret \d/)).toBeVisible();
 

@@ -86,9 +86,14 @@ export function useExport(): ExportActions {
         icon: 'external-link',
         onPress: () => openExternally(firstItem),
       };
+      const hasRotatedItem = getStoredItems(items).some(({ rotation }) => rotation !== 0);
       showActions({
         title: t('items.export.title', { count: items.length }),
-        message: joinSentences([t('items.export.warning'), describeRefusedDirectories()]),
+        message: joinSentences([
+          t('items.export.warning'),
+          hasRotatedItem && t('items.export.unrotated'),
+          describeRefusedDirectories(),
+        ]),
         actions: [
           ...createShareActions(items),
           ...(items.length === 1 ? [openAction] : []),

@@ -94,6 +94,8 @@ export const items = {
     title_one: 'Export {{count}} item',
     title_other: 'Export {{count}} items',
     warning: 'Exported copies are not encrypted.',
+    // Shown if the user has turned one of the items with Rotate.
+    unrotated: 'A rotation made in Keepstick is not part of the file.',
     share: 'Send to another app',
     shareWithoutVideos: 'Send without live videos',
     shareLimit_one: 'Up to {{count}} item at a time',
