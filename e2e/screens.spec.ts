@@ -24,7 +24,7 @@ function getTextOffsets(locator: Locator, parts: string[]) {
 
 test('the sample vault opens on a full Gallery', async ({ page }) => {
   await openSampleVault(page);
-  await expect(getButton(page, /^On this day, \d+ items? from/)).toBeVisible();
+  await expect(getButton(page, /^On this day, \d+ items?,? from/)).toBeVisible();
   const photoTile = getTiles(page).and(getButton(page, /\.jpg/)).first();
   await expect(photoTile.locator('img')).toBeVisible();
   await captureScreen(page, 'gallery');
@@ -95,21 +95,18 @@ test('Unlock explains a vault that cannot be read', async ({ page, device }) => 
 test('a rendering error locks the vault and offers a restart', async ({ page, pageErrors }) => {
   await openSeededVault(page, { files: [await createPhoto('a.jpg', '2023-03-14T09:00:00')] });
   await pressButtons(page, 'Search');
-  const restoreFormat = await page.evaluateHandle(() => {
-    const { prototype } = Intl.NumberFormat;
-    const descriptor = Object.getOwnPropertyDescriptor(prototype, 'format')!;
-    Object.defineProperty(prototype, 'format', {
-      get() {
-        throw new Error('injected failure');
-      },
-    });
-    return () => void Object.defineProperty(prototype, 'format', descriptor);
+  const restoreNormalize = await page.evaluateHandle(() => {
+    const descriptor = Object.getOwnPropertyDescriptor(String.prototype, 'normalize')!;
+    String.prototype.normalize = () => {
+      throw new Error('injected failure');
+    };
+    return () => void Object.defineProperty(String.prototype, 'normalize', descriptor);
   });
-  // The result count is formatted during rendering.
-  await page.getByRole('searchbox').fill('2023');
+  // A query with an accent is normalized during rendering.
+  await page.getByRole('searchbox').fill('café');
   await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
   await expect(page.getByTestId('grid-tile')).toHaveCount(0);
-  await restoreFormat.evaluate((restore) => restore());
+  await restoreNormalize.evaluate((restore) => restore());
   await captureScreen(page, 'error-boundary');
 
   await pressButtons(page, 'Restart');

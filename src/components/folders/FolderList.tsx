@@ -7,11 +7,12 @@ import { useLoadState } from '../../hooks/vault/use-load-state';
 import { selectVisibleNodes, type FolderNode } from '../../lib/catalog/folder-tree';
 import { t } from '../../messages/translate';
 import type { Folder } from '../../lib/vault';
-import { Cover } from '../items/Cover';
+import { Cover, ROW_COVER_SIZE } from '../items/Cover';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Row';
 import { Separator } from '../layout/Section';
 import { useExpandedFolders } from './use-expanded-folders';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 
 const INDENT_WIDTH = 20;
 const MAX_INDENT_DEPTH = 4;
@@ -30,6 +31,8 @@ interface FolderListProps {
 /** The collapsible folder tree with covers and item counts. It fills its parent. */
 export function FolderList(props: FolderListProps): ReactElement {
   const { onSelect, onOpenMenu, excludedFolderId, isCard, header, contentStyle } = props;
+  // A smaller cover and indent leave the width to a large name.
+  const sizeFactor = useHasLargeText() ? 0.5 : 1;
   const tree = useFolderTree();
   const { totals, covers } = useFolderSummaries(tree);
   const hasCounts = useLoadState() === 'loaded';
@@ -82,8 +85,14 @@ export function FolderList(props: FolderListProps): ReactElement {
             hasCounts ? t('common.itemCount', { count: totals.get(folder.id) ?? 0 }) : undefined
           }
           leading={
-            <View style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
-              <Cover item={covers.get(folder.id)} icon="folder" />
+            <View
+              style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH * sizeFactor }}
+            >
+              <Cover
+                item={covers.get(folder.id)}
+                icon="folder"
+                size={ROW_COVER_SIZE * sizeFactor}
+              />
             </View>
           }
           hasChevron={false}

@@ -4,7 +4,7 @@ import type { Item } from '../../lib/vault';
 import { Icon, type IconName } from '../primitives/Icon';
 import { ItemThumbnail } from './ItemThumbnail';
 
-const ROW_COVER_SIZE = 48;
+export const ROW_COVER_SIZE = 48;
 const MAX_ICON_SIZE = 32;
 
 interface CoverProps {

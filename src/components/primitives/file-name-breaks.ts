@@ -4,6 +4,8 @@ const ZERO_WIDTH_SPACE = '\u200b';
 /** The extension of a word that may be wider than a line. */
 const EXTENSION = /(\S{6})(\.\d?[a-z][a-z\d]{1,4}\b)/gi;
 
+/** Such as the name of a folder. */
+const LONG_WORD = /\S{16,}/g;
 /** Up to the first place where a line can end. Scripts beyond Arabic mostly wrap without spaces. */
 const FIRST_WORD = /^[!-,.-\u06ff]*/;
 
@@ -15,7 +17,9 @@ const addUnderscoreBreaks = (text: string): string => text.replace(/_+/g, `$&${Z
  */
 export function addFileNameBreaks(text: string): string {
   const breakableText = text.replace(EXTENSION, `$1${ZERO_WIDTH_SPACE}$2`);
-  return breakableText === text ? text : addUnderscoreBreaks(breakableText);
+  return breakableText === text
+    ? text.replace(LONG_WORD, addUnderscoreBreaks)
+    : addUnderscoreBreaks(breakableText);
 }
 
 /**

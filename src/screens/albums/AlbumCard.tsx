@@ -7,6 +7,7 @@ import { joinPhrases } from '../../messages/list-messages';
 import type { Album } from '../../lib/vault';
 
 export const ALBUM_CARD_PADDING = 8;
+const MAX_FONT_SCALE = 1.5;
 
 interface AlbumCardProps {
   readonly album: Album;
@@ -24,10 +25,16 @@ export function AlbumCard({ album, width, onPress }: AlbumCardProps): ReactEleme
       style={{ width, padding: ALBUM_CARD_PADDING }}
     >
       <Cover item={cover} icon="book-open" size={width - 2 * ALBUM_CARD_PADDING} />
-      <Text isBold variant="secondary" numberOfLines={2} className="mt-2">
+      <Text
+        isBold
+        variant="secondary"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="mt-2"
+      >
         {album.name}
       </Text>
-      <Text variant="footnote" tone="secondary">
+      <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {countText}
       </Text>
     </Touchable>

@@ -54,6 +54,7 @@ test.each([
   ['an enhanced copy of a purged twin', { derivation: 'enhance', derivedFromId: 'absent' }],
   ['an enhanced copy that Export numbered', { name: 'IMG_1 (enhanced) (2).jpg' }],
   ["another gallery's edit", { name: 'IMG_1-edited.jpg' }],
+  ["a German gallery's edit", { name: 'IMG_1-bearbeitet.jpg' }],
   ['an enhanced copy that was exported and imported', { name: 'IMG_1 (enhanced).jpg' }],
 ])('%s ranks after its original, although it is larger', async (_, fields) => {
   const deletedAt = '2026-01-01T00:00:00Z';
