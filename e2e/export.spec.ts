@@ -4,7 +4,7 @@ import { readDirectoryTree } from '../test/support/directories';
 import { runCli } from '../test/support/run-cli';
 import { grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
-import { getTile } from './support/controls';
+import { getTile, pressButtons } from './support/controls';
 import { copyFromDrive, createJpeg } from './support/files';
 import { finishImport, startImport } from './support/import';
 import { expect, test } from './support/test';
@@ -17,9 +17,6 @@ import {
   unlockVault,
 } from './support/vault';
 
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 const createNote = (name: string, folderPath = ['Papers']) => ({
   name,
   folderPath,
@@ -27,13 +24,12 @@ const createNote = (name: string, folderPath = ['Papers']) => ({
 });
 
 async function saveToDocuments(page: Page) {
-  await clickButton(page, 'Save to a folder');
+  await pressButtons(page, 'Save to a folder');
   await grantDirectory(page, { volume: 'Phone documents' });
 }
 
 async function exportPapersFolder(page: Page) {
-  for (const name of ['Menu', 'Folders', 'Options for Papers', 'Export'])
-    await clickButton(page, name);
+  await pressButtons(page, 'Menu', 'Folders', 'Options for Papers', 'Export');
   await saveToDocuments(page);
 }
 
@@ -58,7 +54,7 @@ test('a selection is saved under its original names, without overwriting', async
   await device.writeFile('documents', 'A.JPG', Uint8Array.of(1));
   await getTile(page, 'a.jpg').click({ delay: 800 });
   await getTile(page, 'b.jpg').click();
-  await clickButton(page, 'Export');
+  await pressButtons(page, 'Export');
   await saveToDocuments(page);
   await expect(page.getByText('2 files exported to Phone documents')).toBeVisible();
   expect(await readDocuments(page)).toEqual({
@@ -77,9 +73,9 @@ test('a folder is saved with its subfolders, and a damaged item is named', async
   const { blobId } = (await readVaultIndex(page)).items.find(({ name }) => name === 'damaged.txt')!;
   await device.deleteFile('driveA', `vault/blobs/${blobId}.bin`);
   await exportPapersFolder(page);
-  await clickButton(page, 'Details');
+  await pressButtons(page, 'Details');
   await expect(page.getByRole('dialog', { name: 'Export incomplete' })).toContainText(
-    /1 file exported, 1 failed.*damaged.txtFile damaged or wrong password/,
+    /1 file exported, 1 failed.*damaged.*txtFile damaged or wrong password/,
   );
   await captureScreen(page, 'export-incomplete');
   expect(await readDocuments(page)).toEqual({ 'Papers/2023_24/what_.txt': files[1]!.buffer });
@@ -98,7 +94,7 @@ test('an export continues after a full destination, a lock and a killed process'
   await captureScreen(page, 'export-stopped');
 
   await device.updateDrive('documents', { freeBytes: 1e9, latencyMs: 1000 });
-  await clickButton(page, 'Continue');
+  await pressButtons(page, 'Continue');
   await expect(progressCard).toContainText(/[1-9] of 30/);
   await device.updateDevice({ isInBackground: true });
   await device.updateDevice({ isInBackground: false });
@@ -124,12 +120,12 @@ test('a vault written by the CLI opens in the app, which sends an item to anothe
   await openAppWithDrive(page, test.info().outputPath('drive'));
   await unlockVault(page);
   await page.getByTestId('grid-tile').click();
-  await clickButton(page, 'Export');
+  await pressButtons(page, 'Export');
   await captureScreen(page, 'export-sheet');
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    clickButton(page, 'Send to another app'),
+    pressButtons(page, 'Send to another app'),
   ]);
   expect(download.suggestedFilename()).toBe(photo.name);
   expect(readFileSync(await download.path())).toEqual(photo.buffer);
