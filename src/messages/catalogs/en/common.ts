@@ -33,8 +33,6 @@ export const common = {
   quotedName: '“{{name}}”',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
-  fileCount_one: '{{count}} file',
-  fileCount_other: '{{count}} files',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   pageCount_one: '{{count}} page',
