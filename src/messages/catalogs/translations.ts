@@ -2,6 +2,7 @@ import { LANGUAGES, type Language } from '../../lib/language';
 
 export const CATALOG_LOADERS: Partial<Record<Language, () => Promise<{ default: object }>>> = {
   de: () => import('./de.json'),
+  ja: () => import('./ja.json'),
 };
 
 /** The languages that the app offers. */
