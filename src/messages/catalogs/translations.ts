@@ -3,6 +3,7 @@ import { LANGUAGES, type Language } from '../../lib/language';
 export const CATALOG_LOADERS: Partial<Record<Language, () => Promise<{ default: object }>>> = {
   de: () => import('./de.json'),
   ja: () => import('./ja.json'),
+  fr: () => import('./fr.json'),
 };
 
 /** The languages that the app offers. */
