@@ -4,6 +4,7 @@ export const CATALOG_LOADERS: Partial<Record<Language, () => Promise<{ default: 
   de: () => import('./de.json'),
   ja: () => import('./ja.json'),
   fr: () => import('./fr.json'),
+  es: () => import('./es.json'),
 };
 
 /** The languages that the app offers. */
