@@ -9,7 +9,6 @@ import { useWaitingFiles } from '../../hooks/app/use-waiting-files';
 import { useBackButton } from '../../hooks/navigation/use-back-button';
 import { GuestViewContext } from '../../hooks/session/use-guest-view';
 import { useSession } from '../../hooks/session/use-session';
-import { formatDateTime } from '../../messages/format';
 import { t } from '../../messages/translate';
 import type { Item } from '../../lib/vault';
 import { useViewerPosition } from '../viewer/use-viewer-position';
@@ -60,12 +59,11 @@ function GuestViewer({ items }: GuestScreenProps): ReactElement | null {
   useEffect(() => waitingFiles.subscribe(() => session.lockVault()), [waitingFiles, session]);
 
   if (!position) return null;
-  const { caption, timelineMs } = position.item;
+  const { caption } = position.item;
   return (
     <ViewerFrame
       position={position}
       paging={paging}
-      subtitle={formatDateTime(timelineMs)}
       status={<GuestStatus itemIndex={position.index} itemCount={items.length} />}
       onClose={lockVault}
       onOpenCaption={() =>

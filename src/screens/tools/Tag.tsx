@@ -10,7 +10,12 @@ interface TagProps {
 export function Tag({ label, isAccented }: TagProps): ReactElement {
   return (
     <View className={`rounded-full px-2 py-0.5 ${isAccented ? 'bg-accent-surface' : 'bg-fill'}`}>
-      <Text variant="caption" isBold tone={isAccented ? 'accent' : 'primary'}>
+      <Text
+        variant="caption"
+        isBold
+        maxFontSizeMultiplier={1.4}
+        tone={isAccented ? 'accent' : 'primary'}
+      >
         {label}
       </Text>
     </View>

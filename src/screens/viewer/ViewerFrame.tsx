@@ -7,12 +7,14 @@ import { Touchable } from '../../components/primitives/Touchable';
 import type { TileAction } from '../../components/sheets/ActionTiles';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useStore } from '../../hooks/app/use-store';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 import { useIsScreenActive } from '../../hooks/navigation/use-is-screen-active';
 import { useIsGuestView } from '../../hooks/session/use-guest-view';
 import { getDocumentFormat } from '../../lib/documents/document-format';
 import type { Item } from '../../lib/vault';
 import { isSlide } from '../../lib/viewer/slideshow';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
+import { formatDate, formatDateTime } from '../../messages/format';
 import { t } from '../../messages/translate';
 import { createStore } from '../../services/store';
 import { CaptionLine } from './CaptionLine';
@@ -77,7 +79,8 @@ function bindActiveItem(
 interface ViewerFrameProps extends Partial<ViewerActions> {
   readonly position: ViewerPosition;
   readonly paging: ViewerPaging;
-  readonly subtitle: string;
+  /** Replaces the item's date. */
+  readonly subtitle?: string;
   /** Applies to the item that is opened first. */
   readonly target?: PageTarget;
   /** The last line of the footer. */
@@ -97,6 +100,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
   const { isSlideshow } = paging;
   const isGuest = useIsGuestView();
   const { width, height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const isCompact = height < COMPACT_HEIGHT && width >= MIN_HEADER_TOOLBAR_WIDTH;
   const [pageControlsStore] = useState(() => createStore<ReactNode>(null));
   const [pageActionsStore] = useState(() => createStore<readonly PageAction[]>([]));
@@ -128,7 +132,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
       {item.caption !== null && isSlide(item) && (
         <CaptionLine
           caption={item.caption}
-          lineCount={isCompact ? 1 : 2}
+          lineCount={isCompact || hasLargeText ? 1 : 2}
           onPress={props.onOpenCaption}
         />
       )}
@@ -143,7 +147,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
       <PageActionsContext value={pageActionsStore}>
         <MediaScreen
           title={item.name}
-          subtitle={props.subtitle}
+          subtitle={props.subtitle ?? (hasLargeText ? formatDate : formatDateTime)(item.timelineMs)}
           onClose={onClose}
           onOpenMenu={hasMenu ? () => setMenuItemId(item.id) : undefined}
           actions={hasToolbar && isCompact && <HeaderToolbar actions={toolbarActions} />}

@@ -11,7 +11,6 @@ import {
 import { useItems } from '../../hooks/vault/use-items';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { getRemainingDayCount } from '../../lib/catalog/retention';
-import { formatDateTime } from '../../messages/format';
 import { t } from '../../messages/translate';
 import type { Item, VaultProperties } from '../../lib/vault';
 import type { ViewerPosition } from '../../lib/viewer/viewer-position';
@@ -21,12 +20,10 @@ import { useViewerActions } from './use-viewer-actions';
 import { useViewerPosition, type ViewerPaging } from './use-viewer-position';
 import { ViewerFrame } from './ViewerFrame';
 
-function getSubtitle(item: Item, properties: VaultProperties): string {
-  return item.deletedAt === null
-    ? formatDateTime(item.timelineMs)
-    : t('viewer.deletedSubtitle', {
-        count: getRemainingDayCount(item.deletedAt, properties, new Date()),
-      });
+function describeDeletion({ deletedAt }: Item, properties: VaultProperties): string | undefined {
+  if (deletedAt === null) return undefined;
+  const count = getRemainingDayCount(deletedAt, properties, new Date());
+  return t('viewer.deletedSubtitle', { count });
 }
 
 interface ViewerProps {
@@ -60,7 +57,7 @@ function Viewer({ position, paging, target }: ViewerProps): ReactElement {
         position={position}
         paging={paging}
         target={target}
-        subtitle={getSubtitle(item, properties)}
+        subtitle={describeDeletion(item, properties)}
         onClose={() => navigation.goBack()}
         onOpenCaption={openInfo}
         onExport={(pageItem) => exportItems([pageItem])}

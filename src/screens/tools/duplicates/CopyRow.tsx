@@ -54,7 +54,7 @@ export function CopyRow({ item, isKept, isBest, onOpen, onSelect }: CopyRowProps
           <Text variant="secondary" isBold numberOfLines={2}>
             {item.name}
           </Text>
-          <Text variant="footnote" tone="secondary" numberOfLines={2}>
+          <Text variant="footnote" tone="secondary" numberOfLines={4}>
             {origin.filter(Boolean).join(' · ')}
           </Text>
           <Text variant="caption" tone="secondary" isMono>

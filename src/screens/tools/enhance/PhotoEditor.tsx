@@ -18,6 +18,7 @@ import { t } from '../../../messages/translate';
 import { formatResolution } from '../item-labels';
 import { AdjustControls, CropControls, type EnhanceSettings } from './EnhanceControls';
 import { EnhancePreview } from './EnhancePreview';
+import { ModeSwitch } from './ModeSwitch';
 import type { PreviewSource } from './use-preview-source';
 import { useSaveCopy } from './use-save-copy';
 
@@ -96,18 +97,7 @@ export function PhotoEditor({ item, source }: PhotoEditorProps): ReactElement {
         </ScrollView>
       </FloatingSurface>
       <View className="flex-row flex-wrap items-center gap-x-2 px-1">
-        <Chip
-          icon="sliders"
-          label={t('enhance.editor.adjust')}
-          isSelected={!isCropping}
-          onPress={() => setIsCropping(false)}
-        />
-        <Chip
-          icon="crop"
-          label={t('enhance.editor.crop')}
-          isSelected={isCropping}
-          onPress={() => setIsCropping(true)}
-        />
+        <ModeSwitch isCropping={isCropping} onChange={setIsCropping} />
         <Button
           label={t('enhance.editor.saveAsCopy')}
           isDisabled={!canSave}

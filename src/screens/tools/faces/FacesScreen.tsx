@@ -78,17 +78,17 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
           {t('people.faces.boxHint')}
         </Text>
         <BoxButtons box={draft.box} onChange={setDraftBox} />
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
             label={t('common.cancel')}
-            className="flex-1"
+            className="grow"
             onPress={discardDraft}
           />
           <Button
             label={t('people.faces.addBox')}
             isBusy={saving.isRunning}
-            className="flex-1"
+            className="grow"
             onPress={() => saving.runAction(() => saveDraft(draft))}
           />
         </View>
