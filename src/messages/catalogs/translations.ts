@@ -5,6 +5,7 @@ export const CATALOG_LOADERS: Partial<Record<Language, () => Promise<{ default: 
   ja: () => import('./ja.json'),
   fr: () => import('./fr.json'),
   es: () => import('./es.json'),
+  'pt-BR': () => import('./pt-BR.json'),
 };
 
 /** The languages that the app offers. */
