@@ -4,6 +4,7 @@ import { FloatingSurface } from '../layout/FloatingSurface';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 
 export interface CapsuleAction {
   readonly icon: IconName;
@@ -23,15 +24,15 @@ const RADIUS = 31;
 /** Three labels of 11 letters then fit a small phone. */
 const MAX_FONT_SCALE = 1.4;
 
-function CapsuleButton(action: CapsuleAction): ReactElement {
-  const { icon, label, onPress, isDisabled, isDestructive, isActive } = action;
+function CapsuleButton(props: CapsuleAction & { readonly isDense: boolean }): ReactElement {
+  const { icon, label, onPress, isDisabled, isDestructive, isActive, isDense } = props;
   const tone = isDestructive ? 'danger' : isActive ? 'accent' : 'primary';
   return (
     <Touchable
       aria-label={label}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      className="min-h-[60px] min-w-14 shrink items-center justify-center gap-1 px-1.5 py-2"
+      className={`min-h-[60px] shrink items-center justify-center gap-1 py-2 ${isDense ? 'min-w-[54px] px-1' : 'min-w-14 px-1.5'}`}
     >
       <Icon name={icon} tone={tone} />
       <Text
@@ -48,7 +49,11 @@ function CapsuleButton(action: CapsuleAction): ReactElement {
 
 /** Icon-over-label actions for a `BottomBar`. They take two rows if their labels need them. */
 export function ActionCapsule({ actions }: ActionCapsuleProps): ReactElement {
-  const buttons = actions.map((action, index) => <CapsuleButton key={index} {...action} />);
+  // Five German labels then fit one row on a small phone.
+  const isDense = !useHasLargeText() && actions.length > 4;
+  const buttons = actions.map((action, index) => (
+    <CapsuleButton key={index} {...action} isDense={isDense} />
+  ));
   const splitIndex = Math.ceil(actions.length / 2);
   return (
     <FloatingSurface
@@ -56,10 +61,8 @@ export function ActionCapsule({ actions }: ActionCapsuleProps): ReactElement {
       className="max-w-full flex-row flex-wrap justify-center self-center px-2"
       style={{ borderRadius: RADIUS }}
     >
-      <View className="max-w-full grow flex-row justify-evenly">
-        {buttons.slice(0, splitIndex)}
-      </View>
-      <View className="max-w-full grow flex-row justify-evenly">{buttons.slice(splitIndex)}</View>
+      <View className="max-w-full flex-row">{buttons.slice(0, splitIndex)}</View>
+      <View className="max-w-full flex-row">{buttons.slice(splitIndex)}</View>
     </FloatingSurface>
   );
 }

@@ -5,7 +5,7 @@ test.each([
   ['IMG_20230314_101500.HEIC', 'IMG_|20230314_|101500|.HEIC'],
   ['“Aufzeichnung.3gp” could not be read.', '“Aufzeichnung|.3gp” could not be read.'],
   ['Survey_of_the_house', 'Survey_|of_|the_|house'],
-  ['a.jpg', 'a.jpg'],
+  ['Home insurance.pdf', 'Home insurance.pdf'],
   ['14.03.2023, 1234567.5 MB. Unlock_again', '14.03.2023, 1234567.5 MB. Unlock_again'],
 ])('%s can break as %s', (text, expectedText) => {
   expect(addFileNameBreaks(text).replaceAll('\u200b', '|')).toBe(expectedText);

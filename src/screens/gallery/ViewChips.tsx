@@ -29,8 +29,9 @@ export function ViewChips({ view, hasItems, onSelect }: ViewChipsProps): ReactEl
   const { path, choices } = useMemo(() => getFolderLevel(tree, folderId), [folderId, tree]);
   if (tree.length === 0 && !hasItems && view.type === 'all') return null;
 
-  function renderChip({ id, name }: Folder): ReactElement {
-    const isSelected = id === folderId;
+  function renderChip(chipView: GalleryView, label: string): ReactElement {
+    const id = chipView.type === 'folder' ? chipView.folderId : chipView.type;
+    const isSelected = id === (folderId ?? view.type);
     return (
       <View
         // A new key makes `onLayout` run for a folder that was chosen on another screen.
@@ -41,14 +42,17 @@ export function ViewChips({ view, hasItems, onSelect }: ViewChipsProps): ReactEl
         }}
       >
         <Chip
-          icon="folder"
-          label={name}
+          icon={chipView.type === 'folder' ? 'folder' : undefined}
+          label={label}
           isSelected={isSelected}
-          onPress={() => onSelect({ type: 'folder', folderId: id })}
+          onPress={() => onSelect(chipView)}
         />
       </View>
     );
   }
+
+  const renderFolderChip = ({ id, name }: Folder): ReactElement =>
+    renderChip({ type: 'folder', folderId: id }, name);
 
   return (
     <ScrollView
@@ -57,21 +61,16 @@ export function ViewChips({ view, hasItems, onSelect }: ViewChipsProps): ReactEl
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="items-center gap-2 px-4"
     >
-      {FIXED_VIEW_TYPES.map((type) => (
-        <Chip
-          key={type}
-          label={t(`gallery.views.${type}`)}
-          isSelected={view.type === type}
-          onPress={() => onSelect({ type })}
-        />
-      ))}
+      {FIXED_VIEW_TYPES.map((type) => renderChip({ type }, t(`gallery.views.${type}`)))}
       {path.flatMap((folder) => [
-        renderChip(folder),
+        renderFolderChip(folder),
         <View key={folder.id} className="-mx-1">
           <Icon name="chevron-right" size={14} tone="secondary" />
         </View>,
       ])}
-      {choices.filter(({ id }, index) => index < MAX_CHIP_COUNT || id === folderId).map(renderChip)}
+      {choices
+        .filter(({ id }, index) => index < MAX_CHIP_COUNT || id === folderId)
+        .map(renderFolderChip)}
       {choices.length > MAX_CHIP_COUNT && (
         <Chip
           label={t('gallery.header.moreFolders')}
