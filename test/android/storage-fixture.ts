@@ -27,4 +27,3 @@ export const getOutcome = (operation: Promise<unknown>) =>
     () => 'resolved',
     (error) => `${error.name} ${error.code}`,
   );
-

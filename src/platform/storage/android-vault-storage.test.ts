@@ -2,7 +2,16 @@ import { setImmediate } from 'node:timers/promises';
 import { createNativeError } from '../../../test/android/fake-file-system';
 import { createStorageFixture, getOutcome } from '../../../test/android/storage-fixture';
 import { vaultStorageContract } from '../../../test/contracts/port-contracts';
-import { SMALL_LIMITS, TEST_KDF_LIMITS, TEST_PASSWORD, addTestItems, createTestBytes, createTestVault, reopenTestVault, testSodium } from '../../../test/support/create-test-vault';
+import {
+  SMALL_LIMITS,
+  TEST_KDF_LIMITS,
+  TEST_PASSWORD,
+  addTestItems,
+  createTestBytes,
+  createTestVault,
+  reopenTestVault,
+  testSodium,
+} from '../../../test/support/create-test-vault';
 import { createVault } from '../../lib/vault/runtime/create-vault';
 import { locateVault } from '../../lib/vault/runtime/locate-vault';
 

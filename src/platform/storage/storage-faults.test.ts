@@ -58,4 +58,3 @@ describe.each(['drive', 'otherProvider'] as const)('faults on %s', (name) => {
     expect(fileSystem.listFilePaths()).toEqual(['blobs/a.bin']);
   });
 });
-
