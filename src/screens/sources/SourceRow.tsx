@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Row } from '../../components/layout/Row';
 import type { SheetAction } from '../../components/sheets/ActionList';
 import { useSheets } from '../../components/sheets/use-sheets';
 import { useStore } from '../../hooks/app/use-store';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 import { useSession } from '../../hooks/session/use-session';
 import { useIsWritable } from '../../hooks/vault/use-is-writable';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
@@ -66,14 +68,19 @@ export function SourceRow({ source, status }: SourceRowProps): ReactElement {
   const importButton = isWritable && status && status.newCount > 0 && (
     <Button variant="plain" label={t('common.import')} onPress={() => importFiles('new')} />
   );
+  const isStacked = useHasLargeText() && Boolean(importButton);
+  const trailing = status ? importButton : <Spinner />;
   return (
-    <Row
-      icon={hasFailed ? 'alert-circle' : 'folder'}
-      iconTone={hasFailed ? 'danger' : 'secondary'}
-      label={isolateName(source.name)}
-      description={status ? describeSourceStatus(status) : waitingText}
-      trailing={status ? importButton : <Spinner />}
-      onPress={isWritable ? showMenu : undefined}
-    />
+    <View>
+      <Row
+        icon={hasFailed ? 'alert-circle' : 'folder'}
+        iconTone={hasFailed ? 'danger' : 'secondary'}
+        label={isolateName(source.name)}
+        description={status ? describeSourceStatus(status) : waitingText}
+        trailing={!isStacked && trailing}
+        onPress={isWritable ? showMenu : undefined}
+      />
+      {isStacked && <View className="items-end px-2 pb-1">{importButton}</View>}
+    </View>
   );
 }

@@ -5,6 +5,7 @@ import { Separator } from '../../components/layout/Section';
 import { Icon, type IconName } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import type { Tone } from '../../components/primitives/tone';
+import { useHasLargeText } from '../../hooks/layout/use-has-large-text';
 import { formatBytes } from '../../messages/format';
 import type { ImportEntry } from '../../services/import/import-entry';
 import { FileThumbnail } from './FileThumbnail';
@@ -21,17 +22,21 @@ interface FileRowProps {
 
 export function FileRow({ entry, description, icon, tone }: FileRowProps): ReactElement {
   const { source, itemId, storedBytes = source.sizeBytes } = entry;
+  const hasLargeText = useHasLargeText();
+  const descriptionText = (
+    <Text variant="footnote" tone={tone === 'danger' ? 'danger' : 'secondary'}>
+      {description}
+    </Text>
+  );
   return (
     <View accessible testID="import-row">
       <View className="flex-row items-center gap-3 px-4.5 py-2">
         <FileThumbnail uri={source.uri} itemId={itemId} size={THUMBNAIL_SIZE} />
         <View className="flex-1">
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={hasLargeText ? 3 : 2}>
             {source.name}
           </Text>
-          <Text variant="footnote" tone={tone === 'danger' ? 'danger' : 'secondary'}>
-            {description}
-          </Text>
+          {!hasLargeText && descriptionText}
         </View>
         <View className="items-end gap-1">
           {icon ? <Icon name={icon} size={18} tone={tone} /> : <Spinner />}
@@ -42,6 +47,7 @@ export function FileRow({ entry, description, icon, tone }: FileRowProps): React
           )}
         </View>
       </View>
+      {hasLargeText && <View className="px-4.5 pb-2">{descriptionText}</View>}
       <Separator />
     </View>
   );
