@@ -225,3 +225,16 @@ test('a destination that was picked while the vault locked is used after unlock'
   await submitPrompt(page, 'Start backup');
   await expect(getText(page, 'Verification passed')).toBeVisible();
 });
+
+test('a change after the last backup is announced, also after a lock', async ({ page, device }) => {
+  await openAndBackUp(page, device, 'A file');
+  await pressButtons(page, 'Back', 'Beach.jpg', 'Favourite', 'Back');
+  const reminder = getButton(page, 'Back up now, Your latest changes have no backup');
+  await expect(reminder).toBeVisible();
+  await pressButtons(page, 'Lock vault');
+  await unlockVault(page);
+  await reminder.click();
+  await pressButtons(page, 'Back up now');
+  await submitPrompt(page, 'Start backup');
+  await expect(getText(page, 'Every item is backed up')).toBeVisible();
+});

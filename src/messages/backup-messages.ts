@@ -128,6 +128,13 @@ export function describeBackupResult(
   return { title: describeFailureTitle(summary), message, notes };
 }
 
+/** An `itemCount` of 0 means that only edits lack a backup. */
+export function describeMissingBackup(itemCount: number): string {
+  return itemCount > 0
+    ? t('backup.status.unprotected', { count: itemCount })
+    : t('backup.status.unprotectedEdits');
+}
+
 /** The date is that of the backup, since verifying an old one adds no later edit to it. */
 export function describeProtection(
   index: VaultIndex,
@@ -188,5 +195,5 @@ export function describeDestinationState(
     pendingCheck && t('backup.destinations.pendingCheck', { count: pendingCheck.itemCount }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }

@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { useLoadState } from '../../hooks/vault/use-load-state';
 import { useViewOnlyMessage } from '../../hooks/vault/use-view-only-message';
+import { describeMissingBackup } from '../../messages/backup-messages';
 import { joinSentences } from '../../messages/list-messages';
 import { t } from '../../messages/translate';
 import { getOtherCopiesStore } from '../../services/backup/backup-copies';
@@ -14,6 +15,7 @@ import { backupOperation } from '../../services/backup/backup-operation';
 import { isReminderDismissed } from '../../services/backup/backup-preferences';
 import { addReminderDismissal } from '../../services/session/device-settings';
 import { useStatusNotice, type StatusNotice } from '../status-notice';
+import { useHasUnprotectedEdits } from './use-has-unprotected-edits';
 import { useIsBackup } from './use-is-backup';
 
 function RestoreNotice(): null {
@@ -40,22 +42,24 @@ function ReminderNotice(): null {
   const { vaultId } = session.vault;
   const isDismissed = isReminderDismissed(useStore(settings), vaultId);
   const unprotectedCount = useStore(getUnprotectedCountStore(session)) ?? 0;
+  const hasEdits = useHasUnprotectedEdits();
   const isRunning = useOperations(backupOperation).some(({ status }) => status === 'running');
   const notice: StatusNotice = {
     urgency: 'backup',
     icon: 'archive',
     // Shown before the count is final, so that the grid does not move when loading ends.
     message:
-      useLoadState() === 'loading'
+      useLoadState() === 'loading' && unprotectedCount > 0
         ? t('backup.status.someUnprotected')
-        : t('backup.status.unprotected', { count: unprotectedCount }),
+        : describeMissingBackup(unprotectedCount),
     action: { label: t('backup.actions.backUpNow'), onPress: () => navigation.navigate('Backup') },
     dismissal: {
       label: t('backup.status.dismissReminder'),
       onPress: () => void settings.updateOptimistically(addReminderDismissal(vaultId, Date.now())),
     },
   };
-  useStatusNotice(isDismissed || isRunning || unprotectedCount === 0 ? null : notice);
+  const isDue = unprotectedCount > 0 || hasEdits;
+  useStatusNotice(isDue && !isDismissed && !isRunning ? notice : null);
   return null;
 }
 

@@ -8,6 +8,7 @@ import { useSession } from '../../hooks/session/use-session';
 import { useSessionController } from '../../hooks/session/use-session-controller';
 import { backupOperation } from '../../services/backup/backup-operation';
 import type { BackupSource } from '../../services/backup/backup-sources';
+import { watchEdits } from '../../services/backup/unprotected-edits';
 import { pauseBackfillDuringMove } from '../../services/backup/vault-move';
 import { getSessionUi } from './flow-host';
 
@@ -32,6 +33,7 @@ export function BackupTasks(): null {
   const { showError, showToast } = useToast();
   const outcome = useOperations(backupOperation).at(-1)?.outcome;
   useBackupFileWatch();
+  useEffect(() => watchEdits(session), [session]);
   useEffect(() => pauseBackfillDuringMove(session), [session]);
 
   useEffect(

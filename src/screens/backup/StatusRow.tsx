@@ -6,17 +6,23 @@ import { useSession } from '../../hooks/session/use-session';
 import { useStore } from '../../hooks/app/use-store';
 import { useVaultIndex } from '../../hooks/vault/use-vault-index';
 import { findOwnRecord, countItems } from '../../lib/vault';
-import { describeBackupRecord, describeProtection } from '../../messages/backup-messages';
+import {
+  describeBackupRecord,
+  describeProtection,
+  describeMissingBackup,
+} from '../../messages/backup-messages';
 import { t } from '../../messages/translate';
 import {
   findUnprotectedItems,
   getUnprotectedCountStore,
   listSecondCopies,
 } from '../../services/backup/backup-coverage';
+import { useHasUnprotectedEdits } from './use-has-unprotected-edits';
 
 export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactElement {
   const session = useSession();
   const unprotectedCount = useStore(getUnprotectedCountStore(session));
+  const hasEdits = useHasUnprotectedEdits();
   const loadState = useLoadState();
   const index = useVaultIndex((currentIndex) => currentIndex);
 
@@ -40,12 +46,12 @@ export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactEl
     return <Row icon="eye" label={t('backup.status.viewingBackup')} description={description} />;
   }
   const description = describeProtection(index, listSecondCopies(session));
-  if (unprotectedCount > 0) {
+  if (unprotectedCount > 0 || hasEdits) {
     return (
       <Row
         icon="alert-circle"
         iconTone="accent"
-        label={t('backup.status.unprotected', { count: unprotectedCount })}
+        label={describeMissingBackup(unprotectedCount)}
         description={description}
       />
     );
@@ -57,12 +63,5 @@ export function StatusRow({ isBackup }: { readonly isBackup: boolean }): ReactEl
     deletedItems.length > 0
       ? t('backup.status.completeExceptDeleted', { count: countItems(deletedItems) })
       : t('backup.status.complete');
-  return (
-    <Row
-      icon="shield"
-      iconTone="success"
-      label={label}
-      description={[description, t('backup.status.laterEditsHint')].join('\n')}
-    />
-  );
+  return <Row icon="shield" iconTone="success" label={label} description={description} />;
 }

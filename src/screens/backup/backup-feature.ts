@@ -1,5 +1,6 @@
 import { describeBackupResult, describeBackupStop } from '../../messages/backup-messages';
 import { backupOperation, isBackupSuccess } from '../../services/backup/backup-operation';
+import { latestEditOutcome } from '../../services/backup/unprotected-edits';
 import type { Feature } from '../feature';
 import { defineOperationView } from '../operation-view';
 import { BackupNotices } from './BackupNotices';
@@ -21,5 +22,6 @@ export const backupFeature: Feature = {
         return { tone: outcome.summary.hasPassed ? 'notice' : 'failure', title, message };
       },
     }),
+    defineOperationView(latestEditOutcome, { describeOutcome: () => null }),
   ],
 };

@@ -26,9 +26,10 @@ export const backup = {
     unprotected_one: '{{count}} item has no verified backup',
     unprotected_other: '{{count}} items have no verified backup',
     someUnprotected: 'Some items have no verified backup',
+    // Changes to albums, captions, names and the like.
+    unprotectedEdits: 'Your latest changes have no backup',
     dismissReminder: 'Dismiss backup reminder',
     lastVerified: 'Last verified backup: {{date}}',
-    laterEditsHint: 'Later changes to albums, captions or names need a new backup.',
     failedHint: 'A backup failed its verification. Back up again.',
     sameDeviceHint: 'A backup on the same device as the vault does not count as a second copy.',
     uncountedHint: 'An earlier backup counts again once you verify or update it.',

@@ -48,7 +48,7 @@ export const check = {
       'Enter the password of the backup. It becomes the password of this vault. Items added since the backup are kept.',
     rebuildTitle: 'Rebuild the list of items?',
     rebuildMessage:
-      'Without a backup, your items come back, but albums, people, sources, and the favourites, captions, names and folders that you changed after import are lost.',
+      'Without a backup, your items come back as they were imported. Albums, people, sources and all later changes are lost.',
     rebuildWithoutBackup: 'Rebuild without a backup',
     onlyInBackupTitle_one: '{{count}} item is only in the backup',
     onlyInBackupTitle_other: '{{count}} items are only in the backup',
@@ -74,7 +74,7 @@ export const check = {
     rebuilt_other:
       'Rebuilt the list with {{count}} items, under the names, folders and dates they had at import.',
     rebuildLosses:
-      'Later changes, such as favourites and captions, and albums, people, sources and the backup history could not be recovered. Items from Recently deleted are back in the gallery.',
+      'Albums, people, sources, later changes and the backup history could not be recovered. Items from Recently deleted are back in the gallery.',
     restoredFile: 'Restored the vault file "{{path}}".',
     recovered: 'Items recovered: {{total}}.',
     found: 'Items found and repaired: {{total}}.',
