@@ -228,7 +228,7 @@ test('a destination that was picked while the vault locked is used after unlock'
 
 test('a change after the last backup is announced, also after a lock', async ({ page, device }) => {
   await openAndBackUp(page, device, 'A file');
-  await pressButtons(page, 'Back', 'Beach.jpg', 'Favourite', 'Back');
+  await pressButtons(page, 'Back', 'Beach.jpg', 'Favourite', 'Close');
   const reminder = getButton(page, 'Back up now, Your latest changes have no backup');
   await expect(reminder).toBeVisible();
   await pressButtons(page, 'Lock vault');

@@ -30,7 +30,8 @@ export function describeSwapProposal({ job, estimate }: SwapProposal): SwapText 
   }
   const { copiedBytes, removedItemCount } = estimate;
   const message = joinSentences([
-    t('swap.proposal.size', { size: formatBytes(copiedBytes), count: job.totalVisitCount }),
+    copiedBytes > 0 &&
+      t('swap.proposal.size', { size: formatBytes(copiedBytes), count: job.totalVisitCount }),
     removedItemCount > 0 && t('swap.proposal.removal', { count: removedItemCount }),
   ]);
   return { title: t('swap.proposal.title', { count }), message };
