@@ -193,7 +193,7 @@ test('a full or removed destination fails the backup, and a lock only pauses it'
   await captureScreen(page, 'backup-destination-removed');
 
   await device.updateDrive('driveB', { isPlugged: true, bytesUntilUnplug: null });
-  await getButton(page, /USB drive B.*, Update, Not verified/).waitFor();
+  await getButton(page, /^USB drive B, Update, Not verified, so it does not count$/).waitFor();
   await getButton(page, 'Back up now').click();
   await getButton(page, 'Start backup').waitFor();
   await device.updateDrive('driveB', { latencyMs: 300 });
