@@ -1,8 +1,8 @@
-import type { Language } from '../lib/language';
+import { LANGUAGES, type Language } from '../lib/language';
 import type { SystemLocale } from '../ports/system-locale';
 import { ENGLISH_LOCALE, type Locale } from './active-locale';
 import { LANGUAGE_DEFINITIONS, REGIONAL_DATE_PATTERNS } from './catalogs/language-definitions';
-import { CATALOG_LOADERS, TRANSLATED_LANGUAGES } from './catalogs/translations';
+import { CATALOG_LOADERS } from './catalogs/translations';
 
 type LocaleChoice = Pick<Locale, 'language' | 'languageTag' | 'firstWeekday' | 'uses24HourClock'>;
 
@@ -13,7 +13,7 @@ const getLanguageCode = (languageTag: string): string => languageTag.split('-')[
 
 function findLanguage(languageTag: string): Language | undefined {
   const languageCode = getLanguageCode(languageTag);
-  return TRANSLATED_LANGUAGES.find((language) => getLanguageCode(language) === languageCode);
+  return LANGUAGES.find((language) => getLanguageCode(language) === languageCode);
 }
 
 /** Without `overrideLanguage`, takes the first of the system's languages that the app has. */
@@ -41,7 +41,7 @@ export function chooseLocale(
 export async function loadLocale(choice: LocaleChoice): Promise<Locale> {
   const { datePatterns, byteSymbol, loadDateLocale } = LANGUAGE_DEFINITIONS[choice.language];
   const [catalogModule, dateLocale] = await Promise.all([
-    CATALOG_LOADERS[choice.language]?.(),
+    choice.language === 'en' ? undefined : CATALOG_LOADERS[choice.language](),
     loadDateLocale?.(),
   ]);
   return {

@@ -5,7 +5,7 @@ import {
   PLACEHOLDER_PATTERN,
   readMessages,
 } from '../../../test/support/message-catalogs';
-import { TRANSLATED_LANGUAGES } from './translations';
+import { LANGUAGES } from '../../lib/language';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../..');
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
@@ -38,10 +38,10 @@ test('every message is used', () => {
 test('every catalog is offered', () => {
   const fileNames = readdirSync(CATALOG_DIRECTORY).filter((name) => name.endsWith('.json'));
   const languages = ['en', ...fileNames.map((name) => path.basename(name, '.json'))];
-  expect(new Set(languages)).toEqual(new Set(TRANSLATED_LANGUAGES));
+  expect(new Set(languages)).toEqual(new Set(LANGUAGES));
 });
 
-describe.each(TRANSLATED_LANGUAGES)('the catalog of %s', (language) => {
+describe.each(LANGUAGES)('the catalog of %s', (language) => {
   const messages = readMessages(language);
 
   test('has every key in each plural form of the language, and no other key', () => {

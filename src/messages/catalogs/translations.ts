@@ -1,14 +1,12 @@
-import { LANGUAGES, type Language } from '../../lib/language';
+import type { Language } from '../../lib/language';
 
-export const CATALOG_LOADERS: Partial<Record<Language, () => Promise<{ default: object }>>> = {
+type CatalogLoader = () => Promise<{ default: object }>;
+
+/** English has no loader, because its catalog is always loaded. */
+export const CATALOG_LOADERS: Readonly<Record<Exclude<Language, 'en'>, CatalogLoader>> = {
   de: () => import('./de.json'),
-  ja: () => import('./ja.json'),
-  fr: () => import('./fr.json'),
   es: () => import('./es.json'),
+  fr: () => import('./fr.json'),
   'pt-BR': () => import('./pt-BR.json'),
+  ja: () => import('./ja.json'),
 };
-
-/** The languages that the app offers. */
-export const TRANSLATED_LANGUAGES = LANGUAGES.filter(
-  (language) => language === 'en' || language in CATALOG_LOADERS,
-);

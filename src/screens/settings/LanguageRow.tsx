@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useStore } from '../../hooks/app/use-store';
 import { useSessionController } from '../../hooks/session/use-session-controller';
-import type { Language } from '../../lib/language';
+import { LANGUAGES, type Language } from '../../lib/language';
 import { LANGUAGE_DEFINITIONS } from '../../messages/catalogs/language-definitions';
-import { TRANSLATED_LANGUAGES } from '../../messages/catalogs/translations';
 import { t } from '../../messages/translate';
 import { ChoiceRow } from './ChoiceRow';
 
@@ -21,7 +20,7 @@ export function LanguageRow(): ReactElement {
       icon="globe"
       label={t('language.title')}
       value={useStore(settings).languageOverride?.language ?? 'system'}
-      options={['system', ...TRANSLATED_LANGUAGES]}
+      options={['system', ...LANGUAGES]}
       optionLabels={{ system: t('language.system'), ...LANGUAGE_NAMES }}
       onChange={(language) =>
         settings.updateSettings(() => ({

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
+import { LANGUAGES } from '../../../src/lib/language';
 import { support } from '../../../src/messages/catalogs/en/support';
-import { TRANSLATED_LANGUAGES } from '../../../src/messages/catalogs/translations';
 import type { SettingsStore } from '../../../src/ports/settings-store';
 import { AUTOMATIC_CHECK_IDS } from '../../../src/services/self-test/check-list';
 import { SAMPLE_TEXT } from '../../../src/services/self-test/samples';
@@ -99,7 +99,7 @@ export const FLOWS: Record<string, (context: FlowContext) => Promise<void>> = {
 
   async 'follows the system into each language, with its plural rules'({ screen }) {
     await searchVault(screen, 'Lisbon');
-    for (const language of TRANSLATED_LANGUAGES) {
+    for (const language of LANGUAGES) {
       phone.setLanguages([language]);
       const key = `search.results.count_${new Intl.PluralRules(language).select(1)}`;
       await screen.findText(readMessages(language).get(key)!.replace('{{count}}', '1'));
