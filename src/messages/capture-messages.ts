@@ -1,6 +1,6 @@
 import type { Item } from '../lib/vault';
 import { isStorageError } from '../ports/storage-error';
-import type { CaptureKind } from '../services/capture/capture';
+import type { CaptureKind, CaptureTarget } from '../services/capture/capture';
 import type { CaptureOutcome } from '../services/capture/capture-outcomes';
 import { isUnfinishedVideo } from '../services/capture/describe-capture';
 import { quoteName } from './format-name';
@@ -10,6 +10,12 @@ import { t } from './translate';
 
 function getRecordingKind(item: Item): 'video' | 'audio' {
   return item.kind === 'video' || isUnfinishedVideo(item) ? 'video' : 'audio';
+}
+
+export function getCaptureNameWords(
+  kind: CaptureKind,
+): Pick<CaptureTarget, 'namePrefix' | 'unfinishedLabel'> {
+  return { namePrefix: t(`defaultNames.${kind}`), unfinishedLabel: t('capture.unfinishedLabel') };
 }
 
 export function describeDeferredCapture(kind: CaptureKind, cause: unknown): string {

@@ -5,6 +5,7 @@ import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
 import { useToast } from '../../hooks/feedback/use-toast';
 import type { VaultScreenProps } from '../../hooks/navigation/use-vault-navigation';
+import { getCaptureNameWords } from '../../messages/capture-messages';
 import { t } from '../../messages/translate';
 import { startRecording } from '../../services/capture/start-recording';
 import { PermissionState } from './PermissionState';
@@ -41,8 +42,8 @@ export function RecorderScreen({ route }: VaultScreenProps<'Recorder'>): ReactEl
 
   async function recordAudio(): Promise<void> {
     if (captureRef.current) return;
-    const namePrefix = t('defaultNames.audio');
-    const target = { kind: 'audio', folderId, tracedItemId: null, namePrefix } as const;
+    const nameWords = getCaptureNameWords('audio');
+    const target = { kind: 'audio', folderId, tracedItemId: null, ...nameWords } as const;
     const { stopRecording, result } = startRecording(
       platform,
       session,

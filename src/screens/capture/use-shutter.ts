@@ -3,7 +3,7 @@ import { playHaptic } from '../../hooks/feedback/haptics';
 import { useActivity } from '../../hooks/session/use-activity';
 import { usePlatform } from '../../hooks/app/use-platform';
 import { useSession } from '../../hooks/session/use-session';
-import { t } from '../../messages/translate';
+import { getCaptureNameWords } from '../../messages/capture-messages';
 import type { CameraHandle, CameraPreviewProps } from '../../ports/camera-preview';
 import type { CaptureResult, CaptureTarget } from '../../services/capture/capture';
 import { capturePhoto } from '../../services/capture/save-capture';
@@ -57,7 +57,7 @@ export function useShutter(target: CaptureTarget): Shutter {
   }
 
   function startCapture(camera: CameraHandle, mode: CameraMode): Promise<CaptureResult> {
-    const namedTarget = { ...target, namePrefix: t(`defaultNames.${mode}`) };
+    const namedTarget = { ...target, ...getCaptureNameWords(mode) };
     if (mode === 'photo') {
       return capturePhoto(platform, session, namedTarget, () =>
         occupyCamera(mode, camera.takePhoto()),

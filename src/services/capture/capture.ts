@@ -23,6 +23,8 @@ const captureSchema = z.object({
   capturedAt: z.string(),
   /** The word for `kind` in the app's language. */
   namePrefix: z.string().optional(),
+  /** Likewise, the word that marks the name of a recording that cannot be played. */
+  unfinishedLabel: z.string().optional(),
   /** Set until the recorder has finished its file. */
   isInterrupted: z.boolean().optional(),
 });
@@ -32,7 +34,7 @@ export type Capture = Readonly<z.infer<typeof captureSchema>>;
 
 export type CaptureTarget = Pick<
   Capture,
-  'folderId' | 'tracedItemId' | 'isDocument' | 'namePrefix'
+  'folderId' | 'tracedItemId' | 'isDocument' | 'namePrefix' | 'unfinishedLabel'
 >;
 
 export type CaptureResult =

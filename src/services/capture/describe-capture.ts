@@ -36,7 +36,7 @@ export async function describeCapture(
   capture: Capture,
   reader: RandomAccessReader,
 ): Promise<NewItem['metadata']> {
-  const { kind, capturedAt, tracedItemId } = capture;
+  const { kind, capturedAt, tracedItemId, unfinishedLabel = 'unfinished' } = capture;
   const name = getCaptureName(capture);
   const detected = await readMediaMetadata(reader, name);
   const isPlayable = (detected.durationMs ?? 0) >= MIN_DURATIONS_MS[kind];
@@ -46,7 +46,7 @@ export async function describeCapture(
   return {
     ...detected,
     kind: isPlayable ? kind : 'other',
-    name: name + (isPlayable ? '' : ' (unfinished)') + (EXTENSIONS[detected.mime] ?? ''),
+    name: name + (isPlayable ? '' : ` (${unfinishedLabel})`) + (EXTENSIONS[detected.mime] ?? ''),
     capturedAt,
     derivedFromId: tracedItemId,
     derivation: tracedItemId === null ? null : 'trace',

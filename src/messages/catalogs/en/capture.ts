@@ -4,6 +4,8 @@ import type { CaptureKind } from '../../../services/capture/capture';
 export const capture = {
   // `name` is that of a folder or of the vault.
   destination: 'Saves to {{name}}',
+  // Ends a file name: "Video 2027-01-07 09.26.53 (unfinished).mp4".
+  unfinishedLabel: 'unfinished',
   camera: {
     title: 'Camera',
     failedTitle: 'The camera did not start',
