@@ -170,6 +170,7 @@ export function Camera({ title, subtitle, shutter, overlay, controls }: CameraPr
       title={title}
       subtitle={subtitle}
       onClose={() => navigation.goBack()}
+      layout={hasPreview || isLandscape ? 'overlay' : 'stacked'}
       actions={flashButton}
       footer={footer}
     >

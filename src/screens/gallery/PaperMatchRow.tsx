@@ -12,6 +12,7 @@ import { t } from '../../messages/translate';
 import { joinPhrases } from '../../messages/list-messages';
 import { readStoredText } from '../../services/text/item-pages';
 import { PaperTile } from '../papers/PaperTile';
+import { Excerpt } from '../papers/reader/Excerpt';
 import { useLoadedValue } from '../papers/reader/use-loaded-value';
 
 interface PaperMatchRowProps {
@@ -62,19 +63,13 @@ export const PaperMatchRow = memo(function PaperMatchRow(props: PaperMatchRowPro
               </Text>
             )}
           </View>
-          <Text variant="footnote" tone="secondary" numberOfLines={2}>
-            {line ? (
-              <>
-                {line.excerpt[0]}
-                <Text variant="footnote" tone="onAccent" className="bg-accent">
-                  {line.excerpt[1]}
-                </Text>
-                {line.excerpt[2]}
-              </>
-            ) : (
-              listPaperFacts(item).join(' · ')
-            )}
-          </Text>
+          {line ? (
+            <Excerpt parts={line.excerpt} tone="secondary" />
+          ) : (
+            <Text variant="footnote" tone="secondary" numberOfLines={2}>
+              {listPaperFacts(item).join(' · ')}
+            </Text>
+          )}
         </View>
         {isSelected !== undefined && (
           <View className="w-8">

@@ -20,7 +20,7 @@ import { usePaperMenu } from './use-paper-menu';
 import { usePapersReturn } from './use-papers-return';
 
 /** Lets the last row scroll above the floating controls. */
-const BOTTOM_INSET = 112;
+const BOTTOM_INSET = 144;
 
 interface PapersViewProps {
   /** Scrolls with the list. */

@@ -41,6 +41,7 @@ export function CameraStep(props: CameraStepProps): ReactElement {
   const { isRunning: isCapturing, runAction } = useAsyncAction();
   const { pages } = draft;
   const retakenIndex = pages.findIndex(({ id }) => id === retakenPageId);
+  const hasPreview = permission.isGranted && status !== 'failed';
   const canFinish = pages.length > 0 && retakenPageId === null;
 
   // The camera is released while another screen covers this one.
@@ -115,7 +116,8 @@ export function CameraStep(props: CameraStepProps): ReactElement {
           ? t('scan.camera.title', { pageNumber: pages.length + 1 })
           : t('scan.camera.retakeTitle', { pageNumber: retakenIndex + 1 })
       }
-      subtitle={t('scan.camera.hint')}
+      subtitle={hasPreview ? t('scan.camera.hint') : undefined}
+      layout={hasPreview || isLandscape ? 'overlay' : 'stacked'}
       onClose={closeCamera}
       actions={
         status === 'ready' && (

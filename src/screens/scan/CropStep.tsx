@@ -67,21 +67,21 @@ export function CropStep({ draft, page, onRetake, onClose }: CropStepProps): Rea
   const footer = (
     <>
       {corners && cornerIndex !== null && (
-        <View className="flex-row flex-wrap items-center justify-end gap-2">
-          <View className="mr-auto">
-            <Chip
-              label={t(`scan.corner.${CORNER_NAMES[cornerIndex]!}`)}
-              onPress={() => setCornerIndex((cornerIndex + 1) % 4)}
-            />
+        <View className="flex-row flex-wrap items-center justify-around gap-2">
+          <Chip
+            label={t(`scan.corner.${CORNER_NAMES[cornerIndex]!}`)}
+            onPress={() => setCornerIndex((cornerIndex + 1) % 4)}
+          />
+          <View className="flex-row gap-2">
+            {MOVES.map(({ direction, distance }) => (
+              <IconButton
+                key={direction}
+                icon={`arrow-${direction}`}
+                label={t(`scan.moveCorner.${direction}`)}
+                onPress={() => setCorners(moveCorner(corners, cornerIndex, distance))}
+              />
+            ))}
           </View>
-          {MOVES.map(({ direction, distance }) => (
-            <IconButton
-              key={direction}
-              icon={`arrow-${direction}`}
-              label={t(`scan.moveCorner.${direction}`)}
-              onPress={() => setCorners(moveCorner(corners, cornerIndex, distance))}
-            />
-          ))}
         </View>
       )}
       <View className="items-center">

@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import { PrivateTextInput } from '../../../components/forms/PrivateTextInput';
 import { Text } from '../../../components/primitives/Text';
+import { useHasLargeText } from '../../../hooks/layout/use-has-large-text';
 import { useBackButton } from '../../../hooks/navigation/use-back-button';
 import {
   getExcerpt,
@@ -12,6 +13,7 @@ import {
 } from '../../../lib/reading/text-finder';
 import { findErrorMessage } from '../../../messages/error-message';
 import { t } from '../../../messages/translate';
+import { Excerpt } from './Excerpt';
 import { useLoadedValue } from './use-loaded-value';
 
 const MAX_QUERY_LENGTH = 200;
@@ -31,6 +33,7 @@ interface FindBarProps {
 /** Takes the place of the Viewer's controls, which the keyboard leaves no room for. */
 export function FindBar(props: FindBarProps): ReactElement {
   const { loadTexts, isPartial, hasExcerpt, onOpenChange, onClose } = props;
+  const hasLargeText = useHasLargeText();
   const [query, setQuery] = useState('');
   const [matchIndex, setMatchIndex] = useState(0);
   const { value: finder, error } = useLoadedValue(async (signal) =>
@@ -104,19 +107,14 @@ export function FindBar(props: FindBarProps): ReactElement {
           ))}
         </View>
       </View>
-      <View aria-live="polite" className="min-h-6 flex-row items-center gap-3 px-1">
-        <Text variant="footnote" tone="secondary" className={excerpt ? '' : 'flex-1'}>
+      <View
+        aria-live="polite"
+        className={`min-h-6 px-1 ${hasLargeText ? '' : 'flex-row items-center gap-3'}`}
+      >
+        <Text variant="footnote" tone="secondary" className="shrink">
           {getStatusText()}
         </Text>
-        {excerpt && (
-          <Text variant="footnote" numberOfLines={2} className="flex-1">
-            {excerpt[0]}
-            <Text variant="footnote" tone="onAccent" className="bg-accent">
-              {excerpt[1]}
-            </Text>
-            {excerpt[2]}
-          </Text>
-        )}
+        {excerpt && <Excerpt parts={excerpt} className={hasLargeText ? '' : 'flex-1'} />}
       </View>
     </View>
   );
