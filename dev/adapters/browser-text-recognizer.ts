@@ -14,16 +14,16 @@ async function loadWorker(languages: string): Promise<Tesseract.Worker> {
   const { default: tesseract } = (await import(/* @metro-ignore */ moduleUrl)) as {
     default: typeof Tesseract;
   };
-  const options = {
+  const worker = await tesseract.createWorker('eng', tesseract.OEM.LSTM_ONLY, {
     workerPath: `${TESSERACT_URL}/worker.min.js`,
     corePath: `${TESSERACT_URL}/tesseract-core-simd-lstm.wasm.js`,
     langPath: TESSERACT_URL,
     workerBlobURL: false,
     cacheMethod: 'none',
-  };
-  // Without debug_file, the engine's diagnostics are console errors.
-  const config = 'debug_file /dev/null';
-  const worker = await tesseract.createWorker(languages, tesseract.OEM.LSTM_ONLY, options, config);
+  });
+  // Without debug_file, the engine's diagnostics are console errors, as when it loads Japanese.
+  await worker.setParameters({ debug_file: '/dev/null' });
+  if (languages !== 'eng') await worker.reinitialize(languages);
   await worker.setParameters({ tessedit_pageseg_mode: tesseract.PSM.AUTO });
   return worker;
 }
