@@ -85,7 +85,7 @@ export function CameraStep(props: CameraStepProps): ReactElement {
     );
   }
 
-  const shutterBar = (
+  const shutterBar = permission.isGranted !== false && (
     <ShutterControls>
       <View className="min-h-[72px] min-w-24 items-center justify-center">
         {canFinish && (
