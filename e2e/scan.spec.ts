@@ -12,7 +12,7 @@ import { grantDirectory, openApp } from './support/app';
 import { captureScreen } from './support/capture-screen';
 import { getButton, getTile, pressButtons } from './support/controls';
 import { connectDevice } from './support/device';
-import { copyFromDrive } from './support/files';
+import { copyFromDrive, createJpeg } from './support/files';
 import { expect, test } from './support/test';
 import { openSeededVault, readVault, unlockVault } from './support/vault';
 
