@@ -31,3 +31,15 @@ export class VaultError extends Error {
 export function isVaultError(error: unknown, ...codes: VaultErrorCode[]): error is VaultError {
   return error instanceof VaultError && (codes.length === 0 || codes.includes(error.code));
 }
+
+/** Resolves to `fallback` if `operation` rejects with `code`. */
+export function catchVaultError<Result, Fallback>(
+  operation: Promise<Result>,
+  code: VaultErrorCode,
+  fallback: Fallback,
+): Promise<Result | Fallback> {
+  return operation.catch((error: unknown) => {
+    if (isVaultError(error, code)) return fallback;
+    throw error;
+  });
+}

@@ -1,3 +1,4 @@
+import { sliceIntoBatches } from '../../slice-into-batches';
 import { deleteBlobFiles, getPartIds } from '../format/blob/blob-files';
 import { getBlobLayout } from '../format/blob/blob-layout';
 import { formatUtcDateTime } from '../model/date-time';
@@ -47,8 +48,8 @@ export async function deleteItemsPermanently(
   // A video follows its photo, so an interruption between the two leaves it visible.
   const items = keepsMotionVideos ? listedItems : includeMotionVideos(listedItems, core.store);
   await core.requestRecoveryOnFailure(async () => {
-    for (let start = 0; start < items.length && !signal?.aborted; start += MAX_BATCH_COUNT) {
-      const batch = items.slice(start, start + MAX_BATCH_COUNT);
+    for (const batch of sliceIntoBatches(items, MAX_BATCH_COUNT)) {
+      if (signal?.aborted) break;
       const tombstones = batch.map((item) => createTombstone(core, item));
       await core.store.commitChanges([
         ...createUnlinkChanges(core, batch),

@@ -47,19 +47,20 @@ async function copyToDrive(
   vault: Vault,
   stagingContext: VaultContext,
   blob: ListedBlob & BlobSummary,
-  id: string,
-  options: TransferOptions,
+  target: Pick<NewItem, 'id' | 'replacedItemId'> & TransferOptions,
 ): Promise<void> {
   const folderId = await vault.ensureFolderPath(null, blob.descriptor.folderPath);
   const layout = getBlobLayout(stagingContext.limits, blob);
   const reader = createSeekableBlob(new ChunkReader(stagingContext, { ...blob, layout }), blob);
   const writer = vault.createItemWriter();
   await runAndClose(createReaderStream(reader), (content) =>
-    writer.addItem({ ...options, id, metadata: blob.descriptor, folderId, content }),
+    writer.addItem({ ...target, metadata: blob.descriptor, folderId, content }),
   );
   await writer.finishWriting();
-  // The staged file is the only copy until the drive has shown that it holds the new one.
-  await vault.verifyItem(vault.getItem(id)!, { signal: options.signal });
+  // The staged file is the only copy until the drive has shown that it holds the new one. A
+  // replacement is read back before its commit, and the user may already have deleted a new item.
+  const newItem = vault.getItem(target.id);
+  if (newItem) await vault.verifyItem(newItem, { signal: target.signal });
 }
 
 async function importStagedBlob(
@@ -73,13 +74,14 @@ async function importStagedBlob(
   const existingItem = vault.getItem(blob.blobId);
   try {
     if (existingItem) await vault.verifyItem(existingItem, options);
-    else await copyToDrive(vault, stagingContext, blob, blob.blobId, options);
+    else await copyToDrive(vault, stagingContext, blob, { ...options, id: blob.blobId });
   } catch (error) {
     const isIdUnusable = existingItem
-      ? isVaultError(error, 'blobDamaged')
+      ? isVaultError(error, 'blobDamaged') || isStorageError(error, 'ioError')
       : isStorageError(error, 'alreadyExists');
     if (!isIdUnusable) throw error;
-    await copyToDrive(vault, stagingContext, blob, vault.createId(), options);
+    const target = { ...options, id: vault.createId(), replacedItemId: existingItem?.id };
+    await copyToDrive(vault, stagingContext, blob, target);
   }
 }
 

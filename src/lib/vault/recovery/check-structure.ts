@@ -2,12 +2,12 @@ import { getPartIds } from '../format/blob/blob-files';
 import { getBlobLayout, getPartBytes } from '../format/blob/blob-layout';
 import { getPackEndOffset, isPack } from '../format/blob/pack';
 import { summarizeBlob } from '../format/blob/summarize-blob';
-import type { BlobAddress, Item } from '../model/entities';
+import type { Item } from '../model/entities';
 import { readHeader } from '../format/header/read-header';
 import { verifySlot } from '../format/index/slot-reader';
 import { createProgressHandler } from '../operations/read-items';
 import type { VaultCore } from '../runtime/vault-core';
-import { isVaultError } from '../model/vault-error';
+import { catchVaultError } from '../model/vault-error';
 import {
   BLOBS_DIRECTORY,
   HEADER_FILE,
@@ -23,8 +23,6 @@ import {
 } from './blob-listing';
 import { createDirectoryScanner } from './scan-directories';
 
-export type UnrecognizedBlob = ListedBlob & BlobAddress;
-
 export interface StructureReport {
   readonly isIndexLost: boolean;
   /** Those of `header`, `index-0` and `index-1` that are missing or damaged. */
@@ -38,19 +36,14 @@ export interface StructureReport {
   /** Unreferenced blobs that give `ioError`, and may be intact items. */
   readonly unreadableCount: number;
   /** Unreferenced `.bin` files that do not authenticate. */
-  readonly unrecognizedBlobs: readonly UnrecognizedBlob[];
+  readonly unrecognizedBlobs: readonly ListedBlob[];
 }
 
 /** Files whose key record or status block must be written again. */
 export async function findDamagedHeaderFiles(core: VaultCore): Promise<readonly string[]> {
-  try {
-    const header = await readHeader(core.context, true);
-    if (header.state !== 'ready') return KEY_RECORD_FILES;
-    return [...new Set([...(header.isStatusValid ? [] : [HEADER_FILE]), ...header.outdatedFiles])];
-  } catch (error) {
-    if (isVaultError(error, 'keyRecordsLost')) return KEY_RECORD_FILES;
-    throw error;
-  }
+  const header = await catchVaultError(readHeader(core.context, true), 'keyRecordsLost', null);
+  if (header?.state !== 'ready') return KEY_RECORD_FILES;
+  return [...new Set([...(header.isStatusValid ? [] : [HEADER_FILE]), ...header.outdatedFiles])];
 }
 
 /** Those of `header` and the slots that are missing, damaged or unreadable. */
@@ -121,7 +114,7 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
     const scanDirectory = await createDirectoryScanner(core, { shouldProbeKnownFiles: true });
     const directoryCount = isIndexLost ? 0 : store.index.properties.overflowDirectoryIds.length + 1;
     const listings: BlobListing[] = [];
-    const unrecognizedBlobs: UnrecognizedBlob[] = [];
+    const unrecognizedBlobs: ListedBlob[] = [];
     let unindexedCount = 0;
     let unreadableCount = 0;
     for (let directoryIndex = 0; directoryIndex < directoryCount; directoryIndex++) {
@@ -140,7 +133,7 @@ export function checkStructure(core: VaultCore, signal?: AbortSignal): Promise<S
           if (await isPack(context, orphan)) return;
           if (await summarizeBlob(context, orphan, orphan.sizeBytes, checkCancellation))
             unindexedCount++;
-          else unrecognizedBlobs.push({ ...orphan, directoryIndex });
+          else unrecognizedBlobs.push(orphan);
         };
         // A file that could not be read may be intact, so it is never offered for deletion.
         if (orphan.isUnreadable || (await ignoreStorageError(classifyOrphan(), 'ioError')) === null)

@@ -1,4 +1,5 @@
 import { runAndClose } from '../../byte-io';
+import { sliceIntoBatches } from '../../slice-into-batches';
 import { completeRenames, deleteBlobFiles, syncBlobFiles } from '../format/blob/blob-files';
 import { isPack } from '../format/blob/pack';
 import { summarizeBlob } from '../format/blob/summarize-blob';
@@ -50,10 +51,10 @@ async function resolvePublishedOrphans(
   const handleProgress = createProgressHandler(core, options);
   let unauthenticCount = 0;
   const publishedOrphans = orphans.filter((orphan) => !orphan.isUnfinished && !orphan.isUnreadable);
-  for (let start = 0; start < publishedOrphans.length; start += MAX_BATCH_COUNT) {
+  for (const batch of sliceIntoBatches(publishedOrphans, MAX_BATCH_COUNT)) {
     const resolver = createFolderPathResolver(core.store.index.folders, () => core.createId());
     const blobs: UncommittedBlob[] = [];
-    for (const orphan of publishedOrphans.slice(start, start + MAX_BATCH_COUNT)) {
+    for (const orphan of batch) {
       handleProgress(0);
       if (await ignoreStorageError(isPack(context, orphan), 'ioError')) {
         await ignoreStorageError(

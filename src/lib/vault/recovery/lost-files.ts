@@ -11,7 +11,7 @@ import type { Item } from '../model/entities';
 import { createProgressHandler } from '../operations/read-items';
 import type { VaultContext } from '../format/vault-context';
 import type { VaultCore } from '../runtime/vault-core';
-import { isVaultError } from '../model/vault-error';
+import { catchVaultError } from '../model/vault-error';
 import { deleteOptionalFile, getBlobPath, ignoreStorageError } from '../format/vault-files';
 
 // A file system check saves content that has lost its name under a number, rounded up to a
@@ -66,7 +66,7 @@ function substituteFile(
 }
 
 /** Null after an `ioError`. The earlier parts must be intact, since nonces follow from them. */
-async function isPartAuthentic(
+function isPartAuthentic(
   context: VaultContext,
   blob: StoredBlob,
   partIndex: number,
@@ -83,12 +83,7 @@ async function isPartAuthentic(
     }
     return true;
   });
-  try {
-    return await ignoreStorageError(reading, 'ioError');
-  } catch (error) {
-    if (isVaultError(error, 'blobDamaged')) return false;
-    throw error;
-  }
+  return catchVaultError(ignoreStorageError(reading, 'ioError'), 'blobDamaged', false);
 }
 
 /**

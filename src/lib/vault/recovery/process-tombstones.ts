@@ -1,4 +1,5 @@
 import { groupBy } from '../../group-by';
+import { sliceIntoBatches } from '../../slice-into-batches';
 import { getPartIds } from '../format/blob/blob-files';
 import { formatUtcDateTime } from '../model/date-time';
 import type { Tombstone } from '../model/entities';
@@ -31,8 +32,7 @@ async function areFilesAbsent(
 
 /** Renews `deletedAt` first, so that a tombstone cannot expire while a crash can undo its deletion. */
 async function completeDeletions(core: VaultCore, tombstones: readonly Tombstone[]): Promise<void> {
-  for (let start = 0; start < tombstones.length; start += MAX_BATCH_COUNT) {
-    const batch = tombstones.slice(start, start + MAX_BATCH_COUNT);
+  for (const batch of sliceIntoBatches(tombstones, MAX_BATCH_COUNT)) {
     const deletedAt = formatUtcDateTime(new Date());
     const renewal = core.store.commitChanges([
       { type: 'removeTombstones', blobIds: batch.map(({ blobId }) => blobId) },

@@ -1,10 +1,8 @@
 import { getTotalBytes } from '../../numbers';
-import { publishBlobFiles } from '../format/blob/blob-files';
+import { deleteBlobFiles, publishBlobFiles } from '../format/blob/blob-files';
 import { summarizeBlob } from '../format/blob/summarize-blob';
-import { formatUtcDateTime } from '../model/date-time';
 import type { VaultIndex } from '../model/entities';
 import { writeStatus } from '../format/header/write-header';
-import { deleteTombstonedBlob } from '../operations/delete-items';
 import { createProgressHandler } from '../operations/read-items';
 import type { TransferOptions } from '../runtime/vault';
 import type { VaultCore } from '../runtime/vault-core';
@@ -15,7 +13,7 @@ import {
   listOptionalDirectory,
 } from '../format/vault-files';
 import { groupUnknownFiles, listBlobFiles, type ListedBlob } from './blob-listing';
-import { findDamagedHeaderFiles, type UnrecognizedBlob } from './check-structure';
+import { findDamagedHeaderFiles } from './check-structure';
 import { recoverVault } from './recover-vault';
 
 export interface RepairOptions extends TransferOptions {
@@ -89,23 +87,19 @@ export function repairStructure(core: VaultCore, options: RepairOptions = {}): P
   });
 }
 
+/** Commits no tombstone: that would also discard a staged item with the same id as deleted. */
 export function deleteUnrecognizedBlobs(
   core: VaultCore,
-  blobs: readonly UnrecognizedBlob[],
+  blobs: readonly ListedBlob[],
 ): Promise<void> {
   return core.runWrite(async () => {
-    const deletedAt = formatUtcDateTime(new Date());
-    const indexedIds = new Set(core.store.index.items.map((item) => item.blobId));
-    const tombstones = blobs
-      // A repair from a backup may have indexed one of them since the check.
-      .filter(({ blobId }) => !indexedIds.has(blobId))
-      .map(({ blobId, directoryIndex, fileIds }) => ({
-        blobId,
-        directoryIndex,
-        partCount: fileIds.length,
-        deletedAt,
-      }));
-    await core.store.commitChanges([{ type: 'addTombstones', tombstones }]);
-    for (const tombstone of tombstones) await deleteTombstonedBlob(core, tombstone);
+    // A repair from a backup, or a staged item, may have taken one of the ids since the check.
+    const usedIds = new Set(core.allocator.getPendingBlobIds());
+    core.store.index.items.forEach((item) => usedIds.add(item.blobId));
+    for (const { blobId, directoryPath, fileIds } of blobs) {
+      if (usedIds.has(blobId)) continue;
+      await deleteBlobFiles(core.context, directoryPath, fileIds);
+      await core.context.storage.syncDirectory(directoryPath);
+    }
   });
 }

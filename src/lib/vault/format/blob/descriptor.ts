@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { SodiumApi } from '../../../../ports/sodium-api';
 import { formatUtcDateTime, isValidCapturedAt } from '../../model/date-time';
 import { MAX_ITEM_NAME_LENGTH, type ItemDetails, type ItemMetadata } from '../../model/entities';
-import { createRowShape, NULL_UINT32, omitDefaults } from '../../model/field';
+import { createRowShape, NULL_UINT32, omitDefaults, utcDateTimeSchema } from '../../model/field';
 import { normalizeDetails } from '../../model/item-details';
 import {
   ITEM_DETAIL_FIELDS,
@@ -30,7 +30,7 @@ const DEFAULT_NAME = 'Untitled';
 const descriptorSchema = z.object({
   ...createRowShape(ITEM_METADATA_FIELDS),
   ...createRowShape(ITEM_DETAIL_FIELDS),
-  addedAt: z.iso.datetime(),
+  addedAt: utcDateTimeSchema,
   folderPath: z.array(z.string()),
   replaces: z.object({ itemId: z.string(), blobId: z.string() }).optional(),
   deletedInLineageId: z.string().optional(),

@@ -4,7 +4,9 @@ import { MESSAGE_OVERHEAD_BYTES } from '../crypto/key-ring';
 import { createRandomBytes } from '../crypto/uuid';
 import type { PackReference } from '../../model/entities';
 import type { VaultContext } from '../vault-context';
-import { isVaultError } from '../../model/vault-error';
+import { getDefaults } from '../../model/field';
+import { PACK_REFERENCE_FIELDS } from '../../model/item-fields';
+import { catchVaultError } from '../../model/vault-error';
 import { getBlobPath, ignoreStorageError } from '../vault-files';
 import { openBlobFile, publishBlobFiles, type BlobLocation } from './blob-files';
 import { getPaddedLength } from './blob-layout';
@@ -32,16 +34,7 @@ const RANGE_MEMBERS = {
 export type PackField = keyof typeof RANGE_MEMBERS;
 export type PackRanges = Omit<PackReference, 'thumbBlobId' | 'packDirectoryIndex'>;
 
-export const NO_PACK_REFERENCE: PackReference = {
-  thumbBlobId: null,
-  packDirectoryIndex: 0,
-  thumbOffset: 0,
-  thumbLength: 0,
-  seekTableOffset: 0,
-  seekTableLength: 0,
-  textOffset: 0,
-  textLength: 0,
-};
+export const NO_PACK_REFERENCE: PackReference = getDefaults(PACK_REFERENCE_FIELDS);
 
 /** The least size of a pack that holds the item's thumbnail and text. 0 if it has neither. */
 export function getPackEndOffset(item: PackRanges): number {
@@ -103,21 +96,16 @@ export async function writePack(
 }
 
 /** Empty if the pack is missing. */
-async function readPackRange(
+function readPackRange(
   context: VaultContext,
   location: BlobLocation,
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
-  try {
-    const file = await openBlobFile(context, location, offset + length);
-    return await runAndClose(file, () =>
-      readByteRange(file, offset, Math.min(length, MAX_PACK_BYTES)),
-    );
-  } catch (error) {
-    if (isVaultError(error, 'blobDamaged')) return new Uint8Array();
-    throw error;
-  }
+  const reading = openBlobFile(context, location, offset + length).then((file) =>
+    runAndClose(file, () => readByteRange(file, offset, Math.min(length, MAX_PACK_BYTES))),
+  );
+  return catchVaultError(reading, 'blobDamaged', new Uint8Array());
 }
 
 export async function isPack(context: VaultContext, location: BlobLocation): Promise<boolean> {

@@ -1,7 +1,7 @@
 import { readByteRange, runAndClose } from '../../../byte-io';
 import { LENGTH_PREFIX_BYTES, readUint32 } from '../bytes';
 import type { VaultContext } from '../vault-context';
-import { isVaultError } from '../../model/vault-error';
+import { catchVaultError } from '../../model/vault-error';
 import type { BlobLocation } from './blob-files';
 import { getBlobLayout, getLayoutFromCiphertext, TRAILER_BYTES } from './blob-layout';
 import { ChunkReader } from './chunk-reader';
@@ -24,29 +24,25 @@ async function summarizeFiles(
     contentOffset: 0,
     sizeBytes: plaintextBytes,
   });
-  try {
-    return await runAndClose(wholePlaintext, async (plaintext) => {
-      const descriptorBytes = readUint32(await readByteRange(plaintext, 0, LENGTH_PREFIX_BYTES), 0);
-      if (descriptorBytes > MAX_DESCRIPTOR_BYTES) return null;
-      const json = await readByteRange(plaintext, LENGTH_PREFIX_BYTES, descriptorBytes);
-      const trailer = await readByteRange(plaintext, plaintextBytes - TRAILER_BYTES, TRAILER_BYTES);
-      const range = {
-        contentOffset: LENGTH_PREFIX_BYTES + descriptorBytes,
-        sizeBytes: readUint32(trailer, 0) + readUint32(trailer, 4) * 2 ** 32,
-      };
-      if (
-        range.sizeBytes > plaintextBytes ||
-        getBlobLayout(context.limits, range).ciphertextBytes !== ciphertextBytes
-      ) {
-        return null;
-      }
-      const descriptor = decodeDescriptor(context.sodium, json);
-      return { descriptor, ...range, ...(await hashBlob(reader, range, onProgress)) };
-    });
-  } catch (error) {
-    if (isVaultError(error, 'blobDamaged')) return null;
-    throw error;
-  }
+  const reading = runAndClose(wholePlaintext, async (plaintext) => {
+    const descriptorBytes = readUint32(await readByteRange(plaintext, 0, LENGTH_PREFIX_BYTES), 0);
+    if (descriptorBytes > MAX_DESCRIPTOR_BYTES) return null;
+    const json = await readByteRange(plaintext, LENGTH_PREFIX_BYTES, descriptorBytes);
+    const trailer = await readByteRange(plaintext, plaintextBytes - TRAILER_BYTES, TRAILER_BYTES);
+    const range = {
+      contentOffset: LENGTH_PREFIX_BYTES + descriptorBytes,
+      sizeBytes: readUint32(trailer, 0) + readUint32(trailer, 4) * 2 ** 32,
+    };
+    if (
+      range.sizeBytes > plaintextBytes ||
+      getBlobLayout(context.limits, range).ciphertextBytes !== ciphertextBytes
+    ) {
+      return null;
+    }
+    const descriptor = decodeDescriptor(context.sodium, json);
+    return { descriptor, ...range, ...(await hashBlob(reader, range, onProgress)) };
+  });
+  return catchVaultError(reading, 'blobDamaged', null);
 }
 
 /**

@@ -9,7 +9,7 @@ import { encodeUtf8 } from '../bytes';
 import { VaultError } from '../../model/vault-error';
 import { SecretStream } from './secret-stream';
 
-/** `id` is the blob id for `item`, `pack` and `part`, and the vault id otherwise. */
+/** `id` is the blob id for `item`, `pack` and `part`, a key id for `index`, or else the vault id. */
 export interface KeyLabel {
   readonly purpose: 'index' | 'item' | 'pack' | 'device' | 'check' | 'source' | `part${number}`;
   readonly id: string;

@@ -1,3 +1,4 @@
+import { sliceIntoBatches } from '../../../slice-into-batches';
 import type { VaultIndex } from '../../model/entities';
 import { getTableNames, getTableRows } from '../../model/index-draft';
 import type { Row } from '../../model/tables';
@@ -45,10 +46,7 @@ export function getSmallRowCount({ limits }: LayoutContext): number {
 }
 
 export function splitIntoSegments({ table, rows }: RowBatch, rowCount: number): TableSegment[] {
-  return Array.from({ length: Math.ceil(rows.length / rowCount) }, (_, segmentIndex) => ({
-    table,
-    rows: rows.slice(segmentIndex * rowCount, (segmentIndex + 1) * rowCount),
-  }));
+  return sliceIntoBatches(rows, rowCount).map((batch) => ({ table, rows: batch }));
 }
 
 export function getNewestItems({ limits }: LayoutContext, { items }: VaultIndex): TableSegment {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { RandomAccessReader } from '../../../../ports/byte-io';
 import { throwIfAborted } from '../../../abort';
 import { readByteRange, runAndClose } from '../../../byte-io';
-import { isVaultError, VaultError } from '../../model/vault-error';
+import { catchVaultError, VaultError } from '../../model/vault-error';
 import type { VaultContext } from '../vault-context';
 import { ignoreStorageError, type SlotFile } from '../vault-files';
 import { openFormat1Snapshot } from './format-1-snapshot';
@@ -132,24 +132,19 @@ export async function verifySlot(
   verifiedKeyIds = new Set<string>(),
   signal?: AbortSignal,
 ): Promise<boolean> {
-  try {
-    const isValid = await runWithSlot(context, path, true, async (file) => {
-      const head = await readHead(context, path, file);
-      if (head?.generation !== generation) return false;
-      await head.snapshot.readSegments(
-        [file],
-        () =>
-          ({ extent }) => {
-            throwIfAborted(signal);
-            if (extent) verifiedKeyIds.add(extent.keyId);
-          },
-        verifiedKeyIds,
-      );
-      return true;
-    });
-    return isValid === true;
-  } catch (error) {
-    if (isVaultError(error, 'indexDamaged')) return false;
-    throw error;
-  }
+  const reading = runWithSlot(context, path, true, async (file) => {
+    const head = await readHead(context, path, file);
+    if (head?.generation !== generation) return false;
+    await head.snapshot.readSegments(
+      [file],
+      () =>
+        ({ extent }) => {
+          throwIfAborted(signal);
+          if (extent) verifiedKeyIds.add(extent.keyId);
+        },
+      verifiedKeyIds,
+    );
+    return true;
+  });
+  return (await catchVaultError(reading, 'indexDamaged', false)) === true;
 }
