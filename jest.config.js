@@ -8,7 +8,7 @@ module.exports = {
       testEnvironment: 'node',
       setupFiles: ['<rootDir>/test/support/define-dispose-symbol.js'],
       setupFilesAfterEnv: [
-        '<rootDir>/test/support/compare-bytes.js',
+        '<rootDir>/test/support/compare-bytes.ts',
         '<rootDir>/test/support/unref-timers.js',
       ],
       // Each lookup of a global in Jest's sandbox is a native call, which slows hot loops.

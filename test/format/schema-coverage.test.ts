@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { descriptorSchema } from '../../src/lib/vault/format/blob/descriptor';
 import { getRowMapping } from '../../src/lib/vault/format/index/row-mappings';
 import { manifestSchema, rootSchema } from '../../src/lib/vault/format/index/slot-head';
 import { documentSchema } from '../../src/lib/vault/model/document-schema';
@@ -50,7 +51,12 @@ describe('docs/format.md', () => {
 
   test('names every JSON member, kind and text state', () => {
     const words = FORMAT_PAGE.match(/`[^`\n]+`/g).flatMap((code) => code.split(/\W+/));
-    const names = [...SCHEMA_MEMBERS, ...ITEM_KINDS, ...TEXT_STATES];
+    const names = [
+      ...SCHEMA_MEMBERS,
+      ...Object.keys(descriptorSchema.shape),
+      ...ITEM_KINDS,
+      ...TEXT_STATES,
+    ];
     expect(names.filter((name) => !words.includes(name))).toEqual([]);
   });
 });

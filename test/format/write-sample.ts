@@ -7,7 +7,7 @@ import { addImportedFiles } from '../../src/services/sources/imported-files';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
 import { addFiles } from '../support/add-files';
 import { createMp4, createRotatedPhoto } from '../support/create-media-files';
-import { addTestItems, createTestBytes, createTestVault } from '../support/create-test-vault';
+import { createNewItem, createTestBytes, createTestVault } from '../support/create-test-vault';
 import { createOperationContext } from '../support/operation-context';
 import { createTestId, TEST_DATE_TIME as createdAt } from '../support/populate-vault';
 import { describeContents } from './vault-contents';
@@ -53,7 +53,7 @@ async function addPhotos(vault: Vault, folderPath: string[], ...names: string[])
 
 /** Gives every column a value other than its default. */
 async function fillTables(vault: Vault) {
-  await addPhotos(vault, ['Été', 'رحلة'], 'Live.jpg', '写真.jpg', 'Blurred.jpg');
+  await addPhotos(vault, ['Été', 'رحلة'], 'Live.jpg', '写真.jpg');
   await addFiles(vault, createSharpMediaDecoder(), [
     { name: 'Live.mp4', buffer: await createMp4(), folderPath: ['Été', 'رحلة'] },
     { name: 'Deed.txt', buffer: Buffer.from('Deed of the house') },
@@ -64,7 +64,10 @@ async function fillTables(vault: Vault) {
   );
   const replacedItemId = findItem(vault, '写真.jpg').id;
   const content = await createRotatedPhoto(80).jpeg().toBuffer();
-  await addTestItems(vault, [{ name: '写真.jpg', content, replacedItemId }]);
+  const writer = vault.createItemWriter();
+  await writer.addItem(createNewItem(vault, { name: '写真.jpg', content, replacedItemId }));
+  await writer.addItem({ ...createNewItem(vault, { name: 'Copy.jpg', content }), isDeleted: true });
+  await writer.finishWriting();
   const text = JSON.stringify({
     pages: ['Deed of the house'],
     ocrPageIndexes: [],
@@ -94,7 +97,6 @@ async function fillTables(vault: Vault) {
       rotation: 90,
     },
     [paper.id]: { isDocument: true, isPinned: true, expiresOn: '2031-05-06', lastPageIndex: 1 },
-    [findItem(vault, 'Blurred.jpg').id]: { deletedAt: createdAt },
   };
   const { folderId } = photo;
   const parentId = vault.getIndex().folders[0].id;
@@ -116,6 +118,15 @@ async function fillTables(vault: Vault) {
       { id: ALBUM_ID, name: 'Best of 2024', createdAt, coverItemId: photo.id },
       { id: DELETED_ID, name: 'Empty', createdAt },
     ],
+    unmatchedSidecars: [
+      { name: 'Tram.jpg.json', title: 'Tram.jpg', details: { caption: 'Alfama' } },
+      { itemIds: [photo.id] },
+    ].map((record) => ({
+      id: vault.createId(),
+      directoryKey: 'google photos/lisboa',
+      json: JSON.stringify(record),
+      addedAt: createdAt,
+    })),
     sources: [
       {
         id: SOURCE_ID,

@@ -27,7 +27,7 @@ export const MAX_DESCRIPTOR_BYTES = 64 * 1024;
 const MAX_FOLDER_DEPTH = 100;
 const DEFAULT_NAME = 'Untitled';
 
-const descriptorSchema = z.object({
+export const descriptorSchema = z.object({
   ...createRowShape(ITEM_METADATA_FIELDS),
   ...createRowShape(ITEM_DETAIL_FIELDS),
   addedAt: utcDateTimeSchema,
