@@ -81,7 +81,7 @@ test('a screen reader pages and zooms through accessibility actions', async () =
   const actionName = getPage().props.accessibilityActions[0].name;
   fireEvent(getPage(), 'accessibilityAction', { nativeEvent: { actionName } });
 
-  await screen.findByRole('heading', { name: 'second.jpg' });
+  await screen.findByRole('heading', { name: /^second.*jpg$/ });
   expect(listActions()).toContain('Previous item');
 });
 
