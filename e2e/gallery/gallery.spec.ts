@@ -62,7 +62,7 @@ test('tiles without a picture show their name and duration', async ({ page }) =>
     { name: 'Lullaby.m4a', buffer, metadata: { kind: 'audio', durationMs: 83_000 } },
   ];
   await openSeededVault(page, { files });
-  await expect(getButton(page, 'Deed.docx')).toHaveText(/docx\s*Deed$/);
+  await expect(getButton(page, 'Deed.docx')).toHaveText(/^Deed.*docx$/);
   await expect(getButton(page, 'Lullaby, 1:23')).toContainText('1:23');
   await captureScreen(page, 'gallery-type-tiles');
 });

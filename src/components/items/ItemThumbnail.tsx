@@ -44,24 +44,23 @@ function TypeTile({ item, size }: TilePartProps): ReactElement {
       </View>
     );
   }
+  // Reversed, so that the texts are in the order of the tile's label.
   return (
-    <View className="flex-1 justify-end gap-1 p-2">
+    <View className="flex-1 flex-col-reverse gap-1 p-2">
+      <ItemName item={item} size={size} />
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={Math.min(32, Math.round(size * 0.2))} tone="onMedia" />
-        {item.durationMs === null && (
-          <Text
-            isMono
-            variant="label"
-            tone="onMedia"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1}
-            className="shrink"
-          >
-            {splitFileName(item.name).extension.slice(1)}
-          </Text>
-        )}
+        <Text
+          isMono
+          variant="label"
+          tone="onMedia"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          className="shrink"
+        >
+          {splitFileName(item.name).extension.slice(1)}
+        </Text>
       </View>
-      <ItemName item={item} size={size} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { splitFileName } from '../../lib/media/file-extension';
 
 const ZERO_WIDTH_SPACE = '\u200b';
 /** The extension of a word that may be wider than a line. A shorter one moves to the next. */
-const EXTENSION = /(^\S{6,9}|\S{10})(\.\d?[a-z][a-z\d]{1,4}\b)/gi;
+const EXTENSION = /(^\S{8,9}|\S{10})(\.\d?[a-z][a-z\d]{1,4}\b)/gi;
 
 /** Such as the name of a folder. */
 const LONG_WORD = /\S{16,}/g;
