@@ -4,13 +4,17 @@ import { createStore } from '../../services/store';
 import { ViewOnlyNotice } from './ViewOnlyNotice';
 
 test.each([
-  ['newerVersion', false, /Update Keepstick to change it/],
-  ['backup', true, /^This is a backup/],
-  [null, true, /^This drive is read-only/],
-])('reason %s with isDriveReadOnly %s shows %s', async (reason, isDriveReadOnly, expectedText) => {
+  ['newerVersion', 'writable', /Update Keepstick to change it/],
+  ['backup', 'readOnly', /^This is a backup/],
+  ['backup', 'failing', /^This is a backup/],
+  [null, 'readOnly', /^This drive is read-only/],
+  ['readOnly', 'readOnly', /^This drive is read-only/],
+  ['readOnly', 'failing', /^This drive keeps failing/],
+])('reason %s with drive state %s shows %s', async (reason, driveState, expectedText) => {
   const vault = { getViewOnlyReason: () => reason, subscribe: () => () => undefined };
+  const isDriveReadOnly = createStore(driveState === 'readOnly');
   render(
-    <SessionContext value={{ vault, isDriveReadOnly: createStore(isDriveReadOnly) }}>
+    <SessionContext value={{ vault, isDriveReadOnly, isDriveFailing: driveState === 'failing' }}>
       <ViewOnlyNotice />
     </SessionContext>,
   );

@@ -75,7 +75,14 @@ export function BackupScreen(): ReactElement {
         <StatusRow isBackup={isBackup} />
       </Section>
       {isNewerVersion && <Notice icon="eye" message={t('backup.errors.newerSource')} />}
-      {isReadOnly && <Notice icon="eye" message={t('backup.status.readOnly')} />}
+      {isReadOnly && (
+        <Notice
+          icon="eye"
+          message={t(
+            session.isDriveFailing ? 'backup.status.driveFailing' : 'backup.status.readOnly',
+          )}
+        />
+      )}
       {outcome && 'stopCode' in outcome && (
         <StopNotice record={record} {...describeBackupStop(record.input, outcome)} />
       )}

@@ -150,6 +150,7 @@ export class SessionController {
       const isCurrent = (): boolean => monitor.getLockReason() === null && this.isShowing(source);
       try {
         if (!isCurrent()) return;
+        const isDriveFailing = this.opener.isDriveFailing(source);
         const vault = await this.opener.openVault(source, request, { monitor, onFault });
         if (!vault) return;
         await this.saveSourceLocation(source);
@@ -159,8 +160,8 @@ export class SessionController {
         if (isCurrent()) {
           if (source.location)
             void acknowledgeOutcomes(this.settings, getVaultUri(source.location));
-          const session = this.registry.startSession({ vault, source, isDriveReadOnly, monitor });
-          this.knownVaults.trackSession(session);
+          const parts = { vault, source, isDriveReadOnly, isDriveFailing, monitor };
+          this.knownVaults.trackSession(this.registry.startSession(parts));
           this.setPhase({ name: 'unlocked', source });
           return;
         }

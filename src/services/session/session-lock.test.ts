@@ -185,10 +185,13 @@ test.each([
   const session = await app.unlockVault();
 
   expect(session.vault.getViewOnlyReason()).toBe('readOnly');
+  expect(session.isDriveFailing).toBe(true);
   await session.vault.verifyItem(item);
   expect(app.getPhase().name).toBe('unlocked');
 
   session.lockVault();
   app.drive.onCall = null;
-  expect((await app.unlockVault()).vault.getViewOnlyReason()).toBeNull();
+  const nextSession = await app.unlockVault();
+  expect(nextSession.vault.getViewOnlyReason()).toBeNull();
+  expect(nextSession.isDriveFailing).toBe(false);
 });

@@ -7,7 +7,10 @@ import { createUnlockedSession, type UnlockedSession } from './unlocked-session'
 import type { VaultSession } from './vault-session';
 import { getVaultUri } from './vault-source';
 
-type SessionParts = Pick<UnlockedSession, 'vault' | 'source' | 'isDriveReadOnly' | 'monitor'>;
+type SessionParts = Pick<
+  UnlockedSession,
+  'vault' | 'source' | 'isDriveReadOnly' | 'isDriveFailing' | 'monitor'
+>;
 
 interface VaultCopy {
   readonly vault: Pick<VaultSession['vault'], 'vaultId'>;

@@ -25,7 +25,13 @@ export interface UnlockedSession extends VaultSession {
 
 type SessionParts = Pick<
   UnlockedSession,
-  'vault' | 'source' | 'isDriveReadOnly' | 'monitor' | 'exemptTempFile' | 'waitForUnlockedSession'
+  | 'vault'
+  | 'source'
+  | 'isDriveReadOnly'
+  | 'isDriveFailing'
+  | 'monitor'
+  | 'exemptTempFile'
+  | 'waitForUnlockedSession'
 >;
 
 function trackTask<Result>(tasks: Set<Promise<unknown>>, task: Promise<Result>): Promise<Result> {

@@ -110,12 +110,13 @@ export class VaultOpener {
     );
   }
 
-  private createEraseListener(source: VaultSource): EraseListener {
-    return (vaultId, reason) => this.eraser.handleErase(source, vaultId, reason);
+  /** Whether the next unlock of `source` is view-only for its `ioError`s. That unlock resets it. */
+  isDriveFailing(source: VaultSource): boolean {
+    return (this.ioErrorLockCounts.get(source) ?? 0) >= MAX_IO_ERROR_LOCK_COUNT;
   }
 
-  private isDriveFailing(source: VaultSource): boolean {
-    return (this.ioErrorLockCounts.get(source) ?? 0) >= MAX_IO_ERROR_LOCK_COUNT;
+  private createEraseListener(source: VaultSource): EraseListener {
+    return (vaultId, reason) => this.eraser.handleErase(source, vaultId, reason);
   }
 
   private async unlockSource(

@@ -38,6 +38,8 @@ export interface VaultSession {
   readonly source: VaultSource;
   /** Also becomes true when the drive starts refusing writes during the session. */
   readonly isDriveReadOnly: ReadonlyStore<boolean>;
+  /** The vault was opened view-only because `ioError`s ended the previous unlocks or sessions. */
+  readonly isDriveFailing: boolean;
   /** Aborted when locking starts. */
   readonly signal: AbortSignal;
   /** The manual lock. */

@@ -40,6 +40,8 @@ export const backup = {
     indexLostVaultHint: 'Repair it in Check vault before you back up.',
     viewingBackup: 'You are viewing a backup',
     readOnly: 'This drive is read-only. You can back it up, but its history cannot record that.',
+    driveFailing:
+      'This drive keeps failing. You can back it up, but its history cannot record that.',
   },
   targets: {
     // Headings above a list of drives.

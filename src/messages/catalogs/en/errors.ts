@@ -33,7 +33,8 @@ export const errors = {
     newerVersion:
       'This vault was saved by a newer version, so it is view-only. Update Keepstick to change it.',
     readOnly: 'This drive is read-only, so the vault is view-only.',
-  } as const satisfies Record<ViewOnlyReason, string>,
+    driveFailing: 'This drive keeps failing, so the vault is view-only. Back it up now.',
+  } as const satisfies Record<ViewOnlyReason | 'driveFailing', string>,
   // minLength is 10.
   newPassword: {
     tooShort: 'Use at least {{minLength}} characters.',
