@@ -12,11 +12,15 @@ const EXIT_USAGE = 2;
 const EXIT_WRONG_PASSWORD = 3;
 const EXIT_INTERRUPTED = 130;
 
+/** `--repair` alone rebuilds the index without asking, so this names the loss beforehand. */
+export const INDEX_REPAIR_ADVICE =
+  'If you have a backup, run "check --repair --from BACKUP". Otherwise run "check --repair", which loses albums, people, sources and every edit since import.';
+
 /** The arguments are well-formed but not acceptable. */
 export class UsageError extends Error {}
 
 function describeError(error: unknown): string {
-  if (isVaultError(error, 'indexDamaged')) return 'The index is damaged. Run "check --repair".';
+  if (isVaultError(error, 'indexDamaged')) return `The index is damaged. ${INDEX_REPAIR_ADVICE}`;
   if (isVaultError(error, 'keyRecordsLost'))
     return 'The keys are damaged. Run "check --repair --from BACKUP".';
   if (isVaultError(error)) return getErrorMessage(error);

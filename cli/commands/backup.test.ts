@@ -112,6 +112,12 @@ test('check --repair --from restores lost keys, a lost index and a damaged item'
   await expectContents('source');
 });
 
+test.each(['check', 'list'])('%s advises --from first if the index is lost', async (command) => {
+  for (const name of ['index-0', 'index-1']) fs.rmSync(resolvePath(`source/${name}`));
+  const { stdout, stderr } = await runCommand(command, 'source');
+  expect(stdout + stderr).toMatch(/--repair --from BACKUP.*loses albums/);
+});
+
 test('a backup is recorded with its device, and says how many items it removes', async () => {
   await expectCommand('backup source copy', 0);
   const storage = createNodeVaultStorage(resolvePath('source'));

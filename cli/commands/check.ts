@@ -26,7 +26,7 @@ import { createRepairOptions } from '../../src/services/check/repair-options';
 import { inferFromIndex } from '../../src/services/metadata/infer-from-index';
 import { createNodeVaultStorage } from '../adapters/node-vault-storage';
 import { createSharpMediaDecoder } from '../adapters/sharp-media-decoder';
-import { EXIT_FAILURE, UsageError } from '../failure';
+import { EXIT_FAILURE, INDEX_REPAIR_ADVICE, UsageError } from '../failure';
 import { runWithEnvironment, runWithVault } from '../open-vault';
 import type { PasswordOptions } from '../password';
 import { runWithProgress } from '../progress';
@@ -41,11 +41,11 @@ interface CheckOptions extends PasswordOptions {
   readonly includeDeleted?: boolean;
 }
 
-function describeNextStep(vault: Vault, { repair }: CheckOptions): string[] {
+function describeNextStep(vault: Vault, report: CheckReport, { repair }: CheckOptions): string[] {
   const viewOnlyReason = vault.getViewOnlyReason();
   if (viewOnlyReason === 'backup') return [t('backup.result.backUpAgain')];
   if (viewOnlyReason === 'newerVersion') return ['Update Keepstick to repair this vault.'];
-  if (!repair) return ['Run check again with --repair.'];
+  if (!repair) return [report.isIndexLost ? INDEX_REPAIR_ADVICE : 'Run check again with --repair.'];
   if (viewOnlyReason === null) return [];
   return [
     'The drive is read-only or failing, so the header and the index were left as they are. Run "restore VAULT NEW_VAULT_DIR" to copy everything readable to another drive.',
@@ -58,7 +58,7 @@ function printReport(vault: Vault, report: CheckReport, options: CheckOptions): 
     ...formatDamagedItems(report.damagedItems, folders),
     `${describeCheckResult(report)}.${report.isIndexLost ? '' : ` ${t('common.itemCount', { count: report.itemCount })} checked.`}`,
     ...describeFindings(report),
-    ...(isRepairable(report) ? describeNextStep(vault, options) : []),
+    ...(isRepairable(report) ? describeNextStep(vault, report, options) : []),
   ]);
   if (hasDamage(report)) process.exitCode = EXIT_FAILURE;
 }
