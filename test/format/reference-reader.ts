@@ -19,6 +19,13 @@ function assertPadmeLength(length: number) {
 
 export async function readBackupFile(parts: readonly Uint8Array[]): Promise<VaultFiles> {
   const entries = await unpackTar(new Uint8Array(Buffer.concat(parts)));
+  const [, , , table, ...blobEntries] = entries;
+  if (table?.header.name === 'vault/contents') {
+    await sodium.ready;
+    const lines = blobEntries.map(({ header }) => `${header.size} ${header.name}`).join('\n');
+    const hash = sodium.crypto_generichash(32, lines, null, 'hex');
+    assert.equal(Buffer.from(table.data!).toString(), `${hash}\n${lines}`);
+  }
   return new Map(entries.map(({ header, data }) => [header.name.replace(/^vault\//, ''), data!]));
 }
 

@@ -1,15 +1,17 @@
+import { readFileSync } from 'node:fs';
 import { restoreVault, unlockVault } from '../../src/lib/vault';
 import { assertVaultIntegrity } from '../crash/verify-recovery';
 import { FakeVaultStorage } from '../fakes/fake-vault-storage';
-import { openOnlyFile } from '../support/backup-helpers';
+import { openOnlyFile, runFileBackup } from '../support/backup-helpers';
 import {
   addTestItems,
   SMALL_LIMITS,
   TEST_PASSWORD,
   testSodium,
 } from '../support/create-test-vault';
-import { loadFixture, loadSample } from '../support/load-fixture';
+import { getFixturePath, loadFixture, loadSample } from '../support/load-fixture';
 import { createOperationContext } from '../support/operation-context';
+import { createPopulatedVault } from '../support/populate-vault';
 import { openVault, readBackupFile } from './reference-reader';
 import { describeContents, sortRecords } from './vault-contents';
 import { SAMPLE_PASSWORD, SOURCE_FILE, writeSample } from './write-sample';
@@ -124,6 +126,22 @@ test.each([
   ['vault-v2', TEST_PASSWORD, undefined],
 ])('the reference reader and the app read the same from %s', async (name, password, limits) => {
   await expectReadersToAgree(await openCopy(loadFixture(name)), password, limits);
+});
+
+test('both readers read the same from a backup file with an entry table', async () => {
+  const copy = await openCopy(readFileSync(getFixturePath('backup-v1.tar')));
+  expect(copy.files.has('contents')).toBe(true);
+  await expectReadersToAgree(copy, TEST_PASSWORD);
+});
+
+test('both readers read the same from a backup file in parts', async () => {
+  const directory = new FakeVaultStorage({ maxFileBytes: 10_000 });
+  await runFileBackup((await createPopulatedVault()).vault, directory);
+  const partNames = [...directory.getFiles().keys()].sort();
+  expect(partNames[1]).toMatch(/\.tar\.002$/);
+  const files = await readBackupFile(partNames.map((name) => directory.getFiles().get(name)));
+  const { storage } = await openOnlyFile(directory);
+  await expectReadersToAgree({ storage, files }, TEST_PASSWORD, SMALL_LIMITS);
 });
 
 test('the reference reader finds the entry of an imported file', async () => {
