@@ -63,7 +63,7 @@ test('tiles without a picture show their name and duration', async ({ page }) =>
   ];
   await openSeededVault(page, { files });
   await expect(getButton(page, 'Deed.docx')).toHaveText(/^Deed.*docx$/);
-  await expect(getButton(page, 'Lullaby, 1:23')).toContainText('1:23');
+  await expect(getButton(page, 'Lullaby.m4a, 1:23')).toContainText('1:23');
   await captureScreen(page, 'gallery-type-tiles');
 });
 

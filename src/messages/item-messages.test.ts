@@ -12,7 +12,7 @@ test.each([
   [{ kind: 'video', caption: 'First steps' }, 'Video, First steps'],
   [{ name: 'Passport.jpg', isDocument: true, caption: 'Renew' }, 'Passport.jpg'],
   [{ name: 'DSCF0042.RAF', thumbLength: 0 }, 'DSCF0042.RAF'],
-  [{ name: 'Lullaby.m4a', kind: 'audio', durationMs: 83_000 }, 'Lullaby, 1:23'],
+  [{ name: 'Lullaby.m4a', kind: 'audio', durationMs: 83_000 }, 'Lullaby.m4a, 1:23'],
 ])('an item with %j is read as "%s"', (fields, expectedLabel) => {
   const timelineMs = new Date(2026, 11, 27, 23, 30).getTime();
   const item = { ...createItemRecord('a', { thumbLength: 1, ...fields }), timelineMs };

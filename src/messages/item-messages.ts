@@ -1,4 +1,3 @@
-import { splitFileName } from '../lib/media/file-extension';
 import type { Place } from '../lib/places/find-place';
 import { formatDate, formatDuration } from './format';
 import { t } from './translate';
@@ -6,13 +5,11 @@ import { joinPhrases } from './list-messages';
 import { hasMotionVideo, type Item } from '../lib/vault';
 
 function describeContent(item: Item, place: Place | null): string {
-  const { kind, caption, durationMs } = item;
-  // Voice control needs the words of the tile in order, and it has no extension before a duration.
-  const name = durationMs === null ? item.name : splitFileName(item.name).stem;
+  const { kind, caption } = item;
   // Papers and recordings are known by their names; a camera's file names say nothing.
-  if (item.isDocument || (kind !== 'photo' && kind !== 'video')) return name;
+  if (item.isDocument || (kind !== 'photo' && kind !== 'video')) return item.name;
   // A tile without a picture shows the name.
-  if (item.thumbLength === 0) return name;
+  if (item.thumbLength === 0) return item.name;
   if (caption)
     return kind === 'video' ? joinPhrases([t('items.description.video'), caption]) : caption;
   const placeName =
