@@ -73,7 +73,7 @@ test('a full check that a restart interrupts announces its damage, which stays l
 
   await openSettings(page);
   await getButton(page, /^Check vault/).click();
-  await expect(page.getByText('Found earlier, and not repaired yet')).toBeVisible();
+  await expect(page.getByText('Found by an earlier check, and not repaired yet')).toBeVisible();
   await captureScreen(page, 'check-vault-earlier-damage');
   await getButton(page, /^Quick check/).click();
   await expect(page.getByText('Quick check of 3 items')).toBeVisible();

@@ -50,7 +50,7 @@ test('a live pair is one tile, plays by its button and while held, and is sent w
   const sentNames: string[] = [];
   page.on('download', (download) => sentNames.push(download.suggestedFilename()));
   await pressButtons(page, 'Export');
-  await expect(getButton(page, 'Send without live videos')).toBeVisible();
+  await expect(getButton(page, 'Send without motion videos')).toBeVisible();
   await captureScreen(page, 'export-live-photo');
   await pressButtons(page, 'Send to another app');
   await expect.poll(() => sentNames.sort()).toEqual(['Harbour.jpg', 'Harbour.webm']);

@@ -59,9 +59,9 @@ export const backup = {
   confirmation: {
     title: 'Back up to {{destination}}',
     removal_one:
-      'This removes {{count}} item from the backup: what you have deleted permanently since.',
+      'This removes {{count}} item from the backup, because you deleted it permanently from the vault.',
     removal_other:
-      'This removes {{count}} items from the backup: what you have deleted permanently since.',
+      'This removes {{count}} items from the backup, because you deleted them permanently from the vault.',
     passwordReason:
       'Keepstick opens the finished backup with your password, to prove that it can be restored.',
     sameDevice: 'A backup on the same device as the vault is lost with it.',

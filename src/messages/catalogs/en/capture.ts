@@ -98,7 +98,7 @@ export const capture = {
   },
   lock: {
     savedMessage: 'The vault locked. What you recorded was kept as {{name}}.',
-    failedMessage: 'The vault locked before it could be saved.',
+    failedMessage: 'The vault locked before your capture could be saved.',
   },
   failedOnLock: {
     photo: 'No photo was saved',

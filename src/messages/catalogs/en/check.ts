@@ -20,7 +20,7 @@ export const check = {
     indexLost: 'The list of items is damaged',
     damagedItems_one: '{{count}} damaged item',
     damagedItems_other: '{{count}} damaged items',
-    foundEarlier: 'Found earlier, and not repaired yet',
+    foundEarlier: 'Found by an earlier check, and not repaired yet',
     repairFinished: 'Repair finished',
   },
   // "Repair" in these sentences names the button.

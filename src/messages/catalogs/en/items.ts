@@ -97,7 +97,7 @@ export const items = {
     // Shown if the user has turned one of the items with Rotate.
     unrotated: 'A rotation made in Keepstick is not part of the file.',
     share: 'Send to another app',
-    shareWithoutVideos: 'Send without live videos',
+    shareWithoutVideos: 'Send without motion videos',
     shareLimit_one: 'Up to {{count}} item at a time',
     shareLimit_other: 'Up to {{count}} items at a time',
     save: 'Save to a folder',
@@ -114,7 +114,7 @@ export const items = {
     remaining_one: '{{count}} item was not deleted permanently.',
     remaining_other: '{{count}} items were not deleted permanently.',
     irreversible: 'This cannot be undone.',
-    keepsVideo: 'The video of this live photo stays in the vault.',
+    keepsVideo: 'The motion video of this photo stays in the vault.',
     retention_one: 'Recently deleted keeps items for at least {{count}} day.',
     retention_other: 'Recently deleted keeps items for at least {{count}} days.',
     moveToRecentlyDeleted: 'Move to Recently deleted',

@@ -61,7 +61,7 @@ export const sources = {
   freeSpace: {
     title: 'Free up phone space',
     searching: 'Looking for originals on this phone',
-    searchFailedTitle: 'Could not find originals',
+    searchFailedTitle: 'The search for originals failed',
     viewOnlyTitle: 'Keep your originals for now',
     viewOnlyMessage: 'Keepstick deletes originals only for a vault that can be changed.',
     summary_one: '{{count}} original on this phone is also in the vault.',
