@@ -126,7 +126,7 @@ function PhotoFaces({ item }: { readonly item: Item }): ReactElement {
           </ScrollView>
         )}
         {faces.length === 0 && isBusy && <Spinner size="large" />}
-        {faces.length === 0 && !isBusy && isWritable && (
+        {faces.length === 0 && !isBusy && isWritable && detection.errorMessage === null && (
           <Text variant="secondary" tone="secondary" className="px-6 text-center">
             {t('people.faces.emptyHint')}
           </Text>
