@@ -83,7 +83,7 @@ test('a guest sees only the selection, and has no actions', async ({ page }) => 
   await pressMenuItems(page, 'Next item');
   await expect(getHeading(page, 'This format cannot be shown')).toBeInViewport();
   await expect.poll(() => listButtonNames(page)).toEqual(['Close', 'More']);
-  expect(await page.content()).not.toContain('Private.jpg');
+  expect(await page.content()).not.toMatch(/Private\u200b?\.jpg/);
 
   await pressButtons(page, 'Close');
   await unlockToTop(page);
