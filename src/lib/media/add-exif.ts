@@ -10,8 +10,6 @@ import { getAscii } from './metadata/read-view';
 interface ExifFields extends Partial<CameraDetails> {
   readonly orientation?: number;
   readonly capturedAt?: string;
-  readonly latitude?: number | null;
-  readonly longitude?: number | null;
 }
 
 const JFIF_MARKER = 0xffe0;
@@ -21,16 +19,11 @@ const MARKER_BYTES = 2;
 const SEGMENT_HEADER = '\0\0\0\0Exif\0\0';
 const MAX_SHORT = 0xffff;
 const TAGS = {
-  latitudeReference: 1,
-  latitude: 2,
-  longitudeReference: 3,
-  longitude: 4,
   model: 0x110,
   orientation: 0x112,
   exposureTime: 0x829a,
   fNumber: 0x829d,
   exifDirectory: 0x8769,
-  gpsDirectory: 0x8825,
   iso: 0x8827,
   date: 0x9003,
   offset: 0x9011,
@@ -49,22 +42,6 @@ function createDateTags(capturedAt: string): TiffTags {
   };
 }
 
-/** Degrees, minutes and seconds. */
-function splitCoordinate(coordinate: number): number[] {
-  const seconds = Math.abs(coordinate) * 3600;
-  return [Math.floor(seconds / 3600), Math.floor((seconds % 3600) / 60), seconds % 60];
-}
-
-function createGpsTags({ latitude = null, longitude = null }: ExifFields): TiffTags | null {
-  if (latitude === null || longitude === null) return null;
-  return {
-    [TAGS.latitudeReference]: latitude < 0 ? 'S' : 'N',
-    [TAGS.latitude]: splitCoordinate(latitude),
-    [TAGS.longitudeReference]: longitude < 0 ? 'W' : 'E',
-    [TAGS.longitude]: splitCoordinate(longitude),
-  };
-}
-
 function encodeSegment(fields: ExifFields): Uint8Array {
   const { capturedAt, exposureTimeSec, fNumber, iso, focalLengthMm } = fields;
   const tiff = encodeTiff({
@@ -78,7 +55,6 @@ function encodeSegment(fields: ExifFields): Uint8Array {
       [TAGS.focalLength]: focalLengthMm && [focalLengthMm],
       [TAGS.lens]: fields.lens,
     },
-    [TAGS.gpsDirectory]: createGpsTags(fields),
   });
   const segment = Uint8Array.from([...new TextEncoder().encode(SEGMENT_HEADER), ...tiff]);
   const view = new DataView(segment.buffer);

@@ -78,7 +78,7 @@ test('the copy of an undated document is a document beside it in the timeline', 
   });
 });
 
-test('the copy is in the same albums, and its file has the location and the camera details', async () => {
+test('the copy has the albums and location, and its file only the camera details', async () => {
   const photo = sharp(await createTwoFacePhoto()).withExif({
     IFD0: { Make: 'FUJIFILM', Model: 'X-T4' },
     IFD2: {
@@ -95,7 +95,7 @@ test('the copy is in the same albums, and its file has the location and the came
 
   const copy = vault.getItem(await saveCopy());
 
-  expect(copy.albumIds).toEqual([album.id]);
+  expect(copy).toMatchObject({ albumIds: [album.id], latitude: 38.7223, longitude: -9.1393 });
   expect(await readCameraDetails(vault, copy)).toEqual({
     camera: 'FUJIFILM X-T4',
     lens: 'XF23mmF2 R WR',
@@ -105,8 +105,8 @@ test('the copy is in the same albums, and its file has the location and the came
     focalLengthMm: 23,
   });
   expect(await readMediaMetadata(await vault.openItem(copy), '')).toMatchObject({
-    latitude: expect.closeTo(38.7223, 6),
-    longitude: expect.closeTo(-9.1393, 6),
+    latitude: null,
+    longitude: null,
   });
 });
 

@@ -108,7 +108,8 @@ export async function saveEnhancedCopy(
   const capturedAt = item.capturedAt ?? item.addedAt;
   const { latitude, longitude } = item;
   const cameraDetails = await readCameraDetails(vault, item);
-  const bytes = await addExif(jpeg, { ...cameraDetails, capturedAt, latitude, longitude });
+  // The location stays in the vault, so that sending the copy does not disclose it.
+  const bytes = await addExif(jpeg, { ...cameraDetails, capturedAt });
   await checkFreeSpace(vault.storage, estimateStoredBytes(bytes.length));
 
   const id = vault.createId();
