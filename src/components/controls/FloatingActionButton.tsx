@@ -17,9 +17,11 @@ export function FloatingActionButton({
   icon = 'plus',
   ...buttonProps
 }: FloatingActionButtonProps): ReactElement {
+  // A disabled button is translucent, so its shadow would show through it.
+  const boxShadow = buttonProps.isDisabled ? undefined : FLOATING_SHADOW;
   return (
     <BottomBar className="items-end">
-      <View className="mb-1.5 mr-1.5 rounded-full" style={{ boxShadow: FLOATING_SHADOW }}>
+      <View className="mb-1.5 mr-1.5 rounded-full" style={{ boxShadow }}>
         <IconButton {...buttonProps} icon={icon} variant="accent" size={58} />
       </View>
     </BottomBar>

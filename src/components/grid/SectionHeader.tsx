@@ -71,7 +71,7 @@ export const SectionHeader = memo(function SectionHeader(props: SectionHeaderPro
           }}
           className="absolute inset-0 items-end justify-center px-4 pt-1.5"
         >
-          <SelectionBadge isSelected={isSelected} />
+          <SelectionBadge isCheckAlwaysVisible isSelected={isSelected} />
         </Touchable>
       )}
     </View>

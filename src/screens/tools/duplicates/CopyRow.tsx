@@ -67,11 +67,7 @@ export function CopyRow({ item, isKept, isBest, onOpen, onSelect }: CopyRowProps
             </View>
           )}
         </View>
-        {isKept ? (
-          <SelectionBadge isSelected />
-        ) : (
-          <View className="h-[22px] w-[22px] rounded-full border-[1.5px] border-border-strong" />
-        )}
+        <SelectionBadge isSelected={isKept} />
       </Touchable>
     </View>
   );
