@@ -2,8 +2,6 @@ const { ESM_ONLY_MODULE_PATHS, ESM_ONLY_PACKAGES } = require('./test/support/esm
 
 module.exports = {
   testTimeout: 60_000,
-  // The default leaves one core idle, and the browser tests wait for these.
-  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
